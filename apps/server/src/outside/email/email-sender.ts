@@ -1,0 +1,17 @@
+import type { Outcome } from '../outcome.ts';
+
+export interface Email {
+  /** Codes never queue behind notices. */
+  kind: 'code' | 'notice';
+  to: string;
+  subject: string;
+  text: string;
+  html?: string;
+  /** The same on every attempt, so that a mail client can drop a repeat. */
+  id: string;
+}
+
+export interface EmailSender {
+  send(email: Email, signal: AbortSignal): Promise<Outcome>;
+  close?(): void;
+}

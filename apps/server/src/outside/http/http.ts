@@ -1,0 +1,29 @@
+import type { Failure } from '../outcome.ts';
+
+export interface HttpRequest {
+  url: string | URL;
+  /** POST unless given. */
+  method?: 'GET' | 'POST';
+  headers?: Record<string, string>;
+  /** Serialised and labelled as JSON. */
+  json?: unknown;
+  /** Sent as it is; URLSearchParams are labelled as a form. */
+  body?: string | Uint8Array | URLSearchParams;
+  signal: AbortSignal;
+}
+
+export interface HttpReply {
+  kind: 'answered';
+  status: number;
+  /** True for 2xx. */
+  ok: boolean;
+  headers: Record<string, string | string[] | undefined>;
+  /** The start of the body, up to a fixed size. */
+  text: string;
+}
+
+/** Never throws and follows no redirect: a call that gets no answer gives the failure that says why. */
+export interface Http {
+  request(request: HttpRequest): Promise<HttpReply | Failure>;
+  close(): Promise<void>;
+}

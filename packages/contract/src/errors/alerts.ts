@@ -1,0 +1,4 @@
+export const alertErrors = {
+  heartbeat_not_found: [404, 'no such heartbeat'],
+  too_many_heartbeats: [409, 'this account has as many heartbeats as it may'],
+} as const;

@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+import type { ErrorCode } from './errors.ts';
+
+/**
+ * Who may call a route.
+ * - `public`: anyone; the route checks whatever proof it takes
+ * - `user`: a signed-in person
+ * - `reviewer`: a signed-in person whom the operator has appointed
+ * - `token`: a send token
+ * - `userOrToken`: either of them
+ * - `sender`: a send token that is checked in the commit of the send itself
+ */
+export type Access = 'public' | 'user' | 'reviewer' | 'token' | 'userOrToken' | 'sender';
+
+/** One declaration gives the server its validation, the clients their types and the reference its page. */
+export interface Route {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  access: Access;
+  tag: string;
+  summary: string;
+  description?: string;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  headers?: z.ZodObject;
+  body?: z.ZodType;
+  /** Media types that the body may have besides JSON. */
+  alsoTakes?: readonly string[];
+  /** Without one, the route answers 204. */
+  reply?: z.ZodType;
+  /** The reply's media type, where it is not JSON. */
+  replyType?: string;
+  /** Those that follow from `access` and from validation need no listing. */
+  errors?: readonly ErrorCode[];
+}
+
+export const routesTagged =
+  (tag: string) =>
+  <const Declared extends Omit<Route, 'tag'>>(declared: Declared) => ({ ...declared, tag });
+
+type Part = 'params' | 'query' | 'headers' | 'body';
+
+/** What a client passes. */
+export type RequestOf<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
+/** What a handler receives. */
+export type ParsedRequestOf<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
+export type ReplyOf<R extends Route> = R extends { reply: infer Reply } ? z.output<Reply> : void;

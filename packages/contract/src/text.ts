@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { limits } from './limits.ts';
+
+/** Counts only when the UTF-16 length leaves the answer open. */
+export const fitsIn = (value: string, characters: number) =>
+  value.length <= characters || (value.length <= characters * 2 && Array.from(value).length <= characters);
+
+// Terminal colour, cursor and title sequences, then every control character but tab, line feed and carriage return.
+// oxlint-disable-next-line no-control-regex
+const terminalNoise = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*(?:\x07|\x1b\\)|[()][0-9A-B])|[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
+
+/** Text as a person would see it in a terminal, which is also text that PostgreSQL can store. */
+export const printable = (value: string) => value.replace(terminalNoise, '').toWellFormed();
+
+export const singleLine = (value: string) => printable(value).replace(/\s+/g, ' ').trim();
+
+const upTo = (schema: z.ZodString, max: number) =>
+  schema.refine((value) => fitsIn(value, max), `must be at most ${max} characters`).meta({ maxLength: max });
+
+/** A possibly empty line of typed text. */
+export const line = (max: number) => upTo(z.string().overwrite(singleLine), max);
+export const requiredLine = (max: number) => line(max).min(1, 'must not be empty');
+/** Typed text that may span lines. */
+export const paragraph = (max: number) => upTo(z.string().overwrite(printable).trim(), max);
+
+export const Id = z.uuid();
+export const Name = requiredLine(limits.name);
+export const Timestamp = z.iso.datetime({ offset: true });
+export const ById = z.object({ id: Id });
+
+export const Language = z.enum(['en', 'zh']);
+export type Language = z.infer<typeof Language>;
+
+/** Words that the server supplies for a screen to show. */
+export const Localized = z.object({ en: z.string(), zh: z.string() });
+export type Localized = z.infer<typeof Localized>;
+
+export const TimeZone = z.string().max(64).refine(isTimeZone, 'must be a time zone such as Asia/Shanghai');
+
+function isTimeZone(timeZone: string) {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const listOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item) });
+
+export const PageQuery = z.object({
+  before: Id.optional().describe('Gives the page of items older than this one.'),
+  limit: z.coerce.number<number>().int().min(1).max(limits.largestPage).default(limits.pageSize),
+});
