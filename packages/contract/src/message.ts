@@ -20,7 +20,12 @@ export const InstanceCode = z
 
 export const TargetName = z
   .string()
-  .overwrite((name) => name.split(':').map((part) => part.trim().toLowerCase()).join(':'))
+  .overwrite((name) =>
+    name
+      .split(':')
+      .map((part) => part.trim().toLowerCase())
+      .join(':'),
+  )
   .regex(/^[a-z]{1,20}(:[a-z0-9_-]{1,32})?$/, 'must be a channel, such as app, or channel:code, such as webhook:db')
   .meta({ example: 'app' });
 

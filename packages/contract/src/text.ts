@@ -7,7 +7,8 @@ export const fitsIn = (value: string, characters: number) =>
 
 // Terminal colour, cursor and title sequences, then every control character but tab, line feed and carriage return.
 // oxlint-disable-next-line no-control-regex
-const terminalNoise = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*(?:\x07|\x1b\\)|[()][0-9A-B])|[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
+const terminalNoise =
+  /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*(?:\x07|\x1b\\)|[()][0-9A-B])|[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
 
 /** Text as a person would see it in a terminal, which is also text that PostgreSQL can store. */
 export const printable = (value: string) => value.replace(terminalNoise, '').toWellFormed();

@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import { routesTagged } from './route.ts';
+import { Id, Language, Timestamp, TimeZone } from './text.ts';
+
+const route = routesTagged('Account');
+
+export const SignInMethod = z.enum(['email', 'phone', 'apple', 'wechat']);
+export type SignInMethod = z.infer<typeof SignInMethod>;
+
+export const Address = z
+  .string()
+  .max(320)
+  .meta({ description: 'An email address or a phone number.', example: 'ops@example.com' });
+
+export const Code = z
+  .string()
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'must be 6 digits')
+  .meta({ example: '482913' });
+
+export const AppleProof = z.object({
+  method: z.literal('apple'),
+  identityToken: z.string().max(8192),
+  authorizationCode: z.string().max(1024),
+});
+export const WeChatProof = z.object({ method: z.literal('wechat'), code: z.string().max(1024) });
+export const CodeProof = z.object({ method: z.literal('code'), address: Address, code: Code });
+
+export const ProviderProof = z.discriminatedUnion('method', [AppleProof, WeChatProof]);
+export type ProviderProof = z.infer<typeof ProviderProof>;
+
+/** Shows that the caller holds an address, or an Apple or WeChat identity, right now. */
+export const Proof = z.discriminatedUnion('method', [CodeProof, AppleProof, WeChatProof]);
+export type Proof = z.infer<typeof Proof>;
+
+export const User = z
+  .object({
+    id: Id,
+    email: z.string().nullable(),
+    phone: z.string().nullable(),
+    methods: z.array(SignInMethod),
+    status: z.enum(['active', 'deleting']),
+    purgeAt: Timestamp.nullable().describe('Until then, the deletion can be cancelled.'),
+    isReviewer: z.boolean(),
+    language: Language.describe('Of what the server writes to this user.'),
+    timeZone: z.string(),
+    consentAt: Timestamp,
+    createdAt: Timestamp,
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof User>;
+
+export const getAccount = route({
+  method: 'GET',
+  path: '/api/account',
+  access: 'user',
+  summary: 'Get the signed-in account',
+  reply: User,
+});
+
+export const updateAccount = route({
+  method: 'PATCH',
+  path: '/api/account',
+  access: 'user',
+  summary: 'Set the language or time zone',
+  body: z.object({ language: Language.optional(), timeZone: TimeZone.optional() }),
+  reply: User,
+});
+
+export const CodeSent = z.object({ resendIn: z.int().describe('Seconds until another code may be requested.') });
+
+export const codeRequestErrors = [
+  'invalid_address',
+  'method_unavailable',
+  'country_not_allowed',
+  'code_too_soon',
+  'too_many_codes',
+  'sign_in_locked',
+  'code_not_sent',
+] as const;
+
+const proofErrors = ['wrong_code', 'sign_in_locked', 'proof_refused', 'provider_unreachable'] as const;
+
+export const requestAccountCode = route({
+  method: 'POST',
+  path: '/api/account/code',
+  access: 'user',
+  summary: 'Request a code to add a sign-in method or to delete the account',
+  body: z.object({ purpose: z.enum(['add_method', 'delete_account']), address: Address }),
+  reply: CodeSent,
+  errors: codeRequestErrors,
+});
+
+export const addSignInMethod = route({
+  method: 'POST',
+  path: '/api/account/methods',
+  access: 'user',
+  summary: 'Add a sign-in method, replacing one of the same kind',
+  body: z.object({ proof: Proof }),
+  reply: User,
+  errors: [...proofErrors, 'method_taken'],
+});
+
+export const removeSignInMethod = route({
+  method: 'DELETE',
+  path: '/api/account/methods/:method',
+  access: 'user',
+  summary: 'Remove a sign-in method',
+  params: z.object({ method: SignInMethod }),
+  reply: User,
+  errors: ['method_not_found', 'last_method'],
+});
+
+export const requestDeletion = route({
+  method: 'POST',
+  path: '/api/account/deletion',
+  access: 'user',
+  summary: 'Delete the account',
+  description: 'Revokes every token and device at once, and purges everything after 7 days.',
+  body: z.object({ proof: Proof }),
+  reply: z.object({ purgeAt: Timestamp }),
+  errors: proofErrors,
+});
+
+export const cancelDeletion = route({
+  method: 'DELETE',
+  path: '/api/account/deletion',
+  access: 'user',
+  summary: 'Cancel the deletion',
+  reply: User,
+});

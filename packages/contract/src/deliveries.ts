@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { ChannelType } from './message.ts';
+import { routesTagged } from './route.ts';
+import { ById, Id, listOf, PageQuery, Timestamp } from './text.ts';
+
+const route = routesTagged('Deliveries');
+
+export const DeliveryStatus = z.enum(['queued', 'sending', 'delivered', 'failed']);
+export type DeliveryStatus = z.infer<typeof DeliveryStatus>;
+
+export const isUnderway = ({ status }: { status: DeliveryStatus }) => status === 'queued' || status === 'sending';
+
+/** The errors and notes that we word ourselves, so that clients can translate them. */
+export const deliveryTexts = {
+  notConfigured: 'channel not configured',
+  unknownInstance: 'instance code not found',
+  channelUnavailable: 'this server is not set up for this channel',
+  noReachableDevice: 'no reachable device',
+  noPushDevice: 'inbox only: no device is registered for push',
+  lowPriority: 'inbox only: low priority never rings',
+  quietHours: 'inbox only: quiet hours',
+  muted: 'inbox only: muted',
+  repeat: 'inbox only: the same alert rang less than five minutes ago',
+  overRate: "inbox only: past the token's rate",
+  inDigest: 'sent in a digest',
+} as const;
+
+export const Delivery = z
+  .object({
+    id: Id,
+    channel: ChannelType,
+    instanceCode: z.string().nullable().meta({ example: 'ops' }),
+    status: DeliveryStatus,
+    error: z.string().nullable().meta({ description: 'Why the latest attempt failed.', example: null }),
+    note: z.string().nullable().meta({ description: 'Such as why a delivered message did not ring.', example: null }),
+    attempts: z.int().meta({ example: 0 }),
+    updatedAt: Timestamp,
+  })
+  .meta({ id: 'Delivery' });
+export type Delivery = z.infer<typeof Delivery>;
+
+export const Attempt = z.object({ startedAt: Timestamp, durationMs: z.int(), error: z.string().nullable() });
+export type Attempt = z.infer<typeof Attempt>;
+
+export const DeliveryDetail = Delivery.extend({
+  nextAttemptAt: Timestamp.nullable(),
+  history: z.array(Attempt).describe('Every attempt, oldest first, those before a manual retry included.'),
+});
+export type DeliveryDetail = z.infer<typeof DeliveryDetail>;
+
+export const SendSummary = z.object({
+  id: Id,
+  title: z.string(),
+  tokenName: z.string().nullable(),
+  topicId: Id.nullable().describe('Set on a broadcast, which has no deliveries of its own.'),
+  createdAt: Timestamp,
+  deliveries: z.array(Delivery),
+});
+export type SendSummary = z.infer<typeof SendSummary>;
+
+export const SendFilter = z.object({ channel: ChannelType.regex(/^[a-z]+$/).optional(), tokenId: Id.optional() });
+export type SendFilter = z.infer<typeof SendFilter>;
+
+export const listDeliveries = route({
+  method: 'GET',
+  path: '/api/messages/:id/deliveries',
+  access: 'userOrToken',
+  summary: 'See what became of a message',
+  description: 'A send token sees only the messages that it sent.',
+  params: ById,
+  reply: listOf(DeliveryDetail).extend({ title: z.string(), createdAt: Timestamp }),
+  errors: ['message_not_found'],
+});
+
+export const listSends = route({
+  method: 'GET',
+  path: '/api/sends',
+  access: 'user',
+  summary: 'List sends, newest first',
+  query: PageQuery.extend({ ...SendFilter.shape, status: DeliveryStatus.optional() }),
+  reply: listOf(SendSummary).extend({ hasMore: z.boolean() }),
+});
+
+export const retryDelivery = route({
+  method: 'POST',
+  path: '/api/deliveries/:id/retry',
+  access: 'user',
+  summary: 'Retry a failed delivery',
+  description: 'Resets its attempts and uses the channel as it is set up now.',
+  params: ById,
+  reply: Delivery,
+  errors: ['delivery_not_found', 'delivery_not_failed'],
+});
+
+export const retryFailedDeliveries = route({
+  method: 'POST',
+  path: '/api/deliveries/retry',
+  access: 'user',
+  summary: 'Retry the latest 1,000 failed deliveries',
+  body: SendFilter,
+  reply: z.object({ retried: z.int() }),
+});

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { limits } from './limits.ts';
+import { ContentType, Priority } from './message.ts';
+import { routesTagged } from './route.ts';
+import { ById, Id, line, listOf, PageQuery, Timestamp } from './text.ts';
+
+const route = routesTagged('Inbox');
+
+export const InboxItem = z
+  .object({
+    id: Id,
+    seq: z.int().describe('Orders the inbox: a later arrival has a greater one.'),
+    title: z.string(),
+    preview: z.string(),
+    priority: Priority,
+    requestedChannels: z.array(z.string()),
+    tokenId: Id.nullable(),
+    topicId: Id.nullable(),
+    source: z.string().nullable().describe('The name that its token or topic had when it was sent.'),
+    createdAt: Timestamp,
+    readAt: Timestamp.nullable(),
+  })
+  .meta({ id: 'InboxItem' });
+export type InboxItem = z.infer<typeof InboxItem>;
+
+/** Apart from `readAt`, a message never changes. */
+export const Message = InboxItem.extend({
+  userId: Id.describe('Whose inbox it is in.'),
+  content: z.string(),
+  contentType: ContentType,
+  url: z.string().nullable(),
+  params: z.record(z.string(), z.string()),
+}).meta({ id: 'Message' });
+export type Message = z.infer<typeof Message>;
+
+export const InboxFilter = z.object({
+  filter: z.enum(['all', 'unread', 'topic']).default('all'),
+  search: line(limits.title).optional().describe('Part of a title, in any case.'),
+  tokenId: Id.optional(),
+});
+export type InboxFilter = z.infer<typeof InboxFilter>;
+
+export const InboxPage = listOf(InboxItem).extend({
+  removedIds: z.array(Id).describe('With `after`: the messages that have left the inbox.'),
+  cursor: z.string().describe('Pass it as `after` to learn what has changed since this answer.'),
+  hasMore: z.boolean(),
+  unreadCount: z.int(),
+});
+export type InboxPage = z.infer<typeof InboxPage>;
+
+export const listMessages = route({
+  method: 'GET',
+  path: '/api/messages',
+  access: 'user',
+  summary: 'List the inbox, or what has changed in it',
+  description:
+    'Gives the newest page, or an older one with `before`. With `after`, it gives every arrival, read and removal since that cursor, oldest change first and unfiltered.',
+  query: PageQuery.extend({
+    ...InboxFilter.shape,
+    after: z
+      .string()
+      .regex(/^\d{1,15}$/, 'must be a cursor from an earlier answer')
+      .optional(),
+  }),
+  reply: InboxPage,
+  errors: ['cursor_expired', 'message_not_found'],
+});
+
+const oneMessage = { path: '/api/messages/:id', access: 'user', params: ById, errors: ['message_not_found'] } as const;
+
+export const getMessage = route({ ...oneMessage, method: 'GET', summary: 'Get a whole message', reply: Message });
+
+export const getMessages = route({
+  method: 'POST',
+  path: '/api/messages/lookup',
+  access: 'user',
+  summary: 'Get several whole messages',
+  description: 'For filling an offline cache. Unknown ids are left out.',
+  body: z.object({ ids: z.array(Id).min(1).max(limits.pageSize) }),
+  reply: listOf(Message),
+});
+
+const ReadTime = z.object({ readAt: Timestamp.optional().describe('For a read made offline.') });
+
+export const markRead = route({
+  ...oneMessage,
+  method: 'PATCH',
+  path: '/api/messages/:id/read',
+  summary: 'Mark a message read',
+  description: 'The earliest time is kept.',
+  body: ReadTime,
+  reply: z.object({ readAt: Timestamp }),
+});
+
+export const markAllRead = route({
+  method: 'POST',
+  path: '/api/messages/read',
+  access: 'user',
+  summary: 'Mark every message read',
+  body: ReadTime.extend({ upToSeq: z.int().optional().describe('Leaves later arrivals unread.') }),
+});
+
+export const deleteMessage = route({
+  ...oneMessage,
+  method: 'DELETE',
+  summary: 'Delete a message',
+  description: 'Deliveries that are under way still finish.',
+});

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { limits } from './limits.ts';
+import { ChannelType, InstanceCode } from './message.ts';
+import { routesTagged } from './route.ts';
+import { ById, Id, line, listOf, Name, requiredLine, Timestamp } from './text.ts';
+
+const route = routesTagged('Channels');
+
+export const Instance = z
+  .object({
+    id: Id,
+    type: ChannelType,
+    code: z.string(),
+    name: z.string(),
+    url: z.string(),
+    hasSecret: z.boolean(),
+    options: z.record(z.string(), z.string()),
+    isDefault: z.boolean(),
+    problem: z.string().nullable().describe('Why it is no longer called. Saving it or a manual retry clears this.'),
+    createdAt: Timestamp,
+  })
+  .meta({ id: 'Instance' });
+export type Instance = z.infer<typeof Instance>;
+
+export const InstanceSettings = z.object({
+  url: requiredLine(limits.url).meta({ example: 'https://example.com/hooks/alerts' }),
+  secret: line(1024).nullish().describe('When editing: absent keeps the stored one, null or empty removes it.'),
+  options: z
+    .record(z.string(), z.union([line(200), z.number().transform(String)]))
+    .optional()
+    .meta({ description: "The type's own fields.", example: {} }),
+});
+export type InstanceSettings = z.infer<typeof InstanceSettings>;
+
+export const NewInstance = InstanceSettings.extend({
+  type: ChannelType,
+  code: InstanceCode,
+  name: Name,
+  isDefault: z.boolean().optional().describe('Each type has exactly one default: at first, its first instance.'),
+});
+export type NewInstance = z.infer<typeof NewInstance>;
+
+export const listInstances = route({
+  method: 'GET',
+  path: '/api/instances',
+  access: 'user',
+  summary: 'List instances',
+  reply: listOf(Instance),
+});
+
+export const createInstance = route({
+  method: 'POST',
+  path: '/api/instances',
+  access: 'user',
+  summary: 'Add an instance',
+  body: NewInstance,
+  reply: Instance,
+  errors: ['unknown_channel', 'instance_code_taken', 'too_many_instances'],
+});
+
+export const updateInstance = route({
+  method: 'PATCH',
+  path: '/api/instances/:id',
+  access: 'user',
+  summary: 'Edit an instance',
+  params: ById,
+  body: NewInstance.omit({ type: true }).partial(),
+  reply: Instance,
+  errors: ['instance_not_found', 'instance_code_taken'],
+});
+
+export const deleteInstance = route({
+  method: 'DELETE',
+  path: '/api/instances/:id',
+  access: 'user',
+  summary: 'Delete an instance',
+  description: 'If it was the default, the oldest other instance of its type takes over.',
+  params: ById,
+  errors: ['instance_not_found'],
+});
+
+export const testInstance = route({
+  method: 'POST',
+  path: '/api/instances/test',
+  access: 'user',
+  summary: 'Send a test message with these settings, saved or not',
+  body: InstanceSettings.extend({ type: ChannelType, id: Id.optional().describe('Whose stored secret to use.') }),
+  reply: z.object({ ok: z.boolean(), error: z.string().nullable() }),
+  errors: ['unknown_channel', 'instance_not_found', 'too_many_tests'],
+});
+
+export const generateSecret = route({
+  method: 'POST',
+  path: '/api/instances/secret',
+  access: 'user',
+  summary: 'Generate a webhook signing secret',
+  reply: z.object({ secret: z.string() }),
+});

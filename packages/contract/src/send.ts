@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { Delivery } from './deliveries.ts';
+import { limits } from './limits.ts';
+import { ContentType, InstanceCode, Priority, TargetNames } from './message.ts';
+import { routesTagged } from './route.ts';
+import { fitsIn, Id, line, paragraph, printable, requiredLine } from './text.ts';
+
+const route = routesTagged('Sending');
+
+export const Title = line(limits.title);
+
+export const Content = z
+  .string()
+  .refine((content) => fitsIn(content, limits.content), { params: { code: 'content_too_long' }, abort: true })
+  .overwrite(printable)
+  .meta({ maxLength: limits.content });
+
+const SCHEMES_THAT_RUN_OR_READ = /^(javascript|vbscript|data|file|blob|about|content|intent):/i;
+
+export const Link = line(limits.url).refine(
+  (link) => /^([a-z][a-z0-9+.-]*:\/\/|mailto:|tel:)\S/i.test(link) && !SCHEMES_THAT_RUN_OR_READ.test(link),
+  'must be a whole link, such as https://example.com/status',
+);
+
+export const Params = z
+  .record(requiredLine(limits.paramName), paragraph(limits.paramValue))
+  .refine((params) => Object.keys(params).length <= limits.params, `must have at most ${limits.params} keys`)
+  .meta({ maxProperties: limits.params });
+
+export const SendRequest = z.object({
+  title: Title.optional().describe('Without one, the first line of the content is the title.'),
+  content: Content.optional().describe('Markdown, which may be mixed with HTML and inline styles.'),
+  contentType: ContentType.default('markdown'),
+  channels: TargetNames.optional().describe(
+    "Where to deliver, besides the inbox. `webhook:db` picks an instance. Absent means the token's default channels; empty means `app`.",
+  ),
+  instanceCode: InstanceCode.optional().describe('Picks the instance of each multi-instance channel named.'),
+  url: Link.optional().describe('Opened by the Open Link button.'),
+  params: Params.optional().describe('Shown with the message and passed to webhooks.'),
+  priority: Priority.optional().describe('Low never rings. Urgent passes quiet hours.'),
+});
+export type SendRequest = z.infer<typeof SendRequest>;
+
+export const SendReply = z.object({
+  id: Id,
+  deliveries: z.array(Delivery),
+  warnings: z.array(z.string()).optional().meta({ description: 'Names any field that was ignored.', example: [] }),
+});
+export type SendReply = z.infer<typeof SendReply>;
+
+export const IdempotencyKey = requiredLine(limits.idempotencyKey);
+
+export const sendMessage = route({
+  method: 'POST',
+  path: '/api/send',
+  access: 'sender',
+  summary: 'Send a message',
+  description:
+    'A 200 means that the message is committed. Fields may come as JSON, as a form or in the query; a `text/plain` body is the content.',
+  query: z.object({
+    wait: z.coerce
+      .number<number>()
+      .min(0)
+      .max(30)
+      .optional()
+      .describe('Seconds to wait for the first result of every delivery.'),
+  }),
+  headers: z.object({
+    'idempotency-key': IdempotencyKey.optional().describe(
+      'For 24 hours, a repeat gets the first answer and sends nothing.',
+    ),
+  }),
+  body: SendRequest.extend({ token: z.string().optional().describe('In place of the Authorization header.') }).meta({
+    example: {
+      title: 'Disk almost full',
+      content: '**db-1** is at 91%',
+      channels: ['app', 'webhook:ops'],
+      url: 'https://example.com/hosts/db-1',
+      params: { host: 'db-1' },
+    },
+  }),
+  alsoTakes: ['application/x-www-form-urlencoded', 'multipart/form-data'],
+  reply: SendReply,
+  errors: [
+    'invalid_json',
+    'invalid_encoding',
+    'empty_message',
+    'unknown_channel',
+    'idempotency_conflict',
+    'content_too_long',
+    'rate_limited',
+    'unavailable',
+  ],
+});

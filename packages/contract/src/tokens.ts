@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { TargetNames } from './message.ts';
+import { routesTagged } from './route.ts';
+import { ById, Id, listOf, Name, Timestamp } from './text.ts';
+
+const route = routesTagged('Tokens');
+
+export const SendToken = z
+  .object({
+    id: Id,
+    name: z.string(),
+    last4: z.string(),
+    defaultChannels: z.array(z.string()).describe('Used by a send that names no channels.'),
+    createdAt: Timestamp,
+  })
+  .meta({ id: 'SendToken' });
+export type SendToken = z.infer<typeof SendToken>;
+
+export const RevealedToken = SendToken.extend({ token: z.string() });
+export type RevealedToken = z.infer<typeof RevealedToken>;
+
+export const NewToken = z.object({ name: Name.meta({ example: 'CI' }), defaultChannels: TargetNames.optional() });
+export type NewToken = z.infer<typeof NewToken>;
+
+export const listTokens = route({
+  method: 'GET',
+  path: '/api/tokens',
+  access: 'user',
+  summary: 'List send tokens',
+  reply: listOf(SendToken),
+});
+
+export const createToken = route({
+  method: 'POST',
+  path: '/api/tokens',
+  access: 'user',
+  summary: 'Create a send token',
+  body: NewToken,
+  reply: RevealedToken,
+  errors: ['unknown_channel', 'too_many_tokens'],
+});
+
+const oneToken = { path: '/api/tokens/:id', access: 'user', params: ById, errors: ['token_not_found'] } as const;
+
+export const revealToken = route({
+  ...oneToken,
+  method: 'GET',
+  summary: 'Get a token, to copy it',
+  reply: RevealedToken,
+});
+
+export const updateToken = route({
+  ...oneToken,
+  method: 'PATCH',
+  summary: 'Rename a token or change its defaults',
+  body: NewToken.partial(),
+  reply: SendToken,
+});
+
+export const regenerateToken = route({
+  ...oneToken,
+  method: 'POST',
+  path: '/api/tokens/:id/regenerate',
+  summary: 'Replace a token; the old one stops working at once',
+  reply: RevealedToken,
+});
+
+export const revokeToken = route({ ...oneToken, method: 'DELETE', summary: 'Revoke a token' });
