@@ -1,0 +1,31 @@
+import type { Syntax } from '../text/syntax.ts';
+import { clawbot } from './clawbot.ts';
+import { markdown } from './common-mark.ts';
+import { dingtalk } from './dingtalk.ts';
+import { discord } from './discord.ts';
+import { feishu, feishuText } from './feishu.ts';
+import { qq } from './qq.ts';
+import { slack } from './slack.ts';
+import { telegram, telegramText } from './telegram.ts';
+import { wecom, wecomLegacy, wecomText } from './wecom.ts';
+
+const text: Syntax = {};
+
+export const flavors = {
+  text,
+  markdown,
+  dingtalk,
+  feishu,
+  feishuText,
+  wecom,
+  wecomLegacy,
+  wecomText,
+  telegram,
+  telegramText,
+  slack,
+  discord,
+  qq,
+  clawbot,
+};
+
+export type Flavor = keyof typeof flavors;

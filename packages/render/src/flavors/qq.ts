@@ -1,0 +1,14 @@
+import type { Syntax } from '../text/syntax.ts';
+import { between, unescapable, widen } from './common-mark.ts';
+
+/** QQ lists no code or tables, and shows an image only when told its size. */
+export const qq: Syntax = {
+  ...unescapable,
+  defuse: widen(/<(?=@|qqbot-)|@(?=everyone)/gi),
+  strike: between('~~'),
+  image: undefined,
+  code: undefined,
+  codeBlock: undefined,
+  headings: 2,
+  rule: '***',
+};

@@ -1,0 +1,19 @@
+import { escapeAngles } from '../escape-html.ts';
+import type { Syntax } from '../text/syntax.ts';
+import { between, fixedFence, widen } from './common-mark.ts';
+
+/** Slack has no escape for its markers. One acts only at the start of a word, with a partner later in the line. */
+const disarmMarkers = widen(/(?<![a-z\d])([*_~`])(?=\1|\S.*?\1)/gi);
+
+/** Slack's mrkdwn. Every mention starts with `<`, so escaping disarms them all. */
+export const slack: Syntax = {
+  escape: (text) => escapeAngles(disarmMarkers(text)),
+  bold: between('*'),
+  italic: between('_'),
+  strike: between('~'),
+  needsSpace: () => true,
+  link: (label, url) => `<${escapeAngles(url)}|${label}>`,
+  address: (url) => `<${escapeAngles(url)}>`,
+  code: (code) => between('`')(escapeAngles(widen(/`/g)(code))),
+  codeBlock: (code) => fixedFence(escapeAngles(code)),
+};

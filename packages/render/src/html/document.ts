@@ -1,0 +1,60 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { escapeHtml } from '../escape-html.ts';
+import { isLinkUrl } from '../parse/urls.ts';
+import type { Body } from '../tree.ts';
+import { frameScript } from './scripts.ts';
+import { layoutStyles, paletteStyles } from './styles.ts';
+import type { Palette } from './theme.ts';
+import { toHtmlOn } from './write-html.ts';
+
+export type DocumentOptions = {
+  scheme: 'light' | 'dark';
+  colors: Palette;
+  fontScale?: number;
+  imageFailedLabel: string;
+};
+
+export type FrameMessage = { type: 'height'; height: number } | { type: 'link'; url: string };
+
+/** A `srcdoc` frame also obeys its parent's content policy, which must therefore list this in `script-src`. */
+export const frameScriptHash = `'sha256-${btoa(String.fromCharCode(...sha256(new TextEncoder().encode(frameScript))))}'`;
+
+const POLICY = `default-src 'none'; img-src https: http: data:; style-src 'unsafe-inline'; script-src ${frameScriptHash}; base-uri 'none'; form-action 'none'`;
+
+const FONTS = `-apple-system,system-ui,'Segoe UI',Roboto,'PingFang SC','Microsoft YaHei','Noto Sans CJK SC',sans-serif`;
+
+/** A whole page for a WebView or a sandboxed frame. */
+export function toDocument(body: Body, { scheme, colors, fontScale = 1, imageFailedLabel }: DocumentOptions): string {
+  return `<!doctype html>
+<html><head>
+<meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<meta name="referrer" content="no-referrer">
+<style>
+html{color-scheme:${scheme};background:${colors.background};-webkit-text-size-adjust:100%}
+body{margin:0;font:${16 * fontScale}px ${FONTS}}
+${layoutStyles}
+${paletteStyles(colors)}
+</style>
+</head><body data-image-failed="${escapeHtml(imageFailedLabel)}">${toHtmlOn(body, colors)}<script>${frameScript}</script></body></html>`;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** Reads what the page from `toDocument` posted; null for anything else that reaches the same listener. */
+export function readFrameMessage(data: unknown): FrameMessage | null {
+  const message = typeof data === 'string' ? parseJson(data) : null;
+  if (typeof message !== 'object') return null;
+  const { type, height, url }: Record<string, unknown> = { ...message };
+  if (type === 'height' && typeof height === 'number' && Number.isFinite(height) && height >= 0)
+    return { type, height };
+  if (type === 'link' && typeof url === 'string' && isLinkUrl(url)) return { type, url };
+  return null;
+}

@@ -1,0 +1,45 @@
+import { darkPalette, elementStyles, lightPalette, type Palette } from './theme.ts';
+
+const themed = elementStyles({
+  muted: 'var(--mp-muted)',
+  subtle: 'var(--mp-subtle)',
+  border: 'var(--mp-border)',
+  accent: 'var(--mp-accent)',
+});
+
+const rules = {
+  ...themed,
+  '*': 'box-sizing:border-box;max-width:100%;min-width:0',
+  '>:first-child': 'margin-top:0',
+  'div>:first-child': 'margin-top:0',
+  ':last-child': 'margin-bottom:0',
+  'li>ul': 'margin-bottom:0',
+  'li>ol': 'margin-bottom:0',
+  'p:empty': 'margin:0',
+  summary: 'cursor:pointer;font-weight:600',
+  '.mp-scroll>table': 'max-width:none;font-size:.925em',
+  'table .mp-scroll>table': 'font-size:1em',
+  // Squeezed to a phone's width, many columns would show one Chinese character a line.
+  '.mp-wide>table': 'width:max-content;min-width:max-content',
+  '.mp-wide td': 'max-width:18em',
+  '.mp-fill *': '--mp-subtle:transparent',
+  '.mp-fill .mp-broken': 'color:inherit',
+  '.mp-broken':
+    'display:inline-flex;align-items:center;gap:.6em;padding:.6em .9em;border:1px dashed var(--mp-border);' +
+    'border-radius:8px;color:var(--mp-muted);font-size:.875em;vertical-align:middle',
+  '.mp-broken svg': 'flex:none;width:1.4em;height:1.4em;fill:none;stroke:currentColor;stroke-width:1.6',
+};
+
+export const paletteStyles = ({ text, muted, subtle, border, accent }: Palette) =>
+  `.mp-body{color:${text};--mp-muted:${muted};--mp-subtle:${subtle};--mp-border:${border};--mp-accent:var(--accent,${accent})}`;
+
+export const layoutStyles = [
+  '.mp-body{contain:paint;overflow:hidden;overflow:clip;overflow-wrap:anywhere;line-height:1.6}',
+  ...Object.entries(rules).map(([selector, declarations]) => `.mp-body ${selector}{${declarations}}`),
+].join('\n');
+
+/** Styles for the fragment from `toHtml`. They follow the reader's colour scheme and take links from `--accent`. */
+export const bodyStyles = `${layoutStyles}
+${paletteStyles(lightPalette)}
+@media (prefers-color-scheme:dark){${paletteStyles(darkPalette)}
+.mp-ink{color:var(--mp-dark-ink)!important}.mp-fill{background-color:var(--mp-dark-fill)!important}}`;

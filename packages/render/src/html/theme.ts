@@ -1,0 +1,72 @@
+export type Palette = {
+  text: string;
+  muted: string;
+  background: string;
+  subtle: string;
+  border: string;
+  accent: string;
+};
+
+export const lightPalette: Palette = {
+  text: '#1f2023',
+  muted: '#5f6168',
+  background: '#ffffff',
+  subtle: '#f2f2f4',
+  border: '#dcdde1',
+  accent: '#1f5fd6',
+};
+
+export const darkPalette: Palette = {
+  text: '#e8e8ea',
+  muted: '#a3a5ac',
+  background: '#141416',
+  subtle: '#27282c',
+  border: '#3b3c42',
+  accent: '#82b1ff',
+};
+
+const MONOSPACE = 'font-family:ui-monospace,SFMono-Regular,Menlo,Consolas,monospace';
+
+/** The look of each element, by selector. Pages get it as a style sheet, and mail gets it inlined. */
+export function elementStyles({
+  muted,
+  subtle,
+  border,
+  accent,
+}: Omit<Palette, 'text' | 'background'>): Record<string, string> {
+  const block = 'margin:0 0 .85em';
+  const heading = (size: number) => `margin:1.25em 0 .5em;font-size:${size}em;font-weight:600;line-height:1.3`;
+  const cell = `padding:.45em .75em;border:1px solid ${border}`;
+  const code = `padding:.15em .35em;border-radius:5px;font-size:.875em;${MONOSPACE}`;
+  return {
+    p: block,
+    h1: heading(1.4),
+    h2: heading(1.25),
+    h3: heading(1.1),
+    h4: heading(1),
+    h5: heading(0.9),
+    h6: heading(0.85),
+    a: `color:${accent};text-decoration:underline;text-underline-offset:.18em`,
+    strong: 'font-weight:600',
+    ul: `${block};padding-left:1.5em`,
+    ol: `${block};padding-left:2em`,
+    li: 'margin:.2em 0',
+    dl: block,
+    dt: 'font-weight:600',
+    dd: 'margin:0 0 .4em 1em',
+    details: block,
+    blockquote: `${block};padding:0 0 0 .9em;border-left:3px solid ${border};color:${muted}`,
+    hr: `margin:1.25em 0;border:0;border-top:1px solid ${border}`,
+    code: `${code};background-color:${subtle}`,
+    kbd: `${code};border:1px solid ${border}`,
+    mark: 'padding:0 .15em;border-radius:3px',
+    pre: `${block};padding:.85em 1em;border-radius:8px;background-color:${subtle};overflow-x:auto;font-size:.85em;line-height:1.5;${MONOSPACE}`,
+    'pre code': 'padding:0;background:none;font:inherit',
+    img: 'max-width:100%;height:auto;border-radius:6px;vertical-align:middle',
+    '.mp-scroll': `${block};overflow-x:auto`,
+    table: 'border-collapse:collapse;overflow-wrap:break-word;font-variant-numeric:tabular-nums',
+    caption: 'padding-bottom:.4em;text-align:left;font-weight:600',
+    th: `${cell};background-color:${subtle};font-weight:600;text-align:left`,
+    td: cell,
+  };
+}

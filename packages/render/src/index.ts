@@ -1,0 +1,11 @@
+export { escapeHtml } from './escape-html.ts';
+export type { Flavor } from './flavors/index.ts';
+export { type FrameMessage, frameScriptHash, readFrameMessage, toDocument } from './html/document.ts';
+export { bodyScript } from './html/scripts.ts';
+export { bodyStyles } from './html/styles.ts';
+export { toEmailHtml, toHtml } from './html/write-html.ts';
+export { clip, type Limit, measure } from './limit.ts';
+export { parseBody } from './parse/parse-body.ts';
+export { compose, escapeText, toText } from './text/compose.ts';
+export { preview, titleOf } from './text/summary.ts';
+export type { Body, Source } from './tree.ts';

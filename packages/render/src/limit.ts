@@ -1,0 +1,53 @@
+import { graphemeSegments } from 'unicode-segmenter/grapheme';
+
+/** Counted in code points, UTF-16 units, UTF-8 bytes, or UTF-8 bytes once escaped inside a JSON string. */
+export type Limit = { max: number; unit: 'characters' | 'utf16' | 'bytes' | 'jsonBytes' };
+
+export const ELLIPSIS = '…';
+
+const utf8 = new TextEncoder();
+
+export function measure(text: string, unit: Limit['unit']): number {
+  switch (unit) {
+    case 'utf16':
+      return text.length;
+    case 'characters':
+      return text.replace(/[\ud800-\udbff][\udc00-\udfff]/g, '.').length;
+    case 'bytes':
+      return utf8.encode(text).length;
+    case 'jsonBytes':
+      return utf8.encode(JSON.stringify(text)).length - '""'.length;
+  }
+}
+
+/** No unit packs more than two UTF-16 units into one, so a far longer text need not be measured. */
+export const fits = (text: string, { max, unit }: Limit) => text.length <= 2 * max && measure(text, unit) <= max;
+
+/** The whole graphemes within the first `length` UTF-16 units. */
+export function graphemePrefix(text: string, length: number): string {
+  if (length >= text.length) return text;
+  // Whether a place is a boundary depends on the one code point after it.
+  for (const { index, segment } of graphemeSegments(text.slice(0, length + 2))) {
+    if (index + segment.length > length) return text.slice(0, index);
+  }
+  return text;
+}
+
+/** Bisects for the largest accepted number up to `most`; 0 when none is. */
+export function largest(most: number, accepts: (n: number) => boolean): number {
+  let [low, high] = [0, most];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (accepts(middle)) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** Cuts on a grapheme boundary, and ends with an ellipsis when it cuts. */
+export function clip(text: string, limit: Limit): string {
+  if (fits(text, limit)) return text;
+  if (!fits(ELLIPSIS, limit)) return '';
+  const length = largest(Math.min(text.length, 2 * limit.max), (n) => fits(text.slice(0, n) + ELLIPSIS, limit));
+  return graphemePrefix(text, length).trimEnd() + ELLIPSIS;
+}

@@ -1,0 +1,70 @@
+import { sealUrl } from '../parse/urls.ts';
+import type { Node } from '../tree.ts';
+import { type Run, runsOf, type Writer } from './runs.ts';
+import type { Syntax, Wrap } from './syntax.ts';
+
+/** Outermost first. */
+const layers = ['bold', 'italic', 'strike', 'href'] as const;
+
+const WORD = /[\p{L}\p{N}]/u;
+
+/** Markers work only within one line and tight against their text. */
+const wrapLines = (text: string, wrap: Wrap) => text.replace(/\S(?:[^\n]*\S)?/g, (line) => wrap(line));
+
+function groupsBy(runs: Run[], layer: (typeof layers)[number]) {
+  const groups: { value: string | boolean | undefined; runs: Run[] }[] = [];
+  for (const run of runs) {
+    const last = groups.at(-1);
+    if (last && last.value === run.format[layer]) last.runs.push(run);
+    else groups.push({ value: run.format[layer], runs: [run] });
+  }
+  return groups;
+}
+
+function writeRun({ text, format }: Run, syntax: Syntax, isAlone: boolean): string {
+  if (format.src && syntax.image) return syntax.image(syntax.escape?.(text, false) ?? text, sealUrl(format.src));
+  if (format.code && syntax.code) return wrapLines(text, syntax.code);
+  return syntax.escape?.(text, isAlone) ?? text;
+}
+
+function writeRuns(runs: Run[], syntax: Syntax, depth = 0): string {
+  const layer = layers[depth];
+  if (!layer) return runs.map((run) => writeRun(run, syntax, false)).join('');
+
+  const written = groupsBy(runs, layer).map(({ value, runs: group }, index, groups) => {
+    const inner = writeRuns(group, syntax, depth + 1);
+    if (!value) return inner;
+    const text = group.map((run) => run.text).join('');
+    if (layer === 'href') {
+      const url = sealUrl(String(value));
+      if (text === value && syntax.address) return syntax.address(url);
+      return wrapLines(inner, (label) => syntax.link?.(label, url) ?? label);
+    }
+    const gap = (edge = '', neighbour = '') =>
+      edge.trim() && WORD.test(neighbour) && syntax.needsSpace?.(edge) ? ' ' : '';
+    const before = gap(inner[0], groups[index - 1]?.runs.at(-1)?.text.at(-1));
+    const after = gap(inner.at(-1), groups[index + 1]?.runs[0]?.text[0]);
+    return before + wrapLines(inner, (line) => syntax[layer]?.(line) ?? line) + after;
+  });
+  return written.join('');
+}
+
+/** Writes inline content as lines, with no blank one at either end. */
+export function writeLines(nodes: Node[], writer: Writer): string[] {
+  const runs = runsOf(nodes, writer);
+  const [first] = runs;
+  const isAlone = first && runs.length === 1 && Object.keys(first.format).length === 0;
+  const text = (isAlone ? writeRun(first, writer.syntax, true) : writeRuns(runs, writer.syntax)).trimEnd();
+  if (!text) return [];
+  const lines = text.split('\n').map((line) => line.trimEnd());
+  return lines.slice(lines.findIndex(Boolean));
+}
+
+export const writeLine = (nodes: Node[], writer: Writer) => writeLines(nodes, writer).filter(Boolean).join(' ').trim();
+
+export function writeParagraph(nodes: Node[], writer: Writer): string {
+  const { lineBreak, indent } = writer.syntax;
+  let text = writeLines(nodes, writer).join('\n');
+  if (indent) text = text.replace(/^[ \t]+/gm, (space) => indent.repeat(space.replaceAll('\t', '    ').length));
+  return lineBreak ? text.replace(/\n+/g, (newlines) => (newlines.length > 1 ? '\n\n' : lineBreak)) : text;
+}

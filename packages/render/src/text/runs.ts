@@ -1,0 +1,77 @@
+import { isOwnLabel, isWebUrl } from '../parse/urls.ts';
+import { blockTags, type Element, isElement, type Node, textOf } from '../tree.ts';
+import type { Syntax } from './syntax.ts';
+
+export type Format = {
+  href?: string;
+  src?: string;
+  bold?: boolean;
+  italic?: boolean;
+  strike?: boolean;
+  code?: boolean;
+};
+
+/** A stretch of text in one format. Chat markup nests badly, so inline elements are flattened into these. */
+export type Run = { text: string; format: Format };
+
+export type Writer = {
+  syntax: Syntax;
+  /** `labels` leaves out where links and images lead; `none` also removes addresses from the text itself. */
+  links: 'all' | 'labels' | 'none';
+};
+
+const marks: Record<string, 'bold' | 'italic' | 'strike' | 'code'> = {
+  strong: 'bold',
+  em: 'italic',
+  s: 'strike',
+  code: 'code',
+  kbd: 'code',
+};
+
+const formatKeys = ['href', 'src', 'bold', 'italic', 'strike', 'code'] as const;
+
+export const withoutUrls = (text: string) => text.replace(/(?:https?:\/\/|\bwww\.)[!-~]*/gi, '[…]');
+
+/** Flattens `nodes`, keeping only the formats that the writer's syntax has. */
+export function runsOf(nodes: Node[], { syntax, links }: Writer): Run[] {
+  const runs: Run[] = [];
+
+  function add(text: string, format: Format) {
+    const last = runs.at(-1);
+    if (last && !format.src && formatKeys.every((key) => last.format[key] === format[key])) last.text += text;
+    else if (text || format.src) runs.push({ text, format });
+  }
+
+  function addLink(label: Node[], href: string, format: Format) {
+    if (links !== 'all' || format.href) return visit(label, format);
+    const text = label.map(textOf).join('').trim();
+    const shown = text || label.some(isElement) ? label : [href];
+    if (syntax.link && isWebUrl(href)) return visit(shown, { ...format, href });
+    visit(shown, format);
+    if (shown === label && !isOwnLabel(href, text)) add(` (${href})`, format);
+  }
+
+  function addImage({ attributes: { src = '', alt = '' } }: Element, format: Format) {
+    if (!isWebUrl(src)) add(alt, format);
+    else if (syntax.image && links === 'all') add(alt, { ...format, src });
+    else addLink([alt], src, format);
+    if (!alt && !syntax.image && format.href) add(format.href, format);
+  }
+
+  function visit(children: Node[], format: Format) {
+    for (const node of children) {
+      if (!isElement(node)) add(node, format);
+      else if (node.tag === 'br') add('\n', format);
+      else if (node.tag === 'img') addImage(node, format);
+      else if (node.attributes.href) addLink(node.children, node.attributes.href, format);
+      else {
+        const mark = marks[node.tag];
+        if (blockTags.has(node.tag)) add('\n', format);
+        visit(node.children, mark && syntax[mark] ? { ...format, [mark]: true } : format);
+      }
+    }
+  }
+
+  visit(nodes, {});
+  return links === 'none' ? runs.map(({ text, format }) => ({ text: withoutUrls(text), format })) : runs;
+}

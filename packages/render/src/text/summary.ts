@@ -1,0 +1,60 @@
+import { clip, graphemePrefix } from '../limit.ts';
+import { parseBody } from '../parse/parse-body.ts';
+import type { Source } from '../tree.ts';
+import { writeText } from './blocks.ts';
+import type { Writer } from './runs.ts';
+
+const wordsOnly: Writer = { syntax: { rule: '', quote: (text) => text }, links: 'labels' };
+
+/** Callers may pass only this much of a body, so content of this length may stop in the middle of its markup. */
+const EXCERPT_LENGTH = 600;
+
+/** A line that reads the same in every content type, and so needs no parsing. */
+const PLAIN_LINE = /^(?!\d+[.)](?: |$))(?![-+>#=])[^\p{Cc}\s<&*_`~[\\|][^\p{Cc}<&*_`~[\\|]*$/u;
+
+const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+
+const clipTo = (text: string, max: number) => clip(text, { max, unit: 'characters' });
+
+/** Removes or finishes the markup that a cut left open, which would otherwise show as text. */
+function mend({ content, contentType }: Source): string {
+  if (contentType === 'text') return content;
+  const html = content
+    .replace(/<(style|script|title|svg)[\s>][^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)/gi, '')
+    .replace(/<\/?(?:[a-z][a-z\d]*(?:\s+[\w-]*(?:=[^<>]*)?)?)?$/i, '')
+    // An attribute marks these as tags although their end tags were cut off.
+    .replace(/(^|>|\n)<(article|code|form|header|main|section|summary|table)(?=>)/g, '$1<$2 title=""');
+  if (contentType === 'html') return html;
+
+  const text = html.replace(/!?\[([^[\]]*)\]\([^()[\]\s]*$/, '$1').trimEnd();
+  const lastLine = text.slice(text.lastIndexOf('\n') + 1);
+  const unclosed = ['`', '**'].find((marker) => !lastLine.includes('```') && lastLine.split(marker).length % 2 === 0);
+  if (!unclosed) return text;
+  const at = text.lastIndexOf(unclosed);
+  return text.slice(0, at) + text.slice(at + unclosed.length);
+}
+
+/** The readable text at the start of a body. It reads further only while markup leaves too little of it. */
+function openingText({ content, contentType }: Source, isEnough: (text: string) => boolean): string {
+  for (let length = EXCERPT_LENGTH; ; length *= 4) {
+    const start = { content: graphemePrefix(content, length), contentType };
+    const { nodes } = parseBody(content.length < EXCERPT_LENGTH ? start : { content: mend(start), contentType });
+    const text = writeText(nodes, wordsOnly).trim();
+    if (length >= content.length || isEnough(text)) return text;
+  }
+}
+
+/** One line of plain text for an inbox row or a notification. */
+export function preview(source: Source, max = 140): string {
+  return clipTo(oneLine(openingText(source, (text) => oneLine(text).length > 2 * max)), max);
+}
+
+/** The first line that has readable text, without its markers; empty if there is none. */
+export function titleOf(source: Source, max: number): string {
+  const firstLine = (text: string) => text.split(/\r?\n/, 1)[0] ?? '';
+  const written = firstLine(source.content.slice(0, Math.max(EXCERPT_LENGTH, 4 * max)));
+  if (PLAIN_LINE.test(written)) return clipTo(oneLine(written), max);
+
+  const line = firstLine(openingText(source, (text) => text.includes('\n') || text.length > 2 * max));
+  return clipTo(oneLine(source.contentType === 'text' ? line : line.replace(/^(?:(?:•|\d+\.) )+/, '')), max);
+}

@@ -1,0 +1,42 @@
+export type Source = { content: string; contentType: 'markdown' | 'html' | 'text' };
+
+export type Properties = Record<string, string>;
+
+export type Element = { tag: string; attributes: Properties; style: Properties; children: Node[] };
+
+/** Text is decoded and its white space is already collapsed, so every space and newline left in it counts. */
+export type Node = string | Element;
+
+/** A sanitised message body. Only this package looks inside. */
+export type Body = { readonly nodes: Node[] };
+
+export const words = (list: string) => new Set(list.trim().split(/\s+/));
+
+export const blockTags = words(`
+  blockquote caption dd details div dl dt h1 h2 h3 h4 h5 h6 hr li ol p pre summary table tbody td tfoot th thead tr ul`);
+
+export const element = (tag: string, children: Node[] = [], attributes: Properties = {}): Element => ({
+  tag,
+  attributes,
+  style: {},
+  children,
+});
+
+export const isElement = (node: Node) => typeof node !== 'string';
+
+export const isHeading = (tag: string) => /^h[1-6]$/.test(tag);
+
+export const holdsBlock = (node: Node): boolean =>
+  isElement(node) && (blockTags.has(node.tag) || node.children.some(holdsBlock));
+
+export function textOf(node: Node): string {
+  if (!isElement(node)) return node;
+  return node.tag === 'br' ? '\n' : node.children.map(textOf).join('');
+}
+
+/** The cells of a table, row by row. */
+export const rowsOf = (table: Element): Element[][] =>
+  table.children
+    .filter(isElement)
+    .flatMap((group) => (group.tag === 'caption' ? [] : group.children.filter(isElement)))
+    .map((row) => row.children.filter(isElement));
