@@ -1,0 +1,71 @@
+import type { Dispatcher } from 'undici';
+import { type Failure, rejected, retry } from '../outcome.ts';
+import type { Http, HttpReply, HttpRequest } from './http.ts';
+import { networkReason } from './network-reason.ts';
+
+/** Ends a call that must not be made. Its message is the reason that the user sees. */
+export class Refusal extends Error {}
+
+interface ClientOptions {
+  agent: Dispatcher;
+  maxReplyBytes: number;
+  /** Throws a Refusal to stop the call. */
+  checkUrl?: (url: URL) => void;
+}
+
+export function createClient({ agent, maxReplyBytes, checkUrl }: ClientOptions): Http {
+  async function call(request: HttpRequest): Promise<HttpReply> {
+    const url = parseUrl(request.url);
+    checkUrl?.(url);
+    const { type, body } = encodeBody(request);
+    const headers: Record<string, string | undefined> = { 'user-agent': 'Multipush', 'content-type': type };
+    for (const [name, value] of Object.entries(request.headers ?? {})) headers[name.toLowerCase()] = value;
+
+    const { method = 'POST', signal } = request;
+    const path = url.pathname + url.search;
+    const reply = await agent.request({ origin: url.origin, path, method, headers, body, signal });
+    const status = reply.statusCode;
+    const text = await readStart(reply.body, maxReplyBytes);
+    return { kind: 'answered', status, ok: status >= 200 && status < 300, headers: reply.headers, text };
+  }
+
+  return {
+    request: (request) => call(request).catch((error: unknown) => failureOf(error, request.signal)),
+    close: () => agent.destroy(),
+  };
+}
+
+function parseUrl(address: string | URL) {
+  const url = typeof address === 'string' ? URL.parse(address) : address;
+  if (url?.protocol !== 'https:' && url?.protocol !== 'http:') {
+    throw new Refusal('The address must be an http:// or https:// URL');
+  }
+  if (url.username || url.password) throw new Refusal('The address must not hold a user name or password');
+  return url;
+}
+
+function encodeBody({ json, body }: HttpRequest) {
+  if (json !== undefined) return { type: 'application/json', body: JSON.stringify(json) };
+  if (body instanceof URLSearchParams) return { type: 'application/x-www-form-urlencoded', body: body.toString() };
+  return { type: undefined, body };
+}
+
+async function readStart(body: AsyncIterable<Buffer>, maxBytes: number) {
+  const chunks: Buffer[] = [];
+  let size = 0;
+  try {
+    for await (const chunk of body) {
+      chunks.push(chunk);
+      size += chunk.length;
+      if (size >= maxBytes) break;
+    }
+  } catch {
+    // The status stands even if the body breaks off: a receiver that said 200 must not get the message again.
+  }
+  return Buffer.concat(chunks).toString('utf8', 0, maxBytes);
+}
+
+function failureOf(error: unknown, signal: AbortSignal): Failure {
+  if (error instanceof Refusal) return rejected(error.message);
+  return retry(networkReason(error, signal));
+}

@@ -1,0 +1,8 @@
+import { Agent } from 'undici';
+import { createClient } from './client.ts';
+import type { Http } from './http.ts';
+
+const MAX_REPLY_BYTES = 1024 * 1024;
+
+/** The client for addresses that the operator sets. A call waits until its signal aborts, so long polls fit. */
+export const createProviderHttp = (): Http => createClient({ agent: new Agent(), maxReplyBytes: MAX_REPLY_BYTES });

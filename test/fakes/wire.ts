@@ -1,0 +1,93 @@
+import { once } from 'node:events';
+import { createServer, type IncomingHttpHeaders, type IncomingMessage, type ServerResponse } from 'node:http';
+import { createServer as createHttp2Server, type Http2ServerRequest, type Http2ServerResponse } from 'node:http2';
+import type { AddressInfo, Server, Socket } from 'node:net';
+import { pipeline, Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+export interface Call {
+  method: string;
+  url: URL;
+  headers: IncomingHttpHeaders;
+  raw: Buffer;
+  text: string;
+  json: () => any;
+}
+
+export interface Reply {
+  /** 200 unless given. */
+  status?: number;
+  headers?: Record<string, string>;
+  json?: unknown;
+  text?: string;
+}
+
+export type Misbehaviour = 'hang' | 'reset' | 'garbage' | 'endless' | 'error';
+export type Wire = Awaited<ReturnType<typeof startWire>>;
+
+type Request = IncomingMessage | Http2ServerRequest;
+type Response = ServerResponse | Http2ServerResponse;
+
+/** A loopback server that records each call and answers it with `handle`. A handler that throws answers 500. */
+export async function startWire(handle: (call: Call) => Reply | Promise<Reply>, { http2 = false } = {}) {
+  const calls: Call[] = [];
+  const cannedReplies: Reply[] = [];
+  const sockets = new Set<Socket>();
+  let misbehaviour: Misbehaviour | undefined;
+
+  async function serve(request: Request, response: Response) {
+    const raw = await buffer(request);
+    const text = raw.toString();
+    const { method = 'GET', headers } = request;
+    const call = { method, url: new URL(url + request.url), headers, raw, text, json: () => JSON.parse(text) };
+    calls.push(call);
+    if (misbehaviour) misbehaviours[misbehaviour](response);
+    else answer(response, cannedReplies.shift() ?? (await handle(call)));
+  }
+
+  function onRequest(request: Request, response: Response) {
+    serve(request, response).catch((error) => answer(response, { status: 500, text: `The fake failed: ${error}` }));
+  }
+
+  const server: Server = http2 ? createHttp2Server(onRequest) : createServer(onRequest);
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url: string = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+
+  return {
+    url,
+    calls,
+    /** The next call gets this reply and never reaches the handler. */
+    answerOnce: (reply: Reply) => void cannedReplies.push(reply),
+    /** Applies to every call until it is called with undefined. */
+    misbehave: (mode: Misbehaviour | undefined) => void (misbehaviour = mode),
+    close: async () => {
+      const closed = new Promise((resolve) => server.close(resolve));
+      for (const socket of sockets) socket.destroy();
+      await closed;
+    },
+  };
+}
+
+function answer(response: Response, { status = 200, headers, json, text = '' }: Reply) {
+  response.statusCode = status;
+  if (json !== undefined) response.setHeader('content-type', 'application/json');
+  for (const [name, value] of Object.entries(headers ?? {})) response.setHeader(name, value);
+  response.end(json === undefined ? text : JSON.stringify(json));
+}
+
+function* endlessBody() {
+  const chunk = Buffer.alloc(16 * 1024, 'x');
+  for (;;) yield chunk;
+}
+
+const misbehaviours: Record<Misbehaviour, (response: Response) => void> = {
+  hang: () => {},
+  reset: (response) => response.destroy(new Error('reset')),
+  garbage: (response) => answer(response, { text: '<html>\u0000\u001b[31m{"unfinished":' }),
+  endless: (response) => pipeline(Readable.from(endlessBody()), response, () => {}),
+  error: (response) => answer(response, { status: 500, text: 'Internal Server Error' }),
+};
