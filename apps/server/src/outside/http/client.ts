@@ -50,7 +50,7 @@ function encodeBody({ json, body }: HttpRequest) {
   return { type: undefined, body };
 }
 
-async function readStart(body: AsyncIterable<Buffer>, maxBytes: number) {
+export async function readStart(body: AsyncIterable<Buffer>, maxBytes: number) {
   const chunks: Buffer[] = [];
   let size = 0;
   try {

@@ -1,6 +1,13 @@
 import { Agent } from 'undici';
+import type { Clock } from '../clock.ts';
 import { createClient } from './client.ts';
 import type { Http } from './http.ts';
+
+/** What a sender needs to call its provider. */
+export interface ProviderAccess {
+  providerHttp: Http;
+  clock: Clock;
+}
 
 const MAX_REPLY_BYTES = 1024 * 1024;
 

@@ -1,6 +1,8 @@
 import { singleLine } from '@multipush/contract/text';
+import { clip } from '@multipush/render';
 import type { z } from 'zod';
 import { HOUR, SECOND } from '../clock.ts';
+import { retry } from '../outcome.ts';
 import type { HttpReply } from './http.ts';
 
 const LONGEST_WAIT = HOUR;
@@ -26,11 +28,16 @@ export function retryAfterMs(reply: Pick<HttpReply, 'headers'>, now: number) {
   return ms > 0 ? Math.min(Math.ceil(ms), LONGEST_WAIT) : undefined;
 }
 
-/** A provider's own words as one short line. URLs are left out, since they may echo a secret. */
-export function providerText(text: string | undefined) {
-  const line = singleLine((text ?? '').replace(/https?:\/\/\S+/gi, '[link]').replaceAll('\uFFFD', ''));
-  const characters = Array.from(line.slice(0, 2 * LONGEST_PROVIDER_TEXT + 1));
-  return characters.length > LONGEST_PROVIDER_TEXT
-    ? `${characters.slice(0, LONGEST_PROVIDER_TEXT - 1).join('')}…`
-    : line;
+/** A provider's own words as one short line, without the secrets or URLs that they may echo. */
+export function providerText(text: string | undefined, secrets: string[] = []) {
+  const masked = secrets.filter(Boolean).reduce((rest, secret) => rest.replaceAll(secret, '[hidden]'), text ?? '');
+  const line = singleLine(masked.replace(/https?:\/\/\S+/gi, '[link]').replaceAll('\uFFFD', ''));
+  return clip(line, { max: LONGEST_PROVIDER_TEXT, unit: 'characters' });
 }
+
+/** For a reply that is not in the provider's format, such as a gateway's error page. */
+export const unusableReply = (provider: string, reply: HttpReply, now: number) =>
+  retry(`${provider} gave no usable answer (HTTP ${reply.status})`, retryAfterMs(reply, now));
+
+/** Whether the status alone says that the same call may succeed later. */
+export const isTemporary = ({ status }: HttpReply) => status === 429 || status >= 500;

@@ -1,0 +1,39 @@
+import { createTransport } from 'nodemailer';
+import { delivered, rejected } from '../outcome.ts';
+import type { EmailSender } from './email-sender.ts';
+import { type EmailSettings, isMailbox } from './settings.ts';
+import { smtpFailure } from './smtp-failure.ts';
+
+export function connectEmail({ SMTP_URL: server, MAIL_FROM: from }: EmailSettings): EmailSender | undefined {
+  if (!server || !from) return undefined;
+  const domain = from.address.split('@')[1];
+
+  const openPool = (maxConnections: number) =>
+    createTransport({
+      ...server,
+      pool: true,
+      maxConnections,
+      // Retrying is the worker's job, so that every attempt is recorded.
+      maxRequeues: 0,
+      disableFileAccess: true,
+      disableUrlAccess: true,
+    });
+  const pools = { code: openPool(2), notice: openPool(5) };
+
+  return {
+    async send({ kind, to, subject, text, html, id }, signal) {
+      if (!isMailbox(to)) return rejected('The email address is not valid');
+      // Auto-Submitted keeps out-of-office replies away.
+      const headers = { 'Auto-Submitted': 'auto-generated' };
+      try {
+        await pools[kind].sendMail({ from, to, subject, text, html, headers, messageId: `<${id}@${domain}>`, signal });
+        return delivered;
+      } catch (error) {
+        return smtpFailure(error, signal, server.auth ? [server.auth.pass] : []);
+      }
+    },
+    close() {
+      for (const pool of Object.values(pools)) pool.close();
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import type { Priority } from '@multipush/contract/message';
+import { SignJWT } from 'jose';
+import { z } from 'zod';
+import { type Clock, currentDate, MINUTE, SECOND } from '../clock.ts';
+import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
+import { gone, rejected, retry } from '../outcome.ts';
+import { apnsConnection } from './apns-connection.ts';
+import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
+import type { PushDevice } from './push-sender.ts';
+import type { PushSettings } from './settings.ts';
+import { tokenCache } from './token-cache.ts';
+
+const MAX_BYTES = 4096;
+/** Apple wants a new token no sooner than 20 minutes and no later than 60. */
+const TOKEN_LIFE = 45 * MINUTE;
+
+const LEVELS: Record<Priority, { priority: number; interruption: string; sound?: string }> = {
+  low: { priority: 5, interruption: 'passive' },
+  normal: { priority: 10, interruption: 'active', sound: 'default' },
+  high: { priority: 10, interruption: 'time-sensitive', sound: 'default' },
+  urgent: { priority: 10, interruption: 'time-sensitive', sound: 'default' },
+};
+
+const Refused = z.object({ reason: z.string(), timestamp: z.number().optional() });
+
+export function apns(settings: PushSettings, clock: Clock): ProviderSender | undefined {
+  const { APNS_KEY: key, APNS_KEY_ID: kid, APNS_TEAM_ID: iss, APNS_BUNDLE_ID: topic } = settings;
+  if (!key || !topic) return undefined;
+  const connections = {
+    production: apnsConnection(settings.APNS_URL),
+    sandbox: apnsConnection(settings.APNS_SANDBOX_URL),
+  };
+  const tokens = tokenCache(clock, async () => {
+    const jwt = new SignJWT({ iss }).setProtectedHeader({ alg: 'ES256', kid }).setIssuedAt(currentDate(clock));
+    return { kind: 'token', value: await jwt.sign(key), renewAt: clock.now() + TOKEN_LIFE };
+  });
+
+  return {
+    async send(device, payload, { priority, badge, signal }) {
+      const token = await tokens.get(signal);
+      if (token.kind !== 'token') return token;
+      const level = LEVELS[priority];
+      const headers = {
+        authorization: `bearer ${token.value}`,
+        'apns-topic': topic,
+        'apns-push-type': 'alert',
+        'apns-priority': level.priority,
+        'apns-expiration': Math.floor(clock.now() / SECOND) + TTL_SECONDS,
+        'apns-collapse-id': payload.messageId,
+      };
+      const notification = fitPayload(payload, MAX_BYTES, (alert) => ({
+        aps: { alert, badge, sound: level.sound, 'interruption-level': level.interruption },
+        // expo-notifications hands the app this object and nothing else.
+        body: { messageId: payload.messageId },
+      }));
+      const connection = connections[device.environment];
+      const path = `/3/device/${encodeURIComponent(device.token)}`;
+      const reply = await connection.post({ path, headers, body: JSON.stringify(notification), signal });
+      if (reply.kind !== 'answered') return reply;
+
+      const id = reply.headers['apns-id'];
+      if (reply.ok && typeof id === 'string') return { kind: 'delivered', providerMessageId: id };
+      const refused = readJson(reply, Refused);
+      if (!refused) return unusableReply('APNs', reply, clock.now());
+
+      const reason = providerText(refused.reason, [token.value, device.token]);
+      if (reason === 'ExpiredProviderToken') tokens.forget(token);
+      else if (reason === 'UnrelatedKeyIdInToken' || reason === 'IdleTimeout') connection.close();
+      else if (!isTemporary(reply)) return lastingFailure({ ...refused, reason }, device);
+      return retry(`APNs cannot take the push now: ${reason}`);
+    },
+    close() {
+      for (const connection of Object.values(connections)) connection.close();
+    },
+  };
+}
+
+function lastingFailure({ reason, timestamp = Infinity }: z.infer<typeof Refused>, device: PushDevice) {
+  if (reason === 'BadDeviceToken') return gone(`APNs does not know this device in ${device.environment}: ${reason}`);
+  if (reason !== 'Unregistered' && reason !== 'ExpiredToken') {
+    return rejected(`APNs refused the push: ${reason}. Check this server's APNS settings`);
+  }
+  if (device.registeredAt.getTime() > timestamp) return retry("APNs has not yet seen this device's new registration");
+  return gone(`APNs no longer knows this device: ${reason}`);
+}

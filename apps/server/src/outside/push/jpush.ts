@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { MINUTE } from '../clock.ts';
+import { basicAuth } from '../http/basic-auth.ts';
+import type { ProviderAccess } from '../http/provider-http.ts';
+import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
+import { gone, rejected, retry } from '../outcome.ts';
+import { ANDROID_CHANNEL, fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
+import type { PushSettings } from './settings.ts';
+
+const MAX_BYTES = 4000;
+const NO_SUCH_DEVICE = 1011;
+/** The default class is marketing, which phone makers ration and silence. */
+const SYSTEM_MESSAGE = 1;
+const LEVELS = { low: -1, normal: 1, high: 2, urgent: 2 };
+
+const Accepted = z.object({ msg_id: z.union([z.string(), z.number()]) });
+const Refused = z.object({ error: z.object({ code: z.number(), message: z.string().default('') }) });
+
+export function jpush(settings: PushSettings, { providerHttp, clock }: ProviderAccess): ProviderSender | undefined {
+  const { JPUSH_APP_KEY: appKey, JPUSH_MASTER_SECRET: secret, JPUSH_GENERIC_TEXT: genericText } = settings;
+  if (!appKey || !secret) return undefined;
+  const url = `${settings.JPUSH_URL}/v3/push`;
+  const headers = { authorization: basicAuth(appKey, secret) };
+
+  return {
+    async send(device, { messageId, ...own }, { priority, signal }) {
+      // JPush shows nothing for an empty alert.
+      const alert = genericText ? { title: 'Multipush', body: genericText } : { ...own, body: own.body || own.title };
+      const notification = fitPayload(alert, MAX_BYTES, ({ title, body }) => ({
+        android: {
+          title,
+          alert: body,
+          channel_id: ANDROID_CHANNEL,
+          priority: LEVELS[priority],
+          extras: { messageId },
+          intent: { url: `multipush://message/${messageId}` },
+        },
+      }));
+      const json = {
+        platform: ['android'],
+        audience: { registration_id: [device.token] },
+        notification,
+        options: {
+          time_to_live: TTL_SECONDS,
+          classification: SYSTEM_MESSAGE,
+          third_party_channel: settings.JPUSH_VENDOR_CHANNELS,
+        },
+      };
+      const reply = await providerHttp.request({ url, headers, json, signal });
+      if (reply.kind !== 'answered') return reply;
+
+      const accepted = reply.ok && readJson(reply, Accepted);
+      if (accepted) return { kind: 'delivered', providerMessageId: String(accepted.msg_id) };
+      const error = readJson(reply, Refused)?.error;
+      if (!error) return unusableReply('JPush', reply, clock.now());
+
+      if (error.code === NO_SUCH_DEVICE) return gone(`JPush no longer knows this device: ${error.code}`);
+      const reason = `JPush refused the push: ${providerText(`${error.code} ${error.message}`, [secret, device.token])}`;
+      // Its quota is counted by the minute.
+      return isTemporary(reply) ? retry(reason, reply.status === 429 ? MINUTE : undefined) : rejected(reason);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { Clock } from '../clock.ts';
+import type { Failure } from '../outcome.ts';
+
+interface Token {
+  kind: 'token';
+  value: string;
+  renewAt: number;
+}
+
+/** Keeps a provider's access token until it is due. Sends that find none share one renewal. */
+export function tokenCache(clock: Clock, issue: (signal: AbortSignal) => Promise<Token | Failure>) {
+  let current: Token | undefined;
+  let renewal: Promise<Token | Failure> | undefined;
+
+  async function renew(signal: AbortSignal) {
+    const issued = await issue(signal);
+    if (issued.kind === 'token') current = issued;
+    return issued;
+  }
+
+  return {
+    async get(signal: AbortSignal) {
+      if (current && clock.now() < current.renewAt) return current;
+      renewal ??= renew(signal).finally(() => (renewal = undefined));
+      return renewal;
+    },
+    /** A late refusal of an old token leaves its successor alone. */
+    forget(refused: Token) {
+      if (current === refused) current = undefined;
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { MINUTE } from '../clock.ts';
+import type { ProviderAccess } from '../http/provider-http.ts';
+import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
+import { rejected, retry } from '../outcome.ts';
+import type { SmsSettings } from './settings.ts';
+import { signAliyun } from './signatures.ts';
+import { templateSender } from './templates.ts';
+
+const SERVICES = {
+  sms: { url: 'https://dysmsapi.aliyuncs.com', action: 'SendSms', numberParam: 'PhoneNumbers' },
+  verification: { url: 'https://dypnsapi.aliyuncs.com', action: 'SendSmsVerifyCode', numberParam: 'PhoneNumber' },
+};
+
+const Receipt = z.object({ BizId: z.string().optional() });
+const Answer = Receipt.extend({ Code: z.string(), Message: z.string().catch(''), Model: Receipt.nullish() });
+
+const THROTTLED = /^Throttling|BUSINESS_LIMIT_CONTROL$|FREQUENCY_FAIL$/i;
+/** One code covers the limits of a minute, an hour and a day. The last two outlast our retries. */
+const LONG_LIMIT = /小时级|天级/;
+
+export function aliyunSms(settings: SmsSettings, { providerHttp, clock }: ProviderAccess) {
+  const { ALIYUN_SMS_ACCESS_KEY_ID: id, ALIYUN_SMS_ACCESS_KEY_SECRET: secret, ALIYUN_SMS_SERVICE: service } = settings;
+  if (!id || !secret) return undefined;
+  const { action, numberParam } = SERVICES[service];
+  const url = settings.ALIYUN_SMS_URL ?? SERVICES[service].url;
+  const { host } = new URL(url);
+
+  return templateSender(settings, async ({ to, signName, templateId, variables, secrets }, signal) => {
+    if (service === 'verification' && !to.startsWith('+86')) {
+      return rejected('This server can send SMS only to mainland China numbers');
+    }
+    const params = {
+      [numberParam]: to.replace(/^\+(86)?/, ''),
+      SignName: signName,
+      TemplateCode: templateId,
+      ...(variables.length > 0 && { TemplateParam: JSON.stringify(Object.fromEntries(variables)) }),
+    };
+    const signed = signAliyun({ id, secret }, { host, action, params, now: clock.now(), nonce: randomUUID() });
+    const headers = { ...signed.headers, accept: 'application/json' };
+    const reply = await providerHttp.request({ url: `${url}/?${signed.query}`, headers, signal });
+    if (reply.kind !== 'answered') return reply;
+
+    const answer = readJson(reply, Answer);
+    if (!answer) return unusableReply('Aliyun', reply, clock.now());
+    const { Code: code, Message: message } = answer;
+    if (code === 'OK') return { kind: 'delivered', providerMessageId: answer.BizId ?? answer.Model?.BizId };
+
+    // The service refuses with HTTP 200. Other statuses come from the gateway, whose words quote the whole request.
+    const words = providerText(reply.ok ? `${code} ${message}` : code, [id, secret, ...secrets]);
+    const reason = `Aliyun refused the SMS: ${words}`;
+    if (THROTTLED.test(code)) return LONG_LIMIT.test(message) ? rejected(reason) : retry(reason, MINUTE);
+    return code === 'isp.SYSTEM_ERROR' || isTemporary(reply) ? retry(reason) : rejected(reason);
+  });
+}
