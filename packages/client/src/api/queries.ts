@@ -1,0 +1,57 @@
+import type { LiveSubject } from '@multipush/contract/live';
+import type { ReplyOf, Route } from '@multipush/contract/route';
+import {
+  useMutation,
+  type UseMutationOptions,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import type { Request, RequestAnd } from './api.ts';
+import { useApi } from './context.ts';
+import type { CallOptions } from './transport.ts';
+
+/** Starts every query key, so that a live event about the subject refreshes the query. */
+export type Subject = LiveSubject | 'inbox' | 'server';
+
+export const queryKeyOf = (subject: Subject, route: Route, request: object = {}) => [subject, route.path, request];
+
+type QueryOptions<R extends Route, Data> = Omit<UseQueryOptions<ReplyOf<R>, Error, Data>, 'queryKey' | 'queryFn'>;
+
+export function useRouteQuery<R extends Route, Data = ReplyOf<R>>(
+  subject: Subject,
+  route: R,
+  request: Request<R>,
+  options?: QueryOptions<R, Data>,
+) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeyOf(subject, route, request),
+    queryFn: ({ signal }) => api.call(route, ...([request, { signal }] as RequestAnd<R, CallOptions>)),
+    ...options,
+  });
+}
+
+type Variables<R extends Route> = object extends Request<R> ? Request<R> | void : Request<R>;
+
+interface MutationOptions<R extends Route>
+  extends Omit<UseMutationOptions<ReplyOf<R>, Error, Variables<R>>, 'mutationFn'>, Pick<CallOptions, 'timeoutMs'> {
+  /** Their queries are refreshed before the mutation counts as done, so no list lags behind a save. */
+  refreshes?: Subject[];
+}
+
+export function useRouteMutation<R extends Route>(
+  route: R,
+  { refreshes = [], timeoutMs, ...options }: MutationOptions<R> = {},
+) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(request: Variables<R>): Promise<ReplyOf<R>> {
+      const reply = await api.call(route, ...([request, { timeoutMs }] as RequestAnd<R, CallOptions>));
+      await Promise.all(refreshes.map((subject) => queryClient.invalidateQueries({ queryKey: [subject] })));
+      return reply;
+    },
+    ...options,
+  });
+}

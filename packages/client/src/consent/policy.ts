@@ -1,0 +1,60 @@
+import type { Localized } from '@multipush/contract/text';
+
+interface Policy {
+  title: Localized;
+  summary: Localized;
+  sections: { heading: Localized; text: Localized }[];
+}
+
+/** Whoever changes what the product collects, keeps or shares changes this too. */
+export const privacyPolicy: Policy = {
+  title: { en: 'Privacy policy', zh: '隐私政策' },
+  summary: {
+    en: 'Multipush brings messages from your scripts and services to you. Nothing is collected until you agree.',
+    zh: 'Multipush 把脚本和服务发出的消息送到你手上。在你同意之前，不会收集任何信息。',
+  },
+  sections: [
+    {
+      heading: { en: 'Who holds your data', zh: '谁保管你的数据' },
+      text: {
+        en: 'The operator of the server that you sign in to, who may be you or your employer. The operator can read what is stored there, messages included. Multipush has no advertising and sells nothing about you.',
+        zh: '你所登录服务器的运营者，可能是你本人或你所在的单位。运营者可以读取服务器上保存的内容，包括消息。Multipush 没有广告，也不会出售你的任何信息。',
+      },
+    },
+    {
+      heading: { en: 'What the server keeps', zh: '服务器保存什么' },
+      text: {
+        en: 'The email address, phone number, Apple or WeChat identifier that you sign in with; your language, time zone and time of consent; each device’s name, push token and last use; your messages, when you read them and how their deliveries went; and your tokens, channels, alert settings, topics, subscriptions and reports. Your IP address is used to limit abuse. Send tokens and channel secrets are stored encrypted.',
+        zh: '你用于登录的邮箱、手机号、Apple 或微信标识；语言、时区和同意时间；每台设备的名称、推送标识和最近使用时间；你的消息及其阅读时间和投递结果；以及你的令牌、渠道、告警设置、主题、订阅和举报。IP 地址用于防止滥用。发送令牌和渠道密钥均加密保存。',
+      },
+    },
+    {
+      heading: { en: 'Who else receives it', zh: '还有谁会收到' },
+      text: {
+        en: 'A message goes to the channels that its sender names, such as WeChat, email or a webhook. One that is too long for a channel comes with a link to the whole text, which anyone who has the link can open for 30 days. A notification’s title and first lines pass through Apple, Google, JPush or your browser’s push service. Reviewers see public topics and whatever is reported. Images and links in a message load from their own sites, which see your IP address.',
+        zh: '消息会发往发送者指定的渠道，例如微信、邮件或 Webhook。超出渠道长度的消息会附带全文链接，持有链接的人在 30 天内均可打开。通知的标题和开头几行会经过 Apple、Google、极光推送或浏览器的推送服务。审核人员可以看到公开主题和被举报的内容。消息中的图片和链接从各自的网站加载，这些网站能看到你的 IP 地址。',
+      },
+    },
+    {
+      heading: { en: 'On this device', zh: '在这台设备上' },
+      text: {
+        en: 'The app keeps your sign-in and your latest 1,000 messages, so that you can read offline; signing out erases them. It asks before it shows notifications or uses the camera. The camera only reads sign-in QR codes, on the device. The phone app does that with Google’s ML Kit, which may send Google diagnostics, but never the picture.',
+        zh: '应用会保存登录状态和最近 1,000 条消息以便离线阅读，退出登录时即清除。显示通知或使用相机前会先征求你的同意。相机仅用于在本机识别登录二维码；手机应用使用 Google ML Kit 识别，它可能向 Google 发送诊断信息，但不会发送图像。',
+      },
+    },
+    {
+      heading: { en: 'Crash reports', zh: '崩溃报告' },
+      text: {
+        en: 'If the operator has set up Sentry, crashes and server errors are reported there, with the device model and app version. Reports hold no message text, token or address.',
+        zh: '如果运营者配置了 Sentry，崩溃和服务器错误会连同设备型号、应用版本一起上报。报告不包含消息内容、令牌或联系方式。',
+      },
+    },
+    {
+      heading: { en: 'Your choices', zh: '你的权利' },
+      text: {
+        en: 'You can delete messages, and remove devices, channels and sign-in methods, at any time. To withdraw your consent, delete your account under Account: its tokens and devices stop working at once, and its data is erased after 7 days. For anything else, ask the operator.',
+        zh: '你可以随时删除消息，移除设备、渠道和登录方式。如需撤回同意，请在“账号”中注销账号：令牌和设备会立即失效，数据将在 7 天后清除。其他事宜请联系运营者。',
+      },
+    },
+  ],
+};

@@ -1,0 +1,118 @@
+import type { FailureCode } from '../api/api-error.ts';
+
+/** What went wrong and what to do next. A newer server may know codes that this table does not. */
+export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: string]>> = {
+  network: ["Can't reach the server. Check your connection and try again.", '无法连接服务器，请检查网络后重试。'],
+  timeout: ['The server is taking too long. Try again.', '服务器响应超时，请重试。'],
+
+  invalid_request: ['Something you entered is not valid. Check it and try again.', '填写的内容有误，请检查后重试。'],
+  invalid_json: ['The request was damaged on its way. Try again.', '请求内容已损坏，请重试。'],
+  invalid_encoding: ['The text is not UTF-8. Retype it and try again.', '文本不是 UTF-8 编码，请重新输入。'],
+  not_signed_in: ['Your sign-in has ended. Sign in again.', '登录已失效，请重新登录。'],
+  forbidden: ["This account can't do that. Ask the server's operator.", '此账号无权操作，请联系服务器管理员。'],
+  not_found: [
+    "This server doesn't offer that. Ask its operator to update it.",
+    '服务器不支持此功能，请联系管理员升级。',
+  ],
+  request_too_large: ['That is too large to send. Shorten it.', '内容过大，请缩短后重试。'],
+  unsupported_media_type: ["The server couldn't read the request. Update the app.", '服务器无法读取请求，请更新应用。'],
+  internal_error: ['Something went wrong on the server. Try again.', '服务器出错了，请重试。'],
+  unavailable: ['The server is busy or restarting. Try again shortly.', '服务器繁忙或正在重启，请稍后重试。'],
+
+  invalid_address: [
+    'Enter an email address, or a phone number with its country code.',
+    '请输入邮箱，或带国家区号的手机号。',
+  ],
+  method_unavailable: ["This server isn't set up for that method. Use another.", '此服务器未开通该方式，请换一种。'],
+  country_not_allowed: [
+    'This server sends no SMS to that country. Use email instead.',
+    '此服务器不向该地区发送短信，请改用邮箱。',
+  ],
+  wrong_code: [
+    'That code is wrong or has expired. Check it, or get a new one.',
+    '验证码错误或已过期，请核对或重新获取。',
+  ],
+  proof_refused: ["The provider didn't confirm this sign-in. Try again.", '第三方未确认此次登录，请重试。'],
+  sign_up_closed: [
+    "This server isn't taking new accounts. Ask its operator for a sign-in code.",
+    '此服务器未开放注册，请向管理员索取登录验证码。',
+  ],
+  account_disabled: ["This account is disabled. Ask the server's operator.", '此账号已被停用，请联系服务器管理员。'],
+  method_not_found: ['That sign-in method has already been removed.', '该登录方式已被移除。'],
+  device_not_found: ['That device has already been removed.', '该设备已被移除。'],
+  account_deleting: [
+    'This account is being deleted. Cancel the deletion to use it.',
+    '此账号正在注销，撤销注销后才能使用。',
+  ],
+  method_taken: [
+    'Another account signs in this way. Remove it there first.',
+    '该登录方式已绑定其他账号，请先在那个账号解绑。',
+  ],
+  last_method: ['Keep at least one sign-in method. Add another first.', '至少要保留一种登录方式，请先添加其他方式。'],
+  qr_expired: ['QR expired, refresh on the web page', '二维码已过期，请在网页上刷新'],
+  code_too_soon: [
+    'A code was just sent. Wait a minute before asking for another.',
+    '验证码刚刚已发送，请一分钟后再获取。',
+  ],
+  too_many_codes: ['Too many codes were requested. Try again later.', '获取验证码过于频繁，请稍后再试。'],
+  sign_in_locked: [
+    'Too many wrong codes. Sign-in is locked for 15 minutes.',
+    '验证码错误次数过多，登录已锁定 15 分钟。',
+  ],
+  code_not_sent: ["The code couldn't be sent. Check the address and try again.", '验证码发送失败，请检查地址后重试。'],
+  provider_unreachable: ["Can't reach sign-in, try again", '无法连接登录服务，请重试'],
+
+  empty_message: ['Enter a title or a body.', '请填写标题或正文。'],
+  unknown_channel: ['This server has no such channel. Choose another.', '此服务器没有该渠道，请换一个。'],
+  invalid_token: ['That token is wrong or revoked. Use a current one.', '令牌错误或已吊销，请使用有效的令牌。'],
+  token_not_found: ['That token has been revoked. Choose another.', '该令牌已被吊销，请换一个。'],
+  message_not_found: [
+    'This message has been deleted, or belongs to another account.',
+    '这条消息已被删除，或属于其他账号。',
+  ],
+  delivery_not_found: ['That delivery no longer exists. Send the message again.', '该投递记录已不存在，请重新发送。'],
+  delivery_not_failed: ['That delivery is already being retried, or has arrived.', '该投递已在重试或已送达。'],
+  idempotency_conflict: ['That key was used for another message. Use a new one.', '该幂等键已用于其他消息，请换一个。'],
+  too_many_tokens: ['An account can have 20 tokens. Revoke one first.', '每个账号最多 20 个令牌，请先吊销一个。'],
+  cursor_expired: ['The inbox is out of date. Refresh it.', '收件箱数据已过期，请刷新。'],
+  content_too_long: ['The body is over 50,000 characters. Shorten it.', '正文超过 50,000 个字符，请缩短。'],
+  rate_limited: ['This token is sending too fast. Wait a minute.', '此令牌发送过于频繁，请一分钟后再试。'],
+
+  channel_unavailable: [
+    "This server isn't set up for that channel. Ask its operator.",
+    '此服务器未开通该渠道，请联系管理员。',
+  ],
+  instance_not_found: [
+    'That instance has been deleted. Add it again if you need it.',
+    '该实例已被删除，如有需要请重新添加。',
+  ],
+  binding_not_found: ['This binding has ended. Start it again.', '此次绑定已结束，请重新开始。'],
+  instance_code_taken: [
+    'Another instance of this type has that code. Choose another.',
+    '同类型的其他实例已使用该编码，请换一个。',
+  ],
+  too_many_instances: [
+    'An account can have 100 instances. Delete one first.',
+    '每个账号最多 100 个实例，请先删除一个。',
+  ],
+  too_many_tests: ['Too many tests. Wait a moment.', '测试过于频繁，请稍后再试。'],
+  binding_failed: ["The provider couldn't start the binding. Try again.", '服务商未能开始绑定，请重试。'],
+
+  topic_not_found: ['This topic is no longer available.', '该主题已不存在或不可见。'],
+  invite_not_found: ['No topic has this invite code. Check it with the owner.', '邀请码无效，请向主题创建者核对。'],
+  post_not_found: ['This post has been removed.', '该内容已被移除。'],
+  report_not_found: ['This report has already been handled.', '该举报已被处理。'],
+  topic_not_approved: ['This topic can broadcast once it is approved.', '主题通过审核后才能群发。'],
+  topic_suspended: ["This topic is suspended. Ask the server's operator.", '该主题已被暂停，请联系服务器管理员。'],
+  topic_changed: ['The topic has changed since it was loaded. Look at it again.', '主题内容已有变动，请重新查看。'],
+  post_already_sent: ['This post has already gone out.', '该内容已经发出。'],
+  already_reported: ['You have already reported this. A reviewer will look at it.', '你已举报过，审核人员会尽快处理。'],
+  too_many_topics: ['You own as many topics as an account may. Delete one first.', '主题数量已达上限，请先删除一个。'],
+  too_many_posts: ['This topic is posting too often. Try again later.', '该主题群发过于频繁，请稍后再试。'],
+
+  heartbeat_not_found: ['That heartbeat has been deleted.', '该心跳监控已被删除。'],
+  too_many_heartbeats: [
+    'You have as many heartbeats as an account may. Delete one first.',
+    '心跳监控数量已达上限，请先删除一个。',
+  ],
+};

@@ -1,0 +1,57 @@
+import { type InboxFilter, listMessages } from '@multipush/contract/inbox';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useApi } from '../api/context.ts';
+import { queryKeyOf } from '../api/queries.ts';
+import { useDebounced } from '../forms/use-debounced.ts';
+import { useInbox } from './context.ts';
+import { isNarrowed, matching } from './filter.ts';
+import { withWrites } from './writes.ts';
+
+/** Pages of what lies beyond the synced copy. The first one starts wherever that copy ends by then. */
+function useOlderMessages(filter: InboxFilter, enabled: boolean) {
+  const api = useApi();
+  const { store } = useInbox();
+  return useInfiniteQuery({
+    enabled,
+    queryKey: queryKeyOf('inbox', listMessages, filter),
+    queryFn({ pageParam, signal }) {
+      const before = pageParam || store.getState().replica?.items.at(-1)?.id;
+      return api.call(listMessages, { query: { ...filter, before } }, { signal });
+    },
+    initialPageParam: '',
+    getNextPageParam: ({ items, hasMore }) => (hasMore ? items.at(-1)?.id : undefined),
+    gcTime: 0,
+  });
+}
+
+/** The synced copy answers at once, also offline. The server adds older messages to a search or a long scroll. */
+export function useInboxList({ filter, search = '', tokenId }: InboxFilter) {
+  const inbox = useInbox();
+  const { items, replica, pending, settled, error } = useStore(inbox.store);
+  const [hasReachedEnd, setReachedEnd] = useState(false);
+  const floor = replica?.floor ?? 0;
+
+  const asked = { filter, tokenId, search: useDebounced(search.trim()) || undefined };
+  const wantsOlder = floor > 0 && (hasReachedEnd || isNarrowed(asked));
+  const older = useOlderMessages(asked, wantsOlder);
+  const isTyping = (asked.search ?? '') !== search.trim();
+
+  const data = useMemo(() => {
+    const beyond = older.data?.pages.flatMap((page) => page.items).filter(({ seq }) => seq < floor) ?? [];
+    return items?.concat(withWrites(beyond, [...settled, ...pending])).filter(matching({ filter, search, tokenId }));
+  }, [items, older.data, floor, settled, pending, filter, search, tokenId]);
+
+  return {
+    data,
+    error: error ?? older.error,
+    hasMore: floor > 0 && (!older.data || older.hasNextPage),
+    isLoadingMore: older.isLoading || older.isFetchingNextPage || (floor > 0 && isTyping),
+    refetch: () => Promise.all([inbox.sync(), older.isError && older.refetch()]),
+    loadMore: () => {
+      setReachedEnd(true);
+      if (older.hasNextPage) void older.fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

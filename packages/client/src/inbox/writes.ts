@@ -1,0 +1,41 @@
+import { deleteMessage, type InboxItem, markAllRead, markRead } from '@multipush/contract/inbox';
+import { hasCode } from '../api/api-error.ts';
+import type { Api } from '../api/api.ts';
+
+/** None can be undone, so each is safe to send twice and to apply to a row that already shows it. */
+export type Write =
+  | { type: 'read'; id: string; readAt: string }
+  | { type: 'readAll'; upToSeq: number; readAt: string }
+  | { type: 'delete'; id: string };
+
+/** The rows as they will be once the server has the writes. */
+export function withWrites(items: InboxItem[], writes: Write[]) {
+  if (writes.length === 0) return items;
+  const deleted = new Set(writes.flatMap((write) => (write.type === 'delete' ? write.id : [])));
+  const reads = new Map(writes.flatMap((write) => (write.type === 'read' ? [[write.id, write] as const] : [])));
+  const sweeps = writes.filter((write) => write.type === 'readAll');
+  return items
+    .filter(({ id }) => !deleted.has(id))
+    .map((item) => {
+      const read = reads.get(item.id) ?? sweeps.find(({ upToSeq }) => item.seq <= upToSeq);
+      return read && !item.readAt ? { ...item, readAt: read.readAt } : item;
+    });
+}
+
+export async function sendWrite({ call }: Pick<Api, 'call'>, write: Write, signal: AbortSignal) {
+  try {
+    switch (write.type) {
+      case 'read':
+        await call(markRead, { params: { id: write.id }, body: { readAt: write.readAt } }, { signal });
+        break;
+      case 'readAll':
+        await call(markAllRead, { body: { upToSeq: write.upToSeq, readAt: write.readAt } }, { signal });
+        break;
+      case 'delete':
+        await call(deleteMessage, { params: { id: write.id } }, { signal });
+    }
+  } catch (error) {
+    // These can never succeed, and must not hold up the writes behind them.
+    if (!hasCode(error, 'message_not_found', 'invalid_request')) throw error;
+  }
+}

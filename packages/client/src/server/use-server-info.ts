@@ -1,0 +1,6 @@
+import { getServerInfo } from '@multipush/contract/server';
+import { useApi } from '../api/context.ts';
+import { useRouteQuery } from '../api/queries.ts';
+
+export const useServerInfo = () =>
+  useRouteQuery('server', getServerInfo, {}, { staleTime: 60_000, enabled: useApi().serverUrl !== '' });
