@@ -1,0 +1,81 @@
+import type { ExpoConfig } from 'expo/config';
+
+const {
+  APP_ID = 'com.example.multipush',
+  GOOGLE_SERVICES_FILE,
+  WECHAT_APP_ID,
+  WECHAT_UNIVERSAL_LINK,
+  EXPO_PUBLIC_JPUSH_APP_KEY,
+} = process.env;
+
+const ACCENT = '#0A6670';
+
+/** Libraries ask for these, and the app needs none of them. */
+const blockedPermissions = [
+  'SYSTEM_ALERT_WINDOW',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'RECORD_AUDIO',
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_BACKGROUND_LOCATION',
+  'READ_PHONE_STATE',
+  'GET_TASKS',
+  'QUERY_ALL_PACKAGES',
+].map((name) => `android.permission.${name}`);
+
+const plugins: NonNullable<ExpoConfig['plugins']> = [
+  './plugins/with-firebase-off-until-consent.js',
+  ['expo-notifications', { icon: './public/mark.png', color: ACCENT, defaultChannel: 'messages' }],
+  [
+    'expo-camera',
+    {
+      cameraPermission: 'Multipush uses the camera to scan the QR code that signs you in to the web console.',
+      microphonePermission: false,
+      recordAudioAndroid: false,
+    },
+  ],
+  ['expo-secure-store', { faceIDPermission: false }],
+  ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
+  'expo-apple-authentication',
+  ['@sentry/react-native/expo', { disableAutoUpload: true }],
+];
+if (WECHAT_APP_ID) plugins.push('expo-native-wechat');
+if (EXPO_PUBLIC_JPUSH_APP_KEY) plugins.push(['./plugins/with-jpush.js', { appKey: EXPO_PUBLIC_JPUSH_APP_KEY }]);
+
+const config: ExpoConfig = {
+  name: 'Multipush',
+  slug: 'multipush',
+  scheme: WECHAT_APP_ID ? ['multipush', WECHAT_APP_ID] : 'multipush',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  locales: {
+    'zh-Hans': { ios: { NSCameraUsageDescription: 'Multipush 需要使用相机扫描二维码，以登录网页控制台。' } },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    // High and urgent messages pass a Focus mode only with this.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    associatedDomains: WECHAT_UNIVERSAL_LINK ? [`applinks:${new URL(WECHAT_UNIVERSAL_LINK).host}`] : undefined,
+    infoPlist: WECHAT_APP_ID ? { LSApplicationQueriesSchemes: ['weixin', 'weixinULAPI', 'weixinURLParamsAPI'] } : {},
+  },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive.png',
+      monochromeImage: './assets/adaptive.png',
+      backgroundColor: ACCENT,
+    },
+    allowBackup: false,
+    blockedPermissions,
+  },
+  web: { output: 'single' },
+  experiments: { baseUrl: '/app' },
+  extra: WECHAT_APP_ID ? { wechat: { appId: WECHAT_APP_ID, universalLink: WECHAT_UNIVERSAL_LINK } } : {},
+  plugins,
+};
+
+export default config;

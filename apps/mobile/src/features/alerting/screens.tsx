@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/routes.ts';
+
+export type AlertingParams = {};
+
+export const alertingScreens: Screens<AlertingParams> = {};

@@ -1,0 +1,44 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import type { Message } from '@multipush/contract/inbox';
+import { parseBody, toText } from '@multipush/render';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import Rss from 'lucide-react-native/icons/rss';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Menu } from '../../ui/Sheet.tsx';
+import { useCopy } from '../../ui/useCopy.ts';
+import { useDeleteMessage } from './useDeleteMessage.ts';
+
+export function MessageActions({ message }: { message: Message }) {
+  const { id: messageId, topicId, title } = message;
+  const t = useInboxWords();
+  const common = useCommonWords();
+  const navigation = useAppNavigation();
+  const copy = useCopy();
+  const remove = useDeleteMessage(messageId, () => navigation.goBack());
+  const [isOpen, setOpen] = useState(false);
+
+  const origin = topicId
+    ? { title: t('viewTopic'), icon: Rss, onPress: () => navigation.navigate('TopicDetail', { topicId }) }
+    : { title: t('deliveries'), icon: Send, onPress: () => navigation.navigate('DeliveryDetail', { messageId }) };
+
+  return (
+    <>
+      {topicId && (
+        <IconButton
+          icon={Flag}
+          label={t('report')}
+          onPress={() => navigation.navigate('Report', { topicId, messageId })}
+        />
+      )}
+      <IconButton icon={Copy} label={t('copyMessage')} onPress={() => copy(toText(parseBody(message)) || title)} />
+      <IconButton icon={Ellipsis} label={common('more')} onPress={() => setOpen(true)} />
+      {isOpen && <Menu title={title} items={[origin, remove]} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { priorityTones } from '@multipush/client/inbox/priority';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import type { InboxItem } from '@multipush/contract/inbox';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Rss from 'lucide-react-native/icons/rss';
+import Siren from 'lucide-react-native/icons/siren';
+import { Badge } from '../../ui/Badge.tsx';
+import { Stack } from '../../ui/Stack.tsx';
+import { Text } from '../../ui/Text.tsx';
+
+const priorityIcons = { low: ChevronsDown, high: ChevronsUp, urgent: Siren };
+
+/** A message's priority, unless it is normal, and its topic or token. They go in a row. */
+export function MessageBadges({ item: { priority, topicId, source } }: { item: InboxItem }) {
+  const t = useInboxWords();
+  return (
+    <>
+      {priority !== 'normal' && (
+        <Stack>
+          <Badge label={t(priority)} tone={priorityTones[priority]} icon={priorityIcons[priority]} />
+        </Stack>
+      )}
+      {topicId ? (
+        <Badge label={source ?? t('topic')} tone="accent" icon={Rss} />
+      ) : (
+        source !== null && (
+          <Text variant="caption" color="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
+            {source}
+          </Text>
+        )
+      )}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { hasCode } from '@multipush/client/api/api-error';
+import { useErrorText } from '@multipush/client/i18n/errors';
+import { useTimeText } from '@multipush/client/i18n/time';
+import { useOpenedMessage } from '@multipush/client/inbox/use-message';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import type { Message } from '@multipush/contract/inbox';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import MailX from 'lucide-react-native/icons/mail-x';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Divider } from '../../ui/Divider.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { Stack } from '../../ui/Stack.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useOpenLink } from '../browser/useOpenLink.ts';
+import { MessageActions } from './MessageActions.tsx';
+import { MessageBadges } from './MessageBadges.tsx';
+import { MessageBody } from './MessageBody.tsx';
+import { MessageParams } from './MessageParams.tsx';
+
+export function MessageDetailScreen({ route }: ScreenProps<'MessageDetail'>) {
+  const t = useInboxWords();
+  const errorText = useErrorText();
+  const openLink = useOpenLink();
+  const query = useOpenedMessage(route.params.messageId);
+  const url = query.data?.url;
+  return (
+    <Screen
+      key={route.params.messageId}
+      title={t('message')}
+      background="surface"
+      actions={query.data && <MessageActions message={query.data} />}
+      footer={url && <Button icon={ExternalLink} label={t('openLink')} onPress={() => openLink(url)} />}
+    >
+      {hasCode(query.error, 'message_not_found') ? (
+        <EmptyState icon={MailX} tone="neutral" title={t('gone')} hint={errorText(query.error)} />
+      ) : (
+        <QueryState query={query}>{(message) => <Letter message={message} />}</QueryState>
+      )}
+    </Screen>
+  );
+}
+
+function Letter({ message }: { message: Message }) {
+  const time = useTimeText();
+  return (
+    <>
+      <Stack gap="sm">
+        <Text role="heading" aria-level={2} variant="title" selectable>
+          {message.title}
+        </Text>
+        <Stack row wrap gap="sm">
+          <MessageBadges item={message} />
+          <Text variant="caption" color="muted" tabular style={{ marginStart: 'auto' }}>
+            {time.full(message.createdAt)}
+          </Text>
+        </Stack>
+      </Stack>
+      <Divider inset="none" />
+      {message.content.trim() !== '' && <MessageBody content={message.content} contentType={message.contentType} />}
+      <MessageParams params={message.params} />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useInbox } from '@multipush/client/inbox/context';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import { useTimeText } from '@multipush/client/i18n/time';
+import type { InboxItem } from '@multipush/contract/inbox';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { Divider } from '../../ui/Divider.tsx';
+import { EmptyState, type EmptyStateProps } from '../../ui/EmptyState.tsx';
+import { PullToRefresh } from '../../ui/PullToRefresh';
+import { Loading } from '../../ui/QueryState.tsx';
+import { Menu } from '../../ui/Sheet.tsx';
+import { useColors } from '../../ui/theme.ts';
+import { MessageRow } from './MessageRow.tsx';
+import { useChannelIcons } from './useChannelIcons.ts';
+import { useDeleteMessage } from './useDeleteMessage.ts';
+
+const NEAR_TOP = 40;
+
+interface Props {
+  items: InboxItem[];
+  empty: EmptyStateProps;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  refetch: () => Promise<unknown>;
+}
+
+export function MessageList({ items, empty, isLoadingMore, loadMore, refetch }: Props) {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const time = useTimeText();
+  const iconsOf = useChannelIcons();
+  const [held, setHeld] = useState<InboxItem>();
+  const [isAtTop, setAtTop] = useState(true);
+  const list = useRef<FlashListRef<InboxItem>>(null);
+  useScrollToTop(list);
+  const refreshControl = <PullToRefresh onRefresh={refetch} />;
+
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.surface }}>
+      {items.length === 0 ? (
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1 }}
+        >
+          {isLoadingMore ? <Loading /> : <EmptyState {...empty} />}
+        </ScrollView>
+      ) : (
+        <FlashList
+          ref={list}
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <MessageRow
+              item={item}
+              icons={iconsOf(item)}
+              time={time.short(item.createdAt)}
+              onPress={() => navigation.navigate('MessageDetail', { messageId: item.id })}
+              onHold={() => setHeld(item)}
+            />
+          )}
+          ItemSeparatorComponent={RowDivider}
+          ListFooterComponent={isLoadingMore ? Loading : RowDivider}
+          onEndReached={loadMore}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          // At the top an arrival comes into view. Further down it must not move what is being read.
+          maintainVisibleContentPosition={{ disabled: isAtTop }}
+          onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < NEAR_TOP)}
+        />
+      )}
+      {held && <RowMenu item={held} onClose={() => setHeld(undefined)} />}
+    </View>
+  );
+}
+
+const RowDivider = () => <Divider inset="tile" />;
+
+function RowMenu({ item, onClose }: { item: InboxItem; onClose: () => void }) {
+  const t = useInboxWords();
+  const inbox = useInbox();
+  const remove = useDeleteMessage(item.id);
+  const markRead = { title: t('markRead'), icon: Check, onPress: () => inbox.markRead(item.id) };
+  return <Menu title={item.title} items={[!item.readAt && markRead, remove]} onClose={onClose} />;
+}

@@ -1,0 +1,89 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { priorityTones } from '@multipush/client/inbox/priority';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import { size, space } from '@multipush/client/theme';
+import type { ChannelIcon as IconName } from '@multipush/contract/channels';
+import type { InboxItem } from '@multipush/contract/inbox';
+import { Pressable, View } from 'react-native';
+import { ChannelIcon, channelIcons } from '../../ui/ChannelIcon.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { Stack } from '../../ui/Stack.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { makeStyles } from '../../ui/theme.ts';
+import { MessageBadges } from './MessageBadges.tsx';
+
+const DOT = 8;
+const MOST_SMALL_ICONS = 5;
+
+interface Props {
+  item: InboxItem;
+  icons: IconName[];
+  time: string;
+  onPress: () => void;
+  onHold: () => void;
+}
+
+export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPress, onHold }: Props) {
+  const t = useInboxWords();
+  const common = useCommonWords();
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      testID="message"
+      onPress={onPress}
+      onLongPress={onHold}
+      accessibilityActions={[{ name: 'longpress', label: common('more') }]}
+      onAccessibilityAction={onHold}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {!item.readAt && <View role="img" aria-label={t('unread')} style={styles.dot} />}
+      <ChannelIcon name={mainIcon} tone={priorityTones[item.priority]} />
+      <View style={styles.words}>
+        <Stack row gap="sm">
+          <Text strong={!item.readAt} numberOfLines={1} style={styles.title}>
+            {item.title}
+          </Text>
+          <Text variant="caption" color="muted" tabular>
+            {time}
+          </Text>
+        </Stack>
+        {item.preview !== '' && item.preview !== item.title && (
+          <Text variant="secondary" color="muted" numberOfLines={2}>
+            {item.preview}
+          </Text>
+        )}
+        <Stack row gap="sm" style={styles.details}>
+          <MessageBadges item={item} />
+          <Stack grow />
+          {otherIcons.slice(0, MOST_SMALL_ICONS).map((name, index) => (
+            <Icon key={index} icon={channelIcons[name] ?? channelIcons.bell} size={13} />
+          ))}
+        </Stack>
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    userSelect: 'none',
+  },
+  pressed: { backgroundColor: colors.subtle },
+  dot: {
+    position: 'absolute',
+    start: (space.lg - DOT) / 2,
+    top: space.md + (size.tile - DOT) / 2,
+    width: DOT,
+    height: DOT,
+    borderRadius: DOT / 2,
+    backgroundColor: colors.accent,
+  },
+  words: { flex: 1, marginTop: -2 },
+  title: { flex: 1 },
+  details: { marginTop: space.xs },
+}));

@@ -1,0 +1,43 @@
+import type { Localized } from '@multipush/contract/text';
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ComponentType } from 'react';
+import type { AccountParams } from '../features/account/screens.tsx';
+import type { AlertingParams } from '../features/alerting/screens.tsx';
+import type { BrowserParams } from '../features/browser/screens.tsx';
+import type { ChannelsParams } from '../features/channels/screens.tsx';
+import type { InboxParams } from '../features/inbox/screens.tsx';
+import type { SendingParams } from '../features/sending/screens.tsx';
+import type { TopicsParams } from '../features/topics/screens.tsx';
+
+export type TabParams = Record<'Inbox' | 'Send' | 'Topics' | 'Account', undefined>;
+
+export type FeatureParams = InboxParams &
+  BrowserParams &
+  SendingParams &
+  ChannelsParams &
+  TopicsParams &
+  AccountParams &
+  AlertingParams;
+
+export type RootParams = FeatureParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+/** A feature's screens by route name. They open above the tabs, and each draws its own header with `Screen`. */
+export type Screens<Params> = { [Name in keyof Params & keyof RootParams]?: ComponentType<ScreenProps<Name>> };
+
+export interface Tab {
+  label: Localized;
+  icon: LucideIcon;
+  Screen: ComponentType;
+}
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<RootParams>>();

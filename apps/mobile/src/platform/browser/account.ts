@@ -1,0 +1,3 @@
+import type { AccountPlatform } from '../account.ts';
+
+export const account: AccountPlatform = {};

@@ -1,0 +1,49 @@
+import { palettes } from '@multipush/client/theme';
+import { osName } from 'expo-device';
+import { openInboxCache } from '../inbox-cache.ts';
+import type { Platform, Storage } from '../platform.ts';
+import { account } from './account.ts';
+import { BodyFrame, PageFrame } from './frames.tsx';
+import { notifications } from './notifications.ts';
+
+const storage: Storage = {
+  get: async (key) => localStorage.getItem(key),
+  set: async (key, value) => localStorage.setItem(key, value),
+  onChangeElsewhere: (key, listener) => addEventListener('storage', (event) => event.key === key && listener()),
+};
+
+// Locks, sharing and service workers are missing over plain HTTP.
+export const browser: Platform = {
+  ...account,
+  defaultServerUrl: location.origin,
+  describeDevice: () => ({ name: osName ? `Web app on ${osName}` : 'Web app', platform: 'web' }),
+  settings: storage,
+  secrets: storage,
+  exclusively: navigator.locks && ((work) => navigator.locks.request('multipush.session', work)),
+  openInboxCache,
+  openSocket: (url) => new WebSocket(url),
+  watchOnline(listener) {
+    const watch = new AbortController();
+    for (const event of ['online', 'offline']) addEventListener(event, () => listener(navigator.onLine), watch);
+    listener(navigator.onLine);
+    return () => watch.abort();
+  },
+  install: async () => navigator.serviceWorker?.register('/app/service-worker.js'),
+  notifications,
+  applyLook({ scheme, language }) {
+    const { ground } = palettes[scheme];
+    document.documentElement.lang = language === 'zh' ? 'zh-CN' : language;
+    Object.assign(document.documentElement.style, { colorScheme: scheme, background: ground });
+    document.querySelector('meta[name=theme-color]')?.setAttribute('content', ground);
+  },
+  // Makes the browser's Back button work. The address stays the same, so no link from outside can open a screen.
+  linking: { prefixes: [], getPathFromState: () => location.pathname, getStateFromPath: () => undefined },
+  BodyFrame,
+  PageFrame,
+  sitesMayRefuseFrame: true,
+  share: 'share' in navigator ? (link) => navigator.share(link).catch(unlessCancelled) : undefined,
+};
+
+function unlessCancelled(error: Error) {
+  if (error.name !== 'AbortError') throw error;
+}

@@ -1,0 +1,33 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { space } from '@multipush/client/theme';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton.tsx';
+import { Text } from './Text.tsx';
+
+/** A tab has a large title. A screen that was opened from another has a back button. */
+export function Header({ title, actions }: { title: string; actions?: ReactNode }) {
+  const common = useCommonWords();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const isPushed = useNavigationState(({ type, routes }) => type === 'stack' && routes[0]?.key !== key);
+  return (
+    <View style={[styles.header, !isPushed && styles.ofTab]}>
+      {isPushed && (
+        <IconButton icon={ArrowLeft} color="text" label={common('back')} onPress={() => navigation.goBack()} />
+      )}
+      <Text role="heading" variant={isPushed ? 'heading' : 'title'} numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  ofTab: { paddingStart: space.md },
+  title: { flex: 1, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,43 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useColors } from './theme.ts';
+
+interface Props {
+  label: string;
+  position: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Dims the app behind a dialog or a sheet. */
+export function Overlay({ label, position, onClose, children }: Props) {
+  const colors = useColors();
+  const common = useCommonWords();
+  const content = (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.stage, { justifyContent: position, backgroundColor: colors.scrim }]}
+    >
+      <Pressable
+        aria-hidden={Platform.OS === 'web'}
+        aria-label={common('close')}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </KeyboardAvoidingView>
+  );
+  // iOS presents one Modal at a time, and would drop a question that is asked from a sheet.
+  if (Platform.OS === 'ios')
+    return <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{content}</FullWindowOverlay>;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      {content}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flex: 1, alignItems: 'center' } });

@@ -1,0 +1,85 @@
+import { useOnline } from '@multipush/client/api/use-online';
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { useErrorText } from '@multipush/client/i18n/errors';
+import { space } from '@multipush/client/theme';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Banner } from './Banner.tsx';
+import { EmptyState, type EmptyStateProps } from './EmptyState.tsx';
+import { useColors } from './theme.ts';
+
+interface Attempt {
+  error: unknown;
+  refetch: () => unknown;
+}
+
+interface Props<Data> {
+  query: Attempt & { data: Data | undefined };
+  /** Shown in place of the children when the data is an empty list, or when `isEmpty` says so. */
+  empty?: EmptyStateProps;
+  isEmpty?: (data: Data) => boolean;
+  /** The children run from edge to edge, and so does the banner above them. */
+  flush?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+const isEmptyList = (data: unknown) => Array.isArray(data) && data.length === 0;
+
+/** Draws a query's loading, offline, error and empty states. A failed refresh never blanks what is being read. */
+export function QueryState<Data>({ query, empty, isEmpty = isEmptyList, flush, children }: Props<Data>) {
+  if (query.data === undefined) return <Awaiting query={query} />;
+  return (
+    <>
+      <StaleBanner query={query} flush={flush} />
+      {empty && isEmpty(query.data) ? <EmptyState {...empty} /> : children(query.data)}
+    </>
+  );
+}
+
+function Awaiting({ query }: { query: Attempt }) {
+  const common = useCommonWords();
+  const errorText = useErrorText();
+  if (!useOnline())
+    return <EmptyState icon={WifiOff} tone="neutral" title={common('offline')} hint={common('offlineHint')} />;
+  if (!query.error) return <Loading />;
+  const retry = { label: common('retry'), onPress: () => query.refetch() };
+  return (
+    <EmptyState
+      icon={CloudAlert}
+      tone="warning"
+      title={common('loadFailed')}
+      hint={errorText(query.error)}
+      action={retry}
+    />
+  );
+}
+
+/** Says why what is shown may be out of date, if it may be. */
+export function StaleBanner({ query, flush }: { query: Attempt; flush?: boolean }) {
+  const common = useCommonWords();
+  const errorText = useErrorText();
+  if (!useOnline()) return <Banner flush={flush} icon={WifiOff} text={common('offline')} />;
+  if (!query.error) return null;
+  return (
+    <Banner
+      flush={flush}
+      icon={CloudAlert}
+      text={errorText(query.error)}
+      action={{ label: common('retry'), onPress: () => query.refetch() }}
+    />
+  );
+}
+
+export function Loading() {
+  const colors = useColors();
+  const common = useCommonWords();
+  return (
+    <ActivityIndicator
+      aria-label={common('loading')}
+      color={colors.accent}
+      style={{ flexGrow: 1, padding: space.xl }}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { setStringAsync } from 'expo-clipboard';
+import { toast } from './toast.tsx';
+
+/** Copies text and says so. */
+export function useCopy() {
+  const common = useCommonWords();
+  return async (text: string) => {
+    if (await setStringAsync(text).catch(() => false)) toast(common('copied'));
+    else toast(common('copyFailed'), 'danger');
+  };
+}

@@ -1,0 +1,62 @@
+import { floatingShadow, space } from '@multipush/client/theme';
+import { Logo } from '@multipush/mobile/src/ui/Logo.tsx';
+import { Stack } from '@multipush/mobile/src/ui/Stack.tsx';
+import { Text } from '@multipush/mobile/src/ui/Text.tsx';
+import { makeStyles } from '@multipush/mobile/src/ui/theme.ts';
+import { useEffect } from 'react';
+import { Pressable } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { hidePush, tapPush, useShownPush } from './local-notifications.ts';
+
+const SHOWN_MS = 15_000;
+
+/** What the phone's system would draw for a push. */
+export function NotificationBanner() {
+  const { push } = useShownPush();
+  const styles = useStyles();
+
+  useEffect(() => {
+    if (!push) return;
+    const timer = setTimeout(hidePush, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [push]);
+
+  if (!push) return null;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Notification: ${push.title}`}
+      onPress={() => tapPush(push)}
+      style={styles.banner}
+    >
+      <Logo size={38} />
+      <Stack grow>
+        <Text strong numberOfLines={1}>
+          {push.title}
+        </Text>
+        <Text variant="secondary" color="muted" numberOfLines={2}>
+          {push.body}
+        </Text>
+      </Stack>
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  banner: {
+    position: 'absolute',
+    top: (initialWindowMetrics?.insets.top ?? 0) + space.sm,
+    alignSelf: 'center',
+    width: '95%',
+    maxWidth: 420,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
+}));
