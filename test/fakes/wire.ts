@@ -1,8 +1,9 @@
+import { type KeyObject, verify } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type IncomingMessage, type ServerResponse } from 'node:http';
 import { createServer as createHttp2Server, type Http2ServerRequest, type Http2ServerResponse } from 'node:http2';
 import type { AddressInfo, Server, Socket } from 'node:net';
-import { pipeline, Readable } from 'node:stream';
+import { pipeline, Readable, type Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 export interface Call {
@@ -84,10 +85,37 @@ function* endlessBody() {
   for (;;) yield chunk;
 }
 
+/** Writes until the other side hangs up. */
+export const flood = (target: Writable) => void pipeline(Readable.from(endlessBody()), target, () => {});
+
 const misbehaviours: Record<Misbehaviour, (response: Response) => void> = {
   hang: () => {},
   reset: (response) => response.destroy(new Error('reset')),
   garbage: (response) => answer(response, { text: '<html>\u0000\u001b[31m{"unfinished":' }),
-  endless: (response) => pipeline(Readable.from(endlessBody()), response, () => {}),
+  endless: flood,
   error: (response) => answer(response, { status: 500, text: 'Internal Server Error' }),
 };
+
+/** Gives a function that counts a call under its key, or says false when `most` were counted in the last `ms`. */
+export function rateLimit(now: () => number, most: number, ms: number) {
+  const timesByKey = new Map<string, number[]>();
+  return (key = '') => {
+    const recent = (timesByKey.get(key) ?? []).filter((time) => time > now() - ms);
+    if (recent.length >= most) return false;
+    timesByKey.set(key, [...recent, now()]);
+    return true;
+  };
+}
+
+/** The `user:password` of a call's Basic authorization. */
+export const basicLogin = ({ headers }: Call) => atob(headers.authorization?.match(/^Basic (\S+)$/)?.[1] ?? '');
+
+/** A JWT's header and claims, if this key signed it. Written out, so as to share no library with the product. */
+export function openJwt(jwt: string, alg: 'ES256' | 'RS256', key: KeyObject) {
+  const [head = '', body = '', signature = ''] = jwt.split('.');
+  const signed = Buffer.from(`${head}.${body}`);
+  if (!verify('sha256', signed, { key, dsaEncoding: 'ieee-p1363' }, Buffer.from(signature, 'base64url')))
+    return undefined;
+  const [header, claims] = [head, body].map((part) => JSON.parse(Buffer.from(part, 'base64url').toString()));
+  return header.alg === alg ? { header, claims } : undefined;
+}

@@ -1,4 +1,4 @@
-import type { Dispatcher } from 'undici';
+import { type Dispatcher, errors } from 'undici';
 import { type Failure, rejected, retry } from '../outcome.ts';
 import type { Http, HttpReply, HttpRequest } from './http.ts';
 import { networkReason } from './network-reason.ts';
@@ -67,5 +67,7 @@ export async function readStart(body: AsyncIterable<Buffer>, maxBytes: number) {
 
 function failureOf(error: unknown, signal: AbortSignal): Failure {
   if (error instanceof Refusal) return rejected(error.message);
+  if (error instanceof errors.InvalidArgumentError)
+    return rejected('A token or header holds a character that HTTP does not allow');
   return retry(networkReason(error, signal));
 }

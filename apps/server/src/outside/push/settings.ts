@@ -53,10 +53,14 @@ const vapidKey = (bytes: number) =>
       abort: true,
     });
 
-function publicKeyOf(privateKey: string) {
-  const curve = createECDH('prime256v1');
-  curve.setPrivateKey(privateKey, 'base64url');
-  return curve.getPublicKey('base64url');
+function isKeyPair(publicKey: string, privateKey: string) {
+  try {
+    const curve = createECDH('prime256v1');
+    curve.setPrivateKey(privateKey, 'base64url');
+    return curve.getPublicKey('base64url') === publicKey;
+  } catch {
+    return false;
+  }
 }
 
 const text = z.string().optional();
@@ -96,7 +100,7 @@ export const PushSettings = z
   .superRefine(setTogether(['JPUSH_APP_KEY', 'JPUSH_MASTER_SECRET']))
   .refine(
     ({ WEB_PUSH_PUBLIC_KEY: publicKey, WEB_PUSH_PRIVATE_KEY: privateKey }) =>
-      !publicKey || !privateKey || publicKeyOf(privateKey) === publicKey,
+      !publicKey || !privateKey || isKeyPair(publicKey, privateKey),
     { path: ['WEB_PUSH_PUBLIC_KEY'], error: 'does not belong to WEB_PUSH_PRIVATE_KEY' },
   );
 export type PushSettings = z.infer<typeof PushSettings>;

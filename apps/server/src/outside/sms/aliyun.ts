@@ -32,7 +32,8 @@ export function aliyunSms(settings: SmsSettings, { providerHttp, clock }: Provid
       return rejected('This server can send SMS only to mainland China numbers');
     }
     const params = {
-      [numberParam]: to.replace(/^\+(86)?/, ''),
+      // +1 keeps its plus: without it, the number would be some stranger's mainland mobile.
+      [numberParam]: to.replace(/^\+(?!1)(86)?/, ''),
       SignName: signName,
       TemplateCode: templateId,
       ...(variables.length > 0 && { TemplateParam: JSON.stringify(Object.fromEntries(variables)) }),

@@ -2,21 +2,20 @@ import { isIPv6 } from 'node:net';
 import { singleLine } from '@multipush/contract/text';
 import { clip } from '@multipush/render';
 
-// Each ends at the first character outside ASCII, since Chinese puts no space after a link.
-const URLS = /\b[a-z]{2,10}:\/\/[!-~]*/gi;
-const DOTTED_NAMES = /(?<![\w-])[\w-]+(?:\.[\w-]+)+(?::\d+)?(?:\/[!-~]*)?/g;
-const COLON_GROUPS = /[\w:]+/g;
+// A link ends at the first character outside ASCII, since Chinese puts no space after it.
+const URLS = /[a-z]{0,10}:\/\/[!-~]*/gi;
+const IPV4 = /\d{1,3}(?:\.\d+){3,}(?::\d+)?/g;
+const DOMAINS = /(?<![\w-])(?:www\.)?([\w-]+)(?:\.[\w-]+){0,8}\.[a-z]{2}[\w.-]*(?::\d[\w.-]*)?(?:\/[!-~]*)?/gi;
+const MAYBE_IPV6 = /[\w:]+/g;
 
-const isHost = (name: string) => /^(\d{1,3}(\.\d{1,3}){3}\b|[^:/]*\.[a-z]{2})/i.test(name);
-
-/** Mainland carriers refuse a message that holds a URL, a domain or an IP address. */
+/** Mainland carriers refuse URLs, domains and IP addresses. A domain leaves its first label, which names the machine. */
 export const withoutLinks = (text: string) =>
   singleLine(
     singleLine(text)
       .replace(URLS, ' ')
-      // "db1.example.com is down" still says which machine as "db1 is down".
-      .replace(DOTTED_NAMES, (name) => (isHost(name) ? name.replace(/^(?:\d+|www)\..*|\..*/, '') : name))
-      .replace(COLON_GROUPS, (word) => (isIPv6(word) ? ' ' : word)),
+      .replace(IPV4, ' ')
+      .replace(DOMAINS, '$1 ')
+      .replace(MAYBE_IPV6, (word) => (isIPv6(word) ? ' ' : word)),
   );
 
 /** A title that a template variable accepts. 【】 would pass for a second sign name, and an empty value is refused. */

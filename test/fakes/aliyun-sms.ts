@@ -1,0 +1,94 @@
+import { createHmac, hash, randomUUID } from 'node:crypto';
+import { type Call, rateLimit, type Reply, startWire } from './wire.ts';
+
+const KEY_ID = 'LTAI-fake-key';
+const SIGN_NAME = '多推';
+const TEMPLATES: Record<string, { action: string; variables: string[] }> = {
+  SMS_CODE: { action: 'SendSms', variables: ['code'] },
+  SMS_NOTICE: { action: 'SendSms', variables: ['title'] },
+  SMS_FIXED: { action: 'SendSms', variables: [] },
+  100001: { action: 'SendSmsVerifyCode', variables: ['code', 'min'] },
+};
+/** What mainland providers refuse in a template's variable. */
+export const LINK = /:\/\/|\w\.[a-z]{2}|\d+(\.\d+){3}|[【】]/i;
+
+const refuse = (Code: string, Message: string, status = 200): Reply => ({
+  status,
+  json: { Code, Message, RequestId: randomUUID() },
+});
+
+const escapeBytes = (text: string) =>
+  Array.from(Buffer.from(text), (byte) => {
+    const character = String.fromCharCode(byte);
+    return /[\w.~-]/.test(character) ? character : `%${byte.toString(16).padStart(2, '0').toUpperCase()}`;
+  }).join('');
+
+/** Aliyun's SMS service and its verification-code service, behind one gateway. */
+export async function startAliyunSms({ now }: { now: () => number }) {
+  const secret = randomUUID();
+  const sent: { to: string; template: string; params: Record<string, string> }[] = [];
+  const nonces = new Set<unknown>();
+  const admitsCode = rateLimit(now, 1, 60_000);
+  const admitsNotice = rateLimit(now, 50, 86_400_000);
+
+  function checkAtGateway({ method, url, headers, raw }: Call) {
+    const pattern = /^ACS3-HMAC-SHA256 Credential=(.+),SignedHeaders=(.+),Signature=(\w+)$/;
+    const [, id, names = '', signature] = headers.authorization?.match(pattern) ?? [];
+    if (id !== KEY_ID) return refuse('InvalidAccessKeyId.NotFound', 'Specified access key is not found.', 404);
+
+    const query = new URLSearchParams(url.search);
+    query.sort();
+    const mustSign = Object.keys(headers).filter((name) => /^(host$|content-type$|x-acs-)/.test(name));
+    const canonical = [
+      method,
+      url.pathname,
+      Array.from(query, (pair) => pair.map(escapeBytes).join('=')).join('&'),
+      ...mustSign.sort().map((name) => `${name}:${String(headers[name])}`),
+      '',
+      names,
+      hash('sha256', raw),
+    ].join('\n');
+    const expected = createHmac('sha256', secret).update(`ACS3-HMAC-SHA256\n${hash('sha256', canonical)}`);
+    if (signature !== expected.digest('hex')) return refuse('SignatureDoesNotMatch', `Request: ${canonical}`, 400);
+
+    const skew = Math.abs(Date.parse(String(headers['x-acs-date'])) - now());
+    if (!(skew <= 900_000)) return refuse('InvalidTimeStamp.Expired', 'The time stamp has expired.', 400);
+    const nonce = headers['x-acs-signature-nonce'];
+    if (nonces.has(nonce)) return refuse('SignatureNonceUsed', 'The nonce was used already.', 400);
+    nonces.add(nonce);
+    return headers['x-acs-version'] === '2017-05-25' ? undefined : refuse('InvalidVersion', 'No such version.', 400);
+  }
+
+  function send({ url: { searchParams: query }, headers }: Call): Reply {
+    const action = headers['x-acs-action'];
+    const to = query.get(action === 'SendSms' ? 'PhoneNumbers' : 'PhoneNumber') ?? '';
+    const template = query.get('TemplateCode') ?? '';
+    const approved = TEMPLATES[template];
+    const params: Record<string, string> = JSON.parse(query.get('TemplateParam') ?? '{}');
+    const values = Object.values(params);
+
+    if (!/^\+?\d{8,15}$/.test(to)) return refuse('isv.MOBILE_NUMBER_ILLEGAL', '非法手机号');
+    if (query.get('SignName') !== SIGN_NAME) return refuse('isv.SMS_SIGNATURE_ILLEGAL', '签名不合法');
+    if (!approved || approved.action !== action) return refuse('isv.SMS_TEMPLATE_ILLEGAL', '模板不合法');
+    if (values.some((value) => typeof value !== 'string')) return refuse('isv.INVALID_JSON_PARAM', '只接受字符串值');
+    if (approved.variables.some((name) => !params[name])) return refuse('isv.TEMPLATE_MISSING_PARAMETERS', '缺少变量');
+    if (values.some((value) => value.length > 35)) return refuse('isv.PARAM_LENGTH_LIMIT', '参数超出长度限制');
+    if (values.some((value) => LINK.test(value))) return refuse('isv.PARAM_NOT_SUPPORT_URL', '不支持URL');
+    if (params.code && !admitsCode(to)) return refuse('isv.BUSINESS_LIMIT_CONTROL', '触发分钟级流控Permits:1');
+    if (!params.code && !admitsNotice(to)) return refuse('isv.BUSINESS_LIMIT_CONTROL', '触发天级流控Permits:50');
+
+    const receipt = { BizId: `${sent.push({ to, template, params })}^0` };
+    return { json: { Code: 'OK', Message: 'OK', ...(action === 'SendSms' ? receipt : { Model: receipt }) } };
+  }
+
+  const wire = await startWire((call) => checkAtGateway(call) ?? send(call));
+  const settings = {
+    ALIYUN_SMS_URL: wire.url,
+    ALIYUN_SMS_ACCESS_KEY_ID: KEY_ID,
+    ALIYUN_SMS_ACCESS_KEY_SECRET: secret,
+    SMS_SIGN_NAME: SIGN_NAME,
+    SMS_CODE_TEMPLATE: 'SMS_CODE',
+    SMS_NOTICE_TEMPLATE: 'SMS_NOTICE',
+  };
+  return { ...wire, settings, sent };
+}

@@ -1,0 +1,82 @@
+import {
+  createDecipheriv,
+  createECDH,
+  type ECDH,
+  generateKeyPairSync,
+  hkdfSync,
+  randomBytes,
+  randomUUID,
+} from 'node:crypto';
+import { type Call, openJwt, rateLimit, startWire } from './wire.ts';
+
+interface Browser {
+  token: string;
+  keys: ECDH;
+  auth: Buffer;
+}
+
+const derive = (secret: Buffer, salt: Buffer, info: string | Buffer, bytes: number) =>
+  Buffer.from(hkdfSync('sha256', secret, salt, info, bytes));
+
+/** Opens a message of one record as RFC 8291 has a browser do. */
+function decrypt(body: Buffer, { keys, auth }: Browser) {
+  const [salt, senderKey, sealed] = [body.subarray(0, 16), body.subarray(21, 86), body.subarray(86, -16)];
+  const info = Buffer.concat([Buffer.from('WebPush: info\0'), keys.getPublicKey(), senderKey]);
+  const secret = derive(keys.computeSecret(senderKey), auth, info, 32);
+  const key = derive(secret, salt, 'Content-Encoding: aes128gcm\0', 16);
+  const cipher = createDecipheriv('aes-128-gcm', key, derive(secret, salt, 'Content-Encoding: nonce\0', 12));
+  cipher.setAuthTag(body.subarray(-16));
+  const padded = Buffer.concat([cipher.update(sealed), cipher.final()]);
+  return padded.toString('utf8', 0, padded.lastIndexOf(2));
+}
+
+/** A push service and the browsers behind it. `register` gives a subscription as JSON, which is a device's token. */
+export async function startWebPush({ now }: { now: () => number }) {
+  const vapid = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  const publicKey = vapid.publicKey.export({ type: 'spki', format: 'der' }).subarray(-65).toString('base64url');
+  const sent: { token: string; urgency: string; message: any }[] = [];
+  const browsers = new Map<string, Browser>();
+  const admits = rateLimit(now, 100, 60_000);
+
+  function isAuthorised({ url, headers }: Call) {
+    const [, jwt = '', key] = headers.authorization?.match(/^vapid t=(\S+), ?k=(\S+)$/) ?? [];
+    const claims = key === publicKey && openJwt(jwt, 'ES256', vapid.publicKey)?.claims;
+    if (!claims) return false;
+    const secondsLeft = claims.exp - now() / 1000;
+    return claims.aud === url.origin && /^(mailto|https):/.test(claims.sub) && secondsLeft > 0 && secondsLeft <= 86_400;
+  }
+
+  const wire = await startWire((call) => {
+    const { url, headers, raw } = call;
+    const browser = browsers.get(url.href);
+    const urgency = String(headers.urgency ?? 'normal');
+    if (!browser) return { status: 410 };
+    if (!isAuthorised(call)) return { status: 403 };
+    if (headers['content-encoding'] !== 'aes128gcm') return { status: 415 };
+    if (!/^\d+$/.test(String(headers.ttl)) || !/^(very-low|low|normal|high)$/.test(urgency)) return { status: 400 };
+    if (raw.length > 4096) return { status: 413 };
+    if (!admits(url.href)) return { status: 429, headers: { 'retry-after': '60' } };
+    sent.push({ token: browser.token, urgency, message: JSON.parse(decrypt(raw, browser)) });
+    return { status: 201 };
+  });
+
+  return {
+    ...wire,
+    settings: {
+      WEB_PUSH_PUBLIC_KEY: publicKey,
+      WEB_PUSH_PRIVATE_KEY: String(vapid.privateKey.export({ format: 'jwk' }).d),
+      WEB_PUSH_CONTACT: 'ops@example.com',
+    },
+    sent,
+    register: () => {
+      const [endpoint, keys, auth] = [`${wire.url}/push/${randomUUID()}`, createECDH('prime256v1'), randomBytes(16)];
+      const token = JSON.stringify({
+        endpoint,
+        keys: { p256dh: keys.generateKeys('base64url'), auth: auth.toString('base64url') },
+      });
+      browsers.set(endpoint, { token, keys, auth });
+      return token;
+    },
+    unregister: (token: string) => void browsers.delete(JSON.parse(token).endpoint),
+  };
+}

@@ -1,0 +1,188 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { MINUTE } from '@multipush/server/outside/clock';
+import { connectSms } from '@multipush/server/outside/sms/connect';
+import { noticeTitle } from '@multipush/server/outside/sms/notice-title';
+import { SmsSettings } from '@multipush/server/outside/sms/settings';
+import { signAliyun, signTencent } from '@multipush/server/outside/sms/signatures';
+import { LINK, startAliyunSms } from '../fakes/aliyun-sms.ts';
+import { startTencentSms } from '../fakes/tencent-sms.ts';
+import { startTwilio } from '../fakes/twilio.ts';
+import { closeAfterTest, faultsIn, smsRig } from './rig.ts';
+
+const KEY = { id: 'testId', secret: 'testSecret' };
+const ABROAD = '+14155550100';
+
+describe('Aliyun', () => {
+  test('signs as its SDK does', () => {
+    const params = {
+      TemplateParam: '{"title":"db (a*b) down~"}',
+      PhoneNumbers: '13800138000',
+      SignName: '测试',
+      TemplateCode: 'SMS_1',
+    };
+    const call = { host: 'dysmsapi.aliyuncs.com', action: 'SendSms', params, now: Date.UTC(2027, 0), nonce: 'nonce-1' };
+    expect(signAliyun(KEY, call).headers.authorization).toBe(
+      'ACS3-HMAC-SHA256 Credential=testId,SignedHeaders=host;x-acs-action;x-acs-content-sha256;x-acs-date;x-acs-signature-nonce;x-acs-version,Signature=c34d9042ec089cefdbdcc4a673201c188a8af1eb19c23d9960c1366bc83e4524',
+    );
+  });
+
+  test('fills the template of each kind', async () => {
+    const { fake, send, sendCode } = await smsRig(startAliyunSms, { SMS_SIGN_NAME: '【多推】' });
+    await sendCode();
+    await send({ title: '【告警】db1.example.com (a*b) 宕机', to: '+85251234567' });
+    await sendCode(ABROAD);
+    expect(fake.sent).toEqual([
+      { to: '13800138000', template: 'SMS_CODE', params: { code: '482913' } },
+      { to: '85251234567', template: 'SMS_NOTICE', params: { title: '告警 db1 (a*b) 宕机' } },
+      { to: ABROAD, template: 'SMS_CODE', params: { code: '482913' } },
+    ]);
+  });
+
+  test('a template may have no variables', async () => {
+    const { fake, send } = await smsRig(startAliyunSms, {
+      SMS_NOTICE_TEMPLATE: 'SMS_FIXED',
+      SMS_NOTICE_VARIABLES: 'none',
+    });
+    await send();
+    expect(fake.sent[0].params).toEqual({});
+  });
+
+  test('its verification service sends codes to the mainland, and nothing else', async () => {
+    const changes = { ALIYUN_SMS_SERVICE: 'verification', SMS_CODE_TEMPLATE: '100001', SMS_NOTICE_TEMPLATE: undefined };
+    const { fake, sender, send, sendCode } = await smsRig(startAliyunSms, changes);
+    expect(sender.kinds).toEqual(['code']);
+    expect(await sendCode()).toEqual({ kind: 'delivered', providerMessageId: '1^0' });
+    expect([await sendCode(ABROAD), await send()]).toMatchObject([{ kind: 'rejected' }, { kind: 'rejected' }]);
+    expect(fake.sent).toEqual([{ to: '13800138000', template: '100001', params: { code: '482913', min: '5' } }]);
+  });
+
+  test('a daily limit fails at once', async () => {
+    const { send } = await smsRig(startAliyunSms);
+    for (let count = 0; count < 50; count += 1) await send();
+    expect(await send()).toEqual({ kind: 'rejected', reason: expect.stringContaining('isv.BUSINESS_LIMIT_CONTROL') });
+  });
+
+  test('a refusal never repeats the code', async () => {
+    const { fake, sendCode } = await smsRig(startAliyunSms);
+    fake.answerOnce({ json: { Code: 'isv.INVALID_PARAMETERS', Message: 'Bad value 482913' } });
+    expect((await sendCode()).reason).toBe('Aliyun refused the SMS: isv.INVALID_PARAMETERS Bad value [hidden]');
+  });
+});
+
+describe('Tencent Cloud', () => {
+  test('signs as its SDK does, with the UTC day', () => {
+    const body =
+      '{"PhoneNumberSet":["+8613800138000"],"SmsSdkAppId":"1400000000","SignName":"测试","TemplateId":"1","TemplateParamSet":["123456"]}';
+    expect(signTencent(KEY, { host: 'sms.tencentcloudapi.com', body, now: 1_798_747_200_000 }).authorization).toBe(
+      'TC3-HMAC-SHA256 Credential=testId/2026-12-31/sms/tc3_request, SignedHeaders=content-type;host, Signature=66480937cfab46480c245fa0ea7064c362ce0c64b7cb1d4c917545c566835e35',
+    );
+  });
+
+  test('gives variables in the order of the setting', async () => {
+    const { fake, sendCode } = await smsRig(startTencentSms, { SMS_CODE_VARIABLES: 'minutes, code' });
+    await sendCode();
+    expect(fake.sent).toEqual([{ to: '+8613800138000', template: '1001', params: ['5', '482913'] }]);
+  });
+
+  test('an hourly limit fails at once', async () => {
+    const { send, advance } = await smsRig(startTencentSms);
+    for (let count = 0; count < 5; count += 1) {
+      await send();
+      advance(MINUTE);
+    }
+    expect(await send()).toEqual({ kind: 'rejected', reason: expect.stringContaining('OneHourLimit') });
+  });
+
+  test.each([
+    ['InternalError.Timeout', 'retry'],
+    ['InternalError.SigVerificationFail', 'rejected'],
+  ])('%s gives %s', async (Code, kind) => {
+    const { fake, send } = await smsRig(startTencentSms);
+    fake.answerOnce({ json: { Response: { Error: { Code } } } });
+    expect(await send()).toMatchObject({ kind });
+  });
+});
+
+describe('Twilio', () => {
+  test('sends from a messaging service, and drops links only for China', async () => {
+    const { fake, send } = await smsRig(startTwilio, (twilio) => ({ TWILIO_FROM: twilio.messagingService }));
+    await send({ title: 'Down', body: 'https://example.com/m/1', to: ABROAD });
+    await send({ title: 'Down', body: 'https://example.com/m/1' });
+    expect(fake.sent.map(({ text }) => text)).toEqual(['Down\nhttps://example.com/m/1', 'Down']);
+  });
+
+  test('beside a mainland provider, it takes the other numbers', async () => {
+    const twilio = closeAfterTest(await startTwilio({ now: Date.now }));
+    const { fake: aliyun, sendCode } = await smsRig(startAliyunSms, twilio.settings);
+    await sendCode();
+    await sendCode(ABROAD);
+    expect([aliyun.sent, twilio.sent]).toMatchObject([[{ to: '13800138000' }], [{ to: ABROAD }]]);
+  });
+});
+
+describe('a notice title', () => {
+  test.each([
+    ['见https://example.com/a?b=1请处理', '见 请处理'],
+    ['10.0.0.7:9100 down', 'down'],
+    ['node-10.0.0.7 down', 'node- down'],
+    ['fd00::7 at 12:30:45', 'at 12:30:45'],
+    ['www.example.com down', 'example down'],
+    ['api.example.com/v1 500', 'api 500'],
+    ['v1.2.3 load 9.5', 'v1.2.3 load 9.5'],
+    ['https://example.com', '-'],
+    ['一二三四五六七八九十一二三四五六七八👨‍👩‍👧', '一二三四五六七八九十一二三四五六七八…'],
+  ])('%s becomes %s', (title, cleaned) => expect(noticeTitle(title, 20)).toBe(cleaned));
+
+  test('is always one that a provider accepts', async () => {
+    const unit = fc.constantFrom(
+      'http',
+      '://',
+      'a',
+      'example',
+      '.com',
+      '.',
+      '10.0.0.1',
+      '1',
+      ':',
+      '/',
+      '-',
+      '_',
+      ' ',
+      '【',
+      '警',
+      '🔥',
+    );
+    const property = fc.property(fc.string({ unit, maxLength: 12 }), (title) => {
+      const cleaned = noticeTitle(title, 20);
+      expect(cleaned).toMatch(/^.{1,20}$/);
+      expect(cleaned).not.toMatch(LINK);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 3000 });
+  });
+});
+
+describe('settings', () => {
+  const aliyun = {
+    ALIYUN_SMS_ACCESS_KEY_ID: 'a',
+    ALIYUN_SMS_ACCESS_KEY_SECRET: 'b',
+    SMS_SIGN_NAME: 'c',
+    SMS_CODE_TEMPLATE: 'd',
+  };
+  const tencent = { TENCENT_SMS_SECRET_ID: 'a', TENCENT_SMS_SECRET_KEY: 'b', TENCENT_SMS_APP_ID: 'c' };
+
+  test.each([
+    [['ALIYUN_SMS_ACCESS_KEY_SECRET', 'SMS_SIGN_NAME', 'SMS_CODE_TEMPLATE'], { ALIYUN_SMS_ACCESS_KEY_ID: 'a' }],
+    [['TWILIO_ACCOUNT_SID', 'TWILIO_FROM'], { TWILIO_AUTH_TOKEN: 'a' }],
+    [['TENCENT_SMS_SECRET_ID'], { ...aliyun, ...tencent }],
+    [['SMS_CODE_VARIABLES'], { ...aliyun, SMS_CODE_VARIABLES: 'minutes' }],
+    [['SMS_NOTICE_VARIABLES'], { ...aliyun, SMS_NOTICE_VARIABLES: 'name=body' }],
+    [['SMS_CODE_TEMPLATE'], { SMS_CODE_TEMPLATE: 'a' }],
+  ])('name the fault in %j', (names, settings) => {
+    expect(faultsIn(SmsSettings, settings).map((fault) => fault.split(':')[0])).toEqual(names);
+  });
+
+  test('without any there is no sender', () => {
+    expect(connectSms(SmsSettings.parse({}), {})).toBeUndefined();
+  });
+});
