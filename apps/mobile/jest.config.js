@@ -1,14 +1,24 @@
-const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
-
 // These ship only as ES modules, which Jest needs compiled.
 const ES_MODULES =
   '@sentry|@shopify/flash-list|@noble|lucide-react-native|htmlparser2|dom[a-z-]+|entities|markdown-it|get-east-asian-width';
-const [unlessCompiled, ...otherPatterns] = transformIgnorePatterns;
+
+function onPhone(platform) {
+  const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [unlessCompiled, ...otherPatterns] = transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/*.test.tsx'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [unlessCompiled.replace('(?!(', `(?!(${ES_MODULES}|`), ...otherPatterns],
+  };
+}
 
 module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/test'],
-  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
-  transformIgnorePatterns: [unlessCompiled.replace('(?!(', `(?!(${ES_MODULES}|`), ...otherPatterns],
+  projects: [
+    onPhone('ios'),
+    onPhone('android'),
+    { displayName: 'build', testMatch: ['<rootDir>/test/*.test.js'], transform: {} },
+  ],
   testTimeout: 180_000,
 };

@@ -1,0 +1,69 @@
+import { render } from '@testing-library/react-native';
+import axios from 'axios';
+import { AppRegistry } from 'react-native';
+
+// Only what needs a phone's native code is replaced. The entry, the adapters and every screen are the real ones.
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-secure-store', () => mockStorage());
+jest.mock('expo-sqlite/kv-store', () => mockStorage());
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { MAX: 7 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: jest.fn(async () => mockPhone.permission),
+  requestPermissionsAsync: jest.fn(async () => (mockPhone.permission = mockPhone.answerToPrompt)),
+  getDevicePushTokenAsync: jest.fn(async () => ({ data: mockPhone.pushToken })),
+  addPushTokenListener: jest.fn((listener) => ((mockPhone.onPushToken = listener), { remove() {} })),
+  unregisterForNotificationsAsync: jest.fn(async () => {}),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: (listener) => (mockPhone.onResponse = listener),
+  getPresentedNotificationsAsync: async () => [],
+  setBadgeCountAsync: jest.fn(async () => true),
+}));
+
+function mockStorage() {
+  return {
+    getItemAsync: async (key) => mockPhone.stored[key] ?? null,
+    setItemAsync: async (key, value) => (mockPhone.stored[key] = value),
+  };
+}
+
+const mockPhone: any = {};
+
+const register = jest.spyOn(AppRegistry, 'registerComponent');
+require('../index.tsx');
+// The first to register is Expo's placeholder.
+const Root = register.mock.calls.findLast(([name]) => name === 'main')[1]();
+
+export const tapNotification = (messageId) =>
+  mockPhone.onResponse({ notification: { request: { content: { data: { messageId } } } } });
+
+/** Starts the app from its native entry. `answers` holds the server's reply to each `METHOD /path`. */
+export async function launch({ stored = {}, answers = {}, allowsPush = true } = {}) {
+  const requests = [];
+  Object.assign(mockPhone, {
+    stored: Object.fromEntries(
+      Object.entries(stored).map(([key, value]) => [`multipush.${key}`, JSON.stringify(value)]),
+    ),
+    permission: { granted: false, canAskAgain: true },
+    answerToPrompt: { granted: allowsPush, canAskAgain: false },
+    pushToken: 'first-token',
+  });
+  axios.defaults.adapter = async (config): Promise<any> => {
+    const route = `${config.method.toUpperCase()} ${config.url}`;
+    requests.push({ route, body: config.data && JSON.parse(config.data) });
+    return { status: 200, data: answers[route] ?? { items: [] }, headers: {}, config };
+  };
+  globalThis.WebSocket = jest.fn(() => ({ close() {} })) as any;
+  await render(<Root />);
+
+  function changePushToken(data) {
+    mockPhone.pushToken = data;
+    mockPhone.onPushToken({ data });
+  }
+
+  return { requests, changePushToken };
+}
