@@ -54,6 +54,7 @@ export const getAccount = route({
   method: 'GET',
   path: '/api/account',
   access: 'user',
+  whileDeleting: true,
   summary: 'Get the signed-in account',
   reply: User,
 });
@@ -126,6 +127,7 @@ export const cancelDeletion = route({
   method: 'DELETE',
   path: '/api/account/deletion',
   access: 'user',
+  whileDeleting: true,
   summary: 'Cancel the deletion',
   reply: User,
 });

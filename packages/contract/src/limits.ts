@@ -7,6 +7,7 @@ export const limits = {
   paramName: 64,
   paramValue: 1000,
   targetsPerSend: 20,
+  key: 200,
   idempotencyKey: 200,
   name: 50,
   tokensPerUser: 20,

@@ -8,15 +8,18 @@ import type { ErrorCode } from './errors.ts';
  * - `reviewer`: a signed-in person whom the operator has appointed
  * - `token`: a send token
  * - `userOrToken`: either of them
+ * - `userOrTopicToken`: a signed-in person, or a token that posts to one topic
  * - `sender`: a send token that is checked in the commit of the send itself
  */
-export type Access = 'public' | 'user' | 'reviewer' | 'token' | 'userOrToken' | 'sender';
+export type Access = 'public' | 'user' | 'reviewer' | 'token' | 'userOrToken' | 'userOrTopicToken' | 'sender';
 
 /** One declaration gives the server its validation, the clients their types and the reference its page. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   access: Access;
+  /** Lets in an account that is being deleted, which can do nothing else. */
+  whileDeleting?: true;
   tag: string;
   summary: string;
   description?: string;
@@ -32,6 +35,8 @@ export interface Route {
   replyType?: string;
   /** Those that follow from `access` and from validation need no listing. */
   errors?: readonly ErrorCode[];
+  /** In place of `errors`, for a route that refuses in another service's words. */
+  refusal?: { description: string; schema: z.ZodType; type?: string };
 }
 
 export const routesTagged =

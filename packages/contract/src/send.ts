@@ -38,6 +38,7 @@ export const SendRequest = z.object({
   url: Link.optional().describe('Opened by the Open Link button.'),
   params: Params.optional().describe('Shown with the message and passed to webhooks.'),
   priority: Priority.optional().describe('Low never rings. Urgent passes quiet hours.'),
+  key: requiredLine(limits.key).optional().describe("A token's sends with the same key share one inbox row."),
 });
 export type SendRequest = z.infer<typeof SendRequest>;
 

@@ -94,5 +94,6 @@ export const signOut = route({
   method: 'POST',
   path: '/api/auth/sign-out',
   access: 'user',
+  whileDeleting: true,
   summary: "End this sign-in and this device's pushes",
 });

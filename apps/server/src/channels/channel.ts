@@ -1,0 +1,62 @@
+import type { ChannelIcon, ChannelInfo, InstanceField } from '@multipush/contract/channels';
+import type { Localized } from '@multipush/contract/text';
+import type { Clock } from '../outside/clock.ts';
+import type { Http } from '../outside/http/http.ts';
+import type { Outcome } from '../outside/outcome.ts';
+import type { Letter, TextFormat } from './letter.ts';
+
+/** A provider's rate limit. Targets with the same key share it, across users and processes. */
+export interface Pace {
+  key: string;
+  calls: number;
+  perMs: number;
+}
+
+export interface ChannelFacts {
+  type: string;
+  name: Localized;
+  description: Localized;
+  icon: ChannelIcon;
+}
+
+/** An adapter makes one attempt and classifies it. The worker paces, times out, records and retries. */
+interface Adapter<Target> extends ChannelFacts {
+  /** The markup and size of a chat message. A channel that declares them gets its backlog as digests. */
+  format?(target: Target): TextFormat;
+  /** An outcome's `afterMs` holds back every call under the first of these. */
+  paces?(target: Target): Pace[];
+  send(target: Target, letter: Letter, signal: AbortSignal): Promise<Outcome>;
+}
+
+export interface InstanceTarget {
+  url: string;
+  secret?: string;
+  options: Partial<Record<string, string>>;
+}
+
+export interface InstanceChannel extends Adapter<InstanceTarget> {
+  setup: 'instances';
+  /** A field left empty takes its `initial` value. `check` says what is wrong with a value, if anything. */
+  fields: (InstanceField & { check?(this: void, value: string): string | undefined })[];
+}
+
+export interface BindingTarget {
+  bindingId: string;
+  userId: string;
+  /** An email address, a phone number, or the provider's id for the person. */
+  address: string;
+}
+
+export interface BoundChannel extends Adapter<BindingTarget> {
+  setup: 'email' | 'phone' | 'guided';
+  /** Whether the server has this provider's settings. */
+  available: boolean;
+  warning?: Localized;
+  /** What its owner should know about a binding now. */
+  notice?(target: BindingTarget, problem: string | null): Promise<ChannelInfo['notice']>;
+}
+
+export interface AdapterNeeds {
+  http: Http;
+  clock: Clock;
+}

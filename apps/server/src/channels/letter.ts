@@ -1,0 +1,57 @@
+import { LRUCache } from 'lru-cache';
+import type { ContentType, Priority } from '@multipush/contract/message';
+import type { Language } from '@multipush/contract/text';
+import { compose, parseBody, type Body, type Flavor, type Limit } from '@multipush/render';
+
+/** One message on its way to one target. */
+export interface Letter {
+  /** The same on every attempt. */
+  deliveryId: string;
+  messageId: string;
+  title: string;
+  content: string;
+  contentType: ContentType;
+  url: string | null;
+  params: Record<string, string>;
+  priority: Priority;
+  createdAt: Date;
+  /** The recipient's. */
+  language: Language;
+  timeZone: string;
+  /** The hosted page of the whole message. */
+  pageUrl: string;
+}
+
+export const linkLabels = {
+  en: { full: 'Read the full message', open: 'Open Link' },
+  zh: { full: '查看完整消息', open: '打开链接' },
+};
+
+const recentBodies = new LRUCache<string, Body>({ max: 32 });
+
+/** Parsed once for all the channels of a send. */
+export function bodyOf(letter: Letter) {
+  const body = recentBodies.get(letter.messageId) ?? parseBody(letter);
+  recentBodies.set(letter.messageId, body);
+  return body;
+}
+
+export interface TextFormat {
+  flavor: Flavor;
+  limit: Limit;
+  /** Parts that the provider takes in fields of their own. */
+  without?: ('title' | 'url')[];
+  /** False writes no URL at all. */
+  links?: boolean;
+}
+
+/** The letter in a channel's markup, cut to its limit with a link to the hosted page. */
+export function textOf(letter: Letter, { without = [], ...format }: TextFormat) {
+  const message = {
+    title: without.includes('title') ? undefined : letter.title,
+    url: without.includes('url') ? undefined : letter.url,
+    body: bodyOf(letter),
+    params: letter.params,
+  };
+  return compose(message, { ...format, fullUrl: letter.pageUrl, labels: linkLabels[letter.language] });
+}

@@ -1,0 +1,74 @@
+import { createHmac, randomBytes } from 'node:crypto';
+import { z } from 'zod';
+import { SECOND } from '../outside/clock.ts';
+import { retryAfterMs } from '../outside/http/replies.ts';
+import { delivered, gone, retry } from '../outside/outcome.ts';
+import type { AdapterNeeds, InstanceChannel } from './channel.ts';
+
+const SECRET_PREFIX = 'whsec_';
+
+export const newWebhookSecret = () => SECRET_PREFIX + randomBytes(32).toString('base64');
+
+const encodedKeyIn = (secret: string) =>
+  secret.startsWith(SECRET_PREFIX) ? secret.slice(SECRET_PREFIX.length) : undefined;
+
+/** As in the Standard Webhooks specification. */
+function sign(secret: string, id: string, timestamp: string, body: string) {
+  const encoded = encodedKeyIn(secret);
+  const key = encoded ? Buffer.from(encoded, 'base64') : secret;
+  return `v1,${createHmac('sha256', key).update(`${id}.${timestamp}.`).update(body).digest('base64')}`;
+}
+
+export const webhook = ({ http, clock }: AdapterNeeds): InstanceChannel => ({
+  type: 'webhook',
+  setup: 'instances',
+  icon: 'webhook',
+  name: { en: 'Webhook', zh: 'Webhook' },
+  description: {
+    en: 'Posts each message as JSON to an address of yours.',
+    zh: '把每条消息以 JSON 格式 POST 到你的地址。',
+  },
+  fields: [
+    {
+      name: 'url',
+      kind: 'url',
+      required: true,
+      label: { en: 'URL', zh: '地址' },
+      placeholder: 'https://example.com/hooks/alerts',
+    },
+    {
+      name: 'secret',
+      kind: 'secret',
+      required: false,
+      canGenerate: true,
+      label: { en: 'Signing secret', zh: '签名密钥' },
+      hint: {
+        en: 'Any Standard Webhooks library can verify the signature.',
+        zh: '可用任意 Standard Webhooks 库验证签名。',
+      },
+      check: (secret) =>
+        z.regexes.base64.test(encodedKeyIn(secret) ?? '') ? undefined : `must be base64 after ${SECRET_PREFIX}`,
+    },
+  ],
+
+  async send(target, letter, signal) {
+    const { deliveryId, messageId: id, title, content, contentType, url, params, priority, createdAt } = letter;
+    const data = { id, title, content, contentType, url, params, priority };
+    const body = JSON.stringify({ type: 'message.created', timestamp: createdAt, data });
+    const timestamp = String(Math.floor(clock.now() / SECOND));
+    const headers = {
+      'content-type': 'application/json',
+      'webhook-id': deliveryId,
+      'webhook-timestamp': timestamp,
+      ...(target.secret && { 'webhook-signature': sign(target.secret, deliveryId, timestamp, body) }),
+    };
+
+    const reply = await http.request({ url: target.url, headers, body, signal });
+    if (reply.kind !== 'answered') return reply;
+    if (reply.ok) return delivered;
+    const reason = `the webhook answered HTTP ${reply.status}`;
+    if (reply.status === 410) return gone(`${reason}, asking us to stop: save this instance again to resume`);
+    if (reply.status < 400) return retry(`${reason}: redirects are not followed, so save the final address`);
+    return retry(reason, retryAfterMs(reply, clock.now()));
+  },
+});

@@ -1,0 +1,41 @@
+import { isOutage, openDatabase, openPreparedDatabase } from './db/database.ts';
+import { createJobs } from './jobs.ts';
+import type { Outside } from './outside/outside.ts';
+import type { Settings } from './settings.ts';
+import { createVault } from './vault.ts';
+
+/** What every feature may rely on. */
+export type Core = ReturnType<typeof createCore>;
+
+export function createCore(settings: Settings, outside: Outside) {
+  const { log, clock, monitor } = outside;
+  const unfinished = new Set<Promise<unknown>>();
+
+  /** For a fault of ours. `doing` completes "Failed while…" and holds nothing of a user's. */
+  function report(err: unknown, doing: string, requestId?: string) {
+    if (isOutage(err)) return log.warn({ err, requestId }, `The database was away while ${doing}`);
+    log.error({ err, requestId }, `Failed while ${doing}`);
+    monitor?.capture(err, doing);
+  }
+
+  return {
+    ...outside,
+    settings,
+    report,
+    db: openDatabase(settings.DATABASE_URL, log),
+    preparedDb: openPreparedDatabase(settings.DATABASE_URL, log),
+    vault: createVault(settings.SECRET_KEY),
+    jobs: createJobs(settings.DATABASE_URL, clock, report),
+
+    /** Work that no request waits for, but that stopping does. */
+    background: {
+      run(doing: string, work: Promise<unknown>) {
+        const watched = work.catch((error) => report(error, doing)).finally(() => unfinished.delete(watched));
+        unfinished.add(watched);
+      },
+      async finish() {
+        while (unfinished.size > 0) await Promise.all(unfinished);
+      },
+    },
+  };
+}

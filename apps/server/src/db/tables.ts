@@ -1,0 +1,145 @@
+import type { SignInMethod, User } from '@multipush/contract/account';
+import type { DeliveryStatus } from '@multipush/contract/deliveries';
+import type { Platform, PushProvider } from '@multipush/contract/devices';
+import type { ContentType, Priority } from '@multipush/contract/message';
+import type { SendReply } from '@multipush/contract/send';
+import type { Language } from '@multipush/contract/text';
+import type { ColumnType, Generated } from 'kysely';
+import type { AccountTables } from '../features/account/tables.ts';
+import type { BindingTables } from '../features/bindings/tables.ts';
+import type { HeartbeatTables } from '../features/heartbeats/tables.ts';
+import type { TopicTables } from '../features/topics/tables.ts';
+
+/** Read as a value, written as its JSON text. */
+export type Json<Value> = ColumnType<Value, string | Extract<Value, null>, string | Extract<Value, null>>;
+
+export type DeliveryCause = 'requested' | 'broadcast';
+
+/** The migrations explain the columns. */
+export interface Tables extends AccountTables, BindingTables, HeartbeatTables, TopicTables {
+  users: {
+    id: string;
+    status: Generated<User['status']>;
+    purgeAt: Date | null;
+    disabledAt: Date | null;
+    isReviewer: Generated<boolean>;
+    language: Language;
+    timeZone: string;
+    consentAt: Date;
+    createdAt: Date;
+  };
+  signInMethods: { kind: SignInMethod; subject: string; userId: string; sealedSecret: string | null };
+  devices: {
+    id: string;
+    userId: string;
+    name: string;
+    platform: Platform;
+    generation: Generated<number>;
+    seenGeneration: Generated<number>;
+    refreshedAt: Date;
+    pushProvider: PushProvider | null;
+    pushHash: string | null;
+    sealedPush: string | null;
+    pushRegisteredAt: Date | null;
+    enabled: Generated<boolean>;
+    lastSeenAt: Date;
+  };
+  codes: { address: string; purpose: string; digest: string | null; sentAt: Date; expiresAt: Date };
+  codeFailures: { address: string; failures: number; expiresAt: Date };
+  allowances: { key: string; used: number; expiresAt: Date };
+  keyCheck: { sealedText: string };
+  inboxes: {
+    userId: string;
+    seq: Generated<number>;
+    oldestCursor: Generated<number>;
+    unread: Generated<number>;
+    sendVersion: Generated<number>;
+    sendWindows: Generated<string>;
+  };
+  sendTokens: {
+    id: string;
+    userId: string;
+    topicId: string | null;
+    name: string;
+    tokenHash: string;
+    sealedToken: string;
+    last4: string;
+    defaultChannels: string[];
+    createdAt: Date;
+  };
+  channelInstances: {
+    id: string;
+    userId: string;
+    type: string;
+    code: string;
+    name: string;
+    sealedSettings: string;
+    isDefault: boolean;
+    problem: string | null;
+    createdAt: Date;
+  };
+  channelBindings: {
+    id: string;
+    userId: string;
+    type: string;
+    target: string;
+    problem: string | null;
+    createdAt: Date;
+  };
+  messages: {
+    id: string;
+    userId: string;
+    tokenId: string | null;
+    topicId: string | null;
+    createdAt: Date;
+    deletedAt: Date | null;
+    source: string | null;
+    title: string;
+    contentType: ContentType;
+    priority: Priority;
+    requestedChannels: string[];
+    url: string | null;
+    params: Json<Record<string, string> | null>;
+    content: string;
+  };
+  inboxEntries: {
+    messageId: string;
+    userId: string;
+    seq: number;
+    changedSeq: number | null;
+    readAt: Date | null;
+    fromTopic: Generated<boolean>;
+    state: Generated<'listed' | 'deleted'>;
+  };
+  deliveries: {
+    id: string;
+    messageId: string;
+    userId: string;
+    targetId: string | null;
+    createdAt: Date;
+    updatedAt: Date;
+    nextAttemptAt: Date | null;
+    attempts: Generated<number>;
+    turn: Generated<number>;
+    claim: Generated<number>;
+    cause: Generated<DeliveryCause>;
+    channel: string;
+    instanceCode: string | null;
+    status: DeliveryStatus;
+    error: string | null;
+    note: string | null;
+    providerMessageId: string | null;
+    pushedDevices: string[] | null;
+  };
+  deliveryAttempts: { deliveryId: string; claim: number; startedAt: Date; durationMs: number; error: string | null };
+  idempotencyKeys: { tokenId: string; key: string; fingerprint: string; reply: Json<SendReply>; expiresAt: Date };
+  paces: { key: string; calls: Generated<Date[]>; heldUntil: Date | null; expiresAt: Date };
+  sendCounts: {
+    userId: string;
+    quarter: Date;
+    settledLater: Generated<boolean>;
+    sent: number;
+    delivered: number;
+    failed: number;
+  };
+}

@@ -1,0 +1,73 @@
+import type { DeliveryStatus } from '@multipush/contract/deliveries';
+import type { Letter } from '../channels/letter.ts';
+import { statement, type Db } from '../db/database.ts';
+import type { DeliveryCause } from '../db/tables.ts';
+import type { DeliveryJob } from './queue.ts';
+
+/** A delivery that this process may attempt, with all that the attempt needs. */
+export interface Claim extends Omit<Letter, 'pageUrl'> {
+  claim: number;
+  userId: string;
+  cause: DeliveryCause;
+  channel: string;
+  /** Already `delivered` when a push has reached some devices and others are being retried. */
+  status: DeliveryStatus;
+  attempts: number;
+  error: string | null;
+  targetId: string | null;
+  sealedSettings: string | null;
+  address: string | null;
+  problem: string | null;
+  unread: number;
+  pushedDevices: string[] | null;
+  /** Those still to ring. */
+  devices: { id: string; sealedPush: string; registeredAt: string }[] | null;
+}
+
+const claim = statement<Claim>(`
+  with claimed as (
+    update deliveries d set
+      claim = claim + 1,
+      status = case status when 'delivered' then status else 'sending' end,
+      next_attempt_at = null,
+      updated_at = $3
+    from unnest($1::uuid[], $2::int[]) as job (delivery_id, turn)
+    where d.id = job.delivery_id and d.turn = job.turn
+    returning d.*
+  )
+  select d.id as delivery_id, d.message_id, d.claim, d.user_id, d.cause, d.channel, d.status, d.attempts, d.error,
+    d.target_id, d.pushed_devices,
+    m.title, m.content, m.content_type, m.url, coalesce(m.params, '{}') as params, m.priority, m.created_at,
+    u.language, u.time_zone,
+    i.sealed_settings, b.target as address, coalesce(i.problem, b.problem) as problem,
+    case when d.channel = 'app' then (select unread from inboxes where user_id = d.user_id) else 0 end as unread,
+    case when d.channel = 'app' then (
+      select json_agg(json_build_object('id', id, 'sealedPush', sealed_push, 'registeredAt', push_registered_at))
+      from devices
+      where user_id = d.user_id and push_hash is not null and enabled and id <> all(coalesce(d.pushed_devices, '{}'))
+    ) end as devices
+  from claimed d
+  join messages m on m.id = d.message_id
+  join users u on u.id = d.user_id
+  left join channel_instances i on i.id = d.target_id
+  left join channel_bindings b on b.id = d.target_id`);
+
+export const byDeliveryId = (a: { deliveryId: string }, b: { deliveryId: string }) =>
+  a.deliveryId < b.deliveryId ? -1 : 1;
+
+/** Gives each job's claim, or nothing for a job whose delivery has moved on without it. */
+export async function claimDeliveries(db: Db, jobs: DeliveryJob[], now: Date) {
+  const wanted = jobs.map(({ data }) => data).toSorted(byDeliveryId);
+  const claims = await claim(
+    db,
+    wanted.map(({ deliveryId }) => deliveryId),
+    wanted.map(({ turn }) => turn),
+    now,
+  );
+  const unassigned = new Map(claims.map((claimed) => [claimed.deliveryId, claimed]));
+  return jobs.map(({ id: jobId, data }) => {
+    const claimed = unassigned.get(data.deliveryId);
+    unassigned.delete(data.deliveryId);
+    return { jobId, claimed };
+  });
+}

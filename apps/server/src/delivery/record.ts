@@ -1,0 +1,45 @@
+import { statement, type Db } from '../db/database.ts';
+import { announceChange } from '../live/announce.ts';
+import { byDeliveryId } from './claim.ts';
+import type { DeliveryQueue, DueDelivery } from './queue.ts';
+import type { Verdict } from './verdict.ts';
+
+export interface FinishedJob {
+  jobId: string;
+  verdicts: Verdict[];
+}
+
+// Matching on the claim makes a late result, from an attempt that has been replaced, change nothing.
+const applyVerdicts = statement<Required<DueDelivery>>(`
+  with recorded as (
+    update deliveries d set
+      status = v.status, attempts = v.attempts, error = v.error, note = v.note, next_attempt_at = v."nextAttemptAt",
+      provider_message_id = v."providerMessageId", pushed_devices = v."pushedDevices", turn = turn + 1, updated_at = $2
+    from jsonb_to_recordset($1) as v (
+      "deliveryId" uuid, claim int, status text, attempts int, error text, note text, "nextAttemptAt" timestamptz,
+      "providerMessageId" text, "pushedDevices" uuid[], "startedAt" timestamptz, "durationMs" bigint, "attemptError" text)
+    where d.id = v."deliveryId" and d.claim = v.claim
+    returning d.*, v."startedAt", v."durationMs", v."attemptError"
+  ), history as (
+    insert into delivery_attempts (delivery_id, claim, started_at, duration_ms, error)
+    select id, claim, "startedAt", "durationMs", "attemptError" from recorded where "startedAt" is not null
+  )
+  select id, user_id, target_id, turn, cause, next_attempt_at from recorded`);
+
+/** Results, their retries and the end of their jobs commit together. */
+export async function recordResults(tx: Db, queue: DeliveryQueue, finished: FinishedJob[], now: Date) {
+  const verdicts = finished.flatMap((job) => job.verdicts).toSorted(byDeliveryId);
+  const [recorded] = await Promise.all([
+    applyVerdicts(tx, JSON.stringify(verdicts), now),
+    queue.finish(
+      tx,
+      finished.map(({ jobId }) => jobId),
+    ),
+  ]);
+  const senders = recorded.filter(({ cause }) => cause !== 'broadcast').map(({ userId }) => userId);
+  await queue.add(
+    tx,
+    recorded.filter(({ nextAttemptAt }) => nextAttemptAt),
+  );
+  await announceChange(tx, senders, 'deliveries');
+}

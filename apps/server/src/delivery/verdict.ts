@@ -1,0 +1,51 @@
+import type { DeliveryStatus } from '@multipush/contract/deliveries';
+import { printable } from '@multipush/contract/text';
+import { SECOND } from '../outside/clock.ts';
+import type { Attempted } from './attempt.ts';
+import type { Claim } from './claim.ts';
+
+const RETRY_DELAYS = [10 * SECOND, 60 * SECOND, 300 * SECOND];
+
+/** What a delivery becomes. With `nextAttemptAt`, it is queued again. */
+export interface Verdict {
+  deliveryId: string;
+  claim: number;
+  status: DeliveryStatus;
+  attempts: number;
+  error?: string | null;
+  note?: string;
+  nextAttemptAt?: Date;
+  providerMessageId?: string;
+  pushedDevices?: string[];
+  /** These three describe the attempt, if one was spent. */
+  startedAt?: Date;
+  durationMs?: number;
+  attemptError?: string;
+}
+
+export function judge(claimed: Claim, { outcome, pushedDevices }: Attempted, startedAt: number, now: number): Verdict {
+  const { deliveryId, claim, attempts, error } = claimed;
+  if (outcome.kind === 'paced') {
+    return { deliveryId, claim, status: 'queued', attempts, error, nextAttemptAt: new Date(now + outcome.afterMs) };
+  }
+
+  const spent = {
+    deliveryId,
+    claim,
+    attempts: attempts + 1,
+    pushedDevices,
+    startedAt: new Date(startedAt),
+    durationMs: now - startedAt,
+  };
+  if (outcome.kind === 'delivered') {
+    return { ...spent, status: 'delivered', note: outcome.note, providerMessageId: outcome.providerMessageId };
+  }
+
+  const reason = printable(outcome.reason);
+  const delay = RETRY_DELAYS[attempts];
+  const nextAttemptAt =
+    outcome.kind === 'retry' && delay ? new Date(now + Math.max(delay, outcome.afterMs ?? 0)) : undefined;
+  const failed = { ...spent, attemptError: reason, nextAttemptAt };
+  if (pushedDevices?.length) return { ...failed, status: 'delivered', note: `not every device rang: ${reason}` };
+  return { ...failed, status: nextAttemptAt ? 'queued' : 'failed', error: reason };
+}

@@ -1,0 +1,25 @@
+import * as routes from '@multipush/contract/deliveries';
+import { ApiError, orFail } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import type { Parts } from '../../parts.ts';
+import { describeDeliveries, selectDeliveries, sendLog } from './queries.ts';
+import { retryFailed } from './retry.ts';
+
+export function addDeliveries(api: Api, parts: Parts) {
+  const { db } = parts;
+
+  api.on(routes.listDeliveries, ({ params, ...caller }) => describeDeliveries(db, caller, params.id));
+  api.on(routes.listSends, ({ userId, query }) => sendLog(db, userId, query));
+  api.on(routes.retryFailedDeliveries, async ({ userId, body }) => ({
+    retried: await retryFailed(parts, userId, body),
+  }));
+
+  api.on(routes.retryDelivery, async ({ userId, params: { id } }) => {
+    const retried = await retryFailed(parts, userId, { id });
+    const delivery = await selectDeliveries(db)
+      .where((eb) => eb.and({ id, userId }))
+      .executeTakeFirstOrThrow(orFail('delivery_not_found'));
+    if (retried === 0) throw new ApiError('delivery_not_failed');
+    return delivery;
+  });
+}

@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import { v7 as newId } from 'uuid';
+import type { NewDevice, PushRegistration } from '@multipush/contract/devices';
+import { limits } from '@multipush/contract/limits';
+import type { Core } from '../../core.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
+import type { SignedIn } from '../../http/api.ts';
+import { currentDate } from '../../outside/clock.ts';
+import { fingerprint } from '../../vault.ts';
+
+const WITHOUT_PUSH = { pushProvider: null, pushHash: null, sealedPush: null, pushRegisteredAt: null, enabled: true };
+
+/** Past the cap, the sign-in that would be missed least makes room: one that does not ring, and has long been idle. */
+export async function addDevice(core: Core, userId: string, { name, platform, push }: NewDevice) {
+  const deviceId = newId();
+  const now = currentDate(core.clock);
+  await withUserLock(core.db, userId, async (db) => {
+    const surplus = db
+      .selectFrom('devices')
+      .select('id')
+      .where('userId', '=', userId)
+      .orderBy(sql`push_hash is not null and enabled`, 'desc')
+      .orderBy('lastSeenAt', 'desc')
+      .offset(limits.devicesPerUser - 1);
+    await db.deleteFrom('devices').where('id', 'in', surplus).execute();
+    await db
+      .insertInto('devices')
+      .values({ id: deviceId, userId, name, platform, refreshedAt: now, lastSeenAt: now })
+      .execute();
+  });
+  if (push && core.push.providers.includes(push.provider)) await startPushes(core, { userId, deviceId }, push);
+  return deviceId;
+}
+
+export async function startPushes({ db, clock, vault }: Core, { userId, deviceId }: SignedIn, push: PushRegistration) {
+  const pushHash = fingerprint(`${push.provider}:${push.token}`);
+  const holder = await db
+    .selectFrom('devices')
+    .select(['userId', 'id as deviceId'])
+    .where('pushHash', '=', pushHash)
+    .where('id', '<>', deviceId)
+    .executeTakeFirst();
+  if (holder) await stopPushes(db, holder);
+
+  const registered = {
+    pushProvider: push.provider,
+    pushHash,
+    sealedPush: vault.seal(push),
+    pushRegisteredAt: currentDate(clock),
+    enabled: true,
+  };
+  await withUserLock(db, userId, (tx) =>
+    tx.updateTable('devices').set(registered).where('id', '=', deviceId).execute(),
+  );
+}
+
+export async function stopPushes(db: Db, { userId, deviceId }: SignedIn) {
+  await withUserLock(db, userId, (tx) =>
+    tx.updateTable('devices').set(WITHOUT_PUSH).where('id', '=', deviceId).execute(),
+  );
+}
+
+/** Ends the device's sign-in, pushes and live connections. Gives nothing if the user has no such device. */
+export const deleteDevice = (db: Db, userId: string, deviceId: string) =>
+  withUserLock(db, userId, (tx) =>
+    tx.deleteFrom('devices').where('userId', '=', userId).where('id', '=', deviceId).returning('id').executeTakeFirst(),
+  );
+
+/** Leaves the device alone if it has registered again since the provider was asked. */
+export const disableDevice = (db: Db, device: { id: string; userId: string; registeredAt: Date }) =>
+  withUserLock(db, device.userId, (tx) =>
+    tx
+      .updateTable('devices')
+      .set({ enabled: false })
+      .where('id', '=', device.id)
+      .where('pushRegisteredAt', '=', device.registeredAt)
+      .execute(),
+  );

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import type { Core } from '../../core.ts';
+import { statement, type Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+import { currentDate } from '../../outside/clock.ts';
+
+export const BATCH_SIZE = 500;
+
+type ExpiringTable = { [Name in keyof Tables]: Tables[Name] extends { expiresAt: Date } ? Name : never }[keyof Tables];
+
+/** Repeats a step that handles up to BATCH_SIZE rows and says how many, so that no lock is held for long. */
+export async function inBatches(step: () => Promise<number>) {
+  while ((await step()) >= BATCH_SIZE);
+}
+
+/** Clears rows of these tables once their `expires_at` has passed. */
+export function sweepExpired({ db, clock, jobs }: Core, name: string, tables: ExpiringTable[]) {
+  jobs.every('*/10 * * * *', `sweep-${name}`, async () => {
+    for (const table of tables.map((tableName) => sql.table(tableName))) {
+      await inBatches(async () => {
+        const { numAffectedRows } = await sql`
+          delete from ${table} where ctid = any (array (
+            select ctid from ${table} where expires_at < ${currentDate(clock)} limit ${BATCH_SIZE} for update skip locked
+          ))`.execute(db);
+        return Number(numAffectedRows);
+      });
+    }
+  });
+}
+
+const erase = statement(`
+  with erased_deliveries as (delete from deliveries where message_id = any ($1) returning id),
+  erased_attempts as (delete from delivery_attempts where delivery_id in (select id from erased_deliveries))
+  delete from messages where id = any ($1)`);
+
+/** Erases messages with their deliveries and attempts. Their inbox entries are the caller's to deal with. */
+export const eraseMessages = (db: Db, messageIds: string[]) => erase(db, messageIds);
+
+const selectErasable = statement<{ id: string }>(`
+  select id from messages m
+  where deleted_at is not null
+    and not exists (select from deliveries where message_id = m.id and status in ('queued', 'sending'))
+  limit ${BATCH_SIZE}`);
+
+export function scheduleHousekeeping(core: Core) {
+  const { db, jobs } = core;
+  sweepExpired(core, 'limits', ['codes', 'codeFailures', 'allowances', 'idempotencyKeys', 'paces']);
+
+  jobs.every('* * * * *', 'erase-deleted-messages', () =>
+    inBatches(async () => {
+      const erasable = await selectErasable(db);
+      await eraseMessages(
+        db,
+        erasable.map(({ id }) => id),
+      );
+      return erasable.length;
+    }),
+  );
+}

@@ -1,0 +1,80 @@
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import type { Core } from '../../core.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+import { orFail } from '../../http/api-error.ts';
+import { announceInbox } from '../../live/announce.ts';
+import { currentDate, type Clock } from '../../outside/clock.ts';
+
+type Needs = Pick<Core, 'db' | 'clock'>;
+type Which = (eb: ExpressionBuilder<Tables, 'inboxEntries'>) => Expression<SqlBool>;
+
+/**
+ * Changes entries under the user's lock. Each takes the next number of the inbox, so a syncing phone sees changes in
+ * order. least() keeps the earliest read, which makes a replayed offline write harmless.
+ */
+export async function changeEntries(
+  tx: Db,
+  userId: string,
+  which: Which,
+  change: { readAt?: Date; state?: 'deleted' },
+) {
+  const chosen = tx.selectFrom('inboxEntries').selectAll().where('userId', '=', userId).where(which);
+  const { numAffectedRows } = await sql`
+    with before as (
+      select message_id, row_number() over (order by seq) as step, state = 'listed' and read_at is null as unread
+      from ${chosen} as chosen
+    ), changed as (
+      update inbox_entries as entry set
+        read_at = least(read_at, ${change.readAt ?? null}::timestamptz),
+        state = coalesce(${change.state ?? null}, state),
+        changed_seq = (select seq from inboxes where user_id = ${userId}) + step
+      from before where entry.message_id = before.message_id and user_id = ${userId}
+      returning before.unread
+    )
+    update inboxes set seq = seq + total.changes, unread = unread - total.were_unread
+    from (select count(*) as changes, count(*) filter (where unread) as were_unread from changed) as total
+    where user_id = ${userId} and total.changes > 0`.execute(tx);
+  if (numAffectedRows) await announceInbox(tx, [userId]);
+}
+
+const findEntry = (db: Db, userId: string, messageId: string) =>
+  db
+    .selectFrom('inboxEntries as entry')
+    .innerJoin('messages', 'messages.id', 'messageId')
+    .select(['readAt', 'createdAt', 'fromTopic'])
+    .where((eb) => eb.and({ 'entry.userId': userId, messageId }))
+    .where('state', '<>', 'deleted')
+    .executeTakeFirstOrThrow(orFail('message_not_found'));
+
+/** A phone's clock may be wrong, but nothing was read in the future. */
+const readTime = (clock: Clock, claimed?: string) => Math.min(claimed ? Date.parse(claimed) : Infinity, clock.now());
+
+export const readMessage = ({ db, clock }: Needs, userId: string, messageId: string, claimed?: string) =>
+  withUserLock(db, userId, async (tx) => {
+    const entry = await findEntry(tx, userId, messageId);
+    const readAt = new Date(readTime(clock, claimed));
+    if (entry.readAt && entry.readAt <= readAt) return { readAt: entry.readAt };
+    await changeEntries(tx, userId, (eb) => eb('messageId', '=', messageId), { readAt });
+    return { readAt };
+  });
+
+export function readAll({ db, clock }: Needs, userId: string, asked: { readAt?: string; upToSeq?: number }) {
+  const { upToSeq = Number.MAX_SAFE_INTEGER } = asked;
+  const unread: Which = (eb) => eb('readAt', 'is', null).and('state', '<>', 'deleted').and('seq', '<=', upToSeq);
+  const readAt = new Date(readTime(clock, asked.readAt));
+  return withUserLock(db, userId, (tx) => changeEntries(tx, userId, unread, { readAt }));
+}
+
+export const removeMessage = ({ db, clock }: Needs, userId: string, messageId: string) =>
+  withUserLock(db, userId, async (tx) => {
+    const { fromTopic } = await findEntry(tx, userId, messageId);
+    await changeEntries(tx, userId, (eb) => eb('messageId', '=', messageId), { state: 'deleted' });
+    // A topic's post lives on for its other readers.
+    if (!fromTopic)
+      await tx
+        .updateTable('messages')
+        .set({ deletedAt: currentDate(clock) })
+        .where('id', '=', messageId)
+        .execute();
+  });

@@ -1,0 +1,32 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import type { Core } from '../../core.ts';
+import { spend } from '../../db/allowances.ts';
+import { DAY } from '../../outside/clock.ts';
+import { rejected } from '../../outside/outcome.ts';
+
+/** What costs the operator money or reputation. Codes and alerts are counted apart, so neither can starve the other. */
+export type Medium = 'EMAIL' | 'SMS';
+
+const NAMES = { EMAIL: 'email', SMS: 'SMS' };
+
+export const isAllowedCountry = ({ settings }: Pick<Core, 'settings'>, phone: string) =>
+  settings.quotas.SMS_COUNTRIES.some((country) => country === parsePhoneNumberFromString(phone)?.country);
+
+/** Gives 0, or the milliseconds until the server may send another code. */
+export const spendOnCode = (core: Core, medium: Medium) =>
+  spend(core, { key: `codes:${medium}`, max: core.settings.quotas[`${medium}_DAILY_CODES`], periodMs: DAY });
+
+/** Gives nothing, or the failure that names the quota that is used up. */
+export async function spendOnAlert(core: Core, medium: Medium, userId: string) {
+  const perUser = core.settings.quotas[`${medium}_DAILY_PER_USER`];
+  if (await spend(core, { key: `alerts:${medium}:${userId}`, max: perUser, periodMs: DAY })) {
+    return rejected(`your daily ${NAMES[medium]} quota of ${perUser} is used up`);
+  }
+  const total = core.settings.quotas[`${medium}_DAILY_TOTAL`];
+  if (await spend(core, { key: `alerts:${medium}`, max: total, periodMs: DAY })) {
+    return rejected(
+      `this server's daily ${NAMES[medium]} quota is used up: its operator can raise ${medium}_DAILY_TOTAL`,
+    );
+  }
+  return undefined;
+}

@@ -1,0 +1,26 @@
+import { limits } from '@multipush/contract/limits';
+import type { SendRequest } from '@multipush/contract/send';
+import { singleLine } from '@multipush/contract/text';
+import { clip, titleOf } from '@multipush/render';
+import type { Channels } from '../../channels/registry.ts';
+import { ApiError } from '../../http/api-error.ts';
+
+/** A request that has passed every check that needs no database. */
+export type Draft = SendRequest & { title: string; content: string };
+
+/** Requires a title or a content, and takes a missing title from the first line. */
+export function withTitle<Request extends Pick<SendRequest, 'title' | 'content' | 'contentType'>>(request: Request) {
+  const { content = '', contentType } = request;
+  const title =
+    request.title ||
+    singleLine(titleOf({ content, contentType }, limits.title)) ||
+    // A body of nothing but markup, such as one image, is still a message.
+    clip(singleLine(content), { max: limits.title, unit: 'characters' });
+  if (!title) throw new ApiError('empty_message');
+  return { ...request, title, content };
+}
+
+export function toDraft(channels: Channels, request: SendRequest): Draft {
+  channels.checkTargetNames(request.channels);
+  return withTitle(request);
+}

@@ -1,0 +1,34 @@
+import { sendMessage, SendRequest } from '@multipush/contract/send';
+import { ApiError, parseInput } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import { bearerToken } from '../../http/body.ts';
+import type { Parts } from '../../parts.ts';
+import { readSendFields } from './fields.ts';
+import { awaitFirstResults } from './wait.ts';
+
+const MAX_WARNINGS = 10;
+
+function warnOf(stray: string) {
+  const advice = /\s/.test(stray) ? '; if it is text that followed an &, send it with --data-urlencode' : '';
+  return `ignored the unknown field "${stray.slice(0, 100)}"${advice}`;
+}
+
+export function addSend(api: Api, parts: Parts) {
+  api.raw(sendMessage, async ({ request }) => {
+    const { fields, strays } = await readSendFields(request);
+    const token = bearerToken(request) ?? fields.token;
+    if (typeof token !== 'string') throw new ApiError('invalid_token');
+
+    const warnings = strays.length > 0 ? strays.slice(0, MAX_WARNINGS).map(warnOf) : undefined;
+    if (warnings && fields.title === undefined && fields.content === undefined) {
+      throw new ApiError('empty_message', { message: `give a title or a content; ${warnings.join('; ')}` });
+    }
+    const wait = fields.wait === undefined ? undefined : parseInput(sendMessage.query, fields).wait;
+    const idempotencyKey = request.headers['idempotency-key']
+      ? parseInput(sendMessage.headers, request.headers)['idempotency-key']
+      : undefined;
+
+    const sent = await parts.send({ token, request: parseInput(SendRequest, fields), idempotencyKey });
+    return { id: sent.id, deliveries: wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries, warnings };
+  });
+}

@@ -1,0 +1,41 @@
+import type { SendReply, SendRequest } from '@multipush/contract/send';
+import { ApiError } from '../../http/api-error.ts';
+import { SECOND } from '../../outside/clock.ts';
+import { fingerprint } from '../../vault.ts';
+import type { SendNeeds } from './batch.ts';
+import { toDraft } from './draft.ts';
+import { createLane } from './lane.ts';
+
+export interface SendOrder {
+  token: string;
+  request: SendRequest;
+  idempotencyKey?: string;
+  /** For a sender that cannot slow down or retry: past the token's rate, store it without delivering it. */
+  keepPastRate?: boolean;
+  /** Ids of the alerts firing under the request's `key`. One that the last occurrence lacked makes this one news. */
+  members?: string[];
+}
+
+/** Past this many uncommitted sends, the process sheds load. */
+const MAX_WAITING = 4096;
+
+/** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
+export function createSend(needs: SendNeeds) {
+  // While one lane's batch is in the database, the other's is being gathered. A token keeps to its lane.
+  const lanes = [createLane(needs), createLane(needs)] as const;
+  let waiting = 0;
+
+  return async function send({ token, request, idempotencyKey: key }: SendOrder): Promise<SendReply> {
+    if (waiting >= MAX_WAITING) throw new ApiError('unavailable', { waitMs: SECOND });
+    const tokenHash = fingerprint(token.trim());
+    const draft = toDraft(needs.channels, request);
+    const idempotency = key ? { key, fingerprint: fingerprint(JSON.stringify(request)) } : undefined;
+
+    waiting++;
+    try {
+      return await lanes[tokenHash.charCodeAt(0) % 2 ? 1 : 0]({ tokenHash, draft, idempotency });
+    } finally {
+      waiting--;
+    }
+  };
+}

@@ -1,0 +1,63 @@
+import { statement, type Db } from '../../db/database.ts';
+import type { Reach } from '../targets/resolve.ts';
+import type { RateWindow } from './rate-window.ts';
+
+export interface SenderToken {
+  id: string;
+  hash: string;
+  name: string;
+  defaultChannels: string[];
+  window: RateWindow;
+}
+
+/** All that one user's sends are planned from, as of `version`. */
+export interface Sender extends Reach {
+  userId: string;
+  version: number;
+  tokens: SenderToken[];
+}
+
+type SenderRow = Omit<Sender, 'tokens'> & {
+  tokens: Omit<SenderToken, 'window'>[];
+  windows: Record<string, RateWindow>;
+};
+
+const selectSenders = statement<SenderRow>(`
+  select i.user_id, i.send_version as version, i.send_windows::json as windows,
+    (select coalesce(json_agg(token), '[]') from (
+      select id, token_hash as hash, name, default_channels as "defaultChannels"
+      from send_tokens where user_id = i.user_id and topic_id is null
+    ) as token) as tokens,
+    (select coalesce(json_agg(target), '[]') from (
+      select id, type, code, is_default as "isDefault", problem from channel_instances where user_id = i.user_id
+      union all
+      select id, type, null, true, problem from channel_bindings where user_id = i.user_id
+    ) as target) as targets,
+    (select bool_or(enabled) from devices where user_id = i.user_id and push_hash is not null) as can_ring
+  from unnest($1::uuid[]) as wanted (id)
+  join users u using (id)
+  join inboxes i on i.user_id = wanted.id
+  where u.disabled_at is null`);
+
+export async function loadSenders(db: Db, userIds: string[]): Promise<Sender[]> {
+  return (await selectSenders(db, userIds)).map(({ windows, tokens, ...sender }) => ({
+    ...sender,
+    tokens: tokens.map((token) => ({ ...token, window: windows[token.id] ?? [] })),
+  }));
+}
+
+const lockOwners = statement<{ userId: string }>(`
+  select user_id from inboxes
+  where user_id = any (array (select user_id from send_tokens where token_hash = any ($1)))
+  order by user_id for no key update`);
+
+/** Two statements, because one would see the tokens and targets as they were before it waited for the locks. */
+export async function lockSenders(tx: Db, tokenHashes: string[]) {
+  const owners = await lockOwners(tx, tokenHashes);
+  return owners.length > 0
+    ? loadSenders(
+        tx,
+        owners.map(({ userId }) => userId),
+      )
+    : [];
+}

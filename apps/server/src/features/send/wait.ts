@@ -1,0 +1,40 @@
+import { isUnderway, type Delivery, type DeliveryStatus } from '@multipush/contract/deliveries';
+import type { SendReply } from '@multipush/contract/send';
+import type { Unsent } from '../../http/api.ts';
+import { SECOND, withDeadline } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import { selectDeliveries } from '../deliveries/queries.ts';
+
+const lacksResult = (delivery: { status: DeliveryStatus; attempts: number }) =>
+  isUnderway(delivery) && delivery.attempts === 0;
+
+/** The deliveries once each has had its first result, or as they stand when the time is up. */
+export async function awaitFirstResults({ db, hub, clock, report }: Parts, sent: SendReply, seconds: number) {
+  let deliveries: Unsent<Delivery>[] = sent.deliveries;
+  if (!deliveries.some(lacksResult)) return deliveries;
+
+  async function follow(deadline: AbortSignal) {
+    const entry = await db
+      .selectFrom('inboxEntries')
+      .select(['userId', 'seq'])
+      .where('messageId', '=', sent.id)
+      .executeTakeFirstOrThrow();
+    let news = Promise.withResolvers<void>();
+    deadline.addEventListener('abort', () => news.resolve());
+    const stopWatching = hub.watch(entry.userId, entry.seq, ({ type }) => type !== 'inbox' && news.resolve());
+    try {
+      do {
+        news = Promise.withResolvers();
+        deliveries = await selectDeliveries(db).where('messageId', '=', sent.id).execute();
+        if (!deliveries.some(lacksResult) || deadline.aborted) return;
+        await news.promise;
+      } while (!deadline.aborted);
+    } finally {
+      stopWatching();
+    }
+  }
+
+  // The send is committed, so it must not be answered with an error.
+  await withDeadline(clock, follow, seconds * SECOND).catch((error) => report(error, 'waiting for results'));
+  return deliveries;
+}

@@ -1,0 +1,34 @@
+import type { FastifyRequest } from 'fastify';
+import type { Route } from '@multipush/contract/route';
+import type { Db } from '../../db/database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import type { Gate } from '../../http/api.ts';
+import { bearerToken, readQuery } from '../../http/body.ts';
+import { findToken, looksLikeSendToken } from '../tokens/tokens.ts';
+import type { Sessions } from './sessions.ts';
+
+function sendTokenOf(request: FastifyRequest) {
+  const given = bearerToken(request) ?? readQuery(request).token;
+  return typeof given === 'string' && looksLikeSendToken(given) ? given : undefined;
+}
+
+export function createGate(db: Db, sessions: Sessions): Gate {
+  async function user(request: FastifyRequest, route: Route) {
+    const accessToken = bearerToken(request);
+    const session = await (accessToken ? sessions.byToken(accessToken) : sessions.byCookie(request));
+    if (session.status === 'deleting' && !route.whileDeleting) throw new ApiError('account_deleting');
+    if (route.access === 'reviewer' && !session.isReviewer) throw new ApiError('forbidden');
+    return { userId: session.userId, deviceId: session.deviceId };
+  }
+
+  async function token(request: FastifyRequest, route: Route) {
+    const found = await findToken(db, sendTokenOf(request) ?? '');
+    if (!found || Boolean(found.topicId) !== (route.access === 'userOrTopicToken')) throw new ApiError('invalid_token');
+    return { userId: found.userId, tokenId: found.id, topicId: found.topicId ?? undefined };
+  }
+
+  const either = (request: FastifyRequest, route: Route) => (sendTokenOf(request) ? token : user)(request, route);
+  const anyone = () => ({});
+
+  return { public: anyone, sender: anyone, user, reviewer: user, token, userOrToken: either, userOrTopicToken: either };
+}

@@ -1,0 +1,36 @@
+import { createSecretKey } from 'node:crypto';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Core } from '../../core.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { currentDate, dateIn, DAY, MINUTE } from '../../outside/clock.ts';
+
+export const LIFETIMES = { access: 15 * MINUTE, refresh: 400 * DAY, cookie: 30 * DAY };
+
+export type PassKind = keyof typeof LIFETIMES;
+
+export interface Pass {
+  deviceId: string;
+  generation: number;
+}
+
+/** Signs and reads the tokens of a sign-in. Each is good only while its device's row exists. */
+export function createPasses({ vault, clock }: Core) {
+  const key = createSecretKey(vault.keyFor('sessions'));
+  return {
+    sign: (kind: PassKind, { deviceId, generation }: Pass) =>
+      new SignJWT({ deviceId, generation })
+        .setProtectedHeader({ alg: 'HS256' })
+        .setAudience(kind)
+        .setExpirationTime(dateIn(clock, LIFETIMES[kind]))
+        .sign(key),
+
+    async read(kind: PassKind, token = ''): Promise<Pass> {
+      try {
+        const expected = { algorithms: ['HS256'], audience: kind, currentDate: currentDate(clock) };
+        return (await jwtVerify<Pass>(token, key, expected)).payload;
+      } catch {
+        throw new ApiError('not_signed_in');
+      }
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { FastifyReply } from 'fastify';
+import { sql } from 'kysely';
+import type { NewDevice } from '@multipush/contract/devices';
+import type { Core } from '../../core.ts';
+import { ApiError, orFail } from '../../http/api-error.ts';
+import { currentDate, MINUTE } from '../../outside/clock.ts';
+import { addDevice, deleteDevice } from '../devices/devices.ts';
+import { describeBrowser, readCookie, requireOwnOrigin, setCookie } from './cookie.ts';
+import { createPasses, type Pass } from './passes.ts';
+import { describeUser } from './users.ts';
+
+/** Two tabs may refresh with the same token this far apart. */
+const REFRESH_GRACE = MINUTE;
+const UNNAMED_DEVICE: NewDevice = { name: 'API client', platform: 'web' };
+
+export type Sessions = ReturnType<typeof createSessions>;
+
+export function createSessions(core: Core) {
+  const { db, clock, settings } = core;
+  const passes = createPasses(core);
+
+  const selectSession = (deviceId: string) =>
+    db
+      .selectFrom('devices')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['userId', 'status', 'isReviewer', 'generation', 'seenGeneration', 'refreshedAt', 'lastSeenAt'])
+      .where('devices.id', '=', deviceId)
+      .where('disabledAt', 'is', null);
+
+  async function open({ deviceId, generation }: Pass) {
+    const session = await selectSession(deviceId).executeTakeFirstOrThrow(orFail('not_signed_in'));
+    if (generation > session.seenGeneration || clock.now() - session.lastSeenAt.getTime() > MINUTE) {
+      const seenGeneration = sql<number>`greatest(seen_generation, ${generation})`;
+      await db
+        .updateTable('devices')
+        .set({ seenGeneration, lastSeenAt: currentDate(clock) })
+        .where('id', '=', deviceId)
+        .execute();
+    }
+    return { userId: session.userId, deviceId, status: session.status, isReviewer: session.isReviewer };
+  }
+
+  const issue = async (userId: string, pass: Pass) => ({
+    accessToken: await passes.sign('access', pass),
+    refreshToken: await passes.sign('refresh', pass),
+    user: await describeUser(db, userId),
+  });
+
+  return {
+    start: async (userId: string, device = UNNAMED_DEVICE) =>
+      issue(userId, { deviceId: await addDevice(core, userId, device), generation: 0 }),
+
+    /** The route must have called `requireOwnOrigin` before it spent the caller's proof. */
+    async startInBrowser(userId: string, reply: FastifyReply) {
+      const deviceId = await addDevice(core, userId, { name: describeBrowser(reply.request.headers), platform: 'web' });
+      setCookie(reply, settings.PUBLIC_URL, await passes.sign('cookie', { deviceId, generation: 0 }));
+      return describeUser(db, userId);
+    },
+
+    async refresh(refreshToken: string) {
+      const { deviceId, generation } = await passes.read('refresh', refreshToken);
+      await db
+        .updateTable('devices')
+        .set({ generation: generation + 1, refreshedAt: currentDate(clock) })
+        .where('id', '=', deviceId)
+        .where('generation', '=', generation)
+        .execute();
+      const session = await selectSession(deviceId).executeTakeFirstOrThrow(orFail('not_signed_in'));
+
+      const isRecent = clock.now() - session.refreshedAt.getTime() < REFRESH_GRACE;
+      const replyWasLost = session.seenGeneration < session.generation;
+      if (session.generation === generation + 1 && (isRecent || replyWasLost)) {
+        return issue(session.userId, { deviceId, generation: session.generation });
+      }
+      // Two parties hold this sign-in, and we cannot tell which is the thief.
+      await deleteDevice(db, session.userId, deviceId);
+      throw new ApiError('not_signed_in');
+    },
+
+    byToken: async (accessToken: string) => open(await passes.read('access', accessToken)),
+
+    async byCookie({ headers, method }: { headers: IncomingHttpHeaders; method?: string }) {
+      const pass = await passes.read('cookie', readCookie(headers));
+      // Browsers name no origin on a page's own GET.
+      if (method !== 'GET' || headers.origin) requireOwnOrigin(headers, settings.PUBLIC_URL);
+      return open(pass);
+    },
+
+    isAlive: async (deviceId: string) => (await selectSession(deviceId).executeTakeFirst()) !== undefined,
+  };
+}

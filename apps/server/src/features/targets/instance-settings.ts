@@ -1,0 +1,45 @@
+import type { InstanceSettings } from '@multipush/contract/instances';
+import type { InstanceChannel, InstanceTarget } from '../../channels/channel.ts';
+import { invalidField } from '../../http/api-error.ts';
+
+type Field = InstanceChannel['fields'][number];
+
+const pathOf = (name: string) => (name === 'url' || name === 'secret' ? name : `options.${name}`);
+
+function faultInUrl(text: string) {
+  const url = URL.parse(text);
+  if (!url || !/^https?:$/.test(url.protocol)) return 'must start with http:// or https://';
+  return url.username || url.password ? 'must not hold a user name or password' : undefined;
+}
+
+function faultIn({ kind, required, choices, check }: Field, value: string | undefined) {
+  if (!value) return required ? 'must not be empty' : undefined;
+  const allowed = choices?.map((choice) => choice.value);
+  if (allowed && !allowed.includes(value)) return `must be one of ${allowed.join(', ')}`;
+  return (kind === 'url' ? faultInUrl(value) : undefined) ?? check?.(value);
+}
+
+/** Lays what was typed over what is stored, and checks the result against the fields that the channel declares. */
+export function toTarget(
+  channel: InstanceChannel,
+  typed: Partial<InstanceSettings>,
+  stored?: InstanceTarget,
+): InstanceTarget {
+  const given: Partial<Record<string, string>> = {
+    ...(typed.options ?? stored?.options),
+    url: typed.url ?? stored?.url,
+    secret: typed.secret === undefined ? stored?.secret : (typed.secret ?? undefined),
+  };
+  const stray = Object.keys(given).find((name) => given[name] && !channel.fields.some((field) => field.name === name));
+  if (stray) throw invalidField(pathOf(stray.slice(0, 40)), `${channel.name.en} has no such field`);
+
+  const values: Partial<Record<string, string>> = {};
+  for (const field of channel.fields) {
+    const value = given[field.name] || field.initial;
+    const fault = faultIn(field, value);
+    if (fault) throw invalidField(pathOf(field.name), fault);
+    if (value) values[field.name] = value;
+  }
+  const { url = '', secret, ...options } = values;
+  return { url, secret, options };
+}

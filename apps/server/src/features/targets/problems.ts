@@ -1,0 +1,14 @@
+import { withUserLock, type Db } from '../../db/database.ts';
+
+/** While an instance or binding has a problem, deliveries to it fail with that text and nothing is called. */
+export const setProblem = (db: Db, userId: string, targetIds: string[], problem: string | null) =>
+  withUserLock(db, userId, async (tx) => {
+    for (const table of ['channelInstances', 'channelBindings'] as const) {
+      await tx
+        .updateTable(table)
+        .set({ problem })
+        .where((eb) => eb('id', '=', eb.fn.any(eb.val(targetIds))))
+        .where('problem', 'is distinct from', problem)
+        .execute();
+    }
+  });

@@ -1,0 +1,28 @@
+import { listChannels, listTargets } from '@multipush/contract/channels';
+import * as routes from '@multipush/contract/instances';
+import { newWebhookSecret } from '../../channels/webhook.ts';
+import type { Api } from '../../http/api.ts';
+import type { Parts } from '../../parts.ts';
+import { addInstance, describeInstance, editInstance, instancesOf, removeInstance } from './instances.ts';
+import { describeChannels, nameTargets } from './overview.ts';
+import { tryInstance } from './test-instance.ts';
+
+export function addTargets(api: Api, parts: Parts) {
+  const { db, vault } = parts;
+
+  api.on(listChannels, async ({ userId }) => ({ items: await describeChannels(parts, userId) }));
+  api.on(listTargets, async ({ userId }) => ({ items: await nameTargets(parts, userId) }));
+
+  api.on(routes.listInstances, async ({ userId }) => ({
+    items: (await instancesOf(db, userId).execute()).map((instance) => describeInstance(vault, instance)),
+  }));
+  api.on(routes.createInstance, async ({ userId, body }) =>
+    describeInstance(vault, await addInstance(parts, userId, body)),
+  );
+  api.on(routes.updateInstance, async ({ userId, params, body }) =>
+    describeInstance(vault, await editInstance(parts, userId, params.id, body)),
+  );
+  api.on(routes.deleteInstance, ({ userId, params }) => removeInstance(db, userId, params.id));
+  api.on(routes.testInstance, ({ userId, body }) => tryInstance(parts, userId, body));
+  api.on(routes.generateSecret, () => ({ secret: newWebhookSecret() }));
+}

@@ -1,0 +1,55 @@
+import { v7 as newId } from 'uuid';
+import type { InstanceSettings } from '@multipush/contract/instances';
+import type { InstanceTarget } from '../../channels/channel.ts';
+import type { Letter } from '../../channels/letter.ts';
+import { spend } from '../../db/allowances.ts';
+import { callPaced } from '../../delivery/pacing.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { currentDate, MINUTE, SECOND } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import { preferencesOf } from '../sign-in/users.ts';
+import { toTarget } from './instance-settings.ts';
+import { findInstance } from './instances.ts';
+
+const TESTS_PER_MINUTE = 20;
+/** The app gives up on a request after ten seconds. */
+const TEST_TIMEOUT = 8 * SECOND;
+
+const TEST_MESSAGE = {
+  en: { title: 'Test from Multipush', content: 'If you can read this, the channel **works**.' },
+  zh: { title: '来自 Multipush 的测试', content: '看到这条消息，说明渠道**已接通**。' },
+};
+
+/** One attempt, outside the inbox and the stats but inside the robot's pace. */
+export async function tryInstance(
+  parts: Parts,
+  userId: string,
+  typed: InstanceSettings & { type: string; id?: string },
+) {
+  const { db, vault, clock, channels, settings } = parts;
+  const channel = channels.withInstances(typed.type);
+  const stored = typed.id ? await findInstance(db, userId, typed.id) : undefined;
+  if (stored && stored.type !== typed.type) throw new ApiError('instance_not_found');
+  const target = toTarget(channel, typed, stored && vault.open<InstanceTarget>(stored.sealedSettings));
+
+  const waitMs = await spend(parts, { key: `tests:${userId}`, max: TESTS_PER_MINUTE, periodMs: MINUTE });
+  if (waitMs) throw new ApiError('too_many_tests', { waitMs });
+
+  const preferences = await preferencesOf(db, userId);
+  const letter: Letter = {
+    ...TEST_MESSAGE[preferences.language],
+    ...preferences,
+    deliveryId: newId(),
+    messageId: newId(),
+    contentType: 'markdown',
+    url: null,
+    params: {},
+    priority: 'normal',
+    createdAt: currentDate(clock),
+    pageUrl: settings.PUBLIC_URL,
+  };
+  const send = (signal: AbortSignal) => channel.send(target, letter, signal);
+  const outcome = await callPaced(parts, channel.paces?.(target) ?? [], send, TEST_TIMEOUT);
+  if (outcome.kind === 'paced') throw new ApiError('too_many_tests', { waitMs: outcome.afterMs });
+  return outcome.kind === 'delivered' ? { ok: true, error: null } : { ok: false, error: outcome.reason };
+}

@@ -1,0 +1,66 @@
+import type { ExpressionBuilder, Updateable } from 'kysely';
+import { limits } from '@multipush/contract/limits';
+import * as routes from '@multipush/contract/tokens';
+import { withUserLock } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+import { ApiError, orFail } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import type { Parts } from '../../parts.ts';
+import { addToken, mintToken, TOKEN_COLUMNS } from './tokens.ts';
+
+const ownedBy = (userId: string, id?: string) => (eb: ExpressionBuilder<Tables, 'sendTokens'>) =>
+  eb.and({ userId, id }).and('topicId', 'is', null);
+
+export function addTokens(api: Api, { db, clock, vault, channels }: Parts) {
+  const change = (userId: string, id: string, changes: Updateable<Tables['sendTokens']>) =>
+    withUserLock(db, userId, (tx) =>
+      tx
+        .updateTable('sendTokens')
+        .set({ ...changes, userId })
+        .where(ownedBy(userId, id))
+        .returning(TOKEN_COLUMNS)
+        .executeTakeFirstOrThrow(orFail('token_not_found')),
+    );
+
+  api.on(routes.listTokens, async ({ userId }) => ({
+    items: await db.selectFrom('sendTokens').select(TOKEN_COLUMNS).where(ownedBy(userId)).orderBy('id').execute(),
+  }));
+
+  api.on(routes.createToken, ({ userId, body }) => {
+    channels.checkTargetNames(body.defaultChannels);
+    return withUserLock(db, userId, async (tx) => {
+      const held = await tx.selectFrom('sendTokens').select('id').where(ownedBy(userId)).execute();
+      if (held.length >= limits.tokensPerUser) throw new ApiError('too_many_tokens');
+      return addToken({ db: tx, clock, vault }, userId, body);
+    });
+  });
+
+  api.on(routes.revealToken, async ({ userId, params }) => {
+    const { sealedToken, ...token } = await db
+      .selectFrom('sendTokens')
+      .select([...TOKEN_COLUMNS, 'sealedToken'])
+      .where(ownedBy(userId, params.id))
+      .executeTakeFirstOrThrow(orFail('token_not_found'));
+    return { ...token, token: vault.open(sealedToken) };
+  });
+
+  api.on(routes.updateToken, ({ userId, params, body }) => {
+    channels.checkTargetNames(body.defaultChannels);
+    return change(userId, params.id, body);
+  });
+
+  api.on(routes.regenerateToken, async ({ userId, params }) => {
+    const { token, stored } = mintToken(vault);
+    return { ...(await change(userId, params.id, stored)), token };
+  });
+
+  api.on(routes.revokeToken, async ({ userId, params }) => {
+    await withUserLock(db, userId, (tx) =>
+      tx
+        .deleteFrom('sendTokens')
+        .where(ownedBy(userId, params.id))
+        .returning('id')
+        .executeTakeFirstOrThrow(orFail('token_not_found')),
+    );
+  });
+}

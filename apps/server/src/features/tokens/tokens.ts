@@ -1,0 +1,43 @@
+import { randomBytes } from 'node:crypto';
+import { v7 as newId } from 'uuid';
+import type { NewToken } from '@multipush/contract/tokens';
+import type { Core } from '../../core.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
+import { currentDate } from '../../outside/clock.ts';
+import { fingerprint, type Vault } from '../../vault.ts';
+
+export const TOKEN_COLUMNS = ['id', 'name', 'last4', 'defaultChannels', 'createdAt'] as const;
+
+/** An access token is a JWT, which has dots. */
+export const looksLikeSendToken = (text: string) => !text.includes('.');
+
+/** A double click selects it whole, and it is a valid ntfy topic and path segment. */
+export function mintToken(vault: Vault) {
+  const token = `mp_${randomBytes(16).toString('hex')}`;
+  return { token, stored: { tokenHash: fingerprint(token), sealedToken: vault.seal(token), last4: token.slice(-4) } };
+}
+
+export async function addToken(
+  { db, clock, vault }: Pick<Core, 'db' | 'clock' | 'vault'>,
+  userId: string,
+  { defaultChannels = ['app'], ...chosen }: NewToken & { topicId?: string },
+) {
+  const { token, stored } = mintToken(vault);
+  const added = await withUserLock(db, userId, (tx) =>
+    tx
+      .insertInto('sendTokens')
+      .values({ id: newId(), userId, ...chosen, defaultChannels, ...stored, createdAt: currentDate(clock) })
+      .returning(TOKEN_COLUMNS)
+      .executeTakeFirstOrThrow(),
+  );
+  return { ...added, token };
+}
+
+export const findToken = (db: Db, token: string) =>
+  db
+    .selectFrom('sendTokens')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['sendTokens.id', 'userId', 'topicId'])
+    .where('tokenHash', '=', fingerprint(token))
+    .where('disabledAt', 'is', null)
+    .executeTakeFirst();

@@ -1,0 +1,71 @@
+import type { Access, ParsedRequestOf, ReplyOf, Route } from '@multipush/contract/route';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { parseInput } from './api-error.ts';
+import { readJsonOnly } from './body.ts';
+
+export interface SignedIn {
+  userId: string;
+  deviceId: string;
+}
+
+export interface Callers extends Record<Access, object> {
+  public: object;
+  sender: object;
+  user: SignedIn;
+  reviewer: SignedIn;
+  token: { userId: string; tokenId: string };
+  userOrToken: { userId: string; tokenId?: string };
+  userOrTopicToken: { userId: string; tokenId?: string; topicId?: string };
+}
+
+/** Tells who is calling, or throws if the route's access rule does not admit them. */
+export type Gate = { [A in Access]: (request: FastifyRequest, route: Route) => Promise<Callers[A]> | Callers[A] };
+
+/** A reply before it is serialised, when a time may still be a Date. */
+export type Unsent<T> = string extends T ? T | Date : T extends object ? { [K in keyof T]: Unsent<T[K]> } : T;
+
+type Exchange<R extends Route> = Callers[R['access']] & { request: FastifyRequest; reply: FastifyReply };
+type Awaitable<T> = T | Promise<T>;
+
+export type Api = ReturnType<typeof createApi>;
+
+/** The only way to add a route, so that each has an access rule and a place in the reference. */
+export function createApi(app: FastifyInstance, gate: Gate) {
+  const routes: Route[] = [];
+
+  /** For a route that reads the request itself, with the functions of body.ts. */
+  function raw<R extends Route>(
+    route: R,
+    handle: (exchange: Exchange<R>) => unknown,
+    options: Pick<RouteOptions, 'bodyLimit' | 'errorHandler'> = {},
+  ) {
+    routes.push(route);
+    const admit = gate[route.access];
+    app.route({
+      ...options,
+      method: route.method,
+      url: route.path,
+      handler: async (request, reply) => handle({ ...(await admit(request, route)), request, reply } as Exchange<R>),
+    });
+  }
+
+  /** For a JSON route: the handler gets the parts that the route declares, validated. */
+  function on<R extends Route>(
+    route: R,
+    handle: (exchange: Exchange<R> & ParsedRequestOf<R>) => Awaitable<NoInfer<Unsent<ReplyOf<R>>>>,
+  ) {
+    raw(route, async (exchange) => {
+      const { request, reply } = exchange;
+      const parts = {
+        params: route.params && parseInput(route.params, request.params),
+        query: route.query && parseInput(route.query, request.query),
+        headers: route.headers && parseInput(route.headers, request.headers),
+        body: route.body && parseInput(route.body, readJsonOnly(request)),
+      };
+      const answer = await handle({ ...exchange, ...(parts as ParsedRequestOf<R>) });
+      return route.reply ? answer : reply.code(204).send();
+    });
+  }
+
+  return { on, raw, routes };
+}

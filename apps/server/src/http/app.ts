@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+import cors from '@fastify/cors';
+import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
+import { limits } from '@multipush/contract/limits';
+import type { Core } from '../core.ts';
+import { MINUTE } from '../outside/clock.ts';
+import { ApiError } from './api-error.ts';
+import { refuse, refuseUnparsedRequest, toApiError } from './errors.ts';
+
+// Bark's clients put the whole text in the path, at nine bytes a Chinese character.
+const MAX_URL_AND_HEADERS = 64 * 1024;
+
+export const basePathOf = (publicUrl: string) => new URL(publicUrl).pathname.replace(/\/$/, '');
+
+export function createApp({ settings, log, report }: Core) {
+  const basePath = basePathOf(settings.PUBLIC_URL);
+  const idPrefix = randomBytes(4).toString('hex');
+  let requestCount = 0;
+
+  function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+    const refusal = toApiError(error, request, report);
+    void refuse(reply, refusal).type('application/json').send(refusal.toJSON());
+  }
+
+  const app = Fastify({
+    bodyLimit: limits.requestBytes,
+    requestTimeout: MINUTE,
+    http: {
+      maxHeaderSize: MAX_URL_AND_HEADERS,
+      // Java's client and `curl --http2` offer an upgrade to h2c on ordinary requests.
+      shouldUpgradeCallback: ({ headers }) => headers.upgrade?.toLowerCase() === 'websocket',
+    },
+    routerOptions: { ignoreTrailingSlash: true, maxParamLength: MAX_URL_AND_HEADERS },
+    // Some tools send with GET, and a link preview's HEAD must not.
+    exposeHeadRoutes: false,
+    trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
+    genReqId: () => `${idPrefix}-${++requestCount}`,
+    // A proxy may pass our sub-path on or strip it.
+    rewriteUrl: ({ url = '/' }) => (basePath && url.startsWith(`${basePath}/`) ? url.slice(basePath.length) : url),
+    clientErrorHandler: refuseUnparsedRequest,
+    frameworkErrors: answerError,
+  });
+
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(new ApiError('not_found'), request, reply));
+
+  // Any page may call us with a token that it holds. No other page can with our cookie.
+  void app.register(cors, { methods: 'GET,POST,PUT,PATCH,DELETE', exposedHeaders: 'retry-after', maxAge: 7200 });
+
+  if (log.isLevelEnabled('debug')) {
+    app.addHook('onResponse', async ({ id, method, routeOptions }, { statusCode, elapsedTime }) => {
+      log.debug(
+        { requestId: id, method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) },
+        'Answered',
+      );
+    });
+  }
+  return app;
+}

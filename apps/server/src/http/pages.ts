@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import serveStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+/** The folders that `npm run build` fills. */
+export interface BuiltPages {
+  app: string;
+  console: string;
+}
+
+export const builtPages: BuiltPages = {
+  app: join(import.meta.dirname, '../../../mobile/dist'),
+  console: join(import.meta.dirname, '../../../console/dist'),
+};
+
+export const PAGE_HEADERS = {
+  'content-security-policy': "frame-ancestors 'self'; object-src 'none'; base-uri 'self'; form-action 'self'",
+  'x-content-type-options': 'nosniff',
+  'referrer-policy': 'same-origin',
+};
+
+const NAMED_BY_CONTENT = /\/(assets|_expo)\//;
+
+/** Serves the browser build of the app at /app, and the console at the root. */
+export function servePages(server: FastifyInstance, pages: BuiltPages) {
+  const serve = (prefix: string, root: string, extend?: (scope: FastifyInstance) => void) => {
+    if (!existsSync(root)) return;
+    void server.register(
+      async (scope) => {
+        scope.addHook('onSend', async ({ url }, reply) => {
+          const lasting = reply.statusCode < 400 && NAMED_BY_CONTENT.test(url);
+          reply.headers({ ...PAGE_HEADERS, 'cache-control': lasting ? 'max-age=31536000, immutable' : 'no-cache' });
+        });
+        await scope.register(serveStatic, { root, preCompressed: true, cacheControl: false });
+        extend?.(scope);
+      },
+      { prefix },
+    );
+  };
+
+  serve('/', pages.console);
+  serve('/app', pages.app, (scope) => {
+    // The service worker's scope ends in a slash.
+    scope.get('/', ({ url }, reply) =>
+      url.startsWith('/app/') ? reply.sendFile('index.html') : reply.redirect(url.replace('/app', 'app/')),
+    );
+    scope.setNotFoundHandler(({ headers }, reply) =>
+      headers.accept?.includes('text/html') ? reply.sendFile('index.html') : reply.code(404).send(),
+    );
+  });
+}

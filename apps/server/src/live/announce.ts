@@ -1,0 +1,28 @@
+import type { LiveEvent, LiveSubject } from '@multipush/contract/live';
+import { statement, type Db } from '../db/database.ts';
+
+export const LIVE_CHANNEL = 'live';
+
+/** A notice is limited to 8,000 bytes, so an inbox event travels without its items. */
+export interface Notice {
+  /** The process that has already told its own connections. */
+  origin?: string;
+  userIds: string[];
+  event: Exclude<LiveEvent, { type: 'inbox' }> | { type: 'inbox' };
+}
+
+const USERS_PER_NOTICE = 180;
+const notify = statement(`select pg_notify('${LIVE_CHANNEL}', notice) from unnest($1::text[]) as notice`);
+
+/** Tells these users' live connections, on every process, once `db` commits. */
+export async function announce(db: Db, userIds: string[], event: { type: string; [detail: string]: unknown }) {
+  const waiting = [...new Set(userIds)];
+  const notices = [];
+  while (waiting.length > 0) notices.push(JSON.stringify({ userIds: waiting.splice(-USERS_PER_NOTICE), event }));
+  if (notices.length > 0) await notify(db, notices);
+}
+
+export const announceChange = (db: Db, userIds: string[], subject: LiveSubject) =>
+  announce(db, userIds, { type: 'changed', subject });
+
+export const announceInbox = (db: Db, userIds: string[]) => announce(db, userIds, { type: 'inbox' });

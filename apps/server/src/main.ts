@@ -1,0 +1,21 @@
+import { existsSync } from 'node:fs';
+import { builtPages } from './http/pages.ts';
+import { connectOutside } from './outside/outside.ts';
+import { serve } from './serve.ts';
+import { createService } from './service.ts';
+import { loadEnvironment, readSettings } from './settings.ts';
+import { runEntry } from './startup-error.ts';
+
+await runEntry(async () => {
+  const settings = readSettings(loadEnvironment());
+  const service = createService(settings, await connectOutside(settings), builtPages);
+  const port = await serve(service);
+
+  const { db, log } = service.parts;
+  if (!Object.values(builtPages).every(existsSync))
+    log.warn('The app and the console are not built: run `npm run build`');
+  if (!(await db.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
+    log.warn('There is no account yet. To make the first, run: npm run admin -- sign-in-code you@example.com');
+  }
+  log.info({ host: settings.HOST, port }, `Multipush is ready at ${settings.PUBLIC_URL}`);
+});

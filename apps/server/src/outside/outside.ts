@@ -1,0 +1,49 @@
+import type { Logger } from 'pino';
+import { createLog } from '../log.ts';
+import type { Settings } from '../settings.ts';
+import { systemClock, type Clock } from './clock.ts';
+import { connectEmail } from './email/connect.ts';
+import type { EmailSender } from './email/email-sender.ts';
+import { createGuardedHttp } from './http/guarded-http.ts';
+import type { Http } from './http/http.ts';
+import { createProviderHttp } from './http/provider-http.ts';
+import { connectMonitor, type Monitor } from './monitor.ts';
+import { connectPush } from './push/connect.ts';
+import type { PushSender } from './push/push-sender.ts';
+import { connectSms } from './sms/connect.ts';
+import type { SmsSender } from './sms/sms-sender.ts';
+
+/** All that the service reaches apart from its database. A part without settings is undefined. */
+export interface Outside {
+  clock: Clock;
+  log: Logger;
+  /** For every address that a user supplies. */
+  http: Http;
+  /** For addresses that the operator sets. */
+  providerHttp: Http;
+  push: PushSender;
+  email: EmailSender | undefined;
+  sms: SmsSender | undefined;
+  monitor: Monitor | undefined;
+}
+
+export async function connectOutside(settings: Settings, clock = systemClock): Promise<Outside> {
+  const http = createGuardedHttp({ allowCidrs: settings.OUTBOUND_ALLOW_CIDRS });
+  const providerHttp = createProviderHttp();
+  return {
+    clock,
+    log: createLog(settings.LOG_LEVEL),
+    http,
+    providerHttp,
+    push: connectPush(settings.push, { http, providerHttp, clock }),
+    email: connectEmail(settings.email),
+    sms: connectSms(settings.sms, { providerHttp, clock }),
+    monitor: await connectMonitor(settings.monitor),
+  };
+}
+
+export async function closeOutside({ http, providerHttp, push, email, monitor }: Outside) {
+  push.close?.();
+  email?.close?.();
+  await Promise.all([http.close(), providerHttp.close(), monitor?.close()]);
+}

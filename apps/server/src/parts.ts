@@ -1,0 +1,19 @@
+import { createChannels } from './channels/registry.ts';
+import type { Core } from './core.ts';
+import { createDeliveryQueue } from './delivery/queue.ts';
+import { createWorker } from './delivery/worker.ts';
+import { createBoundChannels } from './features/bindings/bound-channels.ts';
+import { createSend } from './features/send/send.ts';
+import { createSessions } from './features/sign-in/sessions.ts';
+import { createHub } from './live/hub.ts';
+
+/** The core, and the long-lived parts that several features share. */
+export type Parts = ReturnType<typeof createParts>;
+
+export function createParts(core: Core) {
+  const channels = createChannels(core, createBoundChannels(core));
+  const deliveryQueue = createDeliveryQueue(core.jobs);
+  const worker = createWorker(core, channels, deliveryQueue);
+  const sending = { ...core, channels, deliveryQueue, worker, hub: createHub(core) };
+  return { ...sending, send: createSend(sending), sessions: createSessions(core) };
+}

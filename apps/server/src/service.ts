@@ -1,0 +1,93 @@
+import type { AddressInfo } from 'node:net';
+import { createCore } from './core.ts';
+import { migrate } from './db/migrate.ts';
+import { addDialects } from './dialects/feature.ts';
+import { addAccount } from './features/account/feature.ts';
+import { addAssistants } from './features/assistants/feature.ts';
+import { addBindings } from './features/bindings/feature.ts';
+import { addDeliveries } from './features/deliveries/routes.ts';
+import { addDevices } from './features/devices/routes.ts';
+import { addHeartbeats } from './features/heartbeats/feature.ts';
+import { addHostedPage } from './features/hosted-page/routes.ts';
+import { scheduleHousekeeping } from './features/housekeeping/housekeeping.ts';
+import { addInbox } from './features/inbox/routes.ts';
+import { addSend } from './features/send/routes.ts';
+import { checkSecretKey } from './features/server/key-check.ts';
+import { addReference } from './features/server/reference.ts';
+import { addServerInfo } from './features/server/routes.ts';
+import { createGate } from './features/sign-in/gate.ts';
+import { addSignIn } from './features/sign-in/routes.ts';
+import { addStats } from './features/stats/routes.ts';
+import { addTargets } from './features/targets/routes.ts';
+import { addTokens } from './features/tokens/routes.ts';
+import { addTopics } from './features/topics/feature.ts';
+import { createApi } from './http/api.ts';
+import { createApp } from './http/app.ts';
+import { servePages, type BuiltPages } from './http/pages.ts';
+import { serveLiveConnections } from './live/sockets.ts';
+import { closeOutside, type Outside } from './outside/outside.ts';
+import { createParts } from './parts.ts';
+import type { Settings } from './settings.ts';
+
+/** In the order in which the reference lists them. */
+const features = [
+  addSend,
+  addDeliveries,
+  addStats,
+  addInbox,
+  addTokens,
+  addTargets,
+  addHeartbeats,
+  addTopics,
+  addAssistants,
+  addDialects,
+  addSignIn,
+  addAccount,
+  addDevices,
+  addHostedPage,
+  addServerInfo,
+];
+
+export type Service = ReturnType<typeof createService>;
+
+/** The one composition root. It takes the outside world as an argument, and does nothing until it is started. */
+export function createService(settings: Settings, outside: Outside, pages?: BuiltPages) {
+  const parts = createParts(createCore(settings, outside));
+  const { db, preparedDb, log, jobs, hub, worker, sessions, background } = parts;
+
+  const app = createApp(parts);
+  const api = createApi(app, createGate(db, sessions));
+  for (const addFeature of features) addFeature(api, parts);
+  const bindings = addBindings(api, parts);
+  addReference(app, api, settings.PUBLIC_URL);
+  if (pages) servePages(app, pages);
+  const liveConnections = serveLiveConnections(app.server, parts);
+  scheduleHousekeeping(parts);
+
+  return {
+    parts,
+    routes: api.routes,
+
+    /** Gives the port that it listens on. */
+    async start() {
+      await migrate(settings.DATABASE_URL, log);
+      await checkSecretKey(parts);
+      await Promise.all([jobs.start(), hub.start()]);
+      await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
+      worker.start();
+      await bindings.start();
+      return (app.server.address() as AddressInfo).port;
+    },
+
+    /** Takes no new work, and finishes the requests and deliveries that are under way. */
+    async stop() {
+      liveConnections.close();
+      await app.close();
+      worker.stop();
+      await bindings.stop();
+      await background.finish();
+      await Promise.all([jobs.stop(), hub.stop()]);
+      await Promise.all([db.destroy(), preparedDb.destroy(), closeOutside(outside)]);
+    },
+  };
+}

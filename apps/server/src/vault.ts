@@ -1,0 +1,50 @@
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  hash,
+  hkdfSync,
+  randomBytes,
+  timingSafeEqual,
+} from 'node:crypto';
+
+const IV_BYTES = 12;
+const TAG_BYTES = 16;
+
+export type Vault = ReturnType<typeof createVault>;
+
+/** All that SECRET_KEY protects. Sealed values belong in columns named `sealed_…`, which a key rotation rewrites. */
+export function createVault(secretKey: string) {
+  const keyFor = (purpose: string) => Buffer.from(hkdfSync('sha256', secretKey, 'multipush', purpose, 32));
+  const sealingKey = keyFor('sealing');
+  const digestKey = keyFor('digests');
+
+  return {
+    keyFor,
+
+    seal(value: unknown) {
+      const iv = randomBytes(IV_BYTES);
+      const cipher = createCipheriv('aes-256-gcm', sealingKey, iv);
+      const sealed = [iv, cipher.update(JSON.stringify(value)), cipher.final(), cipher.getAuthTag()];
+      return Buffer.concat(sealed).toString('base64');
+    },
+
+    /** Throws if the value was sealed under another key. */
+    open<Value = string>(sealed: string) {
+      const bytes = Buffer.from(sealed, 'base64');
+      const decipher = createDecipheriv('aes-256-gcm', sealingKey, bytes.subarray(0, IV_BYTES));
+      decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
+      const json = Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]);
+      return JSON.parse(json.toString()) as Value;
+    },
+
+    /** A keyed hash, for what is too short to store under a plain one. Begin with a word for its purpose. */
+    digest: (...parts: string[]) => createHmac('sha256', digestKey).update(JSON.stringify(parts)).digest('base64url'),
+  };
+}
+
+/** For looking up a long random secret. It outlives a change of SECRET_KEY. */
+export const fingerprint = (secret: string) => hash('sha256', secret, 'base64url');
+
+export const isSameSecret = (a: string, b: string) =>
+  timingSafeEqual(hash('sha256', a, 'buffer'), hash('sha256', b, 'buffer'));

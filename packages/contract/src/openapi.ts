@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
+import { ErrorReply, errors, type ErrorCode } from './errors.ts';
+import { routesTagged, type Access, type Route } from './route.ts';
+
+const route = routesTagged('Server');
+
+export const getOpenApi = route({
+  method: 'GET',
+  path: '/api/openapi.json',
+  access: 'public',
+  summary: 'Get this document',
+  reply: z.looseObject({ openapi: z.string() }),
+});
+
+export const getReference = route({
+  method: 'GET',
+  path: '/docs',
+  access: 'public',
+  summary: 'Read this document as a page',
+  reply: z.string(),
+  replyType: 'text/html',
+});
+
+const RULES: Record<Access, { schemes: string[]; errors: ErrorCode[] }> = {
+  public: { schemes: [], errors: [] },
+  user: { schemes: ['accessToken'], errors: ['not_signed_in'] },
+  reviewer: { schemes: ['accessToken'], errors: ['not_signed_in', 'forbidden'] },
+  token: { schemes: ['sendToken'], errors: ['invalid_token'] },
+  sender: { schemes: ['sendToken'], errors: ['invalid_token'] },
+  userOrToken: { schemes: ['sendToken', 'accessToken'], errors: ['invalid_token', 'not_signed_in'] },
+  userOrTopicToken: { schemes: ['topicToken', 'accessToken'], errors: ['invalid_token', 'not_signed_in'] },
+};
+
+const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description }) as const;
+
+function errorResponses({ access, params, query, body, errors: listed = [], refusal }: Route) {
+  if (refusal) {
+    const { type = 'application/json', schema, description } = refusal;
+    return { '4XX': { description, content: { [type]: { schema } } } };
+  }
+  const codes = new Set<ErrorCode>([...RULES[access].errors, ...listed]);
+  if (params || query || body) codes.add('invalid_request');
+
+  const responseFor = (sharingStatus: ErrorCode[]) => {
+    const examples = Object.fromEntries(
+      sharingStatus.map((code) => [code, { value: { code, message: errors[code][1] } }]),
+    );
+    const description = sharingStatus.map((code) => `\`${code}\``).join(', ');
+    return { description, content: { 'application/json': { schema: ErrorReply, examples } } };
+  };
+  const byStatus = Map.groupBy(codes, (code) => errors[code][0]);
+  return Object.fromEntries(Array.from(byStatus, ([status, sharingStatus]) => [status, responseFor(sharingStatus)]));
+}
+
+function describeOperation(declared: Route): ZodOpenApiOperationObject {
+  const { method, path, tag, summary, description, params, query, headers, body, reply } = declared;
+  const { alsoTakes = [], replyType = 'application/json' } = declared;
+  return {
+    operationId: `${method.toLowerCase()}${path.replace(/^\/api/, '')}`.replace(/\W+(\w?)/g, (_, initial: string) =>
+      initial.toUpperCase(),
+    ),
+    tags: [tag],
+    summary,
+    description,
+    security: RULES[declared.access].schemes.map((scheme) => ({ [scheme]: [] })),
+    requestParams: { path: params, query, header: headers },
+    requestBody: body && {
+      content: Object.fromEntries(
+        ['application/json', ...alsoTakes].map((type) => [
+          type,
+          { schema: type.startsWith('text/') ? z.string() : body },
+        ]),
+      ),
+    },
+    responses: {
+      ...(reply
+        ? { 200: { description: 'OK', content: { [replyType]: { schema: reply } } } }
+        : { 204: { description: 'Done' } }),
+      ...errorResponses(declared),
+    },
+  };
+}
+
+export function buildOpenApi(routes: Route[], serverUrl: string) {
+  const paths: ZodOpenApiPathsObject = {};
+  for (const declared of routes) {
+    const path = declared.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [declared.method.toLowerCase()]: describeOperation(declared) };
+  }
+  return createDocument({
+    openapi: '3.1.0',
+    info: {
+      title: 'Multipush',
+      version: '1',
+      description:
+        'One request reaches a phone inbox, WeChat, SMS, email, webhooks and chat robots. Start with `POST /api/send`.',
+    },
+    servers: [{ url: serverUrl }],
+    paths,
+    components: {
+      securitySchemes: {
+        sendToken: bearer('From Token & Docs. It can send, list targets by name and read its own results.'),
+        topicToken: bearer("From a topic's settings. It can post to that topic."),
+        accessToken: bearer('From POST /api/auth/verify.'),
+      },
+    },
+  });
+}

@@ -1,0 +1,76 @@
+import { execFile, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { tmpdir } from 'node:os';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { signInWithCode } from '@multipush/contract/sign-in';
+import type { Environment } from '@multipush/server/settings';
+import { createClient } from './client.ts';
+import { createScratchDatabase } from './database.ts';
+import { createPerson } from './person.ts';
+import { freePort } from './ports.ts';
+
+const entry = (name: string) => fileURLToPath(import.meta.resolve(`@multipush/server/${name}`));
+
+export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
+export type ServerProcess = Awaited<ReturnType<Deployment['start']>>;
+
+/** The production entry as real processes, on a database of their own and the real clock. */
+export async function createDeployment(settings: Environment = {}) {
+  const database = await createScratchDatabase();
+  const stoppers: (() => Promise<unknown>)[] = [];
+  const environment = {
+    DATABASE_URL: database.url,
+    SECRET_KEY: randomBytes(32).toString('hex'),
+    PUBLIC_URL: 'http://127.0.0.1',
+    OUTBOUND_ALLOW_CIDRS: '127.0.0.1/32',
+    ...settings,
+  };
+  // Away from the repository, whose .env is the developer's.
+  const optionsWith = (more: Environment) => ({
+    cwd: tmpdir(),
+    env: { PGPASSWORD: process.env.PGPASSWORD, ...environment, ...more },
+  });
+
+  const admin = async (words: string[], more: Environment = {}) =>
+    (await promisify(execFile)(process.execPath, [entry('admin'), ...words], optionsWith(more))).stdout;
+
+  /** Rejects with the process's output if it exits instead of becoming ready. */
+  async function start(more: Environment = {}) {
+    const port = more.PORT ?? String(await freePort());
+    const child = spawn(process.execPath, [entry('main')], optionsWith({ ...more, PORT: port }));
+    const exited = once(child, 'close').then(([code]) => code as number | null);
+    const kill = (signal: NodeJS.Signals = 'SIGKILL') => (child.kill(signal), exited);
+    stoppers.push(kill);
+
+    let output = '';
+    await new Promise<void>((resolve, reject) => {
+      void exited.then(() => reject(new Error(output)));
+      for (const stream of [child.stdout, child.stderr]) {
+        stream.setEncoding('utf8').on('data', (text: string) => {
+          output += text;
+          if (text.includes('Multipush is ready')) resolve();
+        });
+      }
+    });
+    return { url: `http://127.0.0.1:${port}`, port, pid: child.pid ?? 0, output: () => output, kill };
+  }
+
+  return {
+    database,
+    environment,
+    admin,
+    start,
+
+    async signIn(url: string, address = 'ops@example.com') {
+      const body = { address, code: await admin(['sign-in-code', address]), consentAt: new Date().toISOString() };
+      return createPerson(url, await createClient(url).call(signInWithCode, { body }));
+    },
+
+    async [Symbol.asyncDispose]() {
+      await Promise.all(stoppers.map((stop) => stop()));
+      await database.drop();
+    },
+  };
+}
