@@ -104,6 +104,11 @@ describe('APNs', () => {
     });
   });
 
+  test('a connection that cannot be opened says why', async () => {
+    const { send } = await open('apns', ({ url }) => ({ APNS_URL: url.replace('http', 'https') }));
+    expect(await send()).toEqual({ kind: 'retry', reason: expect.stringMatching(/TLS handshake|connection closed/) });
+  });
+
   test('a wrong bundle id keeps the device', async () => {
     const { send } = await open('apns', { APNS_BUNDLE_ID: 'com.example.other' });
     expect(await send()).toEqual({ kind: 'rejected', reason: expect.stringContaining('DeviceTokenNotForTopic') });

@@ -44,7 +44,8 @@ export function apnsConnection(origin: string) {
         // A connection that left one push unanswered is not trusted with the next.
         if (session.connecting) session.destroy();
         else session.close();
-        return retry(networkReason(error, signal));
+        // A stream that never opened is only cancelled: the connection's own error is its cause.
+        return retry(networkReason(error instanceof Error ? (error.cause ?? error) : error, signal));
       }
     },
     /** Pushes under way may finish. */
