@@ -1,1 +1,14 @@
-export interface AccountTables {}
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  webLoginSessions: {
+    id: string;
+    secretHash: string;
+    clientInfo: string;
+    status: Generated<'waiting' | 'scanned' | 'confirmed'>;
+    deviceId: string | null;
+    expiresAt: Date;
+  };
+  appleNonces: { nonce: string; expiresAt: Date };
+  appleRevocations: { id: string; sealedToken: string; expiresAt: Date };
+}
