@@ -1,0 +1,121 @@
+import { hash } from 'node:crypto';
+import type { Language } from '@multipush/contract/text';
+import { bodyScript, escapeHtml, parseBody, toHtml } from '@multipush/render';
+import { linkLabels, type Letter } from '../../channels/letter.ts';
+import { pageStyles } from './styles.ts';
+
+type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params'> & {
+  params: Letter['params'] | null;
+  reportsRead: boolean;
+};
+
+const WORDS = {
+  en: {
+    locale: 'en',
+    high: 'High priority',
+    urgent: 'Urgent',
+    imageFailed: "Image didn't load",
+    footer: 'Sent with Multipush',
+    gone: 'This message is no longer here',
+    whyGone: 'A link works for 30 days, or until its message is deleted. If it is yours, look in your Multipush inbox.',
+  },
+  zh: {
+    locale: 'zh-CN',
+    high: '高优先级',
+    urgent: '紧急',
+    imageFailed: '图片加载失败',
+    footer: '由 Multipush 发送',
+    gone: '这条消息已无法查看',
+    whyGone: '链接在 30 天后或消息被删除后失效。如果这是你的消息，请到 Multipush 收件箱查看。',
+  },
+};
+
+/** A link scanner runs no script, and a page that is loaded ahead of time or in the background is not visible. */
+const readScript = `(() => {
+  const reportIfShown = () => {
+    if (document.visibilityState !== 'visible') return;
+    document.removeEventListener('visibilitychange', reportIfShown);
+    requestAnimationFrame(() => fetch(location.pathname.replace(/\\/?$/, '/read'), { method: 'POST', keepalive: true }));
+  };
+  document.addEventListener('visibilitychange', reportIfShown);
+  reportIfShown();
+})();`;
+
+const sourceOf = (inline: string) => `'sha256-${hash('sha256', inline, 'base64')}'`;
+
+const policyFor = (scripts: string[]) =>
+  [
+    "default-src 'none'",
+    `script-src ${scripts.map(sourceOf).join(' ') || "'none'"}`,
+    // A body keeps its style attributes, which no hash could cover.
+    "style-src 'unsafe-inline'",
+    `style-src-elem ${sourceOf(pageStyles)}`,
+    'img-src https: http: data:',
+    `connect-src ${scripts.includes(readScript) ? "'self'" : "'none'"}`,
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; ');
+
+function page(language: Language, title: string, main: string, scripts: string[] = []) {
+  const { locale, imageFailed, footer } = WORDS[language];
+  const headers = {
+    'content-type': 'text/html; charset=utf-8',
+    'content-security-policy': policyFor(scripts),
+    'cache-control': 'no-store',
+    'referrer-policy': 'no-referrer',
+    'x-content-type-options': 'nosniff',
+    'x-robots-tag': 'noindex, nofollow',
+  };
+  const html = `<!doctype html>
+<html lang="${locale}"><head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<meta name="format-detection" content="telephone=no">
+<title>${escapeHtml(title)}</title>
+<link rel="icon" href="data:,">
+<style>${pageStyles}</style>
+</head><body data-image-failed="${escapeHtml(imageFailed)}">
+${main}
+<footer>${footer}</footer>
+${scripts.map((script) => `<script>${script}</script>`).join('')}
+</body></html>`;
+  return { headers, html };
+}
+
+function heading({ title, priority, createdAt, language, timeZone }: HostedMessage) {
+  const words = WORDS[language];
+  const time = createdAt.toLocaleString(words.locale, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+    timeZone,
+    timeZoneName: 'short',
+  });
+  const isLoud = priority === 'high' || priority === 'urgent';
+  const badge = isLoud ? `<b class="${priority}">${words[priority]}</b>` : '';
+  return `<header><h1>${escapeHtml(title)}</h1><p>${badge}<time datetime="${createdAt.toISOString()}">${time}</time></p></header>`;
+}
+
+function paramList({ params }: HostedMessage) {
+  const rows = Object.entries(params ?? {}).map(
+    ([name, value]) => `<dt>${escapeHtml(name)}</dt><dd>${escapeHtml(value)}</dd>`,
+  );
+  return rows.length > 0 ? `<dl class="params">${rows.join('')}</dl>` : '';
+}
+
+const openLink = ({ url, language }: HostedMessage) =>
+  url ? `<a class="open" href="${escapeHtml(url)}" rel="noreferrer nofollow">${linkLabels[language].open}</a>` : '';
+
+export function messagePage(message: HostedMessage) {
+  const main = `<main>${heading(message)}${toHtml(parseBody(message))}${paramList(message)}${openLink(message)}</main>`;
+  return page(message.language, message.title, main, message.reportsRead ? [bodyScript, readScript] : [bodyScript]);
+}
+
+export function gonePage(language: Language) {
+  const { gone, whyGone } = WORDS[language];
+  return page(language, gone, `<main><header><h1>${gone}</h1></header><p class="why">${whyGone}</p></main>`);
+}
