@@ -48,6 +48,8 @@ export function largest(most: number, accepts: (n: number) => boolean): number {
 export function clip(text: string, limit: Limit): string {
   if (fits(text, limit)) return text;
   if (!fits(ELLIPSIS, limit)) return '';
-  const length = largest(Math.min(text.length, 2 * limit.max), (n) => fits(text.slice(0, n) + ELLIPSIS, limit));
+  // Half a surrogate pair would measure more than the whole pair in JSON.
+  const start = (length: number) => text.slice(0, length).replace(/[\ud800-\udbff]$/, '');
+  const length = largest(Math.min(text.length, 2 * limit.max), (n) => fits(start(n) + ELLIPSIS, limit));
   return graphemePrefix(text, length).trimEnd() + ELLIPSIS;
 }

@@ -2,7 +2,14 @@ export type Source = { content: string; contentType: 'markdown' | 'html' | 'text
 
 export type Properties = Record<string, string>;
 
-export type Element = { tag: string; attributes: Properties; style: Properties; children: Node[] };
+export type Element = {
+  tag: string;
+  attributes: Properties;
+  style: Properties;
+  children: Node[];
+  /** Whether a block lies anywhere inside. */
+  hasBlocks?: boolean;
+};
 
 /** Text is decoded and its white space is already collapsed, so every space and newline left in it counts. */
 export type Node = string | Element;
@@ -26,8 +33,7 @@ export const isElement = (node: Node) => typeof node !== 'string';
 
 export const isHeading = (tag: string) => /^h[1-6]$/.test(tag);
 
-export const holdsBlock = (node: Node): boolean =>
-  isElement(node) && (blockTags.has(node.tag) || node.children.some(holdsBlock));
+export const holdsBlock = (node: Node) => isElement(node) && (node.hasBlocks || blockTags.has(node.tag));
 
 export function textOf(node: Node): string {
   if (!isElement(node)) return node;

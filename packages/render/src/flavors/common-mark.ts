@@ -24,7 +24,7 @@ function isInert(markers: string, offset: number, text: string, isAlone: boolean
   if (!/^[*_`~]$/.test(markers)) return false;
   if (markers !== '`' && before === ' ' && after === ' ') return true;
   const hasPartner = text.includes(markers, offset + 1) || text.indexOf(markers) < offset;
-  return isAlone && !hasPartner && before.trim() !== '';
+  return isAlone && !hasPartner && (markers !== '*' || (before + after).trim() !== '');
 }
 
 /** An escape that applies `protect` to a character only where Markdown would act on it. */

@@ -5,9 +5,10 @@ import { between, fixedFence, widen } from './common-mark.ts';
 /** Slack has no escape for its markers. One acts only at the start of a word, with a partner later in the line. */
 const disarmMarkers = widen(/(?<![a-z\d])([*_~`])(?=\1|\S.*?\1)/gi);
 
-/** Slack's mrkdwn. Every mention starts with `<`, so escaping disarms them all. */
+/** Slack's mrkdwn. Escaping disarms `<!channel>`; the bare forms act only where Slack is left to find them. */
 export const slack: Syntax = {
   escape: (text) => escapeAngles(disarmMarkers(text)),
+  defuse: widen(/(?<![\w/])@(?=(?:channel|everyone|here)\b)/g),
   bold: between('*'),
   italic: between('_'),
   strike: between('~'),

@@ -7,7 +7,7 @@ import { layoutStyles, paletteStyles } from './styles.ts';
 import type { Palette } from './theme.ts';
 import { toHtmlOn } from './write-html.ts';
 
-export type DocumentOptions = {
+type DocumentOptions = {
   scheme: 'light' | 'dark';
   colors: Palette;
   fontScale?: number;

@@ -10,6 +10,7 @@ const themed = elementStyles({
 const rules = {
   ...themed,
   '*': 'box-sizing:border-box;max-width:100%;min-width:0',
+  '>div.mp-fill:not(:last-child)': 'margin-bottom:.85em',
   '>:first-child': 'margin-top:0',
   'div>:first-child': 'margin-top:0',
   ':last-child': 'margin-bottom:0',
@@ -21,7 +22,11 @@ const rules = {
   'table .mp-scroll>table': 'font-size:1em',
   // Squeezed to a phone's width, many columns would show one Chinese character a line.
   '.mp-wide>table': 'width:max-content;min-width:max-content',
+  '.mp-scroll:not(.mp-wide) th': 'min-width:5.8em',
   '.mp-wide td': 'max-width:18em',
+  // A background must reach behind floated text too.
+  'div.mp-fill': 'display:flow-root',
+  'p.mp-fill': 'display:flow-root',
   '.mp-fill *': '--mp-subtle:transparent',
   '.mp-fill .mp-broken': 'color:inherit',
   '.mp-broken':

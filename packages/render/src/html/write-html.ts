@@ -18,6 +18,7 @@ const voidTags = words('br hr img');
 const addedAttributes: Record<string, Optional> = {
   a: { target: '_blank', rel: 'noopener noreferrer nofollow' },
   img: { loading: 'lazy', referrerpolicy: 'no-referrer' },
+  pre: { tabindex: '0' },
 };
 
 /** Up to this many columns wrap to fit; more keep their width and scroll. */
@@ -49,7 +50,8 @@ function themeStyle(selector: string, { inlinesTheme, surface, parent }: Context
 function scrolling(table: Element, html: string, context: Context): string {
   const isWide = rowsOf(table).some((cells) => cells.length > MAX_WRAPPED_COLUMNS);
   const style = themeStyle('.mp-scroll', context) || undefined;
-  return `<div${attributesOf({ class: isWide ? 'mp-scroll mp-wide' : 'mp-scroll', style })}>${html}</div>`;
+  const attributes = isWide ? { class: 'mp-scroll mp-wide', tabindex: '0', style } : { class: 'mp-scroll', style };
+  return `<div${attributesOf(attributes)}>${html}</div>`;
 }
 
 function writeElement(node: Element, context: Context): string {

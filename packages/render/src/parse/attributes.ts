@@ -24,7 +24,7 @@ const checksByTag: Record<string, Record<string, Check>> = {
 };
 
 export function safeAttributes(tag: string, given: Properties): Properties {
-  const kept: Properties = {};
+  const kept: Properties = tag === 'img' ? { alt: '' } : {};
   if (Object.keys(given).length === 0) return kept;
   for (const [name, isSafe] of Object.entries({ ...checksByTag[tag], ...common })) {
     const value = given[name]?.replace(/\s+/g, ' ').trim();

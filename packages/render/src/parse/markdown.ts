@@ -1,24 +1,26 @@
-import MarkdownIt, { type StateBlock } from 'markdown-it';
+import MarkdownIt, { type StateCore } from 'markdown-it';
 import cjkFriendly from 'markdown-it-cjk-friendly';
 import { element, type Node } from '../tree.ts';
-import { htmlLines, lineAt, pushInline } from './html-lines.ts';
+import { htmlLines } from './html-lines.ts';
+import { extraCells, MAX_NESTING, pythonName, tooDeep } from './lossless-rules.ts';
 import { SOFT_BREAK } from './sanitise.ts';
 import { isImageUrl, isLinkUrl } from './urls.ts';
 
-const MAX_NESTING = 20;
-
-/** markdown-it discards whatever lies past its nesting limit. Just short of it, this takes each line as it is. */
-function tooDeep(state: StateBlock, line: number): boolean {
-  if (state.level < MAX_NESTING - 2) return false;
-  pushInline(state, `${lineAt(state, line)}\n`);
-  state.line = line + 1;
-  return true;
+/** A task list's boxes become characters, which every channel can show. */
+function taskBoxes({ tokens }: StateCore) {
+  tokens.forEach((token, index) => {
+    if (token.type !== 'inline' || tokens[index - 2]?.type !== 'list_item_open') return;
+    token.content = token.content.replace(/^\[x\] /i, '☑ ').replace(/^\[ \] /, '☐ ');
+  });
 }
 
 const markdown = new MarkdownIt({ html: true, linkify: true, maxNesting: MAX_NESTING }).use(cjkFriendly);
 markdown.disable('html_block');
 markdown.block.ruler.before('table', 'too_deep', tooDeep);
 markdown.block.ruler.before('code', 'html_lines', htmlLines, { alt: ['paragraph', 'reference', 'blockquote'] });
+markdown.core.ruler.after('block', 'extra_cells', extraCells);
+markdown.core.ruler.after('block', 'task_boxes', taskBoxes);
+markdown.inline.ruler.before('emphasis', 'python_name', pythonName);
 markdown.renderer.rules.softbreak = () => SOFT_BREAK;
 // `main.py` and `deploy.sh` are files, not sites.
 markdown.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
@@ -27,7 +29,10 @@ markdown.validateLink = (url) => isLinkUrl(url) || isImageUrl(url);
 // Addresses stay as written: percent-encoding would triple the size of a Chinese one.
 markdown.normalizeLink = markdown.normalizeLinkText = (url) => url;
 
-export const markdownToHtml = (content: string) => markdown.render(content);
+export function markdownToHtml(content: string): string {
+  // Short rows are padded with empty cells, of which 5,000 characters could otherwise ask for 100,000.
+  return markdown.render(content, { tableCellBudget: 200 + content.length / 8 });
+}
 
 /** Plain text with its addresses made into links. */
 export function linkify(text: string): Node[] {

@@ -1,6 +1,6 @@
 // A browser rearranges badly nested HTML, which could close the frame early or move text onto another background.
 // These rules give the tree a shape that a browser reads back unchanged.
-import { type Element, element, holdsBlock, isElement, isHeading, type Node } from '../tree.ts';
+import { blockTags, type Element, element, holdsBlock, isElement, isHeading, type Node } from '../tree.ts';
 
 const rowGroups = ['tbody', 'thead', 'tfoot'];
 
@@ -35,9 +35,18 @@ export function tagWithin(tag: string, ancestors: Element[]): string {
   return parentsOf[tag]?.includes(ancestors.at(-1)?.tag ?? '') === false ? 'div' : tag;
 }
 
+function makeRoomForBlocks(parent: Element) {
+  const { tag, style } = parent;
+  if (tag === 'p') parent.tag = 'div';
+  // An inline element's background is not painted behind the blocks inside it.
+  const isInline = style.display ? style.display === 'inline' : !blockTags.has(tag);
+  if (isInline && style['background-color']) style.display = 'block';
+}
+
 /** Mends an element once all its children are known. */
 export function settle(parent: Element) {
-  if (parent.tag === 'p' && parent.children.some(holdsBlock)) parent.tag = 'div';
+  parent.hasBlocks = parent.children.some(holdsBlock);
+  if (parent.hasBlocks) makeRoomForBlocks(parent);
   const allowed = childrenOf[parent.tag];
   if (!allowed) return;
 

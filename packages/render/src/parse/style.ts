@@ -18,6 +18,8 @@ const PLAIN_VALUE = /^[\w\s#%.,/\u0080-\uffff-]*$/;
 /** A negative length pulls text over its neighbours. A viewport length grows with a frame that grows to fit it. */
 const UNRULY_LENGTH = /-[\d.]|\d(?:[dls]?v|cq)(?:[whib]|min|max)/i;
 
+const DISPLAY = /^(?:none|inline|table-cell|table-row|(?:inline-)?(?:block|flex|grid|table))$/;
+
 const MAX_VALUE_LENGTH = 200;
 
 const fontSizes = ['0.7em', '0.85em', '1em', '1.15em', '1.5em', '2em', '3em'];
@@ -43,6 +45,7 @@ function keep(style: Properties, property: string, value: string | undefined) {
   }
   if (!keptProperties.has(property) && !BOX_PROPERTY.test(property)) return;
   if (!PLAIN_VALUE.test(value.replace(HARMLESS_PART, ' ')) || UNRULY_LENGTH.test(value)) return;
+  if (property === 'display' && !DISPLAY.test(value)) return;
   // Lines always wrap and boxes always grow, or text would be cut off or spill over what follows.
   if (property === 'height') style['min-height'] = value;
   else if (property !== 'white-space') style[property] = value;

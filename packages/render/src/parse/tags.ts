@@ -33,7 +33,7 @@ export const keptTag = (name: string) => (blockTags.has(name) || inlineTags.has(
 export const startsBlock = (name: string) =>
   blockTags.has(keptTag(name) ?? '') || droppedTags.has(name) || unwrappedTags.has(name);
 
-export const TAG = /<(\/?)([a-z][a-z\d:-]*)((?:[\s/][^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*)?)>/;
+const TAG = /<(\/?)([a-z][a-z\d:-]*)((?:[\s/][^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*)?)>/;
 
 export type MarkupTest = (name: string, attributes: string) => boolean;
 

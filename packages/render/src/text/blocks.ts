@@ -11,7 +11,7 @@ type Block = { text: string; kind?: 'line' | 'list' };
 /** Deeper lists stop indenting, or the margin would crowd out the text. */
 const MAX_LIST_DEPTH = 5;
 
-export const quoteLines = (text: string) => text.replace(/^/gm, '> ').replace(/^> $/gm, '>');
+const quoteLines = (text: string) => text.replace(/^/gm, '> ').replace(/^> $/gm, '>');
 
 function writeHeading({ tag, children }: Element, context: Context): string {
   const level = Number(tag[1]);
@@ -75,7 +75,7 @@ function elementBlocks(node: Element, context: Context): Block[] {
       return tableBlocks(node, context);
     case 'a':
       // The address follows once, however many blocks the link holds.
-      return blocksOf([element('div', node.children), { ...node, children: [] }], context);
+      return blocksOf([element('div', node.children), element('a', [], node.attributes)], context);
     default:
       return blocksOf(node.children, context);
   }

@@ -7,9 +7,9 @@ import { writeText } from './blocks.ts';
 import { cut, sizeOf } from './cut.ts';
 import type { Writer } from './runs.ts';
 
-export type Message = { title?: string; body: Body; url?: string | null; params?: Record<string, string> };
+type Message = { title?: string; body: Body; url?: string | null; params?: Record<string, string> };
 
-export type ComposeOptions = {
+type ComposeOptions = {
   flavor: Flavor;
   limit: Limit;
   /** The page with the whole message, linked when this one is cut. */

@@ -2,7 +2,7 @@ import { isOwnLabel, isWebUrl } from '../parse/urls.ts';
 import { blockTags, type Element, isElement, type Node, textOf } from '../tree.ts';
 import type { Syntax } from './syntax.ts';
 
-export type Format = {
+type Format = {
   href?: string;
   src?: string;
   bold?: boolean;
@@ -28,34 +28,39 @@ const marks: Record<string, 'bold' | 'italic' | 'strike' | 'code'> = {
   kbd: 'code',
 };
 
+const markOf = ({ tag, style }: Element) =>
+  marks[tag] ?? (/^(?:bold|[6-9]00)/.test(style['font-weight'] ?? '') ? 'bold' : undefined);
+
 const formatKeys = ['href', 'src', 'bold', 'italic', 'strike', 'code'] as const;
 
-export const withoutUrls = (text: string) => text.replace(/(?:https?:\/\/|\bwww\.)[!-~]*/gi, '[…]');
+const withoutUrls = (text: string) => text.replace(/(?:https?:\/\/|\bwww\.)[!-~]*/gi, '[…]');
 
 /** Flattens `nodes`, keeping only the formats that the writer's syntax has. */
 export function runsOf(nodes: Node[], { syntax, links }: Writer): Run[] {
   const runs: Run[] = [];
+  let added = 0;
 
-  function add(text: string, format: Format) {
+  function add(given: string, format: Format) {
+    const text = format.href ? given.replaceAll('\n', ' ') : given;
     const last = runs.at(-1);
+    if (text.trim() || format.src) added += 1;
     if (last && !format.src && formatKeys.every((key) => last.format[key] === format[key])) last.text += text;
     else if (text || format.src) runs.push({ text, format });
   }
 
   function addLink(label: Node[], href: string, format: Format) {
     if (links !== 'all' || format.href) return visit(label, format);
-    const text = label.map(textOf).join('').trim();
-    const shown = text || label.some(isElement) ? label : [href];
-    if (syntax.link && isWebUrl(href)) return visit(shown, { ...format, href });
-    visit(shown, format);
-    if (shown === label && !isOwnLabel(href, text)) add(` (${href})`, format);
+    const start = added;
+    const inner = syntax.link && isWebUrl(href) ? { ...format, href } : format;
+    visit(label, inner);
+    if (added === start) add(href, inner);
+    else if (!inner.href && !isOwnLabel(href, label.map(textOf).join('').trim())) add(` (${href})`, format);
   }
 
   function addImage({ attributes: { src = '', alt = '' } }: Element, format: Format) {
     if (!isWebUrl(src)) add(alt, format);
     else if (syntax.image && links === 'all') add(alt, { ...format, src });
     else addLink([alt], src, format);
-    if (!alt && !syntax.image && format.href) add(format.href, format);
   }
 
   function visit(children: Node[], format: Format) {
@@ -64,9 +69,10 @@ export function runsOf(nodes: Node[], { syntax, links }: Writer): Run[] {
       else if (node.tag === 'br') add('\n', format);
       else if (node.tag === 'img') addImage(node, format);
       else if (node.attributes.href) addLink(node.children, node.attributes.href, format);
+      else if (blockTags.has(node.tag)) visit([' ', ...node.children, ' '], format);
       else {
-        const mark = marks[node.tag];
-        if (blockTags.has(node.tag)) add('\n', format);
+        // A change of format inside a link would split it, and each part would repeat the address.
+        const mark = format.href ? undefined : markOf(node);
         visit(node.children, mark && syntax[mark] ? { ...format, [mark]: true } : format);
       }
     }

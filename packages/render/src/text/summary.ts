@@ -9,8 +9,11 @@ const wordsOnly: Writer = { syntax: { rule: '', quote: (text) => text }, links: 
 /** Callers may pass only this much of a body, so content of this length may stop in the middle of its markup. */
 const EXCERPT_LENGTH = 600;
 
-/** A line that reads the same in every content type, and so needs no parsing. */
-const PLAIN_LINE = /^(?!\d+[.)](?: |$))(?![-+>#=])[^\p{Cc}\s<&*_`~[\\|][^\p{Cc}<&*_`~[\\|]*$/u;
+/** A body with no readable text this far in is not searched further. */
+const MAX_SEARCHED_LENGTH = 16 * EXCERPT_LENGTH;
+
+/** A line with none of this reads the same in every content type, and so needs no parsing. */
+const POSSIBLE_MARKUP = /^(?:[-+>#=\s]|\d+[.)](?: |$)|$)|[\p{Cc}<&*`~\\|]|\][(:[]|(?<![a-z\d])_|_(?![a-z\d])/iu;
 
 const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
 
@@ -20,7 +23,7 @@ const clipTo = (text: string, max: number) => clip(text, { max, unit: 'character
 function mend({ content, contentType }: Source): string {
   if (contentType === 'text') return content;
   const html = content
-    .replace(/<(style|script|title|svg)[\s>][^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)/gi, '')
+    .replace(/(?<!\w )<(style|script|title|svg)[\s>][^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)/gi, '')
     .replace(/<\/?(?:[a-z][a-z\d]*(?:\s+[\w-]*(?:=[^<>]*)?)?)?$/i, '')
     // An attribute marks these as tags although their end tags were cut off.
     .replace(/(^|>|\n)<(article|code|form|header|main|section|summary|table)(?=>)/g, '$1<$2 title=""');
@@ -40,7 +43,7 @@ function openingText({ content, contentType }: Source, isEnough: (text: string) 
     const start = { content: graphemePrefix(content, length), contentType };
     const { nodes } = parseBody(content.length < EXCERPT_LENGTH ? start : { content: mend(start), contentType });
     const text = writeText(nodes, wordsOnly).trim();
-    if (length >= content.length || isEnough(text)) return text;
+    if (length >= Math.min(content.length, MAX_SEARCHED_LENGTH) || isEnough(text)) return text;
   }
 }
 
@@ -49,12 +52,19 @@ export function preview(source: Source, max = 140): string {
   return clipTo(oneLine(openingText(source, (text) => oneLine(text).length > 2 * max)), max);
 }
 
+const firstLine = (text: string) => text.split(/\r?\n/, 1)[0] ?? '';
+
+function firstReadableLine(source: Source, max: number): string {
+  const line = firstLine(openingText(source, (text) => text.includes('\n') || text.length > 2 * max));
+  return source.contentType === 'text' ? line : line.replace(/^(?:(?:•|\d+\.) )+/, '');
+}
+
 /** The first line that has readable text, without its markers; empty if there is none. */
 export function titleOf(source: Source, max: number): string {
-  const firstLine = (text: string) => text.split(/\r?\n/, 1)[0] ?? '';
   const written = firstLine(source.content.slice(0, Math.max(EXCERPT_LENGTH, 4 * max)));
-  if (PLAIN_LINE.test(written)) return clipTo(oneLine(written), max);
+  if (!POSSIBLE_MARKUP.test(written)) return clipTo(oneLine(written), max);
 
-  const line = firstLine(openingText(source, (text) => text.includes('\n') || text.length > 2 * max));
-  return clipTo(oneLine(source.contentType === 'text' ? line : line.replace(/^(?:(?:•|\d+\.) )+/, '')), max);
+  // Only tags, tables and link references depend on the lines that follow.
+  const alone = /[<|]|\]\[/.test(written) ? '' : firstReadableLine({ ...source, content: written }, max);
+  return clipTo(oneLine(alone || firstReadableLine(source, max)), max);
 }
