@@ -1,4 +1,6 @@
 export const topicErrors = {
+  send_time_passed: [400, 'the send time has passed; leave it out to post now'],
+  send_time_too_far: [400, 'the send time may be at most 90 days ahead'],
   topic_not_found: [404, 'no such topic'],
   invite_not_found: [404, 'no topic has this invite code'],
   post_not_found: [404, 'no such post'],
@@ -9,5 +11,9 @@ export const topicErrors = {
   post_already_sent: [409, 'this post has already gone out'],
   already_reported: [409, 'you have already reported this'],
   too_many_topics: [409, 'this account owns as many topics as it may'],
+  too_many_subscriptions: [409, 'this account has as many subscriptions as it may; leave a topic first'],
+  too_many_scheduled_posts: [409, 'this topic has as many scheduled posts as it may; cancel one first'],
   too_many_posts: [429, 'this topic is posting too often'],
+  too_many_reports: [429, 'you have made too many reports today'],
+  too_many_invite_guesses: [429, 'too many wrong invite codes; try again later'],
 } as const;
