@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
-import { v7 as newId } from 'uuid';
 import type { NewDevice, PushRegistration } from '@multipush/contract/devices';
 import { limits } from '@multipush/contract/limits';
 import type { Core } from '../../core.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import type { SignedIn } from '../../http/api.ts';
 import { currentDate } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';

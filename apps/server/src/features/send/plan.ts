@@ -1,8 +1,8 @@
-import { v7 as newId } from 'uuid';
 import { deliveryTexts } from '@multipush/contract/deliveries';
 import type { ContentType, Priority } from '@multipush/contract/message';
 import type { SendReply } from '@multipush/contract/send';
 import type { Channels } from '../../channels/registry.ts';
+import { newId } from '../../db/ids.ts';
 import { resolveTargets, type Routed } from '../targets/resolve.ts';
 import type { Draft } from './draft.ts';
 import type { Sender, SenderToken } from './senders.ts';

@@ -14,7 +14,7 @@ export interface Pass {
 }
 
 /** Signs and reads the tokens of a sign-in. Each is good only while its device's row exists. */
-export function createPasses({ vault, clock }: Core) {
+export function createPasses({ vault, clock }: Pick<Core, 'vault' | 'clock'>) {
   const key = createSecretKey(vault.keyFor('sessions'));
   return {
     sign: (kind: PassKind, { deviceId, generation }: Pass) =>

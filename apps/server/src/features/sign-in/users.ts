@@ -1,9 +1,9 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { v7 as newId } from 'uuid';
 import type { SignInMethod, User } from '@multipush/contract/account';
 import type { Arrival } from '@multipush/contract/sign-in';
 import type { Core } from '../../core.ts';
 import { inTransaction, statement, type Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Unsent } from '../../http/api.ts';
 import { currentDate } from '../../outside/clock.ts';

@@ -1,9 +1,9 @@
 import type { Selectable } from 'kysely';
-import { v7 as newId } from 'uuid';
 import type { NewInstance } from '@multipush/contract/instances';
 import { limits } from '@multipush/contract/limits';
 import type { InstanceTarget } from '../../channels/channel.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import type { Tables } from '../../db/tables.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { currentDate } from '../../outside/clock.ts';

@@ -1,8 +1,8 @@
-import { v7 as newId } from 'uuid';
 import type { InstanceSettings } from '@multipush/contract/instances';
 import type { InstanceTarget } from '../../channels/channel.ts';
 import type { Letter } from '../../channels/letter.ts';
 import { spend } from '../../db/allowances.ts';
+import { newId } from '../../db/ids.ts';
 import { callPaced } from '../../delivery/pacing.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { currentDate, MINUTE, SECOND } from '../../outside/clock.ts';

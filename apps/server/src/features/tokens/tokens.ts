@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
-import { v7 as newId } from 'uuid';
 import type { NewToken } from '@multipush/contract/tokens';
 import type { Core } from '../../core.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import { currentDate } from '../../outside/clock.ts';
 import { fingerprint, type Vault } from '../../vault.ts';
 
