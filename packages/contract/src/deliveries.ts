@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ChannelType } from './message.ts';
+import { ChannelType, Priority } from './message.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, PageQuery, Timestamp } from './text.ts';
 
@@ -30,6 +30,7 @@ export const Delivery = z
     id: Id,
     channel: ChannelType,
     instanceCode: z.string().nullable().meta({ example: 'ops' }),
+    cause: z.enum(['requested', 'fallback', 'escalation']),
     status: DeliveryStatus,
     error: z.string().nullable().meta({ description: 'Why the latest attempt failed.', example: null }),
     note: z.string().nullable().meta({ description: 'Such as why a delivered message did not ring.', example: null }),
@@ -43,10 +44,23 @@ export const Attempt = z.object({ startedAt: Timestamp, durationMs: z.int(), err
 export type Attempt = z.infer<typeof Attempt>;
 
 export const DeliveryDetail = Delivery.extend({
+  createdAt: Timestamp,
   nextAttemptAt: Timestamp.nullable(),
   history: z.array(Attempt).describe('Every attempt, oldest first, those before a manual retry included.'),
 });
 export type DeliveryDetail = z.infer<typeof DeliveryDetail>;
+
+export const SendStory = listOf(DeliveryDetail).extend({
+  title: z.string(),
+  priority: Priority,
+  createdAt: Timestamp,
+  readAt: Timestamp.nullable(),
+  fallback: z.object({ channels: z.array(z.string()), usedAt: Timestamp.nullable() }).nullable(),
+  escalation: z
+    .object({ channels: z.array(z.string()), dueAt: Timestamp, state: z.enum(['pending', 'sent', 'cancelled']) })
+    .nullable(),
+});
+export type SendStory = z.infer<typeof SendStory>;
 
 export const SendSummary = z.object({
   id: Id,
@@ -68,7 +82,7 @@ export const listDeliveries = route({
   summary: 'See what became of a message',
   description: 'A send token sees only the messages that it sent.',
   params: ById,
-  reply: listOf(DeliveryDetail).extend({ title: z.string(), createdAt: Timestamp }),
+  reply: SendStory,
   errors: ['message_not_found'],
 });
 

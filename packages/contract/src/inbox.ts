@@ -13,6 +13,9 @@ export const InboxItem = z
     title: z.string(),
     preview: z.string(),
     priority: Priority,
+    count: z
+      .int()
+      .describe('Of the sends with its `key` so far, itself included. The row of the latest replaces the others.'),
     requestedChannels: z.array(z.string()),
     tokenId: Id.nullable(),
     topicId: Id.nullable(),
@@ -78,6 +81,15 @@ export const getMessages = route({
   description: 'For filling an offline cache. Unknown ids are left out.',
   body: z.object({ ids: z.array(Id).min(1).max(limits.pageSize) }),
   reply: listOf(Message),
+});
+
+export const listOccurrences = route({
+  ...oneMessage,
+  method: 'GET',
+  path: '/api/messages/:id/occurrences',
+  summary: "List the sends that share this message's row, newest first",
+  query: PageQuery,
+  reply: listOf(InboxItem).extend({ hasMore: z.boolean() }),
 });
 
 const ReadTime = z.object({ readAt: Timestamp.optional().describe('For a read made offline.') });

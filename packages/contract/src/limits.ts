@@ -8,6 +8,7 @@ export const limits = {
   paramValue: 1000,
   targetsPerSend: 20,
   key: 200,
+  escalationSeconds: 86_400,
   idempotencyKey: 200,
   name: 50,
   tokensPerUser: 20,

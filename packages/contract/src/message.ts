@@ -8,6 +8,8 @@ export type ContentType = z.infer<typeof ContentType>;
 export const Priority = z.enum(['low', 'normal', 'high', 'urgent']);
 export type Priority = z.infer<typeof Priority>;
 
+export const isLouder = (a: Priority, b: Priority) => Priority.options.indexOf(a) > Priority.options.indexOf(b);
+
 /** The server says which exist, at GET /api/channels, so a client needs no list of its own. */
 export const ChannelType = z.string().meta({ example: 'webhook' });
 
@@ -30,6 +32,12 @@ export const TargetName = z
   .meta({ example: 'app' });
 
 export const TargetNames = z.array(TargetName).max(limits.targetsPerSend);
+
+export const Escalation = z.object({
+  afterSeconds: z.coerce.number<number>().int().min(1).max(limits.escalationSeconds).meta({ example: 300 }),
+  channels: TargetNames.meta({ example: ['sms'] }),
+});
+export type Escalation = z.infer<typeof Escalation>;
 
 export function splitTargetName(name: string) {
   const [channel = '', instanceCode] = name.split(':');

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Delivery } from './deliveries.ts';
 import { limits } from './limits.ts';
-import { ContentType, InstanceCode, Priority, TargetNames } from './message.ts';
+import { ContentType, Escalation, InstanceCode, Priority, TargetNames } from './message.ts';
 import { routesTagged } from './route.ts';
 import { fitsIn, Id, line, paragraph, printable, requiredLine } from './text.ts';
 
@@ -39,6 +39,10 @@ export const SendRequest = z.object({
   params: Params.optional().describe('Shown with the message and passed to webhooks.'),
   priority: Priority.optional().describe('Low never rings. Urgent passes quiet hours.'),
   key: requiredLine(limits.key).optional().describe("A token's sends with the same key share one inbox row."),
+  fallback: TargetNames.optional().describe(
+    'Used once if a requested delivery finally fails, or `app` has no device to ring.',
+  ),
+  escalate: Escalation.optional().describe('Sends to these channels too if the message is still unread by then.'),
 });
 export type SendRequest = z.infer<typeof SendRequest>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TargetNames } from './message.ts';
+import { Escalation, Priority, TargetNames } from './message.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, Name, Timestamp } from './text.ts';
 
@@ -11,6 +11,9 @@ export const SendToken = z
     name: z.string(),
     last4: z.string(),
     defaultChannels: z.array(z.string()).describe('Used by a send that names no channels.'),
+    defaultPriority: Priority,
+    defaultFallback: z.array(z.string()),
+    defaultEscalate: Escalation.nullable(),
     createdAt: Timestamp,
   })
   .meta({ id: 'SendToken' });
@@ -19,7 +22,13 @@ export type SendToken = z.infer<typeof SendToken>;
 export const RevealedToken = SendToken.extend({ token: z.string() });
 export type RevealedToken = z.infer<typeof RevealedToken>;
 
-export const NewToken = z.object({ name: Name.meta({ example: 'CI' }), defaultChannels: TargetNames.optional() });
+export const NewToken = z.object({
+  name: Name.meta({ example: 'CI' }),
+  defaultChannels: TargetNames.optional(),
+  defaultPriority: Priority.optional(),
+  defaultFallback: TargetNames.optional(),
+  defaultEscalate: Escalation.nullish(),
+});
 export type NewToken = z.infer<typeof NewToken>;
 
 export const listTokens = route({
