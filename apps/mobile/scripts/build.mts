@@ -1,4 +1,5 @@
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 import { expo } from './expo.mts';
 
@@ -22,6 +23,8 @@ try {
     clientsClaim: true,
     sourcemap: false,
   });
+  for (const file of globSync(`${staging}/**/*.{js,wasm}`))
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
   rmSync(`${target}/_expo`, { recursive: true, force: true });
   cpSync(staging, target, { recursive: true });
 } finally {

@@ -56,12 +56,13 @@ function TabButton({
   const styles = useStyles();
   const t = useInboxWords();
   const label = useLocalized()(tab.label);
+  const amount = count > 99 ? '99+' : count;
   const ink = isChosen ? 'accent' : 'muted';
   return (
     <Pressable
       role="tab"
       aria-selected={isChosen}
-      aria-label={count > 0 ? `${label}, ${t('unreadCount', { count })}` : label}
+      aria-label={count > 0 ? `${label}, ${t('unreadCount', { count: amount })}` : label}
       onPress={onPress}
       style={styles.tab}
     >
@@ -69,17 +70,17 @@ function TabButton({
         <>
           <View style={[styles.pad, pressed && styles.pressed, isChosen && styles.chosen]}>
             <Icon icon={tab.icon} color={ink} />
-            {count > 0 && (
-              <View style={styles.count}>
-                <Text variant="caption" color="onAccent" strong tabular allowFontScaling={false}>
-                  {count > 99 ? '99+' : count}
-                </Text>
-              </View>
-            )}
           </View>
           <Text variant="caption" color={ink} strong={isChosen} numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
+          {count > 0 && (
+            <View style={styles.count}>
+              <Text variant="caption" color="onAccent" strong tabular allowFontScaling={false}>
+                {amount}
+              </Text>
+            </View>
+          )}
         </>
       )}
     </Pressable>
@@ -99,8 +100,9 @@ const useStyles = makeStyles((colors) => ({
   chosen: { backgroundColor: colors.accentTint },
   count: {
     position: 'absolute',
-    top: -4,
-    start: 31,
+    top: space.xs,
+    start: '50%',
+    marginStart: 5,
     minWidth: 18,
     padding: 1,
     paddingHorizontal: 5,

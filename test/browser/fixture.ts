@@ -1,0 +1,85 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { builtPages } from '@multipush/server/http/pages';
+import { test as base, expect, type Page } from '@playwright/test';
+import type { Person } from '../world/person.ts';
+import { startWorld, type World, type WorldOptions } from '../world/world.ts';
+
+export { expect };
+
+interface OpenOptions {
+  /** Whose account the app is signed in to, as a device of its own. A new account by default. */
+  as?: Person;
+  language?: 'en' | 'zh';
+  theme?: 'light' | 'dark';
+  /** Another page, as from `browser.newPage()`. */
+  page?: Page;
+}
+
+interface Fixtures {
+  /** Give settings and fakes with `test.use({ worldOptions })`. */
+  worldOptions: WorldOptions<any>;
+  world: World & Record<string, any>;
+  /** Opens the Inbox. The person that it gives is the same account on another device. */
+  openApp: (options?: OpenOptions) => Promise<Person>;
+  /** Opens Sign-In, with consent already given. */
+  openSignIn: (options?: Omit<OpenOptions, 'as'>) => Promise<void>;
+}
+
+/** `APP_DIST=/tmp/app npm run build -w apps/mobile` builds elsewhere, and the same variable tests that build. */
+const pages = { app: process.env.APP_DIST ?? builtPages.app, console: process.env.CONSOLE_DIST ?? builtPages.console };
+
+async function open(page: Page, url: string, { language, theme }: OpenOptions, session?: unknown) {
+  const stored = { settings: { consentAt: new Date().toISOString(), language, theme }, session: { session } };
+  await page.goto(`${url}/healthz`);
+  await page.evaluate((values) => {
+    for (const [key, value] of Object.entries(values)) localStorage.setItem(`multipush.${key}`, JSON.stringify(value));
+  }, stored);
+  await page.goto(`${url}/app/`);
+}
+
+/** Each test has its own server, and fails on a fault that the server logs or an error that the page leaves uncaught. */
+export const test = base.extend<Fixtures>({
+  worldOptions: [{}, { option: true }],
+
+  world: async ({ worldOptions }, provide) => {
+    const world = await startWorld({ pages, startAt: new Date().toISOString(), ...worldOptions });
+    await provide(world);
+    await world.close();
+    expect(world.faults()).toEqual([]);
+  },
+
+  // Naming the world here makes it outlive the page.
+  page: async ({ world: _world, page }, provide) => {
+    const uncaught: Error[] = [];
+    page.on('pageerror', (error) => uncaught.push(error));
+    await provide(page);
+    expect(uncaught).toEqual([]);
+  },
+
+  openApp: ({ world, page: mainPage }, provide) =>
+    provide(async ({ as, page = mainPage, ...look } = {}) => {
+      const person = as ?? (await world.signIn());
+      const { session } = await world.signIn({ address: person.address, device: { name: 'Web app', platform: 'web' } });
+      await open(page, world.url, look, session);
+      if (session.user.status === 'active') await expect(page.getByRole('tab').first()).toBeVisible();
+      return person;
+    }),
+
+  openSignIn: ({ world, page: mainPage }, provide) =>
+    provide(({ page = mainPage, ...look } = {}) => open(page, world.url, look)),
+});
+
+/** Scans what the page shows now against WCAG 2.2 AA. */
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(
+    violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary }))),
+  ).toEqual([]);
+}
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const dialogButton = (page: Page, name: string) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
