@@ -37,14 +37,18 @@ export function extraCells({ src, tokens }: StateCore) {
   }
 }
 
-const PYTHON_NAME = /__(?:init|main)__|__[a-z]+__(?=\(|\.\w|\/)/y;
+const PYTHON_NAME = /__(?:init|main)__|__[a-z]+__(?=\(|\.\w|\/)/;
+const WINDOWS_PATH = /(?:(?<=\b[A-Za-z]:)|\\\\[\w.-]+)(?:\\[\w.$-]+)+/;
+const TIMES = /(?<=[A-Za-z\d])\*(?=[A-Za-z\d])/;
 
-/** `__init__.py` in a traceback is not bold. */
-export function pythonName(state: StateInline, silent: boolean): boolean {
-  PYTHON_NAME.lastIndex = state.pos;
-  const name = PYTHON_NAME.exec(state.src)?.[0];
-  if (!name) return false;
-  if (!silent) state.pending += name;
-  state.pos += name.length;
+const LITERAL = new RegExp(`${PYTHON_NAME.source}|${WINDOWS_PATH.source}|${TIMES.source}`, 'y');
+
+/** `__init__.py`, `C:\Users\.ssh` and `2*3*4` hold no emphasis and no escapes. */
+export function literals(state: StateInline, silent: boolean): boolean {
+  LITERAL.lastIndex = state.pos;
+  const literal = LITERAL.exec(state.src)?.[0];
+  if (!literal) return false;
+  if (!silent) state.pending += literal;
+  state.pos += literal.length;
   return true;
 }

@@ -2,7 +2,7 @@ import MarkdownIt, { type StateCore } from 'markdown-it';
 import cjkFriendly from 'markdown-it-cjk-friendly';
 import { element, type Node } from '../tree.ts';
 import { htmlLines } from './html-lines.ts';
-import { extraCells, MAX_NESTING, pythonName, tooDeep } from './lossless-rules.ts';
+import { extraCells, literals, MAX_NESTING, tooDeep } from './lossless-rules.ts';
 import { SOFT_BREAK } from './sanitise.ts';
 import { isImageUrl, isLinkUrl } from './urls.ts';
 
@@ -20,7 +20,7 @@ markdown.block.ruler.before('table', 'too_deep', tooDeep);
 markdown.block.ruler.before('code', 'html_lines', htmlLines, { alt: ['paragraph', 'reference', 'blockquote'] });
 markdown.core.ruler.after('block', 'extra_cells', extraCells);
 markdown.core.ruler.after('block', 'task_boxes', taskBoxes);
-markdown.inline.ruler.before('emphasis', 'python_name', pythonName);
+markdown.inline.ruler.before('escape', 'literals', literals);
 markdown.renderer.rules.softbreak = () => SOFT_BREAK;
 // `main.py` and `deploy.sh` are files, not sites.
 markdown.linkify.set({ fuzzyLink: false, fuzzyEmail: false });

@@ -3,7 +3,7 @@ import { blockTags, type Element, element, type Node, type Properties } from '..
 import { safeAttributes } from './attributes.ts';
 import { settle, tagWithin } from './structure.ts';
 import { safeStyle } from './style.ts';
-import { droppedTags, escapeStrayAngles, keptTag } from './tags.ts';
+import { droppedTags, escapeStraySigns, keptTag } from './tags.ts';
 
 /** Deeper elements give up their tags and keep their text. */
 const MAX_DEPTH = 48;
@@ -90,6 +90,6 @@ class TreeBuilder implements Partial<Handler> {
 
 export function sanitise(html: string): Node[] {
   const builder = new TreeBuilder();
-  new Parser(builder).end(escapeStrayAngles(html));
+  new Parser(builder).end(escapeStraySigns(html));
   return builder.root.children;
 }

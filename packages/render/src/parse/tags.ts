@@ -1,3 +1,4 @@
+import { escapeAngles } from '../escape-html.ts';
 import { blockTags, words } from '../tree.ts';
 
 const inlineTags = words('a abbr br code em img kbd mark q rp rt ruby s small span strong sub sup u');
@@ -54,15 +55,15 @@ export function markupTest(source: string): MarkupTest {
   };
 }
 
-const ANGLE = new RegExp(`${TAG.source}|<!doctype[^<>]*>|<!--|<`, 'gi');
+const SIGN = new RegExp(`${TAG.source}|<!doctype[^<>]*>|<!--|<|&(?=\\w+=)`, 'gi');
 
-/** Escapes each `<` that starts no markup, so that the HTML parser keeps it as text. */
-export function escapeStrayAngles(html: string): string {
+/** Escapes each `<` that starts no markup, and the `&` of `&region=`, so that the HTML parser keeps them as text. */
+export function escapeStraySigns(html: string): string {
   const isMarkup = markupTest(html);
   const lastCommentEnd = html.lastIndexOf('-->');
-  return html.replace(ANGLE, (match, _slash, name: string | undefined, attributes: string, offset: number) => {
+  return html.replace(SIGN, (match, _slash, name: string | undefined, attributes: string, offset: number) => {
     if (name) return isMarkup(name, attributes) ? match : match.replaceAll('<', '&lt;');
     if (match === '<!--') return offset < lastCommentEnd ? match : '&lt;!--';
-    return match === '<' ? '&lt;' : '';
+    return match.length === 1 ? escapeAngles(match) : '';
   });
 }

@@ -25,12 +25,12 @@ function writeList({ tag, attributes, children }: Element, context: Context): st
   const { bullet, lineBreak = '\n' } = context.syntax;
   return children
     .map((item) => writeBlocks([item], inner))
-    .filter(Boolean)
     .map((text, index) => {
       const marker = tag === 'ol' ? `${Number(attributes.start ?? 1) + index}. ` : `${bullet ?? '•'} `;
       const margin = inner.listDepth < MAX_LIST_DEPTH ? ' '.repeat(Math.max(marker.length, bullet ? 4 : 0)) : '';
-      return marker + text.replace(/\n(?!\n)/g, `\n${margin}`);
+      return text && marker + text.replace(/\n(?!\n)/g, `\n${margin}`);
     })
+    .filter(Boolean)
     .join(bullet ? '\n' : lineBreak);
 }
 

@@ -68,6 +68,7 @@ export function runsOf(nodes: Node[], { syntax, links }: Writer): Run[] {
       if (!isElement(node)) add(node, format);
       else if (node.tag === 'br') add('\n', format);
       else if (node.tag === 'img') addImage(node, format);
+      else if (node.tag === 'sup') visit(['^', ...node.children], format);
       else if (node.attributes.href) addLink(node.children, node.attributes.href, format);
       else if (blockTags.has(node.tag)) visit([' ', ...node.children, ' '], format);
       else {
