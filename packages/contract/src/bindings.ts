@@ -43,7 +43,7 @@ export const enterBindingCode = route({
   method: 'POST',
   path: '/api/bindings/:channel/code',
   summary: 'Enter the code or pairing digits',
-  body: z.object({ code: requiredLine(20) }),
+  body: z.object({ code: requiredLine(20).overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, '')) }),
   reply: BindingProgress,
   errors: ['binding_not_found', 'wrong_code', 'sign_in_locked'],
 });

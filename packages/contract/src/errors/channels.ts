@@ -1,5 +1,6 @@
 export const channelErrors = {
   channel_unavailable: [400, 'this server is not set up for that channel'],
+  callback_refused: [403, 'the callback is not signed by the provider, or is stale or replayed'],
   instance_not_found: [404, 'no such instance'],
   binding_not_found: [404, 'this channel is not being bound'],
   instance_code_taken: [409, 'another instance of this type has that code'],

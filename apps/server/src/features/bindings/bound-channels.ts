@@ -1,10 +1,15 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
-import type { BoundChannel, ChannelFacts } from '../../channels/channel.ts';
+import type { BoundChannel } from '../../channels/channel.ts';
+import { clawbot } from '../../channels/clawbot/channel.ts';
 import { email } from '../../channels/email.ts';
+import { qq } from '../../channels/qq/channel.ts';
 import { sms } from '../../channels/sms.ts';
+import { wechat } from '../../channels/wechat/channel.ts';
 import type { Core } from '../../core.ts';
 import { rejected } from '../../outside/outcome.ts';
 import { isAllowedCountry, spendOnAlert, type Medium } from '../quotas/quotas.ts';
+import { storedSessions } from './clawbot/sessions.ts';
+import { connectProviders } from './providers.ts';
+import { countLateFailures } from './wechat-failures.ts';
 
 const OUTSIDE_COUNTRIES = "this server sends no SMS to this number's country: its operator can add it to SMS_COUNTRIES";
 
@@ -17,18 +22,13 @@ const withQuota = (core: Core, medium: Medium, channel: BoundChannel): BoundChan
   },
 });
 
-const unavailable = (facts: Omit<ChannelFacts, 'description'>): BoundChannel => ({
-  ...facts,
-  description: facts.name,
-  setup: 'guided',
-  available: false,
-  send: async () => rejected(deliveryTexts.channelUnavailable),
-});
-
-export const createBoundChannels = (core: Core): BoundChannel[] => [
-  unavailable({ type: 'wechat', icon: 'message-circle', name: { en: 'WeChat', zh: '微信' } }),
-  withQuota(core, 'SMS', sms(core.sms)),
-  withQuota(core, 'EMAIL', email(core.email)),
-  unavailable({ type: 'qq', icon: 'messages-square', name: { en: 'QQ bot', zh: 'QQ 机器人' } }),
-  unavailable({ type: 'clawbot', icon: 'bot', name: { en: 'WeChat ClawBot', zh: '微信 ClawBot' } }),
-];
+export function createBoundChannels(core: Core): BoundChannel[] {
+  const providers = connectProviders(core);
+  return [
+    wechat(providers.wechat, (deliveryId) => countLateFailures(core.db, deliveryId)),
+    withQuota(core, 'SMS', sms(core.sms)),
+    withQuota(core, 'EMAIL', email(core.email)),
+    qq(providers.qq),
+    clawbot(providers.clawbot, storedSessions(core), core.clock),
+  ];
+}

@@ -1,0 +1,49 @@
+import { deliveryTexts } from '@multipush/contract/deliveries';
+import { DAY, MINUTE, SECOND } from '../../outside/clock.ts';
+import { rejected } from '../../outside/outcome.ts';
+import type { BoundChannel, Pace } from '../channel.ts';
+import { noticeFrom } from '../contact.ts';
+import { textOf, type TextFormat } from '../letter.ts';
+import type { QqApi } from './api.ts';
+import { qqProblems } from './refusals.ts';
+import type { QqBot } from './settings.ts';
+
+const FORMAT: TextFormat = { flavor: 'qq', limit: { max: 2000, unit: 'utf16' } };
+const WITHOUT_LINKS = "sent without links, which QQ refused: this server's operator can register them for the bot";
+
+function pacesOfBot({ appId, isVerified }: QqBot, address: string): Pace[] {
+  if (address.startsWith('groups/')) return [{ key: `qq:${appId}:groups`, calls: isVerified ? 60 : 30, perMs: MINUTE }];
+  const key = `qq:${appId}:users`;
+  if (isVerified) return [{ key, calls: 10, perMs: SECOND }];
+  return [
+    { key, calls: 5, perMs: SECOND },
+    { key, calls: 30, perMs: MINUTE },
+  ];
+}
+
+export const qq = (api: QqApi | undefined): BoundChannel => ({
+  type: 'qq',
+  setup: 'guided',
+  icon: 'messages-square',
+  name: { en: 'QQ bot', zh: 'QQ 机器人' },
+  description: {
+    en: "Add this server's bot as a QQ friend, or to a group, and it passes each message on.",
+    zh: '把本服务器的机器人加为 QQ 好友或加入群聊，它会转发每条消息。',
+  },
+  available: api !== undefined,
+  notice: noticeFrom(Object.values(qqProblems)),
+  format: () => FORMAT,
+  paces: ({ address }) => [
+    { key: `qq:${address}`, calls: 20, perMs: MINUTE },
+    { key: `qq:${address}`, calls: 1000, perMs: DAY },
+    ...(api ? pacesOfBot(api.bot, address) : []),
+  ],
+
+  async send({ address }, letter, signal) {
+    if (!api) return rejected(deliveryTexts.channelUnavailable);
+    const outcome = await api.send(address, textOf(letter, FORMAT), signal);
+    if (!outcome.refusesLinks) return outcome;
+    const resent = await api.send(address, textOf(letter, { ...FORMAT, links: false }), signal);
+    return resent.kind === 'delivered' ? { ...resent, note: WITHOUT_LINKS } : resent;
+  },
+});

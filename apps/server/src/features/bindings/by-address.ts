@@ -1,0 +1,26 @@
+import type { Core } from '../../core.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { readAddress, type Address } from '../codes/address.ts';
+import { checkCode, sendCode } from '../codes/codes.ts';
+import { preferencesOf } from '../sign-in/users.ts';
+import type { Flow } from './flow.ts';
+import { bind, openRequest } from './requests.ts';
+
+const WANTED = { email: 'enter a valid email address', phone: 'enter a valid phone number' };
+
+/** Email and SMS: we send a code to the address, and the user types it in. */
+export const flowByAddress = (core: Core, kind: Address['kind']): Flow => ({
+  async start(slot, { address: typed = '', ip }) {
+    const address = readAddress(typed, core.settings.signIn.PHONE_COUNTRY);
+    if (address?.kind !== kind) throw new ApiError('invalid_address', { field: 'address', message: WANTED[kind] });
+    const { language } = await preferencesOf(core.db, slot.userId);
+    await sendCode(core, { address, use: 'bind_channel', userId: slot.userId, language, ip });
+    await openRequest(core, slot, { stage: `${kind}_code`, details: { address: address.value } });
+  },
+
+  async enterCode(request, code) {
+    const { address: value = '' } = request.details;
+    await checkCode(core, { address: { kind, value }, use: 'bind_channel', userId: request.userId }, code);
+    await bind(core, request, value);
+  },
+});

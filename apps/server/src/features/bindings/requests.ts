@@ -1,0 +1,99 @@
+import { v7 as newId } from 'uuid';
+import type { BindingProgress } from '@multipush/contract/bindings';
+import type { Login } from '../../channels/clawbot/api.ts';
+import type { Core } from '../../core.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
+import { currentDate, dateIn, MINUTE } from '../../outside/clock.ts';
+import { CODE_MINUTES } from '../codes/store.ts';
+import { stages, type Stage } from './stages.ts';
+
+export const REQUEST_LIFETIME = CODE_MINUTES * MINUTE;
+
+/** A user has at most one binding of each type, and one request for it. */
+export interface Slot {
+  userId: string;
+  type: string;
+}
+
+interface Details {
+  /** These two are shown to the user. */
+  qr?: string;
+  code?: string;
+  address?: string;
+  login?: Login;
+}
+
+export interface Step {
+  stage: Stage;
+  details?: Details;
+  codeDigest?: string;
+  lifetimeMs?: number;
+}
+
+type Needs = Pick<Core, 'db' | 'clock' | 'vault'>;
+export type BindingRequest = NonNullable<Awaited<ReturnType<typeof findRequest>>>;
+
+const toColumns = ({ clock, vault }: Needs, step: Step) => ({
+  stage: step.stage,
+  codeDigest: step.codeDigest ?? null,
+  sealedDetails: vault.seal(step.details ?? {}),
+  expiresAt: dateIn(clock, step.lifetimeMs ?? REQUEST_LIFETIME),
+});
+
+const remove = (db: Db, table: 'bindingRequests' | 'channelBindings', { userId, type }: Slot) =>
+  db.deleteFrom(table).where('userId', '=', userId).where('type', '=', type).execute();
+
+/** Replaces any earlier request, whose code stops working. Gives the new one's id. */
+export const openRequest = (needs: Needs, { userId, type }: Slot, step: Step) =>
+  withUserLock(needs.db, userId, async (tx) => {
+    const id = newId();
+    await remove(tx, 'bindingRequests', { userId, type });
+    await tx
+      .insertInto('bindingRequests')
+      .values({ id, userId, type, ...toColumns(needs, step) })
+      .execute();
+    return id;
+  });
+
+export async function findRequest({ db, clock, vault }: Needs, { userId, type }: Slot) {
+  const request = await db
+    .selectFrom('bindingRequests')
+    .selectAll()
+    .where((eb) => eb.and({ userId, type }))
+    .executeTakeFirst();
+  if (!request) return undefined;
+  const hasExpired = request.stage !== 'done' && request.expiresAt <= currentDate(clock);
+  const stage: Stage = hasExpired ? 'expired' : request.stage;
+  return { id: request.id, userId, type, stage, details: hasExpired ? {} : vault.open<Details>(request.sealedDetails) };
+}
+
+export const moveRequest = (needs: Needs, { userId, type }: Slot, step: Step, from?: Stage) =>
+  needs.db
+    .updateTable('bindingRequests')
+    .set(toColumns(needs, step))
+    .where((eb) => eb.and({ userId, type, stage: from }))
+    .execute();
+
+export const progressOf = ({ stage, details }: BindingRequest): BindingProgress => ({
+  ...stages[stage],
+  qr: details.qr ?? null,
+  code: details.code ?? null,
+});
+
+/** Binds a verified address. An earlier binding keeps its id, so deliveries that are waiting follow it. */
+export const bind = (needs: Needs, { userId, type }: Slot, target: string, stage: Stage = 'done') =>
+  withUserLock(needs.db, userId, async (db) => {
+    await moveRequest({ ...needs, db }, { userId, type }, { stage });
+    return db
+      .insertInto('channelBindings')
+      .values({ id: newId(), userId, type, target, createdAt: currentDate(needs.clock) })
+      .onConflict((conflict) => conflict.columns(['userId', 'type']).doUpdateSet({ target, problem: null }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
+
+export const unbind = (db: Db, slot: Slot) =>
+  withUserLock(db, slot.userId, async (tx) => {
+    await remove(tx, 'bindingRequests', slot);
+    await remove(tx, 'channelBindings', slot);
+  });

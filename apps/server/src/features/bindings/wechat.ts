@@ -1,0 +1,55 @@
+import { checkWeChatCallback, takeWeChatEvent, type WeChatSigned } from '@multipush/contract/callbacks';
+import type { WeChatApi } from '../../channels/wechat/api.ts';
+import { isSignedByWeChat, openCallback, readEvent } from '../../channels/wechat/callback.ts';
+import type { Core } from '../../core.ts';
+import { ApiError } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import { readText } from '../../http/body.ts';
+import { handleOnce, refusedCallback, requireFirstContent, requireFresh } from './callbacks.ts';
+import { applyContact, newBindingCode } from './contacts.ts';
+import { askProvider, type Flow } from './flow.ts';
+import { openRequest, REQUEST_LIFETIME } from './requests.ts';
+import { createLateFailures } from './wechat-failures.ts';
+
+/** The code travels inside a QR code, and comes back with the follow or the scan. */
+export const weChatFlow = (core: Core, wechat: WeChatApi): Flow => ({
+  async start(slot) {
+    const { code, codeDigest } = newBindingCode(core.vault, slot.type);
+    const { url: qr } = await askProvider(core, slot, (signal) => wechat.createQr(code, REQUEST_LIFETIME, signal));
+    await openRequest(core, slot, { stage: 'wechat_follow', details: { qr }, codeDigest });
+  },
+});
+
+export function addWeChatCallbacks(api: Api, core: Core, wechat: WeChatApi | undefined) {
+  const recordLateFailure = wechat && createLateFailures(core);
+
+  function requireSigned(query: WeChatSigned) {
+    if (!wechat) throw new ApiError('channel_unavailable');
+    if (!isSignedByWeChat(wechat.account, query)) throw refusedCallback('its signature does not match WECHAT_OA_TOKEN');
+    requireFresh(core.clock, query.timestamp);
+    return wechat.account;
+  }
+
+  api.on(checkWeChatCallback, async ({ query }) => {
+    requireSigned(query);
+    // Otherwise the address of this check would admit an event.
+    await requireFirstContent(core, query.signature, `check:${query.echostr}`);
+    return query.echostr;
+  });
+
+  api.on(takeWeChatEvent, async ({ query, request }) => {
+    const account = requireSigned(query);
+    const xml = await openCallback(account, query, readText(request));
+    if (xml === undefined) throw refusedCallback('it is not encrypted with WECHAT_OA_AES_KEY');
+    if (!account.aesKey) await requireFirstContent(core, query.signature, `event:${xml}`);
+
+    const event = await readEvent(xml);
+    if (!event) throw refusedCallback('it holds no readable event; in safe mode, set WECHAT_OA_AES_KEY');
+    if (event.kind !== 'no_news') {
+      await handleOnce(core, `wechat:${xml}`, async (db) =>
+        event.kind === 'contact' ? applyContact({ ...core, db }, 'wechat', event) : recordLateFailure?.(db, event),
+      );
+    }
+    return 'success' as const;
+  });
+}
