@@ -1,0 +1,103 @@
+import type { ChannelInfo, InstanceField } from '@multipush/contract/channels';
+import {
+  createInstance,
+  generateSecret,
+  type Instance,
+  testInstance,
+  updateInstance,
+} from '@multipush/contract/instances';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ApiError } from '../api/api-error.ts';
+import { useRouteMutation } from '../api/queries.ts';
+import { useSchemaForm } from '../forms/use-schema-form.ts';
+import { useErrorText } from '../i18n/errors.ts';
+import { useLocalized } from '../i18n/words.ts';
+import { codeFromName, initialValues, pathOf, schemaFor, settingsOf } from './instance-values.ts';
+import { useChannelWords } from './words.ts';
+
+export type InstanceEditor = ReturnType<typeof useInstanceForm>;
+
+/** The Instance Editor of any channel type, drawn from the fields that the server declares for it. */
+export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
+  const t = useChannelWords();
+  const localized = useLocalized();
+  const errorText = useErrorText();
+  const form = useSchemaForm(schemaFor(channel, t('needsHttp')), { defaultValues: initialValues(channel, instance) });
+  const [secret, keepsSecret] = useWatch({ control: form.control, name: ['secret', 'keepsSecret'] });
+  const paths = channel.fields.map(pathOf);
+
+  function show(error: unknown) {
+    const path = paths.find((candidate) => error instanceof ApiError && candidate === error.field);
+    form.setError(path ?? 'root', { message: errorText(error) }, { shouldFocus: true });
+  }
+
+  const create = useRouteMutation(createInstance, { refreshes: ['channels'] });
+  const update = useRouteMutation(updateInstance, { refreshes: ['channels'] });
+  const test = useRouteMutation(testInstance, { onError: show });
+  const generate = useRouteMutation(generateSecret, {
+    onSuccess: (reply) => form.setValue('secret', reply.secret, { shouldDirty: true, shouldValidate: true }),
+    onError: show,
+  });
+
+  // A test's result says nothing about settings typed after it.
+  const { subscribe } = form;
+  const { reset: forgetTest } = test;
+  useEffect(() => subscribe({ formState: { values: true }, callback: forgetTest }), [subscribe, forgetTest]);
+
+  function describe(field: InstanceField) {
+    const path = pathOf(field);
+    const label = localized(field.label);
+    const isKept = path === 'secret' && keepsSecret && !secret;
+    const isGenerated = path === 'secret' && secret === generate.data?.secret;
+    const ownHint = field.hint && localized(field.hint);
+    return {
+      ...field,
+      path,
+      isKept,
+      isGenerated,
+      label: field.required || field.initial ? label : t('optional', { label }),
+      hint: isKept ? t('secretKept') : isGenerated ? t('secretGenerated') : ownHint,
+      placeholder: isKept ? '••••••••••••' : field.placeholder,
+      choices: field.choices?.map((choice) => ({ value: choice.value, label: localized(choice.label) })),
+    };
+  }
+
+  return {
+    form,
+    /** Ready to show. Each one's value is at its `path` in the form. */
+    fields: channel.fields.map(describe),
+    /** A type always has a default, so the switch can only move it here, never away. */
+    isDefaultFixed: instance?.isDefault ?? channel.count === 0,
+    /** Fills in a new instance's code until the user has been to that field. */
+    onNameChange: (name: string) => {
+      if (instance || form.getFieldState('code').isTouched) return;
+      form.setValue('code', codeFromName(name), { shouldValidate: form.formState.isSubmitted });
+    },
+    generateSecret: () => generate.mutate(),
+    removeSecret: () => form.setValue('keepsSecret', false, { shouldDirty: true }),
+
+    isTesting: test.isPending,
+    testResult: test.data && {
+      ok: test.data.ok,
+      text: test.data.ok ? t('testPassed') : t('testFailed', { reason: test.data.error ?? '' }),
+    },
+    test: async () => {
+      form.clearErrors('root');
+      if (!(await form.trigger(paths, { shouldFocus: true }))) return;
+      test.mutate({ body: { ...settingsOf(channel, form.getValues()), type: channel.type, id: instance?.id } });
+    },
+
+    /** Makes the submit handler. */
+    save: (onSaved: (saved: Instance) => void) =>
+      form.submit(async (values) => {
+        const { name, code, isDefault } = values;
+        const body = { ...settingsOf(channel, values), name, code, isDefault: isDefault || undefined };
+        onSaved(
+          await (instance
+            ? update.mutateAsync({ params: { id: instance.id }, body })
+            : create.mutateAsync({ body: { ...body, type: channel.type } })),
+        );
+      }),
+  };
+}

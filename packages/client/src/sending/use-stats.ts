@@ -1,0 +1,26 @@
+import { type DailyStat, getStats } from '@multipush/contract/stats';
+import { useRouteQuery } from '../api/queries.ts';
+
+/** Catches midnight on a screen left open. */
+const REFRESH_MS = 60_000;
+
+export function useStats() {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  return useRouteQuery('deliveries', getStats, { query: { timeZone } }, { refetchInterval: REFRESH_MS });
+}
+
+/** `66.7%`, or `—` with no sends. Rounding never hides a lone failure or a lone success. */
+export function successRateText(rate: number | null) {
+  if (rate === null) return '—';
+  if (rate === 0 || rate === 1) return `${rate * 100}%`;
+  return `${Math.min(99.9, Math.max(0.1, rate * 100)).toFixed(1)}%`;
+}
+
+/** Short enough to stand above a bar: `9999`, `12k`, `1.2M`. */
+export function countText(count: number) {
+  if (count < 10_000) return String(count);
+  return count < 999_500 ? `${Math.round(count / 1000)}k` : `${(count / 1_000_000).toFixed(1)}M`;
+}
+
+export const totalOf = (days: DailyStat[], name: 'sent' | 'delivered' | 'failed') =>
+  days.reduce((sum, day) => sum + day[name], 0);

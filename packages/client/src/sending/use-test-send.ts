@@ -1,0 +1,110 @@
+import { limits } from '@multipush/contract/limits';
+import { InstanceCode } from '@multipush/contract/message';
+import { Link, sendMessage, type SendRequest, Title } from '@multipush/contract/send';
+import { fitsIn, line, paragraph } from '@multipush/contract/text';
+import { revealToken, type SendToken } from '@multipush/contract/tokens';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { useApi } from '../api/context.ts';
+import { useSchemaForm } from '../forms/use-schema-form.ts';
+import { escalationOf, Routing, routingOf } from './routing.ts';
+import { useSendingWords } from './words.ts';
+
+const unlessBlank = (schema: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform((typed) => typed.trim() || undefined)
+    .pipe(schema.optional());
+
+const paramRows = (repeated: string) =>
+  z
+    .array(z.object({ name: line(limits.paramName), value: paragraph(limits.paramValue) }))
+    .superRefine((rows, context) => {
+      for (const [index, { name, value }] of rows.entries()) {
+        const refuse = (message: string) => context.addIssue({ code: 'custom', path: [index, 'name'], message });
+        if (!name && value) refuse('must not be empty');
+        if (name && rows.findIndex((row) => row.name === name) < index) refuse(repeated);
+      }
+    });
+
+const schemaWith = (repeatedParam: string) =>
+  Routing.safeExtend({
+    tokenId: z.string(),
+    title: unlessBlank(Title),
+    content: z.string().refine((text) => fitsIn(text, limits.content), `must be at most ${limits.content} characters`),
+    instanceCode: unlessBlank(InstanceCode),
+    url: unlessBlank(Link),
+    key: unlessBlank(line(limits.key)),
+    params: paramRows(repeatedParam),
+  });
+
+/** Leaves out what the token would supply anyway, and spells out an empty list that must override its default. */
+function requestOf(values: z.output<ReturnType<typeof schemaWith>>, token: SendToken): Partial<SendRequest> {
+  const { title, content, channels, instanceCode, url, key, priority, fallback } = values;
+  const usual = routingOf(token);
+  const params = values.params.filter(({ name }) => name).map(({ name, value }) => [name, value] as const);
+  return {
+    title,
+    content: content || undefined,
+    channels,
+    instanceCode,
+    url,
+    params: params.length > 0 ? Object.fromEntries(params) : undefined,
+    priority: priority === usual.priority ? undefined : priority,
+    key,
+    fallback: fallback.length + usual.fallback.length > 0 ? fallback : undefined,
+    escalate: escalationOf(values) ?? (token.defaultEscalate ? { ...token.defaultEscalate, channels: [] } : undefined),
+  };
+}
+
+export type TestSend = ReturnType<typeof useTestSend>;
+
+/** Sends as a script would: through the public route, with one of the user's tokens. */
+export function useTestSend(tokens: SendToken[], preset: { channels?: string[] } = {}) {
+  const t = useSendingWords();
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const blank = { title: '', content: '', instanceCode: '', url: '', key: '', params: [] };
+  const form = useSchemaForm(schemaWith(t('repeatedParam')), {
+    defaultValues: { ...blank, tokenId: tokens[0]?.id, ...routingOf(tokens[0]), ...preset },
+  });
+  const params = useFieldArray({ control: form.control, name: 'params' });
+
+  const sending = useMutation({
+    async mutationFn(values: Parameters<typeof requestOf>[0]) {
+      const revealed = await api.call(revealToken, { params: { id: values.tokenId } });
+      const request = requestOf(values, revealed);
+      const { id } = await api.call(sendMessage, { body: request }, { bearer: revealed.token });
+      return { id, request, token: revealed.token };
+    },
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['deliveries'] }),
+    gcTime: 0,
+  });
+
+  return {
+    form,
+    tokenId: useWatch({ control: form.control, name: 'tokenId' }),
+    /** Also shows that token's defaults, so the form always says what will happen. */
+    chooseToken: (tokenId: string) => {
+      const routing = routingOf(tokens.find(({ id }) => id === tokenId));
+      form.reset({ ...form.getValues(), ...routing, ...preset, tokenId }, { keepDefaultValues: true });
+    },
+    /** Row `index` has the fields `params.index.name` and `params.index.value`. */
+    paramRows: params.fields,
+    canAddParam: params.fields.length < limits.params,
+    addParam: () => params.append({ name: '', value: '' }),
+    removeParam: (index: number) => params.remove(index),
+    send: form.submit(
+      async (values) => {
+        await sending.mutateAsync(values);
+        // What was sent stays for the next try, and is no longer unsaved.
+        form.reset(form.getValues());
+      },
+      { empty_message: 'title', content_too_long: 'content' },
+    ),
+    /** The latest message's id, with the request and token that `curlFor` needs to repeat it. */
+    sent: sending.data,
+    dismiss: sending.reset,
+  };
+}

@@ -1,0 +1,47 @@
+import type { SendStory } from '@multipush/contract/deliveries';
+import { useTargetLook } from '../channels/use-targets.ts';
+import { useTimeText } from '../i18n/time.ts';
+import type { Tone } from '../theme.ts';
+import { useDeliveryText, useDeliveryWords } from './delivery-words.ts';
+import { type EventKind, timelineOf } from './timeline.ts';
+
+const tones: Record<EventKind, Tone> = {
+  sent: 'accent',
+  delivered: 'success',
+  failed: 'danger',
+  due: 'neutral',
+  fallback: 'warning',
+  escalationPending: 'warning',
+  escalated: 'warning',
+  escalationCancelled: 'neutral',
+  read: 'accent',
+};
+
+/** Words names such as `['sms', 'webhook:db']` as `SMS, Webhook · db`. */
+export function useTargetsText() {
+  const t = useDeliveryWords();
+  const lookOf = useTargetLook();
+  return (names: string[]) => names.map((name) => lookOf(name).label).join(t('comma'));
+}
+
+/** A time in a story: to the second, and with its date if that is not the day of the send. */
+export function useStoryTime({ createdAt }: Pick<SendStory, 'createdAt'>) {
+  const { date, clock } = useTimeText();
+  return (at: string) => (date(at) === date(createdAt) ? clock(at) : `${date(at)} ${clock(at)}`);
+}
+
+/** A send's story in order, ready to show. */
+export function useTimeline(story: SendStory) {
+  const t = useDeliveryWords();
+  const deliveryText = useDeliveryText();
+  const targetsText = useTargetsText();
+  const timeText = useStoryTime(story);
+  return timelineOf(story).map(({ kind, at, targets = [], remark, attempt }) => ({
+    kind,
+    tone: tones[kind],
+    time: at && timeText(at),
+    text: t(`${kind}Event`, { target: targetsText(targets) }),
+    remark: remark && deliveryText(remark),
+    attempt: attempt && t('attemptTook', attempt),
+  }));
+}
