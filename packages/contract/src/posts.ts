@@ -87,7 +87,7 @@ export const listPosts = route({
   method: 'GET',
   path: '/api/topics/:id/posts',
   summary: 'List the posts that have gone out, newest first',
-  description: 'Posts made while the topic was private are never shown to those who came through Discover.',
+  description: 'Posts made while the topic was private are not shown to those who came later through Discover.',
   query: PageQuery,
   reply: pageOf(PostSummary),
 });

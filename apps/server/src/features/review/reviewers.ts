@@ -1,0 +1,9 @@
+import type { Db } from '../../db/database.ts';
+import { announceChange } from '../../live/announce.ts';
+
+/** Refreshes every open back office. */
+export async function tellReviewers(db: Db) {
+  const reviewers = await db.selectFrom('users').select('id').where('isReviewer', '=', true).execute();
+  const ids = reviewers.map(({ id }) => id);
+  await announceChange(db, ids, 'review');
+}

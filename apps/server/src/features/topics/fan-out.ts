@@ -1,0 +1,74 @@
+import type { Updateable } from 'kysely';
+import type { Priority } from '@multipush/contract/message';
+import { statement, type Db } from '../../db/database.ts';
+import { announceChange } from '../../live/announce.ts';
+import { currentDate } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import { fillInboxes, queuePushes, READERS_PER_BATCH, releasePost, type OwnedPost } from './batches.ts';
+import type { TopicTables } from './tables.ts';
+
+/** After these, a job hands over to a new one, well before it expires and behind any post that is waiting. */
+const BATCHES_PER_JOB = 25;
+
+type OpenPost = OwnedPost & { priority: Priority; mayProceed: boolean };
+
+const lockOpenPost = statement<OpenPost>(`
+  select p.*, owner_id, priority,
+    u.status = 'active' and disabled_at is null and (p.status = 'sending' or t.status = 'approved') as may_proceed
+  from posts p
+  join messages m on m.id = p.id
+  join topics t on t.id = p.topic_id
+  join users u on u.id = owner_id
+  where p.id = $1 and p.status in ('scheduled', 'sending')
+  for no key update of p`);
+
+export type FanOut = ReturnType<typeof createFanOut>;
+
+/**
+ * Takes a post to every inbox first, and then to the phones. Each batch commits together with the post's place in its
+ * list of readers, under the post's lock, so a job that runs twice or dies midway neither repeats nor skips anyone.
+ */
+export function createFanOut({ db, preparedDb, clock, jobs, deliveryQueue, worker }: Parts) {
+  const queue = jobs.queue<{ postId: string }>('broadcasts');
+
+  /** Does the next batch, and gives what the post becomes. */
+  async function advance(tx: Db, post: OpenPost): Promise<Updateable<TopicTables['posts']>> {
+    if (!post.mayProceed) return { status: 'stopped' };
+    if (post.status === 'scheduled') {
+      await releasePost(tx, post, currentDate(clock));
+      return { status: 'sending' };
+    }
+    if (post.stage === 'pushes') {
+      const rung = await queuePushes(tx, deliveryQueue, post, currentDate(clock));
+      return rung.length === READERS_PER_BATCH ? { lastUserId: rung.at(-1) } : { status: 'sent' };
+    }
+    const readers = await fillInboxes(tx, post);
+    const reached = post.reached + readers.length;
+    if (readers.length === READERS_PER_BATCH) return { reached, lastUserId: readers.at(-1) };
+    return post.priority === 'low' ? { reached, status: 'sent' } : { reached, stage: 'pushes', lastUserId: null };
+  }
+
+  /** Says whether there may be more to do. */
+  const runBatch = (postId: string) =>
+    preparedDb.transaction().execute(async (tx) => {
+      const [post] = await lockOpenPost(tx, postId);
+      if (!post) return false;
+      const change = await advance(tx, post);
+      await tx.updateTable('posts').set(change).where('id', '=', postId).execute();
+      if (change.status) await announceChange(tx, [post.ownerId], 'topics');
+      return true;
+    });
+
+  const start = (tx: Db, postId: string, startAfter?: Date) => queue.add(tx, [{ data: { postId }, startAfter }]);
+
+  async function runJob({ postId }: { postId: string }) {
+    for (let done = 0; done < BATCHES_PER_JOB; done++) {
+      if (!(await runBatch(postId))) return;
+      worker.wake();
+    }
+    await start(db, postId);
+  }
+
+  queue.work(runJob, { localConcurrency: 2 });
+  return { start };
+}

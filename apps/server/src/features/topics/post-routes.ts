@@ -1,0 +1,53 @@
+import * as routes from '@multipush/contract/posts';
+import { ApiError, orFail, parseInput } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import { announceChange } from '../../live/announce.ts';
+import type { Parts } from '../../parts.ts';
+import { createFanOut } from './fan-out.ts';
+import { readPost } from './post-fields.ts';
+import { findPost, hasGoneOut, isReadableBy, listBroadcasts, listPosts } from './posts.ts';
+import { createPublisher } from './publish.ts';
+import { describeTopic } from './topics.ts';
+
+export function addPostRoutes(api: Api, parts: Parts) {
+  const { db } = parts;
+  const publish = createPublisher(parts, createFanOut(parts));
+
+  api.raw(routes.publishPost, async ({ request, userId, tokenId, topicId: tokensTopicId }) => {
+    const topicId = parseInput(routes.publishPost.params, request.params).id.toLowerCase();
+    if (tokenId && tokensTopicId !== topicId) {
+      throw new ApiError('invalid_token', { message: 'this token posts to another topic' });
+    }
+    const key = request.headers['idempotency-key']
+      ? parseInput(routes.publishPost.headers, request.headers)['idempotency-key']
+      : undefined;
+    const { post, warnings } = await readPost(request);
+    const idempotency = tokenId && key ? { tokenId, key } : undefined;
+    return { ...(await publish({ ownerId: userId, topicId, post, idempotency })), warnings };
+  });
+
+  api.on(routes.listPosts, async ({ userId, params, query }) => {
+    const topic = await describeTopic(parts, userId, params.id);
+    return listPosts(db, (eb) => eb.and([hasGoneOut(eb), isReadableBy(userId)(eb)]), { topicId: topic.id, ...query });
+  });
+
+  api.on(routes.getPost, ({ userId, params }) => findPost(db, isReadableBy(userId), params.id));
+
+  api.on(routes.listBroadcasts, async ({ userId, params, query }) => {
+    const topic = await describeTopic(parts, userId, params.id);
+    if (!topic.isOwner) throw new ApiError('topic_not_found');
+    return listBroadcasts(db, { topicId: topic.id, ...query });
+  });
+
+  api.on(routes.cancelPost, async ({ userId, params }) => {
+    const { id } = await findPost(db, (eb) => eb('ownerId', '=', userId), params.id);
+    await db
+      .updateTable('posts')
+      .set({ status: 'cancelled' })
+      .where('id', '=', id)
+      .where('status', 'in', ['scheduled', 'cancelled'])
+      .returning('id')
+      .executeTakeFirstOrThrow(orFail('post_already_sent'));
+    await announceChange(db, [userId], 'topics');
+  });
+}

@@ -1,0 +1,71 @@
+import { sql, type ExpressionBuilder } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+import { orFail } from '../../http/api-error.ts';
+import { toItem, toMessage } from '../inbox/items.ts';
+import { takePage } from './page.ts';
+import { existingTopics, isListed, subscriptionOf } from './topics.ts';
+
+export type OnPosts = ExpressionBuilder<Tables, 'topics' | 'posts'>;
+type Rule = typeof isPublic;
+
+export interface PostPage {
+  topicId: string;
+  before?: string;
+  limit: number;
+}
+
+export const hasGoneOut = (eb: OnPosts) => eb('posts.status', 'in', ['sending', 'sent']);
+
+/** Whether it has been open to anyone, if only until it was stopped. */
+export const isPublic = (eb: OnPosts) =>
+  eb.and([eb('privateRevision', 'is', null), hasGoneOut(eb).or('reached', '>', 0)]);
+
+export const isReadableBy =
+  (userId: string): Rule =>
+  (eb) => {
+    const isOpen = eb('privateRevision', 'is', null);
+    const since = subscriptionOf(eb, userId).select('sinceRevision');
+    const isAudience = eb.or([
+      isOpen.and(isListed(eb)),
+      eb(since, '<=', eb.fn.coalesce('privateRevision', 'revision')),
+    ]);
+    return eb.or([eb('ownerId', '=', userId), hasGoneOut(eb).and('topics.status', '<>', 'suspended').and(isAudience)]);
+  };
+
+const selectPosts = (db: Db) =>
+  existingTopics(db)
+    .innerJoin('posts', 'posts.topicId', 'topics.id')
+    .innerJoin('messages', 'messages.id', 'posts.id')
+    .select(['posts.id', 'posts.topicId', 'title', 'priority', 'sendAt', 'contentType']);
+
+/** With just enough of each body for `toItem` to make a preview. */
+export const selectSummaries = (db: Db) => selectPosts(db).select(sql<string>`substr(content, 1, 600)`.as('content'));
+
+function selectPage(db: Db, { topicId, before }: PostPage) {
+  const newestFirst = selectSummaries(db)
+    .where('posts.topicId', '=', topicId)
+    .orderBy('sendAt', 'desc')
+    .orderBy('posts.id', 'desc');
+  const isOlder = sql<boolean>`(send_at, posts.id) < (select send_at, id from posts where id = ${before})`;
+  return before ? newestFirst.where(isOlder) : newestFirst;
+}
+
+export const listPosts = (db: Db, rule: Rule, page: PostPage) =>
+  takePage(selectPage(db, page).where(rule), page.limit, toItem);
+
+export const findPost = (db: Db, rule: Rule, id: string) =>
+  selectPosts(db)
+    .select(['source', 'content', 'url', 'params'])
+    .where('posts.id', '=', id)
+    .where(rule)
+    .executeTakeFirstOrThrow(orFail('post_not_found'))
+    .then(toMessage);
+
+const readCount = sql<number>`(
+  select count(*) from inbox_entries e
+  where message_id = posts.id and from_topic and read_at is not null and (e.user_id <> owner_id or reaches_owner))`;
+
+/** For the topic's owner alone. */
+export const listBroadcasts = (db: Db, page: PostPage) =>
+  takePage(selectPage(db, page).select(['posts.status', 'reached', readCount.as('read')]), page.limit, toItem);

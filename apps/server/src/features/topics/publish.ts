@@ -1,0 +1,107 @@
+import { v7 as newId } from 'uuid';
+import type { NewPost } from '@multipush/contract/posts';
+import { canBroadcast, topicLimits } from '@multipush/contract/topics';
+import type { Core } from '../../core.ts';
+import { spend } from '../../db/allowances.ts';
+import type { Db } from '../../db/database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { currentDate, dateIn, DAY, HOUR, MINUTE, type Clock } from '../../outside/clock.ts';
+import { fingerprint } from '../../vault.ts';
+import { withTitle } from '../send/draft.ts';
+import { openKeyLedger } from '../send/idempotency.ts';
+import { releasePost } from './batches.ts';
+import type { FanOut } from './fan-out.ts';
+import type { TopicRow } from './tables.ts';
+import { withOwnTopic } from './topics.ts';
+
+interface Order {
+  ownerId: string;
+  topicId: string;
+  post: NewPost;
+  idempotency?: { tokenId: string; key: string };
+}
+
+/** A script that names the present minute, or whose clock is a little behind, means now. */
+const GRACE = 5 * MINUTE;
+
+async function checkMayPublish(tx: Db, clock: Clock, topic: TopicRow) {
+  const owner = await tx.selectFrom('users').select('status').where('id', '=', topic.ownerId).executeTakeFirstOrThrow();
+  if (owner.status === 'deleting') throw new ApiError('account_deleting');
+  if (topic.status === 'suspended') throw new ApiError('topic_suspended');
+  if (!canBroadcast(topic)) throw new ApiError('topic_not_approved');
+
+  const max = topicLimits.postsPerHour;
+  const waitMs = await spend({ db: tx, clock }, { key: `posts:${topic.ownerId}:${topic.id}`, max, periodMs: HOUR });
+  if (waitMs) throw new ApiError('too_many_posts', { waitMs, message: `a topic may post ${max} times an hour` });
+}
+
+/** Gives the time to wait for, or nothing if the post goes out now. */
+async function checkSendTime(tx: Db, clock: Clock, topicId: string, sendAt: Date) {
+  if (sendAt < dateIn(clock, -GRACE)) throw new ApiError('send_time_passed', { field: 'sendAt' });
+  if (sendAt <= currentDate(clock)) return undefined;
+  if (sendAt > dateIn(clock, topicLimits.scheduleDays * DAY))
+    throw new ApiError('send_time_too_far', { field: 'sendAt' });
+
+  const waiting = await tx
+    .selectFrom('posts')
+    .select('id')
+    .where((eb) => eb.and({ topicId, status: 'scheduled' }))
+    .execute();
+  if (waiting.length >= topicLimits.scheduledPosts) throw new ApiError('too_many_scheduled_posts');
+  return sendAt;
+}
+
+/** Gives the function that commits a post with the job that will take it to its readers. */
+export function createPublisher({ db, clock }: Core, fanOut: FanOut) {
+  async function store(tx: Db, topic: TopicRow, post: NewPost) {
+    const { id: topicId, ownerId } = topic;
+    const { sendAt, params, ...message } = withTitle(post);
+    await checkMayPublish(tx, clock, topic);
+    const later = sendAt ? await checkSendTime(tx, clock, topicId, new Date(sendAt)) : undefined;
+
+    const id = newId();
+    const now = currentDate(clock);
+    await tx
+      .insertInto('messages')
+      .values({
+        ...message,
+        id,
+        userId: ownerId,
+        topicId,
+        source: topic.name,
+        requestedChannels: ['app'],
+        params: params && JSON.stringify(params),
+        createdAt: now,
+      })
+      .execute();
+    const privateRevision = topic.visibility === 'private' ? topic.revision : null;
+    await tx
+      .insertInto('posts')
+      .values({ id, topicId, privateRevision, sendAt: later ?? now })
+      .execute();
+    await fanOut.start(tx, id, later);
+    if (!later) await releasePost(tx, { id, ownerId }, now);
+    return id;
+  }
+
+  // A topic has one token, so the topic's lock also guards that token's keys.
+  async function storeOnce(tx: Db, topic: TopicRow, { post, idempotency }: Order) {
+    if (!idempotency) return store(tx, topic, post);
+    const use = { ...idempotency, fingerprint: fingerprint(JSON.stringify(post)) };
+    const keys = await openKeyLedger(tx, [use], currentDate(clock));
+    const earlier = keys.earlierAnswer(use);
+    if (earlier instanceof ApiError) throw earlier;
+    if (earlier) return earlier.id;
+
+    const id = await store(tx, topic, post);
+    keys.add({ ...use, reply: { id, deliveries: [] } });
+    await keys.save();
+    return id;
+  }
+
+  return (order: Order) =>
+    withOwnTopic(db, order.ownerId, order.topicId, async (tx, topic) => {
+      const id = await storeOnce(tx, topic, order);
+      return tx.selectFrom('posts').select(['id', 'status', 'sendAt']).where('id', '=', id).executeTakeFirstOrThrow();
+    });
+}
