@@ -3,6 +3,7 @@ import { TestClock } from 'pg-boss';
 import type { RequestOf } from '@multipush/contract/route';
 import { signInWithCode } from '@multipush/contract/sign-in';
 import { commands } from '@multipush/server/admin/commands';
+import { statement } from '@multipush/server/db/database';
 import type { BuiltPages } from '@multipush/server/http/pages';
 import { createLog } from '@multipush/server/log';
 import { DAY, HOUR, MINUTE, SECOND } from '@multipush/server/outside/clock';
@@ -34,6 +35,10 @@ export interface WorldOptions<Fakes> {
 }
 
 type Arrival = Partial<Omit<RequestOf<typeof signInWithCode>['body'], 'code'>>;
+
+const selectDueJobs = statement(
+  "select from pgboss.job where state <= 'active' and start_after <= $1 and name not like '%pgboss%' limit 1",
+);
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
 
@@ -92,9 +97,13 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
 
   /** Waits until all that is due has been done. With a fake that hangs, advance the clock past the timeout first. */
   async function deliverDue() {
-    for (const { parts } of services) await parts.jobs.boss.drain();
-    for (const { parts } of services) parts.worker.wake();
-    for (const { parts } of services) await parts.background.finish();
+    const all = services.map(({ parts }) => parts);
+    // A delivery that fails leads to a follow-up, and that to other deliveries.
+    do {
+      await Promise.all(all.map(({ jobs }) => jobs.boss.drain()));
+      for (const { worker } of all) worker.wake();
+      await Promise.all(all.map(({ background }) => background.finish()));
+    } while ((await selectDueJobs(all[0]!.db, new Date(now()))).length > 0);
   }
 
   async function signIn({ address = `user-${randomUUID().slice(0, 8)}@example.com`, ...arrival }: Arrival = {}) {

@@ -5,7 +5,7 @@ create table inboxes (
   oldest_cursor bigint not null default 0, -- removals up to here have been forgotten
   unread integer not null default 0,
   send_version bigint not null default 0, -- moves with everything that a send is planned from
-  send_windows text not null default '{}' -- each token's recent sends, as JSON
+  send_rates text not null default '{}' -- each token's recent sends, as JSON
 ) with (fillfactor = 50);
 
 create table send_tokens (
@@ -55,6 +55,7 @@ create table messages (
   topic_id uuid,
   created_at timestamptz not null,
   deleted_at timestamptz, -- hidden from then on, and erased once its deliveries have ended
+  is_notice boolean not null default false, -- from the server to the user, and not one of their sends
   source text,
   title text not null,
   content_type text not null,
@@ -73,7 +74,7 @@ create table inbox_entries (
   changed_seq bigint, -- null until something happens to it after its arrival
   read_at timestamptz,
   from_topic boolean not null default false,
-  state text not null default 'listed', -- or deleted, which stays for the change feed to report
+  state text not null default 'listed', -- or folded into a later one; or deleted, which stays for the change feed to report
   primary key (message_id, user_id)
 );
 create index on inbox_entries (user_id, seq);
@@ -90,6 +91,7 @@ create table deliveries (
   attempts integer not null default 0,
   turn integer not null default 0, -- only the job that carries this number may run
   claim integer not null default 0, -- only the attempt that holds this number may record its result
+  is_notice boolean not null default false,
   cause text not null default 'requested',
   channel text not null,
   instance_code text,
@@ -149,7 +151,7 @@ begin
   select user_id, quarter_of(created_at), true, 0,
     sum(step * (status = 'delivered')::int), sum(step * (status = 'failed')::int)
   from (select *, 1 as step from new_rows union all select *, -1 from old_rows) as change
-  where status in ('delivered', 'failed') and cause <> 'broadcast'
+  where status in ('delivered', 'failed') and cause <> 'broadcast' and not is_notice
   group by 1, 2
   order by 1, 2
   on conflict (user_id, quarter, settled_later) do update

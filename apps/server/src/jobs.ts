@@ -48,7 +48,10 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
       },
 
       /** A job that throws, or whose process dies, runs again. */
-      work(handle: (data: Data) => Promise<unknown>, workOptions: Pick<WorkOptions, 'localConcurrency'> = {}) {
+      work(
+        handle: (data: Data) => Promise<unknown>,
+        workOptions: Pick<WorkOptions, 'localConcurrency' | 'batchSize' | 'burstWhenBatchFull'> = {},
+      ) {
         const handleEach = async (jobs: { data: Data }[]) => {
           try {
             for (const { data } of jobs) await handle(data);

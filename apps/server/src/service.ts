@@ -3,6 +3,7 @@ import { createCore } from './core.ts';
 import { migrate } from './db/migrate.ts';
 import { addDialects } from './dialects/feature.ts';
 import { addAccount } from './features/account/feature.ts';
+import { addAlerting } from './features/alerting/routes.ts';
 import { addAssistants } from './features/assistants/feature.ts';
 import { addBindings } from './features/bindings/feature.ts';
 import { addDeliveries } from './features/deliveries/routes.ts';
@@ -37,6 +38,7 @@ const features = [
   addInbox,
   addTokens,
   addTargets,
+  addAlerting,
   addHeartbeats,
   addTopics,
   addAssistants,

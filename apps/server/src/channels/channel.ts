@@ -20,7 +20,7 @@ export interface ChannelFacts {
 }
 
 /** An adapter makes one attempt and classifies it. The worker paces, times out, records and retries. */
-interface Adapter<Target> extends ChannelFacts {
+export interface Adapter<Target> extends ChannelFacts {
   /** The markup and size of a chat message. A channel that declares them gets its backlog as digests. */
   format?(target: Target): TextFormat;
   /** An outcome's `afterMs` holds back every call under the first of these. */

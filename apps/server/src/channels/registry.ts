@@ -39,8 +39,8 @@ export function createChannels(needs: AdapterNeeds, boundChannels: BoundChannel[
       return channel;
     },
 
-    checkTargetNames(names: string[] = []) {
-      for (const { channel, instanceCode } of names.map(splitTargetName)) {
+    checkTargetNames(...lists: (string[] | undefined)[]) {
+      for (const { channel, instanceCode } of lists.flatMap((names = []) => names.map(splitTargetName))) {
         if (get(channel).setup !== 'instances' && instanceCode)
           throw invalidField('channels', `${channel} has no instances`);
       }

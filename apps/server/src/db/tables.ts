@@ -1,7 +1,8 @@
 import type { SignInMethod, User } from '@multipush/contract/account';
-import type { DeliveryStatus } from '@multipush/contract/deliveries';
+import type { QuietHours } from '@multipush/contract/alerting';
+import type { Delivery, DeliveryStatus } from '@multipush/contract/deliveries';
 import type { Platform, PushProvider } from '@multipush/contract/devices';
-import type { ContentType, Priority } from '@multipush/contract/message';
+import type { ContentType, Escalation, Priority } from '@multipush/contract/message';
 import type { SendReply } from '@multipush/contract/send';
 import type { Language } from '@multipush/contract/text';
 import type { ColumnType, Generated } from 'kysely';
@@ -13,7 +14,7 @@ import type { TopicTables } from '../features/topics/tables.ts';
 /** Read as a value, written as its JSON text. */
 export type Json<Value> = ColumnType<Value, string | Extract<Value, null>, string | Extract<Value, null>>;
 
-export type DeliveryCause = 'requested' | 'broadcast';
+export type DeliveryCause = Delivery['cause'] | 'broadcast';
 
 /** The migrations explain the columns. */
 export interface Tables extends AccountTables, BindingTables, HeartbeatTables, TopicTables {
@@ -25,6 +26,7 @@ export interface Tables extends AccountTables, BindingTables, HeartbeatTables, T
     isReviewer: Generated<boolean>;
     language: Language;
     timeZone: string;
+    quietHours: Json<QuietHours | null>;
     consentAt: Date;
     createdAt: Date;
   };
@@ -47,6 +49,8 @@ export interface Tables extends AccountTables, BindingTables, HeartbeatTables, T
   codes: { address: string; purpose: string; digest: string | null; sentAt: Date; expiresAt: Date };
   codeFailures: { address: string; failures: number; expiresAt: Date };
   allowances: { key: string; used: number; expiresAt: Date };
+  mutes: { userId: string; sourceId: string; until: Date | null };
+  failingTargets: { targetId: string; userId: string };
   keyCheck: { sealedText: string };
   inboxes: {
     userId: string;
@@ -54,7 +58,7 @@ export interface Tables extends AccountTables, BindingTables, HeartbeatTables, T
     oldestCursor: Generated<number>;
     unread: Generated<number>;
     sendVersion: Generated<number>;
-    sendWindows: Generated<string>;
+    sendRates: Generated<string>;
   };
   sendTokens: {
     id: string;
@@ -65,6 +69,9 @@ export interface Tables extends AccountTables, BindingTables, HeartbeatTables, T
     sealedToken: string;
     last4: string;
     defaultChannels: string[];
+    defaultPriority: Generated<Priority>;
+    defaultFallback: Generated<string[]>;
+    defaultEscalate: Escalation | null;
     createdAt: Date;
   };
   channelInstances: {
@@ -101,6 +108,16 @@ export interface Tables extends AccountTables, BindingTables, HeartbeatTables, T
     url: string | null;
     params: Json<Record<string, string> | null>;
     content: string;
+    isNotice: Generated<boolean>;
+    key: string | null;
+    count: Generated<number>;
+    members: string[] | null;
+    rangAt: Date | null;
+    fallback: string[] | null;
+    fellBackAt: Date | null;
+    escalateTo: string[] | null;
+    escalateAt: Date | null;
+    escalatedAt: Date | null;
   };
   inboxEntries: {
     messageId: string;
@@ -109,7 +126,7 @@ export interface Tables extends AccountTables, BindingTables, HeartbeatTables, T
     changedSeq: number | null;
     readAt: Date | null;
     fromTopic: Generated<boolean>;
-    state: Generated<'listed' | 'deleted'>;
+    state: Generated<'listed' | 'folded' | 'deleted'>;
   };
   deliveries: {
     id: string;
@@ -130,6 +147,8 @@ export interface Tables extends AccountTables, BindingTables, HeartbeatTables, T
     note: string | null;
     providerMessageId: string | null;
     pushedDevices: string[] | null;
+    isNotice: Generated<boolean>;
+    isPaced: Generated<boolean>;
   };
   deliveryAttempts: { deliveryId: string; claim: number; startedAt: Date; durationMs: number; error: string | null };
   idempotencyKeys: { tokenId: string; key: string; fingerprint: string; reply: Json<SendReply>; expiresAt: Date };

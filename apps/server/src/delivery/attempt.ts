@@ -1,5 +1,5 @@
 import { deliveryTexts } from '@multipush/contract/deliveries';
-import type { InstanceTarget } from '../channels/channel.ts';
+import type { Adapter, InstanceTarget } from '../channels/channel.ts';
 import type { Letter } from '../channels/letter.ts';
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
@@ -7,42 +7,55 @@ import { pageUrlOf } from '../features/hosted-page/address.ts';
 import { setProblem } from '../features/targets/problems.ts';
 import { rejected, type Outcome } from '../outside/outcome.ts';
 import type { Claim } from './claim.ts';
+import { gatherDigest } from './digest.ts';
 import { callPaced, type Paced } from './pacing.ts';
+import type { DeliveryQueue } from './queue.ts';
 import { ringDevices } from './ring.ts';
+import type { Standing } from './verdict.ts';
 
 export interface Attempted {
   outcome: Outcome | Paced;
   pushedDevices?: string[];
+  /** Other deliveries that went in the same digest, and share its outcome. */
+  passengers?: Standing[];
 }
 
-function callTarget(core: Core, channels: Channels, claimed: Claim) {
-  const { userId, targetId, sealedSettings, address, problem } = claimed;
-  if (problem) return rejected(problem);
-  const channel = channels.get(claimed.channel);
-  const letter: Letter = {
-    ...claimed,
-    get pageUrl() {
-      return pageUrlOf(core, claimed.deliveryId);
-    },
+export function createAttempter(core: Core, channels: Channels, queue: DeliveryQueue) {
+  async function callAdapter<Target>(
+    adapter: Adapter<Target>,
+    target: Target,
+    targetId: string,
+    claimed: Claim,
+  ): Promise<Attempted> {
+    const letter: Letter = { ...claimed, pageUrl: pageUrlOf(core, claimed.deliveryId) };
+    const format = adapter.format?.(target);
+    let passengers: Standing[] | undefined;
+
+    const outcome = await callPaced(core, adapter.paces?.(target) ?? [], async (signal) => {
+      const digest = format && (await gatherDigest(core, queue, targetId, letter, format));
+      passengers = digest?.passengers;
+      const result = await adapter.send(target, digest?.letter ?? letter, signal);
+      return digest && result.kind === 'delivered' ? { ...result, note: deliveryTexts.inDigest } : result;
+    });
+    if (outcome.kind === 'gone') await setProblem(core.db, claimed.userId, [targetId], outcome.reason);
+    return { outcome, passengers };
+  }
+
+  return async function attemptDelivery(claimed: Claim): Promise<Attempted> {
+    const { userId, targetId, sealedSettings, address, problem } = claimed;
+    const channel = channels.get(claimed.channel);
+    if (channel.setup === 'devices') return ringDevices(core, claimed);
+    if (problem) return { outcome: rejected(problem) };
+
+    if (channel.setup === 'instances') {
+      if (targetId && sealedSettings)
+        return callAdapter(channel, core.vault.open<InstanceTarget>(sealedSettings), targetId, claimed);
+    } else if (!channel.available) {
+      return { outcome: rejected(deliveryTexts.channelUnavailable) };
+    } else if (targetId && address) {
+      return callAdapter(channel, { bindingId: targetId, userId, address }, targetId, claimed);
+    }
+    // Its instance or binding was removed while it waited.
+    return { outcome: rejected(deliveryTexts.notConfigured) };
   };
-
-  if (channel.setup === 'instances' && sealedSettings) {
-    const target = core.vault.open<InstanceTarget>(sealedSettings);
-    return callPaced(core, channel.paces?.(target) ?? [], (signal) => channel.send(target, letter, signal));
-  }
-  if ('available' in channel && targetId && address) {
-    if (!channel.available) return rejected(deliveryTexts.channelUnavailable);
-    const target = { bindingId: targetId, userId, address };
-    return callPaced(core, channel.paces?.(target) ?? [], (signal) => channel.send(target, letter, signal));
-  }
-  // Its instance or binding was removed while it waited.
-  return rejected(deliveryTexts.notConfigured);
-}
-
-export async function attemptDelivery(core: Core, channels: Channels, claimed: Claim): Promise<Attempted> {
-  if (claimed.channel === 'app') return ringDevices(core, claimed);
-  const outcome = await callTarget(core, channels, claimed);
-  if (outcome.kind === 'gone' && claimed.targetId)
-    await setProblem(core.db, claimed.userId, [claimed.targetId], outcome.reason);
-  return { outcome };
 }

@@ -1,3 +1,4 @@
+import type { QuietHours } from '@multipush/contract/alerting';
 import type { DeliveryStatus } from '@multipush/contract/deliveries';
 import type { Letter } from '../channels/letter.ts';
 import { statement, type Db } from '../db/database.ts';
@@ -18,6 +19,11 @@ export interface Claim extends Omit<Letter, 'pageUrl'> {
   sealedSettings: string | null;
   address: string | null;
   problem: string | null;
+  hasFallback: boolean;
+  /** Whether its owner has been told that this target fails. */
+  isFailing: boolean;
+  isMuted: boolean;
+  quietHours: QuietHours | null;
   unread: number;
   pushedDevices: string[] | null;
   /** Those still to ring. */
@@ -30,6 +36,7 @@ const claim = statement<Claim>(`
       claim = claim + 1,
       status = case status when 'delivered' then status else 'sending' end,
       next_attempt_at = null,
+      is_paced = false,
       updated_at = $3
     from unnest($1::uuid[], $2::int[]) as job (delivery_id, turn)
     where d.id = job.delivery_id and d.turn = job.turn
@@ -38,7 +45,13 @@ const claim = statement<Claim>(`
   select d.id as delivery_id, d.message_id, d.claim, d.user_id, d.cause, d.channel, d.status, d.attempts, d.error,
     d.target_id, d.pushed_devices,
     m.title, m.content, m.content_type, m.url, coalesce(m.params, '{}') as params, m.priority, m.created_at,
-    u.language, u.time_zone,
+    u.language, u.time_zone, u.quiet_hours,
+    m.fallback is not null as has_fallback,
+    exists (select from failing_targets where target_id = coalesce(d.target_id, d.user_id)) as is_failing,
+    d.channel = 'app' and exists (
+      select from mutes
+      where user_id = d.user_id and source_id = coalesce(m.topic_id, m.token_id) and (until is null or until > $3)
+    ) as is_muted,
     i.sealed_settings, b.target as address, coalesce(i.problem, b.problem) as problem,
     case when d.channel = 'app' then (select unread from inboxes where user_id = d.user_id) else 0 end as unread,
     case when d.channel = 'app' then (

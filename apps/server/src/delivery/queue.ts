@@ -3,7 +3,11 @@ import type { DeliveryCause } from '../db/tables.ts';
 import { within, type Jobs } from '../jobs.ts';
 
 /** How many calls one target may have under way, across all processes, so that a dead one holds few slots. */
-const SLOTS_PER_TARGET = 8;
+const SLOTS_PER_TARGET = {
+  default: 8,
+  // One at a time, so that the first can take the rest along in a digest.
+  tiers: { paced: 1 },
+};
 
 export interface DeliveryJob {
   id: string;
@@ -17,21 +21,35 @@ export interface DueDelivery {
   turn?: number;
   cause?: DeliveryCause;
   nextAttemptAt?: Date | null;
+  isPaced?: boolean;
 }
+
+export type FollowUp =
+  { kind: 'failure'; deliveryId: string } | { kind: 'escalation'; userId: string; messageId: string };
 
 export type DeliveryQueue = ReturnType<typeof createDeliveryQueue>;
 
 export function createDeliveryQueue(jobs: Jobs) {
   // The process that adds a job wakes its own worker, and the others poll.
   const queue = jobs.queue<DeliveryJob['data']>('deliveries', { notify: false, retryDelay: 0, partition: true });
+  const followUps = jobs.queue<FollowUp>('follow-ups');
   return {
+    followUps,
+
+    /** For deliveries that have failed for good. */
+    followUpFailures: (tx: Db, deliveryIds: string[]) =>
+      followUps.add(
+        tx,
+        deliveryIds.map((deliveryId) => ({ data: { kind: 'failure', deliveryId } })),
+      ),
+
     /** Call `worker.wake()` once `tx` has committed. */
     add: (tx: Db, deliveries: DueDelivery[]) =>
       queue.add(
         tx,
-        deliveries.map(({ id, userId, targetId, turn = 0, cause, nextAttemptAt }) => ({
+        deliveries.map(({ id, userId, targetId, turn = 0, cause, nextAttemptAt, isPaced }) => ({
           data: { deliveryId: id, turn },
-          group: { id: targetId ?? userId },
+          group: { id: targetId ?? userId, ...(isPaced && { tier: 'paced' }) },
           priority: cause === 'broadcast' ? 0 : 1,
           startAfter: nextAttemptAt ?? undefined,
         })),

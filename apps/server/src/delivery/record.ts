@@ -10,21 +10,27 @@ export interface FinishedJob {
 }
 
 // Matching on the claim makes a late result, from an attempt that has been replaced, change nothing.
-const applyVerdicts = statement<Required<DueDelivery>>(`
+const applyVerdicts = statement<Required<DueDelivery> & Pick<Verdict, 'needsFollowUp'>>(`
   with recorded as (
     update deliveries d set
       status = v.status, attempts = v.attempts, error = v.error, note = v.note, next_attempt_at = v."nextAttemptAt",
-      provider_message_id = v."providerMessageId", pushed_devices = v."pushedDevices", turn = turn + 1, updated_at = $2
+      provider_message_id = v."providerMessageId", pushed_devices = v."pushedDevices",
+      is_paced = v."isPaced" is true, turn = turn + 1, updated_at = $2
     from jsonb_to_recordset($1) as v (
       "deliveryId" uuid, claim int, status text, attempts int, error text, note text, "nextAttemptAt" timestamptz,
-      "providerMessageId" text, "pushedDevices" uuid[], "startedAt" timestamptz, "durationMs" bigint, "attemptError" text)
+      "providerMessageId" text, "pushedDevices" uuid[], "startedAt" timestamptz, "durationMs" bigint,
+      "attemptError" text, "isPaced" boolean, "needsFollowUp" boolean)
     where d.id = v."deliveryId" and d.claim = v.claim
-    returning d.*, v."startedAt", v."durationMs", v."attemptError"
+    returning d.*, v."startedAt", v."durationMs", v."attemptError", v."needsFollowUp"
+  ), recovered as (
+    delete from failing_targets f using recorded r
+    where f.target_id = coalesce(r.target_id, r.user_id) and r.status = 'delivered'
+      and (r.channel <> 'app' or r.pushed_devices is not null)
   ), history as (
     insert into delivery_attempts (delivery_id, claim, started_at, duration_ms, error)
     select id, claim, "startedAt", "durationMs", "attemptError" from recorded where "startedAt" is not null
   )
-  select id, user_id, target_id, turn, cause, next_attempt_at from recorded`);
+  select id, user_id, target_id, turn, cause, next_attempt_at, is_paced, "needsFollowUp" from recorded`);
 
 /** Results, their retries and the end of their jobs commit together. */
 export async function recordResults(tx: Db, queue: DeliveryQueue, finished: FinishedJob[], now: Date) {
@@ -40,6 +46,10 @@ export async function recordResults(tx: Db, queue: DeliveryQueue, finished: Fini
   await queue.add(
     tx,
     recorded.filter(({ nextAttemptAt }) => nextAttemptAt),
+  );
+  await queue.followUpFailures(
+    tx,
+    recorded.filter(({ needsFollowUp }) => needsFollowUp).map(({ id }) => id),
   );
   await announceChange(tx, senders, 'deliveries');
 }

@@ -2,6 +2,7 @@ import { deliveryTexts } from '@multipush/contract/deliveries';
 import type { PushRegistration } from '@multipush/contract/devices';
 import { preview } from '@multipush/render';
 import type { Core } from '../core.ts';
+import { reasonNotToRing } from '../features/alerting/silence.ts';
 import { disableDevice } from '../features/devices/devices.ts';
 import { withDeadline } from '../outside/clock.ts';
 import { delivered, rejected } from '../outside/outcome.ts';
@@ -11,6 +12,9 @@ const NOTIFICATION_LENGTH = 300;
 
 /** The `app` channel: pushes to each device that this delivery has not yet rung. */
 export async function ringDevices({ db, clock, vault, push }: Core, claimed: Claim) {
+  const note = !claimed.pushedDevices?.length && reasonNotToRing(claimed, clock.now());
+  if (note) return { outcome: { kind: 'delivered', note } as const };
+
   const { userId, title, messageId, priority, unread } = claimed;
   const payload = { title, body: preview(claimed, NOTIFICATION_LENGTH), messageId };
   const devices = (claimed.devices ?? []).map(({ id, sealedPush, registeredAt }) => ({

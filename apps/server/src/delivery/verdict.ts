@@ -15,6 +15,9 @@ export interface Verdict {
   error?: string | null;
   note?: string;
   nextAttemptAt?: Date;
+  isPaced?: boolean;
+  /** Whether a fallback, or a notice about its target, may be due. */
+  needsFollowUp?: boolean;
   providerMessageId?: string;
   pushedDevices?: string[];
   /** These three describe the attempt, if one was spent. */
@@ -23,10 +26,25 @@ export interface Verdict {
   attemptError?: string;
 }
 
-export function judge(claimed: Claim, { outcome, pushedDevices }: Attempted, startedAt: number, now: number): Verdict {
+export type Standing = Pick<Claim, 'deliveryId' | 'claim' | 'attempts' | 'error' | 'hasFallback' | 'isFailing'>;
+
+export function judge(
+  claimed: Standing,
+  { outcome, pushedDevices }: Attempted,
+  startedAt: number,
+  now: number,
+): Verdict {
   const { deliveryId, claim, attempts, error } = claimed;
   if (outcome.kind === 'paced') {
-    return { deliveryId, claim, status: 'queued', attempts, error, nextAttemptAt: new Date(now + outcome.afterMs) };
+    return {
+      deliveryId,
+      claim,
+      status: 'queued',
+      attempts,
+      error,
+      isPaced: true,
+      nextAttemptAt: new Date(now + outcome.afterMs),
+    };
   }
 
   const spent = {
@@ -47,5 +65,6 @@ export function judge(claimed: Claim, { outcome, pushedDevices }: Attempted, sta
     outcome.kind === 'retry' && delay ? new Date(now + Math.max(delay, outcome.afterMs ?? 0)) : undefined;
   const failed = { ...spent, attemptError: reason, nextAttemptAt };
   if (pushedDevices?.length) return { ...failed, status: 'delivered', note: `not every device rang: ${reason}` };
-  return { ...failed, status: nextAttemptAt ? 'queued' : 'failed', error: reason };
+  if (nextAttemptAt) return { ...failed, status: 'queued', error: reason };
+  return { ...failed, status: 'failed', error: reason, needsFollowUp: claimed.hasFallback || !claimed.isFailing };
 }

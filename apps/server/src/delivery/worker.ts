@@ -4,7 +4,7 @@ import { createBatcher } from '../db/batcher.ts';
 import { isOutage } from '../db/database.ts';
 import { currentDate, SECOND } from '../outside/clock.ts';
 import { retry } from '../outside/outcome.ts';
-import { attemptDelivery, type Attempted } from './attempt.ts';
+import { createAttempter, type Attempted } from './attempt.ts';
 import { claimDeliveries, type Claim } from './claim.ts';
 import type { DeliveryQueue } from './queue.ts';
 import { recordResults, type FinishedJob } from './record.ts';
@@ -23,6 +23,7 @@ export type Worker = ReturnType<typeof createWorker>;
  */
 export function createWorker(core: Core, channels: Channels, queue: DeliveryQueue) {
   const { preparedDb, clock, background, report } = core;
+  const attemptDelivery = createAttempter(core, channels, queue);
   let poll: unknown;
   let busySlots = 0;
   let isTaking = false;
@@ -41,8 +42,8 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
 
   async function attempt(claimed: Claim) {
     const startedAt = clock.now();
-    const attempted = await attemptDelivery(core, channels, claimed).catch(blameOurselves);
-    return [judge(claimed, attempted, startedAt, clock.now())];
+    const attempted = await attemptDelivery(claimed).catch(blameOurselves);
+    return [claimed, ...(attempted.passengers ?? [])].map((each) => judge(each, attempted, startedAt, clock.now()));
   }
 
   // If this throws, the job expires and runs again.

@@ -1,12 +1,16 @@
-import type { DeliveryStatus, SendFilter } from '@multipush/contract/deliveries';
+import type { Delivery, DeliveryStatus, SendFilter } from '@multipush/contract/deliveries';
 import type { Db } from '../../db/database.ts';
 import { orFail } from '../../http/api-error.ts';
+import { describeFollowUps } from '../alerting/describe.ts';
 import { seqOf } from '../inbox/feed.ts';
 
+/** A broadcast's deliveries are its subscribers', and its owner may not learn who they are. */
 export const selectDeliveries = (db: Db) =>
   db
     .selectFrom('deliveries')
-    .select(['id', 'channel', 'instanceCode', 'status', 'error', 'note', 'attempts', 'updatedAt'])
+    .select(['id', 'channel', 'instanceCode', 'cause', 'status', 'error', 'note', 'attempts', 'updatedAt'])
+    .where('cause', '<>', 'broadcast')
+    .$narrowType<Pick<Delivery, 'cause'>>()
     .orderBy('id');
 
 /** With a `tokenId`, only a message that this token sent is found. */
@@ -15,16 +19,21 @@ export async function describeDeliveries(
   { userId, tokenId }: { userId: string; tokenId?: string },
   messageId: string,
 ) {
-  const { topicId, ...message } = await db
+  const { topicId, title, priority, createdAt, ...plans } = await db
     .selectFrom('messages')
-    .select(['title', 'createdAt', 'topicId'])
-    .where((eb) => eb.and({ id: messageId, userId, tokenId }))
+    .leftJoin('inboxEntries as entry', (join) => join.onRef('messageId', '=', 'id').on('entry.userId', '=', userId))
+    .select(['title', 'priority', 'createdAt', 'topicId', 'readAt'])
+    .select(['fallback', 'fellBackAt', 'escalateTo', 'escalateAt', 'escalatedAt'])
+    .where((eb) => eb.and({ id: messageId, 'messages.userId': userId, tokenId }))
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(orFail('message_not_found'));
-  // A broadcast's deliveries are its subscribers', and its owner may not learn who they are.
+  const message = { title, priority, createdAt, readAt: plans.readAt, ...describeFollowUps(plans) };
   if (topicId) return { ...message, items: [] };
 
-  const deliveries = await selectDeliveries(db).select('nextAttemptAt').where('messageId', '=', messageId).execute();
+  const deliveries = await selectDeliveries(db)
+    .select(['createdAt', 'nextAttemptAt'])
+    .where('messageId', '=', messageId)
+    .execute();
   const attempts = await db
     .selectFrom('deliveryAttempts as attempt')
     .innerJoin('deliveries', 'deliveries.id', 'deliveryId')
@@ -45,7 +54,7 @@ export async function sendLog(db: Db, userId: string, { tokenId, channel, status
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'title', 'source as tokenName', 'topicId', 'createdAt'])
-    .where((eb) => eb.and({ 'entry.userId': userId, 'messages.userId': userId, tokenId }))
+    .where((eb) => eb.and({ 'entry.userId': userId, 'messages.userId': userId, tokenId, isNotice: false }))
     .where('state', '<>', 'deleted');
   if (before) query = query.where('seq', '<', await seqOf(db, userId, before));
   if (channel || status) {

@@ -1,22 +1,12 @@
 import type { SendFilter } from '@multipush/contract/deliveries';
-import { statement, withUserLock } from '../../db/database.ts';
-import type { DueDelivery } from '../../delivery/queue.ts';
-import { announceChange } from '../../live/announce.ts';
-import { currentDate } from '../../outside/clock.ts';
+import { withUserLock } from '../../db/database.ts';
 import type { Parts } from '../../parts.ts';
 import { loadSenders } from '../send/senders.ts';
 import { setProblem } from '../targets/problems.ts';
 import { resolveTarget } from '../targets/resolve.ts';
+import { startDeliveries } from './start.ts';
 
 const MAX_AT_ONCE = 1000;
-
-const restart = statement<DueDelivery & { status: string }>(`
-  update deliveries d set
-    target_id = r."targetId", instance_code = r."instanceCode", status = r.status, error = r.error, note = r.note,
-    attempts = 0, turn = turn + 1, claim = claim + 1, updated_at = $2
-  from jsonb_to_recordset($1) as r (id uuid, "targetId" uuid, "instanceCode" text, status text, error text, note text)
-  where d.id = r.id
-  returning d.id, d.user_id, d.target_id, d.turn, d.status`);
 
 /** Starts the user's failed deliveries afresh, against their targets as they are now. Gives how many it found. */
 export async function retryFailed(
@@ -24,7 +14,7 @@ export async function retryFailed(
   userId: string,
   { id, channel, tokenId }: SendFilter & { id?: string },
 ) {
-  const { db, clock, channels, deliveryQueue, worker } = parts;
+  const { db, channels, worker } = parts;
   const retried = await withUserLock(db, userId, async (tx) => {
     const failed = await tx
       .selectFrom('deliveries as d')
@@ -50,13 +40,8 @@ export async function retryFailed(
       const instanceCode = sameTarget?.code ?? delivery.instanceCode ?? undefined;
       return { id: delivery.id, ...resolveTarget(channels.get(delivery.channel), sender, { instanceCode }) };
     });
-    const restarted = await restart(tx, JSON.stringify(rerouted), currentDate(clock));
-    await deliveryQueue.add(
-      tx,
-      restarted.filter(({ status }) => status === 'queued'),
-    );
-    await announceChange(tx, [userId], 'deliveries');
-    return restarted.length;
+    await startDeliveries(parts, tx, userId, rerouted);
+    return rerouted.length;
   });
   worker.wake();
   return retried;

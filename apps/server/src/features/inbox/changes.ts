@@ -2,9 +2,9 @@ import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kyse
 import type { Core } from '../../core.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
-import { orFail } from '../../http/api-error.ts';
 import { announceInbox } from '../../live/announce.ts';
 import { currentDate, type Clock } from '../../outside/clock.ts';
+import { findEntry, selectFold } from './occurrences.ts';
 
 type Needs = Pick<Core, 'db' | 'clock'>;
 type Which = (eb: ExpressionBuilder<Tables, 'inboxEntries'>) => Expression<SqlBool>;
@@ -17,7 +17,7 @@ export async function changeEntries(
   tx: Db,
   userId: string,
   which: Which,
-  change: { readAt?: Date; state?: 'deleted' },
+  change: { readAt?: Date; state?: 'folded' | 'deleted' },
 ) {
   const chosen = tx.selectFrom('inboxEntries').selectAll().where('userId', '=', userId).where(which);
   const { numAffectedRows } = await sql`
@@ -38,15 +38,6 @@ export async function changeEntries(
   if (numAffectedRows) await announceInbox(tx, [userId]);
 }
 
-const findEntry = (db: Db, userId: string, messageId: string) =>
-  db
-    .selectFrom('inboxEntries as entry')
-    .innerJoin('messages', 'messages.id', 'messageId')
-    .select(['readAt', 'createdAt', 'fromTopic'])
-    .where((eb) => eb.and({ 'entry.userId': userId, messageId }))
-    .where('state', '<>', 'deleted')
-    .executeTakeFirstOrThrow(orFail('message_not_found'));
-
 /** A phone's clock may be wrong, but nothing was read in the future. */
 const readTime = (clock: Clock, claimed?: string) => Math.min(claimed ? Date.parse(claimed) : Infinity, clock.now());
 
@@ -56,6 +47,10 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
     const readAt = new Date(readTime(clock, claimed));
     if (entry.readAt && entry.readAt <= readAt) return { readAt: entry.readAt };
     await changeEntries(tx, userId, (eb) => eb('messageId', '=', messageId), { readAt });
+    if (entry.key) {
+      const seen = selectFold(tx, entry).where((eb) => eb('createdAt', '<', readAt).or('count', '<', entry.count));
+      await changeEntries(tx, userId, (eb) => eb('messageId', 'in', seen).and('readAt', 'is', null), { readAt });
+    }
     return { readAt };
   });
 
@@ -68,13 +63,13 @@ export function readAll({ db, clock }: Needs, userId: string, asked: { readAt?: 
 
 export const removeMessage = ({ db, clock }: Needs, userId: string, messageId: string) =>
   withUserLock(db, userId, async (tx) => {
-    const { fromTopic } = await findEntry(tx, userId, messageId);
-    await changeEntries(tx, userId, (eb) => eb('messageId', '=', messageId), { state: 'deleted' });
+    const entry = await findEntry(tx, userId, messageId);
+    await changeEntries(tx, userId, (eb) => eb('messageId', 'in', selectFold(tx, entry)), { state: 'deleted' });
     // A topic's post lives on for its other readers.
-    if (!fromTopic)
-      await tx
-        .updateTable('messages')
-        .set({ deletedAt: currentDate(clock) })
-        .where('id', '=', messageId)
-        .execute();
+    if (entry.fromTopic) return;
+    await tx
+      .updateTable('messages')
+      .set({ deletedAt: currentDate(clock) })
+      .where('id', 'in', selectFold(tx, entry))
+      .execute();
   });

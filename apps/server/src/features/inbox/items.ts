@@ -11,13 +11,13 @@ const selectEntries = (db: Db, userId: string) =>
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
-    .select(['readAt', 'contentType'])
+    .select(['readAt', 'count', 'contentType'])
     .where('entry.userId', '=', userId);
 
-export const selectItems = (db: Db, userId: string) =>
-  selectEntries(db, userId)
-    .select(sql<string>`substr(content, 1, ${sql.lit(OPENING_LENGTH)})`.as('content'))
-    .where('state', '=', 'listed');
+export const selectOpenings = (db: Db, userId: string) =>
+  selectEntries(db, userId).select(sql<string>`substr(content, 1, ${sql.lit(OPENING_LENGTH)})`.as('content'));
+
+export const selectItems = (db: Db, userId: string) => selectOpenings(db, userId).where('state', '=', 'listed');
 
 export const selectMessages = (db: Db, userId: string) =>
   selectEntries(db, userId).select(['entry.userId', 'content', 'url', 'params']).where('state', '<>', 'deleted');

@@ -5,6 +5,7 @@ import type { Api } from '../../http/api.ts';
 import { readAll, readMessage, removeMessage } from './changes.ts';
 import { changesAfter, inboxOf, inboxPage } from './feed.ts';
 import { selectMessages, toMessage } from './items.ts';
+import { occurrencesOf } from './occurrences.ts';
 
 export function addInbox(api: Api, core: Core) {
   const { db } = core;
@@ -31,6 +32,7 @@ export function addInbox(api: Api, core: Core) {
     items: (await selectMessages(db, userId).where('messageId', 'in', body.ids).execute()).map(toMessage),
   }));
 
+  api.on(routes.listOccurrences, ({ userId, params, query }) => occurrencesOf(db, userId, params.id, query));
   api.on(routes.markRead, ({ userId, params, body }) => readMessage(core, userId, params.id, body.readAt));
   api.on(routes.markAllRead, ({ userId, body }) => readAll(core, userId, body));
   api.on(routes.deleteMessage, ({ userId, params }) => removeMessage(core, userId, params.id));

@@ -7,10 +7,12 @@ import type { Worker } from '../../delivery/worker.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Hub } from '../../live/hub.ts';
 import { currentDate } from '../../outside/clock.ts';
+import { NOTICE, rateNotice } from '../alerting/notices.ts';
 import { toItem } from '../inbox/items.ts';
 import type { Draft } from './draft.ts';
-import { planMessage, replyTo, type PlannedMessage } from './plan.ts';
-import { countSend, waitForRoom } from './rate-window.ts';
+import { createFolds } from './folds.ts';
+import { planMessage, replyTo, type Origin, type PlannedMessage } from './plan.ts';
+import { countAgainstRate } from './rate.ts';
 import type { Sender, SenderToken } from './senders.ts';
 import { storeMessages } from './store.ts';
 
@@ -21,72 +23,94 @@ export interface SendNeeds extends Core {
   hub: Hub;
 }
 
-export type Batch = ReturnType<typeof startBatch>;
+interface TokenSend {
+  sender: Sender;
+  token: SenderToken;
+  draft: Draft;
+  keepPastRate?: boolean;
+}
 
-const queuedIn = (messages: PlannedMessage[]) =>
-  messages.flatMap(({ userId, deliveries }) =>
-    deliveries.filter(({ status }) => status === 'queued').map(({ id, targetId }) => ({ id, userId, targetId })),
+const isQueued = ({ status }: { status: string }) => status === 'queued';
+
+function enqueueWork(tx: Db, queue: DeliveryQueue, messages: PlannedMessage[]) {
+  const deliveries = messages.flatMap(({ userId, deliveries }) =>
+    deliveries.filter(isQueued).map(({ id, targetId }) => ({ id, userId, targetId })),
   );
+  const escalations = messages.flatMap(({ id: messageId, userId, escalateAt }) =>
+    escalateAt ? { data: { kind: 'escalation', userId, messageId } as const, startAfter: escalateAt } : [],
+  );
+  return Promise.all([queue.add(tx, deliveries), queue.followUps.add(tx, escalations)]);
+}
+
+function asInboxItem(message: PlannedMessage, seq: number, createdAt: string) {
+  const { id, title, content, contentType, priority, count, requestedChannels, tokenId, source } = message;
+  const shown = { id, title, content, contentType, priority, count, requestedChannels, tokenId, source };
+  return toItem({ ...shown, seq, createdAt, topicId: null, readAt: null });
+}
 
 /** Sends that share a commit: `add` each, `store` them all, and `publish` once that has committed. */
 export function startBatch({ settings, clock, channels, deliveryQueue, worker, hub }: SendNeeds) {
   const now = currentDate(clock);
   const createdAt = now.toISOString();
+  const folds = createFolds(now);
   const planned = new Map<Sender, PlannedMessage[]>();
+  const withWork: PlannedMessage[] = [];
   let taken = new Map<string, number>();
-  let hasJobs = false;
 
-  const describe = (
-    { id, title, content, contentType, priority, requestedChannels, tokenId, source }: PlannedMessage,
-    seq: number,
-  ) =>
-    toItem({
-      id,
-      seq,
-      title,
-      content,
-      contentType,
-      priority,
-      requestedChannels,
-      tokenId,
-      topicId: null,
-      source,
-      createdAt,
-      readAt: null,
-    });
+  function messagesOf(sender: Sender) {
+    const messages = planned.get(sender) ?? [];
+    planned.set(sender, messages);
+    return messages;
+  }
+
+  function plan(draft: Draft, origin: Origin) {
+    const message = planMessage(draft, origin, { channels, folds, now });
+    messagesOf(origin.sender).push(message);
+    if (message.escalateAt || message.deliveries.some(isQueued)) withWork.push(message);
+    return replyTo(message, createdAt);
+  }
 
   return {
     now,
+    plan,
+
+    /** Must come before adding a send that has a `key`. */
+    loadFolds: (tx: Db, sends: TokenSend[]) =>
+      folds.load(
+        tx,
+        sends.flatMap(({ token, draft: { key } }) => (key ? { tokenId: token.id, key } : [])),
+      ),
 
     /** The answer holds only if the sender turns out to be taken. That goes for a refusal too. */
-    add(sender: Sender, token: SenderToken, draft: Draft): SendReply | ApiError {
-      const messages = planned.get(sender) ?? [];
-      planned.set(sender, messages);
-
+    add({ sender, token, draft, keepPastRate }: TokenSend): SendReply | ApiError {
       const limit = settings.SEND_RATE_PER_MINUTE;
-      const waitMs = waitForRoom(token.window, limit, now.getTime());
-      if (waitMs > 0)
-        return new ApiError('rate_limited', { waitMs, message: `a token may send ${limit} times a minute` });
-      token.window = countSend(token.window, limit, now.getTime());
+      const excess = countAgainstRate(token.rate, limit, now.getTime(), keepPastRate);
+      if (excess?.isFirst) plan(rateNotice(sender.language, token.name, limit, excess.isKept), { sender, ...NOTICE });
+      if (!excess || excess.isKept)
+        return plan(draft, { sender, token, source: token.name, isPastRate: excess?.isKept });
 
-      const message = planMessage(channels, sender, token, draft);
-      messages.push(message);
-      return replyTo(message, createdAt);
+      messagesOf(sender);
+      return new ApiError('rate_limited', {
+        waitMs: excess.waitMs,
+        message: `a token may send ${limit} times a minute`,
+      });
     },
 
-    async store(db: Db) {
+    /** Without `willPublish`, this process hears of the arrivals as the others do. */
+    async store(db: Db, { willPublish = true } = {}) {
       if (planned.size === 0) return;
-      const queued = queuedIn([...planned.values()].flat());
-      hasJobs = queued.length > 0;
       const write = async (tx: Db) => {
-        taken = await storeMessages(tx, planned, now, hub.origin);
-        await deliveryQueue.add(
-          tx,
-          queued.filter(({ userId }) => taken.has(userId)),
-        );
+        taken = await storeMessages(tx, planned, now, willPublish ? hub.origin : undefined);
+        await folds.replaceRows(tx);
+        if (withWork.length > 0)
+          await enqueueWork(
+            tx,
+            deliveryQueue,
+            withWork.filter(({ userId }) => taken.has(userId)),
+          );
       };
       // One statement is a transaction by itself.
-      await (hasJobs ? inTransaction(db, write) : write(db));
+      await (withWork.length > 0 ? inTransaction(db, write) : write(db));
     },
 
     took: (sender: Sender) => taken.has(sender.userId),
@@ -98,10 +122,10 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
         sender.version++;
         messages.forEach((message, index) => {
           const seq = seqBefore + index + 1;
-          hub.arrived(sender.userId, seq, () => describe(message, seq));
+          hub.arrived(sender.userId, seq, () => asInboxItem(message, seq, createdAt));
         });
       }
-      if (hasJobs) worker.wake();
+      if (withWork.length > 0) worker.wake();
     },
   };
 }

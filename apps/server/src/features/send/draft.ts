@@ -6,7 +6,7 @@ import type { Channels } from '../../channels/registry.ts';
 import { ApiError } from '../../http/api-error.ts';
 
 /** A request that has passed every check that needs no database. */
-export type Draft = SendRequest & { title: string; content: string };
+export type Draft = SendRequest & { title: string; content: string; members?: string[] };
 
 /** Requires a title or a content, and takes a missing title from the first line. */
 export function withTitle<Request extends Pick<SendRequest, 'title' | 'content' | 'contentType'>>(request: Request) {
@@ -21,6 +21,6 @@ export function withTitle<Request extends Pick<SendRequest, 'title' | 'content' 
 }
 
 export function toDraft(channels: Channels, request: SendRequest): Draft {
-  channels.checkTargetNames(request.channels);
+  channels.checkTargetNames(request.channels, request.fallback, request.escalate?.channels);
   return withTitle(request);
 }

@@ -35,6 +35,11 @@ const map: Reader = (value) => {
   return Object.fromEntries(Object.entries(record).map(([key, inner]) => [key, asText(inner ?? '')]));
 };
 
+const escalation: Reader = (value, name) => {
+  const record = unpacked(value);
+  return isRecord(record) && 'channels' in record ? { ...record, channels: list(record.channels, name) } : record;
+};
+
 const readers: Record<FieldName, Reader> = {
   token: trimmed,
   wait: trimmed,
@@ -47,6 +52,8 @@ const readers: Record<FieldName, Reader> = {
   params: map,
   priority: word,
   key: trimmed,
+  fallback: list,
+  escalate: escalation,
 };
 
 /** `Title`, `content_type` and `channels[]` are spellings of our names. */
@@ -71,8 +78,8 @@ export async function readSendFields(request: FastifyRequest) {
   const strays: string[] = [];
 
   for (const [given, value] of [...Object.entries(readQuery(request)), ...Object.entries(await givenIn(request))]) {
-    // As in params[host] or params.host.
-    const [, head = given, key] = names.has(given) ? [] : (/^(params)[.[](.+?)\]?$/i.exec(given) ?? []);
+    // As in params[host] or escalate.afterSeconds.
+    const [, head = given, key] = names.has(given) ? [] : (/^(params|escalate)[.[](.+?)\]?$/i.exec(given) ?? []);
     const name = names.get(head) ?? names.get(spellingOf(head));
     if (!name) strays.push(given);
     else if (key) fields[name] = merged(name, fields[name], readers[name]({ [key]: value }, given));

@@ -10,6 +10,7 @@ import { lockSenders, type Sender, type SenderToken } from './senders.ts';
 export interface Pending {
   tokenHash: string;
   draft: Draft;
+  keepPastRate?: boolean;
   idempotency?: { key: string; fingerprint: string };
 }
 
@@ -40,14 +41,14 @@ export function createLane(needs: SendNeeds) {
   async function commitFromMemory(sends: Pending[]) {
     const batch = startBatch(needs);
     const senders = new Map<string, Sender>();
-    const planned = sends.map(({ tokenHash, draft }) => {
+    const planned = sends.map(({ tokenHash, draft, keepPastRate }) => {
       const holder = remembered.get(tokenHash);
       if (!holder) return undefined;
       const { sender, token } = holder;
       // A token that has been replaced is remembered with an older copy of its owner.
       if ((senders.get(sender.userId) ?? sender) !== sender) return void remembered.delete(tokenHash);
       senders.set(sender.userId, sender);
-      return { sender, answer: batch.add(sender, token, draft) };
+      return { sender, answer: batch.add({ sender, token, draft, keepPastRate }) };
     });
     try {
       await batch.store(needs.preparedDb);
@@ -67,9 +68,9 @@ export function createLane(needs: SendNeeds) {
         ),
       );
       const batch = startBatch(needs);
-      const known = sends.map(({ tokenHash, draft, idempotency }) => {
+      const known = sends.map(({ tokenHash, idempotency, ...send }) => {
         const holder = holders.get(tokenHash);
-        return holder && { ...holder, draft, keyUse: idempotency && { ...idempotency, tokenId: holder.token.id } };
+        return holder && { ...holder, ...send, keyUse: idempotency && { ...idempotency, tokenId: holder.token.id } };
       });
       const keys = await openKeyLedger(
         tx,
@@ -77,11 +78,16 @@ export function createLane(needs: SendNeeds) {
         batch.now,
       );
 
+      await batch.loadFolds(
+        tx,
+        known.filter((send) => send !== undefined),
+      );
+
       const answers = known.map((send) => {
         if (!send) return new ApiError('invalid_token');
         const earlier = send.keyUse && keys.earlierAnswer(send.keyUse);
         if (earlier) return earlier;
-        const reply = batch.add(send.sender, send.token, send.draft);
+        const reply = batch.add(send);
         if (send.keyUse && !(reply instanceof ApiError)) keys.add({ ...send.keyUse, reply });
         return reply;
       });
@@ -97,7 +103,8 @@ export function createLane(needs: SendNeeds) {
   const surely = createBatcher<Pending, SendReply>(commitUnderLocks);
 
   return async (send: Pending): Promise<SendReply> => {
-    const mayBeQuick = !send.idempotency && remembered.has(send.tokenHash);
+    // Either kind of key has a history, which is not remembered.
+    const mayBeQuick = !send.idempotency && !send.draft.key && remembered.has(send.tokenHash);
     return (mayBeQuick ? await quickly(send) : undefined) ?? surely(send);
   };
 }

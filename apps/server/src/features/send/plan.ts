@@ -1,56 +1,100 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
-import type { ContentType, Priority } from '@multipush/contract/message';
+import { deliveryTexts, type Delivery } from '@multipush/contract/deliveries';
 import type { SendReply } from '@multipush/contract/send';
 import type { Channels } from '../../channels/registry.ts';
 import { newId } from '../../db/ids.ts';
+import { SECOND } from '../../outside/clock.ts';
 import { resolveTargets, type Routed } from '../targets/resolve.ts';
 import type { Draft } from './draft.ts';
+import type { Folds } from './folds.ts';
 import type { Sender, SenderToken } from './senders.ts';
 
-/** A message with its deliveries, ready to be stored. */
-export interface PlannedMessage {
-  id: string;
-  userId: string;
-  tokenId: string | null;
+export interface Origin {
+  sender: Sender;
+  /** Absent from what the server sends by itself. */
+  token?: SenderToken;
   source: string;
-  title: string;
-  content: string;
-  contentType: ContentType;
-  priority: Priority;
-  requestedChannels: string[];
-  url: string | undefined;
-  params: string | undefined;
-  deliveries: (Routed & { id: string })[];
+  isNotice?: boolean;
+  isPastRate?: boolean;
 }
 
-export function planMessage(channels: Channels, sender: Sender, token: SenderToken, draft: Draft): PlannedMessage {
-  const named = draft.channels ?? token.defaultChannels;
-  const priority = draft.priority ?? 'normal';
-  const routes = resolveTargets(channels, sender, named.length > 0 ? named : ['app'], {
-    instanceCode: draft.instanceCode,
-    silence: priority === 'low' ? deliveryTexts.lowPriority : undefined,
-  });
+/** A message with its deliveries, ready to be stored. */
+export type PlannedMessage = ReturnType<typeof planMessage>;
+
+const unlessEmpty = (names?: string[]) => (names?.length ? names : undefined);
+const reachesNobody = ({ status, note }: Routed) => status === 'failed' || note === deliveryTexts.noPushDevice;
+const asDeliveries = (routes: Routed[], cause: Delivery['cause']) =>
+  routes.map((routed) => ({ id: newId(), cause, ...routed }));
+
+/** What the send asks for, or else its token's defaults. Past the rate, it goes no further than the inbox. */
+function wishesOf(draft: Draft, { token, isPastRate }: Origin) {
+  if (isPastRate) return { names: ['app'] };
   return {
-    id: newId(),
-    userId: sender.userId,
-    tokenId: token.id,
-    source: token.name,
-    title: draft.title,
-    content: draft.content,
-    contentType: draft.contentType,
+    names: unlessEmpty(draft.channels ?? token?.defaultChannels) ?? ['app'],
+    fallback: unlessEmpty(draft.fallback ?? token?.defaultFallback),
+    escalation: draft.escalate ?? token?.defaultEscalate,
+  };
+}
+
+export function planMessage(
+  draft: Draft,
+  origin: Origin,
+  { channels, folds, now }: { channels: Channels; folds: Folds; now: Date },
+) {
+  const { sender, token, source, isNotice = false, isPastRate } = origin;
+  const { title, content, contentType, url, key, members, instanceCode } = draft;
+  const { userId } = sender;
+  const id = newId();
+  const priority = draft.priority ?? token?.defaultPriority ?? 'normal';
+  const fold =
+    key && token
+      ? folds.add({ id, userId, tokenId: token.id, key, title, priority, members: members ?? null }, !isPastRate)
+      : undefined;
+
+  const silence =
+    (isPastRate && deliveryTexts.overRate) ||
+    (priority === 'low' && deliveryTexts.lowPriority) ||
+    (fold?.isRepeat && deliveryTexts.repeat) ||
+    undefined;
+  const { names, fallback, escalation } = wishesOf(draft, origin);
+  const requested = resolveTargets(channels, sender, names, { instanceCode, silence });
+  const fallsBackNow = fallback !== undefined && requested.some(reachesNobody);
+  const deliveries = asDeliveries(requested, 'requested');
+  if (fallsBackNow)
+    deliveries.push(...asDeliveries(resolveTargets(channels, sender, fallback, { silence }), 'fallback'));
+
+  // The occurrence that this one repeats will escalate for both.
+  const escalates = escalation && escalation.channels.length > 0 && !fold?.repeatsUnread;
+
+  return {
+    id,
+    userId,
+    tokenId: token?.id ?? null,
+    isNotice,
+    source,
+    title,
+    content,
+    contentType,
     priority,
-    requestedChannels: [...new Set(routes.map(({ channel }) => channel))],
-    url: draft.url,
+    requestedChannels: [...new Set(requested.map(({ channel }) => channel))],
+    url,
     // As text, since jsonb would reorder the keys.
     params: draft.params && JSON.stringify(draft.params),
-    deliveries: routes.map((routed) => ({ id: newId(), ...routed })),
+    key: fold && key,
+    count: fold?.count ?? 1,
+    members,
+    rangAt: fold?.rangAt,
+    fallback,
+    fellBackAt: fallsBackNow ? now : undefined,
+    escalateTo: escalates ? escalation.channels : undefined,
+    escalateAt: escalates ? new Date(now.getTime() + escalation.afterSeconds * SECOND) : undefined,
+    deliveries,
   };
 }
 
 export const replyTo = ({ id, deliveries }: PlannedMessage, updatedAt: string): SendReply => ({
   id,
   deliveries: deliveries.map((delivery) => {
-    const { channel, instanceCode, status, error, note } = delivery;
-    return { id: delivery.id, channel, instanceCode, status, error, note, attempts: 0, updatedAt };
+    const { channel, instanceCode, cause, status, error, note } = delivery;
+    return { id: delivery.id, channel, instanceCode, cause, status, error, note, attempts: 0, updatedAt };
   }),
 });

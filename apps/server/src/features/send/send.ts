@@ -25,15 +25,17 @@ export function createSend(needs: SendNeeds) {
   const lanes = [createLane(needs), createLane(needs)] as const;
   let waiting = 0;
 
-  return async function send({ token, request, idempotencyKey: key }: SendOrder): Promise<SendReply> {
+  return async function send(order: SendOrder): Promise<SendReply> {
+    const { token, request, idempotencyKey: key, keepPastRate, members } = order;
     if (waiting >= MAX_WAITING) throw new ApiError('unavailable', { waitMs: SECOND });
     const tokenHash = fingerprint(token.trim());
     const draft = toDraft(needs.channels, request);
+    if (members) draft.members = members.map(fingerprint);
     const idempotency = key ? { key, fingerprint: fingerprint(JSON.stringify(request)) } : undefined;
 
     waiting++;
     try {
-      return await lanes[tokenHash.charCodeAt(0) % 2 ? 1 : 0]({ tokenHash, draft, idempotency });
+      return await lanes[tokenHash.charCodeAt(0) % 2 ? 1 : 0]({ tokenHash, draft, idempotency, keepPastRate });
     } finally {
       waiting--;
     }

@@ -1,31 +1,38 @@
+import type { Escalation, Priority } from '@multipush/contract/message';
+import type { Language } from '@multipush/contract/text';
 import { statement, type Db } from '../../db/database.ts';
 import type { Reach } from '../targets/resolve.ts';
-import type { RateWindow } from './rate-window.ts';
+import type { TokenRate } from './rate.ts';
 
 export interface SenderToken {
   id: string;
   hash: string;
   name: string;
   defaultChannels: string[];
-  window: RateWindow;
+  defaultPriority: Priority;
+  defaultFallback: string[];
+  defaultEscalate: Escalation | null;
+  rate: TokenRate;
 }
 
 /** All that one user's sends are planned from, as of `version`. */
 export interface Sender extends Reach {
   userId: string;
+  language: Language;
   version: number;
   tokens: SenderToken[];
 }
 
 type SenderRow = Omit<Sender, 'tokens'> & {
-  tokens: Omit<SenderToken, 'window'>[];
-  windows: Record<string, RateWindow>;
+  tokens: Omit<SenderToken, 'rate'>[];
+  rates: Record<string, TokenRate>;
 };
 
 const selectSenders = statement<SenderRow>(`
-  select i.user_id, i.send_version as version, i.send_windows::json as windows,
+  select i.user_id, i.send_version as version, i.send_rates::json as rates, u.language,
     (select coalesce(json_agg(token), '[]') from (
-      select id, token_hash as hash, name, default_channels as "defaultChannels"
+      select id, token_hash as hash, name, default_channels as "defaultChannels", default_priority as "defaultPriority",
+        default_fallback as "defaultFallback", default_escalate as "defaultEscalate"
       from send_tokens where user_id = i.user_id and topic_id is null
     ) as token) as tokens,
     (select coalesce(json_agg(target), '[]') from (
@@ -40,9 +47,9 @@ const selectSenders = statement<SenderRow>(`
   where u.disabled_at is null`);
 
 export async function loadSenders(db: Db, userIds: string[]): Promise<Sender[]> {
-  return (await selectSenders(db, userIds)).map(({ windows, tokens, ...sender }) => ({
+  return (await selectSenders(db, userIds)).map(({ rates, tokens, ...sender }) => ({
     ...sender,
-    tokens: tokens.map((token) => ({ ...token, window: windows[token.id] ?? [] })),
+    tokens: tokens.map((token) => ({ ...token, rate: rates[token.id] ?? { sends: [] } })),
   }));
 }
 

@@ -1,36 +1,40 @@
 import { statement, type Db } from '../../db/database.ts';
 import { LIVE_CHANNEL } from '../../live/announce.ts';
 import type { PlannedMessage } from './plan.ts';
-import { withinLastMinute } from './rate-window.ts';
+import { isWorthStoring } from './rate.ts';
 import type { Sender } from './senders.ts';
 
 // Everything hangs on the first update, which skips a sender whose version has moved since the plan was made.
 const store = statement<{ userId: string; seqBefore: number }>(`
   with inbox as (
     update inboxes i set
-      seq = seq + s.sent, unread = unread + s.sent, send_version = send_version + 1, send_windows = s.windows
+      seq = seq + s.arrivals, unread = unread + s.arrivals, send_version = send_version + 1, send_rates = s.rates
     from jsonb_to_recordset($1) as s (
-      "userId" uuid, version bigint, windows text, sent int, delivered int, failed int, messages jsonb)
+      "userId" uuid, version bigint, rates text, arrivals int, sent int, delivered int, failed int, messages jsonb)
     where i.user_id = s."userId" and i.send_version = s.version
-    returning i.user_id, i.seq - s.sent as seq_before, s.sent, s.delivered, s.failed, s.messages
+    returning i.user_id, i.seq - s.arrivals as seq_before, s.arrivals, s.sent, s.delivered, s.failed, s.messages
   ), message as (
     select user_id, seq_before + m.ordinality as seq, m.*
     from inbox, rows from (jsonb_to_recordset(messages) as (
-      id uuid, "tokenId" uuid, source text, title text, content text, "contentType" text, priority text,
-      "requestedChannels" text[], url text, params text, deliveries jsonb)) with ordinality as m
+      id uuid, "tokenId" uuid, "isNotice" boolean, source text, title text, content text, "contentType" text,
+      priority text, "requestedChannels" text[], url text, params text, key text, count int, members text[],
+      "rangAt" timestamptz, fallback text[], "fellBackAt" timestamptz, "escalateTo" text[], "escalateAt" timestamptz,
+      deliveries jsonb)) with ordinality as m
   ), stored_messages as (
     insert into messages (
-      id, user_id, token_id, created_at, source, title, content, content_type, priority, requested_channels, url, params)
-    select id, user_id, "tokenId", $2, source, title, content, "contentType", priority, "requestedChannels", url, params::json
+      id, user_id, token_id, created_at, is_notice, source, title, content, content_type, priority, requested_channels,
+      url, params, key, count, members, rang_at, fallback, fell_back_at, escalate_to, escalate_at)
+    select id, user_id, "tokenId", $2, "isNotice", source, title, content, "contentType", priority, "requestedChannels",
+      url, params::json, key, count, members, "rangAt", fallback, "fellBackAt", "escalateTo", "escalateAt"
     from message
   ), stored_entries as (
     insert into inbox_entries (message_id, user_id, seq) select id, user_id, seq from message
   ), stored_deliveries as (
     insert into deliveries (
-      id, message_id, user_id, target_id, created_at, updated_at, channel, instance_code, status, error, note)
-    select d.id, message.id, user_id, "targetId", $2, $2, channel, "instanceCode", status, error, note
+      id, message_id, user_id, target_id, created_at, updated_at, is_notice, cause, channel, instance_code, status, error, note)
+    select d.id, message.id, user_id, "targetId", $2, $2, "isNotice", cause, channel, "instanceCode", status, error, note
     from message, jsonb_to_recordset(deliveries) as d (
-      id uuid, "targetId" uuid, channel text, "instanceCode" text, status text, error text, note text)
+      id uuid, "targetId" uuid, cause text, channel text, "instanceCode" text, status text, error text, note text)
   ), counted as (
     insert into send_counts as c (user_id, quarter, sent, delivered, failed)
     select user_id, quarter_of($2), sent, delivered, failed from inbox where sent > 0
@@ -39,18 +43,20 @@ const store = statement<{ userId: string; seqBefore: number }>(`
   ), announced as materialized (
     select pg_notify('${LIVE_CHANNEL}', json_build_object(
       'origin', $3::text, 'userIds', json_agg(user_id), 'event', json '{"type":"inbox"}')::text)
-    from inbox where sent > 0 having count(*) > 0
+    from inbox where arrivals > 0 having count(*) > 0
   )
   select user_id, seq_before from inbox left join announced on true`);
 
 function describeChange({ userId, version, tokens }: Sender, messages: PlannedMessage[], now: number) {
-  const busyTokens = tokens.filter(({ window }) => withinLastMinute(window, now).length > 0);
-  const deliveries = messages.flatMap((message) => message.deliveries);
+  const busyTokens = tokens.filter(({ rate }) => isWorthStoring(rate, now));
+  const sends = messages.filter(({ isNotice }) => !isNotice);
+  const deliveries = sends.flatMap((send) => send.deliveries);
   return {
     userId,
     version,
-    windows: JSON.stringify(Object.fromEntries(busyTokens.map(({ id, window }) => [id, window]))),
-    sent: messages.length,
+    rates: JSON.stringify(Object.fromEntries(busyTokens.map(({ id, rate }) => [id, rate]))),
+    arrivals: messages.length,
+    sent: sends.length,
     delivered: deliveries.filter(({ status }) => status === 'delivered').length,
     failed: deliveries.filter(({ status }) => status === 'failed').length,
     messages,

@@ -22,12 +22,15 @@ export function addTokens(api: Api, { db, clock, vault, channels }: Parts) {
         .executeTakeFirstOrThrow(orFail('token_not_found')),
     );
 
+  const checkDefaults = ({ defaultChannels, defaultFallback, defaultEscalate }: Partial<routes.NewToken>) =>
+    channels.checkTargetNames(defaultChannels, defaultFallback, defaultEscalate?.channels);
+
   api.on(routes.listTokens, async ({ userId }) => ({
     items: await db.selectFrom('sendTokens').select(TOKEN_COLUMNS).where(ownedBy(userId)).orderBy('id').execute(),
   }));
 
   api.on(routes.createToken, ({ userId, body }) => {
-    channels.checkTargetNames(body.defaultChannels);
+    checkDefaults(body);
     return withUserLock(db, userId, async (tx) => {
       const held = await tx.selectFrom('sendTokens').select('id').where(ownedBy(userId)).execute();
       if (held.length >= limits.tokensPerUser) throw new ApiError('too_many_tokens');
@@ -45,7 +48,7 @@ export function addTokens(api: Api, { db, clock, vault, channels }: Parts) {
   });
 
   api.on(routes.updateToken, ({ userId, params, body }) => {
-    channels.checkTargetNames(body.defaultChannels);
+    checkDefaults(body);
     return change(userId, params.id, body);
   });
 

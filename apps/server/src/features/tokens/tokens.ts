@@ -6,7 +6,16 @@ import { newId } from '../../db/ids.ts';
 import { currentDate } from '../../outside/clock.ts';
 import { fingerprint, type Vault } from '../../vault.ts';
 
-export const TOKEN_COLUMNS = ['id', 'name', 'last4', 'defaultChannels', 'createdAt'] as const;
+export const TOKEN_COLUMNS = [
+  'id',
+  'name',
+  'last4',
+  'defaultChannels',
+  'defaultPriority',
+  'defaultFallback',
+  'defaultEscalate',
+  'createdAt',
+] as const;
 
 /** An access token is a JWT, which has dots. */
 export const looksLikeSendToken = (text: string) => !text.includes('.');

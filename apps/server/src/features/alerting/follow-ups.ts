@@ -1,0 +1,110 @@
+import type { Delivery } from '@multipush/contract/deliveries';
+import { spend } from '../../db/allowances.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
+import { currentDate, HOUR } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import { startDeliveries } from '../deliveries/start.ts';
+import { sendFromServer } from '../send/from-server.ts';
+import { loadSenders } from '../send/senders.ts';
+import { preferencesOf } from '../sign-in/users.ts';
+import { resolveTargets } from '../targets/resolve.ts';
+import { failureNotice, NOTICE } from './notices.ts';
+
+interface OneMessage {
+  userId: string;
+  messageId: string;
+}
+
+async function deliverAlso(
+  parts: Parts,
+  tx: Db,
+  { userId, messageId }: OneMessage,
+  names: string[],
+  cause: Delivery['cause'],
+) {
+  const [sender] = await loadSenders(tx, [userId]);
+  if (!sender) return;
+  const routes = resolveTargets(parts.channels, sender, names).map((routed) => ({ id: newId(), ...routed }));
+  const now = currentDate(parts.clock);
+  const shared = { messageId, userId, cause, status: 'queued', createdAt: now, updatedAt: now } as const;
+  await tx
+    .insertInto('deliveries')
+    .values(routes.map(({ id, channel }) => ({ id, channel, ...shared })))
+    .execute();
+  await startDeliveries(parts, tx, userId, routes);
+}
+
+/** A read takes the same lock, so it comes either wholly before this or wholly after. */
+const escalate = (parts: Parts, { userId, messageId }: OneMessage) =>
+  withUserLock(parts.db, userId, async (tx) => {
+    const stillUnread = tx
+      .selectFrom('inboxEntries')
+      .select('messageId')
+      .where((eb) => eb.and({ userId, messageId, readAt: null }))
+      .where('state', '<>', 'deleted');
+    const due = await tx
+      .updateTable('messages')
+      .set({ escalatedAt: currentDate(parts.clock) })
+      .where('id', 'in', stillUnread)
+      .where('escalatedAt', 'is', null)
+      .returning('escalateTo')
+      .executeTakeFirst();
+    if (due?.escalateTo) await deliverAlso(parts, tx, { userId, messageId }, due.escalateTo, 'escalation');
+  });
+
+async function fallBack(parts: Parts, tx: Db, message: OneMessage) {
+  const due = await tx
+    .updateTable('messages')
+    .set({ fellBackAt: currentDate(parts.clock) })
+    .where('id', '=', message.messageId)
+    .where('fallback', 'is not', null)
+    .where('fellBackAt', 'is', null)
+    .returning('fallback')
+    .executeTakeFirst();
+  if (due?.fallback) await deliverAlso(parts, tx, message, due.fallback, 'fallback');
+}
+
+const findFailure = (db: Db, id: string) =>
+  db.selectFrom('deliveries').selectAll().where('id', '=', id).where('status', '=', 'failed').executeTakeFirst();
+
+type Failure = NonNullable<Awaited<ReturnType<typeof findFailure>>>;
+
+async function tellOwnerOnce(parts: Parts, tx: Db, failure: Failure) {
+  const { userId, channel, instanceCode, error } = failure;
+  const targetId = failure.targetId ?? userId;
+  const isNewlyFailing = await tx
+    .insertInto('failingTargets')
+    .values({ targetId, userId })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('targetId')
+    .executeTakeFirst();
+  if (!isNewlyFailing) return;
+  // A target that fails every other message starts failing again and again.
+  if (await spend({ db: tx, clock: parts.clock }, { key: `notices:${userId}:${targetId}`, max: 1, periodMs: HOUR }))
+    return;
+
+  const { language } = await preferencesOf(tx, userId);
+  const target = parts.channels.get(channel).name[language] + (instanceCode ? ` (${instanceCode})` : '');
+  await sendFromServer(parts, tx, userId, failureNotice(language, target, error ?? ''), NOTICE);
+}
+
+async function followUpFailure(parts: Parts, deliveryId: string) {
+  const failure = await findFailure(parts.db, deliveryId);
+  if (!failure) return;
+  await withUserLock(parts.db, failure.userId, async (tx) => {
+    if (failure.cause === 'requested') await fallBack(parts, tx, failure);
+    await tellOwnerOnce(parts, tx, failure);
+  });
+}
+
+/** Each step marks itself done in the transaction that does it, so a job may safely run twice. */
+export function workOnFollowUps(parts: Parts) {
+  parts.deliveryQueue.followUps.work(
+    async (followUp) => {
+      await (followUp.kind === 'escalation' ? escalate(parts, followUp) : followUpFailure(parts, followUp.deliveryId));
+      parts.worker.wake();
+    },
+    { batchSize: 20, burstWhenBatchFull: true },
+  );
+}

@@ -1,0 +1,40 @@
+import type { Language } from '@multipush/contract/text';
+import type { Draft } from '../send/draft.ts';
+
+export const NOTICE = { source: 'Multipush', isNotice: true };
+
+const notice = (words: { title: string; content: string }): Draft => ({
+  ...words,
+  contentType: 'text',
+  priority: 'high',
+});
+
+export function rateNotice(language: Language, tokenName: string, limit: number, isKept: boolean) {
+  return notice(
+    {
+      en: {
+        title: `Token “${tokenName}” is sending too fast`,
+        content: `It has passed ${limit} sends a minute. Those beyond that are ${isKept ? 'kept in the inbox but not delivered' : 'refused'}. You will not be told again until it has kept to the limit for an hour.`,
+      },
+      zh: {
+        title: `令牌“${tokenName}”发送过快`,
+        content: `已超过每分钟 ${limit} 条的限制，超出的消息${isKept ? '只保存到收件箱，不会投递' : '会被拒绝'}。在它连续一小时不再超限之前，不会再次提醒。`,
+      },
+    }[language],
+  );
+}
+
+export function failureNotice(language: Language, target: string, reason: string) {
+  return notice(
+    {
+      en: {
+        title: `Deliveries to ${target} are failing`,
+        content: `The latest reason: ${reason}\n\nPut it right under Channels, then retry the failed deliveries. You will not be told again until one has got through.`,
+      },
+      zh: {
+        title: `发往 ${target} 的消息投递失败`,
+        content: `最近一次的原因：${reason}\n\n请在“渠道”中修正，再重试失败的投递。在恢复投递之前，不会再次提醒。`,
+      },
+    }[language],
+  );
+}

@@ -1,0 +1,69 @@
+import * as routes from '@multipush/contract/alerting';
+import { orFail } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import { announceChange } from '../../live/announce.ts';
+import { currentDate } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import { workOnFollowUps } from './follow-ups.ts';
+
+export function addAlerting(api: Api, parts: Parts) {
+  const { db, clock } = parts;
+  workOnFollowUps(parts);
+
+  const sourcesOf = (userId: string) =>
+    db
+      .selectFrom('sendTokens')
+      .select('id')
+      .where('userId', '=', userId)
+      .unionAll(db.selectFrom('subscriptions').select('topicId as id').where('userId', '=', userId));
+
+  async function describe(userId: string) {
+    const user = await db
+      .selectFrom('users')
+      .select(['quietHours', 'timeZone'])
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    const mutes = await db
+      .selectFrom('mutes')
+      .select(['sourceId', 'until'])
+      .where('userId', '=', userId)
+      .where('sourceId', 'in', sourcesOf(userId))
+      .where((eb) => eb('until', 'is', null).or('until', '>', currentDate(clock)))
+      .execute();
+    return { ...user, mutes };
+  }
+
+  async function change(userId: string, query: { execute(): Promise<unknown> }) {
+    await query.execute();
+    await announceChange(db, [userId], 'alerting');
+    return describe(userId);
+  }
+
+  const setQuietHours = (userId: string, quietHours: string | null) =>
+    change(userId, db.updateTable('users').set({ quietHours }).where('id', '=', userId));
+
+  api.on(routes.getAlerting, ({ userId }) => describe(userId));
+  api.on(routes.setQuietHours, ({ userId, body }) => setQuietHours(userId, JSON.stringify(body)));
+  api.on(routes.clearQuietHours, ({ userId }) => setQuietHours(userId, null));
+
+  api.on(routes.mute, async ({ userId, params, body }) => {
+    const { id: sourceId } = await db
+      .selectFrom(sourcesOf(userId).as('source'))
+      .select('id')
+      .where('id', '=', params.id)
+      .executeTakeFirstOrThrow(orFail('source_not_found'));
+    const until = body.until ? new Date(body.until) : null;
+    const upsert = db
+      .insertInto('mutes')
+      .values({ userId, sourceId, until })
+      .onConflict((conflict) => conflict.columns(['userId', 'sourceId']).doUpdateSet({ until }));
+    return change(userId, upsert);
+  });
+
+  api.on(routes.unmute, ({ userId, params }) =>
+    change(
+      userId,
+      db.deleteFrom('mutes').where((eb) => eb.and({ userId, sourceId: params.id })),
+    ),
+  );
+}

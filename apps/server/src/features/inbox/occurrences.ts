@@ -1,0 +1,34 @@
+import type { Db } from '../../db/database.ts';
+import { orFail } from '../../http/api-error.ts';
+import { selectOpenings, toItem } from './items.ts';
+
+export const findEntry = (db: Db, userId: string, messageId: string) =>
+  db
+    .selectFrom('inboxEntries as entry')
+    .innerJoin('messages', 'messages.id', 'messageId')
+    .select(['id', 'tokenId', 'key', 'count', 'readAt', 'fromTopic'])
+    .where((eb) => eb.and({ 'entry.userId': userId, messageId }))
+    .where('state', '<>', 'deleted')
+    .executeTakeFirstOrThrow(orFail('message_not_found'));
+
+/** The ids of the messages that share this one's inbox row, its own included. */
+export function selectFold(db: Db, { id, tokenId, key }: Awaited<ReturnType<typeof findEntry>>) {
+  const messages = db.selectFrom('messages').select('id');
+  if (!key) return messages.where('id', '=', id);
+  return messages.where((eb) => eb.and({ tokenId, key })).where('deletedAt', 'is', null);
+}
+
+export async function occurrencesOf(
+  db: Db,
+  userId: string,
+  messageId: string,
+  page: { before?: string; limit: number },
+) {
+  let fold = selectFold(db, await findEntry(db, userId, messageId));
+  if (page.before) fold = fold.where('count', '<', (await findEntry(db, userId, page.before)).count);
+  const rows = await selectOpenings(db, userId)
+    .where('messageId', 'in', fold.orderBy('count', 'desc').limit(page.limit + 1))
+    .orderBy('count', 'desc')
+    .execute();
+  return { items: rows.slice(0, page.limit).map(toItem), hasMore: rows.length > page.limit };
+}
