@@ -14,8 +14,8 @@ const Values = NewInstance.pick({ name: true, code: true }).extend({
 export type InstanceValues = z.infer<typeof Values>;
 
 /** Where a field's value sits, in the form and in the request alike. */
-export const pathOf = ({ name }: InstanceField) =>
-  name === 'url' || name === 'secret' ? name : (`options.${name}` as const);
+export const pathOf = ({ name }: InstanceField): 'url' | 'secret' | `options.${string}` =>
+  name === 'url' || name === 'secret' ? name : `options.${name}`;
 
 export function initialValues({ fields, count }: ChannelInfo, instance?: Instance): InstanceValues {
   const stored: Record<string, string | undefined> = { ...instance?.options, url: instance?.url };

@@ -85,7 +85,9 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
       },
       { invalid_address: 'address', country_not_allowed: 'address' },
     ),
-    enterCode: codeForm.submit((body) => enter.mutateAsync({ ...request, body }), { wrong_code: 'code' }),
+    enterCode: codeForm.submit((body) => enter.mutateAsync({ ...request, body }).then(() => codeForm.reset()), {
+      wrong_code: 'code',
+    }),
     startOver: () => setStarted(false),
   } as const;
 }

@@ -4,7 +4,7 @@ import { useChannels } from './use-channels.ts';
 import { useInstances } from './use-instances.ts';
 
 /** A delivery, or a name such as `webhook:db`. */
-type TargetLike = string | { channel: string; instanceCode?: string | null };
+export type TargetLike = string | { channel: string; instanceCode?: string | null };
 
 /** Gives a target's label, such as `Webhook · db`, and its channel's icon. */
 export function useTargetLook() {

@@ -34,6 +34,7 @@ export const useDeliveryWords = defineWords('deliveries', {
     escalationCancelledEvent: 'Escalation to {{target}} cancelled',
     readEvent: 'Read',
     attemptTook: 'Attempt {{number}} · {{ms}} ms',
+    outcome: '{{status}}: {{target}}',
     comma: ', ',
   },
   zh: {
@@ -75,6 +76,7 @@ export const useDeliveryWords = defineWords('deliveries', {
     escalationCancelledEvent: '已取消升级：{{target}}',
     readEvent: '已读',
     attemptTook: '第 {{number}} 次尝试 · {{ms}} 毫秒',
+    outcome: '{{status}}：{{target}}',
     comma: '、',
   },
 });

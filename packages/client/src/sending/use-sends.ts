@@ -13,9 +13,10 @@ import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
 export type LogFilter = SendFilter & { status?: DeliveryStatus };
 
 /** `data` is every send loaded so far, newest first. */
-export function useSendLog(filter: LogFilter = {}) {
+export function useSendLog(filter: LogFilter = {}, { subscribed = true } = {}) {
   const api = useApi();
   return useInfiniteQuery({
+    subscribed,
     queryKey: queryKeyOf('deliveries', listSends, filter),
     queryFn: ({ pageParam, signal }) =>
       api.call(listSends, { query: { ...filter, before: pageParam || undefined } }, { signal }),

@@ -4,9 +4,9 @@ import { useRouteQuery } from '../api/queries.ts';
 /** Catches midnight on a screen left open. */
 const REFRESH_MS = 60_000;
 
-export function useStats() {
+export function useStats({ subscribed = true } = {}) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return useRouteQuery('deliveries', getStats, { query: { timeZone } }, { refetchInterval: REFRESH_MS });
+  return useRouteQuery('deliveries', getStats, { query: { timeZone } }, { subscribed, refetchInterval: REFRESH_MS });
 }
 
 /** `66.7%`, or `—` with no sends. Rounding never hides a lone failure or a lone success. */

@@ -1,5 +1,5 @@
 import type { SendStory } from '@multipush/contract/deliveries';
-import { useTargetLook } from '../channels/use-targets.ts';
+import { type TargetLike, useTargetLook } from '../channels/use-targets.ts';
 import { useTimeText } from '../i18n/time.ts';
 import type { Tone } from '../theme.ts';
 import { useDeliveryText, useDeliveryWords } from './delivery-words.ts';
@@ -21,7 +21,7 @@ const tones: Record<EventKind, Tone> = {
 export function useTargetsText() {
   const t = useDeliveryWords();
   const lookOf = useTargetLook();
-  return (names: string[]) => names.map((name) => lookOf(name).label).join(t('comma'));
+  return (targets: TargetLike[]) => targets.map((target) => lookOf(target).label).join(t('comma'));
 }
 
 /** A time in a story: to the second, and with its date if that is not the day of the send. */

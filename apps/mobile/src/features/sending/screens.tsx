@@ -1,10 +1,24 @@
+import type { SendToken } from '@multipush/contract/tokens';
+import Send from 'lucide-react-native/icons/send';
 import type { Screens, Tab } from '../../navigation/routes.ts';
+import { DeliveryDetailScreen } from './deliveries/DeliveryDetailScreen.tsx';
+import { SendStatsScreen } from './stats/SendStatsScreen.tsx';
+import { TestSendScreen } from './test-send/TestSendScreen.tsx';
+import { TokenEditorScreen } from './tokens/TokenEditorScreen.tsx';
+import { TokensScreen } from './tokens/TokensScreen.tsx';
 
 export type SendingParams = {
-  Tokens: undefined;
+  Tokens: { tokenId?: string } | undefined;
+  TokenEditor: { token?: SendToken };
+  TestSend: { channels?: string[] } | undefined;
   DeliveryDetail: { messageId: string };
 };
 
-export const sendingScreens: Screens<SendingParams> = {};
+export const sendingScreens: Screens<SendingParams> = {
+  Tokens: TokensScreen,
+  TokenEditor: TokenEditorScreen,
+  TestSend: TestSendScreen,
+  DeliveryDetail: DeliveryDetailScreen,
+};
 
-export const sendingTab: Tab | undefined = undefined;
+export const sendingTab: Tab = { label: { en: 'Send', zh: '发送' }, icon: Send, Screen: SendStatsScreen };

@@ -1,0 +1,85 @@
+import { type Binding, useBinding, useUnbind } from '@multipush/client/channels/use-binding';
+import { useChannelWords } from '@multipush/client/channels/words';
+import { useLocalized } from '@multipush/client/i18n/words';
+import type { ChannelInfo } from '@multipush/contract/channels';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { ErrorText } from '../../../ui/ErrorText.tsx';
+import { Group } from '../../../ui/Group.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { FormField } from '../../../ui/TextField.tsx';
+import { toast } from '../../../ui/toast.tsx';
+import { useDestructive } from '../../../ui/useDestructive.ts';
+import { ChannelCard } from '../ChannelCard.tsx';
+import { BindingSteps } from './BindingSteps.tsx';
+
+const keypads = {
+  email: { inputMode: 'email', autoComplete: 'email' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+} as const;
+
+export function BindingFlow({ channel }: { channel: ChannelInfo }) {
+  const t = useChannelWords();
+  const localized = useLocalized();
+  const binding = useBinding(channel, () => toast(t('bound', { channel: localized(channel.name) })));
+  if (binding.step !== 'idle') return <BindingSteps channel={channel} binding={binding} />;
+  return (
+    <>
+      <ChannelCard channel={channel} />
+      <Start channel={channel} binding={binding} />
+    </>
+  );
+}
+
+function Start({ channel, binding: { addressKind, addressForm, start } }: { channel: ChannelInfo; binding: Binding }) {
+  const t = useChannelWords();
+  const localized = useLocalized();
+  const { errors, isSubmitting } = addressForm.formState;
+  const { warning, state } = channel;
+  const isBound = state === 'ready';
+  const guidedLabel = isBound ? 'rebind' : warning ? 'acceptWarning' : 'bind';
+
+  return (
+    <>
+      {warning && !isBound && <Banner text={localized(warning)} />}
+      {addressKind && (
+        <Group padded title={isBound ? t('changeAddress') : undefined}>
+          <FormField
+            control={addressForm.control}
+            name="address"
+            label={t(addressKind)}
+            hint={addressKind === 'phone' ? t('phoneHint') : undefined}
+            verbatim
+            {...keypads[addressKind]}
+            enterKeyHint="send"
+            onSubmitEditing={start}
+          />
+        </Group>
+      )}
+      <ErrorText>{errors.root?.message}</ErrorText>
+      <Stack gap="sm">
+        <Button
+          variant={isBound ? 'secondary' : 'primary'}
+          label={t(addressKind ? 'sendCode' : guidedLabel)}
+          busy={isSubmitting}
+          onPress={start}
+        />
+        {isBound && <UnbindButton channel={channel} />}
+      </Stack>
+    </>
+  );
+}
+
+function UnbindButton({ channel: { type, name } }: { channel: ChannelInfo }) {
+  const t = useChannelWords();
+  const channel = useLocalized()(name);
+  const unbinding = useUnbind();
+  const unbind = useDestructive({
+    title: t('unbindTitle', { channel }),
+    message: t('unbindHint'),
+    confirmLabel: t('unbind'),
+    doneText: t('unbound', { channel }),
+    act: () => unbinding.mutateAsync({ params: { channel: type } }),
+  });
+  return <Button variant="danger" label={t('unbind')} busy={unbinding.isPending} onPress={unbind} />;
+}

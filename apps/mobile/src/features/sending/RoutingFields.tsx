@@ -1,0 +1,85 @@
+import { useTargetChoices } from '@multipush/client/channels/use-targets';
+import { useChannelWords } from '@multipush/client/channels/words';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import type { Routing } from '@multipush/client/sending/routing';
+import { useSendingWords } from '@multipush/client/sending/words';
+import { Priority } from '@multipush/contract/message';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { channelIcons } from '../../ui/ChannelIcon.tsx';
+import { Chip } from '../../ui/Chip.tsx';
+import { Fieldset } from '../../ui/Fieldset.tsx';
+import { Segmented } from '../../ui/Segmented.tsx';
+import { Stack } from '../../ui/Stack.tsx';
+import { FormField } from '../../ui/TextField.tsx';
+
+// These go inside the FormProvider of any form that has the Routing fields.
+
+const SUGGESTED_TARGETS = 8;
+
+interface TargetsProps {
+  name: 'channels' | 'fallback' | 'escalateTo';
+  label: string;
+  hint?: string;
+}
+
+export function TargetsField({ name, ...words }: TargetsProps) {
+  const t = useChannelWords();
+  const { field, fieldState } = useController<Routing, typeof name>({ name });
+  const { value: chosen, onChange } = field;
+  const [showsAll, setShowsAll] = useState(false);
+  const choices = useTargetChoices(chosen);
+  const suggested = choices.filter(({ isReady }) => isReady).slice(0, SUGGESTED_TARGETS);
+  const shown = choices.filter((choice) => showsAll || suggested.includes(choice) || chosen.includes(choice.value));
+
+  const toggle = (target: string) =>
+    onChange(chosen.includes(target) ? chosen.filter((other) => other !== target) : [...chosen, target]);
+
+  return (
+    <Fieldset {...words} error={fieldState.error?.message}>
+      <Stack row wrap gap="sm">
+        {shown.map(({ value, label, icon }) => (
+          <Chip
+            key={value}
+            label={label}
+            icon={icon && channelIcons[icon]}
+            selected={chosen.includes(value)}
+            onPress={() => toggle(value)}
+          />
+        ))}
+        {shown.length < choices.length && (
+          <Chip icon={Ellipsis} label={t('otherChannels')} onPress={() => setShowsAll(true)} />
+        )}
+      </Stack>
+    </Fieldset>
+  );
+}
+
+export function PriorityField() {
+  const t = useSendingWords();
+  const priorityText = useInboxWords();
+  const { value, onChange } = useController<Routing, 'priority'>({ name: 'priority' }).field;
+  const options = Priority.options.map((priority) => ({ value: priority, label: priorityText(priority) }));
+  return (
+    <Fieldset label={t('priority')} hint={t('priorityHint')}>
+      <Segmented label={t('priority')} options={options} value={value} onChange={onChange} />
+    </Fieldset>
+  );
+}
+
+/** Where a message goes if it fails, and if it stays unread. */
+export function SafetyNetFields() {
+  const t = useSendingWords();
+  const { control } = useFormContext<Routing>();
+  const escalates = useWatch({ control, name: 'escalateTo' }).length > 0;
+  return (
+    <>
+      <TargetsField name="fallback" label={t('fallback')} hint={t('fallbackHint')} />
+      <TargetsField name="escalateTo" label={t('escalation')} hint={t('escalationHint')} />
+      {escalates && (
+        <FormField control={control} name="escalateMinutes" label={t('escalateAfter')} inputMode="decimal" />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { EventKind } from '@multipush/client/sending/timeline';
+import { useTimeline } from '@multipush/client/sending/use-timeline';
+import { space } from '@multipush/client/theme';
+import type { SendStory } from '@multipush/contract/deliveries';
+import type { LucideIcon } from 'lucide-react-native';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Eye from 'lucide-react-native/icons/eye';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Send from 'lucide-react-native/icons/send';
+import { View } from 'react-native';
+import { Icon, inkOf } from '../../../ui/Icon.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { makeStyles } from '../../../ui/theme.ts';
+import { statusIcons } from '../statusIcons.ts';
+
+const icons: Record<EventKind, LucideIcon> = {
+  sent: Send,
+  delivered: statusIcons.delivered,
+  failed: statusIcons.failed,
+  due: statusIcons.queued,
+  fallback: CornerDownRight,
+  escalationPending: Hourglass,
+  escalated: BellRing,
+  escalationCancelled: BellOff,
+  read: Eye,
+};
+
+export function Timeline({ story }: { story: SendStory }) {
+  const styles = useStyles();
+  const events = useTimeline(story);
+  return (
+    <View role="list">
+      {events.map(({ kind, tone, time, text, remark, attempt }, index) => {
+        const isLast = index === events.length - 1;
+        return (
+          <Stack key={index} role="listitem" row gap="md" align="stretch">
+            <Stack align="center">
+              <Icon icon={icons[kind]} color={inkOf(tone)} size={18} />
+              {!isLast && <View style={styles.thread} />}
+            </Stack>
+            <Stack grow style={!isLast && styles.spaced}>
+              <Stack row gap="sm" align="baseline">
+                <Text variant="secondary" strong testID="event" style={styles.text}>
+                  {text}
+                </Text>
+                <Text variant="caption" color="muted" tabular style={styles.time}>
+                  {time}
+                </Text>
+              </Stack>
+              {[remark, attempt].filter(Boolean).map((detail) => (
+                <Text key={detail} variant="caption" color="muted">
+                  {detail}
+                </Text>
+              ))}
+            </Stack>
+          </Stack>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  thread: { flex: 1, width: 2, marginVertical: 3, borderRadius: 1, backgroundColor: colors.border },
+  spaced: { paddingBottom: space.lg },
+  text: { flex: 1 },
+  time: { maxWidth: '40%', textAlign: 'right' },
+}));

@@ -1,0 +1,94 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { useErrorText } from '@multipush/client/i18n/errors';
+import { type LogFilter, useRetryAllFailed } from '@multipush/client/sending/use-sends';
+import { useLogFacets } from '@multipush/client/sending/use-log-facets';
+import { useSendingWords } from '@multipush/client/sending/words';
+import { space } from '@multipush/client/theme';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState } from 'react';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { Chip } from '../../../ui/Chip.tsx';
+import { confirm } from '../../../ui/confirm.tsx';
+import { Fieldset } from '../../../ui/Fieldset.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { Sheet } from '../../../ui/Sheet.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { toast } from '../../../ui/toast.tsx';
+
+interface Props {
+  filter: LogFilter;
+  onChange: (filter: LogFilter) => void;
+  hasSends: boolean;
+}
+
+export function LogHeader({ filter, onChange, hasSends }: Props) {
+  const t = useSendingWords();
+  const common = useCommonWords();
+  const facets = useLogFacets();
+  const [isOpen, setOpen] = useState(false);
+  const chosen = facets.flatMap(
+    ({ name, options }) => options.find(({ value }) => value === filter[name])?.label ?? [],
+  );
+
+  return (
+    <Stack style={{ marginTop: -space.sm }}>
+      <Stack row>
+        <Text role="heading" aria-level={2} variant="secondary" color="muted" strong style={{ flex: 1 }}>
+          {t('recent')}
+        </Text>
+        <IconButton icon={ListFilter} label={t('filter')} onPress={() => setOpen(true)} />
+      </Stack>
+      {Object.values(filter).some(Boolean) && (
+        <Stack gap="sm" style={{ paddingBottom: space.md }}>
+          <Banner
+            tone="neutral"
+            icon={ListFilter}
+            text={chosen.join(' · ')}
+            action={{ label: t('showAll'), onPress: () => onChange({}) }}
+          />
+          {filter.status === 'failed' && hasSends && <RetryAll filter={filter} />}
+        </Stack>
+      )}
+      {isOpen && (
+        <Sheet padded title={t('filter')} onClose={() => setOpen(false)}>
+          {facets.map(({ name, label, options }) => (
+            <Fieldset key={name} label={label}>
+              <Stack row wrap gap="sm">
+                {options.map(({ value, ...option }) => (
+                  <Chip
+                    key={value}
+                    {...option}
+                    selected={value === filter[name]}
+                    onPress={() => onChange({ ...filter, [name]: value === filter[name] ? undefined : value })}
+                  />
+                ))}
+              </Stack>
+            </Fieldset>
+          ))}
+          <Button label={common('done')} onPress={() => setOpen(false)} />
+        </Sheet>
+      )}
+    </Stack>
+  );
+}
+
+function RetryAll({ filter: { channel, tokenId } }: { filter: LogFilter }) {
+  const t = useSendingWords();
+  const common = useCommonWords();
+  const errorText = useErrorText();
+  const retry = useRetryAllFailed();
+
+  async function retryAll() {
+    if (!(await confirm({ title: t('retryAllTitle'), message: t('retryAllHint'), confirmLabel: common('retry') })))
+      return;
+    await retry.mutateAsync({ body: { channel, tokenId } }).then(
+      ({ retried }) => toast(t('retried', { count: retried })),
+      (error) => toast(errorText(error), 'danger'),
+    );
+  }
+
+  return <Button variant="secondary" icon={RotateCw} label={t('retryAll')} busy={retry.isPending} onPress={retryAll} />;
+}

@@ -1,0 +1,67 @@
+import { type LogFilter, useSendLog } from '@multipush/client/sending/use-sends';
+import { useStats } from '@multipush/client/sending/use-stats';
+import { useSendingWords } from '@multipush/client/sending/words';
+import { space } from '@multipush/client/theme';
+import type { SendSummary } from '@multipush/contract/deliveries';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Send from 'lucide-react-native/icons/send';
+import { useRef, useState } from 'react';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { PullToRefresh } from '../../../ui/PullToRefresh';
+import { Loading, QueryState } from '../../../ui/QueryState.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { LogHeader } from './LogHeader.tsx';
+import { SendRow } from './SendRow.tsx';
+import { Shortcuts } from './Shortcuts.tsx';
+import { WeekCard } from './WeekCard.tsx';
+
+export function SendStatsScreen() {
+  const t = useSendingWords();
+  const [filter, setFilter] = useState<LogFilter>({});
+  // A tab stays mounted, and out of sight it should not reload with every send.
+  const subscribed = useIsFocused();
+  const stats = useStats({ subscribed });
+  const log = useSendLog(filter, { subscribed });
+  const [isAtTop, setAtTop] = useState(true);
+  const list = useRef<FlashListRef<SendSummary>>(null);
+  useScrollToTop(list);
+
+  const refetch = () => Promise.all([stats.refetch(), log.isFetchNextPageError ? log.fetchNextPage() : log.refetch()]);
+  const empty = Object.values(filter).some(Boolean)
+    ? ({ icon: SearchX, tone: 'neutral', title: t('noMatch') } as const)
+    : { icon: Send, title: t('empty'), hint: t('emptyHint') };
+
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <QueryState flush query={{ data: stats.data, error: stats.error ?? log.error, refetch }}>
+        {(week) => (
+          <FlashList
+            ref={list}
+            data={log.data}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <SendRow send={item} />}
+            ListHeaderComponent={
+              <Stack gap="md" style={{ paddingHorizontal: space.lg }}>
+                <WeekCard stats={week} />
+                <Shortcuts />
+                <LogHeader filter={filter} onChange={setFilter} hasSends={Boolean(log.data?.length)} />
+              </Stack>
+            }
+            ListEmptyComponent={log.data && <EmptyState {...empty} />}
+            ListFooterComponent={log.isLoading || log.isFetchingNextPage ? <Loading /> : null}
+            onEndReached={() => log.hasNextPage && !log.isFetchingNextPage && void log.fetchNextPage()}
+            refreshControl={<PullToRefresh onRefresh={refetch} />}
+            // At the top a new send comes into view. Further down it must not move what is being read.
+            maintainVisibleContentPosition={{ disabled: isAtTop }}
+            onScroll={({ nativeEvent }) =>
+              setAtTop(nativeEvent.contentOffset.y <= (list.current?.getFirstItemOffset() ?? 0))
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { countText, successRateText, totalOf } from '@multipush/client/sending/use-stats';
+import { useSendingWords } from '@multipush/client/sending/words';
+import type { Stats } from '@multipush/contract/stats';
+import { StyleSheet, View } from 'react-native';
+import { Group } from '../../../ui/Group.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { useColors } from '../../../ui/theme.ts';
+import { SERIES, WeekChart } from './WeekChart.tsx';
+
+export function WeekCard({ stats: { days, successRate } }: { stats: Stats }) {
+  const t = useSendingWords();
+  const colors = useColors();
+  return (
+    <Group padded>
+      <Stack row gap="md" align="flex-start">
+        <Stack grow>
+          <Text variant="secondary" color="muted" strong>
+            {t('successRate')}
+          </Text>
+          <Text variant="title" tabular testID="success-rate">
+            {successRateText(successRate)}
+          </Text>
+        </Stack>
+        <Stack align="flex-end">
+          <Text variant="secondary" color="muted" strong>
+            {t('lastWeek')}
+          </Text>
+          {SERIES.map(({ name, color }) => (
+            <Stack key={name} row gap="sm">
+              <Text variant="secondary" tabular>
+                {t(name)} {countText(totalOf(days, name))}
+              </Text>
+              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+            </Stack>
+          ))}
+        </Stack>
+      </Stack>
+      <WeekChart days={days} />
+    </Group>
+  );
+}
+
+const styles = StyleSheet.create({ swatch: { width: 8, height: 8, borderRadius: 2 } });

@@ -1,0 +1,77 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { useTokenWords } from '@multipush/client/sending/token-words';
+import { useTokenSummary } from '@multipush/client/sending/use-token-form';
+import { maskedToken, useRegenerateToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
+import { space } from '@multipush/client/theme';
+import type { SendToken } from '@multipush/contract/tokens';
+import Copy from 'lucide-react-native/icons/copy';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { CodeBlock } from '../../../ui/CodeBlock.tsx';
+import { Group } from '../../../ui/Group.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { StaleBanner } from '../../../ui/QueryState.tsx';
+import { Row } from '../../../ui/Row.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { useCopy } from '../../../ui/useCopy.ts';
+import { useDestructive } from '../../../ui/useDestructive.ts';
+
+export function TokenCard({ token }: { token: SendToken }) {
+  const { id, name } = token;
+  const t = useTokenWords();
+  const common = useCommonWords();
+  const navigation = useAppNavigation();
+  const copy = useCopy();
+  const summary = useTokenSummary(token);
+  const reveal = useTokenSecret(token);
+  const secret = reveal.data;
+  const [isShown, setShown] = useState(false);
+
+  const regeneration = useRegenerateToken();
+  const regenerate = useDestructive({
+    title: t('regenerateTitle', { name }),
+    message: t('regenerateHint'),
+    confirmLabel: t('regenerate'),
+    doneText: t('regenerated'),
+    act: () => regeneration.mutateAsync({ params: { id } }),
+  });
+
+  const peek = (
+    <IconButton
+      icon={isShown ? EyeOff : Eye}
+      label={t(isShown ? 'hide' : 'show')}
+      disabled={!secret}
+      onPress={() => setShown(!isShown)}
+    />
+  );
+  return (
+    <Group title={t('token')} footer={t('tokenHint')}>
+      <Stack gap="md" style={{ padding: space.lg }}>
+        <Text variant="heading">{name}</Text>
+        <CodeBlock wrap trailing={peek}>
+          {(isShown && secret) || maskedToken(token)}
+        </CodeBlock>
+        {reveal.isError && <StaleBanner query={reveal} />}
+        <Stack row gap="sm" align="stretch">
+          <Button grow icon={Copy} label={common('copy')} disabled={!secret} onPress={() => secret && copy(secret)} />
+          <Button
+            grow
+            variant="neutral"
+            label={t('regenerate')}
+            disabled={regeneration.isPending}
+            onPress={regenerate}
+          />
+        </Stack>
+      </Stack>
+      <Row
+        title={t('settings')}
+        subtitle={summary.join(' · ')}
+        onPress={() => navigation.navigate('TokenEditor', { token })}
+      />
+    </Group>
+  );
+}

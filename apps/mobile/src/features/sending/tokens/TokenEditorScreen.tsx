@@ -1,0 +1,67 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { useTokenWords } from '@multipush/client/sending/token-words';
+import { useTokenForm } from '@multipush/client/sending/use-token-form';
+import { useRevokeToken } from '@multipush/client/sending/use-tokens';
+import { useSendingWords } from '@multipush/client/sending/words';
+import type { SendToken } from '@multipush/contract/tokens';
+import { FormProvider } from 'react-hook-form';
+import type { ScreenProps } from '../../../navigation/routes.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { ErrorText } from '../../../ui/ErrorText.tsx';
+import { Group } from '../../../ui/Group.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { FormField } from '../../../ui/TextField.tsx';
+import { toast } from '../../../ui/toast.tsx';
+import { useDestructive } from '../../../ui/useDestructive.ts';
+import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
+import { PriorityField, SafetyNetFields, TargetsField } from '../RoutingFields.tsx';
+
+export function TokenEditorScreen({ route, navigation }: ScreenProps<'TokenEditor'>) {
+  const { token } = route.params;
+  const t = useTokenWords();
+  const sendingWords = useSendingWords();
+  const common = useCommonWords();
+  const editor = useTokenForm(token);
+  const { control, formState } = editor.form;
+  const leave = useDiscardGuard(formState.isDirty);
+
+  const save = editor.save(({ id }) => {
+    leave(() => navigation.popTo('Tokens', { tokenId: id }));
+    toast(common('saved'));
+  });
+
+  const footer = (
+    <>
+      <ErrorText>{formState.errors.root?.message}</ErrorText>
+      <Button label={common('save')} busy={formState.isSubmitting} onPress={save} />
+    </>
+  );
+  return (
+    <Screen title={t(token ? 'editToken' : 'newToken')} footer={footer}>
+      <Group padded>
+        <FormField control={control} name="name" label={t('name')} hint={t('nameHint')} autoFocus={!token} />
+      </Group>
+      <Group padded title={t('defaults')} footer={t('defaultsHint')}>
+        <FormProvider {...editor.form}>
+          <TargetsField name="channels" label={sendingWords('channels')} />
+          <PriorityField />
+          <SafetyNetFields />
+        </FormProvider>
+      </Group>
+      {token && <RevokeButton token={token} onRevoked={() => leave()} />}
+    </Screen>
+  );
+}
+
+function RevokeButton({ token: { id, name }, onRevoked }: { token: SendToken; onRevoked: () => void }) {
+  const t = useTokenWords();
+  const revocation = useRevokeToken();
+  const revoke = useDestructive({
+    title: t('revokeTitle', { name }),
+    message: t('revokeHint'),
+    confirmLabel: t('revoke'),
+    doneText: t('revoked'),
+    act: () => revocation.mutateAsync({ params: { id } }).then(onRevoked),
+  });
+  return <Button variant="danger" label={t('revoke')} busy={revocation.isPending} onPress={revoke} />;
+}

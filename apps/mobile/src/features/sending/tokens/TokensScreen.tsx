@@ -1,0 +1,34 @@
+import { useTokenWords } from '@multipush/client/sending/token-words';
+import { useTokens } from '@multipush/client/sending/use-tokens';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ScreenProps } from '../../../navigation/routes.ts';
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { QueryState } from '../../../ui/QueryState.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { TokenPicker } from '../TokenPicker.tsx';
+import { Docs } from './Docs.tsx';
+import { TokenCard } from './TokenCard.tsx';
+
+export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
+  const t = useTokenWords();
+  const query = useTokens();
+  const token = query.data?.find(({ id }) => id === route.params?.tokenId) ?? query.data?.[0];
+  const add = { label: t('newToken'), onPress: () => navigation.navigate('TokenEditor', {}) };
+
+  return (
+    <Screen title={t('title')} actions={<IconButton icon={Plus} {...add} />}>
+      <QueryState query={query} empty={{ icon: KeyRound, title: t('empty'), hint: t('emptyHint'), action: add }}>
+        {(tokens) =>
+          token && (
+            <>
+              <TokenPicker tokens={tokens} value={token.id} onChange={(tokenId) => navigation.setParams({ tokenId })} />
+              <TokenCard key={token.id} token={token} />
+              <Docs token={token} />
+            </>
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
