@@ -32,12 +32,14 @@ const RULES: Record<Access, { schemes: string[]; errors: ErrorCode[] }> = {
   userOrTopicToken: { schemes: ['topicToken', 'accessToken'], errors: ['invalid_token', 'not_signed_in'] },
 };
 
+const NONE = z.object({});
+
 const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description }) as const;
 
 function errorResponses({ access, params, query, body, errors: listed = [], refusal }: Route) {
   if (refusal) {
     const { type = 'application/json', schema, description } = refusal;
-    return { '4XX': { description, content: { [type]: { schema } } } };
+    return { default: { description, content: { [type]: { schema } } } };
   }
   const codes = new Set<ErrorCode>([...RULES[access].errors, ...listed]);
   if (params || query || body) codes.add('invalid_request');
@@ -63,8 +65,8 @@ function describeOperation(declared: Route): ZodOpenApiOperationObject {
     tags: [tag],
     summary,
     description,
-    security: RULES[declared.access].schemes.map((scheme) => ({ [scheme]: [] })),
-    requestParams: { path: params, query, header: headers },
+    security: params?.shape.token ? [] : RULES[declared.access].schemes.map((scheme) => ({ [scheme]: [] })),
+    requestParams: { path: params ?? NONE, query: query ?? NONE, header: headers ?? NONE },
     requestBody: body && {
       content: Object.fromEntries(
         ['application/json', ...alsoTakes].map((type) => [
@@ -76,7 +78,7 @@ function describeOperation(declared: Route): ZodOpenApiOperationObject {
     responses: {
       ...(reply
         ? { 200: { description: 'OK', content: { [replyType]: { schema: reply } } } }
-        : { 204: { description: 'Done' } }),
+        : !declared.refusal && { 204: { description: 'Done' } }),
       ...errorResponses(declared),
     },
   };

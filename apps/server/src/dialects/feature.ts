@@ -1,4 +1,37 @@
+import { hookRoutes } from '@multipush/contract/dialects/hooks';
+import type { Route } from '@multipush/contract/route';
 import type { Api } from '../http/api.ts';
 import type { Parts } from '../parts.ts';
+import { bark } from './bark.ts';
+import { gotify } from './gotify.ts';
+import { describeAlertGroup } from './hooks/alert-group.ts';
+import { describeForgeEvent } from './hooks/github.ts';
+import { describeJson } from './hooks/json.ts';
+import { describeKumaNotice } from './hooks/uptime-kuma.ts';
+import { ntfy } from './ntfy.ts';
+import { pushPlus } from './pushplus.ts';
+import { serverChan } from './serverchan.ts';
+import { serveDialect, type Describe, type Dialect } from './shared/dialect.ts';
+import { readPayload } from './shared/read.ts';
+import { slack } from './slack.ts';
 
-export function addDialects(_api: Api, _parts: Parts) {}
+/** A tool's own webhook, whose sender takes any 2xx and so gets our usual reply. */
+const hook = (routes: Route[], describe: Describe): Dialect => ({
+  routes,
+  async answer(request, send) {
+    const { id, deliveries } = await send(describe(await readPayload(request), request));
+    return { id, deliveries };
+  },
+});
+
+export function addDialects(api: Api, parts: Parts) {
+  const dialects = [
+    hook(hookRoutes.alertmanager, describeAlertGroup),
+    hook(hookRoutes.grafana, describeAlertGroup),
+    hook(hookRoutes.uptimeKuma, describeKumaNotice),
+    hook(hookRoutes.github, describeForgeEvent),
+    hook(hookRoutes.json, describeJson),
+    ...[gotify, ntfy, bark, pushPlus, serverChan, slack].map((create) => create(parts)),
+  ];
+  for (const dialect of dialects) serveDialect(api, parts, dialect);
+}

@@ -1,0 +1,117 @@
+import { AlertGroup, type Alert } from '@multipush/contract/dialects/hooks';
+import type { Priority } from '@multipush/contract/message';
+import type { Describe } from '../shared/dialect.ts';
+import { bold, fact, inRow, link, list, paragraph, plain } from '../shared/html.ts';
+import { describeJson } from './json.ts';
+
+type Labels = Alert['labels'];
+
+const SHOWN_IN_FULL = 10;
+const SHOWN_AT_ALL = 200;
+
+/** Any other severity leaves the priority to the token. */
+const SEVERITIES: [Priority, RegExp][] = [
+  ['urgent', /^(critical|crit|fatal|emergency|disaster|page)$/i],
+  ['high', /^(error|high|major)$/i],
+];
+
+/** What Grafana's default templates write, which only repeats the alerts. */
+const STOCK_TEXT = /^\s*(\[|\*\*)(firing|resolved)\b/i;
+
+const isFiring = ({ status }: Alert) => status !== 'resolved';
+
+/** Names in double underscores are Grafana's own bookkeeping. */
+const shown = (labels: Labels = {}) => Object.entries(labels).filter(([name]) => !name.startsWith('__'));
+
+const asPairs = (labels: ReturnType<typeof shown>) => labels.map(([name, value = '']) => `${name}=${value}`).join(', ');
+
+const ownLabels = ({ labels }: Alert, common: Labels = {}) =>
+  asPairs(shown(labels).filter(([name]) => !Object.hasOwn(common, name)));
+
+function timeOf(written = '') {
+  const time = new Date(written);
+  // Go writes a time that is not set as the year 1.
+  return time.getTime() > 0 ? `${time.toISOString().slice(0, 16).replace('T', ' ')} UTC` : undefined;
+}
+
+function inFull(alert: Alert, common: Labels, state: string) {
+  const { summary, description, message, runbook_url: runbook, ...notes } = alert.annotations ?? {};
+  return paragraph(
+    bold(plain([state, summary].filter(Boolean).join(': '))),
+    plain(description),
+    plain(message),
+    plain(
+      shown(notes)
+        .map(([name, note = '']) => `${name}: ${note}`)
+        .join('\n'),
+    ),
+    plain(ownLabels(alert, common)),
+    fact('Values', asPairs(shown(alert.values))),
+    inRow([fact('Started', timeOf(alert.startsAt)), isFiring(alert) ? '' : fact('Ended', timeOf(alert.endsAt))]),
+    inRow([
+      link('Runbook', runbook) || fact('Runbook', runbook),
+      link('Dashboard', alert.panelURL ?? alert.dashboardURL),
+      link('Source', alert.generatorURL),
+      isFiring(alert) ? link('Silence', alert.silenceURL) : '',
+    ]),
+  );
+}
+
+const inBrief = (alert: Alert, common: Labels, state: string) =>
+  inRow([state, plain(alert.annotations?.summary), plain(ownLabels(alert, common))]);
+
+function contentOf(
+  { commonLabels, message = '', truncatedAlerts = 0 }: AlertGroup,
+  firing: Alert[],
+  resolved: Alert[],
+) {
+  const alerts = [...firing, ...resolved];
+  const stateOf = (alert: Alert) => (firing.length > 0 && !isFiring(alert) ? 'Resolved' : '');
+  const counts = Object.entries({ firing, resolved }).map(([state, { length }]) =>
+    length ? `${length} ${state}` : '',
+  );
+  const unshown = Math.max(0, alerts.length - SHOWN_AT_ALL) + truncatedAlerts;
+  return [
+    STOCK_TEXT.test(message) ? '' : paragraph(plain(message.trim())),
+    alerts.length > 1 ? paragraph(inRow(counts)) : '',
+    ...alerts.slice(0, SHOWN_IN_FULL).map((alert) => inFull(alert, commonLabels, stateOf(alert))),
+    list(alerts.slice(SHOWN_IN_FULL, SHOWN_AT_ALL).map((alert) => inBrief(alert, commonLabels, stateOf(alert)))),
+    unshown > 0 ? paragraph(`[Shortened: ${unshown} more not shown]`) : '',
+  ].join('');
+}
+
+/** It holds no count, since another title would ring when one alert of many resolves. */
+function subjectOf({ title, groupLabels, commonLabels, alerts = [] }: AlertGroup) {
+  if (title && !STOCK_TEXT.test(title)) return title;
+  const names = [...new Set(alerts.flatMap(({ labels }) => labels?.alertname ?? []))].sort();
+  const what = names.length > 3 ? `${names.slice(0, 2).join(', ')} and others` : names.join(', ') || 'alert';
+  const grouping = shown(groupLabels).map(([name, value]) => (name === 'alertname' ? '' : value));
+  const where = [...new Set([commonLabels?.instance, ...grouping])].filter(Boolean).join(', ');
+  return where ? `${what} (${where})` : what;
+}
+
+const priorityOf = (firing: Alert[]) =>
+  SEVERITIES.find(([, words]) => firing.some(({ labels }) => words.test(labels?.severity ?? '')))?.[0];
+
+/** For Alertmanager and for Grafana. */
+export const describeAlertGroup: Describe = (payload) => {
+  const group = AlertGroup.safeParse(payload).data;
+  if (!group?.alerts?.length) return describeJson(payload);
+
+  const alerts = group.alerts.map((alert) => ({ ...alert, status: alert.status ?? group.status }));
+  const { firing = [], resolved = [] } = Object.groupBy(alerts, (alert) => (isFiring(alert) ? 'firing' : 'resolved'));
+  const first = firing[0] ?? resolved[0];
+  const subject = subjectOf(group);
+  const links = [first?.panelURL, first?.dashboardURL, first?.generatorURL, group.externalURL];
+  return {
+    title: `${firing.length > 0 ? 'Firing' : 'Resolved'}: ${subject}`,
+    content: contentOf(group, firing, resolved),
+    contentType: 'html',
+    url: links.find((url) => url?.startsWith('http')),
+    params: Object.fromEntries(shown(group.commonLabels)),
+    // Good news must not wake anyone, whatever the token's default.
+    priority: firing.length > 0 ? priorityOf(firing) : 'normal',
+    key: `alerts:${group.groupKey ?? subject}`,
+    members: firing.map(({ fingerprint, labels = {} }) => fingerprint ?? JSON.stringify(labels)),
+  };
+};

@@ -1,0 +1,51 @@
+import { clip } from '@multipush/render';
+import { isRecord } from '../../http/decode.ts';
+import type { Incoming } from '../shared/fit.ts';
+import { bold, list, paragraph, plain } from '../shared/html.ts';
+
+const TITLE_NAMES = ['title', 'subject', 'summary', 'event', 'event_name', 'event_type', 'object_kind', 'name'];
+const TEXT_NAMES = ['message', 'content', 'text', 'body', 'description', 'msg'];
+const LINK_NAMES = ['html_url', 'web_url', 'url', 'link', 'ruleurl'];
+
+const MAX_FIELDS = 300;
+const LONGEST_KEY = { max: 80, unit: 'characters' } as const;
+
+function* leavesOf(value: unknown, path: string): Generator<[path: string, text: string]> {
+  if (value == null || value === '') return;
+  if (typeof value !== 'object') return yield [path, typeof value === 'string' ? value : JSON.stringify(value)];
+  if (Array.isArray(value) && value.every((item) => typeof item !== 'object'))
+    return yield* leavesOf(value.join(', '), path);
+  for (const [key, inner] of Array.isArray(value) ? value.entries() : Object.entries(value)) {
+    yield* leavesOf(inner, (path && `${path}.`) + clip(String(key), LONGEST_KEY));
+  }
+}
+
+/** Any JSON as HTML, one value a line, as in `order.total: 42`. */
+export function listFields(value: unknown) {
+  if (typeof value === 'string') return paragraph(plain(value));
+  const leaves = leavesOf(value, '')
+    .take(MAX_FIELDS + 1)
+    .toArray();
+  const lines = leaves.slice(0, MAX_FIELDS).map(([path, text]) => (path && `${bold(plain(path))}: `) + plain(text));
+  return list(lines) + (leaves.length > MAX_FIELDS ? paragraph(`[Shortened to the first ${MAX_FIELDS} values]`) : '');
+}
+
+/** Lifts out the fields that usually hold a title, a text and a link, and lists all the others. */
+export function describeJson(payload: unknown): Incoming {
+  if (typeof payload === 'string') return { content: payload, contentType: 'text' };
+  if (!isRecord(payload)) return { content: listFields(payload), contentType: 'html' };
+
+  const others = { ...payload };
+  const keys = new Map(Object.keys(payload).map((key) => [key.toLowerCase(), key]));
+  function lift(names: string[], shape = /\S/) {
+    for (const key of names.flatMap((name) => keys.get(name) ?? [])) {
+      const value = others[key];
+      if (typeof value !== 'string' || !shape.test(value)) continue;
+      delete others[key];
+      return value;
+    }
+  }
+
+  const [title, text, url] = [lift(TITLE_NAMES), lift(TEXT_NAMES), lift(LINK_NAMES, /^https?:\/\/\S/)];
+  return { title, url, content: paragraph(plain(text)) + listFields(others), contentType: 'html' };
+}

@@ -1,0 +1,154 @@
+import { isUtf8 } from 'node:buffer';
+import type { FastifyRequest } from 'fastify';
+import { NtfyActions, NtfyMessage, ntfyRoutes } from '@multipush/contract/dialects/ntfy';
+import { limits } from '@multipush/contract/limits';
+import { Priority } from '@multipush/contract/message';
+import { titleOf, type Source } from '@multipush/render';
+import type { Core } from '../core.ts';
+import { ApiError } from '../http/api-error.ts';
+import { bodyBytes, readQuery, readText } from '../http/body.ts';
+import { isRecord, parseJson } from '../http/decode.ts';
+import { HOUR, SECOND } from '../outside/clock.ts';
+import { unixTime, type Dialect } from './shared/dialect.ts';
+import { loadEmoji } from './shared/emoji.ts';
+import { notApplied } from './shared/fit.ts';
+import { jsonOrText, pickFields, readHeader, readPath } from './shared/read.ts';
+
+const ALIASES: Record<Exclude<keyof NtfyMessage, 'topic'>, string[]> = {
+  title: ['t'],
+  message: ['m'],
+  priority: ['prio', 'p'],
+  tags: ['tag', 'ta'],
+  click: [],
+  markdown: ['md'],
+  actions: ['action'],
+  attach: ['a'],
+  filename: ['file', 'f'],
+  sequence_id: ['sequence-id', 'sid'],
+  delay: ['at', 'in'],
+  email: ['e-mail', 'mail', 'e'],
+  call: [],
+};
+
+const LEVELS: Record<Priority, string[]> = {
+  low: ['1', 'min', '2', 'low'],
+  normal: ['3', 'default'],
+  high: ['4', 'high'],
+  urgent: ['5', 'max', 'urgent'],
+};
+
+/** What ntfy would answer. Our messages do not expire then, but acme.sh looks for the field. */
+const CACHE_SECONDS = (12 * HOUR) / SECOND;
+const MAX_EMOJI = 5;
+
+const priorityOf = (level = '') => Priority.options.find((ours) => LEVELS[ours].includes(level.trim().toLowerCase()));
+
+/** Node gives a header one character a byte. */
+async function decodeHeader(value: string) {
+  const text = Buffer.from(value, 'latin1').toString();
+  return text.includes('=?') ? (await import('postal-mime')).decodeWords(text) : text;
+}
+
+async function readOptions(request: FastifyRequest) {
+  const query = readQuery(request);
+  const options: Record<string, string | undefined> = {};
+  for (const [option, aliases] of Object.entries(ALIASES)) {
+    const names = [option, ...aliases];
+    // Browsers and proxies add a Priority header of their own, such as "u=1, i".
+    const isMeant = (value?: string) => (option === 'priority' ? priorityOf(value) : value);
+    const header = names.flatMap((name) => [readHeader(request, `x-${name}`), readHeader(request, name)]).find(isMeant);
+    options[option] = header ? await decodeHeader(header) : names.map((name) => query[name]?.toString()).find(isMeant);
+  }
+  options.message = options.message?.replaceAll('\\n', '\n');
+  return options;
+}
+
+async function readMessage(request: FastifyRequest): Promise<NtfyMessage> {
+  const { topic } = readPath(request);
+  const options = await readOptions(request);
+  if (!topic) {
+    const json = parseJson(readText(request));
+    if (!isRecord(json)) throw new ApiError('invalid_json', { message: 'the body must be a JSON object' });
+    return pickFields(NtfyMessage, options, json);
+  }
+  const isBinaryFile = options.filename && !isUtf8(bodyBytes(request));
+  const body = isBinaryFile ? '[The attached file was not kept]' : readText(request).trimEnd();
+  return NtfyMessage.parse({ ...options, topic, message: [options.message, body].filter(Boolean).join('\n\n') });
+}
+
+function readCredential(request: FastifyRequest) {
+  const inQuery = Buffer.from(readQuery(request).auth?.toString() ?? '', 'base64').toString();
+  const [scheme = '', value = ''] = (request.headers.authorization ?? inQuery).trim().split(/\s+/);
+  if (scheme.toLowerCase() !== 'basic') return value || undefined;
+  const [user, password] = Buffer.from(value, 'base64').toString().split(':');
+  return password || user || undefined;
+}
+
+/** Actions come as JSON, or as in `view, Open, https://example.com; http, "Yes, restart", url=https://…`. */
+function readActions(actions = '') {
+  const given = jsonOrText(actions);
+  if (typeof given !== 'string') return NtfyActions.parse(given) ?? [];
+  return (given.slice(0, limits.content).match(/(?:"[^"]*"|[^;])+/g) ?? []).map((written) => {
+    const parts = (written.match(/(?:"[^"]*"|[^,])+/g) ?? []).map((part) => part.trim());
+    const [action, label, url] = ['action', 'label', 'url'].map((name, position) => {
+      const value = parts.find((part) => part.startsWith(`${name}=`))?.slice(name.length + 1) ?? parts[position];
+      return value?.replace(/^(["'])(.*)\1$/, '$2');
+    });
+    return { action, label, url };
+  });
+}
+
+/** As in ntfy's apps, a tag that names an emoji goes before the title. */
+async function withEmoji(title: string | undefined, tags: string[] | undefined, body: Source) {
+  const emoji = tags
+    ?.map(await loadEmoji())
+    .filter(Boolean)
+    .slice(0, MAX_EMOJI)
+    .join('');
+  return emoji ? `${emoji} ${title ?? titleOf(body, limits.title - emoji.length - 1)}` : title;
+}
+
+export const ntfy = ({ clock }: Core): Dialect => ({
+  routes: ntfyRoutes,
+
+  async answer(request, send) {
+    const {
+      topic,
+      title,
+      message: content = 'triggered',
+      click,
+      delay,
+      email,
+      call,
+      ...options
+    } = await readMessage(request);
+    const token = readCredential(request) ?? topic;
+    const isMarkdown = /^(1|yes|true)$/i.test(options.markdown ?? '') || request.mediaType === 'text/markdown';
+    const body: Source = { content, contentType: isMarkdown ? 'markdown' : 'text' };
+    const tags = options.tags?.split(',').map((tag) => tag.trim());
+    const actions = readActions(options.actions);
+    const views = actions.filter(({ action }) => action === 'view');
+    const url = click ?? views[0]?.url;
+
+    const { id, stored } = await send({
+      ...body,
+      token,
+      title: await withEmoji(title, tags, body),
+      url,
+      priority: priorityOf(options.priority),
+      key: options.sequence_id && `ntfy:${topic === token ? '' : topic}:${options.sequence_id}`,
+      params: {
+        topic: topic === token ? undefined : topic,
+        tags: tags?.join(', '),
+        attachment: options.attach ?? options.filename,
+        ...Object.fromEntries(views.filter((view) => view.url !== url).map((view) => [view.label ?? 'link', view.url])),
+        ...notApplied({ delay, email, call, actions: actions.length > views.length }),
+      },
+    });
+    const time = unixTime(clock);
+    const expires = time + CACHE_SECONDS;
+    return { id, time, expires, event: 'message', topic: topic ?? '', title, message: stored.content, tags, click };
+  },
+
+  refusal: ({ status, message }) => ({ body: { code: status * 100 + 1, http: status, error: message } }),
+});

@@ -1,0 +1,34 @@
+import { ServerChanMessage, serverChanRoutes } from '@multipush/contract/dialects/serverchan';
+import type { Dialect } from './shared/dialect.ts';
+import { pickFields, readSources } from './shared/read.ts';
+
+const BAD_KEY = 40001;
+
+/** Clients differ in which of the three numbers they test. */
+const replyOf = (code: number, message: string, data: object) => ({
+  code,
+  errno: code,
+  message,
+  data: { ...data, errno: code },
+});
+
+export const serverChan = (): Dialect => ({
+  routes: serverChanRoutes,
+
+  async answer(request, send) {
+    const { title, text, desp, short, tags } = pickFields(ServerChanMessage, ...(await readSources(request, 'desp')));
+    const { id } = await send({
+      title: title ?? text,
+      // `short` is the preview, and ours is the start of the body.
+      content: short && !desp?.includes(short) ? `${short}\n\n${desp ?? ''}` : desp,
+      contentType: 'markdown',
+      params: { tags: tags?.replaceAll('|', ', ') },
+    });
+    return replyOf(0, '', { pushid: id, readkey: '', error: 'SUCCESS' });
+  },
+
+  refusal: ({ code, status, message }) =>
+    code === 'invalid_token'
+      ? { status: 400, body: replyOf(BAD_KEY, message, { error: code }) }
+      : { body: replyOf(status * 100, message, { error: code }) },
+});

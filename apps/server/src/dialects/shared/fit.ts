@@ -1,0 +1,76 @@
+import { limits } from '@multipush/contract/limits';
+import type { ContentType } from '@multipush/contract/message';
+import { Link, type SendRequest } from '@multipush/contract/send';
+import { fitsIn, printable, singleLine } from '@multipush/contract/text';
+import { clip, escapeText } from '@multipush/render';
+import { fingerprint } from '../../vault.ts';
+import { paragraph, plain } from './html.ts';
+
+/** A message as another tool gave it, held to none of our limits. */
+export interface Incoming extends Pick<SendRequest, 'title' | 'content' | 'url' | 'priority' | 'channels' | 'key'> {
+  contentType: ContentType;
+  params?: Record<string, string | undefined>;
+}
+
+/** A log tells its cause at the start or its result at the end, so both are kept. */
+const KEPT_AT_END = 10_000;
+const SHORTENED = `[Shortened here: the whole was over ${limits.content.toLocaleString('en')} characters]`;
+const KEPT_AT_START = limits.content - KEPT_AT_END - 2 * SHORTENED.length;
+
+const asParagraph: Record<ContentType, (text: string) => string> = {
+  text: (text) => text,
+  markdown: (text) => escapeText(text, 'markdown'),
+  html: (text) => paragraph(plain(text)),
+};
+
+const clipTo = (text: string, max: number) => clip(text, { max, unit: 'characters' });
+
+function shorten(content: string, contentType: ContentType) {
+  if (fitsIn(content, limits.content)) return content;
+  const start = clipTo(content, KEPT_AT_START);
+  const end = content.slice(-KEPT_AT_END);
+  const endFrom = (boundary: string) => (end.includes(boundary) ? end.slice(end.indexOf(boundary)) : '');
+  return contentType === 'html'
+    ? start.replace(/<[^<>]*$/, '') + paragraph(SHORTENED) + endFrom('<')
+    : `${start}\n\n${SHORTENED}\n${endFrom('\n')}`;
+}
+
+function sortParams(given: Incoming['params'] = {}) {
+  const kept = new Map<string, string>();
+  const leftOver: string[] = [];
+  for (const [rawName, rawValue] of Object.entries(given)) {
+    if (!rawValue) continue;
+    const [name, value] = [singleLine(rawName), printable(rawValue).trim()];
+    const hasRoom = kept.size < limits.params && name && !kept.has(name);
+    if (hasRoom && fitsIn(name, limits.paramName) && fitsIn(value, limits.paramValue)) kept.set(name, value);
+    else leftOver.push(`${name}: ${value}`);
+  }
+  return { params: kept.size > 0 ? Object.fromEntries(kept) : undefined, leftOver };
+}
+
+/** Makes a valid request of anything. A title, link or param that does not fit its field moves to the body. */
+export function fit({ title = '', content = '', url, params: givenParams, key, ...rest }: Incoming): SendRequest {
+  const wholeTitle = singleLine(title);
+  const shortTitle = clipTo(wholeTitle, limits.title);
+  const link = url ? Link.safeParse(url).data : undefined;
+  const { params, leftOver } = sortParams(givenParams);
+  if (url && !link) leftOver.unshift(`Link: ${url}`);
+
+  const moved = (text: string) => text && asParagraph[rest.contentType](shorten(text, 'text'));
+  const body = [shortTitle === wholeTitle ? '' : moved(wholeTitle), content, moved(leftOver.join('\n'))];
+  return {
+    ...rest,
+    title: shortTitle || undefined,
+    content: shorten(printable(body.filter(Boolean).join('\n\n')), rest.contentType),
+    url: link,
+    params,
+    key: key && (key === singleLine(key) && fitsIn(key, limits.key) ? key : fingerprint(key)),
+  };
+}
+
+/** A param that tells the reader which of the sender's options had no effect. */
+export const notApplied = (options: Record<string, unknown>) => ({
+  'not applied': Object.keys(options)
+    .filter((name) => options[name])
+    .join(', '),
+});

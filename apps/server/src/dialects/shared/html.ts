@@ -1,0 +1,23 @@
+// We compose bodies in HTML because, unlike Markdown, it has an escape that is exact wherever the text lands.
+import { escapeHtml } from '@multipush/render';
+
+const WEB_ADDRESS = /(https?:\/\/[\w./?%&=#:+~@,;-]*[\w/=#-])/;
+
+/** Only a web address becomes a link. */
+export const link = (label: string, url = '') =>
+  /^https?:\/\/\S/i.test(url) ? `<a href="${escapeHtml(url)}">${escapeHtml(label)}</a>` : '';
+
+/** Text that reads exactly as it was written, with its addresses made into links. */
+export const plain = (text = '') =>
+  text
+    .split(WEB_ADDRESS)
+    .map((part, index) => (index % 2 ? link(part, part) : escapeHtml(part).replace(/\r?\n/g, '<br>')))
+    .join('');
+
+const within = (tag: string) => (html: string) => html && `<${tag}>${html}</${tag}>`;
+
+export const bold = within('b');
+export const paragraph = (...lines: string[]) => within('p')(lines.filter(Boolean).join('<br>'));
+export const list = (items: string[]) => within('ul')(items.map(within('li')).join(''));
+export const inRow = (items: string[]) => items.filter(Boolean).join(' · ');
+export const fact = (name: string, value?: string) => (value ? plain(`${name}: ${value}`) : '');

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { many, Text } from './lenient.ts';
+import { dialectRoutes } from './routes.ts';
+
+export const NtfyActions = many(z.object({ action: Text, label: Text, url: Text }));
+
+export const NtfyMessage = z
+  .object({
+    topic: Text.describe('The send token, unless the request has a credential.'),
+    title: Text,
+    message: Text,
+    priority: Text.describe('1 and 2 are low, 3 normal, 4 high, 5 urgent. Their names work too.'),
+    tags: Text.describe('A list, or names with commas between them.'),
+    click: Text,
+    markdown: Text,
+    actions: Text.describe('Those of type `view` become links.'),
+    attach: Text,
+    filename: Text,
+    sequence_id: Text.describe('Messages with the same one share an inbox row.'),
+    delay: Text.describe('Not applied.'),
+    email: Text.describe('Not applied.'),
+    call: Text.describe('Not applied.'),
+  })
+  .meta({ example: { topic: 'backups', title: 'Backup failed', message: 'No space left on device' } });
+export type NtfyMessage = z.infer<typeof NtfyMessage>;
+
+const shared = {
+  summary: 'Send as to ntfy',
+  description:
+    'The send token is the credential (Bearer, Basic or `auth`) or, with none, the topic. Options may also come as headers or in the query.',
+  reply: z.looseObject({
+    id: z.string(),
+    time: z.int(),
+    expires: z.int(),
+    event: z.literal('message'),
+    topic: z.string(),
+    message: z.string(),
+  }),
+  refusal: { description: "In ntfy's words", schema: z.object({ code: z.int(), http: z.int(), error: z.string() }) },
+};
+
+const triggers = ['publish', 'send', 'trigger'].map((verb) => `/ntfy/:topic/${verb}`);
+
+export const ntfyRoutes = [
+  ...dialectRoutes(['POST', 'PUT'], ['/ntfy/:topic'], { ...shared, body: z.string(), alsoTakes: ['text/plain'] }),
+  ...dialectRoutes(['POST', 'PUT'], ['/ntfy'], { ...shared, body: NtfyMessage }),
+  ...dialectRoutes(['GET'], triggers, { ...shared, body: NtfyMessage.omit({ topic: true }) }),
+];
