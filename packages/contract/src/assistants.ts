@@ -3,6 +3,8 @@ import { routesTagged } from './route.ts';
 
 const route = routesTagged('AI assistants');
 
+const JsonRpc = z.looseObject({ jsonrpc: z.literal('2.0') });
+
 export const callMcp = route({
   method: 'POST',
   path: '/mcp',
@@ -10,10 +12,20 @@ export const callMcp = route({
   summary: 'Call the MCP service',
   description:
     'Stateless Streamable HTTP, with the tools `send_message`, `get_delivery_status` and `list_channels`. Use an MCP client.',
-  body: z.looseObject({ jsonrpc: z.literal('2.0'), method: z.string() }),
-  reply: z.looseObject({ jsonrpc: z.literal('2.0') }),
-  errors: ['forbidden'],
+  body: JsonRpc.extend({ method: z.string() }),
+  reply: JsonRpc,
 });
+
+/** Older clients try these, and carry on only after a 405. */
+export const mcpSessionRoutes = (['GET', 'DELETE'] as const).map((method) =>
+  route({
+    method,
+    path: callMcp.path,
+    access: 'public',
+    summary: 'Learn that the MCP service keeps no sessions',
+    refusal: { description: 'Always 405', schema: JsonRpc },
+  }),
+);
 
 export const getSkill = route({
   method: 'GET',

@@ -1,0 +1,101 @@
+import type { CallToolResult, McpServer } from '@modelcontextprotocol/server';
+import { z } from 'zod';
+import type { ErrorCode } from '@multipush/contract/errors';
+import { limits } from '@multipush/contract/limits';
+import { Content, IdempotencyKey, sendMessage, SendRequest } from '@multipush/contract/send';
+import { fitsIn, Id } from '@multipush/contract/text';
+import { isOutage } from '../../db/database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import type { Callers } from '../../http/api.ts';
+import type { Parts } from '../../parts.ts';
+import { describeDeliveries } from '../deliveries/queries.ts';
+import { awaitFirstResults } from '../send/wait.ts';
+import { nameTargets } from '../targets/overview.ts';
+
+const TOO_LONG = `content too long: shorten it to ${limits.content} characters, or link to the rest with url`;
+
+/** Strict, so that a misnamed argument is pointed out rather than dropped. */
+const SendArguments = z.strictObject({
+  ...SendRequest.shape,
+  ...sendMessage.query.shape,
+  content: z
+    .string()
+    .refine((content) => fitsIn(content, limits.content), TOO_LONG)
+    .pipe(Content)
+    .optional()
+    .meta({ ...SendRequest.shape.content.meta(), maxLength: limits.content }),
+  idempotencyKey: IdempotencyKey.optional().describe(
+    'Any unique text. For 24 hours, repeating the call with it sends nothing more.',
+  ),
+});
+
+const StatusArguments = z.object({ id: Id.describe('The id that send_message gave.') });
+
+const TRY_AGAIN = 'Try again in a few seconds, with the same idempotencyKey if you gave one.';
+
+const ADVICE: Partial<Record<ErrorCode, string>> = {
+  unknown_channel: 'Call list_channels to see which of them the user has set up.',
+  idempotency_conflict: 'Use a new idempotencyKey for a new message.',
+  message_not_found: 'Only messages sent with this token can be seen.',
+  unavailable: TRY_AGAIN,
+  internal_error: TRY_AGAIN,
+};
+
+const textOf = (text: string) => [{ type: 'text' as const, text }];
+
+function explain({ code, message, retryAfter }: ApiError): CallToolResult {
+  const advice = retryAfter ? `Nothing was sent. Try again in ${retryAfter} seconds.` : (ADVICE[code] ?? '');
+  return { isError: true, content: textOf(`${code}: ${message}. ${advice}`.trim()) };
+}
+
+export function addTools(server: McpServer, parts: Parts, caller: Callers['token'] & { token: string }) {
+  /** The SDK would pass on the text of any error that we throw, a database's included. */
+  async function resultOf(work: () => Promise<Record<string, unknown>>): Promise<CallToolResult> {
+    try {
+      const json = JSON.stringify(await work());
+      return { content: textOf(json), structuredContent: JSON.parse(json) };
+    } catch (error) {
+      if (error instanceof ApiError) return explain(error);
+      parts.report(error, 'running an MCP tool');
+      return explain(new ApiError(isOutage(error) ? 'unavailable' : 'internal_error'));
+    }
+  }
+
+  server.registerTool(
+    'send_message',
+    {
+      title: 'Send a message',
+      description:
+        "Notify the user. Give a title, a content or both; the title is what a lock screen shows, so put the outcome there. Leave channels out to use the user's defaults. A result means that the message is in their inbox, so don't send it again, even if a delivery is queued or has failed.",
+      inputSchema: SendArguments,
+      annotations: { destructiveHint: false },
+    },
+    ({ idempotencyKey, wait, ...request }) =>
+      resultOf(async () => {
+        const sent = await parts.send({ token: caller.token, request, idempotencyKey });
+        return { id: sent.id, deliveries: wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries };
+      }),
+  );
+
+  server.registerTool(
+    'get_delivery_status',
+    {
+      title: 'Get delivery status',
+      description:
+        'See what became of a message on each channel: queued, sending, delivered or failed, with the reason. A queued delivery is retried by itself.',
+      inputSchema: StatusArguments,
+      annotations: { readOnlyHint: true },
+    },
+    ({ id }) => resultOf(() => describeDeliveries(parts.db, caller, id)),
+  );
+
+  server.registerTool(
+    'list_channels',
+    {
+      title: 'List channels',
+      description: "List where the user can be reached. Each `target` can go in send_message's channels.",
+      annotations: { readOnlyHint: true },
+    },
+    () => resultOf(async () => ({ items: await nameTargets(parts, caller.userId) })),
+  );
+}
