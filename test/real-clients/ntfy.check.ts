@@ -1,0 +1,41 @@
+import { writeFile } from 'node:fs/promises';
+import { devNull } from 'node:os';
+import { join } from 'node:path';
+import { expect } from 'vitest';
+import { test } from '../dialects/reader.ts';
+import { program, scratchFolder } from './programs.ts';
+
+const ntfy = program('ntfy');
+
+/** The topic is always a whole URL, as a bare name would go to ntfy.sh. */
+const publish = ({ url }, topic: string, ...options: string[]) =>
+  ntfy('publish', `--config=${devNull}`, ...options, `${url}/ntfy/${topic}`);
+
+test('the ntfy command sends with the token as its topic, and reads our reply', async ({ world, user }) => {
+  const options = ['--title=磁盘告警', '--priority=urgent', '--tags=warning,db', '--click=https://example.com/db'];
+  const { stdout } = await publish(world, user.token, ...options, '--markdown', '--message=**95%** full');
+  expect(await user.latest()).toMatchObject({
+    id: JSON.parse(stdout).id,
+    title: '⚠️ 磁盘告警',
+    text: '95% full',
+    priority: 'urgent',
+    url: 'https://example.com/db',
+  });
+});
+
+test('it sends with the token as a token or as a password, and a sequence keeps one row', async ({ world, user }) => {
+  await publish(world, 'backups', `--token=${user.token}`, '--sequence-id=nightly', '--message=Started');
+  await publish(world, 'backups', `--user=ops:${user.token}`, '--sequence-id=nightly', '--message=Finished');
+  expect(await user.latest()).toMatchObject({ title: 'Finished', count: 2, params: { topic: 'backups' } });
+});
+
+test('a text file arrives below its message', async ({ world, user }) => {
+  const file = join(await scratchFolder(), 'backup.log');
+  await writeFile(file, 'copied 3 files\n');
+  await publish(world, user.token, `--file=${file}`, '--message=Done');
+  expect(await user.latest()).toMatchObject({ text: 'Done\n\ncopied 3 files', params: { attachment: 'backup.log' } });
+});
+
+test('it fails with our reason when the token is wrong', async ({ world }) => {
+  await expect(publish(world, 'backups', '--message=Lost')).rejects.toThrow('missing, wrong or revoked');
+});
