@@ -1,15 +1,68 @@
-import { startWebhook } from '../fakes/webhook.ts';
+import { ntfyRefusal } from '../fakes/ntfy.ts';
+import { telegramRefusal } from '../fakes/telegram.ts';
+import { wecomRefusal } from '../fakes/wecom.ts';
 import { adapterSuite } from './adapter-suite.ts';
+import { instanceFakes } from './instances.ts';
 
-adapterSuite({
-  channel: 'webhook',
-  world: { fakes: { webhook: startWebhook } },
-  setUp: (user, fake) => user.addInstance(fake.instance),
-  refuse: (fake) => fake.answerOnce({ status: 410 }),
-  refusal: '410',
-  throttle: (fake) => fake.answerOnce({ status: 429, headers: { 'retry-after': '120' } }),
-  throttledSeconds: 120,
-  secrets: (fake) => [fake.key, fake.instance.secret],
-  longText: 'whole',
-  trustsStatus: true,
-});
+const tooManyRequests = { status: 429, headers: { 'retry-after': '120' } };
+
+// Each refusal quotes the instance's secrets, as a careless provider or proxy might.
+const providers = {
+  webhook: {
+    refusal: ['410', (text) => ({ status: 410, text })],
+    throttle: [120, tooManyRequests],
+    longText: 'whole',
+    trustsStatus: true,
+  },
+  dingtalk: {
+    refusal: ['40035', (errmsg) => ({ json: { errcode: 40035, errmsg } })],
+    throttle: [600, { json: { errcode: 410100, errmsg: 'send too fast' } }],
+  },
+  feishu: {
+    refusal: ['9499', (msg) => ({ json: { code: 9499, msg } })],
+    throttle: [45, { status: 429, headers: { 'x-ogw-ratelimit-reset': '45' }, json: { code: 99991400 } }],
+  },
+  wecom: {
+    refusal: ['40058', (text) => wecomRefusal(40058, text)],
+    throttle: [60, wecomRefusal(45009, 'api freq out of limit')],
+  },
+  telegram: {
+    refusal: ['400', (text) => telegramRefusal(400, text)],
+    throttle: [35, telegramRefusal(429, 'Too Many Requests: retry after 35', { retry_after: 35 })],
+  },
+  slack: {
+    refusal: ['action_prohibited', () => ({ status: 403, text: 'action_prohibited' })],
+    throttle: [120, { ...tooManyRequests, text: 'rate_limited' }],
+  },
+  discord: {
+    refusal: ['50035', (message) => ({ status: 400, json: { code: 50035, message } })],
+    throttle: [41, { status: 429, json: { message: 'You are being rate limited.', retry_after: 40.25 } }],
+  },
+  bark: {
+    refusal: ['400', (message) => ({ status: 400, json: { code: 400, message } })],
+    throttle: [120, tooManyRequests],
+  },
+  ntfy: {
+    refusal: ['40010', (text) => ntfyRefusal(40010, text)],
+    throttle: [60, ntfyRefusal(42901, 'limit reached: too many requests')],
+  },
+};
+
+const secrets = (fake) => [fake.key, fake.instance.secret].filter(Boolean);
+
+for (const [channel, start] of Object.entries(instanceFakes)) {
+  const { refusal, throttle, ...traits } = providers[channel];
+  const [code, refusalSaying] = refusal;
+  const [throttledSeconds, throttling] = throttle;
+  adapterSuite({
+    channel,
+    world: { fakes: { [channel]: start } },
+    setUp: (user, fake) => user.addInstance(fake.instance),
+    refuse: (fake) => fake.answerOnce(refusalSaying(`bad ${secrets(fake).join(' or ')} at ${fake.instance.url}`)),
+    refusal: code,
+    throttle: (fake) => fake.answerOnce(throttling),
+    throttledSeconds,
+    secrets,
+    ...traits,
+  });
+}

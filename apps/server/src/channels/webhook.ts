@@ -4,6 +4,7 @@ import { SECOND } from '../outside/clock.ts';
 import { retryAfterMs } from '../outside/http/replies.ts';
 import { delivered, gone, retry } from '../outside/outcome.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
+import { signingSecretField, webhookField } from './robot-fields.ts';
 
 const SECRET_PREFIX = 'whsec_';
 
@@ -29,23 +30,16 @@ export const webhook = ({ http, clock }: AdapterNeeds): InstanceChannel => ({
     zh: '把每条消息以 JSON 格式 POST 到你的地址。',
   },
   fields: [
+    webhookField('https://example.com/hooks/alerts', {
+      en: 'It must answer a POST with a 2xx status within 15 seconds.',
+      zh: '该地址需在 15 秒内以 2xx 状态码响应 POST 请求。',
+    }),
     {
-      name: 'url',
-      kind: 'url',
-      required: true,
-      label: { en: 'URL', zh: '地址' },
-      placeholder: 'https://example.com/hooks/alerts',
-    },
-    {
-      name: 'secret',
-      kind: 'secret',
-      required: false,
-      canGenerate: true,
-      label: { en: 'Signing secret', zh: '签名密钥' },
-      hint: {
+      ...signingSecretField({
         en: 'Any Standard Webhooks library can verify the signature.',
         zh: '可用任意 Standard Webhooks 库验证签名。',
-      },
+      }),
+      canGenerate: true,
       check: (secret) =>
         z.regexes.base64.test(encodedKeyIn(secret) ?? '') ? undefined : `must be base64 after ${SECRET_PREFIX}`,
     },

@@ -1,0 +1,85 @@
+import { createHmac } from 'node:crypto';
+import { z } from 'zod';
+import { MINUTE } from '../outside/clock.ts';
+import { readJson } from '../outside/http/replies.ts';
+import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
+import { textOf, type TextFormat } from './letter.ts';
+import { keywordField, signingSecretField, webhookField } from './robot-fields.ts';
+import { callRobot, common, robotKey, type Protocol } from './robot.ts';
+
+/** A request may hold 20,000 bytes. With the title, the keyword and the JSON around them, this stays under 19,000. */
+const FORMAT: TextFormat = { flavor: 'dingtalk', limit: { max: 17_500, unit: 'jsonBytes' } };
+
+const Reply = z.object({ errcode: z.number(), errmsg: z.string().optional() });
+
+const protocol: Protocol = {
+  name: 'DingTalk',
+  read(reply) {
+    const said = readJson(reply, Reply);
+    return said && { accepted: said.errcode === 0, code: said.errcode, text: said.errmsg };
+  },
+  refusals: [
+    { codes: [410100, 130101], kind: 'retry', says: 'has paused this robot for ten minutes', afterMs: 10 * MINUTE },
+    { codes: [660026], ...common.throttling, afterMs: MINUTE },
+    { codes: [-1], ...common.busy },
+    // One code covers every security check, and only its changeable wording tells them apart.
+    { codes: [310000], text: /keyword|关键词/i, ...common.missingKeyword },
+    { codes: [310000], text: /sign not match|签名不匹配/i, ...common.wrongSignature },
+    { codes: [310000], text: /whitelist|白名单/i, ...common.unlistedAddress },
+    {
+      codes: [310000],
+      kind: 'rejected',
+      says: "failed a security check: check the secret, the keyword and the server's clock",
+    },
+    { codes: [300001, 300005, 400101], ...common.unknownWebhook },
+    { codes: [400106, 400013], kind: 'gone', says: 'no longer has this robot or its group: add a new robot' },
+    { codes: [400102], kind: 'rejected', says: "has this robot switched off: turn it on in the group's settings" },
+    {
+      codes: [430101, 430102, 430103, 430104],
+      kind: 'rejected',
+      says: 'judged a link, an image or some text unsafe: reword the message',
+    },
+    { codes: [90030], kind: 'rejected', says: "says that your organisation has spent this month's webhook allowance" },
+  ],
+};
+
+function signedUrl({ url, secret }: InstanceTarget, now: number) {
+  const signed = new URL(url);
+  // A pasted address may carry an old signature.
+  signed.searchParams.delete('timestamp');
+  signed.searchParams.delete('sign');
+  if (secret) {
+    signed.searchParams.set('timestamp', String(now));
+    signed.searchParams.set('sign', createHmac('sha256', secret).update(`${now}\n${secret}`).digest('base64'));
+  }
+  return signed;
+}
+
+export const dingtalk = (needs: AdapterNeeds): InstanceChannel => ({
+  type: 'dingtalk',
+  setup: 'instances',
+  icon: 'zap',
+  name: { en: 'DingTalk', zh: '钉钉' },
+  description: { en: 'Posts to a DingTalk group through a custom robot.', zh: '通过自定义机器人发送到钉钉群。' },
+  fields: [
+    webhookField('https://oapi.dingtalk.com/robot/send?access_token=…', {
+      en: 'In DingTalk on a computer, open Group Settings > Bot > Add Robot > Custom, and copy its Webhook.',
+      zh: '在电脑版钉钉中打开 群设置 > 机器人 > 添加机器人 > 自定义，复制其 Webhook。',
+    }),
+    signingSecretField({
+      en: "Starts with SEC. Needed if signing is on in the robot's security settings.",
+      zh: '以 SEC 开头。机器人的安全设置勾选了“加签”时必填。',
+    }),
+    keywordField,
+  ],
+  format: () => FORMAT,
+  paces: ({ url }) => [{ key: robotKey('dingtalk', url, /access_token=(\w{16,})/), calls: 20, perMs: MINUTE }],
+
+  send(target, letter, signal) {
+    const { keyword = '' } = target.options;
+    const fitted = textOf(letter, FORMAT);
+    const markdown = { title: letter.title, text: fitted.includes(keyword) ? fitted : `${fitted}\n\n${keyword}` };
+    const json = { msgtype: 'markdown', markdown, msgUuid: letter.deliveryId };
+    return callRobot(needs, protocol, target, { url: signedUrl(target, needs.clock.now()), json, signal });
+  },
+});

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { escapeText } from '@multipush/render';
+import { MINUTE, SECOND } from '../outside/clock.ts';
+import { readJson } from '../outside/http/replies.ts';
+import type { AdapterNeeds, InstanceChannel } from './channel.ts';
+import { textOf, type TextFormat } from './letter.ts';
+import { webhookField } from './robot-fields.ts';
+import { callRobot, common, robotKey, type Protocol } from './robot.ts';
+
+const FORMAT: TextFormat = { flavor: 'discord', limit: { max: 4096, unit: 'utf16' }, without: ['title'] };
+const STRIPE_COLORS = { low: 0x9bb1b6, normal: 0x0a6670, high: 0xefbf68, urgent: 0xae2a22 };
+const SUPPRESS_NOTIFICATIONS = 1 << 12;
+
+const Accepted = z.object({ id: z.string() });
+const Refused = z.object({ message: z.string(), code: z.number().optional(), retry_after: z.number().optional() });
+
+const protocol: Protocol = {
+  name: 'Discord',
+  read(reply) {
+    if (readJson(reply, Accepted)) return { accepted: true, code: reply.status };
+    const said = readJson(reply, Refused);
+    return (
+      said && { accepted: false, code: said.code || reply.status, text: said.message, waitSeconds: said.retry_after }
+    );
+  },
+  refusals: [
+    // Discord blocks a server that goes on calling a dead webhook.
+    { status: 404, ...common.unknownWebhook },
+    { codes: [50027], ...common.unknownWebhook },
+    {
+      codes: [220001],
+      kind: 'rejected',
+      says: "needs a post in this forum: add ?thread_id= and the post's ID to the address",
+    },
+  ],
+};
+
+export const discord = (needs: AdapterNeeds): InstanceChannel => ({
+  type: 'discord',
+  setup: 'instances',
+  icon: 'gamepad',
+  name: { en: 'Discord', zh: 'Discord' },
+  description: { en: 'Posts to a Discord channel through a webhook.', zh: '通过 Webhook 发送到 Discord 频道。' },
+  fields: [
+    webhookField('https://discord.com/api/webhooks/…', {
+      en: 'Open Edit Channel > Integrations > Webhooks > New Webhook, and copy its URL. For a thread, add ?thread_id= and its ID.',
+      zh: '打开 编辑频道 > 整合 > Webhook > 新 Webhook，复制其 URL。发送到子区时，在末尾加上 ?thread_id= 和子区 ID。',
+    }),
+  ],
+  format: () => FORMAT,
+  paces({ url }) {
+    const key = robotKey('discord', url, /\/webhooks\/(\d+\/[\w-]{16,})/);
+    return [
+      { key, calls: 30, perMs: MINUTE },
+      { key, calls: 5, perMs: 2 * SECOND },
+    ];
+  },
+
+  send(target, letter, signal) {
+    const url = new URL(target.url);
+    // Without it, Discord answers before it knows whether the message was saved.
+    url.searchParams.set('wait', 'true');
+    const embed = {
+      title: escapeText(letter.title, 'discord'),
+      description: textOf(letter, FORMAT) || undefined,
+      color: STRIPE_COLORS[letter.priority],
+    };
+    const flags = letter.priority === 'low' ? SUPPRESS_NOTIFICATIONS : undefined;
+    const json = { embeds: [embed], allowed_mentions: { parse: [] }, flags };
+    return callRobot(needs, protocol, target, { url, json, signal });
+  },
+});

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { MINUTE } from '../outside/clock.ts';
+import { readJson } from '../outside/http/replies.ts';
+import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
+import { textOf, type TextFormat } from './letter.ts';
+import { tapLinkOf, titleAndBody } from './notification.ts';
+import { formatField } from './robot-fields.ts';
+import { callRobot, common, type Protocol } from './robot.ts';
+
+const PRIORITIES = { low: 2, normal: 3, high: 4, urgent: 5 };
+
+const Accepted = z.object({ event: z.literal('message') });
+const Refused = z.object({ code: z.number(), error: z.string() });
+
+const protocol: Protocol = {
+  name: 'ntfy',
+  read(reply) {
+    const said = readJson(reply, Refused);
+    if (said) return { accepted: false, code: said.code, text: said.error };
+    return readJson(reply, Accepted) && { accepted: true, code: reply.status };
+  },
+  refusals: [
+    { codes: [40101], kind: 'rejected', says: "refused the access token: check this instance's token" },
+    { codes: [40301], kind: 'rejected', says: 'protects this topic: give an access token that may write to it' },
+    { codes: [42908], kind: 'rejected', says: "says that today's message allowance is spent" },
+    { status: 429, ...common.throttling, afterMs: MINUTE },
+  ],
+};
+
+function topicAt(address: string) {
+  const { origin, pathname, search } = new URL(address);
+  const [, path = '', topic] = /^(.*)\/([\w-]{1,64})\/?$/.exec(pathname) ?? [];
+  // The query may hold `auth`.
+  return { server: `${origin}${path}/${search}`, topic };
+}
+
+/** Past 4,096 bytes, ntfy turns a message into a file. */
+const formatOf = ({ options }: InstanceTarget): TextFormat => ({
+  flavor: options.format === 'text' ? 'text' : 'markdown',
+  limit: { max: 4000, unit: 'jsonBytes' },
+  without: ['title', 'url'],
+});
+
+export const ntfy = (needs: AdapterNeeds): InstanceChannel => ({
+  type: 'ntfy',
+  setup: 'instances',
+  icon: 'bell',
+  name: { en: 'ntfy', zh: 'ntfy' },
+  description: {
+    en: 'Publishes to a topic on ntfy.sh or on your own ntfy server.',
+    zh: '发布到 ntfy.sh 或自建 ntfy 服务器上的主题。',
+  },
+  fields: [
+    {
+      name: 'url',
+      kind: 'url',
+      required: true,
+      label: { en: 'Topic URL', zh: '主题地址' },
+      placeholder: 'https://ntfy.sh/my-topic',
+      hint: {
+        en: 'The topic that you subscribe to in the ntfy app. Anyone who guesses an open topic can read it.',
+        zh: '你在 ntfy 应用中订阅的主题。未加保护的主题，任何猜到名称的人都能看到。',
+      },
+      check: (url) => (topicAt(url).topic ? undefined : 'must end with the topic, as in https://ntfy.sh/my-topic'),
+    },
+    {
+      name: 'secret',
+      kind: 'secret',
+      required: false,
+      label: { en: 'Access token', zh: '访问令牌' },
+      placeholder: 'tk_…',
+      hint: {
+        en: "Needed for a protected topic. Create one under Account in ntfy's web app.",
+        zh: '主题受保护时必填，可在 ntfy 网页版的“账户”中创建。',
+      },
+    },
+    formatField(
+      { markdown: { en: 'Markdown', zh: 'Markdown' }, text: { en: 'Plain text', zh: '纯文本' } },
+      {
+        en: 'Choose Plain text if your ntfy app shows Markdown as raw symbols.',
+        zh: '若你的 ntfy 应用不能渲染 Markdown，请选“纯文本”。',
+      },
+    ),
+  ],
+  format: formatOf,
+  // ntfy counts by caller, whatever the topic.
+  paces: ({ url, secret = '' }) => [{ key: `ntfy:${topicAt(url).server}:${secret}`, calls: 60, perMs: MINUTE }],
+
+  send(target, letter, signal) {
+    const { server, topic } = topicAt(target.url);
+    const format = formatOf(target);
+    const { title, body: message } = titleAndBody(letter.title, textOf(letter, format));
+    // A title that stands in for the body is plain text.
+    const markdown = format.flavor === 'markdown' && title !== undefined;
+    const json = { topic, title, message, markdown, priority: PRIORITIES[letter.priority], click: tapLinkOf(letter) };
+    const headers = target.secret ? { authorization: `Bearer ${target.secret}` } : undefined;
+    return callRobot(needs, protocol, target, { url: server, headers, json, signal });
+  },
+});

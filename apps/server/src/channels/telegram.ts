@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import { MINUTE, SECOND } from '../outside/clock.ts';
+import { readJson } from '../outside/http/replies.ts';
+import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
+import { textOf, type TextFormat } from './letter.ts';
+import { callRobot, type Answer, type Protocol } from './robot.ts';
+
+/** Telegram counts the text without its tags, so counting them too errs on the safe side. */
+const FORMAT: TextFormat = { flavor: 'telegram', limit: { max: 4096, unit: 'utf16' } };
+const MARKUP_REFUSED = /entit(y|ies)/i;
+
+const Reply = z.object({
+  ok: z.boolean(),
+  error_code: z.number().optional(),
+  description: z.string().optional(),
+  parameters: z.object({ retry_after: z.number(), migrate_to_chat_id: z.number() }).partial().default({}),
+});
+
+const protocol: Protocol<Answer & { newChatId?: number }> = {
+  name: 'Telegram',
+  read(reply) {
+    const said = readJson(reply, Reply);
+    if (!said) return undefined;
+    const { retry_after: waitSeconds, migrate_to_chat_id: newChatId } = said.parameters;
+    return { accepted: said.ok, code: said.error_code ?? reply.status, text: said.description, waitSeconds, newChatId };
+  },
+  refusals: [
+    { codes: [401, 404], kind: 'gone', says: 'does not know this bot token: copy it again from @BotFather' },
+    {
+      codes: [403],
+      kind: 'rejected',
+      says: 'does not let the bot write there: press Start in its chat, or add it to the group',
+    },
+    {
+      text: /chat not found/i,
+      kind: 'rejected',
+      says: 'cannot find the chat: check the chat ID, and that the bot is in it',
+    },
+    { text: /thread not found/i, kind: 'rejected', says: 'cannot find the topic: check the topic ID' },
+  ],
+};
+
+const fields: InstanceChannel['fields'] = [
+  {
+    name: 'secret',
+    kind: 'secret',
+    required: true,
+    label: { en: 'Bot token', zh: '机器人 Token' },
+    placeholder: '123456789:AAE…',
+    hint: {
+      en: 'Send /newbot to @BotFather in Telegram to get one.',
+      zh: '在 Telegram 中向 @BotFather 发送 /newbot 即可获得。',
+    },
+    check: (secret) => (tokenIn(secret) ? undefined : 'must be a bot token: digits, a colon, then letters'),
+  },
+  {
+    name: 'chatId',
+    kind: 'text',
+    required: true,
+    label: { en: 'Chat ID', zh: '会话 ID' },
+    placeholder: '-1001234567890',
+    hint: {
+      en: 'Send /start to the bot, or in a group that has it. Then find "chat":{"id":…} at api.telegram.org/botTOKEN/getUpdates. A public channel can be @name.',
+      zh: '向机器人（或在它所在的群里）发送 /start，再打开 api.telegram.org/botTOKEN/getUpdates，找到 "chat":{"id":…}。公开频道可填 @名称。',
+    },
+    check: (id) => (/^(-?\d+|@\w+)$/.test(id) ? undefined : "must be a number, or a public channel's @name"),
+  },
+  {
+    name: 'threadId',
+    kind: 'text',
+    required: false,
+    label: { en: 'Topic ID', zh: '话题 ID' },
+    hint: {
+      en: "In a group with topics, the number that ends the topic's link.",
+      zh: '群组开启话题时，填写话题链接末尾的数字。',
+    },
+    check: (id) => (/^\d+$/.test(id) ? undefined : 'must be a number'),
+  },
+  {
+    name: 'url',
+    kind: 'url',
+    required: true,
+    initial: 'https://api.telegram.org',
+    label: { en: 'API address', zh: 'API 地址' },
+    hint: {
+      en: 'Change it only to go through a reverse proxy.',
+      zh: '服务器无法直连 Telegram 时，可改为反向代理地址。',
+    },
+  },
+];
+
+/** Also finds it inside a pasted address or a message from BotFather. */
+const tokenIn = (text = '') => /(?:^|\s|bot)(\d+:[\w-]+)/.exec(text)?.[1];
+
+function endpointOf({ url, secret }: InstanceTarget) {
+  const { origin, pathname } = new URL(url);
+  return `${origin}${pathname.replace(/\/(bot(\d+:.*|\/)?)?$/, '')}/bot${tokenIn(secret)}/sendMessage`;
+}
+
+export const telegram = (needs: AdapterNeeds): InstanceChannel => ({
+  type: 'telegram',
+  setup: 'instances',
+  icon: 'send',
+  name: { en: 'Telegram', zh: 'Telegram' },
+  description: {
+    en: 'Writes to you, a group or a channel through a Telegram bot of your own.',
+    zh: '通过你自己的 Telegram 机器人发送到私聊、群组或频道。',
+  },
+  fields,
+  format: () => FORMAT,
+  paces({ secret, options: { chatId = '' } }) {
+    const bot = `telegram:${tokenIn(secret)}`;
+    const key = `${bot}:${chatId}`;
+    const inGroups = /^[-@]/.test(chatId) ? [{ key, calls: 20, perMs: MINUTE }] : [];
+    return [{ key, calls: 1, perMs: SECOND }, ...inGroups, { key: bot, calls: 30, perMs: SECOND }];
+  },
+
+  async send(target, letter, signal) {
+    const { chatId, threadId } = target.options;
+    const manner = {
+      message_thread_id: threadId && Number(threadId),
+      disable_notification: letter.priority === 'low',
+      link_preview_options: { is_disabled: true },
+    };
+    const post = (message: object) =>
+      callRobot(needs, protocol, target, { url: endpointOf(target), json: { ...message, ...manner }, signal });
+
+    async function sendTo(chat?: string | number) {
+      const asHtml = await post({ chat_id: chat, text: textOf(letter, FORMAT), parse_mode: 'HTML' });
+      if (!MARKUP_REFUSED.test(asHtml.answer?.text ?? '')) return asHtml;
+      return post({ chat_id: chat, text: textOf(letter, { ...FORMAT, flavor: 'telegramText' }) });
+    }
+
+    const outcome = await sendTo(chatId);
+    // A group gets a new id when it becomes a supergroup, as a mere change of its settings can cause.
+    const newChatId = outcome.answer?.newChatId;
+    if (!newChatId) return outcome;
+    const followed = await sendTo(newChatId);
+    const note = `the group's chat ID is now ${newChatId}: update this instance`;
+    return followed.kind === 'delivered' ? { ...followed, note } : followed;
+  },
+});
