@@ -9,12 +9,23 @@ import { bodyOf, linkLabels, textOf, type Letter, type TextFormat } from './lett
 const TEXT_PART: TextFormat = { flavor: 'text', limit: { max: 200_000, unit: 'characters' } };
 
 const FONTS = `-apple-system,'Segoe UI',Roboto,'PingFang SC','Microsoft YaHei','Noto Sans CJK SC',sans-serif`;
-const [INK, MUTED, BORDER, ACCENT] = ['#1f2023', '#5f6168', '#dcdde1', '#1f5fd6'];
+const [INK, MUTED, BORDER, ACCENT] = ['#10262b', '#4c646a', '#d5e0e2', '#0a6670'];
 
 const WORDS = {
   en: { view: 'View in browser', why: 'You bound this address in Multipush. To stop, unbind it under Channels.' },
   zh: { view: '在浏览器中查看', why: '你在 Multipush 中绑定了此邮箱。如需停止接收，请在“渠道”中解绑。' },
 };
+
+const BADGES = {
+  high: { en: 'High priority', zh: '高优先级', look: 'color:#80500a;background:#fbf0d9' },
+  urgent: { en: 'Urgent', zh: '紧急', look: 'color:#ae2a22;background:#fbe6e3' },
+};
+
+function priorityBadge({ priority, language }: Letter) {
+  if (priority !== 'high' && priority !== 'urgent') return '';
+  const badge = BADGES[priority];
+  return `<span style="margin-right:6px;padding:2px 8px;border-radius:6px;font-weight:600;${badge.look}">${badge[language]}</span> `;
+}
 
 function paramsTable({ params }: Letter) {
   const cell = `padding:8px 0;border-top:1px solid ${BORDER};vertical-align:top;word-break:break-word`;
@@ -46,8 +57,8 @@ function htmlOf(letter: Letter) {
 <title>${escapeHtml(letter.title)}</title>
 </head><body style="margin:0;background:#fff">
 <div style="max-width:620px;margin:0 auto;padding:24px 20px;background:#fff;color:${INK};font:15px/1.5 ${FONTS}">
-<h1 style="margin:0 0 6px;font-size:22px;font-weight:600;line-height:1.3;overflow-wrap:anywhere">${escapeHtml(letter.title)}</h1>
-<p style="margin:0 0 20px;padding-bottom:16px;border-bottom:1px solid ${BORDER};${small}">${sentAt} ·
+<h1 style="margin:0 0 10px;font-size:22px;font-weight:600;line-height:1.3;overflow-wrap:anywhere">${escapeHtml(letter.title)}</h1>
+<p style="margin:0 0 20px;padding-bottom:16px;border-bottom:1px solid ${BORDER};${small}">${priorityBadge(letter)}${sentAt} ·
 <a href="${escapeHtml(letter.pageUrl)}" style="color:${MUTED}">${WORDS[language].view}</a></p>
 ${toEmailHtml(bodyOf(letter))}${paramsTable(letter)}${openButton(letter)}
 <p style="margin:28px 0 0;padding-top:16px;border-top:1px solid ${BORDER};${small}">${WORDS[language].why}</p>

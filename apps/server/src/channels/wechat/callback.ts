@@ -1,6 +1,7 @@
 import { createDecipheriv, hash } from 'node:crypto';
 import { z } from 'zod';
 import type { WeChatEventQuery, WeChatSigned } from '@multipush/contract/callbacks';
+import type { Failure } from '../../outside/outcome.ts';
 import { isSameSecret } from '../../vault.ts';
 import { ProviderId, type Contact } from '../contact.ts';
 import { lateFailures, UNFOLLOWED } from './refusals.ts';
@@ -11,7 +12,7 @@ type Keys = Pick<OfficialAccount, 'appId' | 'token' | 'aesKey'>;
 export interface LateFailure {
   kind: 'late_failure';
   providerMessageId: string;
-  reason: string;
+  outcome: Failure;
 }
 
 const BLOCK_BYTES = 32;
@@ -83,8 +84,8 @@ export async function readEvent(xml: string): Promise<Contact | LateFailure | { 
       return { kind: 'contact', address, problem: UNFOLLOWED.en };
     case 'TEMPLATESENDJOBFINISH': {
       if (!providerMessageId || !status?.startsWith('failed')) return { kind: 'no_news' };
-      const reason = status.includes('user block') ? lateFailures.blocked : lateFailures.system;
-      return { kind: 'late_failure', providerMessageId, reason };
+      const outcome = status.includes('user block') ? lateFailures.blocked : lateFailures.system;
+      return { kind: 'late_failure', providerMessageId, outcome };
     }
     default:
       return { kind: 'no_news' };

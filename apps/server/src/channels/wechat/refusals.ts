@@ -7,6 +7,7 @@ export const UNFOLLOWED = {
 };
 
 const WRONG_SECRET = "WeChat refused this server's secret: its operator must check WECHAT_OA_SECRET";
+const TURNED_OFF = "You have turned off this account's messages in WeChat: turn them on in its settings";
 
 // No event tells us when a block is lifted, so only an unfollow marks the binding as gone.
 const PERMANENT: Partial<Record<number, string>> = {
@@ -23,7 +24,7 @@ const PERMANENT: Partial<Record<number, string>> = {
   40251: 'WeChat has capped what this account may send',
   40003: 'WeChat does not know this recipient: bind WeChat again',
   43019: "You are on the WeChat account's blocklist: ask this server's operator",
-  43101: "You have turned off this account's messages in WeChat: turn them on in its settings",
+  43101: TURNED_OFF,
   40249: 'WeChat refused the message as marketing',
   40250: "WeChat refused the message's text as irregular",
   40252: 'WeChat is holding the message for review',
@@ -39,6 +40,6 @@ export function refusalOf(code: number, words: string) {
 
 /** What the delivery callback can say of a message that WeChat had accepted. */
 export const lateFailures = {
-  blocked: "WeChat did not deliver it (failed:user block): turn on this account's messages in WeChat, then retry",
-  system: 'WeChat accepted the message, then failed to deliver it (failed: system failed): retry it',
+  blocked: rejected(`${TURNED_OFF} (failed:user block)`),
+  system: retry('WeChat accepted the message, then failed to deliver it (failed: system failed)'),
 };

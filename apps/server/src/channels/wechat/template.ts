@@ -16,24 +16,19 @@ export const TemplateField = z
   .transform((field) => ({ name: field.replace(/=.*/, ''), source: field.replace(/^\w+=/, '') }));
 export type TemplateField = z.infer<typeof TemplateField>;
 
-interface FieldRule {
-  max: number;
-  refuses: RegExp;
-  /** WeChat refuses an empty value. */
-  blank: string;
-}
-
 const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\p{Cf}\p{Me}\p{Variation_Selector}]/gu;
 const LONGEST_VALUE = 32;
 const LONGEST_TEXT = 20;
 
-/** By a field's name without its number. Every other field takes any short text. */
-const NARROW_FIELDS: Partial<Record<string, FieldRule>> = {
-  character_string: { max: LONGEST_VALUE, refuses: /[^!-~]/g, blank: '-' },
-  number: { max: LONGEST_VALUE, refuses: /[^\d.]|(?<!\d)\.|\.(?!\d)/g, blank: '0' },
-  phone_number: { max: 17, refuses: /[^\d+-]/g, blank: '0' },
-  phrase: { max: 5, refuses: /[^\u4e00-\u9fff]/g, blank: '通知' },
-};
+const keepOnly = (allowed: RegExp, max: number, text: string) => text.match(allowed)?.slice(0, max).join('');
+
+/** By a field's name without its number. Every other field takes any short text. None may be empty. */
+const NARROW_FIELDS = new Map<string, (text: string) => string>([
+  ['character_string', (text) => keepOnly(/[!-~]/g, LONGEST_VALUE, text) ?? '-'],
+  ['number', (text) => text.match(/\d+(\.\d+)?/g)?.find(({ length }) => length <= LONGEST_VALUE) ?? '0'],
+  ['phone_number', (text) => keepOnly(/[\d+-]/g, 17, text) ?? '0'],
+  ['phrase', (text) => keepOnly(/[\u4e00-\u9fff]/g, 5, text) ?? '通知'],
+]);
 
 /** In Chinese, like a template's own labels, so that a phrase field can hold them. */
 const PRIORITIES = { low: '低', normal: '普通', high: '重要', urgent: '紧急' };
@@ -58,11 +53,10 @@ function read(letter: Letter, source: string) {
   }
 }
 
-function fit(text: string, name: string) {
-  const rule = NARROW_FIELDS[name.replace(/\d+$/, '')];
-  if (rule) return text.replace(rule.refuses, '').slice(0, rule.max) || rule.blank;
-  return clip(singleLine(text.replace(EMOJI, '')), { max: LONGEST_TEXT, unit: 'utf16' }) || '-';
-}
+const shortText = (text: string) =>
+  clip(singleLine(text.replace(EMOJI, '').replaceAll('\u0085', ' ')), { max: LONGEST_TEXT, unit: 'utf16' }) || '-';
+
+const fit = (text: string, name: string) => (NARROW_FIELDS.get(name.replace(/\d+$/, '')) ?? shortText)(text);
 
 export const fillTemplate = (fields: TemplateField[], letter: Letter) =>
   Object.fromEntries(fields.map(({ name, source }) => [name, { value: fit(read(letter, source), name) }]));

@@ -13,12 +13,22 @@ import { countLateFailures } from './wechat-failures.ts';
 
 const OUTSIDE_COUNTRIES = "this server sends no SMS to this number's country: its operator can add it to SMS_COUNTRIES";
 
-/** Every attempt counts, since one that got no answer may still have been sent and billed. */
+/** Automatic retries are free, or a provider's outage would use up a day's quota on nothing. */
+async function chargeOnce(core: Core, medium: Medium, userId: string, deliveryId: string) {
+  const isRetry = await core.db
+    .selectFrom('deliveries')
+    .select('id')
+    .where('id', '=', deliveryId)
+    .where('attempts', '>', 0)
+    .executeTakeFirst();
+  return isRetry ? undefined : spendOnAlert(core, medium, userId);
+}
+
 const withQuota = (core: Core, medium: Medium, channel: BoundChannel): BoundChannel => ({
   ...channel,
   async send(target, letter, signal) {
     if (medium === 'SMS' && !isAllowedCountry(core, target.address)) return rejected(OUTSIDE_COUNTRIES);
-    return (await spendOnAlert(core, medium, target.userId)) ?? channel.send(target, letter, signal);
+    return (await chargeOnce(core, medium, target.userId, letter.deliveryId)) ?? channel.send(target, letter, signal);
   },
 });
 

@@ -1,8 +1,8 @@
-import { v7 as newId } from 'uuid';
 import type { BindingProgress } from '@multipush/contract/bindings';
 import type { Login } from '../../channels/clawbot/api.ts';
 import type { Core } from '../../core.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import { currentDate, dateIn, MINUTE } from '../../outside/clock.ts';
 import { CODE_MINUTES } from '../codes/store.ts';
 import { stages, type Stage } from './stages.ts';

@@ -1,35 +1,52 @@
+import { NIL as NO_JOB } from 'uuid';
 import type { LateFailure } from '../../channels/wechat/callback.ts';
 import { lateFailures } from '../../channels/wechat/refusals.ts';
-import type { Core } from '../../core.ts';
-import { statement, type Db } from '../../db/database.ts';
-import { announceChange } from '../../live/announce.ts';
+import type { Db } from '../../db/database.ts';
+import { recordResults } from '../../delivery/record.ts';
+import { judge } from '../../delivery/verdict.ts';
 import { currentDate, dateIn, SECOND } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
 
 /** A report can overtake the reply that tells us its id. One still unmatched after these is of another system's message. */
 const HOLDS = [SECOND, 5 * SECOND, 60 * SECOND];
 
-const failDelivery = statement<{ userId: string }>(`
-  with failed as (
-    update deliveries set status = 'failed', error = $2, note = null, updated_at = $3
-    where provider_message_id = $1 and channel = 'wechat' and status = 'delivered'
-    returning id, user_id, claim
-  ), history as (
-    update delivery_attempts a set error = $2 from failed where a.delivery_id = failed.id and a.claim = failed.claim
-  )
-  select user_id from failed`);
+/** Judges the accepted attempt anew, so that retries and fallbacks follow as usual. False if there is no such attempt. */
+async function overturn({ clock, deliveryQueue }: Parts, tx: Db, { providerMessageId, outcome }: LateFailure) {
+  const accepted = await tx
+    .selectFrom('deliveries')
+    .select(['id as deliveryId', 'claim', 'attempts', 'error'])
+    .where((eb) => eb.and({ providerMessageId, channel: 'wechat', status: 'delivered' }))
+    .forUpdate()
+    .executeTakeFirst();
+  if (!accepted) return false;
 
-/** Gives the function that fails a delivery which WeChat had accepted. */
-export function createLateFailures({ db, clock, jobs }: Core) {
-  const held = jobs.queue<{ failure: LateFailure; holds: number }>('wechat-failures');
+  const { deliveryId, claim, attempts } = accepted;
+  // The follow-up finds out for itself whether there is anything to do.
+  const before = { ...accepted, attempts: attempts - 1, hasFallback: true, isFailing: false };
+  const { startedAt: _alreadyInHistory, ...verdict } = judge(before, { outcome }, clock.now(), clock.now());
+  await recordResults(tx, deliveryQueue, [{ jobId: NO_JOB, verdicts: [verdict] }], currentDate(clock));
+  await tx
+    .updateTable('deliveryAttempts')
+    .set({ error: outcome.reason })
+    .where((eb) => eb.and({ deliveryId, claim }))
+    .execute();
+  return true;
+}
+
+/** Gives the function that takes WeChat's report that a message which it had accepted did not arrive. */
+export function createLateFailures(parts: Parts) {
+  const held = parts.jobs.queue<{ failure: LateFailure; holds: number }>('wechat-failures');
 
   async function record(tx: Db, failure: LateFailure, holds = 0) {
-    const [failed] = await failDelivery(tx, failure.providerMessageId, failure.reason, currentDate(clock));
     const wait = HOLDS[holds];
-    if (failed) await announceChange(tx, [failed.userId], 'deliveries');
-    else if (wait) await held.add(tx, [{ data: { failure, holds: holds + 1 }, startAfter: dateIn(clock, wait) }]);
+    if ((await overturn(parts, tx, failure)) || !wait) return;
+    await held.add(tx, [{ data: { failure, holds: holds + 1 }, startAfter: dateIn(parts.clock, wait) }]);
   }
 
-  held.work(({ failure, holds }) => db.transaction().execute((tx) => record(tx, failure, holds)));
+  held.work(({ failure, holds }) => parts.db.transaction().execute((tx) => record(tx, failure, holds)), {
+    batchSize: 20,
+    burstWhenBatchFull: true,
+  });
   return record;
 }
 
@@ -38,7 +55,7 @@ export async function countLateFailures(db: Db, deliveryId: string) {
     .selectFrom('deliveryAttempts')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('deliveryId', '=', deliveryId)
-    .where('error', 'in', Object.values(lateFailures))
+    .where('error', 'in', [lateFailures.blocked.reason, lateFailures.system.reason])
     .executeTakeFirstOrThrow();
   return count;
 }

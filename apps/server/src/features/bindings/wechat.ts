@@ -5,6 +5,7 @@ import type { Core } from '../../core.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { readText } from '../../http/body.ts';
+import type { Parts } from '../../parts.ts';
 import { handleOnce, refusedCallback, requireFirstContent, requireFresh } from './callbacks.ts';
 import { applyContact, newBindingCode } from './contacts.ts';
 import { askProvider, type Flow } from './flow.ts';
@@ -20,20 +21,20 @@ export const weChatFlow = (core: Core, wechat: WeChatApi): Flow => ({
   },
 });
 
-export function addWeChatCallbacks(api: Api, core: Core, wechat: WeChatApi | undefined) {
-  const recordLateFailure = wechat && createLateFailures(core);
+export function addWeChatCallbacks(api: Api, parts: Parts, wechat: WeChatApi | undefined) {
+  const recordLateFailure = wechat && createLateFailures(parts);
 
   function requireSigned(query: WeChatSigned) {
     if (!wechat) throw new ApiError('channel_unavailable');
     if (!isSignedByWeChat(wechat.account, query)) throw refusedCallback('its signature does not match WECHAT_OA_TOKEN');
-    requireFresh(core.clock, query.timestamp);
+    requireFresh(parts.clock, query.timestamp);
     return wechat.account;
   }
 
   api.on(checkWeChatCallback, async ({ query }) => {
     requireSigned(query);
     // Otherwise the address of this check would admit an event.
-    await requireFirstContent(core, query.signature, `check:${query.echostr}`);
+    await requireFirstContent(parts, query.signature, `check:${query.echostr}`);
     return query.echostr;
   });
 
@@ -41,13 +42,13 @@ export function addWeChatCallbacks(api: Api, core: Core, wechat: WeChatApi | und
     const account = requireSigned(query);
     const xml = await openCallback(account, query, readText(request));
     if (xml === undefined) throw refusedCallback('it is not encrypted with WECHAT_OA_AES_KEY');
-    if (!account.aesKey) await requireFirstContent(core, query.signature, `event:${xml}`);
+    if (!account.aesKey) await requireFirstContent(parts, query.signature, `event:${xml}`);
 
     const event = await readEvent(xml);
     if (!event) throw refusedCallback('it holds no readable event; in safe mode, set WECHAT_OA_AES_KEY');
     if (event.kind !== 'no_news') {
-      await handleOnce(core, `wechat:${xml}`, async (db) =>
-        event.kind === 'contact' ? applyContact({ ...core, db }, 'wechat', event) : recordLateFailure?.(db, event),
+      await handleOnce(parts, `wechat:${xml}`, async (db) =>
+        event.kind === 'contact' ? applyContact({ ...parts, db }, 'wechat', event) : recordLateFailure?.(db, event),
       );
     }
     return 'success' as const;

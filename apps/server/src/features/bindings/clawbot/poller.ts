@@ -1,7 +1,7 @@
 import type { Selectable } from 'kysely';
-import { v7 as newId } from 'uuid';
 import type { Core } from '../../../core.ts';
 import { withUserLock, type Db } from '../../../db/database.ts';
+import { newId } from '../../../db/ids.ts';
 import type { Tables } from '../../../db/tables.ts';
 import { HOUR, SECOND, type Clock } from '../../../outside/clock.ts';
 import { retry, type Failure } from '../../../outside/outcome.ts';

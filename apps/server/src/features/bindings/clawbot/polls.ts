@@ -1,5 +1,5 @@
-import { v7 as newId } from 'uuid';
 import type { Db } from '../../../db/database.ts';
+import { newId } from '../../../db/ids.ts';
 import { currentDate, dateIn, SECOND, type Clock } from '../../../outside/clock.ts';
 
 /** How long a process keeps its polls without a sign of life. */
