@@ -1,0 +1,59 @@
+import { Center } from '@mantine/core';
+import { createApi } from '@multipush/client/api/api';
+import { ApiProvider, createQueryClient } from '@multipush/client/api/context';
+import { useRouteQuery } from '@multipush/client/api/queries';
+import { InboxProvider } from '@multipush/client/inbox/context';
+import { getAccount } from '@multipush/contract/account';
+import { lazy, Suspense, useEffect, useState } from 'react';
+import { serverUrl, UserContext, useSession } from '../state/session.ts';
+import { Awaiting } from '../ui/QueryState.tsx';
+import { Shell } from './Shell.tsx';
+
+const SignInPage = lazy(async () => ({ default: (await import('../features/sign-in/SignInPage.tsx')).SignInPage }));
+
+export function Connected() {
+  const userId = useSession(({ user }) => user?.id);
+  // The key gives each account its own client and query cache.
+  return <AsUser key={userId} userId={userId} />;
+}
+
+function clientsOf(userId: string | undefined) {
+  // A refusal that arrives late must not end the sign-in that followed it.
+  const onSignedOut = () => useSession.setState(({ user }) => ({ user: user?.id === userId ? null : user }));
+  return { api: createApi({ serverUrl, onSignedOut }), queryClient: createQueryClient() };
+}
+
+function AsUser({ userId }: { userId: string | undefined }) {
+  const [clients] = useState(() => clientsOf(userId));
+  return (
+    <ApiProvider {...clients}>
+      <Suspense>
+        <Gate />
+      </Suspense>
+    </ApiProvider>
+  );
+}
+
+function Gate() {
+  const { user } = useSession();
+  const account = useRouteQuery('account', getAccount, {});
+
+  useEffect(() => {
+    if (account.data) useSession.setState({ user: account.data });
+  }, [account.data]);
+
+  if (user === null) return <SignInPage />;
+  if (user === undefined)
+    return (
+      <Center component="main" mih="100dvh">
+        <Awaiting query={account} />
+      </Center>
+    );
+  return (
+    <UserContext value={user}>
+      <InboxProvider userId={user.id}>
+        <Shell />
+      </InboxProvider>
+    </UserContext>
+  );
+}

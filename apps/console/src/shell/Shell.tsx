@@ -1,0 +1,47 @@
+import { Burger, Drawer, Progress } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useOnline } from '@multipush/client/api/use-online';
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { WifiOff } from 'lucide-react';
+import { Outlet, useNavigation } from 'react-router';
+import { Banner } from '../ui/Banner.tsx';
+import { Logo } from '../ui/Logo.tsx';
+import { Rail } from './Rail.tsx';
+import classes from './Shell.module.css';
+import { useShellWords } from './words.ts';
+
+export function Shell() {
+  const t = useShellWords();
+  const common = useCommonWords();
+  const isOnline = useOnline();
+  const isLoadingPage = useNavigation().state === 'loading';
+  const [isMenuOpen, menu] = useDisclosure();
+  return (
+    <div className={classes.shell}>
+      <header className={classes.side}>
+        <Logo />
+        <Rail />
+      </header>
+      <header className={classes.top}>
+        <Burger size="sm" p="md" w={44} h={44} aria-label={t('menu')} onClick={menu.open} />
+        <Logo />
+      </header>
+      <Drawer
+        opened={isMenuOpen}
+        onClose={menu.close}
+        size={260}
+        title={<Logo />}
+        closeButtonProps={{ 'aria-label': common('close') }}
+      >
+        <Rail onNavigate={menu.close} />
+      </Drawer>
+      <main className={classes.main}>
+        {isLoadingPage && (
+          <Progress className={classes.progress} value={100} size={2} animated aria-label={common('loading')} />
+        )}
+        {!isOnline && <Banner flush icon={WifiOff} text={common('offline')} />}
+        <Outlet />
+      </main>
+    </div>
+  );
+}

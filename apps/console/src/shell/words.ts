@@ -1,0 +1,43 @@
+import { defineWords } from '@multipush/client/i18n/words';
+
+/** A page's path is the key of its name. */
+export const useShellWords = defineWords('console-shell', {
+  en: {
+    menu: 'Menu',
+    inbox: 'Inbox',
+    alerts: 'Alerts',
+    heartbeats: 'Heartbeats',
+    sendGroup: 'Send',
+    stats: 'Send Stats',
+    log: 'Send Log',
+    send: 'Test Send',
+    channels: 'Channels',
+    tokens: 'Token & Docs',
+    topicGroup: 'Topics',
+    discover: 'Discover',
+    topics: 'My Topics',
+    review: 'Review',
+    start: 'Get Started',
+    account: 'Account',
+    loadMore: 'Load more',
+  },
+  zh: {
+    menu: '菜单',
+    inbox: '收件箱',
+    alerts: '提醒设置',
+    heartbeats: '心跳监控',
+    sendGroup: '发送',
+    stats: '发送统计',
+    log: '发送记录',
+    send: '测试发送',
+    channels: '渠道',
+    tokens: '令牌与文档',
+    topicGroup: '主题',
+    discover: '发现',
+    topics: '我的主题',
+    review: '审核',
+    start: '快速上手',
+    account: '账号',
+    loadMore: '加载更多',
+  },
+});

@@ -1,0 +1,25 @@
+import { useColorScheme } from '@mantine/hooks';
+import type { Scheme } from '@multipush/client/theme';
+import type { Language } from '@multipush/contract/text';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+interface Settings {
+  theme: Scheme | 'system';
+  language: Language | 'system';
+  consentAt?: string;
+}
+
+export const useSettings = create(
+  persist((): Settings => ({ theme: 'system', language: 'system' }), { name: 'multipush.console' }),
+);
+
+export const changeSettings = (change: Partial<Settings>) => void useSettings.setState(change);
+
+addEventListener('storage', () => void useSettings.persist.rehydrate());
+
+export function useScheme() {
+  const chosen = useSettings(({ theme }) => theme);
+  const ofSystem = useColorScheme(undefined, { getInitialValueInEffect: false });
+  return chosen === 'system' ? ofSystem : chosen;
+}

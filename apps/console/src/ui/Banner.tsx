@@ -1,0 +1,36 @@
+import { Group, Text } from '@mantine/core';
+import type { Tone } from '@multipush/client/theme';
+import { CircleAlert, CircleCheck, Info, type LucideIcon, TriangleAlert } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+const icons = { neutral: Info, accent: Info, success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+
+interface Props {
+  /** Without one there is no banner. */
+  text: string | null | undefined;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: ReactNode;
+  flush?: boolean;
+}
+
+export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], action, flush }: Props) {
+  if (!text) return null;
+  return (
+    <Group
+      role={tone === 'danger' ? 'alert' : 'status'}
+      wrap="nowrap"
+      px={flush ? 'lg' : 'md'}
+      py="sm"
+      c={tone}
+      bg={`var(--${tone}Tint)`}
+      bdrs={flush ? 0 : 'md'}
+    >
+      <Icon size={16} />
+      <Text size="sm" flex={1}>
+        {text}
+      </Text>
+      {action}
+    </Group>
+  );
+}

@@ -1,0 +1,13 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import copy from 'copy-to-clipboard';
+import { Copy } from 'lucide-react';
+import { IconButton } from './IconButton.tsx';
+import { toast } from './toast.tsx';
+
+/** Works on a plain HTTP address too, where browsers withhold their clipboard API. */
+export function CopyButton({ text, label }: { text: string | undefined; label?: string }) {
+  const common = useCommonWords();
+  const onClick = async () =>
+    (await copy(text ?? '')) ? toast(common('copied')) : toast(common('copyFailed'), 'danger');
+  return <IconButton icon={Copy} label={label ?? common('copy')} disabled={text === undefined} onClick={onClick} />;
+}

@@ -1,0 +1,62 @@
+.bar {
+  display: flex;
+  flex: none;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+  min-height: 56px;
+  padding: 8px 16px;
+  border-bottom: var(--hairline);
+  background: var(--surface);
+}
+.content {
+  position: relative;
+  flex: 1;
+  padding: clamp(16px, 3cqw, 24px);
+  overflow-y: auto;
+  &[data-surface] {
+    background: var(--surface);
+  }
+}
+.split {
+  display: flex;
+  flex: 1;
+  min-height: 0;
+}
+.list,
+.detail {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+}
+.list {
+  background: var(--surface);
+}
+.filters {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+  padding: 12px 16px;
+  border-bottom: var(--hairline);
+}
+.rows {
+  position: relative;
+  flex: 1;
+  overflow-y: auto;
+}
+@container (width >= 760px) {
+  .list {
+    flex: 0 0 clamp(320px, 36%, 440px);
+    border-inline-end: var(--hairline);
+  }
+  .back {
+    display: none;
+  }
+}
+@container (width < 760px) {
+  .split[data-open='true'] > .list,
+  .split[data-open='false'] > .detail {
+    display: none;
+  }
+}

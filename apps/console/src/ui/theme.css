@@ -1,0 +1,56 @@
+body {
+  background: var(--ground);
+  overflow-wrap: anywhere;
+}
+time,
+.mantine-Badge-root {
+  font-variant-numeric: tabular-nums;
+}
+time {
+  flex: none;
+  white-space: nowrap;
+}
+.lucide {
+  flex: none;
+}
+a:focus-visible,
+[tabindex='0']:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+.mantine-Badge-root {
+  max-width: 100%;
+  padding-inline: 6px;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+  cursor: inherit;
+}
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-weight: 600;
+}
+.mantine-InputWrapper-description,
+.mantine-InputWrapper-error {
+  margin-top: 4px;
+  font-size: var(--mantine-font-size-xs);
+  line-height: var(--mantine-line-height-xs);
+}
+.mantine-Button-section[data-position='left'] {
+  margin-inline-end: 6px;
+}
+.mantine-Modal-title {
+  font-size: var(--mantine-font-size-lg);
+  font-weight: 600;
+  line-height: var(--mantine-line-height-lg);
+}
+.mantine-Overlay-root {
+  background: var(--scrim);
+}
+.mantine-Tabs-tab {
+  padding: 10px 12px;
+  &[data-active] {
+    color: var(--accent);
+  }
+}
