@@ -1,0 +1,71 @@
+import { Address, Code, type Proof, requestAccountCode } from '@multipush/contract/account';
+import type { RequestOf } from '@multipush/contract/route';
+import { useState } from 'react';
+import { z } from 'zod';
+import { ApiError } from '../api/api-error.ts';
+import { useRouteMutation } from '../api/queries.ts';
+import { useCountdown } from '../forms/use-countdown.ts';
+import { useSchemaForm } from '../forms/use-schema-form.ts';
+import { useErrorText } from '../i18n/errors.ts';
+import { useServerInfo } from '../server/use-server-info.ts';
+import { useSignInWords } from '../sign-in/words.ts';
+
+export type AddressKind = 'email' | 'phone';
+
+export interface CodeProofOptions {
+  purpose: RequestOf<typeof requestAccountCode>['body']['purpose'];
+  kind: AddressKind;
+  /** Without one, the form's `address` field asks for it. */
+  address?: string;
+  /** Its failure is shown on the form. */
+  onProof: (proof: Proof) => Promise<unknown>;
+}
+
+const Entry = z.object({ address: Address.trim().min(1), code: Code });
+
+/** Has a signed-in user show, by a code, that an address is theirs. */
+export function useCodeProof({ purpose, kind, address = '', onProof }: CodeProofOptions) {
+  const t = useSignInWords();
+  const errorText = useErrorText();
+  const form = useSchemaForm(Entry, { defaultValues: { address, code: '' } });
+  const { secondsLeft, start: holdResend } = useCountdown();
+  const [isAwaitingCode, setAwaitingCode] = useState(false);
+  const canSendCodes = useServerInfo().data?.signInMethods.includes(kind) ?? true;
+
+  function awaitCode(seconds = 0) {
+    holdResend(seconds);
+    setAwaitingCode(true);
+  }
+
+  const request = useRouteMutation(requestAccountCode, {
+    onSuccess: ({ resendIn }) => awaitCode(resendIn),
+    onError(error) {
+      const refusal = error instanceof ApiError ? error : undefined;
+      if (refusal?.code === 'code_too_soon') awaitCode(refusal.retryAfter);
+      else form.setError(refusal?.field && !address ? 'address' : 'root', { message: errorText(error) });
+    },
+  });
+  const sentTo = request.isSuccess && request.variables.body.address;
+
+  return {
+    form,
+    canSendCodes,
+    hasCodeField: isAwaitingCode || !canSendCodes,
+    codeHint: sentTo ? t('codeSent', { address: sentTo }) : t(canSendCodes ? 'operatorCode' : 'noCodes'),
+    sendLabel: secondsLeft > 0 ? t('resendIn', { seconds: secondsLeft }) : t(isAwaitingCode ? 'resend' : 'sendCode'),
+    isSending: request.isPending,
+    mustWait: secondsLeft > 0,
+    showCodeField: () => awaitCode(),
+    sendCode: async () => {
+      form.clearErrors();
+      if (!(await form.trigger('address'))) return;
+      request.mutate({ body: { purpose, address: form.getValues('address').trim() } });
+    },
+    onAddressChange: () => {
+      holdResend(0);
+      request.reset();
+      form.clearErrors();
+    },
+    submit: form.submit((entry) => onProof({ method: 'code', ...entry }), { method_taken: 'address' }),
+  };
+}
