@@ -53,7 +53,7 @@ test('params past the twentieth move to the body', async ({ user, post }) => {
   expect([Object.keys(params).length, text]).toEqual([20, 'label20: <20>\nlabel21: <21>']);
 });
 
-test('whatever a tool gives, the result is a request that the contract takes unchanged', () => {
+test('whatever a tool gives, the result is a request that the contract takes unchanged', async () => {
   const text = fc
     .tuple(fc.string({ unit: 'binary' }), fc.string({ unit: 'binary-ascii' }), fc.constantFrom(1, 1, 20, 200, 6000))
     .map(([wide, ascii, times]) => (wide + ascii).repeat(times));
@@ -69,7 +69,7 @@ test('whatever a tool gives, the result is a request that the contract takes unc
     const request = fit(given);
     expect(SendRequest.parse(request)).toEqual(request);
   });
-  fc.assert(isValid, { seed: 6, numRuns: 60 });
+  await fc.assert(isValid, { seed: 6, numRuns: 100 });
 });
 
 test("past the token's rate a tool's sends are kept without ringing, up to ten times that rate", async () => {
@@ -103,6 +103,14 @@ test('a request past the stated size is refused, with that size', async ({ user,
     code: 41301,
     http: 413,
     error: `a request may be at most ${DIALECT_REQUEST_BYTES} bytes`,
+  });
+});
+
+test('JSON with too many values is refused, with the limit', async ({ user, post }) => {
+  const alerts = Array.from({ length: 150_000 }, () => ({}));
+  expect(await post(`/hooks/alertmanager/${user.token}`, { alerts })).toMatchObject({
+    status: 413,
+    body: { message: 'JSON may have at most 150000 values' },
   });
 });
 

@@ -30,7 +30,7 @@ async function startAlertmanager(receiver) {
 
   return {
     metrics: async () => (await fetch(`http://${address}/metrics`)).text(),
-    async report(...alerts) {
+    report: async (...alerts) => {
       const post = { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(alerts) };
       expect((await fetch(`http://${address}/api/v2/alerts`, post)).ok).toBe(true);
     },

@@ -39,6 +39,7 @@ const LEVELS: Record<Priority, string[]> = {
 
 /** What ntfy would answer. Our messages do not expire then, but acme.sh looks for the field. */
 const CACHE_SECONDS = (12 * HOUR) / SECOND;
+const MAX_TAGS = 1000;
 const MAX_EMOJI = 5;
 
 const priorityOf = (level = '') => Priority.options.find((ours) => LEVELS[ours].includes(level.trim().toLowerCase()));
@@ -86,9 +87,9 @@ function readCredential(request: FastifyRequest) {
 
 /** Actions come as JSON, or as in `view, Open, https://example.com; http, "Yes, restart", url=https://…`. */
 function readActions(actions = '') {
-  const given = jsonOrText(actions);
+  const given = jsonOrText(actions.slice(0, limits.content));
   if (typeof given !== 'string') return NtfyActions.parse(given) ?? [];
-  return (given.slice(0, limits.content).match(/(?:"[^"]*"|[^;])+/g) ?? []).map((written) => {
+  return (given.match(/(?:"[^"]*"|[^;])+/g) ?? []).map((written) => {
     const parts = (written.match(/(?:"[^"]*"|[^,])+/g) ?? []).map((part) => part.trim());
     const [action, label, url] = ['action', 'label', 'url'].map((name, position) => {
       const value = parts.find((part) => part.startsWith(`${name}=`))?.slice(name.length + 1) ?? parts[position];
@@ -125,7 +126,7 @@ export const ntfy = ({ clock }: Core): Dialect => ({
     const token = readCredential(request) ?? topic;
     const isMarkdown = /^(1|yes|true)$/i.test(options.markdown ?? '') || request.mediaType === 'text/markdown';
     const body: Source = { content, contentType: isMarkdown ? 'markdown' : 'text' };
-    const tags = options.tags?.split(',').map((tag) => tag.trim());
+    const tags = options.tags?.split(',', MAX_TAGS).map((tag) => tag.trim());
     const actions = readActions(options.actions);
     const views = actions.filter(({ action }) => action === 'view');
     const url = click ?? views[0]?.url;

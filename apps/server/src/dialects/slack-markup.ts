@@ -1,4 +1,5 @@
 import { escapeHtml } from '@multipush/render';
+import { shorten } from './shared/fit.ts';
 import { link, plain } from './shared/html.ts';
 
 const MARKUP = new RegExp(
@@ -34,7 +35,8 @@ function writeMarkup({ 0: written, groups = {} }: RegExpExecArray) {
 }
 
 /** Slack's markup only looks like Markdown: `*bold*`, `_italic_`, `~struck~`, `<https://example.com|label>`. */
-export function mrkdwnToHtml(text = ''): string {
+export function mrkdwnToHtml(written = ''): string {
+  const text = shorten(written, 'text');
   let html = '';
   let done = 0;
   for (const match of text.matchAll(MARKUP)) {

@@ -3,9 +3,12 @@ import { ApiError } from '../http/api-error.ts';
 import { isRecord } from '../http/decode.ts';
 import type { Dialect } from './shared/dialect.ts';
 import { loadEmoji } from './shared/emoji.ts';
-import { bold, inRow, link, plain } from './shared/html.ts';
+import { asLines, bold, inRow, link, plain } from './shared/html.ts';
 import { readPayload } from './shared/read.ts';
 import { mrkdwnToHtml, unescapeSlack } from './slack-markup.ts';
+
+/** Slack itself stops at 100 attachments and 50 blocks. */
+const MAX_VALUES = 20_000;
 
 const WORDS: Partial<Record<string, string>> = { invalid_json: 'invalid_payload', empty_message: 'no_text' };
 
@@ -14,8 +17,6 @@ const EMOJI_NAME = /<(a|code|pre)\b[^<]*<\/\1>|(?<!\w):([\w+-]{1,40}):/g;
 
 const wordsOf = (text: SlackElement['text']): string =>
   typeof text === 'object' ? wordsOf(text.text) : unescapeSlack(text ?? '');
-
-const asLines = (lines: string[]) => lines.filter(Boolean).join('<br>');
 
 function writeElement(element: SlackElement | undefined): string {
   if (!element) return '';
@@ -56,7 +57,7 @@ export const slack = (): Dialect => ({
   routes: slackRoutes,
 
   async answer(request, send) {
-    const payload = await readPayload(request);
+    const payload = await readPayload(request, MAX_VALUES);
     if (!isRecord(payload)) throw new ApiError('invalid_json');
     const { text, mrkdwn, blocks = [], attachments = [] } = SlackMessage.parse(payload);
 

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 /** The most that any dialect or hook takes in one request. */
 export const DIALECT_REQUEST_BYTES = 4 * 1024 * 1024;
+/** Enough for that many bytes of real alerts, while a million empty ones would stall the server. */
+export const DIALECT_JSON_VALUES = 150_000;
 
 const isObject = (value: unknown) => typeof value === 'object' && value !== null && !Array.isArray(value);
 

@@ -3,6 +3,7 @@ import type { Priority } from '@multipush/contract/message';
 import type { Describe } from '../shared/dialect.ts';
 import { bold, fact, inRow, link, list, paragraph, plain } from '../shared/html.ts';
 import { describeJson } from './json.ts';
+import { NO_ALARM } from './no-alarm.ts';
 
 type Labels = Alert['labels'];
 
@@ -109,8 +110,7 @@ export const describeAlertGroup: Describe = (payload) => {
     contentType: 'html',
     url: links.find((url) => url?.startsWith('http')),
     params: Object.fromEntries(shown(group.commonLabels)),
-    // Good news must not wake anyone, whatever the token's default.
-    priority: firing.length > 0 ? priorityOf(firing) : 'normal',
+    ...(firing.length > 0 ? { priority: priorityOf(firing) } : NO_ALARM),
     key: `alerts:${group.groupKey ?? subject}`,
     members: firing.map(({ fingerprint, labels = {} }) => fingerprint ?? JSON.stringify(labels)),
   };

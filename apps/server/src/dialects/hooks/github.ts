@@ -5,6 +5,7 @@ import type { Incoming } from '../shared/fit.ts';
 import { link, list, paragraph, plain } from '../shared/html.ts';
 import { readHeader } from '../shared/read.ts';
 import { describeJson, listFields } from './json.ts';
+import { NO_ALARM } from './no-alarm.ts';
 
 type Story = Omit<Incoming, 'contentType'>;
 
@@ -80,9 +81,9 @@ const build: Teller = ({ name, action, ...event }) => {
     title: `${run.name ?? 'Workflow'} ${inWords(conclusion ?? action)}${branch ? ` on ${branch}` : ''}`,
     content: paragraph(plain(run.display_title)),
     url: run.html_url,
-    // A run reports each of its stages. They share a row, and only its end rings.
+    // A run reports each of its stages. They share a row, and only its end or a wait for approval rings.
     key: id && `${name}:${id}`,
-    priority: conclusion || action === 'waiting' ? undefined : 'low',
+    ...(!conclusion && action !== 'waiting' && { ...NO_ALARM, priority: 'low' }),
   };
 };
 

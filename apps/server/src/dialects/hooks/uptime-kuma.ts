@@ -3,6 +3,7 @@ import { readQuery } from '../../http/body.ts';
 import type { Describe } from '../shared/dialect.ts';
 import { jsonOrText } from '../shared/read.ts';
 import { describeJson } from './json.ts';
+import { NO_ALARM } from './no-alarm.ts';
 
 /** By the heartbeat's `status`. */
 const STATES = ['Down', 'Up', 'Pending', 'Maintenance'];
@@ -29,7 +30,7 @@ export const describeKumaNotice: Describe = (body, request) => {
       time: localDateTime ? `${localDateTime} ${timezone}` : time && `${time} UTC`,
       ping: ping && `${ping} ms`,
     },
-    priority: state === 'Down' ? undefined : 'normal',
+    ...(state !== 'Down' && NO_ALARM),
     key: `uptime-kuma:${monitorID}`,
     members: state === 'Down' ? [monitorID] : [],
   };

@@ -7,8 +7,7 @@ import { fingerprint } from '../../vault.ts';
 import { paragraph, plain } from './html.ts';
 
 /** A message as another tool gave it, held to none of our limits. */
-export interface Incoming extends Pick<SendRequest, 'title' | 'content' | 'url' | 'priority' | 'channels' | 'key'> {
-  contentType: ContentType;
+export interface Incoming extends Omit<SendRequest, 'params'> {
   params?: Record<string, string | undefined>;
 }
 
@@ -25,7 +24,7 @@ const asParagraph: Record<ContentType, (text: string) => string> = {
 
 const clipTo = (text: string, max: number) => clip(text, { max, unit: 'characters' });
 
-function shorten(content: string, contentType: ContentType) {
+export function shorten(content: string, contentType: ContentType) {
   if (fitsIn(content, limits.content)) return content;
   const start = clipTo(content, KEPT_AT_START);
   const end = content.slice(-KEPT_AT_END);

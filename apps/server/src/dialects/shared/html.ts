@@ -17,7 +17,8 @@ export const plain = (text = '') =>
 const within = (tag: string) => (html: string) => html && `<${tag}>${html}</${tag}>`;
 
 export const bold = within('b');
-export const paragraph = (...lines: string[]) => within('p')(lines.filter(Boolean).join('<br>'));
+export const asLines = (lines: string[]) => lines.filter(Boolean).join('<br>');
+export const paragraph = (...lines: string[]) => within('p')(asLines(lines));
 export const list = (items: string[]) => within('ul')(items.map(within('li')).join(''));
 export const inRow = (items: string[]) => items.filter(Boolean).join(' · ');
 export const fact = (name: string, value?: string) => (value ? plain(`${name}: ${value}`) : '');

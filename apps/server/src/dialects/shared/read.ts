@@ -1,12 +1,25 @@
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import { DIALECT_JSON_VALUES } from '@multipush/contract/dialects/lenient';
+import { ApiError } from '../../http/api-error.ts';
 import { readBody, readQuery } from '../../http/body.ts';
 import { decodeUrlPart, isRecord, parseJson } from '../../http/decode.ts';
+
+function withinLimit(json: unknown, maxValues = DIALECT_JSON_VALUES) {
+  let count = 0;
+  function visit(value: unknown) {
+    if (++count > maxValues)
+      throw new ApiError('request_too_large', { message: `JSON may have at most ${maxValues} values` });
+    if (typeof value === 'object' && value !== null) Object.values(value).forEach(visit);
+  }
+  visit(json);
+  return json;
+}
 
 /** For a field that may or may not hold JSON, such as "[ERROR] timeout". */
 export function jsonOrText(text: string) {
   try {
-    return /^\s*[[{]/.test(text) ? parseJson(text) : text;
+    return /^\s*[[{]/.test(text) ? withinLimit(parseJson(text)) : text;
   } catch {
     return text;
   }
@@ -27,8 +40,7 @@ export function readPathAsForm({ url, routeOptions }: FastifyRequest) {
 
 export const readHeader = ({ headers }: FastifyRequest, name: string) => headers[name]?.toString() || undefined;
 
-/** A webhook's JSON, however it is labelled or wrapped in a form. */
-export async function readPayload(request: FastifyRequest): Promise<unknown> {
+async function unwrapBody(request: FastifyRequest): Promise<unknown> {
   const body = await readBody(request);
   if (body.kind === 'json') return body.value;
   if (body.kind === 'text') return jsonOrText(body.text);
@@ -37,6 +49,10 @@ export async function readPayload(request: FastifyRequest): Promise<unknown> {
   if (typeof wrapped === 'string' && Object.keys(others).length === 0) return jsonOrText(wrapped);
   return body.fields;
 }
+
+/** A webhook's JSON, however it is labelled or wrapped in a form. */
+export const readPayload = async (request: FastifyRequest, maxValues?: number) =>
+  withinLimit(await unwrapBody(request), maxValues);
 
 /** Picks a schema's fields from several sources, under names in any case. A later source wins. */
 export function pickFields<Schema extends z.ZodObject>(schema: Schema, ...sources: object[]) {

@@ -1,0 +1,7 @@
+import type { Incoming } from '../shared/fit.ts';
+
+/** A recovery or a progress report must not wake anyone, whatever the token's defaults are for an alert. */
+export const NO_ALARM: Pick<Incoming, 'priority' | 'escalate'> = {
+  priority: 'normal',
+  escalate: { afterSeconds: 1, channels: [] },
+};
