@@ -77,7 +77,7 @@ describe("a WeChat template's fields", () => {
     ['keyword1=params.constructor', '-'],
   ])('%s gives %s', ([field, value]) => expect(fill(field)).toBe(value));
 
-  test('keep their rules whatever the text', () => {
+  test('keep their rules whatever the text', async () => {
     const rules = {
       thing1: /^[^\p{Cc}\p{Cs}\p{Extended_Pictographic}]{1,20}$/u,
       character_string2: /^[!-~]{1,32}$/,
@@ -92,7 +92,7 @@ describe("a WeChat template's fields", () => {
     const keepsRules = fc.property(texts, (title) => {
       for (const [name, rule] of Object.entries(rules)) expect(fill(`${name}=title`, { title })).toMatch(rule);
     });
-    fc.assert(keepsRules, { seed: 1, numRuns: 500 });
+    await fc.assert(keepsRules, { seed: 1, numRuns: 500 });
   });
 });
 

@@ -8,7 +8,7 @@ import { startWeChat } from '../../fakes/wechat.ts';
 import { worldWith } from '../../world/fixture.ts';
 import { bindByQr, newUserOf } from './binding.ts';
 
-async function setUp({ mode = undefined, settings = {}, isBound = true } = {}) {
+async function setUp({ mode = 'safe' as any, settings = {}, isBound = true } = {}) {
   const world = await worldWith({ fakes: { fake: (at) => startWeChat(at, mode) }, settings });
   const wechat = await newUserOf(world, 'wechat');
   if (isBound) await bindByQr(wechat, world.fake, 'reader');
