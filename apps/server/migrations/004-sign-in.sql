@@ -9,11 +9,6 @@ create table web_login_sessions (
 );
 create index on web_login_sessions (device_id) where device_id is not null;
 
-create table apple_nonces (
-  nonce text primary key,
-  expires_at timestamptz not null
-);
-
 -- Apple's refresh tokens that wait to be revoked. A job names only the id, so a key rotation finds every sealed value.
 create table apple_revocations (
   id uuid primary key,

@@ -80,7 +80,15 @@ export const codeRequestErrors = [
   'code_not_sent',
 ] as const;
 
-const proofErrors = ['wrong_code', 'sign_in_locked', 'proof_refused', 'provider_unreachable'] as const;
+const proofErrors = [
+  'invalid_address',
+  'too_many_codes',
+  'method_unavailable',
+  'wrong_code',
+  'sign_in_locked',
+  'proof_refused',
+  'provider_unreachable',
+] as const;
 
 export const requestAccountCode = route({
   method: 'POST',
@@ -89,7 +97,7 @@ export const requestAccountCode = route({
   summary: 'Request a code to add a sign-in method or to delete the account',
   body: z.object({ purpose: z.enum(['add_method', 'delete_account']), address: Address }),
   reply: CodeSent,
-  errors: codeRequestErrors,
+  errors: [...codeRequestErrors, 'method_not_found'],
 });
 
 export const addSignInMethod = route({
@@ -120,7 +128,7 @@ export const requestDeletion = route({
   description: 'Revokes every token and device at once, and purges everything after 7 days.',
   body: z.object({ proof: Proof }),
   reply: z.object({ purgeAt: Timestamp }),
-  errors: proofErrors,
+  errors: [...proofErrors, 'method_not_found'],
 });
 
 export const cancelDeletion = route({
@@ -129,5 +137,7 @@ export const cancelDeletion = route({
   access: 'user',
   whileDeleting: true,
   summary: 'Cancel the deletion',
+  description: 'The revoked tokens stay revoked, and the account gets a new first one.',
   reply: User,
+  errors: ['account_deleting'],
 });

@@ -1,11 +1,20 @@
-import type { SignInMethod } from '@multipush/contract/account';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
 import type { Settings } from '../../settings.ts';
 import { addWebLogin } from '../web-login/routes.ts';
+import { withProviders } from './parts.ts';
+import { schedulePurges } from './purge.ts';
+import { addAccountRoutes, addProviderSignIn } from './routes.ts';
 
-export const providerMethods = (_settings: Settings): SignInMethod[] => [];
+export function providerMethods({ account }: Settings) {
+  const appIds = { apple: account.APPLE_BUNDLE_ID, wechat: account.WECHAT_SIGN_IN_APP_ID };
+  return (['apple', 'wechat'] as const).filter((method) => appIds[method]);
+}
 
-export function addAccount(api: Api, parts: Parts) {
+export function addAccount(api: Api, shared: Parts) {
+  const parts = withProviders(shared);
+  addProviderSignIn(api, parts);
+  addAccountRoutes(api, parts);
   addWebLogin(api, parts);
+  schedulePurges(parts);
 }

@@ -9,6 +9,5 @@ export interface AccountTables {
     deviceId: string | null;
     expiresAt: Date;
   };
-  appleNonces: { nonce: string; expiresAt: Date };
   appleRevocations: { id: string; sealedToken: string; expiresAt: Date };
 }

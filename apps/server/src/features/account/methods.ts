@@ -1,0 +1,51 @@
+import type { SignInMethod } from '@multipush/contract/account';
+import { withUserLock, type Db } from '../../db/database.ts';
+import { ApiError, orFail } from '../../http/api-error.ts';
+import { announceChange } from '../../live/announce.ts';
+import { describeUser, findUserBy, type Identity } from '../sign-in/users.ts';
+import type { AccountParts } from './parts.ts';
+import type { ProvenIdentity } from './proofs.ts';
+
+export const isMethodOf = async (db: Db, userId: string, identity: Identity) =>
+  (await findUserBy(db, identity))?.id === userId;
+
+/** Each Apple sign-in brings a new token, and the one before it may have been revoked. */
+export async function keepSecret(db: Db, { kind, value, sealedSecret }: ProvenIdentity) {
+  if (!sealedSecret) return;
+  await db
+    .updateTable('signInMethods')
+    .set({ sealedSecret })
+    .where((eb) => eb.and({ kind, subject: value }))
+    .execute();
+}
+
+async function dropMethod({ revokeApple }: AccountParts, tx: Db, userId: string, kind: SignInMethod) {
+  if (kind === 'apple') await revokeApple(tx, userId);
+  await tx
+    .deleteFrom('signInMethods')
+    .where((eb) => eb.and({ userId, kind }))
+    .execute();
+  await announceChange(tx, [userId], 'account');
+}
+
+/** Replaces the user's method of the same kind. */
+export const addMethod = (parts: AccountParts, userId: string, identity: ProvenIdentity) =>
+  withUserLock(parts.db, userId, async (tx) => {
+    if (await isMethodOf(tx, userId, identity)) return keepSecret(tx, identity);
+    const { kind, value: subject, sealedSecret } = identity;
+    await dropMethod(parts, tx, userId, kind);
+    await tx
+      .insertInto('signInMethods')
+      .values({ userId, kind, subject, sealedSecret })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('kind')
+      .executeTakeFirstOrThrow(orFail('method_taken'));
+  });
+
+export const removeMethod = (parts: AccountParts, userId: string, kind: SignInMethod) =>
+  withUserLock(parts.db, userId, async (tx) => {
+    const { methods } = await describeUser(tx, userId);
+    if (!methods.includes(kind)) throw new ApiError('method_not_found');
+    if (methods.length === 1) throw new ApiError('last_method');
+    await dropMethod(parts, tx, userId, kind);
+  });

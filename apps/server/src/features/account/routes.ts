@@ -1,0 +1,61 @@
+import * as routes from '@multipush/contract/account';
+import { createAppleNonce, signInWithProvider } from '@multipush/contract/sign-in';
+import { ApiError } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import { requireAddress } from '../codes/address.ts';
+import { sendCode } from '../codes/codes.ts';
+import { admit, describeUser, preferencesOf } from '../sign-in/users.ts';
+import { issueNonce } from './apple-nonces.ts';
+import { cancelDeletion, startDeletion } from './deletion.ts';
+import { addMethod, isMethodOf, keepSecret, removeMethod } from './methods.ts';
+import type { AccountParts } from './parts.ts';
+import { checkProof, checkProviderProof } from './proofs.ts';
+
+export function addProviderSignIn(api: Api, parts: AccountParts) {
+  const { db, providers, sessions, settings } = parts;
+
+  api.on(createAppleNonce, () => {
+    if (!providers.apple) throw new ApiError('method_unavailable');
+    return { nonce: issueNonce(parts) };
+  });
+
+  api.on(signInWithProvider, async ({ body: { proof, ...arrival }, request }) => {
+    const identity = await checkProviderProof(parts, proof, request.ip);
+    // A list of invited addresses cannot name an Apple or WeChat identity.
+    const userId = await admit(parts, identity, arrival, settings.signIn.isOpen);
+    await keepSecret(db, identity);
+    return sessions.start(userId, arrival.device);
+  });
+}
+
+export function addAccountRoutes(api: Api, parts: AccountParts) {
+  const { db, settings } = parts;
+
+  api.on(routes.requestAccountCode, async ({ userId, body, request }) => {
+    const address = requireAddress(body.address, settings.signIn.PHONE_COUNTRY);
+    if (body.purpose === 'delete_account' && !(await isMethodOf(db, userId, address))) {
+      throw new ApiError('method_not_found', { field: 'address', message: 'this account has no such address' });
+    }
+    const { language } = await preferencesOf(db, userId);
+    return sendCode(parts, { address, use: body.purpose, userId, language, ip: request.ip });
+  });
+
+  api.on(routes.addSignInMethod, async ({ userId, body, request: { ip } }) => {
+    await addMethod(parts, userId, await checkProof(parts, body.proof, { userId, use: 'add_method', ip }));
+    return describeUser(db, userId);
+  });
+
+  api.on(routes.removeSignInMethod, async ({ userId, params }) => {
+    await removeMethod(parts, userId, params.method);
+    return describeUser(db, userId);
+  });
+
+  api.on(routes.requestDeletion, async ({ userId, body, request: { ip } }) =>
+    startDeletion(parts, userId, await checkProof(parts, body.proof, { userId, use: 'delete_account', ip })),
+  );
+
+  api.on(routes.cancelDeletion, async ({ userId }) => {
+    await cancelDeletion(parts, userId);
+    return describeUser(db, userId);
+  });
+}
