@@ -9,7 +9,8 @@ import { serverUrl, UserContext, useSession } from '../state/session.ts';
 import { Awaiting } from '../ui/QueryState.tsx';
 import { Shell } from './Shell.tsx';
 
-const SignInPage = lazy(async () => ({ default: (await import('../features/sign-in/SignInPage.tsx')).SignInPage }));
+const SignInPage = lazy(() => import('../features/sign-in/SignInPage.tsx'));
+const DeletionPendingPage = lazy(() => import('../features/account/DeletionPendingPage.tsx'));
 
 export function Connected() {
   const userId = useSession(({ user }) => user?.id);
@@ -49,6 +50,7 @@ function Gate() {
         <Awaiting query={account} />
       </Center>
     );
+  if (user.purgeAt) return <DeletionPendingPage purgeAt={user.purgeAt} />;
   return (
     <UserContext value={user}>
       <InboxProvider userId={user.id}>

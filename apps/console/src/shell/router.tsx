@@ -18,9 +18,17 @@ export const router = createHashRouter([
     HydrateFallback: () => null,
     children: [
       { index: true, Component: Home },
+      page('start', async () => (await import('../features/start/StartPage.tsx')).StartPage),
+      page('inbox/:id?', async () => (await import('../features/inbox/InboxPage.tsx')).InboxPage),
+      page('stats', async () => (await import('../features/sending/StatsPage.tsx')).StatsPage),
+      page('log/:id?', async () => (await import('../features/sending/LogPage.tsx')).LogPage),
+      page('send', async () => (await import('../features/sending/TestSendPage.tsx')).TestSendPage),
+      page('channels/:id?', async () => (await import('../features/channels/ChannelsPage.tsx')).ChannelsPage),
+      page('tokens/:id?', async () => (await import('../features/tokens/TokensPage.tsx')).TokensPage),
+      page('account', async () => (await import('../features/account/AccountPage.tsx')).AccountPage),
       page('alerts', async () => (await import('../features/alerting/AlertsPage.tsx')).AlertsPage),
       page('heartbeats/:id?', async () => (await import('../features/alerting/HeartbeatsPage.tsx')).HeartbeatsPage),
-      { path: '*', element: <Navigate to="/alerts" replace /> },
+      { path: '*', element: <Navigate to="/" replace /> },
     ],
   },
 ]);

@@ -20,7 +20,7 @@ interface Props {
 /** A list beside its detail, for a route that ends in `:id?`. A narrow window shows one of them at a time. */
 export function Split({ title, actions, filters, list, footer, children }: Props) {
   return (
-    <div className={classes.split} data-open={useParams().id !== undefined}>
+    <div className={classes.split} data-open={Boolean(useParams().id && children)}>
       <div className={classes.list}>
         <PageHeader title={title} actions={actions} />
         {filters && <div className={classes.filters}>{filters}</div>}

@@ -3,17 +3,17 @@ import type { Tone } from '@multipush/client/theme';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-export function ToneBadge({
-  tone = 'neutral',
-  icon: Icon,
-  children,
-}: {
+interface Props {
   tone?: Tone;
   icon?: LucideIcon;
+  /** For a name, which gives way to its neighbours in a tight row. */
+  mayShrink?: boolean;
   children: ReactNode;
-}) {
+}
+
+export function ToneBadge({ tone = 'neutral', icon: Icon, mayShrink, children }: Props) {
   return (
-    <Badge component="span" color={tone} leftSection={Icon && <Icon size={12} />}>
+    <Badge component="span" color={tone} flex={mayShrink ? undefined : 'none'} leftSection={Icon && <Icon size={12} />}>
       {children}
     </Badge>
   );

@@ -54,3 +54,15 @@ a:focus-visible,
     color: var(--accent);
   }
 }
+
+.mantine-Tabs-tab[data-variant='pills'] {
+  padding: 8px 10px;
+  font-weight: 500;
+  &[data-active] {
+    background: var(--accentTint);
+  }
+}
+.mantine-Chip-label[data-checked],
+.mantine-Chip-checkIcon {
+  color: var(--onAccent);
+}

@@ -71,6 +71,7 @@ export const theme = createTheme({
   respectReducedMotion: true,
   components: {
     Badge: { defaultProps: { variant: 'light', radius: 'sm' } },
+    Chip: { defaultProps: { radius: 'md' } },
     Group: { defaultProps: { gap: 'sm' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
     Modal: { defaultProps: { radius: 'lg', padding: 'lg', xOffset: 8, transitionProps: { duration: 0 } } },

@@ -10,7 +10,7 @@ import { PolicyDialog } from './PolicyDialog.tsx';
 import { QrSignIn } from './QrSignIn.tsx';
 import { useWords } from './words.ts';
 
-export function SignInPage() {
+export default function SignInPage() {
   const t = useWords();
   const signIn = useSignInWords();
   const localized = useLocalized();

@@ -1,0 +1,36 @@
+import { Button, Group } from '@mantine/core';
+import { useAccountWords } from '@multipush/client/account/words';
+import { privacyPolicy } from '@multipush/client/consent/policy';
+import { useLocalized } from '@multipush/client/i18n/words';
+import { useState } from 'react';
+import { Page } from '../../ui/Page.tsx';
+import { PolicyDialog } from '../sign-in/PolicyDialog.tsx';
+import { DeletionDialog } from './DeletionDialog.tsx';
+import { Devices } from './Devices.tsx';
+import { Methods } from './Methods.tsx';
+import { Profile } from './Profile.tsx';
+import { SignOutButton } from './SignOutButton.tsx';
+
+export function AccountPage() {
+  const t = useAccountWords();
+  const localized = useLocalized();
+  const [dialog, show] = useState<'policy' | 'deletion'>();
+  const close = () => show(undefined);
+  return (
+    <Page title={t('account')} actions={<SignOutButton />}>
+      <Profile />
+      <Methods />
+      <Devices />
+      <Group justify="space-between">
+        <Button variant="default" onClick={() => show('policy')}>
+          {localized(privacyPolicy.title)}
+        </Button>
+        <Button variant="light" color="danger" onClick={() => show('deletion')}>
+          {t('deleteAccount')}
+        </Button>
+      </Group>
+      {dialog === 'policy' && <PolicyDialog onClose={close} />}
+      {dialog === 'deletion' && <DeletionDialog onClose={close} />}
+    </Page>
+  );
+}

@@ -1,0 +1,75 @@
+import { Button } from '@mantine/core';
+import { useDevices, useRemoveDevice } from '@multipush/client/account/use-devices';
+import { useAccountWords } from '@multipush/client/account/words';
+import { useTimeText } from '@multipush/client/i18n/time';
+import type { Device } from '@multipush/contract/devices';
+import { BellOff, BellRing, Monitor, Smartphone } from 'lucide-react';
+import { confirm } from '../../ui/confirm.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { useOutcome } from '../../ui/toast.tsx';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
+
+export function Devices() {
+  const t = useAccountWords();
+  return (
+    <Section flush title={t('devices')} hint={t('devicesHint')}>
+      <QueryState query={useDevices()}>
+        {(devices) => devices.map((device) => <DeviceRow key={device.id} {...device} />)}
+      </QueryState>
+    </Section>
+  );
+}
+
+function DeviceRow({ id, name, platform, pushProvider, enabled, isCurrent, lastSeenAt }: Device) {
+  const t = useAccountWords();
+  const time = useTimeText();
+  const tell = useOutcome();
+  const removal = useRemoveDevice();
+
+  async function remove() {
+    const question = {
+      title: t('removeTitle', { name }),
+      message: t('removeHint'),
+      confirmLabel: t('remove'),
+      destructive: true,
+    };
+    if (await confirm(question)) tell(removal.mutateAsync({ params: { id } }), t('deviceRemoved'));
+  }
+
+  return (
+    <Row
+      leading={<IconTile icon={platform === 'web' ? Monitor : Smartphone} />}
+      title={name}
+      subtitle={isCurrent ? t('activeNow') : t('lastSeen', { when: time.relative(lastSeenAt) })}
+      trailing={
+        <>
+          {!enabled && (
+            <ToneBadge tone="warning" icon={BellOff}>
+              {t('pushLost')}
+            </ToneBadge>
+          )}
+          {enabled && pushProvider && (
+            <ToneBadge tone="success" icon={BellRing}>
+              {t('pushOn')}
+            </ToneBadge>
+          )}
+          {isCurrent ? (
+            <ToneBadge tone="accent">{t('thisDevice')}</ToneBadge>
+          ) : (
+            <Button
+              variant="default"
+              aria-label={t('removeDevice', { name })}
+              loading={removal.isPending}
+              onClick={remove}
+            >
+              {t('remove')}
+            </Button>
+          )}
+        </>
+      }
+    />
+  );
+}

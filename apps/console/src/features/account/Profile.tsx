@@ -1,0 +1,91 @@
+import { SegmentedControl, Button } from '@mantine/core';
+import { useUpdateAccount } from '@multipush/client/account/use-account';
+import { useAccountWords } from '@multipush/client/account/words';
+import { useTimeText } from '@multipush/client/i18n/time';
+import { languageNames, languageOf } from '@multipush/client/i18n/words';
+import { Language } from '@multipush/contract/text';
+import { CircleUser, ShieldCheck } from 'lucide-react';
+import { useUser } from '../../state/session.ts';
+import { changeSettings, useSettings } from '../../state/settings.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { useOutcome } from '../../ui/toast.tsx';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+const LANGUAGES = ['system', ...Language.options] as const;
+
+export function Profile() {
+  const t = useAccountWords();
+  const time = useTimeText();
+  const tell = useOutcome();
+  const user = useUser();
+  const { theme, language } = useSettings();
+  const [languageSave, zoneSave] = [useUpdateAccount(), useUpdateAccount()];
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+  function chooseLanguage(chosen: typeof language) {
+    changeSettings({ language: chosen });
+    languageSave.mutate({ body: { language: chosen === 'system' ? languageOf(navigator.languages) : chosen } });
+  }
+
+  return (
+    <Section flush>
+      <Row
+        leading={<IconTile icon={CircleUser} />}
+        title={
+          user.email ?? user.phone ?? t('signedInWith', { method: user.methods.map((method) => t(method)).join(' · ') })
+        }
+        subtitle={t('since', { date: time.date(user.createdAt) })}
+        trailing={
+          user.isReviewer && (
+            <ToneBadge tone="accent" icon={ShieldCheck}>
+              {t('reviewer')}
+            </ToneBadge>
+          )
+        }
+      />
+      <Row
+        title={t('darkMode')}
+        trailing={
+          <SegmentedControl
+            aria-label={t('darkMode')}
+            data={THEMES.map((value) => ({ value, label: t(value) }))}
+            value={theme}
+            onChange={(chosen) => changeSettings({ theme: chosen })}
+          />
+        }
+      />
+      <Row
+        title={t('language')}
+        trailing={
+          <SegmentedControl
+            aria-label={t('language')}
+            data={LANGUAGES.map((value) => ({ value, label: value === 'system' ? t(value) : languageNames[value] }))}
+            value={language}
+            onChange={chooseLanguage}
+          />
+        }
+      >
+        {languageSave.isError && <Banner text={t('languageNotSaved')} />}
+      </Row>
+      <Row
+        title={t('timeZone')}
+        subtitle={user.timeZone}
+        trailing={
+          timeZone !== user.timeZone && (
+            <Button
+              variant="default"
+              loading={zoneSave.isPending}
+              onClick={() => tell(zoneSave.mutateAsync({ body: { timeZone } }))}
+            >
+              {t('useTimeZone', { timeZone })}
+            </Button>
+          )
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,15 @@
+import { useChannelState } from '@multipush/client/channels/channel-state';
+import type { ChannelInfo } from '@multipush/contract/channels';
+import { CircleCheck, CircleDashed, CircleMinus, TriangleAlert } from 'lucide-react';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
+
+const icons = { ready: CircleCheck, needsAction: TriangleAlert, not_set: CircleDashed, unavailable: CircleMinus };
+
+export function ChannelBadge({ channel }: { channel: ChannelInfo }) {
+  const { state, tone, label } = useChannelState(channel);
+  return (
+    <ToneBadge tone={tone} icon={icons[state]}>
+      {label}
+    </ToneBadge>
+  );
+}

@@ -1,0 +1,92 @@
+import { Button, Group, Stack } from '@mantine/core';
+import { type InstanceEditor, useInstanceForm } from '@multipush/client/channels/use-instance-form';
+import { useChannelWords } from '@multipush/client/channels/words';
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { useLocalized } from '@multipush/client/i18n/words';
+import type { ChannelInfo } from '@multipush/contract/channels';
+import type { Instance } from '@multipush/contract/instances';
+import { Banner } from '../../ui/Banner.tsx';
+import { CopyButton } from '../../ui/CopyButton.tsx';
+import { SelectField, SwitchField, TextField } from '../../ui/fields.tsx';
+import { FormDialog } from '../../ui/FormDialog.tsx';
+import { verbatim } from '../../ui/inputKinds.ts';
+import { toast } from '../../ui/toast.tsx';
+
+interface Props {
+  channel: ChannelInfo;
+  instance?: Instance;
+  onClose: () => void;
+}
+
+export function InstanceDialog({ channel, instance, onClose }: Props) {
+  const t = useChannelWords();
+  const common = useCommonWords();
+  const localized = useLocalized();
+  const editor = useInstanceForm(channel, instance);
+  const { form, testResult, isDefaultFixed } = editor;
+  const save = editor.save(() => {
+    toast(common('saved'));
+    onClose();
+  });
+
+  return (
+    <FormDialog
+      title={instance?.name ?? t('newInstance', { channel: localized(channel.name) })}
+      form={form}
+      onSubmit={save}
+      onClose={onClose}
+      otherActions={
+        <Button variant="light" loading={editor.isTesting} onClick={editor.test}>
+          {t('test')}
+        </Button>
+      }
+    >
+      <TextField control={form.control} name="name" label={t('name')} data-autofocus onValue={editor.onNameChange} />
+      <TextField control={form.control} name="code" label={t('code')} description={t('codeHint')} {...verbatim} />
+      {editor.fields.map((field) => (
+        <Field key={field.path} editor={editor} field={field} />
+      ))}
+      <SwitchField
+        control={form.control}
+        name="isDefault"
+        label={t('default')}
+        description={t(isDefaultFixed ? 'staysDefault' : 'defaultHint')}
+        disabled={isDefaultFixed}
+      />
+      <Banner tone={testResult?.ok ? 'success' : 'danger'} text={testResult?.text} />
+    </FormDialog>
+  );
+}
+
+function Field({ editor, field }: { editor: InstanceEditor; field: InstanceEditor['fields'][number] }) {
+  const t = useChannelWords();
+  const { control, getValues } = editor.form;
+  const input = { control, name: field.path, label: field.label, description: field.hint };
+  const canRemove = field.isKept && !field.required;
+  if (field.choices) return <SelectField {...input} data={field.choices} />;
+  return (
+    <Stack gap="sm">
+      <TextField
+        {...input}
+        {...verbatim}
+        placeholder={field.placeholder}
+        inputMode={field.kind === 'url' ? 'url' : 'text'}
+        rightSection={field.isGenerated && <CopyButton label={t('copySecret')} text={getValues('secret')} />}
+      />
+      {(field.canGenerate || canRemove) && (
+        <Group>
+          {field.canGenerate && (
+            <Button size="xs" variant="default" onClick={editor.generateSecret}>
+              {t('generateSecret')}
+            </Button>
+          )}
+          {canRemove && (
+            <Button size="xs" variant="default" onClick={editor.removeSecret}>
+              {t('removeSecret')}
+            </Button>
+          )}
+        </Group>
+      )}
+    </Stack>
+  );
+}

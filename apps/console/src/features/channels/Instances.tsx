@@ -1,0 +1,79 @@
+import { Button, Text } from '@mantine/core';
+import { useDeleteInstance, useInstances } from '@multipush/client/channels/use-instances';
+import { useChannelWords } from '@multipush/client/channels/words';
+import { useCommonWords } from '@multipush/client/i18n/common';
+import type { ChannelInfo } from '@multipush/contract/channels';
+import type { Instance } from '@multipush/contract/instances';
+import { Pencil, Plus, Trash } from 'lucide-react';
+import { useState } from 'react';
+import { channelIcon } from '../../ui/channelIcon.ts';
+import { confirm } from '../../ui/confirm.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { useOutcome } from '../../ui/toast.tsx';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
+import { InstanceDialog } from './InstanceDialog.tsx';
+
+export function Instances({ channel }: { channel: ChannelInfo }) {
+  const t = useChannelWords();
+  const common = useCommonWords();
+  const tell = useOutcome();
+  const query = useInstances(channel.type);
+  const deletion = useDeleteInstance();
+  const [editing, edit] = useState<{ instance?: Instance }>();
+
+  async function remove({ id, name }: Instance) {
+    const question = {
+      title: t('deleteTitle', { name }),
+      message: t('deleteHint'),
+      confirmLabel: common('delete'),
+      destructive: true,
+    };
+    if (await confirm(question)) tell(deletion.mutateAsync({ params: { id } }), t('deleted'));
+  }
+
+  const row = (instance: Instance) => (
+    <Row
+      key={instance.id}
+      title={instance.name}
+      subtitle={
+        <Text inherit ff="monospace">
+          {channel.type}:{instance.code}
+        </Text>
+      }
+      trailing={
+        <>
+          {instance.isDefault && <ToneBadge tone="accent">{t('default')}</ToneBadge>}
+          <IconButton icon={Pencil} label={`${common('edit')} ${instance.name}`} onClick={() => edit({ instance })} />
+          <IconButton icon={Trash} label={`${common('delete')} ${instance.name}`} onClick={() => remove(instance)} />
+        </>
+      }
+    >
+      {instance.problem && (
+        <Text size="sm" c="danger">
+          {t('paused', { reason: instance.problem })}
+        </Text>
+      )}
+    </Row>
+  );
+
+  return (
+    <Section
+      flush
+      title={t('instanceList')}
+      hint={t('instancesHint')}
+      actions={
+        <Button leftSection={<Plus size={16} />} onClick={() => edit({})}>
+          {t('addInstance')}
+        </Button>
+      }
+    >
+      <QueryState query={query} empty={{ icon: channelIcon(channel.icon), title: t('noInstances') }}>
+        {(instances) => instances.map(row)}
+      </QueryState>
+      {editing && <InstanceDialog channel={channel} {...editing} onClose={() => edit(undefined)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,76 @@
+import { Button, Divider, Group, Stack, Table, Text, Title } from '@mantine/core';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import type { Message } from '@multipush/contract/inbox';
+import { ExternalLink } from 'lucide-react';
+import { lazy, Suspense } from 'react';
+import { Loading } from '../../ui/QueryState.tsx';
+import { Time } from '../../ui/Time.tsx';
+import { MessageBadges } from './MessageBadges.tsx';
+
+// The renderer is large: the page draws without it, and it arrives before a message is opened.
+const renderer = import('./MessageBody.tsx');
+const MessageBody = lazy(() => renderer);
+
+/** A message, a post or a draft of either, as its reader sees it. It belongs on the `surface` colour. */
+export function Letter({ message }: { message: Partial<Message> }) {
+  const t = useInboxWords();
+  const { title, content = '', contentType = 'markdown', url, params = {}, createdAt } = message;
+  return (
+    <Stack component="article" gap="lg">
+      <Stack gap="sm">
+        {title && (
+          <Title order={2} size="h1">
+            {title}
+          </Title>
+        )}
+        <Group>
+          <MessageBadges item={message} />
+          {createdAt && (
+            <Group ms="auto">
+              <Time at={createdAt} as="full" />
+            </Group>
+          )}
+        </Group>
+      </Stack>
+      <Divider />
+      {content.trim() && (
+        <Suspense fallback={<Loading />}>
+          <MessageBody content={content} contentType={contentType} />
+        </Suspense>
+      )}
+      {Object.keys(params).length > 0 && (
+        <Table variant="vertical" layout="fixed" withTableBorder aria-label={t('params')}>
+          <Table.Tbody>
+            {Object.entries(params).map(([name, value]) => (
+              <Table.Tr key={name}>
+                <Table.Th w="30%" scope="row">
+                  {name}
+                </Table.Th>
+                <Table.Td ff="monospace" style={{ whiteSpace: 'pre-wrap' }}>
+                  {value}
+                </Table.Td>
+              </Table.Tr>
+            ))}
+          </Table.Tbody>
+        </Table>
+      )}
+      {url && (
+        <Group gap="md" wrap="nowrap">
+          <Button
+            component="a"
+            href={url}
+            target="_blank"
+            rel="noreferrer"
+            flex="none"
+            leftSection={<ExternalLink size={16} />}
+          >
+            {t('openLink')}
+          </Button>
+          <Text size="sm" c="dimmed" truncate>
+            {url}
+          </Text>
+        </Group>
+      )}
+    </Stack>
+  );
+}

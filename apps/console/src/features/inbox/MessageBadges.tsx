@@ -1,0 +1,39 @@
+import { Group, Text } from '@mantine/core';
+import { priorityTones } from '@multipush/client/inbox/priority';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import type { InboxItem } from '@multipush/contract/inbox';
+import { ChevronsDown, ChevronsUp, KeyRound, Layers, Rss, Siren } from 'lucide-react';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
+
+const priorityIcons = { low: ChevronsDown, high: ChevronsUp, urgent: Siren };
+
+export function MessageBadges({
+  item: { priority = 'normal', count = 1, topicId, source },
+}: {
+  item: Partial<InboxItem>;
+}) {
+  const t = useInboxWords();
+  return (
+    <>
+      {priority !== 'normal' && (
+        <ToneBadge tone={priorityTones[priority]} icon={priorityIcons[priority]}>
+          {t(priority)}
+        </ToneBadge>
+      )}
+      {count > 1 && <ToneBadge icon={Layers}>×{count}</ToneBadge>}
+      {topicId && (
+        <ToneBadge tone="accent" icon={Rss} mayShrink>
+          {source ?? t('topic')}
+        </ToneBadge>
+      )}
+      {!topicId && source && (
+        <Group gap="xs" wrap="nowrap" c="dimmed" miw={0}>
+          <KeyRound size={12} />
+          <Text size="xs" truncate>
+            {source}
+          </Text>
+        </Group>
+      )}
+    </>
+  );
+}

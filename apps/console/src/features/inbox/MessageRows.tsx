@@ -1,0 +1,78 @@
+import { Group, Text } from '@mantine/core';
+import { useTargetLook } from '@multipush/client/channels/use-targets';
+import { useTimeText } from '@multipush/client/i18n/time';
+import { priorityTones } from '@multipush/client/inbox/priority';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import type { InboxItem } from '@multipush/contract/inbox';
+import { type LucideIcon, Rss } from 'lucide-react';
+import { memo } from 'react';
+import { channelIcon } from '../../ui/channelIcon.ts';
+import { IconTile } from '../../ui/IconTile.tsx';
+import rowClasses from '../../ui/Row.module.css';
+import classes from './inbox.module.css';
+import { MessageBadges } from './MessageBadges.tsx';
+
+export function MessageRows({ items, currentId }: { items: InboxItem[]; currentId?: string }) {
+  const time = useTimeText();
+  const lookOf = useTargetLook();
+  // Nearly every message goes to the app, so any other channel says more.
+  const iconOf = ({ topicId, requestedChannels }: InboxItem) =>
+    topicId ? Rss : channelIcon(lookOf(requestedChannels.find((name) => name !== 'app') ?? 'app').icon);
+
+  return items.map((item) => (
+    <MessageRow
+      key={item.id}
+      item={item}
+      icon={iconOf(item)}
+      time={time.short(item.createdAt)}
+      isCurrent={item.id === currentId}
+    />
+  ));
+}
+
+interface Props {
+  item: InboxItem;
+  icon: LucideIcon;
+  time: string;
+  isCurrent: boolean;
+}
+
+function reveal(row: HTMLElement | null) {
+  row?.scrollIntoView({ block: 'nearest' });
+  if (document.activeElement?.matches('body, a')) row?.focus({ preventScroll: true });
+}
+
+// A plain anchor, because every router link draws again on every navigation.
+const MessageRow = memo(function MessageRow({ item, icon, time, isCurrent }: Props) {
+  const t = useInboxWords();
+  return (
+    <a
+      ref={isCurrent ? reveal : undefined}
+      href={`#/inbox/${item.id}`}
+      className={`${rowClasses.row} ${classes.row}`}
+      aria-current={isCurrent || undefined}
+      data-testid="message"
+    >
+      {!item.readAt && <span role="img" aria-label={t('unread')} className={classes.dot} />}
+      <IconTile icon={icon} tone={priorityTones[item.priority]} />
+      <div className={rowClasses.words}>
+        <Group wrap="nowrap" align="baseline">
+          <Text fz={14} lh="20px" fw={item.readAt ? 400 : 600} flex={1} truncate>
+            {item.title}
+          </Text>
+          <Text component="time" dateTime={item.createdAt} size="xs" c="dimmed">
+            {time}
+          </Text>
+        </Group>
+        {item.preview && item.preview !== item.title && (
+          <Text size="sm" c="dimmed" truncate>
+            {item.preview}
+          </Text>
+        )}
+        <Group gap={6} mt={2} wrap="nowrap">
+          <MessageBadges item={item} />
+        </Group>
+      </div>
+    </a>
+  );
+});

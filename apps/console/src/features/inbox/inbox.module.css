@@ -1,0 +1,29 @@
+.row {
+  position: relative;
+  flex-wrap: nowrap;
+  align-items: start;
+  padding-inline-start: 20px;
+  /* A long inbox lays out only the rows in sight. */
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 62px;
+}
+.dot {
+  position: absolute;
+  inset-inline-start: 7px;
+  top: 24px;
+  width: 8px;
+  height: 8px;
+  border-radius: 50%;
+  background: var(--accent);
+}
+.hints {
+  display: flex;
+  gap: 16px;
+  padding: 8px 16px;
+  border-top: var(--hairline);
+  color: var(--muted);
+  font-size: var(--mantine-font-size-xs);
+  @media (hover: none) {
+    display: none;
+  }
+}

@@ -1,0 +1,1 @@
+export const openLink = (url: string) => void open(url, '_blank', 'noopener,noreferrer');

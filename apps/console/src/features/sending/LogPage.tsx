@@ -1,0 +1,100 @@
+import { Button, Group, NativeSelect } from '@mantine/core';
+import { useLogFacets } from '@multipush/client/sending/use-log-facets';
+import { type LogFilter, useRetryAllFailed, useSendLog } from '@multipush/client/sending/use-sends';
+import { useSendingWords } from '@multipush/client/sending/words';
+import { listSends } from '@multipush/contract/deliveries';
+import { RotateCw, ScrollText, SearchX } from 'lucide-react';
+import { useParams, useSearchParams } from 'react-router';
+import { useShellWords } from '../../shell/words.ts';
+import { confirm } from '../../ui/confirm.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { LoadMore } from '../../ui/LoadMore.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Split } from '../../ui/Split.tsx';
+import { toast, useOutcome } from '../../ui/toast.tsx';
+import { SendRow } from './SendRow.tsx';
+import { StoryPane } from './StoryPane.tsx';
+import { useWords } from './words.ts';
+
+const Filter = listSends.query.omit({ before: true, limit: true }).catch({});
+
+export function LogPage() {
+  const t = useSendingWords();
+  const own = useWords();
+  const { id } = useParams();
+  const [search, setSearch] = useSearchParams();
+  const filter = Filter.parse(Object.fromEntries(search));
+  const log = useSendLog(filter);
+  const hasFailures = log.data?.some(({ deliveries }) => deliveries.some(({ status }) => status === 'failed'));
+
+  const narrow = (name: string, value: string) =>
+    setSearch(Object.entries({ ...filter, [name]: value }).filter(([, chosen]) => chosen));
+  const facets = useLogFacets().map(({ name, label, options }) => (
+    <NativeSelect
+      key={name}
+      size="xs"
+      label={label}
+      data={[{ value: '', label: t('all') }, ...options]}
+      value={filter[name] ?? ''}
+      onChange={({ target }) => narrow(name, target.value)}
+    />
+  ));
+  const empty =
+    Object.keys(filter).length > 0
+      ? {
+          icon: SearchX,
+          title: t('noMatch'),
+          action: (
+            <Button variant="light" onClick={() => setSearch()}>
+              {t('showAll')}
+            </Button>
+          ),
+        }
+      : { icon: ScrollText, title: t('empty'), hint: t('emptyHint') };
+
+  return (
+    <Split
+      title={useShellWords()('log')}
+      actions={hasFailures && <RetryAll filter={filter} />}
+      filters={
+        <Group grow wrap="nowrap">
+          {facets}
+        </Group>
+      }
+      list={
+        <>
+          <QueryState query={log} empty={empty}>
+            {(sends) => sends.map((send) => <SendRow key={send.id} send={send} isCurrent={send.id === id} />)}
+          </QueryState>
+          <LoadMore query={log} />
+        </>
+      }
+    >
+      {id ? (
+        <StoryPane key={id} id={id} />
+      ) : (
+        <EmptyState icon={ScrollText} title={own('pick')} hint={own('pickHint')} />
+      )}
+    </Split>
+  );
+}
+
+function RetryAll({ filter: { channel, tokenId } }: { filter: LogFilter }) {
+  const t = useSendingWords();
+  const tell = useOutcome();
+  const retry = useRetryAllFailed();
+
+  async function retryAll() {
+    if (!(await confirm({ title: t('retryAllTitle'), message: t('retryAllHint'), confirmLabel: t('retryAll') })))
+      return;
+    tell(
+      retry.mutateAsync({ body: { channel, tokenId } }).then(({ retried }) => toast(t('retried', { count: retried }))),
+    );
+  }
+
+  return (
+    <Button variant="light" px="md" leftSection={<RotateCw size={15} />} loading={retry.isPending} onClick={retryAll}>
+      {t('retryAll')}
+    </Button>
+  );
+}

@@ -1,0 +1,72 @@
+import { SimpleGrid, Stack, Text } from '@mantine/core';
+import { useTokenWords } from '@multipush/client/sending/token-words';
+import { type TestSend, useTestSend } from '@multipush/client/sending/use-test-send';
+import { useSendingWords } from '@multipush/client/sending/words';
+import { curlFor } from '@multipush/contract/samples';
+import type { SendToken } from '@multipush/contract/tokens';
+import { useWatch } from 'react-hook-form';
+import { useSearchParams } from 'react-router';
+import { usePublicUrl } from '../../state/usePublicUrl.ts';
+import { CodeBlock } from '../../ui/CodeBlock.tsx';
+import { CopyButton } from '../../ui/CopyButton.tsx';
+import { Page } from '../../ui/Page.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { Preview } from '../inbox/Preview.tsx';
+import { WithTokens } from '../tokens/WithTokens.tsx';
+import { SendResult } from './SendResult.tsx';
+import { TestSendForm } from './TestSendForm.tsx';
+import { useWords } from './words.ts';
+
+export function TestSendPage() {
+  const t = useSendingWords();
+  return (
+    <Page wide title={t('testSend')}>
+      <WithTokens>{(tokens) => <Workbench tokens={tokens} />}</WithTokens>
+    </Page>
+  );
+}
+
+function Workbench({ tokens }: { tokens: SendToken[] }) {
+  const channels = useSearchParams()[0].getAll('channel');
+  const flow = useTestSend(tokens, channels.length > 0 ? { channels } : {});
+  return (
+    <SimpleGrid type="container" cols={{ base: 1, '760px': 2 }} spacing="xl">
+      <TestSendForm flow={flow} tokens={tokens} />
+      <Stack gap="xl">
+        {flow.sent && <SendResult key={flow.sent.id} id={flow.sent.id} />}
+        <DraftPreview flow={flow} source={tokens.find(({ id }) => id === flow.tokenId)?.name} />
+        <Curl sent={flow.sent} />
+      </Stack>
+    </SimpleGrid>
+  );
+}
+
+function DraftPreview({ flow: { form }, source }: { flow: TestSend; source?: string }) {
+  const [title, content, priority, url, rows] = useWatch({
+    control: form.control,
+    name: ['title', 'content', 'priority', 'url', 'params'],
+  });
+  const params = Object.fromEntries(rows.filter(({ name }) => name.trim()).map(({ name, value }) => [name, value]));
+  return <Preview draft={{ title, content, priority, url, params, source }} />;
+}
+
+function Curl({ sent }: Pick<TestSend, 'sent'>) {
+  const t = useWords();
+  const tokenText = useTokenWords();
+  const url = usePublicUrl();
+  return (
+    <Section title={t('curl')} hint={sent && tokenText('samplesHint')}>
+      {sent ? (
+        <CodeBlock code={curlFor({ url, token: mask(sent.token) }, sent.request)}>
+          <CopyButton label={tokenText('copyWithToken')} text={curlFor({ url, token: sent.token }, sent.request)} />
+        </CodeBlock>
+      ) : (
+        <Text size="sm" c="dimmed">
+          {t('curlHint')}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+const mask = (token: string) => token.slice(-4).padStart(16, '•');

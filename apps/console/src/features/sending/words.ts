@@ -1,0 +1,16 @@
+import { defineWords } from '@multipush/client/i18n/words';
+
+export const useWords = defineWords('console-sending', {
+  en: {
+    pick: 'Select a send',
+    pickHint: 'See what became of it on each channel, attempt by attempt.',
+    curl: 'The same send with curl',
+    curlHint: 'Send it once, and the command that repeats it shows here.',
+  },
+  zh: {
+    pick: '选择一条发送记录',
+    pickHint: '查看它在每个渠道的结果和每一次尝试。',
+    curl: '对应的 curl 命令',
+    curlHint: '发送一次后，这里会显示可重复该发送的命令。',
+  },
+});

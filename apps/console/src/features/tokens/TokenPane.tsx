@@ -1,0 +1,68 @@
+import { Button, Group } from '@mantine/core';
+import { useTokenWords } from '@multipush/client/sending/token-words';
+import { useDocs } from '@multipush/client/sending/use-docs';
+import { maskedToken, useRegenerateToken, useRevokeToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
+import type { SendToken } from '@multipush/contract/tokens';
+import { ExternalLink, Pencil } from 'lucide-react';
+import { confirm } from '../../ui/confirm.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { Detail } from '../../ui/Split.tsx';
+import { useOutcome } from '../../ui/toast.tsx';
+import { Samples } from './Samples.tsx';
+import { Secret } from './Secret.tsx';
+
+export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => void }) {
+  const t = useTokenWords();
+  const tell = useOutcome();
+  const { samples, referenceUrl, openApiUrl } = useDocs(token);
+  const mutations = { regenerate: useRegenerateToken(), revoke: useRevokeToken() };
+  const { id, name } = token;
+
+  async function end(how: keyof typeof mutations) {
+    const question = {
+      title: t(`${how}Title`, { name }),
+      message: t(`${how}Hint`),
+      confirmLabel: t(how),
+      destructive: true,
+    };
+    if (await confirm(question)) tell(mutations[how].mutateAsync({ params: { id } }), t(`${how}d`));
+  }
+
+  const link = (href: string, label: string) => (
+    <Button component="a" href={href} target="_blank" variant="default" rightSection={<ExternalLink size={14} />}>
+      {label}
+    </Button>
+  );
+
+  return (
+    <Detail
+      title={name}
+      actions={
+        <Button variant="default" px="md" leftSection={<Pencil size={15} />} onClick={onEdit}>
+          {t('editToken')}
+        </Button>
+      }
+    >
+      <Section title={t('token')} hint={t('tokenHint')}>
+        <Secret masked={maskedToken(token)} secret={useTokenSecret(token).data} />
+        <Group>
+          <Button variant="default" loading={mutations.regenerate.isPending} onClick={() => end('regenerate')}>
+            {t('regenerate')}
+          </Button>
+          <Button variant="subtle" color="danger" loading={mutations.revoke.isPending} onClick={() => end('revoke')}>
+            {t('revoke')}
+          </Button>
+        </Group>
+      </Section>
+      {(['script', 'assistant'] as const).map((group) => (
+        <Section key={group} title={t(group)}>
+          <Samples samples={samples.filter((sample) => sample.group === group)} />
+        </Section>
+      ))}
+      <Group>
+        {link(referenceUrl, t('reference'))}
+        {link(openApiUrl, t('openApi'))}
+      </Group>
+    </Detail>
+  );
+}

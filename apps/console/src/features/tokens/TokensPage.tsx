@@ -1,0 +1,54 @@
+import { Button } from '@mantine/core';
+import { useTokenWords } from '@multipush/client/sending/token-words';
+import { useTokenSummary } from '@multipush/client/sending/use-token-form';
+import { useTokens } from '@multipush/client/sending/use-tokens';
+import type { SendToken } from '@multipush/contract/tokens';
+import { KeyRound, Plus } from 'lucide-react';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Split } from '../../ui/Split.tsx';
+import { TokenDialog } from './TokenDialog.tsx';
+import { TokenPane } from './TokenPane.tsx';
+
+export function TokensPage() {
+  const t = useTokenWords();
+  const query = useTokens();
+  const { id } = useParams();
+  const [editing, edit] = useState<{ token?: SendToken }>();
+  const current = query.data?.find((token) => token.id === id) ?? query.data?.[0];
+  return (
+    <>
+      <Split
+        title={t('title')}
+        actions={
+          <Button variant="light" px="md" leftSection={<Plus size={16} />} onClick={() => edit({})}>
+            {t('newToken')}
+          </Button>
+        }
+        list={
+          <QueryState query={query} empty={{ icon: KeyRound, title: t('empty'), hint: t('emptyHint') }}>
+            {(tokens) => tokens.map((token) => <TokenRow key={token.id} token={token} isCurrent={token === current} />)}
+          </QueryState>
+        }
+      >
+        {current && <TokenPane key={current.id} token={current} onEdit={() => edit({ token: current })} />}
+      </Split>
+      {editing && <TokenDialog {...editing} onClose={() => edit(undefined)} />}
+    </>
+  );
+}
+
+function TokenRow({ token, isCurrent }: { token: SendToken; isCurrent: boolean }) {
+  return (
+    <Row
+      to={`/tokens/${token.id}`}
+      isCurrent={isCurrent}
+      leading={<IconTile icon={KeyRound} />}
+      title={token.name}
+      subtitle={useTokenSummary(token).join(' · ')}
+    />
+  );
+}
