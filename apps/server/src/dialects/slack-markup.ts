@@ -4,7 +4,7 @@ import { link, plain } from './shared/html.ts';
 
 const MARKUP = new RegExp(
   [
-    /```(?<block>[^]+?)```/,
+    /```(?<block>[^]+?)```\n?/,
     /`(?<code>[^`\n]+)`/,
     /<(?<target>(?:https?:|mailto:|[@#!])[^<>|\s]+)(?:\|(?<label>[^<>]*))?>/,
     // A bare address is matched so that its underscores are left alone.

@@ -48,7 +48,8 @@ function inFull(alert: Alert, common: Labels, state: string) {
     ),
     plain(ownLabels(alert, common)),
     fact('Values', asPairs(shown(alert.values))),
-    inRow([fact('Started', timeOf(alert.startsAt)), isFiring(alert) ? '' : fact('Ended', timeOf(alert.endsAt))]),
+    fact('Started', timeOf(alert.startsAt)),
+    isFiring(alert) ? '' : fact('Ended', timeOf(alert.endsAt)),
     inRow([
       link('Runbook', runbook) || fact('Runbook', runbook),
       link('Dashboard', alert.panelURL ?? alert.dashboardURL),
