@@ -30,5 +30,5 @@ const release: Plugin = {
 export default defineConfig({
   base: './',
   plugins: [react(), release],
-  build: { outDir: process.env.CONSOLE_DIST },
+  build: { outDir: process.env.CONSOLE_DIST, emptyOutDir: true },
 });

@@ -22,7 +22,7 @@ export default function DeletionPendingPage({ purgeAt }: { purgeAt: string }) {
             </Text>
           </div>
         ))}
-        <Button mt="sm" loading={cancel.isPending} onClick={() => tell(cancel.mutateAsync(), t('deletionCancelled'))}>
+        <Button mt="sm" loading={cancel.isPending} onClick={() => tell(cancel.mutateAsync())}>
           {t('cancelDeletion')}
         </Button>
         <SignOutButton />
