@@ -1,3 +1,14 @@
+import type { Scheme } from '@multipush/client/theme';
+import type { ComponentType } from 'react';
+
+export interface Apple {
+  isAvailable(): Promise<boolean>;
+  /** Gives what the server verifies, or nothing if the user declined. */
+  authorize(nonce: string): Promise<{ identityToken: string; authorizationCode: string } | undefined>;
+  /** Apple requires its own button. */
+  Button: ComponentType<{ scheme: Scheme; onPress: () => void }>;
+}
+
 export interface WeChat {
   isAvailable(): Promise<boolean>;
   /** Gives the code for the server to exchange, or nothing if the user declined. */
@@ -5,6 +16,30 @@ export interface WeChat {
   shareLink(link: { url: string; title: string }): Promise<void>;
 }
 
+export interface CameraProps {
+  /** Called again and again while a QR code is in view. */
+  onScan: (text: string) => void;
+  onFail: () => void;
+}
+
+export interface Scanner {
+  /** With `mayAsk`, the user is asked if they have not decided. It fails where there is no camera to ask for. */
+  isAllowed(mayAsk: boolean): Promise<boolean>;
+  /** Absent where an app cannot open the place at which a refusal is undone. */
+  openSettings?: () => Promise<void>;
+  /** Fills its parent. */
+  Camera: ComponentType<CameraProps>;
+}
+
+export interface Monitor {
+  /** For an error that the app has handled. Crashes are reported without it. */
+  capture(error: unknown, doing: string): void;
+  stop(): Promise<void>;
+}
+
 export interface AccountPlatform {
+  apple?: Apple;
   wechat?: WeChat;
+  loadScanner: () => Promise<Scanner>;
+  startMonitor: (dsn: string) => Promise<Monitor>;
 }

@@ -1,7 +1,24 @@
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { Screens, Tab } from '../../navigation/routes.ts';
+import { AccountScreen } from './AccountScreen.tsx';
+import { DeleteAccountScreen } from './DeleteAccountScreen.tsx';
+import { DevicesScreen } from './DevicesScreen.tsx';
+import { PrivacyScreen } from './PrivacyScreen.tsx';
+import { ScannerScreen } from './scanner/ScannerScreen.tsx';
+import { SignInMethodsScreen } from './SignInMethodsScreen.tsx';
 
-export type AccountParams = {};
+/** `Alerting` is reached from here, and drawn by the alerting feature. */
+export type AccountParams = Record<
+  'Alerting' | 'SignInMethods' | 'Devices' | 'Scanner' | 'Privacy' | 'DeleteAccount',
+  undefined
+>;
 
-export const accountScreens: Screens<AccountParams> = {};
+export const accountScreens: Screens<AccountParams> = {
+  SignInMethods: SignInMethodsScreen,
+  Devices: DevicesScreen,
+  Scanner: ScannerScreen,
+  Privacy: PrivacyScreen,
+  DeleteAccount: DeleteAccountScreen,
+};
 
-export const accountTab: Tab | undefined = undefined;
+export const accountTab: Tab = { label: { en: 'Account', zh: '账号' }, icon: CircleUserRound, Screen: AccountScreen };

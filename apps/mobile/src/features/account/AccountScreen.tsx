@@ -1,0 +1,89 @@
+import { useDevices } from '@multipush/client/account/use-devices';
+import { useAccountWords } from '@multipush/client/account/words';
+import { useApi } from '@multipush/client/api/context';
+import { privacyPolicy } from '@multipush/client/consent/policy';
+import { useLocalized } from '@multipush/client/i18n/words';
+import { useSignInWords } from '@multipush/client/sign-in/words';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Server from 'lucide-react-native/icons/server';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState } from 'react';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { signOut } from '../../state/session.ts';
+import { useUser } from '../../state/user.ts';
+import { Button } from '../../ui/Button.tsx';
+import { confirm } from '../../ui/confirm.tsx';
+import { Group } from '../../ui/Group.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { ServerSheet } from '../sign-in/ServerSheet.tsx';
+import { Identity } from './Identity.tsx';
+import { Preferences, TimeZoneRow } from './Preferences.tsx';
+import { useScannerWords } from './scanner/words.ts';
+
+export function AccountScreen() {
+  const t = useAccountWords();
+  const signInWords = useSignInWords();
+  const scannerWords = useScannerWords();
+  const localized = useLocalized();
+  const navigation = useAppNavigation();
+  const { serverUrl } = useApi();
+  const { methods } = useUser();
+  const deviceCount = useDevices().data?.length;
+  const [isChoosingServer, setChoosingServer] = useState(false);
+
+  async function askToSignOut() {
+    const question = { title: t('signOutTitle'), message: t('signOutHint'), confirmLabel: t('signOut') };
+    if (await confirm(question)) signOut(serverUrl);
+  }
+
+  return (
+    <Screen title={t('account')}>
+      <Group padded>
+        <Identity />
+        <Button icon={ScanLine} label={scannerWords('title')} onPress={() => navigation.navigate('Scanner')} />
+      </Group>
+      <Group>
+        <Row icon={BellRing} title={t('alerts')} onPress={() => navigation.navigate('Alerting')} />
+        <Row
+          icon={KeyRound}
+          title={t('methods')}
+          value={methods.length > 2 ? String(methods.length) : methods.map((method) => t(method)).join(' · ')}
+          onPress={() => navigation.navigate('SignInMethods')}
+        />
+        <Row
+          icon={MonitorSmartphone}
+          title={t('devices')}
+          value={deviceCount?.toString()}
+          onPress={() => navigation.navigate('Devices')}
+        />
+      </Group>
+      <Preferences />
+      <Group>
+        <TimeZoneRow />
+        <Row
+          icon={Server}
+          title={signInWords('server')}
+          value={serverUrl.replace(/^https?:\/\//, '')}
+          onPress={() => setChoosingServer(true)}
+        />
+        <Row icon={ShieldCheck} title={localized(privacyPolicy.title)} onPress={() => navigation.navigate('Privacy')} />
+      </Group>
+      <Group>
+        <Row icon={LogOut} tone="neutral" chevron={false} title={t('signOut')} onPress={askToSignOut} />
+        <Row
+          destructive
+          icon={UserRoundX}
+          title={t('deleteAccount')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Group>
+      {isChoosingServer && <ServerSheet onClose={() => setChoosingServer(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { type CodeProofOptions, useCodeProof } from '@multipush/client/account/use-code-proof';
+import { useSignInWords } from '@multipush/client/sign-in/words';
+import { Button } from '../../ui/Button.tsx';
+import { ErrorText } from '../../ui/ErrorText.tsx';
+import { Stack } from '../../ui/Stack.tsx';
+import { FormField } from '../../ui/TextField.tsx';
+
+const keypads = { email: 'email', phone: 'tel' } as const;
+const examples = { email: 'ops@example.com', phone: '+86 138 0013 8000' };
+
+export function CodeProofForm({ submitLabel, ...options }: CodeProofOptions & { submitLabel: string }) {
+  const t = useSignInWords();
+  const { kind, address, purpose } = options;
+  const flow = useCodeProof(options);
+  const { control, formState, setFocus } = flow.form;
+
+  return (
+    <>
+      {address === undefined && (
+        <FormField
+          control={control}
+          name="address"
+          label={t(kind)}
+          verbatim
+          autoFocus
+          inputMode={keypads[kind]}
+          autoComplete={keypads[kind]}
+          placeholder={examples[kind]}
+          enterKeyHint="next"
+          onChangeText={flow.onAddressChange}
+          onSubmitEditing={flow.hasCodeField ? () => setFocus('code') : flow.sendCode}
+        />
+      )}
+      {flow.hasCodeField && (
+        <FormField
+          control={control}
+          name="code"
+          label={t('code')}
+          hint={flow.codeHint}
+          mono
+          autoFocus={flow.canSendCodes}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          enterKeyHint="done"
+          onSubmitEditing={flow.submit}
+          style={{ letterSpacing: 4 }}
+        />
+      )}
+      <ErrorText>{formState.errors.root?.message}</ErrorText>
+      <Stack gap="xs">
+        {flow.hasCodeField && (
+          <Button
+            variant={purpose === 'delete_account' ? 'danger' : 'primary'}
+            label={submitLabel}
+            busy={formState.isSubmitting}
+            onPress={flow.submit}
+          />
+        )}
+        {flow.canSendCodes && (
+          <Button
+            variant={flow.hasCodeField ? 'plain' : 'primary'}
+            label={flow.sendLabel}
+            busy={flow.isSending}
+            disabled={flow.mustWait}
+            onPress={flow.sendCode}
+          />
+        )}
+        {!flow.hasCodeField && <Button variant="plain" label={t('haveCode')} onPress={flow.showCodeField} />}
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { useUpdateAccount } from '@multipush/client/account/use-account';
+import { useAccountWords } from '@multipush/client/account/words';
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { useErrorText } from '@multipush/client/i18n/errors';
+import { languageNames, languageOf } from '@multipush/client/i18n/words';
+import { Language, TimeZone } from '@multipush/contract/text';
+import { useCalendars, useLocales } from 'expo-localization';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ComponentProps } from 'react';
+import { changeSettings, type Settings, useSettings } from '../../state/settings.ts';
+import { useUser } from '../../state/user.ts';
+import { Banner } from '../../ui/Banner.tsx';
+import { Group } from '../../ui/Group.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Segmented } from '../../ui/Segmented.tsx';
+import { Stack } from '../../ui/Stack.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { toast } from '../../ui/toast.tsx';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+
+const useDeviceTimeZone = () => TimeZone.safeParse(useCalendars()[0].timeZone).data;
+
+export function Preferences() {
+  const t = useAccountWords();
+  const common = useCommonWords();
+  const { theme, language } = useSettings();
+  const ofSystem = languageOf(useLocales().map(({ languageTag }) => languageTag));
+  const timeZone = useDeviceTimeZone();
+  const update = useUpdateAccount();
+
+  // The server words its codes and notices in the account's language.
+  function chooseLanguage(chosen: Settings['language']) {
+    changeSettings({ language: chosen });
+    update.mutate({ body: { language: chosen === 'system' ? ofSystem : chosen, timeZone } });
+  }
+
+  return (
+    <Group padded>
+      <Choice
+        label={t('darkMode')}
+        options={THEMES.map((value) => ({ value, label: t(value) }))}
+        value={theme}
+        onChange={(chosen) => changeSettings({ theme: chosen })}
+      />
+      <Choice
+        label={t('language')}
+        options={[
+          { value: 'system', label: t('system') },
+          ...Language.options.map((value) => ({ value, label: languageNames[value] })),
+        ]}
+        value={language}
+        onChange={chooseLanguage}
+      />
+      {update.isError && (
+        <Banner
+          text={t('languageNotSaved')}
+          action={{ label: common('retry'), onPress: () => chooseLanguage(language) }}
+        />
+      )}
+    </Group>
+  );
+}
+
+function Choice<Value extends string>(props: ComponentProps<typeof Segmented<Value>>) {
+  return (
+    <Stack gap="xs">
+      <Text variant="secondary" strong>
+        {props.label}
+      </Text>
+      <Segmented {...props} />
+    </Stack>
+  );
+}
+
+/** The account's zone, with an offer of this device's where they differ. */
+export function TimeZoneRow() {
+  const t = useAccountWords();
+  const errorText = useErrorText();
+  const saved = useUser().timeZone;
+  const timeZone = useDeviceTimeZone() ?? saved;
+  const update = useUpdateAccount();
+  const adopt = () => update.mutate({ body: { timeZone } }, { onError: (error) => toast(errorText(error), 'danger') });
+  const differs = timeZone !== saved;
+  return (
+    <Row icon={Clock} title={t('timeZone')} value={saved} chevron={false} onPress={differs ? adopt : undefined}>
+      {differs && (
+        <Text variant="secondary" color="accent">
+          {t('useTimeZone', { timeZone })}
+        </Text>
+      )}
+    </Row>
+  );
+}
