@@ -1,0 +1,43 @@
+import { defineWords } from '../i18n/words.ts';
+
+/** Reasons go by their names in the API. */
+export const useReportWords = defineWords('reports', {
+  en: {
+    report: 'Report',
+    reportTopic: 'Report this topic',
+    reportMessage: 'Report this message',
+    chooseReason: 'Tap a reason to send the report',
+    spam: 'Spam',
+    spamHint: 'Advertising, scams or repeated posts',
+    illegal: 'Illegal content',
+    illegalHint: 'Breaks the law or the rights of others',
+    abuse: 'Abuse',
+    abuseHint: 'Harassment, threats or hate',
+    other: 'Something else',
+    otherHint: 'A note helps the reviewer',
+    note: 'Note',
+    noteHint: 'Optional. Write it before you tap a reason.',
+    topicPrivacy: 'A reviewer will look at this topic. Its owner is not told who reported it.',
+    messagePrivacy: "A reviewer will read this message. The topic's owner is not told who reported it.",
+    reported: 'Reported. A reviewer will look at it.',
+  },
+  zh: {
+    report: '举报',
+    reportTopic: '举报该主题',
+    reportMessage: '举报这条消息',
+    chooseReason: '点选原因即可提交举报',
+    spam: '垃圾信息',
+    spamHint: '广告、诈骗或重复刷屏',
+    illegal: '违法内容',
+    illegalHint: '违反法律或侵犯他人权益',
+    abuse: '辱骂骚扰',
+    abuseHint: '骚扰、威胁或仇恨言论',
+    other: '其他问题',
+    otherHint: '补充说明有助于审核',
+    note: '补充说明',
+    noteHint: '选填，请在点选原因之前填写。',
+    topicPrivacy: '审核人员将查看该主题。创建者不会知道是谁举报的。',
+    messagePrivacy: '审核人员将查看这条消息。主题创建者不会知道是谁举报的。',
+    reported: '已举报，审核人员会尽快处理。',
+  },
+});

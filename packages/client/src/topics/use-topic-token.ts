@@ -1,0 +1,34 @@
+import { publishPost } from '@multipush/contract/posts';
+import { curlFor } from '@multipush/contract/samples';
+import { sendMessage } from '@multipush/contract/send';
+import { getTopicToken, issueTopicToken, revokeTopicToken } from '@multipush/contract/topics';
+import { useApi } from '../api/context.ts';
+import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useServerInfo } from '../server/use-server-info.ts';
+
+const SAMPLE = { title: 'Daily briefing', content: '**Three things** to know' };
+
+/** The query's data is null without a token. Otherwise `shown` has it masked, and `toCopy` whole. */
+export function useTopicToken(id: string) {
+  const { serverUrl } = useApi();
+  const url = useServerInfo().data?.publicUrl ?? serverUrl;
+  const request = { params: { id } };
+  const withCurl = (token: string) => ({
+    token,
+    curl: curlFor({ url, token }, SAMPLE).replace(sendMessage.path, publishPost.path.replace(':id', id)),
+  });
+
+  const query = useRouteQuery('topics', getTopicToken, request, {
+    gcTime: 0,
+    select: ({ token }) =>
+      token ? { shown: withCurl(token.slice(-4).padStart(16, '•')), toCopy: withCurl(token) } : null,
+  });
+  const issue = useRouteMutation(issueTopicToken, { refreshes: ['topics'] });
+  const revoke = useRouteMutation(revokeTopicToken, { refreshes: ['topics'] });
+  return {
+    query,
+    isIssuing: issue.isPending,
+    issue: () => issue.mutateAsync(request),
+    revoke: () => revoke.mutateAsync(request),
+  };
+}

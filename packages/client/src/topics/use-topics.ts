@@ -1,0 +1,69 @@
+import {
+  deleteTopic,
+  type DiscoverFilter,
+  discoverTopics,
+  getTopic,
+  listOwnTopics,
+  listSubscribedTopics,
+  replaceInviteCode,
+  subscribe,
+  type Topic,
+  unsubscribe,
+} from '@multipush/contract/topics';
+import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useApi } from '../api/context.ts';
+import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useDebounced } from '../forms/use-debounced.ts';
+
+/** Ranks each topic by the count that it had when first seen, so that subscribing never moves a row under the finger. */
+function steadyOrder() {
+  const firstCounts = new Map<string, number>();
+  const countOf = ({ id }: Topic) => firstCounts.get(id) ?? 0;
+  return ({ pages }: InfiniteData<{ items: Topic[] }>) => {
+    const topics = new Map(pages.flatMap(({ items }) => items).map((topic) => [topic.id, topic]));
+    for (const [id, topic] of topics) if (!firstCounts.has(id)) firstCounts.set(id, topic.subscriberCount);
+    return [...topics.values()].sort((a, b) => countOf(b) - countOf(a) || (a.id < b.id ? -1 : 1));
+  };
+}
+
+/** Takes the search as it is typed. `data` is every topic loaded so far. */
+export function useDiscover({ category, search = '' }: DiscoverFilter) {
+  const api = useApi();
+  const filter = { category, search: useDebounced(search.trim()) };
+  const [select] = useState(steadyOrder);
+  return useInfiniteQuery({
+    queryKey: queryKeyOf('topics', discoverTopics, filter),
+    queryFn: ({ pageParam: offset, signal }) => api.call(discoverTopics, { query: { ...filter, offset } }, { signal }),
+    initialPageParam: 0,
+    getNextPageParam: ({ items, hasMore }, _pages, offset) => (hasMore ? offset + items.length : undefined),
+    placeholderData: keepPreviousData,
+    select,
+  });
+}
+
+const itemsOf = ({ items }: { items: Topic[] }) => items;
+
+export const useOwnTopics = () => useRouteQuery('topics', listOwnTopics, {}, { select: itemsOf });
+
+export const useSubscribedTopics = () => useRouteQuery('topics', listSubscribedTopics, {}, { select: itemsOf });
+
+export const useTopic = (id: string) => useRouteQuery('topics', getTopic, { params: { id } });
+
+/** `isSubscribed` answers a toggle at once, and goes back if the server refuses. */
+export function useSubscription(topic: Topic) {
+  const join = useRouteMutation(subscribe, { refreshes: ['topics'] });
+  const leave = useRouteMutation(unsubscribe, { refreshes: ['topics'] });
+  const isSubscribed = join.isPending || (topic.isSubscribed && !leave.isPending);
+  return {
+    isSubscribed,
+    isPending: join.isPending || leave.isPending,
+    /** Leaving is then worth a question, as a tap would not undo it. */
+    isHardToRejoin: !topic.isOwner && (topic.visibility === 'private' || topic.status !== 'approved'),
+    toggle: () => (isSubscribed ? leave : join).mutateAsync({ params: { id: topic.id } }),
+  };
+}
+
+export const useReplaceInviteCode = () => useRouteMutation(replaceInviteCode, { refreshes: ['topics'] });
+
+export const useDeleteTopic = () => useRouteMutation(deleteTopic, { refreshes: ['topics'] });
