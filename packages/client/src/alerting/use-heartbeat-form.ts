@@ -1,0 +1,84 @@
+import { createHeartbeat, type Heartbeat, NewHeartbeat } from '@multipush/contract/heartbeats';
+import { Priority, TargetNames } from '@multipush/contract/message';
+import { TimeZone } from '@multipush/contract/text';
+import { z } from 'zod';
+import { ApiError } from '../api/api-error.ts';
+import { useRouteMutation } from '../api/queries.ts';
+import { useSchemaForm } from '../forms/use-schema-form.ts';
+import { useHeartbeatWords } from './heartbeat-words.ts';
+import { faultInSpan, secondsOf, Span, spanOf } from './span.ts';
+import { useUpdateHeartbeat } from './use-heartbeats.ts';
+
+/** Holds both kinds of schedule, so that switching loses nothing. Only the chosen one is checked. */
+const HeartbeatValues = z
+  .object({
+    name: NewHeartbeat.shape.name,
+    kind: z.enum(['period', 'cron']),
+    period: Span,
+    cron: z.string().normalize('NFKC'),
+    timeZone: z.string().trim(),
+    grace: Span,
+    channels: TargetNames,
+    priority: Priority,
+  })
+  .superRefine(({ kind, period, timeZone, grace }, context) => {
+    const report = (path: string[], message?: string) => message && context.addIssue({ code: 'custom', path, message });
+    if (kind === 'period') report(['period', 'amount'], faultInSpan(period));
+    else report(['timeZone'], TimeZone.safeParse(timeZone).error?.issues.at(-1)?.message);
+    report(['grace', 'amount'], faultInSpan(grace));
+  });
+export type HeartbeatValues = z.infer<typeof HeartbeatValues>;
+
+type Settings = Pick<Heartbeat, keyof NewHeartbeat>;
+
+const DAY_SECONDS = 86_400;
+const BLANK: Settings = {
+  name: '',
+  schedule: { periodSeconds: DAY_SECONDS },
+  graceSeconds: 1800,
+  channels: [],
+  priority: 'high',
+};
+
+const valuesOf = (
+  { name, schedule, graceSeconds, channels, priority }: Settings,
+  timeZone: string,
+): HeartbeatValues => ({
+  name,
+  timeZone,
+  ...('cron' in schedule
+    ? { kind: 'cron', period: spanOf(DAY_SECONDS), ...schedule }
+    : { kind: 'period', period: spanOf(schedule.periodSeconds), cron: '0 3 * * *' }),
+  grace: spanOf(graceSeconds),
+  channels: channels.length > 0 ? channels : ['app'],
+  priority,
+});
+
+const bodyOf = ({ kind, period, cron, timeZone, grace, ...rest }: HeartbeatValues): Settings => ({
+  ...rest,
+  schedule: kind === 'cron' ? { cron, timeZone } : { periodSeconds: secondsOf(period) },
+  graceSeconds: secondsOf(grace),
+});
+
+/** Edits a heartbeat, or makes a new one. A cron schedule starts out in the account's `timeZone`. */
+export function useHeartbeatForm(heartbeat: Heartbeat | undefined, timeZone: string) {
+  const t = useHeartbeatWords();
+  const form = useSchemaForm(HeartbeatValues, { defaultValues: valuesOf(heartbeat ?? BLANK, timeZone) });
+  const create = useRouteMutation(createHeartbeat, { refreshes: ['alerting'] });
+  const update = useUpdateHeartbeat();
+
+  const store = (body: Settings) =>
+    heartbeat ? update.mutateAsync({ params: { id: heartbeat.id }, body }) : create.mutateAsync({ body });
+
+  /** Makes the submit handler. */
+  const save = (onSaved: (saved: Heartbeat) => void) =>
+    form.submit((values) =>
+      store(bodyOf(values)).then(onSaved, (error: unknown) => {
+        // Only the server reads cron, and its parser speaks English alone.
+        if (!(error instanceof ApiError && error.field?.startsWith('schedule'))) throw error;
+        form.setError('cron', { message: t('badExpression') }, { shouldFocus: true });
+      }),
+    );
+
+  return { form, save };
+}

@@ -1,0 +1,80 @@
+import { deleteHeartbeat, type Heartbeat, listHeartbeats, updateHeartbeat } from '@multipush/contract/heartbeats';
+import dayjs from 'dayjs';
+import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useTimeText } from '../i18n/time.ts';
+import { useInboxWords } from '../inbox/words.ts';
+import { useTargetsText } from '../sending/use-timeline.ts';
+import { useSendingWords } from '../sending/words.ts';
+import type { Tone } from '../theme.ts';
+import { useHeartbeatWords } from './heartbeat-words.ts';
+import { spanOf } from './span.ts';
+
+/** A heartbeat is late from when its call is due until its grace time ends. */
+export type HeartbeatState = Heartbeat['state'] | 'late';
+
+const tones: Record<HeartbeatState, Tone> = {
+  new: 'accent',
+  up: 'success',
+  late: 'warning',
+  silent: 'danger',
+  failed: 'danger',
+  paused: 'neutral',
+};
+
+const isDown = ({ state }: Heartbeat) => state === 'silent' || state === 'failed';
+
+const downFirst = ({ items }: { items: Heartbeat[] }) => [
+  ...items.filter(isDown),
+  ...items.filter((item) => !isDown(item)),
+];
+
+export const useHeartbeats = () => useRouteQuery('alerting', listHeartbeats, {}, { select: downFirst });
+
+export const useUpdateHeartbeat = () => useRouteMutation(updateHeartbeat, { refreshes: ['alerting'] });
+
+export const useDeleteHeartbeat = () => useRouteMutation(deleteHeartbeat, { refreshes: ['alerting'] });
+
+/** How a heartbeat stands, ready to show. */
+export function useHeartbeatStatus({ state: stored, lastPingAt, expectedAt }: Heartbeat) {
+  const t = useHeartbeatWords();
+  const time = useTimeText();
+  const now = dayjs();
+  const state: HeartbeatState = expectedAt && now.isAfter(expectedAt) ? 'late' : stored;
+  // A device whose clock is behind must not put the last call in the future.
+  const calledAt = lastPingAt && Math.min(Date.parse(lastPingAt), now.valueOf());
+  const last = calledAt ? t('calledAt', { time: time.relative(calledAt) }) : t('neverCalled');
+  return {
+    state,
+    tone: tones[state],
+    label: t(state),
+    hint: t(`${state}Hint`),
+    calls: expectedAt ? `${last} · ${t('dueAt', { time: time.relative(expectedAt) })}` : last,
+  };
+}
+
+export function useHeartbeatFacts({ schedule, graceSeconds, channels, priority, lastPingAt, expectedAt }: Heartbeat) {
+  const t = useHeartbeatWords();
+  const sendingWords = useSendingWords();
+  const priorityText = useInboxWords();
+  const targetsText = useTargetsText();
+  const time = useTimeText();
+
+  function spanText(seconds: number, as: 'Span' | 'Period') {
+    const { amount, unit } = spanOf(seconds);
+    return t(`${unit}${as}`, { count: Number(amount) });
+  }
+
+  return [
+    { label: t('lastCall'), value: lastPingAt ? time.full(lastPingAt) : t('never') },
+    { label: t('nextCall'), value: expectedAt && time.full(expectedAt) },
+    ...('cron' in schedule
+      ? [
+          { label: t('schedule'), value: schedule.cron, isCode: true },
+          { label: t('timeZone'), value: schedule.timeZone },
+        ]
+      : [{ label: t('schedule'), value: spanText(schedule.periodSeconds, 'Period') }]),
+    { label: t('grace'), value: spanText(graceSeconds, 'Span') },
+    { label: t('alertsGoTo'), value: targetsText(channels.length > 0 ? channels : ['app']) },
+    { label: sendingWords('priority'), value: priorityText(priority) },
+  ].filter(({ value }) => value);
+}
