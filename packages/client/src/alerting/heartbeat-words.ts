@@ -29,7 +29,8 @@ export const useHeartbeatWords = defineWords('heartbeats', {
     never: 'Never',
     calledAt: 'Called {{time}}',
     neverCalled: 'Never called',
-    dueAt: 'due {{time}}',
+    dueAt: 'Next call {{time}}',
+    wasDueAt: 'A call was due {{time}}',
 
     name: 'Name',
     nameExample: 'Nightly backup',
@@ -105,9 +106,10 @@ export const useHeartbeatWords = defineWords('heartbeats', {
     lastCall: '最近上报',
     nextCall: '下次上报',
     never: '从未上报',
-    calledAt: '{{time}}上报',
+    calledAt: '最近上报：{{time}}',
     neverCalled: '从未上报',
-    dueAt: '应于 {{time}}上报',
+    dueAt: '下次上报：{{time}}',
+    wasDueAt: '预定上报：{{time}}',
 
     name: '名称',
     nameExample: '每晚备份',

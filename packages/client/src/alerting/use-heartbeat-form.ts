@@ -9,11 +9,13 @@ import { useHeartbeatWords } from './heartbeat-words.ts';
 import { faultInSpan, secondsOf, Span, spanOf } from './span.ts';
 import { useUpdateHeartbeat } from './use-heartbeats.ts';
 
+export const ScheduleKind = z.enum(['period', 'cron']);
+
 /** Holds both kinds of schedule, so that switching loses nothing. Only the chosen one is checked. */
 const HeartbeatValues = z
   .object({
     name: NewHeartbeat.shape.name,
-    kind: z.enum(['period', 'cron']),
+    kind: ScheduleKind,
     period: Span,
     cron: z.string().normalize('NFKC'),
     timeZone: z.string().trim(),

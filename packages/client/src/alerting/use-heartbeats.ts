@@ -42,13 +42,13 @@ export function useHeartbeatStatus({ state: stored, lastPingAt, expectedAt }: He
   const state: HeartbeatState = expectedAt && now.isAfter(expectedAt) ? 'late' : stored;
   // A device whose clock is behind must not put the last call in the future.
   const calledAt = lastPingAt && Math.min(Date.parse(lastPingAt), now.valueOf());
-  const last = calledAt ? t('calledAt', { time: time.relative(calledAt) }) : t('neverCalled');
   return {
     state,
     tone: tones[state],
     label: t(state),
     hint: t(`${state}Hint`),
-    calls: expectedAt ? `${last} · ${t('dueAt', { time: time.relative(expectedAt) })}` : last,
+    lastCall: calledAt ? t('calledAt', { time: time.relative(calledAt) }) : t('neverCalled'),
+    nextCall: expectedAt && t(state === 'late' ? 'wasDueAt' : 'dueAt', { time: time.relative(expectedAt) }),
   };
 }
 

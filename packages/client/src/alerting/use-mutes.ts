@@ -20,7 +20,7 @@ const SPANS = [
   ['forGood', null],
 ] as const;
 
-export const useAlerting = () =>
+const useAlerting = () =>
   useRouteQuery(
     'alerting',
     getAlerting,
@@ -29,13 +29,18 @@ export const useAlerting = () =>
     { refetchInterval: ({ state }) => state.data?.mutes.some(({ until }) => until) && 60_000 },
   );
 
-export function useMuteSources() {
+/** The quiet hours, and all that can be muted, as one query. */
+export function useAlertSettings() {
+  const alerting = useAlerting();
   const tokens = useTokens();
-  const topics = useRouteQuery('topics', listSubscribedTopics, {}, { select: ({ items }) => items });
-  return [
-    { kind: 'tokens', query: tokens },
-    { kind: 'topics', query: topics },
-  ] as const;
+  const topics = useRouteQuery('topics', listSubscribedTopics, {});
+  return {
+    data: alerting.data &&
+      tokens.data &&
+      topics.data && { quietHours: alerting.data.quietHours, tokens: tokens.data, topics: topics.data.items },
+    error: alerting.error ?? tokens.error ?? topics.error,
+    refetch: () => Promise.all([alerting.refetch(), tokens.refetch(), topics.refetch()]),
+  };
 }
 
 /** Whether a token or a topic is muted, in words too, and the spans that it can be muted for. */

@@ -1,6 +1,82 @@
-import { useShellWords } from '../../shell/words.ts';
+import { Button } from '@mantine/core';
+import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
+import { useHeartbeats, useHeartbeatStatus } from '@multipush/client/alerting/use-heartbeats';
+import type { Heartbeat } from '@multipush/contract/heartbeats';
+import { HeartPulse, Plus } from 'lucide-react';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
 import { Page } from '../../ui/Page.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Split } from '../../ui/Split.tsx';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
+import { HeartbeatDialog } from './HeartbeatDialog.tsx';
+import { HeartbeatPane } from './HeartbeatPane.tsx';
+import { stateIcons } from './stateIcons.ts';
 
 export function HeartbeatsPage() {
-  return <Page title={useShellWords()('heartbeats')} />;
+  const t = useHeartbeatWords();
+  const query = useHeartbeats();
+  const current = useCurrent(query.data);
+  const [editing, edit] = useState<{ heartbeat?: Heartbeat }>();
+  const add = (
+    <Button variant="light" px="md" leftSection={<Plus size={16} />} onClick={() => edit({})}>
+      {t('newHeartbeat')}
+    </Button>
+  );
+  const list = (
+    <QueryState query={query}>
+      {(heartbeats) =>
+        heartbeats.map((heartbeat) => (
+          <HeartbeatRow key={heartbeat.id} heartbeat={heartbeat} isCurrent={heartbeat === current} />
+        ))
+      }
+    </QueryState>
+  );
+  return (
+    <>
+      {query.data?.length === 0 ? (
+        <Page title={t('title')}>
+          <EmptyState icon={HeartPulse} tone="accent" title={t('empty')} hint={t('emptyHint')} action={add} />
+        </Page>
+      ) : (
+        <Split title={t('title')} actions={add} list={list}>
+          {current && (
+            <HeartbeatPane key={current.id} heartbeat={current} onEdit={() => edit({ heartbeat: current })} />
+          )}
+        </Split>
+      )}
+      {editing && <HeartbeatDialog {...editing} onClose={() => edit(undefined)} />}
+    </>
+  );
+}
+
+/** The one in the address, or else the first. That one stays open when a failing job moves above it. */
+function useCurrent(heartbeats: Heartbeat[] = []) {
+  const [shownId, setShownId] = useState<string>();
+  const wantedId = useParams().id ?? shownId;
+  const current = heartbeats.find(({ id }) => id === wantedId) ?? heartbeats[0];
+  if (current?.id !== shownId) setShownId(current?.id);
+  return current;
+}
+
+function HeartbeatRow({ heartbeat, isCurrent }: { heartbeat: Heartbeat; isCurrent: boolean }) {
+  const { state, tone, label, lastCall, nextCall } = useHeartbeatStatus(heartbeat);
+  return (
+    <Row
+      to={`/heartbeats/${heartbeat.id}`}
+      isCurrent={isCurrent}
+      leading={<IconTile icon={stateIcons[state]} tone={tone} />}
+      title={heartbeat.name}
+      subtitle={
+        <>
+          <div>{lastCall}</div>
+          {nextCall}
+        </>
+      }
+      trailing={<ToneBadge tone={tone}>{label}</ToneBadge>}
+    />
+  );
 }

@@ -1,0 +1,113 @@
+import { Divider, SimpleGrid, Title } from '@mantine/core';
+import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
+import { SpanUnit } from '@multipush/client/alerting/span';
+import { type HeartbeatValues, ScheduleKind, useHeartbeatForm } from '@multipush/client/alerting/use-heartbeat-form';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import { useSendingWords } from '@multipush/client/sending/words';
+import type { Heartbeat } from '@multipush/contract/heartbeats';
+import { Priority } from '@multipush/contract/message';
+import { useId } from 'react';
+import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
+import { useNavigate } from 'react-router';
+import { useUser } from '../../state/session.ts';
+import { SegmentedField, SelectField, TextField } from '../../ui/fields.tsx';
+import { FormDialog } from '../../ui/FormDialog.tsx';
+import { verbatim } from '../../ui/inputKinds.ts';
+import { ChannelsField } from '../sending/RoutingFields.tsx';
+
+export function HeartbeatDialog({ heartbeat, onClose }: { heartbeat?: Heartbeat; onClose: () => void }) {
+  const t = useHeartbeatWords();
+  const sendingWords = useSendingWords();
+  const priorityText = useInboxWords();
+  const navigate = useNavigate();
+  const { form, save } = useHeartbeatForm(heartbeat, useUser().timeZone);
+  const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
+  const submit = save(({ id }) => {
+    onClose();
+    void navigate(`/heartbeats/${id}`);
+  });
+  return (
+    <FormDialog title={t(heartbeat ? 'editHeartbeat' : 'newHeartbeat')} form={form} onSubmit={submit} onClose={onClose}>
+      <FormProvider {...form}>
+        <TextField control={control} name="name" label={t('name')} placeholder={t('nameExample')} data-autofocus />
+        <SegmentedField
+          control={control}
+          name="kind"
+          label={t('schedule')}
+          data={ScheduleKind.options.map((value) => ({ value, label: t(value) }))}
+        />
+        {kind === 'period' ? <SpanField name="period" label={t('runsEvery')} /> : <CronFields />}
+        <SpanField name="grace" label={t('grace')} description={t('graceHint')} />
+        <Divider />
+        <Title order={3}>{t('alert')}</Title>
+        <ChannelsField />
+        <SegmentedField
+          control={control}
+          name="priority"
+          label={sendingWords('priority')}
+          description={sendingWords('priorityHint')}
+          data={Priority.options.map((value) => ({ value, label: priorityText(value) }))}
+        />
+      </FormProvider>
+    </FormDialog>
+  );
+}
+
+function CronFields() {
+  const t = useHeartbeatWords();
+  const { control } = useFormContext<HeartbeatValues>();
+  const zones = useId();
+  return (
+    <>
+      <TextField
+        {...verbatim}
+        control={control}
+        name="cron"
+        label={t('expression')}
+        description={t('expressionHint')}
+        styles={{ input: { fontFamily: 'var(--mantine-font-family-monospace)' } }}
+      />
+      <TextField
+        {...verbatim}
+        control={control}
+        name="timeZone"
+        label={t('timeZone')}
+        description={t('timeZoneHint')}
+        list={zones}
+      />
+      <datalist id={zones}>
+        {[...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])].map((zone) => (
+          <option key={zone}>{zone}</option>
+        ))}
+      </datalist>
+    </>
+  );
+}
+
+function SpanField({ name, ...words }: { name: 'period' | 'grace'; label: string; description?: string }) {
+  const t = useHeartbeatWords();
+  const { control } = useFormContext<HeartbeatValues>();
+  const unit = (
+    <SelectField
+      control={control}
+      name={`${name}.unit`}
+      aria-label={t('unitOf', { field: words.label })}
+      data={SpanUnit.options.map((value) => ({ value, label: t(value) }))}
+    />
+  );
+  return (
+    <TextField
+      {...words}
+      control={control}
+      name={`${name}.amount`}
+      inputMode="decimal"
+      inputContainer={(amount) => (
+        <SimpleGrid cols={2} spacing="sm">
+          {amount}
+          {unit}
+        </SimpleGrid>
+      )}
+    />
+  );
+}

@@ -1,0 +1,114 @@
+import { Button, Divider, SimpleGrid, Stack, Text } from '@mantine/core';
+import { commandsOf } from '@multipush/client/alerting/commands';
+import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
+import {
+  useDeleteHeartbeat,
+  useHeartbeatFacts,
+  useHeartbeatStatus,
+  useUpdateHeartbeat,
+} from '@multipush/client/alerting/use-heartbeats';
+import { useCommonWords } from '@multipush/client/i18n/common';
+import type { Heartbeat } from '@multipush/contract/heartbeats';
+import { Pause, Pencil, Play, Trash } from 'lucide-react';
+import { useNavigate } from 'react-router';
+import { CodeBlock } from '../../ui/CodeBlock.tsx';
+import { confirm } from '../../ui/confirm.tsx';
+import { CopyButton } from '../../ui/CopyButton.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { Detail } from '../../ui/Split.tsx';
+import { useOutcome } from '../../ui/toast.tsx';
+import { stateIcons } from './stateIcons.ts';
+
+export function HeartbeatPane({ heartbeat, onEdit }: { heartbeat: Heartbeat; onEdit: () => void }) {
+  const { id, name } = heartbeat;
+  const t = useHeartbeatWords();
+  const common = useCommonWords();
+  const tell = useOutcome();
+  const navigate = useNavigate();
+  const deletion = useDeleteHeartbeat();
+
+  async function remove() {
+    const question = { title: t('deleteTitle', { name }), message: t('deleteHint'), confirmLabel: common('delete') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    const removal = deletion.mutateAsync({ params: { id } }).then(() => navigate('/heartbeats', { replace: true }));
+    tell(removal, t('deleted'));
+  }
+
+  const actions = (
+    <>
+      <IconButton icon={Pencil} label={t('editHeartbeat')} onClick={onEdit} />
+      <IconButton icon={Trash} label={common('delete')} loading={deletion.isPending} onClick={remove} />
+    </>
+  );
+  return (
+    <Detail title={name} actions={actions}>
+      <Status heartbeat={heartbeat} />
+      <Section title={t('howToCall')} hint={t('listHint')}>
+        {commandsOf(heartbeat).map((command) => (
+          <Stack key={command.name} gap="xs">
+            <Text size="sm" fw={600}>
+              {t(command.name)}
+            </Text>
+            <CodeBlock code={command.code}>
+              <CopyButton label={t('copyOf', { name: t(command.name) })} text={command.code} />
+            </CodeBlock>
+            <Text size="sm" c="dimmed">
+              {t(`${command.name}Hint`)}
+            </Text>
+          </Stack>
+        ))}
+      </Section>
+    </Detail>
+  );
+}
+
+function Status({ heartbeat }: { heartbeat: Heartbeat }) {
+  const t = useHeartbeatWords();
+  const tell = useOutcome();
+  const update = useUpdateHeartbeat();
+  const { state, tone, label, hint } = useHeartbeatStatus(heartbeat);
+  const facts = useHeartbeatFacts(heartbeat);
+  const isPaused = state === 'paused';
+
+  const toggle = (
+    <Button
+      variant={isPaused ? 'filled' : 'default'}
+      leftSection={isPaused ? <Play size={15} /> : <Pause size={15} />}
+      loading={update.isPending}
+      onClick={() => tell(update.mutateAsync({ params: { id: heartbeat.id }, body: { paused: !isPaused } }))}
+    >
+      {t(isPaused ? 'resume' : 'pause')}
+    </Button>
+  );
+  const title = (
+    <Text role="status" inherit c={tone} fw={600}>
+      {label}
+    </Text>
+  );
+  return (
+    <Section flush>
+      <Row
+        leading={<IconTile icon={stateIcons[state]} tone={tone} />}
+        title={title}
+        subtitle={hint}
+        trailing={toggle}
+      />
+      <Divider />
+      <SimpleGrid component="dl" cols={{ base: 2, lg: 3 }} m={0} p="lg">
+        {facts.map((fact) => (
+          <div key={fact.label}>
+            <Text component="dt" size="xs" c="dimmed">
+              {fact.label}
+            </Text>
+            <Text component="dd" size="sm" ff={fact.isCode ? 'monospace' : undefined}>
+              {fact.value}
+            </Text>
+          </div>
+        ))}
+      </SimpleGrid>
+    </Section>
+  );
+}

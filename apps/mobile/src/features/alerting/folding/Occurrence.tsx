@@ -1,0 +1,89 @@
+import { priorityTones } from '@multipush/client/inbox/priority';
+import { useOpenedMessage } from '@multipush/client/inbox/use-message';
+import { useInboxWords } from '@multipush/client/inbox/words';
+import { space } from '@multipush/client/theme';
+import type { InboxItem } from '@multipush/contract/inbox';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { Pressable } from 'react-native';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { Badge } from '../../../ui/Badge.tsx';
+import { Chip } from '../../../ui/Chip.tsx';
+import { Icon } from '../../../ui/Icon.tsx';
+import { QueryState } from '../../../ui/QueryState.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { makeStyles } from '../../../ui/theme.ts';
+import { useOpenLink } from '../../browser/useOpenLink.ts';
+import { MessageBody } from '../../inbox/MessageBody.tsx';
+import { MessageParams } from '../../inbox/MessageParams.tsx';
+
+/** One send of a folded message, which opens in place. */
+export function Occurrence({ item: { id, title, preview, priority, count }, time }: { item: InboxItem; time: string }) {
+  const t = useInboxWords();
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        <Stack grow>
+          <Stack row gap="sm">
+            <Text variant="caption" color="muted" tabular>
+              {`#${count} · ${time}`}
+            </Text>
+            {priority !== 'normal' && <Badge label={t(priority)} tone={priorityTones[priority]} />}
+          </Stack>
+          <Text numberOfLines={isOpen ? undefined : 1}>{title}</Text>
+          {!isOpen && preview !== '' && preview !== title && (
+            <Text variant="secondary" color="muted" numberOfLines={1}>
+              {preview}
+            </Text>
+          )}
+        </Stack>
+        <Icon icon={isOpen ? ChevronUp : ChevronDown} size={16} />
+      </Pressable>
+      {isOpen && <Contents messageId={id} />}
+    </>
+  );
+}
+
+function Contents({ messageId }: { messageId: string }) {
+  const t = useInboxWords();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const openLink = useOpenLink();
+  return (
+    <Stack gap="md" style={styles.contents}>
+      <QueryState query={useOpenedMessage(messageId)}>
+        {({ content, contentType, params, url }) => (
+          <>
+            {content.trim() !== '' && <MessageBody content={content} contentType={contentType} />}
+            <MessageParams params={params} />
+            <Stack row wrap gap="sm">
+              {url && <Chip icon={ExternalLink} label={t('openLink')} onPress={() => void openLink(url)} />}
+              <Chip
+                icon={Send}
+                label={t('deliveries')}
+                onPress={() => navigation.navigate('DeliveryDetail', { messageId })}
+              />
+            </Stack>
+          </>
+        )}
+      </QueryState>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.md, paddingVertical: 10 },
+  pressed: { backgroundColor: colors.subtle },
+  contents: { paddingHorizontal: space.md, paddingBottom: space.md },
+}));

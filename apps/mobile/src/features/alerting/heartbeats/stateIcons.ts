@@ -1,0 +1,17 @@
+import type { HeartbeatState } from '@multipush/client/alerting/use-heartbeats';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Pause from 'lucide-react-native/icons/pause';
+
+export const stateIcons: Record<HeartbeatState, LucideIcon> = {
+  new: Hourglass,
+  up: HeartPulse,
+  late: ClockAlert,
+  silent: HeartOff,
+  failed: CircleX,
+  paused: Pause,
+};

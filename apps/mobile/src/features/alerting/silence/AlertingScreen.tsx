@@ -1,0 +1,62 @@
+import { type MuteSource, useAlertSettings, useMute } from '@multipush/client/alerting/use-mutes';
+import { useAlertingWords } from '@multipush/client/alerting/words';
+import type { LucideIcon } from 'lucide-react-native';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Rss from 'lucide-react-native/icons/rss';
+import { useState } from 'react';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Group } from '../../../ui/Group.tsx';
+import { QueryState } from '../../../ui/QueryState.tsx';
+import { Row } from '../../../ui/Row.tsx';
+import { Screen } from '../../../ui/Screen.tsx';
+import { MuteSheet } from './MuteSheet.tsx';
+import { QuietHoursGroup } from './QuietHoursGroup.tsx';
+
+const KINDS = [
+  { kind: 'tokens', icon: KeyRound },
+  { kind: 'topics', icon: Rss },
+] as const;
+
+export function AlertingScreen() {
+  const t = useAlertingWords();
+  const query = useAlertSettings();
+  return (
+    <Screen title={t('title')}>
+      <QueryState query={query}>
+        {({ quietHours, ...sources }) => (
+          <>
+            <Banner tone="accent" icon={Info} text={t('scope')} />
+            <QuietHoursGroup saved={quietHours} />
+            {KINDS.map(({ kind, icon }) => (
+              <Group key={kind} title={t(kind)} footer={sources[kind].length > 0 ? t(`${kind}Hint`) : undefined}>
+                {sources[kind].length === 0 && <Row disabled title={t(`${kind}Empty`)} />}
+                {sources[kind].map((source) => (
+                  <SourceRow key={source.id} source={source} icon={icon} />
+                ))}
+              </Group>
+            ))}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function SourceRow({ source, icon }: { source: MuteSource; icon: LucideIcon }) {
+  const { isMuted, status } = useMute(source.id);
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Row
+        icon={isMuted ? BellOff : icon}
+        tone={isMuted ? 'warning' : 'accent'}
+        title={source.name}
+        subtitle={status}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <MuteSheet source={source} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
