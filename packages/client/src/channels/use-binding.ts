@@ -39,6 +39,7 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
     defaultValues: { code: '' },
   });
   const resend = useCountdown();
+  const [codeSentTo, setCodeSentTo] = useState<string>();
 
   async function keep(reply: BindingProgress) {
     const queryKey = queryKeyOf('channels', getBindingProgress, request);
@@ -59,6 +60,7 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
 
   const finish = useEffectEvent(() => {
     setStarted(false);
+    setCodeSentTo(undefined);
     addressForm.reset();
     onBound();
   });
@@ -78,9 +80,13 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
     /** Also resends a code. A failure lands in `addressForm`'s errors. */
     start: addressForm.submit(
       async ({ address }) => {
-        await begin.mutateAsync({ ...request, body: { address: address || undefined } });
+        const hasFreshCode = address === codeSentTo && resend.secondsLeft > 0;
+        if (!hasFreshCode) {
+          await begin.mutateAsync({ ...request, body: { address: address || undefined } });
+          setCodeSentTo(address);
+          if (addressKind) resend.start(limits.codeResendSeconds);
+        }
         codeForm.reset();
-        if (addressKind) resend.start(limits.codeResendSeconds);
         setStarted(true);
       },
       { invalid_address: 'address', country_not_allowed: 'address' },

@@ -91,8 +91,9 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     /** Makes the submit handler. */
     save: (onSaved: (saved: Instance) => void) =>
       form.submit(async (values) => {
-        const { name, code, isDefault } = values;
-        const body = { ...settingsOf(channel, values), name, code, isDefault: isDefault || undefined };
+        const { name, code } = values;
+        const becomesDefault = values.isDefault && !instance?.isDefault;
+        const body = { ...settingsOf(channel, values), name, code, isDefault: becomesDefault || undefined };
         onSaved(
           await (instance
             ? update.mutateAsync({ params: { id: instance.id }, body })

@@ -2,6 +2,7 @@ import { splitTargetName } from '@multipush/contract/message';
 import { useLocalized } from '../i18n/words.ts';
 import { useChannels } from './use-channels.ts';
 import { useInstances } from './use-instances.ts';
+import { useChannelWords } from './words.ts';
 
 /** A delivery, or a name such as `webhook:db`. */
 export type TargetLike = string | { channel: string; instanceCode?: string | null };
@@ -20,6 +21,7 @@ export function useTargetLook() {
 
 /** Everything that a list of channels may name. What is `chosen` stays on offer after it is deleted, to be unticked. */
 export function useTargetChoices(chosen: string[]) {
+  const t = useChannelWords();
   const channels = useChannels().data ?? [];
   const instances = useInstances().data ?? [];
   const lookOf = useTargetLook();
@@ -35,7 +37,8 @@ export function useTargetChoices(chosen: string[]) {
   const gone = chosen.filter((name) => !offered.some(({ value }) => value === name));
 
   return [...offered, ...gone.map((value) => ({ value, isReady: false }))].map((choice) => {
-    const { label, icon } = lookOf(choice.value);
-    return { ...choice, label, icon };
+    const { label, icon, channel } = lookOf(choice.value);
+    const meansDefault = channel?.type === choice.value && channel.setup === 'instances' && channel.count > 1;
+    return { ...choice, icon, label: meansDefault ? t('defaultOf', { channel: label }) : label };
   });
 }

@@ -30,15 +30,15 @@ export function useTokenForm(token?: SendToken) {
   return { form, save };
 }
 
-/** A token's defaults as short phrases, such as `App push`, `High`, `falls back to SMS`. */
+/** A token's defaults as short phrases, such as `Falls back to SMS`. */
 export function useTokenSummary(token: SendToken) {
   const t = useTokenWords();
   const priorityText = useInboxWords();
   const targetsText = useTargetsText();
   const { channels, priority, fallback, escalateTo, escalateMinutes: minutes } = routingOf(token);
   return [
-    targetsText(channels.length > 0 ? channels : ['app']),
-    priority !== 'normal' && priorityText(priority),
+    t('sendsTo', { target: targetsText(channels.length > 0 ? channels : ['app']) }),
+    priority !== 'normal' && t('withPriority', { priority: priorityText(priority) }),
     fallback.length > 0 && t('fallsBack', { target: targetsText(fallback) }),
     escalateTo.length > 0 && t('escalates', { target: targetsText(escalateTo), minutes }),
   ].filter((phrase) => phrase !== false);

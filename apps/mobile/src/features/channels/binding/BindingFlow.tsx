@@ -2,8 +2,10 @@ import { type Binding, useBinding, useUnbind } from '@multipush/client/channels/
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useLocalized } from '@multipush/client/i18n/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
+import { useEffect, useEffectEvent } from 'react';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
+import { confirm } from '../../../ui/confirm.tsx';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
@@ -22,6 +24,13 @@ export function BindingFlow({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
   const localized = useLocalized();
   const binding = useBinding(channel, () => toast(t('bound', { channel: localized(channel.name) })));
+
+  // With nothing to type or agree to first, opening the channel is what starts it.
+  const onOpen = useEffectEvent(() => {
+    if (channel.state === 'not_set' && channel.setup === 'guided' && !channel.warning) binding.start();
+  });
+  useEffect(() => onOpen(), []);
+
   if (binding.step !== 'idle') return <BindingSteps channel={channel} binding={binding} />;
   return (
     <>
@@ -38,6 +47,11 @@ function Start({ channel, binding: { addressKind, addressForm, start } }: { chan
   const { warning, state } = channel;
   const isBound = state === 'ready';
   const guidedLabel = isBound ? 'rebind' : warning ? 'acceptWarning' : 'bind';
+
+  async function rebind() {
+    if (!warning || (await confirm({ title: t('rebind'), message: localized(warning), confirmLabel: t('bind') })))
+      start();
+  }
 
   return (
     <>
@@ -62,7 +76,7 @@ function Start({ channel, binding: { addressKind, addressForm, start } }: { chan
           variant={isBound ? 'secondary' : 'primary'}
           label={t(addressKind ? 'sendCode' : guidedLabel)}
           busy={isSubmitting}
-          onPress={start}
+          onPress={isBound ? rebind : start}
         />
         {isBound && <UnbindButton channel={channel} />}
       </Stack>

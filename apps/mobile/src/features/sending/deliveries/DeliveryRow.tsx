@@ -35,7 +35,7 @@ export function DeliveryRow({ delivery, story }: { delivery: DeliveryDetail; sto
     <Stack row gap="md" align="flex-start" role="group" aria-label={label} testID="delivery" style={styles.row}>
       <ChannelIcon name={icon} tone={status === 'failed' ? 'danger' : 'accent'} />
       <Stack grow style={styles.words}>
-        <Stack row gap="sm" align="flex-start">
+        <Stack row wrap gap="xs">
           <Text strong style={styles.label}>
             {label}
           </Text>
@@ -94,6 +94,6 @@ function Remedies({ delivery }: { delivery: DeliveryDetail }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   words: { gap: 2, marginTop: -2 },
-  label: { flex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
   remedies: { marginTop: 6 },
 });

@@ -35,7 +35,7 @@ export function LogHeader({ filter, onChange, hasSends }: Props) {
 
   return (
     <Stack style={{ marginTop: -space.sm }}>
-      <Stack row>
+      <Stack row style={{ paddingStart: space.xs }}>
         <Text role="heading" aria-level={2} variant="secondary" color="muted" strong style={{ flex: 1 }}>
           {t('recent')}
         </Text>

@@ -15,12 +15,12 @@ export const SERIES = [
   { name: 'failed', color: 'danger' },
 ] as const;
 
-const BAR = { width: 14, pitch: 17, corner: 3, shortest: 3, tallest: 84 };
-const VALUE = { line: 13, gap: 4 };
+const BAR = { width: 13, pitch: 14, corner: 3, shortest: 3, tallest: 84 };
+const VALUE = { pitch: 17, line: 13, gap: 4 };
 const VALUE_FONT = {
   fontSize: typeScale.caption.fontSize,
   fontWeight: '600',
-  fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+  fontFamily: Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, sans-serif' }),
 };
 
 /** From three digits on, two values no longer fit side by side, and go one above the other. */
@@ -66,15 +66,15 @@ function Bars({ day, most }: { day: DailyStat; most: number }) {
 
   return shown.map(({ name, color }, index) => {
     const count = day[name];
-    const x = (index - (shown.length - 1) / 2) * BAR.pitch;
+    const side = index - (shown.length - 1) / 2;
     const top = -heightOf(count);
     const stackedAt = -heightOf(Math.max(day.sent, day.failed)) - (1 - index) * VALUE.line;
-    const value = isCrowded(day) ? { x: 0, y: stackedAt } : { x, y: top };
+    const value = isCrowded(day) ? { x: 0, y: stackedAt } : { x: side * VALUE.pitch, y: top };
     return (
       <Fragment key={name}>
         {/* It runs on below the baseline, which cuts off its lower corners. */}
         <Rect
-          x={x - BAR.width / 2}
+          x={side * BAR.pitch - BAR.width / 2}
           y={top}
           width={BAR.width}
           height={BAR.corner - top}

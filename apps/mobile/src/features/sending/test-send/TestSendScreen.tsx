@@ -40,7 +40,7 @@ export function TestSendScreen({ route, navigation }: ScreenProps<'TestSend'>) {
 function Composer({ tokens, preset }: { tokens: SendToken[]; preset?: { channels?: string[] } }) {
   const t = useSendingWords();
   const testSend = useTestSend(tokens, preset);
-  const { form, sent } = testSend;
+  const { form, tokenId, sent } = testSend;
   const { control, formState } = form;
   useDiscardGuard(formState.isDirty);
 
@@ -53,7 +53,11 @@ function Composer({ tokens, preset }: { tokens: SendToken[]; preset?: { channels
   return (
     <Screen title={t('testSend')} footer={footer}>
       <FormProvider {...form}>
-        <TokenPicker tokens={tokens} value={testSend.tokenId} onChange={testSend.chooseToken} />
+        {tokens.some(({ id }) => id !== tokenId) && (
+          <Group>
+            <TokenPicker tokens={tokens} value={tokenId} onChange={testSend.chooseToken} />
+          </Group>
+        )}
         <Group padded>
           <FormField control={control} name="title" label={t('messageTitle')} />
           <FormField control={control} name="content" label={t('body')} hint={t('bodyHint')} multiline />

@@ -16,11 +16,17 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { StaleBanner } from '../../../ui/QueryState.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
-import { Text } from '../../../ui/Text.tsx';
 import { useCopy } from '../../../ui/useCopy.ts';
 import { useDestructive } from '../../../ui/useDestructive.ts';
+import { TokenPicker } from '../TokenPicker.tsx';
 
-export function TokenCard({ token }: { token: SendToken }) {
+interface Props {
+  tokens: SendToken[];
+  token: SendToken;
+  onChoose: (tokenId: string) => void;
+}
+
+export function TokenCard({ tokens, token, onChoose }: Props) {
   const { id, name } = token;
   const t = useTokenWords();
   const common = useCommonWords();
@@ -49,9 +55,9 @@ export function TokenCard({ token }: { token: SendToken }) {
     />
   );
   return (
-    <Group title={t('token')} footer={t('tokenHint')}>
+    <Group footer={t('tokenHint')}>
+      <TokenPicker tokens={tokens} value={id} onChange={onChoose} />
       <Stack gap="md" style={{ padding: space.lg }}>
-        <Text variant="heading">{name}</Text>
         <CodeBlock wrap trailing={peek}>
           {(isShown && secret) || maskedToken(token)}
         </CodeBlock>
@@ -69,7 +75,7 @@ export function TokenCard({ token }: { token: SendToken }) {
       </Stack>
       <Row
         title={t('settings')}
-        subtitle={summary.join(' · ')}
+        subtitle={summary.join('\n')}
         onPress={() => navigation.navigate('TokenEditor', { token })}
       />
     </Group>

@@ -6,7 +6,6 @@ import type { ScreenProps } from '../../../navigation/routes.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { QueryState } from '../../../ui/QueryState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
-import { TokenPicker } from '../TokenPicker.tsx';
 import { Docs } from './Docs.tsx';
 import { TokenCard } from './TokenCard.tsx';
 
@@ -22,8 +21,12 @@ export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
         {(tokens) =>
           token && (
             <>
-              <TokenPicker tokens={tokens} value={token.id} onChange={(tokenId) => navigation.setParams({ tokenId })} />
-              <TokenCard key={token.id} token={token} />
+              <TokenCard
+                key={token.id}
+                tokens={tokens}
+                token={token}
+                onChoose={(tokenId) => navigation.setParams({ tokenId })}
+              />
               <Docs token={token} />
             </>
           )

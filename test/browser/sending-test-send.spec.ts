@@ -1,0 +1,87 @@
+import { listDeliveries } from '@multipush/contract/deliveries';
+import { getMessage } from '@multipush/contract/inbox';
+import { createToken } from '@multipush/contract/tokens';
+import { button, dialogButton, expect, expectAccessible, test } from './fixture.ts';
+import { chip, field, group, openFromSendTab, rowOf } from './sending-page.ts';
+
+async function send(page) {
+  await button(page, 'Send').click();
+  return group(page, 'Message ID')
+    .getByText(/^[0-9a-f-]{36}$/)
+    .innerText();
+}
+
+test('Test Send sends every field, and shows the message ID', async ({ page, world, openApp }) => {
+  const ops = await openApp();
+  await ops.addInstance({ url: (await world.startReceiver()).url });
+  await openFromSendTab(page, 'Test Send');
+  await field(page, 'Title').fill('Disk full');
+  await field(page, 'Body').fill('**db-1** is at 91%');
+  await field(page, 'URL').fill(' https://example.com/hosts/db-1 ');
+  await button(page, 'Add param').click();
+  await field(page, 'Key 1').fill('host');
+  await field(page, 'Value 1').fill('db-1');
+  await button(page, 'Add param').click();
+  await rowOf(page, 'More').click();
+  await page.getByRole('radio', { name: 'High' }).click();
+  await field(page, 'Folding key').fill('disk/db-1');
+  await chip(page, 'Fallback', 'Webhook').click();
+  await chip(page, 'Escalation', 'Webhook').click();
+  await field(page, 'Minutes unread before escalating').fill('1,5');
+  await expectAccessible(page);
+
+  const id = await send(page);
+  await expectAccessible(page);
+  const message = await ops.call(getMessage, { params: { id } });
+  expect(message).toMatchObject({ title: 'Disk full', content: '**db-1** is at 91%', priority: 'high' });
+  expect([message.url, message.params]).toEqual(['https://example.com/hosts/db-1', { host: 'db-1' }]);
+  expect(await ops.call(listDeliveries, { params: { id } })).toMatchObject({
+    fallback: { channels: ['webhook'] },
+    escalation: { channels: ['webhook'], dueAt: new Date(world.now() + 90_000).toISOString() },
+  });
+
+  await dialogButton(page, 'Close').click();
+  expect(await send(page)).not.toBe(id);
+  expect((await ops.inbox()).items).toHaveLength(1);
+});
+
+test('Test Send puts each fault beside its field, and asks before losing text', async ({ page, openApp }) => {
+  const ops = await openApp();
+  await openFromSendTab(page, 'Test Send');
+  await button(page, 'Send').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter a title or a body.');
+
+  await field(page, 'Title').fill('Disk full');
+  await field(page, 'Instance code').fill('two words');
+  await field(page, 'URL').fill('example.com');
+  for (const number of [1, 2]) {
+    await button(page, 'Add param').click();
+    await field(page, `Key ${number}`).fill('host');
+  }
+  await button(page, 'Send').click();
+  await expect(page.getByRole('alert')).toHaveText([/^Must be 1 to 32/, /^Must be a whole link/, 'Already used above']);
+  expect((await ops.inbox()).items).toEqual([]);
+
+  await button(page, 'Back').click();
+  await dialogButton(page, 'Keep editing').click();
+  await expect(field(page, 'Title')).toHaveValue('Disk full');
+});
+
+test('choosing a token shows its defaults, which one send can turn off', async ({ page, openApp }) => {
+  const ops = await openApp();
+  const defaultEscalate = { afterSeconds: 600, channels: ['email'] };
+  await ops.call(createToken, {
+    body: { name: 'Pager', defaultPriority: 'urgent', defaultFallback: ['email'], defaultEscalate },
+  });
+  await openFromSendTab(page, 'Test Send');
+  await field(page, 'Title').fill('Only a drill');
+  await rowOf(page, 'Send token').click();
+  await page.getByRole('radio', { name: 'Pager' }).click();
+  await rowOf(page, 'More').click();
+  await expect(page.getByRole('radio', { name: 'Urgent' })).toBeChecked();
+  for (const list of ['Fallback', 'Escalation']) await chip(page, list, 'Email').click();
+
+  const story = await ops.call(listDeliveries, { params: { id: await send(page) } });
+  expect(story).toMatchObject({ title: 'Only a drill', priority: 'urgent', fallback: null, escalation: null });
+  expect((await ops.inbox()).items).toMatchObject([{ source: 'Pager' }]);
+});
