@@ -1,0 +1,41 @@
+import { useOwnerWords } from '@multipush/client/topics/owner-words';
+import { useReplaceInviteCode } from '@multipush/client/topics/use-topics';
+import { useTopicWords } from '@multipush/client/topics/words';
+import type { Topic } from '@multipush/contract/topics';
+import Copy from 'lucide-react-native/icons/copy';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { CodeBlock } from '../../ui/CodeBlock.tsx';
+import { Group } from '../../ui/Group.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { useCopy } from '../../ui/useCopy.ts';
+import { useDestructive } from '../../ui/useDestructive.ts';
+
+/** Draws nothing but for the owner of a private topic. */
+export function InviteCode({ topic: { id, inviteCode } }: { topic: Topic }) {
+  const t = useOwnerWords();
+  const topicWords = useTopicWords();
+  const copy = useCopy();
+  const { mutateAsync } = useReplaceInviteCode();
+  const replace = useDestructive({
+    title: t('replaceInviteTitle'),
+    message: t('replaceInviteHint'),
+    confirmLabel: t('replace'),
+    doneText: t('inviteReplaced'),
+    act: () => mutateAsync({ params: { id } }),
+  });
+  if (!inviteCode) return null;
+
+  const actions = (
+    <>
+      <IconButton icon={RefreshCw} color="muted" label={t('replaceInvite')} onPress={replace} />
+      <IconButton icon={Copy} label={t('copyInvite')} onPress={() => copy(inviteCode)} />
+    </>
+  );
+  return (
+    <Group padded title={topicWords('inviteCode')} footer={t('inviteHint')}>
+      <CodeBlock wrap trailing={actions}>
+        {inviteCode}
+      </CodeBlock>
+    </Group>
+  );
+}

@@ -1,0 +1,36 @@
+import { useJoinForm } from '@multipush/client/topics/use-topic-form';
+import { useTopicWords } from '@multipush/client/topics/words';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { ErrorText } from '../../../ui/ErrorText.tsx';
+import { Sheet } from '../../../ui/Sheet.tsx';
+import { FormField } from '../../../ui/TextField.tsx';
+import { toast } from '../../../ui/toast.tsx';
+
+export function JoinSheet({ onClose }: { onClose: () => void }) {
+  const t = useTopicWords();
+  const navigation = useAppNavigation();
+  const { form, join } = useJoinForm(({ id, name }) => {
+    onClose();
+    toast(t('joined', { name }));
+    navigation.navigate('TopicDetail', { topicId: id });
+  });
+  return (
+    <Sheet padded title={t('joinWithCode')} onClose={onClose}>
+      <FormField
+        control={form.control}
+        name="inviteCode"
+        label={t('inviteCode')}
+        hint={t('inviteCodeHint')}
+        placeholder="XXXX-XXXX-XXXX-XXXX"
+        mono
+        autoFocus
+        autoCapitalize="characters"
+        enterKeyHint="go"
+        onSubmitEditing={() => join()}
+      />
+      <ErrorText>{form.formState.errors.root?.message}</ErrorText>
+      <Button label={t('join')} busy={form.formState.isSubmitting} onPress={join} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { size, space } from '@multipush/client/theme';
+import type { Topic } from '@multipush/contract/topics';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+import { useAppNavigation } from '../../../navigation/routes.ts';
+import { IconTile } from '../../../ui/IconTile.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { makeStyles } from '../../../ui/theme.ts';
+import { categoryIcons } from '../icons.ts';
+import { SubscribeToggle } from '../Subscribe.tsx';
+import { TopicFacts } from '../TopicFacts.tsx';
+
+/** The toggle is beside the part that opens the topic, as a screen reader cannot reach a control inside another. */
+export function TopicRow({ topic, hasToggle }: { topic: Topic; hasToggle: boolean }) {
+  const navigation = useAppNavigation();
+  const styles = useStyles();
+  const [isPressed, setPressed] = useState(false);
+  const summary = topic.reason ?? topic.description;
+  return (
+    <View testID="topic" style={[styles.row, isPressed && styles.pressed]}>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('TopicDetail', { topicId: topic.id })}
+        onPressIn={() => setPressed(true)}
+        onPressOut={() => setPressed(false)}
+        style={styles.opener}
+      >
+        <IconTile icon={categoryIcons[topic.category]} />
+        <Stack grow gap="xs" style={styles.words}>
+          <View>
+            <Text strong>{topic.name}</Text>
+            {summary !== '' && (
+              <Text variant="secondary" color={topic.reason ? 'danger' : 'muted'} numberOfLines={2}>
+                {summary}
+              </Text>
+            )}
+          </View>
+          <TopicFacts topic={topic} />
+        </Stack>
+      </Pressable>
+      {hasToggle && (
+        <View style={styles.toggle}>
+          <SubscribeToggle topic={topic} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', paddingEnd: space.sm, userSelect: 'none' },
+  pressed: { backgroundColor: colors.subtle },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingVertical: space.md,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+  },
+  words: { marginTop: -2 },
+  toggle: { paddingTop: space.md - (size.target - size.tile) / 2, paddingEnd: space.sm },
+}));

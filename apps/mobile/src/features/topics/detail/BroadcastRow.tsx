@@ -1,0 +1,49 @@
+import { useCommonWords } from '@multipush/client/i18n/common';
+import { useErrorText } from '@multipush/client/i18n/errors';
+import { useTimeText } from '@multipush/client/i18n/time';
+import { usePostWords } from '@multipush/client/topics/post-words';
+import { postTones } from '@multipush/client/topics/status';
+import { useCancelPost } from '@multipush/client/topics/use-posts';
+import type { Broadcast } from '@multipush/contract/posts';
+import { Badge } from '../../../ui/Badge.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { confirm } from '../../../ui/confirm.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { toast } from '../../../ui/toast.tsx';
+import { statusIcons } from '../icons.ts';
+import { PostRow } from './PostRow.tsx';
+
+export function BroadcastRow({ post, onPress }: { post: Broadcast; onPress: () => void }) {
+  const t = usePostWords();
+  const time = useTimeText();
+  const { status, sendAt, reached, read } = post;
+  const wentOut = status === 'sending' || status === 'sent' || reached > 0;
+  return (
+    <Stack row>
+      <PostRow post={post} time={wentOut ? time.short(sendAt) : undefined} onPress={onPress}>
+        <Badge label={t(status)} tone={postTones[status]} icon={statusIcons[status]} />
+        <Text variant="caption" color="muted" tabular>
+          {wentOut ? t('counts', { reached, read }) : time.full(sendAt)}
+        </Text>
+      </PostRow>
+      {status === 'scheduled' && <Cancel post={post} />}
+    </Stack>
+  );
+}
+
+function Cancel({ post: { id, title } }: { post: Broadcast }) {
+  const t = usePostWords();
+  const common = useCommonWords();
+  const errorText = useErrorText();
+  const { mutate, isPending } = useCancelPost();
+
+  async function cancel() {
+    const labels = { confirmLabel: t('cancelPost'), cancelLabel: t('keep') };
+    if (!(await confirm({ title: t('cancelTitle'), message: t('cancelHint'), ...labels, destructive: true }))) return;
+    mutate({ params: { id } }, { onError: (error) => toast(errorText(error), 'danger') });
+  }
+
+  const named = t('cancelNamed', { title });
+  return <Button variant="plain" label={common('cancel')} aria-label={named} busy={isPending} onPress={cancel} />;
+}
