@@ -3,7 +3,7 @@ import { ApiError } from '../src/api/api-error.ts';
 
 /**
  * The inbox routes as the contract describes them, quick enough for thousands of histories.
- * test/client.test.ts runs the same client against the real server.
+ * The browser tests run the same client against the real server.
  */
 export function createFeedModel() {
   const entries = [];

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useColors } from './theme.ts';
+import { ToastHost } from './toast.tsx';
 
 interface Props {
   label: string;
@@ -28,6 +29,7 @@ export function Overlay({ label, position, onClose, children }: Props) {
         style={StyleSheet.absoluteFill}
       />
       {children}
+      <ToastHost />
     </KeyboardAvoidingView>
   );
   // iOS presents one Modal at a time, and would drop a question that is asked from a sheet.

@@ -39,10 +39,10 @@ export function Segmented<Value extends string | number>({ label, options, value
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const useStyles = makeStyles((colors, scheme) => ({
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.subtle },
   target: { flex: 1, minHeight: size.target, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.xs, borderRadius: radius.control - 2 },
   pressed: { backgroundColor: colors.border },
-  chosen: { backgroundColor: colors.surface },
+  chosen: { backgroundColor: scheme === 'dark' ? colors.border : colors.surface },
 }));

@@ -12,9 +12,10 @@ export const useColors = () => palettes[useScheme()];
 
 /** Makes a hook for a style sheet that follows the theme. */
 export function makeStyles<const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
-  build: (colors: Palette) => Styles,
+  build: (colors: Palette, scheme: Scheme) => Styles,
 ) {
-  const sheets = { light: StyleSheet.create(build(palettes.light)), dark: StyleSheet.create(build(palettes.dark)) };
+  const sheetOf = (scheme: Scheme) => StyleSheet.create(build(palettes[scheme], scheme));
+  const sheets = { light: sheetOf('light'), dark: sheetOf('dark') };
   return function useStyles() {
     return sheets[useScheme()];
   };

@@ -1,7 +1,7 @@
 import { floatingShadow, radius, space } from '@multipush/client/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -20,8 +20,21 @@ export function toast(text: string, kind: keyof typeof kinds = 'success') {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
+const useHosts = create<string[]>(() => []);
+
+/** The app and each dialog above it have a host, and the uppermost one draws. */
+function useIsUppermost() {
+  const id = useId();
+  useEffect(() => {
+    useHosts.setState((hosts) => [...hosts, id], true);
+    return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
+  }, [id]);
+  return useHosts((hosts) => hosts.at(-1) === id);
+}
+
 export function ToastHost() {
   const { shown } = useToast();
+  const isUppermost = useIsUppermost();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
 
@@ -33,7 +46,7 @@ export function ToastHost() {
 
   return (
     <View role="status" style={[styles.stage, { bottom: bottom + ABOVE_TAB_BAR }]}>
-      {shown && (
+      {shown && isUppermost && (
         <Rise style={styles.toast}>
           <Icon icon={kinds[shown.kind].icon} color="ground" size={18} />
           <Text color="ground" style={styles.text}>

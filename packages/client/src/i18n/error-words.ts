@@ -96,6 +96,10 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
     '每个账号最多 100 个实例，请先删除一个。',
   ],
   too_many_tests: ['Too many tests. Wait a moment.', '测试过于频繁，请稍后再试。'],
+  callback_refused: [
+    "The provider's call was refused. Ask the operator to check its settings.",
+    '服务商的回调被拒绝，请联系管理员检查配置。',
+  ],
   binding_failed: ["The provider couldn't start the binding. Try again.", '服务商未能开始绑定，请重试。'],
 
   topic_not_found: ['This topic is no longer available.', '该主题已不存在或不可见。'],
@@ -108,8 +112,24 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
   post_already_sent: ['This post has already gone out.', '该内容已经发出。'],
   already_reported: ['You have already reported this. A reviewer will look at it.', '你已举报过，审核人员会尽快处理。'],
   too_many_topics: ['You own as many topics as an account may. Delete one first.', '主题数量已达上限，请先删除一个。'],
+  send_time_passed: [
+    'That time has passed. Choose a later one, or post now.',
+    '该时间已过，请选择更晚的时间或立即发送。',
+  ],
+  send_time_too_far: ['Choose a time within the next 90 days.', '请选择 90 天以内的时间。'],
+  too_many_subscriptions: [
+    'You have as many subscriptions as an account may. Leave a topic first.',
+    '订阅数量已达上限，请先退订一个主题。',
+  ],
+  too_many_scheduled_posts: [
+    'This topic has as many scheduled posts as it may. Cancel one first.',
+    '定时群发数量已达上限，请先取消一条。',
+  ],
+  too_many_reports: ['You have made too many reports today. Try again tomorrow.', '今天的举报次数过多，请明天再试。'],
+  too_many_invite_guesses: ['Too many wrong invite codes. Try again later.', '邀请码错误次数过多，请稍后再试。'],
   too_many_posts: ['This topic is posting too often. Try again later.', '该主题群发过于频繁，请稍后再试。'],
 
+  source_not_found: ['That token or subscription no longer exists.', '该令牌或订阅已不存在。'],
   heartbeat_not_found: ['That heartbeat has been deleted.', '该心跳监控已被删除。'],
   too_many_heartbeats: [
     'You have as many heartbeats as an account may. Delete one first.',

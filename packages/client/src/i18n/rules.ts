@@ -13,6 +13,8 @@ const inChinese: [rule: RegExp, zh: string][] = [
   [/must be a whole link/, '请输入完整链接，例如 https://example.com/status'],
   [/must be a channel/, '请填写渠道（如 app）或“渠道:编码”（如 webhook:db）'],
   [/must be a time zone/, '请填写时区，例如 Asia/Shanghai'],
+  [/must be a time such as/, '请输入时间，例如 22:30'],
+  [/must differ from the start/, '不能与开始时间相同'],
   [/not valid/, '格式不正确'],
 ];
 

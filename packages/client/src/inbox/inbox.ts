@@ -161,5 +161,5 @@ export function openInbox({ api, cache, userId }: { api: Pick<Api, 'call'>; cach
   };
 }
 
-/** For failures of the offline copy, which the next sync tries again and reports. */
+/** For failures of the offline copy, which the next sync makes up for. */
 const ignore = () => undefined;

@@ -9,7 +9,9 @@ import { useInbox } from './context.ts';
 import { isNarrowed, matching } from './filter.ts';
 import { withWrites } from './writes.ts';
 
-/** Pages of what lies beyond the synced copy. The first one starts wherever that copy ends by then. */
+const NEWEST: { seq: number; id?: string } = { seq: Infinity };
+
+/** Pages of what lies beyond the synced copy, wherever that copy ends by then. */
 function useOlderMessages(filter: InboxFilter, enabled: boolean) {
   const api = useApi();
   const { store } = useInbox();
@@ -17,11 +19,12 @@ function useOlderMessages(filter: InboxFilter, enabled: boolean) {
     enabled,
     queryKey: queryKeyOf('inbox', listMessages, filter),
     queryFn({ pageParam, signal }) {
-      const before = pageParam || store.getState().replica?.items.at(-1)?.id;
+      const oldestSynced = store.getState().replica?.items.at(-1);
+      const before = oldestSynced && oldestSynced.seq < pageParam.seq ? oldestSynced.id : pageParam.id;
       return api.call(listMessages, { query: { ...filter, before } }, { signal });
     },
-    initialPageParam: '',
-    getNextPageParam: ({ items, hasMore }) => (hasMore ? items.at(-1)?.id : undefined),
+    initialPageParam: NEWEST,
+    getNextPageParam: ({ items, hasMore }) => (hasMore ? items.at(-1) : undefined),
     gcTime: 0,
   });
 }
@@ -48,7 +51,11 @@ export function useInboxList({ filter, search = '', tokenId }: InboxFilter) {
     error: error ?? older.error,
     hasMore: floor > 0 && (!older.data || older.hasNextPage),
     isLoadingMore: older.isLoading || older.isFetchingNextPage || (floor > 0 && isTyping),
-    refetch: () => Promise.all([inbox.sync(), older.isError && older.refetch()]),
+    refetch: () => {
+      // Clearing the failure shows that the retry has begun.
+      inbox.store.setState({ error: null });
+      return Promise.all([inbox.sync(), older.isError && older.refetch()]);
+    },
     loadMore: () => {
       setReachedEnd(true);
       if (older.hasNextPage) void older.fetchNextPage({ cancelRefetch: false });

@@ -3,9 +3,11 @@ import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Rss from 'lucide-react-native/icons/rss';
 import Siren from 'lucide-react-native/icons/siren';
 import { Badge } from '../../ui/Badge.tsx';
+import { Icon } from '../../ui/Icon.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 
@@ -25,9 +27,12 @@ export function MessageBadges({ item: { priority, topicId, source } }: { item: I
         <Badge label={source ?? t('topic')} tone="accent" icon={Rss} />
       ) : (
         source !== null && (
-          <Text variant="caption" color="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
-            {source}
-          </Text>
+          <Stack row gap="xs" style={{ flexShrink: 1 }}>
+            <Icon icon={KeyRound} size={12} />
+            <Text variant="caption" color="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
+              {source}
+            </Text>
+          </Stack>
         )
       )}
     </>

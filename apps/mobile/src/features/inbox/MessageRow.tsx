@@ -40,8 +40,8 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
       {!item.readAt && <View role="img" aria-label={t('unread')} style={styles.dot} />}
       <ChannelIcon name={mainIcon} tone={priorityTones[item.priority]} />
       <View style={styles.words}>
-        <Stack row gap="sm">
-          <Text strong={!item.readAt} numberOfLines={1} style={styles.title}>
+        <Stack row gap="sm" align="baseline">
+          <Text strong={!item.readAt} numberOfLines={2} style={styles.title}>
             {item.title}
           </Text>
           <Text variant="caption" color="muted" tabular>

@@ -1,5 +1,6 @@
 import { useInbox } from '@multipush/client/inbox/context';
 import { coalesce } from '@multipush/client/live/coalesce';
+import type { InboxItem } from '@multipush/contract/inbox';
 import { useEffect } from 'react';
 import { usePlatform } from '../../platform/platform.ts';
 
@@ -9,20 +10,23 @@ export function useNotificationTray() {
   const { store } = useInbox();
 
   useEffect(() => {
-    let earlierIds: string[] = [];
+    let earlier: InboxItem[] = [];
 
     const tidy = coalesce(async () => {
-      const { items, unreadCount, hasSynced } = store.getState();
-      // The cache knows nothing of what has rung since, and on Android a badge of 0 clears every notification.
-      if (!items || !hasSynced) return;
-      const ids = items.map(({ id }) => id);
-      const stale = new Set<unknown>([...earlierIds, ...ids]);
+      const { items = [], unreadCount, hasSynced } = store.getState();
+      const stale = new Set<unknown>([...earlier, ...items].map(({ id }) => id));
       for (const { id, readAt } of items) if (!readAt) stale.delete(id);
-      earlierIds = ids;
-      await Promise.allSettled([notifications.setBadge(unreadCount), notifications.dismiss((id) => stale.has(id))]);
+      earlier = items;
+      await Promise.allSettled([
+        stale.size > 0 && notifications.dismiss((id) => stale.has(id)),
+        // The cache knows nothing of what has rung since, and on Android a badge of 0 clears every notification.
+        hasSynced && notifications.setBadge(unreadCount),
+      ]);
     });
 
     void tidy();
-    return store.subscribe(() => void tidy());
+    return store.subscribe((state, previous) => {
+      if (state.items !== previous.items) void tidy();
+    });
   }, [notifications, store]);
 }
