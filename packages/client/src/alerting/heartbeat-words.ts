@@ -48,7 +48,7 @@ export const useHeartbeatWords = defineWords('heartbeats', {
     unitOf: '{{field}}: unit',
     alert: 'When it goes silent or fails',
     alertsGoTo: 'Alerts go to',
-    minutes: 'Minutes',
+    minutes: 'Mins',
     hours: 'Hours',
     days: 'Days',
     minutesSpan_one: '1 minute',

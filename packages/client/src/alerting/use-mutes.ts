@@ -1,9 +1,9 @@
 import { getAlerting, mute, unmute } from '@multipush/contract/alerting';
-import { listSubscribedTopics } from '@multipush/contract/topics';
 import dayjs from 'dayjs';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useTimeText } from '../i18n/time.ts';
 import { useTokens } from '../sending/use-tokens.ts';
+import { useSubscribedTopics } from '../topics/use-topics.ts';
 import { useAlertingWords } from './words.ts';
 
 /** A token or a topic. */
@@ -33,11 +33,11 @@ const useAlerting = () =>
 export function useAlertSettings() {
   const alerting = useAlerting();
   const tokens = useTokens();
-  const topics = useRouteQuery('topics', listSubscribedTopics, {});
+  const topics = useSubscribedTopics();
   return {
     data: alerting.data &&
       tokens.data &&
-      topics.data && { quietHours: alerting.data.quietHours, tokens: tokens.data, topics: topics.data.items },
+      topics.data && { quietHours: alerting.data.quietHours, tokens: tokens.data, topics: topics.data },
     error: alerting.error ?? tokens.error ?? topics.error,
     refetch: () => Promise.all([alerting.refetch(), tokens.refetch(), topics.refetch()]),
   };

@@ -59,7 +59,7 @@ function CronFields() {
   const { control } = useFormContext<HeartbeatValues>();
   const zones = useId();
   return (
-    <>
+    <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm" verticalSpacing="lg">
       <TextField
         {...verbatim}
         control={control}
@@ -81,7 +81,7 @@ function CronFields() {
           <option key={zone}>{zone}</option>
         ))}
       </datalist>
-    </>
+    </SimpleGrid>
   );
 }
 

@@ -48,7 +48,7 @@ function SpanField({ name, label, hint }: { name: 'period' | 'grace'; label: str
   const { value, onChange } = useController({ control, name: `${name}.unit` }).field;
   const options = SpanUnit.options.map((unit) => ({ value: unit, label: t(unit) }));
   const units = (
-    <Stack style={{ width: '76%', minWidth: 200 }}>
+    <Stack style={{ width: '72%' }}>
       <Segmented label={t('unitOf', { field: label })} options={options} value={value} onChange={onChange} />
     </Stack>
   );

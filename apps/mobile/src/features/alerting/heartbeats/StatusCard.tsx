@@ -45,7 +45,7 @@ export function StatusCard({ heartbeat }: { heartbeat: Heartbeat }) {
             <Text variant="secondary" color="muted">
               {fact.label}
             </Text>
-            <Text variant="secondary" tabular mono={fact.isCode} style={{ flex: 1, textAlign: 'right' }}>
+            <Text variant="secondary" tabular mono={fact.isCode} style={{ flex: 1, minWidth: 0, textAlign: 'right' }}>
               {fact.value}
             </Text>
           </Stack>
