@@ -5,6 +5,7 @@ export default defineConfig({
     include: ['test/**/*.test.ts', 'packages/*/test/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
     // Each worker runs whole servers, and a stock PostgreSQL admits 100 connections.
     maxWorkers: 3,
   },

@@ -130,6 +130,7 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
     deliverDue,
     query: database.query,
     routes: services[0]!.routes,
+    parts: services[0]!.parts,
     /** Starts a fake that the server needs no settings for. It closes with the world. */
     startFake,
     startReceiver: () => startFake(() => startWire(() => ({}))),

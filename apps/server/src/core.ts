@@ -1,5 +1,6 @@
 import { isOutage, openDatabase, openPreparedDatabase } from './db/database.ts';
 import { createJobs } from './jobs.ts';
+import { createMetrics } from './metrics.ts';
 import type { Outside } from './outside/outside.ts';
 import type { Settings } from './settings.ts';
 import { createVault } from './vault.ts';
@@ -24,6 +25,7 @@ export function createCore(settings: Settings, outside: Outside) {
     report,
     db: openDatabase(settings.DATABASE_URL, log),
     preparedDb: openPreparedDatabase(settings.DATABASE_URL, log),
+    metrics: createMetrics(),
     vault: createVault(settings.SECRET_KEY),
     jobs: createJobs(settings.DATABASE_URL, clock, report),
 

@@ -13,6 +13,9 @@ const QUEUE_DEFAULTS = {
   deleteAfterSeconds: 600,
 };
 
+/** Without these, a connection that has gone silent would stop the worker for good. */
+const POOL_TIMEOUTS = { connectionTimeoutMillis: 5 * SECOND, query_timeout: 30 * SECOND, keepAlive: true };
+
 /** Makes a pg-boss call part of our transaction. */
 export const within = (tx: Db) => ({
   db: { executeSql: async (text: string, values: unknown[] = []) => ({ rows: await statement(text)(tx, ...values) }) },
@@ -24,7 +27,7 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
     connectionString: url,
     application_name: 'multipush',
     max: 3,
-    connectionTimeoutMillis: 5 * SECOND,
+    ...POOL_TIMEOUTS,
     clock,
     useListenNotify: true,
     superviseIntervalSeconds: 10,

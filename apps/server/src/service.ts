@@ -14,6 +14,7 @@ import { scheduleHousekeeping } from './features/housekeeping/housekeeping.ts';
 import { addInbox } from './features/inbox/routes.ts';
 import { addSend } from './features/send/routes.ts';
 import { checkSecretKey } from './features/server/key-check.ts';
+import { addMetrics } from './features/server/metrics-route.ts';
 import { addReference } from './features/server/reference.ts';
 import { addServerInfo } from './features/server/routes.ts';
 import { createGate } from './features/sign-in/gate.ts';
@@ -39,7 +40,6 @@ const features = [
   addTokens,
   addTargets,
   addAlerting,
-  addHeartbeats,
   addTopics,
   addAssistants,
   addDialects,
@@ -60,10 +60,11 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   const app = createApp(parts);
   const api = createApi(app, createGate(db, sessions));
   for (const addFeature of features) addFeature(api, parts);
-  const bindings = addBindings(api, parts);
+  const running = [worker, addBindings(api, parts), addHeartbeats(api, parts)];
   addReference(app, api, settings.PUBLIC_URL);
   if (pages) servePages(app, pages);
   const liveConnections = serveLiveConnections(app.server, parts);
+  addMetrics(api, parts, liveConnections.count);
   scheduleHousekeeping(parts);
 
   return {
@@ -76,8 +77,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
       await checkSecretKey(parts);
       await Promise.all([jobs.start(), hub.start()]);
       await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
-      worker.start();
-      await bindings.start();
+      for (const part of running) await part.start();
       return (app.server.address() as AddressInfo).port;
     },
 
@@ -85,8 +85,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
     async stop() {
       liveConnections.close();
       await app.close();
-      worker.stop();
-      await bindings.stop();
+      for (const part of running) await part.stop();
       await background.finish();
       await Promise.all([jobs.stop(), hub.stop()]);
       await Promise.all([db.destroy(), preparedDb.destroy(), closeOutside(outside)]);

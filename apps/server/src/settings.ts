@@ -32,6 +32,7 @@ const TrustedProxies = z
 const ServerSettings = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database'),
   SECRET_KEY: z.string().min(32, 'must be 32 characters or more; `openssl rand -hex 32` makes one'),
+  PREVIOUS_SECRET_KEY: z.string().optional(),
   PUBLIC_URL: baseUrl,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535, 'must be a port number').default(8080),
@@ -39,6 +40,8 @@ const ServerSettings = z.object({
   SEND_RATE_PER_MINUTE: count(60),
   TRUST_PROXY: TrustedProxies.default([]),
   TRUSTED_DOMAINS: commaList(z.hostname('must list domains such as example.com').toLowerCase()).default([]),
+  RETENTION_DAYS: count(1).unwrap().optional(),
+  METRICS_TOKEN: z.string().min(16, 'must be 16 characters or more').optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -14,6 +14,7 @@ export const limits = {
   tokensPerUser: 20,
   instancesPerUser: 100,
   devicesPerUser: 50,
+  heartbeatsPerUser: 100,
   pageSize: 50,
   largestPage: 200,
   /** 50,000 emoji take 600 KB as JSON escapes or as a URL-encoded form. */

@@ -42,3 +42,14 @@ export const checkReadiness = route({
   reply: Ok,
   errors: ['unavailable'],
 });
+
+export const getMetrics = route({
+  method: 'GET',
+  path: '/metrics',
+  access: 'public',
+  summary: 'Get Prometheus metrics',
+  description: 'Found only with the METRICS_TOKEN setting as Bearer.',
+  reply: z.string(),
+  replyType: 'text/plain',
+  errors: ['not_found'],
+});

@@ -1,4 +1,4 @@
-import type { Db } from '../db/database.ts';
+import { statement, type Db } from '../db/database.ts';
 import type { DeliveryCause } from '../db/tables.ts';
 import { within, type Jobs } from '../jobs.ts';
 
@@ -26,6 +26,12 @@ export interface DueDelivery {
 
 export type FollowUp =
   { kind: 'failure'; deliveryId: string } | { kind: 'escalation'; userId: string; messageId: string };
+
+const selectLongestWait = statement<{ seconds: number }>(`
+  select extract(epoch from $1 - coalesce(next_attempt_at, updated_at))::float as seconds
+  from pgboss.job join deliveries d on d.id = (data ->> 'deliveryId')::uuid and turn = (data ->> 'turn')::int
+  where name = 'deliveries' and state < 'active' and start_after <= $1
+  order by start_after limit 1`);
 
 export type DeliveryQueue = ReturnType<typeof createDeliveryQueue>;
 
@@ -57,6 +63,8 @@ export function createDeliveryQueue(jobs: Jobs) {
 
     take: (batchSize: number): Promise<DeliveryJob[]> =>
       jobs.boss.fetch<DeliveryJob['data']>(queue.name, { batchSize, groupConcurrency: SLOTS_PER_TARGET }),
+
+    longestWait: async (db: Db, now: Date) => (await selectLongestWait(db, now))[0]?.seconds ?? 0,
 
     finish: (tx: Db, jobIds: string[]) => jobs.boss.deleteJob(queue.name, jobIds, within(tx)),
   };

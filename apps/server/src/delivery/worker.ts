@@ -22,7 +22,7 @@ export type Worker = ReturnType<typeof createWorker>;
  * pg-boss's `work()` would wait for a whole batch.
  */
 export function createWorker(core: Core, channels: Channels, queue: DeliveryQueue) {
-  const { preparedDb, clock, background, report } = core;
+  const { preparedDb, clock, background, metrics, report } = core;
   const attemptDelivery = createAttempter(core, channels, queue);
   let poll: unknown;
   let busySlots = 0;
@@ -43,7 +43,12 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
   async function attempt(claimed: Claim) {
     const startedAt = clock.now();
     const attempted = await attemptDelivery(claimed).catch(blameOurselves);
-    return [claimed, ...(attempted.passengers ?? [])].map((each) => judge(each, attempted, startedAt, clock.now()));
+    const verdicts = [claimed, ...(attempted.passengers ?? [])].map((each) =>
+      judge(each, attempted, startedAt, clock.now()),
+    );
+    for (const { status, isPaced } of verdicts)
+      if (!isPaced) metrics.attempts.inc({ channel: claimed.channel, status });
+    return verdicts;
   }
 
   // If this throws, the job expires and runs again.

@@ -33,6 +33,11 @@ export type Api = ReturnType<typeof createApi>;
 export function createApi(app: FastifyInstance, gate: Gate) {
   const routes: Route[] = [];
 
+  app.addHook('onRoute', ({ url }) => {
+    const servesFiles = /^\/(app\/?)?$|\*$/.test(url);
+    if (!servesFiles && !routes.some(({ path }) => path === url)) throw new Error(`${url} has no declared access rule`);
+  });
+
   /** For a route that reads the request itself, with the functions of body.ts. */
   function raw<R extends Route>(
     route: R,

@@ -49,6 +49,17 @@ export function createApp({ settings, log, report }: Core) {
   // Any page may call us with a token that it holds. No other page can with our cookie.
   void app.register(cors, { methods: 'GET,POST,PUT,PATCH,DELETE', exposedHeaders: 'retry-after', maxAge: 7200 });
 
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
+    done();
+  });
+
+  // Closing drops only the connections that are idle at that moment, and would wait out the others' keep-alive.
+  app.addHook('preClose', async () => {
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    app.server.once('close', () => clearInterval(sweep));
+  });
+
   if (log.isLevelEnabled('debug')) {
     app.addHook('onResponse', async ({ id, method, routeOptions }, { statusCode, elapsedTime }) => {
       log.debug(

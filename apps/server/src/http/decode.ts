@@ -6,6 +6,7 @@ export type Fields = Record<string, string | string[]>;
 
 const MAX_FIELDS = 200;
 const MAX_JSON_DEPTH = 64;
+const MAX_JSON_NUMBERS = 150_000;
 const utf8 = new TextDecoder('utf-8', { fatal: true });
 
 export function decodeText(bytes: Uint8Array, charset?: string) {
@@ -60,8 +61,12 @@ export function parseJson(text: string): unknown {
     const advice = `curl can do the escaping: --data-urlencode 'title=Hi' --data-urlencode "content=$TEXT"`;
     throw new ApiError('invalid_json', { message: `the body is not valid JSON: ${cause}. ${advice}` });
   }
+  const numbers = countNumbers(value, 0);
+  if (numbers > MAX_JSON_NUMBERS) {
+    throw new ApiError('request_too_large', { message: `JSON may hold at most ${MAX_JSON_NUMBERS} values` });
+  }
   // A reviver is slow, and most bodies hold no number.
-  return countNumbers(value, 0) === 0 ? value : JSON.parse(text, keepAsWritten);
+  return numbers === 0 ? value : JSON.parse(text, keepAsWritten);
 }
 
 const keepAsWritten = (_key: string, value: unknown, context?: { source?: string }) =>

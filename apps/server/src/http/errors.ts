@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { sendMessage } from '@multipush/contract/send';
 import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
 import { SECOND } from '../outside/clock.ts';
@@ -11,6 +12,8 @@ export function toApiError(error: unknown, request: FastifyRequest, report: Core
   if (error instanceof ApiError) return error;
   const { statusCode = 500, code } = error as FastifyError;
   const { url, bodyLimit } = request.routeOptions;
+  // Nothing else in a send can be that large.
+  if (statusCode === 413 && url === sendMessage.path) return new ApiError('content_too_long');
   if (statusCode === 413) {
     return new ApiError('request_too_large', { message: `a request may be at most ${bodyLimit} bytes` });
   }

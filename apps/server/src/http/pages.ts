@@ -16,7 +16,6 @@ export const builtPages: BuiltPages = {
 
 export const PAGE_HEADERS = {
   'content-security-policy': "frame-ancestors 'self'; object-src 'none'; base-uri 'self'; form-action 'self'",
-  'x-content-type-options': 'nosniff',
   'referrer-policy': 'same-origin',
 };
 

@@ -1,17 +1,13 @@
 import { sql } from 'kysely';
 import type { Core } from '../../core.ts';
 import { statement, type Db } from '../../db/database.ts';
+import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import type { Tables } from '../../db/tables.ts';
 import { currentDate } from '../../outside/clock.ts';
 
-export const BATCH_SIZE = 500;
+export { BATCH_SIZE, inBatches };
 
 type ExpiringTable = { [Name in keyof Tables]: Tables[Name] extends { expiresAt: Date } ? Name : never }[keyof Tables];
-
-/** Repeats a step that handles up to BATCH_SIZE rows and says how many, so that no lock is held for long. */
-export async function inBatches(step: () => Promise<number>) {
-  while ((await step()) >= BATCH_SIZE);
-}
 
 /** Clears rows of these tables once their `expires_at` has passed. */
 export function sweepExpired({ db, clock, jobs }: Core, name: string, tables: ExpiringTable[]) {

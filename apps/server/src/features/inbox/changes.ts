@@ -1,13 +1,20 @@
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { Core } from '../../core.ts';
-import { withUserLock, type Db } from '../../db/database.ts';
+import { anyOf, withUserLock, type Db } from '../../db/database.ts';
+import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import type { Tables } from '../../db/tables.ts';
 import { announceInbox } from '../../live/announce.ts';
 import { currentDate, type Clock } from '../../outside/clock.ts';
+import { inboxOf } from './feed.ts';
 import { findEntry, selectFold } from './occurrences.ts';
 
 type Needs = Pick<Core, 'db' | 'clock'>;
 type Which = (eb: ExpressionBuilder<Tables, 'inboxEntries'>) => Expression<SqlBool>;
+
+export const among =
+  (messageIds: string[]): Which =>
+  (eb) =>
+    eb('messageId', '=', anyOf(messageIds));
 
 /**
  * Changes entries under the user's lock. Each takes the next number of the inbox, so a syncing phone sees changes in
@@ -46,7 +53,7 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
     const entry = await findEntry(tx, userId, messageId);
     const readAt = new Date(readTime(clock, claimed));
     if (entry.readAt && entry.readAt <= readAt) return { readAt: entry.readAt };
-    await changeEntries(tx, userId, (eb) => eb('messageId', '=', messageId), { readAt });
+    await changeEntries(tx, userId, among([messageId]), { readAt });
     if (entry.key) {
       const seen = selectFold(tx, entry).where((eb) => eb('createdAt', '<', readAt).or('count', '<', entry.count));
       await changeEntries(tx, userId, (eb) => eb('messageId', 'in', seen).and('readAt', 'is', null), { readAt });
@@ -54,22 +61,44 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
     return { readAt };
   });
 
-export function readAll({ db, clock }: Needs, userId: string, asked: { readAt?: string; upToSeq?: number }) {
-  const { upToSeq = Number.MAX_SAFE_INTEGER } = asked;
-  const unread: Which = (eb) => eb('readAt', 'is', null).and('state', '<>', 'deleted').and('seq', '<=', upToSeq);
+/** In batches, because the user's sends wait for the lock, and others wait behind those. */
+export async function readAll({ db, clock }: Needs, userId: string, asked: { readAt?: string; upToSeq?: number }) {
   const readAt = new Date(readTime(clock, asked.readAt));
-  return withUserLock(db, userId, (tx) => changeEntries(tx, userId, unread, { readAt }));
+  let below = (asked.upToSeq ?? (await inboxOf(db, userId)).seq) + 1;
+  await inBatches(async () => {
+    const unread = await db
+      .selectFrom('inboxEntries')
+      .select(['messageId', 'seq'])
+      .where((eb) => eb.and({ userId, readAt: null }).and('state', '<>', 'deleted').and('seq', '<', below))
+      .orderBy('seq', 'desc')
+      .limit(BATCH_SIZE)
+      .execute();
+    below = unread.at(-1)?.seq ?? below;
+    const ids = unread.map(({ messageId }) => messageId);
+    await withUserLock(db, userId, (tx) => changeEntries(tx, userId, among(ids), { readAt }));
+    return unread.length;
+  });
+}
+
+/** Housekeeping erases the messages once their deliveries have ended. The user must be locked. */
+export async function removeOwnMessages({ db: tx, clock }: Needs, userId: string, ids: string[]) {
+  await changeEntries(tx, userId, among(ids), { state: 'deleted' });
+  await tx
+    .updateTable('messages')
+    .set({ deletedAt: currentDate(clock) })
+    .where('id', '=', anyOf(ids))
+    .execute();
 }
 
 export const removeMessage = ({ db, clock }: Needs, userId: string, messageId: string) =>
   withUserLock(db, userId, async (tx) => {
     const entry = await findEntry(tx, userId, messageId);
-    await changeEntries(tx, userId, (eb) => eb('messageId', 'in', selectFold(tx, entry)), { state: 'deleted' });
     // A topic's post lives on for its other readers.
-    if (entry.fromTopic) return;
-    await tx
-      .updateTable('messages')
-      .set({ deletedAt: currentDate(clock) })
-      .where('id', 'in', selectFold(tx, entry))
-      .execute();
+    if (entry.fromTopic) return changeEntries(tx, userId, among([messageId]), { state: 'deleted' });
+    const occurrences = await selectFold(tx, entry).execute();
+    return removeOwnMessages(
+      { db: tx, clock },
+      userId,
+      occurrences.map(({ id }) => id),
+    );
   });

@@ -49,7 +49,7 @@ function asInboxItem(message: PlannedMessage, seq: number, createdAt: string) {
 }
 
 /** Sends that share a commit: `add` each, `store` them all, and `publish` once that has committed. */
-export function startBatch({ settings, clock, channels, deliveryQueue, worker, hub }: SendNeeds) {
+export function startBatch({ settings, clock, channels, deliveryQueue, worker, hub, metrics }: SendNeeds) {
   const now = currentDate(clock);
   const createdAt = now.toISOString();
   const folds = createFolds(now);
@@ -120,6 +120,7 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
         const seqBefore = taken.get(sender.userId);
         if (seqBefore === undefined) continue;
         sender.version++;
+        metrics.sends.inc(messages.filter(({ isNotice }) => !isNotice).length);
         messages.forEach((message, index) => {
           const seq = seqBefore + index + 1;
           hub.arrived(sender.userId, seq, () => asInboxItem(message, seq, createdAt));

@@ -1,7 +1,7 @@
 import { isLouder, type Priority } from '@multipush/contract/message';
 import { statement, type Db } from '../../db/database.ts';
 import { MINUTE } from '../../outside/clock.ts';
-import { changeEntries } from '../inbox/changes.ts';
+import { among, changeEntries } from '../inbox/changes.ts';
 
 const REPEAT_SILENCE = 5 * MINUTE;
 const NEVER = new Date(0);
@@ -71,7 +71,7 @@ export function createFolds(now: Date) {
     async replaceRows(tx: Db) {
       for (const [userId, occurrences] of Map.groupBy(replaced, (occurrence) => occurrence.userId)) {
         const ids = occurrences.map(({ id }) => id);
-        await changeEntries(tx, userId, (eb) => eb('messageId', '=', eb.fn.any(eb.val(ids))), { state: 'folded' });
+        await changeEntries(tx, userId, among(ids), { state: 'folded' });
       }
     },
   };

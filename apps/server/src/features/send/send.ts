@@ -16,8 +16,9 @@ export interface SendOrder {
   members?: string[];
 }
 
-/** Past this many uncommitted sends, the process sheds load. */
+/** Past this many uncommitted sends, the process sheds load. A long one counts as several. */
 const MAX_WAITING = 4096;
+const CHARACTERS_PER_PLACE = 5000;
 
 /** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
 export function createSend(needs: SendNeeds) {
@@ -33,11 +34,12 @@ export function createSend(needs: SendNeeds) {
     if (members) draft.members = members.map(fingerprint);
     const idempotency = key ? { key, fingerprint: fingerprint(JSON.stringify(request)) } : undefined;
 
-    waiting++;
+    const places = 1 + Math.floor(draft.content.length / CHARACTERS_PER_PLACE);
+    waiting += places;
     try {
       return await lanes[tokenHash.charCodeAt(0) % 2 ? 1 : 0]({ tokenHash, draft, idempotency, keepPastRate });
     } finally {
-      waiting--;
+      waiting -= places;
     }
   };
 }

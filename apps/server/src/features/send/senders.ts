@@ -44,7 +44,7 @@ const selectSenders = statement<SenderRow>(`
   from unnest($1::uuid[]) as wanted (id)
   join users u using (id)
   join inboxes i on i.user_id = wanted.id
-  where u.disabled_at is null`);
+  where u.disabled_at is null and u.status = 'active'`);
 
 export async function loadSenders(db: Db, userIds: string[]): Promise<Sender[]> {
   return (await selectSenders(db, userIds)).map(({ rates, tokens, ...sender }) => ({

@@ -8,7 +8,7 @@ import { canSendCodesTo } from '../codes/codes.ts';
 const OK = { status: 'ok' } as const;
 
 export function addServerInfo(api: Api, core: Core) {
-  const { db, settings, push } = core;
+  const { preparedDb, settings, push } = core;
   const codeMethods = (['email', 'phone'] as const).filter((kind) => canSendCodesTo(core, kind));
 
   api.on(routes.getServerInfo, () => ({
@@ -24,7 +24,7 @@ export function addServerInfo(api: Api, core: Core) {
   api.on(routes.checkHealth, () => OK);
 
   api.on(routes.checkReadiness, async () => {
-    await sql`select`.execute(db);
+    await sql`select`.execute(preparedDb);
     return OK;
   });
 }

@@ -1,4 +1,4 @@
-import { withUserLock, type Db } from '../../db/database.ts';
+import { anyOf, withUserLock, type Db } from '../../db/database.ts';
 
 /** While an instance or binding has a problem, deliveries to it fail with that text and nothing is called. */
 export const setProblem = (db: Db, userId: string, targetIds: string[], problem: string | null) =>
@@ -7,7 +7,7 @@ export const setProblem = (db: Db, userId: string, targetIds: string[], problem:
       await tx
         .updateTable(table)
         .set({ problem })
-        .where((eb) => eb('id', '=', eb.fn.any(eb.val(targetIds))))
+        .where('id', '=', anyOf(targetIds))
         .where('problem', 'is distinct from', problem)
         .execute();
     }

@@ -3,7 +3,7 @@ import { createPasses } from '@multipush/server/features/sign-in/passes';
 import { mintToken } from '@multipush/server/features/tokens/tokens';
 import { systemClock } from '@multipush/server/outside/clock';
 import { createVault } from '@multipush/server/vault';
-import type { Deployment } from '../../test/world/deployment.ts';
+import type { Deployment } from './deployment.ts';
 
 export interface Population {
   users: number;
@@ -13,7 +13,7 @@ export interface Population {
   pushDevices?: boolean;
 }
 
-/** Signing up thousands of users through the API would take longer than the benchmark. */
+/** Signing up thousands of users through the API would take longer than the run that needs them. */
 export async function seedUsers(
   { database, environment }: Deployment,
   { users, webhooks = [], pushDevices }: Population,

@@ -1,0 +1,50 @@
+import type { Core } from '../../core.ts';
+import { statement } from '../../db/database.ts';
+import { currentDate, dateIn, DAY, SECOND } from '../../outside/clock.ts';
+
+const STAMP_INTERVAL = 5 * SECOND;
+const LONGEST_ORDINARY_GAP = 30 * SECOND;
+/** Longer than the longest grace time. */
+const OUTAGE_MEMORY = 800 * DAY;
+
+const stampUptime = statement(`
+  with gap as (
+    insert into outages (began_at, ended_at, expires_at) select seen_at, $1, $3 from uptime where seen_at < $2
+  )
+  insert into uptime (seen_at) values ($1) on conflict (id) do update set seen_at = greatest(uptime.seen_at, $1)`);
+
+export type Uptime = ReturnType<typeof createUptime>;
+
+/** Records our own outages, so that a call which we were not there to take raises no alarm. */
+export function createUptime({ db, clock, background }: Core) {
+  let timer: unknown;
+  // Even a restart of a second can lose a call.
+  let wasAway = true;
+
+  async function stamp() {
+    try {
+      await stampUptime(
+        db,
+        currentDate(clock),
+        dateIn(clock, wasAway ? 0 : -LONGEST_ORDINARY_GAP),
+        dateIn(clock, OUTAGE_MEMORY),
+      );
+      wasAway = false;
+    } catch (error) {
+      wasAway = true;
+      throw error;
+    }
+  }
+
+  return {
+    stamp,
+    noteLostCall: () => void (wasAway = true),
+
+    async start() {
+      await stamp();
+      timer = clock.setInterval(() => background.run('recording uptime', stamp()), STAMP_INTERVAL);
+    },
+
+    stop: () => clock.clearInterval(timer),
+  };
+}

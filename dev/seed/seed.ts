@@ -1,0 +1,47 @@
+import { cancelDeletion } from '@multipush/contract/account';
+import { signInWithCode, signOut } from '@multipush/contract/sign-in';
+import { createToken } from '@multipush/contract/tokens';
+import { commands } from '@multipush/server/admin/commands';
+import type { Service } from '@multipush/server/service';
+import { createClient } from '../../test/world/client.ts';
+import { createPerson } from '../../test/world/person.ts';
+import type { StandIns } from '../stand-ins.ts';
+import { connectChannels } from './channels.ts';
+import { seedMessages } from './messages.ts';
+import { seedTopics } from './topics.ts';
+
+export const DEMO = 'demo@example.com';
+export const REVIEWER = 'reviewer@example.com';
+const EDITOR = 'editor@example.com';
+
+/** Fills a new database, through the API like anyone else. Gives the demo account's send token. */
+export async function seed({ parts }: Service, standIns: StandIns) {
+  const { PUBLIC_URL: url } = parts.settings;
+  const isNew = !(await parts.db
+    .selectFrom('signInMethods')
+    .select('userId')
+    .where('subject', '=', DEMO)
+    .executeTakeFirst());
+
+  async function signIn(address: string) {
+    const code = (await commands['sign-in-code']?.run(parts, address)) ?? '';
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    const body = { address, code, timeZone, consentAt: new Date().toISOString() };
+    return createPerson(url, await createClient(url).call(signInWithCode, { body }));
+  }
+
+  const people = { demo: await signIn(DEMO), editor: await signIn(EDITOR), reviewer: await signIn(REVIEWER) };
+  const { demo } = people;
+  // Trying out account deletion, or revoking every token, must not break the next start.
+  if (demo.session.user.status === 'deleting') await demo.call(cancelDeletion);
+  const token = demo.token || (await demo.call(createToken, { body: { name: 'Demo' } })).token;
+
+  await connectChannels(demo, standIns);
+  if (isNew) {
+    await commands['grant-reviewer']?.run(parts, REVIEWER);
+    await seedTopics(people);
+    await seedMessages(demo);
+  }
+  for (const person of Object.values(people)) await person.call(signOut);
+  return token;
+}

@@ -1,0 +1,67 @@
+import type { EmailSender } from '@multipush/server/outside/email/email-sender';
+import { delivered } from '@multipush/server/outside/outcome';
+import type { SmsSender } from '@multipush/server/outside/sms/sms-sender';
+import { startBark } from '../test/fakes/bark.ts';
+import { startClawBot } from '../test/fakes/clawbot.ts';
+import { startDingtalk } from '../test/fakes/dingtalk.ts';
+import { startDiscord } from '../test/fakes/discord.ts';
+import { startFeishu } from '../test/fakes/feishu.ts';
+import { startNtfy } from '../test/fakes/ntfy.ts';
+import { startQq } from '../test/fakes/qq.ts';
+import { startSlack } from '../test/fakes/slack.ts';
+import { startTelegram } from '../test/fakes/telegram.ts';
+import { startWebhook } from '../test/fakes/webhook.ts';
+import { startWeChat } from '../test/fakes/wechat.ts';
+import { startWecom } from '../test/fakes/wecom.ts';
+
+export interface Received {
+  to: string;
+  text: string;
+  html?: string;
+}
+
+const ROBOTS = [
+  startWebhook,
+  startDingtalk,
+  startFeishu,
+  startWecom,
+  startTelegram,
+  startSlack,
+  startDiscord,
+  startBark,
+  startNtfy,
+];
+
+/** Keeps what it is given, and passes on each code. */
+function localSender(onCode: (code: Received) => void) {
+  const sent: Received[] = [];
+  const sender: EmailSender & SmsSender = {
+    kinds: ['code', 'notice'],
+    async send(message: Received & { kind: string }) {
+      sent.push(message);
+      if (message.kind === 'code') onCode(message);
+      return delivered;
+    },
+  };
+  return { ...sender, sent };
+}
+
+export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
+
+/** The other side of all 15 channels. `url` is where they call the server back. */
+export async function startStandIns(url: string, onCode: (code: Received) => void) {
+  const world = { url, now: Date.now };
+  const [wechat, qq, clawbot] = await Promise.all([startWeChat(world), startQq(world), startClawBot(world)]);
+  const robots = await Promise.all(ROBOTS.map((start) => start(world)));
+  return {
+    pushes: [] as Received[],
+    email: localSender(onCode),
+    sms: localSender(onCode),
+    wechat,
+    qq,
+    clawbot,
+    robots,
+    close: () => Promise.all([wechat, qq, clawbot, ...robots].map((fake) => fake.close())),
+    settings: { ...wechat.settings, ...qq.settings, ...clawbot.settings },
+  };
+}

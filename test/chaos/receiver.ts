@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { json } from 'node:stream/consumers';
+import { chance } from './options.ts';
+
+/** Hangs, resets or answers 500 to some first calls. Later ones succeed, which bounds the run. */
+export async function startUnreliableReceiver() {
+  const called = new Set<string>();
+  /** How often each message has been answered 200. */
+  const taken = new Map<string, number>();
+  const mishaps = { hang: 0, reset: 0, error: 0 };
+
+  const server = createServer(async (request, response) => {
+    const { data } = ((await json(request).catch(() => undefined)) ?? {}) as { data?: { id: string; title: string } };
+    if (!data) return;
+    const luck = called.has(data.id) ? 1 : chance(`receiver ${data.title}`);
+    called.add(data.id);
+    if (luck < 0.002) return void mishaps.hang++;
+    if (luck < 0.012) return void (mishaps.reset++, request.socket.resetAndDestroy());
+    if (luck < 0.022) return void (mishaps.error++, response.writeHead(500).end());
+    taken.set(data.id, (taken.get(data.id) ?? 0) + 1);
+    response.end();
+  });
+  await once(server.listen({ port: 0, host: '127.0.0.1', backlog: 4096 }), 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    taken,
+    mishaps,
+    [Symbol.dispose]: () => server.close().closeAllConnections(),
+  };
+}

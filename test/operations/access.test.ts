@@ -1,0 +1,161 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { unmute } from '@multipush/contract/alerting';
+import { listDevices } from '@multipush/contract/devices';
+import { createHeartbeat } from '@multipush/contract/heartbeats';
+import { publishPost } from '@multipush/contract/posts';
+import { createReport } from '@multipush/contract/review';
+import { signOut } from '@multipush/contract/sign-in';
+import { createTopic, issueTopicToken, joinTopic, unsubscribe } from '@multipush/contract/topics';
+import { scanWebLogin, startWebLogin } from '@multipush/contract/web-login';
+import { startWorld } from '../world/world.ts';
+
+/** Opening a route to all is a decision that must also be written here. */
+const PUBLIC = [
+  /^\/(healthz|readyz|metrics|docs|api\/openapi.json|api\/server|skills\/.*)$/,
+  /^\/api\/auth\/(code|verify|cookie|provider|refresh|apple\/nonce)$/,
+  /^\/api\/web-logins(\/:id\/collect)?$/,
+  /^\/api\/callbacks\/(wechat|qq)$/,
+  /^\/(m|ping)\/:key/,
+  // Its GET and DELETE, which only answer 405.
+  /^\/mcp$/,
+];
+
+const ADMITTED = {
+  user: ['another user'],
+  reviewer: [],
+  token: ['a send token'],
+  sender: ['a send token'],
+  userOrToken: ['another user', 'a send token'],
+  userOrTopicToken: ['another user', 'a topic token'],
+};
+
+const OWNED = 'belongs-to-the-owner';
+/** Fits every route that acts on one thing, so that no call is refused merely for its body. */
+const ANY_BODY = {
+  name: 'Changed',
+  title: 'Hi',
+  content: 'Hi',
+  message: 'Hi',
+  body: 'Hi',
+  text: 'Hi',
+  code: '123456',
+  revision: 1,
+  reason: 'spam',
+};
+
+let world, callers, owner, idsByParent;
+
+beforeAll(async () => {
+  world = await startWorld();
+  owner = await world.signInOnPhone();
+  const [other, removed, subscriber] = [
+    await world.signIn(),
+    await world.signIn({ address: owner.address }),
+    await world.signIn(),
+  ];
+  await removed.call(signOut);
+  const topicOf = (person, name) => person.call(createTopic, { body: { name, visibility: 'private' } });
+
+  const sent = await owner.send({ title: OWNED, channels: ['sms'] });
+  const topic = await topicOf(owner, OWNED);
+  await owner.call(issueTopicToken, { params: topic });
+  await subscriber.call(joinTopic, { body: topic });
+  const webLogin = await world.anyone.call(startWebLogin, { headers: { origin: world.url } });
+  await owner.call(scanWebLogin, { params: webLogin });
+  const sendAt = new Date(world.now() + 3_600_000).toISOString();
+  idsByParent = {
+    messages: sent.id,
+    deliveries: sent.deliveries[0].id,
+    tokens: owner.tokenId,
+    mutes: owner.tokenId,
+    devices: (await owner.call(listDevices)).items[0].id,
+    instances: (await owner.addInstance({ url: `https://example.com/${OWNED}`, name: OWNED })).id,
+    heartbeats: (
+      await owner.call(createHeartbeat, { body: { name: OWNED, schedule: { periodSeconds: 60 }, graceSeconds: 60 } })
+    ).id,
+    topics: topic.id,
+    posts: (await owner.call(publishPost, { params: topic, body: { title: OWNED, sendAt } })).id,
+    reports: (await subscriber.call(createReport, { body: { topicId: topic.id, reason: 'spam' } })).id,
+    'web-logins': webLogin.id,
+  };
+  callers = {
+    nobody: world.anyone,
+    'a removed device': removed,
+    'a send token': other.script,
+    'a topic token': world.withToken(
+      (await other.call(issueTopicToken, { params: await topicOf(other, 'Other') })).token,
+    ),
+    'another user': other,
+  };
+});
+
+afterAll(async () => {
+  await world.close();
+  expect(world.faults()).toEqual([]);
+});
+
+/** Aims a route at the owner's things. A new kind of id fails here until the owner has one. */
+function aimedAtOwner({ path, method }) {
+  const params = {};
+  let namesOwnersThing = false;
+  for (const [, parent, name] of path.matchAll(/([\w-]*)\/:(\w+)/g)) {
+    const isId = /^id$|Id$/.test(name);
+    if (isId) expect(idsByParent, path).toHaveProperty(parent);
+    namesOwnersThing ||= isId;
+    params[name] = isId ? idsByParent[parent] : 'email';
+  }
+  const body = { ...ANY_BODY, ids: [idsByParent.messages], topicId: idsByParent.topics, id: idsByParent.instances };
+  return { namesOwnersThing, input: { params, body: method === 'GET' ? undefined : body } };
+}
+
+const ownersRows = async () => {
+  const tables = [
+    'inboxes',
+    'inbox_entries',
+    'messages',
+    'deliveries',
+    'send_tokens',
+    'channel_instances',
+    'devices',
+    'heartbeats',
+  ];
+  const selects = tables.map((table) => `select t::text from ${table} t where user_id = $1`);
+  return world.query(`${selects.join(' union ')} union select t::text from topics t where owner_id = $1 order by 1`, [
+    owner.id,
+  ]);
+};
+
+test('every route declares an access rule, and only the known ones are public', () => {
+  const unruled = world.routes.filter(({ access, path }) =>
+    access === 'public' ? !PUBLIC.some((known) => known.test(path)) : !ADMITTED[access],
+  );
+  expect(unruled.map(({ path }) => path)).toEqual([]);
+});
+
+test.for(['nobody', 'a removed device', 'a send token', 'a topic token', 'another user'])(
+  "%s is refused where the rule says so, and neither sees nor changes what is the owner's",
+  async (name) => {
+    const before = await ownersRows();
+    for (const route of world.routes.filter(
+      (declared) => declared.access !== 'public' && !(declared === signOut && name === 'another user'),
+    )) {
+      const { namesOwnersThing, input } = aimedAtOwner(route);
+      const stored = await world.query('select count(*) from messages');
+      const { status, body } = await callers[name].request(route, input);
+      const call = `${route.method} ${route.path}`;
+
+      expect.soft(JSON.stringify(body), call).not.toContain(OWNED);
+      if (ADMITTED[route.access].includes(name)) {
+        // Undoing a mute or a subscription that one does not have is no error.
+        if (namesOwnersThing && ![unmute, unsubscribe].includes(route))
+          expect.soft(status, call).toBeOneOf([401, 404, 410]);
+      } else if (route.access === 'sender') {
+        // Other services' dialects refuse in their own ways, some with a 200.
+        expect.soft(await world.query('select count(*) from messages'), call).toEqual(stored);
+      } else {
+        expect.soft(status, call).toBe(route.access === 'reviewer' && name === 'another user' ? 403 : 401);
+      }
+    }
+    expect(await ownersRows()).toEqual(before);
+  },
+);
