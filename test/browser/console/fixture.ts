@@ -1,3 +1,5 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
 import { signInToConsole } from '@multipush/contract/sign-in';
 import type { Page } from '@playwright/test';
 import type { Person } from '../../world/person.ts';
@@ -61,3 +63,9 @@ export const railLink = (page: Page, name: string) => page.getByRole('navigation
 export const choose = (page: Page, option: string) =>
   page.getByRole('radiogroup').getByText(option, { exact: true }).click();
 export const copied = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
+
+export async function runCopiedCurl(page: Page, copyButton: string) {
+  await page.getByRole('button', { name: copyButton }).click();
+  await expect.poll(() => copied(page)).toContain(`curl ${new URL(page.url()).origin}/`);
+  await promisify(execFile)('sh', ['-c', await copied(page)], { env: { PATH: process.env.PATH } });
+}

@@ -1,23 +1,26 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
 import { getMessage } from '@multipush/contract/inbox';
 import { listTokens } from '@multipush/contract/tokens';
 import { body } from '../inbox-page.ts';
-import { button, choose, copied, dialogButton, expect, field, heading, railLink, section, test } from './fixture.ts';
+import {
+  button,
+  choose,
+  dialogButton,
+  expect,
+  field,
+  heading,
+  railLink,
+  runCopiedCurl,
+  section,
+  test,
+} from './fixture.ts';
 
 const tick = (page, group, name) => page.getByRole('group', { name: group }).getByText(name, { exact: true }).click();
-
-async function runSample(page) {
-  await button(page, 'Copy with token').click();
-  await expect.poll(() => copied(page)).toMatch(/^curl http:\/\/127\.0\.0\.1:/);
-  await promisify(execFile)('sh', ['-c', await copied(page)], { env: { PATH: process.env.PATH } });
-}
 
 test('the first run leads from the token to a delivered message', async ({ page, openConsole }) => {
   const { token } = await openConsole('/');
   await expect(page.getByText('Waiting for your first message')).toBeVisible();
   await expect(page.getByRole('main')).not.toContainText(token);
-  await runSample(page);
+  await runCopiedCurl(page, 'Copy with token');
   await expect(page.getByText('Delivered', { exact: true })).toBeVisible();
   await page.getByRole('link', { name: 'Open message' }).click();
   await expect(body(page).getByText('is at 91%')).toBeVisible();
@@ -51,7 +54,7 @@ test('a test send is previewed, and its curl sends the same message', async ({ p
   await dialogButton(page, 'Keep editing').click();
   await button(page, 'Send').click();
   await expect(section(page, 'Sent')).toContainText('Delivered');
-  await runSample(page);
+  await runCopiedCurl(page, 'Copy with token');
   const { items } = await ops.inbox();
   await expect(section(page, 'Sent')).toContainText(items[1].id);
   expect(await Promise.all(items.map(({ id }) => ops.call(getMessage, { params: { id } })))).toMatchObject([

@@ -1,6 +1,5 @@
-import { Badge, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { useUnreadCount } from '@multipush/client/inbox/context';
-import { useReviewQueue } from '@multipush/client/review/use-review-queue';
 import {
   BellRing,
   Cable,
@@ -17,26 +16,25 @@ import {
   Send,
   ShieldCheck,
 } from 'lucide-react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { NavLink } from 'react-router';
 import { useUser } from '../state/session.ts';
+import { Count } from '../ui/Count.tsx';
 import classes from './Shell.module.css';
 import { useShellWords } from './words.ts';
+
+const WaitingCount = lazy(() => import('../features/review/WaitingCount.tsx'));
 
 export function Rail({ onNavigate }: { onNavigate?: () => void }) {
   const t = useShellWords();
   const { isReviewer } = useUser();
   const unread = useUnreadCount();
-  const queue = useReviewQueue({ enabled: isReviewer }).data;
 
-  const link = (page: Parameters<typeof t>[0], Icon: LucideIcon, count = 0) => (
+  const link = (page: Parameters<typeof t>[0], Icon: LucideIcon, count?: ReactNode) => (
     <NavLink to={`/${page}`} className={classes.link} onClick={onNavigate}>
       <Icon size={17} />
       {t(page)}
-      {count > 0 && (
-        <Badge variant="filled" radius="xl" ms="auto">
-          {count > 999 ? '999+' : count}
-        </Badge>
-      )}
+      {count}
     </NavLink>
   );
   const heading = (text: string) => (
@@ -48,7 +46,7 @@ export function Rail({ onNavigate }: { onNavigate?: () => void }) {
   return (
     <nav className={classes.rail} aria-label={t('menu')}>
       <div>
-        {link('inbox', Inbox, unread)}
+        {link('inbox', Inbox, <Count value={unread} />)}
         {link('alerts', BellRing)}
         {link('heartbeats', HeartPulse)}
       </div>
@@ -64,7 +62,14 @@ export function Rail({ onNavigate }: { onNavigate?: () => void }) {
         {heading(t('topicGroup'))}
         {link('discover', Compass)}
         {link('topics', Megaphone)}
-        {isReviewer && link('review', ShieldCheck, queue && queue.pendingCount + queue.openReportCount)}
+        {isReviewer &&
+          link(
+            'review',
+            ShieldCheck,
+            <Suspense>
+              <WaitingCount />
+            </Suspense>,
+          )}
       </div>
       <div>
         {link('start', Rocket)}

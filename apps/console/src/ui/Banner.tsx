@@ -27,7 +27,7 @@ export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], actio
       bdrs={flush ? 0 : 'md'}
     >
       <Icon size={16} />
-      <Text size="sm" flex={1}>
+      <Text size="sm" flex={1} style={{ whiteSpace: 'pre-line' }}>
         {text}
       </Text>
       {action}

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 export function CodeBlock({ code, children }: { code: string; children: ReactNode }) {
   return (
     <Group gap={0} p="xs" align="start" wrap="nowrap" bg="var(--subtle)" bdrs="md">
-      <Code block tabIndex={0} flex={1} mah={320} p="sm" fz="sm" lh="20px" bg="none" style={{ whiteSpace: 'pre-wrap' }}>
+      <Code block tabIndex={0} flex={1} mah={320} my="auto" p="sm" fz="sm" lh="20px" bg="none">
         {code}
       </Code>
       {children}

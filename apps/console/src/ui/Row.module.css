@@ -11,11 +11,14 @@
   & + & {
     border-top: var(--hairline);
   }
+  &:focus-visible {
+    outline-offset: -2px;
+  }
   &:is(a, button):hover {
-    background: color-mix(in srgb, var(--subtle) 55%, var(--surface));
+    background: color-mix(in srgb, var(--subtle) 35%, var(--surface));
   }
   &:is(a, button)[aria-current] {
-    background: var(--subtle);
+    background: color-mix(in srgb, var(--subtle) 65%, var(--surface));
     box-shadow: inset 3px 0 var(--accent);
   }
 }

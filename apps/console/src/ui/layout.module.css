@@ -60,3 +60,11 @@
     display: none;
   }
 }
+
+/* Without its detail in sight, no row is the current one. */
+@container (width < 760px) {
+  .split .rows a[aria-current] {
+    background: none;
+    box-shadow: none;
+  }
+}

@@ -66,3 +66,27 @@ a:focus-visible,
 .mantine-Chip-checkIcon {
   color: var(--onAccent);
 }
+
+.mantine-Badge-section[data-position='left'] {
+  margin-inline-end: 4px;
+}
+
+/* On a phone a wrapped command is unreadable, so there it scrolls. */
+@media (min-width: 600px) {
+  .mantine-Code-root {
+    white-space: pre-wrap;
+  }
+}
+
+@media (pointer: coarse) {
+  .mantine-Button-root,
+  .mantine-ActionIcon-root,
+  .mantine-CloseButton-root,
+  .mantine-Input-input {
+    min-width: 44px;
+    min-height: 44px;
+  }
+  .mantine-CloseButton-root {
+    --cb-icon-size: 20px;
+  }
+}

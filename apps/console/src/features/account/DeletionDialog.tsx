@@ -9,14 +9,12 @@ import { Dialog } from '../../ui/Dialog.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { toast } from '../../ui/toast.tsx';
 import { ProofDialog } from './ProofDialog.tsx';
-import { useWords } from './words.ts';
 
 const STAGES = ['atOnce', 'forAWeek', 'afterAWeek'] as const;
 const KINDS: AddressKind[] = ['email', 'phone'];
 
 export function DeletionDialog({ onClose }: { onClose: () => void }) {
   const t = useAccountWords();
-  const own = useWords();
   const time = useTimeText();
   const user = useUser();
   const [kind, setKind] = useState<AddressKind>(user.email ? 'email' : 'phone');
@@ -29,7 +27,7 @@ export function DeletionDialog({ onClose }: { onClose: () => void }) {
   if (!address)
     return (
       <Dialog title={t('deleteAccount')} onClose={onClose}>
-        <Text>{own('deleteInApp')}</Text>
+        <Text>{t('cannotProve')}</Text>
       </Dialog>
     );
   return (

@@ -13,8 +13,7 @@ const MessageBody = lazy(() => renderer);
 
 /** A message, a post or a draft of either, as its reader sees it. It belongs on the `surface` colour. */
 export function Letter({ message }: { message: Partial<Message> }) {
-  const t = useInboxWords();
-  const { title, content = '', contentType = 'markdown', url, params = {}, createdAt } = message;
+  const { title, createdAt } = message;
   return (
     <Stack component="article" gap="lg">
       <Stack gap="sm">
@@ -33,6 +32,16 @@ export function Letter({ message }: { message: Partial<Message> }) {
         </Group>
       </Stack>
       <Divider />
+      <LetterContent message={message} />
+    </Stack>
+  );
+}
+
+export function LetterContent({ message }: { message: Partial<Message> }) {
+  const t = useInboxWords();
+  const { content = '', contentType = 'markdown', url, params = {} } = message;
+  return (
+    <Stack gap="lg">
       {content.trim() && (
         <Suspense fallback={<Loading />}>
           <MessageBody content={content} contentType={contentType} />

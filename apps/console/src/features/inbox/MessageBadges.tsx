@@ -1,8 +1,8 @@
-import { Group, Text } from '@mantine/core';
 import { priorityTones } from '@multipush/client/inbox/priority';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
 import { ChevronsDown, ChevronsUp, KeyRound, Layers, Rss, Siren } from 'lucide-react';
+import { Fact } from '../../ui/Fact.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 
 const priorityIcons = { low: ChevronsDown, high: ChevronsUp, urgent: Siren };
@@ -26,14 +26,7 @@ export function MessageBadges({
           {source ?? t('topic')}
         </ToneBadge>
       )}
-      {!topicId && source && (
-        <Group gap="xs" wrap="nowrap" c="dimmed" miw={0}>
-          <KeyRound size={12} />
-          <Text size="xs" truncate>
-            {source}
-          </Text>
-        </Group>
-      )}
+      {!topicId && source && <Fact icon={KeyRound} text={source} />}
     </>
   );
 }

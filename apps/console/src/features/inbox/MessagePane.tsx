@@ -14,9 +14,10 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Detail } from '../../ui/Split.tsx';
 import { toast } from '../../ui/toast.tsx';
-import { Letter } from './Letter.tsx';
+import { ReportButton } from '../topics/ReportButton.tsx';
 import { openLink } from './openLink.ts';
 import { useShortcuts } from './shortcuts.ts';
+import { WithOccurrences } from './WithOccurrences.tsx';
 
 export function MessagePane({ id, onDeleted }: { id: string; onDeleted: () => void }) {
   const t = useInboxWords();
@@ -27,7 +28,7 @@ export function MessagePane({ id, onDeleted }: { id: string; onDeleted: () => vo
       {hasCode(query.error, 'message_not_found', 'invalid_request') ? (
         <EmptyState icon={MailX} title={t('gone')} hint={errorText(query.error)} />
       ) : (
-        <QueryState query={query}>{(message) => <Letter message={message} />}</QueryState>
+        <QueryState query={query}>{(message) => <WithOccurrences message={message} />}</QueryState>
       )}
     </Detail>
   );
@@ -59,6 +60,7 @@ function Actions({ message, onDeleted }: { message: Message; onDeleted: () => vo
 
   return (
     <>
+      {topicId && <ReportButton topicId={topicId} messageId={id} />}
       {topicId ? (
         <IconButton icon={Rss} label={t('viewTopic')} onClick={() => navigate(`/discover/${topicId}`)} />
       ) : (

@@ -6,6 +6,10 @@
   /* A long inbox lays out only the rows in sight. */
   content-visibility: auto;
   contain-intrinsic-block-size: auto 62px;
+  /* Focus follows the open message, which is marked already. */
+  &[aria-current] {
+    outline: none;
+  }
 }
 .dot {
   position: absolute;

@@ -2,11 +2,11 @@ import { Group, Text } from '@mantine/core';
 import { useOutcomes } from '@multipush/client/sending/use-outcomes';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { SendSummary } from '@multipush/contract/deliveries';
-import { Megaphone } from 'lucide-react';
+import { KeyRound, Megaphone, Rss } from 'lucide-react';
 import { useLocation } from 'react-router';
+import { Fact } from '../../ui/Fact.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Time } from '../../ui/Time.tsx';
-import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { statusIcons } from './statusIcons.ts';
 
 export function SendRow({ send, isCurrent }: { send: SendSummary; isCurrent?: boolean }) {
@@ -24,20 +24,12 @@ export function SendRow({ send, isCurrent }: { send: SendSummary; isCurrent?: bo
         </Group>
       }
     >
-      <Group gap={6} mt="xs">
+      <Group gap="2px 12px">
         {useOutcomes(send.deliveries).map(({ status, tone, text }) => (
-          <ToneBadge key={status} tone={tone} icon={statusIcons[status]}>
-            {text}
-          </ToneBadge>
+          <Fact key={status} icon={statusIcons[status]} tone={tone} text={text} />
         ))}
-        {send.topicId && (
-          <ToneBadge tone="accent" icon={Megaphone}>
-            {t('broadcast')}
-          </ToneBadge>
-        )}
-        <Text size="xs" c="dimmed" truncate>
-          {send.tokenName}
-        </Text>
+        {send.topicId && <Fact icon={Megaphone} text={t('broadcast')} />}
+        {send.tokenName && <Fact icon={send.topicId ? Rss : KeyRound} text={send.tokenName} />}
       </Group>
     </Row>
   );

@@ -1,0 +1,74 @@
+import { Accordion, Button, Group, Stack, Text, Title } from '@mantine/core';
+import { useOccurrences } from '@multipush/client/alerting/use-occurrences';
+import { useAlertingWords } from '@multipush/client/alerting/words';
+import { useRouteQuery } from '@multipush/client/api/queries';
+import { useStoryTime } from '@multipush/client/sending/use-timeline';
+import { getMessage, type Message } from '@multipush/contract/inbox';
+import { Layers } from 'lucide-react';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { Banner } from '../../ui/Banner.tsx';
+import { LoadMore } from '../../ui/LoadMore.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Letter, LetterContent } from './Letter.tsx';
+import { MessageBadges } from './MessageBadges.tsx';
+
+/** A message, and every send that shares its row. A newer one may arrive while it is being read. */
+export function WithOccurrences({ message }: { message: Message }) {
+  const t = useAlertingWords();
+  const timeText = useStoryTime(message);
+  const query = useOccurrences(message.id);
+  const [openId, open] = useState<string | null>(null);
+  const newest = query.data?.[0] ?? message;
+  const showNewest = (
+    <Button component={Link} to={`/inbox/${newest.id}`} variant="subtle" size="compact-sm">
+      {t('showNewest')}
+    </Button>
+  );
+
+  return (
+    <>
+      {newest.id !== message.id && (
+        <Banner tone="accent" icon={Layers} text={t('newer', { title: newest.title })} action={showNewest} />
+      )}
+      <Letter message={message} />
+      {newest.count > 1 && (
+        <Stack component="section" aria-label={t('occurrences')} gap="sm">
+          <Title order={3}>{t('occurrenceCount', { count: newest.count })}</Title>
+          <QueryState query={query}>
+            {(items) => (
+              <Accordion variant="contained" value={openId} onChange={open} transitionDuration={0}>
+                {items.map(({ id, title, priority, createdAt }) => (
+                  <Accordion.Item key={id} value={id} bg="var(--surface)">
+                    <Accordion.Control>
+                      <Group component="span" wrap="nowrap" pe="sm">
+                        <Text span size="sm" flex={1} truncate>
+                          {title}
+                        </Text>
+                        <MessageBadges item={{ priority }} />
+                        <Text component="time" size="xs" c="dimmed">
+                          {timeText(createdAt)}
+                        </Text>
+                      </Group>
+                    </Accordion.Control>
+                    <Accordion.Panel>{id === openId && <Occurrence id={id} />}</Accordion.Panel>
+                  </Accordion.Item>
+                ))}
+              </Accordion>
+            )}
+          </QueryState>
+          <LoadMore query={query} />
+        </Stack>
+      )}
+    </>
+  );
+}
+
+function Occurrence({ id }: { id: string }) {
+  const query = useRouteQuery('inbox', getMessage, { params: { id } }, { staleTime: 'static' });
+  return (
+    <QueryState query={query}>
+      {(message) => <LetterContent message={{ ...message, content: message.content || message.title }} />}
+    </QueryState>
+  );
+}

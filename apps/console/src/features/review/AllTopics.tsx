@@ -1,0 +1,40 @@
+import { Group, NativeSelect } from '@mantine/core';
+import { useDebounced } from '@multipush/client/forms/use-debounced';
+import { useReviewWords } from '@multipush/client/review/words';
+import { useReviewTopics } from '@multipush/client/topics/use-review';
+import { useTopicWords } from '@multipush/client/topics/words';
+import { TopicStatus } from '@multipush/contract/topics';
+import { SearchX } from 'lucide-react';
+import { useState } from 'react';
+import { LoadMore } from '../../ui/LoadMore.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { SearchInput } from '../../ui/SearchInput.tsx';
+import { TopicCard } from './TopicCard.tsx';
+
+export function AllTopics() {
+  const t = useReviewWords();
+  const topicText = useTopicWords();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<TopicStatus>();
+  const query = useReviewTopics({ status, search: useDebounced(search.trim()) });
+  return (
+    <>
+      <Group wrap="nowrap">
+        <SearchInput label={topicText('search')} value={search} onChange={setSearch} />
+        <NativeSelect
+          maw="40%"
+          aria-label={t('status')}
+          data={[
+            { value: '', label: t('anyStatus') },
+            ...TopicStatus.options.map((value) => ({ value, label: topicText(value) })),
+          ]}
+          onChange={({ target }) => setStatus(TopicStatus.safeParse(target.value).data)}
+        />
+      </Group>
+      <QueryState query={query} empty={{ icon: SearchX, title: topicText('noMatch'), hint: t('noTopicsHint') }}>
+        {(topics) => topics.map((topic) => <TopicCard key={topic.id} topic={topic} />)}
+      </QueryState>
+      <LoadMore query={query} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { Text } from '@mantine/core';
+import { useReviewWords } from '@multipush/client/review/words';
+import { useReviewLog } from '@multipush/client/topics/use-review';
+import type { ReviewLogEntry } from '@multipush/contract/review';
+import { Ban, Check, Flag, History, Undo2, X } from 'lucide-react';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { LoadMore } from '../../ui/LoadMore.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { Time } from '../../ui/Time.tsx';
+
+const tiles = {
+  approve: { icon: Check, tone: 'success' },
+  reject: { icon: X, tone: 'danger' },
+  suspend: { icon: Ban, tone: 'danger' },
+  restore: { icon: Undo2, tone: 'accent' },
+  resolve: { icon: Flag, tone: 'neutral' },
+} as const;
+
+export function DecisionLog() {
+  const t = useReviewWords();
+  const query = useReviewLog();
+  const row = ({ id, action, reviewer, topicName, note, createdAt }: ReviewLogEntry) => (
+    <Row
+      key={id}
+      leading={<IconTile {...tiles[action]} />}
+      title={`${t(`${action}Done`)} · ${topicName ?? t('goneTopic')}`}
+      subtitle={reviewer ?? t('goneReviewer')}
+      trailing={<Time at={createdAt} as="full" />}
+    >
+      {note && <Text size="sm">{note}</Text>}
+    </Row>
+  );
+  return (
+    <Section flush>
+      <QueryState query={query} empty={{ icon: History, title: t('emptyLog'), hint: t('emptyLogHint') }}>
+        {(entries) => entries.map(row)}
+      </QueryState>
+      <LoadMore query={query} />
+    </Section>
+  );
+}

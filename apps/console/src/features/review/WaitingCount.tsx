@@ -1,0 +1,7 @@
+import { useReviewQueue } from '@multipush/client/topics/use-review';
+import { Count } from '../../ui/Count.tsx';
+
+export default function WaitingCount() {
+  const { data } = useReviewQueue();
+  return <Count value={data && data.pendingCount + data.openReportCount} />;
+}

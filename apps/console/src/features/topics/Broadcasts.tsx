@@ -1,0 +1,87 @@
+import { Button, Text } from '@mantine/core';
+import { usePostWords } from '@multipush/client/topics/post-words';
+import { postTones } from '@multipush/client/topics/status';
+import { useBroadcasts, useCancelPost } from '@multipush/client/topics/use-posts';
+import type { Broadcast } from '@multipush/contract/posts';
+import { Ban, CalendarClock, CircleCheck, CircleMinus, LoaderCircle, Megaphone } from 'lucide-react';
+import { useState } from 'react';
+import { confirm } from '../../ui/confirm.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { useOutcome } from '../../ui/toast.tsx';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
+import { PostDialog } from './PostDialog.tsx';
+import { PostRow } from './PostRow.tsx';
+
+const icons = {
+  scheduled: CalendarClock,
+  sending: LoaderCircle,
+  sent: CircleCheck,
+  cancelled: CircleMinus,
+  stopped: Ban,
+};
+
+export function Broadcasts({ topicId }: { topicId: string }) {
+  const t = usePostWords();
+  const tell = useOutcome();
+  const query = useBroadcasts(topicId);
+  const cancellation = useCancelPost();
+  const [openId, open] = useState<string>();
+  const opened = query.data?.find(({ id }) => id === openId);
+
+  async function cancel(id: string) {
+    const question = {
+      title: t('cancelTitle'),
+      message: t('cancelHint'),
+      confirmLabel: t('cancelPost'),
+      cancelLabel: t('keep'),
+      destructive: true,
+    };
+    open(undefined);
+    if (await confirm(question)) tell(cancellation.mutateAsync({ params: { id } }));
+  }
+
+  const row = ({ status, reached, read, ...post }: Broadcast) => (
+    <PostRow key={post.id} post={post} onOpen={open}>
+      <ToneBadge tone={postTones[status]} icon={icons[status]}>
+        {t(status)}
+      </ToneBadge>
+      <Text size="xs" c="dimmed" me="auto">
+        {status !== 'scheduled' && status !== 'cancelled' && t('counts', { reached, read })}
+      </Text>
+    </PostRow>
+  );
+
+  return (
+    <Section flush title={t('posts')}>
+      <QueryState query={query} empty={{ icon: Megaphone, title: t('noPosts'), hint: t('noBroadcastsHint') }}>
+        {(posts) => posts.map(row)}
+      </QueryState>
+      {/* Not loaded by scrolling, which would keep the sections below out of reach. */}
+      {query.hasNextPage && (
+        <Button
+          variant="subtle"
+          fullWidth
+          radius={0}
+          loading={query.isFetchingNextPage}
+          onClick={() => query.fetchNextPage()}
+        >
+          {t('older')}
+        </Button>
+      )}
+      {opened && (
+        <PostDialog
+          id={opened.id}
+          onClose={() => open(undefined)}
+          actions={
+            opened.status === 'scheduled' && (
+              <Button variant="light" color="danger" onClick={() => cancel(opened.id)}>
+                {t('cancelPost')}
+              </Button>
+            )
+          }
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import { Group, Text } from '@mantine/core';
+import type { PostSummary } from '@multipush/contract/posts';
+import type { ReactNode } from 'react';
+import { Row } from '../../ui/Row.tsx';
+import { Time } from '../../ui/Time.tsx';
+
+export function PostRow({
+  post,
+  onOpen,
+  children,
+}: {
+  post: PostSummary;
+  onOpen: (id: string) => void;
+  children?: ReactNode;
+}) {
+  return (
+    <Row
+      onClick={() => onOpen(post.id)}
+      title={post.title}
+      subtitle={
+        <Text inherit lineClamp={2}>
+          {post.preview}
+        </Text>
+      }
+    >
+      <Group mt={2}>
+        {children}
+        <Time at={post.sendAt} as="full" />
+      </Group>
+    </Row>
+  );
+}

@@ -1,0 +1,35 @@
+import { Button } from '@mantine/core';
+import { usePostWords } from '@multipush/client/topics/post-words';
+import { useReportWords } from '@multipush/client/topics/report-words';
+import { usePosts } from '@multipush/client/topics/use-posts';
+import { Flag, Newspaper } from 'lucide-react';
+import { useState } from 'react';
+import { LoadMore } from '../../ui/LoadMore.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Section } from '../../ui/Section.tsx';
+import { PostDialog } from './PostDialog.tsx';
+import { PostRow } from './PostRow.tsx';
+import { ReportDialog } from './ReportButton.tsx';
+
+export function RecentPosts({ topicId }: { topicId: string }) {
+  const t = usePostWords();
+  const reportText = useReportWords();
+  const query = usePosts(topicId);
+  const [openId, open] = useState<string>();
+  const [isReporting, setReporting] = useState(false);
+  const report = (
+    <Button variant="default" leftSection={<Flag size={15} />} onClick={() => setReporting(true)}>
+      {reportText('report')}
+    </Button>
+  );
+  return (
+    <Section flush title={t('recentPosts')}>
+      <QueryState query={query} empty={{ icon: Newspaper, title: t('noPosts'), hint: t('noPostsHint') }}>
+        {(posts) => posts.map((post) => <PostRow key={post.id} post={post} onOpen={open} />)}
+      </QueryState>
+      <LoadMore query={query} />
+      {openId && !isReporting && <PostDialog id={openId} actions={report} onClose={() => open(undefined)} />}
+      {isReporting && <ReportDialog topicId={topicId} messageId={openId} onClose={() => setReporting(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { Button, Paper, Stack, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { useReportWords } from '@multipush/client/topics/report-words';
+import { useReportForm } from '@multipush/client/topics/use-review';
+import { type NewReport, ReportReason } from '@multipush/contract/review';
+import { ChevronRight, Flag } from 'lucide-react';
+import { Banner } from '../../ui/Banner.tsx';
+import { Dialog } from '../../ui/Dialog.tsx';
+import { TextAreaField } from '../../ui/fields.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { toast } from '../../ui/toast.tsx';
+import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
+
+type Subject = Pick<NewReport, 'topicId' | 'messageId'>;
+
+export function ReportButton(subject: Subject) {
+  const t = useReportWords();
+  const [isOpen, dialog] = useDisclosure();
+  return (
+    <>
+      <Button variant="subtle" color="neutral" px="sm" leftSection={<Flag size={16} />} onClick={dialog.open}>
+        {t('report')}
+      </Button>
+      {isOpen && <ReportDialog {...subject} onClose={dialog.close} />}
+    </>
+  );
+}
+
+export function ReportDialog({ onClose, ...subject }: Subject & { onClose: () => void }) {
+  const t = useReportWords();
+  const { form, report } = useReportForm(subject);
+  const { errors, isSubmitting } = form.formState;
+  const mayLeave = useDiscardGuard(form.formState);
+
+  function onReported() {
+    toast(t('reported'));
+    onClose();
+  }
+
+  return (
+    <Dialog
+      title={t(subject.messageId ? 'reportMessage' : 'reportTopic')}
+      size={440}
+      onClose={async () => (await mayLeave()) && onClose()}
+    >
+      <Stack>
+        <Text size="sm" c="dimmed">
+          {t(subject.messageId ? 'messagePrivacy' : 'topicPrivacy')}
+        </Text>
+        <TextAreaField control={form.control} name="note" label={t('note')} description={t('noteHint')} rows={2} />
+        <Paper
+          withBorder
+          role="group"
+          aria-label={t('chooseReason')}
+          aria-busy={isSubmitting}
+          style={{ overflow: 'hidden' }}
+        >
+          {ReportReason.options.map((reason) => (
+            <Row
+              key={reason}
+              title={t(reason)}
+              subtitle={t(`${reason}Hint`)}
+              trailing={<ChevronRight size={16} />}
+              onClick={() => !isSubmitting && report(reason, onReported)}
+            />
+          ))}
+        </Paper>
+        <Banner tone="danger" text={errors.root?.message} />
+      </Stack>
+    </Dialog>
+  );
+}

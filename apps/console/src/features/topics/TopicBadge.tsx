@@ -1,0 +1,18 @@
+import { topicTones } from '@multipush/client/topics/status';
+import { useTopicWords } from '@multipush/client/topics/words';
+import type { Topic } from '@multipush/contract/topics';
+import { Ban, CircleCheck, CircleX, Clock, Lock } from 'lucide-react';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
+
+const icons = { pending: Clock, approved: CircleCheck, rejected: CircleX, suspended: Ban };
+
+export function TopicBadge({ topic: { status, visibility } }: { topic: Pick<Topic, 'status' | 'visibility'> }) {
+  const t = useTopicWords();
+  // Nobody has reviewed a private topic, so "Approved" would mislead.
+  if (visibility === 'private' && status === 'approved') return <ToneBadge icon={Lock}>{t(visibility)}</ToneBadge>;
+  return (
+    <ToneBadge tone={topicTones[status]} icon={icons[status]}>
+      {t(status)}
+    </ToneBadge>
+  );
+}
