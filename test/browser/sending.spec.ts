@@ -155,7 +155,11 @@ test('the log narrows to failures, which can be retried together', async ({ page
   await expect.poll(() => receiver.calls.length).toBe(2);
 });
 
-test('the log scrolls on past its first page', async ({ page, world, openApp }) => {
+test('the log scrolls on past its first page, and keeps its place while a send is open', async ({
+  page,
+  world,
+  openApp,
+}) => {
   const ops = await world.signIn();
   for (let number = 1; number <= 55; number += 1) await ops.send({ title: `Job ${number} done` });
   await openApp({ as: ops });
@@ -166,4 +170,10 @@ test('the log scrolls on past its first page', async ({ page, world, openApp }) 
     await page.mouse.wheel(0, 1500);
     await expect(sends(page).filter({ hasText: 'Job 1 done' })).toBeInViewport({ timeout: 500 });
   }).toPass();
+
+  // As long as a finger's press, by when the scroll has come to rest.
+  await sends(page).filter({ hasText: 'Job 1 done' }).click({ delay: 200 });
+  await expect(deliveries(page)).toHaveCount(1);
+  await button(page, 'Back').click();
+  await expect(sends(page).filter({ hasText: 'Job 1 done' })).toBeInViewport();
 });

@@ -15,10 +15,10 @@ test('counts stay short enough for a bar', () => {
   expect([9999, 12_345, 999_499, 999_500].map(countText)).toEqual(['9999', '12k', '999k', '1.0M']);
 });
 
-test('a wait set in seconds through the API survives a form that shows minutes', () => {
+test('a wait set in seconds through the API survives a form that shows minutes', async () => {
   const survives = (seconds: number) =>
     escalationOf(Routing.parse(escalatingAfter(minutesText(seconds)))).afterSeconds === seconds;
-  fc.assert(fc.property(fc.integer({ min: 1, max: limits.escalationSeconds }), survives), { seed: 1 });
+  await fc.assert(fc.property(fc.integer({ min: 1, max: limits.escalationSeconds }), survives), { seed: 1 });
 });
 
 test.for([' 1.5 ', '1,5', '１．５'])('a wait typed as %j is 90 seconds', (typed) => {

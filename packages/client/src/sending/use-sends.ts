@@ -6,24 +6,39 @@ import {
   retryFailedDeliveries,
   type SendFilter,
 } from '@multipush/contract/deliveries';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
 
 export type LogFilter = SendFilter & { status?: DeliveryStatus };
+
+const logKey = (filter: LogFilter) => queryKeyOf('deliveries', listSends, filter);
 
 /** `data` is every send loaded so far, newest first. */
 export function useSendLog(filter: LogFilter = {}, { subscribed = true } = {}) {
   const api = useApi();
   return useInfiniteQuery({
     subscribed,
-    queryKey: queryKeyOf('deliveries', listSends, filter),
+    queryKey: logKey(filter),
     queryFn: ({ pageParam, signal }) =>
       api.call(listSends, { query: { ...filter, before: pageParam || undefined } }, { signal }),
     initialPageParam: '',
     getNextPageParam: ({ items, hasMore }) => (hasMore ? items.at(-1)?.id : undefined),
     select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
+}
+
+/** Each change reloads every page that is held, so a list calls this when its reader is back at the top. */
+export function useDropOlderSends(filter: LogFilter) {
+  const queryClient = useQueryClient();
+  return () => {
+    const queryKey = logKey(filter);
+    const log = queryClient.getQueryData<InfiniteData<unknown>>(queryKey);
+    if (!log || log.pages.length === 1) return;
+    queryClient.setQueryData(queryKey, { pages: log.pages.slice(0, 1), pageParams: log.pageParams.slice(0, 1) });
+    // Replaces any reload under way, which would bring the older pages back.
+    void queryClient.invalidateQueries({ queryKey, exact: true });
+  };
 }
 
 export const useSendStory = (messageId: string) =>

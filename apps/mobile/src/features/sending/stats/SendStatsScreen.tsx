@@ -1,13 +1,13 @@
-import { type LogFilter, useSendLog } from '@multipush/client/sending/use-sends';
+import { type LogFilter, useDropOlderSends, useSendLog } from '@multipush/client/sending/use-sends';
 import { useStats } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { space } from '@multipush/client/theme';
 import type { SendSummary } from '@multipush/contract/deliveries';
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
 import { useRef, useState } from 'react';
+import { FlatList } from 'react-native';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { PullToRefresh } from '../../../ui/PullToRefresh';
 import { Loading, QueryState } from '../../../ui/QueryState.tsx';
@@ -18,6 +18,7 @@ import { SendRow } from './SendRow.tsx';
 import { Shortcuts } from './Shortcuts.tsx';
 import { WeekCard } from './WeekCard.tsx';
 
+// Not a FlashList: in a browser, a covered screen's rows measure zero, and it would mount every one of them.
 export function SendStatsScreen() {
   const t = useSendingWords();
   const [filter, setFilter] = useState<LogFilter>({});
@@ -25,8 +26,8 @@ export function SendStatsScreen() {
   const subscribed = useIsFocused();
   const stats = useStats({ subscribed });
   const log = useSendLog(filter, { subscribed });
-  const [isAtTop, setAtTop] = useState(true);
-  const list = useRef<FlashListRef<SendSummary>>(null);
+  const dropOlderSends = useDropOlderSends(filter);
+  const list = useRef<FlatList<SendSummary>>(null);
   useScrollToTop(list);
 
   const refetch = () => Promise.all([stats.refetch(), log.isFetchNextPageError ? log.fetchNextPage() : log.refetch()]);
@@ -38,9 +39,10 @@ export function SendStatsScreen() {
     <Screen title={t('title')} scroll={false}>
       <QueryState flush query={{ data: stats.data, error: stats.error ?? log.error, refetch }}>
         {(week) => (
-          <FlashList
+          <FlatList
             ref={list}
             data={log.data}
+            windowSize={5}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <SendRow send={item} />}
             ListHeaderComponent={
@@ -51,14 +53,12 @@ export function SendStatsScreen() {
               </Stack>
             }
             ListEmptyComponent={log.data && <EmptyState {...empty} />}
-            ListFooterComponent={log.isLoading || log.isFetchingNextPage ? <Loading /> : null}
+            ListFooterComponent={log.isLoading || log.isFetchingNextPage ? <Loading /> : undefined}
             onEndReached={() => log.hasNextPage && !log.isFetchingNextPage && void log.fetchNextPage()}
             refreshControl={<PullToRefresh onRefresh={refetch} />}
             // At the top a new send comes into view. Further down it must not move what is being read.
-            maintainVisibleContentPosition={{ disabled: isAtTop }}
-            onScroll={({ nativeEvent }) =>
-              setAtTop(nativeEvent.contentOffset.y <= (list.current?.getFirstItemOffset() ?? 0))
-            }
+            maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: 0 }}
+            onScroll={({ nativeEvent }) => subscribed && nativeEvent.contentOffset.y <= 0 && dropOlderSends()}
           />
         )}
       </QueryState>
