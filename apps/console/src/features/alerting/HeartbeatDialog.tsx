@@ -59,7 +59,7 @@ function CronFields() {
   const { control } = useFormContext<HeartbeatValues>();
   const zones = useId();
   return (
-    <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="sm" verticalSpacing="lg">
+    <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="lg">
       <TextField
         {...verbatim}
         control={control}
@@ -103,7 +103,7 @@ function SpanField({ name, ...words }: { name: 'period' | 'grace'; label: string
       name={`${name}.amount`}
       inputMode="decimal"
       inputContainer={(amount) => (
-        <SimpleGrid cols={2} spacing="sm">
+        <SimpleGrid cols={2} spacing="lg">
           {amount}
           {unit}
         </SimpleGrid>

@@ -1,7 +1,11 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { lazy, Suspense } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '../../../ui/Button.tsx';
 import { useColors, useScheme } from '../../../ui/theme.ts';
+
+// Importing it starts native modules, which a launch has no use for.
+const loadPickers = () => import('@react-native-community/datetimepicker');
+const DateTimePicker = lazy(loadPickers);
 
 export interface TimePickerProps {
   label: string;
@@ -21,16 +25,19 @@ export function TimePicker({ label, value, onChange }: TimePickerProps) {
     onValueChange: (_event: unknown, moment: Date) => onChange(moment.toISOString().slice(11, 16)),
   } as const;
 
-  if (Platform.OS === 'ios')
+  if (Platform.OS === 'ios') {
     return (
-      <DateTimePicker
-        {...picker}
-        display="compact"
-        themeVariant={scheme}
-        accentColor={accent}
-        accessibilityLabel={label}
-      />
+      <Suspense>
+        <DateTimePicker
+          {...picker}
+          display="compact"
+          themeVariant={scheme}
+          accentColor={accent}
+          accessibilityLabel={label}
+        />
+      </Suspense>
     );
-  const open = () => DateTimePickerAndroid.open({ ...picker, is24Hour: true });
+  }
+  const open = async () => (await loadPickers()).DateTimePickerAndroid.open({ ...picker, is24Hour: true });
   return <Button variant="neutral" label={value} aria-label={`${label} ${value}`} onPress={open} />;
 }
