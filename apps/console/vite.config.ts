@@ -1,8 +1,7 @@
-import { globSync, readFileSync, writeFileSync } from 'node:fs';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { frameScriptHash } from '@multipush/render';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { precompress } from './precompress.ts';
 
 // A message's frame inherits this policy, so it admits that frame's script, inline styles and images.
 const POLICY = [
@@ -15,20 +14,26 @@ const POLICY = [
   "form-action 'none'",
 ].join('; ');
 
+const chunks = [
+  // Browsers keep these across upgrades. Zod's setting goes with it, to run before any schema is made.
+  { name: 'libraries', test: /node_modules.(react-dom|react-router|axios|zod)|without-eval/ },
+  // One request in place of dozens of small ones.
+  { name: 'shared', minShareCount: 4 },
+];
+
 const release: Plugin = {
   name: 'multipush-release',
   apply: 'build',
   transformIndexHtml: () => [{ tag: 'meta', attrs: { 'http-equiv': 'Content-Security-Policy', content: POLICY } }],
-  writeBundle({ dir }) {
-    for (const file of globSync(`${dir}/**/*.{js,css}`)) {
-      writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
-      writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file)));
-    }
-  },
+  writeBundle: ({ dir = 'dist' }) => precompress(dir),
 };
 
 export default defineConfig({
   base: './',
   plugins: [react(), release],
-  build: { outDir: process.env.CONSOLE_DIST, emptyOutDir: true },
+  build: {
+    outDir: process.env.CONSOLE_DIST,
+    emptyOutDir: true,
+    rolldownOptions: { output: { codeSplitting: { groups: chunks } } },
+  },
 });

@@ -5,7 +5,7 @@ const REPORT = `**db-1** is at 91% and growing by 2% an hour.
 
 | Mount | Used | Free |
 |---|--:|--:|
-| /var/lib/postgresql | 91% | 46 GB |
+| /data | 91% | 46 GB |
 | /var/log | 38% | 12 GB |
 
 Run \`vacuumdb --all\` or extend the volume.`;

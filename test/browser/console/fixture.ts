@@ -29,7 +29,8 @@ export const test = base.extend<Fixtures>({
 
   page: async ({ page }, provide) => {
     const breaches: string[] = [];
-    page.on('console', (line) => /Content.Security.Policy/i.test(line.text()) && breaches.push(line.text()));
+    await page.exposeFunction('onBreach', (what: string) => breaches.push(what));
+    await page.addInitScript("addEventListener('securitypolicyviolation', (event) => onBreach(event.blockedURI))");
     page.on('request', (request) => new URL(request.url()).hostname !== '127.0.0.1' && breaches.push(request.url()));
     await provide(page);
     expect(breaches).toEqual([]);

@@ -1,5 +1,5 @@
 import { body, expectTitles, row, rows, unreadDots } from '../inbox-page.ts';
-import { button, choose, dialogButton, expect, heading, test } from './fixture.ts';
+import { button, choose, dialogButton, expect, heading, section, test } from './fixture.ts';
 
 async function sendAll(person, titles) {
   for (const title of titles) await person.send({ title });
@@ -99,7 +99,7 @@ test('a storm folds into one row, and every occurrence stays readable', async ({
   await rows(page).click();
   await expect(body(page).getByText('At 97%')).toBeVisible();
   await page.getByRole('button', { name: /^Resolved/ }).click();
-  await expect(body(page).getByText('At 60%')).toBeVisible();
+  await expect(body(section(page, 'Occurrences')).getByText('At 60%')).toBeVisible();
 });
 
 test('offline, the list stays with a banner, and catches up afterwards', async ({ page, context, openConsole }) => {

@@ -94,6 +94,7 @@ test('several tabs sign in, receive, read and sign out together', async ({ page,
   const other = await context.newPage();
   await other.goto(`${world.url}/#/inbox`);
   await expect(qr(other)).toBeVisible();
+  await page.bringToFront();
   await button(page, 'I already have a code').click();
   await enterOperatorCode(page, world, ops.address);
 

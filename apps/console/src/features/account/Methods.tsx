@@ -2,7 +2,6 @@ import { Button } from '@mantine/core';
 import { useAddMethod, useRemoveMethod } from '@multipush/client/account/use-account';
 import type { AddressKind } from '@multipush/client/account/use-code-proof';
 import { useAccountWords } from '@multipush/client/account/words';
-import { useCommonWords } from '@multipush/client/i18n/common';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
 import { type Proof, SignInMethod } from '@multipush/contract/account';
 import { Apple, Mail, MessageCircle, Phone } from 'lucide-react';
@@ -33,7 +32,6 @@ export function Methods() {
 function MethodRow({ method }: { method: SignInMethod }) {
   const t = useAccountWords();
   const own = useWords();
-  const common = useCommonWords();
   const tell = useOutcome();
   const user = useUser();
   const adding = useAddMethod();
@@ -73,7 +71,7 @@ function MethodRow({ method }: { method: SignInMethod }) {
           )}
           {isAddress(method) && (
             <Button variant="default" aria-label={linkTitle} onClick={linking.open}>
-              {isLinked ? common('edit') : t('link')}
+              {isLinked ? own('change') : t('link')}
             </Button>
           )}
           {isAddress(method) && isLinking && (

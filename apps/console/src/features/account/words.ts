@@ -1,9 +1,9 @@
 import { defineWords } from '@multipush/client/i18n/words';
 
-/** Apple and WeChat can vouch for a person only in the app. */
 export const useWords = defineWords('console-account', {
   en: {
+    change: 'Change',
     linkInApp: 'Link it in the app',
   },
-  zh: { linkInApp: '请在应用中绑定' },
+  zh: { change: '更换', linkInApp: '请在应用中绑定' },
 });

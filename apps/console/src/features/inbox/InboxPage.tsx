@@ -65,7 +65,12 @@ export function InboxPage() {
             {(items) => <MessageRows items={items} currentId={id} />}
           </QueryState>
           <LoadMore
-            query={{ hasNextPage: list.hasMore, isFetchingNextPage: list.isLoadingMore, fetchNextPage: list.loadMore }}
+            query={{
+              error: list.error,
+              hasNextPage: list.hasMore,
+              isFetchingNextPage: list.isLoadingMore,
+              fetchNextPage: list.loadMore,
+            }}
           />
         </>
       }

@@ -8,7 +8,7 @@ import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { DeliveryRows } from './DeliveryRows.tsx';
 
-const reveal = (element: HTMLElement | null) => void element?.scrollIntoView({ block: 'nearest' });
+const reveal = (element: HTMLElement | null) => element?.scrollIntoView({ block: 'nearest' });
 
 export function SendResult({ id }: { id: string }) {
   const t = useSendingWords();
