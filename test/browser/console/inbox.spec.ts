@@ -1,5 +1,5 @@
 import { body, expectTitles, row, rows, unreadDots } from '../inbox-page.ts';
-import { button, choose, dialogButton, expect, heading, section, test } from './fixture.ts';
+import { button, choose, dialogButton, expect, heading, railLink, section, test } from './fixture.ts';
 
 async function sendAll(person, titles) {
   for (const title of titles) await person.send({ title });
@@ -112,4 +112,14 @@ test('offline, the list stays with a banner, and catches up afterwards', async (
   await ops.send({ title: 'Meanwhile' });
   await context.setOffline(false);
   await expectTitles(page, ['Meanwhile', 'Before']);
+});
+
+test('a page first opened offline says so, and loads once back online', async ({ page, context, openConsole }) => {
+  await openConsole('/account');
+  await context.setOffline(true);
+  await railLink(page, 'Channels').click();
+  await expect(heading(page, 'Account')).toBeHidden();
+  await expect(page.getByText('This loads as soon as you are back online.')).toBeVisible();
+  await context.setOffline(false);
+  await expect(heading(page, 'Channels')).toBeVisible();
 });

@@ -4,10 +4,10 @@ import { Connected } from './Connected.tsx';
 import { Home } from './Home.tsx';
 import { PageFailed } from './PageFailed.tsx';
 
-// Loaded as a whole, since the router ignores the failure of a single lazy property.
 const page = (path: string, load: () => Promise<ComponentType>) => ({
   path,
-  lazy: async () => ({ Component: await load() }),
+  // The router would draw nothing for a page that fails to load.
+  lazy: async () => ({ Component: await load().catch(() => PageFailed) }),
   ErrorBoundary: PageFailed,
 });
 
