@@ -4,7 +4,9 @@ import { isSameSecret, type Vault } from '../../vault.ts';
 
 const PART_LENGTH = 22;
 
-const sign = (vault: Vault, packedId: string) => vault.digest('page', packedId).slice(0, PART_LENGTH);
+/** A chat app may take a final `-` or `_` for punctuation and leave it out of the link. */
+const sign = (vault: Vault, packedId: string) =>
+  vault.digest('page', packedId).replace(/[-_]/g, '').slice(0, PART_LENGTH);
 
 /** Signed rather than stored, so that a delivery whose text fits pays nothing for having a page. */
 export function pageUrlOf({ settings, vault }: Pick<Core, 'settings' | 'vault'>, deliveryId: string) {
