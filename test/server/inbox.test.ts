@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { expect, test as bare } from 'vitest';
 import { deleteMessage, getMessage, getMessages, listMessages, markAllRead, markRead } from '@multipush/contract/inbox';
 import { sendMessage } from '@multipush/contract/send';
@@ -37,6 +38,26 @@ test('search finds part of a title in any case, in Chinese too, and % is a chara
     ['磁盘告警'],
     ['Disk 95% full'],
   ]);
+});
+
+bare('search of a long inbox finds exactly the titles that contain the text', async () => {
+  const world = await worldWith({ settings: { SEND_RATE_PER_MINUTE: '1000' } });
+  const user = await world.signIn();
+  const words = (maxLength) =>
+    fc.string({ unit: fc.constantFrom(...'aAbB012磁盘告警'.split(''), '😀'), minLength: 1, maxLength });
+  await Promise.all((await fc.sample(words(8), { seed: 1, numRuns: 600 })).map((title) => user.send({ title })));
+
+  async function everyPage(query, before?) {
+    const { items, hasMore } = await user.inbox({ ...query, before, limit: 200 });
+    return hasMore ? [...items, ...(await everyPage(query, items.at(-1).id))] : items;
+  }
+  const all = await everyPage({});
+  const property = fc.asyncProperty(words(4), async (search) => {
+    expect(await everyPage({ search })).toEqual(
+      all.filter(({ title }) => title.toLowerCase().includes(search.toLowerCase())),
+    );
+  });
+  await fc.assert(property, { seed: 1, numRuns: 60 });
 });
 
 test('the feed reports each arrival, read and removal since a cursor', async ({ world }) => {

@@ -1,4 +1,9 @@
-export type Source = { content: string; contentType: 'markdown' | 'html' | 'text' };
+export type Source = {
+  content: string;
+  contentType: 'markdown' | 'html' | 'text';
+  /** The title shown above the body. A first line that only repeats it is left out. */
+  title?: string;
+};
 
 export type Properties = Record<string, string>;
 

@@ -49,6 +49,9 @@ function htmlOf(letter: Letter) {
   const { language, timeZone } = letter;
   const sentAt = letter.createdAt.toLocaleString(language, { timeZone, dateStyle: 'medium', timeStyle: 'short' });
   const small = `font-size:13px;color:${MUTED}`;
+  const body = bodyOf(letter);
+  const main = (body.nodes.length > 0 ? toEmailHtml(body) : '') + paramsTable(letter) + openButton(letter);
+  const rule = main && `margin-bottom:20px;padding-bottom:16px;border-bottom:1px solid ${BORDER};`;
   return `<!doctype html>
 <html lang="${language}"><head>
 <meta charset="utf-8">
@@ -58,9 +61,9 @@ function htmlOf(letter: Letter) {
 </head><body style="margin:0;background:#fff">
 <div style="max-width:620px;margin:0 auto;padding:24px 20px;background:#fff;color:${INK};font:15px/1.5 ${FONTS}">
 <h1 style="margin:0 0 10px;font-size:22px;font-weight:600;line-height:1.3;overflow-wrap:anywhere">${escapeHtml(letter.title)}</h1>
-<p style="margin:0 0 20px;padding-bottom:16px;border-bottom:1px solid ${BORDER};${small}">${priorityBadge(letter)}${sentAt} ·
+<p style="margin:0;${rule}${small}">${priorityBadge(letter)}${sentAt} ·
 <a href="${escapeHtml(letter.pageUrl)}" style="color:${MUTED}">${WORDS[language].view}</a></p>
-${toEmailHtml(bodyOf(letter))}${paramsTable(letter)}${openButton(letter)}
+${main}
 <p style="margin:28px 0 0;padding-top:16px;border-top:1px solid ${BORDER};${small}">${WORDS[language].why}</p>
 </div></body></html>`;
 }

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../outside/clock.ts';
@@ -44,7 +45,7 @@ export function openDatabase(url: string, log: Logger, config: pg.PoolConfig = {
  */
 export function openPreparedDatabase(url: string, log: Logger): Db {
   const pool = createPool(url, log, {
-    max: 4,
+    max: 6,
     idleTimeoutMillis: 0,
     query_timeout: 5 * SECOND,
     options:
@@ -57,9 +58,11 @@ export function openPreparedDatabase(url: string, log: Logger): Db {
   });
 }
 
+const statementNames = new LRUCache<string, string>({ max: 500, memoMethod: (text) => hash('sha1', text) });
+
 const preparing = (client: pg.PoolClient) =>
   ({
-    query: (text: string, values: unknown[]) => client.query({ name: hash('sha1', text), text, values }),
+    query: (text: string, values: unknown[]) => client.query({ name: statementNames.memo(text), text, values }),
     release: () => client.release(),
   }) as unknown as PostgresPoolClient;
 

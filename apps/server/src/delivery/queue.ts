@@ -9,6 +9,10 @@ const SLOTS_PER_TARGET = {
   tiers: { paced: 1 },
 };
 
+/** Past this many calls, only a target with none under way gets a slot. */
+const CROWDED = 512;
+export const JOBS_PER_TAKE = 256;
+
 export interface DeliveryJob {
   id: string;
   data: { deliveryId: string; turn: number };
@@ -61,8 +65,17 @@ export function createDeliveryQueue(jobs: Jobs) {
         })),
       ),
 
-    take: (batchSize: number): Promise<DeliveryJob[]> =>
-      jobs.boss.fetch<DeliveryJob['data']>(queue.name, { batchSize, groupConcurrency: SLOTS_PER_TARGET }),
+    /** `busySlots` is how many calls this process has under way. */
+    async take(preparedDb: Db, busySlots: number) {
+      const isCalm = busySlots < SLOTS_PER_TARGET.default;
+      const taken: DeliveryJob[] = await jobs.boss.fetch<DeliveryJob['data']>(queue.name, {
+        batchSize: JOBS_PER_TAKE,
+        groupConcurrency: busySlots > CROWDED ? 1 : SLOTS_PER_TARGET,
+        // Prepared, it is much quicker, but only on its own connections does pg-boss hop over a stuck target's backlog.
+        ...(isCalm && within(preparedDb)),
+      });
+      return { taken, mayBeMore: taken.length > 0 && busySlots + taken.length >= SLOTS_PER_TARGET.default };
+    },
 
     longestWait: async (db: Db, now: Date) => (await selectLongestWait(db, now))[0]?.seconds ?? 0,
 

@@ -6,12 +6,11 @@ import { currentDate, SECOND } from '../outside/clock.ts';
 import { retry } from '../outside/outcome.ts';
 import { createAttempter, type Attempted } from './attempt.ts';
 import { claimDeliveries, type Claim } from './claim.ts';
-import type { DeliveryQueue } from './queue.ts';
+import { JOBS_PER_TAKE, type DeliveryQueue } from './queue.ts';
 import { recordResults, type FinishedJob } from './record.ts';
 import { judge } from './verdict.ts';
 
-const SLOTS = 1024;
-const BATCH_SIZE = 256;
+const SLOTS = 2048;
 /** Finds retries that have come due, and jobs that another process has no room for. */
 const POLL_INTERVAL = SECOND / 2;
 
@@ -32,7 +31,7 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
   const record = createBatcher(async (finished: FinishedJob[]) => {
     await preparedDb.transaction().execute((tx) => recordResults(tx, queue, finished, currentDate(clock)));
     return finished;
-  }, BATCH_SIZE);
+  }, JOBS_PER_TAKE);
 
   function blameOurselves(error: unknown): Attempted {
     if (isOutage(error)) throw error;
@@ -67,10 +66,10 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
     try {
       while (poll && mayHaveWork && busySlots < SLOTS) {
         mayHaveWork = false;
-        const jobs = await queue.take(Math.min(BATCH_SIZE, SLOTS - busySlots));
-        if (jobs.length === 0) continue;
-        mayHaveWork = true;
-        for (const { jobId, claimed } of await claimDeliveries(preparedDb, jobs, currentDate(clock))) {
+        const { taken, mayBeMore } = await queue.take(preparedDb, busySlots);
+        if (taken.length === 0) continue;
+        mayHaveWork ||= mayBeMore;
+        for (const { jobId, claimed } of await claimDeliveries(preparedDb, taken, currentDate(clock))) {
           background.run('recording a delivery', work(jobId, claimed));
         }
       }

@@ -5,8 +5,18 @@ import { sanitise } from './sanitise.ts';
 // oxlint-disable-next-line no-control-regex -- terminal colour codes and other control characters
 const UNPRINTABLE = /\x1b\[[\d;?]*[a-z]|[\0-\x08\x0b\x0c\x0e-\x1f\x7f]/gi;
 
-export function parseBody({ content, contentType }: Source): Body {
-  const text = content
+// Not a line that the next one makes a heading or a table's head.
+const FIRST_LINE = /^(?:#{1,6} )?(.{1,400})(?:\r?\n(?![ |:=-]{2,}\r?(?:\n|$))|$)/;
+
+export function belowTitle({ content, title }: Source) {
+  const [line, words] = (title && FIRST_LINE.exec(content)) || [];
+  // A title cannot be tapped, so a line with an address stays.
+  return line && words?.trim() === title && !line.includes('://') ? content.slice(line.length) : content;
+}
+
+export function parseBody(source: Source): Body {
+  const { contentType } = source;
+  const text = belowTitle(source)
     .replace(UNPRINTABLE, '')
     .replace(/^\ufeff/, '')
     .replace(/\r\n?/g, '\n');

@@ -1,5 +1,5 @@
 import { clip, graphemePrefix } from '../limit.ts';
-import { parseBody } from '../parse/parse-body.ts';
+import { belowTitle, parseBody } from '../parse/parse-body.ts';
 import type { Source } from '../tree.ts';
 import { writeText } from './blocks.ts';
 import type { Writer } from './runs.ts';
@@ -49,7 +49,8 @@ function openingText({ content, contentType }: Source, isEnough: (text: string) 
 
 /** One line of plain text for an inbox row or a notification. */
 export function preview(source: Source, max = 140): string {
-  return clipTo(oneLine(openingText(source, (text) => oneLine(text).length > 2 * max)), max);
+  const body = { content: belowTitle(source), contentType: source.contentType };
+  return clipTo(oneLine(openingText(body, (text) => oneLine(text).length > 2 * max)), max);
 }
 
 const firstLine = (text: string) => text.split(/\r?\n/, 1)[0] ?? '';

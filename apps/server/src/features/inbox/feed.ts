@@ -2,6 +2,7 @@ import type { InboxFilter } from '@multipush/contract/inbox';
 import { statement, type Db } from '../../db/database.ts';
 import { orFail } from '../../http/api-error.ts';
 import { selectItems, toItem } from './items.ts';
+import { stretchesToSearch } from './title-filters.ts';
 
 export const inboxOf = (db: Db, userId: string) =>
   db
@@ -27,15 +28,26 @@ export async function inboxPage(db: Db, userId: string, page: InboxFilter & { be
   const inbox = await inboxOf(db, userId);
   const below = page.before ? await seqOf(db, userId, page.before) : inbox.seq + 1;
 
-  let query = selectItems(db, userId).where('seq', '<', below);
+  let query = selectItems(db, userId).where('seq', '<', below).orderBy('seq', 'desc');
   if (page.filter === 'unread') query = query.where('readAt', 'is', null);
   if (page.filter === 'topic') query = query.where('fromTopic', '=', true);
   if (page.tokenId) query = query.where('tokenId', '=', page.tokenId);
-  if (page.search) query = query.where('title', 'ilike', containing(page.search));
-  const rows = await query
-    .orderBy('seq', 'desc')
-    .limit(page.limit + 1)
-    .execute();
+
+  // Knowing how many are unread saves looking through all the rest for one more.
+  const wanted = Math.min(page.limit + 1, page.filter === 'unread' ? inbox.unread : Infinity);
+  const rows = page.search ? await search(page.search) : await query.limit(wanted).execute();
+
+  async function search(text: string) {
+    const found = [];
+    for await (const stretches of stretchesToSearch(db, userId, text, below)) {
+      const matches = query
+        .where((eb) => eb.or(stretches.map(([first, last]) => eb.between('seq', first, last))))
+        .where('title', 'ilike', containing(text));
+      found.push(...(await matches.limit(wanted).execute()));
+      if (found.length >= wanted) break;
+    }
+    return found;
+  }
 
   return {
     items: rows.slice(0, page.limit).map(toItem),

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import type { ContentType } from '@multipush/contract/message';
-import { preview } from '@multipush/render';
+import { preview, type Source } from '@multipush/render';
 import type { Db } from '../../db/database.ts';
 
 /** A preview is made from this much of a body, so that listing never loads a whole one. */
@@ -22,20 +21,15 @@ export const selectItems = (db: Db, userId: string) => selectOpenings(db, userId
 export const selectMessages = (db: Db, userId: string) =>
   selectEntries(db, userId).select(['entry.userId', 'content', 'url', 'params']).where('state', '<>', 'deleted');
 
-interface WithBody {
-  content: string;
-  contentType: ContentType;
-}
+const previewOf = ({ title, content, contentType }: Source) =>
+  preview({ title, content: content.slice(0, OPENING_LENGTH), contentType });
 
-const previewOf = ({ content, contentType }: WithBody) =>
-  preview({ content: content.slice(0, OPENING_LENGTH), contentType });
-
-export const toItem = <Row extends WithBody>({ content, contentType, ...item }: Row) => ({
+export const toItem = <Row extends Source>({ content, contentType, ...item }: Row) => ({
   ...item,
-  preview: previewOf({ content, contentType }),
+  preview: previewOf({ title: item.title, content, contentType }),
 });
 
-export const toMessage = <Row extends WithBody & { params: Record<string, string> | null }>(row: Row) => ({
+export const toMessage = <Row extends Source & { params: Record<string, string> | null }>(row: Row) => ({
   ...row,
   params: row.params ?? {},
   preview: previewOf(row),

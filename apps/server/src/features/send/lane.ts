@@ -19,6 +19,8 @@ interface Holder {
   token: SenderToken;
 }
 
+export type Lane = ReturnType<typeof createLane>;
+
 const REMEMBERED_TOKENS = 25_000;
 
 const holdersAmong = (senders: Sender[]) =>

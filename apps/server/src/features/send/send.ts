@@ -4,7 +4,7 @@ import { SECOND } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';
 import type { SendNeeds } from './batch.ts';
 import { toDraft } from './draft.ts';
-import { createLane } from './lane.ts';
+import { createLane, type Lane } from './lane.ts';
 
 export interface SendOrder {
   token: string;
@@ -16,6 +16,7 @@ export interface SendOrder {
   members?: string[];
 }
 
+const LANES = 2;
 /** Past this many uncommitted sends, the process sheds load. A long one counts as several. */
 const MAX_WAITING = 4096;
 const CHARACTERS_PER_PLACE = 5000;
@@ -23,7 +24,7 @@ const CHARACTERS_PER_PLACE = 5000;
 /** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
 export function createSend(needs: SendNeeds) {
   // While one lane's batch is in the database, the other's is being gathered. A token keeps to its lane.
-  const lanes = [createLane(needs), createLane(needs)] as const;
+  const lanes = Array.from({ length: LANES }, () => createLane(needs));
   let waiting = 0;
 
   return async function send(order: SendOrder): Promise<SendReply> {
@@ -37,7 +38,7 @@ export function createSend(needs: SendNeeds) {
     const places = 1 + Math.floor(draft.content.length / CHARACTERS_PER_PLACE);
     waiting += places;
     try {
-      return await lanes[tokenHash.charCodeAt(0) % 2 ? 1 : 0]({ tokenHash, draft, idempotency, keepPastRate });
+      return await (lanes[tokenHash.charCodeAt(0) % LANES] as Lane)({ tokenHash, draft, idempotency, keepPastRate });
     } finally {
       waiting -= places;
     }
