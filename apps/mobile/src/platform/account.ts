@@ -31,10 +31,10 @@ export interface Scanner {
   Camera: ComponentType<CameraProps>;
 }
 
+/** A Sentry SDK that has been started. It reports crashes by itself. */
 export interface Monitor {
-  /** For an error that the app has handled. Crashes are reported without it. */
-  capture(error: unknown, doing: string): void;
-  stop(): Promise<void>;
+  captureException(error: unknown, context: { tags: Record<string, string | undefined> }): unknown;
+  close(): Promise<unknown>;
 }
 
 export interface AccountPlatform {

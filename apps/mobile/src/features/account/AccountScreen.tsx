@@ -53,7 +53,7 @@ export function AccountScreen() {
         <Row
           icon={KeyRound}
           title={t('methods')}
-          value={methods.length > 2 ? String(methods.length) : methods.map((method) => t(method)).join(' · ')}
+          subtitle={methods.map((method) => t(method)).join(' · ')}
           onPress={() => navigation.navigate('SignInMethods')}
         />
         <Row

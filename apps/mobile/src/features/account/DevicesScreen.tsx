@@ -64,13 +64,15 @@ function DeviceRow({ device }: { device: Device }) {
         isCurrent ? (
           <Badge tone="accent" label={t('thisDevice')} />
         ) : (
-          <Button
-            variant="neutral"
-            label={t('remove')}
-            aria-label={t('removeDevice', { name })}
-            busy={removal.isPending}
-            onPress={remove}
-          />
+          <Stack style={{ marginEnd: -space.lg }}>
+            <Button
+              variant="plain"
+              label={t('remove')}
+              aria-label={t('removeDevice', { name })}
+              busy={removal.isPending}
+              onPress={remove}
+            />
+          </Stack>
         )
       }
     >

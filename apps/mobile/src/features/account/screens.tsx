@@ -7,11 +7,7 @@ import { PrivacyScreen } from './PrivacyScreen.tsx';
 import { ScannerScreen } from './scanner/ScannerScreen.tsx';
 import { SignInMethodsScreen } from './SignInMethodsScreen.tsx';
 
-/** `Alerting` is reached from here, and drawn by the alerting feature. */
-export type AccountParams = Record<
-  'Alerting' | 'SignInMethods' | 'Devices' | 'Scanner' | 'Privacy' | 'DeleteAccount',
-  undefined
->;
+export type AccountParams = Record<'SignInMethods' | 'Devices' | 'Scanner' | 'Privacy' | 'DeleteAccount', undefined>;
 
 export const accountScreens: Screens<AccountParams> = {
   SignInMethods: SignInMethodsScreen,

@@ -1,5 +1,6 @@
 import { useApi } from '@multipush/client/api/context';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
+import { tagsOf } from '@multipush/contract/scrub';
 import { useEffect } from 'react';
 import type { Monitor } from '../../platform/account.ts';
 import { type Platform, usePlatform } from '../../platform/platform.ts';
@@ -10,7 +11,7 @@ let current: { dsn: string | null; monitor?: Promise<Monitor | undefined> } = { 
 function reportTo(dsn: string | null, startMonitor: Platform['startMonitor']) {
   if (dsn === current.dsn) return;
   const replace = async (previous = current.monitor) => {
-    await (await previous)?.stop();
+    await (await previous)?.close();
     return dsn ? startMonitor(dsn) : undefined;
   };
   // The app works as well without its reports.
@@ -29,7 +30,8 @@ export function useMonitoring() {
     return api.onFailure((error, { method, path }) => {
       // A refusal or a lost connection is nobody's bug. The path is the route's pattern, with no id in it.
       if ((error.status ?? 0) < 500) return;
-      void current.monitor?.then((monitor) => monitor?.capture(error, `calling ${method} ${path}`));
+      const tags = tagsOf(error, `calling ${method} ${path}`);
+      void current.monitor?.then((monitor) => monitor?.captureException(error, { tags }));
     });
   }, [api, dsn, startMonitor]);
 }

@@ -1,14 +1,24 @@
+import { privateReporting } from '@multipush/contract/scrub';
 import Constants from 'expo-constants';
 import type { AccountPlatform } from '../account.ts';
-import { startMonitor } from '../sentry.ts';
 import { apple } from './apple.tsx';
 import { connectWeChat, type WeChatApp } from './wechat.ts';
 
 const wechatApp: WeChatApp | undefined = Constants.expoConfig?.extra?.wechat;
 
+// A phone has one bundle, in which a module runs when it is first required.
 export const account: AccountPlatform = {
   apple,
   wechat: wechatApp && connectWeChat(wechatApp),
-  loadScanner: async () => (await import('./scanner.tsx')).scanner,
-  startMonitor,
+
+  async loadScanner() {
+    const { scanner }: typeof import('./scanner.tsx') = require('./scanner.tsx');
+    return scanner;
+  },
+
+  async startMonitor(dsn) {
+    const Sentry: typeof import('@sentry/react-native') = require('@sentry/react-native');
+    Sentry.init({ ...privateReporting, dsn, enableAutoSessionTracking: false, enableAutoPerformanceTracing: false });
+    return Sentry;
+  },
 };

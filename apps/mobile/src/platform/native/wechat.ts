@@ -40,7 +40,7 @@ function unlessDeclined<Answer>(answer: Promise<Answer>) {
 export function connectWeChat({ appId, universalLink }: WeChatApp): WeChat {
   /** WeChat's SDK starts on first use, which comes after consent. Registering again does nothing. */
   async function openSdk() {
-    const sdk = await import('expo-native-wechat');
+    const sdk: typeof import('expo-native-wechat') = require('expo-native-wechat');
     await sdk.registerApp({ appid: appId, universalLink });
     return sdk;
   }
