@@ -2,6 +2,7 @@ import { cancelDeletion } from '@multipush/contract/account';
 import { signInWithCode, signOut } from '@multipush/contract/sign-in';
 import { createToken } from '@multipush/contract/tokens';
 import { commands } from '@multipush/server/admin/commands';
+import { issueOperatorCode } from '@multipush/server/features/sign-in/operator-code';
 import type { Service } from '@multipush/server/service';
 import { createClient } from '../../test/world/client.ts';
 import { createPerson } from '../../test/world/person.ts';
@@ -14,8 +15,16 @@ export const DEMO = 'demo@example.com';
 export const REVIEWER = 'reviewer@example.com';
 const EDITOR = 'editor@example.com';
 
+export const signInOf = async ({ parts }: Service, address: string) => ({
+  address,
+  code: await issueOperatorCode(parts, { kind: 'email', value: address }),
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  consentAt: new Date().toISOString(),
+});
+
 /** Fills a new database, through the API like anyone else. Gives the demo account's send token. */
-export async function seed({ parts }: Service, standIns: StandIns) {
+export async function seed(service: Service, standIns: StandIns) {
+  const { parts } = service;
   const { PUBLIC_URL: url } = parts.settings;
   const isNew = !(await parts.db
     .selectFrom('signInMethods')
@@ -23,12 +32,8 @@ export async function seed({ parts }: Service, standIns: StandIns) {
     .where('subject', '=', DEMO)
     .executeTakeFirst());
 
-  async function signIn(address: string) {
-    const code = (await commands['sign-in-code']?.run(parts, address)) ?? '';
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    const body = { address, code, timeZone, consentAt: new Date().toISOString() };
-    return createPerson(url, await createClient(url).call(signInWithCode, { body }));
-  }
+  const signIn = async (address: string) =>
+    createPerson(url, await createClient(url).call(signInWithCode, { body: await signInOf(service, address) }));
 
   const people = { demo: await signIn(DEMO), editor: await signIn(EDITOR), reviewer: await signIn(REVIEWER) };
   const { demo } = people;

@@ -74,9 +74,7 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
   const sending = useMutation({
     async mutationFn(values: Parameters<typeof requestOf>[0]) {
       const revealed = await api.call(revealToken, { params: { id: values.tokenId } });
-      const request = requestOf(values, revealed);
-      const { id } = await api.call(sendMessage, { body: request }, { bearer: revealed.token });
-      return { id, request, token: revealed.token };
+      return api.call(sendMessage, { body: requestOf(values, revealed) }, { bearer: revealed.token });
     },
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['deliveries'] }),
     gcTime: 0,
@@ -103,8 +101,15 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
       },
       { empty_message: 'title', content_too_long: 'content' },
     ),
-    /** The latest message's id, with the request and token that `curlFor` needs to repeat it. */
     sent: sending.data,
     dismiss: sending.reset,
   };
+}
+
+const Draft = schemaWith('');
+
+/** The request that the form would send now, or nothing while one of its fields is at fault. */
+export function useDraftRequest({ form }: TestSend, token: SendToken) {
+  const { data } = Draft.safeParse(useWatch({ control: form.control }));
+  return data && requestOf(data, token);
 }

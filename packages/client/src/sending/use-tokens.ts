@@ -3,7 +3,7 @@ import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 
 export const useTokens = () => useRouteQuery('tokens', listTokens, {}, { select: ({ items }) => items });
 
-export const maskedToken = ({ last4 }: SendToken) => `••••••••••••${last4}`;
+export const maskedToken = ({ last4 }: Pick<SendToken, 'last4'>) => `••••••••••••${last4}`;
 
 /** Fetched ahead of Copy, as Safari writes to the clipboard only in direct answer to a tap. */
 export const useTokenSecret = ({ id }: SendToken) =>

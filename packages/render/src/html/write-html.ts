@@ -50,7 +50,7 @@ function themeStyle(selector: string, { inlinesTheme, surface, parent }: Context
 function scrolling(table: Element, html: string, context: Context): string {
   const isWide = rowsOf(table).some((cells) => cells.length > MAX_WRAPPED_COLUMNS);
   const style = themeStyle('.mp-scroll', context) || undefined;
-  const attributes = isWide ? { class: 'mp-scroll mp-wide', tabindex: '0', style } : { class: 'mp-scroll', style };
+  const attributes = { class: isWide ? 'mp-scroll mp-wide' : 'mp-scroll', tabindex: '0', style };
   return `<div${attributesOf(attributes)}>${html}</div>`;
 }
 

@@ -1,6 +1,7 @@
-import { SimpleGrid, Stack, Text } from '@mantine/core';
+import { SimpleGrid, Stack } from '@mantine/core';
 import { useTokenWords } from '@multipush/client/sending/token-words';
-import { type TestSend, useTestSend } from '@multipush/client/sending/use-test-send';
+import { type TestSend, useDraftRequest, useTestSend } from '@multipush/client/sending/use-test-send';
+import { maskedToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { curlFor } from '@multipush/contract/samples';
 import type { SendToken } from '@multipush/contract/tokens';
@@ -29,13 +30,14 @@ export function TestSendPage() {
 function Workbench({ tokens }: { tokens: SendToken[] }) {
   const channels = useSearchParams()[0].getAll('channel');
   const flow = useTestSend(tokens, channels.length > 0 ? { channels } : {});
+  const token = tokens.find(({ id }) => id === flow.tokenId);
   return (
     <SimpleGrid type="container" cols={{ base: 1, '760px': 2 }} spacing="xl">
       <TestSendForm flow={flow} tokens={tokens} />
       <Stack gap="xl">
         {flow.sent && <SendResult key={flow.sent.id} id={flow.sent.id} />}
-        <DraftPreview flow={flow} source={tokens.find(({ id }) => id === flow.tokenId)?.name} />
-        <Curl sent={flow.sent} />
+        <DraftPreview flow={flow} source={token?.name} />
+        {token && <Curl flow={flow} token={token} />}
       </Stack>
     </SimpleGrid>
   );
@@ -50,23 +52,19 @@ function DraftPreview({ flow: { form }, source }: { flow: TestSend; source?: str
   return <Preview draft={{ title, content, priority, url, params, source }} />;
 }
 
-function Curl({ sent }: Pick<TestSend, 'sent'>) {
+function Curl({ flow, token }: { flow: TestSend; token: SendToken }) {
   const t = useWords();
   const tokenText = useTokenWords();
   const url = usePublicUrl();
+  const request = useDraftRequest(flow, token);
+  const secret = useTokenSecret(token).data;
   return (
-    <Section title={t('curl')} hint={sent && tokenText('samplesHint')}>
-      {sent ? (
-        <CodeBlock code={curlFor({ url, token: mask(sent.token) }, sent.request)}>
-          <CopyButton label={tokenText('copyWithToken')} text={curlFor({ url, token: sent.token }, sent.request)} />
+    <Section title={t('curl')} hint={request ? tokenText('samplesHint') : t('curlHint')}>
+      {request && (
+        <CodeBlock code={curlFor({ url, token: maskedToken(token) }, request)}>
+          {secret && <CopyButton label={tokenText('copyWithToken')} text={curlFor({ url, token: secret }, request)} />}
         </CodeBlock>
-      ) : (
-        <Text size="sm" c="dimmed">
-          {t('curlHint')}
-        </Text>
       )}
     </Section>
   );
 }
-
-const mask = (token: string) => token.slice(-4).padStart(16, '•');
