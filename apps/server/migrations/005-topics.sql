@@ -60,6 +60,7 @@ create table posts (
   status text not null default 'scheduled',
   stage text not null default 'inboxes', -- and then pushes
   last_user_id uuid, -- where that stage resumes
+  sample_push_id uuid, -- a delivery of the latest batch, which shows when the workers have got that far
   reached integer not null default 0,
   reaches_owner boolean not null default false -- the owner gets every post, but counts and rings only if subscribed
 );

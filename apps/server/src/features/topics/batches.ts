@@ -68,7 +68,7 @@ const insertPushes = statement(`
   insert into deliveries (id, user_id, message_id, created_at, updated_at, cause, channel, status)
   select id, user_id, $3, $4, $4, 'broadcast', 'app', 'queued' from unnest($1::uuid[], $2::uuid[]) as push (id, user_id)`);
 
-/** Queues a push for the next readers who have a phone to ring, and gives their ids in order. */
+/** Queues a push for the next readers who have a phone to ring, and gives those deliveries in order. */
 export async function queuePushes(tx: Db, queue: DeliveryQueue, post: OwnedPost, now: Date) {
   const ringable = await selectRingable(tx, post.id, post.lastUserId ?? NIL, post.reachesOwner ? null : post.ownerId);
   const readers = ringable.map(({ userId }) => userId);
@@ -76,5 +76,5 @@ export async function queuePushes(tx: Db, queue: DeliveryQueue, post: OwnedPost,
   const ids = pushes.map(({ id }) => id);
   await insertPushes(tx, ids, readers, post.id, now);
   await queue.add(tx, pushes);
-  return readers;
+  return pushes;
 }

@@ -2,7 +2,7 @@ import type { Updateable } from 'kysely';
 import type { Priority } from '@multipush/contract/message';
 import { statement, type Db } from '../../db/database.ts';
 import { announceChange } from '../../live/announce.ts';
-import { currentDate } from '../../outside/clock.ts';
+import { currentDate, dateIn, SECOND } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { fillInboxes, queuePushes, READERS_PER_BATCH, releasePost, type OwnedPost } from './batches.ts';
 import type { TopicTables } from './tables.ts';
@@ -10,11 +10,15 @@ import type { TopicTables } from './tables.ts';
 /** After these, a job hands over to a new one, well before it expires and behind any post that is waiting. */
 const BATCHES_PER_JOB = 25;
 
-type OpenPost = OwnedPost & { priority: Priority; mayProceed: boolean };
+/** Pushes are queued no faster than they are taken, since a long queue slows every other delivery. */
+const PAUSE_FOR_WORKERS = SECOND / 5;
+
+type OpenPost = OwnedPost & { priority: Priority; mayProceed: boolean; isAheadOfWorkers: boolean };
 
 const lockOpenPost = statement<OpenPost>(`
   select p.*, owner_id, priority,
-    u.status = 'active' and disabled_at is null and (p.status = 'sending' or t.status = 'approved') as may_proceed
+    u.status = 'active' and disabled_at is null and (p.status = 'sending' or t.status = 'approved') as may_proceed,
+    exists (select from deliveries where id = sample_push_id and claim = 0) as is_ahead_of_workers
   from posts p
   join messages m on m.id = p.id
   join topics t on t.id = p.topic_id
@@ -39,8 +43,8 @@ export function createFanOut({ db, preparedDb, clock, jobs, deliveryQueue, worke
       return { status: 'sending' };
     }
     if (post.stage === 'pushes') {
-      const rung = await queuePushes(tx, deliveryQueue, post, currentDate(clock));
-      return rung.length === READERS_PER_BATCH ? { lastUserId: rung.at(-1) } : { status: 'sent' };
+      const last = (await queuePushes(tx, deliveryQueue, post, currentDate(clock)))[READERS_PER_BATCH - 1];
+      return last ? { lastUserId: last.userId, samplePushId: last.id } : { status: 'sent' };
     }
     const readers = await fillInboxes(tx, post);
     const reached = post.reached + readers.length;
@@ -48,22 +52,24 @@ export function createFanOut({ db, preparedDb, clock, jobs, deliveryQueue, worke
     return post.priority === 'low' ? { reached, status: 'sent' } : { reached, stage: 'pushes', lastUserId: null };
   }
 
-  /** Says whether there may be more to do. */
   const runBatch = (postId: string) =>
     preparedDb.transaction().execute(async (tx) => {
       const [post] = await lockOpenPost(tx, postId);
-      if (!post) return false;
+      if (!post) return 'finished';
+      if (post.isAheadOfWorkers) return 'waiting';
       const change = await advance(tx, post);
       await tx.updateTable('posts').set(change).where('id', '=', postId).execute();
       if (change.status) await announceChange(tx, [post.ownerId], 'topics');
-      return true;
+      return 'advanced';
     });
 
   const start = (tx: Db, postId: string, startAfter?: Date) => queue.add(tx, [{ data: { postId }, startAfter }]);
 
   async function runJob({ postId }: { postId: string }) {
     for (let done = 0; done < BATCHES_PER_JOB; done++) {
-      if (!(await runBatch(postId))) return;
+      const outcome = await runBatch(postId);
+      if (outcome === 'finished') return;
+      if (outcome === 'waiting') return start(db, postId, dateIn(clock, PAUSE_FOR_WORKERS));
       worker.wake();
     }
     await start(db, postId);

@@ -33,6 +33,7 @@ export interface TopicTables {
     status: Generated<PostStatus>;
     stage: Generated<'inboxes' | 'pushes'>;
     lastUserId: string | null;
+    samplePushId: string | null;
     reached: Generated<number>;
     reachesOwner: Generated<boolean>;
   };
