@@ -54,7 +54,7 @@ export const usePostWords = defineWords('posts', {
     older: '查看更早的内容',
     noPosts: '还没有内容',
     noPostsHint: '有新内容时，订阅者会在收件箱中收到。',
-    noBroadcastsHint: '每次群发都会显示在这里，并附上送达和已读人数。',
+    noBroadcastsHint: '群发后可在这里查看送达和已读人数。',
     scheduled: '待发送',
     sending: '发送中',
     sent: '已发送',

@@ -11,11 +11,14 @@ import { categoryIcons } from '../icons.ts';
 import { SubscribeToggle } from '../Subscribe.tsx';
 import { TopicFacts } from '../TopicFacts.tsx';
 
-/** The toggle is beside the part that opens the topic, as a screen reader cannot reach a control inside another. */
+const USUAL_TOGGLE_WIDTH = 96;
+
+/** The toggle is outside the part that opens the topic, as a screen reader cannot reach a control inside another. */
 export function TopicRow({ topic, hasToggle }: { topic: Topic; hasToggle: boolean }) {
   const navigation = useAppNavigation();
   const styles = useStyles();
   const [isPressed, setPressed] = useState(false);
+  const [toggleWidth, setToggleWidth] = useState(USUAL_TOGGLE_WIDTH);
   const summary = topic.reason ?? topic.description;
   return (
     <View testID="topic" style={[styles.row, isPressed && styles.pressed]}>
@@ -28,7 +31,7 @@ export function TopicRow({ topic, hasToggle }: { topic: Topic; hasToggle: boolea
       >
         <IconTile icon={categoryIcons[topic.category]} />
         <Stack grow gap="xs" style={styles.words}>
-          <View>
+          <View style={hasToggle && { marginEnd: toggleWidth, minHeight: size.tile, justifyContent: 'center' }}>
             <Text strong>{topic.name}</Text>
             {summary !== '' && (
               <Text variant="secondary" color={topic.reason ? 'danger' : 'muted'} numberOfLines={2}>
@@ -40,7 +43,7 @@ export function TopicRow({ topic, hasToggle }: { topic: Topic; hasToggle: boolea
         </Stack>
       </Pressable>
       {hasToggle && (
-        <View style={styles.toggle}>
+        <View style={styles.toggle} onLayout={({ nativeEvent }) => setToggleWidth(nativeEvent.layout.width)}>
           <SubscribeToggle topic={topic} />
         </View>
       )}
@@ -49,16 +52,19 @@ export function TopicRow({ topic, hasToggle }: { topic: Topic; hasToggle: boolea
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { flexDirection: 'row', paddingEnd: space.sm, userSelect: 'none' },
+  row: { userSelect: 'none' },
   pressed: { backgroundColor: colors.subtle },
   opener: {
-    flex: 1,
     flexDirection: 'row',
     gap: space.md,
     paddingVertical: space.md,
-    paddingStart: space.lg,
-    paddingEnd: space.sm,
+    paddingHorizontal: space.lg,
   },
   words: { marginTop: -2 },
-  toggle: { paddingTop: space.md - (size.target - size.tile) / 2, paddingEnd: space.sm },
+  toggle: {
+    position: 'absolute',
+    top: space.md - (size.target - size.tile) / 2,
+    end: space.lg,
+    paddingStart: space.sm,
+  },
 }));

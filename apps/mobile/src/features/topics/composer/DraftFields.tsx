@@ -20,7 +20,14 @@ export function DraftFields({ control }: DraftProps) {
     <>
       <Group padded>
         <FormField control={control} name="title" label={t('title')} />
-        <FormField control={control} name="content" label={t('body')} hint={t('bodyHint')} multiline />
+        <FormField
+          control={control}
+          name="content"
+          label={t('body')}
+          hint={t('bodyHint')}
+          multiline
+          style={{ minHeight: 200 }}
+        />
         <FormField control={control} name="url" label={t('link')} hint={t('linkHint')} inputMode="url" verbatim />
       </Group>
       <Group padded>
