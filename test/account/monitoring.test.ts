@@ -54,7 +54,7 @@ test('a report keeps the kind of failure and its place', () => {
   ]);
 });
 
-test("no text of a user's survives in any part of a report", () => {
+test("no text of a user's survives in any part of a report", async () => {
   const leaks = fc.property(fc.string({ unit: 'grapheme' }), fc.string(), (before, after) => {
     const text = `${before} payroll ${after}`;
     const frames = [
@@ -74,5 +74,5 @@ test("no text of a user's survives in any part of a report", () => {
     };
     expect(JSON.stringify(scrub(event))).not.toContain('payroll');
   });
-  fc.assert(leaks, { seed: 4 });
+  await fc.assert(leaks, { seed: 4 });
 });

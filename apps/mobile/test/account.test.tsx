@@ -158,10 +158,11 @@ test('ML Kit reads a login code from a picture, which is then deleted', async ()
 });
 
 test('a refused camera leads to Settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings');
   Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await openAccount();
   await press('QR Scanner');
   await screen.findByText('Camera access is off');
   await press('Settings');
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(openSettings).toHaveBeenCalled();
 });
