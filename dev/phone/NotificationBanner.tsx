@@ -46,8 +46,9 @@ const useStyles = makeStyles((colors) => ({
   banner: {
     position: 'absolute',
     top: (initialWindowMetrics?.insets.top ?? 0) + space.sm,
-    alignSelf: 'center',
-    width: '95%',
+    left: space.sm,
+    right: space.sm,
+    marginHorizontal: 'auto',
     maxWidth: 420,
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,8 +10,9 @@ const search = (page, text) => page.getByRole('searchbox').fill(text);
 test('an empty inbox points to Token & Docs', async ({ page, openApp }) => {
   await openApp();
   await expect(page.getByText('No messages yet — send your first one')).toBeVisible();
-  await expect(button(page, 'Token & Docs')).toBeVisible();
   await expectAccessible(page);
+  await button(page, 'Token & Docs').click();
+  await expect(page.getByRole('heading', { name: 'Token & Docs' })).toBeVisible();
 });
 
 test('the list narrows by unread, topic, token and title, in Chinese too', async ({ page, openApp }) => {
@@ -124,7 +125,13 @@ test.describe('with more messages than are kept on the device', () => {
       await page.mouse.wheel(0, 100_000);
       await expect(row(page, 'The very first')).toBeInViewport({ timeout: 300 });
     }).toPass({ intervals: [0] });
+    await row(page, 'The very first').click();
+    await expect(page.getByRole('heading', { name: 'The very first' })).toBeVisible();
+    await expect.poll(async () => (await ops.inbox()).unreadCount).toBe(1100);
     expect(await rows(page).count()).toBeLessThan(60);
+    await button(page, 'Back').click();
+    await expect(row(page, 'The very first')).toBeInViewport();
+    await expect(row(page, 'The very first').getByRole('img', { name: 'Unread' })).toBeHidden();
 
     await search(page, 'very');
     await expectTitles(page, ['The very first']);

@@ -1,4 +1,5 @@
-import { button, dialogButton, expect, expectAccessible, test } from './fixture.ts';
+import { listDevices } from '@multipush/contract/devices';
+import { button, dialogButton, expect, expectAccessible, openTab, test } from './fixture.ts';
 import { body, expectTitles, row, unreadDots } from './inbox-page.ts';
 
 test.use({ serviceWorkers: 'allow' });
@@ -68,6 +69,28 @@ test('a read and a deletion made offline survive a restart, and are then replaye
       { title: 'Read', readAt: expect.any(String) },
       { title: 'Untouched', readAt: null },
     ]);
+});
+
+test('signing out offline drops the queue at once, and ends the sign-in once the server is back', async ({
+  page,
+  context,
+  world,
+  openApp,
+}) => {
+  const ops = await goOfflineWith(['Private'], { page, context, world, openApp });
+  await button(page, 'Mark all read').click();
+  await dialogButton(page, 'Mark read').click();
+  await openTab(page, 'Account');
+  await button(page, 'Sign out').click();
+  await dialogButton(page, 'Sign out').click();
+  await expect(button(page, 'Send code')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Send code')).toBeVisible();
+
+  await world.advance({ hours: 1 });
+  await context.setOffline(false);
+  await expect.poll(async () => (await ops.call(listDevices)).items).toMatchObject([{ isCurrent: true }]);
+  expect((await ops.inbox()).unreadCount).toBe(1);
 });
 
 test('the app has the manifest and icons that installing it takes', async ({ page, context, openApp }) => {

@@ -1,6 +1,6 @@
 import type { InboxCache, InboxHead } from '@multipush/client/inbox/cache';
 import { createMemoryCache } from '@multipush/client/inbox/memory-cache';
-import type { Message } from '@multipush/contract/inbox';
+import type { InboxItem, Message } from '@multipush/contract/inbox';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 // Bodies have a table of their own, so that loading the list reads none of them.
@@ -38,7 +38,11 @@ async function openSqliteCache(): Promise<InboxCache> {
     isDurable: true,
     async load() {
       const [head] = await select<InboxHead>('select json from head');
-      return { head, items: await select('select json from items order by seq desc') };
+      // As one value, since each row costs a call into SQLite.
+      const [items = []] = await select<InboxItem[]>(
+        'select json_group_array(json(json) order by seq desc) as json from items',
+      );
+      return { head, items };
     },
     commit: ({ head, changed, removedIds }) =>
       transaction(async () => {

@@ -20,6 +20,7 @@ import { Screen } from '../../ui/Screen.tsx';
 import { SearchField } from '../../ui/SearchField.tsx';
 import { Segmented } from '../../ui/Segmented.tsx';
 import { Stack } from '../../ui/Stack.tsx';
+import { WhileShown } from '../../ui/WhileShown.tsx';
 import { PushBanner } from '../notifications/PushBanner.tsx';
 import { MessageList } from './MessageList.tsx';
 import { TokenFilter } from './TokenFilter.tsx';
@@ -63,7 +64,11 @@ export function InboxScreen() {
         />
       )}
       <QueryState flush query={list}>
-        {(items) => <MessageList key={JSON.stringify(shown)} {...list} items={items} empty={empty} />}
+        {(items) => (
+          <WhileShown>
+            <MessageList key={JSON.stringify(shown)} {...list} items={items} empty={empty} />
+          </WhileShown>
+        )}
       </QueryState>
     </Screen>
   );

@@ -50,19 +50,22 @@ export function MessageList({ items, empty, isLoadingMore, loadMore, refetch }: 
           {isLoadingMore ? <Loading /> : <EmptyState {...empty} />}
         </ScrollView>
       ) : (
-        <FlashList
+        <FlashList<InboxItem>
           ref={list}
           data={items}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <MessageRow
-              item={item}
-              icons={iconsOf(item)}
-              time={time.short(item.createdAt)}
-              onPress={() => navigation.navigate('MessageDetail', { messageId: item.id })}
-              onHold={() => setHeld(item)}
-            />
-          )}
+          // A list that shrank while it was covered asks once more for the rows that it had.
+          keyExtractor={(item: InboxItem | undefined, index) => item?.id ?? String(index)}
+          renderItem={({ item }) =>
+            item && (
+              <MessageRow
+                item={item}
+                icons={iconsOf(item)}
+                time={time.short(item.createdAt)}
+                onPress={() => navigation.navigate('MessageDetail', { messageId: item.id })}
+                onHold={() => setHeld(item)}
+              />
+            )
+          }
           ItemSeparatorComponent={RowDivider}
           ListFooterComponent={isLoadingMore ? Loading : RowDivider}
           onEndReached={loadMore}
