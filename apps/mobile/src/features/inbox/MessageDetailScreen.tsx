@@ -14,6 +14,8 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { NewerBanner } from '../alerting/folding/NewerBanner.tsx';
+import { Occurrences } from '../alerting/folding/Occurrences.tsx';
 import { useOpenLink } from '../browser/useOpenLink.ts';
 import { MessageActions } from './MessageActions.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
@@ -47,6 +49,7 @@ function Letter({ message }: { message: Message }) {
   const time = useTimeText();
   return (
     <>
+      <NewerBanner message={message} />
       <Stack gap="sm">
         <Text role="heading" aria-level={2} variant="title" selectable>
           {message.title}
@@ -61,6 +64,7 @@ function Letter({ message }: { message: Message }) {
       <Divider inset="none" />
       {message.content.trim() !== '' && <MessageBody content={message.content} contentType={message.contentType} />}
       <MessageParams params={message.params} />
+      <Occurrences message={message} />
     </>
   );
 }

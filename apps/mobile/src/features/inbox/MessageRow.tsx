@@ -10,6 +10,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { makeStyles } from '../../ui/theme.ts';
+import { CountBadge } from '../alerting/folding/CountBadge.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 
 const DOT = 8;
@@ -54,6 +55,7 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
           </Text>
         )}
         <Stack row gap="sm" style={styles.details}>
+          <CountBadge count={item.count} />
           <MessageBadges item={item} />
           <Stack grow />
           {otherIcons.slice(0, MOST_SMALL_ICONS).map((name, index) => (
