@@ -21,7 +21,7 @@ export function TopicRow({ topic, hasToggle }: { topic: Topic; hasToggle: boolea
   const [toggleWidth, setToggleWidth] = useState(USUAL_TOGGLE_WIDTH);
   const summary = topic.reason ?? topic.description;
   return (
-    <View testID="topic" style={[styles.row, isPressed && styles.pressed]}>
+    <View testID="topic" style={isPressed && styles.pressed}>
       <Pressable
         role="button"
         onPress={() => navigation.navigate('TopicDetail', { topicId: topic.id })}
@@ -52,13 +52,13 @@ export function TopicRow({ topic, hasToggle }: { topic: Topic; hasToggle: boolea
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: { userSelect: 'none' },
   pressed: { backgroundColor: colors.subtle },
   opener: {
     flexDirection: 'row',
     gap: space.md,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,
+    userSelect: 'none',
   },
   words: { marginTop: -2 },
   toggle: {
