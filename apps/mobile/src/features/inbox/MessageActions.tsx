@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../navigation/routes.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Menu } from '../../ui/Sheet.tsx';
 import { useCopy } from '../../ui/useCopy.ts';
+import { MuteButton } from '../alerting/silence/MuteButton.tsx';
 import { useDeleteMessage } from './useDeleteMessage.ts';
 
 export function MessageActions({ message }: { message: Message }) {
@@ -21,6 +22,8 @@ export function MessageActions({ message }: { message: Message }) {
   const navigation = useAppNavigation();
   const copy = useCopy();
   const remove = useDeleteMessage(messageId, () => navigation.goBack());
+  const sourceId = topicId ?? message.tokenId;
+  const source = sourceId && { id: sourceId, name: message.source ?? '' };
   const [isOpen, setOpen] = useState(false);
 
   const origin = topicId
@@ -36,6 +39,7 @@ export function MessageActions({ message }: { message: Message }) {
           onPress={() => navigation.navigate('Report', { topicId, messageId })}
         />
       )}
+      {source && <MuteButton source={source} />}
       <IconButton icon={Copy} label={t('copyMessage')} onPress={() => copy(toText(parseBody(message)) || title)} />
       <IconButton icon={Ellipsis} label={common('more')} onPress={() => setOpen(true)} />
       {isOpen && <Menu title={title} items={[origin, remove]} onClose={() => setOpen(false)} />}
