@@ -1,7 +1,7 @@
 import { frameScriptHash } from '@multipush/render';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
-import { precompress } from './precompress.ts';
+import { precompress } from '../precompress.ts';
 
 // A message's frame inherits this policy, so it admits that frame's script, inline styles and images.
 const POLICY = [

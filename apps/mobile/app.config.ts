@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const {
   APP_ID = 'com.example.multipush',
+  APP_PATH = '/app',
   GOOGLE_SERVICES_FILE,
   WECHAT_APP_ID,
   WECHAT_UNIVERSAL_LINK,
@@ -73,7 +74,7 @@ const config: ExpoConfig = {
     blockedPermissions,
   },
   web: { output: 'single' },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: APP_PATH },
   extra: WECHAT_APP_ID ? { wechat: { appId: WECHAT_APP_ID, universalLink: WECHAT_UNIVERSAL_LINK } } : {},
   plugins,
 };

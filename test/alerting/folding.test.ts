@@ -76,6 +76,16 @@ test("tapping the first occurrence's notification reads the row, but a read made
   expect((await user.inbox()).unreadCount).toBe(0);
 });
 
+test('reading or deleting an old occurrence leaves later news alone', async ({ world }) => {
+  const user = await world.signIn();
+  const old = await user.send({ ...firing, title: 'Resolved: disk' });
+  const { id } = await user.send(firing);
+  await world.advance({ seconds: 10 });
+  await user.call(markRead, { params: old });
+  await user.call(deleteMessage, { params: old });
+  expect(await user.inbox()).toMatchObject({ items: [{ id, readAt: null }], unreadCount: 1 });
+});
+
 test('a key belongs to its token, and deleting the row deletes every occurrence', async ({ world }) => {
   const user = await world.signIn();
   const { token } = await user.call(createToken, { body: { name: 'CI' } });

@@ -62,7 +62,9 @@ describe('a fallback', () => {
     await user.send({ title: 'Opted out', fallback: [] });
     await user.send({ title: 'Site down' });
     await wait(world);
-    expect(pager.calls.map(({ json }) => json().data.title)).toEqual(['Site down']);
+    await user.send({ title: 'Named too', channels: ['app', ...PAGER] });
+    await wait(world);
+    expect(pager.calls.map(({ json }) => json().data.title)).toEqual(['Site down', 'Named too']);
   });
 });
 
@@ -81,6 +83,14 @@ describe('an escalation', () => {
       escalation: { state: 'sent' },
       items: [{ cause: 'requested' }, { cause: 'escalation', status: 'delivered' }],
     });
+  });
+
+  test('that only a repeat asks for is raised', async ({ world }) => {
+    const { user, pager } = await setUp(world);
+    for (const asked of [undefined, escalate, escalate, escalate])
+      await user.send({ title: 'Site down', key: 'site', escalate: asked });
+    await wait(world, 300);
+    expect(pager.calls).toHaveLength(1);
   });
 
   test('is cancelled by a read on any device', async ({ world }) => {
@@ -117,6 +127,14 @@ describe('one notice', () => {
     await world.advance({ hours: 1 });
     await flood();
     expect(await notices()).toHaveLength(2);
+  });
+
+  test("tells that a token's default channel is not set up", async ({ world }) => {
+    const { user, notices } = await setUp(world);
+    await user.call(updateToken, { params: { id: user.tokenId }, body: { defaultChannels: ['webhook:renamed'] } });
+    for (const title of ['a', 'b']) await user.send({ title });
+    await wait(world);
+    expect(await notices()).toEqual(['Deliveries to Webhook (renamed) are failing']);
   });
 
   test('tells that a target has started to fail, again only after it has recovered, and is not counted as a send', async ({

@@ -3,14 +3,13 @@ import { builtPages } from '@multipush/server/http/pages';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { Person } from '../world/person.ts';
 import { startWorld, type World, type WorldOptions } from '../world/world.ts';
+import { type Look, openAppAt } from './open-app.ts';
 
 export { expect };
 
-interface OpenOptions {
+interface OpenOptions extends Look {
   /** Whose account the app is signed in to, as a device of its own. A new account by default. */
   as?: Person;
-  language?: 'en' | 'zh';
-  theme?: 'light' | 'dark';
   /** Another page, as from `browser.newPage()`. */
   page?: Page;
 }
@@ -27,15 +26,6 @@ interface Fixtures {
 
 /** `APP_DIST=/tmp/app npm run build -w apps/mobile` builds elsewhere, and the same variable tests that build. */
 const pages = { app: process.env.APP_DIST ?? builtPages.app, console: process.env.CONSOLE_DIST ?? builtPages.console };
-
-async function open(page: Page, url: string, { language, theme }: OpenOptions, session?: unknown) {
-  const stored = { settings: { consentAt: new Date().toISOString(), language, theme }, session: { session } };
-  await page.goto(`${url}/healthz`);
-  await page.evaluate((values) => {
-    for (const [key, value] of Object.entries(values)) localStorage.setItem(`multipush.${key}`, JSON.stringify(value));
-  }, stored);
-  await page.goto(`${url}/app/`);
-}
 
 /** Each test has its own server, and fails on a fault that the server logs or an error that the page leaves uncaught. */
 export const test = base.extend<Fixtures>({
@@ -60,13 +50,13 @@ export const test = base.extend<Fixtures>({
     provide(async ({ as, page = mainPage, ...look } = {}) => {
       const person = as ?? (await world.signIn());
       const { session } = await world.signIn({ address: person.address, device: { name: 'Web app', platform: 'web' } });
-      await open(page, world.url, look, session);
+      await openAppAt(page, world.url, look, session);
       if (session.user.status === 'active') await expect(page.getByRole('tab').first()).toBeVisible();
       return person;
     }),
 
   openSignIn: ({ world, page: mainPage }, provide) =>
-    provide(({ page = mainPage, ...look } = {}) => open(page, world.url, look)),
+    provide(({ page = mainPage, ...look } = {}) => openAppAt(page, world.url, look)),
 });
 
 /** Scans what the page shows now against WCAG 2.2 AA. */

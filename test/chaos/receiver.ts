@@ -4,6 +4,12 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { chance } from './options.ts';
 
+const MISHAPS = [
+  ['hang', 0.002],
+  ['reset', 0.012],
+  ['error', 0.022],
+] as const;
+
 /** Hangs, resets or answers 500 to some first calls. Later ones succeed, which bounds the run. */
 export async function startUnreliableReceiver() {
   const called = new Set<string>();
@@ -16,11 +22,12 @@ export async function startUnreliableReceiver() {
     if (!data) return;
     const luck = called.has(data.id) ? 1 : chance(`receiver ${data.title}`);
     called.add(data.id);
-    if (luck < 0.002) return void mishaps.hang++;
-    if (luck < 0.012) return void (mishaps.reset++, request.socket.resetAndDestroy());
-    if (luck < 0.022) return void (mishaps.error++, response.writeHead(500).end());
-    taken.set(data.id, (taken.get(data.id) ?? 0) + 1);
-    response.end();
+    const mishap = MISHAPS.find(([, upTo]) => luck < upTo)?.[0];
+    if (mishap) mishaps[mishap]++;
+    else taken.set(data.id, (taken.get(data.id) ?? 0) + 1);
+
+    if (mishap === 'reset') request.socket.resetAndDestroy();
+    else if (mishap !== 'hang') response.writeHead(mishap ? 500 : 200).end();
   });
   await once(server.listen({ port: 0, host: '127.0.0.1', backlog: 4096 }), 'listening');
   return {

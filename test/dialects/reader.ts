@@ -8,7 +8,7 @@ export async function readerIn(world) {
   async function latest() {
     const [{ id }] = (await user.inbox()).items;
     const message = await user.call(getMessage, { params: { id } });
-    return { ...message, text: toText(parseBody(message)) };
+    return { ...message, text: toText(parseBody({ ...message, title: undefined })) };
   }
   return { ...user, latest };
 }

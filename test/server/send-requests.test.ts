@@ -49,6 +49,7 @@ describe('the same message', () => {
   test.for([
     ['JSON', () => postJson(message)],
     ['JSON that curl labels a form', () => post(FORM, JSON.stringify(message))],
+    ['JSON that fetch labels text', () => post(undefined, JSON.stringify(message))],
     ['JSON with no label', () => post(undefined, Buffer.from(JSON.stringify(message)))],
     [
       'JSON saved with a byte-order mark and CRLF',
@@ -175,6 +176,20 @@ test.for([
   const { cursor } = await user.inbox();
   expect(await post(type, body)).toMatchObject({ status, body: { message: expect.stringMatching(message) } });
   expect((await user.inbox()).cursor).toBe(cursor);
+});
+
+test.for(['level=error msg="a+b & c" url=/pay', '{"level":"error","key":"a"}'])(
+  'with a title in the query, the piped log %s is the content',
+  async (log) => {
+    expect(await stored(post(FORM, log, '?title=Log'))).toMatchObject({ title: 'Log', content: log });
+  },
+);
+
+test('a first line that became the title is not previewed again', async () => {
+  expect(await stored(postJson({ content: '# Backup done\n12 GB' }))).toMatchObject({
+    title: 'Backup done',
+    preview: '12 GB',
+  });
 });
 
 test('50,000 emoji written as JSON escapes are accepted, and one more gets 413', async () => {

@@ -17,7 +17,7 @@ export function createClient(
 ) {
   async function fetchPath(
     path: string,
-    init: RequestInit & { headers?: Record<string, string> } = {},
+    init: Omit<RequestInit, 'headers'> & { headers?: Record<string, string> } = {},
   ): Promise<Answer> {
     const response = await fetch(url + path, { ...init, headers: { ...(await credentials()), ...init.headers } });
     const { status, headers } = response;

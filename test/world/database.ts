@@ -45,8 +45,11 @@ export async function createScratchDatabase() {
   await query(server, `create database ${name}`);
   const url = withDatabase(server, name);
   return {
+    name,
     url,
     query: (text: string, values?: unknown[]) => query(url, text, values),
-    drop: () => query(server, `drop database ${name} with (force)`),
+    drop: async () => {
+      await query(server, `drop database ${name} with (force)`);
+    },
   };
 }

@@ -55,9 +55,13 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const startFake = async <Started extends Fake>(start: StartFake<Started>) =>
-    cleanUp.adopt(await start({ now, url }), async (fake) => void (await fake.close()));
+    cleanUp.adopt(await start({ now, url }), async (fake) => {
+      await fake.close();
+    });
 
   const database = await createScratchDatabase();
+  // The server runs some of pg-boss's statements on its own connections, which must see the test clock too.
+  await database.query(`alter database ${database.name} set pgboss.test_clock = 'on'`);
   const smtp = await startFake(startSmtp);
   const fakes: Record<string, Fake> = {};
   for (const [name, start] of Object.entries<StartFake>(options.fakes ?? {})) fakes[name] = await startFake(start);

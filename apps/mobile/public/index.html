@@ -8,9 +8,9 @@
     />
     <meta name="theme-color" content="#EEF3F4" />
     <title>Multipush</title>
-    <link rel="manifest" href="/app/manifest.webmanifest" />
-    <link rel="icon" href="/app/icon-192.png" />
-    <link rel="apple-touch-icon" href="/app/icon-maskable.png" />
+    <link rel="manifest" href="%APP_PATH%/manifest.webmanifest" />
+    <link rel="icon" href="%APP_PATH%/icon-192.png" />
+    <link rel="apple-touch-icon" href="%APP_PATH%/icon-maskable.png" />
     <style>
       html,
       body,

@@ -1,19 +1,29 @@
 import { cpSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { precompress } from '../../precompress.ts';
+import { basePathOf, loadEnvironment } from '../../server/src/environment.ts';
 import { expo } from './expo.mts';
 
 const target = process.env.APP_DIST ?? 'dist';
 // Expo writes only inside the project, and a server goes on serving the old build until this one is whole.
 const staging = `.expo/web-${process.pid}`;
+const { PUBLIC_URL } = loadEnvironment('../../.env');
+const appPath = `${PUBLIC_URL ? basePathOf(PUBLIC_URL) : ''}/app`;
+process.env.APP_PATH = appPath;
 
 try {
   expo('export', '--platform', 'web', '--output-dir', staging);
+  const page = readFileSync(`${staging}/index.html`, 'utf8').replaceAll('%APP_PATH%', appPath);
+  writeFileSync(`${staging}/index.html`, page);
+  // The scanner and crash reports are loaded on use, and are of no use offline.
+  const loadedOnUse = globSync('_expo/**/*.js', { cwd: staging }).filter(
+    (file) => !page.includes(file) && !file.includes('worker'),
+  );
   await generateSW({
     swDest: `${staging}/service-worker.js`,
     globDirectory: staging,
     globPatterns: ['**/*.{html,js,wasm,png,svg,webmanifest}'],
-    globIgnores: ['web-push.js'],
+    globIgnores: ['web-push.js', '**/zxing*', ...loadedOnUse],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: 'index.html',
@@ -23,8 +33,7 @@ try {
     clientsClaim: true,
     sourcemap: false,
   });
-  for (const file of globSync(`${staging}/**/*.{js,wasm}`))
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  await precompress(staging);
   rmSync(`${target}/_expo`, { recursive: true, force: true });
   cpSync(staging, target, { recursive: true });
 } finally {

@@ -9,7 +9,6 @@ import * as WeChat from 'expo-native-wechat';
 import { AppState, Linking, Platform } from 'react-native';
 import { account } from '../src/platform/native/account.ts';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-ml-kit/barcode-scanning', () => ({ scan: jest.fn(async () => []) }));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), close: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { wechat: { appId: 'wx0123456789abcdef' } } } }));

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { AppRegistry } from 'react-native';
 
 // Only what needs a phone's native code is replaced. The entry, the adapters and every screen are the real ones.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -1,9 +1,9 @@
 const { execFileSync } = require('node:child_process');
 const { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } = require('node:fs');
 const { tmpdir } = require('node:os');
-const { join } = require('node:path');
+const path = require('node:path');
 
-const app = join(__dirname, '..');
+const app = path.join(__dirname, '..');
 
 function run(cli, args, cwd, settings) {
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings };
@@ -12,8 +12,8 @@ function run(cli, args, cwd, settings) {
 
 /** Generates the native projects in a copy, since prebuild also edits package.json. */
 function prebuild(settings) {
-  const copy = mkdtempSync(join(tmpdir(), 'multipush-prebuild-'));
-  const read = (path) => readFileSync(join(copy, path), 'utf8');
+  const copy = mkdtempSync(path.join(tmpdir(), 'multipush-prebuild-'));
+  const read = (file) => readFileSync(path.join(copy, file), 'utf8');
   const linked = (platform) =>
     Object.keys(
       JSON.parse(run('expo/bin/autolinking', ['react-native-config', '-p', platform, '--json'], app, settings))
@@ -21,9 +21,9 @@ function prebuild(settings) {
     );
   try {
     for (const name of ['package.json', 'app.config.ts', 'plugins', 'assets', 'public']) {
-      cpSync(join(app, name), join(copy, name), { recursive: true });
+      cpSync(path.join(app, name), path.join(copy, name), { recursive: true });
     }
-    symlinkSync(join(app, '../../node_modules'), join(copy, 'node_modules'), 'junction');
+    symlinkSync(path.join(app, '../../node_modules'), path.join(copy, 'node_modules'), 'junction');
     run('expo/bin/cli', ['prebuild', '--no-install'], copy, settings);
     return {
       manifest: read('android/app/src/main/AndroidManifest.xml'),
@@ -54,7 +54,7 @@ describe('the default build', () => {
     const asked = [
       ...build.manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g),
     ];
-    expect(asked.map(([, name]) => name).sort()).toEqual(['CAMERA', 'INTERNET', 'VIBRATE']);
+    expect(new Set(asked.map(([, name]) => name))).toEqual(new Set(['CAMERA', 'INTERNET', 'VIBRATE']));
     expect(build.manifest).toContain('android:allowBackup="false"');
   });
 

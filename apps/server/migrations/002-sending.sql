@@ -5,7 +5,7 @@ create table inboxes (
   oldest_cursor bigint not null default 0, -- removals up to here have been forgotten
   unread integer not null default 0,
   send_version bigint not null default 0, -- moves with everything that a send is planned from
-  send_rates text not null default '{}' -- each token's recent sends, as JSON
+  send_rates text not null default '[]' -- each token's recent sends, as JSON
 ) with (fillfactor = 50);
 
 create table send_tokens (

@@ -20,7 +20,7 @@ alter table messages
   add column fallback text[],
   add column fell_back_at timestamptz,
   add column escalate_to text[],
-  add column escalate_at timestamptz,
+  add column escalate_at timestamptz, -- null where an earlier occurrence will escalate for this one too
   add column escalated_at timestamptz;
 create index on messages (token_id, key, count) where key is not null and deleted_at is null;
 

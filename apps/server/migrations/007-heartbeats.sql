@@ -25,5 +25,6 @@ create table uptime (
 create table outages (
   began_at timestamptz not null,
   ended_at timestamptz not null,
+  is_start boolean not null, -- a process started, which is no outage if another turns out to have been up
   expires_at timestamptz not null
 );

@@ -1,13 +1,15 @@
 import { existsSync } from 'node:fs';
-import { builtPages } from './http/pages.ts';
+import { loadEnvironment } from './environment.ts';
+import { builtPages, checkAppBuild } from './http/pages.ts';
 import { connectOutside } from './outside/outside.ts';
 import { serve } from './serve.ts';
 import { createService } from './service.ts';
-import { loadEnvironment, readSettings } from './settings.ts';
+import { readSettings } from './settings.ts';
 import { runEntry } from './startup-error.ts';
 
 await runEntry(async () => {
   const settings = readSettings(loadEnvironment());
+  checkAppBuild(builtPages, settings.PUBLIC_URL);
   const service = createService(settings, await connectOutside(settings), builtPages);
   const port = await serve(service);
 

@@ -11,6 +11,7 @@ import { addDevices } from './features/devices/routes.ts';
 import { addHeartbeats } from './features/heartbeats/feature.ts';
 import { addHostedPage } from './features/hosted-page/routes.ts';
 import { scheduleHousekeeping } from './features/housekeeping/housekeeping.ts';
+import { scheduleRetention } from './features/housekeeping/retention.ts';
 import { addInbox } from './features/inbox/routes.ts';
 import { addSend } from './features/send/routes.ts';
 import { checkSecretKey } from './features/server/key-check.ts';
@@ -66,6 +67,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   const liveConnections = serveLiveConnections(app.server, parts);
   addMetrics(api, parts, liveConnections.count);
   scheduleHousekeeping(parts);
+  scheduleRetention(parts);
 
   return {
     parts,

@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import { AccountSettings } from './features/account/settings.ts';
 import { BindingSettings } from './features/bindings/settings.ts';
@@ -77,9 +76,3 @@ export function readSettings(environment: Environment) {
 }
 
 export type Settings = ReturnType<typeof readSettings>;
-
-/** The environment wins over the file. */
-export function loadEnvironment(): Environment {
-  if (existsSync('.env')) process.loadEnvFile('.env');
-  return process.env;
-}

@@ -74,5 +74,5 @@ export function scrub(event: object) {
 /** The tags of a handled error. `doing` completes "Failed while…" and holds nothing of a user's. */
 export const tagsOf = (error: unknown, doing: string) => ({ doing, code: only({ code: text }).parse(error)?.code });
 
-/** What both SDKs are started with. */
+/** What every SDK is started with. */
 export const privateReporting = { beforeSend: scrub, maxBreadcrumbs: 0, sendClientReports: false };

@@ -20,6 +20,14 @@ export interface Attempted {
   passengers?: Standing[];
 }
 
+const wasEditedSince = ({ db }: Core, { targetId, sealedSettings }: Claim) =>
+  db
+    .selectFrom('channelInstances')
+    .select('id')
+    .where('id', '=', targetId)
+    .where('sealedSettings', '<>', sealedSettings)
+    .executeTakeFirst();
+
 export function createAttempter(core: Core, channels: Channels, queue: DeliveryQueue) {
   async function callAdapter<Target>(
     adapter: Adapter<Target>,
@@ -37,7 +45,9 @@ export function createAttempter(core: Core, channels: Channels, queue: DeliveryQ
       const result = await adapter.send(target, digest?.letter ?? letter, signal);
       return digest && result.kind === 'delivered' ? { ...result, note: deliveryTexts.inDigest } : result;
     });
-    if (outcome.kind === 'gone') await setProblem(core.db, claimed.userId, [targetId], outcome.reason);
+    if (outcome.kind === 'gone' && !(await wasEditedSince(core, claimed))) {
+      await setProblem(core.db, claimed.userId, [targetId], outcome.reason);
+    }
     return { outcome, passengers };
   }
 

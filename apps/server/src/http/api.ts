@@ -19,7 +19,7 @@ export interface Callers extends Record<Access, object> {
 }
 
 /** Tells who is calling, or throws if the route's access rule does not admit them. */
-export type Gate = { [A in Access]: (request: FastifyRequest, route: Route) => Promise<Callers[A]> | Callers[A] };
+export type Gate = { [A in Access]: (request: FastifyRequest, route: Route) => Promise<Callers[A]> };
 
 /** A reply before it is serialised, when a time may still be a Date. */
 export type Unsent<T> = string extends T ? T | Date : T extends object ? { [K in keyof T]: Unsent<T[K]> } : T;
@@ -45,7 +45,7 @@ export function createApi(app: FastifyInstance, gate: Gate) {
     options: Pick<RouteOptions, 'bodyLimit' | 'errorHandler'> = {},
   ) {
     routes.push(route);
-    const admit = gate[route.access];
+    const admit: Gate[Access] = gate[route.access];
     app.route({
       ...options,
       method: route.method,

@@ -3,14 +3,14 @@ import cors from '@fastify/cors';
 import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import { limits } from '@multipush/contract/limits';
 import type { Core } from '../core.ts';
+import { basePathOf } from '../environment.ts';
 import { MINUTE } from '../outside/clock.ts';
 import { ApiError } from './api-error.ts';
+import { drainOnClose } from './drain.ts';
 import { refuse, refuseUnparsedRequest, toApiError } from './errors.ts';
 
 // Bark's clients put the whole text in the path, at nine bytes a Chinese character.
 const MAX_URL_AND_HEADERS = 64 * 1024;
-
-export const basePathOf = (publicUrl: string) => new URL(publicUrl).pathname.replace(/\/$/, '');
 
 export function createApp({ settings, log, report }: Core) {
   const basePath = basePathOf(settings.PUBLIC_URL);
@@ -54,11 +54,7 @@ export function createApp({ settings, log, report }: Core) {
     done();
   });
 
-  // Closing drops only the connections that are idle at that moment, and would wait out the others' keep-alive.
-  app.addHook('preClose', async () => {
-    const sweep = setInterval(() => app.server.closeIdleConnections(), 100).unref();
-    app.server.once('close', () => clearInterval(sweep));
-  });
+  drainOnClose(app);
 
   if (log.isLevelEnabled('debug')) {
     app.addHook('onResponse', async ({ id, method, routeOptions }, { statusCode, elapsedTime }) => {

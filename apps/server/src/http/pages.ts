@@ -1,7 +1,9 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { basePathOf } from '../environment.ts';
+import { StartupError } from '../startup-error.ts';
 
 /** The folders that `npm run build` fills. */
 export interface BuiltPages {
@@ -20,6 +22,16 @@ export const PAGE_HEADERS = {
 };
 
 const NAMED_BY_CONTENT = /\/(assets|_expo)\//;
+
+/** Expo fixes the app's base path when it is built. */
+export function checkAppBuild({ app }: BuiltPages, publicUrl: string) {
+  const page = join(app, 'index.html');
+  if (existsSync(page) && !readFileSync(page, 'utf8').includes(`"${basePathOf(publicUrl)}/app/_expo/`)) {
+    throw new StartupError(
+      'The app was built for another sub-path than that of PUBLIC_URL: run `npm run build` again.',
+    );
+  }
+}
 
 /** Serves the browser build of the app at /app, and the console at the root. */
 export function servePages(server: FastifyInstance, pages: BuiltPages) {

@@ -74,6 +74,8 @@ export function createHub({ db, settings, log, background }: Core) {
       };
     },
 
+    countWatchers: (userId: string) => audiences.get(userId)?.watchers.size ?? 0,
+
     /** A send that this process has just committed need not be read back. */
     arrived(userId: string, seq: number, describe: () => Unsent<InboxItem>) {
       const audience = audiences.get(userId);

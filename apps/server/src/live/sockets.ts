@@ -11,6 +11,7 @@ import type { Parts } from '../parts.ts';
 const HELLO_TIMEOUT = 10 * SECOND;
 /** A client this far behind is dropped, and catches up from its cursor when it returns. */
 const MAX_UNSENT_BYTES = 1024 * 1024;
+const CONNECTIONS_PER_USER = 200;
 const GOING_AWAY = 1001;
 const TRY_AGAIN_LATER = 1013;
 
@@ -55,6 +56,7 @@ export function serveLiveConnections(server: Server, { db, hub, sessions, backgr
       const { userId, deviceId } = await (accessToken ? sessions.byToken(accessToken) : sessions.byCookie({ headers }));
       const { seq } = await inboxOf(db, userId);
       if (socket.readyState !== socket.OPEN) return;
+      if (hub.countWatchers(userId) >= CONNECTIONS_PER_USER) return socket.close(TRY_AGAIN_LATER);
       follow(socket, userId, deviceId, seq);
       // The device may have been removed just before we began to watch.
       await closeIfSignedOut(socket, deviceId);

@@ -80,7 +80,7 @@ export const useAccountWords = defineWords('account', {
     signedInWith: '{{method}}账号',
     since: '{{date}}加入',
     reviewer: '审核员',
-    alerts: '告警',
+    alerts: '提醒设置',
     darkMode: '深色模式',
     system: '跟随系统',
     light: '浅色',

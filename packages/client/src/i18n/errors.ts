@@ -9,7 +9,8 @@ const unexpected = { en: 'Something went wrong. Try again.', zh: '出错了，�
 
 export function errorText(error: unknown, language: Language) {
   if (!(error instanceof ApiError)) return unexpected[language];
-  if (error.code === 'invalid_request' && error.field) return ruleText(error.message, language);
+  if (error.code === 'invalid_request' && error.field)
+    return ruleText(error.message.replace(`${error.field}: `, ''), language);
   const [en, zh] = errorWords[error.code] ?? [error.message, error.message];
   return { en, zh }[language];
 }

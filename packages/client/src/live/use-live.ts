@@ -24,8 +24,8 @@ export function useLive({ syncInbox, openSocket }: Options) {
         if (event.type === 'changed') refresh(event.subject);
         // Anything may have changed while there was no connection.
         if (event.type === 'ready') refresh();
-        // An arrival is also a send, which may have no delivery left to report on.
-        if (event.type === 'inbox' && event.items.length > 0) refresh('deliveries');
+        // An arrival is also a send, which may have no delivery left to report on, and a deletion removes one.
+        if (event.type === 'inbox') refresh('deliveries');
         if (event.type === 'ready' || event.type === 'inbox') void catchUp().then(() => refresh('inbox'));
       },
     });

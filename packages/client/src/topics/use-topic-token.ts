@@ -4,6 +4,7 @@ import { sendMessage } from '@multipush/contract/send';
 import { getTopicToken, issueTopicToken, revokeTopicToken } from '@multipush/contract/topics';
 import { useApi } from '../api/context.ts';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { maskedToken } from '../sending/use-tokens.ts';
 import { useServerInfo } from '../server/use-server-info.ts';
 
 const SAMPLE = { title: 'Daily briefing', content: '**Three things** to know' };
@@ -21,7 +22,7 @@ export function useTopicToken(id: string) {
   const query = useRouteQuery('topics', getTopicToken, request, {
     gcTime: 0,
     select: ({ token }) =>
-      token ? { shown: withCurl(token.slice(-4).padStart(16, '•')), toCopy: withCurl(token) } : null,
+      token ? { shown: withCurl(maskedToken({ last4: token.slice(-4) })), toCopy: withCurl(token) } : null,
   });
   const issue = useRouteMutation(issueTopicToken, { refreshes: ['topics'] });
   const revoke = useRouteMutation(revokeTopicToken, { refreshes: ['topics'] });

@@ -44,11 +44,11 @@ export function LetterContent({ message }: { message: Partial<Message> }) {
     <Stack gap="lg">
       {content.trim() && (
         <Suspense fallback={<Loading />}>
-          <MessageBody content={content} contentType={contentType} />
+          <MessageBody title={message.title} content={content} contentType={contentType} />
         </Suspense>
       )}
       {Object.keys(params).length > 0 && (
-        <Table variant="vertical" layout="fixed" withTableBorder aria-label={t('params')}>
+        <Table variant="vertical" layout="fixed" horizontalSpacing="md" withTableBorder aria-label={t('params')}>
           <Table.Tbody>
             {Object.entries(params).map(([name, value]) => (
               <Table.Tr key={name}>

@@ -9,7 +9,7 @@ import { openLink } from './openLink.ts';
 const FONT_SCALE = typeScale.body.fontSize / 16;
 
 /** A sender's Markdown or HTML, in a frame that can reach neither this page nor its cookie. */
-export default function MessageBody({ content, contentType }: Source) {
+export default function MessageBody({ title, content, contentType }: Source) {
   const t = useInboxWords();
   const scheme = useScheme();
   const frame = useRef<HTMLIFrameElement>(null);
@@ -17,13 +17,13 @@ export default function MessageBody({ content, contentType }: Source) {
 
   const html = useMemo(() => {
     const colors = { ...palettes[scheme], background: palettes[scheme].surface };
-    return toDocument(parseBody({ content, contentType }), {
+    return toDocument(parseBody({ title, content, contentType }), {
       scheme,
       colors,
       fontScale: FONT_SCALE,
       imageFailedLabel: t('imageFailed'),
     });
-  }, [content, contentType, scheme, t]);
+  }, [title, content, contentType, scheme, t]);
 
   useWindowEvent('message', ({ source, data }) => {
     const told = source === frame.current?.contentWindow ? readFrameMessage(data) : null;

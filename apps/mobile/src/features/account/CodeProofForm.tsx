@@ -1,6 +1,7 @@
 import { type CodeProofOptions, useCodeProof } from '@multipush/client/account/use-code-proof';
 import { useSignInWords } from '@multipush/client/sign-in/words';
 import { Button } from '../../ui/Button.tsx';
+import { CodeField } from '../../ui/CodeField.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { FormField } from '../../ui/TextField.tsx';
@@ -32,18 +33,14 @@ export function CodeProofForm({ submitLabel, ...options }: CodeProofOptions & { 
         />
       )}
       {flow.hasCodeField && (
-        <FormField
+        <CodeField
           control={control}
           name="code"
           label={t('code')}
           hint={flow.codeHint}
-          mono
           autoFocus={flow.canSendCodes}
-          inputMode="numeric"
-          autoComplete="one-time-code"
           enterKeyHint="done"
           onSubmitEditing={flow.submit}
-          style={{ letterSpacing: 4 }}
         />
       )}
       <ErrorText>{formState.errors.root?.message}</ErrorText>

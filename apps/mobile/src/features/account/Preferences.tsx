@@ -83,7 +83,7 @@ export function TimeZoneRow() {
   const adopt = () => update.mutate({ body: { timeZone } }, { onError: (error) => toast(errorText(error), 'danger') });
   const differs = timeZone !== saved;
   return (
-    <Row icon={Clock} title={t('timeZone')} value={saved} chevron={false} onPress={differs ? adopt : undefined}>
+    <Row icon={Clock} title={t('timeZone')} subtitle={saved} chevron={false} onPress={differs ? adopt : undefined}>
       {differs && (
         <Text variant="secondary" color="accent">
           {t('useTimeZone', { timeZone })}

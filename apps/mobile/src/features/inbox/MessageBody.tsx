@@ -10,7 +10,7 @@ import { useOpenLink } from '../browser/useOpenLink.ts';
 const DOCUMENT_FONT_SIZE = 16;
 
 /** A sender's Markdown or HTML, sealed in a frame of its own. It belongs on the `surface` colour. */
-export function MessageBody({ content, contentType }: Source) {
+export function MessageBody({ title, content, contentType }: Source) {
   const t = useInboxWords();
   const { BodyFrame } = usePlatform();
   const scheme = useScheme();
@@ -26,8 +26,8 @@ export function MessageBody({ content, contentType }: Source) {
       colors: { ...colors, background: colors.surface },
       imageFailedLabel: t('imageFailed'),
     };
-    return toDocument(parseBody({ content, contentType }), look);
-  }, [content, contentType, scheme, colors, fontScale, t]);
+    return toDocument(parseBody({ title, content, contentType }), look);
+  }, [title, content, contentType, scheme, colors, fontScale, t]);
 
   function receive(data: unknown) {
     const message = readFrameMessage(data);

@@ -62,7 +62,9 @@ function Letter({ message }: { message: Message }) {
         </Stack>
       </Stack>
       <Divider inset="none" />
-      {message.content.trim() !== '' && <MessageBody content={message.content} contentType={message.contentType} />}
+      {message.content.trim() !== '' && (
+        <MessageBody title={message.title} content={message.content} contentType={message.contentType} />
+      )}
       <MessageParams params={message.params} />
       <Occurrences message={message} />
     </>

@@ -7,6 +7,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { startSession } from '../../state/session.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
+import { CodeField } from '../../ui/CodeField.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { FormField } from '../../ui/TextField.tsx';
@@ -43,18 +44,14 @@ export function CodeSignIn() {
         onSubmitEditing={hasCodeField ? () => form.setFocus('code') : canSendCodes ? flow.sendCode : flow.showCodeField}
       />
       {hasCodeField && (
-        <FormField
+        <CodeField
           control={form.control}
           name="code"
           label={t('code')}
           hint={canSendCodes ? flow.codeHint : undefined}
-          mono
           autoFocus={form.getValues('address') !== ''}
-          inputMode="numeric"
-          autoComplete="one-time-code"
           enterKeyHint="go"
           onSubmitEditing={flow.signIn}
-          style={{ letterSpacing: 4 }}
         />
       )}
       {isLocked && <Banner tone="danger" icon={Lock} text={lockText} />}

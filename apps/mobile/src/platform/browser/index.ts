@@ -12,10 +12,13 @@ const storage: Storage = {
   onChangeElsewhere: (key, listener) => addEventListener('storage', (event) => event.key === key && listener()),
 };
 
+// The build fixes where the app is served, which may be under a sub-path.
+const appPath = process.env.EXPO_BASE_URL ?? '';
+
 // Locks, sharing and service workers are missing over plain HTTP.
 export const browser: Platform = {
   ...account,
-  defaultServerUrl: location.origin,
+  defaultServerUrl: location.origin + appPath.replace(/\/app$/, ''),
   describeDevice: () => ({ name: osName ? `Web app on ${osName}` : 'Web app', platform: 'web' }),
   settings: storage,
   secrets: storage,
@@ -28,7 +31,7 @@ export const browser: Platform = {
     listener(navigator.onLine);
     return () => watch.abort();
   },
-  install: async () => navigator.serviceWorker?.register('/app/service-worker.js'),
+  install: async () => navigator.serviceWorker?.register(`${appPath}/service-worker.js`),
   notifications,
   applyLook({ scheme, language }) {
     const { ground } = palettes[scheme];

@@ -1,6 +1,6 @@
-import { v7 as newId } from 'uuid';
 import type { Core } from '../../core.ts';
 import type { Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { dateIn, DAY, HOUR, MINUTE } from '../../outside/clock.ts';
 import type { Apple } from '../../outside/identity/apple.ts';

@@ -2,7 +2,7 @@ import type { SignInMethod } from '@multipush/contract/account';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
-import { describeUser, findUserBy, type Identity } from '../sign-in/users.ts';
+import { describeUser, findUserBy, lockIdentity, type Identity } from '../sign-in/users.ts';
 import type { AccountParts } from './parts.ts';
 import type { ProvenIdentity } from './proofs.ts';
 
@@ -31,6 +31,7 @@ async function dropMethod({ revokeApple }: AccountParts, tx: Db, userId: string,
 /** Replaces the user's method of the same kind. */
 export const addMethod = (parts: AccountParts, userId: string, identity: ProvenIdentity) =>
   withUserLock(parts.db, userId, async (tx) => {
+    await lockIdentity(tx, identity.value);
     if (await isMethodOf(tx, userId, identity)) return keepSecret(tx, identity);
     const { kind, value: subject, sealedSecret } = identity;
     await dropMethod(parts, tx, userId, kind);

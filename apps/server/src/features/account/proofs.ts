@@ -4,6 +4,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { networkOf } from '../../http/network.ts';
 import { MINUTE } from '../../outside/clock.ts';
 import { requireAddress } from '../codes/address.ts';
+import { purposeOf } from '../codes/codes.ts';
 import { redeemCode } from '../codes/store.ts';
 import type { CodeUse } from '../codes/wording.ts';
 import { OPERATOR_CODE } from '../sign-in/operator-code.ts';
@@ -47,6 +48,6 @@ export async function checkProof(
 ): Promise<ProvenIdentity> {
   if (proof.method !== 'code') return checkProviderProof(parts, proof, ip);
   const address = requireAddress(proof.address, parts.settings.signIn.PHONE_COUNTRY);
-  await redeemCode(parts, address.value, [`${use}:${userId}`, OPERATOR_CODE], proof.code);
+  await redeemCode(parts, address.value, [purposeOf({ use, userId }), OPERATOR_CODE], proof.code);
   return address;
 }

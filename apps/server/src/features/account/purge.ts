@@ -1,6 +1,7 @@
 import { statement, withUserLock, type Db } from '../../db/database.ts';
+import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import { currentDate } from '../../outside/clock.ts';
-import { BATCH_SIZE, eraseMessages, inBatches } from '../housekeeping/housekeeping.ts';
+import { eraseMessages } from '../housekeeping/housekeeping.ts';
 import { eraseTopicsOf } from '../topics/erase.ts';
 import { revokeAccess } from './deletion.ts';
 import type { AccountParts } from './parts.ts';

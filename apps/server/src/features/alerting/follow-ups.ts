@@ -2,8 +2,9 @@ import type { Delivery } from '@multipush/contract/deliveries';
 import { spend } from '../../db/allowances.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
-import { currentDate, HOUR } from '../../outside/clock.ts';
+import { currentDate, DAY, HOUR } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
+import { selectDeliveries } from '../deliveries/queries.ts';
 import { startDeliveries } from '../deliveries/start.ts';
 import { sendFromServer } from '../send/from-server.ts';
 import { loadSenders } from '../send/senders.ts';
@@ -25,7 +26,13 @@ async function deliverAlso(
 ) {
   const [sender] = await loadSenders(tx, [userId]);
   if (!sender) return;
-  const routes = resolveTargets(parts.channels, sender, names).map((routed) => ({ id: newId(), ...routed }));
+  // An escalation may well ring the same place again. A fallback has no reason to.
+  const except = cause === 'fallback' ? await selectDeliveries(tx).where('messageId', '=', messageId).execute() : [];
+  const routes = resolveTargets(parts.channels, sender, names, { except }).map((routed) => ({
+    id: newId(),
+    ...routed,
+  }));
+  if (routes.length === 0) return;
   const now = currentDate(parts.clock);
   const shared = { messageId, userId, cause, status: 'queued', createdAt: now, updatedAt: now } as const;
   await tx
@@ -70,20 +77,18 @@ const findFailure = (db: Db, id: string) =>
 
 type Failure = NonNullable<Awaited<ReturnType<typeof findFailure>>>;
 
-async function tellOwnerOnce(parts: Parts, tx: Db, failure: Failure) {
-  const { userId, channel, instanceCode, error } = failure;
-  const targetId = failure.targetId ?? userId;
-  const isNewlyFailing = await tx
-    .insertInto('failingTargets')
-    .values({ targetId, userId })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('targetId')
-    .executeTakeFirst();
-  if (!isNewlyFailing) return;
-  // A target that fails every other message starts failing again and again.
-  if (await spend({ db: tx, clock: parts.clock }, { key: `notices:${userId}:${targetId}`, max: 1, periodMs: HOUR }))
-    return;
+async function isNews({ clock }: Parts, db: Db, { userId, channel, instanceCode, ...failure }: Failure) {
+  const targetId = channel === 'app' ? userId : failure.targetId;
+  // A target may fail every other message, and one that is not set up can never be seen to recover.
+  const allowance = { key: `notices:${userId}:${channel}:${instanceCode}`, max: 1, periodMs: targetId ? HOUR : DAY };
+  const isKnown =
+    targetId && (await db.selectFrom('failingTargets').selectAll().where('targetId', '=', targetId).executeTakeFirst());
+  if (isKnown || (await spend({ db, clock }, allowance))) return false;
+  if (targetId) await db.insertInto('failingTargets').values({ targetId, userId }).execute();
+  return true;
+}
 
+async function tellOwner(parts: Parts, tx: Db, { userId, channel, instanceCode, error }: Failure) {
   const { language } = await preferencesOf(tx, userId);
   const target = parts.channels.get(channel).name[language] + (instanceCode ? ` (${instanceCode})` : '');
   await sendFromServer(parts, tx, userId, failureNotice(language, target, error ?? ''), NOTICE);
@@ -94,7 +99,7 @@ async function followUpFailure(parts: Parts, deliveryId: string) {
   if (!failure) return;
   await withUserLock(parts.db, failure.userId, async (tx) => {
     if (failure.cause === 'requested') await fallBack(parts, tx, failure);
-    await tellOwnerOnce(parts, tx, failure);
+    if (await isNews(parts, tx, failure)) await tellOwner(parts, tx, failure);
   });
 }
 

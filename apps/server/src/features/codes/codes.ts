@@ -26,7 +26,7 @@ interface CodeRequest extends CodeScope {
   ip: string;
 }
 
-const purposeOf = ({ use, userId }: CodeScope) => (userId ? `${use}:${userId}` : use);
+export const purposeOf = ({ use, userId }: Omit<CodeScope, 'address'>) => (userId ? `${use}:${userId}` : use);
 
 export const canSendCodesTo = ({ email, sms }: Core, kind: Address['kind']) =>
   Boolean(kind === 'email' ? email : sms?.kinds.includes('code'));

@@ -1,5 +1,6 @@
 import type { Delivery, DeliveryStatus, SendFilter } from '@multipush/contract/deliveries';
 import type { Db } from '../../db/database.ts';
+import { takePage } from '../../db/page.ts';
 import { orFail } from '../../http/api-error.ts';
 import { describeFollowUps } from '../alerting/describe.ts';
 import { seqOf } from '../inbox/feed.ts';
@@ -64,12 +65,8 @@ export async function sendLog(db: Db, userId: string, { tokenId, channel, status
       .where((eb) => eb.and({ userId, channel, status }));
     query = query.where('fromTopic', '=', false).where('id', 'in', matching);
   }
-  const found = await query
-    .orderBy('seq', 'desc')
-    .limit(limit + 1)
-    .execute();
+  const { items: sends, hasMore } = await takePage(query.orderBy('seq', 'desc'), limit, (send) => send);
 
-  const sends = found.slice(0, limit);
   const ids = sends.filter(({ topicId }) => !topicId).map(({ id }) => id);
   const deliveries =
     ids.length > 0 ? await selectDeliveries(db).select('messageId').where('messageId', 'in', ids).execute() : [];
@@ -77,6 +74,6 @@ export async function sendLog(db: Db, userId: string, { tokenId, channel, status
     deliveries.flatMap(({ messageId, ...delivery }) => (messageId === id ? delivery : []));
   return {
     items: sends.map((send) => ({ ...send, deliveries: deliveriesOf(send.id) })),
-    hasMore: found.length > limit,
+    hasMore,
   };
 }

@@ -1,3 +1,4 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { PingPath, pingRoutes } from '@multipush/contract/heartbeats';
 import { printable } from '@multipush/contract/text';
 import { spend } from '../../db/allowances.ts';
@@ -38,18 +39,24 @@ export function addPings(api: Api, parts: Parts, watch: Watch, uptime: Uptime) {
     worker.wake();
   }
 
-  for (const route of pingRoutes) {
-    api.raw(route, async ({ request }) => {
-      const { key, result = '0' } = parseInput(Path, request.params);
-      // A log in another encoding must not cost the alert.
-      const output = printable(bodyBytes(request).subarray(-OUTPUT_BYTES).toString()).trim();
-      try {
-        await ping(key, Number(result) === 0 ? { to: 'up' } : { to: 'failed', result, output });
-      } catch (error) {
-        if (isOutage(error)) uptime.noteLostCall();
-        throw error;
-      }
-      return 'OK';
-    });
+  async function answer({ request }: { request: FastifyRequest }) {
+    const { key, result = '0' } = parseInput(Path, request.params);
+    // A log in another encoding must not cost the alert.
+    const output = printable(bodyBytes(request).subarray(-OUTPUT_BYTES).toString()).trim();
+    try {
+      await ping(key, Number(result) === 0 ? { to: 'up' } : { to: 'failed', result, output });
+    } catch (error) {
+      if (isOutage(error)) uptime.noteLostCall();
+      throw error;
+    }
+    return 'OK';
   }
+
+  /** Nor must a log that is too long to take: the call counts without it. */
+  async function errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+    if (error.statusCode !== 413) throw error;
+    return reply.code(200).send(await answer({ request }));
+  }
+
+  for (const route of pingRoutes) api.raw(route, answer, { errorHandler });
 }

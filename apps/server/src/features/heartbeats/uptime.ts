@@ -9,7 +9,9 @@ const OUTAGE_MEMORY = 800 * DAY;
 
 const stampUptime = statement(`
   with gap as (
-    insert into outages (began_at, ended_at, expires_at) select seen_at, $1, $3 from uptime where seen_at < $2
+    insert into outages (began_at, ended_at, expires_at, is_start) select seen_at, $1, $3, $4 from uptime where seen_at < $2
+  ), covered as (
+    delete from outages where is_start and began_at >= $5 and began_at >= $2
   )
   insert into uptime (seen_at) values ($1) on conflict (id) do update set seen_at = greatest(uptime.seen_at, $1)`);
 
@@ -20,16 +22,21 @@ export function createUptime({ db, clock, background }: Core) {
   let timer: unknown;
   // Even a restart of a second can lose a call.
   let wasAway = true;
+  let lastStamp: Date | undefined;
 
   async function stamp() {
     try {
+      const now = currentDate(clock);
       await stampUptime(
         db,
-        currentDate(clock),
+        now,
         dateIn(clock, wasAway ? 0 : -LONGEST_ORDINARY_GAP),
         dateIn(clock, OUTAGE_MEMORY),
+        !lastStamp,
+        lastStamp,
       );
       wasAway = false;
+      lastStamp = now;
     } catch (error) {
       wasAway = true;
       throw error;

@@ -85,7 +85,10 @@ export function createWatch(parts: Parts, uptime: Uptime) {
     async hear(tx: Db, heartbeat: HeartbeatRow, turn: Turn) {
       const { state, schedule } = heartbeat;
       const lastPingAt = currentDate(clock);
-      if (state === 'paused') return void (await save(tx, heartbeat, { lastPingAt }));
+      if (state === 'paused') {
+        await save(tx, heartbeat, { lastPingAt });
+        return;
+      }
 
       const watching = turn.to === 'up' ? { expectedAt: nextCall(schedule, clock.now()) } : UNWATCHED;
       const saved = await save(tx, heartbeat, { state: turn.to, lastPingAt, ...watching });

@@ -3,9 +3,7 @@ import type { Core } from '../../core.ts';
 import { statement, type Db } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import type { Tables } from '../../db/tables.ts';
-import { currentDate } from '../../outside/clock.ts';
-
-export { BATCH_SIZE, inBatches };
+import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 
 type ExpiringTable = { [Name in keyof Tables]: Tables[Name] extends { expiresAt: Date } ? Name : never }[keyof Tables];
 
@@ -38,9 +36,19 @@ const selectErasable = statement<{ id: string }>(`
     and not exists (select from deliveries where message_id = m.id and status in ('queued', 'sending'))
   limit ${BATCH_SIZE}`);
 
+const COUNTS_KEPT = 10 * DAY;
+
+const forgetCounts = statement(`
+  delete from send_counts where ctid = any (array (select ctid from send_counts where quarter < $1 limit ${BATCH_SIZE}))
+  returning 1`);
+
 export function scheduleHousekeeping(core: Core) {
-  const { db, jobs } = core;
+  const { db, clock, jobs } = core;
   sweepExpired(core, 'limits', ['codes', 'codeFailures', 'allowances', 'idempotencyKeys', 'paces']);
+
+  jobs.every('43 * * * *', 'forget-old-counts', () =>
+    inBatches(async () => (await forgetCounts(db, dateIn(clock, -COUNTS_KEPT))).length),
+  );
 
   jobs.every('* * * * *', 'erase-deleted-messages', () =>
     inBatches(async () => {

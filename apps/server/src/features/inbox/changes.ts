@@ -55,7 +55,11 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
     if (entry.readAt && entry.readAt <= readAt) return { readAt: entry.readAt };
     await changeEntries(tx, userId, among([messageId]), { readAt });
     if (entry.key) {
-      const seen = selectFold(tx, entry).where((eb) => eb('createdAt', '<', readAt).or('count', '<', entry.count));
+      // A notification stands for the silent repeats that followed it, but not for any news.
+      const { count, title, rangAt } = entry;
+      const seen = selectFold(tx, entry).where((eb) =>
+        eb('count', '<', count).or(eb.and({ title, rangAt }).and('createdAt', '<', readAt)),
+      );
       await changeEntries(tx, userId, (eb) => eb('messageId', 'in', seen).and('readAt', 'is', null), { readAt });
     }
     return { readAt };
@@ -90,15 +94,17 @@ export async function removeOwnMessages({ db: tx, clock }: Needs, userId: string
     .execute();
 }
 
-export const removeMessage = ({ db, clock }: Needs, userId: string, messageId: string) =>
-  withUserLock(db, userId, async (tx) => {
-    const entry = await findEntry(tx, userId, messageId);
-    // A topic's post lives on for its other readers.
-    if (entry.fromTopic) return changeEntries(tx, userId, among([messageId]), { state: 'deleted' });
-    const occurrences = await selectFold(tx, entry).execute();
-    return removeOwnMessages(
-      { db: tx, clock },
-      userId,
-      occurrences.map(({ id }) => id),
-    );
+/** Takes earlier occurrences with it, but no later one, which a phone that was offline has not seen. */
+export async function removeMessage({ db, clock }: Needs, userId: string, messageId: string) {
+  const entry = await findEntry(db, userId, messageId);
+  // A topic's post lives on for its other readers.
+  if (entry.fromTopic)
+    return withUserLock(db, userId, (tx) => changeEntries(tx, userId, among([messageId]), { state: 'deleted' }));
+
+  const oldest = selectFold(db, entry).where('count', '<=', entry.count).orderBy('count').limit(BATCH_SIZE);
+  return inBatches(async () => {
+    const ids = (await oldest.execute()).map(({ id }) => id);
+    await withUserLock(db, userId, (tx) => removeOwnMessages({ db: tx, clock }, userId, ids));
+    return ids.length;
   });
+}

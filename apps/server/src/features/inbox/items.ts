@@ -5,6 +5,8 @@ import type { Db } from '../../db/database.ts';
 /** A preview is made from this much of a body, so that listing never loads a whole one. */
 const OPENING_LENGTH = 600;
 
+export const opening = sql<string>`substr(content, 1, ${sql.lit(OPENING_LENGTH)})`.as('content');
+
 const selectEntries = (db: Db, userId: string) =>
   db
     .selectFrom('inboxEntries as entry')
@@ -13,8 +15,7 @@ const selectEntries = (db: Db, userId: string) =>
     .select(['readAt', 'count', 'contentType'])
     .where('entry.userId', '=', userId);
 
-export const selectOpenings = (db: Db, userId: string) =>
-  selectEntries(db, userId).select(sql<string>`substr(content, 1, ${sql.lit(OPENING_LENGTH)})`.as('content'));
+export const selectOpenings = (db: Db, userId: string) => selectEntries(db, userId).select(opening);
 
 export const selectItems = (db: Db, userId: string) => selectOpenings(db, userId).where('state', '=', 'listed');
 

@@ -1,4 +1,5 @@
 import type { Db } from '../../db/database.ts';
+import { takePage } from '../../db/page.ts';
 import { orFail } from '../../http/api-error.ts';
 import { selectOpenings, toItem } from './items.ts';
 
@@ -6,7 +7,7 @@ export const findEntry = (db: Db, userId: string, messageId: string) =>
   db
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'messageId')
-    .select(['id', 'tokenId', 'key', 'count', 'readAt', 'fromTopic'])
+    .select(['id', 'tokenId', 'key', 'count', 'title', 'rangAt', 'readAt', 'fromTopic'])
     .where((eb) => eb.and({ 'entry.userId': userId, messageId }))
     .where('state', '<>', 'deleted')
     .executeTakeFirstOrThrow(orFail('message_not_found'));
@@ -26,9 +27,8 @@ export async function occurrencesOf(
 ) {
   let fold = selectFold(db, await findEntry(db, userId, messageId));
   if (page.before) fold = fold.where('count', '<', (await findEntry(db, userId, page.before)).count);
-  const rows = await selectOpenings(db, userId)
+  const newestFirst = selectOpenings(db, userId)
     .where('messageId', 'in', fold.orderBy('count', 'desc').limit(page.limit + 1))
-    .orderBy('count', 'desc')
-    .execute();
-  return { items: rows.slice(0, page.limit).map(toItem), hasMore: rows.length > page.limit };
+    .orderBy('count', 'desc');
+  return takePage(newestFirst, page.limit, toItem);
 }

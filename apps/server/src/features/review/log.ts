@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
-import { MAX, v7 as newId } from 'uuid';
+import { MAX } from 'uuid';
 import type { ReviewAction } from '@multipush/contract/review';
 import type { Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
+import { takePage } from '../../db/page.ts';
 import { currentDate, type Clock } from '../../outside/clock.ts';
-import { takePage } from '../topics/page.ts';
 import { tellReviewers } from './reviewers.ts';
 
 interface Act {

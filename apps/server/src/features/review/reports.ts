@@ -1,13 +1,14 @@
-import { MAX, v7 as newId } from 'uuid';
+import { MAX } from 'uuid';
 import type { NewReport, ReportStatus } from '@multipush/contract/review';
 import { topicLimits } from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
 import { spend } from '../../db/allowances.ts';
 import type { Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
+import { takePage } from '../../db/page.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { currentDate, DAY } from '../../outside/clock.ts';
 import { toItem } from '../inbox/items.ts';
-import { takePage } from '../topics/page.ts';
 import { isReadableBy, selectSummaries } from '../topics/posts.ts';
 import { existingTopics, isVisibleTo, textOf } from '../topics/topics.ts';
 import { logAct } from './log.ts';

@@ -2,7 +2,7 @@ import type { InferResult } from 'kysely';
 import { MAX } from 'uuid';
 import type { TopicStatus } from '@multipush/contract/topics';
 import type { Db } from '../../db/database.ts';
-import { takePage } from '../topics/page.ts';
+import { takePage } from '../../db/page.ts';
 import { existingTopics, mentions, reviewFields, sharedFields, type OnTopics } from '../topics/topics.ts';
 
 const reportsOf = (eb: OnTopics) => eb.selectFrom('reports').whereRef('reports.topicId', '=', 'topics.id');

@@ -32,14 +32,23 @@ interface TokenSend {
 
 const isQueued = ({ status }: { status: string }) => status === 'queued';
 
-function enqueueWork(tx: Db, queue: DeliveryQueue, messages: PlannedMessage[]) {
+type Work = PlannedMessage & { unseenFailures: string[] };
+
+function enqueueWork(tx: Db, queue: DeliveryQueue, messages: Work[]) {
   const deliveries = messages.flatMap(({ userId, deliveries }) =>
     deliveries.filter(isQueued).map(({ id, targetId }) => ({ id, userId, targetId })),
   );
   const escalations = messages.flatMap(({ id: messageId, userId, escalateAt }) =>
     escalateAt ? { data: { kind: 'escalation', userId, messageId } as const, startAfter: escalateAt } : [],
   );
-  return Promise.all([queue.add(tx, deliveries), queue.followUps.add(tx, escalations)]);
+  return Promise.all([
+    queue.add(tx, deliveries),
+    queue.followUps.add(tx, escalations),
+    queue.followUpFailures(
+      tx,
+      messages.flatMap(({ unseenFailures }) => unseenFailures),
+    ),
+  ]);
 }
 
 function asInboxItem(message: PlannedMessage, seq: number, createdAt: string) {
@@ -54,7 +63,7 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
   const createdAt = now.toISOString();
   const folds = createFolds(now);
   const planned = new Map<Sender, PlannedMessage[]>();
-  const withWork: PlannedMessage[] = [];
+  const withWork: Work[] = [];
   let taken = new Map<string, number>();
 
   function messagesOf(sender: Sender) {
@@ -66,7 +75,12 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
   function plan(draft: Draft, origin: Origin) {
     const message = planMessage(draft, origin, { channels, folds, now });
     messagesOf(origin.sender).push(message);
-    if (message.escalateAt || message.deliveries.some(isQueued)) withWork.push(message);
+    // A caller that names its channels is told of those that fail at once. Of a default, nobody would be.
+    const byDefault = origin.token && !draft.channels ? message.deliveries : [];
+    const unseenFailures = byDefault.filter(({ status }) => status === 'failed').map(({ id }) => id);
+    if (message.escalateAt || message.deliveries.some(isQueued) || unseenFailures.length > 0) {
+      withWork.push({ ...message, unseenFailures });
+    }
     return replyTo(message, createdAt);
   }
 

@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { ContentType } from '@multipush/contract/message';
 import type { SendRequest } from '@multipush/contract/send';
 import { ApiError, invalidField } from '../../http/api-error.ts';
-import { readBody, readQuery } from '../../http/body.ts';
+import { readBody, readQuery, readText } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
 
 type FieldName = keyof SendRequest | 'token' | 'wait';
@@ -62,26 +62,50 @@ const names = new Map(
   (Object.keys(readers) as FieldName[]).flatMap((name) => [[name, name] as const, [spellingOf(name), name] as const]),
 );
 
+/** As in params[host] or escalate.afterSeconds. */
+const NESTED = /^(params|escalate)[.[](.+?)\]?$/i;
+
 const TYPES_OF_TEXT: Partial<Record<string, ContentType>> = { 'text/html': 'html', 'text/markdown': 'markdown' };
 
-async function givenIn(request: FastifyRequest): Promise<Record<string, unknown>> {
+const nameFor = (given: string) => names.get(given) ?? names.get(spellingOf(given.replace(NESTED, '$1')));
+const has = (given: object, name: FieldName) => Object.keys(given).some((key) => nameFor(key) === name);
+
+/** `fetch` labels a JSON string as plain text. */
+function sendWrittenAsJson(text: string) {
+  try {
+    const value = /^\s*\{/.test(text) && parseJson(text);
+    return isRecord(value) && (has(value, 'title') || has(value, 'content')) ? value : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+async function givenIn(request: FastifyRequest, query: object): Promise<Record<string, unknown>> {
   const body = await readBody(request);
-  if (body.kind === 'form') return body.fields;
-  if (body.kind === 'text') return { content: body.text, contentType: TYPES_OF_TEXT[request.mediaType ?? ''] };
-  if (!isRecord(body.value)) throw new ApiError('invalid_json', { message: 'the body must be a JSON object' });
-  return body.value;
+  const awaitsContent = has(query, 'title') && !has(query, 'content');
+  const asContent = (content: string) => ({ content, contentType: TYPES_OF_TEXT[request.mediaType ?? ''] });
+  if (body.kind === 'text') return (!awaitsContent && sendWrittenAsJson(body.text)) || asContent(body.text);
+
+  const given = body.kind === 'form' ? body.fields : body.value;
+  // A log that is piped through curl can look like a form, or be JSON.
+  if (awaitsContent && request.mediaType !== 'multipart/form-data') {
+    const isOurs = isRecord(given) && (has(given, 'content') || Object.keys(given).every(nameFor));
+    if (!isOurs) return asContent(readText(request));
+  }
+  if (!isRecord(given)) throw new ApiError('invalid_json', { message: 'the body must be a JSON object' });
+  return given;
 }
 
 /** Gathers a send's fields from the query and the body, in the shapes that the contract then checks. */
 export async function readSendFields(request: FastifyRequest) {
   const fields: Partial<Record<FieldName, unknown>> = {};
-  const strays: string[] = [];
+  const strays: [name: string, value: unknown][] = [];
+  const query = readQuery(request);
 
-  for (const [given, value] of [...Object.entries(readQuery(request)), ...Object.entries(await givenIn(request))]) {
-    // As in params[host] or escalate.afterSeconds.
-    const [, head = given, key] = names.has(given) ? [] : (/^(params|escalate)[.[](.+?)\]?$/i.exec(given) ?? []);
-    const name = names.get(head) ?? names.get(spellingOf(head));
-    if (!name) strays.push(given);
+  for (const [given, value] of [...Object.entries(query), ...Object.entries(await givenIn(request, query))]) {
+    const name = nameFor(given);
+    const key = NESTED.exec(given)?.[2];
+    if (!name) strays.push([given, value]);
     else if (key) fields[name] = merged(name, fields[name], readers[name]({ [key]: value }, given));
     else if (value != null && value !== '') fields[name] = merged(name, fields[name], readers[name](value, given));
   }

@@ -17,6 +17,7 @@ interface Arrival extends FoldName {
   title: string;
   priority: Priority;
   members: string[] | null;
+  escalates: boolean;
 }
 
 type Occurrence = Arrival & { count: number; rangAt: Date; isRead: boolean };
@@ -24,7 +25,8 @@ type Occurrence = Arrival & { count: number; rangAt: Date; isRead: boolean };
 const selectLatest = statement<Occurrence>(`
   select latest.*, entry.read_at is not null as is_read
   from unnest($1::uuid[], $2::text[]) as wanted (token_id, key), lateral (
-    select id, user_id, token_id, key, title, priority, members, count, rang_at from messages
+    select id, user_id, token_id, key, title, priority, members, count, rang_at, escalate_to is not null as escalates
+    from messages
     where token_id = wanted.token_id and key = wanted.key and deleted_at is null
     order by count desc limit 1
   ) as latest
@@ -65,7 +67,7 @@ export function createFolds(now: Date) {
       const stored = { count: (last?.count ?? 0) + 1, rangAt: isRepeat ? last.rangAt : ringsAt };
       latest.set(nameOf(arrival), { ...arrival, ...stored, isRead: false });
       if (last) replaced.push(last);
-      return { ...stored, isRepeat, repeatsUnread: isRepeat && !last.isRead };
+      return { ...stored, isRepeat, willEscalateAnyway: isRepeat && last.escalates && !last.isRead };
     },
 
     async replaceRows(tx: Db) {

@@ -45,9 +45,23 @@ export function planMessage(
   const { userId } = sender;
   const id = newId();
   const priority = draft.priority ?? token?.defaultPriority ?? 'normal';
+  const { names, fallback, escalation } = wishesOf(draft, origin);
+  const escalateTo = unlessEmpty(escalation?.channels);
   const fold =
     key && token
-      ? folds.add({ id, userId, tokenId: token.id, key, title, priority, members: members ?? null }, !isPastRate)
+      ? folds.add(
+          {
+            id,
+            userId,
+            tokenId: token.id,
+            key,
+            title,
+            priority,
+            members: members ?? null,
+            escalates: Boolean(escalateTo),
+          },
+          !isPastRate,
+        )
       : undefined;
 
   const silence =
@@ -55,15 +69,15 @@ export function planMessage(
     (priority === 'low' && deliveryTexts.lowPriority) ||
     (fold?.isRepeat && deliveryTexts.repeat) ||
     undefined;
-  const { names, fallback, escalation } = wishesOf(draft, origin);
   const requested = resolveTargets(channels, sender, names, { instanceCode, silence });
   const fallsBackNow = fallback !== undefined && requested.some(reachesNobody);
   const deliveries = asDeliveries(requested, 'requested');
-  if (fallsBackNow)
-    deliveries.push(...asDeliveries(resolveTargets(channels, sender, fallback, { silence }), 'fallback'));
+  if (fallsBackNow) {
+    const routes = resolveTargets(channels, sender, fallback, { silence, except: requested });
+    deliveries.push(...asDeliveries(routes, 'fallback'));
+  }
 
-  // The occurrence that this one repeats will escalate for both.
-  const escalates = escalation && escalation.channels.length > 0 && !fold?.repeatsUnread;
+  const escalates = escalation && escalateTo && !fold?.willEscalateAnyway;
 
   return {
     id,
@@ -85,7 +99,7 @@ export function planMessage(
     rangAt: fold?.rangAt,
     fallback,
     fellBackAt: fallsBackNow ? now : undefined,
-    escalateTo: escalates ? escalation.channels : undefined,
+    escalateTo,
     escalateAt: escalates ? new Date(now.getTime() + escalation.afterSeconds * SECOND) : undefined,
     deliveries,
   };

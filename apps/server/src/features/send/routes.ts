@@ -8,7 +8,7 @@ import { awaitFirstResults } from './wait.ts';
 
 const MAX_WARNINGS = 10;
 
-function warnOf(stray: string) {
+function warnOf([stray]: [string, unknown]) {
   const advice = /\s/.test(stray) ? '; if it is text that followed an &, send it with --data-urlencode' : '';
   return `ignored the unknown field "${stray.slice(0, 100)}"${advice}`;
 }
@@ -19,8 +19,8 @@ export function addSend(api: Api, parts: Parts) {
     const token = bearerToken(request) ?? fields.token;
     if (typeof token !== 'string') throw new ApiError('invalid_token');
 
-    const warnings = strays.length > 0 ? strays.slice(0, MAX_WARNINGS).map(warnOf) : undefined;
-    if (warnings && fields.title === undefined && fields.content === undefined) {
+    const warnings = strays.slice(0, MAX_WARNINGS).map(warnOf);
+    if (warnings.length > 0 && fields.title === undefined && fields.content === undefined) {
       throw new ApiError('empty_message', { message: `give a title or a content; ${warnings.join('; ')}` });
     }
     const wait = fields.wait === undefined ? undefined : parseInput(sendMessage.query, fields).wait;
@@ -29,6 +29,10 @@ export function addSend(api: Api, parts: Parts) {
       : undefined;
 
     const sent = await parts.send({ token, request: parseInput(SendRequest, fields), idempotencyKey });
-    return { id: sent.id, deliveries: wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries, warnings };
+    if (fields.instanceCode && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
+      warnings.push('ignored "instanceCode", as none of the channels has instances');
+    }
+    const deliveries = wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries;
+    return { id: sent.id, deliveries, warnings: warnings.length > 0 ? warnings : undefined };
   });
 }

@@ -25,7 +25,7 @@ export interface Sender extends Reach {
 
 type SenderRow = Omit<Sender, 'tokens'> & {
   tokens: Omit<SenderToken, 'rate'>[];
-  rates: Record<string, TokenRate>;
+  rates: Pick<SenderToken, 'id' | 'rate'>[];
 };
 
 const selectSenders = statement<SenderRow>(`
@@ -49,7 +49,7 @@ const selectSenders = statement<SenderRow>(`
 export async function loadSenders(db: Db, userIds: string[]): Promise<Sender[]> {
   return (await selectSenders(db, userIds)).map(({ rates, tokens, ...sender }) => ({
     ...sender,
-    tokens: tokens.map((token) => ({ ...token, rate: rates[token.id] ?? { sends: [] } })),
+    tokens: tokens.map((token) => ({ ...token, rate: rates.find(({ id }) => id === token.id)?.rate ?? { sends: [] } })),
   }));
 }
 

@@ -54,7 +54,7 @@ function describeChange({ userId, version, tokens }: Sender, messages: PlannedMe
   return {
     userId,
     version,
-    rates: JSON.stringify(Object.fromEntries(busyTokens.map(({ id, rate }) => [id, rate]))),
+    rates: JSON.stringify(busyTokens.map(({ id, rate }) => ({ id, rate }))),
     arrivals: messages.length,
     sent: sends.length,
     delivered: deliveries.filter(({ status }) => status === 'delivered').length,

@@ -4,11 +4,15 @@ import type { Db } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Gate } from '../../http/api.ts';
 import { bearerToken, readQuery } from '../../http/body.ts';
+import { readSendFields } from '../send/fields.ts';
 import { findToken, looksLikeSendToken } from '../tokens/tokens.ts';
 import type { Sessions } from './sessions.ts';
 
-function sendTokenOf(request: FastifyRequest) {
-  const given = bearerToken(request) ?? readQuery(request).token;
+async function sendTokenOf(request: FastifyRequest, { access }: Route) {
+  // A post is read like a send, so its token may be in the body too.
+  const given =
+    bearerToken(request) ??
+    (access === 'userOrTopicToken' ? (await readSendFields(request)).fields : readQuery(request)).token;
   return typeof given === 'string' && looksLikeSendToken(given) ? given : undefined;
 }
 
@@ -22,13 +26,14 @@ export function createGate(db: Db, sessions: Sessions): Gate {
   }
 
   async function token(request: FastifyRequest, route: Route) {
-    const found = await findToken(db, sendTokenOf(request) ?? '');
+    const found = await findToken(db, (await sendTokenOf(request, route)) ?? '');
     if (!found || Boolean(found.topicId) !== (route.access === 'userOrTopicToken')) throw new ApiError('invalid_token');
     return { userId: found.userId, tokenId: found.id, topicId: found.topicId ?? undefined };
   }
 
-  const either = (request: FastifyRequest, route: Route) => (sendTokenOf(request) ? token : user)(request, route);
-  const anyone = () => ({});
+  const either = async (request: FastifyRequest, route: Route) =>
+    ((await sendTokenOf(request, route)) ? token : user)(request, route);
+  const anyone = async () => ({});
 
   return { public: anyone, sender: anyone, user, reviewer: user, token, userOrToken: either, userOrTopicToken: either };
 }

@@ -24,7 +24,7 @@ export const findUserBy = (db: Db, { kind, value }: Identity) =>
     .where('subject', '=', value)
     .executeTakeFirst();
 
-const lockIdentity = statement('select pg_advisory_xact_lock(hashtextextended($1, 0))');
+export const lockIdentity = statement('select pg_advisory_xact_lock(hashtextextended($1, 0))');
 
 /** Gives the id of the account that a proven identity opens, creating it if `maySignUp`. */
 export function admit(

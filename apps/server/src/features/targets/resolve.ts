@@ -24,6 +24,8 @@ export interface Routing {
   instanceCode?: string;
   /** Why `app` must not ring. */
   silence?: string;
+  /** Targets that have the message already. */
+  except?: Place[];
 }
 
 export function resolveTarget(
@@ -54,14 +56,18 @@ export function resolveTarget(
   return { ...(target.problem ? failed(target.problem) : routed), instanceCode: target.code, targetId: target.id };
 }
 
+type Place = Pick<Routed, 'channel' | 'instanceCode'>;
+
+const isAmong = (places: Place[], { channel, instanceCode }: Place) =>
+  places.some((place) => place.channel === channel && place.instanceCode === instanceCode);
+
 /** Names that reach the same target, such as `webhook` and `webhook:ops`, make one delivery. */
 export function resolveTargets(channels: Channels, reach: Reach, names: string[], routing: Routing = {}) {
   const routes: Routed[] = [];
   for (const name of names) {
     const { channel, instanceCode = routing.instanceCode } = splitTargetName(name);
     const routed = resolveTarget(channels.get(channel), reach, { instanceCode, silence: routing.silence });
-    if (!routes.some((other) => other.channel === channel && other.instanceCode === routed.instanceCode))
-      routes.push(routed);
+    if (!isAmong(routes, routed) && !isAmong(routing.except ?? [], routed)) routes.push(routed);
   }
   return routes;
 }

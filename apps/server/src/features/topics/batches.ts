@@ -1,5 +1,6 @@
-import { NIL, v7 as newId } from 'uuid';
+import { NIL } from 'uuid';
 import { statement, type Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import type { DeliveryQueue } from '../../delivery/queue.ts';
 import { announceInbox } from '../../live/announce.ts';
 import type { PostRow } from './tables.ts';

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { v7 as newId } from 'uuid';
 import { topicLimits, type TopicForm, type TopicText, type Visibility } from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
 import { withUserLock } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';

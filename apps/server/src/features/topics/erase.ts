@@ -1,9 +1,10 @@
 import { NIL } from 'uuid';
 import type { Core } from '../../core.ts';
 import { statement, type Db } from '../../db/database.ts';
+import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import { announceChange, announceInbox } from '../../live/announce.ts';
 import { currentDate, type Clock } from '../../outside/clock.ts';
-import { BATCH_SIZE, eraseMessages, inBatches } from '../housekeeping/housekeeping.ts';
+import { eraseMessages } from '../housekeeping/housekeeping.ts';
 import { tellReviewers } from '../review/reviewers.ts';
 import { stopPosts } from './stop.ts';
 import { leaveTopic, subscribedTopicIds } from './subscriptions.ts';
@@ -28,7 +29,7 @@ const removeEntries = statement(`
   update inbox_entries e set state = 'deleted', changed_seq = inbox.seq
   from inbox where message_id = $1 and e.user_id = inbox.user_id`);
 
-async function erasePost({ db, preparedDb }: Needs, postId: string) {
+export async function erasePost({ db, preparedDb }: Needs, postId: string) {
   let after: string = NIL;
   await inBatches(() =>
     preparedDb.transaction().execute(async (tx) => {

@@ -1,8 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { NewPost } from '@multipush/contract/posts';
 import { invalidField, parseInput } from '../../http/api-error.ts';
-import { readBody, readQuery } from '../../http/body.ts';
-import { isRecord } from '../../http/decode.ts';
 import { asText, readSendFields } from '../send/fields.ts';
 
 const MAX_WARNINGS = 10;
@@ -18,11 +16,8 @@ function toIsoTime(typed: string) {
 }
 
 /** The one field of a post that a send lacks. */
-async function readSendAt(request: FastifyRequest) {
-  const body = await readBody(request);
-  const given = [readQuery(request), body.kind === 'form' && body.fields, body.kind === 'json' && body.value]
-    .flatMap((fields) => (isRecord(fields) ? Object.entries(fields) : []))
-    .flatMap(([name, value]) => (isSendAt(name) ? asText(value ?? '').trim() || [] : []));
+function sendAtAmong(strays: [name: string, value: unknown][]) {
+  const given = strays.flatMap(([name, value]) => (isSendAt(name) ? asText(value ?? '').trim() || [] : []));
   const [sendAt, another] = new Set(given.map(toIsoTime));
   if (another) throw invalidField('sendAt', 'was given twice, with different values');
   return sendAt;
@@ -31,8 +26,8 @@ async function readSendAt(request: FastifyRequest) {
 /** Reads a post as leniently as a send, and names what it had to ignore. */
 export async function readPost(request: FastifyRequest) {
   const { fields, strays } = await readSendFields(request);
-  const sendAt = strays.some(isSendAt) ? await readSendAt(request) : undefined;
-  const warnings = [...Object.keys(fields), ...strays]
+  const sendAt = sendAtAmong(strays);
+  const warnings = [...Object.keys(fields), ...strays.map(([name]) => name)]
     .filter((name) => name !== 'token' && !isSendAt(name) && !Object.hasOwn(NewPost.shape, name))
     .slice(0, MAX_WARNINGS)
     .map((name) => `ignored the field "${name.slice(0, 100)}", which a post does not take`);

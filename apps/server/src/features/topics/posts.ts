@@ -1,9 +1,9 @@
 import { sql, type ExpressionBuilder } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { takePage } from '../../db/page.ts';
 import type { Tables } from '../../db/tables.ts';
 import { orFail } from '../../http/api-error.ts';
-import { toItem, toMessage } from '../inbox/items.ts';
-import { takePage } from './page.ts';
+import { opening, toItem, toMessage } from '../inbox/items.ts';
 import { existingTopics, isListed, subscriptionOf } from './topics.ts';
 
 export type OnPosts = ExpressionBuilder<Tables, 'topics' | 'posts'>;
@@ -40,7 +40,7 @@ const selectPosts = (db: Db) =>
     .select(['posts.id', 'posts.topicId', 'title', 'priority', 'sendAt', 'contentType']);
 
 /** With just enough of each body for `toItem` to make a preview. */
-export const selectSummaries = (db: Db) => selectPosts(db).select(sql<string>`substr(content, 1, 600)`.as('content'));
+export const selectSummaries = (db: Db) => selectPosts(db).select(opening);
 
 function selectPage(db: Db, { topicId, before }: PostPage) {
   const newestFirst = selectSummaries(db)

@@ -1,9 +1,9 @@
-import { v7 as newId } from 'uuid';
 import type { NewPost } from '@multipush/contract/posts';
 import { canBroadcast, topicLimits } from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
 import { spend } from '../../db/allowances.ts';
 import type { Db } from '../../db/database.ts';
+import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { currentDate, dateIn, DAY, HOUR, MINUTE, type Clock } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';

@@ -1,9 +1,9 @@
 import * as routes from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
+import { takePage } from '../../db/page.ts';
 import type { Api } from '../../http/api.ts';
 import { addTopic, changeTopic, replaceInvite } from './editing.ts';
 import { createTopicRemover } from './erase.ts';
-import { takePage } from './page.ts';
 import { joinByInvite, leaveTopic, subscribedTopicIds, subscribeTo } from './subscriptions.ts';
 import { describeTopic, isListed, mentions, seenBy, selectTopics } from './topics.ts';
 

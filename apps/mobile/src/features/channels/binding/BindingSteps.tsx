@@ -8,6 +8,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { ActivityIndicator } from 'react-native';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
+import { CodeField } from '../../../ui/CodeField.tsx';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
@@ -80,17 +81,13 @@ function CodeEntry({ binding: { addressKind, codeForm, enterCode } }: { binding:
   const { errors, isSubmitting } = codeForm.formState;
   return (
     <>
-      <FormField
+      <CodeField
         control={codeForm.control}
         name="code"
         label={t(addressKind ? 'verificationCode' : 'pairingDigits')}
-        mono
         autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
         enterKeyHint="go"
         onSubmitEditing={enterCode}
-        style={{ letterSpacing: 4 }}
       />
       <ErrorText>{errors.root?.message}</ErrorText>
       <Button label={common('confirm')} busy={isSubmitting} onPress={enterCode} />

@@ -1,0 +1,68 @@
+import { NIL } from 'uuid';
+import type { Core } from '../../core.ts';
+import { statement, withUserLock } from '../../db/database.ts';
+import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
+import { dateIn, DAY } from '../../outside/clock.ts';
+import { removeOwnMessages } from '../inbox/changes.ts';
+import { erasePost } from '../topics/erase.ts';
+
+/** A device further behind than this loads its inbox afresh anyway. */
+const REMEMBERED_CHANGES = 10_000;
+
+// Ids follow time, so the oldest messages are found without an index of their own.
+const selectOld = statement<{ id: string; userId: string; topicId: string | null }>(`
+  select id, user_id, topic_id
+  from (select * from messages where id > $1 order by id limit ${BATCH_SIZE}) as oldest where created_at < $2`);
+
+const forgetOldRemovals = statement(`
+  with forgotten as (
+    delete from inbox_entries where user_id = $1 and message_id = any (array (
+      select message_id from inbox_entries
+      where user_id = $1 and state = 'deleted'
+        and changed_seq < (select seq - ${REMEMBERED_CHANGES} from inboxes where user_id = $1)
+      order by changed_seq limit ${2 * BATCH_SIZE}))
+    returning changed_seq
+  )
+  update inboxes set oldest_cursor = greatest(oldest_cursor, (select max(changed_seq) from forgotten))
+  where user_id = $1`);
+
+async function removeOlderThan(core: Core, cutoff: Date) {
+  const { db, clock } = core;
+  let after: string = NIL;
+  await inBatches(async () => {
+    const old = await selectOld(db, after, cutoff);
+    after = old.at(-1)?.id ?? after;
+    const personal = old.filter(({ topicId }) => !topicId);
+    for (const [userId, messages] of Map.groupBy(personal, (message) => message.userId)) {
+      await withUserLock(db, userId, async (tx) => {
+        await removeOwnMessages(
+          { db: tx, clock },
+          userId,
+          messages.map(({ id }) => id),
+        );
+        await forgetOldRemovals(tx, userId);
+      });
+    }
+    return old.length;
+  });
+
+  const oldPosts = db
+    .selectFrom('posts')
+    .select('id')
+    .where('sendAt', '<', cutoff)
+    .where('status', 'not in', ['scheduled', 'sending']);
+  await inBatches(async () => {
+    const posts = await oldPosts.limit(BATCH_SIZE).execute();
+    for (const { id } of posts) await erasePost(core, id);
+    return posts.length;
+  });
+}
+
+export function scheduleRetention(core: Core) {
+  const { RETENTION_DAYS: days } = core.settings;
+  core.jobs.every(
+    '17 * * * *',
+    'retention',
+    async () => days && removeOlderThan(core, dateIn(core.clock, -days * DAY)),
+  );
+}
