@@ -1,8 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
-export type DatabaseProxy = Awaited<ReturnType<typeof startDatabaseProxy>>;
-
 /** Stands between a server and its PostgreSQL, as a network that can be made to fail. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const url = new URL(databaseUrl);

@@ -6,15 +6,16 @@ import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { signInWithCode } from '@multipush/contract/sign-in';
 import type { Environment } from '@multipush/server/settings';
+import manifest from '../../package.json' with { type: 'json' };
 import { createClient } from './client.ts';
 import { createScratchDatabase } from './database.ts';
 import { createPerson } from './person.ts';
 import { freePort } from './ports.ts';
 
+const startFlags = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const entry = (name: string) => fileURLToPath(import.meta.resolve(`@multipush/server/${name}`));
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
-export type ServerProcess = Awaited<ReturnType<Deployment['start']>>;
 
 /** The production entry as real processes, on a database of their own and the real clock. */
 export async function createDeployment(settings: Environment = {}) {
@@ -39,7 +40,7 @@ export async function createDeployment(settings: Environment = {}) {
   /** Rejects with the process's output if it exits instead of becoming ready. */
   async function start(more: Environment = {}) {
     const port = more.PORT ?? String(await freePort());
-    const child = spawn(process.execPath, [entry('main')], optionsWith({ ...more, PORT: port }));
+    const child = spawn(process.execPath, [...startFlags, entry('main')], optionsWith({ ...more, PORT: port }));
     const exited = once(child, 'close').then(([code]) => code as number | null);
     const kill = (signal: NodeJS.Signals = 'SIGKILL') => (child.kill(signal), exited);
     stoppers.push(kill);

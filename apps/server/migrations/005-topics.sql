@@ -67,6 +67,7 @@ create table posts (
 create index on posts (topic_id, send_at, id);
 create index on posts (topic_id) where status in ('scheduled', 'sending');
 
+create index on inbox_entries (user_id, seq) where from_topic;
 create index on inbox_entries (message_id, user_id) where from_topic and read_at is not null;
 
 create table reports (

@@ -7,6 +7,7 @@ import {
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 
 const IV_BYTES = 12;
 const TAG_BYTES = 16;
@@ -18,6 +19,16 @@ export function createVault(secretKey: string) {
   const keyFor = (purpose: string) => Buffer.from(hkdfSync('sha256', secretKey, 'multipush', purpose, 32));
   const sealingKey = keyFor('sealing');
   const digestKey = keyFor('digests');
+
+  function decrypt(sealed: string) {
+    const bytes = Buffer.from(sealed, 'base64');
+    const decipher = createDecipheriv('aes-256-gcm', sealingKey, bytes.subarray(0, IV_BYTES));
+    decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
+    return Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]).toString();
+  }
+
+  // A busy target's settings are opened for every delivery.
+  const recentlyOpened = new LRUCache<string, string>({ max: 5000, memoMethod: decrypt });
 
   return {
     keyFor,
@@ -31,11 +42,7 @@ export function createVault(secretKey: string) {
 
     /** Throws if the value was sealed under another key. */
     open<Value = string>(sealed: string) {
-      const bytes = Buffer.from(sealed, 'base64');
-      const decipher = createDecipheriv('aes-256-gcm', sealingKey, bytes.subarray(0, IV_BYTES));
-      decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-      const json = Buffer.concat([decipher.update(bytes.subarray(IV_BYTES, -TAG_BYTES)), decipher.final()]);
-      return JSON.parse(json.toString()) as Value;
+      return JSON.parse(recentlyOpened.memo(sealed)) as Value;
     },
 
     /** A keyed hash, for what is too short to store under a plain one. Begin with a word for its purpose. */

@@ -5,13 +5,17 @@ import { limits } from './limits.ts';
 export const fitsIn = (value: string, characters: number) =>
   value.length <= characters || (value.length <= characters * 2 && Array.from(value).length <= characters);
 
-// Terminal colour, cursor and title sequences, then every control character but tab, line feed and carriage return.
-// oxlint-disable-next-line no-control-regex
-const terminalNoise =
-  /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*(?:\x07|\x1b\\)|[()][0-9A-B])|[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/g;
+// oxlint-disable no-control-regex
+/** Any but tab, line feed and carriage return. */
+const controlCharacter = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/;
+/** For colour, cursor and title. */
+const terminalSequence = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*(?:\x07|\x1b\\)|[()][0-9A-B])/;
+// oxlint-enable no-control-regex
+const terminalNoise = new RegExp(`${terminalSequence.source}|${controlCharacter.source}`, 'g');
 
 /** Text as a person would see it in a terminal, which is also text that PostgreSQL can store. */
-export const printable = (value: string) => value.replace(terminalNoise, '').toWellFormed();
+export const printable = (value: string) =>
+  (controlCharacter.test(value) ? value.replace(terminalNoise, '') : value).toWellFormed();
 
 export const singleLine = (value: string) => printable(value).replace(/\s+/g, ' ').trim();
 

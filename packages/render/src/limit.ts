@@ -23,9 +23,13 @@ export function measure(text: string, unit: Limit['unit']): number {
 /** No unit packs more than two UTF-16 units into one, so a far longer text need not be measured. */
 export const fits = (text: string, { max, unit }: Limit) => text.length <= 2 * max && measure(text, unit) <= max;
 
+/** Nothing joins two ASCII or Chinese characters, so most cuts need no segmenting. */
+const NEVER_JOINED = /^[ -~\u4e00-\u9fff]{2}$/;
+
 /** The whole graphemes within the first `length` UTF-16 units. */
 export function graphemePrefix(text: string, length: number): string {
   if (length >= text.length) return text;
+  if (NEVER_JOINED.test(text.substring(length - 1, length + 1))) return text.slice(0, length);
   // Whether a place is a boundary depends on the one code point after it.
   for (const { index, segment } of graphemeSegments(text.slice(0, length + 2))) {
     if (index + segment.length > length) return text.slice(0, index);

@@ -15,7 +15,7 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 
 const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 
-export function createPool(url: string, log: Logger, config: pg.PoolConfig) {
+function createPool(url: string, log: Logger, config: pg.PoolConfig) {
   const pool = new pg.Pool({
     connectionString: url,
     application_name: 'multipush',

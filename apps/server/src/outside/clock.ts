@@ -8,7 +8,7 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 /** Well inside a job's expiry, so that a hung call is recorded rather than taken for a dead worker. */
-export const CALL_TIMEOUT = 15 * SECOND;
+const CALL_TIMEOUT = 15 * SECOND;
 
 export const systemClock: Clock = { now: Date.now, setTimeout, clearTimeout, setInterval, clearInterval };
 

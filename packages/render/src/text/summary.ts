@@ -15,7 +15,7 @@ const MAX_SEARCHED_LENGTH = 16 * EXCERPT_LENGTH;
 /** A line with none of this reads the same in every content type, and so needs no parsing. */
 const POSSIBLE_MARKUP = /^(?:[-+>#=\s]|\d+[.)](?: |$)|$)|[\p{Cc}<&*`~\\|]|\][(:[]|(?<![a-z\d])_|_(?![a-z\d])/iu;
 
-const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+const oneLine = (text: string) => text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 
 const clipTo = (text: string, max: number) => clip(text, { max, unit: 'characters' });
 
@@ -37,12 +37,16 @@ function mend({ content, contentType }: Source): string {
   return text.slice(0, at) + text.slice(at + unclosed.length);
 }
 
+function wordsOf(start: Source, mayBeCut: boolean) {
+  if (!start.content.split('\n').some((line) => line && POSSIBLE_MARKUP.test(line))) return start.content;
+  return writeText(parseBody(mayBeCut ? { ...start, content: mend(start) } : start).nodes, wordsOnly);
+}
+
 /** The readable text at the start of a body. It reads further only while markup leaves too little of it. */
 function openingText({ content, contentType }: Source, isEnough: (text: string) => boolean): string {
   for (let length = EXCERPT_LENGTH; ; length *= 4) {
     const start = { content: graphemePrefix(content, length), contentType };
-    const { nodes } = parseBody(content.length < EXCERPT_LENGTH ? start : { content: mend(start), contentType });
-    const text = writeText(nodes, wordsOnly).trim();
+    const text = wordsOf(start, content.length >= EXCERPT_LENGTH).trim();
     if (length >= Math.min(content.length, MAX_SEARCHED_LENGTH) || isEnough(text)) return text;
   }
 }

@@ -55,7 +55,8 @@ export async function sendLog(db: Db, userId: string, { tokenId, channel, status
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'title', 'source as tokenName', 'topicId', 'createdAt'])
-    .where((eb) => eb.and({ 'entry.userId': userId, 'messages.userId': userId, tokenId, isNotice: false }))
+    .where((eb) => eb.and({ 'entry.userId': userId, tokenId, isNotice: false }))
+    .where((eb) => eb('fromTopic', '=', false).or('messages.userId', '=', userId))
     .where('state', '<>', 'deleted');
   if (before) query = query.where('seq', '<', await seqOf(db, userId, before));
   if (channel || status) {

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { InboxFilter } from '@multipush/contract/inbox';
 import { statement, type Db } from '../../db/database.ts';
 import { orFail } from '../../http/api-error.ts';
@@ -42,7 +43,10 @@ export async function inboxPage(db: Db, userId: string, page: InboxFilter & { be
     for await (const stretches of stretchesToSearch(db, userId, text, below)) {
       const matches = query
         .where((eb) => eb.or(stretches.map(([first, last]) => eb.between('seq', first, last))))
-        .where('title', 'ilike', containing(text));
+        .where('title', 'ilike', containing(text))
+        // Ordered by the bare column, it would walk the whole inbox rather than these stretches.
+        .clearOrderBy()
+        .orderBy(sql`seq + 0`, 'desc');
       found.push(...(await matches.limit(wanted).execute()));
       if (found.length >= wanted) break;
     }

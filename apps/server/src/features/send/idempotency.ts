@@ -25,8 +25,6 @@ const insertAnswers = statement(`
 
 const nameOf = ({ tokenId, key }: KeyUse) => tokenId + key;
 
-export type KeyLedger = Awaited<ReturnType<typeof openKeyLedger>>;
-
 /** What these keys have been answered before, and within this batch. Their owners must be locked. */
 export async function openKeyLedger(tx: Db, uses: KeyUse[], now: Date) {
   const stored =

@@ -6,7 +6,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { SECOND } from '../../outside/clock.ts';
 import { LIFETIMES } from './passes.ts';
 
-export const COOKIE_NAME = 'multipush';
+const COOKIE_NAME = 'multipush';
 
 export const readCookie = (headers: IncomingHttpHeaders) => parseCookie(headers.cookie ?? '')[COOKIE_NAME];
 

@@ -1,4 +1,3 @@
-import { createSecretKey } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Core } from '../../core.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -15,19 +14,23 @@ export interface Pass {
 
 /** Signs and reads the tokens of a sign-in. Each is good only while its device's row exists. */
 export function createPasses({ vault, clock }: Pick<Core, 'vault' | 'clock'>) {
-  const key = createSecretKey(vault.keyFor('sessions'));
+  // Any other kind of key would be imported afresh for each token.
+  const key = crypto.subtle.importKey('raw', vault.keyFor('sessions'), { name: 'HMAC', hash: 'SHA-256' }, false, [
+    'sign',
+    'verify',
+  ]);
   return {
-    sign: (kind: PassKind, { deviceId, generation }: Pass) =>
+    sign: async (kind: PassKind, { deviceId, generation }: Pass) =>
       new SignJWT({ deviceId, generation })
         .setProtectedHeader({ alg: 'HS256' })
         .setAudience(kind)
         .setExpirationTime(dateIn(clock, LIFETIMES[kind]))
-        .sign(key),
+        .sign(await key),
 
     async read(kind: PassKind, token = ''): Promise<Pass> {
       try {
         const expected = { algorithms: ['HS256'], audience: kind, currentDate: currentDate(clock) };
-        return (await jwtVerify<Pass>(token, key, expected)).payload;
+        return (await jwtVerify<Pass>(token, await key, expected)).payload;
       } catch {
         throw new ApiError('not_signed_in');
       }

@@ -1,9 +1,11 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { FastifyReply } from 'fastify';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { NewDevice } from '@multipush/contract/devices';
 import type { Core } from '../../core.ts';
-import { ApiError, orFail } from '../../http/api-error.ts';
+import { statement } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { currentDate, MINUTE } from '../../outside/clock.ts';
 import { addDevice, deleteDevice } from '../devices/devices.ts';
 import { describeBrowser, readCookie, requireOwnOrigin, setCookie } from './cookie.ts';
@@ -14,22 +16,24 @@ import { describeUser } from './users.ts';
 const REFRESH_GRACE = MINUTE;
 const UNNAMED_DEVICE: NewDevice = { name: 'API client', platform: 'web' };
 
+const selectSession = statement<Selectable<Tables['devices'] & Pick<Tables['users'], 'status' | 'isReviewer'>>>(
+  'select d.*, status, is_reviewer from devices d join users u on u.id = user_id where d.id = $1 and disabled_at is null',
+);
+
 export type Sessions = ReturnType<typeof createSessions>;
 
 export function createSessions(core: Core) {
   const { db, clock, settings } = core;
   const passes = createPasses(core);
 
-  const selectSession = (deviceId: string) =>
-    db
-      .selectFrom('devices')
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['userId', 'status', 'isReviewer', 'generation', 'seenGeneration', 'refreshedAt', 'lastSeenAt'])
-      .where('devices.id', '=', deviceId)
-      .where('disabledAt', 'is', null);
+  async function sessionOf(deviceId: string) {
+    const [session] = await selectSession(db, deviceId);
+    if (!session) throw new ApiError('not_signed_in');
+    return session;
+  }
 
   async function open({ deviceId, generation }: Pass) {
-    const session = await selectSession(deviceId).executeTakeFirstOrThrow(orFail('not_signed_in'));
+    const session = await sessionOf(deviceId);
     if (generation > session.seenGeneration || clock.now() - session.lastSeenAt.getTime() > MINUTE) {
       const seenGeneration = sql<number>`greatest(seen_generation, ${generation})`;
       await db
@@ -66,7 +70,7 @@ export function createSessions(core: Core) {
         .where('id', '=', deviceId)
         .where('generation', '=', generation)
         .execute();
-      const session = await selectSession(deviceId).executeTakeFirstOrThrow(orFail('not_signed_in'));
+      const session = await sessionOf(deviceId);
 
       const isRecent = clock.now() - session.refreshedAt.getTime() < REFRESH_GRACE;
       const replyWasLost = session.seenGeneration < session.generation;
@@ -87,6 +91,6 @@ export function createSessions(core: Core) {
       return open(pass);
     },
 
-    isAlive: async (deviceId: string) => (await selectSession(deviceId).executeTakeFirst()) !== undefined,
+    isAlive: async (deviceId: string) => (await selectSession(db, deviceId)).length > 0,
   };
 }
