@@ -1,11 +1,23 @@
 import { deleteMessage, markRead } from '@multipush/contract/inbox';
+import { publishPost } from '@multipush/contract/posts';
 import { sendMessage } from '@multipush/contract/send';
 import { createToken } from '@multipush/contract/tokens';
+import { createTopic } from '@multipush/contract/topics';
 import { button, dialogButton, expect, expectAccessible, test } from './fixture.ts';
 import { expectTitles, row, rows, unreadDots } from './inbox-page.ts';
 
 const show = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const search = (page, text) => page.getByRole('searchbox').fill(text);
+
+test("a topic's post has its badge, and the Topic filter shows it alone", async ({ page, openApp }) => {
+  const ops = await openApp();
+  await ops.send({ title: 'Disk almost full' });
+  const params = await ops.call(createTopic, { body: { name: 'Releases', visibility: 'private' } });
+  await ops.call(publishPost, { params, body: { title: 'Version 2' } });
+  await expect(row(page, 'Version 2')).toContainText('Releases');
+  await show(page, 'Topic');
+  await expectTitles(page, ['Version 2']);
+});
 
 test('an empty inbox points to Token & Docs', async ({ page, openApp }) => {
   await openApp();

@@ -30,7 +30,7 @@ test('the app and the reference work under a sub-path, and load nothing from out
   const strays: string[] = [];
   page.on(
     'request',
-    (request) => /^http/.test(request.url()) && !request.url().startsWith(root) && strays.push(request.url()),
+    (request) => request.url().startsWith('http') && !request.url().startsWith(root) && strays.push(request.url()),
   );
 
   const user = await world.signIn();

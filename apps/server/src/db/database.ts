@@ -36,7 +36,7 @@ function createPool(url: string, log: Logger, config: pg.PoolConfig) {
 }
 
 export function openDatabase(url: string, log: Logger, config: pg.PoolConfig = {}): Db {
-  return new Kysely({ dialect: new PostgresDialect({ pool: createPool(url, log, { max: 8, ...config }) }), plugins });
+  return new Kysely({ dialect: new PostgresDialect({ pool: createPool(url, log, { max: 6, ...config }) }), plugins });
 }
 
 /**

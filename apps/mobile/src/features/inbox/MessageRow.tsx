@@ -4,9 +4,11 @@ import { useInboxWords } from '@multipush/client/inbox/words';
 import { size, space } from '@multipush/client/theme';
 import type { ChannelIcon as IconName } from '@multipush/contract/channels';
 import type { InboxItem } from '@multipush/contract/inbox';
+import Rss from 'lucide-react-native/icons/rss';
 import { Pressable, View } from 'react-native';
 import { ChannelIcon, channelIcons } from '../../ui/ChannelIcon.tsx';
 import { Icon } from '../../ui/Icon.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { makeStyles } from '../../ui/theme.ts';
@@ -28,6 +30,7 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
   const t = useInboxWords();
   const common = useCommonWords();
   const styles = useStyles();
+  const tone = priorityTones[item.priority];
   return (
     <Pressable
       role="button"
@@ -39,7 +42,7 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {!item.readAt && <View role="img" aria-label={t('unread')} style={styles.dot} />}
-      <ChannelIcon name={mainIcon} tone={priorityTones[item.priority]} />
+      {item.topicId ? <IconTile icon={Rss} tone={tone} /> : <ChannelIcon name={mainIcon} tone={tone} />}
       <View style={styles.words}>
         <Stack row gap="sm" align="baseline">
           <Text strong={!item.readAt} numberOfLines={2} style={styles.title}>

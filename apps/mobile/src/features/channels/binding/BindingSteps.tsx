@@ -14,7 +14,6 @@ import { Group } from '../../../ui/Group.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { FormField } from '../../../ui/TextField.tsx';
 import { useColors } from '../../../ui/theme.ts';
 import { useCopy } from '../../../ui/useCopy.ts';
 import { BindingQr } from './BindingQr.tsx';
