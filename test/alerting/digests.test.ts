@@ -4,9 +4,9 @@ import { startDingtalk } from '../fakes/dingtalk.ts';
 import { startWecom } from '../fakes/wecom.ts';
 import { worldWith } from '../world/fixture.ts';
 
-async function storm(startRobot, count) {
+async function storm(startRobot, count, { onTwoServers = false } = {}) {
   const world = await worldWith({ fakes: { robot: startRobot }, settings: { SEND_RATE_PER_MINUTE: '1000' } });
-  await world.addServer();
+  if (onTwoServers) await world.addServer();
   const user = await world.signIn();
   const { type } = await user.addInstance(world.robot.instance);
   const titles = Array.from({ length: count }, (_, n) => `生产环境数据库主机 db${n} 的磁盘使用率超过阈值`);
@@ -31,7 +31,7 @@ async function storm(startRobot, count) {
 test.for([startDingtalk, startWecom])(
   'a storm of 200 is through in two minutes, each alert once and with its link (%#)',
   async (startRobot) => {
-    const { world, titles, wait, timesSent } = await storm(startRobot, 200);
+    const { world, titles, wait, timesSent } = await storm(startRobot, 200, { onTwoServers: true });
     const deliveries = await wait(120);
 
     expect(deliveries.map(({ status, attempts }) => `${status} ${attempts}`)).toEqual(titles.map(() => 'delivered 1'));

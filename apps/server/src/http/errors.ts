@@ -29,9 +29,13 @@ export function toApiError(error: unknown, request: FastifyRequest, report: Core
   return new ApiError('internal_error', { message: `something went wrong on the server (request ${request.id})` });
 }
 
+/** Hanging up on a client that is still sending, as Fastify would, can cost it our answer. */
+export const hearOut = (reply: FastifyReply) => reply.removeHeader('connection');
+
 /** Sets the status and headers of a refusal, whatever its body is to be. */
 export function refuse(reply: FastifyReply, { status, retryAfter }: ApiError) {
   if (retryAfter) reply.header('retry-after', retryAfter);
+  if (status === 413) hearOut(reply);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   return reply.code(status).header('x-request-id', reply.request.id);
 }

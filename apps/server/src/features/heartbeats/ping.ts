@@ -6,6 +6,7 @@ import { isOutage, withUserLock } from '../../db/database.ts';
 import { ApiError, orFail, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { bodyBytes } from '../../http/body.ts';
+import { hearOut } from '../../http/errors.ts';
 import { MINUTE } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { fingerprint } from '../../vault.ts';
@@ -55,7 +56,9 @@ export function addPings(api: Api, parts: Parts, watch: Watch, uptime: Uptime) {
   /** Nor must a log that is too long to take: the call counts without it. */
   async function errorHandler(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
     if (error.statusCode !== 413) throw error;
-    return reply.code(200).send(await answer({ request }));
+    return hearOut(reply)
+      .code(200)
+      .send(await answer({ request }));
   }
 
   for (const route of pingRoutes) api.raw(route, answer, { errorHandler });
