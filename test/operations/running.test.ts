@@ -37,6 +37,22 @@ bare('metrics count sends, results by channel, waiting and connections, for the 
   );
 });
 
+test('another site may call with a token, but not with the cookie, and nothing is sniffed or stored', async ({
+  world,
+}) => {
+  const headers = { origin: 'https://other.example.com', 'access-control-request-headers': 'authorization' };
+  for (const method of ['OPTIONS', 'POST']) {
+    const answered = Object.fromEntries((await world.anyone.fetch('/api/send', { method, headers })).headers);
+    expect(answered).toMatchObject({
+      'access-control-allow-origin': '*',
+      'x-content-type-options': 'nosniff',
+      'cache-control': 'no-store',
+    });
+    expect(answered['access-control-allow-headers']).toBe(method === 'OPTIONS' ? 'authorization' : undefined);
+    expect(answered).not.toHaveProperty('access-control-allow-credentials');
+  }
+});
+
 test('a refusal carries the id under which its request is logged', async ({ world }) => {
   const requestId = (await world.anyone.request(getAccount)).headers.get('x-request-id');
   await expect

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import cors from '@fastify/cors';
 import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import { limits } from '@multipush/contract/limits';
 import type { Core } from '../core.ts';
 import { basePathOf } from '../environment.ts';
 import { MINUTE } from '../outside/clock.ts';
 import { ApiError } from './api-error.ts';
+import { answerBrowsers } from './browsers.ts';
 import { drainOnClose } from './drain.ts';
 import { refuse, refuseUnparsedRequest, toApiError } from './errors.ts';
 
@@ -46,14 +46,7 @@ export function createApp({ settings, log, report }: Core) {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(new ApiError('not_found'), request, reply));
 
-  // Any page may call us with a token that it holds. No other page can with our cookie.
-  void app.register(cors, { methods: 'GET,POST,PUT,PATCH,DELETE', exposedHeaders: 'retry-after', maxAge: 7200 });
-
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
-    done();
-  });
-
+  app.addHook('onRequest', answerBrowsers);
   drainOnClose(app);
 
   if (log.isLevelEnabled('debug')) {

@@ -130,16 +130,18 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
     took: (sender: Sender) => taken.has(sender.userId),
 
     publish() {
+      let accepted = 0;
       for (const [sender, messages] of planned) {
         const seqBefore = taken.get(sender.userId);
         if (seqBefore === undefined) continue;
         sender.version++;
-        metrics.sends.inc(messages.filter(({ isNotice }) => !isNotice).length);
         messages.forEach((message, index) => {
+          if (!message.isNotice) accepted++;
           const seq = seqBefore + index + 1;
           hub.arrived(sender.userId, seq, () => asInboxItem(message, seq, createdAt));
         });
       }
+      metrics.sends.inc(accepted);
       if (withWork.length > 0) worker.wake();
     },
   };
