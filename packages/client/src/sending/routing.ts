@@ -2,14 +2,13 @@ import { limits } from '@multipush/contract/limits';
 import { type Escalation, Priority, TargetNames } from '@multipush/contract/message';
 import type { SendToken } from '@multipush/contract/tokens';
 import { z } from 'zod';
+import { decimalOf, decimalText } from '../forms/decimal.ts';
 
 const USUAL_ESCALATION_SECONDS = 300;
 
-/** Two decimals bring any whole number of seconds back unchanged. */
-export const minutesText = (seconds: number) => String(Number((seconds / 60).toFixed(2)));
+export const minutesText = (seconds: number) => decimalText(seconds / 60);
 
-/** Takes full-width digits and a decimal comma, as keypads give them. */
-const secondsIn = (minutes: string) => Math.round(Number(minutes.normalize('NFKC').replace(/,(?=\d\d?$)/, '.')) * 60);
+const secondsIn = (minutes: string) => Math.round(decimalOf(minutes) * 60);
 
 function faultInWait(seconds: number) {
   if (Number.isNaN(seconds)) return 'not valid';

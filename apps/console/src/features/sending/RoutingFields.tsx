@@ -1,13 +1,12 @@
 import { Button, Chip, Group, Input } from '@mantine/core';
 import { useTargetChoices } from '@multipush/client/channels/use-targets';
 import { useChannelWords } from '@multipush/client/channels/words';
-import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Routing } from '@multipush/client/sending/routing';
 import { useSendingWords } from '@multipush/client/sending/words';
-import { Priority } from '@multipush/contract/message';
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { SegmentedField, TextField } from '../../ui/fields.tsx';
+import { TextField } from '../../ui/fields.tsx';
+import { PriorityField } from '../../ui/PriorityField.tsx';
 
 // These read their form from a FormProvider, as a token's and a test send's differ in all else.
 
@@ -17,18 +16,11 @@ export function ChannelsField() {
 
 export function AlertFields() {
   const t = useSendingWords();
-  const priorityText = useInboxWords();
   const { control } = useFormContext<Routing>();
   const escalates = useWatch({ control, name: 'escalateTo' }).length > 0;
   return (
     <>
-      <SegmentedField
-        control={control}
-        name="priority"
-        label={t('priority')}
-        description={t('priorityHint')}
-        data={Priority.options.map((value) => ({ value, label: priorityText(value) }))}
-      />
+      <PriorityField control={control} name="priority" />
       <TargetsField name="fallback" label={t('fallback')} description={t('fallbackHint')} />
       <TargetsField name="escalateTo" label={t('escalation')} description={t('escalationHint')} />
       {escalates && (
