@@ -13,16 +13,17 @@ export async function startApns({ now }: { now: () => number }) {
   const sent: { token: string; headers: Call['headers']; payload: any }[] = [];
   const devices = new Map<string, { removedAt?: number }>();
   const admits = rateLimit(now, 100, 60_000);
-  let newest = { jwt: '', iat: -Infinity };
+  const newestByConnection = new Map<Call['remotePort'], { jwt: string; iat: number }>();
 
-  function checkProviderToken({ headers }: Call) {
+  function checkProviderToken({ headers, remotePort }: Call) {
     const jwt = headers.authorization?.match(/^bearer (\S+)$/)?.[1];
     if (!jwt) return refuse(403, 'MissingProviderToken');
     const { header, claims } = openJwt(jwt, 'ES256', publicKey) ?? {};
     if (header?.kid !== KEY_ID || claims.iss !== TEAM_ID) return refuse(403, 'InvalidProviderToken');
     if (!(now() / 1000 - claims.iat <= 3600)) return refuse(403, 'ExpiredProviderToken');
+    const newest = newestByConnection.get(remotePort) ?? { jwt, iat: claims.iat };
     if (jwt !== newest.jwt && claims.iat - newest.iat < 1200) return refuse(429, 'TooManyProviderTokenUpdates');
-    newest = { jwt, iat: claims.iat };
+    newestByConnection.set(remotePort, { jwt, iat: claims.iat });
     return undefined;
   }
 

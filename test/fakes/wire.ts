@@ -13,6 +13,8 @@ export interface Call {
   raw: Buffer;
   text: string;
   json: () => any;
+  /** Tells one connection from another. */
+  remotePort?: number;
 }
 
 export interface Reply {
@@ -40,7 +42,16 @@ export async function startWire(handle: (call: Call) => Reply | Promise<Reply>, 
     const raw = await buffer(request);
     const text = raw.toString();
     const { method = 'GET', headers } = request;
-    const call = { method, url: new URL(url + request.url), headers, raw, text, json: () => JSON.parse(text) };
+    const { remotePort } = request.socket;
+    const call = {
+      method,
+      url: new URL(url + request.url),
+      headers,
+      raw,
+      text,
+      json: () => JSON.parse(text),
+      remotePort,
+    };
     calls.push(call);
     if (misbehaviour) misbehaviours[misbehaviour](response);
     else answer(response, cannedReplies.shift() ?? (await handle(call)));

@@ -79,6 +79,14 @@ describe('APNs', () => {
     expect(new Set(fake.sent.map(({ headers }) => headers.authorization)).size).toBe(2);
   });
 
+  test('two processes each keep a token and a connection of their own, and neither is throttled', async () => {
+    const { fake, token, send } = await open('apns');
+    const other = await open('apns', fake.settings);
+    for (const sendFrom of [send, other.send, send, other.send]) await sendFrom({ token });
+    expect(fake.sent).toHaveLength(4);
+    expect(new Set(fake.calls.map(({ headers, remotePort }) => headers.authorization + remotePort)).size).toBe(2);
+  });
+
   test('a token that Apple calls expired is replaced', async () => {
     const { fake, send, advance } = await open('apns');
     await send();

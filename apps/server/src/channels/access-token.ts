@@ -1,15 +1,9 @@
 import type { ProviderAccess } from '../outside/http/provider-http.ts';
 import { retry, type Failure } from '../outside/outcome.ts';
-import { tokenCache } from '../outside/push/token-cache.ts';
-
-export interface AccessToken {
-  kind: 'token';
-  value: string;
-  renewAt: number;
-}
+import { tokenCache, type AccessToken } from '../outside/token-cache.ts';
 
 /** Shares one provider account's token among processes. */
-export interface TokenStore {
+interface TokenStore {
   /** Gives nothing once the token is due for renewal. */
   load(): Promise<AccessToken | undefined>;
   save(token: AccessToken): Promise<unknown>;
@@ -39,7 +33,7 @@ export function withAccessToken(
   const cache = tokenCache(clock, async (signal) => {
     const stored = await tokens.load();
     if (stored && stored.value !== refusedValue) return stored;
-    // Both providers give every caller the same token, so processes that ask at once need no lock.
+    // WeChat and QQ give every caller the same token, so processes that ask at once need no lock.
     const issued = await issue(signal);
     if (issued.kind === 'token') await tokens.save(issued);
     return issued;

@@ -4,14 +4,14 @@ import { z } from 'zod';
 import { type Clock, currentDate, MINUTE, SECOND } from '../clock.ts';
 import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
 import { gone, rejected, retry } from '../outcome.ts';
+import { tokenCache } from '../token-cache.ts';
 import { apnsConnection } from './apns-connection.ts';
 import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
 import type { PushDevice } from './push-sender.ts';
 import type { PushSettings } from './settings.ts';
-import { tokenCache } from './token-cache.ts';
 
 const MAX_BYTES = 4096;
-/** Apple wants a new token no sooner than 20 minutes and no later than 60. */
+/** Apple wants a new token after 20 to 60 minutes. It counts by connection, so processes need not share one. */
 const TOKEN_LIFE = 45 * MINUTE;
 
 const LEVELS: Record<Priority, { priority: number; interruption: string; sound?: string }> = {

@@ -4,8 +4,8 @@ import { currentDate, dateIn, MINUTE, SECOND } from '../clock.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
 import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
 import { rejected } from '../outcome.ts';
+import { tokenCache } from '../token-cache.ts';
 import type { ServiceAccount } from './settings.ts';
-import { tokenCache } from './token-cache.ts';
 
 const SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
 const RENEW_EARLY = 5 * MINUTE;

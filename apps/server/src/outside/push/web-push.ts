@@ -7,9 +7,9 @@ import { type Clock, dateIn, HOUR } from '../clock.ts';
 import type { Http } from '../http/http.ts';
 import { isTemporary, readJson, retryAfterMs } from '../http/replies.ts';
 import { delivered, gone, rejected, retry } from '../outcome.ts';
+import { tokenCache } from '../token-cache.ts';
 import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
 import type { PushSettings } from './settings.ts';
-import { tokenCache } from './token-cache.ts';
 
 /** Encryption brings this to the 4,096 bytes that every push service takes. */
 const MAX_BYTES = 3993;

@@ -1,16 +1,16 @@
-import type { Clock } from '../clock.ts';
-import type { Failure } from '../outcome.ts';
+import type { Clock } from './clock.ts';
+import type { Failure } from './outcome.ts';
 
-interface Token {
+export interface AccessToken {
   kind: 'token';
   value: string;
   renewAt: number;
 }
 
 /** Keeps a provider's access token until it is due. Sends that find none share one renewal. */
-export function tokenCache(clock: Clock, issue: (signal: AbortSignal) => Promise<Token | Failure>) {
-  let current: Token | undefined;
-  let renewal: Promise<Token | Failure> | undefined;
+export function tokenCache(clock: Clock, issue: (signal: AbortSignal) => Promise<AccessToken | Failure>) {
+  let current: AccessToken | undefined;
+  let renewal: Promise<AccessToken | Failure> | undefined;
 
   async function renew(signal: AbortSignal) {
     const issued = await issue(signal);
@@ -25,7 +25,7 @@ export function tokenCache(clock: Clock, issue: (signal: AbortSignal) => Promise
       return renewal;
     },
     /** A late refusal of an old token leaves its successor alone. */
-    forget(refused: Token) {
+    forget(refused: AccessToken) {
       if (current === refused) current = undefined;
     },
   };
