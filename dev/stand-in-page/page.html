@@ -4,19 +4,15 @@
   <meta name="viewport" content="width=device-width, initial-scale=1" />
   <link rel="icon" href="data:," />
   <title>Multipush stand-ins</title>
+  <link rel="stylesheet" href="palette.css" />
   <style>
-    :root {
-      color-scheme: light dark;
-      --muted: light-dark(#4c646a, #9bb1b6);
-      --subtle: light-dark(#eef3f4, #1d2e32);
-    }
     body {
       margin: 24px;
       font:
         15px/22px system-ui,
         sans-serif;
-      color: light-dark(#10262b, #e6f0f1);
-      background: light-dark(#eef3f4, #0b1416);
+      color: var(--text);
+      background: var(--ground);
     }
     main {
       display: grid;
@@ -28,7 +24,7 @@
       overflow: auto;
       padding: 16px;
       border-radius: 12px;
-      background: light-dark(#fff, #142124);
+      background: var(--surface);
     }
     h1 {
       margin: 0;
@@ -73,8 +69,8 @@
       border-radius: 10px;
       font: 600 13px system-ui;
       cursor: pointer;
-      color: light-dark(#0a6670, #5cc8cf);
-      background: light-dark(#dceef0, #153a3f);
+      color: var(--accent);
+      background: var(--accentTint);
     }
   </style>
   <h1>Stand-ins</h1>

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { escapeHtml } from '@multipush/render';
+import { escapeHtml, paletteVariables } from '@multipush/render';
 import type { Received, StandIns } from '../stand-ins.ts';
 import { panelsOf, type Panel } from './panels.ts';
 
@@ -32,6 +32,7 @@ export async function serveStandInPage(standIns: StandIns, host: string, port: n
   }
 
   const server = createServer(({ method, url = '/' }, response) => {
+    if (url === '/palette.css') return void response.setHeader('content-type', 'text/css').end(paletteVariables);
     answer(method, new URL(url, 'http://localhost')).then(
       (page) => response.setHeader('content-type', 'text/html; charset=utf-8').end(page),
       (error: Error) => response.writeHead(409).end(error.message),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { escapeText } from '@multipush/render';
+import { palettes } from '@multipush/render/palette';
 import { MINUTE, SECOND } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
@@ -8,7 +9,8 @@ import { webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
 
 const FORMAT: TextFormat = { flavor: 'discord', limit: { max: 4096, unit: 'utf16' }, without: ['title'] };
-const STRIPE_COLORS = { low: 0x9bb1b6, normal: 0x0a6670, high: 0xefbf68, urgent: 0xae2a22 };
+const { light, dark } = palettes;
+const STRIPE_COLORS = { low: dark.muted, normal: light.accent, high: dark.warning, urgent: light.danger };
 const SUPPRESS_NOTIFICATIONS = 1 << 12;
 
 const Accepted = z.object({ id: z.string() });
@@ -63,7 +65,7 @@ export const discord = (needs: AdapterNeeds): InstanceChannel => ({
     const embed = {
       title: escapeText(letter.title, 'discord'),
       description: textOf(letter, FORMAT) || undefined,
-      color: STRIPE_COLORS[letter.priority],
+      color: Number.parseInt(STRIPE_COLORS[letter.priority].slice(1), 16),
     };
     const flags = letter.priority === 'low' ? SUPPRESS_NOTIFICATIONS : undefined;
     const json = { embeds: [embed], allowed_mentions: { parse: [] }, flags };

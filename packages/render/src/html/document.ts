@@ -1,15 +1,16 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { escapeHtml } from '../escape-html.ts';
+import type { Scheme } from '../palette.ts';
 import { isLinkUrl } from '../parse/urls.ts';
 import type { Body } from '../tree.ts';
 import { frameScript } from './scripts.ts';
 import { layoutStyles, paletteStyles } from './styles.ts';
-import type { Palette } from './theme.ts';
+import { type BodyColors, FONTS } from './theme.ts';
 import { toHtmlOn } from './write-html.ts';
 
 type DocumentOptions = {
-  scheme: 'light' | 'dark';
-  colors: Palette;
+  scheme: Scheme;
+  colors: BodyColors;
   fontScale?: number;
   imageFailedLabel: string;
 };
@@ -20,8 +21,6 @@ export type FrameMessage = { type: 'height'; height: number } | { type: 'link'; 
 export const frameScriptHash = `'sha256-${btoa(String.fromCharCode(...sha256(new TextEncoder().encode(frameScript))))}'`;
 
 const POLICY = `default-src 'none'; img-src https: http: data:; style-src 'unsafe-inline'; script-src ${frameScriptHash}; base-uri 'none'; form-action 'none'`;
-
-const FONTS = `-apple-system,system-ui,'Segoe UI',Roboto,'PingFang SC','Microsoft YaHei','Noto Sans CJK SC',sans-serif`;
 
 /** A whole page for a WebView or a sandboxed frame. */
 export function toDocument(body: Body, { scheme, colors, fontScale = 1, imageFailedLabel }: DocumentOptions): string {

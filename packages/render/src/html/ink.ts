@@ -1,19 +1,19 @@
 import { paint, readable } from '../color.ts';
 import type { Element } from '../tree.ts';
-import type { Palette } from './theme.ts';
+import type { BodyColors } from './theme.ts';
 
 /** The colours in force at one place in a body, in one scheme. */
 export type Surface = {
-  palette: Palette;
+  palette: BodyColors;
   /** The author's nearest background, made opaque. */
   fill?: string;
   /** The text colour asked for, before any correction. */
   wanted: string;
 };
 
-export const pageSurface = (palette: Palette): Surface => ({ palette, wanted: palette.text });
+export const pageSurface = (palette: BodyColors): Surface => ({ palette, wanted: palette.text });
 
-const themeColors: Record<string, keyof Palette> = { a: 'accent', blockquote: 'muted' };
+const themeColors: Record<string, keyof BodyColors> = { a: 'accent', blockquote: 'muted' };
 
 /** The surface inside `element`, and the colours that it must declare for its text to be readable. */
 export function colorsOf({ tag, style }: Element, outer: Surface): { surface: Surface; ink?: string; fill?: string } {

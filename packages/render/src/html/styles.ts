@@ -1,4 +1,5 @@
-import { darkPalette, elementStyles, lightPalette, type Palette } from './theme.ts';
+import { palettes, type Scheme } from '../palette.ts';
+import { darkColors, elementStyles, lightColors, type BodyColors } from './theme.ts';
 
 const themed = elementStyles({
   muted: 'var(--mp-muted)',
@@ -35,16 +36,25 @@ const rules = {
   '.mp-broken svg': 'flex:none;width:1.4em;height:1.4em;fill:none;stroke:currentColor;stroke-width:1.6',
 };
 
-export const paletteStyles = ({ text, muted, subtle, border, accent }: Palette) =>
-  `.mp-body{color:${text};--mp-muted:${muted};--mp-subtle:${subtle};--mp-border:${border};--mp-accent:var(--accent,${accent})}`;
+export const paletteStyles = ({ text, muted, subtle, border, accent }: BodyColors) =>
+  `.mp-body{color:${text};--mp-muted:${muted};--mp-subtle:${subtle};--mp-border:${border};--mp-accent:${accent}}`;
 
 export const layoutStyles = [
   '.mp-body{contain:paint;overflow:hidden;overflow:clip;overflow-wrap:anywhere;line-height:1.6}',
   ...Object.entries(rules).map(([selector, declarations]) => `.mp-body ${selector}{${declarations}}`),
 ].join('\n');
 
-/** Styles for the fragment from `toHtml`. They follow the reader's colour scheme and take links from `--accent`. */
+/** Styles for the fragment from `toHtml`. They follow the reader's colour scheme. */
 export const bodyStyles = `${layoutStyles}
-${paletteStyles(lightPalette)}
-@media (prefers-color-scheme:dark){${paletteStyles(darkPalette)}
+${paletteStyles(lightColors)}
+@media (prefers-color-scheme:dark){${paletteStyles(darkColors)}
 .mp-ink{color:var(--mp-dark-ink)!important}.mp-fill{background-color:var(--mp-dark-fill)!important}}`;
+
+const variablesIn = (scheme: Scheme) =>
+  Object.entries(palettes[scheme])
+    .map(([name, color]) => `--${name}:${color}`)
+    .join(';');
+
+/** Gives a page each colour of the palette, such as `--accent`, in the reader's scheme. */
+export const paletteVariables = `:root{color-scheme:light dark;${variablesIn('light')}}
+@media (prefers-color-scheme:dark){:root{${variablesIn('dark')}}}`;

@@ -1,30 +1,13 @@
-export type Palette = {
-  text: string;
-  muted: string;
-  background: string;
-  subtle: string;
-  border: string;
-  accent: string;
-};
+import { palettes, type Scheme } from '../palette.ts';
 
-export const lightPalette: Palette = {
-  text: '#1f2023',
-  muted: '#5f6168',
-  background: '#ffffff',
-  subtle: '#f2f2f4',
-  border: '#dcdde1',
-  accent: '#1f5fd6',
-};
+export type BodyColors = Record<'text' | 'muted' | 'background' | 'subtle' | 'border' | 'accent', string>;
 
-export const darkPalette: Palette = {
-  text: '#e8e8ea',
-  muted: '#a3a5ac',
-  background: '#141416',
-  subtle: '#27282c',
-  border: '#3b3c42',
-  accent: '#82b1ff',
-};
+const colorsIn = (scheme: Scheme): BodyColors => ({ ...palettes[scheme], background: palettes[scheme].surface });
 
+export const lightColors = colorsIn('light');
+export const darkColors = colorsIn('dark');
+
+export const FONTS = `-apple-system,system-ui,'Segoe UI',Roboto,'PingFang SC','Microsoft YaHei','Noto Sans CJK SC',sans-serif`;
 const MONOSPACE = 'font-family:ui-monospace,SFMono-Regular,Menlo,Consolas,monospace';
 
 /** The look of each element, by selector. Pages get it as a style sheet, and mail gets it inlined. */
@@ -33,7 +16,7 @@ export function elementStyles({
   subtle,
   border,
   accent,
-}: Omit<Palette, 'text' | 'background'>): Record<string, string> {
+}: Omit<BodyColors, 'text' | 'background'>): Record<string, string> {
   const block = 'margin:0 0 .85em';
   const heading = (size: number) => `margin:1.25em 0 .5em;font-size:${size}em;font-weight:600;line-height:1.3`;
   const cell = `padding:.45em .75em;border:1px solid ${border}`;

@@ -1,7 +1,7 @@
 import { escapeAngles, escapeHtml } from '../escape-html.ts';
 import { type Body, type Element, isElement, type Node, rowsOf, words } from '../tree.ts';
 import { colorsOf, pageSurface, type Surface } from './ink.ts';
-import { darkPalette, elementStyles, lightPalette, type Palette } from './theme.ts';
+import { darkColors, elementStyles, lightColors, type BodyColors } from './theme.ts';
 
 type Context = {
   surface: Surface;
@@ -24,8 +24,8 @@ const addedAttributes: Record<string, Optional> = {
 /** Up to this many columns wrap to fit; more keep their width and scroll. */
 const MAX_WRAPPED_COLUMNS = 3;
 
-const mailStyles = elementStyles(lightPalette);
-const mailStylesOnFill = elementStyles({ ...lightPalette, subtle: 'transparent' });
+const mailStyles = elementStyles(lightColors);
+const mailStylesOnFill = elementStyles({ ...lightColors, subtle: 'transparent' });
 
 function serialise(values: Optional, write: (name: string, value: string) => string): string {
   let text = '';
@@ -86,12 +86,13 @@ const framed = (html: string) => `<div class="mp-body">${html}</div>`;
 
 /** A safe fragment for a page that includes `bodyStyles`. The same HTML serves light and dark. */
 export const toHtml = ({ nodes }: Body) =>
-  framed(write(nodes, { surface: pageSurface(lightPalette), darkSurface: pageSurface(darkPalette) }));
+  framed(write(nodes, { surface: pageSurface(lightColors), darkSurface: pageSurface(darkColors) }));
 
-export const toHtmlOn = ({ nodes }: Body, palette: Palette) => framed(write(nodes, { surface: pageSurface(palette) }));
+export const toHtmlOn = ({ nodes }: Body, palette: BodyColors) =>
+  framed(write(nodes, { surface: pageSurface(palette) }));
 
 /** A safe fragment that needs no style sheet, for a light background. */
 export function toEmailHtml({ nodes }: Body): string {
-  const html = write(nodes, { surface: pageSurface(lightPalette), inlinesTheme: true });
-  return `<div style="color:${lightPalette.text};line-height:1.6;overflow-wrap:anywhere">${html}</div>`;
+  const html = write(nodes, { surface: pageSurface(lightColors), inlinesTheme: true });
+  return `<div style="color:${lightColors.text};line-height:1.6;overflow-wrap:anywhere">${html}</div>`;
 }

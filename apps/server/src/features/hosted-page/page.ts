@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Language } from '@multipush/contract/text';
 import { bodyScript, escapeHtml, parseBody, toHtml } from '@multipush/render';
+import { badgeOf, sentAtOf } from '../../channels/heading.ts';
 import { linkLabels, type Letter } from '../../channels/letter.ts';
 import { pageStyles } from './styles.ts';
 
@@ -12,8 +13,6 @@ type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params'> & {
 const WORDS = {
   en: {
     locale: 'en',
-    high: 'High priority',
-    urgent: 'Urgent',
     imageFailed: "Image didn't load",
     footer: 'Sent with Multipush',
     gone: 'This message is no longer here',
@@ -21,8 +20,6 @@ const WORDS = {
   },
   zh: {
     locale: 'zh-CN',
-    high: '高优先级',
-    urgent: '紧急',
     imageFailed: '图片加载失败',
     footer: '由 Multipush 发送',
     gone: '这条消息已无法查看',
@@ -83,21 +80,11 @@ ${scripts.map((script) => `<script>${script}</script>`).join('')}
   return { headers, html };
 }
 
-function heading({ title, priority, createdAt, language, timeZone }: HostedMessage) {
-  const words = WORDS[language];
-  const time = createdAt.toLocaleString(words.locale, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-    timeZone,
-    timeZoneName: 'short',
-  });
-  const isLoud = priority === 'high' || priority === 'urgent';
-  const badge = isLoud ? `<b class="${priority}">${words[priority]}</b>` : '';
-  return `<header><h1>${escapeHtml(title)}</h1><p>${badge}<time datetime="${createdAt.toISOString()}">${time}</time></p></header>`;
+function heading(message: HostedMessage) {
+  const badge = badgeOf(message);
+  const time = `<time datetime="${message.createdAt.toISOString()}">${sentAtOf(message)}</time>`;
+  const facts = badge ? `<b class="${badge.tone}">${badge.label}</b>${time}` : time;
+  return `<header><h1>${escapeHtml(message.title)}</h1><p>${facts}</p></header>`;
 }
 
 function paramList({ params }: HostedMessage) {

@@ -1,0 +1,58 @@
+import { escapeHtml, FONTS, toEmailHtml } from '@multipush/render';
+import { palettes } from '@multipush/render/palette';
+import { badgeOf, sentAtOf } from './heading.ts';
+import { bodyOf, linkLabels, type Letter } from './letter.ts';
+
+const colors = palettes.light;
+
+const WORDS = {
+  en: { view: 'View in browser', why: 'You bound this address in Multipush. To stop, unbind it under Channels.' },
+  zh: { view: '在浏览器中查看', why: '你在 Multipush 中绑定了此邮箱。如需停止接收，请在“渠道”中解绑。' },
+};
+
+function priorityBadge(letter: Letter) {
+  const badge = badgeOf(letter);
+  if (!badge) return '';
+  const look = `color:${colors[badge.tone]};background:${colors[`${badge.tone}Tint`]}`;
+  return `<span style="margin-right:6px;padding:2px 8px;border-radius:6px;font-weight:600;${look}">${badge.label}</span> `;
+}
+
+function paramsTable({ params }: Letter) {
+  const cell = `padding:8px 0;border-top:1px solid ${colors.border};vertical-align:top;word-break:break-word`;
+  const rows = Object.entries(params).map(
+    ([name, value]) => `<tr>
+<th scope="row" style="${cell};width:30%;padding-right:16px;color:${colors.muted};font-weight:400;text-align:left">${escapeHtml(name)}</th>
+<td style="${cell};white-space:pre-wrap">${escapeHtml(value)}</td></tr>`,
+  );
+  if (rows.length === 0) return '';
+  return `<table style="width:100%;margin-top:20px;border-collapse:collapse;font-size:14px">${rows.join('')}</table>`;
+}
+
+function openButton({ url, language }: Letter) {
+  if (!url) return '';
+  const look = `display:inline-block;padding:11px 20px;border-radius:8px;background:${colors.accent};color:${colors.onAccent};font-weight:600;text-decoration:none`;
+  return `<p style="margin:20px 0 0"><a href="${escapeHtml(url)}" style="${look}">${linkLabels[language].open}</a></p>`;
+}
+
+/** Mail clients drop style sheets, so every style is inline. The page's link comes first, as they clip long mail. */
+export function htmlOf(letter: Letter) {
+  const { language } = letter;
+  const small = `font-size:13px;color:${colors.muted}`;
+  const body = bodyOf(letter);
+  const main = (body.nodes.length > 0 ? toEmailHtml(body) : '') + paramsTable(letter) + openButton(letter);
+  const rule = main && `margin-bottom:20px;padding-bottom:16px;border-bottom:1px solid ${colors.border};`;
+  return `<!doctype html>
+<html lang="${language}"><head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width,initial-scale=1">
+<meta name="color-scheme" content="only light">
+<title>${escapeHtml(letter.title)}</title>
+</head><body style="margin:0;background:${colors.surface}">
+<div style="max-width:620px;margin:0 auto;padding:24px 20px;background:${colors.surface};color:${colors.text};font:15px/1.5 ${FONTS}">
+<h1 style="margin:0 0 10px;font-size:22px;font-weight:600;line-height:1.3;overflow-wrap:anywhere">${escapeHtml(letter.title)}</h1>
+<p style="margin:0;${rule}${small}">${priorityBadge(letter)}${sentAtOf(letter)} ·
+<a href="${escapeHtml(letter.pageUrl)}" style="color:${colors.muted};white-space:nowrap">${WORDS[language].view}</a></p>
+${main}
+<p style="margin:28px 0 0;padding-top:16px;border-top:1px solid ${colors.border};${small}">${WORDS[language].why}</p>
+</div></body></html>`;
+}
