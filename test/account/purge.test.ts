@@ -91,8 +91,11 @@ test('a purge of more than one batch that is cut short cannot be cancelled, and 
   for (let sent = 0; sent < 1200; sent += 50) {
     await Promise.all(Array.from({ length: 50 }, () => leaver.send({ title: 'Leaver alert' })));
   }
-  // Messages to which no inbox entry leads must go too.
-  await world.query('delete from inbox_entries where seq % 2 = 0');
+  // Retention may forget a deleted message's entry while a delivery still holds up its erasure.
+  await world.query(`
+    with forgotten as (delete from inbox_entries where seq % 2 = 0 returning message_id),
+    underway as (update deliveries set status = 'queued' where message_id in (table forgotten))
+    update messages set deleted_at = now() where id in (table forgotten)`);
   await deleteAccount(leaver, await operatorProof(world, leaver.address));
   const back = await world.signIn({ address: leaver.address });
 

@@ -2,8 +2,12 @@ interface Limitable<Row> {
   limit(count: number): { execute(): Promise<Row[]> };
 }
 
-/** Asks for one row too many, to learn whether there are more. */
+/** `rows` may hold one too many, which shows that there are more. */
+export const pageOf = <Row, Item>(rows: Row[], limit: number, toItem: (row: Row) => Item) => ({
+  items: rows.slice(0, limit).map(toItem),
+  hasMore: rows.length > limit,
+});
+
 export async function takePage<Row, Item>(query: Limitable<Row>, limit: number, toItem: (row: Row) => Item) {
-  const rows = await query.limit(limit + 1).execute();
-  return { items: rows.slice(0, limit).map(toItem), hasMore: rows.length > limit };
+  return pageOf(await query.limit(limit + 1).execute(), limit, toItem);
 }

@@ -18,19 +18,14 @@ const takeEntries = statement<{ messageId: string; fromTopic: boolean }>(`
     select message_id from inbox_entries where user_id = $1 order by seq limit ${BATCH_SIZE}))
   returning message_id, from_topic`);
 
-const eraseDeliveriesWhere = (condition: string) =>
-  statement(`
-    with erased as (delete from deliveries where ${condition} returning id),
-    erased_attempts as (delete from delivery_attempts where delivery_id in (select id from erased))
-    select id from erased`);
+const eraseDeliveriesOfPosts = statement(`
+  with erased as (delete from deliveries where user_id = $1 and message_id = any ($2) returning id)
+  delete from delivery_attempts where delivery_id in (select id from erased)`);
 
-const eraseDeliveriesOfPosts = eraseDeliveriesWhere('user_id = $1 and message_id = any ($2)');
-const eraseStrayDeliveries = eraseDeliveriesWhere(
-  `id = any (array (select id from deliveries where user_id = $1 limit ${BATCH_SIZE}))`,
-);
-const selectStrayMessages = statement<{ messageId: string }>(
-  `select id as message_id from messages where user_id = $1 limit ${BATCH_SIZE}`,
-);
+// The rest are deleted messages whose entries retention has forgotten.
+const selectStrayMessages = statement<{ messageId: string }>(`
+  select id as message_id from messages where user_id = $1 and deleted_at is not null
+  order by deleted_at limit ${BATCH_SIZE}`);
 
 // Whatever has a foreign key to the user goes with the user's row.
 const eraseUser = statement(`
@@ -76,7 +71,6 @@ async function purge(parts: AccountParts, userId: string) {
   await eraseTopicsOf(parts, userId);
   await inBatches(() => eraseInboxBatch(db, userId));
   await inBatches(() => eraseStrayMessages(db, userId));
-  await inBatches(async () => (await eraseStrayDeliveries(db, userId)).length);
   await withUserLock(db, userId, (tx) => eraseUser(tx, userId));
 }
 

@@ -23,6 +23,7 @@ export async function retryFailed(
       .where((eb) => eb.and({ 'd.id': id, 'd.userId': userId, status: 'failed', channel, tokenId }))
       .where('cause', '<>', 'broadcast')
       .where('deletedAt', 'is', null)
+      .orderBy('messageId', 'desc')
       .orderBy('d.id', 'desc')
       .limit(MAX_AT_ONCE)
       .execute();

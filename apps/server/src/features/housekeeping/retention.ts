@@ -10,19 +10,27 @@ import { erasePost } from '../topics/erase.ts';
 const REMEMBERED_CHANGES = 10_000;
 
 // Ids follow time, so the oldest messages are found without an index of their own.
-const selectOld = statement<{ id: string; userId: string; topicId: string | null }>(`
-  select id, user_id, topic_id
-  from (select * from messages where id > $1 order by id limit ${BATCH_SIZE}) as oldest where created_at < $2`);
+const selectOld = statement<{ id: string; userId: string }>(`
+  select id, user_id from (
+    select * from messages where id > $1 and topic_id is null and deleted_at is null order by id limit ${BATCH_SIZE}
+  ) as oldest
+  where created_at < $2`);
 
+// Retention works from the oldest entry on, so that is where its removals are. An account's purge finds the pushes of
+// a post through its entry, so they go with it.
 const forgetOldRemovals = statement(`
-  with forgotten as (
+  with horizon as (select seq - ${REMEMBERED_CHANGES} from inboxes where user_id = $1),
+  oldest as (
+    select * from inbox_entries where user_id = $1 and seq < (table horizon) order by seq limit ${2 * BATCH_SIZE}
+  ), forgotten as (
     delete from inbox_entries where user_id = $1 and message_id = any (array (
-      select message_id from inbox_entries
-      where user_id = $1 and state = 'deleted'
-        and changed_seq < (select seq - ${REMEMBERED_CHANGES} from inboxes where user_id = $1)
-      order by changed_seq limit ${2 * BATCH_SIZE}))
-    returning changed_seq
-  )
+      select message_id from oldest where state = 'deleted' and changed_seq < (table horizon)))
+    returning *
+  ), pushes as (
+    delete from deliveries
+    where user_id = $1 and message_id = any (array (select message_id from forgotten where from_topic))
+    returning id
+  ), attempts as (delete from delivery_attempts where delivery_id in (select id from pushes))
   update inboxes set oldest_cursor = greatest(oldest_cursor, (select max(changed_seq) from forgotten))
   where user_id = $1`);
 
@@ -32,8 +40,7 @@ async function removeOlderThan(core: Core, cutoff: Date) {
   await inBatches(async () => {
     const old = await selectOld(db, after, cutoff);
     after = old.at(-1)?.id ?? after;
-    const personal = old.filter(({ topicId }) => !topicId);
-    for (const [userId, messages] of Map.groupBy(personal, (message) => message.userId)) {
+    for (const [userId, messages] of Map.groupBy(old, (message) => message.userId)) {
       await withUserLock(db, userId, async (tx) => {
         await removeOwnMessages(
           { db: tx, clock },

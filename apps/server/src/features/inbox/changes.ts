@@ -1,12 +1,13 @@
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { Core } from '../../core.ts';
-import { anyOf, withUserLock, type Db } from '../../db/database.ts';
+import { anyOf, statement, withUserLock, type Db } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import type { Tables } from '../../db/tables.ts';
 import { announceInbox } from '../../live/announce.ts';
 import { currentDate, type Clock } from '../../outside/clock.ts';
 import { inboxOf } from './feed.ts';
 import { findEntry, selectFold } from './occurrences.ts';
+import { removeFromRuns } from './search/runs.ts';
 
 type Needs = Pick<Core, 'db' | 'clock'>;
 type Which = (eb: ExpressionBuilder<Tables, 'inboxEntries'>) => Expression<SqlBool>;
@@ -65,28 +66,39 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
     return { readAt };
   });
 
+const selectUnread = statement<{ messageId: string; seq: number }>(`
+  select message_id, seq from inbox_entries
+  where user_id = $1 and read_at is null and state <> 'deleted'
+    and seq < $2 and seq > coalesce((select seq from read_marks where user_id = $1), 0)
+  order by seq desc limit ${BATCH_SIZE}`);
+
+const moveReadMark = statement(`
+  insert into read_marks as mark (user_id, seq) values ($1, $2)
+  on conflict (user_id) do update set seq = greatest(mark.seq, $2)`);
+
 /** In batches, because the user's sends wait for the lock, and others wait behind those. */
 export async function readAll({ db, clock }: Needs, userId: string, asked: { readAt?: string; upToSeq?: number }) {
   const readAt = new Date(readTime(clock, asked.readAt));
-  let below = (asked.upToSeq ?? (await inboxOf(db, userId)).seq) + 1;
+  const upToSeq = Math.min(asked.upToSeq ?? Infinity, (await inboxOf(db, userId)).seq);
+  let below = upToSeq + 1;
   await inBatches(async () => {
-    const unread = await db
-      .selectFrom('inboxEntries')
-      .select(['messageId', 'seq'])
-      .where((eb) => eb.and({ userId, readAt: null }).and('state', '<>', 'deleted').and('seq', '<', below))
-      .orderBy('seq', 'desc')
-      .limit(BATCH_SIZE)
-      .execute();
+    const unread = await selectUnread(db, userId, below);
     below = unread.at(-1)?.seq ?? below;
     const ids = unread.map(({ messageId }) => messageId);
     await withUserLock(db, userId, (tx) => changeEntries(tx, userId, among(ids), { readAt }));
     return unread.length;
   });
+  await moveReadMark(db, userId, upToSeq);
+}
+
+async function removeEntries(tx: Db, userId: string, ids: string[]) {
+  await changeEntries(tx, userId, among(ids), { state: 'deleted' });
+  await removeFromRuns(tx, ids, userId);
 }
 
 /** Housekeeping erases the messages once their deliveries have ended. The user must be locked. */
 export async function removeOwnMessages({ db: tx, clock }: Needs, userId: string, ids: string[]) {
-  await changeEntries(tx, userId, among(ids), { state: 'deleted' });
+  await removeEntries(tx, userId, ids);
   await tx
     .updateTable('messages')
     .set({ deletedAt: currentDate(clock) })
@@ -98,8 +110,7 @@ export async function removeOwnMessages({ db: tx, clock }: Needs, userId: string
 export async function removeMessage({ db, clock }: Needs, userId: string, messageId: string) {
   const entry = await findEntry(db, userId, messageId);
   // A topic's post lives on for its other readers.
-  if (entry.fromTopic)
-    return withUserLock(db, userId, (tx) => changeEntries(tx, userId, among([messageId]), { state: 'deleted' }));
+  if (entry.fromTopic) return withUserLock(db, userId, (tx) => removeEntries(tx, userId, [messageId]));
 
   const oldest = selectFold(db, entry).where('count', '<=', entry.count).orderBy('count').limit(BATCH_SIZE);
   return inBatches(async () => {

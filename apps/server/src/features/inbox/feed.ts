@@ -1,9 +1,9 @@
-import { sql } from 'kysely';
 import type { InboxFilter } from '@multipush/contract/inbox';
 import { statement, type Db } from '../../db/database.ts';
+import { pageOf } from '../../db/page.ts';
 import { orFail } from '../../http/api-error.ts';
 import { selectItems, toItem } from './items.ts';
-import { stretchesToSearch } from './title-filters.ts';
+import type { Finder } from './search/finder.ts';
 
 export const inboxOf = (db: Db, userId: string) =>
   db
@@ -24,42 +24,27 @@ export async function seqOf(db: Db, userId: string, messageId: string) {
 
 export const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
 
-export async function inboxPage(db: Db, userId: string, page: InboxFilter & { before?: string; limit: number }) {
+type InboxPage = InboxFilter & { before?: string; limit: number };
+
+export async function inboxPage(db: Db, find: Finder, userId: string, page: InboxPage) {
+  const { filter, search: text, tokenId, before } = page;
   // The cursor is read first: a change made meanwhile is then reported twice rather than never.
   const inbox = await inboxOf(db, userId);
-  const below = page.before ? await seqOf(db, userId, page.before) : inbox.seq + 1;
+  const below = before ? await seqOf(db, userId, before) : inbox.seq + 1;
 
-  let query = selectItems(db, userId).where('seq', '<', below).orderBy('seq', 'desc');
-  if (page.filter === 'unread') query = query.where('readAt', 'is', null);
-  if (page.filter === 'topic') query = query.where('fromTopic', '=', true);
-  if (page.tokenId) query = query.where('tokenId', '=', page.tokenId);
+  let query = selectItems(db, userId);
+  if (filter === 'unread') query = query.where('readAt', 'is', null);
+  if (filter === 'topic') query = query.where('fromTopic', '=', true);
+  if (tokenId) query = query.where('tokenId', '=', tokenId);
+  if (text) query = query.where('title', 'ilike', containing(text));
 
   // Knowing how many are unread saves looking through all the rest for one more.
-  const wanted = Math.min(page.limit + 1, page.filter === 'unread' ? inbox.unread : Infinity);
-  const rows = page.search ? await search(page.search) : await query.limit(wanted).execute();
+  const limit = Math.min(page.limit + 1, filter === 'unread' ? inbox.unread : Infinity);
+  const rows = await (text || tokenId
+    ? find(query, { userId, text, tokenId, below, limit })
+    : query.where('seq', '<', below).orderBy('seq', 'desc').limit(limit).execute());
 
-  async function search(text: string) {
-    const found = [];
-    for await (const stretches of stretchesToSearch(db, userId, text, below)) {
-      const matches = query
-        .where((eb) => eb.or(stretches.map(([first, last]) => eb.between('seq', first, last))))
-        .where('title', 'ilike', containing(text))
-        // Ordered by the bare column, it would walk the whole inbox rather than these stretches.
-        .clearOrderBy()
-        .orderBy(sql`seq + 0`, 'desc');
-      found.push(...(await matches.limit(wanted).execute()));
-      if (found.length >= wanted) break;
-    }
-    return found;
-  }
-
-  return {
-    items: rows.slice(0, page.limit).map(toItem),
-    removedIds: [],
-    cursor: String(inbox.seq),
-    hasMore: rows.length > page.limit,
-    unreadCount: inbox.unread,
-  };
+  return { ...pageOf(rows, page.limit, toItem), removedIds: [], cursor: String(inbox.seq), unreadCount: inbox.unread };
 }
 
 // An entry stands in the feed once: at its latest change, or else at its arrival.

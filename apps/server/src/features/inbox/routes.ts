@@ -6,9 +6,13 @@ import { readAll, readMessage, removeMessage } from './changes.ts';
 import { changesAfter, inboxOf, inboxPage } from './feed.ts';
 import { selectMessages, toMessage } from './items.ts';
 import { occurrencesOf } from './occurrences.ts';
+import { createFinder } from './search/finder.ts';
+import { scheduleSummaries } from './search/runs.ts';
 
 export function addInbox(api: Api, core: Core) {
   const { db } = core;
+  const find = createFinder(core);
+  scheduleSummaries(core);
 
   async function catchUp(userId: string, after: number, limit: number) {
     const changes = await changesAfter(db, userId, after, limit);
@@ -19,7 +23,7 @@ export function addInbox(api: Api, core: Core) {
   }
 
   api.on(routes.listMessages, ({ userId, query }) =>
-    query.after ? catchUp(userId, Number(query.after), query.limit) : inboxPage(db, userId, query),
+    query.after ? catchUp(userId, Number(query.after), query.limit) : inboxPage(db, find, userId, query),
   );
 
   api.on(routes.getMessage, async ({ userId, params }) =>

@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { MAX } from 'uuid';
+import { isUnderway, type DeliveryStatus, type SendFilter } from '@multipush/contract/deliveries';
+import { anyOf, type Db } from '../../db/database.ts';
+import { pageOf } from '../../db/page.ts';
+import { firstMatches, walkingIndexes } from '../../db/walk.ts';
+import { inboxOf, seqOf } from '../inbox/feed.ts';
+import type { Finder } from '../inbox/search/finder.ts';
+import { selectDeliveries } from './queries.ts';
+
+type SendPage = SendFilter & { status?: DeliveryStatus; before?: string; limit: number };
+
+/** Every send is in its sender's inbox, whose order and search therefore serve this log too. */
+async function findSends(db: Db, find: Finder, userId: string, { tokenId, channel, status, before, limit }: SendPage) {
+  const below = before ? await seqOf(db, userId, before) : (await inboxOf(db, userId)).seq + 1;
+  const sends = db
+    .selectFrom('inboxEntries as entry')
+    .innerJoin('messages', 'messages.id', 'entry.messageId')
+    .select(['id', 'title', 'source as tokenName', 'topicId', 'createdAt'])
+    .where((eb) => eb.and({ 'entry.userId': userId, tokenId, isNotice: false }))
+    .where((eb) => eb('fromTopic', '=', false).or('messages.userId', '=', userId))
+    .where('state', '<>', 'deleted');
+  if (!channel && !status) {
+    if (tokenId) return find(sends, { userId, tokenId, below, limit });
+    return sends.where('seq', '<', below).orderBy('seq', 'desc').limit(limit).execute();
+  }
+
+  const direct = sends.where('fromTopic', '=', false);
+  const deliveries = db
+    .selectFrom('deliveries')
+    .select('messageId')
+    .where((eb) => eb.and({ userId, channel, status }));
+  // Failures have an index of their own, in the order of message ids, which follow time.
+  if (status === 'failed') {
+    const failed = deliveries
+      .distinct()
+      .where('messageId', '<', before ?? MAX)
+      .orderBy('messageId', 'desc');
+    const match = direct.where(sql<boolean>`entry.message_id = candidate.message_id`).limit(1);
+    return walkingIndexes(db, (tx) => firstMatches(tx, failed, match, limit));
+  }
+  const traits = { tokenId, channels: channel ? [channel] : [], isUnsettled: status && isUnderway({ status }) };
+  return find(direct.where('id', 'in', deliveries), { userId, ...traits, below, limit });
+}
+
+export async function sendLog(db: Db, find: Finder, userId: string, page: SendPage) {
+  const sends = await findSends(db, find, userId, { ...page, limit: page.limit + 1 });
+  const ids = sends.filter(({ topicId }) => !topicId).map(({ id }) => id);
+  const deliveries = await selectDeliveries(db).select('messageId').where('messageId', '=', anyOf(ids)).execute();
+  const deliveriesOf = (id: string) =>
+    deliveries.flatMap(({ messageId, ...delivery }) => (messageId === id ? delivery : []));
+  return pageOf(sends, page.limit, (send) => ({ ...send, deliveries: deliveriesOf(send.id) }));
+}
