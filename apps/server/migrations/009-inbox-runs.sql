@@ -24,3 +24,7 @@ create index on deliveries (user_id, message_id) where status = 'failed';
 
 create index on failing_targets (user_id);
 create index on posts (send_at);
+
+create index on topics (subscriber_count desc, id) where visibility = 'public' and status = 'approved';
+create index on topics (category, subscriber_count desc, id) where visibility = 'public' and status = 'approved';
+create index on topics (status, id) where status <> 'approved';

@@ -28,20 +28,21 @@ type InboxPage = InboxFilter & { before?: string; limit: number };
 
 export async function inboxPage(db: Db, find: Finder, userId: string, page: InboxPage) {
   const { filter, search: text, tokenId, before } = page;
+  const isUnread = filter === 'unread';
   // The cursor is read first: a change made meanwhile is then reported twice rather than never.
   const inbox = await inboxOf(db, userId);
   const below = before ? await seqOf(db, userId, before) : inbox.seq + 1;
 
   let query = selectItems(db, userId);
-  if (filter === 'unread') query = query.where('readAt', 'is', null);
+  if (isUnread) query = query.where('readAt', 'is', null);
   if (filter === 'topic') query = query.where('fromTopic', '=', true);
   if (tokenId) query = query.where('tokenId', '=', tokenId);
   if (text) query = query.where('title', 'ilike', containing(text));
 
   // Knowing how many are unread saves looking through all the rest for one more.
-  const limit = Math.min(page.limit + 1, filter === 'unread' ? inbox.unread : Infinity);
-  const rows = await (text || tokenId
-    ? find(query, { userId, text, tokenId, below, limit })
+  const limit = Math.min(page.limit + 1, isUnread ? inbox.unread : Infinity);
+  const rows = await (text || tokenId || isUnread
+    ? find(query, { userId, text, tokenId, isUnread, below, limit })
     : query.where('seq', '<', below).orderBy('seq', 'desc').limit(limit).execute());
 
   return { ...pageOf(rows, page.limit, toItem), removedIds: [], cursor: String(inbox.seq), unreadCount: inbox.unread };

@@ -12,13 +12,14 @@ const LONGEST_BACKLOG = 5000;
 export interface Traits {
   tokenId?: string | null;
   channels?: string[];
+  isUnread?: boolean;
   /** Whether a delivery is under way, or may yet be. */
   isUnsettled?: boolean;
 }
 
-/** A label may fit more entries than it should, so the end of an id will do. */
-export const labelsOf = ({ tokenId, channels = [], isUnsettled }: Traits) =>
-  [tokenId?.slice(-6).toLowerCase(), ...channels, isUnsettled && 'unsettled'].flatMap((name) =>
+/** A label may fit more entries than it should, so it need not be taken off, and the end of an id will do. */
+export const labelsOf = ({ tokenId, channels = [], isUnread, isUnsettled }: Traits) =>
+  [tokenId?.slice(-6).toLowerCase(), ...channels, isUnread && 'unread', isUnsettled && 'unsettled'].flatMap((name) =>
     name ? `<${name}>` : [],
   );
 
@@ -40,7 +41,7 @@ const selectNext = statement<Entry>(`
     from deliveries where message_id = entry.message_id and not from_topic
   ) as delivery, lateral (
     select case state when 'listed' then replace(lower(title), E'\\n', ' ') else ' ' end as title,
-      token_id, channels, fallback || escalate_to as follow_ups,
+      token_id, channels, fallback || escalate_to as follow_ups, state = 'listed' and read_at is null as is_unread,
       (may_change or escalate_at is not null and escalated_at is null and read_at is null) is true as is_unsettled
     from messages where id = entry.message_id limit 1
   ) as message
