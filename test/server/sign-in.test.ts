@@ -31,6 +31,13 @@ test('a code expires after ten minutes', async ({ world }) => {
   expect((await verify(world, mailedCode(world))).body.code).toBe('wrong_code');
 });
 
+test('once a code is spent, a second device need not wait for its own', async ({ world }) => {
+  for (let device = 0; device < 2; device++) {
+    expect((await ask(world)).status).toBe(200);
+    expect((await verify(world, mailedCode(world))).status).toBe(200);
+  }
+});
+
 test('a second code must wait 60 seconds, even when both are asked for at once', async ({ world }) => {
   const answers = await Promise.all([ask(world), ask(world), ask(world)]);
   expect(answers.filter(({ status }) => status === 200)).toHaveLength(1);

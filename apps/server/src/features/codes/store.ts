@@ -12,7 +12,7 @@ const RESEND_TIME = limits.codeResendSeconds * SECOND;
 
 type Needs = Pick<Core, 'db' | 'clock' | 'vault'>;
 
-/** Replaces the address's code for this purpose, unless that one is under a minute old. */
+/** Replaces the address's code for this purpose, unless that one is unspent and under a minute old. */
 export async function issueCode({ db, clock, vault }: Needs, address: string, purpose: string) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const fresh = {
@@ -27,7 +27,7 @@ export async function issueCode({ db, clock, vault }: Needs, address: string, pu
       conflict
         .columns(['address', 'purpose'])
         .doUpdateSet(fresh)
-        .where('codes.sentAt', '<=', dateIn(clock, -RESEND_TIME)),
+        .where((eb) => eb('codes.sentAt', '<=', dateIn(clock, -RESEND_TIME)).or('codes.digest', 'is', null)),
     )
     .returning('purpose')
     .executeTakeFirstOrThrow(() => new ApiError('code_too_soon', { waitMs: RESEND_TIME }));
@@ -42,7 +42,7 @@ export const unlock = ({ db }: Pick<Needs, 'db'>, address: string) =>
 
 const readWaits = statement<{ lockedUntil: Date | null; sentAt: Date | null }>(`
   select (select expires_at from code_failures where address = $1 and failures >= ${MAX_FAILURES}) as locked_until,
-    (select sent_at from codes where address = $1 and purpose = $2) as sent_at`);
+    (select sent_at from codes where address = $1 and purpose = $2 and digest is not null) as sent_at`);
 
 export async function refuseIfTooEarly({ db, clock }: Needs, address: string, purpose: string) {
   const [waits] = await readWaits(db, address, purpose);
