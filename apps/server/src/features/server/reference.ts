@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { buildOpenApi, getOpenApi, getReference } from '@multipush/contract/openapi';
 import type { Api } from '../../http/api.ts';
 import { PAGE_HEADERS } from '../../http/pages.ts';
+import { referenceStyles } from './reference-styles.ts';
 
 const ASSETS = ['/swagger-ui.css', '/swagger-ui-bundle.js'];
 
@@ -19,7 +20,8 @@ const page = `<!doctype html>
 <title>Multipush API</title>
 <link rel="icon" href="data:,">
 <link rel="stylesheet" href="docs/assets/swagger-ui.css">
-<main></main>
+<style>${referenceStyles}</style>
+<main id="reference"></main>
 <script src="docs/assets/swagger-ui-bundle.js"></script>
 <script>${script}</script>
 </html>`;
