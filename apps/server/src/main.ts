@@ -1,13 +1,15 @@
 import { existsSync } from 'node:fs';
-import { loadEnvironment } from './environment.ts';
+import { loadEnvironment, slipsInEnvFile } from './environment.ts';
 import { builtPages, checkAppBuild } from './http/pages.ts';
+import { createLog } from './log.ts';
 import { connectOutside } from './outside/outside.ts';
 import { serve } from './serve.ts';
 import { createService } from './service.ts';
-import { readSettings } from './settings.ts';
+import { readSettings, settingNames } from './settings.ts';
 import { runEntry } from './startup-error.ts';
 
 await runEntry(async () => {
+  for (const slip of slipsInEnvFile(settingNames)) createLog('warn', process.stdout).warn(slip);
   const settings = readSettings(loadEnvironment());
   checkAppBuild(builtPages, settings.PUBLIC_URL);
   const service = createService(settings, await connectOutside(settings), builtPages);

@@ -8,9 +8,10 @@ export async function serve(service: Service) {
     EADDRINUSE: `Port ${settings.PORT} is taken: stop what is using it, or set PORT to another.`,
     EACCES: `This user may not listen on port ${settings.PORT}: set PORT to one above 1023.`,
     EADDRNOTAVAIL: `This machine does not have the address ${settings.HOST}: correct HOST.`,
+    ENOTFOUND: `${settings.HOST} is not an address to listen on: set HOST to one such as 0.0.0.0, and the port in PORT.`,
   };
   const port = await service.start().catch((error: NodeJS.ErrnoException) => {
-    const fault = error.syscall === 'listen' && listenFaults[error.code ?? ''];
+    const fault = ['listen', 'getaddrinfo'].includes(error.syscall ?? '') && listenFaults[error.code ?? ''];
     throw fault ? new StartupError(fault) : error;
   });
 

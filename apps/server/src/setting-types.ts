@@ -10,6 +10,7 @@ export const count = (byDefault: number) =>
 /** Without a trailing slash, so that a path can be appended. */
 export const baseUrl = z
   .url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' })
+  .refine((url) => !/[?#]/.test(url), 'must be an address without ? or #')
   .overwrite((url) => url.replace(/\/+$/, ''));
 
 export const commaList = <Item extends z.ZodType<unknown, string>>(item: Item) =>

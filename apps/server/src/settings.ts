@@ -28,8 +28,14 @@ const TrustedProxies = z
     ),
   );
 
+const DatabaseUrl = z.string().refine(
+  // An address with a user and no host, which names a socket, is not a URL as it stands.
+  (url) => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@socket/')),
+  'must look like postgres://user:password@host/database, with / ? # in the password written as %2F %3F %23',
+);
+
 const ServerSettings = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database'),
+  DATABASE_URL: DatabaseUrl,
   SECRET_KEY: z.string().min(32, 'must be 32 characters or more; `openssl rand -hex 32` makes one'),
   PREVIOUS_SECRET_KEY: z.string().optional(),
   PUBLIC_URL: baseUrl,
@@ -41,37 +47,49 @@ const ServerSettings = z.object({
   TRUSTED_DOMAINS: commaList(z.hostname('must list domains such as example.com').toLowerCase()).default([]),
   RETENTION_DAYS: count(1).unwrap().optional(),
   METRICS_TOKEN: z.string().min(16, 'must be 16 characters or more').optional(),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent'))
+    .default('info'),
 });
+
+const Groups = z.object({
+  server: ServerSettings,
+  signIn: SignInSettings,
+  account: AccountSettings,
+  quotas: QuotaSettings,
+  bindings: BindingSettings,
+  email: EmailSettings,
+  sms: SmsSettings,
+  push: PushSettings,
+  monitor: MonitorSettings,
+});
+
+function namesIn(group: z.core.$ZodType): string[] {
+  if (group instanceof z.ZodIntersection) return [group.def.left, group.def.right].flatMap(namesIn);
+  if (group instanceof z.ZodPipe) return namesIn(group.in);
+  return group instanceof z.ZodObject ? Object.keys(group.shape) : [];
+}
+
+export const settingNames = Object.values(Groups.shape).flatMap(namesIn);
 
 /** Throws a StartupError that names every setting at fault. */
 export function readSettings(environment: Environment) {
   const given: Environment = Object.fromEntries(
     Object.entries(environment).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
   );
-  const faults = new Map<string, string>();
-
-  function read<Group extends z.ZodType>(group: Group) {
-    const { data, error } = group.safeParse(given);
-    for (const { path, code, message } of error?.issues ?? []) {
-      const name = String(path[0]);
-      faults.set(name, `${name}: ${code === 'invalid_type' && !given[name] ? 'must be set' : message}`);
-    }
-    return data as z.output<Group>;
+  const { data, error } = Groups.safeParse(Object.fromEntries(Groups.keyof().options.map((group) => [group, given])));
+  if (data) {
+    const { server, ...groups } = data;
+    return { ...server, ...groups };
   }
 
-  const settings = {
-    ...read(ServerSettings),
-    signIn: read(SignInSettings),
-    account: read(AccountSettings),
-    quotas: read(QuotaSettings),
-    bindings: read(BindingSettings),
-    email: read(EmailSettings),
-    sms: read(SmsSettings),
-    push: read(PushSettings),
-    monitor: read(MonitorSettings),
-  };
-  if (faults.size === 0) return settings;
+  const faults = new Map<string, string>();
+  for (const { path, code, message } of error.issues) {
+    const name = String(path[1]);
+    faults.set(name, `${name}: ${code === 'invalid_type' && !given[name] ? 'must be set' : message}`);
+  }
   throw new StartupError(['Correct these settings in the environment or in .env:', ...faults.values()].join('\n  '));
 }
 
