@@ -18,6 +18,8 @@ export function startExpo(host: string, port: number, serverUrl: string) {
       EXPO_NO_TELEMETRY: '1',
       // No desktop debugger, and no announcements on the network.
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Headless would skip Expo's web check, with a warning at each start.
+      EXPO_NO_WEB_SETUP: '0',
       BROWSER: 'none',
     },
   });

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { StartupError } from '@multipush/server/startup-error';
 import { findPostgres, query, withDatabase } from '../test/world/database.ts';
 
 const NO_SUCH_DATABASE = '3D000';
@@ -13,7 +14,11 @@ export async function prepareDatabase() {
   );
   if (isMissing) {
     const name = decodeURIComponent(new URL(url).pathname.slice(1));
-    await query(withDatabase(url, 'postgres'), `create database ${pg.escapeIdentifier(name)}`);
+    await query(withDatabase(url, 'postgres'), `create database ${pg.escapeIdentifier(name)}`).catch(
+      ({ message }: Error) => {
+        throw new StartupError(`Cannot create the database ${name} (${message}): give its user CREATEDB.`);
+      },
+    );
   }
   return url;
 }

@@ -1,6 +1,6 @@
 export { escapeHtml } from './escape-html.ts';
 export type { Flavor } from './flavors/index.ts';
-export { type FrameMessage, frameScriptHash, readFrameMessage, toDocument } from './html/document.ts';
+export { frameScriptHash, readFrameMessage, toDocument } from './html/document.ts';
 export { bodyScript } from './html/scripts.ts';
 export { bodyStyles, paletteVariables } from './html/styles.ts';
 export { FONTS } from './html/theme.ts';

@@ -8,7 +8,7 @@ import { announceChange } from '../live/announce.ts';
 import { currentDate } from '../outside/clock.ts';
 import { StartupError } from '../startup-error.ts';
 
-export type AdminNeeds = Pick<Core, 'settings' | 'db' | 'clock' | 'vault'>;
+type AdminNeeds = Pick<Core, 'settings' | 'db' | 'clock' | 'vault'>;
 
 interface Command {
   argument?: string;

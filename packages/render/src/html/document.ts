@@ -15,7 +15,7 @@ type DocumentOptions = {
   imageFailedLabel: string;
 };
 
-export type FrameMessage = { type: 'height'; height: number } | { type: 'link'; url: string };
+type FrameMessage = { type: 'height'; height: number } | { type: 'link'; url: string };
 
 /** A `srcdoc` frame also obeys its parent's content policy, which must therefore list this in `script-src`. */
 export const frameScriptHash = `'sha256-${btoa(String.fromCharCode(...sha256(new TextEncoder().encode(frameScript))))}'`;

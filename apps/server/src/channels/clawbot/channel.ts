@@ -13,7 +13,7 @@ const NEARLY_OVER = { sends: 2, ms: 4 * HOUR };
 const LONGEST_TEXT = 4000;
 
 /** A bot, and what it has sent since its user last wrote. */
-export interface Session {
+interface Session {
   bot: Bot;
   context: string | null;
   wroteAt: Date | null;
@@ -71,13 +71,8 @@ export function clawbot(api: ClawBotApi | undefined, sessions: Sessions, clock: 
       const text = textWithin(letter, sendsLeft(session), msLeft(session));
       const message = { id: letter.deliveryId, to: target.address, context: session.context, text };
       const outcome = await api.send(session.bot, message, signal);
-      if (outcome.kind === 'delivered') await sessions.settleSend(target, session.turn, 'sent');
-      else
-        await sessions.settleSend(
-          target,
-          session.turn,
-          outcome.reason.startsWith(MUST_WRITE.en) ? 'refused' : 'failed',
-        );
+      const failure = outcome.kind !== 'delivered' && (outcome.reason.startsWith(MUST_WRITE.en) ? 'refused' : 'failed');
+      await sessions.settleSend(target, session.turn, failure || 'sent');
       return outcome;
     },
   };

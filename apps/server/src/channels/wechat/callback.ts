@@ -49,7 +49,7 @@ async function readXml<Value>(xml: string, schema: z.ZodType<Value>) {
 }
 
 /** The XML inside an `<Encrypt>`, if WeChat signed it and it is meant for this account. */
-export function decrypt({ appId, token, aesKey }: Keys, query: WeChatEventQuery, encrypted: string) {
+function decrypt({ appId, token, aesKey }: Keys, query: WeChatEventQuery, encrypted: string) {
   if (!isSameSecret(query.msg_signature ?? '', sign(token, query.timestamp, query.nonce, encrypted))) return undefined;
   const bytes = Buffer.from(encrypted, 'base64');
   if (bytes.length === 0 || bytes.length % BLOCK_BYTES !== 0) return undefined;

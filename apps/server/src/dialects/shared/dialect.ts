@@ -22,7 +22,7 @@ interface Sending extends Incoming {
   deliveryId?: string;
 }
 
-export type Send = (sending: Sending) => Promise<SendReply & { stored: SendRequest }>;
+type Send = (sending: Sending) => Promise<SendReply & { stored: SendRequest }>;
 export type Describe = (payload: unknown, request: FastifyRequest) => Sending;
 
 /** Another service's way of taking a message. */
