@@ -1,5 +1,6 @@
 import { deleteHeartbeat } from '@multipush/contract/heartbeats';
-import { addHeartbeat, heartbeatsOf, passMinutes, runAround } from './alerting-page.ts';
+import { passMinutes } from '../alerting/pass-minutes.ts';
+import { addHeartbeat, heartbeatsOf, runAround } from './alerting-page.ts';
 import { button, dialogButton, expect, expectAccessible, openTab, test } from './fixture.ts';
 import { body, expectTitles, row } from './inbox-page.ts';
 import { chip, clipboard, field, group, rowOf, shown } from './sending-page.ts';

@@ -1,6 +1,7 @@
 import { getReviewQueue } from '@multipush/contract/review';
 import { listOwnTopics } from '@multipush/contract/topics';
 import { appointReviewer, setScene, someone } from '../../topics/scene.ts';
+import { openTab } from '../fixture.ts';
 import { body, expectTitles, row } from '../inbox-page.ts';
 import {
   button,
@@ -18,7 +19,6 @@ import {
 } from './fixture.ts';
 
 const main = (page) => page.getByRole('main');
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function createTopic(page, name) {
   await button(page, 'New topic').click();

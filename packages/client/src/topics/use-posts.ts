@@ -1,10 +1,5 @@
-import { cancelPost, getPost, listBroadcasts, listPosts, NewPost, publishPost } from '@multipush/contract/posts';
-import type { ReplyOf } from '@multipush/contract/route';
-import { topicLimits } from '@multipush/contract/topics';
-import dayjs from 'dayjs';
-import { z } from 'zod';
+import { cancelPost, getPost, listBroadcasts, listPosts } from '@multipush/contract/posts';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
-import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { usePages } from './use-pages.ts';
 
 const query = { limit: 20 };
@@ -21,42 +16,3 @@ export const useBroadcasts = (id: string) =>
   usePages('topics', listBroadcasts, { params: { id }, query }, { refetchInterval: COUNTS_REFRESH_MS });
 
 export const useCancelPost = () => useRouteMutation(cancelPost, { refreshes: ['topics'] });
-
-/** An empty field is one that was left out. */
-const Draft = NewPost.pick({ title: true, content: true, priority: true }).extend({
-  url: z
-    .string()
-    .transform((url) => url.trim() || undefined)
-    .pipe(NewPost.shape.url),
-  sendAt: z
-    .string()
-    .transform((time) => time || undefined)
-    .pipe(NewPost.shape.sendAt),
-});
-
-/** The form's `sendAt` is an ISO time, or empty for now. */
-export function useComposer(id: string) {
-  const form = useSchemaForm(Draft, {
-    defaultValues: { title: '', content: '', url: '', priority: 'normal', sendAt: '' },
-  });
-  const { mutateAsync } = useRouteMutation(publishPost, { refreshes: ['topics'] });
-
-  /** Makes the submit handler. */
-  const publish = (onPublished: (post: ReplyOf<typeof publishPost>) => void) =>
-    form.submit(async (body) => onPublished(await mutateAsync({ params: { id }, body })), {
-      empty_message: 'title',
-      content_too_long: 'content',
-    });
-
-  return { form, publish };
-}
-
-/** For a picker of send times. It starts at a full hour that is not about to pass. */
-export const sendTimeRange = () => ({
-  earliest: new Date(),
-  suggested: dayjs().add(75, 'minutes').startOf('hour').toDate(),
-  latest: dayjs().add(topicLimits.scheduleDays, 'days').toDate(),
-});
-
-/** As an `<input type="datetime-local">` holds it. */
-export const localInputValue = (time: Date | string) => dayjs(time).format('YYYY-MM-DDTHH:mm');

@@ -1,18 +1,15 @@
 import { Button, Divider, Group, Switch, TextInput } from '@mantine/core';
-import { useUpdateAccount } from '@multipush/client/account/use-account';
-import { useAccountWords } from '@multipush/client/account/words';
 import { useQuietHoursForm } from '@multipush/client/alerting/use-quiet-hours';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import type { QuietHours } from '@multipush/contract/alerting';
-import { Clock, Moon } from 'lucide-react';
+import { Moon } from 'lucide-react';
 import { Controller } from 'react-hook-form';
-import { useUser } from '../../state/session.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
+import { TimeZoneRow } from '../../ui/TimeZoneRow.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 
 export function QuietHoursSection({ saved }: { saved: QuietHours | null }) {
@@ -65,22 +62,4 @@ export function QuietHoursSection({ saved }: { saved: QuietHours | null }) {
       <TimeZoneRow />
     </Section>
   );
-}
-
-function TimeZoneRow() {
-  const t = useAccountWords();
-  const tell = useOutcome();
-  const update = useUpdateAccount();
-  const saved = useUser().timeZone;
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const offer = timeZone !== saved && (
-    <Button
-      variant="default"
-      loading={update.isPending}
-      onClick={() => tell(update.mutateAsync({ body: { timeZone } }))}
-    >
-      {t('useTimeZone', { timeZone })}
-    </Button>
-  );
-  return <Row leading={<IconTile icon={Clock} />} title={t('timeZone')} subtitle={saved} trailing={offer} />;
 }

@@ -1,7 +1,7 @@
 import { Group, NativeSelect } from '@mantine/core';
 import { useDebounced } from '@multipush/client/forms/use-debounced';
 import { useReviewWords } from '@multipush/client/review/words';
-import { useReviewTopics } from '@multipush/client/topics/use-review';
+import { useReviewTopics } from '@multipush/client/review/use-review';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { TopicStatus } from '@multipush/contract/topics';
 import { SearchX } from 'lucide-react';

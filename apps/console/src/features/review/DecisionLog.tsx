@@ -1,6 +1,6 @@
 import { Text } from '@mantine/core';
 import { useReviewWords } from '@multipush/client/review/words';
-import { useReviewLog } from '@multipush/client/topics/use-review';
+import { useReviewLog } from '@multipush/client/review/use-review';
 import type { ReviewLogEntry } from '@multipush/contract/review';
 import { Ban, Check, Flag, History, Undo2, X } from 'lucide-react';
 import { IconTile } from '../../ui/IconTile.tsx';

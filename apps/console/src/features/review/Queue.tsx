@@ -1,6 +1,6 @@
 import { Text } from '@mantine/core';
 import { useReviewWords } from '@multipush/client/review/words';
-import { useReviewQueue } from '@multipush/client/topics/use-review';
+import { useReviewQueue } from '@multipush/client/review/use-review';
 import { ShieldCheck } from 'lucide-react';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { TopicCard } from './TopicCard.tsx';

@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useSchemaForm } from '@multipush/client/forms/use-schema-form';
 import { useReviewWords } from '@multipush/client/review/words';
-import { useReviewActions } from '@multipush/client/topics/use-review';
+import { useReviewActions } from '@multipush/client/review/use-review';
 import { ReasonForm, type ReviewTopic } from '@multipush/contract/review';
 import { useState } from 'react';
 import { TextAreaField } from '../../ui/fields.tsx';

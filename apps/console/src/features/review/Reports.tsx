@@ -2,7 +2,7 @@ import { Button, Group, SegmentedControl, Text } from '@mantine/core';
 import { useSchemaForm } from '@multipush/client/forms/use-schema-form';
 import { useReviewWords } from '@multipush/client/review/words';
 import { useReportWords } from '@multipush/client/topics/report-words';
-import { useReports, useReviewActions } from '@multipush/client/topics/use-review';
+import { useReports, useReviewActions } from '@multipush/client/review/use-review';
 import { ReportStatus, resolveReport, type ReviewReport } from '@multipush/contract/review';
 import { Flag } from 'lucide-react';
 import { useState } from 'react';

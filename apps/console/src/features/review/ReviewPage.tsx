@@ -1,6 +1,6 @@
 import { Stack, Tabs } from '@mantine/core';
 import { useReviewWords } from '@multipush/client/review/words';
-import { useReviewQueue } from '@multipush/client/topics/use-review';
+import { useReviewQueue } from '@multipush/client/review/use-review';
 import { Navigate, useNavigate, useParams } from 'react-router';
 import { useUser } from '../../state/session.ts';
 import { Count } from '../../ui/Count.tsx';

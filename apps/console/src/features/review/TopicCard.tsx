@@ -4,7 +4,7 @@ import { useTimeText } from '@multipush/client/i18n/time';
 import { useReviewWords } from '@multipush/client/review/words';
 import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { topicTones } from '@multipush/client/topics/status';
-import { useReviewActions, useReviewPosts } from '@multipush/client/topics/use-review';
+import { useReviewActions, useReviewPosts } from '@multipush/client/review/use-review';
 import type { ReviewTopic } from '@multipush/contract/review';
 import { ChevronDown, ChevronUp, Flag, Newspaper, Pencil } from 'lucide-react';
 import { useState } from 'react';

@@ -1,4 +1,4 @@
-import { useReviewQueue } from '@multipush/client/topics/use-review';
+import { useReviewQueue } from '@multipush/client/review/use-review';
 import { Count } from '../../ui/Count.tsx';
 
 export default function WaitingCount() {

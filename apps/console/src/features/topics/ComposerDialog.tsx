@@ -2,7 +2,7 @@ import { SimpleGrid, Stack } from '@mantine/core';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { usePostWords } from '@multipush/client/topics/post-words';
-import { useComposer } from '@multipush/client/topics/use-posts';
+import { useComposer } from '@multipush/client/topics/use-composer';
 import { PostPriority } from '@multipush/contract/posts';
 import type { Topic } from '@multipush/contract/topics';
 import { useController, useWatch } from 'react-hook-form';

@@ -1,10 +1,10 @@
 import { Group } from '@mantine/core';
+import { useReviewPost } from '@multipush/client/review/use-review';
 import { usePostWords } from '@multipush/client/topics/post-words';
+import { usePost } from '@multipush/client/topics/use-posts';
 import type { Post } from '@multipush/contract/posts';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { usePost } from '@multipush/client/topics/use-posts';
-import { useReviewPost } from '@multipush/client/topics/use-review';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Letter } from '../inbox/Letter.tsx';

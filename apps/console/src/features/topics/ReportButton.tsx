@@ -1,7 +1,7 @@
 import { Button, Paper, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useReportWords } from '@multipush/client/topics/report-words';
-import { useReportForm } from '@multipush/client/topics/use-review';
+import { useReportForm } from '@multipush/client/topics/use-report-form';
 import { type NewReport, ReportReason } from '@multipush/contract/review';
 import { ChevronRight, Flag } from 'lucide-react';
 import { Banner } from '../../ui/Banner.tsx';

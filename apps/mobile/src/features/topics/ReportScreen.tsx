@@ -1,5 +1,5 @@
 import { useReportWords } from '@multipush/client/topics/report-words';
-import { useReportForm } from '@multipush/client/topics/use-review';
+import { useReportForm } from '@multipush/client/topics/use-report-form';
 import { ReportReason } from '@multipush/contract/review';
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import MailWarning from 'lucide-react-native/icons/mail-warning';

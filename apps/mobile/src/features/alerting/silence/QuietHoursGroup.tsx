@@ -11,9 +11,9 @@ import { Group } from '../../../ui/Group.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { SwitchRow } from '../../../ui/SwitchRow.tsx';
+import { TimeOfDayPicker } from '../../../ui/TimePickers';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
 import { TimeZoneRow } from '../../account/Preferences.tsx';
-import { TimePicker } from './TimePicker';
 
 const EDGES = ['start', 'end'] as const;
 
@@ -34,7 +34,7 @@ export function QuietHoursGroup({ saved }: { saved: QuietHours | null }) {
             control={form.control}
             name={name}
             render={({ field: { value, onChange } }) => (
-              <Row title={t(name)} trailing={<TimePicker label={t(name)} value={value} onChange={onChange} />} />
+              <Row title={t(name)} trailing={<TimeOfDayPicker label={t(name)} value={value} onChange={onChange} />} />
             )}
           />
         ))}

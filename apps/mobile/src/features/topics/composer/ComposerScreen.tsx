@@ -1,6 +1,6 @@
 import { useTimeText } from '@multipush/client/i18n/time';
 import { usePostWords } from '@multipush/client/topics/post-words';
-import { useComposer } from '@multipush/client/topics/use-posts';
+import { useComposer } from '@multipush/client/topics/use-composer';
 import { useTopic } from '@multipush/client/topics/use-topics';
 import { limits } from '@multipush/contract/limits';
 import { Link } from '@multipush/contract/send';

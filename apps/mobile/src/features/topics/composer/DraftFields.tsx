@@ -1,6 +1,6 @@
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { usePostWords } from '@multipush/client/topics/post-words';
-import { sendTimeRange, type useComposer } from '@multipush/client/topics/use-posts';
+import { sendTimeRange, type useComposer } from '@multipush/client/topics/use-composer';
 import { PostPriority } from '@multipush/contract/posts';
 import { useController } from 'react-hook-form';
 import { Fieldset } from '../../../ui/Fieldset.tsx';
@@ -8,7 +8,7 @@ import { Group } from '../../../ui/Group.tsx';
 import { Segmented } from '../../../ui/Segmented.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
-import { TimePicker } from './TimePicker';
+import { MomentPicker } from '../../../ui/TimePickers';
 
 export interface DraftProps {
   control: ReturnType<typeof useComposer>['form']['control'];
@@ -52,7 +52,7 @@ function SendTime({ control }: DraftProps) {
         onChange={(when) => choose(when === 'later' ? new Date(field.value || suggested) : undefined)}
       />
       {field.value !== '' && (
-        <TimePicker {...range} label={t('sendTime')} value={new Date(field.value)} onChange={choose} />
+        <MomentPicker {...range} label={t('sendTime')} value={new Date(field.value)} onChange={choose} />
       )}
     </Fieldset>
   );

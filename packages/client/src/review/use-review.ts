@@ -1,15 +1,12 @@
 import {
   approveTopic,
-  createReport,
   getReviewPost,
   getReviewQueue,
   listReports,
   listReviewLog,
   listReviewPosts,
   listReviewTopics,
-  NewReport,
   rejectTopic,
-  type ReportReason,
   type ReportStatus,
   resolveReport,
   restoreTopic,
@@ -17,22 +14,7 @@ import {
 } from '@multipush/contract/review';
 import type { TopicStatus } from '@multipush/contract/topics';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
-import { useSchemaForm } from '../forms/use-schema-form.ts';
-import { usePages } from './use-pages.ts';
-
-/** The form holds an optional note. `report` sends it with a reason, in one tap. */
-export function useReportForm(subject: Pick<NewReport, 'topicId' | 'messageId'>) {
-  const form = useSchemaForm(NewReport.pick({ note: true }), { defaultValues: { note: '' } });
-  const { mutateAsync } = useRouteMutation(createReport);
-
-  const report = (reason: ReportReason, onReported: () => void) =>
-    form.submit(async ({ note }) => {
-      await mutateAsync({ body: { ...subject, reason, note } });
-      onReported();
-    })();
-
-  return { form, report };
-}
+import { usePages } from '../topics/use-pages.ts';
 
 export const useReviewQueue = () => useRouteQuery('review', getReviewQueue, {});
 

@@ -1,4 +1,5 @@
-import { addHeartbeat, heartbeatsOf, rings, runAround, subscribeTo } from './alerting-page.ts';
+import { addHeartbeat, heartbeatsOf, rings, runAround, subscribeTo } from '../alerting-page.ts';
+import { expectTitles } from '../inbox-page.ts';
 import {
   button,
   choose,
@@ -11,8 +12,7 @@ import {
   railLink,
   section,
   test,
-} from './console/fixture.ts';
-import { expectTitles } from './inbox-page.ts';
+} from './fixture.ts';
 
 const status = (page, label) => page.getByRole('status').getByText(label, { exact: true });
 

@@ -1,0 +1,27 @@
+import { Button } from '@mantine/core';
+import { useUpdateAccount } from '@multipush/client/account/use-account';
+import { useAccountWords } from '@multipush/client/account/words';
+import { Clock } from 'lucide-react';
+import { useUser } from '../state/session.ts';
+import { IconTile } from './IconTile.tsx';
+import { Row } from './Row.tsx';
+import { useOutcome } from './toast.tsx';
+
+/** The account's time zone, with an offer of the browser's where that differs. */
+export function TimeZoneRow() {
+  const t = useAccountWords();
+  const tell = useOutcome();
+  const update = useUpdateAccount();
+  const saved = useUser().timeZone;
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const offer = timeZone !== saved && (
+    <Button
+      variant="default"
+      loading={update.isPending}
+      onClick={() => tell(update.mutateAsync({ body: { timeZone } }))}
+    >
+      {t('useTimeZone', { timeZone })}
+    </Button>
+  );
+  return <Row leading={<IconTile icon={Clock} />} title={t('timeZone')} subtitle={saved} trailing={offer} />;
+}
