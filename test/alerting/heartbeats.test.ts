@@ -53,6 +53,12 @@ test("a reported failure alerts once, with the job's output as text", async ({ w
   expect(await alerts()).toEqual(['Backup failed', 'Backup has recovered']);
 });
 
+test('a HEAD request counts as a call, as `curl -I` and `wget --spider` make it', async ({ world }) => {
+  const { ping, alerts } = await watch(world);
+  expect([await ping('/1', { method: 'HEAD' }), await ping('', { method: 'HEAD' })]).toEqual([200, 200]);
+  expect(await alerts()).toEqual(['Backup failed', 'Backup has recovered']);
+});
+
 test.for([
   ['an hour', 1, { hours: 1 }],
   ['five seconds, just as the call is due', 5, { seconds: 5 }],

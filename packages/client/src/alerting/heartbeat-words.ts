@@ -65,7 +65,7 @@ export const useHeartbeatWords = defineWords('heartbeats', {
     daysPeriod_other: 'Every {{count}} days',
 
     url: 'URL',
-    urlHint: 'Call it with GET or POST after each run. Whoever has it can report for this job.',
+    urlHint: 'Call it with GET, POST or HEAD after each run. Whoever has it can report for this job.',
     crontab: 'Crontab line',
     crontabHint: 'Calls when the job succeeds. Put your own command in place of /path/to/job.',
     exitStatus: 'With the exit status',
@@ -138,7 +138,7 @@ export const useHeartbeatWords = defineWords('heartbeats', {
     daysPeriod_other: '每 {{count}} 天',
 
     url: '上报地址',
-    urlHint: '每次运行后用 GET 或 POST 调用。持有者均可代该任务上报。',
+    urlHint: '每次运行后用 GET、POST 或 HEAD 调用。持有者均可代该任务上报。',
     crontab: 'Crontab 配置',
     crontabHint: '任务成功后上报。请把 /path/to/job 换成你的命令。',
     exitStatus: '附带退出码',

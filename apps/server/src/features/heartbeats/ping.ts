@@ -61,5 +61,7 @@ export function addPings(api: Api, parts: Parts, watch: Watch, uptime: Uptime) {
       .send(await answer({ request }));
   }
 
-  for (const route of pingRoutes) api.raw(route, answer, { errorHandler });
+  // `curl -I` and `wget --spider` call with HEAD. A link preview would call with GET anyway.
+  const options = { errorHandler, exposeHeadRoute: true };
+  for (const route of pingRoutes) api.raw(route, answer, options);
 }
