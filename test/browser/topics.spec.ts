@@ -74,16 +74,19 @@ test('an owner reads why a topic was rejected, submits it again, and deletes it'
   await expect(text(page, 'You own no topics')).toBeVisible();
 });
 
-test('Discover filters and searches, and a toggle subscribes without moving its row', async ({
+test('Discover shows a newly approved topic, filters and searches, and a toggle subscribes without moving its row', async ({
   page,
   world,
   openApp,
 }) => {
   const [owner, reviewer] = [await someone(world), await appointReviewer(world)];
   await reviewer.approve(await owner.create());
-  await reviewer.approve(await owner.create({ name: 'Storm watch', category: 'weather' }));
+  await page.clock.install();
   await openApp();
   await openTab(page, 'Topics');
+  await expect(topics(page)).toHaveCount(1);
+  await reviewer.approve(await owner.create({ name: 'Storm watch', category: 'weather' }));
+  await page.clock.fastForward('10');
 
   const toggle = page.getByRole('switch', { name: 'Subscribe to Storm watch' });
   await toggle.click();
@@ -105,7 +108,7 @@ test('Discover filters and searches, and a toggle subscribes without moving its 
   await expect(text(page, 'No subscriptions yet')).toBeVisible();
 });
 
-test('a subscriber reads a post, reports it and its topic, and sees the topic suspended', async ({
+test('a subscriber mutes a topic, reads a post, reports both, and sees the topic suspended', async ({
   page,
   world,
   openApp,
@@ -120,6 +123,9 @@ test('a subscriber reads a post, reports it and its topic, and sees the topic su
   await openTopic(page, 'Morning briefing');
   await expect(posts(page)).toHaveText([/Buy now.*Cheap pills/]);
   await expectAccessible(page);
+  await button(page, 'Mute “Morning briefing”').click();
+  await dialogButton(page, 'For 1 day').click();
+  await expect(button(page, 'Change the mute of “Morning briefing”')).toBeVisible();
   await posts(page).click();
   await expect(body(page).locator('strong')).toHaveText('pills');
   await expectAccessible(page);

@@ -58,6 +58,9 @@ export type Topic = z.infer<typeof Topic>;
 
 export const canBroadcast = ({ status }: Pick<Topic, 'status'>) => status === 'approved';
 
+/** Whether it is in Discover. */
+export const isListed = ({ status, visibility }: Topic) => status === 'approved' && visibility === 'public';
+
 export const TopicForm = TopicText.extend({ visibility: Visibility });
 export type TopicForm = z.infer<typeof TopicForm>;
 

@@ -52,10 +52,15 @@ test.describe('at noon in Shanghai', () => {
     await expect(section(page, 'Mute a token')).toContainText('Muted until Mar 12, 2030 12:0');
     expect(await whatRings()).toEqual([false, true]);
 
-    await button(page, 'Unmute').click();
+    await button(page, 'Change the mute of “Default”').click();
+    await page.getByRole('menuitem', { name: 'Unmute' }).click();
     await expect(section(page, 'Mute a token')).toContainText('Rings');
+    await railLink(page, 'Discover').click();
+    await choose(page, 'Subscribed');
+    await page.getByRole('link', { name: 'Releases' }).click();
     await button(page, 'Mute “Releases”').click();
     await page.getByRole('menuitem', { name: 'Until I unmute it' }).click();
+    await railLink(page, 'Alerts').click();
     await expect(section(page, 'Mute a topic')).toContainText('Muted until you unmute it');
     expect(await whatRings()).toEqual([true, false]);
   });

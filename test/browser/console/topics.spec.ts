@@ -54,14 +54,15 @@ test("a topic's life: create, approve, subscribe, broadcast, report, suspend, re
   const [staff, reader] = [await otherBrowser(), await otherBrowser()];
   const reviewer = await openConsole('/review', { page: staff, as: await appointReviewer(world) });
   await openConsole('/topics');
+  await openConsole('/discover', { page: reader });
+  await expect(reader.getByText('No public topics yet')).toBeVisible();
 
   await createTopic(owner, 'Storm warnings');
   await button(staff, 'Approve').click();
   await expect(button(owner, 'Broadcast')).toBeEnabled();
-  await openConsole('/discover', { page: reader });
   await reader.getByRole('link', { name: 'Storm warnings' }).click();
-  await button(reader, 'Subscribe').click();
-  await expect(reader.getByRole('link', { name: 'Storm warnings' })).toContainText('Subscribed');
+  await reader.getByRole('switch', { name: 'Subscribe to Storm warnings' }).click();
+  await expect(button(reader, 'Leave')).toBeVisible();
 
   await button(owner, 'Broadcast').click();
   await field(owner, 'Title').fill('Cheap umbrellas');
@@ -118,7 +119,7 @@ test('an edit waits for review, and its rejection tells the owner why', async ({
   await openConsole(`/topics/${topic.id}`, { as: owner });
   await button(page, 'Edit topic').click();
   await field(page, 'Name').fill('Free money');
-  await dialogButton(page, 'Save').click();
+  await dialogButton(page, 'Submit for review').click();
 
   await expect(staff.getByRole('article')).toContainText(/Morning briefing.*Free money/);
   await refuse(staff, 'Reject', 'Misleading name');

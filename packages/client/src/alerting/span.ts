@@ -1,6 +1,6 @@
 import { NewHeartbeat } from '@multipush/contract/heartbeats';
 import { z } from 'zod';
-import { minutesText } from '../sending/routing.ts';
+import { decimalOf, decimalText } from '../forms/decimal.ts';
 
 export const SpanUnit = z.enum(['minutes', 'hours', 'days']);
 const SECONDS = { minutes: 60, hours: 3600, days: 86_400 };
@@ -11,13 +11,11 @@ type Span = z.infer<typeof Span>;
 
 /** In the largest unit that it is a whole number of. */
 export function spanOf(seconds: number): Span {
-  const unit = (['days', 'hours'] as const).find((name) => seconds % SECONDS[name] === 0);
-  return unit ? { amount: String(seconds / SECONDS[unit]), unit } : { amount: minutesText(seconds), unit: 'minutes' };
+  const unit = (['days', 'hours'] as const).find((name) => seconds % SECONDS[name] === 0) ?? 'minutes';
+  return { amount: decimalText(seconds / SECONDS[unit]), unit };
 }
 
-/** Takes full-width digits and a decimal comma, as keypads give them. */
-export const secondsOf = ({ amount, unit }: Span) =>
-  Math.round(Number(amount.normalize('NFKC').replace(/,(?=\d\d?$)/, '.')) * SECONDS[unit]);
+export const secondsOf = ({ amount, unit }: Span) => Math.round(decimalOf(amount) * SECONDS[unit]);
 
 /** The server's rule for the seconds, told in the unit that was chosen. */
 export function faultInSpan(span: Span) {

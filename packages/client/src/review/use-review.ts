@@ -13,13 +13,14 @@ import {
   suspendTopic,
 } from '@multipush/contract/review';
 import type { TopicStatus } from '@multipush/contract/topics';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { usePages } from '../topics/use-pages.ts';
 
 export const useReviewQueue = () => useRouteQuery('review', getReviewQueue, {});
 
 export const useReviewTopics = (query: { status?: TopicStatus; search?: string }) =>
-  usePages('review', listReviewTopics, { query });
+  usePages('review', listReviewTopics, { query }, { placeholderData: keepPreviousData });
 
 export const useReviewPosts = (id: string) => usePages('review', listReviewPosts, { params: { id } });
 

@@ -1,5 +1,5 @@
 import type { ReplyOf, Route } from '@multipush/contract/route';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { type keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { Request, RequestAnd } from '../api/api.ts';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf, type Subject } from '../api/queries.ts';
@@ -12,7 +12,7 @@ export function usePages<R extends Route>(
   subject: Subject,
   route: R,
   request: Request<R> & { query?: object },
-  options?: { refetchInterval?: number },
+  options?: { refetchInterval?: number; placeholderData?: typeof keepPreviousData },
 ) {
   const api = useApi();
   return useInfiniteQuery({

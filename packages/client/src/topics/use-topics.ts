@@ -3,6 +3,7 @@ import {
   type DiscoverFilter,
   discoverTopics,
   getTopic,
+  isListed,
   listOwnTopics,
   listSubscribedTopics,
   replaceInviteCode,
@@ -15,6 +16,8 @@ import { useState } from 'react';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDebounced } from '../forms/use-debounced.ts';
+import { POLLED } from './polling.ts';
+import { useTopicWords } from './words.ts';
 
 /** Ranks each topic by the count that it had when first seen, so that subscribing never moves a row under the finger. */
 function steadyOrder() {
@@ -28,11 +31,12 @@ function steadyOrder() {
 }
 
 /** Takes the search as it is typed. `data` is every topic loaded so far. */
-export function useDiscover({ category, search = '' }: DiscoverFilter) {
+export function useDiscover({ category, search = '' }: DiscoverFilter, isInView = true) {
   const api = useApi();
   const filter = { category, search: useDebounced(search.trim()) };
   const [select] = useState(steadyOrder);
   return useInfiniteQuery({
+    ...(isInView && POLLED),
     queryKey: queryKeyOf('topics', discoverTopics, filter),
     queryFn: ({ pageParam: offset, signal }) => api.call(discoverTopics, { query: { ...filter, offset } }, { signal }),
     initialPageParam: 0,
@@ -48,18 +52,25 @@ export const useOwnTopics = () => useRouteQuery('topics', listOwnTopics, {}, { s
 
 export const useSubscribedTopics = () => useRouteQuery('topics', listSubscribedTopics, {}, { select: itemsOf });
 
-export const useTopic = (id: string) => useRouteQuery('topics', getTopic, { params: { id } });
+export const useTopic = (id: string) => useRouteQuery('topics', getTopic, { params: { id } }, POLLED);
 
 /** `isSubscribed` answers a toggle at once, and goes back if the server refuses. */
 export function useSubscription(topic: Topic) {
+  const t = useTopicWords();
   const join = useRouteMutation(subscribe, { refreshes: ['topics'] });
   const leave = useRouteMutation(unsubscribe, { refreshes: ['topics'] });
   const isSubscribed = join.isPending || (topic.isSubscribed && !leave.isPending);
+  const isHardToRejoin = isSubscribed && !topic.isOwner && !isListed(topic);
   return {
     isSubscribed,
     isPending: join.isPending || leave.isPending,
-    /** Leaving is then worth a question, as a tap would not undo it. */
-    isHardToRejoin: !topic.isOwner && (topic.visibility === 'private' || topic.status !== 'approved'),
+    /** To ask first, where a second tap would not undo the first. */
+    question: isHardToRejoin && {
+      title: t('leaveTitle', { name: topic.name }),
+      message: t('leaveHint'),
+      confirmLabel: t('leave'),
+      destructive: true,
+    },
     toggle: () => (isSubscribed ? leave : join).mutateAsync({ params: { id: topic.id } }),
   };
 }

@@ -2,10 +2,7 @@ import { Divider, SimpleGrid, Title } from '@mantine/core';
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { SpanUnit } from '@multipush/client/alerting/span';
 import { type HeartbeatValues, ScheduleKind, useHeartbeatForm } from '@multipush/client/alerting/use-heartbeat-form';
-import { useInboxWords } from '@multipush/client/inbox/words';
-import { useSendingWords } from '@multipush/client/sending/words';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
-import { Priority } from '@multipush/contract/message';
 import { useId } from 'react';
 import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
@@ -13,12 +10,11 @@ import { useUser } from '../../state/session.ts';
 import { SegmentedField, SelectField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
+import { PriorityField } from '../../ui/PriorityField.tsx';
 import { ChannelsField } from '../sending/RoutingFields.tsx';
 
 export function HeartbeatDialog({ heartbeat, onClose }: { heartbeat?: Heartbeat; onClose: () => void }) {
   const t = useHeartbeatWords();
-  const sendingWords = useSendingWords();
-  const priorityText = useInboxWords();
   const navigate = useNavigate();
   const { form, save } = useHeartbeatForm(heartbeat, useUser().timeZone);
   const { control } = form;
@@ -42,13 +38,7 @@ export function HeartbeatDialog({ heartbeat, onClose }: { heartbeat?: Heartbeat;
         <Divider />
         <Title order={3}>{t('alert')}</Title>
         <ChannelsField />
-        <SegmentedField
-          control={control}
-          name="priority"
-          label={sendingWords('priority')}
-          description={sendingWords('priorityHint')}
-          data={Priority.options.map((value) => ({ value, label: priorityText(value) }))}
-        />
+        <PriorityField control={control} name="priority" />
       </FormProvider>
     </FormDialog>
   );

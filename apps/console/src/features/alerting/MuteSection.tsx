@@ -1,11 +1,11 @@
-import { Button, Menu, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { type MuteSource, useMute } from '@multipush/client/alerting/use-mutes';
 import { useAlertingWords } from '@multipush/client/alerting/words';
-import { BellOff, ChevronDown, KeyRound, type LucideIcon, Rss } from 'lucide-react';
+import { KeyRound, type LucideIcon, Rss } from 'lucide-react';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
+import { MuteMenu } from './MuteMenu.tsx';
 
 const icons = { tokens: KeyRound, topics: Rss };
 
@@ -29,43 +29,14 @@ export function MuteSection({ kind, sources }: { kind: keyof typeof icons; sourc
   );
 }
 
-function SourceRow({ source: { id, name }, icon }: { source: MuteSource; icon: LucideIcon }) {
-  const t = useAlertingWords();
-  const tell = useOutcome();
-  const { isMuted, status, spans, unmute } = useMute(id);
-  const controls = (
-    <>
-      {isMuted && (
-        <Button variant="light" onClick={() => tell(unmute())}>
-          {t('unmute')}
-        </Button>
-      )}
-      <Menu position="bottom-end" shadow="xl" withInitialFocusPlaceholder={false} transitionProps={{ duration: 0 }}>
-        <Menu.Target>
-          <Button
-            variant="default"
-            aria-label={t(isMuted ? 'changeMute' : 'muteSource', { name })}
-            rightSection={<ChevronDown size={14} />}
-          >
-            {t(isMuted ? 'change' : 'mute')}
-          </Button>
-        </Menu.Target>
-        <Menu.Dropdown>
-          {spans.map(({ label, mute }) => (
-            <Menu.Item key={label} onClick={() => tell(mute())}>
-              {label}
-            </Menu.Item>
-          ))}
-        </Menu.Dropdown>
-      </Menu>
-    </>
-  );
+function SourceRow({ source, icon }: { source: MuteSource; icon: LucideIcon }) {
+  const { isMuted, status } = useMute(source.id);
   return (
     <Row
-      leading={isMuted ? <IconTile icon={BellOff} tone="warning" /> : <IconTile icon={icon} />}
-      title={name}
+      leading={<IconTile icon={icon} tone={isMuted ? 'warning' : 'accent'} />}
+      title={source.name}
       subtitle={status}
-      trailing={controls}
+      trailing={<MuteMenu source={source} />}
     />
   );
 }

@@ -2,11 +2,9 @@ import { Button, Group, Paper, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { useReviewWords } from '@multipush/client/review/words';
-import { useOwnerWords } from '@multipush/client/topics/owner-words';
-import { topicTones } from '@multipush/client/topics/status';
 import { useReviewActions, useReviewPosts } from '@multipush/client/review/use-review';
 import type { ReviewTopic } from '@multipush/contract/review';
-import { ChevronDown, ChevronUp, Flag, Newspaper, Pencil } from 'lucide-react';
+import { ChevronDown, ChevronUp, Flag, Newspaper } from 'lucide-react';
 import { useState } from 'react';
 import { Banner } from '../../ui/Banner.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
@@ -16,13 +14,12 @@ import { useOutcome } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { ReviewPostDialog } from '../topics/PostDialog.tsx';
 import { PostRow } from '../topics/PostRow.tsx';
-import { TopicBadge } from '../topics/TopicBadge.tsx';
+import { EditBadge, TopicBadge } from '../topics/TopicBadge.tsx';
 import { TopicSummary } from '../topics/TopicSummary.tsx';
 import { RefuseButton } from './RefuseButton.tsx';
 
 export function TopicCard({ topic }: { topic: ReviewTopic }) {
   const t = useReviewWords();
-  const ownerText = useOwnerWords();
   const time = useTimeText();
   const [showsPosts, posts] = useDisclosure();
   const { edit, openReports, awaitsReview } = topic;
@@ -44,14 +41,7 @@ export function TopicCard({ topic }: { topic: ReviewTopic }) {
         <TopicSummary topic={topic} badges={badges} />
         {edit && (
           <Paper withBorder radius="md" p="md">
-            <TopicSummary
-              topic={edit}
-              badges={
-                <ToneBadge tone={topicTones[edit.status]} icon={Pencil}>
-                  {ownerText(`${edit.status}Edit`)}
-                </ToneBadge>
-              }
-            />
+            <TopicSummary topic={edit} badges={<EditBadge edit={edit} />} />
           </Paper>
         )}
         <Banner tone="neutral" text={topic.reason && t('reasonGiven', { reason: topic.reason })} />

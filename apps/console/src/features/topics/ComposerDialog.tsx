@@ -1,14 +1,14 @@
 import { SimpleGrid, Stack } from '@mantine/core';
 import { useTimeText } from '@multipush/client/i18n/time';
-import { useInboxWords } from '@multipush/client/inbox/words';
 import { usePostWords } from '@multipush/client/topics/post-words';
 import { useComposer } from '@multipush/client/topics/use-composer';
 import { PostPriority } from '@multipush/contract/posts';
 import type { Topic } from '@multipush/contract/topics';
 import { useController, useWatch } from 'react-hook-form';
-import { SegmentedField, TextAreaField, TextField } from '../../ui/fields.tsx';
+import { TextAreaField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
+import { PriorityField } from '../../ui/PriorityField.tsx';
 import { toast } from '../../ui/toast.tsx';
 import { Preview } from '../inbox/Preview.tsx';
 import { SendTimeInput } from './SendTimeInput.tsx';
@@ -21,7 +21,6 @@ export function ComposerDialog({
   onClose: () => void;
 }) {
   const t = usePostWords();
-  const priorityText = useInboxWords();
   const time = useTimeText();
   const { form, publish } = useComposer(id);
   const { control } = form;
@@ -55,12 +54,11 @@ export function ComposerDialog({
             inputMode="url"
             {...verbatim}
           />
-          <SegmentedField
+          <PriorityField
             control={control}
             name="priority"
-            label={t('priority')}
             description={t(`${draft.priority ?? 'normal'}Hint`)}
-            data={PostPriority.options.map((value) => ({ value, label: priorityText(value) }))}
+            priorities={PostPriority.options}
           />
           <SendTimeInput
             value={sendAt.field.value}

@@ -1,7 +1,9 @@
 import { Button } from '@mantine/core';
+import { useInbox } from '@multipush/client/inbox/context';
 import { usePostWords } from '@multipush/client/topics/post-words';
 import { useReportWords } from '@multipush/client/topics/report-words';
 import { usePosts } from '@multipush/client/topics/use-posts';
+import type { Topic } from '@multipush/contract/topics';
 import { Flag, Newspaper } from 'lucide-react';
 import { useState } from 'react';
 import { LoadMore } from '../../ui/LoadMore.tsx';
@@ -11,12 +13,19 @@ import { PostDialog } from './PostDialog.tsx';
 import { PostRow } from './PostRow.tsx';
 import { ReportDialog } from './ReportButton.tsx';
 
-export function RecentPosts({ topicId }: { topicId: string }) {
+export function RecentPosts({ topic: { id: topicId, isSubscribed } }: { topic: Topic }) {
   const t = usePostWords();
   const reportText = useReportWords();
+  const inbox = useInbox();
   const query = usePosts(topicId);
   const [openId, open] = useState<string>();
   const [isReporting, setReporting] = useState(false);
+
+  function read(id: string) {
+    if (isSubscribed) void inbox.markRead(id);
+    open(id);
+  }
+
   const report = (
     <Button variant="default" leftSection={<Flag size={15} />} onClick={() => setReporting(true)}>
       {reportText('report')}
@@ -25,7 +34,7 @@ export function RecentPosts({ topicId }: { topicId: string }) {
   return (
     <Section flush title={t('recentPosts')}>
       <QueryState query={query} empty={{ icon: Newspaper, title: t('noPosts'), hint: t('noPostsHint') }}>
-        {(posts) => posts.map((post) => <PostRow key={post.id} post={post} onOpen={open} />)}
+        {(posts) => posts.map((post) => <PostRow key={post.id} post={post} onOpen={read} />)}
       </QueryState>
       <LoadMore query={query} />
       {openId && !isReporting && <PostDialog id={openId} actions={report} onClose={() => open(undefined)} />}

@@ -1,7 +1,8 @@
+import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { topicTones } from '@multipush/client/topics/status';
 import { useTopicWords } from '@multipush/client/topics/words';
-import type { Topic } from '@multipush/contract/topics';
-import { Ban, CircleCheck, CircleX, Clock, Lock } from 'lucide-react';
+import type { Topic, TopicEdit } from '@multipush/contract/topics';
+import { Ban, CircleCheck, CircleX, Clock, Lock, Pencil } from 'lucide-react';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 
 const icons = { pending: Clock, approved: CircleCheck, rejected: CircleX, suspended: Ban };
@@ -13,6 +14,14 @@ export function TopicBadge({ topic: { status, visibility } }: { topic: Pick<Topi
   return (
     <ToneBadge tone={topicTones[status]} icon={icons[status]}>
       {t(status)}
+    </ToneBadge>
+  );
+}
+
+export function EditBadge({ edit: { status } }: { edit: TopicEdit }) {
+  return (
+    <ToneBadge tone={topicTones[status]} icon={Pencil}>
+      {useOwnerWords()(`${status}Edit`)}
     </ToneBadge>
   );
 }

@@ -7,16 +7,19 @@ import { useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { SegmentedField, SelectField, TextAreaField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
+import { toast } from '../../ui/toast.tsx';
 
 export function TopicDialog({ topic, onClose }: { topic?: Topic; onClose: () => void }) {
   const t = useOwnerWords();
   const topicText = useTopicWords();
   const navigate = useNavigate();
-  const { form, save } = useTopicForm(topic);
+  const { form, save, saveLabel } = useTopicForm(topic);
   const { control } = form;
+  const { isDirty } = form.formState;
   const visibility = useWatch({ control, name: 'visibility' });
   const named = (value: TopicCategory | Visibility) => ({ value, label: topicText(value) });
-  const submit = save(({ id }) => {
+  const submit = save(({ id }, outcome) => {
+    if (isDirty) toast(outcome);
     onClose();
     if (!topic) void navigate(`/topics/${id}`);
   });
@@ -25,7 +28,7 @@ export function TopicDialog({ topic, onClose }: { topic?: Topic; onClose: () => 
     <FormDialog
       title={t(topic ? 'editTopic' : 'newTopic')}
       form={form}
-      submitLabel={topic ? undefined : t(visibility === 'public' ? 'submit' : 'create')}
+      submitLabel={saveLabel}
       onSubmit={submit}
       onClose={onClose}
     >

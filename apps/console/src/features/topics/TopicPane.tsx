@@ -4,24 +4,24 @@ import { hasCode } from '@multipush/client/api/api-error';
 import { useErrorText } from '@multipush/client/i18n/errors';
 import { usePostWords } from '@multipush/client/topics/post-words';
 import { useTopicNotice } from '@multipush/client/topics/status';
-import { useSubscription, useTopic } from '@multipush/client/topics/use-topics';
+import { useTopic } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { canBroadcast, type Topic } from '@multipush/contract/topics';
 import { Ban, Megaphone, Rss } from 'lucide-react';
 import { useParams } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
-import { confirm } from '../../ui/confirm.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
+import { MuteMenu } from '../alerting/MuteMenu.tsx';
 import { Broadcasts } from './Broadcasts.tsx';
 import { ComposerDialog } from './ComposerDialog.tsx';
 import { InviteCode } from './InviteCode.tsx';
 import { OwnerActions } from './OwnerActions.tsx';
 import { RecentPosts } from './RecentPosts.tsx';
 import { ReportButton } from './ReportButton.tsx';
+import { SubscribeButton } from './Subscribe.tsx';
 import { TopicBadge } from './TopicBadge.tsx';
 import { TopicSummary } from './TopicSummary.tsx';
 import { TopicToken } from './TopicToken.tsx';
@@ -45,15 +45,16 @@ function OpenTopic({ id }: { id: string }) {
       </Detail>
     );
   return (
-    <Detail
-      title={t('topic')}
-      actions={data && (data.isOwner ? <OwnerActions topic={data} /> : <ReportButton topicId={id} />)}
-    >
+    <Detail title={t('topic')} actions={data && <HeaderActions topic={data} />}>
       <QueryState query={query}>
         {(topic) => (
           <>
             <About topic={topic} />
-            {topic.isOwner ? <Broadcasts topicId={id} /> : <RecentPosts topicId={id} />}
+            {topic.isOwner ? (
+              <Broadcasts topicId={id} />
+            ) : (
+              topic.status !== 'suspended' && <RecentPosts topic={topic} />
+            )}
             {topic.inviteCode && <InviteCode topicId={id} code={topic.inviteCode} />}
             {topic.isOwner && <TopicToken topicId={id} />}
           </>
@@ -63,24 +64,19 @@ function OpenTopic({ id }: { id: string }) {
   );
 }
 
-function About({ topic }: { topic: Topic }) {
-  const t = useTopicWords();
-  const postText = usePostWords();
-  const tell = useOutcome();
-  const notice = useTopicNotice(topic);
-  const { isSubscribed, isPending, isHardToRejoin, toggle } = useSubscription(topic);
-  const [isComposing, composer] = useDisclosure();
+function HeaderActions({ topic }: { topic: Topic }) {
+  return (
+    <>
+      {topic.isSubscribed && <MuteMenu source={topic} />}
+      {topic.isOwner ? <OwnerActions topic={topic} /> : <ReportButton topicId={topic.id} />}
+    </>
+  );
+}
 
-  async function changeSubscription() {
-    const question = {
-      title: t('leaveTitle', { name: topic.name }),
-      message: t('leaveHint'),
-      confirmLabel: t('leave'),
-      destructive: true,
-    };
-    if (isPending || (isSubscribed && isHardToRejoin && !(await confirm(question)))) return;
-    tell(toggle());
-  }
+function About({ topic }: { topic: Topic }) {
+  const t = usePostWords();
+  const notice = useTopicNotice(topic);
+  const [isComposing, composer] = useDisclosure();
 
   return (
     <Section>
@@ -92,12 +88,10 @@ function About({ topic }: { topic: Topic }) {
       <Group>
         {topic.isOwner && (
           <Button leftSection={<Megaphone size={16} />} disabled={!canBroadcast(topic)} onClick={composer.open}>
-            {postText('broadcast')}
+            {t('broadcast')}
           </Button>
         )}
-        <Button variant={isSubscribed || topic.isOwner ? 'default' : 'filled'} onClick={changeSubscription}>
-          {t(isSubscribed ? 'leave' : 'subscribe')}
-        </Button>
+        {(canBroadcast(topic) || topic.isSubscribed) && <SubscribeButton topic={topic} />}
       </Group>
       {isComposing && <ComposerDialog topic={topic} onClose={composer.close} />}
     </Section>

@@ -1,43 +1,48 @@
-import { Group, Text } from '@mantine/core';
+import { Box, Group, Text } from '@mantine/core';
 import { useTopicWords } from '@multipush/client/topics/words';
-import type { Topic } from '@multipush/contract/topics';
-import { Check } from 'lucide-react';
+import { isListed, type Topic } from '@multipush/contract/topics';
+import { CalendarClock, Users } from 'lucide-react';
 import { useParams } from 'react-router';
+import { Fact } from '../../ui/Fact.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
-import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { categoryIcons } from './categoryIcons.ts';
-import { TopicBadge } from './TopicBadge.tsx';
+import { SubscribeToggle } from './Subscribe.tsx';
+import { EditBadge, TopicBadge } from './TopicBadge.tsx';
 
-const isListed = ({ status, visibility }: Topic) => status === 'approved' && visibility === 'public';
+type Page = 'discover' | 'topics';
 
-export function TopicRows({ topics, page }: { topics: Topic[]; page: 'discover' | 'topics' }) {
+const ROOM_FOR_TOGGLE = { mih: 26, pe: 96 };
+
+export const TopicRows = ({ topics, page }: { topics: Topic[]; page: Page }) =>
+  topics.map((topic) => <TopicRow key={topic.id} topic={topic} page={page} />);
+
+/** The toggle lies over the link, as a screen reader cannot reach a control inside another. */
+function TopicRow({ topic, page }: { topic: Topic; page: Page }) {
   const t = useTopicWords();
-  const { id } = useParams();
-  return topics.map((topic) => (
-    <Row
-      key={topic.id}
-      to={`/${page}/${topic.id}`}
-      isCurrent={topic.id === id}
-      leading={<IconTile icon={categoryIcons[topic.category]} />}
-      title={topic.name}
-      subtitle={
-        <Text inherit lineClamp={2}>
-          {topic.description}
-        </Text>
-      }
-    >
-      <Group gap={6} mt={2}>
-        {(page === 'topics' || !isListed(topic)) && <TopicBadge topic={topic} />}
-        {page === 'discover' && topic.isSubscribed && (
-          <ToneBadge tone="accent" icon={Check}>
-            {t('subscribed')}
-          </ToneBadge>
-        )}
-        <Text size="xs" c="dimmed">
-          {t('subscribers', { count: topic.subscriberCount })}
-        </Text>
-      </Group>
-    </Row>
-  ));
+  const isCurrent = useParams().id === topic.id;
+  const hasToggle = page === 'discover';
+  return (
+    <Box pos="relative" style={{ borderBottom: 'var(--hairline)' }}>
+      <Row
+        to={`/${page}/${topic.id}`}
+        isCurrent={isCurrent}
+        leading={<IconTile icon={categoryIcons[topic.category]} />}
+        title={topic.name}
+        subtitle={
+          <Text inherit lineClamp={2}>
+            {topic.description}
+          </Text>
+        }
+      >
+        {topic.scheduleNote && <Fact icon={CalendarClock} text={topic.scheduleNote} />}
+        <Group gap={6} mt={2} {...(hasToggle && ROOM_FOR_TOGGLE)}>
+          {(page === 'topics' || !isListed(topic)) && <TopicBadge topic={topic} />}
+          {page === 'topics' && topic.edit && <EditBadge edit={topic.edit} />}
+          <Fact icon={Users} text={t('subscribers', { count: topic.subscriberCount })} />
+        </Group>
+      </Row>
+      {hasToggle && <SubscribeToggle topic={topic} pos="absolute" right={16} bottom={10} />}
+    </Box>
+  );
 }

@@ -1,5 +1,5 @@
 import type { TopicCategory } from '@multipush/contract/topics';
-import { Activity, CloudSun, Coffee, Cpu, type LucideIcon, Newspaper, Rss, TrendingUp } from 'lucide-react';
+import { Activity, CloudSun, Coffee, Cpu, Hash, type LucideIcon, Newspaper, TrendingUp } from 'lucide-react';
 
 export const categoryIcons: Record<TopicCategory, LucideIcon> = {
   briefing: Newspaper,
@@ -8,5 +8,5 @@ export const categoryIcons: Record<TopicCategory, LucideIcon> = {
   tech: Cpu,
   status: Activity,
   life: Coffee,
-  other: Rss,
+  other: Hash,
 };

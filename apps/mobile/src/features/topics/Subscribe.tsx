@@ -15,14 +15,13 @@ import { toast } from '../../ui/toast.tsx';
 function useToggle(topic: Topic, onLeftForGood?: () => void) {
   const t = useTopicWords();
   const errorText = useErrorText();
-  const { isSubscribed, isPending, isHardToRejoin, toggle } = useSubscription(topic);
-  const question = { title: t('leaveTitle', { name: topic.name }), message: t('leaveHint'), confirmLabel: t('leave') };
+  const { isSubscribed, isPending, question, toggle } = useSubscription(topic);
 
   async function onPress() {
-    if (isPending || (isHardToRejoin && !(await confirm({ ...question, destructive: true })))) return;
+    if (isPending || (question && !(await confirm(question)))) return;
     try {
       await toggle();
-      if (isHardToRejoin) onLeftForGood?.();
+      if (question) onLeftForGood?.();
     } catch (error) {
       toast(errorText(error), 'danger');
     }

@@ -3,8 +3,10 @@ import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useErrorText } from '@multipush/client/i18n/errors';
 import { space } from '@multipush/client/theme';
 import { useMutation } from '@tanstack/react-query';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { Fragment } from 'react';
+import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { Divider } from '../../../ui/Divider.tsx';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
@@ -16,7 +18,7 @@ import { Text } from '../../../ui/Text.tsx';
 export function MuteSheet({ source: { id, name }, onClose }: { source: MuteSource; onClose: () => void }) {
   const t = useAlertingWords();
   const errorText = useErrorText();
-  const { isMuted, spans, unmute } = useMute(id);
+  const { isMuted, status, spans, unmute } = useMute(id);
   const {
     mutate: choose,
     isPending,
@@ -29,6 +31,7 @@ export function MuteSheet({ source: { id, name }, onClose }: { source: MuteSourc
         <Text variant="secondary" color="muted">
           {t('muteHint')}
         </Text>
+        {isMuted && <Banner icon={BellOff} text={status} />}
         <ErrorText>{error && errorText(error)}</ErrorText>
         {isMuted && (
           <Button

@@ -2,6 +2,7 @@ import { space } from '@multipush/client/theme';
 import { useDiscover } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { TopicCategory } from '@multipush/contract/topics';
+import { useIsFocused } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -18,7 +19,7 @@ export function Discover({ create }: { create: Action }) {
   const t = useTopicWords();
   const [search, setSearch] = useState('');
   const [category, setCategory] = useState<TopicCategory>();
-  const query = useDiscover({ category, search });
+  const query = useDiscover({ category, search }, useIsFocused());
 
   const empty: EmptyStateProps =
     category || search.trim()

@@ -16,6 +16,7 @@ import { IconTile } from '../../../ui/IconTile.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { Text } from '../../../ui/Text.tsx';
+import { MuteButton } from '../../alerting/silence/MuteButton.tsx';
 import { Found } from '../Found.tsx';
 import { categoryIcons } from '../icons.ts';
 import { InviteCode } from '../InviteCode.tsx';
@@ -32,7 +33,7 @@ export function TopicDetailScreen({ route }: ScreenProps<'TopicDetail'>) {
       {(topic) => (
         <Screen
           title={title}
-          actions={<HeaderAction topic={topic} />}
+          actions={<HeaderActions topic={topic} />}
           footer={topic.isOwner && <BroadcastButton topic={topic} />}
           onRefresh={refresh}
         >
@@ -73,14 +74,20 @@ function Card({ topic }: { topic: Topic }) {
   );
 }
 
-function HeaderAction({ topic: { id: topicId, isOwner } }: { topic: Topic }) {
+function HeaderActions({ topic }: { topic: Topic }) {
+  const { id: topicId, isOwner, isSubscribed } = topic;
   const edit = useOwnerWords()('editTopic');
   const report = useReportWords()('report');
   const { navigate } = useAppNavigation();
-  return isOwner ? (
-    <IconButton icon={Pencil} label={edit} onPress={() => navigate('TopicEditor', { topicId })} />
-  ) : (
-    <IconButton icon={Flag} label={report} onPress={() => navigate('Report', { topicId })} />
+  return (
+    <>
+      {isSubscribed && <MuteButton source={topic} />}
+      {isOwner ? (
+        <IconButton icon={Pencil} label={edit} onPress={() => navigate('TopicEditor', { topicId })} />
+      ) : (
+        <IconButton icon={Flag} label={report} onPress={() => navigate('Report', { topicId })} />
+      )}
+    </>
   );
 }
 

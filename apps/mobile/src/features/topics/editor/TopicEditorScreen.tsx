@@ -4,7 +4,6 @@ import { useTopicForm } from '@multipush/client/topics/use-topic-form';
 import { useDeleteTopic, useTopic } from '@multipush/client/topics/use-topics';
 import type { Topic } from '@multipush/contract/topics';
 import Trash from 'lucide-react-native/icons/trash';
-import { useWatch } from 'react-hook-form';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
@@ -33,29 +32,21 @@ function EditorOf({ topicId }: { topicId: string }) {
 
 function Editor({ topic }: { topic?: Topic }) {
   const t = useOwnerWords();
-  const common = useCommonWords();
   const navigation = useAppNavigation();
-  const { form, save } = useTopicForm(topic);
+  const { form, save, saveLabel } = useTopicForm(topic);
   const { isDirty, isSubmitting, errors } = form.formState;
-  const isPublic = useWatch({ control: form.control, name: 'visibility' }) === 'public';
   const isEditable = topic?.status !== 'suspended';
   const leave = useDiscardGuard(isDirty);
 
-  const submit = save(({ id, status, edit }) => {
-    toast(status === 'pending' || edit?.status === 'pending' ? t('submitted') : common('saved'));
+  const submit = save(({ id }, outcome) => {
+    toast(outcome);
     leave(topic ? undefined : () => navigation.replace('TopicDetail', { topicId: id }));
   });
 
-  const saving = topic ? common('save') : t('create');
   const footer = (
     <>
       <ErrorText>{errors.root?.message}</ErrorText>
-      <Button
-        label={isPublic ? t('submit') : saving}
-        disabled={topic && !isDirty}
-        busy={isSubmitting}
-        onPress={submit}
-      />
+      <Button label={saveLabel} disabled={topic && !isDirty} busy={isSubmitting} onPress={submit} />
     </>
   );
   return (
