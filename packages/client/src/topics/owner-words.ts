@@ -46,7 +46,7 @@ export const useOwnerWords = defineWords('topicOwner', {
     tokenReplaced: 'Token replaced',
     tokenRevoked: 'Token revoked',
     deleteTopic: 'Delete topic',
-    deleteTitle: 'Delete {{name}}?',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteHint: "Its posts leave every subscriber's inbox. This cannot be undone.",
     deleted: 'Topic deleted',
   },

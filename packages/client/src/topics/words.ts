@@ -30,7 +30,7 @@ export const useTopicWords = defineWords('topics', {
     subscribe: 'Subscribe',
     subscribeTo: 'Subscribe to {{name}}',
     leave: 'Leave',
-    leaveTitle: 'Leave {{name}}?',
+    leaveTitle: 'Leave “{{name}}”?',
     leaveHint: 'It is not in Discover, so you may need an invite code to come back.',
     suspendedNotice: 'This topic is suspended and sends nothing.',
     pausedNotice: 'This topic sends nothing until a reviewer approves it.',
@@ -46,7 +46,7 @@ export const useTopicWords = defineWords('topics', {
     inviteCode: 'Invite code',
     inviteCodeHint: "Ask the topic's owner for it.",
     join: 'Join',
-    joined: 'Joined {{name}}',
+    joined: 'Joined “{{name}}”',
   },
   zh: {
     title: '主题',

@@ -30,7 +30,12 @@ function BackOffice() {
       <Tabs value={current.name} onChange={(name) => navigate(`/review/${name}`)}>
         <Tabs.List mb="lg">
           {tabs.map(({ name, count }) => (
-            <Tabs.Tab key={name} value={name} rightSection={count ? <Count value={count} /> : null}>
+            <Tabs.Tab
+              key={name}
+              value={name}
+              px={{ base: 'sm', xs: 'md' }}
+              rightSection={count ? <Count value={count} /> : null}
+            >
               {t(name)}
             </Tabs.Tab>
           ))}

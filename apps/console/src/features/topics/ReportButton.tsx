@@ -1,9 +1,9 @@
-import { Button, Paper, Stack, Text } from '@mantine/core';
+import { Button, Input, Paper, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useReportWords } from '@multipush/client/topics/report-words';
 import { useReportForm } from '@multipush/client/topics/use-report-form';
 import { type NewReport, ReportReason } from '@multipush/contract/review';
-import { ChevronRight, Flag } from 'lucide-react';
+import { Flag } from 'lucide-react';
 import { Banner } from '../../ui/Banner.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { TextAreaField } from '../../ui/fields.tsx';
@@ -48,23 +48,24 @@ export function ReportDialog({ onClose, ...subject }: Subject & { onClose: () =>
           {t(subject.messageId ? 'messagePrivacy' : 'topicPrivacy')}
         </Text>
         <TextAreaField control={form.control} name="note" label={t('note')} description={t('noteHint')} rows={2} />
-        <Paper
-          withBorder
-          role="group"
-          aria-label={t('chooseReason')}
-          aria-busy={isSubmitting}
-          style={{ overflow: 'hidden' }}
-        >
-          {ReportReason.options.map((reason) => (
-            <Row
-              key={reason}
-              title={t(reason)}
-              subtitle={t(`${reason}Hint`)}
-              trailing={<ChevronRight size={16} />}
-              onClick={() => !isSubmitting && report(reason, onReported)}
-            />
-          ))}
-        </Paper>
+        <Input.Wrapper label={t('chooseReason')} labelElement="div">
+          <Paper
+            withBorder
+            role="group"
+            aria-label={t('chooseReason')}
+            aria-busy={isSubmitting}
+            style={{ overflow: 'hidden' }}
+          >
+            {ReportReason.options.map((reason) => (
+              <Row
+                key={reason}
+                title={t(reason)}
+                subtitle={t(`${reason}Hint`)}
+                onClick={() => !isSubmitting && report(reason, onReported)}
+              />
+            ))}
+          </Paper>
+        </Input.Wrapper>
         <Banner tone="danger" text={errors.root?.message} />
       </Stack>
     </Dialog>

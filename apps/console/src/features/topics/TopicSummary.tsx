@@ -1,6 +1,7 @@
 import { Group, Stack, Text } from '@mantine/core';
 import { useTopicWords } from '@multipush/client/topics/words';
 import type { TopicText } from '@multipush/contract/topics';
+import { CalendarClock } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { categoryIcons } from './categoryIcons.ts';
@@ -16,24 +17,34 @@ export function TopicSummary({
   badges,
 }: Props) {
   const t = useTopicWords();
-  const facts = [t(category), scheduleNote, count !== undefined && t('subscribers', { count })];
   return (
-    <Group gap="md" align="start" wrap="nowrap">
-      <IconTile icon={categoryIcons[category]} />
-      <Stack gap="xs" miw={0}>
-        <Group>
-          <Text fw={600}>{name}</Text>
-          {badges}
-        </Group>
-        {description && (
-          <Text fz={14} style={{ whiteSpace: 'pre-line' }}>
-            {description}
+    <Stack gap="sm">
+      <Group gap="md" align="start" wrap="nowrap">
+        <IconTile icon={categoryIcons[category]} />
+        <Stack gap={0} miw={0} mt={-2}>
+          <Group gap="2px 8px">
+            <Text fw={600}>{name}</Text>
+            {badges}
+          </Group>
+          <Text size="sm" c="dimmed">
+            {t(category)}
+            {count !== undefined && ` · ${t('subscribers', { count })}`}
           </Text>
-        )}
-        <Text size="sm" c="dimmed">
-          {facts.filter(Boolean).join(' · ')}
+        </Stack>
+      </Group>
+      {description && (
+        <Text fz={14} style={{ whiteSpace: 'pre-line' }}>
+          {description}
         </Text>
-      </Stack>
-    </Group>
+      )}
+      {scheduleNote && (
+        <Group gap={6} wrap="nowrap" c="dimmed">
+          <CalendarClock size={14} />
+          <Text size="sm" flex={1}>
+            {scheduleNote}
+          </Text>
+        </Group>
+      )}
+    </Stack>
   );
 }

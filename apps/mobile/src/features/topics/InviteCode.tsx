@@ -1,12 +1,14 @@
+import { space } from '@multipush/client/theme';
 import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { useReplaceInviteCode } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
 import type { Topic } from '@multipush/contract/topics';
 import Copy from 'lucide-react-native/icons/copy';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { CodeBlock } from '../../ui/CodeBlock.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { Stack } from '../../ui/Stack.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { useCopy } from '../../ui/useCopy.ts';
 import { useDestructive } from '../../ui/useDestructive.ts';
 
@@ -25,17 +27,17 @@ export function InviteCode({ topic: { id, inviteCode } }: { topic: Topic }) {
   });
   if (!inviteCode) return null;
 
-  const actions = (
-    <>
-      <IconButton icon={RefreshCw} color="muted" label={t('replaceInvite')} onPress={replace} />
-      <IconButton icon={Copy} label={t('copyInvite')} onPress={() => copy(inviteCode)} />
-    </>
-  );
   return (
-    <Group padded title={topicWords('inviteCode')} footer={t('inviteHint')}>
-      <CodeBlock wrap trailing={actions}>
-        {inviteCode}
-      </CodeBlock>
+    <Group title={topicWords('inviteCode')} footer={t('inviteHint')}>
+      <Stack row style={{ padding: space.xs, paddingStart: space.lg }}>
+        <Stack grow>
+          <Text mono selectable>
+            {inviteCode}
+          </Text>
+        </Stack>
+        <IconButton icon={RefreshCw} color="muted" label={t('replaceInvite')} onPress={replace} />
+        <IconButton icon={Copy} label={t('copyInvite')} onPress={() => copy(inviteCode)} />
+      </Stack>
     </Group>
   );
 }

@@ -16,6 +16,7 @@ export function Commands({ heartbeat }: { heartbeat: Heartbeat }) {
       {commandsOf(heartbeat).map(({ name, code }) => (
         <Fieldset key={name} label={t(name)} hint={t(`${name}Hint`)}>
           <CodeBlock
+            wrap
             trailing={<IconButton icon={Copy} label={t('copyOf', { name: t(name) })} onPress={() => copy(code)} />}
           >
             {code}

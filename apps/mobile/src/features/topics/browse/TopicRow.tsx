@@ -33,12 +33,12 @@ export function TopicRow({ topic, hasToggle }: { topic: Topic; hasToggle: boolea
         <Stack grow gap="xs" style={styles.words}>
           <View style={hasToggle && { marginEnd: toggleWidth, minHeight: size.tile, justifyContent: 'center' }}>
             <Text strong>{topic.name}</Text>
-            {summary !== '' && (
-              <Text variant="secondary" color={topic.reason ? 'danger' : 'muted'} numberOfLines={2}>
-                {summary}
-              </Text>
-            )}
           </View>
+          {summary !== '' && (
+            <Text variant="secondary" color={topic.reason ? 'danger' : 'muted'} numberOfLines={2}>
+              {summary}
+            </Text>
+          )}
           <TopicFacts topic={topic} />
         </Stack>
       </Pressable>

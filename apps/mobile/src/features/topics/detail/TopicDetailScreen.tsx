@@ -55,7 +55,7 @@ function Card({ topic }: { topic: Topic }) {
       <Stack row gap="md">
         <IconTile large icon={categoryIcons[topic.category]} />
         <Stack grow>
-          <Text role="heading" aria-level={2} variant="title" selectable>
+          <Text role="heading" aria-level={2} variant="heading" selectable>
             {topic.name}
           </Text>
           <Text variant="secondary" color="muted">
