@@ -89,6 +89,13 @@ test('a send time means the same however `date` printed it and curl sent it', as
   });
 });
 
+test('the token may come in the body, as for a send', async ({ world }) => {
+  const { topic, owner, reader } = await setScene(world);
+  const { token } = await owner.call(issueTopicToken, at(topic));
+  await withTopics(world.anyone).post(topic, { token, title: 'News' });
+  expect(await reader.postTitles(topic)).toEqual(['News']);
+});
+
 test('a cron job that retries with its Idempotency-Key publishes once', async ({ world }) => {
   const { topic, reader, cron } = await setUp(world);
   const post = (title) =>

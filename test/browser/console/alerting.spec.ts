@@ -53,7 +53,7 @@ test.describe('at noon in Shanghai', () => {
     expect(await whatRings()).toEqual([false, true]);
 
     await button(page, 'Change the mute of “Default”').click();
-    await page.getByRole('menuitem', { name: 'Unmute' }).click();
+    await page.getByRole('menuitem', { name: 'Unmute', exact: true }).click();
     await expect(section(page, 'Mute a token')).toContainText('Rings');
     await railLink(page, 'Discover').click();
     await choose(page, 'Subscribed');
