@@ -52,7 +52,7 @@ export const useOwnerWords = defineWords('topicOwner', {
   },
   zh: {
     noTopics: '你还没有创建主题',
-    noTopicsHint: '创建一个主题，向团队或所有订阅者群发消息。',
+    noTopicsHint: '创建主题，向团队或订阅者群发消息。',
     newTopic: '新建主题',
     editTopic: '编辑主题',
     name: '名称',

@@ -37,7 +37,7 @@ export const useReportWords = defineWords('reports', {
     note: '补充说明',
     noteHint: '选填，请在点选原因之前填写。',
     topicPrivacy: '审核人员将查看该主题。创建者不会知道是谁举报的。',
-    messagePrivacy: '审核人员将查看这条消息，创建者不会知道举报人。',
+    messagePrivacy: '审核人员将查看这条消息。创建者不会知道是谁举报的。',
     reported: '已举报，审核人员会尽快处理。',
   },
 });

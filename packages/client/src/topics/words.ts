@@ -80,7 +80,7 @@ export const useTopicWords = defineWords('topics', {
     suspendedNotice: '该主题已被暂停，不会再发送内容。',
     pausedNotice: '该主题通过审核前不会发送内容。',
     nothingToDiscover: '还没有公开主题',
-    nothingToDiscoverHint: '主题通过审核后会显示在这里，来创建第一个吧。',
+    nothingToDiscoverHint: '主题通过审核后会显示在这里。',
     noMatch: '没有匹配的主题',
     noMatchHint: '换个关键词或分类试试。',
     noSubscriptions: '还没有订阅',

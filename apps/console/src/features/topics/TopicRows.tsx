@@ -12,7 +12,7 @@ import { EditBadge, TopicBadge } from './TopicBadge.tsx';
 
 type Page = 'discover' | 'topics';
 
-const ROOM_FOR_TOGGLE = { mih: 26, pe: 96 };
+const ROOM_FOR_TOGGLE = { mih: 26, pe: 100 };
 
 export const TopicRows = ({ topics, page }: { topics: Topic[]; page: Page }) =>
   topics.map((topic) => <TopicRow key={topic.id} topic={topic} page={page} />);
