@@ -2,7 +2,7 @@ import { chromium } from '@playwright/test';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { chromiumPath } from '../../../test/browser/chromium.ts';
-import { bodyScript, bodyStyles, parseBody, readFrameMessage, toDocument, toHtml } from '../src/index.ts';
+import { bodyScript, bodyStyles, parseBody, readFrameMessage, toDocument, toEmailHtml, toHtml } from '../src/index.ts';
 import { html, markdown, seeded, sources, text } from './support.ts';
 
 const palettes = {
@@ -157,6 +157,21 @@ describe.each([asDocument, asPage])('%o', (wrap) => {
       wrap === asPage ? 'CPU chart' : 'Image unavailable · CPU chart',
     );
   });
+});
+
+test('in a narrow mail, code wraps and a Chinese word in a table stays on one line', async () => {
+  const table = `${'| 剩余空间 '.repeat(8)}|\n${'|-'.repeat(8)}|\n${'| 十八 '.repeat(8)}|`;
+  const { page } = await show(toEmailHtml(markdown(`${table}\n\n    ${'word '.repeat(99)}`)));
+  expect((await page.locator('thead').boundingBox()).height).toBeLessThan(50);
+  expect(await page.locator('pre').evaluate((code) => code.scrollWidth - code.clientWidth)).toBe(0);
+});
+
+test("a task's box replaces its bullet, but not its number", async () => {
+  const { page } = await show(asPage(markdown('- [x] done\n- plain\n\n1. [ ] first')));
+  const markers = await page
+    .locator('li')
+    .evaluateAll((items) => items.map((item) => getComputedStyle(item).listStyleType));
+  expect(markers).toEqual(['none', 'disc', 'decimal']);
 });
 
 describe('the document reports its height and pressed links', () => {

@@ -53,3 +53,9 @@ export function elementStyles({
     td: cell,
   };
 }
+
+/** Many mail clients cannot scroll a block, and a squeezed column would show one Chinese character a line. */
+export function mailElementStyles(colors: BodyColors): Record<string, string> {
+  const { pre, td, ...others } = elementStyles(colors);
+  return { ...others, pre: `${pre};white-space:pre-wrap`, td: `${td};min-width:4em` };
+}

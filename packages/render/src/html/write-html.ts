@@ -1,7 +1,7 @@
 import { escapeAngles, escapeHtml } from '../escape-html.ts';
 import { type Body, type Element, isElement, type Node, rowsOf, words } from '../tree.ts';
 import { colorsOf, pageSurface, type Surface } from './ink.ts';
-import { darkColors, elementStyles, lightColors, type BodyColors } from './theme.ts';
+import { darkColors, lightColors, mailElementStyles, type BodyColors } from './theme.ts';
 
 type Context = {
   surface: Surface;
@@ -24,8 +24,8 @@ const addedAttributes: Record<string, Optional> = {
 /** Up to this many columns wrap to fit; more keep their width and scroll. */
 const MAX_WRAPPED_COLUMNS = 3;
 
-const mailStyles = elementStyles(lightColors);
-const mailStylesOnFill = elementStyles({ ...lightColors, subtle: 'transparent' });
+const mailStyles = mailElementStyles(lightColors);
+const mailStylesOnFill = mailElementStyles({ ...lightColors, subtle: 'transparent' });
 
 function serialise(values: Optional, write: (name: string, value: string) => string): string {
   let text = '';

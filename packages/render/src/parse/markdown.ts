@@ -9,7 +9,10 @@ import { isImageUrl, isLinkUrl } from './urls.ts';
 /** A task list's boxes become characters, which every channel can show. */
 function taskBoxes({ tokens }: StateCore) {
   tokens.forEach((token, index) => {
-    if (token.type !== 'inline' || tokens[index - 2]?.type !== 'list_item_open') return;
+    const item = tokens[index - 2];
+    if (token.type !== 'inline' || item?.type !== 'list_item_open' || !/^\[[x ]\] /i.test(token.content)) return;
+    // The box stands in for a bullet, but not for a number.
+    if (!item.info) item.attrSet('style', 'list-style:none');
     token.content = token.content.replace(/^\[x\] /i, '☑ ').replace(/^\[ \] /, '☐ ');
   });
 }
