@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { loadEnvironment, slipsInEnvFile } from './environment.ts';
 import { builtPages, checkAppBuild } from './http/pages.ts';
 import { createLog } from './log.ts';
@@ -7,6 +6,7 @@ import { serve } from './serve.ts';
 import { createService } from './service.ts';
 import { readSettings, settingNames } from './settings.ts';
 import { runEntry } from './startup-error.ts';
+import { startupWarnings } from './startup-warnings.ts';
 
 await runEntry(async () => {
   for (const slip of slipsInEnvFile(settingNames)) createLog('warn', process.stdout).warn(slip);
@@ -16,10 +16,6 @@ await runEntry(async () => {
   const port = await serve(service);
 
   const { db, log } = service.parts;
-  if (!Object.values(builtPages).every(existsSync))
-    log.warn('The app and the console are not built: run `npm run build`');
-  if (!(await db.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
-    log.warn('There is no account yet. To make the first, run: npm run admin -- sign-in-code you@example.com');
-  }
+  for (const warning of await startupWarnings(db)) log.warn(warning);
   log.info({ host: settings.HOST, port }, `Multipush is ready at ${settings.PUBLIC_URL}`);
 });
