@@ -71,6 +71,29 @@ test('a read and a deletion made offline survive a restart, and are then replaye
     ]);
 });
 
+test('a read made offline in a second tab is sent although that tab is closed', async ({
+  page,
+  context,
+  world,
+  openApp,
+}) => {
+  const ops = await goOfflineWith(['Backup'], { page, context, world, openApp });
+  await context.setOffline(false);
+  const second = await context.newPage();
+  await second.goto(page.url());
+  await expectTitles(second, ['Backup']);
+
+  await context.setOffline(true);
+  await button(second, 'Mark all read').click();
+  await dialogButton(second, 'Mark read').click();
+  await expect(unreadDots(second)).toHaveCount(0);
+  await second.close();
+  expect((await ops.inbox()).unreadCount).toBe(1);
+
+  await context.setOffline(false);
+  await expect.poll(async () => (await ops.inbox()).unreadCount).toBe(0);
+});
+
 test('signing out offline drops the queue at once, and ends the sign-in once the server is back', async ({
   page,
   context,

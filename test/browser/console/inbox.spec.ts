@@ -1,3 +1,4 @@
+import { deleteMessage, markRead } from '@multipush/contract/inbox';
 import { body, expectTitles, row, rows, unreadDots } from '../inbox-page.ts';
 import { button, choose, dialogButton, expect, heading, railLink, section, test } from './fixture.ts';
 
@@ -54,7 +55,11 @@ test('under Unread, a message keeps its row until the reader moves on', async ({
   await expectTitles(page, ['Second', 'Third']);
 });
 
-test('quick key presses each count, and scrolling brings older messages', async ({ page, world, openConsole }) => {
+test('quick key presses each count, and scrolling brings older messages, which stay current unfetched', async ({
+  page,
+  world,
+  openConsole,
+}) => {
   const ops = await world.signIn();
   await sendAll(
     ops,
@@ -67,6 +72,15 @@ test('quick key presses each count, and scrolling brings older messages', async 
   await expect(row(page, 'Job 20')).toBeInViewport();
   await button(page, 'Load more').scrollIntoViewIfNeeded();
   await expect(rows(page)).toHaveCount(58);
+
+  const refetched: string[] = [];
+  page.on('request', (request) => request.url().includes('before=') && refetched.push(request.url()));
+  const [read, deleted] = (await ops.inbox({ limit: 58 })).items.slice(-2);
+  await ops.call(markRead, { params: { id: read.id }, body: {} });
+  await ops.call(deleteMessage, { params: { id: deleted.id } });
+  await expect(row(page, deleted.title)).toBeHidden();
+  await expect(row(page, read.title).getByRole('img', { name: 'Unread' })).toBeHidden();
+  expect(refetched).toEqual([]);
 });
 
 test('a body shows its table, runs no script and opens its links in a new tab', async ({
@@ -102,7 +116,11 @@ test('a storm folds into one row, and every occurrence stays readable', async ({
   await expect(body(section(page, 'Occurrences')).getByText('At 60%')).toBeVisible();
 });
 
-test('offline, the list stays with a banner, and catches up afterwards', async ({ page, context, openConsole }) => {
+test('offline, the list stays with a banner, catches up afterwards, and loses no read when it is closed', async ({
+  page,
+  context,
+  openConsole,
+}) => {
   const ops = await openConsole('/inbox');
   await ops.send({ title: 'Before' });
   await expectTitles(page, ['Before']);
@@ -112,6 +130,16 @@ test('offline, the list stays with a banner, and catches up afterwards', async (
   await ops.send({ title: 'Meanwhile' });
   await context.setOffline(false);
   await expectTitles(page, ['Meanwhile', 'Before']);
+
+  await context.setOffline(true);
+  await page.keyboard.press('a');
+  await dialogButton(page, 'Mark all read').click();
+  await expect(unreadDots(page)).toHaveCount(0);
+  const inboxUrl = page.url();
+  await page.goto('about:blank');
+  await context.setOffline(false);
+  await page.goto(inboxUrl);
+  await expect.poll(async () => (await ops.inbox()).unreadCount).toBe(0);
 });
 
 test('a page first opened offline says so, and loads once back online', async ({ page, context, openConsole }) => {

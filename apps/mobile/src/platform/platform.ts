@@ -1,4 +1,5 @@
 import type { InboxCache } from '@multipush/client/inbox/cache';
+import type { Outbox } from '@multipush/client/inbox/outbox';
 import type { OpenSocket } from '@multipush/client/live/connect-live';
 import type { NewDevice, PushRegistration } from '@multipush/contract/devices';
 import type { ServerInfo } from '@multipush/contract/server';
@@ -72,6 +73,8 @@ export interface Platform extends AccountPlatform {
   /** Where tabs share the secrets: runs `work` in one of them at a time. */
   exclusively?: (work: () => Promise<void>) => Promise<void>;
   openInboxCache: () => Promise<InboxCache>;
+  /** Where the cache is not always to be had. */
+  outbox?: Outbox;
   openSocket: OpenSocket;
   watchOnline: (listener: (isOnline: boolean) => void) => Unsubscribe;
   /** Stores the app's own files, where they would otherwise need the network. */

@@ -10,7 +10,7 @@ import { setUser } from '../state/session.ts';
 import { UserContext } from '../state/user.ts';
 
 export function SignedIn({ user }: { user: User }) {
-  const { openInboxCache, openSocket } = usePlatform();
+  const { openInboxCache, outbox, openSocket } = usePlatform();
   const { data: latest } = useRouteQuery('account', getAccount, {});
 
   useEffect(() => {
@@ -22,7 +22,7 @@ export function SignedIn({ user }: { user: User }) {
       {user.status === 'deleting' ? (
         <Navigation screens={{ DeletionPending: DeletionPendingScreen }} />
       ) : (
-        <InboxProvider userId={user.id} openCache={openInboxCache} openSocket={openSocket}>
+        <InboxProvider userId={user.id} openCache={openInboxCache} outbox={outbox} openSocket={openSocket}>
           <MainNavigation />
         </InboxProvider>
       )}

@@ -12,7 +12,7 @@ import { useApi } from './context.ts';
 import type { CallOptions } from './transport.ts';
 
 /** Starts every query key, so that a live event about the subject refreshes the query. */
-export type Subject = LiveSubject | 'inbox' | 'server';
+export type Subject = LiveSubject | 'inbox' | 'older-messages' | 'server';
 
 export const queryKeyOf = (subject: Subject, route: Route, request: object = {}) => [subject, route.path, request];
 

@@ -7,12 +7,14 @@ import { useLive } from '../live/use-live.ts';
 import type { InboxCache } from './cache.ts';
 import { type Inbox, openInbox } from './inbox.ts';
 import { createMemoryCache } from './memory-cache.ts';
+import type { Outbox } from './outbox.ts';
 
 const InboxContext = createContext<Inbox | undefined>(undefined);
 
 interface Props {
   userId: string;
   openCache?: () => Promise<InboxCache>;
+  outbox?: Outbox;
   openSocket?: OpenSocket;
   children: ReactNode;
 }
@@ -20,12 +22,12 @@ interface Props {
 const openMemoryCache = async () => createMemoryCache();
 
 /** Goes around everything that is signed in. It syncs the inbox and holds the live connection that refreshes queries. */
-export function InboxProvider({ userId, openCache = openMemoryCache, openSocket, children }: Props) {
+export function InboxProvider({ userId, openCache = openMemoryCache, outbox, openSocket, children }: Props) {
   const api = useApi();
   const [inbox, setInbox] = useState<Inbox>();
 
   useEffect(() => {
-    const opening = openCache().then((cache) => openInbox({ api, cache, userId }));
+    const opening = openCache().then((cache) => openInbox({ api, cache, outbox, userId }));
     const sync = () => void opening.then((opened) => opened.sync());
     const stops = [onlineManager, focusManager].map((manager) => manager.subscribe((isBack) => isBack && sync()));
     void opening.then(setInbox);
@@ -34,7 +36,7 @@ export function InboxProvider({ userId, openCache = openMemoryCache, openSocket,
       for (const stop of stops) stop();
       void opening.then((opened) => opened.close());
     };
-  }, [api, userId, openCache]);
+  }, [api, userId, openCache, outbox]);
 
   useLive({ openSocket, syncInbox: () => inbox?.sync() });
 

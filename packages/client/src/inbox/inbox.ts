@@ -7,15 +7,26 @@ import { coalesce } from '../live/coalesce.ts';
 import { retryPause } from '../live/retry-pause.ts';
 import { createArchive, type Kept } from './archive.ts';
 import type { InboxCache } from './cache.ts';
-import { fromNewestPage, KEPT_MESSAGES, type Replica, viewOf, withChanges, withOlderPage } from './replica.ts';
+import type { Outbox } from './outbox.ts';
+import {
+  changesBeyond,
+  fromNewestPage,
+  KEPT_MESSAGES,
+  type Replica,
+  viewOf,
+  withChanges,
+  withOlderPage,
+} from './replica.ts';
 import { sendWrite, type Write } from './writes.ts';
 
 export interface InboxState extends Kept {
   /** The newest messages, with pending writes applied. Undefined until the cache or the server has answered. */
   items: InboxItem[] | undefined;
   unreadCount: number;
-  /** Writes that the replica shows by now. Older pages, which were fetched apart from it, may not. */
+  /** What the server has done lately. Older pages, which are fetched apart from the replica, may not show it. */
   settled: Write[];
+  /** Goes up whenever `settled` is not enough to bring older pages up to date. */
+  generation: number;
   /** False while all that is known comes from the cache. */
   hasSynced: boolean;
   /** Why the latest sync failed. */
@@ -24,13 +35,21 @@ export interface InboxState extends Kept {
 
 export type Inbox = ReturnType<typeof openInbox>;
 
+interface Options {
+  api: Pick<Api, 'call'>;
+  cache: InboxCache;
+  outbox?: Outbox;
+  userId: string;
+}
+
 /** Keeps a copy of the inbox in step with the server's change feed, and queues what the reader does to it. */
-export function openInbox({ api, cache, userId }: { api: Pick<Api, 'call'>; cache: InboxCache; userId: string }) {
+export function openInbox({ api, cache, outbox, userId }: Options) {
   const store = createStore<InboxState>(() => ({
     ...viewOf(undefined, []),
     replica: undefined,
     pending: [],
     settled: [],
+    generation: 0,
     hasSynced: false,
     error: null,
   }));
@@ -60,11 +79,13 @@ export function openInbox({ api, cache, userId }: { api: Pick<Api, 'call'>; cach
 
   /** Gives nothing when starting again from the newest page is the only way, or the shorter one. */
   async function followFeed(replica: Replica) {
+    const beyond: Write[] = [];
     try {
       for (let seen = 0; seen < KEPT_MESSAGES; seen += limits.largestPage) {
         const changes = await list({ after: replica.cursor });
+        beyond.push(...changesBeyond(replica, changes));
         replica = withChanges(replica, changes);
-        if (!changes.hasMore) return replica.items.length > 0 || replica.floor === 0 ? replica : undefined;
+        if (!changes.hasMore) return replica.items.length > 0 || replica.floor === 0 ? { replica, beyond } : undefined;
       }
     } catch (error) {
       if (!hasCode(error, 'cursor_expired')) throw error;
@@ -74,23 +95,35 @@ export function openInbox({ api, cache, userId }: { api: Pick<Api, 'call'>; cach
 
   const sent = new WeakSet<Write>();
 
+  function adoptOutbox() {
+    const { pending } = store.getState();
+    const queued = new Set(pending.map((write) => JSON.stringify(write)));
+    const left = outbox?.of(userId).filter((write) => !queued.has(JSON.stringify(write))) ?? [];
+    if (left.length > 0) update({ pending: [...pending, ...left] });
+  }
+
   async function sendPending() {
+    adoptOutbox();
     for (const write of store.getState().pending) {
       if (!sent.has(write)) await sendWrite(api, write, signal);
       sent.add(write);
+      outbox?.remove(userId, write);
     }
   }
 
   /** A sent write leaves the queue only here, along with the rows that show it, so no row flickers back. */
   async function catchUp() {
     const known = store.getState().replica;
-    const replica = (known && (await followFeed(known))) ?? fromNewestPage(await list({ limit: limits.pageSize }));
-    const { pending, settled } = store.getState();
+    const followed = known && (await followFeed(known));
+    const replica = followed?.replica ?? fromNewestPage(await list({ limit: limits.pageSize }));
+    const { pending, settled: earlier, generation } = store.getState();
+    const settled = [...earlier, ...(followed?.beyond ?? pending.filter((write) => sent.has(write)))];
+    const isUnbroken = followed && replica.floor === known.floor && settled.length <= 2 * KEPT_MESSAGES;
     update({
       replica,
       hasSynced: true,
       pending: pending.filter((write) => !sent.has(write)),
-      settled: [...settled, ...pending.filter((write) => sent.has(write))].slice(-KEPT_MESSAGES),
+      ...(isUnbroken ? { settled } : { settled: settled.slice(-KEPT_MESSAGES), generation: generation + 1 }),
     });
   }
 
@@ -132,6 +165,7 @@ export function openInbox({ api, cache, userId }: { api: Pick<Api, 'call'>; cach
   /** Shows at once, and resolves when the queue is safely stored. */
   async function enqueue(write: Write) {
     update({ pending: [...store.getState().pending, write] });
+    outbox?.add(userId, write);
     await save().catch(ignore);
     void sync();
   }

@@ -40,6 +40,17 @@ export function withChanges({ items, floor }: Replica, changes: InboxPage) {
   return trimmed({ items: [...byId.values()].sort((a, b) => b.seq - a.seq), floor, cursor, unreadCount });
 }
 
+/** The changes to messages that are older than the replica. Being read or removed is all that can happen to one. */
+export function changesBeyond({ items, floor }: Replica, changes: InboxPage): Write[] {
+  const held = new Set(items.map(({ id }) => id));
+  return [
+    ...changes.items.flatMap(({ id, seq, readAt }) =>
+      seq < floor && readAt ? { type: 'read' as const, id, readAt } : [],
+    ),
+    ...changes.removedIds.flatMap((id) => (held.has(id) ? [] : { type: 'delete' as const, id })),
+  ];
+}
+
 const countUnread = (items: InboxItem[]) => items.filter(({ readAt }) => !readAt).length;
 
 /** What the reader sees: the replica with the writes that the server has yet to confirm. */

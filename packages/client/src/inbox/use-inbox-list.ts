@@ -1,10 +1,11 @@
 import { type InboxFilter, listMessages } from '@multipush/contract/inbox';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf } from '../api/queries.ts';
 import { useDebounced } from '../forms/use-debounced.ts';
+import { createRefresher } from '../live/refresher.ts';
 import { useInbox } from './context.ts';
 import { isNarrowed, matching } from './filter.ts';
 import { withWrites } from './writes.ts';
@@ -15,9 +16,16 @@ const NEWEST: { seq: number; id?: string } = { seq: Infinity };
 function useOlderMessages(filter: InboxFilter, enabled: boolean) {
   const api = useApi();
   const { store } = useInbox();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    const refresh = createRefresher(queryClient);
+    return store.subscribe((state, previous) => state.generation !== previous.generation && refresh('older-messages'));
+  }, [queryClient, store]);
+
   return useInfiniteQuery({
     enabled,
-    queryKey: queryKeyOf('inbox', listMessages, filter),
+    queryKey: queryKeyOf('older-messages', listMessages, filter),
     queryFn({ pageParam, signal }) {
       const oldestSynced = store.getState().replica?.items.at(-1);
       const before = oldestSynced && oldestSynced.seq < pageParam.seq ? oldestSynced.id : pageParam.id;

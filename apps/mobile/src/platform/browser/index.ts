@@ -1,3 +1,4 @@
+import { browserOutbox } from '@multipush/client/inbox/outbox';
 import { palettes } from '@multipush/client/theme';
 import { osName } from 'expo-device';
 import { openInboxCache } from '../inbox-cache.ts';
@@ -24,6 +25,7 @@ export const browser: Platform = {
   secrets: storage,
   exclusively: navigator.locks && ((work) => navigator.locks.request('multipush.session', work)),
   openInboxCache,
+  outbox: browserOutbox('multipush.outbox'),
   openSocket: (url) => new WebSocket(url),
   watchOnline(listener) {
     const watch = new AbortController();
