@@ -1,4 +1,5 @@
 import { launch } from './phone.tsx';
+import { scrub } from '@multipush/contract/scrub';
 import BarcodeScanning from '@react-native-ml-kit/barcode-scanning';
 import * as Sentry from '@sentry/react-native';
 import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -77,7 +78,8 @@ test("Sentry and WeChat's SDK start only after Agree", async () => {
 
   await press('Agree');
   await screen.findByRole('button', { name: 'Sign in with WeChat' });
-  await waitFor(() => expect(Sentry.init).toHaveBeenCalledWith(expect.objectContaining({ dsn, maxBreadcrumbs: 0 })));
+  const scrubbing = { dsn, beforeSend: scrub, maxBreadcrumbs: 0, enableNative: false };
+  await waitFor(() => expect(Sentry.init).toHaveBeenCalledWith(expect.objectContaining(scrubbing)));
   expect(screen.queryAllByLabelText("Apple's own button")).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
 });
 

@@ -1,4 +1,5 @@
 import { privateReporting } from '@multipush/contract/scrub';
+import { applicationId, nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import Constants from 'expo-constants';
 import type { AccountPlatform } from '../account.ts';
 import { apple } from './apple.tsx';
@@ -18,7 +19,15 @@ export const account: AccountPlatform = {
 
   async startMonitor(dsn) {
     const Sentry: typeof import('@sentry/react-native') = require('@sentry/react-native');
-    Sentry.init({ ...privateReporting, dsn, enableAutoSessionTracking: false, enableAutoPerformanceTracing: false });
+    Sentry.init({
+      ...privateReporting,
+      dsn,
+      // The native SDKs send their reports without asking `beforeSend`, and an exception's text may quote a message.
+      enableNative: false,
+      release: `${applicationId}@${nativeApplicationVersion}+${nativeBuildVersion}`,
+      enableAutoSessionTracking: false,
+      enableAutoPerformanceTracing: false,
+    });
     return Sentry;
   },
 };
