@@ -3,6 +3,7 @@ import { signInToConsole, signInWithCode } from '@multipush/contract/sign-in';
 import { builtPages } from '@multipush/server/http/pages';
 import { chromiumArgs, chromiumPath } from '../test/browser/chromium.ts';
 import { openAppAt, type Look } from '../test/browser/open-app.ts';
+import { startWebPush } from '../test/fakes/web-push.ts';
 import { createClient } from '../test/world/client.ts';
 import { createScratchDatabase } from '../test/world/database.ts';
 import { freePort } from '../test/world/ports.ts';
@@ -15,9 +16,9 @@ const database = await createScratchDatabase();
 const PORT = String(await freePort());
 const url = `http://localhost:${PORT}`;
 const standIns = await startStandIns(url, () => {});
-const service = await createDevService({ DATABASE_URL: database.url, PUBLIC_URL: url, PORT }, standIns, {
-  pages: builtPages,
-});
+const webPush = await startWebPush({ now: Date.now });
+const environment = { ...webPush.settings, DATABASE_URL: database.url, PUBLIC_URL: url, PORT };
+const service = await createDevService(environment, standIns, { pages: builtPages });
 await service.start();
 await seed(service, standIns);
 const browser = await chromium.launch({ executablePath: chromiumPath, args: chromiumArgs });
@@ -33,6 +34,10 @@ async function openApp(look: Look) {
     deviceScaleFactor: 1.5,
     permissions: ['notifications'],
   });
+  // Without a subscription, the Inbox would say that push is off.
+  await page.addInitScript(
+    `if (self.PushManager) PushManager.prototype.subscribe = async () => (${webPush.register()})`,
+  );
   await openAppAt(
     page,
     url,
@@ -65,6 +70,7 @@ await desk.getByText('Disk almost full on db-1').click();
 await shoot(desk, 'console');
 
 await browser.close();
+await webPush.close();
 await standIns.close();
 await service.stop();
 await database.drop();
