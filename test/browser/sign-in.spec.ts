@@ -1,4 +1,5 @@
 import { listDevices, removeDevice } from '@multipush/contract/devices';
+import type { Route } from '@playwright/test';
 import { startAliyunSms } from '../fakes/aliyun-sms.ts';
 import { startWorld } from '../world/world.ts';
 import { button, expect, expectAccessible, test } from './fixture.ts';
@@ -20,7 +21,7 @@ async function requestMailedCode(page, world) {
   return { code, wrongCode: code === '000000' ? '111111' : '000000' };
 }
 
-test('a mailed code signs in and registers the device, after an inline error for a wrong one', async ({
+test('a mailed code signs in once and registers the device, after an inline error for a wrong one', async ({
   page,
   world,
   openSignIn,
@@ -31,8 +32,14 @@ test('a mailed code signs in and registers the device, after an inline error for
   await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired. Check it, or get a new one.');
   await expectAccessible(page);
 
-  await enterCode(page, `${code.slice(0, 3)} ${code.slice(3)}`);
+  const held: Route[] = [];
+  await page.route('**/api/auth/verify', (route) => held.push(route));
+  await codeField(page).fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  for (let press = 0; press < 3; press++) await codeField(page).press('Enter');
+  await expect.poll(() => held).not.toHaveLength(0);
+  await held[0].continue();
   await expect(inboxHeading(page)).toBeVisible();
+  expect(held).toHaveLength(1);
   const ops = await world.signIn({ address: 'ops@example.com' });
   expect((await ops.call(listDevices)).items).toContainEqual(
     expect.objectContaining({ name: expect.stringContaining('Web app'), platform: 'web' }),
@@ -125,8 +132,11 @@ test('a device that is removed elsewhere returns to Sign-In, and keeps no messag
   await ops.send({ title: 'Private' });
   await expectTitles(page, ['Private']);
 
+  await button(page, 'Mark all read').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
   const { id } = (await ops.call(listDevices)).items.find(({ name }) => name === 'Web app');
   await ops.call(removeDevice, { params: { id } });
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByLabel('Email').fill(ops.address);
 
   await context.route('**/api/messages?*', (route) => route.abort());

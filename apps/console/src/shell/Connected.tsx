@@ -2,7 +2,9 @@ import { Center } from '@mantine/core';
 import { createApi } from '@multipush/client/api/api';
 import { ApiProvider, createQueryClient } from '@multipush/client/api/context';
 import { useRouteQuery } from '@multipush/client/api/queries';
+import { answer } from '@multipush/client/forms/confirm';
 import { InboxProvider } from '@multipush/client/inbox/context';
+import { browserOutbox } from '@multipush/client/inbox/outbox';
 import { getAccount } from '@multipush/contract/account';
 import { lazy, Suspense, useEffect, useState } from 'react';
 import { serverUrl, UserContext, useSession } from '../state/session.ts';
@@ -12,8 +14,14 @@ import { Shell } from './Shell.tsx';
 const SignInPage = lazy(() => import('../features/sign-in/SignInPage.tsx'));
 const DeletionPendingPage = lazy(() => import('../features/account/DeletionPendingPage.tsx'));
 
+const outbox = browserOutbox('multipush.console.outbox');
+
 export function Connected() {
   const userId = useSession(({ user }) => user?.id);
+
+  // A question that was put to one account is not for the next to see.
+  useEffect(() => () => answer(false), [userId]);
+
   // The key gives each account its own client and query cache.
   return <AsUser key={userId} userId={userId} />;
 }
@@ -43,6 +51,10 @@ function Gate() {
     if (account.data) useSession.setState({ user: account.data });
   }, [account.data]);
 
+  useEffect(() => {
+    if (user === null) outbox.clear();
+  }, [user]);
+
   if (user === null) return <SignInPage />;
   if (user === undefined)
     return (
@@ -53,7 +65,7 @@ function Gate() {
   if (user.purgeAt) return <DeletionPendingPage purgeAt={user.purgeAt} />;
   return (
     <UserContext value={user}>
-      <InboxProvider userId={user.id}>
+      <InboxProvider userId={user.id} outbox={outbox}>
         <Shell />
       </InboxProvider>
     </UserContext>

@@ -1,7 +1,7 @@
 import { Modal, type ModalProps } from '@mantine/core';
+import { useQuestion } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useEffect, useState } from 'react';
-import { useIsConfirming } from './confirm.tsx';
 
 /** Open for as long as it is mounted, so that each opening starts afresh. */
 export function Dialog(props: Omit<ModalProps, 'opened'>) {
@@ -11,7 +11,7 @@ export function Dialog(props: Omit<ModalProps, 'opened'>) {
   return (
     <Modal
       opened
-      closeOnEscape={!useIsConfirming()}
+      closeOnEscape={!useQuestion()}
       closeButtonProps={{ 'aria-label': common('close') }}
       size={520}
       {...props}

@@ -1,20 +1,15 @@
 import { Button, Center, Loader } from '@mantine/core';
-import { useOnline } from '@multipush/client/api/use-online';
+import { type Attempt, useSetback } from '@multipush/client/api/use-setback';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { useErrorText } from '@multipush/client/i18n/errors';
 import { CloudAlert, WifiOff } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Banner } from './Banner.tsx';
 import { EmptyState, type EmptyStateProps } from './EmptyState.tsx';
 
-interface Loadable<Data = unknown> {
-  data?: Data;
-  error: unknown;
-  refetch: () => unknown;
-}
+const icons = { offline: WifiOff, failed: CloudAlert };
 
 interface Props<Data> {
-  query: Loadable<Data>;
+  query: Attempt & { data?: Data };
   /** Stands in for an empty list. */
   empty?: EmptyStateProps;
   children: (data: Data) => ReactNode;
@@ -22,44 +17,38 @@ interface Props<Data> {
 
 /** Draws a query's loading, offline, error and empty states. A failed refresh leaves the data in sight. */
 export function QueryState<Data>({ query, empty, children }: Props<Data>) {
-  const common = useCommonWords();
-  const errorText = useErrorText();
-  const isOnline = useOnline();
-  const { data, error } = query;
+  const { data } = query;
   if (data === undefined) return <Awaiting query={query} />;
-
-  const retry = (
-    <Button variant="subtle" color="warning" size="compact-sm" onClick={() => query.refetch()}>
-      {common('retry')}
-    </Button>
-  );
   return (
     <>
-      {isOnline && Boolean(error) && <Banner flush icon={CloudAlert} text={errorText(error)} action={retry} />}
+      <FailureBanner query={query} />
       {empty && Array.isArray(data) && data.length === 0 ? <EmptyState {...empty} /> : children(data)}
     </>
   );
 }
 
-export function Awaiting({ query }: { query: Loadable }) {
-  const common = useCommonWords();
-  const errorText = useErrorText();
-  if (!useOnline()) return <EmptyState icon={WifiOff} title={common('offline')} hint={common('offlineHint')} />;
-  if (!query.error) return <Loading />;
-  const retry = (
-    <Button variant="light" onClick={() => query.refetch()}>
-      {common('retry')}
+/** Being offline is said once, by the shell. */
+function FailureBanner({ query }: { query: Attempt }) {
+  const { summary, retry } = useSetback(query) ?? {};
+  if (!retry) return null;
+  const action = (
+    <Button variant="subtle" color="warning" size="compact-sm" onClick={retry.onPress}>
+      {retry.label}
     </Button>
   );
-  return (
-    <EmptyState
-      icon={CloudAlert}
-      tone="warning"
-      title={common('loadFailed')}
-      hint={errorText(query.error)}
-      action={retry}
-    />
+  return <Banner flush icon={icons.failed} text={summary} action={action} />;
+}
+
+export function Awaiting({ query }: { query: Attempt }) {
+  const setback = useSetback(query);
+  if (!setback) return <Loading />;
+  const { kind, tone, title, hint, retry } = setback;
+  const action = retry && (
+    <Button variant="light" onClick={retry.onPress}>
+      {retry.label}
+    </Button>
   );
+  return <EmptyState icon={icons[kind]} tone={tone} title={title} hint={hint} action={action} />;
 }
 
 export function Loading() {

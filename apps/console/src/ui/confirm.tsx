@@ -1,31 +1,12 @@
 import { Button, Group, Modal, Text } from '@mantine/core';
+import { answer, useQuestion } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { create } from 'zustand';
 
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  destructive?: boolean;
-}
-
-const useQuestion = create<{ asked?: Question & { resolve: (isConfirmed: boolean) => void } }>(() => ({}));
-
-export const confirm = (question: Question) =>
-  new Promise<boolean>((resolve) => useQuestion.setState({ asked: { ...question, resolve } }));
-
-export const useIsConfirming = () => useQuestion(({ asked }) => asked !== undefined);
+export { confirm } from '@multipush/client/forms/confirm';
 
 export function ConfirmHost() {
   const common = useCommonWords();
-  const { asked } = useQuestion();
-
-  function answer(isConfirmed: boolean) {
-    useQuestion.setState({ asked: undefined });
-    asked?.resolve(isConfirmed);
-  }
-
+  const asked = useQuestion();
   return (
     <Modal
       opened={asked !== undefined}

@@ -1,10 +1,12 @@
+import { addressInputs } from '@multipush/client/sign-in/code-entry';
+
 /** For addresses, codes and secrets. */
 export const verbatim = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: 'off', spellCheck: false };
 
 export const inputKinds = {
-  email: { ...verbatim, inputMode: 'email', autoComplete: 'email', placeholder: 'ops@example.com' },
-  phone: { ...verbatim, inputMode: 'tel', autoComplete: 'tel', placeholder: '+86 138 0013 8000' },
-  emailOrPhone: { ...verbatim, inputMode: 'email', autoComplete: 'username', placeholder: 'ops@example.com' },
+  email: { ...verbatim, ...addressInputs.email },
+  phone: { ...verbatim, ...addressInputs.phone },
+  emailOrPhone: { ...verbatim, ...addressInputs.emailOrPhone },
   code: {
     ...verbatim,
     inputMode: 'numeric',

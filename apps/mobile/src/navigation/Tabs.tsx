@@ -12,9 +12,9 @@ const tabs = { Inbox: inboxTab, Send: sendingTab, Topics: topicsTab, Account: ac
 export function Tabs() {
   return (
     <BottomTabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} tabs={tabs} />}>
-      {Object.entries(tabs).map(
-        ([name, tab]) => tab && <BottomTabs.Screen key={name} name={name} component={tab.Screen} />,
-      )}
+      {Object.entries(tabs).map(([name, tab]) => (
+        <BottomTabs.Screen key={name} name={name} component={tab.Screen} />
+      ))}
     </BottomTabs.Navigator>
   );
 }

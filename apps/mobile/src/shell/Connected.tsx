@@ -1,5 +1,6 @@
 import { createApi } from '@multipush/client/api/api';
 import { ApiProvider, createQueryClient } from '@multipush/client/api/context';
+import { answer } from '@multipush/client/forms/confirm';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -27,6 +28,9 @@ export function Connected() {
       return () => watch.remove();
     });
   }, [platform]);
+
+  // A question that was put to one account is not for the next to see.
+  useEffect(() => () => answer(false), [userId]);
 
   // The key gives each account on each server its own client and query cache.
   return <ToServer key={`${serverUrl} ${userId}`} serverUrl={serverUrl} />;

@@ -1,6 +1,5 @@
-import { useOnline } from '@multipush/client/api/use-online';
+import { type Attempt, useSetback } from '@multipush/client/api/use-setback';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { useErrorText } from '@multipush/client/i18n/errors';
 import { space } from '@multipush/client/theme';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -10,10 +9,7 @@ import { Banner } from './Banner.tsx';
 import { EmptyState, type EmptyStateProps } from './EmptyState.tsx';
 import { useColors } from './theme.ts';
 
-interface Attempt {
-  error: unknown;
-  refetch: () => unknown;
-}
+const icons = { offline: WifiOff, failed: CloudAlert };
 
 interface Props<Data> {
   query: Attempt & { data: Data | undefined };
@@ -39,37 +35,16 @@ export function QueryState<Data>({ query, empty, isEmpty = isEmptyList, flush, c
 }
 
 function Awaiting({ query }: { query: Attempt }) {
-  const common = useCommonWords();
-  const errorText = useErrorText();
-  if (!useOnline())
-    return <EmptyState icon={WifiOff} tone="neutral" title={common('offline')} hint={common('offlineHint')} />;
-  if (!query.error) return <Loading />;
-  const retry = { label: common('retry'), onPress: () => query.refetch() };
-  return (
-    <EmptyState
-      icon={CloudAlert}
-      tone="warning"
-      title={common('loadFailed')}
-      hint={errorText(query.error)}
-      action={retry}
-    />
-  );
+  const setback = useSetback(query);
+  if (!setback) return <Loading />;
+  const { kind, tone, title, hint, retry } = setback;
+  return <EmptyState icon={icons[kind]} tone={tone} title={title} hint={hint} action={retry} />;
 }
 
 /** Says why what is shown may be out of date, if it may be. */
 export function StaleBanner({ query, flush }: { query: Attempt; flush?: boolean }) {
-  const common = useCommonWords();
-  const errorText = useErrorText();
-  if (!useOnline()) return <Banner flush={flush} icon={WifiOff} text={common('offline')} />;
-  if (!query.error) return null;
-  return (
-    <Banner
-      flush={flush}
-      icon={CloudAlert}
-      text={errorText(query.error)}
-      action={{ label: common('retry'), onPress: () => query.refetch() }}
-    />
-  );
+  const setback = useSetback(query);
+  return setback && <Banner flush={flush} icon={icons[setback.kind]} text={setback.summary} action={setback.retry} />;
 }
 
 export function Loading() {

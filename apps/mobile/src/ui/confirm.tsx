@@ -1,32 +1,13 @@
+import { answer, useQuestion } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { create } from 'zustand';
 import { Button } from './Button.tsx';
 import { Dialog } from './Dialog.tsx';
 import { Stack } from './Stack.tsx';
 
-interface Question {
-  title: string;
-  message?: string;
-  /** The verb on the button that says yes. */
-  confirmLabel: string;
-  cancelLabel?: string;
-  destructive?: boolean;
-}
-
-const useQuestion = create<{ asked?: Question & { resolve: (isConfirmed: boolean) => void } }>(() => ({}));
-
-function answer(isConfirmed: boolean) {
-  useQuestion.getState().asked?.resolve(isConfirmed);
-  useQuestion.setState({ asked: undefined });
-}
-
-export function confirm(question: Question) {
-  answer(false);
-  return new Promise<boolean>((resolve) => useQuestion.setState({ asked: { ...question, resolve } }));
-}
+export { confirm } from '@multipush/client/forms/confirm';
 
 export function ConfirmHost() {
-  const { asked } = useQuestion();
+  const asked = useQuestion();
   const common = useCommonWords();
   if (!asked) return null;
   return (

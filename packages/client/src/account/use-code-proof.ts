@@ -1,13 +1,13 @@
-import { Address, Code, type Proof, requestAccountCode } from '@multipush/contract/account';
+import { type Proof, requestAccountCode } from '@multipush/contract/account';
 import type { RequestOf } from '@multipush/contract/route';
 import { useState } from 'react';
-import { z } from 'zod';
 import { ApiError } from '../api/api-error.ts';
 import { useRouteMutation } from '../api/queries.ts';
 import { useCountdown } from '../forms/use-countdown.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useErrorText } from '../i18n/errors.ts';
 import { useServerInfo } from '../server/use-server-info.ts';
+import { CodeEntry } from '../sign-in/code-entry.ts';
 import { useSignInWords } from '../sign-in/words.ts';
 
 export type AddressKind = 'email' | 'phone';
@@ -21,13 +21,11 @@ export interface CodeProofOptions {
   onProof: (proof: Proof) => Promise<unknown>;
 }
 
-const Entry = z.object({ address: Address.trim().min(1), code: Code });
-
 /** Has a signed-in user show, by a code, that an address is theirs. */
 export function useCodeProof({ purpose, kind, address = '', onProof }: CodeProofOptions) {
   const t = useSignInWords();
   const errorText = useErrorText();
-  const form = useSchemaForm(Entry, { defaultValues: { address, code: '' } });
+  const form = useSchemaForm(CodeEntry, { defaultValues: { address, code: '' } });
   const { secondsLeft, start: holdResend } = useCountdown();
   const [isAwaitingCode, setAwaitingCode] = useState(false);
   const canSendCodes = useServerInfo().data?.signInMethods.includes(kind) ?? true;

@@ -1,5 +1,10 @@
 import { type Device, listDevices, removeDevice } from '@multipush/contract/devices';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useTimeText } from '../i18n/time.ts';
+import { useAccountWords } from './words.ts';
+
+/** The server notes a device's use once a minute, and its clock may be a little ahead of ours. */
+const isRecent = (time: string) => Date.now() - Date.parse(time) < 120_000;
 
 const currentFirst = ({ items }: { items: Device[] }) =>
   [...items].sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent));
@@ -7,3 +12,9 @@ const currentFirst = ({ items }: { items: Device[] }) =>
 export const useDevices = () => useRouteQuery('devices', listDevices, {}, { select: currentFirst });
 
 export const useRemoveDevice = () => useRouteMutation(removeDevice, { refreshes: ['devices'] });
+
+export function useLastSeenText({ isCurrent, lastSeenAt }: Device) {
+  const t = useAccountWords();
+  const time = useTimeText();
+  return isCurrent || isRecent(lastSeenAt) ? t('activeNow') : t('lastSeen', { when: time.relative(lastSeenAt) });
+}

@@ -1,5 +1,6 @@
 import { toNestErrors } from '@hookform/resolvers';
 import type { Language } from '@multipush/contract/text';
+import { useRef } from 'react';
 import { type FieldValues, get, type Path, type Resolver, useForm, type UseFormProps } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError, type FailureCode } from '../api/api-error.ts';
@@ -41,6 +42,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
 ) {
   const language = useLanguage();
   const form = useForm<Input, unknown, Output>({ ...options, resolver: resolverOf(schema, language) });
+  const isSaving = useRef(false);
 
   const hasField = (name: string | undefined): name is Path<Input> => get(form.getValues(), name) !== undefined;
 
@@ -49,14 +51,18 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     (save: (values: Output) => unknown, fieldOf: Partial<Record<FailureCode, Path<Input>>> = {}) =>
     (event?: { preventDefault(): void }) => {
       event?.preventDefault();
-      void form.handleSubmit(async (values) => {
+      // A busy button takes no tap, but the keyboard's Enter key still submits.
+      if (isSaving.current) return;
+      isSaving.current = true;
+      const run = form.handleSubmit(async (values) => {
         try {
           await save(values);
         } catch (error) {
           const field = error instanceof ApiError ? (fieldOf[error.code] ?? error.field) : undefined;
           form.setError(hasField(field) ? field : 'root', { message: errorText(error, language) });
         }
-      })();
+      });
+      void run().finally(() => (isSaving.current = false));
     };
 
   return { ...form, submit };

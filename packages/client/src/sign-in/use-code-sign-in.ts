@@ -1,7 +1,5 @@
-import { Address, Code } from '@multipush/contract/account';
 import { requestSignInCode } from '@multipush/contract/sign-in';
 import { useState } from 'react';
-import { z } from 'zod';
 import { ApiError, hasCode, isUnreachable } from '../api/api-error.ts';
 import { useRouteMutation } from '../api/queries.ts';
 import { useCountdown } from '../forms/use-countdown.ts';
@@ -9,19 +7,20 @@ import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { errorText } from '../i18n/errors.ts';
 import { useLanguage } from '../i18n/words.ts';
 import { useServerInfo } from '../server/use-server-info.ts';
+import { CodeEntry } from './code-entry.ts';
 import { useSignInWords } from './words.ts';
 
-const Entry = z.object({ address: Address.trim().min(1), code: Code });
+const ADDRESS_FAULTS = ['invalid_address', 'country_not_allowed', 'method_unavailable'] as const;
 
 /** The server being out of reach reads the same as Apple or WeChat being so. */
 export const asSignInError = (error: unknown) =>
   isUnreachable(error) ? new ApiError({ code: 'provider_unreachable', message: 'no answer' }) : error;
 
 /** Signing in with a code, apart from how it looks and from what `verify` does with the answer. */
-export function useCodeSignIn(verify: (entry: z.infer<typeof Entry>) => Promise<unknown>) {
+export function useCodeSignIn(verify: (entry: CodeEntry) => Promise<unknown>) {
   const t = useSignInWords();
   const language = useLanguage();
-  const form = useSchemaForm(Entry, { defaultValues: { address: '', code: '' } });
+  const form = useSchemaForm(CodeEntry, { defaultValues: { address: '', code: '' } });
   const resend = useCountdown();
   const lock = useCountdown();
   const [hasCodeField, setCodeField] = useState(false);
@@ -72,5 +71,3 @@ export function useCodeSignIn(verify: (entry: z.infer<typeof Entry>) => Promise<
     signIn: form.submit((entry) => verify(entry).catch(show)),
   };
 }
-
-const ADDRESS_FAULTS = ['invalid_address', 'country_not_allowed', 'method_unavailable'] as const;

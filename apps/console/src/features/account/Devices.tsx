@@ -1,9 +1,8 @@
 import { Button } from '@mantine/core';
-import { useDevices, useRemoveDevice } from '@multipush/client/account/use-devices';
+import { useDevices, useLastSeenText, useRemoveDevice } from '@multipush/client/account/use-devices';
 import { useAccountWords } from '@multipush/client/account/words';
-import { useTimeText } from '@multipush/client/i18n/time';
 import type { Device } from '@multipush/contract/devices';
-import { BellOff, BellRing, Monitor, Smartphone } from 'lucide-react';
+import { BellOff, BellRing, Globe, Smartphone } from 'lucide-react';
 import { confirm } from '../../ui/confirm.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -17,15 +16,16 @@ export function Devices() {
   return (
     <Section flush title={t('devices')} hint={t('devicesHint')}>
       <QueryState query={useDevices()}>
-        {(devices) => devices.map((device) => <DeviceRow key={device.id} {...device} />)}
+        {(devices) => devices.map((device) => <DeviceRow key={device.id} device={device} />)}
       </QueryState>
     </Section>
   );
 }
 
-function DeviceRow({ id, name, platform, pushProvider, enabled, isCurrent, lastSeenAt }: Device) {
+function DeviceRow({ device }: { device: Device }) {
+  const { id, name, platform, pushProvider, enabled, isCurrent } = device;
   const t = useAccountWords();
-  const time = useTimeText();
+  const lastSeen = useLastSeenText(device);
   const tell = useOutcome();
   const removal = useRemoveDevice();
 
@@ -41,9 +41,9 @@ function DeviceRow({ id, name, platform, pushProvider, enabled, isCurrent, lastS
 
   return (
     <Row
-      leading={<IconTile icon={platform === 'web' ? Monitor : Smartphone} />}
+      leading={<IconTile icon={platform === 'web' ? Globe : Smartphone} />}
       title={name}
-      subtitle={isCurrent ? t('activeNow') : t('lastSeen', { when: time.relative(lastSeenAt) })}
+      subtitle={lastSeen}
       trailing={
         <>
           {!enabled && (

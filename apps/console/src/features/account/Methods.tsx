@@ -21,7 +21,8 @@ const isAddress = (method: SignInMethod): method is AddressKind => method === 'e
 
 export function Methods() {
   const t = useAccountWords();
-  const known = [...useUser().methods, ...(useServerInfo().data?.signInMethods ?? [])];
+  // An operator's code links an email address even on a server without mail.
+  const known = ['email', ...useUser().methods, ...(useServerInfo().data?.signInMethods ?? [])];
   return (
     <Section flush title={t('methods')} hint={t('methodsHint')}>
       {SignInMethod.options.map((method) => known.includes(method) && <MethodRow key={method} method={method} />)}

@@ -1,13 +1,11 @@
 import { type CodeProofOptions, useCodeProof } from '@multipush/client/account/use-code-proof';
+import { addressInputs } from '@multipush/client/sign-in/code-entry';
 import { useSignInWords } from '@multipush/client/sign-in/words';
 import { Button } from '../../ui/Button.tsx';
 import { CodeField } from '../../ui/CodeField.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { FormField } from '../../ui/TextField.tsx';
-
-const keypads = { email: 'email', phone: 'tel' } as const;
-const examples = { email: 'ops@example.com', phone: '+86 138 0013 8000' };
 
 export function CodeProofForm({ submitLabel, ...options }: CodeProofOptions & { submitLabel: string }) {
   const t = useSignInWords();
@@ -24,9 +22,7 @@ export function CodeProofForm({ submitLabel, ...options }: CodeProofOptions & { 
           label={t(kind)}
           verbatim
           autoFocus
-          inputMode={keypads[kind]}
-          autoComplete={keypads[kind]}
-          placeholder={examples[kind]}
+          {...addressInputs[kind]}
           enterKeyHint="next"
           onChangeText={flow.onAddressChange}
           onSubmitEditing={flow.hasCodeField ? () => setFocus('code') : flow.sendCode}

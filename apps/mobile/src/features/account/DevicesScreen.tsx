@@ -1,7 +1,5 @@
-import { useDevices, useRemoveDevice } from '@multipush/client/account/use-devices';
+import { useDevices, useLastSeenText, useRemoveDevice } from '@multipush/client/account/use-devices';
 import { useAccountWords } from '@multipush/client/account/words';
-import { useErrorText } from '@multipush/client/i18n/errors';
-import { useTimeText } from '@multipush/client/i18n/time';
 import { space } from '@multipush/client/theme';
 import type { Device } from '@multipush/contract/devices';
 import Bell from 'lucide-react-native/icons/bell';
@@ -10,13 +8,12 @@ import Globe from 'lucide-react-native/icons/globe';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { confirm } from '../../ui/confirm.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Stack } from '../../ui/Stack.tsx';
-import { toast } from '../../ui/toast.tsx';
+import { useDestructive } from '../../ui/useDestructive.ts';
 
 export function DevicesScreen() {
   const t = useAccountWords();
@@ -36,35 +33,27 @@ export function DevicesScreen() {
   );
 }
 
-/** The server notes a device's use once a minute, and its clock may be a little ahead of ours. */
-const isActive = ({ isCurrent, lastSeenAt }: Device) => isCurrent || Date.now() - Date.parse(lastSeenAt) < 120_000;
-
 function DeviceRow({ device }: { device: Device }) {
-  const { id, name, platform, pushProvider, enabled, isCurrent, lastSeenAt } = device;
+  const { id, name, platform, pushProvider, enabled, isCurrent } = device;
   const t = useAccountWords();
-  const time = useTimeText();
-  const errorText = useErrorText();
+  const lastSeen = useLastSeenText(device);
   const removal = useRemoveDevice();
-
-  async function remove() {
-    const question = { title: t('removeTitle', { name }), message: t('removeHint'), confirmLabel: t('remove') };
-    if (!(await confirm({ ...question, destructive: true }))) return;
-    await removal.mutateAsync({ params: { id } }).then(
-      () => toast(t('deviceRemoved')),
-      (error) => toast(errorText(error), 'danger'),
-    );
-  }
+  const remove = useDestructive({
+    title: t('removeTitle', { name }),
+    message: t('removeHint'),
+    confirmLabel: t('remove'),
+    doneText: t('deviceRemoved'),
+    act: () => removal.mutateAsync({ params: { id } }),
+  });
 
   return (
     <Row
       icon={platform === 'web' ? Globe : Smartphone}
       title={name}
-      subtitle={isActive(device) ? t('activeNow') : t('lastSeen', { when: time.relative(lastSeenAt) })}
+      subtitle={lastSeen}
       trailing={
-        isCurrent ? (
-          <Badge tone="accent" label={t('thisDevice')} />
-        ) : (
-          <Stack style={{ marginEnd: -space.lg }}>
+        !isCurrent && (
+          <Stack style={{ marginStart: -space.md, marginEnd: -space.lg }}>
             <Button
               variant="plain"
               label={t('remove')}
@@ -76,13 +65,11 @@ function DeviceRow({ device }: { device: Device }) {
         )
       }
     >
-      {pushProvider && (
-        <Stack row style={{ marginTop: space.xs }}>
-          {enabled ? (
-            <Badge tone="success" icon={Bell} label={t('pushOn')} />
-          ) : (
-            <Badge tone="warning" icon={BellOff} label={t('pushLost')} />
-          )}
+      {(isCurrent || pushProvider) && (
+        <Stack row wrap gap="xs" style={{ marginTop: space.xs }}>
+          {isCurrent && <Badge tone="accent" label={t('thisDevice')} />}
+          {pushProvider && enabled && <Badge tone="success" icon={Bell} label={t('pushOn')} />}
+          {pushProvider && !enabled && <Badge tone="warning" icon={BellOff} label={t('pushLost')} />}
         </Stack>
       )}
     </Row>

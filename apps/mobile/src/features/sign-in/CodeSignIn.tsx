@@ -1,4 +1,5 @@
 import { useApi } from '@multipush/client/api/context';
+import { addressInputs } from '@multipush/client/sign-in/code-entry';
 import { useCodeSignIn } from '@multipush/client/sign-in/use-code-sign-in';
 import { useSignInWords } from '@multipush/client/sign-in/words';
 import { signInWithCode } from '@multipush/contract/sign-in';
@@ -12,12 +13,6 @@ import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { FormField } from '../../ui/TextField.tsx';
 import { useArrival } from './useArrival.ts';
-
-const addressInputs = {
-  email: { inputMode: 'email', autoComplete: 'email', placeholder: 'ops@example.com' },
-  phone: { inputMode: 'tel', autoComplete: 'tel', placeholder: '+86 138 0013 8000' },
-  emailOrPhone: { inputMode: 'email', autoComplete: 'username', placeholder: 'ops@example.com' },
-} as const;
 
 export function CodeSignIn() {
   const t = useSignInWords();
