@@ -60,6 +60,10 @@ test('the list narrows by unread, topic, token and title, in Chinese too', async
   await expectTitles(page, ['Build failed']);
   await button(page, 'Show all').click();
   await expect(rows(page)).toHaveCount(3);
+
+  const unbroken = 'x'.repeat(100);
+  await ops.send({ title: unbroken });
+  await expect(row(page, unbroken).getByText(/^\d\d:\d\d$/)).toBeInViewport({ ratio: 1 });
 });
 
 test('deleting and marking all read reach another device live', async ({ page, browser, openApp }) => {

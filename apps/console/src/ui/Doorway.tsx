@@ -19,7 +19,7 @@ export function Doorway({ title, hint, wide, footer, children }: Props) {
   useDocumentTitle(title);
   return (
     <Stack component="main" gap="xl" justify="center" mih="100dvh" maw={wide ? 760 : 460} mx="auto" p="lg">
-      <Stack gap="xs" align="center" ta="center">
+      <Stack gap="xs" align="center" ta="center" style={{ textWrap: 'balance' }}>
         <img src={logoUrl} alt="" width={52} height={52} />
         <Title mt="md">{title}</Title>
         <Text c="dimmed">{hint}</Text>

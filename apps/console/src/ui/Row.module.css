@@ -38,6 +38,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 8px;
+  max-width: 100%;
   margin-inline-start: auto;
 }
 .heading {

@@ -86,6 +86,14 @@ a:focus-visible,
     min-width: 44px;
     min-height: 44px;
   }
+  /* Safari zooms in on a field whose text is any smaller. */
+  .mantine-Input-input:not(select) {
+    font-size: 16px;
+  }
+  .mantine-SegmentedControl-label {
+    min-height: 36px;
+    align-content: center;
+  }
   .mantine-CloseButton-root {
     --cb-icon-size: 20px;
   }

@@ -3,6 +3,7 @@ import type { Outbox } from '@multipush/client/inbox/outbox';
 import type { OpenSocket } from '@multipush/client/live/connect-live';
 import type { NewDevice, PushRegistration } from '@multipush/contract/devices';
 import type { ServerInfo } from '@multipush/contract/server';
+import type { Language } from '@multipush/contract/text';
 import type { LinkingOptions } from '@react-navigation/native';
 import { type ComponentType, createContext, type Ref, use } from 'react';
 import type { AccountPlatform } from './account.ts';
@@ -67,7 +68,7 @@ export interface PageFrameProps {
 export interface Platform extends AccountPlatform {
   /** Empty in a build that names no server: the user then enters one. */
   defaultServerUrl: string;
-  describeDevice(): Pick<NewDevice, 'name' | 'platform'>;
+  describeDevice(language: Language): Pick<NewDevice, 'name' | 'platform'>;
   settings: Storage;
   secrets: Storage;
   /** Where tabs share the secrets: runs `work` in one of them at a time. */
@@ -81,7 +82,7 @@ export interface Platform extends AccountPlatform {
   install?: () => Promise<unknown>;
   notifications: Notifications;
   /** Brings what surrounds the app, such as the browser's bars, in line with it. */
-  applyLook(look: { theme: 'light' | 'dark' | 'system'; scheme: 'light' | 'dark'; language: string }): void;
+  applyLook(look: { theme: 'light' | 'dark' | 'system'; scheme: 'light' | 'dark'; language: Language }): void;
   linking?: LinkingOptions<ReactNavigation.RootParamList>;
   BodyFrame: ComponentType<BodyFrameProps>;
   PageFrame: ComponentType<PageFrameProps>;

@@ -42,5 +42,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.subtle,
   },
   code: { padding: space.md },
-  wrapped: { flex: 1, minWidth: 0 },
+  wrapped: { flex: 1 },
 }));

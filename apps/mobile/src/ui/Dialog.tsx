@@ -23,7 +23,7 @@ export function Dialog({ title, message, onClose, children }: Props) {
       <Rise style={styles.dialog}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Stack gap="sm">
-            <Text role="heading" aria-level={2} variant="heading">
+            <Text role="heading" aria-level={2} variant="heading" balanced>
               {title}
             </Text>
             {message ? <Text color="muted">{message}</Text> : null}
@@ -41,6 +41,8 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: 380,
     maxHeight: '85%',
     borderRadius: radius.group,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },

@@ -20,11 +20,11 @@ export function EmptyState({ icon, title, hint, tone, action }: EmptyStateProps)
     <View style={styles.stage}>
       <IconTile large icon={icon} tone={tone} />
       <Stack gap="xs" style={styles.words}>
-        <Text variant="heading" centered>
+        <Text variant="heading" centered balanced>
           {title}
         </Text>
         {hint ? (
-          <Text color="muted" centered>
+          <Text color="muted" centered balanced>
             {hint}
           </Text>
         ) : null}
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xxl,
   },
-  words: { maxWidth: 360 },
+  words: { width: '100%', maxWidth: 360 },
 });

@@ -12,7 +12,9 @@ export function Masthead({ title, text }: { title: string; text: string }) {
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="muted">{text}</Text>
+        <Text color="muted" balanced>
+          {text}
+        </Text>
       </Stack>
     </Stack>
   );

@@ -26,7 +26,7 @@ export function Overlay({ label, position, onClose, children }: Props) {
         aria-label={common('close')}
         tabIndex={-1}
         onPress={onClose}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       {children}
       <ToastHost />
@@ -42,4 +42,8 @@ export function Overlay({ label, position, onClose, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ stage: { flex: 1, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center' },
+  // A browser focuses it first, which would draw a ring around the whole window.
+  scrim: { outlineStyle: 'solid', outlineWidth: 0 },
+});

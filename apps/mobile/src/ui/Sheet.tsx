@@ -80,6 +80,6 @@ const useStyles = makeStyles((colors) => ({
     paddingEnd: space.xs,
     paddingVertical: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: space.sm },
   padded: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm, gap: space.lg },
 }));

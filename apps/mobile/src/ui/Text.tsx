@@ -12,13 +12,18 @@ interface Props extends TextProps {
   /** For times and counts. */
   tabular?: boolean;
   centered?: boolean;
+  /** Evens out its lines, so that no word is left alone on the last. */
+  balanced?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', strong, mono, tabular, centered, style, ...props }: Props) {
+export function Text(props: Props) {
+  const { variant = 'body', color = 'text', strong, mono, tabular, centered, balanced, style, ...native } = props;
   const colors = useColors();
+  const { flex, flexShrink } = StyleSheet.flatten(style) ?? {};
   return (
     <NativeText
-      {...props}
+      {...(balanced && { textBreakStrategy: 'balanced', lineBreakStrategyIOS: 'standard' })}
+      {...native}
       style={[
         styles[variant],
         { color: colors[color] },
@@ -26,6 +31,8 @@ export function Text({ variant = 'body', color = 'text', strong, mono, tabular, 
         mono && styles.mono,
         tabular && styles.tabular,
         centered && styles.centered,
+        balanced && styles.balanced,
+        Boolean(flex ?? flexShrink) && styles.yielding,
         style,
       ]}
     />
@@ -38,4 +45,7 @@ const styles = StyleSheet.create({
   mono: { fontFamily: monoFont },
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
+  balanced: Platform.select<object>({ web: { textWrap: 'balance' }, default: {} }),
+  // A browser would otherwise keep it as wide as its longest word, and push its neighbours out of the row.
+  yielding: { minWidth: 0 },
 });

@@ -1,4 +1,4 @@
-import { Button, Stack, Text } from '@mantine/core';
+import { Button, Stack, Text, Title } from '@mantine/core';
 import { useCancelDeletion } from '@multipush/client/account/use-account';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useTimeText } from '@multipush/client/i18n/time';
@@ -14,9 +14,10 @@ export default function DeletionPendingPage({ purgeAt }: { purgeAt: string }) {
   return (
     <Doorway title={t('pendingTitle')} hint={t('pendingHint', { date: time.full(purgeAt) })}>
       <Stack>
+        <Title order={2}>{t('ifCancelled')}</Title>
         {(['keptIfCancelled', 'lostIfCancelled'] as const).map((part) => (
           <div key={part}>
-            <Text fw={600}>{t(part)}</Text>
+            <Text>{t(part)}</Text>
             <Text size="sm" c="dimmed">
               {t(`${part}Hint`)}
             </Text>

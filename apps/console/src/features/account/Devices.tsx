@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { useDevices, useLastSeenText, useRemoveDevice } from '@multipush/client/account/use-devices';
 import { useAccountWords } from '@multipush/client/account/words';
 import type { Device } from '@multipush/contract/devices';
@@ -45,31 +45,29 @@ function DeviceRow({ device }: { device: Device }) {
       title={name}
       subtitle={lastSeen}
       trailing={
-        <>
-          {!enabled && (
-            <ToneBadge tone="warning" icon={BellOff}>
-              {t('pushLost')}
-            </ToneBadge>
-          )}
-          {enabled && pushProvider && (
-            <ToneBadge tone="success" icon={BellRing}>
-              {t('pushOn')}
-            </ToneBadge>
-          )}
-          {isCurrent ? (
-            <ToneBadge tone="accent">{t('thisDevice')}</ToneBadge>
-          ) : (
-            <Button
-              variant="default"
-              aria-label={t('removeDevice', { name })}
-              loading={removal.isPending}
-              onClick={remove}
-            >
-              {t('remove')}
-            </Button>
-          )}
-        </>
+        !isCurrent && (
+          <Button
+            variant="subtle"
+            px="xs"
+            aria-label={t('removeDevice', { name })}
+            loading={removal.isPending}
+            onClick={remove}
+          >
+            {t('remove')}
+          </Button>
+        )
       }
-    />
+    >
+      {(isCurrent || pushProvider) && (
+        <Group gap="xs" mt={2}>
+          {isCurrent && <ToneBadge tone="accent">{t('thisDevice')}</ToneBadge>}
+          {pushProvider && (
+            <ToneBadge tone={enabled ? 'success' : 'warning'} icon={enabled ? BellRing : BellOff}>
+              {t(enabled ? 'pushOn' : 'pushLost')}
+            </ToneBadge>
+          )}
+        </Group>
+      )}
+    </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { SegmentedControl, Button } from '@mantine/core';
+import { Anchor, SegmentedControl } from '@mantine/core';
 import { useUpdateAccount } from '@multipush/client/account/use-account';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useTimeText } from '@multipush/client/i18n/time';
@@ -71,21 +71,21 @@ export function Profile() {
       >
         {languageSave.isError && <Banner text={t('languageNotSaved')} />}
       </Row>
-      <Row
-        title={t('timeZone')}
-        subtitle={user.timeZone}
-        trailing={
-          timeZone !== user.timeZone && (
-            <Button
-              variant="default"
-              loading={zoneSave.isPending}
-              onClick={() => tell(zoneSave.mutateAsync({ body: { timeZone } }))}
-            >
-              {t('useTimeZone', { timeZone })}
-            </Button>
-          )
-        }
-      />
+      <Row title={t('timeZone')} subtitle={user.timeZone}>
+        {timeZone !== user.timeZone && (
+          <Anchor
+            component="button"
+            size="sm"
+            py="xs"
+            me="auto"
+            ta="start"
+            disabled={zoneSave.isPending}
+            onClick={() => tell(zoneSave.mutateAsync({ body: { timeZone } }))}
+          >
+            {t('useTimeZone', { timeZone })}
+          </Anchor>
+        )}
+      </Row>
     </Section>
   );
 }

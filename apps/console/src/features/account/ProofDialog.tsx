@@ -1,7 +1,7 @@
 import { Button, Group } from '@mantine/core';
 import { type CodeProofOptions, useCodeProof } from '@multipush/client/account/use-code-proof';
 import { useSignInWords } from '@multipush/client/sign-in/words';
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import { TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { inputKinds } from '../../ui/inputKinds.ts';
@@ -18,6 +18,13 @@ export function ProofDialog({ title, submitLabel, onClose, children, ...options 
   const proof = useCodeProof(options);
   const { form } = proof;
   const { kind, address, purpose } = options;
+
+  function sendOnEnter(event: KeyboardEvent) {
+    if (event.key !== 'Enter' || proof.hasCodeField || form.getValues('code')) return;
+    event.preventDefault();
+    void proof.sendCode();
+  }
+
   return (
     <FormDialog
       title={title}
@@ -33,7 +40,8 @@ export function ProofDialog({ title, submitLabel, onClose, children, ...options 
         name="address"
         label={t(kind)}
         readOnly={Boolean(address)}
-        data-autofocus
+        data-autofocus={!address || undefined}
+        onKeyDown={sendOnEnter}
         onValue={proof.onAddressChange}
         {...inputKinds[kind]}
       />
@@ -41,6 +49,7 @@ export function ProofDialog({ title, submitLabel, onClose, children, ...options 
         control={form.control}
         name="code"
         label={t('code')}
+        data-autofocus={Boolean(address) || undefined}
         description={proof.codeHint}
         inputContainer={(input) => (
           <Group grow wrap="nowrap" preventGrowOverflow={false}>

@@ -79,7 +79,7 @@ export function InboxPage() {
       {id ? (
         <MessagePane key={id} id={id} onDeleted={() => open(older ?? newer)} />
       ) : (
-        <EmptyState icon={MailOpen} title={own('pick')} action={<KeyList />} />
+        <EmptyState icon={MailOpen} title={own(rows?.length ? 'pick' : 'keys')} action={<KeyList />} />
       )}
     </Split>
   );

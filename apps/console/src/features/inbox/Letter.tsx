@@ -1,4 +1,5 @@
-import { Button, Divider, Group, Stack, Table, Text, Title } from '@mantine/core';
+import { Button, Divider, Group, Paper, Stack, Table, Text, Title } from '@mantine/core';
+import { isLongTitle } from '@multipush/client/inbox/title';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Message } from '@multipush/contract/inbox';
 import { ExternalLink } from 'lucide-react';
@@ -18,7 +19,7 @@ export function Letter({ message }: { message: Partial<Message> }) {
     <Stack component="article" gap="lg">
       <Stack gap="sm">
         {title && (
-          <Title order={2} size="h1">
+          <Title order={2} size={isLongTitle(title) ? 'h2' : 'h1'}>
             {title}
           </Title>
         )}
@@ -48,20 +49,22 @@ export function LetterContent({ message }: { message: Partial<Message> }) {
         </Suspense>
       )}
       {Object.keys(params).length > 0 && (
-        <Table variant="vertical" layout="fixed" horizontalSpacing="md" withTableBorder aria-label={t('params')}>
-          <Table.Tbody>
-            {Object.entries(params).map(([name, value]) => (
-              <Table.Tr key={name}>
-                <Table.Th w="30%" scope="row">
-                  {name}
-                </Table.Th>
-                <Table.Td ff="monospace" style={{ whiteSpace: 'pre-wrap' }}>
-                  {value}
-                </Table.Td>
-              </Table.Tr>
-            ))}
-          </Table.Tbody>
-        </Table>
+        <Paper withBorder radius="md">
+          <Table layout="fixed" horizontalSpacing="md" aria-label={t('params')}>
+            <Table.Tbody>
+              {Object.entries(params).map(([name, value]) => (
+                <Table.Tr key={name}>
+                  <Table.Th w="38%" c="dimmed" fw={400} scope="row">
+                    {name}
+                  </Table.Th>
+                  <Table.Td ff="monospace" style={{ whiteSpace: 'pre-wrap' }}>
+                    {value}
+                  </Table.Td>
+                </Table.Tr>
+              ))}
+            </Table.Tbody>
+          </Table>
+        </Paper>
       )}
       {url && (
         <Group gap="md" wrap="nowrap">

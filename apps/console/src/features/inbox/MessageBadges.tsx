@@ -15,12 +15,12 @@ export function MessageBadges({
   const t = useInboxWords();
   return (
     <>
+      {count > 1 && <ToneBadge icon={Layers}>×{count}</ToneBadge>}
       {priority !== 'normal' && (
         <ToneBadge tone={priorityTones[priority]} icon={priorityIcons[priority]}>
           {t(priority)}
         </ToneBadge>
       )}
-      {count > 1 && <ToneBadge icon={Layers}>×{count}</ToneBadge>}
       {topicId && (
         <ToneBadge tone="accent" icon={Rss} mayShrink>
           {source ?? t('topic')}

@@ -69,7 +69,7 @@ export function AccountScreen() {
         <Row
           icon={Server}
           title={signInWords('server')}
-          value={serverUrl.replace(/^https?:\/\//, '')}
+          subtitle={serverUrl.replace(/^https?:\/\//, '')}
           onPress={() => setChoosingServer(true)}
         />
         <Row icon={ShieldCheck} title={localized(privacyPolicy.title)} onPress={() => navigation.navigate('Privacy')} />

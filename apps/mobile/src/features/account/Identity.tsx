@@ -14,9 +14,9 @@ export function Identity() {
   const { email, phone, methods, createdAt, isReviewer } = useUser();
   return (
     <Stack row gap="md">
-      <IconTile large icon={UserRound} />
+      <IconTile icon={UserRound} />
       <Stack grow>
-        <Text selectable variant="heading">
+        <Text selectable strong>
           {email ?? phone ?? t('signedInWith', { method: t(methods.includes('apple') ? 'apple' : 'wechat') })}
         </Text>
         <Stack row wrap gap="sm">

@@ -22,18 +22,20 @@ export function UrlBar({ page, isLoading, onReload }: { page: PageState; isLoadi
   const isSecure = /^https:/i.test(page.url);
   return (
     <View style={styles.bar}>
-      {!page.hasLeftUnseen && (
-        <View role="img" aria-label={t(isSecure ? 'secure' : 'insecure')}>
-          <Icon icon={isSecure ? Lock : LockOpen} color={isSecure ? 'muted' : 'warning'} size={16} />
-        </View>
-      )}
-      <Stack grow>
+      <Stack grow style={styles.address}>
         <Text role="heading" variant="secondary" strong>
           {page.hasLeftUnseen ? t('redirected') : host}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {page.hasLeftUnseen ? t('via', { host }) : page.url}
-        </Text>
+        <Stack row gap="xs">
+          {!page.hasLeftUnseen && (
+            <View role="img" aria-label={t(isSecure ? 'secure' : 'insecure')}>
+              <Icon icon={isSecure ? Lock : LockOpen} color={isSecure ? 'muted' : 'warning'} size={12} />
+            </View>
+          )}
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.url}>
+            {page.hasLeftUnseen ? t('via', { host }) : page.url}
+          </Text>
+        </Stack>
       </Stack>
       {isLoading ? (
         <ActivityIndicator aria-label={common('loading')} color={colors.accent} style={styles.spinner} />
@@ -49,10 +51,11 @@ const useStyles = makeStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
     paddingStart: space.md,
     borderRadius: radius.control,
     backgroundColor: colors.subtle,
   },
+  address: { paddingVertical: space.xs },
+  url: { flex: 1 },
   spinner: { width: size.target, height: size.target },
 }));

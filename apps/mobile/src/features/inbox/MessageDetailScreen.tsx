@@ -1,6 +1,7 @@
 import { hasCode } from '@multipush/client/api/api-error';
 import { useErrorText } from '@multipush/client/i18n/errors';
 import { useTimeText } from '@multipush/client/i18n/time';
+import { isLongTitle } from '@multipush/client/inbox/title';
 import { useOpenedMessage } from '@multipush/client/inbox/use-message';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Message } from '@multipush/contract/inbox';
@@ -51,7 +52,7 @@ function Letter({ message }: { message: Message }) {
     <>
       <NewerBanner message={message} />
       <Stack gap="sm">
-        <Text role="heading" aria-level={2} variant="title" selectable>
+        <Text role="heading" aria-level={2} variant={isLongTitle(message.title) ? 'heading' : 'title'} selectable>
           {message.title}
         </Text>
         <Stack row wrap gap="sm">

@@ -31,12 +31,14 @@ export function MessageParams({ params }: { params: Record<string, string> }) {
               onPress={() => copy(value)}
               style={({ pressed }) => [styles.row, pressed && styles.pressed]}
             >
-              <Text variant="secondary" color="muted" style={styles.name}>
-                {name}
-              </Text>
-              <Text variant="secondary" mono style={styles.value}>
-                {value}
-              </Text>
+              <Stack row wrap grow style={styles.pair}>
+                <Text variant="secondary" color="muted" style={styles.name}>
+                  {name}
+                </Text>
+                <Text variant="secondary" mono style={styles.value}>
+                  {value}
+                </Text>
+              </Stack>
               <Icon icon={Copy} size={14} />
             </Pressable>
           </Fragment>
@@ -57,6 +59,8 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.sm,
   },
   pressed: { backgroundColor: colors.subtle },
-  name: { width: '28%' },
-  value: { flex: 1 },
+  // A long name takes a line of its own.
+  pair: { columnGap: space.md },
+  name: { minWidth: '30%', maxWidth: '100%' },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 }));

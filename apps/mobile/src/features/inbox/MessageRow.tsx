@@ -16,7 +16,7 @@ import { CountBadge } from '../alerting/folding/CountBadge.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 
 const DOT = 8;
-const MOST_SMALL_ICONS = 5;
+const SMALL_ICON = 13;
 
 interface Props {
   item: InboxItem;
@@ -60,10 +60,11 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
         <Stack row gap="sm" style={styles.details}>
           <CountBadge count={item.count} />
           <MessageBadges item={item} />
-          <Stack grow />
-          {otherIcons.slice(0, MOST_SMALL_ICONS).map((name, index) => (
-            <Icon key={index} icon={channelIcons[name] ?? channelIcons.bell} size={13} />
-          ))}
+          <Stack row wrap grow gap="sm" style={styles.otherIcons}>
+            {otherIcons.map((name, index) => (
+              <Icon key={index} icon={channelIcons[name] ?? channelIcons.bell} size={SMALL_ICON} />
+            ))}
+          </Stack>
         </Stack>
       </View>
     </Pressable>
@@ -91,4 +92,6 @@ const useStyles = makeStyles((colors) => ({
   words: { flex: 1, marginTop: -2 },
   title: { flex: 1 },
   details: { marginTop: space.xs },
+  // Those that do not fit beside the badges wrap out of sight.
+  otherIcons: { height: SMALL_ICON, justifyContent: 'flex-end', overflow: 'hidden' },
 }));

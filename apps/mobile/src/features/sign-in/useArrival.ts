@@ -11,7 +11,7 @@ export function useArrival(): Arrival {
   return {
     consentAt,
     language,
-    device: platform.describeDevice(),
+    device: platform.describeDevice(language),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   };
 }

@@ -13,6 +13,8 @@ const storage: Storage = {
   onChangeElsewhere: (key, listener) => addEventListener('storage', (event) => event.key === key && listener()),
 };
 
+const WEB_APP = { en: 'Web app', zh: '网页应用' };
+
 // The build fixes where the app is served, which may be under a sub-path.
 const appPath = process.env.EXPO_BASE_URL ?? '';
 
@@ -20,7 +22,7 @@ const appPath = process.env.EXPO_BASE_URL ?? '';
 export const browser: Platform = {
   ...account,
   defaultServerUrl: location.origin + appPath.replace(/\/app$/, ''),
-  describeDevice: () => ({ name: osName ? `Web app on ${osName}` : 'Web app', platform: 'web' }),
+  describeDevice: (language) => ({ name: [WEB_APP[language], osName].filter(Boolean).join('/'), platform: 'web' }),
   settings: storage,
   secrets: storage,
   exclusively: navigator.locks && ((work) => navigator.locks.request('multipush.session', work)),
