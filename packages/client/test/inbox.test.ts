@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { ApiError } from '../src/api/api-error.ts';
 import { openInbox } from '../src/inbox/inbox.ts';
 import { createMemoryCache } from '../src/inbox/memory-cache.ts';
+import { withWrites } from '../src/inbox/writes.ts';
 import { createFeedModel } from './feed-model.ts';
 
 const failure = (code) => new ApiError({ code, message: '' });
@@ -84,6 +85,26 @@ test('after a long absence, the newest page is loaded instead of every change', 
   await phone.settle();
   expect(phone.titles()[0]).toBe('Message 20001');
   expect(requests).toBeLessThan(10);
+});
+
+test('older pages are patched from the feed, and are fetched again only after a gap in it', async () => {
+  const { server, ids } = serverWith(60);
+  const desk = startDevice(server, { cache: createMemoryCache() });
+  await desk.settle();
+  const older = server.items().slice(50);
+  const { generation } = desk.state();
+
+  server.read(ids[0]);
+  await desk.remove(ids[1]);
+  server.arrive();
+  await desk.settle();
+  expect(withWrites(older, desk.state().settled)).toEqual(server.items().slice(51));
+  expect(desk.state().generation).toBe(generation);
+
+  server.remove(ids[2]);
+  server.expireCursors();
+  await desk.settle();
+  expect(desk.state().generation).toBeGreaterThan(generation);
 });
 
 test('"mark all read" made offline leaves a later arrival unread', async () => {

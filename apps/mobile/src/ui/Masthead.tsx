@@ -12,9 +12,7 @@ export function Masthead({ title, text }: { title: string; text: string }) {
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="muted" balanced>
-          {text}
-        </Text>
+        <Text color="muted">{text}</Text>
       </Stack>
     </Stack>
   );
