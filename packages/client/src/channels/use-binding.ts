@@ -94,7 +94,7 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
     enterCode: codeForm.submit((body) => enter.mutateAsync({ ...request, body }).then(() => codeForm.reset()), {
       wrong_code: 'code',
     }),
-    startOver: () => setStarted(false),
+    cancel: () => setStarted(false),
   } as const;
 }
 

@@ -14,7 +14,7 @@ import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useErrorText } from '../i18n/errors.ts';
 import { useLocalized } from '../i18n/words.ts';
 import { codeFromName, initialValues, pathOf, schemaFor, settingsOf } from './instance-values.ts';
-import { useChannelWords } from './words.ts';
+import { useChannelWords, useInstanceFault } from './words.ts';
 
 export type InstanceEditor = ReturnType<typeof useInstanceForm>;
 
@@ -23,6 +23,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
   const t = useChannelWords();
   const localized = useLocalized();
   const errorText = useErrorText();
+  const faultText = useInstanceFault();
   const form = useSchemaForm(schemaFor(channel, t('needsHttp')), { defaultValues: initialValues(channel, instance) });
   const [secret, keepsSecret] = useWatch({ control: form.control, name: ['secret', 'keepsSecret'] });
   const paths = channel.fields.map(pathOf);
@@ -80,7 +81,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     isTesting: test.isPending,
     testResult: test.data && {
       ok: test.data.ok,
-      text: test.data.ok ? t('testPassed') : t('testFailed', { reason: test.data.error ?? '' }),
+      text: test.data.ok ? t('testPassed') : faultText('testFailed', test.data.error ?? ''),
     },
     test: async () => {
       form.clearErrors('root');

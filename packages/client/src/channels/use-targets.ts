@@ -1,4 +1,5 @@
 import { splitTargetName } from '@multipush/contract/message';
+import { useState } from 'react';
 import { useLocalized } from '../i18n/words.ts';
 import { useChannels } from './use-channels.ts';
 import { useInstances } from './use-instances.ts';
@@ -20,7 +21,7 @@ export function useTargetLook() {
 }
 
 /** Everything that a list of channels may name. What is `chosen` stays on offer after it is deleted, to be unticked. */
-export function useTargetChoices(chosen: string[]) {
+function useTargetChoices(chosen: string[]) {
   const t = useChannelWords();
   const channels = useChannels().data ?? [];
   const instances = useInstances().data ?? [];
@@ -41,4 +42,13 @@ export function useTargetChoices(chosen: string[]) {
     const meansDefault = channel?.type === choice.value && channel.setup === 'instances' && channel.count > 1;
     return { ...choice, icon, label: meansDefault ? t('defaultOf', { channel: label }) : label };
   });
+}
+
+/** Offers at first only what is chosen, and up to `most` targets that are ready. `showAll` is there while some are hidden. */
+export function useOfferedTargets(chosen: string[], most: number) {
+  const [showsAll, setShowsAll] = useState(false);
+  const choices = useTargetChoices(chosen);
+  const suggested = choices.filter(({ isReady }) => isReady).slice(0, most);
+  const offered = choices.filter((choice) => showsAll || suggested.includes(choice) || chosen.includes(choice.value));
+  return { offered, showAll: offered.length < choices.length ? () => setShowsAll(true) : undefined };
 }

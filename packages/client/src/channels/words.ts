@@ -1,4 +1,5 @@
-import { defineWords } from '../i18n/words.ts';
+import { defineWords, useLanguage } from '../i18n/words.ts';
+import { explainFailure } from './failure-causes.ts';
 
 export const useChannelWords = defineWords('channels', {
   en: {
@@ -41,7 +42,7 @@ export const useChannelWords = defineWords('channels', {
     test: 'Test',
     testPassed: 'The test message was delivered.',
     testFailed: 'The test failed: {{reason}}',
-    paused: 'Paused: {{reason}}. Save to resume.',
+    paused: 'Paused until it is saved again: {{reason}}',
     deleteTitle: 'Delete “{{name}}”?',
     deleteHint: 'Sends that name its code will fail.',
     deleted: 'Instance deleted',
@@ -111,7 +112,7 @@ export const useChannelWords = defineWords('channels', {
     test: '测试',
     testPassed: '测试消息已送达。',
     testFailed: '测试失败：{{reason}}',
-    paused: '已暂停：{{reason}}。保存后恢复。',
+    paused: '已暂停，重新保存后恢复：{{reason}}',
     deleteTitle: '删除“{{name}}”？',
     deleteHint: '指定该编码的发送将会失败。',
     deleted: '实例已删除',
@@ -143,3 +144,13 @@ export const useChannelWords = defineWords('channels', {
     unbound: '“{{channel}}”已解绑',
   },
 });
+
+/** Tells why an instance is paused or failed its test, a line for each part of the explanation. */
+export function useInstanceFault() {
+  const t = useChannelWords();
+  const language = useLanguage();
+  return (kind: 'paused' | 'testFailed', reason: string) => {
+    const { text, hint, original } = explainFailure(reason, language);
+    return [t(kind, { reason: text }), hint, original].filter(Boolean).join('\n');
+  };
+}

@@ -1,5 +1,6 @@
 import { type DeliveryStatus, deliveryTexts } from '@multipush/contract/deliveries';
-import { defineWords } from '../i18n/words.ts';
+import { explainFailure, type Explanation } from '../channels/failure-causes.ts';
+import { defineWords, useLanguage } from '../i18n/words.ts';
 import type { Tone } from '../theme.ts';
 
 /** A delivery's status and its cause are keys here. */
@@ -7,7 +8,6 @@ export const useDeliveryWords = defineWords('deliveries', {
   en: {
     ...deliveryTexts,
     title: 'Delivery Detail',
-    targets: 'Deliveries',
     timeline: 'Timeline',
     openMessage: 'Open message',
     ofBroadcast: "A broadcast goes to each subscriber's inbox. Those deliveries are private to them.",
@@ -21,6 +21,8 @@ export const useDeliveryWords = defineWords('deliveries', {
     attempts_other: '{{count}} attempts',
     nextAttempt: 'Next try at {{time}}',
     retryTarget: 'Retry {{target}}',
+    failedAgain: 'It failed again. Mend the cause, then retry.',
+    unavailableHint: "Only the server's operator can turn this channel on.",
     setUp: 'Set up',
     setUpTarget: 'Set up {{target}}',
 
@@ -50,7 +52,6 @@ export const useDeliveryWords = defineWords('deliveries', {
     overRate: '仅进入收件箱：超出令牌的发送频率',
     inDigest: '已合并在摘要中发送',
     title: '投递详情',
-    targets: '投递',
     timeline: '时间线',
     openMessage: '打开消息',
     ofBroadcast: '群发会进入每位订阅者的收件箱，投递结果仅订阅者本人可见。',
@@ -63,6 +64,8 @@ export const useDeliveryWords = defineWords('deliveries', {
     attempts_other: '尝试 {{count}} 次',
     nextAttempt: '{{time}} 再次尝试',
     retryTarget: '重试{{target}}',
+    failedAgain: '仍然失败，请先排除原因再重试。',
+    unavailableHint: '该渠道需由服务器管理员开通。',
     setUp: '去设置',
     setUpTarget: '去设置{{target}}',
 
@@ -90,11 +93,13 @@ export const statusTones: Record<DeliveryStatus, Tone> = {
 
 const ourTexts = Object.keys(deliveryTexts) as (keyof typeof deliveryTexts)[];
 
-/** Translates a delivery's error or note where we worded it. A provider's own words stay as they are. */
-export function useDeliveryText() {
+/** Explains a delivery's error or note in the reader's language. */
+export function useExplanation() {
   const t = useDeliveryWords();
-  return (text: string) => {
-    const key = ourTexts.find((candidate) => deliveryTexts[candidate] === text);
-    return key ? t(key) : text;
+  const language = useLanguage();
+  return (remark: string | null | undefined): Explanation | undefined => {
+    if (!remark) return undefined;
+    const key = ourTexts.find((candidate) => deliveryTexts[candidate] === remark);
+    return key ? { text: t(key) } : explainFailure(remark, language);
   };
 }

@@ -2,9 +2,9 @@ import {
   type DeliveryStatus,
   listDeliveries,
   listSends,
-  retryDelivery,
   retryFailedDeliveries,
   type SendFilter,
+  type SendSummary,
 } from '@multipush/contract/deliveries';
 import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/context.ts';
@@ -44,6 +44,11 @@ export function useDropOlderSends(filter: LogFilter) {
 export const useSendStory = (messageId: string) =>
   useRouteQuery('deliveries', listDeliveries, { params: { id: messageId } });
 
-export const useRetryDelivery = () => useRouteMutation(retryDelivery, { refreshes: ['deliveries'] });
+/** Whether the sends in sight hold a failure that Retry all failed would take up. */
+export const hasFailures = ({ status = 'failed', channel }: LogFilter, sends: SendSummary[] = []) =>
+  status === 'failed' &&
+  sends
+    .flatMap(({ deliveries }) => deliveries)
+    .some((delivery) => delivery.status === 'failed' && (!channel || delivery.channel === channel));
 
 export const useRetryAllFailed = () => useRouteMutation(retryFailedDeliveries, { refreshes: ['deliveries'] });

@@ -22,5 +22,11 @@ export function countText(count: number) {
   return count < 999_500 ? `${Math.round(count / 1000)}k` : `${(count / 1_000_000).toFixed(1)}M`;
 }
 
+/** From three digits on, a day's two values no longer fit side by side, and go one above the other. */
+export const isCrowded = ({ sent, failed }: DailyStat) => failed > 0 && Math.max(sent, failed) >= 100;
+
 export const totalOf = (days: DailyStat[], name: 'sent' | 'delivered' | 'failed') =>
   days.reduce((sum, day) => sum + day[name], 0);
+
+/** In full, such as `1,234,567`. */
+export const totalText = (total: number) => total.toLocaleString('en');

@@ -4,6 +4,7 @@ import { Link, sendMessage, type SendRequest, Title } from '@multipush/contract/
 import { fitsIn, line, paragraph } from '@multipush/contract/text';
 import { revealToken, type SendToken } from '@multipush/contract/tokens';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useApi } from '../api/context.ts';
@@ -70,6 +71,21 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
     defaultValues: { ...blank, tokenId: tokens[0]?.id, ...routingOf(tokens[0]), ...preset },
   });
   const params = useFieldArray({ control: form.control, name: 'params' });
+  const chosenId = useWatch({ control: form.control, name: 'tokenId' });
+
+  /** Also shows that token's defaults, so the form always says what will happen. */
+  function chooseToken(tokenId: string) {
+    const routing = routingOf(tokens.find(({ id }) => id === tokenId));
+    form.reset({ ...form.getValues(), ...routing, ...preset, tokenId }, { keepDefaultValues: true });
+  }
+
+  // The chosen token may be revoked on another device.
+  const token = tokens.find(({ id }) => id === chosenId);
+  const replacementId = token ? undefined : tokens[0]?.id;
+  const { setValue } = form;
+  useEffect(() => {
+    if (replacementId) setValue('tokenId', replacementId);
+  }, [replacementId, setValue]);
 
   const sending = useMutation({
     async mutationFn(values: Parameters<typeof requestOf>[0]) {
@@ -82,12 +98,8 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
 
   return {
     form,
-    tokenId: useWatch({ control: form.control, name: 'tokenId' }),
-    /** Also shows that token's defaults, so the form always says what will happen. */
-    chooseToken: (tokenId: string) => {
-      const routing = routingOf(tokens.find(({ id }) => id === tokenId));
-      form.reset({ ...form.getValues(), ...routing, ...preset, tokenId }, { keepDefaultValues: true });
-    },
+    token,
+    chooseToken,
     /** Row `index` has the fields `params.index.name` and `params.index.value`. */
     paramRows: params.fields,
     canAddParam: params.fields.length < limits.params,

@@ -2,7 +2,7 @@ import type { SendStory } from '@multipush/contract/deliveries';
 import { type TargetLike, useTargetLook } from '../channels/use-targets.ts';
 import { useTimeText } from '../i18n/time.ts';
 import type { Tone } from '../theme.ts';
-import { useDeliveryText, useDeliveryWords } from './delivery-words.ts';
+import { useDeliveryWords, useExplanation } from './delivery-words.ts';
 import { type EventKind, timelineOf } from './timeline.ts';
 
 const tones: Record<EventKind, Tone> = {
@@ -33,15 +33,17 @@ export function useStoryTime({ createdAt }: Pick<SendStory, 'createdAt'>) {
 /** A send's story in order, ready to show. */
 export function useTimeline(story: SendStory) {
   const t = useDeliveryWords();
-  const deliveryText = useDeliveryText();
+  const explain = useExplanation();
   const targetsText = useTargetsText();
   const timeText = useStoryTime(story);
-  return timelineOf(story).map(({ kind, at, targets = [], remark, attempt }) => ({
-    kind,
-    tone: tones[kind],
-    time: at && timeText(at),
-    text: t(`${kind}Event`, { target: targetsText(targets) }),
-    remark: remark && deliveryText(remark),
-    attempt: attempt && t('attemptTook', attempt),
-  }));
+  return timelineOf(story).map(({ kind, at, targets = [], remark, attempt }) => {
+    const { text, original } = explain(remark) ?? {};
+    return {
+      kind,
+      tone: tones[kind],
+      time: at && timeText(at),
+      text: t(`${kind}Event`, { target: targetsText(targets) }),
+      detail: [attempt && t('attemptTook', attempt), text, original].filter(Boolean).join(' · '),
+    };
+  });
 }

@@ -1,10 +1,7 @@
 import { createToken, NewToken, type SendToken, updateToken } from '@multipush/contract/tokens';
 import { useRouteMutation } from '../api/queries.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
-import { useInboxWords } from '../inbox/words.ts';
 import { escalationOf, Routing, routingOf } from './routing.ts';
-import { useTokenWords } from './token-words.ts';
-import { useTargetsText } from './use-timeline.ts';
 
 const TokenValues = Routing.safeExtend({ name: NewToken.shape.name });
 
@@ -28,18 +25,4 @@ export function useTokenForm(token?: SendToken) {
     });
 
   return { form, save };
-}
-
-/** A token's defaults as short phrases, such as `Falls back to SMS`. */
-export function useTokenSummary(token: SendToken) {
-  const t = useTokenWords();
-  const priorityText = useInboxWords();
-  const targetsText = useTargetsText();
-  const { channels, priority, fallback, escalateTo, escalateMinutes: minutes } = routingOf(token);
-  return [
-    t('sendsTo', { target: targetsText(channels.length > 0 ? channels : ['app']) }),
-    priority !== 'normal' && t('withPriority', { priority: priorityText(priority) }),
-    fallback.length > 0 && t('fallsBack', { target: targetsText(fallback) }),
-    escalateTo.length > 0 && t('escalates', { target: targetsText(escalateTo), minutes }),
-  ].filter((phrase) => phrase !== false);
 }

@@ -13,23 +13,36 @@ export function BindingSteps({ flow, channel }: { flow: Binding; channel: string
   const t = useChannelWords();
   const common = useCommonWords();
   const { step, progress, instructions, addressKind, addressForm, codeForm, resendIn } = flow;
-  const startOver = (
-    <Button variant="default" onClick={flow.startOver}>
-      {t('startOver')}
+  const { errors, isSubmitting } = addressForm.formState;
+  const failure = (
+    <Banner tone="danger" text={(codeForm.formState.errors.root ?? errors.root ?? errors.address)?.message} />
+  );
+  const cancel = (
+    <Button variant="default" onClick={flow.cancel}>
+      {common('cancel')}
     </Button>
   );
   if (step === 'expired')
     return (
       <>
         <Banner text={instructions} />
-        <Group>{startOver}</Group>
+        {failure}
+        <Group>
+          <Button loading={isSubmitting} onClick={flow.start}>
+            {t('startOver')}
+          </Button>
+          {cancel}
+        </Group>
       </>
     );
 
   return (
     <form noValidate onSubmit={flow.enterCode}>
       <Stack gap="lg">
-        <Text>{instructions}</Text>
+        <div>
+          {addressKind && <Text fw={600}>{addressForm.getValues('address')}</Text>}
+          <Text>{instructions}</Text>
+        </div>
         {progress?.qr && <QrCode value={progress.qr} label={t('qr', { channel })} />}
         {progress?.code && (
           <CodeBlock code={progress.code}>
@@ -46,7 +59,7 @@ export function BindingSteps({ flow, channel }: { flow: Binding; channel: string
             {...inputKinds.code}
           />
         )}
-        <Banner tone="danger" text={(codeForm.formState.errors.root ?? addressForm.formState.errors.root)?.message} />
+        {failure}
         <Group>
           {step === 'enter_code' && (
             <Button type="submit" loading={codeForm.formState.isSubmitting}>
@@ -54,11 +67,11 @@ export function BindingSteps({ flow, channel }: { flow: Binding; channel: string
             </Button>
           )}
           {addressKind && (
-            <Button variant="default" disabled={resendIn > 0} onClick={flow.start}>
+            <Button variant="default" disabled={resendIn > 0} loading={isSubmitting} onClick={flow.start}>
               {resendIn > 0 ? t('resendIn', { seconds: resendIn }) : t('resend')}
             </Button>
           )}
-          {startOver}
+          {cancel}
           {step !== 'enter_code' && (
             <Group ms="sm">
               <Loader size={14} />

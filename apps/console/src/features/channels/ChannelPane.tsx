@@ -17,7 +17,7 @@ import { Instances } from './Instances.tsx';
 export function ChannelPane({ channel }: { channel: ChannelInfo }) {
   const sending = useSendingWords();
   const localized = useLocalized();
-  const { type, name, description, state, notice } = channel;
+  const { type, name, description, state, setup, notice } = channel;
   const testSend = (
     <Button component={Link} to={`/send?channel=${type}`} variant="light" leftSection={<Send size={15} />}>
       {sending('testSend')}
@@ -26,7 +26,10 @@ export function ChannelPane({ channel }: { channel: ChannelInfo }) {
   return (
     <Detail title={localized(name)} actions={state === 'ready' && testSend}>
       <Text c="dimmed">{localized(description)}</Text>
-      {notice && <Banner tone={notice.needsAction ? 'warning' : 'accent'} text={localized(notice.text)} />}
+      {/* An instance shows its own problem. */}
+      {notice && setup !== 'instances' && (
+        <Banner tone={notice.needsAction ? 'warning' : 'accent'} text={localized(notice.text)} />
+      )}
       <Setup channel={channel} />
     </Detail>
   );

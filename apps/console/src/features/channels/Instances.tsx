@@ -1,6 +1,6 @@
 import { Button, Text } from '@mantine/core';
 import { useDeleteInstance, useInstances } from '@multipush/client/channels/use-instances';
-import { useChannelWords } from '@multipush/client/channels/words';
+import { useChannelWords, useInstanceFault } from '@multipush/client/channels/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import type { Instance } from '@multipush/contract/instances';
@@ -19,6 +19,7 @@ import { InstanceDialog } from './InstanceDialog.tsx';
 export function Instances({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
   const common = useCommonWords();
+  const faultText = useInstanceFault();
   const tell = useOutcome();
   const query = useInstances(channel.type);
   const deletion = useDeleteInstance();
@@ -52,8 +53,8 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
       }
     >
       {instance.problem && (
-        <Text size="sm" c="danger">
-          {t('paused', { reason: instance.problem })}
+        <Text size="sm" c="danger" style={{ whiteSpace: 'pre-line' }}>
+          {faultText('paused', instance.problem)}
         </Text>
       )}
     </Row>

@@ -1,15 +1,13 @@
 import { Button, Group, Text } from '@mantine/core';
-import { useTargetLook } from '@multipush/client/channels/use-targets';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { statusTones, useDeliveryText, useDeliveryWords } from '@multipush/client/sending/delivery-words';
-import { useRetryDelivery } from '@multipush/client/sending/use-sends';
-import { useStoryTime } from '@multipush/client/sending/use-timeline';
-import { type DeliveryDetail, deliveryTexts, type SendStory } from '@multipush/contract/deliveries';
+import { statusTones, useDeliveryWords } from '@multipush/client/sending/delivery-words';
+import { type ShownDelivery, useDelivery } from '@multipush/client/sending/use-delivery';
+import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
+import { RotateCw } from 'lucide-react';
 import { Link } from 'react-router';
 import { channelIcon } from '../../ui/channelIcon.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { statusIcons } from './statusIcons.ts';
 
@@ -17,25 +15,58 @@ export const DeliveryRows = ({ story }: { story: SendStory }) =>
   story.items.map((delivery) => <DeliveryRow key={delivery.id} story={story} delivery={delivery} />);
 
 function DeliveryRow({ story, delivery }: { story: SendStory; delivery: DeliveryDetail }) {
+  const { channel, status, error } = delivery;
+  const t = useDeliveryWords();
+  const shown = useDelivery(delivery, story);
+  const { target, icon, remark, facts } = shown;
+  return (
+    <Row
+      leading={
+        <Group style={{ alignSelf: 'start' }} mt={2}>
+          <IconTile icon={channelIcon(icon)} tone={status === 'failed' ? 'danger' : 'accent'} />
+        </Group>
+      }
+      title={
+        <Group justify="space-between" gap="2px 8px">
+          {target}
+          <ToneBadge tone={statusTones[status]} icon={statusIcons[status]}>
+            {t(status)}
+          </ToneBadge>
+        </Group>
+      }
+    >
+      {remark && (
+        <Text size="sm" c={error ? 'danger' : 'dimmed'}>
+          {remark.text}
+        </Text>
+      )}
+      {remark?.hint && <Text size="sm">{remark.hint}</Text>}
+      {[remark?.original, facts].filter(Boolean).map((line) => (
+        <Text key={line} size="xs" c="dimmed">
+          {line}
+        </Text>
+      ))}
+      {status === 'failed' && <Remedies channel={channel} {...shown} />}
+    </Row>
+  );
+}
+
+function Remedies({ channel, target, canSetUp, retry, isRetrying, retryError }: ShownDelivery & { channel: string }) {
   const t = useDeliveryWords();
   const common = useCommonWords();
-  const deliveryText = useDeliveryText();
-  const timeText = useStoryTime(story);
-  const tell = useOutcome();
-  const retry = useRetryDelivery();
-  const { label: target, icon } = useTargetLook()(delivery);
-  const { id, channel, cause, status, error, note, attempts, updatedAt, nextAttemptAt } = delivery;
-  const remark = error ?? note;
-  const facts = [
-    cause !== 'requested' && t(cause),
-    timeText(updatedAt),
-    attempts > 0 && t('attempts', { count: attempts }),
-    status === 'queued' && nextAttemptAt && t('nextAttempt', { time: timeText(nextAttemptAt) }),
-  ];
-
-  const remedies = (
-    <>
-      {error === deliveryTexts.notConfigured && (
+  return (
+    <Group mt={6}>
+      <Button
+        size="xs"
+        variant="light"
+        leftSection={<RotateCw size={14} />}
+        aria-label={t('retryTarget', { target })}
+        loading={isRetrying}
+        onClick={retry}
+      >
+        {common('retry')}
+      </Button>
+      {canSetUp && (
         <Button
           component={Link}
           to={`/channels/${channel}`}
@@ -46,37 +77,11 @@ function DeliveryRow({ story, delivery }: { story: SendStory; delivery: Delivery
           {t('setUp')}
         </Button>
       )}
-      <Button
-        size="xs"
-        variant="light"
-        aria-label={t('retryTarget', { target })}
-        loading={retry.isPending}
-        onClick={() => tell(retry.mutateAsync({ params: { id } }))}
-      >
-        {common('retry')}
-      </Button>
-    </>
-  );
-
-  return (
-    <Row
-      leading={<IconTile icon={channelIcon(icon)} />}
-      title={
-        <Group>
-          {target}
-          <ToneBadge tone={statusTones[status]} icon={statusIcons[status]}>
-            {t(status)}
-          </ToneBadge>
-        </Group>
-      }
-      subtitle={facts.filter(Boolean).join(' · ')}
-      trailing={status === 'failed' && remedies}
-    >
-      {remark && (
-        <Text size="sm" c={error ? 'danger' : 'dimmed'}>
-          {deliveryText(remark)}
+      {retryError && (
+        <Text role="alert" size="sm" c="danger">
+          {retryError}
         </Text>
       )}
-    </Row>
+    </Group>
   );
 }

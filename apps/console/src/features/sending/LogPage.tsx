@@ -1,6 +1,6 @@
 import { Button, Group, NativeSelect } from '@mantine/core';
 import { useLogFacets } from '@multipush/client/sending/use-log-facets';
-import { type LogFilter, useRetryAllFailed, useSendLog } from '@multipush/client/sending/use-sends';
+import { hasFailures, type LogFilter, useRetryAllFailed, useSendLog } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { listSends } from '@multipush/contract/deliveries';
 import { RotateCw, ScrollText, SearchX } from 'lucide-react';
@@ -25,7 +25,6 @@ export function LogPage() {
   const [search, setSearch] = useSearchParams();
   const filter = Filter.parse(Object.fromEntries(search));
   const log = useSendLog(filter);
-  const hasFailures = log.data?.some(({ deliveries }) => deliveries.some(({ status }) => status === 'failed'));
 
   const narrow = (name: string, value: string) =>
     setSearch(Object.entries({ ...filter, [name]: value }).filter(([, chosen]) => chosen));
@@ -55,7 +54,7 @@ export function LogPage() {
   return (
     <Split
       title={useShellWords()('log')}
-      actions={hasFailures && <RetryAll filter={filter} />}
+      actions={hasFailures(filter, log.data) && <RetryAll filter={filter} />}
       filters={
         <Group grow wrap="nowrap">
           {facets}

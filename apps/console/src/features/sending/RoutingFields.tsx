@@ -1,17 +1,20 @@
 import { Button, Chip, Group, Input } from '@mantine/core';
-import { useTargetChoices } from '@multipush/client/channels/use-targets';
+import { useOfferedTargets } from '@multipush/client/channels/use-targets';
 import { useChannelWords } from '@multipush/client/channels/words';
 import type { Routing } from '@multipush/client/sending/routing';
 import { useSendingWords } from '@multipush/client/sending/words';
-import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { TextField } from '../../ui/fields.tsx';
 import { PriorityField } from '../../ui/PriorityField.tsx';
 
 // These read their form from a FormProvider, as a token's and a test send's differ in all else.
 
+const SUGGESTED_TARGETS = 12;
+
 export function ChannelsField() {
-  return <TargetsField name="channels" label={useSendingWords()('channels')} />;
+  const t = useSendingWords();
+  const isEmpty = useWatch<Routing, 'channels'>({ name: 'channels' }).length === 0;
+  return <TargetsField name="channels" label={t('channels')} description={isEmpty ? t('noChannelsHint') : undefined} />;
 }
 
 export function AlertFields() {
@@ -39,9 +42,7 @@ interface Props {
 function TargetsField({ name, ...wrapper }: Props) {
   const t = useChannelWords();
   const { field, fieldState } = useController<Routing, Props['name']>({ name });
-  const [showsAll, setShowsAll] = useState(false);
-  const choices = useTargetChoices(field.value);
-  const shown = choices.filter(({ value, isReady }) => showsAll || isReady || field.value.includes(value));
+  const { offered, showAll } = useOfferedTargets(field.value, SUGGESTED_TARGETS);
   return (
     <Input.Wrapper
       role="group"
@@ -52,13 +53,13 @@ function TargetsField({ name, ...wrapper }: Props) {
     >
       <Chip.Group multiple value={field.value} onChange={field.onChange}>
         <Group gap={6}>
-          {shown.map(({ value, label }) => (
+          {offered.map(({ value, label }) => (
             <Chip key={value} value={value}>
               {label}
             </Chip>
           ))}
-          {shown.length < choices.length && (
-            <Button variant="subtle" size="compact-sm" onClick={() => setShowsAll(true)}>
+          {showAll && (
+            <Button variant="subtle" size="compact-sm" onClick={showAll}>
               {t('otherChannels')}…
             </Button>
           )}

@@ -1,6 +1,6 @@
 import { Anchor, Paper, SimpleGrid, Text } from '@mantine/core';
 import { useSendLog } from '@multipush/client/sending/use-sends';
-import { countText, successRateText, totalOf, useStats } from '@multipush/client/sending/use-stats';
+import { successRateText, totalOf, totalText, useStats } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { Stats } from '@multipush/contract/stats';
 import { ScrollText } from 'lucide-react';
@@ -46,11 +46,11 @@ export function StatsPage() {
 function Totals({ days, successRate }: Stats) {
   const t = useSendingWords();
   const figure = (label: string, value: string, color?: string) => (
-    <Paper withBorder p="lg" role="group" aria-label={label}>
+    <Paper withBorder p={{ base: 'md', sm: 'lg' }} role="group" aria-label={label}>
       <Text size="sm" c="dimmed">
         {label}
       </Text>
-      <Text size="xl" fw={700} c={color} mt="xs">
+      <Text size="xl" fz={{ base: 'lg', md: 'xl' }} fw={700} c={color} mt="xs">
         {value}
       </Text>
     </Paper>
@@ -59,9 +59,9 @@ function Totals({ days, successRate }: Stats) {
   return (
     <SimpleGrid cols={{ base: 2, xs: 4 }}>
       {figure(t('successRate'), successRateText(successRate))}
-      {figure(t('sent'), countText(totalOf(days, 'sent')))}
-      {figure(t('delivered'), countText(totalOf(days, 'delivered')))}
-      {figure(t('failed'), countText(failed), failed > 0 ? 'danger' : undefined)}
+      {figure(t('sent'), totalText(totalOf(days, 'sent')))}
+      {figure(t('delivered'), totalText(totalOf(days, 'delivered')))}
+      {figure(t('failed'), totalText(failed), failed > 0 ? 'danger' : undefined)}
     </SimpleGrid>
   );
 }

@@ -1,68 +1,60 @@
-import { Group, Text, ThemeIcon, Timeline } from '@mantine/core';
+import { Group, Text, Title } from '@mantine/core';
+import { hasCode } from '@multipush/client/api/api-error';
+import { useErrorText } from '@multipush/client/i18n/errors';
+import { useTimeText } from '@multipush/client/i18n/time';
+import { priorityTones } from '@multipush/client/inbox/priority';
+import { useInboxWords } from '@multipush/client/inbox/words';
 import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
-import type { EventKind } from '@multipush/client/sending/timeline';
 import { useSendStory } from '@multipush/client/sending/use-sends';
-import { useTimeline } from '@multipush/client/sending/use-timeline';
 import type { SendStory } from '@multipush/contract/deliveries';
-import {
-  AlarmClock,
-  BellOff,
-  Check,
-  Clock,
-  CornerDownRight,
-  Eye,
-  type LucideIcon,
-  MailOpen,
-  Send,
-  Siren,
-  X,
-} from 'lucide-react';
+import { MailOpen, MailX } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { DeliveryRows } from './DeliveryRows.tsx';
-
-const icons: Record<EventKind, LucideIcon> = {
-  sent: Send,
-  delivered: Check,
-  failed: X,
-  due: Clock,
-  fallback: CornerDownRight,
-  escalationPending: AlarmClock,
-  escalated: Siren,
-  escalationCancelled: BellOff,
-  read: Eye,
-};
+import { MessageIdRow } from './MessageIdRow.tsx';
+import { StoryTimeline } from './StoryTimeline.tsx';
 
 export function StoryPane({ id }: { id: string }) {
   const t = useDeliveryWords();
+  const inboxWords = useInboxWords();
+  const errorText = useErrorText();
   const navigate = useNavigate();
   const query = useSendStory(id);
+
+  if (hasCode(query.error, 'message_not_found')) {
+    return (
+      <Detail title={t('title')}>
+        <EmptyState icon={MailX} title={inboxWords('gone')} hint={errorText(query.error)} />
+      </Detail>
+    );
+  }
+
   const hasDeliveries = Boolean(query.data?.items.length);
+  const openMessage = <IconButton icon={MailOpen} label={t('openMessage')} onClick={() => navigate(`/inbox/${id}`)} />;
   return (
-    <Detail
-      title={query.data?.title ?? t('title')}
-      actions={
-        hasDeliveries && (
-          <IconButton icon={MailOpen} label={t('openMessage')} onClick={() => navigate(`/inbox/${id}`)} />
-        )
-      }
-    >
+    <Detail title={t('title')} actions={hasDeliveries && openMessage}>
       <QueryState query={query}>
         {(story) => (
           <>
+            <Heading story={story} />
             {hasDeliveries ? (
-              <Section flush title={t('targets')}>
+              <Section flush>
                 <DeliveryRows story={story} />
               </Section>
             ) : (
               <Banner tone="accent" text={t('ofBroadcast')} />
             )}
             <Section title={t('timeline')}>
-              <Events story={story} />
+              <StoryTimeline story={story} />
+            </Section>
+            <Section flush>
+              <MessageIdRow id={id} />
             </Section>
           </>
         )}
@@ -71,35 +63,18 @@ export function StoryPane({ id }: { id: string }) {
   );
 }
 
-function Events({ story }: { story: SendStory }) {
+function Heading({ story: { title, priority, createdAt } }: { story: SendStory }) {
+  const priorityText = useInboxWords();
+  const time = useTimeText();
   return (
-    <Timeline bulletSize={24} lineWidth={1} styles={{ itemBullet: { border: 0 } }}>
-      {useTimeline(story).map(({ kind, tone, time, text, remark, attempt }, index) => {
-        const Icon = icons[kind];
-        return (
-          <Timeline.Item
-            key={index}
-            mt={index > 0 ? 'lg' : 0}
-            bullet={
-              <ThemeIcon variant="light" color={tone} size={24} radius="xl">
-                <Icon size={14} />
-              </ThemeIcon>
-            }
-          >
-            <Group justify="space-between" align="baseline" wrap="nowrap">
-              <Text fz={14} lh="24px" fw={500}>
-                {text}
-              </Text>
-              <Text component="time" size="xs" c="dimmed">
-                {time}
-              </Text>
-            </Group>
-            <Text size="sm" c="dimmed">
-              {[attempt, remark].filter(Boolean).join(' · ')}
-            </Text>
-          </Timeline.Item>
-        );
-      })}
-    </Timeline>
+    <div>
+      <Title order={2}>{title}</Title>
+      <Group mt="xs">
+        <Text component="time" dateTime={createdAt} size="sm" c="dimmed">
+          {time.full(createdAt)}
+        </Text>
+        {priority !== 'normal' && <ToneBadge tone={priorityTones[priority]}>{priorityText(priority)}</ToneBadge>}
+      </Group>
+    </div>
   );
 }

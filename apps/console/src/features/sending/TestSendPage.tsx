@@ -30,7 +30,7 @@ export function TestSendPage() {
 function Workbench({ tokens }: { tokens: SendToken[] }) {
   const channels = useSearchParams()[0].getAll('channel');
   const flow = useTestSend(tokens, channels.length > 0 ? { channels } : {});
-  const token = tokens.find(({ id }) => id === flow.tokenId);
+  const { token } = flow;
   return (
     <SimpleGrid type="container" cols={{ base: 1, '760px': 2 }} spacing="xl">
       <TestSendForm flow={flow} tokens={tokens} />

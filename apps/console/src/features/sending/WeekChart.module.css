@@ -12,24 +12,28 @@
   }
 }
 .bars {
+  position: relative;
   display: flex;
   align-items: end;
   justify-content: center;
   gap: 3px;
-  height: 180px;
-  margin-bottom: 6px;
-  padding-top: 20px;
+  height: 150px;
+  margin-block: 30px 6px;
   border-bottom: var(--hairline);
 }
 .bar {
   position: relative;
   width: min(28px, 40%);
   border-radius: 4px 4px 0 0;
-  > span {
-    position: absolute;
-    bottom: 100%;
-    left: 50%;
-    translate: -50%;
+}
+.values {
+  position: absolute;
+  bottom: 100%;
+  left: 50%;
+  translate: -50%;
+  line-height: 16px;
+  > [data-series='failed'] {
+    color: var(--danger);
   }
 }
 .swatch {

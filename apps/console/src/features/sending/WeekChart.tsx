@@ -1,6 +1,6 @@
 import { Group, Text } from '@mantine/core';
 import { useTimeText } from '@multipush/client/i18n/time';
-import { countText } from '@multipush/client/sending/use-stats';
+import { countText, isCrowded } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { DailyStat } from '@multipush/contract/stats';
 import { Section } from '../../ui/Section.tsx';
@@ -21,28 +21,44 @@ export function WeekChart({ days }: { days: DailyStat[] }) {
       </Text>
     </Group>
   ));
-  const bar = (series: (typeof SERIES)[number], count: number) => (
-    <div className={classes.bar} data-series={series} style={{ height: `${(count / most) * 100}%` }}>
-      <span>{countText(count)}</span>
-    </div>
-  );
 
   return (
-    <Section title={t('lastWeek')} actions={<Group gap="lg">{legend}</Group>}>
+    <Section title={t('lastWeek')} hint={t('countsHint')} actions={<Group gap="lg">{legend}</Group>}>
       <div className={classes.chart}>
-        {days.map(({ date, sent, failed }, index) => {
-          const day = index === days.length - 1 ? t('today') : time.weekday(date);
+        {days.map((day) => {
+          const label = day === days.at(-1) ? t('today') : time.weekday(day.date);
           return (
-            <div key={date} role="img" aria-label={t('daySummary', { day, sent, failed })}>
-              <div className={classes.bars}>
-                {bar('sent', sent)}
-                {failed > 0 && bar('failed', failed)}
-              </div>
-              {day}
+            <div key={day.date} role="img" aria-label={t('daySummary', { ...day, day: label })}>
+              <Bars day={day} most={most} />
+              {label}
             </div>
           );
         })}
       </div>
     </Section>
+  );
+}
+
+function Bars({ day, most }: { day: DailyStat; most: number }) {
+  const shown = day.failed > 0 ? SERIES : SERIES.slice(0, 1);
+  const heightOf = (count: number) => (count > 0 ? `max(3px, ${(count / most) * 100}%)` : 0);
+  const value = (series: (typeof SERIES)[number]) => (
+    <div key={series} data-series={series}>
+      {countText(day[series])}
+    </div>
+  );
+  return (
+    <div className={classes.bars}>
+      {shown.map((series) => (
+        <div key={series} className={classes.bar} data-series={series} style={{ height: heightOf(day[series]) }}>
+          {!isCrowded(day) && <div className={classes.values}>{value(series)}</div>}
+        </div>
+      ))}
+      {isCrowded(day) && (
+        <div className={classes.values} style={{ bottom: heightOf(Math.max(day.sent, day.failed)) }}>
+          {shown.map(value)}
+        </div>
+      )}
+    </div>
   );
 }

@@ -1,3 +1,3 @@
-import { CircleCheck, CircleX, Clock, LoaderCircle } from 'lucide-react';
+import { CircleCheck, CircleDashed, CircleX, Clock } from 'lucide-react';
 
-export const statusIcons = { queued: Clock, sending: LoaderCircle, delivered: CircleCheck, failed: CircleX };
+export const statusIcons = { queued: Clock, sending: CircleDashed, delivered: CircleCheck, failed: CircleX };

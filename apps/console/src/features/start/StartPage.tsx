@@ -5,7 +5,7 @@ import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useDocs } from '@multipush/client/sending/use-docs';
 import { useSendStory } from '@multipush/client/sending/use-sends';
-import { maskedToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
+import { useTokenSecret } from '@multipush/client/sending/use-tokens';
 import type { InboxItem } from '@multipush/contract/inbox';
 import { sendMessage } from '@multipush/contract/send';
 import type { SendToken } from '@multipush/contract/tokens';
@@ -22,7 +22,7 @@ import { Section } from '../../ui/Section.tsx';
 import { useOutcome } from '../../ui/toast.tsx';
 import { DeliveryRows } from '../sending/DeliveryRows.tsx';
 import { Samples } from '../tokens/Samples.tsx';
-import { Secret } from '../tokens/Secret.tsx';
+import { TokenSecret } from '../tokens/TokenSecret.tsx';
 import { WithTokens } from '../tokens/WithTokens.tsx';
 import { NextSteps } from './NextSteps.tsx';
 import { useWords } from './words.ts';
@@ -74,7 +74,7 @@ function Steps({ token }: { token: SendToken }) {
         1,
         t('token'),
         <Section hint={tokenText('tokenHint')}>
-          <Secret masked={maskedToken(token)} secret={secret} />
+          <TokenSecret token={token} />
         </Section>,
       )}
       {step(

@@ -1,7 +1,7 @@
 import { Button, Group } from '@mantine/core';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useDocs } from '@multipush/client/sending/use-docs';
-import { maskedToken, useRegenerateToken, useRevokeToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
+import { useRegenerateToken, useRevokeToken } from '@multipush/client/sending/use-tokens';
 import type { SendToken } from '@multipush/contract/tokens';
 import { ExternalLink, Pencil } from 'lucide-react';
 import { confirm } from '../../ui/confirm.tsx';
@@ -9,7 +9,7 @@ import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
 import { useOutcome } from '../../ui/toast.tsx';
 import { Samples } from './Samples.tsx';
-import { Secret } from './Secret.tsx';
+import { TokenSecret } from './TokenSecret.tsx';
 
 export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => void }) {
   const t = useTokenWords();
@@ -44,7 +44,7 @@ export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => v
       }
     >
       <Section title={t('token')} hint={t('tokenHint')}>
-        <Secret masked={maskedToken(token)} secret={useTokenSecret(token).data} />
+        <TokenSecret token={token} />
         <Group>
           <Button variant="default" loading={mutations.regenerate.isPending} onClick={() => end('regenerate')}>
             {t('regenerate')}

@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import { useTokenWords } from '@multipush/client/sending/token-words';
-import { useTokenSummary } from '@multipush/client/sending/use-token-form';
+import { useTokenSummary } from '@multipush/client/sending/use-token-summary';
 import { useTokens } from '@multipush/client/sending/use-tokens';
 import type { SendToken } from '@multipush/contract/tokens';
 import { KeyRound, Plus } from 'lucide-react';

@@ -1,11 +1,10 @@
-import { useTargetChoices } from '@multipush/client/channels/use-targets';
+import { useOfferedTargets } from '@multipush/client/channels/use-targets';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Routing } from '@multipush/client/sending/routing';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { Priority } from '@multipush/contract/message';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { channelIcons } from '../../ui/ChannelIcon.tsx';
 import { Chip } from '../../ui/Chip.tsx';
@@ -26,20 +25,19 @@ interface TargetsProps {
 
 export function TargetsField({ name, ...words }: TargetsProps) {
   const t = useChannelWords();
+  const sendingWords = useSendingWords();
   const { field, fieldState } = useController<Routing, typeof name>({ name });
   const { value: chosen, onChange } = field;
-  const [showsAll, setShowsAll] = useState(false);
-  const choices = useTargetChoices(chosen);
-  const suggested = choices.filter(({ isReady }) => isReady).slice(0, SUGGESTED_TARGETS);
-  const shown = choices.filter((choice) => showsAll || suggested.includes(choice) || chosen.includes(choice.value));
+  const { offered, showAll } = useOfferedTargets(chosen, SUGGESTED_TARGETS);
+  const whenEmpty = name === 'channels' && chosen.length === 0 ? sendingWords('noChannelsHint') : undefined;
 
   const toggle = (target: string) =>
     onChange(chosen.includes(target) ? chosen.filter((other) => other !== target) : [...chosen, target]);
 
   return (
-    <Fieldset {...words} error={fieldState.error?.message}>
+    <Fieldset hint={whenEmpty} {...words} error={fieldState.error?.message}>
       <Stack row wrap gap="sm">
-        {shown.map(({ value, label, icon }) => (
+        {offered.map(({ value, label, icon }) => (
           <Chip
             key={value}
             label={label}
@@ -48,9 +46,7 @@ export function TargetsField({ name, ...words }: TargetsProps) {
             onPress={() => toggle(value)}
           />
         ))}
-        {shown.length < choices.length && (
-          <Chip icon={Ellipsis} label={t('otherChannels')} onPress={() => setShowsAll(true)} />
-        )}
+        {showAll && <Chip icon={Ellipsis} label={t('otherChannels')} onPress={showAll} />}
       </Stack>
     </Fieldset>
   );

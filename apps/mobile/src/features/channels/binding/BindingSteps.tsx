@@ -55,7 +55,7 @@ export function BindingSteps({ channel, binding }: { channel: ChannelInfo; bindi
             onPress={start}
           />
         )}
-        <Button variant="plain" label={common('cancel')} onPress={binding.startOver} />
+        <Button variant="plain" label={common('cancel')} onPress={binding.cancel} />
       </Stack>
     </>
   );

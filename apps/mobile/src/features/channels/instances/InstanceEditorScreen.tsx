@@ -1,7 +1,7 @@
 import { useChannel } from '@multipush/client/channels/use-channels';
 import { useInstanceForm } from '@multipush/client/channels/use-instance-form';
 import { useDeleteInstance, useInstances } from '@multipush/client/channels/use-instances';
-import { useChannelWords } from '@multipush/client/channels/words';
+import { useChannelWords, useInstanceFault } from '@multipush/client/channels/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useLocalized } from '@multipush/client/i18n/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
@@ -43,6 +43,7 @@ function Editor({ channel, opened }: { channel: ChannelInfo; opened?: Instance }
   const t = useChannelWords();
   const common = useCommonWords();
   const localized = useLocalized();
+  const faultText = useInstanceFault();
   // Kept as it was opened, so that its deletion does not turn this into the form for a new one.
   const [instance] = useState(opened);
   const editor = useInstanceForm(channel, instance);
@@ -74,7 +75,7 @@ function Editor({ channel, opened }: { channel: ChannelInfo; opened?: Instance }
   );
   return (
     <Screen title={instance?.name ?? t('newInstance', { channel: localized(channel.name) })} footer={footer}>
-      {instance?.problem ? <Banner text={t('paused', { reason: instance.problem })} /> : null}
+      {instance?.problem ? <Banner text={faultText('paused', instance.problem)} /> : null}
       <Group padded>
         <FormField control={control} name="name" label={t('name')} onChangeText={editor.onNameChange} />
         <FormField control={control} name="code" label={t('code')} hint={t('codeHint')} mono />

@@ -1,5 +1,5 @@
 import { useInstances } from '@multipush/client/channels/use-instances';
-import { useChannelWords } from '@multipush/client/channels/words';
+import { useChannelWords, useInstanceFault } from '@multipush/client/channels/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import Plus from 'lucide-react-native/icons/plus';
 import { useAppNavigation } from '../../../navigation/routes.ts';
@@ -14,6 +14,7 @@ import { Text } from '../../../ui/Text.tsx';
 
 export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo }) {
   const t = useChannelWords();
+  const faultText = useInstanceFault();
   const navigation = useAppNavigation();
   const query = useInstances(type);
   const edit = (instanceId?: string) => navigation.navigate('InstanceEditor', { type, instanceId });
@@ -35,7 +36,7 @@ export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo
                 <Text variant="secondary" color="muted" mono>
                   {code}
                 </Text>
-                <ErrorText>{problem}</ErrorText>
+                <ErrorText>{problem && faultText('paused', problem)}</ErrorText>
               </Row>
             ))}
           </Group>

@@ -39,7 +39,8 @@ export function DeliveryDetailScreen({ route, navigation }: ScreenProps<'Deliver
     );
   }
 
-  const openMessage = (
+  // A broadcast is in its subscribers' inboxes, not in its sender's.
+  const openMessage = Boolean(query.data?.items.length) && (
     <IconButton
       icon={MailOpen}
       label={t('openMessage')}

@@ -33,7 +33,7 @@ export function Timeline({ story }: { story: SendStory }) {
   const events = useTimeline(story);
   return (
     <View role="list">
-      {events.map(({ kind, tone, time, text, remark, attempt }, index) => {
+      {events.map(({ kind, tone, time, text, detail }, index) => {
         const isLast = index === events.length - 1;
         return (
           <Stack key={index} role="listitem" row gap="md" align="stretch">
@@ -50,11 +50,11 @@ export function Timeline({ story }: { story: SendStory }) {
                   {time}
                 </Text>
               </Stack>
-              {[remark, attempt].filter(Boolean).map((detail) => (
-                <Text key={detail} variant="caption" color="muted">
+              {detail ? (
+                <Text variant="caption" color="muted">
                   {detail}
                 </Text>
-              ))}
+              ) : null}
             </Stack>
           </Stack>
         );

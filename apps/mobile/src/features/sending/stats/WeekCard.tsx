@@ -1,4 +1,4 @@
-import { countText, successRateText, totalOf } from '@multipush/client/sending/use-stats';
+import { successRateText, totalOf, totalText } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { Stats } from '@multipush/contract/stats';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +29,7 @@ export function WeekCard({ stats: { days, successRate } }: { stats: Stats }) {
           {SERIES.map(({ name, color }) => (
             <Stack key={name} row gap="sm">
               <Text variant="secondary" tabular>
-                {t(name)} {countText(totalOf(days, name))}
+                {t(name)} {totalText(totalOf(days, name))}
               </Text>
               <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
             </Stack>

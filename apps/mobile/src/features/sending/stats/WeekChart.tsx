@@ -1,5 +1,5 @@
 import { useTimeText } from '@multipush/client/i18n/time';
-import { countText } from '@multipush/client/sending/use-stats';
+import { countText, isCrowded } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { space, typeScale } from '@multipush/client/theme';
 import type { DailyStat } from '@multipush/contract/stats';
@@ -22,9 +22,6 @@ const VALUE_FONT = {
   fontWeight: '600',
   fontFamily: Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, sans-serif' }),
 };
-
-/** From three digits on, two values no longer fit side by side, and go one above the other. */
-const isCrowded = ({ sent, failed }: DailyStat) => failed > 0 && Math.max(sent, failed) >= 100;
 
 export function WeekChart({ days }: { days: DailyStat[] }) {
   const t = useSendingWords();

@@ -40,7 +40,7 @@ export function TestSendScreen({ route, navigation }: ScreenProps<'TestSend'>) {
 function Composer({ tokens, preset }: { tokens: SendToken[]; preset?: { channels?: string[] } }) {
   const t = useSendingWords();
   const testSend = useTestSend(tokens, preset);
-  const { form, tokenId, sent } = testSend;
+  const { form, token, sent } = testSend;
   const { control, formState } = form;
   useDiscardGuard(formState.isDirty);
 
@@ -53,9 +53,9 @@ function Composer({ tokens, preset }: { tokens: SendToken[]; preset?: { channels
   return (
     <Screen title={t('testSend')} footer={footer}>
       <FormProvider {...form}>
-        {tokens.some(({ id }) => id !== tokenId) && (
+        {token && tokens.length > 1 && (
           <Group>
-            <TokenPicker tokens={tokens} value={tokenId} onChange={testSend.chooseToken} />
+            <TokenPicker tokens={tokens} value={token.id} onChange={testSend.chooseToken} />
           </Group>
         )}
         <Group padded>

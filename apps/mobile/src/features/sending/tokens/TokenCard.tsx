@@ -1,6 +1,6 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useTokenWords } from '@multipush/client/sending/token-words';
-import { useTokenSummary } from '@multipush/client/sending/use-token-form';
+import { useTokenSummary } from '@multipush/client/sending/use-token-summary';
 import { maskedToken, useRegenerateToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
 import { space } from '@multipush/client/theme';
 import type { SendToken } from '@multipush/contract/tokens';
