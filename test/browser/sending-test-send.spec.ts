@@ -1,6 +1,6 @@
 import { listDeliveries } from '@multipush/contract/deliveries';
 import { getMessage } from '@multipush/contract/inbox';
-import { createToken } from '@multipush/contract/tokens';
+import { createToken, revokeToken } from '@multipush/contract/tokens';
 import { button, dialogButton, expect, expectAccessible, test } from './fixture.ts';
 import { chip, field, group, openFromSendTab, rowOf } from './sending-page.ts';
 
@@ -67,10 +67,13 @@ test('Test Send puts each fault beside its field, and asks before losing text', 
   await expect(field(page, 'Title')).toHaveValue('Disk full');
 });
 
-test('choosing a token shows its defaults, which one send can turn off', async ({ page, openApp }) => {
+test('choosing a token shows its defaults, which one send can turn off, and another takes over once it is revoked', async ({
+  page,
+  openApp,
+}) => {
   const ops = await openApp();
   const defaultEscalate = { afterSeconds: 600, channels: ['email'] };
-  await ops.call(createToken, {
+  const pager = await ops.call(createToken, {
     body: { name: 'Pager', defaultPriority: 'urgent', defaultFallback: ['email'], defaultEscalate },
   });
   await openFromSendTab(page, 'Test Send');
@@ -84,4 +87,10 @@ test('choosing a token shows its defaults, which one send can turn off', async (
   const story = await ops.call(listDeliveries, { params: { id: await send(page) } });
   expect(story).toMatchObject({ title: 'Only a drill', priority: 'urgent', fallback: null, escalation: null });
   expect((await ops.inbox()).items).toMatchObject([{ source: 'Pager' }]);
+
+  await dialogButton(page, 'Close').click();
+  await ops.call(revokeToken, { params: { id: pager.id } });
+  await expect(rowOf(page, 'Send token')).toBeHidden();
+  const again = await ops.script.call(listDeliveries, { params: { id: await send(page) } });
+  expect(again).toMatchObject({ title: 'Only a drill', priority: 'urgent' });
 });

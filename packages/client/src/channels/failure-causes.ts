@@ -94,8 +94,8 @@ const CAUSES: [sign: RegExp, zh: string, zhHint: string, enHint?: string][] = [
   [
     /HTTP 5\d\d/,
     '对方服务出错',
-    '问题出在接收方，请等它恢复后重试。',
-    "The fault is the receiver's. Retry once it has recovered.",
+    '问题出在接收方，请检查其状态。',
+    "The fault is the receiver's: check its log or status page.",
   ],
   [/no usable answer/, '无法识别对方的响应', '请检查实例的地址。'],
 ];

@@ -12,9 +12,10 @@ import { ApiError } from '../api/api-error.ts';
 import { useRouteMutation } from '../api/queries.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useErrorText } from '../i18n/errors.ts';
-import { useLocalized } from '../i18n/words.ts';
+import { useLanguage, useLocalized } from '../i18n/words.ts';
+import { explainFailure } from './failure-causes.ts';
 import { codeFromName, initialValues, pathOf, schemaFor, settingsOf } from './instance-values.ts';
-import { useChannelWords, useInstanceFault } from './words.ts';
+import { useChannelWords } from './words.ts';
 
 export type InstanceEditor = ReturnType<typeof useInstanceForm>;
 
@@ -23,7 +24,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
   const t = useChannelWords();
   const localized = useLocalized();
   const errorText = useErrorText();
-  const faultText = useInstanceFault();
+  const language = useLanguage();
   const form = useSchemaForm(schemaFor(channel, t('needsHttp')), { defaultValues: initialValues(channel, instance) });
   const [secret, keepsSecret] = useWatch({ control: form.control, name: ['secret', 'keepsSecret'] });
   const paths = channel.fields.map(pathOf);
@@ -64,12 +65,23 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     };
   }
 
+  function faultText(kind: 'pausedUntilSaved' | 'testFailed', reason: string) {
+    const { text, hint, original } = explainFailure(reason, language);
+    return [t(kind, { reason: text }), hint, original].filter(Boolean).join('\n');
+  }
+
+  // A type always has a default, so the switch can only move it here, never away.
+  const isDefaultFixed = instance?.isDefault ?? channel.count === 0;
+  const whyFixed = instance ? 'staysDefault' : 'firstIsDefault';
+
   return {
     form,
+    title: t(instance ? 'editInstance' : 'newInstance', { channel: localized(channel.name) }),
+    problem: instance?.problem ? faultText('pausedUntilSaved', instance.problem) : undefined,
     /** Ready to show. Each one's value is at its `path` in the form. */
     fields: channel.fields.map(describe),
-    /** A type always has a default, so the switch can only move it here, never away. */
-    isDefaultFixed: instance?.isDefault ?? channel.count === 0,
+    isDefaultFixed,
+    defaultHint: t(isDefaultFixed ? whyFixed : 'defaultHint'),
     /** Fills in a new instance's code until the user has been to that field. */
     onNameChange: (name: string) => {
       if (instance || form.getFieldState('code').isTouched) return;

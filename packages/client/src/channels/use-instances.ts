@@ -1,10 +1,20 @@
 import { deleteInstance, type Instance, listInstances } from '@multipush/contract/instances';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useLanguage } from '../i18n/words.ts';
+import { explainFailure } from './failure-causes.ts';
+import { useChannelWords } from './words.ts';
 
 /** Those of one channel type, or all of them. */
 export function useInstances(type?: string) {
   const select = ({ items }: { items: Instance[] }) => items.filter((instance) => !type || instance.type === type);
   return useRouteQuery('channels', listInstances, {}, { select });
+}
+
+/** For a list. The editor tells the rest. */
+export function usePausedText() {
+  const t = useChannelWords();
+  const language = useLanguage();
+  return (problem: string) => t('paused', { reason: explainFailure(problem, language).text });
 }
 
 export const useDeleteInstance = () => useRouteMutation(deleteInstance, { refreshes: ['channels'] });

@@ -1,5 +1,4 @@
-import { defineWords, useLanguage } from '../i18n/words.ts';
-import { explainFailure } from './failure-causes.ts';
+import { defineWords } from '../i18n/words.ts';
 
 export const useChannelWords = defineWords('channels', {
   en: {
@@ -24,6 +23,7 @@ export const useChannelWords = defineWords('channels', {
     instanceList: 'Instances',
     addInstance: 'Add instance',
     newInstance: 'New {{channel}} instance',
+    editInstance: 'Edit {{channel}} instance',
     noInstances: 'No instances yet',
     instancesHint: 'A send picks an instance by its code. With no code, it goes to the default.',
     name: 'Name',
@@ -33,6 +33,7 @@ export const useChannelWords = defineWords('channels', {
     needsHttp: 'Must start with http:// or https://',
     default: 'Default',
     defaultHint: 'Takes the sends that name no code.',
+    firstIsDefault: 'The first instance is the default.',
     staysDefault: 'To move it, turn it on for another instance.',
     generateSecret: 'Generate secret',
     copySecret: 'Copy secret',
@@ -42,7 +43,8 @@ export const useChannelWords = defineWords('channels', {
     test: 'Test',
     testPassed: 'The test message was delivered.',
     testFailed: 'The test failed: {{reason}}',
-    paused: 'Paused until it is saved again: {{reason}}',
+    paused: 'Paused: {{reason}}',
+    pausedUntilSaved: 'Paused until you save it again: {{reason}}',
     deleteTitle: 'Delete “{{name}}”?',
     deleteHint: 'Sends that name its code will fail.',
     deleted: 'Instance deleted',
@@ -94,6 +96,7 @@ export const useChannelWords = defineWords('channels', {
     instanceList: '实例',
     addInstance: '添加实例',
     newInstance: '新建实例 · {{channel}}',
+    editInstance: '编辑实例 · {{channel}}',
     noInstances: '还没有实例',
     instancesHint: '发送时用编码选择实例；不带编码则发往默认实例。',
     name: '名称',
@@ -103,7 +106,8 @@ export const useChannelWords = defineWords('channels', {
     needsHttp: '请以 http:// 或 https:// 开头',
     default: '默认',
     defaultHint: '接收未指定编码的消息。',
-    staysDefault: '如需更换，请在另一个实例上开启。',
+    firstIsDefault: '第一个实例即为默认实例。',
+    staysDefault: '如需更换，请在其他实例上开启。',
     generateSecret: '生成密钥',
     copySecret: '复制密钥',
     secretGenerated: '请立即复制，保存后不再显示。',
@@ -112,7 +116,8 @@ export const useChannelWords = defineWords('channels', {
     test: '测试',
     testPassed: '测试消息已送达。',
     testFailed: '测试失败：{{reason}}',
-    paused: '已暂停，重新保存后恢复：{{reason}}',
+    paused: '已暂停：{{reason}}',
+    pausedUntilSaved: '已暂停，重新保存后恢复：{{reason}}',
     deleteTitle: '删除“{{name}}”？',
     deleteHint: '指定该编码的发送将会失败。',
     deleted: '实例已删除',
@@ -144,13 +149,3 @@ export const useChannelWords = defineWords('channels', {
     unbound: '“{{channel}}”已解绑',
   },
 });
-
-/** Tells why an instance is paused or failed its test, a line for each part of the explanation. */
-export function useInstanceFault() {
-  const t = useChannelWords();
-  const language = useLanguage();
-  return (kind: 'paused' | 'testFailed', reason: string) => {
-    const { text, hint, original } = explainFailure(reason, language);
-    return [t(kind, { reason: text }), hint, original].filter(Boolean).join('\n');
-  };
-}

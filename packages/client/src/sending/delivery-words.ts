@@ -37,6 +37,7 @@ export const useDeliveryWords = defineWords('deliveries', {
     readEvent: 'Read',
     attemptTook: 'Attempt {{number}} · {{ms}} ms',
     outcome: '{{status}}: {{target}}',
+    outcomeOfMany: '{{status}} ({{total}}): {{target}}',
     comma: ', ',
   },
   zh: {
@@ -80,6 +81,7 @@ export const useDeliveryWords = defineWords('deliveries', {
     readEvent: '已读',
     attemptTook: '第 {{number}} 次尝试 · {{ms}} 毫秒',
     outcome: '{{status}}：{{target}}',
+    outcomeOfMany: '{{status}} {{total}} 个：{{target}}',
     comma: '、',
   },
 });

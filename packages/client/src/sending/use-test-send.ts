@@ -120,8 +120,8 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
 
 const Draft = schemaWith('');
 
-/** The request that the form would send now, or nothing while one of its fields is at fault. */
+/** The request that the form would send now, or nothing while it is blank or one of its fields is at fault. */
 export function useDraftRequest({ form }: TestSend, token: SendToken) {
   const { data } = Draft.safeParse(useWatch({ control: form.control }));
-  return data && requestOf(data, token);
+  return data && (data.title || data.content.trim()) ? requestOf(data, token) : undefined;
 }

@@ -2,7 +2,6 @@ import { Button, Group, Stack } from '@mantine/core';
 import { type InstanceEditor, useInstanceForm } from '@multipush/client/channels/use-instance-form';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { useLocalized } from '@multipush/client/i18n/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import type { Instance } from '@multipush/contract/instances';
 import { Banner } from '../../ui/Banner.tsx';
@@ -10,6 +9,7 @@ import { CopyButton } from '../../ui/CopyButton.tsx';
 import { SelectField, SwitchField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
+import { Revealed } from '../../ui/Revealed.tsx';
 import { toast } from '../../ui/toast.tsx';
 
 interface Props {
@@ -21,7 +21,6 @@ interface Props {
 export function InstanceDialog({ channel, instance, onClose }: Props) {
   const t = useChannelWords();
   const common = useCommonWords();
-  const localized = useLocalized();
   const editor = useInstanceForm(channel, instance);
   const { form, testResult, isDefaultFixed } = editor;
   const save = editor.save(() => {
@@ -31,7 +30,7 @@ export function InstanceDialog({ channel, instance, onClose }: Props) {
 
   return (
     <FormDialog
-      title={instance?.name ?? t('newInstance', { channel: localized(channel.name) })}
+      title={editor.title}
       form={form}
       onSubmit={save}
       onClose={onClose}
@@ -41,6 +40,7 @@ export function InstanceDialog({ channel, instance, onClose }: Props) {
         </Button>
       }
     >
+      <Banner text={editor.problem} />
       <TextField control={form.control} name="name" label={t('name')} data-autofocus onValue={editor.onNameChange} />
       <TextField control={form.control} name="code" label={t('code')} description={t('codeHint')} {...verbatim} />
       {editor.fields.map((field) => (
@@ -50,10 +50,14 @@ export function InstanceDialog({ channel, instance, onClose }: Props) {
         control={form.control}
         name="isDefault"
         label={t('default')}
-        description={t(isDefaultFixed ? 'staysDefault' : 'defaultHint')}
+        description={editor.defaultHint}
         disabled={isDefaultFixed}
       />
-      <Banner tone={testResult?.ok ? 'success' : 'danger'} text={testResult?.text} />
+      {testResult && (
+        <Revealed>
+          <Banner tone={testResult.ok ? 'success' : 'danger'} text={testResult.text} />
+        </Revealed>
+      )}
     </FormDialog>
   );
 }

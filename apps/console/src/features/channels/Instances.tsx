@@ -1,6 +1,6 @@
-import { Button, Text } from '@mantine/core';
-import { useDeleteInstance, useInstances } from '@multipush/client/channels/use-instances';
-import { useChannelWords, useInstanceFault } from '@multipush/client/channels/words';
+import { Button, Group, Text } from '@mantine/core';
+import { useDeleteInstance, useInstances, usePausedText } from '@multipush/client/channels/use-instances';
+import { useChannelWords } from '@multipush/client/channels/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import type { Instance } from '@multipush/contract/instances';
@@ -19,7 +19,7 @@ import { InstanceDialog } from './InstanceDialog.tsx';
 export function Instances({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
   const common = useCommonWords();
-  const faultText = useInstanceFault();
+  const pausedText = usePausedText();
   const tell = useOutcome();
   const query = useInstances(channel.type);
   const deletion = useDeleteInstance();
@@ -38,7 +38,12 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
   const row = (instance: Instance) => (
     <Row
       key={instance.id}
-      title={instance.name}
+      title={
+        <Group gap="2px 8px">
+          {instance.name}
+          {instance.isDefault && <ToneBadge tone="accent">{t('default')}</ToneBadge>}
+        </Group>
+      }
       subtitle={
         <Text inherit ff="monospace">
           {channel.type}:{instance.code}
@@ -46,15 +51,14 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
       }
       trailing={
         <>
-          {instance.isDefault && <ToneBadge tone="accent">{t('default')}</ToneBadge>}
           <IconButton icon={Pencil} label={`${common('edit')} ${instance.name}`} onClick={() => edit({ instance })} />
           <IconButton icon={Trash} label={`${common('delete')} ${instance.name}`} onClick={() => remove(instance)} />
         </>
       }
     >
       {instance.problem && (
-        <Text size="sm" c="danger" style={{ whiteSpace: 'pre-line' }}>
-          {faultText('paused', instance.problem)}
+        <Text size="sm" c="danger">
+          {pausedText(instance.problem)}
         </Text>
       )}
     </Row>

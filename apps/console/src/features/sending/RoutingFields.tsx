@@ -6,6 +6,7 @@ import { useSendingWords } from '@multipush/client/sending/words';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { TextField } from '../../ui/fields.tsx';
 import { PriorityField } from '../../ui/PriorityField.tsx';
+import classes from './RoutingFields.module.css';
 
 // These read their form from a FormProvider, as a token's and a test send's differ in all else.
 
@@ -54,7 +55,7 @@ function TargetsField({ name, ...wrapper }: Props) {
       <Chip.Group multiple value={field.value} onChange={field.onChange}>
         <Group gap={6}>
           {offered.map(({ value, label }) => (
-            <Chip key={value} value={value}>
+            <Chip key={value} value={value} classNames={{ root: classes.chip, label: classes.label }}>
               {label}
             </Chip>
           ))}

@@ -3,16 +3,15 @@ import { useSendStory } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { Link } from 'react-router';
 import { QueryState } from '../../ui/QueryState.tsx';
+import { Revealed } from '../../ui/Revealed.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { DeliveryRows } from './DeliveryRows.tsx';
 import { MessageIdRow } from './MessageIdRow.tsx';
 
-const reveal = (element: HTMLElement | null) => element?.scrollIntoView({ block: 'nearest' });
-
 export function SendResult({ id }: { id: string }) {
   const t = useSendingWords();
   return (
-    <div ref={reveal}>
+    <Revealed>
       <Section
         flush
         title={t('sent')}
@@ -25,6 +24,6 @@ export function SendResult({ id }: { id: string }) {
         <MessageIdRow id={id} />
         <QueryState query={useSendStory(id)}>{(story) => <DeliveryRows story={story} />}</QueryState>
       </Section>
-    </div>
+    </Revealed>
   );
 }

@@ -43,7 +43,7 @@ export function StoryTimeline({ story }: { story: SendStory }) {
             }
           >
             <Group justify="space-between" align="baseline" wrap="nowrap">
-              <Text fz={14} lh="24px" fw={500}>
+              <Text fz={14} lh="20px" py={2} fw={500}>
                 {text}
               </Text>
               <Text component="time" size="xs" c="dimmed">

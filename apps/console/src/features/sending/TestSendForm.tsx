@@ -35,23 +35,23 @@ export function TestSendForm({ flow, tokens }: { flow: TestSend; tokens: SendTok
             />
           )}
           <TextField control={control} name="title" label={t('messageTitle')} />
-          <TextAreaField control={control} name="content" label={t('body')} description={t('bodyHint')} rows={6} />
+          <TextAreaField control={control} name="content" label={t('body')} description={t('bodyHint')} rows={4} />
           <ChannelsField />
           <Group gap="lg" align="start">
+            <TextField
+              control={control}
+              name="instanceCode"
+              label={t('instanceCode')}
+              description={t('instanceCodeHint')}
+              flex="1 1 200px"
+              {...verbatim}
+            />
             <TextField
               control={control}
               name="url"
               label={t('url')}
               description={t('urlHint')}
               inputMode="url"
-              flex="1 1 200px"
-              {...verbatim}
-            />
-            <TextField
-              control={control}
-              name="instanceCode"
-              label={t('instanceCode')}
-              description={t('instanceCodeHint')}
               flex="1 1 200px"
               {...verbatim}
             />
@@ -105,8 +105,8 @@ function ParamFields({ flow }: { flow: TestSend }) {
       <Stack gap="sm">
         {flow.paramRows.map(({ id }, index) => (
           <Group key={id} wrap="nowrap" align="start">
-            <TextField name={`params.${index}.name`} flex={2} {...input(t('paramName', { number: index + 1 }))} />
-            <TextField name={`params.${index}.value`} flex={3} {...input(t('paramValue', { number: index + 1 }))} />
+            <TextField name={`params.${index}.name`} flex={1} {...input(t('paramName', { number: index + 1 }))} />
+            <TextField name={`params.${index}.value`} flex={1} {...input(t('paramValue', { number: index + 1 }))} />
             <IconButton
               icon={X}
               label={t('removeParam', { number: index + 1 })}

@@ -1,4 +1,4 @@
-import { SimpleGrid, Stack } from '@mantine/core';
+import { SimpleGrid, Stack, Text } from '@mantine/core';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { type TestSend, useDraftRequest, useTestSend } from '@multipush/client/sending/use-test-send';
 import { maskedToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
@@ -59,11 +59,15 @@ function Curl({ flow, token }: { flow: TestSend; token: SendToken }) {
   const request = useDraftRequest(flow, token);
   const secret = useTokenSecret(token).data;
   return (
-    <Section title={t('curl')} hint={request ? tokenText('samplesHint') : t('curlHint')}>
-      {request && (
+    <Section title={t('curl')} hint={request && tokenText('samplesHint')}>
+      {request ? (
         <CodeBlock code={curlFor({ url, token: maskedToken(token) }, request)}>
           {secret && <CopyButton label={tokenText('copyWithToken')} text={curlFor({ url, token: secret }, request)} />}
         </CodeBlock>
+      ) : (
+        <Text size="sm" c="dimmed">
+          {t('curlHint')}
+        </Text>
       )}
     </Section>
   );

@@ -5,12 +5,12 @@ export const useWords = defineWords('console-sending', {
     pick: 'Select a send',
     pickHint: 'See what became of it on each channel, attempt by attempt.',
     curl: 'The same send with curl',
-    curlHint: 'The command shows here once every field is valid.',
+    curlHint: 'The command shows here once there is a message and every field is valid.',
   },
   zh: {
     pick: '选择一条发送记录',
     pickHint: '查看它在每个渠道的结果和每一次尝试。',
     curl: '对应的 curl 命令',
-    curlHint: '所有字段填写正确后，这里会显示对应的命令。',
+    curlHint: '填好消息且各字段无误后，这里会显示对应的命令。',
   },
 });

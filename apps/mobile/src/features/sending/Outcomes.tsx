@@ -5,8 +5,8 @@ import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { statusIcons } from './statusIcons.ts';
 
-/** A line for each status. Only what needs attention is in colour. */
-export function Outcomes({ deliveries }: { deliveries: Delivery[] }) {
+/** The targets of each status, within `lines` if given. Only what needs attention is in colour. */
+export function Outcomes({ deliveries, lines }: { deliveries: Delivery[]; lines?: number }) {
   const outcomes = useOutcomes(deliveries);
   return (
     <Stack>
@@ -16,8 +16,8 @@ export function Outcomes({ deliveries }: { deliveries: Delivery[] }) {
           <Text
             variant="secondary"
             color={status === 'delivered' ? 'muted' : inkOf(tone)}
-            numberOfLines={1}
-            style={{ flex: 1 }}
+            numberOfLines={lines}
+            style={{ flex: 1, minWidth: 0 }}
           >
             {text}
           </Text>

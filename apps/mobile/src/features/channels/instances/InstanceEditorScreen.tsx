@@ -1,9 +1,8 @@
 import { useChannel } from '@multipush/client/channels/use-channels';
 import { useInstanceForm } from '@multipush/client/channels/use-instance-form';
 import { useDeleteInstance, useInstances } from '@multipush/client/channels/use-instances';
-import { useChannelWords, useInstanceFault } from '@multipush/client/channels/words';
+import { useChannelWords } from '@multipush/client/channels/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { useLocalized } from '@multipush/client/i18n/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import type { Instance } from '@multipush/contract/instances';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -42,8 +41,6 @@ export function InstanceEditorScreen({ route }: ScreenProps<'InstanceEditor'>) {
 function Editor({ channel, opened }: { channel: ChannelInfo; opened?: Instance }) {
   const t = useChannelWords();
   const common = useCommonWords();
-  const localized = useLocalized();
-  const faultText = useInstanceFault();
   // Kept as it was opened, so that its deletion does not turn this into the form for a new one.
   const [instance] = useState(opened);
   const editor = useInstanceForm(channel, instance);
@@ -74,8 +71,8 @@ function Editor({ channel, opened }: { channel: ChannelInfo; opened?: Instance }
     </>
   );
   return (
-    <Screen title={instance?.name ?? t('newInstance', { channel: localized(channel.name) })} footer={footer}>
-      {instance?.problem ? <Banner text={faultText('paused', instance.problem)} /> : null}
+    <Screen title={editor.title} footer={footer}>
+      {editor.problem ? <Banner text={editor.problem} /> : null}
       <Group padded>
         <FormField control={control} name="name" label={t('name')} onChangeText={editor.onNameChange} />
         <FormField control={control} name="code" label={t('code')} hint={t('codeHint')} mono />
@@ -88,7 +85,7 @@ function Editor({ channel, opened }: { channel: ChannelInfo; opened?: Instance }
       <Group>
         <SwitchRow
           title={t('default')}
-          subtitle={t(isDefaultFixed ? 'staysDefault' : 'defaultHint')}
+          subtitle={editor.defaultHint}
           disabled={isDefaultFixed}
           value={isDefault}
           onChange={setDefault}

@@ -1,5 +1,5 @@
-import { useInstances } from '@multipush/client/channels/use-instances';
-import { useChannelWords, useInstanceFault } from '@multipush/client/channels/words';
+import { useInstances, usePausedText } from '@multipush/client/channels/use-instances';
+import { useChannelWords } from '@multipush/client/channels/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import Plus from 'lucide-react-native/icons/plus';
 import { useAppNavigation } from '../../../navigation/routes.ts';
@@ -14,7 +14,7 @@ import { Text } from '../../../ui/Text.tsx';
 
 export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo }) {
   const t = useChannelWords();
-  const faultText = useInstanceFault();
+  const pausedText = usePausedText();
   const navigation = useAppNavigation();
   const query = useInstances(type);
   const edit = (instanceId?: string) => navigation.navigate('InstanceEditor', { type, instanceId });
@@ -36,7 +36,7 @@ export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo
                 <Text variant="secondary" color="muted" mono>
                   {code}
                 </Text>
-                <ErrorText>{problem && faultText('paused', problem)}</ErrorText>
+                <ErrorText>{problem && pausedText(problem)}</ErrorText>
               </Row>
             ))}
           </Group>

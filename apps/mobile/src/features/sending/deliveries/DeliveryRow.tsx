@@ -81,6 +81,6 @@ function Remedies({ channel, target, canSetUp, retry, isRetrying, retryError }: 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.md },
   words: { gap: 2, marginTop: -2 },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   remedies: { marginTop: 6 },
 });

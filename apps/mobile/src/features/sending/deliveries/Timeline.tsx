@@ -66,6 +66,6 @@ export function Timeline({ story }: { story: SendStory }) {
 const useStyles = makeStyles((colors) => ({
   thread: { flex: 1, width: 2, marginVertical: 3, borderRadius: 1, backgroundColor: colors.border },
   spaced: { paddingBottom: space.lg },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   time: { maxWidth: '40%', textAlign: 'right' },
 }));

@@ -50,7 +50,7 @@ export function SendRow({ send: { id, title, createdAt, topicId, deliveries } }:
               {t('broadcast')}
             </Text>
           )}
-          <Outcomes deliveries={deliveries} />
+          <Outcomes deliveries={deliveries} lines={1} />
         </Stack>
       </Stack>
       <Divider inset="tile" />
