@@ -35,7 +35,7 @@ test.for([
   [refusalOf(45011, '').reason, '限流'],
   [refusalOf(40164, '').reason, '配置'],
   [refusalOf(43004, '').reason, '取消关注'],
-  [refusalOf(40249, '').reason, '审核'],
+  [refusalOf(40249, '').reason, '消息的内容'],
   [qqProblems.switchedOff.en, '关闭'],
   [MUST_WRITE.en, 'ClawBot'],
   [SIGNED_OUT.en, '绑定'],

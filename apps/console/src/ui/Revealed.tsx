@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-const reveal = (element: HTMLElement | null) => void element?.scrollIntoView({ block: 'nearest' });
+function reveal(element: HTMLElement | null) {
+  element?.scrollIntoView({ block: 'nearest' });
+}
 
 /** For the result of an action: scrolls into sight as it appears, with room for a row of buttons below. */
 export const Revealed = ({ children }: { children: ReactNode }) => (

@@ -18,6 +18,7 @@ const ASK_OPERATOR = '请把下面的原文转给服务器管理员。';
 const CAUSES: [sign: RegExp, zh: string, zhHint: string, enHint?: string][] = [
   [/^not every device/, '部分设备未能响铃', '请在没有响铃的设备上打开一次应用。'],
   [/^sent without links/, '已去掉链接后发送', '服务器管理员可以为 QQ 机器人登记这些链接。'],
+  [/chat ID is now/, '群组的会话 ID 已变更', '请把下面的新 ID 填入实例。'],
 
   // These quote a provider, whose words must not be taken for ours further down.
   [/refused the SMS:/, '短信服务商拒绝发送', '请核对手机号，或请服务器管理员检查短信签名、模板、余额和频率限制。'],
@@ -67,7 +68,7 @@ const CAUSES: [sign: RegExp, zh: string, zhHint: string, enHint?: string][] = [
   [/allowance|quota|capped/, '发送额度已用完', '请等额度恢复后重试，或改用其他渠道。'],
   [/is busy|fault of its own|then failed/, '对方服务暂时出错', '通常稍后重试即可。'],
   [/too long|too large/, '消息超出了对方的长度限制', '请缩短消息或实例的地址。'],
-  [/unsafe|moderation|for review|refused (the message|a link)/, '内容未通过对方的审核', '请调整措辞或去掉链接后再发。'],
+  [/unsafe|moderation|for review|refused (the message|a link)/, '对方不接受消息的内容', '请调整措辞或去掉链接后再发。'],
 
   [/write to the bot/, 'ClawBot 暂时无法发送', '请在微信里给它发任意一条消息，然后重试。'],
   [/did not confirm/, '对方未确认收到', '消息很可能没有送达，重要消息请同时使用其他渠道。'],

@@ -3,6 +3,9 @@
 }
 .label {
   max-width: 100%;
+  @media (pointer: coarse) {
+    height: 44px;
+  }
   > :first-child {
     flex: none;
   }
