@@ -34,6 +34,11 @@ function mockStorage() {
 
 const mockPhone: any = {};
 
+// The whole app runs on real timers, as in a browser test: it updates between steps, and a test waits for what it shows.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 const register = jest.spyOn(AppRegistry, 'registerComponent');
 require('../index.tsx');
 // The first to register is Expo's placeholder.
