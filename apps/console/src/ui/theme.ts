@@ -87,7 +87,7 @@ const variablesOf = (palette: Palette) => ({
   '--neutralTint': palette.subtle,
   '--hairline': `1px solid ${palette.border}`,
   '--mantine-color-error': palette.danger,
-  '--mantine-color-placeholder': `${palette.muted}B3`,
+  '--mantine-color-placeholder': palette.muted,
   '--mantine-color-disabled-color': `${palette.muted}99`,
   '--mantine-primary-color-contrast': palette.onAccent,
 });
