@@ -92,6 +92,8 @@ test('Discover shows a newly approved topic, filters and searches, and a toggle 
   await toggle.click();
   await expect(topics(page)).toHaveText([/Morning briefing/, /Storm watch.*1 subscriber/]);
   await expectAccessible(page);
+  await page.setViewportSize({ width: 900, height: 700 });
+  await expect(page.getByRole('radio', { name: 'Other' })).toBeInViewport({ ratio: 0.9 });
   await choose(page, 'Weather');
   await expect(topics(page)).toHaveText([/Storm watch/]);
   await page.getByRole('searchbox', { name: 'Search topics' }).fill('morning');

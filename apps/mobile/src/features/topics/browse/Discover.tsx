@@ -1,4 +1,4 @@
-import { space } from '@multipush/client/theme';
+import { size, space } from '@multipush/client/theme';
 import { useDiscover } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { TopicCategory } from '@multipush/contract/topics';
@@ -7,7 +7,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Action } from '../../../ui/Banner.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
 import type { EmptyStateProps } from '../../../ui/EmptyState.tsx';
@@ -20,6 +20,8 @@ export function Discover({ create }: { create: Action }) {
   const [search, setSearch] = useState('');
   const [category, setCategory] = useState<TopicCategory>();
   const query = useDiscover({ category, search }, useIsFocused());
+  // A mouse cannot scroll the categories sideways, so a wide window shows them all.
+  const isWide = useWindowDimensions().width >= size.column;
 
   const empty: EmptyStateProps =
     category || search.trim()
@@ -32,10 +34,10 @@ export function Discover({ create }: { create: Action }) {
       </View>
       <View role="radiogroup" aria-label={t('category')}>
         <ScrollView
-          horizontal
+          horizontal={!isWide}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.chips}
+          contentContainerStyle={[styles.chips, isWide && styles.wrapped]}
         >
           {[undefined, ...TopicCategory.options].map((option) => (
             <Chip
@@ -57,4 +59,5 @@ export function Discover({ create }: { create: Action }) {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, marginTop: -space.xs },
   chips: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
 });
