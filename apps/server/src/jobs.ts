@@ -50,6 +50,10 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
         if (dated.length > 0) await boss.insert(name, dated, within(tx));
       },
 
+      async remove(this: void, tx: Db, ids: string[]) {
+        if (ids.length > 0) await boss.deleteJob(name, ids, within(tx));
+      },
+
       /** A job that throws, or whose process dies, runs again. */
       work(
         handle: (data: Data) => Promise<unknown>,

@@ -12,7 +12,7 @@ export type Parts = ReturnType<typeof createParts>;
 
 export function createParts(core: Core) {
   const channels = createChannels(core, createBoundChannels(core));
-  const deliveryQueue = createDeliveryQueue(core.jobs);
+  const deliveryQueue = createDeliveryQueue(core);
   const worker = createWorker(core, channels, deliveryQueue);
   const sending = { ...core, channels, deliveryQueue, worker, hub: createHub(core) };
   return { ...sending, send: createSend(sending), sessions: createSessions(core) };

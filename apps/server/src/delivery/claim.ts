@@ -3,7 +3,7 @@ import type { DeliveryStatus } from '@multipush/contract/deliveries';
 import type { Letter } from '../channels/letter.ts';
 import { statement, type Db } from '../db/database.ts';
 import type { DeliveryCause } from '../db/tables.ts';
-import type { DeliveryJob } from './queue.ts';
+import type { Turn } from './queue.ts';
 
 /** A delivery that this process may attempt, with all that the attempt needs. */
 export interface Claim extends Omit<Letter, 'pageUrl'> {
@@ -68,19 +68,14 @@ const claim = statement<Claim>(`
 export const byDeliveryId = (a: { deliveryId: string }, b: { deliveryId: string }) =>
   a.deliveryId < b.deliveryId ? -1 : 1;
 
-/** Gives each job's claim, or nothing for a job whose delivery has moved on without it. */
-export async function claimDeliveries(db: Db, jobs: DeliveryJob[], now: Date) {
-  const wanted = jobs.map(({ data }) => data).toSorted(byDeliveryId);
+/** Gives the claims by delivery. One that has moved on to another turn has none. */
+export async function claimDeliveries(db: Db, turns: Turn[], now: Date) {
+  const wanted = turns.toSorted(byDeliveryId);
   const claims = await claim(
     db,
     wanted.map(({ deliveryId }) => deliveryId),
     wanted.map(({ turn }) => turn),
     now,
   );
-  const unassigned = new Map(claims.map((claimed) => [claimed.deliveryId, claimed]));
-  return jobs.map(({ id: jobId, data }) => {
-    const claimed = unassigned.get(data.deliveryId);
-    unassigned.delete(data.deliveryId);
-    return { jobId, claimed };
-  });
+  return new Map(claims.map((claimed) => [claimed.deliveryId, claimed]));
 }

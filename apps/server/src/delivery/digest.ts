@@ -5,8 +5,8 @@ import type { Core } from '../core.ts';
 import { statement } from '../db/database.ts';
 import { newId } from '../db/ids.ts';
 import { pageUrlOf } from '../features/hosted-page/address.ts';
-import { currentDate, dateIn, SECOND } from '../outside/clock.ts';
-import type { DeliveryQueue, DueDelivery } from './queue.ts';
+import { currentDate, dateIn } from '../outside/clock.ts';
+import { RESCUE_DELAY, type DeliveryQueue, type DueDelivery } from './queue.ts';
 import type { Standing } from './verdict.ts';
 
 /** Fewer than this are soon through by themselves, with their bodies. */
@@ -15,8 +15,6 @@ const LARGEST_DIGEST = 100;
 const TITLE_LENGTH = { max: 60, unit: 'characters' } as const;
 /** Leaves an adapter room for what it adds, such as a keyword. */
 const USABLE_SHARE = 0.9;
-/** If this process dies with the digest, each passenger goes again after this long. */
-const RESCUE_DELAY = 30 * SECOND;
 
 type Line = Pick<Letter, 'deliveryId' | 'title' | 'priority'>;
 

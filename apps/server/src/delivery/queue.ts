@@ -1,8 +1,11 @@
+import type { Core } from '../core.ts';
 import { statement, type Db } from '../db/database.ts';
+import { newId } from '../db/ids.ts';
 import type { DeliveryCause } from '../db/tables.ts';
-import { within, type Jobs } from '../jobs.ts';
+import { within } from '../jobs.ts';
+import { dateIn, SECOND } from '../outside/clock.ts';
 
-/** How many calls one target may have under way, across all processes, so that a dead one holds few slots. */
+/** How many jobs one target may have under way, across all processes, so that a dead one holds few slots. */
 const SLOTS_PER_TARGET = {
   default: 8,
   // One at a time, so that the first can take the rest along in a digest.
@@ -13,9 +16,12 @@ const SLOTS_PER_TARGET = {
 const CROWDED = 512;
 export const JOBS_PER_TAKE = 256;
 
-export interface DeliveryJob {
-  id: string;
-  data: { deliveryId: string; turn: number };
+/** Longer than an attempt can take. If the process that holds a delivery dies, it goes again after this long. */
+export const RESCUE_DELAY = 30 * SECOND;
+
+export interface Turn {
+  deliveryId: string;
+  turn: number;
 }
 
 export interface DueDelivery {
@@ -37,13 +43,39 @@ const selectLongestWait = statement<{ seconds: number }>(`
   where name = 'deliveries' and state < 'active' and start_after <= $1
   order by start_after limit 1`);
 
+const selectWithoutResult = statement<DueDelivery>(
+  'select id, user_id, target_id from deliveries where id = any ($1) and turn = 0',
+);
+
+/** The user's own id stands for their devices. */
+export const targetOf = ({ targetId, userId }: DueDelivery) => targetId ?? userId;
+
+const jobFor = (delivery: DueDelivery) => ({
+  data: { deliveryId: delivery.id, turn: delivery.turn ?? 0 },
+  group: { id: targetOf(delivery), ...(delivery.isPaced && { tier: 'paced' }) },
+  priority: delivery.cause === 'broadcast' ? 0 : 1,
+  startAfter: delivery.nextAttemptAt ?? undefined,
+});
+
 export type DeliveryQueue = ReturnType<typeof createDeliveryQueue>;
 
-export function createDeliveryQueue(jobs: Jobs) {
+export function createDeliveryQueue({ db, preparedDb, jobs, clock }: Core) {
   // The process that adds a job wakes its own worker, and the others poll.
-  const queue = jobs.queue<DeliveryJob['data']>('deliveries', { notify: false, retryDelay: 0, partition: true });
+  const queue = jobs.queue<Turn>('deliveries', { notify: false, retryDelay: 0, partition: true });
+  const rescues = jobs.queue<{ deliveryIds: string[] }>('rescues', { notify: false });
   const followUps = jobs.queue<FollowUp>('follow-ups');
+
+  /** Call `worker.wake()` once `tx` has committed. */
+  const add = (tx: Db, deliveries: DueDelivery[]) => queue.add(tx, deliveries.map(jobFor));
+
+  rescues.work(async ({ deliveryIds }) => add(db, await selectWithoutResult(db, deliveryIds)), {
+    batchSize: 64,
+    burstWhenBatchFull: true,
+  });
+
   return {
+    add,
+    finish: queue.remove,
     followUps,
 
     /** For deliveries that have failed for good. */
@@ -53,22 +85,20 @@ export function createDeliveryQueue(jobs: Jobs) {
         deliveryIds.map((deliveryId) => ({ data: { kind: 'failure', deliveryId } })),
       ),
 
-    /** Call `worker.wake()` once `tx` has committed. */
-    add: (tx: Db, deliveries: DueDelivery[]) =>
-      queue.add(
-        tx,
-        deliveries.map(({ id, userId, targetId, turn = 0, cause, nextAttemptAt, isPaced }) => ({
-          data: { deliveryId: id, turn },
-          group: { id: targetId ?? userId, ...(isPaced && { tier: 'paced' }) },
-          priority: cause === 'broadcast' ? 0 : 1,
-          startAfter: nextAttemptAt ?? undefined,
-        })),
-      ),
+    /** Adds one job that will queue those of these new deliveries that have no result by then. Gives its id. */
+    async addRescue(tx: Db, deliveries: DueDelivery[]) {
+      const data = { deliveryIds: deliveries.map(({ id }) => id) };
+      const job = { id: newId(), data, startAfter: dateIn(clock, RESCUE_DELAY) };
+      await rescues.add(tx, [job]);
+      return job.id;
+    },
 
-    /** `busySlots` is how many calls this process has under way. */
-    async take(preparedDb: Db, busySlots: number) {
+    cancelRescues: rescues.remove,
+
+    /** `busySlots` is how many jobs this process has under way. */
+    async take(busySlots: number) {
       const isCalm = busySlots < SLOTS_PER_TARGET.default;
-      const taken: DeliveryJob[] = await jobs.boss.fetch<DeliveryJob['data']>(queue.name, {
+      const taken = await jobs.boss.fetch<Turn>(queue.name, {
         batchSize: JOBS_PER_TAKE,
         groupConcurrency: busySlots > CROWDED ? 1 : SLOTS_PER_TARGET,
         // Prepared, it is much quicker, but only on its own connections does pg-boss hop over a stuck target's backlog.
@@ -78,7 +108,5 @@ export function createDeliveryQueue(jobs: Jobs) {
     },
 
     longestWait: async (db: Db, now: Date) => (await selectLongestWait(db, now))[0]?.seconds ?? 0,
-
-    finish: (tx: Db, jobIds: string[]) => jobs.boss.deleteJob(queue.name, jobIds, within(tx)),
   };
 }

@@ -4,8 +4,8 @@ import { byDeliveryId } from './claim.ts';
 import type { DeliveryQueue, DueDelivery } from './queue.ts';
 import type { Verdict } from './verdict.ts';
 
-export interface FinishedJob {
-  jobId: string;
+export interface Finished {
+  jobId?: string;
   verdicts: Verdict[];
 }
 
@@ -33,13 +33,13 @@ const applyVerdicts = statement<Required<DueDelivery> & Pick<Verdict, 'needsFoll
   select id, user_id, target_id, turn, cause, next_attempt_at, is_paced, "needsFollowUp" from recorded`);
 
 /** Results, their retries and the end of their jobs commit together. */
-export async function recordResults(tx: Db, queue: DeliveryQueue, finished: FinishedJob[], now: Date) {
-  const verdicts = finished.flatMap((job) => job.verdicts).toSorted(byDeliveryId);
+export async function recordResults(tx: Db, queue: DeliveryQueue, finished: Finished[], now: Date) {
+  const verdicts = finished.flatMap((each) => each.verdicts).toSorted(byDeliveryId);
   const [recorded] = await Promise.all([
     applyVerdicts(tx, JSON.stringify(verdicts), now),
     queue.finish(
       tx,
-      finished.map(({ jobId }) => jobId),
+      finished.flatMap(({ jobId }) => jobId ?? []),
     ),
   ]);
   const senders = recorded.filter(({ cause }) => cause !== 'broadcast').map(({ userId }) => userId);

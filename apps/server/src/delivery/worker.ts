@@ -1,14 +1,11 @@
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
-import { createBatcher } from '../db/batcher.ts';
-import { isOutage } from '../db/database.ts';
+import type { Db } from '../db/database.ts';
 import { currentDate, SECOND } from '../outside/clock.ts';
-import { retry } from '../outside/outcome.ts';
-import { createAttempter, type Attempted } from './attempt.ts';
 import { claimDeliveries, type Claim } from './claim.ts';
-import { JOBS_PER_TAKE, type DeliveryQueue } from './queue.ts';
-import { recordResults, type FinishedJob } from './record.ts';
-import { judge } from './verdict.ts';
+import { createCourier } from './courier.ts';
+import { createExpress } from './express.ts';
+import type { DeliveryQueue, DueDelivery } from './queue.ts';
 
 const SLOTS = 2048;
 /** Finds retries that have come due, and jobs that another process has no room for. */
@@ -21,40 +18,19 @@ export type Worker = ReturnType<typeof createWorker>;
  * pg-boss's `work()` would wait for a whole batch.
  */
 export function createWorker(core: Core, channels: Channels, queue: DeliveryQueue) {
-  const { preparedDb, clock, background, metrics, report } = core;
-  const attemptDelivery = createAttempter(core, channels, queue);
+  const { preparedDb, clock, background } = core;
+  const courier = createCourier(core, channels, queue);
+  const boardExpress = createExpress(core, queue, courier);
   let poll: unknown;
   let busySlots = 0;
   let isTaking = false;
   let mayHaveWork = false;
 
-  const record = createBatcher(async (finished: FinishedJob[]) => {
-    await preparedDb.transaction().execute((tx) => recordResults(tx, queue, finished, currentDate(clock)));
-    return finished;
-  }, JOBS_PER_TAKE);
-
-  function blameOurselves(error: unknown): Attempted {
-    if (isOutage(error)) throw error;
-    report(error, 'attempting a delivery');
-    return { outcome: retry('something went wrong on the server: its log has the details') };
-  }
-
-  async function attempt(claimed: Claim) {
-    const startedAt = clock.now();
-    const attempted = await attemptDelivery(claimed).catch(blameOurselves);
-    const verdicts = [claimed, ...(attempted.passengers ?? [])].map((each) =>
-      judge(each, attempted, startedAt, clock.now()),
-    );
-    for (const { status, isPaced } of verdicts)
-      if (!isPaced) metrics.attempts.inc({ channel: claimed.channel, status });
-    return verdicts;
-  }
-
   // If this throws, the job expires and runs again.
   async function work(jobId: string, claimed: Claim | undefined) {
     busySlots++;
     try {
-      await record({ jobId, verdicts: claimed ? await attempt(claimed) : [] });
+      await courier.record({ jobId, verdicts: claimed ? await courier.attempt(claimed) : [] });
     } finally {
       busySlots--;
     }
@@ -66,11 +42,18 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
     try {
       while (poll && mayHaveWork && busySlots < SLOTS) {
         mayHaveWork = false;
-        const { taken, mayBeMore } = await queue.take(preparedDb, busySlots);
+        const { taken, mayBeMore } = await queue.take(busySlots);
         if (taken.length === 0) continue;
         mayHaveWork ||= mayBeMore;
-        for (const { jobId, claimed } of await claimDeliveries(preparedDb, taken, currentDate(clock))) {
-          background.run('recording a delivery', work(jobId, claimed));
+        const claims = await claimDeliveries(
+          preparedDb,
+          taken.map(({ data }) => data),
+          currentDate(clock),
+        );
+        for (const { id, data } of taken) {
+          background.run('delivering', work(id, claims.get(data.deliveryId)));
+          // A delivery may have two jobs, such as its own and a digest's.
+          claims.delete(data.deliveryId);
         }
       }
     } finally {
@@ -85,6 +68,16 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
 
   return {
     wake,
+
+    /** Takes on a send's new deliveries. Gives the function to call once `tx` has committed. */
+    async takeOn(tx: Db, deliveries: DueDelivery[]) {
+      const { rest, depart } = await boardExpress(tx, deliveries);
+      await queue.add(tx, rest);
+      return () => {
+        depart?.();
+        if (rest.length > 0) wake();
+      };
+    },
 
     start() {
       poll = clock.setInterval(wake, POLL_INTERVAL);

@@ -13,8 +13,9 @@ import type { Draft } from './draft.ts';
 import { createFolds } from './folds.ts';
 import { planMessage, replyTo, type Origin, type PlannedMessage } from './plan.ts';
 import { countAgainstRate } from './rate.ts';
-import type { Sender, SenderToken } from './senders.ts';
+import type { Holder, Sender } from './senders.ts';
 import { storeMessages } from './store.ts';
+import { enqueueFollowUps, workOf, type Work } from './work.ts';
 
 export interface SendNeeds extends Core {
   channels: Channels;
@@ -23,32 +24,9 @@ export interface SendNeeds extends Core {
   hub: Hub;
 }
 
-interface TokenSend {
-  sender: Sender;
-  token: SenderToken;
+interface TokenSend extends Holder {
   draft: Draft;
   keepPastRate?: boolean;
-}
-
-const isQueued = ({ status }: { status: string }) => status === 'queued';
-
-type Work = PlannedMessage & { unseenFailures: string[] };
-
-function enqueueWork(tx: Db, queue: DeliveryQueue, messages: Work[]) {
-  const deliveries = messages.flatMap(({ userId, deliveries }) =>
-    deliveries.filter(isQueued).map(({ id, targetId }) => ({ id, userId, targetId })),
-  );
-  const escalations = messages.flatMap(({ id: messageId, userId, escalateAt }) =>
-    escalateAt ? { data: { kind: 'escalation', userId, messageId } as const, startAfter: escalateAt } : [],
-  );
-  return Promise.all([
-    queue.add(tx, deliveries),
-    queue.followUps.add(tx, escalations),
-    queue.followUpFailures(
-      tx,
-      messages.flatMap(({ unseenFailures }) => unseenFailures),
-    ),
-  ]);
 }
 
 function asInboxItem(message: PlannedMessage, seq: number, createdAt: string) {
@@ -65,6 +43,7 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
   const planned = new Map<Sender, PlannedMessage[]>();
   const withWork: Work[] = [];
   let taken = new Map<string, number>();
+  let startWork: (() => void) | undefined;
 
   function messagesOf(sender: Sender) {
     const messages = planned.get(sender) ?? [];
@@ -75,12 +54,8 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
   function plan(draft: Draft, origin: Origin) {
     const message = planMessage(draft, origin, { channels, folds, now });
     messagesOf(origin.sender).push(message);
-    // A caller that names its channels is told of those that fail at once. Of a default, nobody would be.
-    const byDefault = origin.token && !draft.channels ? message.deliveries : [];
-    const unseenFailures = byDefault.filter(({ status }) => status === 'failed').map(({ id }) => id);
-    if (message.escalateAt || message.deliveries.some(isQueued) || unseenFailures.length > 0) {
-      withWork.push({ ...message, unseenFailures });
-    }
+    const work = workOf(message, origin.token !== undefined && !draft.channels);
+    if (work) withWork.push(work);
     return replyTo(message, createdAt);
   }
 
@@ -116,12 +91,12 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
       const write = async (tx: Db) => {
         taken = await storeMessages(tx, planned, now, willPublish ? hub.origin : undefined);
         await folds.replaceRows(tx);
-        if (withWork.length > 0)
-          await enqueueWork(
-            tx,
-            deliveryQueue,
-            withWork.filter(({ userId }) => taken.has(userId)),
-          );
+        const work = withWork.filter(({ message }) => taken.has(message.userId));
+        if (work.length === 0) return;
+        await enqueueFollowUps(tx, deliveryQueue, work);
+        const due = work.flatMap((each) => each.due);
+        if (willPublish) startWork = await worker.takeOn(tx, due);
+        else await deliveryQueue.add(tx, due);
       };
       // One statement is a transaction by itself.
       await (withWork.length > 0 ? inTransaction(db, write) : write(db));
@@ -142,7 +117,7 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
         });
       }
       metrics.sends.inc(accepted);
-      if (withWork.length > 0) worker.wake();
+      startWork?.();
     },
   };
 }

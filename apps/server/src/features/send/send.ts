@@ -5,6 +5,7 @@ import { fingerprint } from '../../vault.ts';
 import type { SendNeeds } from './batch.ts';
 import { toDraft } from './draft.ts';
 import { createLane, type Lane } from './lane.ts';
+import { createSenderMemory } from './memory.ts';
 
 export interface SendOrder {
   token: string;
@@ -23,8 +24,9 @@ const CHARACTERS_PER_PLACE = 5000;
 
 /** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
 export function createSend(needs: SendNeeds) {
-  // While one lane's batch is in the database, the other's is being gathered. A token keeps to its lane.
-  const lanes = Array.from({ length: LANES }, () => createLane(needs));
+  const memory = createSenderMemory(needs.preparedDb);
+  // While one lane's batch is in the database, the other's is being gathered. A user keeps to one lane.
+  const lanes = Array.from({ length: LANES }, () => createLane(needs, memory));
   let waiting = 0;
 
   return async function send(order: SendOrder): Promise<SendReply> {
@@ -38,7 +40,9 @@ export function createSend(needs: SendNeeds) {
     const places = 1 + Math.floor(draft.content.length / CHARACTERS_PER_PLACE);
     waiting += places;
     try {
-      return await (lanes[tokenHash.charCodeAt(0) % LANES] as Lane)({ tokenHash, draft, idempotency, keepPastRate });
+      const { sender } = memory.get(tokenHash) ?? (await memory.lookUp(tokenHash));
+      const lane = lanes[Number.parseInt(sender.userId.slice(-2), 16) % LANES] as Lane;
+      return await lane({ tokenHash, draft, idempotency, keepPastRate });
     } finally {
       waiting -= places;
     }

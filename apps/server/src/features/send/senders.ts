@@ -23,12 +23,21 @@ export interface Sender extends Reach {
   tokens: SenderToken[];
 }
 
+export interface Holder {
+  sender: Sender;
+  token: SenderToken;
+}
+
+export const holdersAmong = (senders: Sender[]) =>
+  new Map<string, Holder>(senders.flatMap((sender) => sender.tokens.map((token) => [token.hash, { sender, token }])));
+
 type SenderRow = Omit<Sender, 'tokens'> & {
   tokens: Omit<SenderToken, 'rate'>[];
   rates: Pick<SenderToken, 'id' | 'rate'>[];
 };
 
-const selectSenders = statement<SenderRow>(`
+const selectSenders = (userIds: string) =>
+  statement<SenderRow>(`
   select i.user_id, i.send_version as version, i.send_rates::json as rates, u.language,
     (select coalesce(json_agg(token), '[]') from (
       select id, token_hash as hash, name, default_channels as "defaultChannels", default_priority as "defaultPriority",
@@ -41,22 +50,27 @@ const selectSenders = statement<SenderRow>(`
       select id, type, null, true, problem from channel_bindings where user_id = i.user_id
     ) as target) as targets,
     (select bool_or(enabled) from devices where user_id = i.user_id and push_hash is not null) as can_ring
-  from unnest($1::uuid[]) as wanted (id)
+  from unnest(${userIds}) as wanted (id)
   join users u using (id)
   join inboxes i on i.user_id = wanted.id
   where u.disabled_at is null and u.status = 'active'`);
 
-export async function loadSenders(db: Db, userIds: string[]): Promise<Sender[]> {
-  return (await selectSenders(db, userIds)).map(({ rates, tokens, ...sender }) => ({
-    ...sender,
-    tokens: tokens.map((token) => ({ ...token, rate: rates.find(({ id }) => id === token.id)?.rate ?? { sends: [] } })),
-  }));
-}
+const OWNERS_OF_TOKENS = 'array (select distinct user_id from send_tokens where token_hash = any ($1))';
+const selectByIds = selectSenders('$1::uuid[]');
+const selectByTokens = selectSenders(OWNERS_OF_TOKENS);
 
-const lockOwners = statement<{ userId: string }>(`
-  select user_id from inboxes
-  where user_id = any (array (select user_id from send_tokens where token_hash = any ($1)))
-  order by user_id for no key update`);
+const toSender = ({ rates, tokens, ...sender }: SenderRow): Sender => ({
+  ...sender,
+  tokens: tokens.map((token) => ({ ...token, rate: rates.find(({ id }) => id === token.id)?.rate ?? { sends: [] } })),
+});
+
+export const loadSenders = async (db: Db, userIds: string[]) => (await selectByIds(db, userIds)).map(toSender);
+export const findSenders = async (db: Db, tokenHashes: string[]) =>
+  (await selectByTokens(db, tokenHashes)).map(toSender);
+
+const lockOwners = statement<{ userId: string }>(
+  `select user_id from inboxes where user_id = any (${OWNERS_OF_TOKENS}) order by user_id for no key update`,
+);
 
 /** Two statements, because one would see the tokens and targets as they were before it waited for the locks. */
 export async function lockSenders(tx: Db, tokenHashes: string[]) {

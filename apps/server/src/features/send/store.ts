@@ -16,7 +16,7 @@ const store = statement<{ userId: string; seqBefore: number }>(`
   ), message as (
     select user_id, seq_before + m.ordinality as seq, m.*
     from inbox, rows from (jsonb_to_recordset(messages) as (
-      id uuid, "tokenId" uuid, "isNotice" boolean, source text, title text, content text, "contentType" text,
+      id uuid, "tokenId" uuid, "isNotice" boolean, source text, title text, content int[], "contentType" text,
       priority text, "requestedChannels" text[], url text, params text, key text, count int, members text[],
       "rangAt" timestamptz, fallback text[], "fellBackAt" timestamptz, "escalateTo" text[], "escalateAt" timestamptz,
       deliveries jsonb)) with ordinality as m
@@ -24,7 +24,8 @@ const store = statement<{ userId: string; seqBefore: number }>(`
     insert into messages (
       id, user_id, token_id, created_at, is_notice, source, title, content, content_type, priority, requested_channels,
       url, params, key, count, members, rang_at, fallback, fell_back_at, escalate_to, escalate_at)
-    select id, user_id, "tokenId", $2, "isNotice", source, title, content, "contentType", priority, "requestedChannels",
+    select id, user_id, "tokenId", $2, "isNotice", source, title,
+      convert_from(substring($4::bytea from content[1] for content[2]), 'UTF8'), "contentType", priority, "requestedChannels",
       url, params::json, key, count, members, "rangAt", fallback, "fellBackAt", "escalateTo", "escalateAt"
     from message
   ), stored_entries as (
@@ -47,26 +48,55 @@ const store = statement<{ userId: string; seqBefore: number }>(`
   )
   select user_id, seq_before from inbox left join announced on true`);
 
-function describeChange({ userId, version, tokens }: Sender, messages: PlannedMessage[], now: number) {
-  const busyTokens = tokens.filter(({ rate }) => isWorthStoring(rate, now));
-  const sends = messages.filter(({ isNotice }) => !isNotice);
-  const deliveries = sends.flatMap((send) => send.deliveries);
+/** Contents travel beside the JSON, end to end, so that neither side has to escape them. */
+function createParcel() {
+  const contents: string[] = [];
+  let size = 0;
   return {
-    userId,
-    version,
-    rates: JSON.stringify(busyTokens.map(({ id, rate }) => ({ id, rate }))),
-    arrivals: messages.length,
-    sent: sends.length,
-    delivered: deliveries.filter(({ status }) => status === 'delivered').length,
-    failed: deliveries.filter(({ status }) => status === 'failed').length,
-    messages,
+    /** Gives where the content starts, counting from 1, and its length, in bytes. */
+    add(content: string) {
+      const length = Buffer.byteLength(content);
+      contents.push(content);
+      size += length;
+      return [size - length + 1, length];
+    },
+
+    toBytes() {
+      const bytes = Buffer.allocUnsafe(size);
+      contents.reduce((offset, content) => offset + bytes.write(content, offset), 0);
+      return bytes;
+    },
   };
+}
+
+function tally(messages: PlannedMessage[]) {
+  const counts = { sent: 0, queued: 0, delivered: 0, failed: 0 };
+  for (const { isNotice, deliveries } of messages) {
+    if (isNotice) continue;
+    counts.sent++;
+    for (const { status } of deliveries) counts[status]++;
+  }
+  return counts;
 }
 
 /** Stores many senders' messages in one statement. Gives, for each sender it took, where their inbox stood before. */
 export async function storeMessages(db: Db, planned: Map<Sender, PlannedMessage[]>, now: Date, origin?: string) {
-  const changes = Array.from(planned, ([sender, messages]) => describeChange(sender, messages, now.getTime()));
+  const parcel = createParcel();
+  const changes = Array.from(planned, ([{ userId, version, tokens }, messages]) => {
+    const busyTokens = tokens.filter(({ rate }) => isWorthStoring(rate, now.getTime()));
+    const { sent, delivered, failed } = tally(messages);
+    return {
+      userId,
+      version,
+      rates: JSON.stringify(busyTokens.map(({ id, rate }) => ({ id, rate }))),
+      arrivals: messages.length,
+      sent,
+      delivered,
+      failed,
+      messages: messages.map((message) => ({ ...message, content: parcel.add(message.content) })),
+    };
+  });
   changes.sort((a, b) => (a.userId < b.userId ? -1 : 1));
-  const taken = await store(db, JSON.stringify(changes), now.toISOString(), origin);
+  const taken = await store(db, JSON.stringify(changes), now.toISOString(), origin, parcel.toBytes());
   return new Map(taken.map(({ userId, seqBefore }) => [userId, seqBefore]));
 }
