@@ -42,5 +42,7 @@ test('the app and the reference work under a sub-path, and load nothing from out
 
   await page.goto(`${root}/docs`);
   await expect(page.getByText('Send a message', { exact: true })).toBeVisible();
+  await page.goto(root);
+  await expect(page).toHaveTitle(/Multipush/);
   expect(strays).toEqual([]);
 });

@@ -44,7 +44,9 @@ export function createApp({ settings, log, report }: Core) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
   app.setErrorHandler(answerError);
-  app.setNotFoundHandler((request, reply) => answerError(new ApiError('not_found'), request, reply));
+  app.setNotFoundHandler((request, reply) =>
+    request.url === basePath ? reply.redirect(`${basePath}/`) : answerError(new ApiError('not_found'), request, reply),
+  );
 
   app.addHook('onRequest', answerBrowsers);
   drainOnClose(app);
