@@ -36,7 +36,10 @@ function createPool(url: string, log: Logger, config: pg.PoolConfig) {
 }
 
 export function openDatabase(url: string, log: Logger, config: pg.PoolConfig = {}): Db {
-  return new Kysely({ dialect: new PostgresDialect({ pool: createPool(url, log, { max: 6, ...config }) }), plugins });
+  // Compiling a query, or starting workers for it, takes longer than any of ours should.
+  const options = '-c jit=off -c max_parallel_workers_per_gather=0';
+  const pool = createPool(url, log, { max: 6, options, ...config });
+  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins });
 }
 
 /**

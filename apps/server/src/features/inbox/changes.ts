@@ -17,34 +17,47 @@ export const among =
   (eb) =>
     eb('messageId', '=', anyOf(messageIds));
 
+interface Change {
+  readAt?: Date;
+  state?: 'folded' | 'deleted';
+}
+
 /**
- * Changes entries under the user's lock. Each takes the next number of the inbox, so a syncing phone sees changes in
- * order. least() keeps the earliest read, which makes a replayed offline write harmless.
+ * Changes entries under their owners' locks. Each takes the next number of its inbox, so a syncing phone sees changes
+ * in order. least() keeps the earliest read, which makes a replayed offline write harmless.
  */
-export async function changeEntries(
-  tx: Db,
-  userId: string,
-  which: Which,
-  change: { readAt?: Date; state?: 'folded' | 'deleted' },
-) {
-  const chosen = tx.selectFrom('inboxEntries').selectAll().where('userId', '=', userId).where(which);
-  const { numAffectedRows } = await sql`
+async function changeAnyEntries(tx: Db, which: Which, change: Change) {
+  const chosen = tx.selectFrom('inboxEntries').selectAll().where(which);
+  const { rows } = await sql<{ userId: string }>`
     with before as (
-      select message_id, row_number() over (order by seq) as step, state = 'listed' and read_at is null as unread
+      select message_id, user_id, state = 'listed' and read_at is null as unread,
+        row_number() over (partition by user_id order by seq) as step
       from ${chosen} as chosen
     ), changed as (
       update inbox_entries as entry set
         read_at = least(read_at, ${change.readAt ?? null}::timestamptz),
         state = coalesce(${change.state ?? null}, state),
-        changed_seq = (select seq from inboxes where user_id = ${userId}) + step
-      from before where entry.message_id = before.message_id and user_id = ${userId}
-      returning before.unread
+        changed_seq = (select seq from inboxes where user_id = before.user_id) + step
+      from before where entry.message_id = before.message_id and entry.user_id = before.user_id
+      returning before.user_id, before.unread
     )
     update inboxes set seq = seq + total.changes, unread = unread - total.were_unread
-    from (select count(*) as changes, count(*) filter (where unread) as were_unread from changed) as total
-    where user_id = ${userId} and total.changes > 0`.execute(tx);
-  if (numAffectedRows) await announceInbox(tx, [userId]);
+    from (
+      select user_id, count(*) as changes, count(*) filter (where unread) as were_unread from changed group by user_id
+    ) as total
+    where inboxes.user_id = total.user_id
+    returning total.user_id`.execute(tx);
+  await announceInbox(
+    tx,
+    rows.map(({ userId }) => userId),
+  );
 }
+
+export const changeEntries = (tx: Db, userId: string, which: Which, change: Change) =>
+  changeAnyEntries(tx, (eb) => eb('userId', '=', userId).and(which(eb)), change);
+
+/** Takes sends, each of which is in one inbox, out of its list in favour of a later occurrence. */
+export const foldAway = (tx: Db, messageIds: string[]) => changeAnyEntries(tx, among(messageIds), { state: 'folded' });
 
 /** A phone's clock may be wrong, but nothing was read in the future. */
 const readTime = (clock: Clock, claimed?: string) => Math.min(claimed ? Date.parse(claimed) : Infinity, clock.now());

@@ -1,7 +1,7 @@
 import { isLouder, type Priority } from '@multipush/contract/message';
 import { statement, type Db } from '../../db/database.ts';
 import { MINUTE } from '../../outside/clock.ts';
-import { among, changeEntries } from '../inbox/changes.ts';
+import { foldAway } from '../inbox/changes.ts';
 
 const REPEAT_SILENCE = 5 * MINUTE;
 const NEVER = new Date(0);
@@ -44,7 +44,7 @@ export type Folds = ReturnType<typeof createFolds>;
 /** The latest occurrence of each key in a batch, and those whose inbox rows the batch replaces. */
 export function createFolds(now: Date) {
   const latest = new Map<string, Occurrence>();
-  const replaced: Occurrence[] = [];
+  const replaced: string[] = [];
 
   return {
     /** The keys' owners must be locked. */
@@ -66,15 +66,12 @@ export function createFolds(now: Date) {
       const ringsAt = mayRing ? now : NEVER;
       const stored = { count: (last?.count ?? 0) + 1, rangAt: isRepeat ? last.rangAt : ringsAt };
       latest.set(nameOf(arrival), { ...arrival, ...stored, isRead: false });
-      if (last) replaced.push(last);
+      if (last) replaced.push(last.id);
       return { ...stored, isRepeat, willEscalateAnyway: isRepeat && last.escalates && !last.isRead };
     },
 
     async replaceRows(tx: Db) {
-      for (const [userId, occurrences] of Map.groupBy(replaced, (occurrence) => occurrence.userId)) {
-        const ids = occurrences.map(({ id }) => id);
-        await changeEntries(tx, userId, among(ids), { state: 'folded' });
-      }
+      if (replaced.length > 0) await foldAway(tx, replaced);
     },
   };
 }
