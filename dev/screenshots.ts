@@ -11,6 +11,8 @@ import { DEMO, seed, signInOf } from './seed/seed.ts';
 import { createDevService } from './server.ts';
 import { startStandIns } from './stand-ins.ts';
 
+const SCALE = 2;
+
 // Takes the README's pictures of the built pages, with the demo account's data.
 const database = await createScratchDatabase();
 const PORT = String(await freePort());
@@ -21,7 +23,9 @@ const environment = { ...webPush.settings, DATABASE_URL: database.url, PUBLIC_UR
 const service = await createDevService(environment, standIns, { pages: builtPages });
 await service.start();
 await seed(service, standIns);
-const browser = await chromium.launch({ executablePath: chromiumPath, args: chromiumArgs });
+// A page's own scale does not reach the frame of a message's body, which would be blurred.
+const args = [...chromiumArgs, `--force-device-scale-factor=${SCALE}`];
+const browser = await chromium.launch({ executablePath: chromiumPath, args });
 
 async function shoot(page: Page, name: string) {
   await page.waitForTimeout(1500);
@@ -31,7 +35,7 @@ async function shoot(page: Page, name: string) {
 async function openApp(look: Look) {
   const page = await browser.newPage({
     viewport: { width: 390, height: 800 },
-    deviceScaleFactor: 1.5,
+    deviceScaleFactor: SCALE,
     permissions: ['notifications'],
   });
   // Without a subscription, the Inbox would say that push is off.
@@ -63,7 +67,11 @@ await light.getByRole('tab', { name: 'Send' }).click();
 await light.getByRole('button', { name: /Certificate expires/ }).click();
 await shoot(light, 'deliveries');
 
-const desk = await browser.newPage({ viewport: { width: 1280, height: 720 }, locale: 'en-US' });
+const desk = await browser.newPage({
+  viewport: { width: 1280, height: 720 },
+  deviceScaleFactor: SCALE,
+  locale: 'en-US',
+});
 await desk.request.post(url + signInToConsole.path, { data: await signInOf(service, DEMO), headers: { origin: url } });
 await desk.goto(`${url}/#/inbox`);
 await desk.getByText('Disk almost full on db-1').click();
