@@ -29,6 +29,12 @@ export function createChannels(needs: AdapterNeeds, boundChannels: BoundChannel[
     throw new ApiError('unknown_channel', { message });
   }
 
+  function checkTargetName(name: string) {
+    const { channel, instanceCode } = splitTargetName(name);
+    if (get(channel).setup !== 'instances' && instanceCode)
+      throw invalidField('channels', `${channel} has no instances`);
+  }
+
   return {
     all,
     get,
@@ -40,10 +46,7 @@ export function createChannels(needs: AdapterNeeds, boundChannels: BoundChannel[
     },
 
     checkTargetNames(...lists: (string[] | undefined)[]) {
-      for (const { channel, instanceCode } of lists.flatMap((names = []) => names.map(splitTargetName))) {
-        if (get(channel).setup !== 'instances' && instanceCode)
-          throw invalidField('channels', `${channel} has no instances`);
-      }
+      for (const names of lists) names?.forEach(checkTargetName);
     },
   };
 }

@@ -42,7 +42,10 @@ export function createApp({ settings, log, report }: Core) {
   });
 
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  // Fastify remembers its choice of parser only for a type that has been named.
+  for (const type of ['application/json', 'application/x-www-form-urlencoded', '*']) {
+    app.addContentTypeParser(type, { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+  }
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) =>
     request.url === basePath ? reply.redirect(`${basePath}/`) : answerError(new ApiError('not_found'), request, reply),

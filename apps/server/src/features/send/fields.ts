@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { ContentType } from '@multipush/contract/message';
 import type { SendRequest } from '@multipush/contract/send';
 import { ApiError, invalidField } from '../../http/api-error.ts';
-import { readBody, readQuery, readText } from '../../http/body.ts';
+import { readBody, readQuery, readText, type Body } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
 
 type FieldName = keyof SendRequest | 'token' | 'wait';
@@ -80,8 +80,7 @@ function sendWrittenAsJson(text: string) {
   }
 }
 
-async function givenIn(request: FastifyRequest, query: object): Promise<Record<string, unknown>> {
-  const body = await readBody(request);
+function givenIn(body: Body, request: FastifyRequest, query: object): Record<string, unknown> {
   const awaitsContent = has(query, 'title') && !has(query, 'content');
   const asContent = (content: string) => ({ content, contentType: TYPES_OF_TEXT[request.mediaType ?? ''] });
   if (body.kind === 'text') return (!awaitsContent && sendWrittenAsJson(body.text)) || asContent(body.text);
@@ -102,12 +101,15 @@ export async function readSendFields(request: FastifyRequest) {
   const strays: [name: string, value: unknown][] = [];
   const query = readQuery(request);
 
-  for (const [given, value] of [...Object.entries(query), ...Object.entries(await givenIn(request, query))]) {
-    const name = nameFor(given);
-    const key = NESTED.exec(given)?.[2];
-    if (!name) strays.push([given, value]);
-    else if (key) fields[name] = merged(name, fields[name], readers[name]({ [key]: value }, given));
-    else if (value != null && value !== '') fields[name] = merged(name, fields[name], readers[name](value, given));
+  for (const part of [query, givenIn(await readBody(request), request, query)]) {
+    for (const given in part) {
+      const value = part[given];
+      const name = nameFor(given);
+      const key = name !== given && NESTED.exec(given)?.[2];
+      if (!name) strays.push([given, value]);
+      else if (key) fields[name] = merged(name, fields[name], readers[name]({ [key]: value }, given));
+      else if (value != null && value !== '') fields[name] = merged(name, fields[name], readers[name](value, given));
+    }
   }
   return { fields, strays };
 }

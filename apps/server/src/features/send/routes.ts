@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { sendMessage, SendRequest } from '@multipush/contract/send';
 import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
@@ -7,6 +8,7 @@ import { readSendFields } from './fields.ts';
 import { awaitFirstResults } from './wait.ts';
 
 const MAX_WARNINGS = 10;
+const CompiledRequest = z.compile(SendRequest, { strict: true });
 
 function warnOf([stray]: [string, unknown]) {
   const advice = /\s/.test(stray) ? '; if it is text that followed an &, send it with --data-urlencode' : '';
@@ -28,7 +30,7 @@ export function addSend(api: Api, parts: Parts) {
       ? parseInput(sendMessage.headers, request.headers)['idempotency-key']
       : undefined;
 
-    const sent = await parts.send({ token, request: parseInput(SendRequest, fields), idempotencyKey });
+    const sent = await parts.send({ token, request: parseInput(CompiledRequest, fields), idempotencyKey });
     if (fields.instanceCode && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
       warnings.push('ignored "instanceCode", as none of the channels has instances');
     }

@@ -5,7 +5,7 @@ import { isWorthStoring } from './rate.ts';
 import type { Sender } from './senders.ts';
 
 // Everything hangs on the first update, which skips a sender whose version has moved since the plan was made.
-const store = statement<{ userId: string; seqBefore: number }>(`
+const store = statement<{ taken: [userId: string, seqBefore: number][] | null }>(`
   with inbox as (
     update inboxes i set
       seq = seq + s.arrivals, unread = unread + s.arrivals, send_version = send_version + 1, send_rates = s.rates
@@ -46,7 +46,7 @@ const store = statement<{ userId: string; seqBefore: number }>(`
       'origin', $3::text, 'userIds', json_agg(user_id), 'event', json '{"type":"inbox"}')::text)
     from inbox where arrivals > 0 having count(*) > 0
   )
-  select user_id, seq_before from inbox left join announced on true`);
+  select json_agg(json_build_array(user_id, seq_before)) as taken from inbox left join announced on true`);
 
 /** Contents travel beside the JSON, end to end, so that neither side has to escape them. */
 function createParcel() {
@@ -97,6 +97,6 @@ export async function storeMessages(db: Db, planned: Map<Sender, PlannedMessage[
     };
   });
   changes.sort((a, b) => (a.userId < b.userId ? -1 : 1));
-  const taken = await store(db, JSON.stringify(changes), now.toISOString(), origin, parcel.toBytes());
-  return new Map(taken.map(({ userId, seqBefore }) => [userId, seqBefore]));
+  const [stored] = await store(db, JSON.stringify(changes), now.toISOString(), origin, parcel.toBytes());
+  return new Map(stored?.taken);
 }

@@ -1,5 +1,6 @@
 import { type Dispatcher, errors } from 'undici';
 import { type Failure, rejected, retry } from '../outcome.ts';
+import { exchange } from './exchange.ts';
 import type { Http, HttpReply, HttpRequest } from './http.ts';
 import { networkReason } from './network-reason.ts';
 
@@ -23,10 +24,7 @@ export function createClient({ agent, maxReplyBytes, checkUrl }: ClientOptions):
 
     const { method = 'POST', signal } = request;
     const path = url.pathname + url.search;
-    const reply = await agent.request({ origin: url.origin, path, method, headers, body, signal });
-    const status = reply.statusCode;
-    const text = await readStart(reply.body, maxReplyBytes);
-    return { kind: 'answered', status, ok: status >= 200 && status < 300, headers: reply.headers, text };
+    return await exchange(agent, { origin: url.origin, path, method, headers, body }, signal, maxReplyBytes);
   }
 
   return {
@@ -48,21 +46,6 @@ function encodeBody({ json, body }: HttpRequest) {
   if (json !== undefined) return { type: 'application/json', body: JSON.stringify(json) };
   if (body instanceof URLSearchParams) return { type: 'application/x-www-form-urlencoded', body: body.toString() };
   return { type: undefined, body };
-}
-
-export async function readStart(body: AsyncIterable<Buffer>, maxBytes: number) {
-  const chunks: Buffer[] = [];
-  let size = 0;
-  try {
-    for await (const chunk of body) {
-      chunks.push(chunk);
-      size += chunk.length;
-      if (size >= maxBytes) break;
-    }
-  } catch {
-    // The status stands even if the body breaks off: a receiver that said 200 must not get the message again.
-  }
-  return Buffer.concat(chunks).toString('utf8', 0, maxBytes);
 }
 
 function failureOf(error: unknown, signal: AbortSignal): Failure {

@@ -1,5 +1,6 @@
 import { lookup } from 'node:dns/promises';
 import { isIP, type LookupFunction } from 'node:net';
+import { LRUCache } from 'lru-cache';
 import { Agent } from 'undici';
 import { addressGuard } from './address-guard.ts';
 import { createClient, Refusal } from './client.ts';
@@ -20,7 +21,8 @@ const systemResolve = async (hostname: string) => (await lookup(hostname, { all:
 
 /** The client for every URL that a user supplies. */
 export function createGuardedHttp({ allowCidrs, resolve = systemResolve }: GuardOptions): Http {
-  const mayCall = addressGuard(allowCidrs);
+  const verdicts = new LRUCache<string, boolean>({ max: 1000, memoMethod: addressGuard(allowCidrs) });
+  const mayCall = (ip: string) => verdicts.memo(ip);
 
   // The socket gets the very answers that were checked, so a name cannot change its address in between.
   const checkedLookup: LookupFunction = (hostname, _options, done) => {

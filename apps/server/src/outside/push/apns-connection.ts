@@ -1,6 +1,6 @@
 import { type ClientHttp2Session, connect, type IncomingHttpHeaders } from 'node:http2';
 import { MINUTE } from '../clock.ts';
-import { readStart } from '../http/client.ts';
+import { startReply } from '../http/exchange.ts';
 import type { HttpReply } from '../http/http.ts';
 import { networkReason } from '../http/network-reason.ts';
 import { type Failure, retry } from '../outcome.ts';
@@ -37,9 +37,10 @@ export function apnsConnection(origin: string) {
         const answer = await new Promise<IncomingHttpHeaders>((resolve, reject) => {
           stream.on('response', resolve).on('error', reject).on('close', reject).end(body);
         });
-        const status = Number(answer[':status']);
-        const text = await readStart(stream, MAX_REPLY_BYTES);
-        return { kind: 'answered', status, ok: status === 200, headers: answer, text };
+        const reply = startReply(Number(answer[':status']), answer, MAX_REPLY_BYTES);
+        // The status stands even if the body breaks off.
+        await stream.every((chunk: Buffer) => reply.add(chunk)).catch(() => {});
+        return reply.end();
       } catch (error) {
         // A connection that left one push unanswered is not trusted with the next.
         if (session.connecting) session.destroy();
