@@ -1,5 +1,7 @@
 import { createChannels } from './channels/registry.ts';
 import type { Core } from './core.ts';
+import { createCourier } from './delivery/courier.ts';
+import { createExpress } from './delivery/express.ts';
 import { createDeliveryQueue } from './delivery/queue.ts';
 import { createWorker } from './delivery/worker.ts';
 import { createBoundChannels } from './features/bindings/bound-channels.ts';
@@ -13,7 +15,9 @@ export type Parts = ReturnType<typeof createParts>;
 export function createParts(core: Core) {
   const channels = createChannels(core, createBoundChannels(core));
   const deliveryQueue = createDeliveryQueue(core);
-  const worker = createWorker(core, channels, deliveryQueue);
-  const sending = { ...core, channels, deliveryQueue, worker, hub: createHub(core) };
+  const courier = createCourier(core, channels, deliveryQueue);
+  const worker = createWorker(core, deliveryQueue, courier);
+  const express = createExpress(core, deliveryQueue, courier);
+  const sending = { ...core, channels, deliveryQueue, worker, express, hub: createHub(core) };
   return { ...sending, send: createSend(sending), sessions: createSessions(core) };
 }

@@ -6,7 +6,7 @@ import { currentDate } from '../outside/clock.ts';
 import { retry } from '../outside/outcome.ts';
 import { createAttempter, type Attempted } from './attempt.ts';
 import type { Claim } from './claim.ts';
-import { JOBS_PER_TAKE, type DeliveryQueue } from './queue.ts';
+import type { DeliveryQueue } from './queue.ts';
 import { recordResults, type Finished } from './record.ts';
 import { judge } from './verdict.ts';
 
@@ -36,8 +36,8 @@ export function createCourier(core: Core, channels: Channels, queue: DeliveryQue
     },
 
     record: createBatcher(async (finished: Finished[]) => {
-      await preparedDb.transaction().execute((tx) => recordResults(tx, queue, finished, currentDate(clock)));
+      await recordResults(preparedDb, queue, finished, currentDate(clock));
       return finished;
-    }, JOBS_PER_TAKE),
+    }),
   };
 }

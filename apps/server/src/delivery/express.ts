@@ -1,25 +1,29 @@
 import type { Core } from '../core.ts';
 import { createBatcher } from '../db/batcher.ts';
-import type { Db } from '../db/database.ts';
 import { currentDate } from '../outside/clock.ts';
-import { claimDeliveries, type Claim } from './claim.ts';
+import { loadExpressClaims, type Claim } from './claim.ts';
 import type { Courier } from './courier.ts';
 import { targetOf, type DeliveryQueue, type DueDelivery } from './queue.ts';
+import { createRescue } from './rescue.ts';
 
 const SLOTS = 1024;
 const SLOTS_PER_TARGET = 4;
 
+export type Express = ReturnType<typeof createExpress>;
+export type Trip = ReturnType<Express['startTrip']>;
+
 /**
- * A new delivery whose target is not busy is attempted by the process that accepted it, straight after the commit.
- * That spares it a job of its own: all in one commit share a rescue job, which is cancelled once each has a result.
+ * A new delivery whose target is not busy skips the queue: it is stored as `sending`, and the process that accepted it
+ * makes the first attempt straight after the commit.
  */
-export function createExpress({ preparedDb, clock, background }: Core, queue: DeliveryQueue, courier: Courier) {
+export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier) {
+  const cover = createRescue(core, queue);
   const callsByTarget = new Map<string, number>();
   let busySlots = 0;
 
-  const cancelRescue = createBatcher(async (rescueIds: string[]) => {
-    await queue.cancelRescues(preparedDb, rescueIds);
-    return rescueIds;
+  const loadClaim = createBatcher<string, Claim | undefined>(async (ids) => {
+    const claims = await loadExpressClaims(core.preparedDb, currentDate(core.clock), ids);
+    return ids.map((id) => claims.get(id));
   });
 
   function countCall(target: string, step: 1 | -1) {
@@ -29,34 +33,40 @@ export function createExpress({ preparedDb, clock, background }: Core, queue: De
     busySlots += step;
   }
 
-  async function deliver(delivery: DueDelivery, claiming: Promise<Map<string, Claim>>) {
+  // If this throws, the delivery is rescued.
+  async function deliver(delivery: DueDelivery) {
     countCall(targetOf(delivery), 1);
     try {
-      const claimed = (await claiming).get(delivery.id);
+      const claimed = await loadClaim(delivery.id);
       if (claimed) await courier.record({ verdicts: await courier.attempt(claimed) });
     } finally {
       countCall(targetOf(delivery), -1);
     }
   }
 
-  async function deliverAll(deliveries: DueDelivery[], rescueId: string) {
-    const turns = deliveries.map(({ id }) => ({ deliveryId: id, turn: 0 }));
-    const claiming = claimDeliveries(preparedDb, turns, currentDate(clock));
-    await Promise.all(deliveries.map((delivery) => deliver(delivery, claiming)));
-    await cancelRescue(rescueId);
-  }
+  return {
+    /** For the deliveries of one commit: `board` each, `prepare` before storing them, and `depart` once committed. */
+    startTrip(createdAt: Date) {
+      const aboard: DueDelivery[] = [];
+      const seatsByTarget = new Map<string, number>();
+      return {
+        /** Tells whether there is room. */
+        board(delivery: DueDelivery) {
+          const target = targetOf(delivery);
+          const seats = seatsByTarget.get(target) ?? callsByTarget.get(target) ?? 0;
+          if (seats >= SLOTS_PER_TARGET || busySlots + aboard.length >= SLOTS) return false;
+          seatsByTarget.set(target, seats + 1);
+          aboard.push(delivery);
+          return true;
+        },
 
-  /** Takes those that there is room for, and gives the rest. Call `depart` once `tx` has committed. */
-  return async function board(tx: Db, deliveries: DueDelivery[]) {
-    const aboard: DueDelivery[] = [];
-    const rest: DueDelivery[] = [];
-    for (const [target, waiting] of Map.groupBy(deliveries, targetOf)) {
-      const room = Math.min(SLOTS_PER_TARGET - (callsByTarget.get(target) ?? 0), SLOTS - busySlots - aboard.length);
-      aboard.push(...waiting.splice(0, room));
-      rest.push(...waiting);
-    }
-    if (aboard.length === 0) return { rest };
-    const rescueId = await queue.addRescue(tx, aboard);
-    return { rest, depart: () => background.run('delivering', deliverAll(aboard, rescueId)) };
+        prepare: () => (aboard.length > 0 ? cover(createdAt) : undefined),
+
+        depart(wasStored: (delivery: DueDelivery) => boolean) {
+          const leaving = aboard.filter(wasStored);
+          if (leaving.length > 0) core.background.run('delivering', Promise.all(leaving.map(deliver)));
+        },
+      };
+    },
   };
 }

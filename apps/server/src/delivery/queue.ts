@@ -1,9 +1,8 @@
 import type { Core } from '../core.ts';
 import { statement, type Db } from '../db/database.ts';
-import { newId } from '../db/ids.ts';
 import type { DeliveryCause } from '../db/tables.ts';
 import { within } from '../jobs.ts';
-import { dateIn, SECOND } from '../outside/clock.ts';
+import { SECOND } from '../outside/clock.ts';
 
 /** How many jobs one target may have under way, across all processes, so that a dead one holds few slots. */
 const SLOTS_PER_TARGET = {
@@ -14,7 +13,7 @@ const SLOTS_PER_TARGET = {
 
 /** Past this many calls, only a target with none under way gets a slot. */
 const CROWDED = 512;
-export const JOBS_PER_TAKE = 256;
+const JOBS_PER_TAKE = 256;
 
 /** Longer than an attempt can take. If the process that holds a delivery dies, it goes again after this long. */
 export const RESCUE_DELAY = 30 * SECOND;
@@ -43,10 +42,6 @@ const selectLongestWait = statement<{ seconds: number }>(`
   where name = 'deliveries' and state < 'active' and start_after <= $1
   order by start_after limit 1`);
 
-const selectWithoutResult = statement<DueDelivery>(
-  'select id, user_id, target_id from deliveries where id = any ($1) and turn = 0',
-);
-
 /** The user's own id stands for their devices. */
 export const targetOf = ({ targetId, userId }: DueDelivery) => targetId ?? userId;
 
@@ -59,22 +54,14 @@ const jobFor = (delivery: DueDelivery) => ({
 
 export type DeliveryQueue = ReturnType<typeof createDeliveryQueue>;
 
-export function createDeliveryQueue({ db, preparedDb, jobs, clock }: Core) {
+export function createDeliveryQueue({ preparedDb, jobs }: Core) {
   // The process that adds a job wakes its own worker, and the others poll.
   const queue = jobs.queue<Turn>('deliveries', { notify: false, retryDelay: 0, partition: true });
-  const rescues = jobs.queue<{ deliveryIds: string[] }>('rescues', { notify: false });
   const followUps = jobs.queue<FollowUp>('follow-ups');
 
-  /** Call `worker.wake()` once `tx` has committed. */
-  const add = (tx: Db, deliveries: DueDelivery[]) => queue.add(tx, deliveries.map(jobFor));
-
-  rescues.work(async ({ deliveryIds }) => add(db, await selectWithoutResult(db, deliveryIds)), {
-    batchSize: 64,
-    burstWhenBatchFull: true,
-  });
-
   return {
-    add,
+    /** Call `worker.wake()` once `tx` has committed. */
+    add: (tx: Db, deliveries: DueDelivery[]) => queue.add(tx, deliveries.map(jobFor)),
     finish: queue.remove,
     followUps,
 
@@ -84,16 +71,6 @@ export function createDeliveryQueue({ db, preparedDb, jobs, clock }: Core) {
         tx,
         deliveryIds.map((deliveryId) => ({ data: { kind: 'failure', deliveryId } })),
       ),
-
-    /** Adds one job that will queue those of these new deliveries that have no result by then. Gives its id. */
-    async addRescue(tx: Db, deliveries: DueDelivery[]) {
-      const data = { deliveryIds: deliveries.map(({ id }) => id) };
-      const job = { id: newId(), data, startAfter: dateIn(clock, RESCUE_DELAY) };
-      await rescues.add(tx, [job]);
-      return job.id;
-    },
-
-    cancelRescues: rescues.remove,
 
     /** `busySlots` is how many jobs this process has under way. */
     async take(busySlots: number) {

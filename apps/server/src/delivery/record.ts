@@ -1,5 +1,5 @@
-import { statement, type Db } from '../db/database.ts';
-import { announceChange } from '../live/announce.ts';
+import { inTransaction, statement, type Db } from '../db/database.ts';
+import { announcing } from '../live/announce.ts';
 import { byDeliveryId } from './claim.ts';
 import type { DeliveryQueue, DueDelivery } from './queue.ts';
 import type { Verdict } from './verdict.ts';
@@ -29,27 +29,30 @@ const applyVerdicts = statement<Required<DueDelivery> & Pick<Verdict, 'needsFoll
   ), history as (
     insert into delivery_attempts (delivery_id, claim, started_at, duration_ms, error)
     select id, claim, "startedAt", "durationMs", "attemptError" from recorded where "startedAt" is not null
+  ), announced as materialized (
+    ${announcing("recorded where cause <> 'broadcast'", { type: 'changed', subject: 'deliveries' })}
   )
-  select id, user_id, target_id, turn, cause, next_attempt_at, is_paced, "needsFollowUp" from recorded`);
+  select id, user_id, target_id, turn, cause, next_attempt_at, is_paced, "needsFollowUp"
+  from (select count(*) from announced) as always left join recorded on next_attempt_at is not null or "needsFollowUp"`);
 
 /** Results, their retries and the end of their jobs commit together. */
-export async function recordResults(tx: Db, queue: DeliveryQueue, finished: Finished[], now: Date) {
+export function recordResults(db: Db, queue: DeliveryQueue, finished: Finished[], now: Date) {
   const verdicts = finished.flatMap((each) => each.verdicts).toSorted(byDeliveryId);
-  const [recorded] = await Promise.all([
-    applyVerdicts(tx, JSON.stringify(verdicts), now),
-    queue.finish(
+  const jobIds = finished.flatMap(({ jobId }) => jobId ?? []);
+
+  async function write(tx: Db) {
+    const unfinished = await applyVerdicts(tx, JSON.stringify(verdicts), now.toISOString());
+    await queue.finish(tx, jobIds);
+    await queue.add(
       tx,
-      finished.flatMap(({ jobId }) => jobId ?? []),
-    ),
-  ]);
-  const senders = recorded.filter(({ cause }) => cause !== 'broadcast').map(({ userId }) => userId);
-  await queue.add(
-    tx,
-    recorded.filter(({ nextAttemptAt }) => nextAttemptAt),
-  );
-  await queue.followUpFailures(
-    tx,
-    recorded.filter(({ needsFollowUp }) => needsFollowUp).map(({ id }) => id),
-  );
-  await announceChange(tx, senders, 'deliveries');
+      unfinished.filter(({ nextAttemptAt }) => nextAttemptAt),
+    );
+    await queue.followUpFailures(
+      tx,
+      unfinished.filter(({ needsFollowUp }) => needsFollowUp).map(({ id }) => id),
+    );
+  }
+
+  const touchesJobs = jobIds.length > 0 || verdicts.some((verdict) => verdict.nextAttemptAt ?? verdict.needsFollowUp);
+  return touchesJobs ? inTransaction(db, write) : write(db);
 }

@@ -1,11 +1,8 @@
-import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
-import type { Db } from '../db/database.ts';
 import { currentDate, SECOND } from '../outside/clock.ts';
 import { claimDeliveries, type Claim } from './claim.ts';
-import { createCourier } from './courier.ts';
-import { createExpress } from './express.ts';
-import type { DeliveryQueue, DueDelivery } from './queue.ts';
+import type { Courier } from './courier.ts';
+import type { DeliveryQueue } from './queue.ts';
 
 const SLOTS = 2048;
 /** Finds retries that have come due, and jobs that another process has no room for. */
@@ -17,10 +14,7 @@ export type Worker = ReturnType<typeof createWorker>;
  * Takes jobs in batches but finishes each on its own, so that a slow call holds back no other.
  * pg-boss's `work()` would wait for a whole batch.
  */
-export function createWorker(core: Core, channels: Channels, queue: DeliveryQueue) {
-  const { preparedDb, clock, background } = core;
-  const courier = createCourier(core, channels, queue);
-  const boardExpress = createExpress(core, queue, courier);
+export function createWorker({ preparedDb, clock, background }: Core, queue: DeliveryQueue, courier: Courier) {
   let poll: unknown;
   let busySlots = 0;
   let isTaking = false;
@@ -68,16 +62,6 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
 
   return {
     wake,
-
-    /** Takes on a send's new deliveries. Gives the function to call once `tx` has committed. */
-    async takeOn(tx: Db, deliveries: DueDelivery[]) {
-      const { rest, depart } = await boardExpress(tx, deliveries);
-      await queue.add(tx, rest);
-      return () => {
-        depart?.();
-        if (rest.length > 0) wake();
-      };
-    },
 
     start() {
       poll = clock.setInterval(wake, POLL_INTERVAL);

@@ -22,6 +22,12 @@ export async function announce(db: Db, userIds: string[], event: { type: string;
   if (notices.length > 0) await notify(db, notices);
 }
 
+/** The same as SQL, for a statement that is its own transaction. `rows` have a `user_id`, of few enough for one notice. */
+export const announcing = (rows: string, event: Notice['event'], origin = 'null') => `
+  select pg_notify('${LIVE_CHANNEL}', json_build_object(
+    'origin', ${origin}, 'userIds', json_agg(distinct user_id), 'event', json '${JSON.stringify(event)}')::text)
+  from ${rows} having count(*) > 0`;
+
 export const announceChange = (db: Db, userIds: string[], subject: LiveSubject) =>
   announce(db, userIds, { type: 'changed', subject });
 

@@ -2,6 +2,7 @@ import type { SendReply } from '@multipush/contract/send';
 import type { Channels } from '../../channels/registry.ts';
 import type { Core } from '../../core.ts';
 import { inTransaction, type Db } from '../../db/database.ts';
+import type { Express } from '../../delivery/express.ts';
 import type { DeliveryQueue } from '../../delivery/queue.ts';
 import type { Worker } from '../../delivery/worker.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -21,6 +22,7 @@ export interface SendNeeds extends Core {
   channels: Channels;
   deliveryQueue: DeliveryQueue;
   worker: Worker;
+  express: Express;
   hub: Hub;
 }
 
@@ -35,15 +37,20 @@ function asInboxItem(message: PlannedMessage, seq: number, createdAt: string) {
   return toItem({ ...shown, seq, createdAt, topicId: null, readAt: null });
 }
 
-/** Sends that share a commit: `add` each, `store` them all, and `publish` once that has committed. */
-export function startBatch({ settings, clock, channels, deliveryQueue, worker, hub, metrics }: SendNeeds) {
+/**
+ * Sends that share a commit: `add` each, `store` them all, and `publish` once that has committed. Without
+ * `willPublish`, every delivery is queued, and this process hears of the arrivals as the others do.
+ */
+export function startBatch(needs: SendNeeds, { willPublish = true } = {}) {
+  const { settings, clock, channels, deliveryQueue, worker, express, hub, metrics } = needs;
   const now = currentDate(clock);
   const createdAt = now.toISOString();
   const folds = createFolds(now);
+  const trip = willPublish ? express.startTrip(now) : undefined;
   const planned = new Map<Sender, PlannedMessage[]>();
   const withWork: Work[] = [];
   let taken = new Map<string, number>();
-  let startWork: (() => void) | undefined;
+  const took = ({ userId }: { userId: string }) => taken.has(userId);
 
   function messagesOf(sender: Sender) {
     const messages = planned.get(sender) ?? [];
@@ -54,7 +61,7 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
   function plan(draft: Draft, origin: Origin) {
     const message = planMessage(draft, origin, { channels, folds, now });
     messagesOf(origin.sender).push(message);
-    const work = workOf(message, origin.token !== undefined && !draft.channels);
+    const work = workOf(message, origin.token !== undefined && !draft.channels, trip);
     if (work) withWork.push(work);
     return replyTo(message, createdAt);
   }
@@ -62,6 +69,7 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
   return {
     now,
     plan,
+    took,
 
     /** Must come before adding a send that has a `key`. */
     loadFolds: (tx: Db, sends: TokenSend[]) =>
@@ -85,24 +93,23 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
       });
     },
 
-    /** Without `willPublish`, this process hears of the arrivals as the others do. */
-    async store(db: Db, { willPublish = true } = {}) {
+    async store(db: Db) {
       if (planned.size === 0) return;
+      await trip?.prepare();
       const write = async (tx: Db) => {
         taken = await storeMessages(tx, planned, now, willPublish ? hub.origin : undefined);
         await folds.replaceRows(tx);
-        const work = withWork.filter(({ message }) => taken.has(message.userId));
+        const work = withWork.filter(({ message }) => took(message));
         if (work.length === 0) return;
         await enqueueFollowUps(tx, deliveryQueue, work);
-        const due = work.flatMap((each) => each.due);
-        if (willPublish) startWork = await worker.takeOn(tx, due);
-        else await deliveryQueue.add(tx, due);
+        await deliveryQueue.add(
+          tx,
+          work.flatMap(({ due }) => due),
+        );
       };
       // One statement is a transaction by itself.
       await (withWork.length > 0 ? inTransaction(db, write) : write(db));
     },
-
-    took: (sender: Sender) => taken.has(sender.userId),
 
     publish() {
       let accepted = 0;
@@ -117,7 +124,8 @@ export function startBatch({ settings, clock, channels, deliveryQueue, worker, h
         });
       }
       metrics.sends.inc(accepted);
-      startWork?.();
+      trip?.depart(took);
+      if (withWork.length > 0) worker.wake();
     },
   };
 }

@@ -16,7 +16,7 @@ export const sendFromServer = (
   origin: Pick<Origin, 'source' | 'isNotice'>,
 ) =>
   withUserLock(tx, userId, async (locked) => {
-    const batch = startBatch(needs);
+    const batch = startBatch(needs, { willPublish: false });
     for (const sender of await loadSenders(locked, [userId])) batch.plan(draft, { sender, ...origin });
-    await batch.store(locked, { willPublish: false });
+    await batch.store(locked);
   });

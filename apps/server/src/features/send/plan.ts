@@ -23,7 +23,7 @@ export type PlannedMessage = ReturnType<typeof planMessage>;
 const unlessEmpty = (names?: string[]) => (names?.length ? names : undefined);
 const reachesNobody = ({ status, note }: Routed) => status === 'failed' || note === deliveryTexts.noPushDevice;
 const asDeliveries = (routes: Routed[], cause: Delivery['cause']) =>
-  routes.map((routed) => Object.assign(routed, { id: newId(), cause }));
+  routes.map((routed) => Object.assign(routed, { id: newId(), cause, isExpress: false }));
 
 /** What the send asks for, or else its token's defaults. Past the rate, it goes no further than the inbox. */
 function wishesOf(draft: Draft, { token, isPastRate }: Origin) {

@@ -1,5 +1,5 @@
 import { statement, type Db } from '../../db/database.ts';
-import { LIVE_CHANNEL } from '../../live/announce.ts';
+import { announcing } from '../../live/announce.ts';
 import type { PlannedMessage } from './plan.ts';
 import { isWorthStoring } from './rate.ts';
 import type { Sender } from './senders.ts';
@@ -33,19 +33,17 @@ const store = statement<{ taken: [userId: string, seqBefore: number][] | null }>
   ), stored_deliveries as (
     insert into deliveries (
       id, message_id, user_id, target_id, created_at, updated_at, is_notice, cause, channel, instance_code, status, error, note)
-    select d.id, message.id, user_id, "targetId", $2, $2, "isNotice", cause, channel, "instanceCode", status, error, note
+    select d.id, message.id, user_id, "targetId", $2, $2, "isNotice", cause, channel, "instanceCode",
+      case when "isExpress" then 'sending' else status end, error, note
     from message, jsonb_to_recordset(deliveries) as d (
-      id uuid, "targetId" uuid, cause text, channel text, "instanceCode" text, status text, error text, note text)
+      id uuid, "targetId" uuid, cause text, channel text, "instanceCode" text, status text, error text, note text,
+      "isExpress" boolean)
   ), counted as (
     insert into send_counts as c (user_id, quarter, sent, delivered, failed)
     select user_id, quarter_of($2), sent, delivered, failed from inbox where sent > 0
     on conflict (user_id, quarter, settled_later) do update set
       sent = c.sent + excluded.sent, delivered = c.delivered + excluded.delivered, failed = c.failed + excluded.failed
-  ), announced as materialized (
-    select pg_notify('${LIVE_CHANNEL}', json_build_object(
-      'origin', $3::text, 'userIds', json_agg(user_id), 'event', json '{"type":"inbox"}')::text)
-    from inbox where arrivals > 0 having count(*) > 0
-  )
+  ), announced as materialized (${announcing('inbox where arrivals > 0', { type: 'inbox' }, '$3::text')})
   select json_agg(json_build_array(user_id, seq_before)) as taken from inbox left join announced on true`);
 
 /** Contents travel beside the JSON, end to end, so that neither side has to escape them. */

@@ -1,22 +1,26 @@
 import type { Db } from '../../db/database.ts';
+import type { Trip } from '../../delivery/express.ts';
 import type { DeliveryQueue, DueDelivery } from '../../delivery/queue.ts';
 import type { PlannedMessage } from './plan.ts';
 
-/** What a message leaves to be done after its commit. */
+/** What of a message needs jobs. */
 export interface Work {
   message: PlannedMessage;
   due: DueDelivery[];
   unseenFailures: string[];
 }
 
-/** A caller that names its channels is told of those that fail at once. Of a default, nobody would be. */
-export function workOf(message: PlannedMessage, wentByDefault: boolean): Work | undefined {
+/** Puts what it can on the trip. A caller that names its channels is told of those that fail at once; of a default, nobody would be. */
+export function workOf(message: PlannedMessage, wentByDefault: boolean, trip?: Trip): Work | undefined {
   const { userId, deliveries, escalateAt } = message;
   const due = [];
   const unseenFailures = [];
-  for (const { id, status, targetId } of deliveries) {
-    if (status === 'queued') due.push({ id, userId, targetId });
-    else if (status === 'failed' && wentByDefault) unseenFailures.push(id);
+  for (const delivery of deliveries) {
+    const { id, status, targetId } = delivery;
+    if (status === 'failed' && wentByDefault) unseenFailures.push(id);
+    if (status !== 'queued') continue;
+    if (trip?.board({ id, userId, targetId })) delivery.isExpress = true;
+    else due.push({ id, userId, targetId });
   }
   return escalateAt || due.length > 0 || unseenFailures.length > 0 ? { message, due, unseenFailures } : undefined;
 }
