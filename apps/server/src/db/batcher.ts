@@ -6,13 +6,24 @@ interface Waiting<Item, Result> {
   reject(error: unknown): void;
 }
 
+/** Few enough for one live notice to name all their users. */
+const MAX_SIZE = 128;
+/** Each batch has a cost of its own, so one that is smaller than this does better to wait and grow. */
+const WORTH_OVERLAPPING = 20;
+const MAX_UNDERWAY = 3;
+
 /**
  * Group commit: whatever arrives while one call to `run` is under way shares the next, with no timer.
  * `run` gives a result or an error for each item, in order. If it throws, it must have changed nothing.
+ * With `keyOf`, batches may overlap, but never two that hold the same key.
  */
-export function createBatcher<Item, Result>(run: (items: Item[]) => Promise<(Result | Error)[]>, maxSize = 128) {
-  const queue: Waiting<Item, Result>[] = [];
-  let draining = false;
+export function createBatcher<Item, Result>(
+  run: (items: Item[]) => Promise<(Result | Error)[]>,
+  keyOf?: (item: Item) => unknown,
+) {
+  let queue: Waiting<Item, Result>[] = [];
+  const underway = new Set<Waiting<Item, Result>[]>();
+  let isScheduled = false;
 
   async function settle(batch: Waiting<Item, Result>[]) {
     try {
@@ -29,17 +40,32 @@ export function createBatcher<Item, Result>(run: (items: Item[]) => Promise<(Res
     }
   }
 
-  async function drain() {
-    while (queue.length > 0) await settle(queue.splice(0, maxSize));
-    draining = false;
+  function takeBatch() {
+    if (underway.size === 0) return queue.splice(0, MAX_SIZE);
+    if (!keyOf || underway.size === MAX_UNDERWAY || queue.length < WORTH_OVERLAPPING) return [];
+
+    const busyKeys = new Set([...underway].flat().map(({ item }) => keyOf(item)));
+    const free = new Set(queue.filter(({ item }) => !busyKeys.has(keyOf(item))).slice(0, MAX_SIZE));
+    if (free.size < WORTH_OVERLAPPING) return [];
+    queue = queue.filter((waiting) => !free.has(waiting));
+    return [...free];
+  }
+
+  async function runBatches() {
+    isScheduled = false;
+    for (let batch = takeBatch(); batch.length > 0; batch = takeBatch()) {
+      underway.add(batch);
+      await settle(batch);
+      underway.delete(batch);
+    }
   }
 
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (draining) return;
-      draining = true;
+      if (isScheduled) return;
+      isScheduled = true;
       // Lets the rest of this turn's requests join.
-      setImmediate(drain);
+      setImmediate(runBatches);
     });
 }

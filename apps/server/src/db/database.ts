@@ -48,7 +48,7 @@ export function openDatabase(url: string, log: Logger, config: pg.PoolConfig = {
  */
 export function openPreparedDatabase(url: string, log: Logger): Db {
   const pool = createPool(url, log, {
-    max: 6,
+    max: 8,
     idleTimeoutMillis: 0,
     // The database gives up first, so that a send which we have refused does not go on to commit.
     statement_timeout: 4 * SECOND,

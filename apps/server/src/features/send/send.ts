@@ -3,8 +3,8 @@ import { ApiError } from '../../http/api-error.ts';
 import { SECOND } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';
 import type { SendNeeds } from './batch.ts';
+import { createCommit } from './commit.ts';
 import { toDraft } from './draft.ts';
-import { createLane, type Lane } from './lane.ts';
 import { createSenderMemory } from './memory.ts';
 
 export interface SendOrder {
@@ -17,7 +17,6 @@ export interface SendOrder {
   members?: string[];
 }
 
-const LANES = 2;
 /** Past this many uncommitted sends, the process sheds load. A long one counts as several. */
 const MAX_WAITING = 4096;
 const CHARACTERS_PER_PLACE = 5000;
@@ -25,8 +24,7 @@ const CHARACTERS_PER_PLACE = 5000;
 /** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
 export function createSend(needs: SendNeeds) {
   const memory = createSenderMemory(needs.preparedDb);
-  // While one lane's batch is in the database, the other's is being gathered. A user keeps to one lane.
-  const lanes = Array.from({ length: LANES }, () => createLane(needs, memory));
+  const commit = createCommit(needs, memory);
   let waiting = 0;
 
   return async function send(order: SendOrder): Promise<SendReply> {
@@ -41,8 +39,7 @@ export function createSend(needs: SendNeeds) {
     waiting += places;
     try {
       const { sender } = memory.get(tokenHash) ?? (await memory.lookUp(tokenHash));
-      const lane = lanes[Number.parseInt(sender.userId.slice(-2), 16) % LANES] as Lane;
-      return await lane({ tokenHash, draft, idempotency, keepPastRate });
+      return await commit({ tokenHash, userId: sender.userId, draft, idempotency, keepPastRate });
     } finally {
       waiting -= places;
     }

@@ -9,12 +9,11 @@ import { holdersAmong, lockSenders, type Sender } from './senders.ts';
 
 export interface Pending {
   tokenHash: string;
+  userId: string;
   draft: Draft;
   keepPastRate?: boolean;
   idempotency?: { key: string; fingerprint: string };
 }
-
-export type Lane = ReturnType<typeof createLane>;
 
 /**
  * Commits sends in two ways that share all their rules.
@@ -23,7 +22,7 @@ export type Lane = ReturnType<typeof createLane>;
  * their version is still the same. So a revoked token, an edited target or another process's send is never missed: the
  * sender is looked up, and the send planned again. The sure way locks the senders, reads them and writes.
  */
-export function createLane(needs: SendNeeds, memory: SenderMemory) {
+export function createCommit(needs: SendNeeds, memory: SenderMemory) {
   async function commitFromMemory(sends: Pending[]) {
     const batch = startBatch(needs);
     const senders = new Map<string, Sender>();
@@ -84,8 +83,9 @@ export function createLane(needs: SendNeeds, memory: SenderMemory) {
     return answers;
   }
 
-  const quickly = createBatcher<Pending, SendReply | undefined>(commitFromMemory);
-  const surely = createBatcher<Pending, SendReply>(commitUnderLocks);
+  const ownerOf = ({ userId }: Pending) => userId;
+  const quickly = createBatcher<Pending, SendReply | undefined>(commitFromMemory, ownerOf);
+  const surely = createBatcher<Pending, SendReply>(commitUnderLocks, ownerOf);
 
   async function afresh(send: Pending) {
     await memory.lookUp(send.tokenHash);
