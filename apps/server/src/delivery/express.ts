@@ -1,13 +1,16 @@
+import { LRUCache } from 'lru-cache';
 import type { Core } from '../core.ts';
 import { createBatcher } from '../db/batcher.ts';
-import { currentDate } from '../outside/clock.ts';
+import { currentDate, SECOND } from '../outside/clock.ts';
 import { loadExpressClaims, type Claim } from './claim.ts';
 import type { Courier } from './courier.ts';
 import { targetOf, type DeliveryQueue, type DueDelivery } from './queue.ts';
 import { createRescue } from './rescue.ts';
 
 const SLOTS = 1024;
-const SLOTS_PER_TARGET = 4;
+const SLOTS_PER_TARGET = { unproven: 4, keepingUp: 64 };
+/** A target is keeping up for this long after it has taken a delivery. */
+const TRUST = SECOND;
 
 export type Express = ReturnType<typeof createExpress>;
 export type Trip = ReturnType<Express['startTrip']>;
@@ -17,12 +20,14 @@ export type Trip = ReturnType<Express['startTrip']>;
  * makes the first attempt straight after the commit.
  */
 export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier) {
+  const { preparedDb, clock, background } = core;
   const cover = createRescue(core, queue);
   const callsByTarget = new Map<string, number>();
+  const trustedUntil = new LRUCache<string, number>({ max: SLOTS });
   let busySlots = 0;
 
   const loadClaim = createBatcher<string, Claim | undefined>(async (ids) => {
-    const claims = await loadExpressClaims(core.preparedDb, currentDate(core.clock), ids);
+    const claims = await loadExpressClaims(preparedDb, currentDate(clock), ids);
     return ids.map((id) => claims.get(id));
   });
 
@@ -30,17 +35,31 @@ export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier
     const calls = (callsByTarget.get(target) ?? 0) + step;
     if (calls > 0) callsByTarget.set(target, calls);
     else callsByTarget.delete(target);
-    busySlots += step;
+  }
+
+  const slotsOf = (target: string) =>
+    SLOTS_PER_TARGET[clock.now() < (trustedUntil.get(target) ?? 0) ? 'keepingUp' : 'unproven'];
+
+  async function attempt(delivery: DueDelivery) {
+    const target = targetOf(delivery);
+    countCall(target, 1);
+    try {
+      const claimed = await loadClaim(delivery.id);
+      const verdicts = claimed ? await courier.attempt(claimed) : [];
+      trustedUntil.set(target, verdicts[0]?.status === 'delivered' ? clock.now() + TRUST : 0);
+      return verdicts;
+    } finally {
+      countCall(target, -1);
+    }
   }
 
   // If this throws, the delivery is rescued.
   async function deliver(delivery: DueDelivery) {
-    countCall(targetOf(delivery), 1);
+    busySlots++;
     try {
-      const claimed = await loadClaim(delivery.id);
-      if (claimed) await courier.record({ verdicts: await courier.attempt(claimed) });
+      await courier.record({ verdicts: await attempt(delivery) });
     } finally {
-      countCall(targetOf(delivery), -1);
+      busySlots--;
     }
   }
 
@@ -54,7 +73,7 @@ export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier
         board(delivery: DueDelivery) {
           const target = targetOf(delivery);
           const seats = seatsByTarget.get(target) ?? callsByTarget.get(target) ?? 0;
-          if (seats >= SLOTS_PER_TARGET || busySlots + aboard.length >= SLOTS) return false;
+          if (seats >= slotsOf(target) || busySlots + aboard.length >= SLOTS) return false;
           seatsByTarget.set(target, seats + 1);
           aboard.push(delivery);
           return true;
@@ -64,7 +83,7 @@ export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier
 
         depart(wasStored: (delivery: DueDelivery) => boolean) {
           const leaving = aboard.filter(wasStored);
-          if (leaving.length > 0) core.background.run('delivering', Promise.all(leaving.map(deliver)));
+          if (leaving.length > 0) background.run('delivering', Promise.all(leaving.map(deliver)));
         },
       };
     },

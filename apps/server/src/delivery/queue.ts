@@ -13,7 +13,8 @@ const SLOTS_PER_TARGET = {
 
 /** Past this many calls, only a target with none under way gets a slot. */
 const CROWDED = 512;
-const JOBS_PER_TAKE = 256;
+/** A take locks as many jobs as it asks for, even if their target then has room for few. */
+const JOBS_PER_TAKE = { usual: 32, afterFull: 256 };
 
 /** Longer than an attempt can take. If the process that holds a delivery dies, it goes again after this long. */
 export const RESCUE_DELAY = 30 * SECOND;
@@ -58,6 +59,7 @@ export function createDeliveryQueue({ preparedDb, jobs }: Core) {
   // The process that adds a job wakes its own worker, and the others poll.
   const queue = jobs.queue<Turn>('deliveries', { notify: false, retryDelay: 0, partition: true });
   const followUps = jobs.queue<FollowUp>('follow-ups');
+  let wasFull = false;
 
   return {
     /** Call `worker.wake()` once `tx` has committed. */
@@ -76,12 +78,15 @@ export function createDeliveryQueue({ preparedDb, jobs }: Core) {
     async take(busySlots: number) {
       const isCalm = busySlots < SLOTS_PER_TARGET.default;
       const taken = await jobs.boss.fetch<Turn>(queue.name, {
-        batchSize: JOBS_PER_TAKE,
+        batchSize: wasFull ? JOBS_PER_TAKE.afterFull : JOBS_PER_TAKE.usual,
         groupConcurrency: busySlots > CROWDED ? 1 : SLOTS_PER_TARGET,
         // Prepared, it is much quicker, but only on its own connections does pg-boss hop over a stuck target's backlog.
         ...(isCalm && within(preparedDb)),
       });
-      return { taken, mayBeMore: taken.length > 0 && busySlots + taken.length >= SLOTS_PER_TARGET.default };
+      wasFull = taken.length >= JOBS_PER_TAKE.usual;
+      const mayHaveFilledTarget =
+        busySlots + taken.length >= SLOTS_PER_TARGET.default || taken.some((job) => job.groupTier);
+      return { taken, mayBeMore: taken.length > 0 && mayHaveFilledTarget };
     },
 
     longestWait: async (db: Db, now: Date) => (await selectLongestWait(db, now))[0]?.seconds ?? 0,
