@@ -51,7 +51,7 @@ export function htmlOf(letter: Letter) {
 <div style="max-width:620px;margin:0 auto;padding:24px 20px;background:${colors.surface};color:${colors.text};font:15px/1.5 ${FONTS}">
 <h1 style="margin:0 0 10px;font-size:22px;font-weight:600;line-height:1.3;overflow-wrap:anywhere">${escapeHtml(letter.title)}</h1>
 <p style="margin:0;${rule}${small}">${priorityBadge(letter)}${sentAtOf(letter)} ·
-<a href="${escapeHtml(letter.pageUrl)}" style="color:${colors.muted};white-space:nowrap">${WORDS[language].view}</a></p>
+<a href="${escapeHtml(letter.pageUrl())}" style="color:${colors.muted};white-space:nowrap">${WORDS[language].view}</a></p>
 ${main}
 <p style="margin:28px 0 0;padding-top:16px;border-top:1px solid ${colors.border};${small}">${WORDS[language].why}</p>
 </div></body></html>`;

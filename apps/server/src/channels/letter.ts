@@ -18,8 +18,8 @@ export interface Letter {
   /** The recipient's. */
   language: Language;
   timeZone: string;
-  /** The hosted page of the whole message. */
-  pageUrl: string;
+  /** The hosted page of the whole message. It has to be signed, and most letters never need it. */
+  pageUrl: () => string;
 }
 
 export const linkLabels = {
@@ -53,5 +53,5 @@ export function textOf(letter: Letter, { without = [], ...format }: TextFormat) 
     body: bodyOf(letter),
     params: letter.params,
   };
-  return compose(message, { ...format, fullUrl: letter.pageUrl, labels: linkLabels[letter.language] });
+  return compose(message, { ...format, fullUrl: letter.pageUrl(), labels: linkLabels[letter.language] });
 }

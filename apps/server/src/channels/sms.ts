@@ -13,7 +13,7 @@ function freeTextOf(letter: Letter) {
   const opening = preview(letter, LONGEST_SUMMARY);
   // A message without a title takes one from its first line.
   const summary = opening.startsWith(letter.title) ? opening : `${letter.title}\n${opening}`.trim();
-  return `${clip(summary, { max: LONGEST_SUMMARY, unit: 'utf16' })}\n${letter.pageUrl}`;
+  return `${clip(summary, { max: LONGEST_SUMMARY, unit: 'utf16' })}\n${letter.pageUrl()}`;
 }
 
 export const sms = (sender: SmsSender | undefined): BoundChannel => ({

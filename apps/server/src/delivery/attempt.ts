@@ -35,12 +35,7 @@ export function createAttempter(core: Core, channels: Channels, queue: DeliveryQ
     targetId: string,
     claimed: Claim,
   ): Promise<Attempted> {
-    const letter: Letter = {
-      ...claimed,
-      get pageUrl() {
-        return pageUrlOf(core, claimed.deliveryId);
-      },
-    };
+    const letter: Letter = { ...claimed, pageUrl: () => pageUrlOf(core, claimed.deliveryId) };
     const format = adapter.format?.(target);
     let passengers: Standing[] | undefined;
 

@@ -82,7 +82,7 @@ export function weChatApi(account: OfficialAccount, access: TokenAccess) {
       const json = {
         touser: openId,
         template_id: account.templateId,
-        url: letter.pageUrl,
+        url: letter.pageUrl(),
         client_msg_id: repeatKey,
         data: fillTemplate(account.fields, letter),
       };

@@ -46,7 +46,7 @@ export async function tryInstance(
     params: {},
     priority: 'normal',
     createdAt: currentDate(clock),
-    pageUrl: settings.PUBLIC_URL,
+    pageUrl: () => settings.PUBLIC_URL,
   };
   const send = (signal: AbortSignal) => channel.send(target, letter, signal);
   const outcome = await callPaced(parts, channel.paces?.(target) ?? [], send, TEST_TIMEOUT);
