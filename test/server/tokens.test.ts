@@ -15,6 +15,11 @@ test('an account starts with one token, listed masked', async ({ world }) => {
   expect(JSON.stringify(listed)).not.toContain(user.token);
 });
 
+test("the first token is named in the account's language", async ({ world }) => {
+  const user = await world.signIn({ language: 'zh' });
+  expect((await user.call(listTokens)).items).toMatchObject([{ name: '默认' }]);
+});
+
 test("absent channels mean the token's defaults, and an empty list means app", async ({ world }) => {
   const user = await world.signIn();
   expect(channelsOf(await user.send({ title: 'a' }))).toEqual(['app']);

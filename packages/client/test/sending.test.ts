@@ -1,7 +1,8 @@
 import { limits } from '@multipush/contract/limits';
+import type { SendToken } from '@multipush/contract/tokens';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { escalationOf, minutesText, Routing, routingOf } from '../src/sending/routing.ts';
+import { escalationOf, Routing, routingOf } from '../src/sending/routing.ts';
 import { countText, successRateText } from '../src/sending/use-stats.ts';
 
 const escalatingAfter = (escalateMinutes: string) => ({ ...routingOf(), escalateTo: ['sms'], escalateMinutes });
@@ -11,13 +12,22 @@ test('the success rate never rounds a lone failure or success away', () => {
   expect(rates.map(successRateText)).toEqual(['—', '0%', '0.1%', '66.7%', '99.9%', '100%']);
 });
 
-test('counts stay short enough for a bar', () => {
-  expect([9999, 12_345, 999_499, 999_500].map(countText)).toEqual(['9999', '12k', '999k', '1.0M']);
+test.for([
+  [9999, '9999', '9999'],
+  [10_000, '10k', '1万'],
+  [12_345, '12k', '1.2万'],
+  [99_960, '100k', '10万'],
+  [999_499, '999k', '100万'],
+  [1_234_567, '1.2M', '123万'],
+] as const)('a count of %i stands above a bar as %s or %s', ([count, en, zh]) => {
+  expect([countText(count, 'en'), countText(count, 'zh')]).toEqual([en, zh]);
 });
 
 test('a wait set in seconds through the API survives a form that shows minutes', async () => {
-  const survives = (seconds: number) =>
-    escalationOf(Routing.parse(escalatingAfter(minutesText(seconds)))).afterSeconds === seconds;
+  const survives = (afterSeconds: number) => {
+    const token = { defaultEscalate: { channels: ['sms'], afterSeconds } } as SendToken;
+    return escalationOf(Routing.parse(routingOf(token))).afterSeconds === afterSeconds;
+  };
   await fc.assert(fc.property(fc.integer({ min: 1, max: limits.escalationSeconds }), survives), { seed: 1 });
 });
 

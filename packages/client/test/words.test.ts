@@ -19,6 +19,15 @@ test("an input's rule is shown in the reader's language", () => {
 });
 
 test.for([
+  ['must be a number', '请填写数字'],
+  ["must be a number, or a public channel's @name", '请填写数字，或公开频道的 @名称'],
+  ['must be base64 after whsec_', 'whsec_ 之后须为 base64 编码'],
+  ['must be one of text, markdown', '只能是以下之一：text, markdown'],
+])("the server's %j keeps its detail in Chinese", ([rule, zh]) => {
+  expect(ruleText(rule, 'zh')).toBe(zh);
+});
+
+test.for([
   [['zh-Hans-CN', 'en-US'], 'zh'],
   [['en-CN', 'zh-CN'], 'en'],
   [['ja-JP', 'zh-TW'], 'zh'],

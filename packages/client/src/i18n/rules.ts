@@ -1,6 +1,6 @@
 import type { Language } from '@multipush/contract/text';
 
-/** The contract words each input's rule once, in English, for the form and the server alike. */
+/** Each input's rule is worded once, in English, by the contract or the server. The first match wins. */
 const inChinese: [rule: RegExp, zh: string][] = [
   [/must not be empty/, '此项不能为空'],
   [/must be at most (\d+) characters/, '最多 $1 个字符'],
@@ -15,6 +15,16 @@ const inChinese: [rule: RegExp, zh: string][] = [
   [/must be a time zone/, '请填写时区，例如 Asia/Shanghai'],
   [/must be a time such as/, '请输入时间，例如 22:30'],
   [/must differ from the start/, '不能与开始时间相同'],
+  [/must be a time with its offset/, '请选择日期和时间'],
+  [/must be one of (.+)/, '只能是以下之一：$1'],
+  [/must start with http/, '请以 http:// 或 https:// 开头'],
+  [/must not hold a user name/, '地址中不能包含用户名或密码'],
+  [/must end with the topic/, '地址须以主题结尾，例如 https://ntfy.sh/my-topic'],
+  [/must include the device key/, '地址须包含设备密钥，例如 https://api.day.app/KEY'],
+  [/must be a bot token/, '请填写机器人令牌：先是数字，然后是冒号和字母'],
+  [/must be a number, or a public channel/, '请填写数字，或公开频道的 @名称'],
+  [/must be a number/, '请填写数字'],
+  [/must be base64 after (\S+)/, '$1 之后须为 base64 编码'],
   [/not valid/, '格式不正确'],
 ];
 

@@ -6,7 +6,7 @@ import { decimalOf, decimalText } from '../forms/decimal.ts';
 
 const USUAL_ESCALATION_SECONDS = 300;
 
-export const minutesText = (seconds: number) => decimalText(seconds / 60);
+const minutesText = (seconds: number) => decimalText(seconds / 60);
 
 const secondsIn = (minutes: string) => Math.round(decimalOf(minutes) * 60);
 

@@ -1,4 +1,5 @@
 import { type DailyStat, getStats } from '@multipush/contract/stats';
+import type { Language } from '@multipush/contract/text';
 import { useRouteQuery } from '../api/queries.ts';
 
 /** Catches midnight on a screen left open. */
@@ -16,9 +17,10 @@ export function successRateText(rate: number | null) {
   return `${Math.min(99.9, Math.max(0.1, rate * 100)).toFixed(1)}%`;
 }
 
-/** Short enough to stand above a bar: `9999`, `12k`, `1.2M`. */
-export function countText(count: number) {
+/** Short enough to stand above a bar: `9999`, `12k`, `1.2M`, or `1.2万`, `123万`. */
+export function countText(count: number, language: Language) {
   if (count < 10_000) return String(count);
+  if (language === 'zh') return `${Number((count / 10_000).toFixed(count < 100_000 ? 1 : 0))}万`;
   return count < 999_500 ? `${Math.round(count / 1000)}k` : `${(count / 1_000_000).toFixed(1)}M`;
 }
 

@@ -1,5 +1,6 @@
 import { Group, Text } from '@mantine/core';
 import { useTimeText } from '@multipush/client/i18n/time';
+import { useLanguage } from '@multipush/client/i18n/words';
 import { countText, isCrowded } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { DailyStat } from '@multipush/contract/stats';
@@ -40,11 +41,12 @@ export function WeekChart({ days }: { days: DailyStat[] }) {
 }
 
 function Bars({ day, most }: { day: DailyStat; most: number }) {
+  const language = useLanguage();
   const shown = day.failed > 0 ? SERIES : SERIES.slice(0, 1);
   const heightOf = (count: number) => (count > 0 ? `max(3px, ${(count / most) * 100}%)` : 0);
   const value = (series: (typeof SERIES)[number]) => (
     <div key={series} data-series={series}>
-      {countText(day[series])}
+      {countText(day[series], language)}
     </div>
   );
   return (

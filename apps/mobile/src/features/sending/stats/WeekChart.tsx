@@ -1,4 +1,5 @@
 import { useTimeText } from '@multipush/client/i18n/time';
+import { useLanguage } from '@multipush/client/i18n/words';
 import { countText, isCrowded } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { space, typeScale } from '@multipush/client/theme';
@@ -57,6 +58,7 @@ export function WeekChart({ days }: { days: DailyStat[] }) {
 
 /** Drawn upwards from the origin, which is the middle of the day's baseline. */
 function Bars({ day, most }: { day: DailyStat; most: number }) {
+  const language = useLanguage();
   const colors = useColors();
   const heightOf = (count: number) => count && Math.max(BAR.shortest, (count / most) * BAR.tallest);
   const shown = day.failed > 0 ? SERIES : SERIES.slice(0, 1);
@@ -85,7 +87,7 @@ function Bars({ day, most }: { day: DailyStat; most: number }) {
           textAnchor="middle"
           fill={colors[count > 0 ? color : 'muted']}
         >
-          {countText(count)}
+          {countText(count, language)}
         </SvgText>
       </Fragment>
     );
