@@ -2,6 +2,7 @@ import { listDeliveries } from '@multipush/contract/deliveries';
 import { getMessage } from '@multipush/contract/inbox';
 import { createToken, revokeToken } from '@multipush/contract/tokens';
 import { button, dialogButton, expect, expectAccessible, test } from './fixture.ts';
+import { loseNextAnswer } from './lose-answer.ts';
 import { chip, field, group, openFromSendTab, rowOf } from './sending-page.ts';
 
 async function send(page) {
@@ -43,6 +44,17 @@ test('Test Send sends every field, and shows the message ID', async ({ page, wor
   await dialogButton(page, 'Close').click();
   expect(await send(page)).not.toBe(id);
   expect((await ops.inbox()).items).toHaveLength(1);
+});
+
+test('a send whose answer was lost is not doubled by the next try', async ({ page, openApp }) => {
+  const ops = await openApp();
+  await openFromSendTab(page, 'Test Send');
+  await field(page, 'Title').fill('Disk full');
+  await loseNextAnswer(page, '/api/send');
+  await button(page, 'Send').click();
+  await expect(page.getByText('The server is taking too long')).toBeVisible();
+  const id = await send(page);
+  expect((await ops.inbox()).items).toMatchObject([{ id }]);
 });
 
 test('Test Send puts each fault beside its field, and asks before losing text', async ({ page, openApp }) => {

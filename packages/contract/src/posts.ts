@@ -60,7 +60,7 @@ export const publishPost = route({
   params: ById,
   headers: z.object({
     'idempotency-key': sendMessage.headers.shape['idempotency-key'].describe(
-      'With a topic token: for 24 hours, a repeat gets the same post and publishes nothing.',
+      'For 24 hours, a repeat gets the same post and publishes nothing.',
     ),
   }),
   body: NewPost.meta({ example: { title: 'Morning briefing', content: '**Three things** to know today' } }),

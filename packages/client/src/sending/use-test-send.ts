@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useApi } from '../api/context.ts';
+import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { escalationOf, Routing, routingOf } from './routing.ts';
 import { useSendingWords } from './words.ts';
@@ -87,10 +88,12 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
     if (replacementId) setValue('tokenId', replacementId);
   }, [replacementId, setValue]);
 
+  const once = useAtMostOnce();
   const sending = useMutation({
     async mutationFn(values: Parameters<typeof requestOf>[0]) {
       const revealed = await api.call(revealToken, { params: { id: values.tokenId } });
-      return api.call(sendMessage, { body: requestOf(values, revealed) }, { bearer: revealed.token });
+      const body = requestOf(values, revealed);
+      return once(body, (headers) => api.call(sendMessage, { headers, body }, { bearer: revealed.token }));
     },
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['deliveries'] }),
     gcTime: 0,

@@ -4,6 +4,7 @@ import { topicLimits } from '@multipush/contract/topics';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { useRouteMutation } from '../api/queries.ts';
+import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 
 /** An empty field is one that was left out. */
@@ -24,10 +25,13 @@ export function useComposer(id: string) {
     defaultValues: { title: '', content: '', url: '', priority: 'normal', sendAt: '' },
   });
   const { mutateAsync } = useRouteMutation(publishPost, { refreshes: ['topics'] });
+  const once = useAtMostOnce();
+  const send = (body: z.output<typeof Draft>) =>
+    once(body, (headers) => mutateAsync({ params: { id }, headers, body }));
 
   /** Makes the submit handler. */
   const publish = (onPublished: (post: ReplyOf<typeof publishPost>) => void) =>
-    form.submit(async (body) => onPublished(await mutateAsync({ params: { id }, body })), {
+    form.submit(async (body) => onPublished(await send(body)), {
       empty_message: 'title',
       content_too_long: 'content',
     });

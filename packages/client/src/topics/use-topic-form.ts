@@ -1,6 +1,7 @@
 import { createTopic, JoinForm, joinTopic, type Topic, TopicForm, updateTopic } from '@multipush/contract/topics';
 import { useWatch } from 'react-hook-form';
 import { useRouteMutation } from '../api/queries.ts';
+import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useCommonWords } from '../i18n/common.ts';
 import { useOwnerWords } from './owner-words.ts';
@@ -16,6 +17,7 @@ export function useTopicForm(topic?: Topic) {
   });
   const create = useRouteMutation(createTopic, { refreshes: ['topics'] });
   const update = useRouteMutation(updateTopic, { refreshes: ['topics'] });
+  const once = useAtMostOnce();
   const isPublic = useWatch({ control: form.control, name: 'visibility' }) === 'public';
   const plainLabel = topic ? common('save') : t('create');
 
@@ -24,7 +26,7 @@ export function useTopicForm(topic?: Topic) {
     form.submit(async (body) => {
       const saved = await (topic
         ? update.mutateAsync({ params: { id: topic.id }, body })
-        : create.mutateAsync({ body }));
+        : once(body, (headers) => create.mutateAsync({ headers, body })));
       const awaitsReview = saved.status === 'pending' || saved.edit?.status === 'pending';
       onSaved(saved, awaitsReview ? t('submitted') : common('saved'));
     });

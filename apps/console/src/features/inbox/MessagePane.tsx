@@ -14,6 +14,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Detail } from '../../ui/Split.tsx';
 import { toast } from '../../ui/toast.tsx';
+import { MuteMenu } from '../alerting/MuteMenu.tsx';
 import { ReportButton } from '../topics/ReportButton.tsx';
 import { openLink } from './openLink.ts';
 import { useShortcuts } from './shortcuts.ts';
@@ -40,6 +41,7 @@ function Actions({ message, onDeleted }: { message: Message; onDeleted: () => vo
   const inbox = useInbox();
   const navigate = useNavigate();
   const { id, topicId, title, content, url } = message;
+  const sourceId = topicId ?? message.tokenId;
 
   async function remove() {
     if (
@@ -61,6 +63,7 @@ function Actions({ message, onDeleted }: { message: Message; onDeleted: () => vo
   return (
     <>
       {topicId && <ReportButton topicId={topicId} messageId={id} />}
+      {sourceId && <MuteMenu source={{ id: sourceId, name: message.source ?? '' }} />}
       {topicId ? (
         <IconButton icon={Rss} label={t('viewTopic')} onClick={() => navigate(`/discover/${topicId}`)} />
       ) : (

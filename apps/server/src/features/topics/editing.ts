@@ -6,7 +6,7 @@ import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
-import type { Vault } from '../../vault.ts';
+import { fingerprint, type Vault } from '../../vault.ts';
 import { tellReviewers } from '../review/reviewers.ts';
 import { newInvite, NO_INVITE } from './invite-code.ts';
 import type { TopicRow } from './tables.ts';
@@ -23,17 +23,28 @@ function rewording(topic: TopicRow, text: TopicText) {
   return { edit: isDeepStrictEqual(text, textOf(topic)) ? null : ({ ...text, status: 'pending' } as const) };
 }
 
-/** Gives the new topic's id. */
-export const addTopic = ({ db, clock, vault }: Core, ownerId: string, form: TopicForm) =>
+/** Gives the new topic's id, or that of the topic which the same key and form made before. */
+export const addTopic = ({ db, clock, vault }: Core, ownerId: string, form: TopicForm, idempotencyKey?: string) =>
   withUserLock(db, ownerId, async (tx) => {
-    const owned = await existingTopics(tx).select('id').where('ownerId', '=', ownerId).execute();
+    const owned = await existingTopics(tx).select(['id', 'fingerprint']).where('ownerId', '=', ownerId).execute();
+    const request = idempotencyKey && fingerprint(JSON.stringify([idempotencyKey, form]));
+    const earlier = request && owned.find((topic) => topic.fingerprint === request);
+    if (earlier) return earlier.id;
     if (owned.length >= topicLimits.topicsPerUser) throw new ApiError('too_many_topics');
 
     const id = newId();
     const now = currentDate(clock);
     await tx
       .insertInto('topics')
-      .values({ id, ownerId, ...form, ...becoming(vault, form.visibility), submittedAt: now, createdAt: now })
+      .values({
+        id,
+        ownerId,
+        ...form,
+        ...becoming(vault, form.visibility),
+        fingerprint: request,
+        submittedAt: now,
+        createdAt: now,
+      })
       .execute();
     await announceChange(tx, [ownerId], 'topics');
     await tellReviewers(tx);

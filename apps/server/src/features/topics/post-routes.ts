@@ -18,12 +18,11 @@ export function addPostRoutes(api: Api, parts: Parts) {
     if (tokenId && tokensTopicId !== topicId) {
       throw new ApiError('invalid_token', { message: 'this token posts to another topic' });
     }
-    const key = request.headers['idempotency-key']
+    const idempotencyKey = request.headers['idempotency-key']
       ? parseInput(routes.publishPost.headers, request.headers)['idempotency-key']
       : undefined;
     const { post, warnings } = await readPost(request);
-    const idempotency = tokenId && key ? { tokenId, key } : undefined;
-    return { ...(await publish({ ownerId: userId, topicId, post, idempotency })), warnings };
+    return { ...(await publish({ ownerId: userId, topicId, post, idempotencyKey })), warnings };
   });
 
   api.on(routes.listPosts, async ({ userId, params, query }) => {

@@ -8,7 +8,6 @@ import { ApiError } from '../../http/api-error.ts';
 import { currentDate, dateIn, DAY, HOUR, MINUTE, type Clock } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';
 import { withTitle } from '../send/draft.ts';
-import { openKeyLedger } from '../send/idempotency.ts';
 import { releasePost } from './batches.ts';
 import type { FanOut } from './fan-out.ts';
 import type { TopicRow } from './tables.ts';
@@ -18,7 +17,7 @@ interface Order {
   ownerId: string;
   topicId: string;
   post: NewPost;
-  idempotency?: { tokenId: string; key: string };
+  idempotencyKey?: string;
 }
 
 /** A script that names the present minute, or whose clock is a little behind, means now. */
@@ -51,9 +50,25 @@ async function checkSendTime(tx: Db, clock: Clock, topicId: string, sendAt: Date
   return sendAt;
 }
 
+const fingerprintOf = (post: NewPost) => fingerprint(JSON.stringify(post));
+
+/** Gives the id of the post that this order repeats, if it does. The topic must be locked. */
+async function findEarlier(tx: Db, clock: Clock, { topicId, post, idempotencyKey }: Order) {
+  if (!idempotencyKey) return undefined;
+  const earlier = await tx
+    .selectFrom('posts')
+    .innerJoin('messages', 'messages.id', 'posts.id')
+    .select(['posts.id', 'posts.fingerprint'])
+    .where((eb) => eb.and({ 'posts.topicId': topicId, idempotencyKey }))
+    .where('messages.createdAt', '>', dateIn(clock, -DAY))
+    .executeTakeFirst();
+  if (earlier && earlier.fingerprint !== fingerprintOf(post)) throw new ApiError('idempotency_conflict');
+  return earlier?.id;
+}
+
 /** Gives the function that commits a post with the job that will take it to its readers. */
 export function createPublisher({ db, clock }: Core, fanOut: FanOut) {
-  async function store(tx: Db, topic: TopicRow, post: NewPost) {
+  async function store(tx: Db, topic: TopicRow, { post, idempotencyKey }: Order) {
     const { id: topicId, ownerId } = topic;
     const { sendAt, params, ...message } = withTitle(post);
     await checkMayPublish(tx, clock, topic);
@@ -77,31 +92,23 @@ export function createPublisher({ db, clock }: Core, fanOut: FanOut) {
     const privateRevision = topic.visibility === 'private' ? topic.revision : null;
     await tx
       .insertInto('posts')
-      .values({ id, topicId, privateRevision, sendAt: later ?? now })
+      .values({
+        id,
+        topicId,
+        privateRevision,
+        sendAt: later ?? now,
+        idempotencyKey,
+        fingerprint: idempotencyKey && fingerprintOf(post),
+      })
       .execute();
     await fanOut.start(tx, id, later);
     if (!later) await releasePost(tx, { id, ownerId }, now);
     return id;
   }
 
-  // A topic has one token, so the topic's lock also guards that token's keys.
-  async function storeOnce(tx: Db, topic: TopicRow, { post, idempotency }: Order) {
-    if (!idempotency) return store(tx, topic, post);
-    const use = { ...idempotency, fingerprint: fingerprint(JSON.stringify(post)) };
-    const keys = await openKeyLedger(tx, [use], currentDate(clock));
-    const earlier = keys.earlierAnswer(use);
-    if (earlier instanceof ApiError) throw earlier;
-    if (earlier) return earlier.id;
-
-    const id = await store(tx, topic, post);
-    keys.add({ ...use, reply: { id, deliveries: [] } });
-    await keys.save();
-    return id;
-  }
-
   return (order: Order) =>
     withOwnTopic(db, order.ownerId, order.topicId, async (tx, topic) => {
-      const id = await storeOnce(tx, topic, order);
+      const id = (await findEarlier(tx, clock, order)) ?? (await store(tx, topic, order));
       return tx.selectFrom('posts').select(['id', 'status', 'sendAt']).where('id', '=', id).executeTakeFirstOrThrow();
     });
 }

@@ -3,7 +3,7 @@ import type { PostStatus } from '@multipush/contract/posts';
 import type { ReportReason, ReportStatus, ReviewAction } from '@multipush/contract/review';
 import type { TopicEdit, TopicStatus, TopicText, Visibility } from '@multipush/contract/topics';
 
-/** The migration explains the columns. */
+/** The migrations explain the columns. */
 export interface TopicTables {
   topics: TopicText & {
     id: string;
@@ -21,6 +21,7 @@ export interface TopicTables {
     inviteHash: string | null;
     sealedInvite: string | null;
     subscriberCount: Generated<number>;
+    fingerprint: string | null;
     createdAt: Date;
     deletedAt: Date | null;
   };
@@ -36,6 +37,8 @@ export interface TopicTables {
     samplePushId: string | null;
     reached: Generated<number>;
     reachesOwner: Generated<boolean>;
+    idempotencyKey: string | null;
+    fingerprint: string | null;
   };
   reports: {
     id: string;

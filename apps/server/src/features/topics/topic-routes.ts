@@ -33,8 +33,8 @@ export function addTopicRoutes(api: Api, core: Core) {
     return { items: (await subscribed.orderBy('name').execute()).map(seenBy(vault, userId)) };
   });
 
-  api.on(routes.createTopic, async ({ userId, body }) =>
-    describeTopic(core, userId, await addTopic(core, userId, body)),
+  api.on(routes.createTopic, async ({ userId, headers, body }) =>
+    describeTopic(core, userId, await addTopic(core, userId, body, headers['idempotency-key'])),
   );
   api.on(routes.getTopic, ({ userId, params }) => describeTopic(core, userId, params.id));
   api.on(routes.updateTopic, async ({ userId, params, body }) => {
