@@ -18,13 +18,13 @@ export const Code = z
   .regex(/^\d{6}$/, 'must be 6 digits')
   .meta({ example: '482913' });
 
-export const AppleProof = z.object({
+const AppleProof = z.object({
   method: z.literal('apple'),
   identityToken: z.string().max(8192),
   authorizationCode: z.string().max(1024),
 });
-export const WeChatProof = z.object({ method: z.literal('wechat'), code: z.string().max(1024) });
-export const CodeProof = z.object({ method: z.literal('code'), address: Address, code: Code });
+const WeChatProof = z.object({ method: z.literal('wechat'), code: z.string().max(1024) });
+const CodeProof = z.object({ method: z.literal('code'), address: Address, code: Code });
 
 export const ProviderProof = z.discriminatedUnion('method', [AppleProof, WeChatProof]);
 export type ProviderProof = z.infer<typeof ProviderProof>;

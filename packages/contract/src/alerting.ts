@@ -14,18 +14,16 @@ export const QuietHours = z
   .refine(({ start, end }) => start !== end, { path: ['end'], error: 'must differ from the start' });
 export type QuietHours = z.infer<typeof QuietHours>;
 
-export const Mute = z.object({
+const Mute = z.object({
   sourceId: Id.describe('A token or a topic.'),
   until: Timestamp.nullable().describe('Null mutes it for good.'),
 });
-export type Mute = z.infer<typeof Mute>;
 
-export const Alerting = z.object({
+const Alerting = z.object({
   quietHours: QuietHours.nullable(),
   timeZone: z.string().describe("The account's, in which quiet hours are told."),
   mutes: z.array(Mute),
 });
-export type Alerting = z.infer<typeof Alerting>;
 
 export const getAlerting = route({
   method: 'GET',

@@ -40,8 +40,7 @@ export const Delivery = z
   .meta({ id: 'Delivery' });
 export type Delivery = z.infer<typeof Delivery>;
 
-export const Attempt = z.object({ startedAt: Timestamp, durationMs: z.int(), error: z.string().nullable() });
-export type Attempt = z.infer<typeof Attempt>;
+const Attempt = z.object({ startedAt: Timestamp, durationMs: z.int(), error: z.string().nullable() });
 
 export const DeliveryDetail = Delivery.extend({
   createdAt: Timestamp,

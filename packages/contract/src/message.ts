@@ -20,7 +20,7 @@ export const InstanceCode = z
   .regex(/^[a-z0-9_-]{1,32}$/, 'must be 1 to 32 of a-z, 0-9, _ and -')
   .meta({ example: 'ops' });
 
-export const TargetName = z
+const TargetName = z
   .string()
   .overwrite((name) =>
     name

@@ -22,7 +22,7 @@ export const NewReport = z.object({
 });
 export type NewReport = z.infer<typeof NewReport>;
 
-export const Report = z.object({
+const Report = z.object({
   id: Id,
   reporterId: Id,
   topicId: Id,
@@ -32,7 +32,6 @@ export const Report = z.object({
   status: ReportStatus,
   createdAt: Timestamp,
 });
-export type Report = z.infer<typeof Report>;
 
 export const createReport = route({
   method: 'POST',

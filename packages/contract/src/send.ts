@@ -22,7 +22,7 @@ export const Link = line(limits.url).refine(
   'must be a whole link, such as https://example.com/status',
 );
 
-export const Params = z
+const Params = z
   .record(requiredLine(limits.paramName), paragraph(limits.paramValue))
   .refine((params) => Object.keys(params).length <= limits.params, `must have at most ${limits.params} keys`)
   .meta({ maxProperties: limits.params });

@@ -19,8 +19,7 @@ export const SendToken = z
   .meta({ id: 'SendToken' });
 export type SendToken = z.infer<typeof SendToken>;
 
-export const RevealedToken = SendToken.extend({ token: z.string() });
-export type RevealedToken = z.infer<typeof RevealedToken>;
+const RevealedToken = SendToken.extend({ token: z.string() });
 
 export const NewToken = z.object({
   name: Name.meta({ example: 'CI' }),

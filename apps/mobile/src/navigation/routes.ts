@@ -11,9 +11,9 @@ import type { InboxParams } from '../features/inbox/screens.tsx';
 import type { SendingParams } from '../features/sending/screens.tsx';
 import type { TopicsParams } from '../features/topics/screens.tsx';
 
-export type TabParams = Record<'Inbox' | 'Send' | 'Topics' | 'Account', undefined>;
+type TabParams = Record<'Inbox' | 'Send' | 'Topics' | 'Account', undefined>;
 
-export type FeatureParams = InboxParams &
+type FeatureParams = InboxParams &
   BrowserParams &
   SendingParams &
   ChannelsParams &

@@ -21,18 +21,7 @@ interface Props extends ComponentProps<typeof TextInput> {
   trailing?: ReactNode;
 }
 
-export function TextField({
-  label,
-  hint,
-  error,
-  mono,
-  verbatim = mono,
-  trailing,
-  onFocus,
-  onBlur,
-  style,
-  ...input
-}: Props) {
+function TextField({ label, hint, error, mono, verbatim = mono, trailing, onFocus, onBlur, style, ...input }: Props) {
   const styles = useStyles();
   const colors = useColors();
   const scheme = useScheme();

@@ -12,7 +12,7 @@ import type { HeartbeatTables } from '../features/heartbeats/tables.ts';
 import type { TopicTables } from '../features/topics/tables.ts';
 
 /** Read as a value, written as its JSON text. */
-export type Json<Value> = ColumnType<Value, string | Extract<Value, null>, string | Extract<Value, null>>;
+type Json<Value> = ColumnType<Value, string | Extract<Value, null>, string | Extract<Value, null>>;
 
 export type DeliveryCause = Delivery['cause'] | 'broadcast';
 

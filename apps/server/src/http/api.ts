@@ -42,7 +42,7 @@ export function createApi(app: FastifyInstance, gate: Gate) {
   function raw<R extends Route>(
     route: R,
     handle: (exchange: Exchange<R>) => unknown,
-    options: Pick<RouteOptions, 'bodyLimit' | 'errorHandler'> = {},
+    options: Pick<RouteOptions, 'bodyLimit' | 'errorHandler' | 'exposeHeadRoute'> = {},
   ) {
     routes.push(route);
     const admit: Gate[Access] = gate[route.access];

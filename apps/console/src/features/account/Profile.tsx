@@ -1,17 +1,17 @@
-import { Anchor, SegmentedControl } from '@mantine/core';
+import { SegmentedControl } from '@mantine/core';
 import { useUpdateAccount } from '@multipush/client/account/use-account';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { languageNames, languageOf } from '@multipush/client/i18n/words';
 import { Language } from '@multipush/contract/text';
-import { CircleUser, ShieldCheck } from 'lucide-react';
+import { CircleUser, Languages, Moon, ShieldCheck } from 'lucide-react';
 import { useUser } from '../../state/session.ts';
 import { changeSettings, useSettings } from '../../state/settings.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
+import { TimeZoneRow } from '../../ui/TimeZoneRow.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -20,11 +20,9 @@ const LANGUAGES = ['system', ...Language.options] as const;
 export function Profile() {
   const t = useAccountWords();
   const time = useTimeText();
-  const tell = useOutcome();
   const user = useUser();
   const { theme, language } = useSettings();
-  const [languageSave, zoneSave] = [useUpdateAccount(), useUpdateAccount()];
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const languageSave = useUpdateAccount();
 
   function chooseLanguage(chosen: typeof language) {
     changeSettings({ language: chosen });
@@ -48,6 +46,7 @@ export function Profile() {
         }
       />
       <Row
+        leading={<IconTile icon={Moon} />}
         title={t('darkMode')}
         trailing={
           <SegmentedControl
@@ -59,6 +58,7 @@ export function Profile() {
         }
       />
       <Row
+        leading={<IconTile icon={Languages} />}
         title={t('language')}
         trailing={
           <SegmentedControl
@@ -71,21 +71,7 @@ export function Profile() {
       >
         {languageSave.isError && <Banner text={t('languageNotSaved')} />}
       </Row>
-      <Row title={t('timeZone')} subtitle={user.timeZone}>
-        {timeZone !== user.timeZone && (
-          <Anchor
-            component="button"
-            size="sm"
-            py="xs"
-            me="auto"
-            ta="start"
-            disabled={zoneSave.isPending}
-            onClick={() => tell(zoneSave.mutateAsync({ body: { timeZone } }))}
-          >
-            {t('useTimeZone', { timeZone })}
-          </Anchor>
-        )}
-      </Row>
+      <TimeZoneRow />
     </Section>
   );
 }

@@ -9,7 +9,8 @@ import { describeQueue, listTopics } from './topics.ts';
 
 /** All that a reviewer may read. A personal message is no post, so it is never among them. */
 const isPublicOrReported = (eb: OnPosts) =>
-  eb.or([isPublic(eb), eb.exists(eb.selectFrom('reports').whereRef('messageId', '=', 'posts.id'))]);
+  // The offset keeps PostgreSQL from reading every report ahead of time.
+  eb.or([isPublic(eb), eb.exists(eb.selectFrom('reports').whereRef('messageId', '=', 'posts.id').offset(0))]);
 
 export function addReview(api: Api, core: Core) {
   const { db } = core;

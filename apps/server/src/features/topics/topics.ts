@@ -22,17 +22,17 @@ export const existingTopics = (db: Db) => db.selectFrom('topics').where('topics.
 
 /** In Discover, and open to anyone who is signed in. */
 export const isListed = (eb: OnTopics) =>
-  eb
-    .and({ 'topics.visibility': 'public', 'topics.status': 'approved' })
-    .and(
-      eb.exists(
-        eb
-          .selectFrom('users')
-          .whereRef('users.id', '=', 'topics.ownerId')
-          .where('users.status', '=', 'active')
-          .where('users.disabledAt', 'is', null),
-      ),
-    );
+  eb.and({ 'topics.visibility': 'public', 'topics.status': 'approved' }).and(
+    eb.exists(
+      eb
+        .selectFrom('users')
+        .whereRef('users.id', '=', 'topics.ownerId')
+        .where('users.status', '=', 'active')
+        .where('users.disabledAt', 'is', null)
+        // The offset keeps PostgreSQL from reading every user ahead of time.
+        .offset(0),
+    ),
+  );
 
 export const subscriptionOf = (eb: OnTopics, userId: string) =>
   eb
