@@ -1,4 +1,4 @@
-import { Button, Input, Paper, Stack, Text } from '@mantine/core';
+import { Input, Paper, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useReportWords } from '@multipush/client/topics/report-words';
 import { useReportForm } from '@multipush/client/topics/use-report-form';
@@ -7,6 +7,7 @@ import { Flag } from 'lucide-react';
 import { Banner } from '../../ui/Banner.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { TextAreaField } from '../../ui/fields.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { toast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
@@ -18,9 +19,7 @@ export function ReportButton(subject: Subject) {
   const [isOpen, dialog] = useDisclosure();
   return (
     <>
-      <Button variant="subtle" color="neutral" px="sm" leftSection={<Flag size={16} />} onClick={dialog.open}>
-        {t('report')}
-      </Button>
+      <IconButton icon={Flag} label={t('report')} onClick={dialog.open} />
       {isOpen && <ReportDialog {...subject} onClose={dialog.close} />}
     </>
   );

@@ -32,7 +32,7 @@ export function LoginScanner({ Camera, onFail, onDone }: Props) {
   const retryAction = hasCode(error, 'qr_expired') ? undefined : { label: common('retry'), onPress: retry };
 
   return (
-    <>
+    <Stack gap="lg" style={styles.column}>
       <View role="img" aria-label={t('viewfinder')} aria-busy={isBusy} style={styles.viewfinder}>
         <Camera onScan={onScan} onFail={onFail} />
         <Svg viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -51,16 +51,15 @@ export function LoginScanner({ Camera, onFail, onDone }: Props) {
           {t('aimHint', { host })}
         </Text>
       </Stack>
-    </>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   viewfinder: {
     width: '100%',
-    maxWidth: 420,
     aspectRatio: 1,
-    alignSelf: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.group,

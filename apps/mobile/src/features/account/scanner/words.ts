@@ -4,7 +4,7 @@ export const useScannerWords = defineWords('scanner', {
   en: {
     title: 'QR Scanner',
     viewfinder: 'Camera view',
-    aim: 'Scan to sign in to the web console',
+    aim: 'Sign in to the web console',
     aimHint: 'Open {{host}} on your computer, and point the camera at its QR code.',
     notOurs: "That isn't a Multipush sign-in code.",
     question: 'Sign in to web console on {{clientInfo}}?',

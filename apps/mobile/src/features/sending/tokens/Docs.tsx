@@ -7,9 +7,10 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Braces from 'lucide-react-native/icons/braces';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../ui/Button.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
+import { ChipRow } from '../../../ui/ChipRow.tsx';
 import { CodeBlock } from '../../../ui/CodeBlock.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
@@ -56,18 +57,11 @@ function Samples({ title, samples }: { title: string; samples: ShownSample[] }) 
 
   return (
     <Group padded title={title}>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={title}
-        showsHorizontalScrollIndicator={false}
-        style={styles.toEdges}
-        contentContainerStyle={styles.chips}
-      >
+      <ChipRow label={title} style={styles.toEdges}>
         {samples.map(({ id, label }) => (
           <Chip key={id} role="radio" label={localized(label)} selected={id === sample.id} onPress={() => choose(id)} />
         ))}
-      </ScrollView>
+      </ChipRow>
       {hint && (
         <Text variant="secondary" color="muted">
           {localized(hint)}
@@ -87,5 +81,4 @@ function Samples({ title, samples }: { title: string; samples: ShownSample[] }) 
 
 const styles = StyleSheet.create({
   toEdges: { marginHorizontal: -space.lg },
-  chips: { gap: space.sm, paddingHorizontal: space.lg },
 });

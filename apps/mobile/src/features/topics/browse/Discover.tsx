@@ -1,4 +1,4 @@
-import { size, space } from '@multipush/client/theme';
+import { space } from '@multipush/client/theme';
 import { useDiscover } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { TopicCategory } from '@multipush/contract/topics';
@@ -7,9 +7,10 @@ import Compass from 'lucide-react-native/icons/compass';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Action } from '../../../ui/Banner.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
+import { ChipRow } from '../../../ui/ChipRow.tsx';
 import type { EmptyStateProps } from '../../../ui/EmptyState.tsx';
 import { SearchField } from '../../../ui/SearchField.tsx';
 import { categoryIcons } from '../icons.ts';
@@ -20,8 +21,6 @@ export function Discover({ create }: { create: Action }) {
   const [search, setSearch] = useState('');
   const [category, setCategory] = useState<TopicCategory>();
   const query = useDiscover({ category, search }, useIsFocused());
-  // A mouse cannot scroll the categories sideways, so a wide window shows them all.
-  const isWide = useWindowDimensions().width >= size.column;
 
   const empty: EmptyStateProps =
     category || search.trim()
@@ -32,25 +31,18 @@ export function Discover({ create }: { create: Action }) {
       <View style={styles.search}>
         <SearchField label={t('search')} value={search} onChange={setSearch} />
       </View>
-      <View role="radiogroup" aria-label={t('category')}>
-        <ScrollView
-          horizontal={!isWide}
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.chips, isWide && styles.wrapped]}
-        >
-          {[undefined, ...TopicCategory.options].map((option) => (
-            <Chip
-              key={option ?? 'all'}
-              role="radio"
-              label={t(option ?? 'all')}
-              icon={option ? categoryIcons[option] : LayoutGrid}
-              selected={option === category}
-              onPress={() => setCategory(option)}
-            />
-          ))}
-        </ScrollView>
-      </View>
+      <ChipRow label={t('category')} style={styles.categories}>
+        {[undefined, ...TopicCategory.options].map((option) => (
+          <Chip
+            key={option ?? 'all'}
+            role="radio"
+            label={t(option ?? 'all')}
+            icon={option ? categoryIcons[option] : LayoutGrid}
+            selected={option === category}
+            onPress={() => setCategory(option)}
+          />
+        ))}
+      </ChipRow>
       <TopicList query={query} empty={empty} />
     </>
   );
@@ -58,6 +50,5 @@ export function Discover({ create }: { create: Action }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, marginTop: -space.xs },
-  chips: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
-  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  categories: { paddingTop: space.sm, paddingBottom: space.md },
 });

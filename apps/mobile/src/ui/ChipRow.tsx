@@ -1,0 +1,25 @@
+import { size, space } from '@multipush/client/theme';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+
+/** Radio chips that scroll sideways. A mouse cannot do that, so a wide window shows them all. */
+export function ChipRow({ label, style, children }: { label: string; style?: ViewStyle; children: ReactNode }) {
+  const isWide = useWindowDimensions().width >= size.column;
+  return (
+    <View role="radiogroup" aria-label={label} style={style}>
+      <ScrollView
+        horizontal={!isWide}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.chips, isWide && styles.wrapped]}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: space.sm, paddingHorizontal: space.lg },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+});
