@@ -5,8 +5,11 @@ import { dateIn, DAY, MINUTE, SECOND, type Clock } from './outside/clock.ts';
 export type Jobs = ReturnType<typeof createJobs>;
 export type NewJob<Data> = Omit<JobInsert, 'data' | 'startAfter'> & { data: Data; startAfter?: Date };
 
+/** Work that has not ended after this long is taken to have died with its process. */
+export const JOB_EXPIRY = 30 * SECOND;
+
 const QUEUE_DEFAULTS = {
-  expireInSeconds: 30,
+  expireInSeconds: JOB_EXPIRY / SECOND,
   // A job fails only when its worker or the database does, and must outlast that however long it takes.
   retryLimit: 10_000,
   retentionSeconds: (365 * DAY) / SECOND,
@@ -49,6 +52,9 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
         const dated = jobs.map((job) => ({ ...job, startAfter: job.startAfter ?? atOnce }));
         if (dated.length > 0) await boss.insert(name, dated, within(tx));
       },
+
+      /** Commits by itself, on pg-boss's own connections, and counts the delay on the database's clock. */
+      addLater: (data: Data, delay: number) => boss.send(name, data, { startAfter: delay / SECOND }),
 
       async remove(this: void, tx: Db, ids: string[]) {
         if (ids.length > 0) await boss.deleteJob(name, ids, within(tx));

@@ -7,6 +7,7 @@ import type { Turn } from './queue.ts';
 
 /** A delivery that this process may attempt, with all that the attempt needs. */
 export interface Claim extends Omit<Letter, 'pageUrl'> {
+  turn: number;
   claim: number;
   userId: string;
   cause: DeliveryCause;
@@ -38,7 +39,7 @@ function claimsOf(deliveries: string) {
     with d as materialized (${deliveries})
     select json_agg(claimed) as claims from (
       select d.id as "deliveryId", d.message_id as "messageId", d.user_id as "userId", d.target_id as "targetId",
-        d.claim, d.cause, d.channel, d.status, d.attempts, d.error, d.pushed_devices as "pushedDevices",
+        d.turn, d.claim, d.cause, d.channel, d.status, d.attempts, d.error, d.pushed_devices as "pushedDevices",
         m.title, m.content, m.content_type as "contentType", m.url, coalesce(m.params, '{}') as params, m.priority,
         m.created_at as "createdAt", m.fallback is not null as "hasFallback",
         u.language, u.time_zone as "timeZone", u.quiet_hours as "quietHours",

@@ -5,8 +5,9 @@ import type { Core } from '../core.ts';
 import { statement } from '../db/database.ts';
 import { newId } from '../db/ids.ts';
 import { pageUrlOf } from '../features/hosted-page/address.ts';
+import { JOB_EXPIRY } from '../jobs.ts';
 import { currentDate, dateIn } from '../outside/clock.ts';
-import { RESCUE_DELAY, type DeliveryQueue, type DueDelivery } from './queue.ts';
+import type { DeliveryQueue, DueDelivery } from './queue.ts';
 import type { Standing } from './verdict.ts';
 
 /** Fewer than this are soon through by themselves, with their bodies. */
@@ -75,9 +76,10 @@ export const gatherDigest = (core: Core, queue: DeliveryQueue, targetId: string,
       others.map(({ deliveryId }) => deliveryId),
       currentDate(core.clock),
     );
+    // If this process dies with the digest, each passenger goes again.
     await queue.add(
       tx,
-      passengers.map((passenger) => ({ ...passenger, nextAttemptAt: dateIn(core.clock, RESCUE_DELAY) })),
+      passengers.map((passenger) => ({ ...passenger, nextAttemptAt: dateIn(core.clock, JOB_EXPIRY) })),
     );
     return { letter, passengers };
   });

@@ -23,7 +23,7 @@ export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier
   const { preparedDb, clock, background } = core;
   const cover = createRescue(core, queue);
   const callsByTarget = new Map<string, number>();
-  const trustedUntil = new LRUCache<string, number>({ max: SLOTS });
+  const trustedUntil = new LRUCache<string, number>({ max: 1000 });
   let busySlots = 0;
 
   const loadClaim = createBatcher<string, Claim | undefined>(async (ids) => {
@@ -82,8 +82,7 @@ export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier
         prepare: () => (aboard.length > 0 ? cover(createdAt) : undefined),
 
         depart(wasStored: (delivery: DueDelivery) => boolean) {
-          const leaving = aboard.filter(wasStored);
-          if (leaving.length > 0) background.run('delivering', Promise.all(leaving.map(deliver)));
+          for (const delivery of aboard.filter(wasStored)) background.run('delivering', deliver(delivery));
         },
       };
     },

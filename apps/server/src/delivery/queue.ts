@@ -2,7 +2,6 @@ import type { Core } from '../core.ts';
 import { statement, type Db } from '../db/database.ts';
 import type { DeliveryCause } from '../db/tables.ts';
 import { within } from '../jobs.ts';
-import { SECOND } from '../outside/clock.ts';
 
 /** How many jobs one target may have under way, across all processes, so that a dead one holds few slots. */
 const SLOTS_PER_TARGET = {
@@ -15,9 +14,6 @@ const SLOTS_PER_TARGET = {
 const CROWDED = 512;
 /** A take locks as many jobs as it asks for, even if their target then has room for few. */
 const JOBS_PER_TAKE = { usual: 32, afterFull: 256 };
-
-/** Longer than an attempt can take. If the process that holds a delivery dies, it goes again after this long. */
-export const RESCUE_DELAY = 30 * SECOND;
 
 export interface Turn {
   deliveryId: string;

@@ -1,7 +1,8 @@
 import type { Core } from '../core.ts';
 import { statement } from '../db/database.ts';
+import { JOB_EXPIRY } from '../jobs.ts';
 import { currentDate, SECOND } from '../outside/clock.ts';
-import { RESCUE_DELAY, type DeliveryQueue, type DueDelivery } from './queue.ts';
+import type { DeliveryQueue, DueDelivery } from './queue.ts';
 
 const COVER_PER_JOB = 5 * SECOND;
 
@@ -15,7 +16,7 @@ const requeueAbandoned = statement<DueDelivery>(`
  * An express delivery has no job to bring it back if its process dies. One job stands in for those of several seconds,
  * and queues whichever have no result when it comes due. Gives the function to await before storing any.
  */
-export function createRescue({ db, preparedDb, jobs, clock }: Core, queue: DeliveryQueue) {
+export function createRescue({ db, jobs, clock }: Core, queue: DeliveryQueue) {
   const rescues = jobs.queue<{ createdBefore: number }>('rescues', { notify: false });
   let coveredUntil = 0;
 
@@ -30,7 +31,7 @@ export function createRescue({ db, preparedDb, jobs, clock }: Core, queue: Deliv
   return async function cover(createdAt: Date) {
     if (createdAt.getTime() < coveredUntil) return;
     const createdBefore = createdAt.getTime() + COVER_PER_JOB;
-    await rescues.add(preparedDb, [{ data: { createdBefore }, startAfter: new Date(createdBefore + RESCUE_DELAY) }]);
+    await rescues.addLater({ createdBefore }, COVER_PER_JOB + JOB_EXPIRY);
     coveredUntil = createdBefore;
   };
 }

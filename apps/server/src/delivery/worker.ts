@@ -45,9 +45,9 @@ export function createWorker({ preparedDb, clock, background }: Core, queue: Del
           currentDate(clock),
         );
         for (const { id, data } of taken) {
-          background.run('delivering', work(id, claims.get(data.deliveryId)));
-          // A delivery may have two jobs, such as its own and a digest's.
-          claims.delete(data.deliveryId);
+          const claimed = claims.get(data.deliveryId);
+          // A job that is left over from an earlier turn may come in the same take as the current one.
+          background.run('delivering', work(id, claimed?.turn === data.turn ? claimed : undefined));
         }
       }
     } finally {

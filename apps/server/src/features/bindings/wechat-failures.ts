@@ -1,4 +1,3 @@
-import { NIL as NO_JOB } from 'uuid';
 import type { LateFailure } from '../../channels/wechat/callback.ts';
 import { lateFailures } from '../../channels/wechat/refusals.ts';
 import type { Db } from '../../db/database.ts';
@@ -24,7 +23,7 @@ async function overturn({ clock, deliveryQueue }: Parts, tx: Db, { providerMessa
   // The follow-up finds out for itself whether there is anything to do.
   const before = { ...accepted, attempts: attempts - 1, hasFallback: true, isFailing: false };
   const { startedAt: _alreadyInHistory, ...verdict } = judge(before, { outcome }, clock.now(), clock.now());
-  await recordResults(tx, deliveryQueue, [{ jobId: NO_JOB, verdicts: [verdict] }], currentDate(clock));
+  await recordResults(tx, deliveryQueue, [{ verdicts: [verdict] }], currentDate(clock));
   await tx
     .updateTable('deliveryAttempts')
     .set({ error: outcome.reason })

@@ -16,7 +16,7 @@ import { planMessage, replyTo, type Origin, type PlannedMessage } from './plan.t
 import { countAgainstRate } from './rate.ts';
 import type { Holder, Sender } from './senders.ts';
 import { storeMessages } from './store.ts';
-import { enqueueFollowUps, workOf, type Work } from './work.ts';
+import { enqueueWork, workOf, type Work } from './work.ts';
 
 export interface SendNeeds extends Core {
   channels: Channels;
@@ -97,18 +97,14 @@ export function startBatch(needs: SendNeeds, { willPublish = true } = {}) {
       if (planned.size === 0) return;
       await trip?.prepare();
       const write = async (tx: Db) => {
-        taken = await storeMessages(tx, planned, now, willPublish ? hub.origin : undefined);
+        const stored = await storeMessages(tx, planned, now, willPublish ? hub.origin : undefined);
         await folds.replaceRows(tx);
-        const work = withWork.filter(({ message }) => took(message));
-        if (work.length === 0) return;
-        await enqueueFollowUps(tx, deliveryQueue, work);
-        await deliveryQueue.add(
-          tx,
-          work.flatMap(({ due }) => due),
-        );
+        const work = withWork.filter(({ message }) => stored.has(message.userId));
+        if (work.length > 0) await enqueueWork(tx, deliveryQueue, work);
+        return stored;
       };
       // One statement is a transaction by itself.
-      await (withWork.length > 0 ? inTransaction(db, write) : write(db));
+      taken = await (withWork.length > 0 ? inTransaction(db, write) : write(db));
     },
 
     publish() {

@@ -10,13 +10,14 @@ export interface Work {
   unseenFailures: string[];
 }
 
-/** Puts what it can on the trip. A caller that names its channels is told of those that fail at once; of a default, nobody would be. */
+/** Deliveries that find room on the trip need no job. */
 export function workOf(message: PlannedMessage, wentByDefault: boolean, trip?: Trip): Work | undefined {
   const { userId, deliveries, escalateAt } = message;
   const due = [];
   const unseenFailures = [];
   for (const delivery of deliveries) {
     const { id, status, targetId } = delivery;
+    // A caller that names its channels is told of those that fail at once. Of a default, nobody would be.
     if (status === 'failed' && wentByDefault) unseenFailures.push(id);
     if (status !== 'queued') continue;
     if (trip?.board({ id, userId, targetId })) delivery.isExpress = true;
@@ -25,9 +26,13 @@ export function workOf(message: PlannedMessage, wentByDefault: boolean, trip?: T
   return escalateAt || due.length > 0 || unseenFailures.length > 0 ? { message, due, unseenFailures } : undefined;
 }
 
-export async function enqueueFollowUps(tx: Db, queue: DeliveryQueue, work: Work[]) {
+export async function enqueueWork(tx: Db, queue: DeliveryQueue, work: Work[]) {
   const escalations = work.flatMap(({ message: { id: messageId, userId, escalateAt } }) =>
     escalateAt ? { data: { kind: 'escalation', userId, messageId } as const, startAfter: escalateAt } : [],
+  );
+  await queue.add(
+    tx,
+    work.flatMap(({ due }) => due),
   );
   await queue.followUps.add(tx, escalations);
   await queue.followUpFailures(

@@ -94,8 +94,9 @@ export function scheduleSummaries({ db, jobs }: Core) {
   });
 }
 
+// Bits cannot be taken out of a filter, so it is filled instead, and then says nothing of any title.
 const removeLines = statement<{ userId: string; firstSeq: number; isEmpty: boolean }>(`
-  update inbox_runs run set (seqs, titles, labels) = (
+  update inbox_runs run set bloom = decode(repeat('ff', length(bloom)), 'hex'), (seqs, titles, labels) = (
     select coalesce(array_agg(seq), '{}'), coalesce(string_agg(title, E'\\n'), ''), coalesce(string_agg(label, E'\\n'), '')
     from unnest(run.seqs, string_to_array(titles, E'\\n'), string_to_array(labels, E'\\n')) as line (seq, title, label)
     where seq <> all (gone.seqs))
