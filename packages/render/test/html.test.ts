@@ -192,3 +192,12 @@ test('readFrameMessage accepts only heights and safe links', () => {
     expect(readFrameMessage(data)).toBeNull();
   }
 });
+
+test.each([
+  '[WARN] [see [db-1]](https://example.com/a) [done',
+  '[WARN] [see][graph]\n\n[graph]: https://example.com/a',
+])('a link among plain brackets is still a link: %j', (content) => {
+  expect(toHtml(parseBody({ content, contentType: 'markdown' }))).toMatch(
+    /\[WARN\] <a href="https:\/\/example.com\/a"[^>]*>see/,
+  );
+});

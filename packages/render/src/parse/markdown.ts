@@ -3,6 +3,7 @@ import cjkFriendly from 'markdown-it-cjk-friendly';
 import { element, type Node } from '../tree.ts';
 import { htmlLines } from './html-lines.ts';
 import { extraCells, literals, MAX_NESTING, tooDeep } from './lossless-rules.ts';
+import { plainBrackets } from './plain-brackets.ts';
 import { SOFT_BREAK } from './sanitise.ts';
 import { isImageUrl, isLinkUrl } from './urls.ts';
 
@@ -24,6 +25,7 @@ markdown.block.ruler.before('code', 'html_lines', htmlLines, { alt: ['paragraph'
 markdown.core.ruler.after('block', 'extra_cells', extraCells);
 markdown.core.ruler.after('block', 'task_boxes', taskBoxes);
 markdown.inline.ruler.before('escape', 'literals', literals);
+markdown.inline.ruler.before('link', 'plain_brackets', plainBrackets);
 markdown.renderer.rules.softbreak = () => SOFT_BREAK;
 // `main.py` and `deploy.sh` are files, not sites.
 markdown.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
