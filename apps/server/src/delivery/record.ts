@@ -10,6 +10,7 @@ export interface Finished {
 }
 
 // Matching on the claim makes a late result, from an attempt that has been replaced, change nothing.
+// PostgreSQL runs `announced` only if it is read, hence the join, which gives one row of nulls when nothing is left to do.
 const applyVerdicts = statement<Required<DueDelivery> & Pick<Verdict, 'needsFollowUp'>>(`
   with recorded as (
     update deliveries d set
