@@ -23,7 +23,7 @@ export function createBatcher<Item, Result>(
 ) {
   let queue: Waiting<Item, Result>[] = [];
   const underway = new Set<Waiting<Item, Result>[]>();
-  let isScheduled = false;
+  let endOfTurn: NodeJS.Immediate | undefined;
 
   async function settle(batch: Waiting<Item, Result>[]) {
     try {
@@ -52,7 +52,6 @@ export function createBatcher<Item, Result>(
   }
 
   async function runBatches() {
-    isScheduled = false;
     for (let batch = takeBatch(); batch.length > 0; batch = takeBatch()) {
       underway.add(batch);
       await settle(batch);
@@ -63,9 +62,11 @@ export function createBatcher<Item, Result>(
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (isScheduled) return;
-      isScheduled = true;
-      // Lets the rest of this turn's requests join.
-      setImmediate(runBatches);
+      // The database can start on these while the rest of this turn's items are on their way here.
+      if (keyOf && queue.length % WORTH_OVERLAPPING === 0) void runBatches();
+      endOfTurn ??= setImmediate(() => {
+        endOfTurn = undefined;
+        void runBatches();
+      });
     });
 }

@@ -8,6 +8,7 @@ import { ApiError } from './api-error.ts';
 import { answerBrowsers } from './browsers.ts';
 import { drainOnClose } from './drain.ts';
 import { refuse, refuseUnparsedRequest, toApiError } from './errors.ts';
+import { gatherRequests } from './gather.ts';
 
 // Bark's clients put the whole text in the path, at nine bytes a Chinese character.
 const MAX_URL_AND_HEADERS = 64 * 1024;
@@ -52,6 +53,7 @@ export function createApp({ settings, log, report }: Core) {
   );
 
   app.addHook('onRequest', answerBrowsers);
+  app.addHook('onRequest', gatherRequests());
   drainOnClose(app);
 
   if (log.isLevelEnabled('debug')) {
