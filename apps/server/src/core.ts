@@ -1,14 +1,14 @@
 import { isOutage, openDatabase, openPreparedDatabase } from './db/database.ts';
 import { createJobs } from './jobs.ts';
 import { createMetrics } from './metrics.ts';
-import type { Outside } from './outside/outside.ts';
+import { closeOutside, type Outside } from './outside/outside.ts';
 import type { Settings } from './settings.ts';
 import { createVault } from './vault.ts';
 
 /** What every feature may rely on. */
 export type Core = ReturnType<typeof createCore>;
 
-export function createCore(settings: Settings, outside: Outside) {
+export function createCore(settings: Settings, outside: Outside, { tendsJobs = true } = {}) {
   const { log, clock, monitor } = outside;
   const unfinished = new Set<Promise<unknown>>();
 
@@ -27,7 +27,7 @@ export function createCore(settings: Settings, outside: Outside) {
     preparedDb: openPreparedDatabase(settings.DATABASE_URL, log),
     metrics: createMetrics(),
     vault: createVault(settings.SECRET_KEY),
-    jobs: createJobs(settings.DATABASE_URL, clock, report),
+    jobs: createJobs(settings.DATABASE_URL, clock, report, tendsJobs),
 
     /** Work that no request waits for, but that stopping does. */
     background: {
@@ -40,4 +40,11 @@ export function createCore(settings: Settings, outside: Outside) {
       },
     },
   };
+}
+
+/** Finishes the work under way first. */
+export async function closeCore(core: Core) {
+  await core.background.finish();
+  await core.jobs.stop();
+  await Promise.all([core.db.destroy(), core.preparedDb.destroy(), closeOutside(core)]);
 }

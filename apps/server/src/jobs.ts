@@ -24,15 +24,21 @@ export const within = (tx: Db) => ({
   db: { executeSql: async (text: string, values: unknown[] = []) => ({ rows: await statement(text)(tx, ...values) }) },
 });
 
-/** Features declare their queues and schedules while the service is composed; `start` puts them into effect. */
-export function createJobs(url: string, clock: Clock, report: (error: unknown, doing: string) => void) {
+/**
+ * Features declare their queues and schedules while the service is composed; `start` puts them into effect.
+ * One thread of a process `tends` them all: it migrates, listens, keeps the schedules and brings back expired jobs.
+ */
+export function createJobs(url: string, clock: Clock, report: (error: unknown, doing: string) => void, tends: boolean) {
   const boss = new PgBoss({
     connectionString: url,
     application_name: 'multipush',
     max: 3,
     ...POOL_TIMEOUTS,
     clock,
-    useListenNotify: true,
+    migrate: tends,
+    useListenNotify: tends,
+    schedule: tends,
+    supervise: tends,
     superviseIntervalSeconds: 10,
     monitorIntervalSeconds: 5,
     openTelemetry: { enabled: false },
@@ -55,10 +61,6 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
 
       /** Commits by itself, on pg-boss's own connections, and counts the delay on the database's clock. */
       addLater: (data: Data, delay: number) => boss.send(name, data, { startAfter: delay / SECOND }),
-
-      async remove(this: void, tx: Db, ids: string[]) {
-        if (ids.length > 0) await boss.deleteJob(name, ids, within(tx));
-      },
 
       /** A job that throws, or whose process dies, runs again. */
       work(

@@ -7,12 +7,14 @@ import { createService } from './service.ts';
 import { readSettings, settingNames } from './settings.ts';
 import { runEntry } from './startup-error.ts';
 import { startupWarnings } from './startup-warnings.ts';
+import { spawnWorker } from './thread/spawn.ts';
 
 await runEntry(async () => {
   for (const slip of slipsInEnvFile(settingNames)) createLog('warn', process.stdout).warn(slip);
-  const settings = readSettings(loadEnvironment());
+  const environment = loadEnvironment();
+  const settings = readSettings(environment);
   checkAppBuild(builtPages, settings.PUBLIC_URL);
-  const service = createService(settings, await connectOutside(settings), builtPages);
+  const service = createService(settings, await connectOutside(settings), builtPages, spawnWorker(environment));
   const port = await serve(service);
 
   const { db, log } = service.parts;

@@ -2,19 +2,12 @@ import { Counter, Registry } from 'prom-client';
 
 export function createMetrics() {
   const registry = new Registry();
-  const registers = [registry];
   return {
     registry,
     sends: new Counter({
-      registers,
+      registers: [registry],
       name: 'multipush_sends_accepted_total',
       help: 'Sends that this process has accepted.',
-    }),
-    attempts: new Counter({
-      registers,
-      name: 'multipush_delivery_attempts_total',
-      help: 'Attempts that this process has made, by the status in which each left its delivery.',
-      labelNames: ['channel', 'status'],
     }),
   };
 }

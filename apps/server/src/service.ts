@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
-import { createCore } from './core.ts';
+import { closeCore, createCore } from './core.ts';
 import { migrate } from './db/migrate.ts';
+import type { Worker } from './delivery/worker.ts';
 import { addDialects } from './dialects/feature.ts';
 import { addAccount } from './features/account/feature.ts';
 import { addAlerting } from './features/alerting/routes.ts';
@@ -28,7 +29,7 @@ import { createApi } from './http/api.ts';
 import { createApp } from './http/app.ts';
 import { servePages, type BuiltPages } from './http/pages.ts';
 import { serveLiveConnections } from './live/sockets.ts';
-import { closeOutside, type Outside } from './outside/outside.ts';
+import type { Outside } from './outside/outside.ts';
 import { createParts } from './parts.ts';
 import type { Settings } from './settings.ts';
 
@@ -53,10 +54,13 @@ const features = [
 
 export type Service = ReturnType<typeof createService>;
 
-/** The one composition root. It takes the outside world as an argument, and does nothing until it is started. */
-export function createService(settings: Settings, outside: Outside, pages?: BuiltPages) {
-  const parts = createParts(createCore(settings, outside));
-  const { db, preparedDb, log, jobs, hub, worker, sessions, background } = parts;
+/**
+ * The one composition root. It takes the outside world as an argument, and does nothing until it is started.
+ * Unless it is given a worker on another thread, it delivers on this one.
+ */
+export function createService(settings: Settings, outside: Outside, pages?: BuiltPages, threadWorker?: Worker) {
+  const parts = createParts(createCore(settings, outside), threadWorker);
+  const { db, log, jobs, hub, worker, sessions } = parts;
 
   const app = createApp(parts);
   const api = createApi(app, createGate(db, sessions));
@@ -88,9 +92,8 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
       liveConnections.close();
       await app.close();
       for (const part of running) await part.stop();
-      await background.finish();
-      await Promise.all([jobs.stop(), hub.stop()]);
-      await Promise.all([db.destroy(), preparedDb.destroy(), closeOutside(outside)]);
+      await hub.stop();
+      await closeCore(parts);
     },
   };
 }

@@ -1,11 +1,9 @@
 import { LRUCache } from 'lru-cache';
 import type { Core } from '../core.ts';
-import { createBatcher } from '../db/batcher.ts';
-import { currentDate, SECOND } from '../outside/clock.ts';
-import { loadExpressClaims, type Claim } from './claim.ts';
-import type { Courier } from './courier.ts';
+import { SECOND } from '../outside/clock.ts';
 import { targetOf, type DeliveryQueue, type DueDelivery } from './queue.ts';
 import { createRescue } from './rescue.ts';
+import type { Worker } from './worker.ts';
 
 const SLOTS = 1024;
 const SLOTS_PER_TARGET = { unproven: 4, keepingUp: 64 };
@@ -19,19 +17,15 @@ export type Trip = ReturnType<Express['startTrip']>;
  * A new delivery whose target is not busy skips the queue: it is stored as `sending`, and the process that accepted it
  * makes the first attempt straight after the commit.
  */
-export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier) {
-  const { preparedDb, clock, background } = core;
+export function createExpress(core: Core, queue: DeliveryQueue, worker: Worker) {
+  const { clock, background } = core;
   const cover = createRescue(core, queue);
   const callsByTarget = new Map<string, number>();
   const trustedUntil = new LRUCache<string, number>({ max: 1000 });
   let busySlots = 0;
 
-  const loadClaim = createBatcher<string, Claim | undefined>(async (ids) => {
-    const claims = await loadExpressClaims(preparedDb, currentDate(clock), ids);
-    return ids.map((id) => claims.get(id));
-  });
-
   function countCall(target: string, step: 1 | -1) {
+    busySlots += step;
     const calls = (callsByTarget.get(target) ?? 0) + step;
     if (calls > 0) callsByTarget.set(target, calls);
     else callsByTarget.delete(target);
@@ -40,27 +34,12 @@ export function createExpress(core: Core, queue: DeliveryQueue, courier: Courier
   const slotsOf = (target: string) =>
     SLOTS_PER_TARGET[clock.now() < (trustedUntil.get(target) ?? 0) ? 'keepingUp' : 'unproven'];
 
-  async function attempt(delivery: DueDelivery) {
+  async function deliver(delivery: DueDelivery) {
     const target = targetOf(delivery);
     countCall(target, 1);
-    try {
-      const claimed = await loadClaim(delivery.id);
-      const verdicts = claimed ? await courier.attempt(claimed) : [];
-      trustedUntil.set(target, verdicts[0]?.status === 'delivered' ? clock.now() + TRUST : 0);
-      return verdicts;
-    } finally {
-      countCall(target, -1);
-    }
-  }
-
-  // If this throws, the delivery is rescued.
-  async function deliver(delivery: DueDelivery) {
-    busySlots++;
-    try {
-      await courier.record({ verdicts: await attempt(delivery) });
-    } finally {
-      busySlots--;
-    }
+    const wasDelivered = await worker.rush(delivery.id);
+    countCall(target, -1);
+    trustedUntil.set(target, wasDelivered ? clock.now() + TRUST : 0);
   }
 
   return {

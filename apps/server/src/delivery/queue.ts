@@ -60,8 +60,11 @@ export function createDeliveryQueue({ preparedDb, jobs }: Core) {
   return {
     /** Call `worker.wake()` once `tx` has committed. */
     add: (tx: Db, deliveries: DueDelivery[]) => queue.add(tx, deliveries.map(jobFor)),
-    finish: queue.remove,
     followUps,
+
+    async finish(tx: Db, jobIds: string[]) {
+      if (jobIds.length > 0) await jobs.boss.deleteJob(queue.name, jobIds, within(tx));
+    },
 
     /** For deliveries that have failed for good. */
     followUpFailures: (tx: Db, deliveryIds: string[]) =>

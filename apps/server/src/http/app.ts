@@ -4,11 +4,11 @@ import { limits } from '@multipush/contract/limits';
 import type { Core } from '../core.ts';
 import { basePathOf } from '../environment.ts';
 import { MINUTE } from '../outside/clock.ts';
+import { perTurn } from '../per-turn.ts';
 import { ApiError } from './api-error.ts';
 import { answerBrowsers } from './browsers.ts';
 import { drainOnClose } from './drain.ts';
 import { refuse, refuseUnparsedRequest, toApiError } from './errors.ts';
-import { gatherRequests } from './gather.ts';
 
 // Bark's clients put the whole text in the path, at nine bytes a Chinese character.
 const MAX_URL_AND_HEADERS = 64 * 1024;
@@ -53,7 +53,9 @@ export function createApp({ settings, log, report }: Core) {
   );
 
   app.addHook('onRequest', answerBrowsers);
-  app.addHook('onRequest', gatherRequests());
+  // Requests that arrive together then take each step together, while its code is in the processor's cache.
+  const joinOthers = perTurn<() => void>((held) => held.forEach((goOn) => goOn()));
+  app.addHook('onRequest', (_request, _reply, goOn) => joinOthers(goOn));
   drainOnClose(app);
 
   if (log.isLevelEnabled('debug')) {

@@ -9,7 +9,7 @@ import { isSameSecret } from '../../vault.ts';
 
 export function addMetrics(
   api: Api,
-  { db, clock, settings, metrics, deliveryQueue }: Parts,
+  { db, clock, settings, metrics, deliveryQueue, worker }: Parts,
   countConnections: () => number,
 ) {
   const { METRICS_TOKEN } = settings;
@@ -36,6 +36,6 @@ export function addMetrics(
 
   api.raw(getMetrics, async ({ request, reply }) => {
     if (!METRICS_TOKEN || !isSameSecret(bearerToken(request) ?? '', METRICS_TOKEN)) throw new ApiError('not_found');
-    return reply.type(registry.contentType).send(await registry.metrics());
+    return reply.type(registry.contentType).send(`${await registry.metrics()}\n${await worker.metrics()}`);
   });
 }

@@ -1,0 +1,27 @@
+import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
+import { createChannels } from '../channels/registry.ts';
+import { closeCore, createCore } from '../core.ts';
+import { createDeliveryQueue } from '../delivery/queue.ts';
+import { createWorker, type Worker } from '../delivery/worker.ts';
+import { createBoundChannels } from '../features/bindings/bound-channels.ts';
+import { connectOutside } from '../outside/outside.ts';
+import { readSettings, type Environment } from '../settings.ts';
+import { linkThreads } from './link.ts';
+
+const settings = readSettings(workerData as Environment);
+const core = createCore(settings, await connectOutside(settings), { tendsJobs: false });
+const worker = createWorker(core, createChannels(core, createBoundChannels(core)), createDeliveryQueue(core));
+
+linkThreads(parentPort as MessagePort, {
+  ...worker,
+
+  async start() {
+    await core.jobs.start();
+    await worker.start();
+  },
+
+  async stop() {
+    await worker.stop();
+    await closeCore(core);
+  },
+} satisfies Worker);
