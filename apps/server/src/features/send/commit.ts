@@ -15,6 +15,8 @@ export interface Pending {
   idempotency?: { key: string; fingerprint: string };
 }
 
+const ownerOf = ({ userId }: Pending) => userId;
+
 /**
  * Commits sends in two ways that share all their rules.
  *
@@ -46,10 +48,7 @@ export function createCommit(needs: SendNeeds, memory: SenderMemory) {
 
   async function commitUnderLocks(sends: Pending[]) {
     const { batch, senders, answers } = await needs.preparedDb.transaction().execute(async (tx) => {
-      const senders = await lockSenders(
-        tx,
-        sends.map(({ tokenHash }) => tokenHash),
-      );
+      const senders = await lockSenders(tx, [...new Set(sends.map(ownerOf))]);
       const holders = holdersAmong(senders);
       const batch = startBatch(needs);
       const known = sends.map(({ tokenHash, idempotency, ...send }) => {
@@ -83,12 +82,11 @@ export function createCommit(needs: SendNeeds, memory: SenderMemory) {
     return answers;
   }
 
-  const ownerOf = ({ userId }: Pending) => userId;
   const quickly = createBatcher<Pending, SendReply | undefined>(commitFromMemory, ownerOf);
   const surely = createBatcher<Pending, SendReply>(commitUnderLocks, ownerOf);
 
   async function afresh(send: Pending) {
-    await memory.lookUp(send.tokenHash);
+    if (!memory.get(send.tokenHash)) await memory.lookUp(send.tokenHash);
     return (await quickly(send)) ?? surely(send);
   }
 

@@ -55,9 +55,8 @@ const selectSenders = (userIds: string) =>
   join inboxes i on i.user_id = wanted.id
   where u.disabled_at is null and u.status = 'active'`);
 
-const OWNERS_OF_TOKENS = 'array (select distinct user_id from send_tokens where token_hash = any ($1))';
 const selectByIds = selectSenders('$1::uuid[]');
-const selectByTokens = selectSenders(OWNERS_OF_TOKENS);
+const selectByTokens = selectSenders('array (select distinct user_id from send_tokens where token_hash = any ($1))');
 
 const toSender = ({ rates, tokens, ...sender }: SenderRow): Sender => ({
   ...sender,
@@ -68,17 +67,10 @@ export const loadSenders = async (db: Db, userIds: string[]) => (await selectByI
 export const findSenders = async (db: Db, tokenHashes: string[]) =>
   (await selectByTokens(db, tokenHashes)).map(toSender);
 
-const lockOwners = statement<{ userId: string }>(
-  `select user_id from inboxes where user_id = any (${OWNERS_OF_TOKENS}) order by user_id for no key update`,
-);
+const lockInboxes = statement('select from inboxes where user_id = any ($1) order by user_id for no key update');
 
 /** Two statements, because one would see the tokens and targets as they were before it waited for the locks. */
-export async function lockSenders(tx: Db, tokenHashes: string[]) {
-  const owners = await lockOwners(tx, tokenHashes);
-  return owners.length > 0
-    ? loadSenders(
-        tx,
-        owners.map(({ userId }) => userId),
-      )
-    : [];
+export async function lockSenders(tx: Db, userIds: string[]) {
+  await lockInboxes(tx, userIds);
+  return loadSenders(tx, userIds);
 }

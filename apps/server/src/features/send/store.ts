@@ -68,11 +68,11 @@ function createParcel() {
 }
 
 function tally(messages: PlannedMessage[]) {
-  const counts = { sent: 0, queued: 0, delivered: 0, failed: 0 };
+  const counts = { sent: 0, delivered: 0, failed: 0 };
   for (const { isNotice, deliveries } of messages) {
     if (isNotice) continue;
     counts.sent++;
-    for (const { status } of deliveries) counts[status]++;
+    for (const { status } of deliveries) if (status !== 'queued') counts[status]++;
   }
   return counts;
 }

@@ -89,7 +89,7 @@ const selectBehind = statement<{ userId: string }>(`
   where seq > ${LONGEST_BACKLOG} and seq > ${LONGEST_BACKLOG} + ${endOfRuns('inboxes.user_id')}`);
 
 export function scheduleSummaries({ db, jobs }: Core) {
-  jobs.every('37 19 * * *', 'summarise-inboxes', async () => {
+  jobs.every('37 * * * *', 'summarise-inboxes', async () => {
     for (const { userId } of await selectBehind(db)) await summarise(db, userId);
   });
 }
