@@ -74,7 +74,7 @@ test("the send log's filters find old sends, with what has become of them since 
   expect(await log({ status: 'queued' })).toEqual(['Retried']);
 });
 
-test('a long inbox is summarised overnight, and what is deleted leaves no title behind', async () => {
+test('a long inbox is summarised within the hour, and what is deleted leaves no title behind', async () => {
   const world = await busyWorld();
   const [owner, reader] = [await someone(world), await someone(world)];
   const topic = await owner.create({ name: 'Releases', visibility: 'private' });
@@ -85,7 +85,7 @@ test('a long inbox is summarised overnight, and what is deleted leaves no title 
   await world.query('update inboxes set seq = seq + 5000');
   const stored = () => world.query('select titles from inbox_runs');
 
-  await world.advance({ days: 1 });
+  await world.advance({ hours: 1 });
   await expect
     .poll(() => world.advance({ minutes: 1 }).then(world.deliverDue).then(stored), { timeout: 20_000 })
     .toHaveLength(1);

@@ -224,3 +224,13 @@ test("an offer of HTTP/2, which Java's client makes, is passed over", async () =
   const head = `POST /api/send?token=${user.token} HTTP/1.1\r\nHost: a\r\nConnection: Upgrade, close\r\nUpgrade: h2c`;
   expect(await rawly(`${head}\r\nContent-Type: text/plain\r\nContent-Length: 2\r\n\r\nhi`)).toMatch(/^HTTP\/1.1 200/);
 });
+
+test('a send is kept although its sender hangs up without waiting for the answer', async () => {
+  const head = `POST /api/send?token=${user.token} HTTP/1.1\r\nHost: a\r\nContent-Type: text/plain\r\nContent-Length: 7`;
+  for (let sent = 0; sent < 20; sent++) {
+    connect(Number(new URL(world.url).port), '127.0.0.1')
+      .end(`${head}\r\n\r\nHung up`)
+      .resume();
+  }
+  await expect.poll(async () => (await user.inbox({ search: 'Hung up' })).items).toHaveLength(20);
+});

@@ -65,7 +65,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   const app = createApp(parts);
   const api = createApi(app, createGate(db, sessions));
   for (const addFeature of features) addFeature(api, parts);
-  const running = [worker, addBindings(api, parts), addHeartbeats(api, parts)];
+  const running = [addBindings(api, parts), addHeartbeats(api, parts), worker];
   addReference(app, api, settings.PUBLIC_URL);
   if (pages) servePages(app, pages);
   const liveConnections = serveLiveConnections(app.server, parts);

@@ -11,6 +11,7 @@ import { linkThreads } from './link.ts';
 const settings = readSettings(workerData as Environment);
 const core = createCore(settings, await connectOutside(settings), { tendsJobs: false });
 const worker = createWorker(core, createChannels(core, createBoundChannels(core)), createDeliveryQueue(core));
+const started = Promise.withResolvers<void>();
 
 linkThreads(parentPort as MessagePort, {
   ...worker,
@@ -18,7 +19,11 @@ linkThreads(parentPort as MessagePort, {
   async start() {
     await core.jobs.start();
     await worker.start();
+    started.resolve();
   },
+
+  // The port opens before this thread is started.
+  rush: (deliveryId) => started.promise.then(() => worker.rush(deliveryId)),
 
   async stop() {
     await worker.stop();
