@@ -92,16 +92,37 @@ test('a fault while delivering reaches the log and Sentry', async () => {
   expect(sentry.sent).toMatchObject([{ text: 'error: violates check constraint while delivering' }]);
 });
 
+/** Both threads load this. Only the main one gets signals, and a channel does not hear itself. */
+const inThreadOnSignal = (code) => ({
+  NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(`
+    const channel = new BroadcastChannel('fault');
+    process.on('SIGUSR2', () => channel.postMessage(0));
+    channel.onmessage = () => { ${code} };`)}`,
+});
+
 test('a crash of the delivery thread is reported and ends the process, which would otherwise only accept', async () => {
   const sentry = await forThisTest(startSentry());
   await using deployment = await createDeployment(sentry.settings);
-  // Both threads load this. Only the main one gets signals, and a channel does not hear itself.
-  const fault = `
-    const channel = new BroadcastChannel('fault');
-    process.on('SIGUSR2', () => channel.postMessage(0));
-    channel.onmessage = () => { throw new RangeError('planted') };`;
-  const server = await deployment.start({ NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(fault)}` });
+  const server = await deployment.start(inThreadOnSignal('throw new RangeError()'));
 
   expect(await server.kill('SIGUSR2')).toBe(1);
   expect(sentry.sent).toMatchObject([{ text: 'RangeError: Failed', event: { level: 'fatal' } }]);
+});
+
+test('a process whose delivery thread is stuck fails both health checks', async () => {
+  await using deployment = await createDeployment();
+  const server = await deployment.start(
+    inThreadOnSignal('Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0)'),
+  );
+  const probe = (path, ms) =>
+    fetch(server.url + path, { signal: AbortSignal.timeout(ms) }).then(
+      ({ ok }) => ok,
+      () => false,
+    );
+  const probeBoth = (ms) => Promise.all([probe('/healthz', ms), probe('/readyz', ms)]);
+  expect(await probeBoth(20_000)).toEqual([true, true]);
+
+  void server.kill('SIGUSR2');
+  await expect.poll(() => probeBoth(300)).toEqual([false, false]);
+  expect(await probe('/api/openapi.json', 20_000)).toBe(true);
 });

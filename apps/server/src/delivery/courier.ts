@@ -11,6 +11,8 @@ import type { DeliveryQueue } from './queue.ts';
 import { recordResults, type Finished } from './record.ts';
 import { judge } from './verdict.ts';
 
+export type Courier = ReturnType<typeof createCourier>;
+
 /** What is done with a claimed delivery, whichever way it came. */
 export function createCourier(core: Core, channels: Channels, queue: DeliveryQueue) {
   const { preparedDb, clock, report } = core;

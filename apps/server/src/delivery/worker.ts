@@ -1,15 +1,12 @@
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
-import { createBatcher } from '../db/batcher.ts';
 import { currentDate, SECOND } from '../outside/clock.ts';
-import { claimDeliveries, loadExpressClaims, type Claim } from './claim.ts';
+import { claimDeliveries, type Claim } from './claim.ts';
 import { createCourier } from './courier.ts';
 import type { DeliveryQueue } from './queue.ts';
-import type { Verdict } from './verdict.ts';
+import { createRush } from './rush.ts';
 
 const SLOTS = 2048;
-/** Past this many results waiting to be recorded, an express delivery keeps its slot until its own has been. */
-const MAX_UNRECORDED = 512;
 /** Finds retries that have come due, and jobs that another process has no room for. */
 const POLL_INTERVAL = SECOND / 2;
 
@@ -23,6 +20,8 @@ export interface Worker {
   /** Attempts an express delivery, and tells whether its target took it. */
   rush(deliveryId: string): Promise<boolean>;
   metrics(): Promise<string>;
+  /** Answers unless its thread is stuck. */
+  ping(): Promise<void>;
 }
 
 /**
@@ -34,37 +33,14 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
   const courier = createCourier(core, channels, queue);
   let poll: unknown;
   let busySlots = 0;
-  let unrecorded = 0;
   let isTaking = false;
   let mayHaveWork = false;
-
-  const attempt = async (claimed?: Claim) => (claimed ? await courier.attempt(claimed) : []);
-
-  const loadExpressClaim = createBatcher<string, Claim | undefined>(async (ids) => {
-    const claims = await loadExpressClaims(preparedDb, currentDate(clock), ids);
-    return ids.map((id) => claims.get(id));
-  });
-
-  async function recordExpress(verdicts: Verdict[]) {
-    unrecorded++;
-    await courier.record({ verdicts }).finally(() => unrecorded--);
-  }
-
-  async function rush(deliveryId: string) {
-    const attempting = loadExpressClaim(deliveryId).then(attempt);
-    const recording = attempting.then(recordExpress);
-    // If this fails, the delivery is rescued.
-    background.run('delivering', recording);
-    const [verdict] = await attempting.catch(() => []);
-    if (unrecorded > MAX_UNRECORDED) await Promise.allSettled([recording]);
-    return verdict?.status === 'delivered';
-  }
 
   // If this throws, the job expires and runs again.
   async function work(jobId: string, claimed: Claim | undefined) {
     busySlots++;
     try {
-      await courier.record({ jobId, verdicts: await attempt(claimed) });
+      await courier.record({ jobId, verdicts: claimed ? await courier.attempt(claimed) : [] });
     } finally {
       busySlots--;
     }
@@ -102,8 +78,9 @@ export function createWorker(core: Core, channels: Channels, queue: DeliveryQueu
 
   return {
     wake,
-    rush,
+    rush: createRush(core, courier),
     metrics: courier.metrics,
+    ping: () => Promise.resolve(),
 
     async start() {
       poll = clock.setInterval(wake, POLL_INTERVAL);

@@ -1,15 +1,15 @@
 import { sql } from 'kysely';
 import * as routes from '@multipush/contract/server';
-import type { Core } from '../../core.ts';
 import type { Api } from '../../http/api.ts';
+import type { Parts } from '../../parts.ts';
 import { providerMethods } from '../account/feature.ts';
 import { canSendCodesTo } from '../codes/codes.ts';
 
 const OK = { status: 'ok' } as const;
 
-export function addServerInfo(api: Api, core: Core) {
-  const { preparedDb, settings, push } = core;
-  const codeMethods = (['email', 'phone'] as const).filter((kind) => canSendCodesTo(core, kind));
+export function addServerInfo(api: Api, parts: Parts) {
+  const { preparedDb, settings, push, worker } = parts;
+  const codeMethods = (['email', 'phone'] as const).filter((kind) => canSendCodesTo(parts, kind));
 
   api.on(routes.getServerInfo, () => ({
     product: 'multipush' as const,
@@ -21,10 +21,10 @@ export function addServerInfo(api: Api, core: Core) {
     sentryDsn: settings.monitor.SENTRY_APP_DSN ?? settings.monitor.SENTRY_DSN ?? null,
   }));
 
-  api.on(routes.checkHealth, () => OK);
+  api.on(routes.checkHealth, () => worker.ping().then(() => OK));
 
   api.on(routes.checkReadiness, async () => {
-    await sql`select`.execute(preparedDb);
+    await Promise.all([sql`select`.execute(preparedDb), worker.ping()]);
     return OK;
   });
 }
