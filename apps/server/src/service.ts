@@ -55,7 +55,7 @@ const features = [
 export type Service = ReturnType<typeof createService>;
 
 /**
- * The one composition root. It takes the outside world as an argument, and does nothing until it is started.
+ * The composition root. It takes the outside world as an argument, and does nothing until it is started.
  * Unless it is given a worker on another thread, it delivers on this one.
  */
 export function createService(settings: Settings, outside: Outside, pages?: BuiltPages, threadWorker?: Worker) {
