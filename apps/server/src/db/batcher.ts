@@ -1,3 +1,4 @@
+import { perTurn } from '../per-turn.ts';
 import { isOutage } from './database.ts';
 
 interface Waiting<Item, Result> {
@@ -23,7 +24,6 @@ export function createBatcher<Item, Result>(
 ) {
   let queue: Waiting<Item, Result>[] = [];
   const underway = new Set<Waiting<Item, Result>[]>();
-  let endOfTurn: NodeJS.Immediate | undefined;
 
   async function settle(batch: Waiting<Item, Result>[]) {
     try {
@@ -59,14 +59,13 @@ export function createBatcher<Item, Result>(
     }
   }
 
+  const runAtEndOfTurn = perTurn<void>(() => void runBatches());
+
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
       queue.push({ item, resolve, reject });
       // The database can start on these while the rest of this turn's items are on their way here.
       if (keyOf && queue.length % WORTH_OVERLAPPING === 0) void runBatches();
-      endOfTurn ??= setImmediate(() => {
-        endOfTurn = undefined;
-        void runBatches();
-      });
+      runAtEndOfTurn();
     });
 }
