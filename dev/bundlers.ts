@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { createServer } from 'vite';
-import { StartupError } from '@multipush/server/startup-error';
+import { StartupError } from '@multipush/server/settings/startup-error';
 
 const pathOf = (specifier: string) => fileURLToPath(import.meta.resolve(specifier));
 

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { StartupError } from '@multipush/server/startup-error';
+import { StartupError } from '@multipush/server/settings/startup-error';
 import { findPostgres, query, withDatabase } from '../test/world/database.ts';
 
 const NO_SUCH_DATABASE = '3D000';

@@ -1,7 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { curlFor } from '@multipush/contract/samples';
 import { serve } from '@multipush/server/serve';
-import { runEntry, StartupError } from '@multipush/server/startup-error';
+import { runEntry, StartupError } from '@multipush/server/settings/startup-error';
 import { isPortFree } from '../test/world/ports.ts';
 import { startExpo, startVite } from './bundlers.ts';
 import { prepareDatabase } from './database.ts';

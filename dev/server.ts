@@ -1,7 +1,7 @@
 import type { BuiltPages } from '@multipush/server/http/pages';
 import { connectOutside, type Outside } from '@multipush/server/outside/outside';
 import { createService, type Service } from '@multipush/server/service';
-import { readSettings, type Environment } from '@multipush/server/settings';
+import { readSettings, type Environment } from '@multipush/server/settings/settings';
 import { localPush } from './local-push.ts';
 import type { StandIns } from './stand-ins.ts';
 

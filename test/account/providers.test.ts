@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { listDevices } from '@multipush/contract/devices';
 import { getServerInfo } from '@multipush/contract/server';
 import { createAppleNonce } from '@multipush/contract/sign-in';
-import { readSettings } from '@multipush/server/settings';
+import { readSettings } from '@multipush/server/settings/settings';
 import { test } from '../world/fixture.ts';
 import { addMethod, appleProof, arriveWith, refusal, signInWith, worldWithProviders } from './proofs.ts';
 

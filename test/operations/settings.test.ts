@@ -3,8 +3,8 @@ import { mkdtempDisposable, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { loadEnvironment, slipsInEnvFile } from '@multipush/server/environment';
-import { readSettings, settingNames } from '@multipush/server/settings';
+import { loadEnvironment, slipsInEnvFile } from '@multipush/server/settings/environment';
+import { readSettings, settingNames } from '@multipush/server/settings/settings';
 
 const required = {
   DATABASE_URL: 'postgres://multipush@127.0.0.1/multipush',

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test as bare } from 'vitest';
 import { sendMessage } from '@multipush/contract/send';
 import { createToken } from '@multipush/contract/tokens';
-import { countAgainstRate } from '@multipush/server/features/send/rate';
+import { countAgainstRate } from '@multipush/server/send/rate';
 import { bearer, createClient } from '../world/client.ts';
 import { test, worldWith } from '../world/fixture.ts';
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { StartupError } from '@multipush/server/startup-error';
+import { StartupError } from '@multipush/server/settings/startup-error';
 
 export async function query(url: string, text: string, values?: unknown[]) {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
@@ -39,10 +39,11 @@ export async function findPostgres() {
   );
 }
 
-export async function createScratchDatabase() {
+/** Under a test runner it starts as a copy of the run's template, and elsewhere empty. */
+export async function createScratchDatabase(template = process.env.TEST_TEMPLATE ?? 'template1') {
   const server = await findPostgres();
   const name = `multipush_scratch_${randomBytes(6).toString('hex')}`;
-  await query(server, `create database ${name}`);
+  await query(server, `create database ${name} template ${template}`);
   const url = withDatabase(server, name);
   return {
     name,

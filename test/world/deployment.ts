@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { signInWithCode } from '@multipush/contract/sign-in';
-import type { Environment } from '@multipush/server/settings';
+import type { Environment } from '@multipush/server/settings/settings';
 import manifest from '../../package.json' with { type: 'json' };
 import { createClient } from './client.ts';
 import { createScratchDatabase } from './database.ts';

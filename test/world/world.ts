@@ -9,7 +9,7 @@ import { createLog } from '@multipush/server/log';
 import { DAY, HOUR, MINUTE, SECOND } from '@multipush/server/outside/clock';
 import { connectOutside } from '@multipush/server/outside/outside';
 import { createService, type Service } from '@multipush/server/service';
-import { readSettings, type Environment } from '@multipush/server/settings';
+import { readSettings, type Environment } from '@multipush/server/settings/settings';
 import { localPush, type LocalPush } from '../../dev/local-push.ts';
 import { startSmtp } from '../fakes/smtp.ts';
 import { startWire } from '../fakes/wire.ts';

@@ -1,7 +1,7 @@
 import { cpSync, globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { generateSW } from 'workbox-build';
 import { precompress } from '../../precompress.ts';
-import { basePathOf, loadEnvironment } from '../../server/src/environment.ts';
+import { basePathOf, loadEnvironment } from '../../server/src/settings/environment.ts';
 import { expo } from './expo.mts';
 
 const target = process.env.APP_DIST ?? 'dist';

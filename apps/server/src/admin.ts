@@ -1,12 +1,12 @@
 import { commands } from './admin/commands.ts';
 import { openDatabase } from './db/database.ts';
 import { migrate } from './db/migrate.ts';
-import { loadEnvironment } from './environment.ts';
+import { loadEnvironment } from './settings/environment.ts';
 import { checkSecretKey } from './features/server/key-check.ts';
 import { createLog } from './log.ts';
 import { systemClock } from './outside/clock.ts';
-import { readSettings } from './settings.ts';
-import { runEntry, StartupError } from './startup-error.ts';
+import { readSettings } from './settings/settings.ts';
+import { runEntry, StartupError } from './settings/startup-error.ts';
 import { createVault } from './vault.ts';
 
 const usage = [

@@ -2,7 +2,7 @@ import { isOutage, openDatabase, openPreparedDatabase } from './db/database.ts';
 import { createJobs } from './jobs.ts';
 import { createMetrics } from './metrics.ts';
 import { closeOutside, type Outside } from './outside/outside.ts';
-import type { Settings } from './settings.ts';
+import type { Settings } from './settings/settings.ts';
 import { createVault } from './vault.ts';
 
 /** What every feature may rely on. */

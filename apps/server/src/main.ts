@@ -1,11 +1,11 @@
-import { loadEnvironment, slipsInEnvFile } from './environment.ts';
+import { loadEnvironment, slipsInEnvFile } from './settings/environment.ts';
 import { builtPages, checkAppBuild } from './http/pages.ts';
 import { createLog } from './log.ts';
 import { connectOutside } from './outside/outside.ts';
 import { serve } from './serve.ts';
 import { createService } from './service.ts';
-import { readSettings, settingNames } from './settings.ts';
-import { runEntry } from './startup-error.ts';
+import { readSettings, settingNames } from './settings/settings.ts';
+import { runEntry } from './settings/startup-error.ts';
 import { startupWarnings } from './startup-warnings.ts';
 import { spawnWorker } from './thread/spawn.ts';
 

@@ -4,7 +4,7 @@ import { createExpress } from './delivery/express.ts';
 import { createDeliveryQueue } from './delivery/queue.ts';
 import { createWorker, type Worker } from './delivery/worker.ts';
 import { createBoundChannels } from './features/bindings/bound-channels.ts';
-import { createSend } from './features/send/send.ts';
+import { createSend } from './send/send.ts';
 import { createSessions } from './features/sign-in/sessions.ts';
 import { createHub } from './live/hub.ts';
 

@@ -1,5 +1,5 @@
 import type { Service } from './service.ts';
-import { StartupError } from './startup-error.ts';
+import { StartupError } from './settings/startup-error.ts';
 
 /** Starts the service, and stops it on the first SIGINT or SIGTERM. Gives its port. */
 export async function serve(service: Service) {

@@ -31,7 +31,7 @@ import { servePages, type BuiltPages } from './http/pages.ts';
 import { serveLiveConnections } from './live/sockets.ts';
 import type { Outside } from './outside/outside.ts';
 import { createParts } from './parts.ts';
-import type { Settings } from './settings.ts';
+import type { Settings } from './settings/settings.ts';
 
 /** In the order in which the reference lists them. */
 const features = [

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { ClawBotSettings, trustedBase } from '@multipush/server/channels/clawbot/settings';
+import { ClawBotSettings, trustedBase } from '@multipush/server/settings/clawbot';
 import { qqSigner } from '@multipush/server/channels/qq/callback';
 import { isSignedByWeChat, openCallback } from '@multipush/server/channels/wechat/callback';
-import { fillTemplate, TemplateField } from '@multipush/server/channels/wechat/template';
-import { readSettings } from '@multipush/server/settings';
+import { fillTemplate } from '@multipush/server/channels/wechat/template';
+import { TemplateField } from '@multipush/server/settings/wechat';
+import { readSettings } from '@multipush/server/settings/settings';
 import { signAsQq } from '../../fakes/qq.ts';
 import { encrypt } from '../../fakes/wechat-callbacks.ts';
 

@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
 import type { Core } from '../core.ts';
 import { withUserLock } from '../db/database.ts';
-import { readAddress } from '../features/codes/address.ts';
+import { readAddress } from '../outside/address.ts';
 import { issueOperatorCode } from '../features/sign-in/operator-code.ts';
 import { findUserBy } from '../features/sign-in/users.ts';
 import { announceChange } from '../live/announce.ts';
 import { currentDate } from '../outside/clock.ts';
-import { StartupError } from '../startup-error.ts';
+import { StartupError } from '../settings/startup-error.ts';
 
 type AdminNeeds = Pick<Core, 'settings' | 'db' | 'clock' | 'vault'>;
 

@@ -6,18 +6,14 @@ import type { ContentType, Escalation, Priority } from '@multipush/contract/mess
 import type { SendReply } from '@multipush/contract/send';
 import type { Language } from '@multipush/contract/text';
 import type { ColumnType, Generated } from 'kysely';
-import type { AccountTables } from '../features/account/tables.ts';
-import type { BindingTables } from '../features/bindings/tables.ts';
-import type { HeartbeatTables } from '../features/heartbeats/tables.ts';
-import type { TopicTables } from '../features/topics/tables.ts';
 
 /** Read as a value, written as its JSON text. */
 type Json<Value> = ColumnType<Value, string | Extract<Value, null>, string | Extract<Value, null>>;
 
 export type DeliveryCause = Delivery['cause'] | 'broadcast';
 
-/** The migrations explain the columns. */
-export interface Tables extends AccountTables, BindingTables, HeartbeatTables, TopicTables {
+/** The migrations explain the columns. A feature adds its own tables in its tables.ts. */
+export interface Tables {
   users: {
     id: string;
     status: Generated<User['status']>;

@@ -4,7 +4,7 @@ import { textOf, type Letter, type TextFormat } from '../channels/letter.ts';
 import type { Core } from '../core.ts';
 import { statement } from '../db/database.ts';
 import { newId } from '../db/ids.ts';
-import { pageUrlOf } from '../features/hosted-page/address.ts';
+import { pageUrlOf } from './page-address.ts';
 import { JOB_EXPIRY } from '../jobs.ts';
 import { currentDate, dateIn } from '../outside/clock.ts';
 import type { DeliveryQueue, DueDelivery } from './queue.ts';

@@ -2,7 +2,7 @@ import { deliveryTexts } from '@multipush/contract/deliveries';
 import type { PushRegistration } from '@multipush/contract/devices';
 import { preview } from '@multipush/render';
 import type { Core } from '../core.ts';
-import { reasonNotToRing } from '../features/alerting/silence.ts';
+import { reasonNotToRing } from '../alerts/silence.ts';
 import { disableDevice } from '../features/devices/devices.ts';
 import { withDeadline } from '../outside/clock.ts';
 import { delivered, rejected } from '../outside/outcome.ts';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
 import { limits } from '@multipush/contract/limits';
 import type { Core } from '../core.ts';
-import { basePathOf } from '../environment.ts';
+import { basePathOf } from '../settings/environment.ts';
 import { MINUTE } from '../outside/clock.ts';
 import { perTurn } from '../per-turn.ts';
 import { ApiError } from './api-error.ts';

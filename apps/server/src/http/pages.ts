@@ -2,8 +2,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { basePathOf } from '../environment.ts';
-import { StartupError } from '../startup-error.ts';
+import { basePathOf } from '../settings/environment.ts';
+import { StartupError } from '../settings/startup-error.ts';
 
 /** The folders that `npm run build` fills. */
 export interface BuiltPages {

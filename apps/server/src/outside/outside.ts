@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { createLog } from '../log.ts';
-import type { Settings } from '../settings.ts';
+import type { Settings } from '../settings/settings.ts';
 import { systemClock, type Clock } from './clock.ts';
 import { connectEmail } from './email/connect.ts';
 import type { EmailSender } from './email/email-sender.ts';

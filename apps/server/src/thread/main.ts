@@ -5,7 +5,7 @@ import { createDeliveryQueue } from '../delivery/queue.ts';
 import { createWorker, type Worker } from '../delivery/worker.ts';
 import { createBoundChannels } from '../features/bindings/bound-channels.ts';
 import { connectOutside } from '../outside/outside.ts';
-import { readSettings, type Environment } from '../settings.ts';
+import { readSettings, type Environment } from '../settings/settings.ts';
 import { linkThreads } from './link.ts';
 
 const settings = readSettings(workerData as Environment);

@@ -5,7 +5,7 @@ import { readJson } from '../../outside/http/replies.ts';
 import type { Failure, Outcome } from '../../outside/outcome.ts';
 import { withAccessToken, type Answered, type TokenAccess } from '../access-token.ts';
 import { refusalOf, refusesLinks, refusesToken } from './refusals.ts';
-import type { QqBot } from './settings.ts';
+import type { QqBot } from '../../settings/qq.ts';
 
 /** QQ issues the next token only in the last minute of the current one. */
 const RENEWAL_LEAD = 45 * SECOND;

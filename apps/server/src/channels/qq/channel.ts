@@ -6,7 +6,7 @@ import { noticeFrom } from '../contact.ts';
 import { textOf, type TextFormat } from '../letter.ts';
 import type { QqApi } from './api.ts';
 import { qqProblems } from './refusals.ts';
-import type { QqBot } from './settings.ts';
+import type { QqBot } from '../../settings/qq.ts';
 
 const FORMAT: TextFormat = { flavor: 'qq', limit: { max: 2000, unit: 'utf16' } };
 const WITHOUT_LINKS = "sent without links, which QQ refused: this server's operator can register them for the bot";

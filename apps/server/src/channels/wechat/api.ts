@@ -5,7 +5,7 @@ import type { Failure, Outcome } from '../../outside/outcome.ts';
 import { withAccessToken, type Answered, type TokenAccess } from '../access-token.ts';
 import type { Letter } from '../letter.ts';
 import { refusalOf } from './refusals.ts';
-import type { OfficialAccount } from './settings.ts';
+import type { OfficialAccount } from '../../settings/wechat.ts';
 import { fillTemplate } from './template.ts';
 
 /** WeChat issues the next token only in the last five minutes of the current one. */

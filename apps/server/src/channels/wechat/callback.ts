@@ -5,7 +5,7 @@ import type { Failure } from '../../outside/outcome.ts';
 import { isSameSecret } from '../../vault.ts';
 import { ProviderId, type Contact } from '../contact.ts';
 import { lateFailures, UNFOLLOWED } from './refusals.ts';
-import type { OfficialAccount } from './settings.ts';
+import type { OfficialAccount } from '../../settings/wechat.ts';
 
 type Keys = Pick<OfficialAccount, 'appId' | 'token' | 'aesKey'>;
 

@@ -1,20 +1,7 @@
-import { z } from 'zod';
 import { singleLine } from '@multipush/contract/text';
 import { clip, preview } from '@multipush/render';
+import type { TemplateField } from '../../settings/wechat.ts';
 import type { Letter } from '../letter.ts';
-
-/** `thing1=title` fills the template's field thing1 with the title. */
-export const TemplateField = z
-  .string()
-  .regex(
-    /^\w+=(title|content|time|priority|id|params\..+|text:.+)$/,
-    'must list fields as name=value, where a value is title, content, time, priority, id, params.NAME or text:WORDS',
-  )
-  .refine((field) => !/^(first|remark)=/.test(field), 'cannot fill first or remark, which WeChat no longer shows')
-  .refine((field) => !/^time\d*=(?!time$)/.test(field), 'must fill a time field with time')
-  .refine((field) => !/^const\d*=(?!text:)/.test(field), 'must fill a const field with text: and an approved value')
-  .transform((field) => ({ name: field.replace(/=.*/, ''), source: field.replace(/^\w+=/, '') }));
-export type TemplateField = z.infer<typeof TemplateField>;
 
 const EMOJI = /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\p{Cf}\p{Me}\p{Variation_Selector}]/gu;
 const LONGEST_VALUE = 32;

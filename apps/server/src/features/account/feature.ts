@@ -1,6 +1,6 @@
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
-import type { Settings } from '../../settings.ts';
+import type { Settings } from '../../settings/settings.ts';
 import { addWebLogin } from '../web-login/routes.ts';
 import { withProviders } from './parts.ts';
 import { schedulePurges } from './purge.ts';

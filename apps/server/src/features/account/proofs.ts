@@ -3,7 +3,7 @@ import { spend } from '../../db/allowances.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { networkOf } from '../../http/network.ts';
 import { MINUTE } from '../../outside/clock.ts';
-import { requireAddress } from '../codes/address.ts';
+import { requireAddress } from '../../outside/address.ts';
 import { purposeOf } from '../codes/codes.ts';
 import { redeemCode } from '../codes/store.ts';
 import type { CodeUse } from '../codes/wording.ts';

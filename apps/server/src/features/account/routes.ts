@@ -2,7 +2,7 @@ import * as routes from '@multipush/contract/account';
 import { createAppleNonce, signInWithProvider } from '@multipush/contract/sign-in';
 import { ApiError } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
-import { requireAddress } from '../codes/address.ts';
+import { requireAddress } from '../../outside/address.ts';
 import { sendCode } from '../codes/codes.ts';
 import { admit, describeUser, preferencesOf } from '../sign-in/users.ts';
 import { issueNonce } from './apple-nonces.ts';

@@ -11,3 +11,7 @@ export interface AccountTables {
   };
   appleRevocations: { id: string; sealedToken: string; expiresAt: Date };
 }
+
+declare module '../../db/tables.ts' {
+  interface Tables extends AccountTables {}
+}

@@ -6,11 +6,11 @@ import { currentDate, DAY, HOUR } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { selectDeliveries } from '../deliveries/queries.ts';
 import { startDeliveries } from '../deliveries/start.ts';
-import { sendFromServer } from '../send/from-server.ts';
-import { loadSenders } from '../send/senders.ts';
+import { sendFromServer } from '../../send/from-server.ts';
+import { loadSenders } from '../../send/senders.ts';
 import { preferencesOf } from '../sign-in/users.ts';
-import { resolveTargets } from '../targets/resolve.ts';
-import { failureNotice, NOTICE } from './notices.ts';
+import { resolveTargets } from '../../send/resolve.ts';
+import { failureNotice, NOTICE } from '../../send/notices.ts';
 
 interface OneMessage {
   userId: string;

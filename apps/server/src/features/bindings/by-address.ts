@@ -1,6 +1,6 @@
 import type { Core } from '../../core.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { readAddress, type Address } from '../codes/address.ts';
+import { readAddress, type Address } from '../../outside/address.ts';
 import { checkCode, sendCode } from '../codes/codes.ts';
 import { preferencesOf } from '../sign-in/users.ts';
 import type { Flow } from './flow.ts';

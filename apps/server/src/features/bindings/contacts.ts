@@ -4,7 +4,7 @@ import type { Core } from '../../core.ts';
 import { withUserLock } from '../../db/database.ts';
 import { currentDate } from '../../outside/clock.ts';
 import type { Vault } from '../../vault.ts';
-import { setProblem } from '../targets/problems.ts';
+import { setProblem } from '../../delivery/problems.ts';
 import { bind } from './requests.ts';
 
 // People may type a code, so it has no 0, O, 1 or I.

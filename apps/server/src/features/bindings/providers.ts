@@ -1,9 +1,9 @@
 import type { TokenAccess } from '../../channels/access-token.ts';
 import { clawBotApi } from '../../channels/clawbot/api.ts';
 import { qqApi } from '../../channels/qq/api.ts';
-import { qqBotIn } from '../../channels/qq/settings.ts';
+import { qqBotIn } from '../../settings/qq.ts';
 import { weChatApi } from '../../channels/wechat/api.ts';
-import { officialAccountIn } from '../../channels/wechat/settings.ts';
+import { officialAccountIn } from '../../settings/wechat.ts';
 import type { Core } from '../../core.ts';
 import { currentDate } from '../../outside/clock.ts';
 

@@ -26,3 +26,7 @@ export interface BindingTables {
   pollers: { id: string; expiresAt: Date };
   polls: { id: string; userId: string; requestId: string | null; bindingId: string | null; pollerId: string | null };
 }
+
+declare module '../../db/tables.ts' {
+  interface Tables extends BindingTables {}
+}

@@ -7,7 +7,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { networkOf } from '../../http/network.ts';
 import { DAY, HOUR, withDeadline } from '../../outside/clock.ts';
 import { isAllowedCountry, spendOnCode } from '../quotas/quotas.ts';
-import type { Address } from './address.ts';
+import type { Address } from '../../outside/address.ts';
 import { CODE_MINUTES, issueCode, redeemCode, refuseIfTooEarly, withdrawCode } from './store.ts';
 import { wordCode, type CodeUse } from './wording.ts';
 

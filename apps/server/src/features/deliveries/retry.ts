@@ -1,9 +1,9 @@
 import type { SendFilter } from '@multipush/contract/deliveries';
 import { withUserLock } from '../../db/database.ts';
 import type { Parts } from '../../parts.ts';
-import { loadSenders } from '../send/senders.ts';
-import { setProblem } from '../targets/problems.ts';
-import { resolveTarget } from '../targets/resolve.ts';
+import { loadSenders } from '../../send/senders.ts';
+import { setProblem } from '../../delivery/problems.ts';
+import { resolveTarget } from '../../send/resolve.ts';
 import { startDeliveries } from './start.ts';
 
 const MAX_AT_ONCE = 1000;

@@ -3,7 +3,7 @@ import type { DueDelivery } from '../../delivery/queue.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
-import type { Routed } from '../targets/resolve.ts';
+import type { Routed } from '../../send/resolve.ts';
 
 const start = statement<DueDelivery & { status: string }>(`
   update deliveries d set

@@ -1,6 +1,6 @@
 import type { Language } from '@multipush/contract/text';
 import { escapeHtml } from '@multipush/render';
-import type { Draft } from '../send/draft.ts';
+import type { Draft } from '../../send/draft.ts';
 import type { HeartbeatRow } from './tables.ts';
 
 export type Turn = { to: 'silent' | 'up' } | { to: 'failed'; result: string; output: string };

@@ -22,3 +22,7 @@ export interface HeartbeatTables {
   };
   outages: { beganAt: Date; endedAt: Date; expiresAt: Date };
 }
+
+declare module '../../db/tables.ts' {
+  interface Tables extends HeartbeatTables {}
+}

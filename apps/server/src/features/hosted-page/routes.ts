@@ -3,7 +3,7 @@ import type { Core } from '../../core.ts';
 import type { Api } from '../../http/api.ts';
 import { dateIn, DAY } from '../../outside/clock.ts';
 import { readMessage } from '../inbox/changes.ts';
-import { deliveryIdIn } from './address.ts';
+import { deliveryIdIn } from '../../delivery/page-address.ts';
 import { gonePage, messagePage } from './page.ts';
 
 const PAGE_LIFETIME = 30 * DAY;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Core } from '../../core.ts';
 import { statement, type Db } from '../../db/database.ts';
-import { StartupError } from '../../startup-error.ts';
+import { StartupError } from '../../settings/startup-error.ts';
 import { createVault, type Vault } from '../../vault.ts';
 
 const selectSealedColumns = statement<{ tableName: string; columnName: string }>(`

@@ -1,5 +1,5 @@
 import type { Core } from '../../core.ts';
-import type { Address } from '../codes/address.ts';
+import type { Address } from '../../outside/address.ts';
 import { issueCode, unlock, withdrawCode } from '../codes/store.ts';
 
 /** A purpose of its own, so that asking for a code in the app does not replace it. */

@@ -3,7 +3,7 @@ import * as routes from '@multipush/contract/sign-in';
 import type { Api } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
 import type { Parts } from '../../parts.ts';
-import { requireAddress, type Address } from '../codes/address.ts';
+import { requireAddress, type Address } from '../../outside/address.ts';
 import { sendCode, sendCodeDiscreetly } from '../codes/codes.ts';
 import { redeemCode } from '../codes/store.ts';
 import { deleteDevice } from '../devices/devices.ts';

@@ -7,7 +7,7 @@ import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { currentDate, dateIn, DAY, HOUR, MINUTE, type Clock } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';
-import { withTitle } from '../send/draft.ts';
+import { withTitle } from '../../send/draft.ts';
 import { releasePost } from './batches.ts';
 import type { FanOut } from './fan-out.ts';
 import type { TopicRow } from './tables.ts';

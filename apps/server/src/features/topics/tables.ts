@@ -64,3 +64,7 @@ export interface TopicTables {
 
 export type TopicRow = Selectable<TopicTables['topics']>;
 export type PostRow = Selectable<TopicTables['posts']>;
+
+declare module '../../db/tables.ts' {
+  interface Tables extends TopicTables {}
+}

@@ -1,7 +1,7 @@
 import { createRemoteJWKSet, customFetch, errors, jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error.ts';
-import { baseUrl } from '../../setting-types.ts';
+import { baseUrl } from '../../settings/types.ts';
 import { currentDate, dateIn, MINUTE } from '../clock.ts';
 import { setTogether } from '../http/provider-settings.ts';
 import { PushSettings } from '../push/settings.ts';

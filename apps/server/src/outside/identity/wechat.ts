@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from '../../http/api-error.ts';
-import { baseUrl } from '../../setting-types.ts';
+import { baseUrl } from '../../settings/types.ts';
 import { setTogether } from '../http/provider-settings.ts';
 import { askerOf, type IdentityAccess } from './ask.ts';
 

@@ -1,7 +1,7 @@
 import { createECDH, createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-import { baseUrl } from '../../setting-types.ts';
+import { baseUrl } from '../../settings/types.ts';
 import { setTogether } from '../http/provider-settings.ts';
 
 /** The reader's own error is dropped, since it may quote a key. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { baseUrl, commaList, count } from '../../setting-types.ts';
+import { baseUrl, commaList, count } from '../../settings/types.ts';
 import { setTogether } from '../http/provider-settings.ts';
 
 /** A template's variables in order. `min=minutes` fills the one named min with our value `minutes`. */

@@ -1,7 +1,7 @@
 import type { ClawBotApi } from '../../../channels/clawbot/api.ts';
 import type { Core } from '../../../core.ts';
 import { announceChange } from '../../../live/announce.ts';
-import { setProblem } from '../../targets/problems.ts';
+import { setProblem } from '../../../delivery/problems.ts';
 import { moveRequest } from '../requests.ts';
 import type { Poll, Round } from './poller.ts';
 import { findSession } from './sessions.ts';

@@ -1,5 +1,5 @@
 import type { ClawBotApi, Login, LoginStatus } from '../../../channels/clawbot/api.ts';
-import { trustedBase } from '../../../channels/clawbot/settings.ts';
+import { trustedBase } from '../../../settings/clawbot.ts';
 import type { Core } from '../../../core.ts';
 import { withUserLock, type Db } from '../../../db/database.ts';
 import { ApiError } from '../../../http/api-error.ts';

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { QuietHours } from '@multipush/contract/alerting';
 import { deliveryTexts } from '@multipush/contract/deliveries';
-import type { Claim } from '../../delivery/claim.ts';
+import type { Claim } from '../delivery/claim.ts';
 
 const wallClocks = new LRUCache<string, Intl.DateTimeFormat>({
   max: 100,

@@ -1,7 +1,19 @@
 import { z } from 'zod';
-import { setTogether } from '../../outside/http/provider-settings.ts';
-import { baseUrl, commaList } from '../../setting-types.ts';
-import { TemplateField } from './template.ts';
+import { setTogether } from '../outside/http/provider-settings.ts';
+import { baseUrl, commaList } from './types.ts';
+
+/** `thing1=title` fills the template's field thing1 with the title. */
+export const TemplateField = z
+  .string()
+  .regex(
+    /^\w+=(title|content|time|priority|id|params\..+|text:.+)$/,
+    'must list fields as name=value, where a value is title, content, time, priority, id, params.NAME or text:WORDS',
+  )
+  .refine((field) => !/^(first|remark)=/.test(field), 'cannot fill first or remark, which WeChat no longer shows')
+  .refine((field) => !/^time\d*=(?!time$)/.test(field), 'must fill a time field with time')
+  .refine((field) => !/^const\d*=(?!text:)/.test(field), 'must fill a const field with text: and an approved value')
+  .transform((field) => ({ name: field.replace(/=.*/, ''), source: field.replace(/^\w+=/, '') }));
+export type TemplateField = z.infer<typeof TemplateField>;
 
 export const WeChatSettings = z
   .object({

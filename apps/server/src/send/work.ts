@@ -1,6 +1,6 @@
-import type { Db } from '../../db/database.ts';
-import type { Trip } from '../../delivery/express.ts';
-import type { DeliveryQueue, DueDelivery } from '../../delivery/queue.ts';
+import type { Db } from '../db/database.ts';
+import type { Trip } from '../delivery/express.ts';
+import type { DeliveryQueue, DueDelivery } from '../delivery/queue.ts';
 import type { PlannedMessage } from './plan.ts';
 
 /** What of a message needs jobs. */

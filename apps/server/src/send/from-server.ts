@@ -1,4 +1,4 @@
-import { withUserLock, type Db } from '../../db/database.ts';
+import { withUserLock, type Db } from '../db/database.ts';
 import { startBatch, type SendNeeds } from './batch.ts';
 import type { Draft } from './draft.ts';
 import type { Origin } from './plan.ts';

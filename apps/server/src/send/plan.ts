@@ -1,9 +1,9 @@
 import { deliveryTexts, type Delivery } from '@multipush/contract/deliveries';
 import type { SendReply } from '@multipush/contract/send';
-import type { Channels } from '../../channels/registry.ts';
-import { newId } from '../../db/ids.ts';
-import { SECOND } from '../../outside/clock.ts';
-import { resolveTargets, type Routed } from '../targets/resolve.ts';
+import type { Channels } from '../channels/registry.ts';
+import { newId } from '../db/ids.ts';
+import { SECOND } from '../outside/clock.ts';
+import { resolveTargets, type Routed } from './resolve.ts';
 import type { Draft } from './draft.ts';
 import type { Folds } from './folds.ts';
 import type { Sender, SenderToken } from './senders.ts';

@@ -1,4 +1,4 @@
-import { anyOf, withUserLock, type Db } from '../../db/database.ts';
+import { anyOf, withUserLock, type Db } from '../db/database.ts';
 
 /** While an instance or binding has a problem, deliveries to it fail with that text and nothing is called. */
 export const setProblem = (db: Db, userId: string, targetIds: string[], problem: string | null) =>

@@ -1,7 +1,7 @@
 import { isLouder, type Priority } from '@multipush/contract/message';
-import { statement, type Db } from '../../db/database.ts';
-import { MINUTE } from '../../outside/clock.ts';
-import { foldAway } from '../inbox/changes.ts';
+import { statement, type Db } from '../db/database.ts';
+import { MINUTE } from '../outside/clock.ts';
+import { foldAway } from '../features/inbox/changes.ts';
 
 const REPEAT_SILENCE = 5 * MINUTE;
 const NEVER = new Date(0);

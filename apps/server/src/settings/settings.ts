@@ -1,15 +1,18 @@
 import { z } from 'zod';
-import { AccountSettings } from './features/account/settings.ts';
-import { BindingSettings } from './features/bindings/settings.ts';
-import { QuotaSettings } from './features/quotas/settings.ts';
-import { SignInSettings } from './features/sign-in/settings.ts';
-import { EmailSettings } from './outside/email/settings.ts';
-import { isCidr } from './outside/http/address-guard.ts';
-import { MonitorSettings } from './outside/monitor.ts';
-import { PushSettings } from './outside/push/settings.ts';
-import { SmsSettings } from './outside/sms/settings.ts';
-import { baseUrl, commaList, count } from './setting-types.ts';
+import { EmailSettings } from '../outside/email/settings.ts';
+import { isCidr } from '../outside/http/address-guard.ts';
+import { AppleSettings } from '../outside/identity/apple.ts';
+import { WeChatSignInSettings } from '../outside/identity/wechat.ts';
+import { MonitorSettings } from '../outside/monitor.ts';
+import { PushSettings } from '../outside/push/settings.ts';
+import { SmsSettings } from '../outside/sms/settings.ts';
+import { ClawBotSettings } from './clawbot.ts';
+import { QqSettings } from './qq.ts';
+import { QuotaSettings } from './quotas.ts';
+import { SignInSettings } from './sign-in.ts';
 import { StartupError } from './startup-error.ts';
+import { baseUrl, commaList, count } from './types.ts';
+import { WeChatSettings } from './wechat.ts';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -57,9 +60,9 @@ const ServerSettings = z.object({
 const Groups = z.object({
   server: ServerSettings,
   signIn: SignInSettings,
-  account: AccountSettings,
+  account: AppleSettings.and(WeChatSignInSettings),
   quotas: QuotaSettings,
-  bindings: BindingSettings,
+  bindings: WeChatSettings.and(QqSettings).and(ClawBotSettings),
   email: EmailSettings,
   sms: SmsSettings,
   push: PushSettings,

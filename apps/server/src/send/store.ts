@@ -1,5 +1,5 @@
-import { statement, type Db } from '../../db/database.ts';
-import { announcing } from '../../live/announce.ts';
+import { statement, type Db } from '../db/database.ts';
+import { announcing } from '../live/announce.ts';
 import type { PlannedMessage } from './plan.ts';
 import { isWorthStoring } from './rate.ts';
 import type { Sender } from './senders.ts';

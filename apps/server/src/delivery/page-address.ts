@@ -1,6 +1,6 @@
 import { parse, stringify } from 'uuid';
-import type { Core } from '../../core.ts';
-import { isSameSecret, type Vault } from '../../vault.ts';
+import type { Core } from '../core.ts';
+import { isSameSecret, type Vault } from '../vault.ts';
 
 const PART_LENGTH = 22;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { readAddress } from '../codes/address.ts';
-import { Country } from '../quotas/settings.ts';
+import { readAddress } from '../outside/address.ts';
+import { Country } from './quotas.ts';
 
 export const SignInSettings = z
   .object({ SIGN_UP: z.string().toLowerCase().default('closed'), PHONE_COUNTRY: Country.default('CN') })

@@ -1,6 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
-import { commaList, count } from '../../setting-types.ts';
+import { commaList, count } from './types.ts';
 
 export const Country = z.string().toUpperCase().refine(isSupportedCountry, 'must be a country code such as CN or US');
 

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
-import { createBatcher } from '../../db/batcher.ts';
-import type { Db } from '../../db/database.ts';
-import { ApiError } from '../../http/api-error.ts';
+import { createBatcher } from '../db/batcher.ts';
+import type { Db } from '../db/database.ts';
+import { ApiError } from '../http/api-error.ts';
 import { findSenders, holdersAmong, type Holder, type Sender } from './senders.ts';
 
 const REMEMBERED_TOKENS = 50_000;

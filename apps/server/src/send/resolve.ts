@@ -1,6 +1,6 @@
 import { deliveryTexts } from '@multipush/contract/deliveries';
 import { splitTargetName } from '@multipush/contract/message';
-import type { Channel, Channels } from '../../channels/registry.ts';
+import type { Channel, Channels } from '../channels/registry.ts';
 
 /** Where one user can be reached. */
 export interface Reach {

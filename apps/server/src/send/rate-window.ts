@@ -1,4 +1,4 @@
-import { MINUTE } from '../../outside/clock.ts';
+import { MINUTE } from '../outside/clock.ts';
 
 /** A token's sends of the last minute, oldest first, as runs of sends with the time of the latest in each. */
 export type RateWindow = [at: number, sends: number][];

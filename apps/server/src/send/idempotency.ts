@@ -1,7 +1,7 @@
 import type { SendReply } from '@multipush/contract/send';
-import { statement, type Db } from '../../db/database.ts';
-import { ApiError } from '../../http/api-error.ts';
-import { DAY } from '../../outside/clock.ts';
+import { statement, type Db } from '../db/database.ts';
+import { ApiError } from '../http/api-error.ts';
+import { DAY } from '../outside/clock.ts';
 
 export interface KeyUse {
   tokenId: string;

@@ -2,8 +2,8 @@ import { limits } from '@multipush/contract/limits';
 import type { SendRequest } from '@multipush/contract/send';
 import { singleLine } from '@multipush/contract/text';
 import { clip, titleOf } from '@multipush/render';
-import type { Channels } from '../../channels/registry.ts';
-import { ApiError } from '../../http/api-error.ts';
+import type { Channels } from '../channels/registry.ts';
+import { ApiError } from '../http/api-error.ts';
 
 /** A request that has passed every check that needs no database. */
 export type Draft = SendRequest & { title: string; content: string; members?: string[] };

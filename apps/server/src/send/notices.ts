@@ -1,5 +1,5 @@
 import type { Language } from '@multipush/contract/text';
-import type { Draft } from '../send/draft.ts';
+import type { Draft } from './draft.ts';
 
 export const NOTICE = { source: 'Multipush', isNotice: true };
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { baseUrl, commaList } from '../../setting-types.ts';
+import { baseUrl, commaList } from './types.ts';
 
 export const ClawBotSettings = z.object({
   CLAWBOT: z.stringbool({ error: 'must be on or off' }).default(false),

@@ -1,7 +1,7 @@
 import type { Escalation, Priority } from '@multipush/contract/message';
 import type { Language } from '@multipush/contract/text';
-import { statement, type Db } from '../../db/database.ts';
-import type { Reach } from '../targets/resolve.ts';
+import { statement, type Db } from '../db/database.ts';
+import type { Reach } from './resolve.ts';
 import type { TokenRate } from './rate.ts';
 
 export interface SenderToken {

@@ -1,7 +1,7 @@
 import type { SendReply, SendRequest } from '@multipush/contract/send';
-import { ApiError } from '../../http/api-error.ts';
-import { SECOND } from '../../outside/clock.ts';
-import { fingerprint } from '../../vault.ts';
+import { ApiError } from '../http/api-error.ts';
+import { SECOND } from '../outside/clock.ts';
+import { fingerprint } from '../vault.ts';
 import type { SendNeeds } from './batch.ts';
 import { createCommit } from './commit.ts';
 import { toDraft } from './draft.ts';

@@ -1,4 +1,4 @@
-import { HOUR } from '../../outside/clock.ts';
+import { HOUR } from '../outside/clock.ts';
 import { countSend, waitForRoom, withinLastMinute, type RateWindow } from './rate-window.ts';
 
 export interface TokenRate {

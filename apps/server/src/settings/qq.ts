@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { setTogether } from '../../outside/http/provider-settings.ts';
-import { baseUrl } from '../../setting-types.ts';
+import { setTogether } from '../outside/http/provider-settings.ts';
+import { baseUrl } from './types.ts';
 
 export const QqSettings = z
   .object({

@@ -1,6 +1,6 @@
 import type { SendReply } from '@multipush/contract/send';
-import { createBatcher } from '../../db/batcher.ts';
-import { ApiError } from '../../http/api-error.ts';
+import { createBatcher } from '../db/batcher.ts';
+import { ApiError } from '../http/api-error.ts';
 import { startBatch, type SendNeeds } from './batch.ts';
 import type { Draft } from './draft.ts';
 import { openKeyLedger } from './idempotency.ts';
