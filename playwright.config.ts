@@ -7,6 +7,7 @@ const ownBuild = APP_DIST ?? CONSOLE_DIST;
 export default defineConfig({
   testDir: 'test',
   testMatch: '**/*.spec.ts',
+  globalSetup: './test/world/template.ts',
   // A run empties this folder first, so runs against different builds must not share it.
   outputDir: ownBuild ? `${ownBuild}-results` : 'test-results',
   fullyParallel: true,
