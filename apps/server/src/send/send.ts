@@ -27,7 +27,13 @@ export function createSend(needs: SendNeeds) {
   const commit = createCommit(needs, memory);
   let waiting = 0;
 
-  return async function send(order: SendOrder): Promise<SendReply> {
+  /** Whose token this is, or throws `invalid_token`. A remembered token costs no query, and may since have been revoked. */
+  async function ownerOf(token: string) {
+    const tokenHash = fingerprint(token.trim());
+    return (memory.get(tokenHash) ?? (await memory.lookUp(tokenHash))).sender.userId;
+  }
+
+  async function send(order: SendOrder): Promise<SendReply> {
     const { token, request, idempotencyKey: key, keepPastRate, members } = order;
     if (waiting >= MAX_WAITING) throw new ApiError('unavailable', { waitMs: SECOND });
     const tokenHash = fingerprint(token.trim());
@@ -43,5 +49,7 @@ export function createSend(needs: SendNeeds) {
     } finally {
       waiting -= places;
     }
-  };
+  }
+
+  return Object.assign(send, { ownerOf });
 }
