@@ -41,6 +41,7 @@ export async function seed(service: Service, standIns: StandIns) {
   if (demo.session.user.status === 'deleting') await demo.call(cancelDeletion);
   const token = demo.token || (await demo.call(createToken, { body: { name: 'Demo' } })).token;
 
+  await commands['grant-operator']?.run(parts, DEMO);
   await connectChannels(demo, standIns);
   if (isNew) {
     await commands['grant-reviewer']?.run(parts, REVIEWER);

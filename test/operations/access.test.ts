@@ -23,6 +23,7 @@ const PUBLIC = [
 const ADMITTED = {
   user: ['another user'],
   reviewer: [],
+  operator: [],
   token: ['a send token'],
   sender: ['a send token'],
   userOrToken: ['another user', 'a send token'],
@@ -153,7 +154,9 @@ test.for(['nobody', 'a removed device', 'a send token', 'a topic token', 'anothe
         // Other services' dialects refuse in their own ways, some with a 200.
         expect.soft(await world.query('select count(*) from messages'), call).toEqual(stored);
       } else {
-        expect.soft(status, call).toBe(route.access === 'reviewer' && name === 'another user' ? 403 : 401);
+        expect
+          .soft(status, call)
+          .toBe(['reviewer', 'operator'].includes(route.access) && name === 'another user' ? 403 : 401);
       }
     }
     expect(await ownersRows()).toEqual(before);

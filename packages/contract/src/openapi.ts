@@ -26,6 +26,7 @@ const RULES: Record<Access, { schemes: string[]; errors: ErrorCode[] }> = {
   public: { schemes: [], errors: [] },
   user: { schemes: ['accessToken'], errors: ['not_signed_in'] },
   reviewer: { schemes: ['accessToken'], errors: ['not_signed_in', 'forbidden'] },
+  operator: { schemes: ['accessToken'], errors: ['not_signed_in', 'forbidden'] },
   token: { schemes: ['sendToken'], errors: ['invalid_token'] },
   sender: { schemes: ['sendToken'], errors: ['invalid_token'] },
   userOrToken: { schemes: ['sendToken', 'accessToken'], errors: ['invalid_token', 'not_signed_in'] },

@@ -5,13 +5,15 @@ import type { ErrorCode } from './errors.ts';
  * Who may call a route.
  * - `public`: anyone; the route checks whatever proof it takes
  * - `user`: a signed-in person
- * - `reviewer`: a signed-in person whom the operator has appointed
+ * - `reviewer`: a signed-in person whom the operator has appointed, or an operator
+ * - `operator`: a signed-in person who runs this server
  * - `token`: a send token
  * - `userOrToken`: either of them
  * - `userOrTopicToken`: a signed-in person, or a token that posts to one topic
  * - `sender`: a send token that is checked in the commit of the send itself
  */
-export type Access = 'public' | 'user' | 'reviewer' | 'token' | 'userOrToken' | 'userOrTopicToken' | 'sender';
+export type Access =
+  'public' | 'user' | 'reviewer' | 'operator' | 'token' | 'userOrToken' | 'userOrTopicToken' | 'sender';
 
 /** One declaration gives the server its validation, the clients their types and the reference its page. */
 export interface Route {

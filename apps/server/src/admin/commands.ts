@@ -1,11 +1,9 @@
 import { sql } from 'kysely';
 import type { Core } from '../core.ts';
-import { withUserLock } from '../db/database.ts';
+import { setDisabled, setRoles, type Roles } from '../features/account/roles.ts';
 import { readAddress } from '../outside/address.ts';
 import { issueOperatorCode } from '../features/sign-in/operator-code.ts';
 import { findUserBy } from '../features/sign-in/users.ts';
-import { announceChange } from '../live/announce.ts';
-import { currentDate } from '../outside/clock.ts';
 import { StartupError } from '../settings/startup-error.ts';
 
 type AdminNeeds = Pick<Core, 'settings' | 'db' | 'clock' | 'vault'>;
@@ -31,25 +29,13 @@ async function findAccount({ db, settings }: AdminNeeds, typed: string) {
   return user.id;
 }
 
-const setReviewer = (isReviewer: boolean) => async (needs: AdminNeeds, typed: string) => {
-  const userId = await findAccount(needs, typed);
-  await needs.db.updateTable('users').set({ isReviewer }).where('id', '=', userId).execute();
-  await announceChange(needs.db, [userId], 'account');
-  return `${typed} is ${isReviewer ? 'now' : 'no longer'} a reviewer.`;
+const changeRoles = (roles: Roles, outcome: string) => async (needs: AdminNeeds, typed: string) => {
+  await setRoles(needs.db, await findAccount(needs, typed), roles);
+  return `${typed} is ${outcome}.`;
 };
 
-const setDisabled = (isDisabled: boolean) => async (needs: AdminNeeds, typed: string) => {
-  const userId = await findAccount(needs, typed);
-  await withUserLock(needs.db, userId, async (tx) => {
-    const disabledAt = isDisabled ? currentDate(needs.clock) : null;
-    await tx.updateTable('users').set({ disabledAt }).where('id', '=', userId).execute();
-    if (isDisabled) await tx.deleteFrom('devices').where('userId', '=', userId).execute();
-    await tx
-      .updateTable('inboxes')
-      .set((eb) => ({ sendVersion: eb('sendVersion', '+', 1) }))
-      .where('userId', '=', userId)
-      .execute();
-  });
+const changeDisabled = (isDisabled: boolean) => async (needs: AdminNeeds, typed: string) => {
+  await setDisabled(needs, await findAccount(needs, typed), isDisabled);
   return `${typed} is ${isDisabled ? 'disabled' : 'enabled'}.`;
 };
 
@@ -58,7 +44,7 @@ async function listAccounts({ db }: AdminNeeds) {
     select concat_ws('  ', id, created_at::date, case when disabled_at is null then status else 'disabled' end,
       (select string_agg(case when kind in ('email', 'phone') then subject else kind end, ' ' order by kind)
         from sign_in_methods where user_id = id),
-      case when is_reviewer then '(reviewer)' end) as line
+      case when is_operator then '(operator)' when is_reviewer then '(reviewer)' end) as line
     from users order by id`.execute(db);
   return rows.map(({ line }) => line).join('\n');
 }
@@ -73,13 +59,31 @@ export const commands: Partial<Record<string, Command>> = {
       return issueOperatorCode(needs, address);
     },
   },
-  'grant-reviewer': { argument: 'ADDRESS', summary: 'Appoint a reviewer', run: setReviewer(true) },
-  'revoke-reviewer': { argument: 'ADDRESS', summary: 'Dismiss a reviewer', run: setReviewer(false) },
+  'grant-operator': {
+    argument: 'ADDRESS',
+    summary: 'Appoint an operator',
+    run: changeRoles({ isOperator: true }, 'now an operator'),
+  },
+  'revoke-operator': {
+    argument: 'ADDRESS',
+    summary: 'Dismiss an operator',
+    run: changeRoles({ isOperator: false }, 'no longer an operator'),
+  },
+  'grant-reviewer': {
+    argument: 'ADDRESS',
+    summary: 'Appoint a reviewer',
+    run: changeRoles({ isReviewer: true }, 'now a reviewer'),
+  },
+  'revoke-reviewer': {
+    argument: 'ADDRESS',
+    summary: 'Dismiss a reviewer',
+    run: changeRoles({ isReviewer: false }, 'no longer a reviewer'),
+  },
   'list-accounts': { summary: 'List every account', run: listAccounts },
   'disable-account': {
     argument: 'ADDRESS',
     summary: "Stop an account's sign-ins and tokens at once",
-    run: setDisabled(true),
+    run: changeDisabled(true),
   },
-  'enable-account': { argument: 'ADDRESS', summary: 'Let a disabled account back in', run: setDisabled(false) },
+  'enable-account': { argument: 'ADDRESS', summary: 'Let a disabled account back in', run: changeDisabled(false) },
 };

@@ -20,13 +20,21 @@ export interface Tables {
     purgeAt: Date | null;
     disabledAt: Date | null;
     isReviewer: Generated<boolean>;
+    isOperator: Generated<boolean>;
+    passwordHash: string | null;
     language: Language;
     timeZone: string;
     quietHours: Json<QuietHours | null>;
     consentAt: Date;
     createdAt: Date;
   };
-  signInMethods: { kind: SignInMethod; subject: string; userId: string; sealedSecret: string | null };
+  signInMethods: {
+    kind: SignInMethod;
+    subject: string;
+    userId: string;
+    sealedSecret: string | null;
+    isConfirmed: Generated<boolean>;
+  };
   devices: {
     id: string;
     userId: string;
@@ -35,6 +43,7 @@ export interface Tables {
     generation: Generated<number>;
     seenGeneration: Generated<number>;
     refreshedAt: Date;
+    provenAt: Date | null;
     pushProvider: PushProvider | null;
     pushHash: string | null;
     sealedPush: string | null;

@@ -13,6 +13,7 @@ export interface Callers extends Record<Access, object> {
   sender: object;
   user: SignedIn;
   reviewer: SignedIn;
+  operator: SignedIn;
   token: { userId: string; tokenId: string };
   userOrToken: { userId: string; tokenId?: string };
   userOrTopicToken: { userId: string; tokenId?: string; topicId?: string };

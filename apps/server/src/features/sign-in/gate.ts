@@ -22,6 +22,7 @@ export function createGate(db: Db, sessions: Sessions): Gate {
     const session = await (accessToken ? sessions.byToken(accessToken) : sessions.byCookie(request));
     if (session.status === 'deleting' && !route.whileDeleting) throw new ApiError('account_deleting');
     if (route.access === 'reviewer' && !session.isReviewer) throw new ApiError('forbidden');
+    if (route.access === 'operator' && !session.isOperator) throw new ApiError('forbidden');
     return { userId: session.userId, deviceId: session.deviceId };
   }
 
@@ -35,5 +36,14 @@ export function createGate(db: Db, sessions: Sessions): Gate {
     ((await sendTokenOf(request, route)) ? token : user)(request, route);
   const anyone = async () => ({});
 
-  return { public: anyone, sender: anyone, user, reviewer: user, token, userOrToken: either, userOrTopicToken: either };
+  return {
+    public: anyone,
+    sender: anyone,
+    user,
+    reviewer: user,
+    operator: user,
+    token,
+    userOrToken: either,
+    userOrTopicToken: either,
+  };
 }

@@ -1,4 +1,5 @@
 import { getAccount, updateAccount } from '@multipush/contract/account';
+import { createInvite } from '@multipush/contract/links';
 import * as routes from '@multipush/contract/sign-in';
 import type { Api } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
@@ -7,7 +8,9 @@ import { requireAddress, type Address } from '../../outside/address.ts';
 import { sendCode, sendCodeDiscreetly } from '../codes/codes.ts';
 import { redeemCode } from '../codes/store.ts';
 import { deleteDevice } from '../devices/devices.ts';
+import { sweepExpired } from '../housekeeping/housekeeping.ts';
 import { requireOwnOrigin, setCookie } from './cookie.ts';
+import { createInviteLink } from './links.ts';
 import { OPERATOR_CODE } from './operator-code.ts';
 import { admit, describeUser, findUserBy } from './users.ts';
 
@@ -36,6 +39,9 @@ export function addSignIn(api: Api, parts: Parts) {
     requireOwnOrigin(request.headers, settings.PUBLIC_URL);
     return { user: await sessions.startInBrowser(await admitByCode(body), reply) };
   });
+
+  sweepExpired(parts, 'sign-in-links', ['signInLinks']);
+  api.on(createInvite, ({ userId }) => createInviteLink(parts, userId));
 
   api.on(routes.refreshSession, ({ body }) => sessions.refresh(body.refreshToken));
 

@@ -16,8 +16,11 @@ import { describeUser } from './users.ts';
 const REFRESH_GRACE = MINUTE;
 const UNNAMED_DEVICE: NewDevice = { name: 'API client', platform: 'web' };
 
-const selectSession = statement<Selectable<Tables['devices'] & Pick<Tables['users'], 'status' | 'isReviewer'>>>(
-  'select d.*, status, is_reviewer from devices d join users u on u.id = user_id where d.id = $1 and disabled_at is null',
+const selectSession = statement<
+  Selectable<Tables['devices'] & Pick<Tables['users'], 'status' | 'isReviewer' | 'isOperator'>>
+>(
+  `select d.*, status, is_reviewer or is_operator as is_reviewer, is_operator
+  from devices d join users u on u.id = user_id where d.id = $1 and disabled_at is null`,
 );
 
 export type Sessions = ReturnType<typeof createSessions>;
@@ -42,7 +45,8 @@ export function createSessions(core: Core) {
         .where('id', '=', deviceId)
         .execute();
     }
-    return { userId: session.userId, deviceId, status: session.status, isReviewer: session.isReviewer };
+    const { userId, status, isReviewer, isOperator } = session;
+    return { userId, deviceId, status, isReviewer, isOperator };
   }
 
   const issue = async (userId: string, pass: Pass) => ({

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { SignInMethod, User } from '@multipush/contract/account';
 import type { Arrival } from '@multipush/contract/sign-in';
@@ -59,7 +60,8 @@ export const FIRST_TOKEN_NAME = { en: 'Default', zh: '默认' };
 export async function describeUser(db: Db, userId: string): Promise<Unsent<User>> {
   const { methods, ...user } = await db
     .selectFrom('users')
-    .select(['id', 'status', 'purgeAt', 'isReviewer', 'language', 'timeZone', 'consentAt', 'createdAt'])
+    .select(['id', 'status', 'purgeAt', 'isOperator', 'language', 'timeZone', 'consentAt', 'createdAt'])
+    .select(sql<boolean>`is_reviewer or is_operator`.as('isReviewer'))
     .select(
       jsonArrayFrom(
         db.selectFrom('signInMethods').select(['kind', 'subject']).where('userId', '=', userId).orderBy('kind'),
