@@ -1,6 +1,7 @@
 import {
   createDecipheriv,
   createECDH,
+  createPublicKey,
   type ECDH,
   generateKeyPairSync,
   hkdfSync,
@@ -13,6 +14,18 @@ interface Browser {
   token: string;
   keys: ECDH;
   auth: Buffer;
+  /** The server's public key, as the page gave it when it subscribed. */
+  serverKey: string;
+}
+
+/** Apple is the strictest: it wants a contact on a public domain. */
+const isPublicContact = (sub: string) =>
+  /^(mailto:\S+@|https:\/\/)[^\s/]+\.(?!(local|localhost|internal|test|invalid)\b)[a-z]+(\/\S*)?$/.test(sub);
+
+function verifyingKey(serverKey: string) {
+  const point = Buffer.from(serverKey, 'base64url');
+  const [x, y] = [point.toString('base64url', 1, 33), point.toString('base64url', 33)];
+  return createPublicKey({ format: 'jwk', key: { kty: 'EC', crv: 'P-256', x, y } });
 }
 
 const derive = (secret: Buffer, salt: Buffer, info: string | Buffer, bytes: number) =>
@@ -38,12 +51,12 @@ export async function startWebPush({ now }: { now: () => number }) {
   const browsers = new Map<string, Browser>();
   const admits = rateLimit(now, 100, 60_000);
 
-  function isAuthorised({ url, headers }: Call) {
+  function isAuthorised({ url, headers }: Call, { serverKey }: Browser) {
     const [, jwt = '', key] = headers.authorization?.match(/^vapid t=(\S+), ?k=(\S+)$/) ?? [];
-    const claims = key === publicKey && openJwt(jwt, 'ES256', vapid.publicKey)?.claims;
+    const claims = key === serverKey && openJwt(jwt, 'ES256', verifyingKey(serverKey))?.claims;
     if (!claims) return false;
     const secondsLeft = claims.exp - now() / 1000;
-    return claims.aud === url.origin && /^(mailto|https):/.test(claims.sub) && secondsLeft > 0 && secondsLeft <= 86_400;
+    return claims.aud === url.origin && isPublicContact(claims.sub) && secondsLeft > 0 && secondsLeft <= 86_400;
   }
 
   const wire = await startWire((call) => {
@@ -51,7 +64,7 @@ export async function startWebPush({ now }: { now: () => number }) {
     const browser = browsers.get(url.href);
     const urgency = String(headers.urgency ?? 'normal');
     if (!browser) return { status: 410 };
-    if (!isAuthorised(call)) return { status: 403 };
+    if (!isAuthorised(call, browser)) return { status: 403 };
     if (headers['content-encoding'] !== 'aes128gcm') return { status: 415 };
     if (!/^\d+$/.test(String(headers.ttl)) || !/^(very-low|low|normal|high)$/.test(urgency)) return { status: 400 };
     if (raw.length > 4096) return { status: 413 };
@@ -68,13 +81,13 @@ export async function startWebPush({ now }: { now: () => number }) {
       WEB_PUSH_CONTACT: 'ops@example.com',
     },
     sent,
-    register: () => {
+    register: (serverKey = publicKey) => {
       const [endpoint, keys, auth] = [`${wire.url}/push/${randomUUID()}`, createECDH('prime256v1'), randomBytes(16)];
       const token = JSON.stringify({
         endpoint,
         keys: { p256dh: keys.generateKeys('base64url'), auth: auth.toString('base64url') },
       });
-      browsers.set(endpoint, { token, keys, auth });
+      browsers.set(endpoint, { token, keys, auth, serverKey });
       return token;
     },
     unregister: (token: string) => void browsers.delete(JSON.parse(token).endpoint),

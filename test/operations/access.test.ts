@@ -15,6 +15,7 @@ const PUBLIC = [
   /^\/api\/auth\/(code|verify|cookie|provider|refresh|apple\/nonce)$/,
   /^\/api\/web-logins(\/:id\/collect)?$/,
   /^\/api\/callbacks\/(wechat|qq)$/,
+  /^\/api\/web-push\/shown$/,
   /^\/(m|ping)\/:key/,
   // Its GET and DELETE, which only answer 405.
   /^\/mcp$/,

@@ -31,7 +31,7 @@ function saved(contents) {
 
 test.each(Object.keys(FAKES))('a device that %s has dropped is gone', async (provider) => {
   const { fake, sender, token, send } = await open(provider);
-  expect(sender.providers).toEqual([provider]);
+  expect(new Set(sender.providers)).toEqual(new Set([provider, 'webpush']));
   fake.unregister(token);
   expect(await send()).toMatchObject({ kind: 'gone' });
 });
@@ -137,6 +137,7 @@ describe('FCM', () => {
     expect(sent[1].data).toMatchObject({ title: alert.title, message: alert.body, tag: MESSAGE_ID, badge: '3' });
     expect(JSON.parse(sent[1].data.body)).toEqual({ messageId: MESSAGE_ID });
     expect(sent.map(({ android }) => android.priority)).toEqual(['NORMAL', 'HIGH', 'HIGH', 'HIGH']);
+    expect(sent.map(({ data }) => data.channelId)).toEqual(['normal', 'normal', 'high', 'urgent']);
   });
 
   test('a burst shares one access token, and a revoked one is replaced within the attempt', async () => {
@@ -166,7 +167,13 @@ describe('FCM', () => {
 describe('Web Push', () => {
   test('the browser decrypts the message, which is urgent unless low', async () => {
     const sent = await sendAtEachPriority('webpush');
-    expect(sent[3].message).toEqual({ ...alert, messageId: MESSAGE_ID, priority: 'urgent', badge: 3 });
+    expect(sent[3].message).toEqual({
+      ...alert,
+      messageId: MESSAGE_ID,
+      priority: 'urgent',
+      badge: 3,
+      reportKey: expect.any(String),
+    });
     expect(sent.map(({ urgency }) => urgency)).toEqual(['normal', 'high', 'high', 'high']);
   });
 
@@ -193,6 +200,11 @@ describe('JPush', () => {
       notification: { android: { alert: alert.title, intent: { url: `multipush://message/${MESSAGE_ID}` } } },
       options: { classification: 1, third_party_channel: channels },
     });
+  });
+
+  test('names the notification channel of its priority', async () => {
+    const channels = (await sendAtEachPriority('jpush')).map(({ notification }) => notification.android.channel_id);
+    expect(channels).toEqual(['normal', 'normal', 'high', 'urgent']);
   });
 
   test("generic text keeps a message's words from JPush", async () => {

@@ -60,7 +60,9 @@ export async function smsRig(start, changes = {}) {
 export async function pushRig(provider, start, changes = {}, allowCidrs = ['127.0.0.1/32']) {
   const rig = await withFake(start, changes);
   const http = closeAfterTest(createGuardedHttp({ allowCidrs }));
-  const sender = closeAfterTest(connectPush(PushSettings.parse(rig.settings), { ...rig, http }));
+  const sender = closeAfterTest(
+    connectPush(PushSettings.parse(rig.settings), { ...rig, http, publicUrl: 'https://push.example.com' }),
+  );
   const token = rig.fake.register();
   const registeredAt = new Date(rig.clock.now());
   const device = { id: randomUUID(), userId: randomUUID(), provider, token, environment: 'production', registeredAt };

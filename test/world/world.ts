@@ -88,7 +88,8 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
       () => service.parts.db,
       (push) => pushes.push(push),
     );
-    const push = outside.push.providers.length > 0 ? outside.push : local;
+    const hasProvider = Object.keys(environment).some((name) => /^(APNS|FCM|WEB_PUSH|JPUSH)_/.test(name));
+    const push = hasProvider ? outside.push : local;
     const service: Service = createService(settings, { ...outside, log, push }, options.pages);
     await service.start();
     services.push(service);

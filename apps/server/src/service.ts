@@ -9,6 +9,7 @@ import { addAssistants } from './features/assistants/feature.ts';
 import { addBindings } from './features/bindings/feature.ts';
 import { addDeliveries } from './features/deliveries/routes.ts';
 import { addDevices } from './features/devices/routes.ts';
+import { ensureWebPushKeys } from './features/devices/web-push-keys.ts';
 import { addHeartbeats } from './features/heartbeats/feature.ts';
 import { addHostedPage } from './features/hosted-page/routes.ts';
 import { scheduleHousekeeping } from './features/housekeeping/housekeeping.ts';
@@ -81,6 +82,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
     async start() {
       await migrate(settings.DATABASE_URL, log);
       await checkSecretKey(parts);
+      await ensureWebPushKeys(parts);
       await Promise.all([jobs.start(), hub.start()]);
       await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
       for (const part of running) await part.start();

@@ -54,6 +54,9 @@ export const SendStory = listOf(DeliveryDetail).extend({
   priority: Priority,
   createdAt: Timestamp,
   readAt: Timestamp.nullable(),
+  shownOn: z
+    .array(z.object({ deviceName: z.string(), shownAt: Timestamp }))
+    .describe('The devices that have reported showing its notification. Not every platform can report.'),
   fallback: z.object({ channels: z.array(z.string()), usedAt: Timestamp.nullable() }).nullable(),
   escalation: z
     .object({ channels: z.array(z.string()), dueAt: Timestamp, state: z.enum(['pending', 'sent', 'cancelled']) })

@@ -1,7 +1,7 @@
 import type { SignInMethod, User } from '@multipush/contract/account';
 import type { QuietHours } from '@multipush/contract/alerting';
 import type { Delivery, DeliveryStatus } from '@multipush/contract/deliveries';
-import type { Platform, PushProvider } from '@multipush/contract/devices';
+import type { Platform, PushObstacle, PushProvider } from '@multipush/contract/devices';
 import type { ContentType, Escalation, Priority } from '@multipush/contract/message';
 import type { SendReply } from '@multipush/contract/send';
 import type { Language } from '@multipush/contract/text';
@@ -48,6 +48,8 @@ export interface Tables {
     pushHash: string | null;
     sealedPush: string | null;
     pushRegisteredAt: Date | null;
+    pushObstacle: PushObstacle | null;
+    shownTestId: string | null;
     enabled: Generated<boolean>;
     lastSeenAt: Date;
   };

@@ -35,7 +35,7 @@ export async function connectOutside(settings: Settings, clock = systemClock): P
     log: createLog(settings.LOG_LEVEL),
     http,
     providerHttp,
-    push: connectPush(settings.push, { http, providerHttp, clock }),
+    push: connectPush(settings.push, { http, providerHttp, clock, publicUrl: settings.PUBLIC_URL }),
     email: connectEmail(settings.email),
     sms: connectSms(settings.sms, { providerHttp, clock }),
     monitor: await connectMonitor(settings.monitor),

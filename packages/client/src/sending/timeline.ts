@@ -9,6 +9,7 @@ export type EventKind =
   | 'escalationPending'
   | 'escalated'
   | 'escalationCancelled'
+  | 'shown'
   | 'read';
 
 export interface StoryEvent {
@@ -17,6 +18,7 @@ export interface StoryEvent {
   at: string | null;
   /** Names such as `webhook:db`. */
   targets?: string[];
+  device?: string;
   /** The server's error or note. */
   remark?: string | null;
   attempt?: { number: number; ms: number };
@@ -42,7 +44,7 @@ function eventsOfDelivery(delivery: DeliveryDetail): StoryEvent[] {
 const momentOf = ({ at }: StoryEvent) => (at ? Date.parse(at) : Number.MAX_SAFE_INTEGER);
 
 /** Everything that happened to a send, then what is still to come. Within one moment, a cause precedes its effect. */
-export function timelineOf({ items, createdAt, readAt, fallback, escalation }: SendStory) {
+export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escalation }: SendStory) {
   const causedBy = (cause: DeliveryDetail['cause']) => items.filter((delivery) => delivery.cause === cause);
   const escalated = causedBy('escalation');
   const targets = escalation?.channels;
@@ -54,6 +56,7 @@ export function timelineOf({ items, createdAt, readAt, fallback, escalation }: S
   if (escalation?.state === 'sent')
     events.push({ kind: 'escalated', at: escalated[0]?.createdAt ?? escalation.dueAt, targets });
   events.push(...escalated.flatMap(eventsOfDelivery));
+  for (const { deviceName, shownAt } of shownOn) events.push({ kind: 'shown', at: shownAt, device: deviceName });
   if (readAt) events.push({ kind: 'read', at: readAt });
   if (escalation?.state === 'cancelled') events.push({ kind: 'escalationCancelled', at: readAt, targets });
 

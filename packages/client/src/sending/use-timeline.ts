@@ -14,6 +14,7 @@ const tones: Record<EventKind, Tone> = {
   escalationPending: 'warning',
   escalated: 'warning',
   escalationCancelled: 'neutral',
+  shown: 'success',
   read: 'accent',
 };
 
@@ -36,13 +37,13 @@ export function useTimeline(story: SendStory) {
   const explain = useExplanation();
   const targetsText = useTargetsText();
   const timeText = useStoryTime(story);
-  return timelineOf(story).map(({ kind, at, targets = [], remark, attempt }) => {
+  return timelineOf(story).map(({ kind, at, targets = [], device = '', remark, attempt }) => {
     const { text, original } = explain(remark) ?? {};
     return {
       kind,
       tone: tones[kind],
       time: at && timeText(at),
-      text: t(`${kind}Event`, { target: targetsText(targets) }),
+      text: t(`${kind}Event`, { target: targetsText(targets), device }),
       detail: [attempt && t('attemptTook', attempt), text, original].filter(Boolean).join(' · '),
     };
   });

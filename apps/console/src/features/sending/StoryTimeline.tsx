@@ -12,6 +12,7 @@ import {
   Hourglass,
   type LucideIcon,
   Send,
+  Smartphone,
   X,
 } from 'lucide-react';
 
@@ -24,6 +25,7 @@ const icons: Record<EventKind, LucideIcon> = {
   escalationPending: Hourglass,
   escalated: BellRing,
   escalationCancelled: BellOff,
+  shown: Smartphone,
   read: Eye,
 };
 

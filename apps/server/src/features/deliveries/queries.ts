@@ -2,6 +2,7 @@ import type { Delivery } from '@multipush/contract/deliveries';
 import type { Db } from '../../db/database.ts';
 import { orFail } from '../../http/api-error.ts';
 import { describeFollowUps } from '../alerting/describe.ts';
+import { pushReportsOf } from '../devices/reports.ts';
 
 /** A broadcast's deliveries are its subscribers', and its owner may not learn who they are. */
 export const selectDeliveries = (db: Db) =>
@@ -26,7 +27,8 @@ export async function describeDeliveries(
     .where((eb) => eb.and({ id: messageId, 'messages.userId': userId, tokenId }))
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(orFail('message_not_found'));
-  const message = { title, priority, createdAt, readAt: plans.readAt, ...describeFollowUps(plans) };
+  const shownOn = await pushReportsOf(db, messageId);
+  const message = { title, priority, createdAt, shownOn, readAt: plans.readAt, ...describeFollowUps(plans) };
   if (topicId) return { ...message, items: [] };
 
   const deliveries = await selectDeliveries(db)

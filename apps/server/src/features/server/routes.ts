@@ -4,19 +4,21 @@ import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
 import { providerMethods } from '../account/feature.ts';
 import { canSendCodesTo } from '../codes/codes.ts';
+import { storedWebPushKeys } from '../devices/web-push-keys.ts';
 
 const OK = { status: 'ok' } as const;
 
 export function addServerInfo(api: Api, parts: Parts) {
   const { preparedDb, settings, push, worker } = parts;
   const codeMethods = (['email', 'phone'] as const).filter((kind) => canSendCodesTo(parts, kind));
+  let webPushKey = settings.push.WEB_PUSH_PUBLIC_KEY;
 
-  api.on(routes.getServerInfo, () => ({
+  api.on(routes.getServerInfo, async () => ({
     product: 'multipush' as const,
     publicUrl: settings.PUBLIC_URL,
     signInMethods: [...codeMethods, ...providerMethods(settings)],
     pushProviders: push.providers,
-    webPushKey: settings.push.WEB_PUSH_PUBLIC_KEY ?? null,
+    webPushKey: (webPushKey ??= (await storedWebPushKeys(parts)).publicKey),
     trustedDomains: [new URL(settings.PUBLIC_URL).hostname, ...settings.TRUSTED_DOMAINS],
     sentryDsn: settings.monitor.SENTRY_APP_DSN ?? settings.monitor.SENTRY_DSN ?? null,
   }));

@@ -9,11 +9,14 @@ import type { PushSender } from './push-sender.ts';
 import type { PushSettings } from './settings.ts';
 import { webPush } from './web-push.ts';
 
-export function connectPush(settings: PushSettings, access: ProviderAccess & { http: Http }): PushSender {
+export function connectPush(
+  settings: PushSettings,
+  access: ProviderAccess & { http: Http; publicUrl: string },
+): PushSender {
   const senders = {
     apns: apns(settings, access.clock),
     fcm: fcm(settings, access),
-    webpush: webPush(settings, access.http, access.clock),
+    webpush: webPush(settings, access),
     jpush: jpush(settings, access),
   };
   return {

@@ -1,3 +1,4 @@
+import { androidChannels } from '@multipush/contract/devices';
 import { z } from 'zod';
 import { MINUTE } from '../clock.ts';
 import type { HttpReply } from '../http/http.ts';
@@ -5,7 +6,7 @@ import type { ProviderAccess } from '../http/provider-http.ts';
 import { isTemporary, providerText, readJson, retryAfterMs, unusableReply } from '../http/replies.ts';
 import { type Failure, gone, rejected, retry } from '../outcome.ts';
 import { fcmTokens } from './fcm-token.ts';
-import { ANDROID_CHANNEL, fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
+import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
 import type { PushSettings } from './settings.ts';
 
 const MAX_BYTES = 4096;
@@ -47,7 +48,7 @@ export function fcm(settings: PushSettings, access: ProviderAccess): ProviderSen
         title,
         message: body,
         body: JSON.stringify({ messageId: payload.messageId }),
-        channelId: ANDROID_CHANNEL,
+        channelId: androidChannels[priority],
         tag: payload.messageId,
         badge: String(badge),
       }));

@@ -1,10 +1,11 @@
+import { androidChannels } from '@multipush/contract/devices';
 import { z } from 'zod';
 import { MINUTE } from '../clock.ts';
 import { basicAuth } from '../http/basic-auth.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
 import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
 import { gone, rejected, retry } from '../outcome.ts';
-import { ANDROID_CHANNEL, fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
+import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
 import type { PushSettings } from './settings.ts';
 
 const MAX_BYTES = 4000;
@@ -30,7 +31,7 @@ export function jpush(settings: PushSettings, { providerHttp, clock }: ProviderA
         android: {
           title,
           alert: body,
-          channel_id: ANDROID_CHANNEL,
+          channel_id: androidChannels[priority],
           priority: LEVELS[priority],
           extras: { messageId },
           intent: { url: `multipush://message/${messageId}` },

@@ -8,9 +8,6 @@ type Alert = Pick<PushPayload, 'title' | 'body'>;
 /** How long a provider keeps a push for a phone that is offline. */
 export const TTL_SECONDS = DAY / SECOND;
 
-/** The notification channel that the Android app creates. */
-export const ANDROID_CHANNEL = 'messages';
-
 /** Builds a provider's payload with as much of the title, then of the body, as keeps its JSON within `maxBytes`. */
 export function fitPayload<Payload>(alert: Alert, maxBytes: number, build: (alert: Alert) => Payload) {
   const room = maxBytes - measure(JSON.stringify(build({ title: '', body: '' })), 'bytes');

@@ -1,8 +1,22 @@
 import type { PushProvider, PushRegistration } from '@multipush/contract/devices';
 import type { Priority } from '@multipush/contract/message';
+import { fingerprint } from '../../vault.ts';
 import type { Outcome } from '../outcome.ts';
+import type { WebPushKeys } from './vapid.ts';
 
-export type PushDevice = PushRegistration & { id: string; userId: string; registeredAt: Date };
+export interface PushDevice extends PushRegistration {
+  id: string;
+  userId: string;
+  registeredAt: Date;
+  /**
+   * A subscription takes only the keys that it was made for. Where those are the server's own, they are sealed with it,
+   * so that it goes on ringing if the settings later bring others.
+   */
+  webPushKeys?: WebPushKeys;
+}
+
+/** What a registration is looked up by. */
+export const pushHashOf = ({ provider, token }: PushRegistration) => fingerprint(`${provider}:${token}`);
 
 export interface PushPayload {
   title: string;
@@ -19,7 +33,7 @@ export interface PushOptions {
 }
 
 export interface PushSender {
-  /** The providers that have settings on this server. */
+  /** Web Push, and the providers that have settings on this server. */
   providers: PushProvider[];
   /** `gone` means that the provider has unregistered the device, and disables it. */
   send(device: PushDevice, payload: PushPayload, options: PushOptions): Promise<Outcome>;

@@ -96,7 +96,7 @@ export const PushSettings = z
     JPUSH_URL: baseUrl.default('https://api.jpush.cn'),
   })
   .superRefine(setTogether(['APNS_KEY', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID']))
-  .superRefine(setTogether(['WEB_PUSH_PUBLIC_KEY', 'WEB_PUSH_PRIVATE_KEY', 'WEB_PUSH_CONTACT']))
+  .superRefine(setTogether(['WEB_PUSH_PUBLIC_KEY', 'WEB_PUSH_PRIVATE_KEY']))
   .superRefine(setTogether(['JPUSH_APP_KEY', 'JPUSH_MASTER_SECRET']))
   .refine(
     ({ WEB_PUSH_PUBLIC_KEY: publicKey, WEB_PUSH_PRIVATE_KEY: privateKey }) =>

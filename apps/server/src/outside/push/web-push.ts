@@ -1,7 +1,5 @@
-import { createPrivateKey } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
-import { encrypt } from 'web-push';
 import { z } from 'zod';
 import { type Clock, dateIn, HOUR } from '../clock.ts';
 import type { Http } from '../http/http.ts';
@@ -9,7 +7,9 @@ import { isTemporary, readJson, retryAfterMs } from '../http/replies.ts';
 import { delivered, gone, rejected, retry } from '../outcome.ts';
 import { tokenCache } from '../token-cache.ts';
 import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
+import { pushHashOf } from './push-sender.ts';
 import type { PushSettings } from './settings.ts';
+import { defaultContact, signingKey, type WebPushKeys } from './vapid.ts';
 
 /** Encryption brings this to the 4,096 bytes that every push service takes. */
 const MAX_BYTES = 3993;
@@ -22,32 +22,42 @@ const Subscription = z.object({
 const UNUSABLE = gone("This browser's push subscription is not valid");
 
 /** A subscription's endpoint comes from the user, so `http` must be the guarded client. */
-export function webPush(settings: PushSettings, http: Http, clock: Clock): ProviderSender | undefined {
-  const { WEB_PUSH_PUBLIC_KEY: publicKey, WEB_PUSH_PRIVATE_KEY: privateKey, WEB_PUSH_CONTACT: sub } = settings;
-  if (!publicKey || !privateKey) return undefined;
-  const key = signingKey(publicKey, privateKey);
-  const tokensFor = (aud: string) =>
-    tokenCache(clock, async () => {
-      const jwt = new SignJWT({ aud, sub }).setProtectedHeader({ alg: 'ES256', typ: 'JWT' });
-      const value = await jwt.setExpirationTime(dateIn(clock, 12 * HOUR)).sign(key);
-      return { kind: 'token', value, renewAt: clock.now() + 6 * HOUR };
-    });
-  const tokensByOrigin = new LRUCache({ max: 100, memoMethod: tokensFor });
+export function webPush(
+  settings: PushSettings,
+  { http, clock, publicUrl }: { http: Http; clock: Clock; publicUrl: string },
+): ProviderSender {
+  const { WEB_PUSH_PUBLIC_KEY: publicKey, WEB_PUSH_PRIVATE_KEY: privateKey } = settings;
+  const configuredKeys = publicKey && privateKey ? { publicKey, privateKey } : undefined;
+  const sub = settings.WEB_PUSH_CONTACT ?? defaultContact(publicUrl);
+  const tokenCaches = new LRUCache<string, ReturnType<typeof tokenCache>, { aud: string; keys: WebPushKeys }>({
+    max: 100,
+    memoMethod: (_name, _stale, { context: { aud, keys } }) =>
+      tokenCache(clock, async () => {
+        const jwt = new SignJWT({ aud, sub }).setProtectedHeader({ alg: 'ES256', typ: 'JWT' });
+        const value = await jwt.setExpirationTime(dateIn(clock, 12 * HOUR)).sign(signingKey(keys));
+        return { kind: 'token', value, renewAt: clock.now() + 6 * HOUR };
+      }),
+  });
+  const tokensFor = (aud: string, keys: WebPushKeys) =>
+    tokenCaches.memo(`${aud} ${keys.publicKey}`, { context: { aud, keys } });
 
   return {
     async send(device, payload, { priority, badge, signal }) {
       const subscription = readJson({ text: device.token }, Subscription);
+      const keys = device.webPushKeys ?? configuredKeys;
       if (!subscription) return UNUSABLE;
-      const { messageId } = payload;
-      const message = fitPayload(payload, MAX_BYTES, (alert) => ({ ...alert, messageId, priority, badge }));
-      const body = seal(JSON.stringify(message), subscription.keys);
+      if (!keys)
+        return rejected("This browser subscribed with Web Push keys that are no longer in this server's settings");
+      const facts = { messageId: payload.messageId, priority, badge, reportKey: pushHashOf(device) };
+      const message = fitPayload(payload, MAX_BYTES, (alert) => ({ ...alert, ...facts }));
+      const body = await seal(JSON.stringify(message), subscription.keys);
       if (!body) return UNUSABLE;
 
       const url = new URL(subscription.endpoint);
-      const token = await tokensByOrigin.memo(url.origin).get(signal);
+      const token = await tokensFor(url.origin, keys).get(signal);
       if (token.kind !== 'token') return token;
       const headers = {
-        authorization: `vapid t=${token.value}, k=${publicKey}`,
+        authorization: `vapid t=${token.value}, k=${keys.publicKey}`,
         'content-type': 'application/octet-stream',
         'content-encoding': 'aes128gcm',
         ttl: String(TTL_SECONDS),
@@ -66,15 +76,9 @@ export function webPush(settings: PushSettings, http: Http, clock: Clock): Provi
   };
 }
 
-function signingKey(publicKey: string, d: string) {
-  // A public key is one marker byte, then its two coordinates.
-  const point = Buffer.from(publicKey, 'base64url');
-  const [x, y] = [point.toString('base64url', 1, 33), point.toString('base64url', 33)];
-  return createPrivateKey({ format: 'jwk', key: { kty: 'EC', crv: 'P-256', x, y, d } });
-}
-
 /** Undefined when the subscription's keys are not real keys. */
-function seal(plaintext: string, { p256dh, auth }: z.infer<typeof Subscription>['keys']) {
+async function seal(plaintext: string, { p256dh, auth }: z.infer<typeof Subscription>['keys']) {
+  const { encrypt } = await import('web-push');
   try {
     return encrypt(p256dh, auth, plaintext, 'aes128gcm').cipherText;
   } catch {

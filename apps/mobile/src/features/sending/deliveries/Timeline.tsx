@@ -9,6 +9,7 @@ import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Eye from 'lucide-react-native/icons/eye';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Send from 'lucide-react-native/icons/send';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { View } from 'react-native';
 import { Icon, inkOf } from '../../../ui/Icon.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
@@ -25,6 +26,7 @@ const icons: Record<EventKind, LucideIcon> = {
   escalationPending: Hourglass,
   escalated: BellRing,
   escalationCancelled: BellOff,
+  shown: Smartphone,
   read: Eye,
 };
 
