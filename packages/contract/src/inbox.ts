@@ -15,7 +15,9 @@ export const InboxItem = z
     priority: Priority,
     count: z
       .int()
-      .describe('Of the sends with its `key` so far, itself included. The row of the latest replaces the others.'),
+      .describe(
+        'Of the sends with its `key` up to this one, less those deleted. The row of the latest replaces the others.',
+      ),
     requestedChannels: z.array(z.string()),
     tokenId: Id.nullable(),
     topicId: Id.nullable(),
@@ -26,7 +28,7 @@ export const InboxItem = z
   .meta({ id: 'InboxItem' });
 export type InboxItem = z.infer<typeof InboxItem>;
 
-/** Apart from `readAt`, a message never changes. */
+/** Apart from `readAt` and `count`, a message never changes. */
 export const Message = InboxItem.extend({
   userId: Id.describe('Whose inbox it is in.'),
   content: z.string(),
@@ -57,12 +59,12 @@ export const listMessages = route({
   access: 'user',
   summary: 'List the inbox, or what has changed in it',
   description:
-    'Gives the newest page, or an older one with `before`. With `after`, it gives every arrival, read and removal since that cursor, oldest change first and unfiltered.',
+    'Gives the newest page, or an older one with `before`. With `after`, it gives every arrival, read and removal since that cursor, oldest change first and unfiltered. A cursor expires when it is very old, or when the server has been restored to a time before it.',
   query: PageQuery.extend({
     ...InboxFilter.shape,
     after: z
       .string()
-      .regex(/^\d{1,15}$/, 'must be a cursor from an earlier answer')
+      .regex(/^\d{1,15}(\.[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}){0,2}$/, 'must be a cursor from an earlier answer')
       .optional(),
   }),
   reply: InboxPage,
@@ -104,17 +106,25 @@ export const markRead = route({
   reply: z.object({ readAt: Timestamp }),
 });
 
+const ReadAll = ReadTime.extend({
+  upToId: Id.optional().describe('Leaves unread what arrived after this message.'),
+  upToSeq: z.int().optional().describe('The same, by its `seq`.'),
+});
+export type ReadAll = z.infer<typeof ReadAll>;
+
 export const markAllRead = route({
   method: 'POST',
   path: '/api/messages/read',
   access: 'user',
   summary: 'Mark every message read',
-  body: ReadTime.extend({ upToSeq: z.int().optional().describe('Leaves later arrivals unread.') }),
+  body: ReadAll,
+  errors: ['message_not_found'],
 });
 
 export const deleteMessage = route({
   ...oneMessage,
   method: 'DELETE',
   summary: 'Delete a message',
-  description: 'Deliveries that are under way still finish.',
+  description:
+    'Earlier sends with its `key` go with it, but no later one. They leave the send log too, while stats go on counting them. Deliveries that are under way still finish.',
 });

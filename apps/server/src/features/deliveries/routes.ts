@@ -2,17 +2,15 @@ import * as routes from '@multipush/contract/deliveries';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
-import { createFinder } from '../inbox/search/finder.ts';
 import { describeDeliveries, selectDeliveries } from './queries.ts';
 import { retryFailed } from './retry.ts';
 import { sendLog } from './send-log.ts';
 
 export function addDeliveries(api: Api, parts: Parts) {
   const { db } = parts;
-  const find = createFinder(parts);
 
   api.on(routes.listDeliveries, ({ params, ...caller }) => describeDeliveries(db, caller, params.id));
-  api.on(routes.listSends, ({ userId, query }) => sendLog(db, find, userId, query));
+  api.on(routes.listSends, ({ userId, query }) => sendLog(db, userId, query));
   api.on(routes.retryFailedDeliveries, async ({ userId, body }) => ({
     retried: await retryFailed(parts, userId, body),
   }));

@@ -1,17 +1,17 @@
 import { sql } from 'kysely';
 import { MAX } from 'uuid';
-import { isUnderway, type DeliveryStatus, type SendFilter } from '@multipush/contract/deliveries';
+import type { DeliveryStatus, SendFilter } from '@multipush/contract/deliveries';
 import { anyOf, type Db } from '../../db/database.ts';
 import { pageOf } from '../../db/page.ts';
 import { firstMatches, walkingIndexes } from '../../db/walk.ts';
 import { inboxOf, seqOf } from '../inbox/feed.ts';
-import type { Finder } from '../inbox/search/finder.ts';
+import { scanInbox } from '../inbox/scan.ts';
 import { selectDeliveries } from './queries.ts';
 
 type SendPage = SendFilter & { status?: DeliveryStatus; before?: string; limit: number };
 
-/** Every send is in its sender's inbox, whose order and search therefore serve this log too. */
-async function findSends(db: Db, find: Finder, userId: string, { tokenId, channel, status, before, limit }: SendPage) {
+/** Every send is in its sender's inbox, whose order and scan therefore serve this log too. */
+async function findSends(db: Db, userId: string, { tokenId, channel, status, before, limit }: SendPage) {
   const below = before ? await seqOf(db, userId, before) : (await inboxOf(db, userId)).seq + 1;
   const sends = db
     .selectFrom('inboxEntries as entry')
@@ -20,10 +20,7 @@ async function findSends(db: Db, find: Finder, userId: string, { tokenId, channe
     .where((eb) => eb.and({ 'entry.userId': userId, tokenId, isNotice: false }))
     .where((eb) => eb('fromTopic', '=', false).or('messages.userId', '=', userId))
     .where('state', '<>', 'deleted');
-  if (!channel && !status) {
-    if (tokenId) return find(sends, { userId, tokenId, below, limit });
-    return sends.where('seq', '<', below).orderBy('seq', 'desc').limit(limit).execute();
-  }
+  if (!channel && !status) return scanInbox(db, sends, { userId, below, limit });
 
   const direct = sends.where('fromTopic', '=', false);
   const deliveries = db
@@ -39,12 +36,11 @@ async function findSends(db: Db, find: Finder, userId: string, { tokenId, channe
     const match = direct.where(sql<boolean>`entry.message_id = candidate.message_id`).limit(1);
     return walkingIndexes(db, (tx) => firstMatches(tx, failed, match, limit));
   }
-  const traits = { tokenId, channels: channel ? [channel] : [], isUnsettled: status && isUnderway({ status }) };
-  return find(direct.where('id', 'in', deliveries), { userId, ...traits, below, limit });
+  return scanInbox(db, direct.where('entry.messageId', 'in', deliveries), { userId, below, limit });
 }
 
-export async function sendLog(db: Db, find: Finder, userId: string, page: SendPage) {
-  const sends = await findSends(db, find, userId, { ...page, limit: page.limit + 1 });
+export async function sendLog(db: Db, userId: string, page: SendPage) {
+  const sends = await findSends(db, userId, { ...page, limit: page.limit + 1 });
   const ids = sends.filter(({ topicId }) => !topicId).map(({ id }) => id);
   const deliveries = await selectDeliveries(db).select('messageId').where('messageId', '=', anyOf(ids)).execute();
   const deliveriesOf = (id: string) =>

@@ -4,7 +4,6 @@ import { statement, type Db } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import type { Tables } from '../../db/tables.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
-import { removeFromRuns } from '../inbox/search/runs.ts';
 
 type ExpiringTable = { [Name in keyof Tables]: Tables[Name] extends { expiresAt: Date } ? Name : never }[keyof Tables];
 
@@ -29,10 +28,7 @@ const erase = statement(`
   delete from messages where id = any ($1)`);
 
 /** Erases messages with their deliveries and attempts. Their inbox entries are the caller's to deal with. */
-export async function eraseMessages(db: Db, messageIds: string[]) {
-  await removeFromRuns(db, messageIds);
-  await erase(db, messageIds);
-}
+export const eraseMessages = (db: Db, messageIds: string[]) => erase(db, messageIds);
 
 const selectErasable = statement<{ id: string }>(`
   select id from messages m

@@ -1,13 +1,11 @@
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import type { Core } from '../../core.ts';
-import { anyOf, statement, withUserLock, type Db } from '../../db/database.ts';
+import { anyOf, withUserLock, type Db } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import type { Tables } from '../../db/tables.ts';
 import { announceInbox } from '../../live/announce.ts';
 import { currentDate, type Clock } from '../../outside/clock.ts';
-import { inboxOf } from './feed.ts';
-import { findEntry, selectFold } from './occurrences.ts';
-import { removeFromRuns } from './search/runs.ts';
+import { findEntry, laterRowsOf, selectFold } from './occurrences.ts';
 
 type Needs = Pick<Core, 'db' | 'clock'>;
 type Which = (eb: ExpressionBuilder<Tables, 'inboxEntries'>) => Expression<SqlBool>;
@@ -24,7 +22,8 @@ interface Change {
 
 /**
  * Changes entries under their owners' locks. Each takes the next number of its inbox, so a syncing phone sees changes
- * in order. least() keeps the earliest read, which makes a replayed offline write harmless.
+ * in order. least() keeps the earliest read, which makes a replayed offline write harmless. An empty change only has
+ * the entries reported again.
  */
 async function changeAnyEntries(tx: Db, which: Which, change: Change) {
   const chosen = tx.selectFrom('inboxEntries').selectAll().where(which);
@@ -39,7 +38,7 @@ async function changeAnyEntries(tx: Db, which: Which, change: Change) {
         state = coalesce(${change.state ?? null}, state),
         changed_seq = (select seq from inboxes where user_id = before.user_id) + step
       from before where entry.message_id = before.message_id and entry.user_id = before.user_id
-      returning before.user_id, before.unread
+      returning before.user_id, before.unread and (state <> 'listed' or read_at is not null) as unread
     )
     update inboxes set seq = seq + total.changes, unread = unread - total.were_unread
     from (
@@ -60,12 +59,13 @@ export const changeEntries = (tx: Db, userId: string, which: Which, change: Chan
 export const foldAway = (tx: Db, messageIds: string[]) => changeAnyEntries(tx, among(messageIds), { state: 'folded' });
 
 /** A phone's clock may be wrong, but nothing was read in the future. */
-const readTime = (clock: Clock, claimed?: string) => Math.min(claimed ? Date.parse(claimed) : Infinity, clock.now());
+export const readTime = (clock: Clock, claimed?: string) =>
+  new Date(Math.min(claimed ? Date.parse(claimed) : Infinity, clock.now()));
 
 export const readMessage = ({ db, clock }: Needs, userId: string, messageId: string, claimed?: string) =>
   withUserLock(db, userId, async (tx) => {
     const entry = await findEntry(tx, userId, messageId);
-    const readAt = new Date(readTime(clock, claimed));
+    const readAt = readTime(clock, claimed);
     if (entry.readAt && entry.readAt <= readAt) return { readAt: entry.readAt };
     await changeEntries(tx, userId, among([messageId]), { readAt });
     if (entry.key) {
@@ -79,35 +79,8 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
     return { readAt };
   });
 
-const selectUnread = statement<{ messageId: string; seq: number }>(`
-  select message_id, seq from inbox_entries
-  where user_id = $1 and read_at is null and state <> 'deleted'
-    and seq < $2 and seq > coalesce((select seq from read_marks where user_id = $1), 0)
-  order by seq desc limit ${BATCH_SIZE}`);
-
-const moveReadMark = statement(`
-  insert into read_marks as mark (user_id, seq) values ($1, $2)
-  on conflict (user_id) do update set seq = greatest(mark.seq, $2)`);
-
-/** In batches, because the user's sends wait for the lock, and others wait behind those. */
-export async function readAll({ db, clock }: Needs, userId: string, asked: { readAt?: string; upToSeq?: number }) {
-  const readAt = new Date(readTime(clock, asked.readAt));
-  const upToSeq = Math.min(asked.upToSeq ?? Infinity, (await inboxOf(db, userId)).seq);
-  let below = upToSeq + 1;
-  await inBatches(async () => {
-    const unread = await selectUnread(db, userId, below);
-    below = unread.at(-1)?.seq ?? below;
-    const ids = unread.map(({ messageId }) => messageId);
-    await withUserLock(db, userId, (tx) => changeEntries(tx, userId, among(ids), { readAt }));
-    return unread.length;
-  });
-  await moveReadMark(db, userId, upToSeq);
-}
-
-async function removeEntries(tx: Db, userId: string, ids: string[]) {
-  await changeEntries(tx, userId, among(ids), { state: 'deleted' });
-  await removeFromRuns(tx, ids, userId);
-}
+const removeEntries = (tx: Db, userId: string, ids: string[]) =>
+  changeEntries(tx, userId, among(ids), { state: 'deleted' });
 
 /** Housekeeping erases the messages once their deliveries have ended. The user must be locked. */
 export async function removeOwnMessages({ db: tx, clock }: Needs, userId: string, ids: string[]) {
@@ -117,6 +90,8 @@ export async function removeOwnMessages({ db: tx, clock }: Needs, userId: string
     .set({ deletedAt: currentDate(clock) })
     .where('id', '=', anyOf(ids))
     .execute();
+  const shortened = await laterRowsOf(tx, ids);
+  if (shortened.length > 0) await changeEntries(tx, userId, among(shortened), {});
 }
 
 /** Takes earlier occurrences with it, but no later one, which a phone that was offline has not seen. */

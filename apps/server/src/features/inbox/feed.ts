@@ -1,9 +1,11 @@
 import type { InboxFilter } from '@multipush/contract/inbox';
 import { statement, type Db } from '../../db/database.ts';
 import { pageOf } from '../../db/page.ts';
-import { orFail } from '../../http/api-error.ts';
+import { ApiError, orFail } from '../../http/api-error.ts';
+import { cursorAt, positionOf } from './cursor.ts';
 import { selectItems, toItem } from './items.ts';
-import type { Finder } from './search/finder.ts';
+import { scanInbox } from './scan.ts';
+import { mentions } from './search.ts';
 
 export const inboxOf = (db: Db, userId: string) =>
   db
@@ -22,11 +24,9 @@ export async function seqOf(db: Db, userId: string, messageId: string) {
   return seq;
 }
 
-export const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
-
 type InboxPage = InboxFilter & { before?: string; limit: number };
 
-export async function inboxPage(db: Db, find: Finder, userId: string, page: InboxPage) {
+export async function inboxPage(db: Db, userId: string, page: InboxPage) {
   const { filter, search: text, tokenId, before } = page;
   const isUnread = filter === 'unread';
   // The cursor is read first: a change made meanwhile is then reported twice rather than never.
@@ -37,15 +37,13 @@ export async function inboxPage(db: Db, find: Finder, userId: string, page: Inbo
   if (isUnread) query = query.where('readAt', 'is', null);
   if (filter === 'topic') query = query.where('fromTopic', '=', true);
   if (tokenId) query = query.where('tokenId', '=', tokenId);
-  if (text) query = query.where('title', 'ilike', containing(text));
+  if (text) query = query.where(mentions(text));
 
   // Knowing how many are unread saves looking through all the rest for one more.
   const limit = Math.min(page.limit + 1, isUnread ? inbox.unread : Infinity);
-  const rows = await (text || tokenId || isUnread
-    ? find(query, { userId, text, tokenId, isUnread, below, limit })
-    : query.where('seq', '<', below).orderBy('seq', 'desc').limit(limit).execute());
-
-  return { ...pageOf(rows, page.limit, toItem), removedIds: [], cursor: String(inbox.seq), unreadCount: inbox.unread };
+  const cursor = await cursorAt(db, userId, inbox.seq);
+  const rows = await scanInbox(db, query, { userId, below, limit });
+  return { ...pageOf(rows, page.limit, toItem), removedIds: [], cursor, unreadCount: inbox.unread };
 }
 
 // An entry stands in the feed once: at its latest change, or else at its arrival.
@@ -69,4 +67,14 @@ export async function changesAfter(db: Db, userId: string, after: number, limit:
     cursor: page.at(-1)?.position ?? after,
     hasMore: changes.length > limit,
   };
+}
+
+export async function catchUp(db: Db, userId: string, after: string, limit: number) {
+  const position = await positionOf(db, userId, after);
+  const changes = await changesAfter(db, userId, position, limit);
+  const cursor = await cursorAt(db, userId, changes.cursor);
+  const { oldestCursor, unread } = await inboxOf(db, userId);
+  // Checked last, since retention may have forgotten a removal while the changes were read.
+  if (position < oldestCursor) throw new ApiError('cursor_expired');
+  return { ...changes, cursor, unreadCount: unread };
 }

@@ -7,12 +7,17 @@ const OPENING_LENGTH = 600;
 
 export const opening = sql<string>`substr(content, 1, ${sql.lit(OPENING_LENGTH)})`.as('content');
 
+// Occurrences are deleted from the oldest on, so the first one left tells how many have gone.
+const countLeft = sql<number>`case when messages.count = 1 then 1 else messages.count + 1 - (
+  select min(count) from messages as fold
+  where fold.token_id = messages.token_id and fold.key = messages.key and fold.deleted_at is null) end`.as('count');
+
 const selectEntries = (db: Db, userId: string) =>
   db
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
-    .select(['readAt', 'count', 'contentType'])
+    .select(['readAt', countLeft, 'contentType'])
     .where('entry.userId', '=', userId);
 
 export const selectOpenings = (db: Db, userId: string) => selectEntries(db, userId).select(opening);

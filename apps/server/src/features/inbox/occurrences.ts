@@ -1,4 +1,4 @@
-import type { Db } from '../../db/database.ts';
+import { statement, type Db } from '../../db/database.ts';
 import { takePage } from '../../db/page.ts';
 import { orFail } from '../../http/api-error.ts';
 import { selectOpenings, toItem } from './items.ts';
@@ -19,6 +19,17 @@ export function selectFold(db: Db, { id, tokenId, key }: Awaited<ReturnType<type
   return messages.where((eb) => eb.and({ tokenId, key })).where('deletedAt', 'is', null);
 }
 
+const selectLatestOfKeys = statement<{ id: string }>(`
+  select latest.id
+  from (select distinct token_id, key from messages where id = any ($1) and key is not null) as fold, lateral (
+    select id from messages where token_id = fold.token_id and key = fold.key and deleted_at is null
+    order by count desc limit 1
+  ) as latest`);
+
+/** The ids of the inbox rows that counted these deleted messages among their occurrences. */
+export const laterRowsOf = async (db: Db, deletedIds: string[]) =>
+  (await selectLatestOfKeys(db, deletedIds)).map(({ id }) => id);
+
 export async function occurrencesOf(
   db: Db,
   userId: string,
@@ -29,6 +40,6 @@ export async function occurrencesOf(
   if (page.before) fold = fold.where('count', '<', (await findEntry(db, userId, page.before)).count);
   const newestFirst = selectOpenings(db, userId)
     .where('messageId', 'in', fold.orderBy('count', 'desc').limit(page.limit + 1))
-    .orderBy('count', 'desc');
+    .orderBy('messages.count', 'desc');
   return takePage(newestFirst, page.limit, toItem);
 }

@@ -1,29 +1,18 @@
 import * as routes from '@multipush/contract/inbox';
 import type { Core } from '../../core.ts';
-import { ApiError, orFail } from '../../http/api-error.ts';
+import { orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
-import { readAll, readMessage, removeMessage } from './changes.ts';
-import { changesAfter, inboxOf, inboxPage } from './feed.ts';
+import { readMessage, removeMessage } from './changes.ts';
+import { catchUp, inboxPage } from './feed.ts';
 import { selectMessages, toMessage } from './items.ts';
 import { occurrencesOf } from './occurrences.ts';
-import { createFinder } from './search/finder.ts';
-import { scheduleSummaries } from './search/runs.ts';
+import { readAll } from './read-all.ts';
 
-export function addInbox(api: Api, core: Core) {
+export function addInbox(api: Api, core: Pick<Core, 'db' | 'clock'>) {
   const { db } = core;
-  const find = createFinder(core);
-  scheduleSummaries(core);
-
-  async function catchUp(userId: string, after: number, limit: number) {
-    const changes = await changesAfter(db, userId, after, limit);
-    const inbox = await inboxOf(db, userId);
-    // A cursor is ahead of the inbox when the database has been restored from a backup.
-    if (after < inbox.oldestCursor || after > inbox.seq) throw new ApiError('cursor_expired');
-    return { ...changes, cursor: String(changes.cursor), unreadCount: inbox.unread };
-  }
 
   api.on(routes.listMessages, ({ userId, query }) =>
-    query.after ? catchUp(userId, Number(query.after), query.limit) : inboxPage(db, find, userId, query),
+    query.after ? catchUp(db, userId, query.after, query.limit) : inboxPage(db, userId, query),
   );
 
   api.on(routes.getMessage, async ({ userId, params }) =>

@@ -6,7 +6,7 @@ import type { Tables } from '../../db/tables.ts';
 import { orFail } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
 import type { Vault } from '../../vault.ts';
-import { containing } from '../inbox/feed.ts';
+import { containing } from '../inbox/search.ts';
 import type { TopicRow } from './tables.ts';
 
 export type OnTopics = ExpressionBuilder<Tables, 'topics'>;
