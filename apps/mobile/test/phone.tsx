@@ -48,7 +48,7 @@ export const tapNotification = (messageId) =>
   mockPhone.onResponse({ notification: { request: { content: { data: { messageId } } } } });
 
 /** Starts the app from its native entry. `answers` holds the server's reply to each `METHOD /path`. */
-export async function launch({ stored = {}, answers = {}, allowsPush = true } = {}) {
+export async function launch({ stored = {}, answers = {}, allowsPush = true, isReachable = (_route) => true } = {}) {
   const requests = [];
   Object.assign(mockPhone, {
     stored: Object.fromEntries(
@@ -60,7 +60,8 @@ export async function launch({ stored = {}, answers = {}, allowsPush = true } = 
   });
   axios.defaults.adapter = async (config): Promise<any> => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
-    requests.push({ route, body: config.data && JSON.parse(config.data) });
+    if (!isReachable(route)) throw new axios.AxiosError('Network Error');
+    requests.push({ route, body: config.data && JSON.parse(config.data), config });
     return { status: 200, data: answers[route] ?? { items: [] }, headers: {}, config };
   };
   globalThis.WebSocket = jest.fn(() => ({ close() {} })) as any;

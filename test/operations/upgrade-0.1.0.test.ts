@@ -52,7 +52,7 @@ async function restoreRelease(world) {
     await world.query(await readFile(new URL(name, MIGRATIONS), 'utf8'));
     await world.query('insert into kysely_migration values ($1, $2)', [name, new Date(0).toISOString()]);
   }
-  await world.query(await readFile(new URL('released-0.1.0.sql', import.meta.url), 'utf8'));
+  await world.query(await readFile(new URL('released/0.1.0.sql', import.meta.url), 'utf8'));
   await restoreJobs(world);
 }
 
