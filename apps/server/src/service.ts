@@ -64,7 +64,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   const { db, log, jobs, hub, worker, sessions } = parts;
 
   const app = createApp(parts);
-  const api = createApi(app, createGate(db, sessions));
+  const api = createApi(app, createGate(db, sessions), parts);
   for (const addFeature of features) addFeature(api, parts);
   const running = [addBindings(api, parts), addHeartbeats(api, parts), worker];
   addReference(app, api, settings.PUBLIC_URL);

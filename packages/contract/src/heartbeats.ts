@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idempotent } from './idempotency.ts';
 import { Priority, TargetNames } from './message.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, Name, requiredLine, Timestamp, TimeZone } from './text.ts';
@@ -51,6 +52,7 @@ export const listHeartbeats = route({ ...all, method: 'GET', summary: 'List hear
 
 export const createHeartbeat = route({
   ...all,
+  ...idempotent,
   method: 'POST',
   summary: 'Watch a job, starting now',
   body: NewHeartbeat,

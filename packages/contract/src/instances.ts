@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idempotent } from './idempotency.ts';
 import { limits } from './limits.ts';
 import { ChannelType, InstanceCode } from './message.ts';
 import { routesTagged } from './route.ts';
@@ -28,7 +29,10 @@ export const InstanceSettings = z.object({
   options: z
     .record(z.string(), z.union([line(200), z.number().transform(String)]))
     .optional()
-    .meta({ description: "The type's own fields.", example: {} }),
+    .meta({
+      description: "The type's own fields. When editing, an absent one is kept and an empty one removed.",
+      example: {},
+    }),
 });
 export type InstanceSettings = z.infer<typeof InstanceSettings>;
 
@@ -49,6 +53,7 @@ export const listInstances = route({
 });
 
 export const createInstance = route({
+  ...idempotent,
   method: 'POST',
   path: '/api/instances',
   access: 'user',

@@ -37,13 +37,14 @@ const NONE = z.object({});
 
 const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description }) as const;
 
-function errorResponses({ access, params, query, body, errors: listed = [], refusal }: Route) {
+function errorResponses({ access, params, query, body, idempotent, errors: listed = [], refusal }: Route) {
   if (refusal) {
     const { type = 'application/json', schema, description } = refusal;
     return { default: { description, content: { [type]: { schema } } } };
   }
   const codes = new Set<ErrorCode>([...RULES[access].errors, ...listed]);
   if (params || query || body) codes.add('invalid_request');
+  if (idempotent) codes.add('idempotency_conflict');
 
   const responseFor = (sharingStatus: ErrorCode[]) => {
     const examples = Object.fromEntries(

@@ -22,6 +22,8 @@ export interface Route {
   access: Access;
   /** Lets in an account that is being deleted, which can do nothing else. */
   whileDeleting?: true;
+  /** A repeat with the same Idempotency-Key gets the first reply. Declared by spreading `idempotent`. */
+  idempotent?: true;
   tag: string;
   summary: string;
   description?: string;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idempotent } from './idempotency.ts';
 import { Escalation, Priority, TargetNames } from './message.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, Name, Timestamp } from './text.ts';
@@ -39,6 +40,7 @@ export const listTokens = route({
 });
 
 export const createToken = route({
+  ...idempotent,
   method: 'POST',
   path: '/api/tokens',
   access: 'user',

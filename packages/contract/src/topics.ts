@@ -1,6 +1,6 @@
 import { z } from 'zod';
+import { idempotent } from './idempotency.ts';
 import { routesTagged } from './route.ts';
-import { IdempotencyKey } from './send.ts';
 import { ById, Id, line, listOf, PageQuery, paragraph, requiredLine, Timestamp } from './text.ts';
 
 const route = routesTagged('Topics');
@@ -101,14 +101,12 @@ export const listSubscribedTopics = route({
 });
 
 export const createTopic = route({
+  ...idempotent,
   method: 'POST',
   path: '/api/topics',
   access: 'user',
   summary: 'Create a topic',
   description: 'A public topic is pending until a reviewer approves it. A private one can broadcast at once.',
-  headers: z.object({
-    'idempotency-key': IdempotencyKey.optional().describe('A repeat with the same key and body gets the same topic.'),
-  }),
   body: TopicForm.extend({
     description: TopicForm.shape.description.default(''),
     category: TopicCategory.default('other'),

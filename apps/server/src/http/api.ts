@@ -1,7 +1,9 @@
 import type { Access, ParsedRequestOf, ReplyOf, Route } from '@multipush/contract/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import type { Db } from '../db/database.ts';
 import { parseInput } from './api-error.ts';
 import { readJsonOnly } from './body.ts';
+import { createOnce, type CreationNeeds } from './create-once.ts';
 
 export interface SignedIn {
   userId: string;
@@ -26,12 +28,14 @@ export type Gate = { [A in Access]: (request: FastifyRequest, route: Route) => P
 export type Unsent<T> = string extends T ? T | Date : T extends object ? { [K in keyof T]: Unsent<T[K]> } : T;
 
 type Exchange<R extends Route> = Callers[R['access']] & { request: FastifyRequest; reply: FastifyReply };
+/** The handler of an idempotent route must make all its queries on `tx`. */
+type Creating<R extends Route> = R extends { idempotent: true } ? { tx: Db } : object;
 type Awaitable<T> = T | Promise<T>;
 
 export type Api = ReturnType<typeof createApi>;
 
 /** The only way to add a route, so that each has an access rule and a place in the reference. */
-export function createApi(app: FastifyInstance, gate: Gate) {
+export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds) {
   const routes: Route[] = [];
 
   app.addHook('onRoute', ({ url }) => {
@@ -58,7 +62,7 @@ export function createApi(app: FastifyInstance, gate: Gate) {
   /** For a JSON route: the handler gets the parts that the route declares, validated. */
   function on<R extends Route>(
     route: R,
-    handle: (exchange: Exchange<R> & ParsedRequestOf<R>) => Awaitable<NoInfer<Unsent<ReplyOf<R>>>>,
+    handle: (exchange: Exchange<R> & ParsedRequestOf<R> & Creating<R>) => Awaitable<NoInfer<Unsent<ReplyOf<R>>>>,
   ) {
     raw(route, async (exchange) => {
       const { request, reply } = exchange;
@@ -68,7 +72,13 @@ export function createApi(app: FastifyInstance, gate: Gate) {
         headers: route.headers && parseInput(route.headers, request.headers),
         body: route.body && parseInput(route.body, readJsonOnly(request)),
       };
-      const answer = await handle({ ...exchange, ...(parts as ParsedRequestOf<R>) });
+      const run = (tx?: Db) => handle({ ...exchange, ...({ ...parts, tx } as ParsedRequestOf<R> & Creating<R>) });
+      if (route.idempotent) {
+        const { userId } = exchange as Exchange<R> & { userId: string };
+        const key = parts.headers?.['idempotency-key'] as string | undefined;
+        return createOnce(needs, { userId, path: route.path, key, input: [parts.params, parts.body] }, run);
+      }
+      const answer = await run();
       return route.reply ? answer : reply.code(204).send();
     });
   }

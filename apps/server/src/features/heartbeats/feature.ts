@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import * as routes from '@multipush/contract/heartbeats';
 import { limits } from '@multipush/contract/limits';
-import { withUserLock } from '../../db/database.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
@@ -27,26 +27,26 @@ export function addHeartbeats(api: Api, parts: Parts) {
     return { ...heartbeat, url: `${settings.PUBLIC_URL}/ping/${vault.open(sealedKey)}` };
   }
 
-  async function checked<Typed extends Partial<routes.NewHeartbeat>>(userId: string, typed: Typed): Promise<Typed> {
+  async function checked<Typed extends Partial<routes.NewHeartbeat>>(tx: Db, userId: string, typed: Typed) {
     channels.checkTargetNames(typed.channels);
     if (!typed.schedule) return typed;
-    return { ...typed, schedule: checkSchedule(typed.schedule, (await preferencesOf(db, userId)).timeZone) };
+    return { ...typed, schedule: checkSchedule(typed.schedule, (await preferencesOf(tx, userId)).timeZone) };
   }
 
   api.on(routes.listHeartbeats, async ({ userId }) => ({
     items: (await heartbeatsOf(db, userId).orderBy('id').execute()).map(describe),
   }));
 
-  api.on(routes.createHeartbeat, async ({ userId, body }) => {
+  api.on(routes.createHeartbeat, async ({ userId, body, tx }) => {
     const key = randomBytes(16).toString('hex');
     const values = {
-      ...(await checked(userId, body)),
+      ...(await checked(tx, userId, body)),
       id: newId(),
       userId,
       keyHash: fingerprint(key),
       sealedKey: vault.seal(key),
     };
-    return withUserLock(db, userId, async (tx) => {
+    return withUserLock(tx, userId, async () => {
       const isFull = await heartbeatsOf(tx, userId)
         .offset(limits.heartbeatsPerUser - 1)
         .executeTakeFirst();
@@ -57,7 +57,7 @@ export function addHeartbeats(api: Api, parts: Parts) {
   });
 
   api.on(routes.updateHeartbeat, async ({ userId, params, body }) => {
-    const changes = await checked(userId, body);
+    const changes = await checked(db, userId, body);
     return withUserLock(db, userId, async (tx) => {
       const heartbeat = await heartbeatsOf(tx, userId)
         .where('id', '=', params.id)

@@ -26,7 +26,8 @@ export function toTarget(
   stored?: InstanceTarget,
 ): InstanceTarget {
   const given: Partial<Record<string, string>> = {
-    ...(typed.options ?? stored?.options),
+    ...stored?.options,
+    ...typed.options,
     url: typed.url ?? stored?.url,
     secret: typed.secret === undefined ? stored?.secret : (typed.secret ?? undefined),
   };

@@ -16,8 +16,8 @@ export function addTargets(api: Api, parts: Parts) {
   api.on(routes.listInstances, async ({ userId }) => ({
     items: (await instancesOf(db, userId).execute()).map((instance) => describeInstance(vault, instance)),
   }));
-  api.on(routes.createInstance, async ({ userId, body }) =>
-    describeInstance(vault, await addInstance(parts, userId, body)),
+  api.on(routes.createInstance, async ({ userId, body, tx }) =>
+    describeInstance(vault, await addInstance({ ...parts, db: tx }, userId, body)),
   );
   api.on(routes.updateInstance, async ({ userId, params, body }) =>
     describeInstance(vault, await editInstance(parts, userId, params.id, body)),

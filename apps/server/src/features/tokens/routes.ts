@@ -29,9 +29,9 @@ export function addTokens(api: Api, { db, clock, vault, channels }: Parts) {
     items: await db.selectFrom('sendTokens').select(TOKEN_COLUMNS).where(ownedBy(userId)).orderBy('id').execute(),
   }));
 
-  api.on(routes.createToken, ({ userId, body }) => {
+  api.on(routes.createToken, ({ userId, body, tx }) => {
     checkDefaults(body);
-    return withUserLock(db, userId, async (tx) => {
+    return withUserLock(tx, userId, async () => {
       const held = await tx.selectFrom('sendTokens').select('id').where(ownedBy(userId)).execute();
       if (held.length >= limits.tokensPerUser) throw new ApiError('too_many_tokens');
       return addToken({ db: tx, clock, vault }, userId, body);

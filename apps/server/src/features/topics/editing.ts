@@ -6,11 +6,13 @@ import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
-import { fingerprint, type Vault } from '../../vault.ts';
+import type { Vault } from '../../vault.ts';
 import { tellReviewers } from '../review/reviewers.ts';
 import { newInvite, NO_INVITE } from './invite-code.ts';
 import type { TopicRow } from './tables.ts';
 import { existingTopics, textOf, withOwnTopic } from './topics.ts';
+
+type Needs = Pick<Core, 'db' | 'clock' | 'vault'>;
 
 const becoming = (vault: Vault, visibility: Visibility) =>
   visibility === 'public'
@@ -23,35 +25,24 @@ function rewording(topic: TopicRow, text: TopicText) {
   return { edit: isDeepStrictEqual(text, textOf(topic)) ? null : ({ ...text, status: 'pending' } as const) };
 }
 
-/** Gives the new topic's id, or that of the topic which the same key and form made before. */
-export const addTopic = ({ db, clock, vault }: Core, ownerId: string, form: TopicForm, idempotencyKey?: string) =>
+/** Gives the new topic's id. */
+export const addTopic = ({ db, clock, vault }: Needs, ownerId: string, form: TopicForm) =>
   withUserLock(db, ownerId, async (tx) => {
-    const owned = await existingTopics(tx).select(['id', 'fingerprint']).where('ownerId', '=', ownerId).execute();
-    const request = idempotencyKey && fingerprint(JSON.stringify([idempotencyKey, form]));
-    const earlier = request && owned.find((topic) => topic.fingerprint === request);
-    if (earlier) return earlier.id;
+    const owned = await existingTopics(tx).select('id').where('ownerId', '=', ownerId).execute();
     if (owned.length >= topicLimits.topicsPerUser) throw new ApiError('too_many_topics');
 
     const id = newId();
     const now = currentDate(clock);
     await tx
       .insertInto('topics')
-      .values({
-        id,
-        ownerId,
-        ...form,
-        ...becoming(vault, form.visibility),
-        fingerprint: request,
-        submittedAt: now,
-        createdAt: now,
-      })
+      .values({ id, ownerId, ...form, ...becoming(vault, form.visibility), submittedAt: now, createdAt: now })
       .execute();
     await announceChange(tx, [ownerId], 'topics');
     await tellReviewers(tx);
     return id;
   });
 
-export const changeTopic = ({ db, clock, vault }: Core, ownerId: string, id: string, changes: Partial<TopicForm>) =>
+export const changeTopic = ({ db, clock, vault }: Needs, ownerId: string, id: string, changes: Partial<TopicForm>) =>
   withOwnTopic(db, ownerId, id, async (tx, topic) => {
     if (topic.status === 'suspended') throw new ApiError('topic_suspended');
     const saved = { ...textOf(topic.edit ?? topic), visibility: topic.visibility };
@@ -75,7 +66,7 @@ export const changeTopic = ({ db, clock, vault }: Core, ownerId: string, id: str
   });
 
 /** A public topic has no code to replace. */
-export const replaceInvite = ({ db, vault }: Core, ownerId: string, id: string) =>
+export const replaceInvite = ({ db, vault }: Needs, ownerId: string, id: string) =>
   withOwnTopic(db, ownerId, id, (tx) =>
     tx.updateTable('topics').set(newInvite(vault)).where('id', '=', id).where('visibility', '=', 'private').execute(),
   );

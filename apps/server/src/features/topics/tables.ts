@@ -21,7 +21,6 @@ export interface TopicTables {
     inviteHash: string | null;
     sealedInvite: string | null;
     subscriberCount: Generated<number>;
-    fingerprint: string | null;
     createdAt: Date;
     deletedAt: Date | null;
   };

@@ -33,9 +33,10 @@ export function addTopicRoutes(api: Api, core: Core) {
     return { items: (await subscribed.orderBy('name').execute()).map(seenBy(vault, userId)) };
   });
 
-  api.on(routes.createTopic, async ({ userId, headers, body }) =>
-    describeTopic(core, userId, await addTopic(core, userId, body, headers['idempotency-key'])),
-  );
+  api.on(routes.createTopic, async ({ userId, body, tx }) => {
+    const needs = { ...core, db: tx };
+    return describeTopic(needs, userId, await addTopic(needs, userId, body));
+  });
   api.on(routes.getTopic, ({ userId, params }) => describeTopic(core, userId, params.id));
   api.on(routes.updateTopic, async ({ userId, params, body }) => {
     await changeTopic(core, userId, params.id, body);
