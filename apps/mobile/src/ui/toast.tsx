@@ -1,3 +1,4 @@
+import { useToast } from '@multipush/client/forms/toast';
 import { floatingShadow, radius, space } from '@multipush/client/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,45 +11,40 @@ import { Rise } from './Rise.tsx';
 import { Text } from './Text.tsx';
 import { makeStyles } from './theme.ts';
 
-const kinds = { success: { icon: CircleCheck, shownMs: 2500 }, danger: { icon: CircleAlert, shownMs: 6000 } };
+export { useOutcome } from '@multipush/client/forms/actions';
+export { toast } from '@multipush/client/forms/toast';
+
+const icons = { success: CircleCheck, danger: CircleAlert };
 const ABOVE_TAB_BAR = 76;
-
-const useToast = create<{ shown?: { text: string; kind: keyof typeof kinds } }>(() => ({}));
-
-export function toast(text: string, kind: keyof typeof kinds = 'success') {
-  useToast.setState({ shown: { text, kind } });
-  AccessibilityInfo.announceForAccessibility(text);
-}
 
 const useHosts = create<string[]>(() => []);
 
-/** The app and each dialog above it have a host, and the uppermost one draws. */
-function useIsUppermost() {
+/** The app and each dialog above it have a host. The uppermost one draws, and the app's own, which stays, speaks. */
+function useHostRoles() {
   const id = useId();
   useEffect(() => {
     useHosts.setState((hosts) => [...hosts, id], true);
     return () => useHosts.setState((hosts) => hosts.filter((host) => host !== id), true);
   }, [id]);
-  return useHosts((hosts) => hosts.at(-1) === id);
+  const hosts = useHosts();
+  return { draws: hosts.at(-1) === id, speaks: hosts[0] === id };
 }
 
 export function ToastHost() {
-  const { shown } = useToast();
-  const isUppermost = useIsUppermost();
+  const shown = useToast();
+  const { draws, speaks } = useHostRoles();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(() => useToast.setState({ shown: undefined }), kinds[shown.kind].shownMs);
-    return () => clearTimeout(timer);
-  }, [shown]);
+    if (shown && speaks) AccessibilityInfo.announceForAccessibility(shown.text);
+  }, [shown, speaks]);
 
   return (
     <View role="status" style={[styles.stage, { bottom: bottom + ABOVE_TAB_BAR }]}>
-      {shown && isUppermost && (
+      {shown && draws && (
         <Rise style={styles.toast}>
-          <Icon icon={kinds[shown.kind].icon} color="ground" size={18} />
+          <Icon icon={icons[shown.tone]} color="ground" size={18} />
           <Text color="ground" style={styles.text}>
             {shown.text}
           </Text>

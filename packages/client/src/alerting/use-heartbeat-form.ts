@@ -1,13 +1,13 @@
-import { createHeartbeat, type Heartbeat, NewHeartbeat } from '@multipush/contract/heartbeats';
+import { createHeartbeat, type Heartbeat, NewHeartbeat, updateHeartbeat } from '@multipush/contract/heartbeats';
 import { Priority, TargetNames } from '@multipush/contract/message';
 import { TimeZone } from '@multipush/contract/text';
+import { useState } from 'react';
 import { z } from 'zod';
 import { ApiError } from '../api/api-error.ts';
-import { useRouteMutation } from '../api/queries.ts';
+import { useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useHeartbeatWords } from './heartbeat-words.ts';
 import { faultInSpan, secondsOf, Span, spanOf } from './span.ts';
-import { useUpdateHeartbeat } from './use-heartbeats.ts';
 
 export const ScheduleKind = z.enum(['period', 'cron']);
 
@@ -65,17 +65,15 @@ const bodyOf = ({ kind, period, cron, timeZone, grace, ...rest }: HeartbeatValue
 /** Edits a heartbeat, or makes a new one. A cron schedule starts out in the account's `timeZone`. */
 export function useHeartbeatForm(heartbeat: Heartbeat | undefined, timeZone: string) {
   const t = useHeartbeatWords();
-  const form = useSchemaForm(HeartbeatValues, { defaultValues: valuesOf(heartbeat ?? BLANK, timeZone) });
-  const create = useRouteMutation(createHeartbeat, { refreshes: ['alerting'] });
-  const update = useUpdateHeartbeat();
-
-  const store = (body: Settings) =>
-    heartbeat ? update.mutateAsync({ params: { id: heartbeat.id }, body }) : create.mutateAsync({ body });
+  const [defaultValues] = useState(valuesOf(heartbeat ?? BLANK, timeZone));
+  const form = useSchemaForm(HeartbeatValues, { defaultValues });
+  const store = useEditor({ create: createHeartbeat, update: updateHeartbeat, refreshes: ['alerting'] });
+  const opened = heartbeat && { id: heartbeat.id, body: bodyOf(defaultValues) };
 
   /** Makes the submit handler. */
   const save = (onSaved: (saved: Heartbeat) => void) =>
     form.submit((values) =>
-      store(bodyOf(values)).then(onSaved, (error: unknown) => {
+      store(bodyOf(values), opened).then(onSaved, (error: unknown) => {
         // Only the server reads cron, and its parser speaks English alone.
         if (!(error instanceof ApiError && error.field?.startsWith('schedule'))) throw error;
         form.setError('cron', { message: t('badExpression') }, { shouldFocus: true });

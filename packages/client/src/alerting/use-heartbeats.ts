@@ -1,6 +1,8 @@
 import { deleteHeartbeat, type Heartbeat, listHeartbeats, updateHeartbeat } from '@multipush/contract/heartbeats';
 import dayjs from 'dayjs';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useDestructive } from '../forms/actions.ts';
+import { useCommonWords } from '../i18n/common.ts';
 import { useTimeText } from '../i18n/time.ts';
 import { useInboxWords } from '../inbox/words.ts';
 import { useTargetsText } from '../sending/use-timeline.ts';
@@ -32,7 +34,18 @@ export const useHeartbeats = () => useRouteQuery('alerting', listHeartbeats, {},
 
 export const useUpdateHeartbeat = () => useRouteMutation(updateHeartbeat, { refreshes: ['alerting'] });
 
-export const useDeleteHeartbeat = () => useRouteMutation(deleteHeartbeat, { refreshes: ['alerting'] });
+export function useDeleteHeartbeat({ id, name }: Heartbeat, onDeleted: () => unknown) {
+  const t = useHeartbeatWords();
+  const { mutateAsync, isPending } = useRouteMutation(deleteHeartbeat, { refreshes: ['alerting'] });
+  const remove = useDestructive({
+    title: t('deleteTitle', { name }),
+    message: t('deleteHint'),
+    confirmLabel: useCommonWords()('delete'),
+    doneText: t('deleted'),
+    act: () => mutateAsync({ params: { id } }).then(onDeleted),
+  });
+  return { remove, isPending };
+}
 
 /** How a heartbeat stands, ready to show. */
 export function useHeartbeatStatus({ state: stored, lastPingAt, expectedAt }: Heartbeat) {

@@ -7,6 +7,7 @@ import {
   useQueryClient,
   type UseQueryOptions,
 } from '@tanstack/react-query';
+import { ApiError } from './api-error.ts';
 import type { Request, RequestAnd } from './api.ts';
 import { useApi } from './context.ts';
 import type { CallOptions } from './transport.ts';
@@ -32,7 +33,7 @@ export function useRouteQuery<R extends Route, Data = ReplyOf<R>>(
   });
 }
 
-type Variables<R extends Route> = object extends Request<R> ? Request<R> | void : Request<R>;
+export type Variables<R extends Route> = object extends Request<R> ? Request<R> | void : Request<R>;
 
 interface MutationOptions<R extends Route>
   extends Omit<UseMutationOptions<ReplyOf<R>, Error, Variables<R>>, 'mutationFn'>, Pick<CallOptions, 'timeoutMs'> {
@@ -40,17 +41,26 @@ interface MutationOptions<R extends Route>
   refreshes?: Subject[];
 }
 
+const showsStaleScreen = (error: unknown) =>
+  error instanceof ApiError && (error.status === 404 || error.status === 409);
+
 export function useRouteMutation<R extends Route>(
   route: R,
   { refreshes = [], timeoutMs, ...options }: MutationOptions<R> = {},
 ) {
   const api = useApi();
   const queryClient = useQueryClient();
+  const refresh = () => Promise.all(refreshes.map((subject) => queryClient.invalidateQueries({ queryKey: [subject] })));
   return useMutation({
     async mutationFn(request: Variables<R>): Promise<ReplyOf<R>> {
-      const reply = await api.call(route, ...([request, { timeoutMs }] as RequestAnd<R, CallOptions>));
-      await Promise.all(refreshes.map((subject) => queryClient.invalidateQueries({ queryKey: [subject] })));
-      return reply;
+      try {
+        const reply = await api.call(route, ...([request, { timeoutMs }] as RequestAnd<R, CallOptions>));
+        await refresh();
+        return reply;
+      } catch (error) {
+        if (showsStaleScreen(error)) void refresh();
+        throw error;
+      }
     },
     ...options,
   });

@@ -2,6 +2,7 @@ import type { ChannelInfo, InstanceField } from '@multipush/contract/channels';
 import { type Instance, NewInstance } from '@multipush/contract/instances';
 import { get } from 'react-hook-form';
 import { z } from 'zod';
+import { changedFields } from '../forms/use-editor.ts';
 
 const Values = NewInstance.pick({ name: true, code: true }).extend({
   isDefault: z.boolean(),
@@ -12,6 +13,8 @@ const Values = NewInstance.pick({ name: true, code: true }).extend({
   keepsSecret: z.boolean(),
 });
 export type InstanceValues = z.infer<typeof Values>;
+
+type Body = z.input<typeof NewInstance>;
 
 /** Where a field's value sits, in the form and in the request alike. */
 export const pathOf = ({ name }: InstanceField): 'url' | 'secret' | `options.${string}` =>
@@ -42,6 +45,17 @@ export const settingsOf = ({ fields }: ChannelInfo, { url, secret, keepsSecret, 
   url: url.trim() || (fields.find(({ name }) => name === 'url')?.initial ?? ''),
   secret: secret.trim() || (keepsSecret ? undefined : null),
   options,
+});
+
+/** The default can only be moved to an instance, so `false` is never sent. */
+export function bodyOf(channel: ChannelInfo, values: InstanceValues): Body {
+  const { name, code, isDefault } = values;
+  return { ...settingsOf(channel, values), type: channel.type, name, code, isDefault: isDefault || undefined };
+}
+
+export const changesOf = (before: Body, after: Body) => ({
+  ...changedFields(before, after),
+  options: changedFields(before.options ?? {}, after.options ?? {}) as Body['options'],
 });
 
 export const codeFromName = (name: string) => (name.toLowerCase().match(/[a-z0-9_]+/g) ?? []).join('-').slice(0, 32);

@@ -13,6 +13,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
 import { hasCode } from '../api/api-error.ts';
 import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useDestructive } from '../forms/actions.ts';
 import { useCountdown } from '../forms/use-countdown.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useLocalized } from '../i18n/words.ts';
@@ -98,4 +99,16 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
   } as const;
 }
 
-export const useUnbind = () => useRouteMutation(removeBinding, { refreshes: ['channels'] });
+export function useUnbind({ type, name }: ChannelInfo) {
+  const t = useChannelWords();
+  const channel = useLocalized()(name);
+  const { mutateAsync, isPending } = useRouteMutation(removeBinding, { refreshes: ['channels'] });
+  const unbind = useDestructive({
+    title: t('unbindTitle', { channel }),
+    message: t('unbindHint'),
+    confirmLabel: t('unbind'),
+    doneText: t('unbound', { channel }),
+    act: () => mutateAsync({ params: { channel: type } }),
+  });
+  return { unbind, isPending };
+}

@@ -6,15 +6,16 @@ import {
   testInstance,
   updateInstance,
 } from '@multipush/contract/instances';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ApiError } from '../api/api-error.ts';
 import { useRouteMutation } from '../api/queries.ts';
+import { useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useErrorText } from '../i18n/errors.ts';
 import { useLanguage, useLocalized } from '../i18n/words.ts';
 import { explainFailure } from './failure-causes.ts';
-import { codeFromName, initialValues, pathOf, schemaFor, settingsOf } from './instance-values.ts';
+import { bodyOf, changesOf, codeFromName, initialValues, pathOf, schemaFor, settingsOf } from './instance-values.ts';
 import { useChannelWords } from './words.ts';
 
 export type InstanceEditor = ReturnType<typeof useInstanceForm>;
@@ -25,7 +26,8 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
   const localized = useLocalized();
   const errorText = useErrorText();
   const language = useLanguage();
-  const form = useSchemaForm(schemaFor(channel, t('needsHttp')), { defaultValues: initialValues(channel, instance) });
+  const [defaultValues] = useState(initialValues(channel, instance));
+  const form = useSchemaForm(schemaFor(channel, t('needsHttp')), { defaultValues });
   const [secret, keepsSecret] = useWatch({ control: form.control, name: ['secret', 'keepsSecret'] });
   const paths = channel.fields.map(pathOf);
 
@@ -34,8 +36,8 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     form.setError(path ?? 'root', { message: errorText(error) }, { shouldFocus: true });
   }
 
-  const create = useRouteMutation(createInstance, { refreshes: ['channels'] });
-  const update = useRouteMutation(updateInstance, { refreshes: ['channels'] });
+  const store = useEditor({ create: createInstance, update: updateInstance, refreshes: ['channels'], changesOf });
+  const opened = instance && { id: instance.id, body: bodyOf(channel, defaultValues) };
   const test = useRouteMutation(testInstance, { onError: show });
   const generate = useRouteMutation(generateSecret, {
     onSuccess: (reply) => form.setValue('secret', reply.secret, { shouldDirty: true, shouldValidate: true }),
@@ -103,15 +105,6 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
 
     /** Makes the submit handler. */
     save: (onSaved: (saved: Instance) => void) =>
-      form.submit(async (values) => {
-        const { name, code } = values;
-        const becomesDefault = values.isDefault && !instance?.isDefault;
-        const body = { ...settingsOf(channel, values), name, code, isDefault: becomesDefault || undefined };
-        onSaved(
-          await (instance
-            ? update.mutateAsync({ params: { id: instance.id }, body })
-            : create.mutateAsync({ body: { ...body, type: channel.type } })),
-        );
-      }),
+      form.submit((values) => store(bodyOf(channel, values), opened).then(onSaved)),
   };
 }

@@ -1,5 +1,7 @@
 import { deleteInstance, type Instance, listInstances } from '@multipush/contract/instances';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useDestructive } from '../forms/actions.ts';
+import { useCommonWords } from '../i18n/common.ts';
 import { useLanguage } from '../i18n/words.ts';
 import { explainFailure } from './failure-causes.ts';
 import { useChannelWords } from './words.ts';
@@ -17,4 +19,15 @@ export function usePausedText() {
   return (problem: string) => t('paused', { reason: explainFailure(problem, language).text });
 }
 
-export const useDeleteInstance = () => useRouteMutation(deleteInstance, { refreshes: ['channels'] });
+export function useDeleteInstance({ id, name }: Instance, onDeleted?: () => unknown) {
+  const t = useChannelWords();
+  const { mutateAsync, isPending } = useRouteMutation(deleteInstance, { refreshes: ['channels'] });
+  const remove = useDestructive({
+    title: t('deleteTitle', { name }),
+    message: t('deleteHint'),
+    confirmLabel: useCommonWords()('delete'),
+    doneText: t('deleted'),
+    act: () => mutateAsync({ params: { id } }).then(onDeleted),
+  });
+  return { remove, isPending };
+}

@@ -1,5 +1,7 @@
 import { listTokens, regenerateToken, revealToken, revokeToken, type SendToken } from '@multipush/contract/tokens';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useDestructive } from '../forms/actions.ts';
+import { useTokenWords } from './token-words.ts';
 
 export const useTokens = () => useRouteQuery('tokens', listTokens, {}, { select: ({ items }) => items });
 
@@ -9,6 +11,28 @@ export const maskedToken = ({ last4 }: Pick<SendToken, 'last4'>) => `•••�
 export const useTokenSecret = ({ id }: SendToken) =>
   useRouteQuery('tokens', revealToken, { params: { id } }, { select: ({ token }) => token, gcTime: 0 });
 
-export const useRegenerateToken = () => useRouteMutation(regenerateToken, { refreshes: ['tokens'] });
+export function useRegenerateToken({ id, name }: SendToken) {
+  const t = useTokenWords();
+  const { mutateAsync, isPending } = useRouteMutation(regenerateToken, { refreshes: ['tokens'] });
+  const regenerate = useDestructive({
+    title: t('regenerateTitle', { name }),
+    message: t('regenerateHint'),
+    confirmLabel: t('regenerate'),
+    doneText: t('regenerated'),
+    act: () => mutateAsync({ params: { id } }),
+  });
+  return { regenerate, isPending };
+}
 
-export const useRevokeToken = () => useRouteMutation(revokeToken, { refreshes: ['tokens'] });
+export function useRevokeToken({ id, name }: SendToken, onRevoked: () => unknown) {
+  const t = useTokenWords();
+  const { mutateAsync, isPending } = useRouteMutation(revokeToken, { refreshes: ['tokens'] });
+  const revoke = useDestructive({
+    title: t('revokeTitle', { name }),
+    message: t('revokeHint'),
+    confirmLabel: t('revoke'),
+    doneText: t('revoked'),
+    act: () => mutateAsync({ params: { id } }).then(onRevoked),
+  });
+  return { revoke, isPending };
+}

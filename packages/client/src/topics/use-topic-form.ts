@@ -1,32 +1,40 @@
 import { createTopic, JoinForm, joinTopic, type Topic, TopicForm, updateTopic } from '@multipush/contract/topics';
 import { useWatch } from 'react-hook-form';
 import { useRouteMutation } from '../api/queries.ts';
-import { useAtMostOnce } from '../api/use-at-most-once.ts';
+import { useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useCommonWords } from '../i18n/common.ts';
 import { useOwnerWords } from './owner-words.ts';
 
 const BLANK: TopicForm = { name: '', description: '', category: 'other', scheduleNote: '', visibility: 'public' };
 
+const valuesOf = ({ name, description, category, scheduleNote, visibility }: TopicForm): TopicForm => ({
+  name,
+  description,
+  category,
+  scheduleNote,
+  visibility,
+});
+
 /** Edits a topic, starting from any text of its that awaits review, or makes a new one. */
 export function useTopicForm(topic?: Topic) {
   const t = useOwnerWords();
   const common = useCommonWords();
+  const opened = topic && { id: topic.id, body: valuesOf({ ...topic, ...topic.edit }) };
+  // Untouched fields follow edits made elsewhere, as the visibility decides who will read the text.
   const form = useSchemaForm(TopicForm, {
-    defaultValues: topic ? TopicForm.parse({ ...topic, ...topic.edit }) : BLANK,
+    defaultValues: opened?.body ?? BLANK,
+    values: opened?.body,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const create = useRouteMutation(createTopic, { refreshes: ['topics'] });
-  const update = useRouteMutation(updateTopic, { refreshes: ['topics'] });
-  const once = useAtMostOnce();
+  const store = useEditor({ create: createTopic, update: updateTopic, refreshes: ['topics'] });
   const isPublic = useWatch({ control: form.control, name: 'visibility' }) === 'public';
   const plainLabel = topic ? common('save') : t('create');
 
   /** Makes the submit handler. `outcome` tells the owner whether a reviewer comes next. */
   const save = (onSaved: (saved: Topic, outcome: string) => void) =>
     form.submit(async (body) => {
-      const saved = await (topic
-        ? update.mutateAsync({ params: { id: topic.id }, body })
-        : once(body, (headers) => create.mutateAsync({ headers, body })));
+      const saved = await store(body, opened);
       const awaitsReview = saved.status === 'pending' || saved.edit?.status === 'pending';
       onSaved(saved, awaitsReview ? t('submitted') : common('saved'));
     });

@@ -4,13 +4,17 @@ import { sendMessage } from '@multipush/contract/send';
 import { getTopicToken, issueTopicToken, revokeTopicToken } from '@multipush/contract/topics';
 import { useApi } from '../api/context.ts';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useDestructive, useOutcome } from '../forms/actions.ts';
 import { maskedToken } from '../sending/use-tokens.ts';
 import { useServerInfo } from '../server/use-server-info.ts';
+import { useOwnerWords } from './owner-words.ts';
 
 const SAMPLE = { title: 'Daily briefing', content: '**Three things** to know' };
 
 /** The query's data is null without a token. Otherwise `shown` has it masked, and `toCopy` whole. */
 export function useTopicToken(id: string) {
+  const t = useOwnerWords();
+  const tell = useOutcome();
   const { serverUrl } = useApi();
   const url = useServerInfo().data?.publicUrl ?? serverUrl;
   const request = { params: { id } };
@@ -29,7 +33,20 @@ export function useTopicToken(id: string) {
   return {
     query,
     isIssuing: issue.isPending,
-    issue: () => issue.mutateAsync(request),
-    revoke: () => revoke.mutateAsync(request),
+    create: () => tell(issue.mutateAsync(request)),
+    replace: useDestructive({
+      title: t('replaceTokenTitle'),
+      message: t('tokenStopsHint'),
+      confirmLabel: t('replace'),
+      doneText: t('tokenReplaced'),
+      act: () => issue.mutateAsync(request),
+    }),
+    revoke: useDestructive({
+      title: t('revokeTokenTitle'),
+      message: t('tokenStopsHint'),
+      confirmLabel: t('revoke'),
+      doneText: t('tokenRevoked'),
+      act: () => revoke.mutateAsync(request),
+    }),
   };
 }

@@ -15,7 +15,10 @@ import { type InfiniteData, keepPreviousData, useInfiniteQuery } from '@tanstack
 import { useState } from 'react';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useDestructive, useOutcome } from '../forms/actions.ts';
 import { useDebounced } from '../forms/use-debounced.ts';
+import { useCommonWords } from '../i18n/common.ts';
+import { useOwnerWords } from './owner-words.ts';
 import { POLLED } from './polling.ts';
 import { useTopicWords } from './words.ts';
 
@@ -54,27 +57,55 @@ export const useSubscribedTopics = () => useRouteQuery('topics', listSubscribedT
 
 export const useTopic = (id: string) => useRouteQuery('topics', getTopic, { params: { id } }, POLLED);
 
-/** `isSubscribed` answers a toggle at once, and goes back if the server refuses. */
-export function useSubscription(topic: Topic) {
+/**
+ * `isSubscribed` answers a toggle at once, and goes back if the server refuses. A topic that is not in Discover is
+ * out of sight once it is left, so that asks first.
+ */
+export function useSubscription(topic: Topic, onLeftForGood?: () => unknown) {
   const t = useTopicWords();
+  const tell = useOutcome();
+  const request = { params: { id: topic.id } };
   const join = useRouteMutation(subscribe, { refreshes: ['topics'] });
   const leave = useRouteMutation(unsubscribe, { refreshes: ['topics'] });
   const isSubscribed = join.isPending || (topic.isSubscribed && !leave.isPending);
-  const isHardToRejoin = isSubscribed && !topic.isOwner && !isListed(topic);
-  return {
-    isSubscribed,
-    isPending: join.isPending || leave.isPending,
-    /** To ask first, where a second tap would not undo the first. */
-    question: isHardToRejoin && {
-      title: t('leaveTitle', { name: topic.name }),
-      message: t('leaveHint'),
-      confirmLabel: t('leave'),
-      destructive: true,
-    },
-    toggle: () => (isSubscribed ? leave : join).mutateAsync({ params: { id: topic.id } }),
-  };
+  const leaveForGood = useDestructive({
+    title: t('leaveTitle', { name: topic.name }),
+    message: t('leaveHint'),
+    confirmLabel: t('leave'),
+    act: () => leave.mutateAsync(request).then(onLeftForGood),
+  });
+
+  function toggle() {
+    if (join.isPending || leave.isPending) return;
+    if (isSubscribed && !topic.isOwner && !isListed(topic)) void leaveForGood();
+    else tell((isSubscribed ? leave : join).mutateAsync(request));
+  }
+
+  return { isSubscribed, toggle };
 }
 
-export const useReplaceInviteCode = () => useRouteMutation(replaceInviteCode, { refreshes: ['topics'] });
+export function useReplaceInviteCode(id: string) {
+  const t = useOwnerWords();
+  const { mutateAsync, isPending } = useRouteMutation(replaceInviteCode, { refreshes: ['topics'] });
+  const replace = useDestructive({
+    title: t('replaceInviteTitle'),
+    message: t('replaceInviteHint'),
+    confirmLabel: t('replace'),
+    doneText: t('inviteReplaced'),
+    act: () => mutateAsync({ params: { id } }),
+  });
+  return { replace, isPending };
+}
 
-export const useDeleteTopic = () => useRouteMutation(deleteTopic, { refreshes: ['topics'] });
+export function useDeleteTopic({ id, name }: Topic, onDeleted: () => unknown) {
+  const t = useOwnerWords();
+  const { mutateAsync, isPending } = useRouteMutation(deleteTopic, { refreshes: ['topics'] });
+  const remove = useDestructive({
+    title: t('deleteTitle', { name }),
+    message: t('deleteHint'),
+    confirmLabel: useCommonWords()('delete'),
+    doneText: t('deleted'),
+    act: () => mutateAsync({ params: { id } }).then(onDeleted),
+  });
+  return { remove, isPending };
+}

@@ -12,7 +12,6 @@ import type { Heartbeat } from '@multipush/contract/heartbeats';
 import { Pause, Pencil, Play, Trash } from 'lucide-react';
 import { useNavigate } from 'react-router';
 import { CodeBlock } from '../../ui/CodeBlock.tsx';
-import { confirm } from '../../ui/confirm.tsx';
 import { CopyButton } from '../../ui/CopyButton.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -23,28 +22,19 @@ import { useOutcome } from '../../ui/toast.tsx';
 import { stateIcons } from './stateIcons.ts';
 
 export function HeartbeatPane({ heartbeat, onEdit }: { heartbeat: Heartbeat; onEdit: () => void }) {
-  const { id, name } = heartbeat;
   const t = useHeartbeatWords();
   const common = useCommonWords();
-  const tell = useOutcome();
   const navigate = useNavigate();
-  const deletion = useDeleteHeartbeat();
-
-  async function remove() {
-    const question = { title: t('deleteTitle', { name }), message: t('deleteHint'), confirmLabel: common('delete') };
-    if (!(await confirm({ ...question, destructive: true }))) return;
-    const removal = deletion.mutateAsync({ params: { id } }).then(() => navigate('/heartbeats', { replace: true }));
-    tell(removal, t('deleted'));
-  }
+  const { remove, isPending } = useDeleteHeartbeat(heartbeat, () => navigate('/heartbeats', { replace: true }));
 
   const actions = (
     <>
       <IconButton icon={Pencil} label={t('editHeartbeat')} onClick={onEdit} />
-      <IconButton icon={Trash} label={common('delete')} loading={deletion.isPending} onClick={remove} />
+      <IconButton icon={Trash} label={common('delete')} loading={isPending} onClick={remove} />
     </>
   );
   return (
-    <Detail title={name} actions={actions}>
+    <Detail title={heartbeat.name} actions={actions}>
       <Status heartbeat={heartbeat} />
       <Section title={t('howToCall')} hint={t('listHint')}>
         {commandsOf(heartbeat).map((command) => (

@@ -4,32 +4,19 @@ import { useChannelWords } from '@multipush/client/channels/words';
 import { useLocalized } from '@multipush/client/i18n/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import { Banner } from '../../ui/Banner.tsx';
-import { confirm } from '../../ui/confirm.tsx';
 import { TextField } from '../../ui/fields.tsx';
 import { inputKinds } from '../../ui/inputKinds.ts';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { toast, useOutcome } from '../../ui/toast.tsx';
+import { toast } from '../../ui/toast.tsx';
 import { BindingSteps } from './BindingSteps.tsx';
 import { ChannelBadge } from './ChannelBadge.tsx';
 
 export function Binding({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
-  const tell = useOutcome();
   const named = { channel: useLocalized()(channel.name) };
   const flow = useBinding(channel, () => toast(t('bound', named)));
-  const unbinding = useUnbind();
-
-  async function unbind() {
-    const question = {
-      title: t('unbindTitle', named),
-      message: t('unbindHint'),
-      confirmLabel: t('unbind'),
-      destructive: true,
-    };
-    if (await confirm(question))
-      tell(unbinding.mutateAsync({ params: { channel: channel.type } }), t('unbound', named));
-  }
+  const { unbind, isPending } = useUnbind(channel);
 
   return (
     <>
@@ -39,7 +26,7 @@ export function Binding({ channel }: { channel: ChannelInfo }) {
             title={channel.boundTo ?? named.channel}
             subtitle={<ChannelBadge channel={channel} />}
             trailing={
-              <Button variant="subtle" color="danger" loading={unbinding.isPending} onClick={unbind}>
+              <Button variant="subtle" color="danger" loading={isPending} onClick={unbind}>
                 {t('unbind')}
               </Button>
             }

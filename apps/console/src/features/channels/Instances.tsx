@@ -7,12 +7,10 @@ import type { Instance } from '@multipush/contract/instances';
 import { Pencil, Plus, Trash } from 'lucide-react';
 import { useState } from 'react';
 import { channelIcon } from '../../ui/channelIcon.ts';
-import { confirm } from '../../ui/confirm.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { InstanceDialog } from './InstanceDialog.tsx';
 
@@ -20,20 +18,8 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
   const common = useCommonWords();
   const pausedText = usePausedText();
-  const tell = useOutcome();
   const query = useInstances(channel.type);
-  const deletion = useDeleteInstance();
   const [editing, edit] = useState<{ instance?: Instance }>();
-
-  async function remove({ id, name }: Instance) {
-    const question = {
-      title: t('deleteTitle', { name }),
-      message: t('deleteHint'),
-      confirmLabel: common('delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) tell(deletion.mutateAsync({ params: { id } }), t('deleted'));
-  }
 
   const row = (instance: Instance) => (
     <Row
@@ -52,7 +38,7 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
       trailing={
         <>
           <IconButton icon={Pencil} label={`${common('edit')} ${instance.name}`} onClick={() => edit({ instance })} />
-          <IconButton icon={Trash} label={`${common('delete')} ${instance.name}`} onClick={() => remove(instance)} />
+          <DeleteButton instance={instance} />
         </>
       }
     >
@@ -81,4 +67,10 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
       {editing && <InstanceDialog channel={channel} {...editing} onClose={() => edit(undefined)} />}
     </Section>
   );
+}
+
+function DeleteButton({ instance }: { instance: Instance }) {
+  const common = useCommonWords();
+  const { remove } = useDeleteInstance(instance);
+  return <IconButton icon={Trash} label={`${common('delete')} ${instance.name}`} onClick={remove} />;
 }

@@ -4,29 +4,18 @@ import { useDocs } from '@multipush/client/sending/use-docs';
 import { useRegenerateToken, useRevokeToken } from '@multipush/client/sending/use-tokens';
 import type { SendToken } from '@multipush/contract/tokens';
 import { ExternalLink, Pencil } from 'lucide-react';
-import { confirm } from '../../ui/confirm.tsx';
+import { useNavigate } from 'react-router';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { Samples } from './Samples.tsx';
 import { TokenSecret } from './TokenSecret.tsx';
 
 export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => void }) {
   const t = useTokenWords();
-  const tell = useOutcome();
+  const navigate = useNavigate();
   const { samples, referenceUrl, openApiUrl } = useDocs(token);
-  const mutations = { regenerate: useRegenerateToken(), revoke: useRevokeToken() };
-  const { id, name } = token;
-
-  async function end(how: keyof typeof mutations) {
-    const question = {
-      title: t(`${how}Title`, { name }),
-      message: t(`${how}Hint`),
-      confirmLabel: t(how),
-      destructive: true,
-    };
-    if (await confirm(question)) tell(mutations[how].mutateAsync({ params: { id } }), t(`${how}d`));
-  }
+  const regeneration = useRegenerateToken(token);
+  const revocation = useRevokeToken(token, () => navigate('/tokens', { replace: true }));
 
   const link = (href: string, label: string) => (
     <Button component="a" href={href} target="_blank" variant="default" rightSection={<ExternalLink size={14} />}>
@@ -36,7 +25,7 @@ export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => v
 
   return (
     <Detail
-      title={name}
+      title={token.name}
       actions={
         <Button variant="default" px="md" leftSection={<Pencil size={15} />} onClick={onEdit}>
           {t('editToken')}
@@ -46,10 +35,10 @@ export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => v
       <Section title={t('token')} hint={t('tokenHint')}>
         <TokenSecret token={token} />
         <Group>
-          <Button variant="default" loading={mutations.regenerate.isPending} onClick={() => end('regenerate')}>
+          <Button variant="default" loading={regeneration.isPending} onClick={regeneration.regenerate}>
             {t('regenerate')}
           </Button>
-          <Button variant="subtle" color="danger" loading={mutations.revoke.isPending} onClick={() => end('revoke')}>
+          <Button variant="subtle" color="danger" loading={revocation.isPending} onClick={revocation.revoke}>
             {t('revoke')}
           </Button>
         </Group>

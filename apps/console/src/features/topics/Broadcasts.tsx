@@ -5,10 +5,8 @@ import { useBroadcasts, useCancelPost } from '@multipush/client/topics/use-posts
 import type { Broadcast } from '@multipush/contract/posts';
 import { Ban, CalendarClock, CircleCheck, CircleMinus, LoaderCircle, Megaphone } from 'lucide-react';
 import { useState } from 'react';
-import { confirm } from '../../ui/confirm.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { PostDialog } from './PostDialog.tsx';
 import { PostRow } from './PostRow.tsx';
@@ -23,23 +21,10 @@ const icons = {
 
 export function Broadcasts({ topicId }: { topicId: string }) {
   const t = usePostWords();
-  const tell = useOutcome();
   const query = useBroadcasts(topicId);
-  const cancellation = useCancelPost();
   const [openId, open] = useState<string>();
   const opened = query.data?.find(({ id }) => id === openId);
-
-  async function cancel(id: string) {
-    const question = {
-      title: t('cancelTitle'),
-      message: t('cancelHint'),
-      confirmLabel: t('cancelPost'),
-      cancelLabel: t('keep'),
-      destructive: true,
-    };
-    open(undefined);
-    if (await confirm(question)) tell(cancellation.mutateAsync({ params: { id } }));
-  }
+  const close = () => open(undefined);
 
   const row = ({ status, reached, read, ...post }: Broadcast) => (
     <PostRow key={post.id} post={post} onOpen={open}>
@@ -72,16 +57,26 @@ export function Broadcasts({ topicId }: { topicId: string }) {
       {opened && (
         <PostDialog
           id={opened.id}
-          onClose={() => open(undefined)}
-          actions={
-            opened.status === 'scheduled' && (
-              <Button variant="light" color="danger" onClick={() => cancel(opened.id)}>
-                {t('cancelPost')}
-              </Button>
-            )
-          }
+          onClose={close}
+          actions={opened.status === 'scheduled' && <CancelButton id={opened.id} onAsk={close} />}
         />
       )}
     </Section>
+  );
+}
+
+function CancelButton({ id, onAsk }: { id: string; onAsk: () => void }) {
+  const t = usePostWords();
+  const { cancel } = useCancelPost(id);
+
+  function ask() {
+    onAsk();
+    return cancel();
+  }
+
+  return (
+    <Button variant="light" color="danger" onClick={ask}>
+      {t('cancelPost')}
+    </Button>
   );
 }

@@ -3,23 +3,12 @@ import { useSubscription } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
 import type { Topic } from '@multipush/contract/topics';
 import { useNavigate, useParams } from 'react-router';
-import { confirm } from '../../ui/confirm.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 
 function useToggle(topic: Topic) {
-  const tell = useOutcome();
   const navigate = useNavigate();
   const isOpen = useParams().id === topic.id;
-  const { isSubscribed, isPending, question, toggle } = useSubscription(topic);
-
-  async function change() {
-    if (isPending || (question && !(await confirm(question)))) return;
-    await toggle();
-    // Only its subscribers can see a topic that is not in Discover.
-    if (question && isOpen) await navigate('/discover', { replace: true });
-  }
-
-  return { isSubscribed, onClick: () => tell(change()) };
+  const { isSubscribed, toggle } = useSubscription(topic, () => isOpen && navigate('/discover', { replace: true }));
+  return { isSubscribed, onClick: toggle };
 }
 
 export function SubscribeButton({ topic }: { topic: Topic }) {

@@ -1,5 +1,6 @@
 import { useDevices, useLastSeenText, useRemoveDevice } from '@multipush/client/account/use-devices';
 import { useAccountWords } from '@multipush/client/account/words';
+import { useDestructive } from '@multipush/client/forms/actions';
 import { space } from '@multipush/client/theme';
 import type { Device } from '@multipush/contract/devices';
 import Bell from 'lucide-react-native/icons/bell';
@@ -13,7 +14,6 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Stack } from '../../ui/Stack.tsx';
-import { useDestructive } from '../../ui/useDestructive.ts';
 
 export function DevicesScreen() {
   const t = useAccountWords();

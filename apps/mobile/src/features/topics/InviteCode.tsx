@@ -10,21 +10,13 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useCopy } from '../../ui/useCopy.ts';
-import { useDestructive } from '../../ui/useDestructive.ts';
 
 /** Draws nothing but for the owner of a private topic. */
 export function InviteCode({ topic: { id, inviteCode } }: { topic: Topic }) {
   const t = useOwnerWords();
   const topicWords = useTopicWords();
   const copy = useCopy();
-  const { mutateAsync } = useReplaceInviteCode();
-  const replace = useDestructive({
-    title: t('replaceInviteTitle'),
-    message: t('replaceInviteHint'),
-    confirmLabel: t('replace'),
-    doneText: t('inviteReplaced'),
-    act: () => mutateAsync({ params: { id } }),
-  });
+  const { replace } = useReplaceInviteCode(id);
   if (!inviteCode) return null;
 
   return (

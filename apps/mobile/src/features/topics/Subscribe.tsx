@@ -1,4 +1,3 @@
-import { useErrorText } from '@multipush/client/i18n/errors';
 import { radius, size } from '@multipush/client/theme';
 import { useSubscription } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
@@ -7,27 +6,13 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../ui/Button.tsx';
-import { confirm } from '../../ui/confirm.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { makeStyles } from '../../ui/theme.ts';
-import { toast } from '../../ui/toast.tsx';
 
 function useToggle(topic: Topic, onLeftForGood?: () => void) {
   const t = useTopicWords();
-  const errorText = useErrorText();
-  const { isSubscribed, isPending, question, toggle } = useSubscription(topic);
-
-  async function onPress() {
-    if (isPending || (question && !(await confirm(question)))) return;
-    try {
-      await toggle();
-      if (question) onLeftForGood?.();
-    } catch (error) {
-      toast(errorText(error), 'danger');
-    }
-  }
-
-  return { isSubscribed, label: t(isSubscribed ? 'subscribed' : 'subscribe'), onPress };
+  const { isSubscribed, toggle } = useSubscription(topic, onLeftForGood);
+  return { isSubscribed, label: t(isSubscribed ? 'subscribed' : 'subscribe'), onPress: toggle };
 }
 
 export function SubscribeButton({ topic, onLeftForGood }: { topic: Topic; onLeftForGood: () => void }) {

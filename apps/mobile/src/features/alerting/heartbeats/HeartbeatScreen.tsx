@@ -10,7 +10,6 @@ import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { QueryState } from '../../../ui/QueryState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
-import { useDestructive } from '../../../ui/useDestructive.ts';
 import { Commands } from './Commands.tsx';
 import { StatusCard } from './StatusCard.tsx';
 
@@ -44,16 +43,8 @@ export function HeartbeatScreen({ route, navigation }: ScreenProps<'Heartbeat'>)
   );
 }
 
-function DeleteButton({ heartbeat: { id, name }, onDeleted }: { heartbeat: Heartbeat; onDeleted: () => void }) {
-  const t = useHeartbeatWords();
+function DeleteButton({ heartbeat, onDeleted }: { heartbeat: Heartbeat; onDeleted: () => void }) {
   const label = useCommonWords()('delete');
-  const deletion = useDeleteHeartbeat();
-  const remove = useDestructive({
-    title: t('deleteTitle', { name }),
-    message: t('deleteHint'),
-    confirmLabel: label,
-    doneText: t('deleted'),
-    act: () => deletion.mutateAsync({ params: { id } }).then(onDeleted),
-  });
-  return <Button variant="danger" label={label} busy={deletion.isPending} onPress={remove} />;
+  const { remove, isPending } = useDeleteHeartbeat(heartbeat, onDeleted);
+  return <Button variant="danger" label={label} busy={isPending} onPress={remove} />;
 }

@@ -11,7 +11,6 @@ import { Group } from '../../../ui/Group.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { toast } from '../../../ui/toast.tsx';
-import { useDestructive } from '../../../ui/useDestructive.ts';
 import { ChannelCard } from '../ChannelCard.tsx';
 import { BindingSteps } from './BindingSteps.tsx';
 
@@ -84,16 +83,8 @@ function Start({ channel, binding: { addressKind, addressForm, start } }: { chan
   );
 }
 
-function UnbindButton({ channel: { type, name } }: { channel: ChannelInfo }) {
+function UnbindButton({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
-  const channel = useLocalized()(name);
-  const unbinding = useUnbind();
-  const unbind = useDestructive({
-    title: t('unbindTitle', { channel }),
-    message: t('unbindHint'),
-    confirmLabel: t('unbind'),
-    doneText: t('unbound', { channel }),
-    act: () => unbinding.mutateAsync({ params: { channel: type } }),
-  });
-  return <Button variant="danger" label={t('unbind')} busy={unbinding.isPending} onPress={unbind} />;
+  const { unbind, isPending } = useUnbind(channel);
+  return <Button variant="danger" label={t('unbind')} busy={isPending} onPress={unbind} />;
 }

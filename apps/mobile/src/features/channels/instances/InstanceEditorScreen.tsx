@@ -20,7 +20,6 @@ import { Stack } from '../../../ui/Stack.tsx';
 import { SwitchRow } from '../../../ui/SwitchRow.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { toast } from '../../../ui/toast.tsx';
-import { useDestructive } from '../../../ui/useDestructive.ts';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
 import { SettingField } from './SettingField.tsx';
 
@@ -96,16 +95,8 @@ function Editor({ channel, opened }: { channel: ChannelInfo; opened?: Instance }
   );
 }
 
-function DeleteButton({ instance: { id, name }, onDeleted }: { instance: Instance; onDeleted: () => void }) {
-  const t = useChannelWords();
+function DeleteButton({ instance, onDeleted }: { instance: Instance; onDeleted: () => void }) {
   const common = useCommonWords();
-  const deletion = useDeleteInstance();
-  const remove = useDestructive({
-    title: t('deleteTitle', { name }),
-    message: t('deleteHint'),
-    confirmLabel: common('delete'),
-    doneText: t('deleted'),
-    act: () => deletion.mutateAsync({ params: { id } }).then(onDeleted),
-  });
-  return <Button variant="danger" label={common('delete')} busy={deletion.isPending} onPress={remove} />;
+  const { remove, isPending } = useDeleteInstance(instance, onDeleted);
+  return <Button variant="danger" label={common('delete')} busy={isPending} onPress={remove} />;
 }

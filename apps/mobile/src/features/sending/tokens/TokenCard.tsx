@@ -17,7 +17,6 @@ import { StaleBanner } from '../../../ui/QueryState.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { useCopy } from '../../../ui/useCopy.ts';
-import { useDestructive } from '../../../ui/useDestructive.ts';
 import { TokenPicker } from '../TokenPicker.tsx';
 
 interface Props {
@@ -27,7 +26,6 @@ interface Props {
 }
 
 export function TokenCard({ tokens, token, onChoose }: Props) {
-  const { id, name } = token;
   const t = useTokenWords();
   const common = useCommonWords();
   const navigation = useAppNavigation();
@@ -36,15 +34,7 @@ export function TokenCard({ tokens, token, onChoose }: Props) {
   const reveal = useTokenSecret(token);
   const secret = reveal.data;
   const [isShown, setShown] = useState(false);
-
-  const regeneration = useRegenerateToken();
-  const regenerate = useDestructive({
-    title: t('regenerateTitle', { name }),
-    message: t('regenerateHint'),
-    confirmLabel: t('regenerate'),
-    doneText: t('regenerated'),
-    act: () => regeneration.mutateAsync({ params: { id } }),
-  });
+  const { regenerate, isPending } = useRegenerateToken(token);
 
   const peek = (
     <IconButton
@@ -56,7 +46,7 @@ export function TokenCard({ tokens, token, onChoose }: Props) {
   );
   return (
     <Group footer={t('tokenHint')}>
-      <TokenPicker tokens={tokens} value={id} onChange={onChoose} />
+      <TokenPicker tokens={tokens} value={token.id} onChange={onChoose} />
       <Stack gap="md" style={{ padding: space.lg }}>
         <CodeBlock wrap trailing={peek}>
           {(isShown && secret) || maskedToken(token)}
@@ -64,13 +54,7 @@ export function TokenCard({ tokens, token, onChoose }: Props) {
         {reveal.isError && <StaleBanner query={reveal} />}
         <Stack row gap="sm" align="stretch">
           <Button grow icon={Copy} label={common('copy')} disabled={!secret} onPress={() => secret && copy(secret)} />
-          <Button
-            grow
-            variant="neutral"
-            label={t('regenerate')}
-            disabled={regeneration.isPending}
-            onPress={regenerate}
-          />
+          <Button grow variant="neutral" label={t('regenerate')} disabled={isPending} onPress={regenerate} />
         </Stack>
       </Stack>
       <Row

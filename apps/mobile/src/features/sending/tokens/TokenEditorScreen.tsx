@@ -12,7 +12,6 @@ import { Group } from '../../../ui/Group.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { toast } from '../../../ui/toast.tsx';
-import { useDestructive } from '../../../ui/useDestructive.ts';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
 import { PriorityField, SafetyNetFields, TargetsField } from '../RoutingFields.tsx';
 
@@ -53,15 +52,8 @@ export function TokenEditorScreen({ route, navigation }: ScreenProps<'TokenEdito
   );
 }
 
-function RevokeButton({ token: { id, name }, onRevoked }: { token: SendToken; onRevoked: () => void }) {
+function RevokeButton({ token, onRevoked }: { token: SendToken; onRevoked: () => void }) {
   const t = useTokenWords();
-  const revocation = useRevokeToken();
-  const revoke = useDestructive({
-    title: t('revokeTitle', { name }),
-    message: t('revokeHint'),
-    confirmLabel: t('revoke'),
-    doneText: t('revoked'),
-    act: () => revocation.mutateAsync({ params: { id } }).then(onRevoked),
-  });
-  return <Button variant="danger" label={t('revoke')} busy={revocation.isPending} onPress={revoke} />;
+  const { revoke, isPending } = useRevokeToken(token, onRevoked);
+  return <Button variant="danger" label={t('revoke')} busy={isPending} onPress={revoke} />;
 }

@@ -1,5 +1,4 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { useErrorText } from '@multipush/client/i18n/errors';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { usePostWords } from '@multipush/client/topics/post-words';
 import { postTones } from '@multipush/client/topics/status';
@@ -7,10 +6,8 @@ import { useCancelPost } from '@multipush/client/topics/use-posts';
 import type { Broadcast } from '@multipush/contract/posts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Button } from '../../../ui/Button.tsx';
-import { confirm } from '../../../ui/confirm.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { toast } from '../../../ui/toast.tsx';
 import { statusIcons } from '../icons.ts';
 import { PostRow } from './PostRow.tsx';
 
@@ -35,15 +32,7 @@ export function BroadcastRow({ post, onPress }: { post: Broadcast; onPress: () =
 function Cancel({ post: { id, title } }: { post: Broadcast }) {
   const t = usePostWords();
   const common = useCommonWords();
-  const errorText = useErrorText();
-  const { mutate, isPending } = useCancelPost();
-
-  async function cancel() {
-    const labels = { confirmLabel: t('cancelPost'), cancelLabel: t('keep') };
-    if (!(await confirm({ title: t('cancelTitle'), message: t('cancelHint'), ...labels, destructive: true }))) return;
-    mutate({ params: { id } }, { onError: (error) => toast(errorText(error), 'danger') });
-  }
-
+  const { cancel, isPending } = useCancelPost(id);
   const named = t('cancelNamed', { title });
   return <Button variant="plain" label={common('cancel')} aria-label={named} busy={isPending} onPress={cancel} />;
 }

@@ -1,4 +1,3 @@
-import { useCommonWords } from '@multipush/client/i18n/common';
 import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { useTopicForm } from '@multipush/client/topics/use-topic-form';
 import { useDeleteTopic, useTopic } from '@multipush/client/topics/use-topics';
@@ -11,7 +10,6 @@ import { Group } from '../../../ui/Group.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { toast } from '../../../ui/toast.tsx';
-import { useDestructive } from '../../../ui/useDestructive.ts';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
 import { Found } from '../Found.tsx';
 import { InviteCode } from '../InviteCode.tsx';
@@ -64,16 +62,9 @@ function Editor({ topic }: { topic?: Topic }) {
   );
 }
 
-function Delete({ topic: { id, name }, onDeleted }: { topic: Topic; onDeleted: () => void }) {
+function Delete({ topic, onDeleted }: { topic: Topic; onDeleted: () => void }) {
   const t = useOwnerWords();
-  const { mutateAsync } = useDeleteTopic();
-  const remove = useDestructive({
-    title: t('deleteTitle', { name }),
-    message: t('deleteHint'),
-    confirmLabel: useCommonWords()('delete'),
-    doneText: t('deleted'),
-    act: () => mutateAsync({ params: { id } }).then(onDeleted),
-  });
+  const { remove } = useDeleteTopic(topic, onDeleted);
   return (
     <Group>
       <Row destructive icon={Trash} title={t('deleteTopic')} onPress={remove} />

@@ -1,4 +1,3 @@
-import { useErrorText } from '@multipush/client/i18n/errors';
 import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { useTopicToken } from '@multipush/client/topics/use-topic-token';
 import Copy from 'lucide-react-native/icons/copy';
@@ -9,36 +8,17 @@ import { Group } from '../../../ui/Group.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { QueryState } from '../../../ui/QueryState.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
-import { toast } from '../../../ui/toast.tsx';
 import { useCopy } from '../../../ui/useCopy.ts';
-import { useDestructive } from '../../../ui/useDestructive.ts';
 
 export function TopicToken({ topicId }: { topicId: string }) {
   const t = useOwnerWords();
-  const errorText = useErrorText();
   const copy = useCopy();
-  const token = useTopicToken(topicId);
-
-  const create = () => token.issue().catch((error) => toast(errorText(error), 'danger'));
-  const replace = useDestructive({
-    title: t('replaceTokenTitle'),
-    message: t('tokenStopsHint'),
-    confirmLabel: t('replace'),
-    doneText: t('tokenReplaced'),
-    act: token.issue,
-  });
-  const revoke = useDestructive({
-    title: t('revokeTokenTitle'),
-    message: t('tokenStopsHint'),
-    confirmLabel: t('revoke'),
-    doneText: t('tokenRevoked'),
-    act: token.revoke,
-  });
+  const { query, isIssuing, create, replace, revoke } = useTopicToken(topicId);
   const copier = (label: string, text: string) => <IconButton icon={Copy} label={label} onPress={() => copy(text)} />;
 
   return (
     <Group padded title={t('token')} footer={t('tokenHint')}>
-      <QueryState query={token.query}>
+      <QueryState query={query}>
         {(issued) =>
           issued ? (
             <Stack gap="sm">
@@ -52,13 +32,7 @@ export function TopicToken({ topicId }: { topicId: string }) {
               </Stack>
             </Stack>
           ) : (
-            <Button
-              variant="secondary"
-              icon={KeyRound}
-              label={t('issueToken')}
-              busy={token.isIssuing}
-              onPress={create}
-            />
+            <Button variant="secondary" icon={KeyRound} label={t('issueToken')} busy={isIssuing} onPress={create} />
           )
         }
       </QueryState>
