@@ -1,5 +1,6 @@
 import { addSignInMethod, requestAccountCode, requestDeletion } from '@multipush/contract/account';
-import { createAppleNonce, signInWithProvider } from '@multipush/contract/sign-in';
+import { createInvite, signInWithLink } from '@multipush/contract/links';
+import { createAppleNonce, signInWithPassword, signInWithProvider } from '@multipush/contract/sign-in';
 import { startAliyunSms } from '../fakes/aliyun-sms.ts';
 import { startApple } from '../fakes/apple.ts';
 import { startWeChatSignIn } from '../fakes/wechat-sign-in.ts';
@@ -37,6 +38,30 @@ export const signInWith = async (world, proof, more = {}) =>
 export const addMethod = (person, proof) => person.request(addSignInMethod, { body: { proof } });
 
 export const deleteAccount = (person, proof) => person.request(requestDeletion, { body: { proof } });
+
+export const PASSWORD = 'correct horse battery';
+export const consentAt = '2026-01-01T00:00:00Z';
+
+/** With TRUST_PROXY on, these headers make a request come from a network of its own. */
+export const from = (network: number) => ({ 'x-forwarded-for': `203.0.113.${network}` });
+
+export const tryPassword = (world, address, password = PASSWORD, headers = {}) =>
+  world.anyone.request(signInWithPassword, { body: { address, password, consentAt }, headers });
+
+export async function inviteFrom(world, operator) {
+  await world.admin('grant-operator', operator.address);
+  return operator.call(createInvite, { body: {} });
+}
+
+export const useLink = (
+  world,
+  { url },
+  { address = 'mei@example.com', password = PASSWORD, origin = world.url } = {},
+) =>
+  world.anyone.request(signInWithLink, {
+    body: { secret: url.split('/').at(-1), address, password, consentAt },
+    headers: { origin },
+  });
 
 export async function passMinutesUntil(world, isDone) {
   for (let minutes = 0; !(await isDone()); minutes++) {

@@ -39,6 +39,10 @@ test('a scan and a confirmation sign the browser in, once', async ({ world }) =>
   expect(await browser.call(getAccount)).toMatchObject({ id: phone.id });
   expect((await phone.call(listDevices)).items.map(({ name }) => name)).toContain('Chrome/macOS');
   expect(await status()).toBe('expired');
+
+  // A phone that lost the answer to its confirmation asks again.
+  await phone.call(routes.confirmWebLogin, code);
+  expect(await status()).toBe('expired');
 });
 
 test('a second browser that saw the code cannot collect the sign-in, nor spoil it', async ({ world }) => {

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { unmute } from '@multipush/contract/alerting';
 import { listDevices } from '@multipush/contract/devices';
 import { createHeartbeat } from '@multipush/contract/heartbeats';
+import { startPairing } from '@multipush/contract/pairing';
 import { publishPost } from '@multipush/contract/posts';
 import { createReport } from '@multipush/contract/review';
 import { signOut } from '@multipush/contract/sign-in';
@@ -12,7 +13,8 @@ import { startWorld } from '../world/world.ts';
 /** Opening a route to all is a decision that must also be written here. */
 const PUBLIC = [
   /^\/(healthz|readyz|metrics|docs|api\/openapi.json|api\/server|skills\/.*)$/,
-  /^\/api\/auth\/(code|verify|cookie|provider|refresh|apple\/nonce)$/,
+  /^\/api\/auth\/(code|verify|cookie|refresh|ended|apple\/nonce)$/,
+  /^\/api\/auth\/((password|provider)(\/cookie)?|oidc(\/callback)?|link(\/check)?|pairing(\/collect)?)$/,
   /^\/api\/web-logins(\/:id\/collect)?$/,
   /^\/api\/callbacks\/(wechat|qq)$/,
   /^\/api\/web-push\/shown$/,
@@ -79,6 +81,7 @@ beforeAll(async () => {
     posts: (await owner.call(publishPost, { params: topic, body: { title: OWNED, sendAt } })).id,
     reports: (await subscriber.call(createReport, { body: { topicId: topic.id, reason: 'spam' } })).id,
     'web-logins': webLogin.id,
+    pairings: (await owner.call(startPairing)).id,
   };
   callers = {
     nobody: world.anyone,

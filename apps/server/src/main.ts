@@ -17,7 +17,7 @@ await runEntry(async () => {
   const service = createService(settings, await connectOutside(settings), builtPages, spawnWorker(environment));
   const port = await serve(service);
 
-  const { db, log } = service.parts;
-  for (const warning of await startupWarnings(db)) log.warn(warning);
+  const { log } = service.parts;
+  for (const warning of await startupWarnings(service.parts)) log.warn(warning);
   log.info({ host: settings.HOST, port }, `Multipush is ready at ${settings.PUBLIC_URL}`);
 });

@@ -4,7 +4,7 @@ import { Id, Language, Timestamp, TimeZone } from './text.ts';
 
 const route = routesTagged('Account');
 
-export const SignInMethod = z.enum(['email', 'phone', 'apple', 'wechat']);
+export const SignInMethod = z.enum(['email', 'phone', 'apple', 'wechat', 'oidc']);
 export type SignInMethod = z.infer<typeof SignInMethod>;
 
 export const Address = z
@@ -18,20 +18,34 @@ export const Code = z
   .regex(/^\d{6}$/, 'must be 6 digits')
   .meta({ example: '482913' });
 
+/** As typed to sign in. */
+export const Password = z.string().min(1, 'must not be empty').max(200, 'must be at most 200 characters');
+export const NewPassword = Password.min(8, 'must be at least 8 characters');
+
 const AppleProof = z.object({
   method: z.literal('apple'),
   identityToken: z.string().max(8192),
   authorizationCode: z.string().max(1024),
 });
 const WeChatProof = z.object({ method: z.literal('wechat'), code: z.string().max(1024) });
+const OidcProof = z.object({
+  method: z.literal('oidc'),
+  flow: z.string().max(1024).describe('From POST /api/auth/oidc.'),
+  answer: z.string().max(8192).describe('The query with which the provider sent the person back.'),
+});
+const PasswordProof = z.object({ method: z.literal('password'), password: Password });
 const CodeProof = z.object({ method: z.literal('code'), address: Address, code: Code });
 
-export const ProviderProof = z.discriminatedUnion('method', [AppleProof, WeChatProof]);
+export const ProviderProof = z.discriminatedUnion('method', [AppleProof, WeChatProof, OidcProof]);
 export type ProviderProof = z.infer<typeof ProviderProof>;
 
-/** Shows that the caller holds an address, or an Apple or WeChat identity, right now. */
-export const Proof = z.discriminatedUnion('method', [CodeProof, AppleProof, WeChatProof]);
+/** Shows that the caller holds an address, or an identity at a provider, right now. */
+export const Proof = z.discriminatedUnion('method', [CodeProof, ...ProviderProof.options]);
 export type Proof = z.infer<typeof Proof>;
+
+/** Shows that the caller owns the account. */
+export const OwnerProof = z.discriminatedUnion('method', [PasswordProof, ...Proof.options]);
+export type OwnerProof = z.infer<typeof OwnerProof>;
 
 export const User = z
   .object({
@@ -39,6 +53,8 @@ export const User = z
     email: z.string().nullable(),
     phone: z.string().nullable(),
     methods: z.array(SignInMethod),
+    unconfirmedMethods: z.array(SignInMethod).describe('Addresses that were only typed, and so need the password.'),
+    hasPassword: z.boolean(),
     status: z.enum(['active', 'deleting']),
     purgeAt: Timestamp.nullable().describe('Until then, the deletion can be cancelled.'),
     isReviewer: z.boolean().describe('True of every operator too.'),
@@ -121,15 +137,36 @@ export const removeSignInMethod = route({
   errors: ['method_not_found', 'last_method'],
 });
 
+export const setPassword = route({
+  method: 'PUT',
+  path: '/api/account/password',
+  access: 'user',
+  summary: 'Set or change the password',
+  description:
+    'Takes the current one, except within ten minutes of signing in by code, provider or link. Devices stay signed in.',
+  body: z.object({ password: NewPassword, currentPassword: Password.optional() }),
+  reply: User,
+  errors: ['sign_in_again', 'wrong_current_password', 'sign_in_locked'],
+});
+
+export const removePassword = route({
+  method: 'DELETE',
+  path: '/api/account/password',
+  access: 'user',
+  summary: 'Remove the password',
+  reply: User,
+  errors: ['last_method'],
+});
+
 export const requestDeletion = route({
   method: 'POST',
   path: '/api/account/deletion',
   access: 'user',
   summary: 'Delete the account',
   description: 'Revokes every token and device at once, and purges everything after 7 days.',
-  body: z.object({ proof: Proof }),
+  body: z.object({ proof: OwnerProof }),
   reply: z.object({ purgeAt: Timestamp }),
-  errors: [...proofErrors, 'method_not_found'],
+  errors: [...proofErrors, 'method_not_found', 'wrong_current_password'],
 });
 
 export const cancelDeletion = route({

@@ -1,6 +1,10 @@
 import { z } from 'zod';
+import { Address, NewPassword } from './account.ts';
 import { routesTagged } from './route.ts';
+import { settingCookie } from './sign-in.ts';
 import { Id, Timestamp } from './text.ts';
+
+const route = routesTagged('Sign-in');
 
 export const LinkPurpose = z.enum(['first_account', 'invite', 'recovery']);
 export type LinkPurpose = z.infer<typeof LinkPurpose>;
@@ -19,4 +23,27 @@ export const createInvite = routesTagged('Operator')({
   description: 'It is good for 7 days, whatever SIGN_UP says, and while its maker is an operator.',
   body: z.object({}),
   reply: NewLink,
+});
+
+const secret = z.string().max(200).describe("The last part of the link's address.");
+
+export const describeLink = route({
+  method: 'POST',
+  path: '/api/auth/link/check',
+  access: 'public',
+  summary: 'See what a link is for, without using it',
+  body: z.object({ secret }),
+  reply: z.object({ purpose: LinkPurpose, address: z.string().nullable().describe('Null if the link asks for one.') }),
+  errors: ['link_expired'],
+});
+
+export const signInWithLink = route({
+  ...settingCookie({ secret, address: Address, password: NewPassword }, [
+    'link_expired',
+    'invalid_address',
+    'address_taken',
+    'account_disabled',
+  ]),
+  path: '/api/auth/link',
+  summary: 'Use a first-account, invite or recovery link, choosing a password',
 });

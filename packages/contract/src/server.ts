@@ -8,7 +8,8 @@ const route = routesTagged('Server');
 export const ServerInfo = z.object({
   product: z.literal('multipush'),
   publicUrl: z.string().describe('Without a trailing slash.'),
-  signInMethods: z.array(SignInMethod).describe("Those with settings. An operator's code works without any."),
+  signInMethods: z.array(SignInMethod).describe("Those with settings. A password or an operator's code needs none."),
+  oidcName: z.string().nullable().describe('What people call the OpenID provider, if the operator has said.'),
   pushProviders: z.array(PushProvider),
   webPushKey: z.string().nullable().describe('The public VAPID key.'),
   trustedDomains: z.array(z.string()).describe('These and their subdomains open without the third-party warning.'),

@@ -54,7 +54,6 @@ export interface Tables {
     lastSeenAt: Date;
   };
   codes: { address: string; purpose: string; digest: string | null; sentAt: Date; expiresAt: Date };
-  codeFailures: { address: string; failures: number; expiresAt: Date };
   allowances: { key: string; used: number; expiresAt: Date };
   mutes: { userId: string; sourceId: string; until: Date | null };
   failingTargets: { targetId: string; userId: string };

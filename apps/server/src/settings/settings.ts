@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { EmailSettings } from '../outside/email/settings.ts';
 import { isCidr } from '../outside/http/address-guard.ts';
 import { AppleSettings } from '../outside/identity/apple.ts';
+import { OidcSettings } from '../outside/identity/oidc.ts';
 import { WeChatSignInSettings } from '../outside/identity/wechat.ts';
 import { MonitorSettings } from '../outside/monitor.ts';
 import { PushSettings } from '../outside/push/settings.ts';
@@ -60,7 +61,7 @@ const ServerSettings = z.object({
 const Groups = z.object({
   server: ServerSettings,
   signIn: SignInSettings,
-  account: AppleSettings.and(WeChatSignInSettings),
+  account: AppleSettings.and(WeChatSignInSettings).and(OidcSettings),
   quotas: QuotaSettings,
   bindings: WeChatSettings.and(QqSettings).and(ClawBotSettings),
   email: EmailSettings,

@@ -34,8 +34,27 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
   ],
   proof_refused: ["The provider didn't confirm this sign-in. Try again.", '第三方未确认此次登录，请重试。'],
   sign_up_closed: [
-    "This server isn't taking new accounts. Ask its operator for a sign-in code.",
-    '此服务器未开放注册，请向管理员索取登录验证码。',
+    "This server isn't taking new accounts. Ask its operator for an invite.",
+    '此服务器未开放注册，请向管理员索取邀请链接。',
+  ],
+  wrong_password: ['The address or the password is wrong.', '账号或密码错误。'],
+  wrong_current_password: ["That isn't your current password.", '当前密码不正确。'],
+  sign_in_again: [
+    'First sign in again with a code, a provider or a recovery link from the operator. You then have ten minutes to set a password.',
+    '请先用验证码、第三方账号或管理员提供的恢复链接重新登录，然后在 10 分钟内设置密码。',
+  ],
+  address_unconfirmed: [
+    'An account has this address, but has not confirmed it. Sign in with its password, then open Sign-in methods.',
+    '已有账号使用此地址，但尚未验证。请先用密码登录，再到“登录方式”中完成设置。',
+  ],
+  address_taken: [
+    'An account already has this address. Sign in to it, or use another address.',
+    '已有账号使用此地址，请直接登录，或换一个地址。',
+  ],
+  link_expired: ['This link has been used or has expired.', '此链接已被使用或已过期。'],
+  pairing_expired: [
+    'That code is wrong, used, declined or expired. Use the one that the console shows now.',
+    '配对码错误、已使用、已被拒绝或已过期，请使用控制台当前显示的配对码。',
   ],
   account_disabled: ["This account is disabled. Ask the server's operator.", '此账号已被停用，请联系服务器管理员。'],
   method_not_found: ['That sign-in method has already been removed.', '该登录方式已被移除。'],
@@ -55,10 +74,7 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
     '验证码刚刚已发送，请一分钟后再获取。',
   ],
   too_many_codes: ['Too many codes were requested. Try again later.', '获取验证码过于频繁，请稍后再试。'],
-  sign_in_locked: [
-    'Too many wrong codes. Sign-in is locked for 15 minutes.',
-    '验证码错误次数过多，登录已锁定 15 分钟。',
-  ],
+  sign_in_locked: ['Too many wrong tries. Try again in 15 minutes.', '错误次数过多，请 15 分钟后再试。'],
   code_not_sent: ["The code couldn't be sent. Check the address and try again.", '验证码发送失败，请检查地址后重试。'],
   provider_unreachable: ["Can't reach sign-in, try again", '无法连接登录服务，请重试'],
 

@@ -4,7 +4,7 @@ import type { AddressKind } from '@multipush/client/account/use-code-proof';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
 import { type Proof, SignInMethod } from '@multipush/contract/account';
-import { Apple, Mail, MessageCircle, Phone } from 'lucide-react';
+import { Apple, Building2, Mail, MessageCircle, Phone } from 'lucide-react';
 import { useDisclosure } from '@mantine/hooks';
 import { useUser } from '../../state/session.ts';
 import { confirm } from '../../ui/confirm.tsx';
@@ -15,7 +15,7 @@ import { toast, useOutcome } from '../../ui/toast.tsx';
 import { ProofDialog } from './ProofDialog.tsx';
 import { useWords } from './words.ts';
 
-const icons = { email: Mail, phone: Phone, apple: Apple, wechat: MessageCircle };
+const icons = { email: Mail, phone: Phone, apple: Apple, wechat: MessageCircle, oidc: Building2 };
 
 const isAddress = (method: SignInMethod): method is AddressKind => method === 'email' || method === 'phone';
 

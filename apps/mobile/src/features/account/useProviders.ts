@@ -7,7 +7,7 @@ import { usePlatform } from '../../platform/platform.ts';
 
 export type Provider = ProviderProof['method'];
 
-export const isProvider = (method: SignInMethod) => method === 'apple' || method === 'wechat';
+export const isProvider = (method: SignInMethod) => method !== 'email' && method !== 'phone';
 
 /** The providers that both the server and this device have. Their SDKs are not touched unless the server has them. */
 export function useProviders() {
@@ -16,7 +16,7 @@ export function useProviders() {
   const checks = useQueries({
     queries: offered.map((provider) => ({
       queryKey: ['provider', provider],
-      queryFn: () => platform[provider]?.isAvailable() ?? false,
+      queryFn: () => provider !== 'oidc' && (platform[provider]?.isAvailable() ?? false),
       networkMode: 'always' as const,
     })),
   });
@@ -35,7 +35,7 @@ export function useProviderProof(onProof: (proof: ProviderProof) => Promise<unkn
         if (credential) await onProof({ method, ...credential });
       } else {
         const code = await wechat?.authorize();
-        if (code) await onProof({ method, code });
+        if (code) await onProof({ method: 'wechat', code });
       }
     },
   });

@@ -17,12 +17,13 @@ export async function revokeAccess({ revokeApple }: AccountParts, tx: Db, userId
   await revokeApple(tx, userId);
 }
 
-export const startDeletion = (parts: AccountParts, userId: string, identity: ProvenIdentity) =>
+/** `identity` is what the user proved, unless that was their password. */
+export const startDeletion = (parts: AccountParts, userId: string, identity?: ProvenIdentity) =>
   withUserLock(parts.db, userId, async (tx) => {
-    if (!(await isMethodOf(tx, userId, identity))) {
+    if (identity && !(await isMethodOf(tx, userId, identity))) {
       throw new ApiError('proof_refused', { message: 'this account does not sign in that way' });
     }
-    await keepSecret(tx, identity);
+    if (identity) await keepSecret(tx, identity);
     await revokeAccess(parts, tx, userId);
     const purgeAt = dateIn(parts.clock, CANCEL_WINDOW);
     await tx.updateTable('users').set({ status: 'deleting', purgeAt }).where('id', '=', userId).execute();

@@ -1,8 +1,8 @@
 import type { SignInMethod } from '@multipush/contract/account';
 import { withUserLock, type Db } from '../../db/database.ts';
-import { ApiError, orFail } from '../../http/api-error.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
-import { describeUser, findUserBy, lockIdentity, type Identity } from '../sign-in/users.ts';
+import { describeUser, findUserBy, insertMethod, lockIdentity, type Identity } from '../sign-in/users.ts';
 import type { AccountParts } from './parts.ts';
 import type { ProvenIdentity } from './proofs.ts';
 
@@ -28,19 +28,15 @@ async function dropMethod({ revokeApple }: AccountParts, tx: Db, userId: string,
   await announceChange(tx, [userId], 'account');
 }
 
-/** Replaces the user's method of the same kind. */
+/** Replaces the user's method of the same kind, which also confirms an address that was only typed. */
 export const addMethod = (parts: AccountParts, userId: string, identity: ProvenIdentity) =>
   withUserLock(parts.db, userId, async (tx) => {
     await lockIdentity(tx, identity.value);
-    if (await isMethodOf(tx, userId, identity)) return keepSecret(tx, identity);
+    const holder = await findUserBy(tx, identity);
+    if (holder?.id === userId && holder.isConfirmed) return keepSecret(tx, identity);
     const { kind, value: subject, sealedSecret } = identity;
     await dropMethod(parts, tx, userId, kind);
-    await tx
-      .insertInto('signInMethods')
-      .values({ userId, kind, subject, sealedSecret })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('kind')
-      .executeTakeFirstOrThrow(orFail('method_taken'));
+    await insertMethod(tx, { userId, kind, subject, sealedSecret }, 'method_taken');
   });
 
 export const removeMethod = (parts: AccountParts, userId: string, kind: SignInMethod) =>

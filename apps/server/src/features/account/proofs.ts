@@ -5,11 +5,11 @@ import { networkOf } from '../../http/network.ts';
 import { MINUTE } from '../../outside/clock.ts';
 import { requireAddress } from '../../outside/address.ts';
 import { purposeOf } from '../codes/codes.ts';
-import { redeemCode } from '../codes/store.ts';
 import type { CodeUse } from '../codes/wording.ts';
-import { OPERATOR_CODE } from '../sign-in/operator-code.ts';
+import { redeemEitherCode } from '../sign-in/operator-code.ts';
 import type { Identity } from '../sign-in/users.ts';
 import { spendNonce } from './apple-nonces.ts';
+import { checkOidcProof } from './oidc.ts';
 import type { AccountParts } from './parts.ts';
 
 /** Each attempt is a call that the provider counts against this server. */
@@ -18,6 +18,8 @@ const ATTEMPTS_PER_NETWORK_A_MINUTE = 60;
 export interface ProvenIdentity extends Identity {
   /** What the provider needs to revoke the sign-in. */
   sealedSecret?: string;
+  /** An address that the provider has verified. */
+  email?: Identity;
 }
 
 export async function checkProviderProof(
@@ -30,6 +32,7 @@ export async function checkProviderProof(
   const waitMs = await spend(parts, { key, max: ATTEMPTS_PER_NETWORK_A_MINUTE, periodMs: MINUTE });
   if (waitMs) throw new ApiError('too_many_codes', { message: 'too many sign-ins were tried; wait a minute', waitMs });
 
+  if (proof.method === 'oidc') return checkOidcProof(parts, proof);
   if (proof.method === 'wechat' && wechat) return { kind: 'wechat', value: await wechat.exchangeCode(proof.code) };
   if (proof.method === 'apple' && apple) {
     const { subject, nonce } = await apple.readToken(proof.identityToken);
@@ -48,6 +51,7 @@ export async function checkProof(
 ): Promise<ProvenIdentity> {
   if (proof.method !== 'code') return checkProviderProof(parts, proof, ip);
   const address = requireAddress(proof.address, parts.settings.signIn.PHONE_COUNTRY);
-  await redeemCode(parts, address.value, [purposeOf({ use, userId }), OPERATOR_CODE], proof.code);
+  const purpose = purposeOf({ use, userId });
+  await redeemEitherCode(parts, { address: address.value, guesser: userId, purpose, code: proof.code });
   return address;
 }

@@ -9,7 +9,9 @@ import type { AccountParts } from './parts.ts';
 const eraseMethods = statement(`
   with methods as (delete from sign_in_methods where user_id = $1 returning subject),
   erased_codes as (delete from codes where address in (select subject from methods) or purpose like '%:' || $1),
-  erased_failures as (delete from code_failures where address in (select subject from methods))
+  erased_guesses as (
+    delete from wrong_guesses using methods
+    where strpos(key || ':', ':' || subject || ':') > 0 or strpos(key, $1::text) > 0)
   delete from allowances using methods where strpos(key || ':', ':' || subject || ':') > 0`);
 
 // Messages and deliveries have no index by user, which every send would pay for. The inbox leads to nearly all of them.

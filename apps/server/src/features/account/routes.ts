@@ -1,31 +1,45 @@
 import * as routes from '@multipush/contract/account';
-import { createAppleNonce, signInWithProvider } from '@multipush/contract/sign-in';
+import {
+  createAppleNonce,
+  signInToConsoleWithProvider,
+  signInWithProvider,
+  type Arrival,
+} from '@multipush/contract/sign-in';
 import { ApiError } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { requireAddress } from '../../outside/address.ts';
 import { sendCode } from '../codes/codes.ts';
-import { admit, describeUser, preferencesOf } from '../sign-in/users.ts';
+import { checkOwnPassword } from '../sign-in/passwords.ts';
+import { describeUser, preferencesOf } from '../sign-in/users.ts';
 import { issueNonce } from './apple-nonces.ts';
 import { cancelDeletion, startDeletion } from './deletion.ts';
 import { addMethod, isMethodOf, keepSecret, removeMethod } from './methods.ts';
+import { admitByProvider } from './oidc.ts';
 import type { AccountParts } from './parts.ts';
 import { checkProof, checkProviderProof } from './proofs.ts';
 
 export function addProviderSignIn(api: Api, parts: AccountParts) {
-  const { db, providers, sessions, settings } = parts;
+  const { db, providers, sessions } = parts;
 
   api.on(createAppleNonce, () => {
     if (!providers.apple) throw new ApiError('method_unavailable');
     return { nonce: issueNonce(parts) };
   });
 
-  api.on(signInWithProvider, async ({ body: { proof, ...arrival }, request }) => {
-    const identity = await checkProviderProof(parts, proof, request.ip);
-    // A list of invited addresses cannot name an Apple or WeChat identity.
-    const userId = await admit(parts, identity, arrival, settings.signIn.isOpen);
+  async function admitByProof({ proof, ...arrival }: Arrival & { proof: routes.ProviderProof }, ip: string) {
+    const identity = await checkProviderProof(parts, proof, ip);
+    const userId = await admitByProvider(parts, identity, arrival);
     await keepSecret(db, identity);
-    return sessions.start(userId, arrival.device);
-  });
+    return userId;
+  }
+
+  api.on(signInWithProvider, async ({ body, request }) =>
+    sessions.start(await admitByProof(body, request.ip), 'provider', body.device),
+  );
+
+  api.on(signInToConsoleWithProvider, ({ body, request, reply }) =>
+    sessions.startInBrowser(reply, 'provider', () => admitByProof(body, request.ip)),
+  );
 }
 
 export function addAccountRoutes(api: Api, parts: AccountParts) {
@@ -50,9 +64,13 @@ export function addAccountRoutes(api: Api, parts: AccountParts) {
     return describeUser(db, userId);
   });
 
-  api.on(routes.requestDeletion, async ({ userId, body, request: { ip } }) =>
-    startDeletion(parts, userId, await checkProof(parts, body.proof, { userId, use: 'delete_account', ip })),
-  );
+  api.on(routes.requestDeletion, async ({ userId, body: { proof }, request: { ip } }) => {
+    if (proof.method === 'password') {
+      await checkOwnPassword(parts, userId, proof.password, 'password');
+      return startDeletion(parts, userId);
+    }
+    return startDeletion(parts, userId, await checkProof(parts, proof, { userId, use: 'delete_account', ip }));
+  });
 
   api.on(routes.cancelDeletion, async ({ userId }) => {
     await cancelDeletion(parts, userId);

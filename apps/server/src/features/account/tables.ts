@@ -5,7 +5,7 @@ export interface AccountTables {
     id: string;
     secretHash: string;
     clientInfo: string;
-    status: Generated<'waiting' | 'scanned' | 'confirmed'>;
+    status: Generated<'waiting' | 'scanned' | 'confirmed' | 'collected'>;
     deviceId: string | null;
     expiresAt: Date;
   };

@@ -2,17 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { limits } from '@multipush/contract/limits';
 import type { Language } from '@multipush/contract/text';
 import type { Core } from '../../core.ts';
-import { spend } from '../../db/allowances.ts';
+import { spend, type Allowance } from '../../db/allowances.ts';
+import { inTransaction, statement } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { networkOf } from '../../http/network.ts';
 import { DAY, HOUR, withDeadline } from '../../outside/clock.ts';
-import { isAllowedCountry, spendOnCode } from '../quotas/quotas.ts';
+import { codeQuotas, isAllowedCountry } from '../quotas/quotas.ts';
 import type { Address } from '../../outside/address.ts';
-import { CODE_MINUTES, issueCode, redeemCode, refuseIfTooEarly, withdrawCode } from './store.ts';
+import { refuseIfLocked } from './guesses.ts';
+import { CODE_MINUTES, issueCode, redeemCode, withdrawCode } from './store.ts';
 import { wordCode, type CodeUse } from './wording.ts';
-
-const CODES_PER_ADDRESS_A_DAY = 20;
-const CODES_PER_NETWORK_AN_HOUR = 30;
 
 /** A code asked for by a signed-in user is good for that user alone. */
 interface CodeScope {
@@ -28,27 +27,49 @@ interface CodeRequest extends CodeScope {
 
 export const purposeOf = ({ use, userId }: Omit<CodeScope, 'address'>) => (userId ? `${use}:${userId}` : use);
 
-export const canSendCodesTo = ({ email, sms }: Core, kind: Address['kind']) =>
+export const canSendCodesTo = ({ email, sms }: Pick<Core, 'email' | 'sms'>, kind: Address['kind']) =>
   Boolean(kind === 'email' ? email : sms?.kinds.includes('code'));
+
+const networkAllowance = ({ ip }: CodeRequest) => ({ key: `codes-from:${networkOf(ip)}`, max: 30, periodMs: HOUR });
+
+/** One stranger can use up only their own share of an address's codes, and a member none of those for signing in. */
+const addressAllowances = ({ address, ip, userId }: CodeRequest) =>
+  userId
+    ? [{ key: `codes-for:${userId}`, max: 20, periodMs: DAY }]
+    : [
+        { key: `codes-to:${address.value}:${networkOf(ip)}`, max: 20, periodMs: DAY },
+        { key: `codes-to:${address.value}`, max: 60, periodMs: DAY },
+      ];
+
+/** Spends one use of every allowance, or of none. */
+const spendAll = ({ db, clock }: Pick<Core, 'db' | 'clock'>, allowances: Allowance[]) =>
+  inTransaction(db, async (tx) => {
+    for (const allowance of allowances) {
+      const waitMs = await spend({ db: tx, clock }, allowance);
+      if (waitMs) throw new ApiError('too_many_codes', { waitMs });
+    }
+  });
+
+const refund = statement('update allowances set used = used - 1 where key = $1');
 
 /** Applies every rule that does not depend on whose address it is, and stores a new code. */
 async function prepareCode(core: Core, request: CodeRequest) {
-  const { address, ip } = request;
+  const { address, ip, userId } = request;
   if (!canSendCodesTo(core, address.kind)) throw new ApiError('method_unavailable', { field: 'address' });
   if (address.kind === 'phone' && !isAllowedCountry(core, address.value)) {
     throw new ApiError('country_not_allowed', { field: 'address' });
   }
-  await refuseIfTooEarly(core, address.value, purposeOf(request));
-  const waitMs =
-    (await spend(core, { key: `codes-from:${networkOf(ip)}`, max: CODES_PER_NETWORK_AN_HOUR, periodMs: HOUR })) ||
-    (await spend(core, { key: `codes-to:${address.value}`, max: CODES_PER_ADDRESS_A_DAY, periodMs: DAY }));
-  if (waitMs) throw new ApiError('too_many_codes', { waitMs });
-  return issueCode(core, address.value, purposeOf(request));
+  await refuseIfLocked(core, { secret: 'code', address: address.value, guesser: userId ?? networkOf(ip) });
+  // One transaction, so that a refused request spends no allowance.
+  return inTransaction(core.db, async (db) => {
+    const code = await issueCode({ ...core, db }, address.value, purposeOf(request));
+    await spendAll({ ...core, db }, [networkAllowance(request), ...addressAllowances(request)]);
+    return code;
+  });
 }
 
-async function deliverCode(core: Core, { address, use, language }: CodeRequest, code: string) {
-  const waitMs = await spendOnCode(core, address.kind === 'email' ? 'EMAIL' : 'SMS');
-  if (waitMs) throw new ApiError('too_many_codes', { waitMs });
+async function deliverCode(core: Core, { address, use, language, userId }: CodeRequest, code: string) {
+  await spendAll(core, codeQuotas(core, address.kind === 'email' ? 'EMAIL' : 'SMS', userId));
 
   const message = { kind: 'code', to: address.value, ...wordCode(code, use, language) } as const;
   const outcome = await withDeadline(core.clock, async (signal) =>
@@ -69,6 +90,7 @@ export async function sendCode(core: Core, request: CodeRequest) {
     await deliverCode(core, request, code);
   } catch (error) {
     await withdrawCode(core, request.address.value, purposeOf(request));
+    for (const { key } of addressAllowances(request)) await refund(core.db, key);
     throw error;
   }
   return CODE_SENT;
@@ -83,6 +105,5 @@ export async function sendCodeDiscreetly(core: Core, request: CodeRequest, isWan
 }
 
 /** Spends the code, or throws. */
-export async function checkCode(core: Core, scope: CodeScope, code: string) {
-  await redeemCode(core, scope.address.value, [purposeOf(scope)], code);
-}
+export const checkCode = (core: Core, scope: Required<CodeScope>, code: string) =>
+  redeemCode(core, { address: scope.address.value, guesser: scope.userId, purpose: purposeOf(scope), code });

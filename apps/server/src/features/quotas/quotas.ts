@@ -12,9 +12,13 @@ const NAMES = { EMAIL: 'email', SMS: 'SMS' };
 export const isAllowedCountry = ({ settings }: Pick<Core, 'settings'>, phone: string) =>
   settings.quotas.SMS_COUNTRIES.some((country) => country === parsePhoneNumberFromString(phone)?.country);
 
-/** Gives 0, or the milliseconds until the server may send another code. */
-export const spendOnCode = (core: Core, medium: Medium) =>
-  spend(core, { key: `codes:${medium}`, max: core.settings.quotas[`${medium}_DAILY_CODES`], periodMs: DAY });
+/** Signed-in users together may take half of the day's codes, which keeps the rest for signing in. */
+export function codeQuotas({ settings }: Pick<Core, 'settings'>, medium: Medium, userId: string | undefined) {
+  const max = settings.quotas[`${medium}_DAILY_CODES`];
+  const everyones = { key: `codes:${medium}`, max, periodMs: DAY };
+  const members = { key: `member-codes:${medium}`, max: Math.ceil(max / 2), periodMs: DAY };
+  return userId ? [members, everyones] : [everyones];
+}
 
 /** Gives nothing, or the failure that names the quota that is used up. */
 export async function spendOnAlert(core: Core, medium: Medium, userId: string) {

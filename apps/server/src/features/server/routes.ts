@@ -17,6 +17,7 @@ export function addServerInfo(api: Api, parts: Parts) {
     product: 'multipush' as const,
     publicUrl: settings.PUBLIC_URL,
     signInMethods: [...codeMethods, ...providerMethods(settings)],
+    oidcName: settings.account.OIDC_NAME ?? null,
     pushProviders: push.providers,
     webPushKey: (webPushKey ??= (await storedWebPushKeys(parts)).publicKey),
     trustedDomains: [new URL(settings.PUBLIC_URL).hostname, ...settings.TRUSTED_DOMAINS],

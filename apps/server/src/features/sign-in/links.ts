@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import type { LinkPurpose } from '@multipush/contract/links';
 import type { Core } from '../../core.ts';
+import { statement } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';
 
@@ -34,3 +36,28 @@ export const createInviteLink = (needs: Needs, createdBy: string) => createLink(
 /** Opens the account with a new password. It replaces the account's earlier recovery link. */
 export const createRecoveryLink = (needs: Needs, userId: string, createdBy?: string) =>
   createLink(needs, 'recovery', { userId, createdBy });
+
+// An operator who is dismissed or disabled must not keep a way in through the links that they made.
+const selectGoodLink = statement<{ id: string; purpose: LinkPurpose; userId: string | null }>(`
+  select id, purpose, user_id from sign_in_links
+  where secret_hash = $1 and expires_at > $2
+    and (purpose <> 'first_account' or not exists (select from users))
+    and (created_by is null or created_by in (
+      select id from users where is_operator and disabled_at is null and status = 'active'))`);
+
+export async function findLink({ db, clock }: Pick<Needs, 'db' | 'clock'>, secret: string) {
+  const [link] = await selectGoodLink(db, fingerprint(secret), currentDate(clock));
+  if (!link) throw new ApiError('link_expired');
+  return link;
+}
+
+// Each start prints another first-account link, and only one of them may win.
+const lockLinks = statement("select pg_advisory_xact_lock(hashtextextended('sign-in links', 0))");
+
+/** `db` is a transaction, so the link stays good if what it was for fails. */
+export async function spendLink(needs: Pick<Needs, 'db' | 'clock'>, secret: string) {
+  await lockLinks(needs.db);
+  const link = await findLink(needs, secret);
+  await needs.db.deleteFrom('signInLinks').where('id', '=', link.id).execute();
+  return link;
+}

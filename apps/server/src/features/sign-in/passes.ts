@@ -10,6 +10,8 @@ export type PassKind = keyof typeof LIFETIMES;
 export interface Pass {
   deviceId: string;
   generation: number;
+  /** Tells why the sign-in ended once its device is gone. Passes from before 0.4 have none. */
+  userId?: string;
 }
 
 /** Signs and reads the tokens of a sign-in. Each is good only while its device's row exists. */
@@ -20,8 +22,8 @@ export function createPasses({ vault, clock }: Pick<Core, 'vault' | 'clock'>) {
     'verify',
   ]);
   return {
-    sign: async (kind: PassKind, { deviceId, generation }: Pass) =>
-      new SignJWT({ deviceId, generation })
+    sign: async (kind: PassKind, pass: Pass) =>
+      new SignJWT({ ...pass })
         .setProtectedHeader({ alg: 'HS256' })
         .setAudience(kind)
         .setExpirationTime(dateIn(clock, LIFETIMES[kind]))

@@ -1,47 +1,50 @@
 import { getAccount, updateAccount } from '@multipush/contract/account';
-import { createInvite } from '@multipush/contract/links';
 import * as routes from '@multipush/contract/sign-in';
 import type { Api } from '../../http/api.ts';
+import { networkOf } from '../../http/network.ts';
 import { announceChange } from '../../live/announce.ts';
 import type { Parts } from '../../parts.ts';
-import { requireAddress, type Address } from '../../outside/address.ts';
+import { requireAddress } from '../../outside/address.ts';
 import { sendCode, sendCodeDiscreetly } from '../codes/codes.ts';
-import { redeemCode } from '../codes/store.ts';
 import { deleteDevice } from '../devices/devices.ts';
 import { sweepExpired } from '../housekeeping/housekeeping.ts';
-import { requireOwnOrigin, setCookie } from './cookie.ts';
-import { createInviteLink } from './links.ts';
-import { OPERATOR_CODE } from './operator-code.ts';
-import { admit, describeUser, findUserBy } from './users.ts';
+import { readCookie, setCookie } from './cookie.ts';
+import { addLinks } from './link-routes.ts';
+import { redeemEitherCode } from './operator-code.ts';
+import { addPairing } from './pairing.ts';
+import { addPasswords } from './passwords.ts';
+import { admit, describeUser, findUserBy, maySignUp } from './users.ts';
 
 export function addSignIn(api: Api, parts: Parts) {
   const { db, sessions, settings } = parts;
-  const { isOpen, invited, PHONE_COUNTRY } = settings.signIn;
+  const { PHONE_COUNTRY } = settings.signIn;
+  sweepExpired(parts, 'sign-in', ['signInLinks', 'pairings', 'wrongGuesses']);
 
-  const maySignUp = ({ value }: Address) => isOpen || invited.has(value) || invited.has(value.replace(/.*@/, ''));
-
-  async function admitByCode({ address: typed, code, ...arrival }: routes.Arrival & { address: string; code: string }) {
-    const address = requireAddress(typed, PHONE_COUNTRY);
-    const purpose = await redeemCode(parts, address.value, ['sign_in', OPERATOR_CODE], code);
-    return admit(parts, address, arrival, purpose === OPERATOR_CODE || maySignUp(address));
+  async function admitByCode(body: routes.Arrival & { address: string; code: string }, ip: string) {
+    const address = requireAddress(body.address, PHONE_COUNTRY);
+    const guess = { address: address.value, guesser: networkOf(ip), purpose: 'sign_in', code: body.code };
+    const { isOperators } = await redeemEitherCode(parts, guess);
+    return admit(parts, address, body, { allowsSignUp: maySignUp(settings, address.value), isVouchedFor: isOperators });
   }
 
   api.on(routes.requestSignInCode, ({ body, request }) => {
     const address = requireAddress(body.address, PHONE_COUNTRY);
     const asked = { address, use: 'sign_in', language: body.language, ip: request.ip } as const;
-    if (maySignUp(address)) return sendCode(parts, asked);
+    if (maySignUp(settings, address.value)) return sendCode(parts, asked);
     return sendCodeDiscreetly(parts, asked, async () => (await findUserBy(db, address)) !== undefined);
   });
 
-  api.on(routes.signInWithCode, async ({ body }) => sessions.start(await admitByCode(body), body.device));
+  api.on(routes.signInWithCode, async ({ body, request }) =>
+    sessions.start(await admitByCode(body, request.ip), 'code', body.device),
+  );
 
-  api.on(routes.signInToConsole, async ({ body, request, reply }) => {
-    requireOwnOrigin(request.headers, settings.PUBLIC_URL);
-    return { user: await sessions.startInBrowser(await admitByCode(body), reply) };
-  });
+  api.on(routes.signInToConsole, ({ body, request, reply }) =>
+    sessions.startInBrowser(reply, 'code', () => admitByCode(body, request.ip)),
+  );
 
-  sweepExpired(parts, 'sign-in-links', ['signInLinks']);
-  api.on(createInvite, ({ userId }) => createInviteLink(parts, userId));
+  addPasswords(api, parts);
+  addLinks(api, parts);
+  addPairing(api, parts);
 
   api.on(routes.refreshSession, ({ body }) => sessions.refresh(body.refreshToken));
 
@@ -50,6 +53,10 @@ export function addSignIn(api: Api, parts: Parts) {
     // The app at /app shares the console's origin, and signing out of one leaves the other.
     if (!request.headers.authorization) setCookie(reply, settings.PUBLIC_URL, '');
   });
+
+  api.on(routes.explainSignOut, ({ body: { refreshToken }, request }) =>
+    sessions.explainEnd(refreshToken ? 'refresh' : 'cookie', refreshToken ?? readCookie(request.headers)),
+  );
 
   api.on(getAccount, ({ userId }) => describeUser(db, userId));
 

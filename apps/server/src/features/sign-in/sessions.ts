@@ -2,10 +2,13 @@ import type { IncomingHttpHeaders } from 'node:http';
 import type { FastifyReply } from 'fastify';
 import { sql, type Selectable } from 'kysely';
 import type { NewDevice } from '@multipush/contract/devices';
+import type { ReplyOf } from '@multipush/contract/route';
+import type { explainSignOut } from '@multipush/contract/sign-in';
 import type { Core } from '../../core.ts';
 import { statement } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { ApiError } from '../../http/api-error.ts';
+import type { Unsent } from '../../http/api.ts';
 import { currentDate, MINUTE } from '../../outside/clock.ts';
 import { addDevice, deleteDevice } from '../devices/devices.ts';
 import { describeBrowser, readCookie, requireOwnOrigin, setCookie } from './cookie.ts';
@@ -15,6 +18,10 @@ import { describeUser } from './users.ts';
 /** Two tabs may refresh with the same token this far apart. */
 const REFRESH_GRACE = MINUTE;
 const UNNAMED_DEVICE: NewDevice = { name: 'API client', platform: 'web' };
+
+type SignInProof = 'code' | 'provider' | 'link' | 'password' | 'another_device';
+/** A borrowed phone can sign a browser in, and a browser a phone, so neither may lead to a new password. */
+const MAY_RESET_PASSWORD: SignInProof[] = ['code', 'provider', 'link'];
 
 const selectSession = statement<
   Selectable<Tables['devices'] & Pick<Tables['users'], 'status' | 'isReviewer' | 'isOperator'>>
@@ -28,6 +35,8 @@ export type Sessions = ReturnType<typeof createSessions>;
 export function createSessions(core: Core) {
   const { db, clock, settings } = core;
   const passes = createPasses(core);
+
+  const isAlive = async (deviceId: string) => (await selectSession(db, deviceId)).length > 0;
 
   async function sessionOf(deviceId: string) {
     const [session] = await selectSession(db, deviceId);
@@ -51,19 +60,55 @@ export function createSessions(core: Core) {
 
   const issue = async (userId: string, pass: Pass) => ({
     accessToken: await passes.sign('access', pass),
-    refreshToken: await passes.sign('refresh', pass),
+    refreshToken: await passes.sign('refresh', { ...pass, userId }),
     user: await describeUser(db, userId),
   });
 
-  return {
-    start: async (userId: string, device = UNNAMED_DEVICE) =>
-      issue(userId, { deviceId: await addDevice(core, userId, device), generation: 0 }),
+  async function register(userId: string, by: SignInProof, device = UNNAMED_DEVICE, tx = db) {
+    const deviceId = await addDevice({ ...core, db: tx }, userId, device);
+    if (MAY_RESET_PASSWORD.includes(by)) {
+      await tx
+        .updateTable('devices')
+        .set({ provenAt: currentDate(clock) })
+        .where('id', '=', deviceId)
+        .execute();
+    }
+    return deviceId;
+  }
 
-    /** The route must have called `requireOwnOrigin` before it spent the caller's proof. */
-    async startInBrowser(userId: string, reply: FastifyReply) {
-      const deviceId = await addDevice(core, userId, { name: describeBrowser(reply.request.headers), platform: 'web' });
-      setCookie(reply, settings.PUBLIC_URL, await passes.sign('cookie', { deviceId, generation: 0 }));
-      return describeUser(db, userId);
+  async function tokensOf(deviceId: string) {
+    const { userId, generation } = await sessionOf(deviceId);
+    return issue(userId, { deviceId, generation });
+  }
+
+  return {
+    register,
+    tokensOf,
+    start: async (userId: string, by: SignInProof, device?: NewDevice) => tokensOf(await register(userId, by, device)),
+
+    /** `admit` spends the caller's proof and gives their id. It is not called for another site's page. */
+    async startInBrowser(reply: FastifyReply, by: SignInProof, admit: () => Promise<string>) {
+      const { headers } = reply.request;
+      requireOwnOrigin(headers, settings.PUBLIC_URL);
+      const userId = await admit();
+      const deviceId = await register(userId, by, { name: describeBrowser(headers), platform: 'web' });
+      setCookie(reply, settings.PUBLIC_URL, await passes.sign('cookie', { deviceId, generation: 0, userId }));
+      return { user: await describeUser(db, userId) };
+    },
+
+    async explainEnd(kind: 'refresh' | 'cookie', token?: string): Promise<Unsent<ReplyOf<typeof explainSignOut>>> {
+      const pass = await passes.read(kind, token).catch(() => undefined);
+      if (!pass) return { reason: token ? 'expired' : null };
+      if (await isAlive(pass.deviceId)) return { reason: null };
+      if (!pass.userId) return { reason: 'removed' };
+      const user = await db
+        .selectFrom('users')
+        .select(['disabledAt', 'purgeAt'])
+        .where('id', '=', pass.userId)
+        .executeTakeFirst();
+      if (!user) return { reason: 'deleted' };
+      if (user.disabledAt) return { reason: 'disabled' };
+      return user.purgeAt ? { reason: 'deleting', purgeAt: user.purgeAt } : { reason: 'removed' };
     },
 
     async refresh(refreshToken: string) {
@@ -95,6 +140,6 @@ export function createSessions(core: Core) {
       return open(pass);
     },
 
-    isAlive: async (deviceId: string) => (await selectSession(db, deviceId)).length > 0,
+    isAlive,
   };
 }

@@ -15,6 +15,8 @@ import { describeBrowser, requireOwnOrigin } from '../sign-in/cookie.ts';
 const LIFETIME = 120 * SECOND;
 /** A confirmation in the code's last moment must still reach a browser that polls. */
 const TIME_TO_COLLECT = 15 * SECOND;
+/** A phone whose confirmation went unanswered repeats it, and is told that it worked. */
+const TIME_TO_CONFIRM_AGAIN = 10 * MINUTE;
 /** An open login page renews its code every two minutes, so this serves 240 of them behind one address. */
 const STARTS_PER_NETWORK_A_MINUTE = 120;
 
@@ -51,12 +53,20 @@ export function addWebLogin(api: Api, parts: Parts) {
       .leftJoin('devices', 'devices.id', 'deviceId')
       .select(['status', 'userId'])
       .executeTakeFirst();
-    if (login && login.status !== 'confirmed') return { status: login.status, user: null };
+    if (login?.status === 'waiting' || login?.status === 'scanned') return { status: login.status, user: null };
 
-    // Of two requests at once, the one that deletes the row gets the cookie.
-    const take = db.deleteFrom('webLoginSessions').where('id', '=', params.id).returning('id');
-    if (!login?.userId || !(await take.executeTakeFirst())) return { status: 'expired' as const, user: null };
-    return { status: login.status, user: await sessions.startInBrowser(login.userId, reply) };
+    // Of two requests at once, the one that changes the row gets the cookie.
+    const take = db
+      .updateTable('webLoginSessions')
+      .set({ status: 'collected', expiresAt: dateIn(clock, TIME_TO_CONFIRM_AGAIN) })
+      .where((eb) => eb.and({ id: params.id, status: 'confirmed' }))
+      .returning('id');
+    const userId = login?.userId;
+    if (!userId || !(await take.executeTakeFirst())) return { status: 'expired' as const, user: null };
+    return {
+      status: 'confirmed' as const,
+      ...(await sessions.startInBrowser(reply, 'another_device', async () => userId)),
+    };
   });
 
   api.on(routes.scanWebLogin, ({ params, deviceId }) =>
@@ -70,6 +80,14 @@ export function addWebLogin(api: Api, parts: Parts) {
   );
 
   api.on(routes.confirmWebLogin, async ({ params, deviceId }) => {
+    const confirmed = await db
+      .selectFrom('webLoginSessions')
+      .select('id')
+      .where(unexpired(params.id))
+      .where('deviceId', '=', deviceId)
+      .where('status', 'in', ['confirmed', 'collected'])
+      .executeTakeFirst();
+    if (confirmed) return;
     await db
       .updateTable('webLoginSessions')
       .set({ status: 'confirmed', expiresAt: sql`greatest(expires_at, ${dateIn(clock, TIME_TO_COLLECT)})` })

@@ -23,14 +23,20 @@ export function askerOf(provider: string, { providerHttp, clock, log }: Identity
     return new ApiError('method_unavailable', { message: `${provider} refused this server's settings` });
   }
 
-  /** Gives the answer, whether it grants or refuses. An empty success reads as `{}`. */
-  async function ask<Answer extends z.ZodType>(request: Omit<HttpRequest, 'signal'>, shape: Answer) {
+  async function reach(request: Omit<HttpRequest, 'signal'>) {
     const reply = await withDeadline(clock, (signal) => providerHttp.request({ ...request, signal }), TIMEOUT);
     if (reply.kind !== 'answered') throw unreachable(reply.reason);
+    if (isTemporary(reply)) throw unreachable(`no usable answer (HTTP ${reply.status})`);
+    return reply;
+  }
+
+  /** Gives the answer, whether it grants or refuses. An empty success reads as `{}`. */
+  async function ask<Answer extends z.ZodType>(request: Omit<HttpRequest, 'signal'>, shape: Answer) {
+    const reply = await reach(request);
     const answer = readJson(reply.ok && !reply.text ? { text: '{}' } : reply, shape);
-    if (!answer || isTemporary(reply)) throw unreachable(`no usable answer (HTTP ${reply.status})`);
+    if (!answer) throw unreachable(`no usable answer (HTTP ${reply.status})`);
     return answer;
   }
 
-  return { ask, unreachable, misconfigured };
+  return { reach, ask, unreachable, misconfigured };
 }
