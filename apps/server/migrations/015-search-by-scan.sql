@@ -7,3 +7,11 @@ begin
     perform pgboss.delete_queue(name) from pgboss.queue where name = 'summarise-inboxes';
   end if;
 end $$;
+
+-- A "mark all read" that a job has yet to write to the older entries. Until then they count as read because of this.
+create table pending_reads (
+  user_id uuid not null references users on delete cascade,
+  up_to_seq bigint not null,
+  read_at timestamptz not null,
+  primary key (user_id, up_to_seq)
+);

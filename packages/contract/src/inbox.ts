@@ -38,6 +38,11 @@ export const Message = InboxItem.extend({
 }).meta({ id: 'Message' });
 export type Message = z.infer<typeof Message>;
 
+export const KeptMessage = Message.extend({
+  earlier: z.array(Message).optional().describe('With `withEarlier`: the last few sends with its `key`, newest first.'),
+});
+export type KeptMessage = z.infer<typeof KeptMessage>;
+
 export const InboxFilter = z.object({
   filter: z.enum(['all', 'unread', 'topic']).default('all'),
   search: line(limits.title).optional().describe('Part of a title, in any case.'),
@@ -81,8 +86,8 @@ export const getMessages = route({
   access: 'user',
   summary: 'Get several whole messages',
   description: 'For filling an offline cache. Unknown ids are left out.',
-  body: z.object({ ids: z.array(Id).min(1).max(limits.pageSize) }),
-  reply: listOf(Message),
+  body: z.object({ ids: z.array(Id).min(1).max(limits.pageSize), withEarlier: z.boolean().optional() }),
+  reply: listOf(KeptMessage),
 });
 
 export const listOccurrences = route({
@@ -92,6 +97,14 @@ export const listOccurrences = route({
   summary: "List the sends that share this message's row, newest first",
   query: PageQuery,
   reply: listOf(InboxItem).extend({ hasMore: z.boolean() }),
+});
+
+export const getTopicAccess = route({
+  ...oneMessage,
+  method: 'GET',
+  path: '/api/messages/:id/topic-access',
+  summary: 'Learn whether a post can be reported, and its topic viewed or muted',
+  reply: z.object({ canView: z.boolean(), canMute: z.boolean(), canReport: z.boolean() }),
 });
 
 const ReadTime = z.object({ readAt: Timestamp.optional().describe('For a read made offline.') });

@@ -7,12 +7,20 @@ import { selectItems, toItem } from './items.ts';
 import { scanInbox } from './scan.ts';
 import { mentions } from './search.ts';
 
-export const inboxOf = (db: Db, userId: string) =>
-  db
-    .selectFrom('inboxes')
-    .select(['seq', 'oldestCursor', 'unread'])
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow(orFail('not_signed_in'));
+// The stored count includes entries that a pending "mark all read" covers, so meanwhile the later ones are counted.
+const selectInbox = statement<{ seq: number; oldestCursor: number; readUpTo: number; unread: number }>(`
+  select seq, oldest_cursor, read_up_to, case when read_up_to = 0 then unread else (
+    select count(*) from inbox_entries
+    where user_id = $1 and seq between read_up_to + 1 and inboxes.seq and state = 'listed' and read_at is null
+  ) end as unread
+  from inboxes, (select coalesce(max(up_to_seq), 0) as read_up_to from pending_reads where user_id = $1) as pending
+  where user_id = $1`);
+
+export async function inboxOf(db: Db, userId: string) {
+  const [inbox] = await selectInbox(db, userId);
+  if (!inbox) throw new ApiError('not_signed_in');
+  return inbox;
+}
 
 /** Where a message stands in the inbox, or stood before it was deleted. */
 export async function seqOf(db: Db, userId: string, messageId: string) {
@@ -34,7 +42,7 @@ export async function inboxPage(db: Db, userId: string, page: InboxPage) {
   const below = before ? await seqOf(db, userId, before) : inbox.seq + 1;
 
   let query = selectItems(db, userId);
-  if (isUnread) query = query.where('readAt', 'is', null);
+  if (isUnread) query = query.where('readAt', 'is', null).where('seq', '>', inbox.readUpTo);
   if (filter === 'topic') query = query.where('fromTopic', '=', true);
   if (tokenId) query = query.where('tokenId', '=', tokenId);
   if (text) query = query.where(mentions(text));

@@ -12,12 +12,16 @@ const countLeft = sql<number>`case when messages.count = 1 then 1 else messages.
   select min(count) from messages as fold
   where fold.token_id = messages.token_id and fold.key = messages.key and fold.deleted_at is null) end`.as('count');
 
+/** Includes a "mark all read" that has yet to be written to the entry. */
+const readAt = sql<Date | null>`coalesce(entry.read_at, (
+  select min(read_at) from pending_reads where user_id = entry.user_id and up_to_seq >= entry.seq))`;
+
 const selectEntries = (db: Db, userId: string) =>
   db
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
-    .select(['readAt', countLeft, 'contentType'])
+    .select([readAt.as('readAt'), countLeft, 'contentType'])
     .where('entry.userId', '=', userId);
 
 export const selectOpenings = (db: Db, userId: string) => selectEntries(db, userId).select(opening);

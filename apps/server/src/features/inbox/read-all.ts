@@ -1,6 +1,6 @@
 import type { ReadAll } from '@multipush/contract/inbox';
 import type { Core } from '../../core.ts';
-import { statement, withUserLock } from '../../db/database.ts';
+import { statement, withUserLock, type Db } from '../../db/database.ts';
 import { walkingIndexes } from '../../db/walk.ts';
 import { announceInbox } from '../../live/announce.ts';
 import { readTime } from './changes.ts';
@@ -29,18 +29,25 @@ const readRange = statement(`
     select greatest(inboxes.seq, max(changed_seq)), unread - count(*) filter (where state = 'listed') from changed)
   where user_id = $1`);
 
-const moveReadMark = statement(`
-  insert into read_marks as mark (user_id, seq) values ($1, $2)
+const addPending = statement('insert into pending_reads values ($1, $2, $3) on conflict do nothing');
+
+const finish = statement(`
+  with done as (delete from pending_reads where user_id = $1 and up_to_seq <= $2)
+  insert into read_marks as mark (user_id, seq) select id, $2 from users where id = $1
   on conflict (user_id) do update set seq = greatest(mark.seq, $2)`);
 
-/** Works from the newest back to where it last reached. */
-export async function readAll({ db, clock }: Pick<Core, 'db' | 'clock'>, userId: string, asked: ReadAll) {
-  const readAt = readTime(clock, asked.readAt);
-  const newest = asked.upToId ? await seqOf(db, userId, asked.upToId) : (await inboxOf(db, userId)).seq;
-  const upToSeq = Math.min(asked.upToSeq ?? Infinity, newest);
+interface Reading {
+  userId: string;
+  upToSeq: number;
+  readAt: string;
+}
+
+/** Works from the newest entry back to where the last reading reached. Says whether it got there. */
+async function readBatches(db: Db, { userId, upToSeq, readAt }: Reading, mostBatches = Infinity) {
   const batchUpTo = async (seq: number) => (await walkingIndexes(db, (tx) => selectBatch(tx, userId, seq)))[0];
 
   for (let batch = await batchUpTo(upToSeq); batch; batch = await batchUpTo(batch.first - 1)) {
+    if (mostBatches-- === 0) return false;
     const { first, last, hasUnread } = batch;
     if (!hasUnread) continue;
     await withUserLock(db, userId, async (tx) => {
@@ -48,5 +55,25 @@ export async function readAll({ db, clock }: Pick<Core, 'db' | 'clock'>, userId:
       await announceInbox(tx, [userId]);
     });
   }
-  await moveReadMark(db, userId, upToSeq);
+  await finish(db, userId, upToSeq);
+  return true;
+}
+
+/** Gives the function that marks an inbox read. It writes the newest entries at once, and leaves any others to a job. */
+export function createReadAll({ db, clock, jobs }: Pick<Core, 'db' | 'clock' | 'jobs'>) {
+  const queue = jobs.queue<Reading>('read-all', { expireInSeconds: 600 });
+  queue.work((reading) => readBatches(db, reading));
+
+  return async (userId: string, asked: ReadAll) => {
+    const newest = asked.upToId ? await seqOf(db, userId, asked.upToId) : (await inboxOf(db, userId)).seq;
+    const upToSeq = Math.min(asked.upToSeq ?? Infinity, newest);
+    const reading = { userId, upToSeq, readAt: readTime(clock, asked.readAt).toISOString() };
+    if (await readBatches(db, reading, 1)) return;
+
+    await db.transaction().execute(async (tx) => {
+      await addPending(tx, userId, upToSeq, reading.readAt);
+      await queue.add(tx, [{ data: reading }]);
+      await announceInbox(tx, [userId]);
+    });
+  };
 }

@@ -5,11 +5,14 @@ import type { Api } from '../../http/api.ts';
 import { readMessage, removeMessage } from './changes.ts';
 import { catchUp, inboxPage } from './feed.ts';
 import { selectMessages, toMessage } from './items.ts';
+import { findMessages, findMessagesWithEarlier } from './lookup.ts';
 import { occurrencesOf } from './occurrences.ts';
-import { readAll } from './read-all.ts';
+import { createReadAll } from './read-all.ts';
+import { topicAccessOf } from './topic-access.ts';
 
-export function addInbox(api: Api, core: Pick<Core, 'db' | 'clock'>) {
+export function addInbox(api: Api, core: Pick<Core, 'db' | 'clock' | 'jobs'>) {
   const { db } = core;
+  const readAll = createReadAll(core);
 
   api.on(routes.listMessages, ({ userId, query }) =>
     query.after ? catchUp(db, userId, query.after, query.limit) : inboxPage(db, userId, query),
@@ -22,11 +25,12 @@ export function addInbox(api: Api, core: Pick<Core, 'db' | 'clock'>) {
   );
 
   api.on(routes.getMessages, async ({ userId, body }) => ({
-    items: (await selectMessages(db, userId).where('messageId', 'in', body.ids).execute()).map(toMessage),
+    items: await (body.withEarlier ? findMessagesWithEarlier : findMessages)(db, userId, body.ids),
   }));
 
   api.on(routes.listOccurrences, ({ userId, params, query }) => occurrencesOf(db, userId, params.id, query));
+  api.on(routes.getTopicAccess, ({ userId, params }) => topicAccessOf(db, userId, params.id));
   api.on(routes.markRead, ({ userId, params, body }) => readMessage(core, userId, params.id, body.readAt));
-  api.on(routes.markAllRead, ({ userId, body }) => readAll(core, userId, body));
+  api.on(routes.markAllRead, ({ userId, body }) => readAll(userId, body));
   api.on(routes.deleteMessage, ({ userId, params }) => removeMessage(core, userId, params.id));
 }

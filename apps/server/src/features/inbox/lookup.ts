@@ -1,0 +1,35 @@
+import { anyOf, statement, type Db } from '../../db/database.ts';
+import { selectMessages, toMessage } from './items.ts';
+
+const EARLIER_MESSAGES = 20;
+const EARLIER_BYTES = 64_000;
+
+const selectEarlier = statement<{ id: string; earlierIds: string[] }>(`
+  select id, array (
+    select id from (
+      select id, sum(octet_length(content) + coalesce(octet_length(params::text), 0)) over (order by count desc) as bytes
+      from messages
+      where token_id = later.token_id and key = later.key and deleted_at is null and count < later.count
+      order by count desc limit ${EARLIER_MESSAGES}
+    ) as earlier
+    where bytes <= ${EARLIER_BYTES}
+  ) as earlier_ids
+  from messages as later where id = any ($1)`);
+
+export const findMessages = async (db: Db, userId: string, ids: string[]) =>
+  (await selectMessages(db, userId).where('messageId', '=', anyOf(ids)).execute()).map(toMessage);
+
+/** Gives a folded message the latest of the occurrences before it. */
+export async function findMessagesWithEarlier(db: Db, userId: string, ids: string[]) {
+  const messages = await findMessages(db, userId, ids);
+  const foldedIds = messages.filter(({ count }) => count > 1).map(({ id }) => id);
+  if (foldedIds.length === 0) return messages;
+
+  const folds = new Map((await selectEarlier(db, foldedIds)).map(({ id, earlierIds }) => [id, earlierIds]));
+  const earlier = await findMessages(db, userId, [...folds.values()].flat());
+  const byId = new Map(earlier.map((message) => [message.id, message]));
+  return messages.map((message) => ({
+    ...message,
+    earlier: folds.get(message.id)?.flatMap((id) => byId.get(id) ?? []),
+  }));
+}
