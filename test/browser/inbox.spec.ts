@@ -91,7 +91,7 @@ test('deleting and marking all read reach another device live', async ({ page, b
 });
 
 test('without a live connection, pulling the list down refreshes it', async ({ page, context, openApp }) => {
-  await page.routeWebSocket('**/api/live', () => {});
+  await page.routeWebSocket('**/api/live', (socket) => socket.send('{"type":"pulse"}'));
   const ops = await openApp();
   await expect(page.getByText('No messages yet')).toBeVisible();
   await ops.send({ title: 'Pulled in' });

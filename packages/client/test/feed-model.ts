@@ -11,7 +11,7 @@ export function createFeedModel() {
   let oldestCursor = 0;
 
   const live = () => entries.filter((entry) => !entry.isDeleted).toReversed();
-  const itemOf = ({ id, seq, title, readAt }) => ({ id, seq, title, readAt, topicId: null, tokenId: null });
+  const itemOf = ({ id, seq, title, readAt }) => ({ id, seq, title, readAt, count: 1, topicId: null, tokenId: null });
   const bodyOf = (entry) => ({ ...itemOf(entry), content: `Body of ${entry.title}` });
   const change = (entry, values) => Object.assign(entry, values, { changed: ++counter });
   const read = (entry, readAt) => (!entry.readAt || readAt < entry.readAt) && change(entry, { readAt });

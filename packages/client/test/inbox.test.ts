@@ -1,4 +1,4 @@
-import { listMessages, markRead } from '@multipush/contract/inbox';
+import { getMessages, listMessages, markRead } from '@multipush/contract/inbox';
 import * as fc from 'fast-check';
 import { setImmediate as turn } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
@@ -113,12 +113,42 @@ test('"mark all read" made offline leaves a later arrival unread', async () => {
   await phone.settle();
 
   phone.link = down;
-  await phone.markAllRead();
+  await phone.markAllRead(phone.state().items[0]);
   await phone.settle();
   server.arrive('Later');
   phone.link = up;
   await phone.settle();
   expect(server.items().filter(({ readAt }) => !readAt)).toMatchObject([{ title: 'Later' }]);
+});
+
+test('"mark all read" on more messages than are kept drops none of them, nor a body', async () => {
+  const { server } = serverWith(1500);
+  const phone = startDevice(server);
+  await phone.settle();
+  const lengths = new Set();
+  const routes = new Set();
+  phone.store.subscribe(({ items }) => lengths.add(items.length));
+  phone.link = (answer, route) => (routes.add(route), answer());
+
+  await phone.markAllRead(phone.state().items[0]);
+  await phone.settle();
+  expect(phone.state()).toMatchObject({ unreadCount: 0, pending: [] });
+  expect([[...lengths], routes.has(getMessages), await phone.cache.idsWithoutBody()]).toEqual([[1000], false, []]);
+});
+
+test("during the first fill, a new message's body does not wait for the old ones", async () => {
+  const { server, ids } = serverWith(200);
+  const hangOnOld = (answer, route) => {
+    const reply = answer();
+    return route === getMessages && reply.items.some(({ id }) => id === ids[100]) ? silent() : reply;
+  };
+  const phone = startDevice(server, { link: hangOnOld });
+  await phone.settle();
+
+  const id = server.arrive('New');
+  await phone.settle();
+  expect(await phone.cache.readBody(id)).toMatchObject({ content: 'Body of New' });
+  expect(await phone.cache.readBody(ids[100])).toBeUndefined();
 });
 
 test('a write that the server keeps failing stays queued, and new messages still come in', async () => {
@@ -203,7 +233,7 @@ test('whatever happens on either side and on the way, the device ends with what 
           expire: () => server.expireCursors(),
           read: () => here && read.add(here) && phone.markRead(here),
           remove: () => here && removed.add(here) && phone.remove(here),
-          readAll: () => (shown.forEach(({ id }) => read.add(id)), phone.markAllRead()),
+          readAll: () => (shown.forEach(({ id }) => read.add(id)), shown[0] && phone.markAllRead(shown[0])),
           sync: () => void phone.sync(),
           restart: () => (phone.close(), (phone = startDevice(server, { cache: phone.cache, link }))),
         };

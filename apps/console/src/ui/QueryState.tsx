@@ -28,7 +28,7 @@ export function QueryState<Data>({ query, empty, children }: Props<Data>) {
 }
 
 /** Being offline is said once, by the shell. */
-function FailureBanner({ query }: { query: Attempt }) {
+export function FailureBanner({ query }: { query: Attempt }) {
   const { summary, retry } = useSetback(query) ?? {};
   if (!retry) return null;
   const action = (

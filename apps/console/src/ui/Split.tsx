@@ -1,7 +1,7 @@
 import { Group, Stack, Title } from '@mantine/core';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { ArrowLeft } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useLocation, useNavigate, useParams } from 'react-router';
 import { IconButton } from './IconButton.tsx';
 import classes from './layout.module.css';
@@ -37,10 +37,12 @@ interface DetailProps {
   actions?: ReactNode;
   /** For a letter, as against groups of settings. */
   onSurface?: boolean;
+  /** The part that scrolls. */
+  contentRef?: Ref<HTMLDivElement>;
   children: ReactNode;
 }
 
-export function Detail({ title, actions, onSurface, children }: DetailProps) {
+export function Detail({ title, actions, onSurface, contentRef, children }: DetailProps) {
   const common = useCommonWords();
   const navigate = useNavigate();
   const { search } = useLocation();
@@ -58,7 +60,7 @@ export function Detail({ title, actions, onSurface, children }: DetailProps) {
           {actions}
         </Group>
       </div>
-      <div className={classes.content} data-surface={onSurface} tabIndex={0}>
+      <div ref={contentRef} className={classes.content} data-surface={onSurface} tabIndex={0}>
         <Stack gap="xl" maw={760} mx="auto">
           {children}
         </Stack>

@@ -1,12 +1,7 @@
-import { getMessages, type InboxItem } from '@multipush/contract/inbox';
-import type { Api } from '../api/api.ts';
+import type { InboxItem } from '@multipush/contract/inbox';
 import type { InboxCache } from './cache.ts';
 import type { Replica } from './replica.ts';
 import type { Write } from './writes.ts';
-
-/** A body can take 200 KB, so a batch is small and gets longer than a screen would wait. */
-const BODIES_PER_REQUEST = 25;
-const BODIES_TIMEOUT_MS = 60_000;
 
 export interface Kept {
   replica: Replica | undefined;
@@ -32,23 +27,15 @@ export function createArchive(cache: InboxCache, userId: string) {
     const items = replica?.items ?? [];
     const position = replica && { floor: replica.floor, cursor: replica.cursor, unreadCount: replica.unreadCount };
     const unchanged = new Set(stored);
-    const keptIds = new Set(items.map(({ id }) => id));
+    const counts = new Map(items.map(({ id, count }) => [id, count]));
     await cache.commit({
       head: { userId, position, pending },
       changed: items.filter((item) => !unchanged.has(item)),
-      removedIds: stored.map(({ id }) => id).filter((id) => !keptIds.has(id)),
+      // A row with fewer occurrences is stored anew, as its body holds the deleted ones.
+      removedIds: stored.filter(({ id, count }) => counts.get(id) !== count).map(({ id }) => id),
     });
     stored = items;
   }
 
-  async function fetchBodies({ call }: Pick<Api, 'call'>, signal: AbortSignal) {
-    const missing = await cache.idsWithoutBody();
-    while (missing.length > 0) {
-      const ids = missing.splice(0, BODIES_PER_REQUEST);
-      const { items } = await call(getMessages, { body: { ids } }, { signal, timeoutMs: BODIES_TIMEOUT_MS });
-      await cache.saveBodies(items);
-    }
-  }
-
-  return { load, save, fetchBodies };
+  return { load, save };
 }

@@ -1,4 +1,4 @@
-import type { InboxItem, Message } from '@multipush/contract/inbox';
+import type { InboxItem, KeptMessage } from '@multipush/contract/inbox';
 import type { Replica } from './replica.ts';
 import type { Write } from './writes.ts';
 
@@ -14,12 +14,15 @@ export interface InboxCache {
   isDurable: boolean;
   /** The items come newest first. */
   load(): Promise<{ head: InboxHead | undefined; items: InboxItem[] }>;
-  /** Stores all of it or none, so that the cursor never runs ahead of the rows. A changed row keeps its body. */
+  /**
+   * Stores all of it or none, so that the cursor never runs ahead of the rows.
+   * A changed row keeps its body, unless it is also among the removed.
+   */
   commit(change: { head: InboxHead; changed: InboxItem[]; removedIds: string[] }): Promise<void>;
   /** Newest first. */
   idsWithoutBody(): Promise<string[]>;
   /** Skips any message whose row has gone. */
-  saveBodies(messages: Message[]): Promise<void>;
-  readBody(id: string): Promise<Message | undefined>;
+  saveBodies(messages: KeptMessage[]): Promise<void>;
+  readBody(id: string): Promise<KeptMessage | undefined>;
   wipe(): Promise<void>;
 }

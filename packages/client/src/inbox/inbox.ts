@@ -6,6 +6,7 @@ import type { Api } from '../api/api.ts';
 import { coalesce } from '../live/coalesce.ts';
 import { retryPause } from '../live/retry-pause.ts';
 import { createArchive, type Kept } from './archive.ts';
+import { createBodyFetcher } from './bodies.ts';
 import type { InboxCache } from './cache.ts';
 import type { Outbox } from './outbox.ts';
 import {
@@ -73,7 +74,7 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
     await loaded;
     if (!signal.aborted) await archive.save(store.getState());
   });
-  const fetchBodies = coalesce(() => archive.fetchBodies(api, signal));
+  const fetchBodies = createBodyFetcher(api, cache, signal);
   const list = (query: { after?: string; before?: string; limit?: number }) =>
     api.call(listMessages, { query: { limit: limits.largestPage, ...query } }, { signal });
 
@@ -91,6 +92,16 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
       if (!hasCode(error, 'cursor_expired')) throw error;
     }
     return undefined;
+  }
+
+  /** Reaches as far back as the copy that it replaces, whose rows so keep their bodies and their place on the screen. */
+  async function loadAfresh(replaced: Replica | undefined) {
+    const wanted = replaced?.items.length ?? 0;
+    let replica = fromNewestPage(await list({ limit: limits.pageSize }));
+    while (replica.floor > 0 && replica.items.length < wanted) {
+      replica = withOlderPage(replica, await list({ before: replica.items.at(-1)?.id }));
+    }
+    return replica;
   }
 
   const sent = new WeakSet<Write>();
@@ -115,9 +126,10 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
   async function catchUp() {
     const known = store.getState().replica;
     const followed = known && (await followFeed(known));
-    const replica = followed?.replica ?? fromNewestPage(await list({ limit: limits.pageSize }));
+    const replica = followed?.replica ?? (await loadAfresh(known));
     const { pending, settled: earlier, generation } = store.getState();
-    const settled = [...earlier, ...(followed?.beyond ?? pending.filter((write) => sent.has(write)))];
+    // What was done before a gap in the feed may have been undone, by a restore from a backup.
+    const settled = followed ? [...earlier, ...followed.beyond] : pending.filter((write) => sent.has(write));
     const isUnbroken = followed && replica.floor === known.floor && settled.length <= 2 * KEPT_MESSAGES;
     update({
       replica,
@@ -151,8 +163,8 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
       });
       await catchUp();
       await save();
+      if (cache.isDurable) fetchBodies().catch(ignore);
       if (cache.isDurable && (await extendBack())) void sync();
-      else if (cache.isDurable) fetchBodies().catch(ignore);
       failures = 0;
       store.setState({ error: null });
     } catch (error) {
@@ -182,11 +194,9 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
       const isRead = store.getState().items?.some((item) => item.id === id && item.readAt);
       if (!isRead) await enqueue({ type: 'read', id, readAt: now() });
     },
-    /** Covers only what has been shown: a message that arrives while this waits in the queue stays unread. */
-    async markAllRead() {
-      const [newest] = store.getState().replica?.items ?? [];
-      if (newest) await enqueue({ type: 'readAll', upToSeq: newest.seq, readAt: now() });
-    },
+    /** Whatever arrived after `newest` stays unread, however long this waits in the queue. */
+    markAllRead: (newest: InboxItem) =>
+      enqueue({ type: 'readAll', upToSeq: newest.seq, upToId: newest.id, readAt: now() }),
     remove: (id: string) => enqueue({ type: 'delete', id }),
     close() {
       lifetime.abort();

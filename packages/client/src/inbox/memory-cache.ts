@@ -11,8 +11,8 @@ export function createMemoryCache(): InboxCache {
     load: async () => ({ head, items: newestFirst().map(({ item }) => item) }),
     async commit(change) {
       head = change.head;
-      for (const item of change.changed) rows.set(item.id, { ...rows.get(item.id), item });
       for (const id of change.removedIds) rows.delete(id);
+      for (const item of change.changed) rows.set(item.id, { ...rows.get(item.id), item });
     },
     idsWithoutBody: async () => newestFirst().flatMap(({ item, body }) => (body ? [] : item.id)),
     async saveBodies(messages) {

@@ -4,10 +4,11 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf } from '../api/queries.ts';
+import { useOnline } from '../api/use-online.ts';
 import { useDebounced } from '../forms/use-debounced.ts';
 import { createRefresher } from '../live/refresher.ts';
 import { useInbox } from './context.ts';
-import { isNarrowed, matching } from './filter.ts';
+import { isNarrowed, matching, whyEmpty } from './filter.ts';
 import { withWrites } from './writes.ts';
 
 const NEWEST: { seq: number; id?: string } = { seq: Infinity };
@@ -37,6 +38,8 @@ function useOlderMessages(filter: InboxFilter, enabled: boolean) {
   });
 }
 
+export type InboxList = ReturnType<typeof useInboxList>;
+
 /** The synced copy answers at once, also offline. The server adds older messages to a search or a long scroll. */
 export function useInboxList({ filter, search = '', tokenId }: InboxFilter) {
   const inbox = useInbox();
@@ -54,10 +57,16 @@ export function useInboxList({ filter, search = '', tokenId }: InboxFilter) {
     return items?.concat(withWrites(beyond, [...settled, ...pending])).filter(matching({ filter, search, tokenId }));
   }, [items, older.data, floor, settled, pending, filter, search, tokenId]);
 
+  const hasMore = floor > 0 && (!older.data || older.hasNextPage);
+  const isCutOff = !useOnline() || Boolean(error ?? older.error);
+
   return {
     data,
     error: error ?? older.error,
-    hasMore: floor > 0 && (!older.data || older.hasNextPage),
+    hasMore,
+    /** There may be more, which cannot be fetched now. */
+    isCutShort: hasMore && isCutOff,
+    whyEmpty: whyEmpty({ filter, search, tokenId }, isCutOff),
     isLoadingMore: older.isLoading || older.isFetchingNextPage || (floor > 0 && isTyping),
     refetch: () => {
       // Clearing the failure shows that the retry has begun.
@@ -68,5 +77,5 @@ export function useInboxList({ filter, search = '', tokenId }: InboxFilter) {
       setReachedEnd(true);
       if (older.hasNextPage) void older.fetchNextPage({ cancelRefetch: false });
     },
-  };
+  } as const;
 }

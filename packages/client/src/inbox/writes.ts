@@ -5,7 +5,8 @@ import type { Api } from '../api/api.ts';
 /** None can be undone, so each is safe to send twice and to apply to a row that already shows it. */
 export type Write =
   | { type: 'read'; id: string; readAt: string }
-  | { type: 'readAll'; upToSeq: number; readAt: string }
+  // One that version 0.3 queued has no `upToId`.
+  | { type: 'readAll'; upToSeq: number; upToId?: string; readAt: string }
   | { type: 'delete'; id: string };
 
 /** The rows as they will be once the server has the writes. */
@@ -28,9 +29,11 @@ export async function sendWrite({ call }: Pick<Api, 'call'>, write: Write, signa
       case 'read':
         await call(markRead, { params: { id: write.id }, body: { readAt: write.readAt } }, { signal });
         break;
-      case 'readAll':
-        await call(markAllRead, { body: { upToSeq: write.upToSeq, readAt: write.readAt } }, { signal });
+      case 'readAll': {
+        const { upToSeq, upToId, readAt } = write;
+        await call(markAllRead, { body: { upToSeq, upToId, readAt } }, { signal });
         break;
+      }
       case 'delete':
         await call(deleteMessage, { params: { id: write.id } }, { signal });
     }

@@ -16,11 +16,13 @@ export type OpenSocket = (url: string) => WebSocket;
 export interface LiveOptions {
   api: Pick<Api, 'serverUrl' | 'accessToken' | 'renew'>;
   onEvent: (event: LiveEvent) => void;
+  /** The connection has dropped or fallen silent, or another attempt at it has failed. */
+  onLost?: () => void;
   openSocket?: OpenSocket;
 }
 
 /** Keeps one connection open until `close`, replacing it whenever it drops or falls silent. */
-export function connectLive({ api, onEvent, openSocket = (url) => new WebSocket(url) }: LiveOptions) {
+export function connectLive({ api, onEvent, onLost, openSocket = (url) => new WebSocket(url) }: LiveOptions) {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -40,6 +42,7 @@ export function connectLive({ api, onEvent, openSocket = (url) => new WebSocket(
   function reconnectLater() {
     close();
     after(retryPause(failures++), reconnect);
+    onLost?.();
   }
 
   function reconnect() {

@@ -20,6 +20,8 @@ export function useLive({ syncInbox, openSocket }: Options) {
     const live = connectLive({
       api,
       openSocket,
+      // If the server is away this fails in sight, so that an outage does not pass for a quiet night.
+      onLost: () => void catchUp(),
       onEvent(event) {
         if (event.type === 'changed') refresh(event.subject);
         // Anything may have changed while there was no connection.

@@ -1,6 +1,6 @@
 import { Group, NativeSelect, SegmentedControl } from '@mantine/core';
+import { useTokenChoices } from '@multipush/client/inbox/use-token-choices';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import { useTokens } from '@multipush/client/sending/use-tokens';
 import { InboxFilter } from '@multipush/contract/inbox';
 import { useRef } from 'react';
 import { SearchInput } from '../../ui/SearchInput.tsx';
@@ -8,7 +8,7 @@ import { useShortcuts } from './shortcuts.ts';
 
 export function InboxFilters({ value, onChange }: { value: InboxFilter; onChange: (value: InboxFilter) => void }) {
   const t = useInboxWords();
-  const tokens = useTokens().data ?? [];
+  const tokens = useTokenChoices(value.tokenId);
   const searchInput = useRef<HTMLInputElement>(null);
   useShortcuts({ search: () => searchInput.current?.focus() });
   return (

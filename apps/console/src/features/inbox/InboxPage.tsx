@@ -1,86 +1,97 @@
-import { Button } from '@mantine/core';
-import { useInbox, useUnreadCount } from '@multipush/client/inbox/context';
+import { Button, Text } from '@mantine/core';
+import { useUnreadCount } from '@multipush/client/inbox/context';
+import { useMarkAllRead } from '@multipush/client/inbox/use-actions';
 import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import type { InboxFilter } from '@multipush/contract/inbox';
-import { CheckCheck, Inbox, MailOpen, Rss, SearchX } from 'lucide-react';
-import { useState } from 'react';
+import { CheckCheck, CloudOff, Inbox, MailOpen, Rss, SearchX } from 'lucide-react';
 import { Link } from 'react-router';
-import { confirm } from '../../ui/confirm.tsx';
-import { EmptyState, type EmptyStateProps } from '../../ui/EmptyState.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
-import { QueryState } from '../../ui/QueryState.tsx';
+import { Awaiting, FailureBanner } from '../../ui/QueryState.tsx';
 import { Split } from '../../ui/Split.tsx';
 import { InboxFilters } from './InboxFilters.tsx';
 import { KeyHints, KeyList } from './KeyHints.tsx';
 import { MessagePane } from './MessagePane.tsx';
 import { MessageRows } from './MessageRows.tsx';
 import { useShortcuts } from './shortcuts.ts';
+import { useFilter } from './useFilter.ts';
+import { useScrollPlace } from './useScrollPlace.ts';
 import { useSelection } from './useSelection.ts';
 import { useWords } from './words.ts';
+
+const emptyLooks = {
+  empty: { icon: Inbox, tone: 'accent' },
+  noMatch: { icon: SearchX },
+  noMatchHere: { icon: CloudOff },
+  noUnread: { icon: CheckCheck, tone: 'success' },
+  noTopic: { icon: Rss },
+} as const;
 
 export function InboxPage() {
   const t = useInboxWords();
   const own = useWords();
-  const inbox = useInbox();
   const count = useUnreadCount();
-  const [filter, setFilter] = useState<InboxFilter>({ filter: 'all' });
+  const readAll = useMarkAllRead(t('markAllRead'));
+  const [filter, setFilter] = useFilter();
   const list = useInboxList(filter);
-  const { id, rows, older, newer, open } = useSelection(list.data, filter);
+  const { id, rows, open, openOlder, openNewer, openNeighbour } = useSelection(list, filter);
+  const { ref, firstInSight } = useScrollPlace({ ...list, data: rows });
 
-  async function readAll() {
-    const question = { title: t('markAllTitle', { count }), message: t('markAllHint'), confirmLabel: t('markAllRead') };
-    if (count > 0 && (await confirm(question))) await inbox.markAllRead();
+  function openFirst() {
+    const first = firstInSight();
+    if (first) open(first.id);
   }
 
-  useShortcuts({
-    older: () => older && open(older),
-    newer: () => newer && open(newer),
-    close: () => id && open(),
-    readAll,
-  });
+  useShortcuts({ older: id ? openOlder : openFirst, newer: openNewer, close: () => id && open(), readAll });
 
-  function emptyState(): EmptyStateProps {
-    if (filter.search?.trim() || filter.tokenId) return { icon: SearchX, title: t('noMatch'), hint: t('noMatchHint') };
-    if (filter.filter === 'unread')
-      return { icon: CheckCheck, tone: 'success', title: t('noUnread'), hint: t('noUnreadHint') };
-    if (filter.filter === 'topic') return { icon: Rss, title: t('noTopic'), hint: t('noTopicHint') };
-    const action = (
-      <Button component={Link} to="/tokens" variant="light">
-        {t('tokenAndDocs')}
-      </Button>
-    );
-    return { icon: Inbox, tone: 'accent', title: t('empty'), hint: t('emptyHint'), action };
-  }
+  const { whyEmpty, error, hasMore, isLoadingMore, loadMore } = list;
+  const firstStep = whyEmpty === 'empty' && (
+    <Button component={Link} to="/tokens" variant="light">
+      {t('tokenAndDocs')}
+    </Button>
+  );
 
   return (
-    <Split
-      title={t('title')}
-      actions={count > 0 && <IconButton icon={CheckCheck} label={t('markAllRead')} onClick={readAll} />}
-      filters={<InboxFilters value={filter} onChange={setFilter} />}
-      list={
-        <>
-          <QueryState query={{ ...list, data: rows }} empty={list.isLoadingMore ? undefined : emptyState()}>
-            {(items) => <MessageRows items={items} currentId={id} />}
-          </QueryState>
-          <LoadMore
-            query={{
-              error: list.error,
-              hasNextPage: list.hasMore,
-              isFetchingNextPage: list.isLoadingMore,
-              fetchNextPage: list.loadMore,
-            }}
-          />
-        </>
-      }
-      footer={<KeyHints />}
-    >
-      {id ? (
-        <MessagePane key={id} id={id} onDeleted={() => open(older ?? newer)} />
-      ) : (
-        <EmptyState icon={MailOpen} title={own(rows?.length ? 'pick' : 'keys')} action={<KeyList />} />
-      )}
-    </Split>
+    <>
+      {/* Above both panes, so that an outage shows wherever the reader has scrolled. */}
+      {rows && <FailureBanner query={list} />}
+      <Split
+        title={t('title')}
+        actions={count > 0 && <IconButton icon={CheckCheck} label={t('markAllRead')} onClick={readAll} />}
+        filters={<InboxFilters value={filter} onChange={setFilter} />}
+        list={
+          <>
+            {rows ? <MessageRows ref={ref} items={rows} currentId={id} /> : <Awaiting query={list} />}
+            {rows?.length === 0 && !isLoadingMore && (
+              <EmptyState
+                {...emptyLooks[whyEmpty]}
+                title={t(whyEmpty)}
+                hint={t(`${whyEmpty}Hint`)}
+                action={firstStep}
+              />
+            )}
+            {list.isCutShort ? (
+              Boolean(rows?.length) && (
+                <Text size="sm" c="dimmed" ta="center" p="lg">
+                  {t('cutShort')}
+                </Text>
+              )
+            ) : (
+              <LoadMore
+                query={{ error, hasNextPage: hasMore, isFetchingNextPage: isLoadingMore, fetchNextPage: loadMore }}
+              />
+            )}
+          </>
+        }
+        footer={<KeyHints />}
+      >
+        {id ? (
+          <MessagePane key={id} id={id} onDeleted={openNeighbour} />
+        ) : (
+          <EmptyState icon={MailOpen} title={own(rows?.length ? 'pick' : 'keys')} action={<KeyList />} />
+        )}
+      </Split>
+    </>
   );
 }

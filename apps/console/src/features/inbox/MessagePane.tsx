@@ -1,32 +1,40 @@
-import { hasCode } from '@multipush/client/api/api-error';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useErrorText } from '@multipush/client/i18n/errors';
-import { useInbox } from '@multipush/client/inbox/context';
+import { useDeleteMessage, useSourceActions } from '@multipush/client/inbox/use-actions';
 import { useOpenedMessage } from '@multipush/client/inbox/use-message';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Message } from '@multipush/contract/inbox';
 import { MailX, Rss, ScrollText, Trash } from 'lucide-react';
+import { useRef } from 'react';
 import { useNavigate } from 'react-router';
-import { confirm } from '../../ui/confirm.tsx';
 import { CopyButton } from '../../ui/CopyButton.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Detail } from '../../ui/Split.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { MuteMenu } from '../alerting/MuteMenu.tsx';
 import { ReportButton } from '../topics/ReportButton.tsx';
 import { openLink } from './openLink.ts';
 import { useShortcuts } from './shortcuts.ts';
 import { WithOccurrences } from './WithOccurrences.tsx';
 
+/** Less than the pane's height, so that the last lines stay in sight. */
+const PAGE = 0.9;
+
 export function MessagePane({ id, onDeleted }: { id: string; onDeleted: () => void }) {
   const t = useInboxWords();
   const errorText = useErrorText();
   const query = useOpenedMessage(id);
+  const content = useRef<HTMLDivElement>(null);
+  const scroll = (pages: number) => content.current?.scrollBy({ top: pages * PAGE * content.current.clientHeight });
+  useShortcuts({ pageDown: () => scroll(1), pageUp: () => scroll(-1) });
   return (
-    <Detail onSurface actions={query.data && <Actions message={query.data} onDeleted={onDeleted} />}>
-      {hasCode(query.error, 'message_not_found', 'invalid_request') ? (
+    <Detail
+      onSurface
+      contentRef={content}
+      actions={query.data && <Actions message={query.data} onDeleted={onDeleted} />}
+    >
+      {query.isGone ? (
         <EmptyState icon={MailX} title={t('gone')} hint={errorText(query.error)} />
       ) : (
         <QueryState query={query}>{(message) => <WithOccurrences message={message} />}</QueryState>
@@ -38,34 +46,20 @@ export function MessagePane({ id, onDeleted }: { id: string; onDeleted: () => vo
 function Actions({ message, onDeleted }: { message: Message; onDeleted: () => void }) {
   const t = useInboxWords();
   const common = useCommonWords();
-  const inbox = useInbox();
   const navigate = useNavigate();
   const { id, topicId, title, content, url } = message;
-  const sourceId = topicId ?? message.tokenId;
-
-  async function remove() {
-    if (
-      !(await confirm({
-        title: t('deleteTitle'),
-        message: t('deleteHint'),
-        confirmLabel: common('delete'),
-        destructive: true,
-      }))
-    )
-      return;
-    onDeleted();
-    await inbox.remove(id);
-    toast(t('deleted'));
-  }
-
+  const { mutable, reportable, viewableTopicId } = useSourceActions(message);
+  const remove = useDeleteMessage(message, onDeleted);
   useShortcuts({ remove, link: () => url && openLink(url) });
 
   return (
     <>
-      {topicId && <ReportButton topicId={topicId} messageId={id} />}
-      {sourceId && <MuteMenu source={{ id: sourceId, name: message.source ?? '' }} />}
+      {reportable && <ReportButton {...reportable} />}
+      {mutable && <MuteMenu source={mutable} />}
       {topicId ? (
-        <IconButton icon={Rss} label={t('viewTopic')} onClick={() => navigate(`/discover/${topicId}`)} />
+        viewableTopicId && (
+          <IconButton icon={Rss} label={t('viewTopic')} onClick={() => navigate(`/discover/${topicId}`)} />
+        )
       ) : (
         <IconButton icon={ScrollText} label={t('deliveries')} onClick={() => navigate(`/log/${id}`)} />
       )}

@@ -5,33 +5,47 @@ import { priorityTones } from '@multipush/client/inbox/priority';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
 import { type LucideIcon, Rss } from 'lucide-react';
-import { memo } from 'react';
+import { memo, type Ref } from 'react';
+import { useLocation } from 'react-router';
 import { channelIcon } from '../../ui/channelIcon.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import rowClasses from '../../ui/Row.module.css';
 import classes from './inbox.module.css';
 import { MessageBadges } from './MessageBadges.tsx';
 
-export function MessageRows({ items, currentId }: { items: InboxItem[]; currentId?: string }) {
+interface ListProps {
+  items: InboxItem[];
+  currentId?: string;
+  ref: Ref<HTMLDivElement>;
+}
+
+export function MessageRows({ items, currentId, ref }: ListProps) {
+  const { search } = useLocation();
   const time = useTimeText();
   const lookOf = useTargetLook();
   // Nearly every message goes to the app, so any other channel says more.
   const iconOf = ({ topicId, requestedChannels }: InboxItem) =>
     topicId ? Rss : channelIcon(lookOf(requestedChannels.find((name) => name !== 'app') ?? 'app').icon);
 
-  return items.map((item) => (
-    <MessageRow
-      key={item.id}
-      item={item}
-      icon={iconOf(item)}
-      time={time.short(item.createdAt)}
-      isCurrent={item.id === currentId}
-    />
-  ));
+  return (
+    <div ref={ref}>
+      {items.map((item) => (
+        <MessageRow
+          key={item.id}
+          item={item}
+          href={`#/inbox/${item.id}${search}`}
+          icon={iconOf(item)}
+          time={time.short(item.createdAt)}
+          isCurrent={item.id === currentId}
+        />
+      ))}
+    </div>
+  );
 }
 
 interface Props {
   item: InboxItem;
+  href: string;
   icon: LucideIcon;
   time: string;
   isCurrent: boolean;
@@ -43,12 +57,12 @@ function reveal(row: HTMLElement | null) {
 }
 
 // A plain anchor, because every router link draws again on every navigation.
-const MessageRow = memo(function MessageRow({ item, icon, time, isCurrent }: Props) {
+const MessageRow = memo(function MessageRow({ item, href, icon, time, isCurrent }: Props) {
   const t = useInboxWords();
   return (
     <a
       ref={isCurrent ? reveal : undefined}
-      href={`#/inbox/${item.id}`}
+      href={href}
       className={`${rowClasses.row} ${classes.row}`}
       aria-current={isCurrent || undefined}
       data-testid="message"

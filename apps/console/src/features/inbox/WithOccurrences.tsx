@@ -3,10 +3,10 @@ import { useOccurrences } from '@multipush/client/alerting/use-occurrences';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useRouteQuery } from '@multipush/client/api/queries';
 import { useStoryTime } from '@multipush/client/sending/use-timeline';
-import { getMessage, type Message } from '@multipush/contract/inbox';
+import { getMessage, type KeptMessage } from '@multipush/contract/inbox';
 import { Layers } from 'lucide-react';
 import { useState } from 'react';
-import { Link } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -14,14 +14,15 @@ import { Letter, LetterContent } from './Letter.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 
 /** A message, and every send that shares its row. A newer one may arrive while it is being read. */
-export function WithOccurrences({ message }: { message: Message }) {
+export function WithOccurrences({ message }: { message: KeptMessage }) {
   const t = useAlertingWords();
   const timeText = useStoryTime(message);
-  const query = useOccurrences(message.id);
+  const query = useOccurrences(message);
+  const { search } = useLocation();
   const [openId, open] = useState<string | null>(null);
   const newest = query.data?.[0] ?? message;
   const showNewest = (
-    <Button component={Link} to={`/inbox/${newest.id}`} variant="subtle" size="compact-sm">
+    <Button component={Link} to={`/inbox/${newest.id}${search}`} variant="subtle" size="compact-sm">
       {t('showNewest')}
     </Button>
   );

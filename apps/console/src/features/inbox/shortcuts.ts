@@ -4,6 +4,8 @@ import { useWindowEvent } from '@mantine/hooks';
 export const shortcuts = [
   { action: 'older', keys: ['j', 'ArrowDown'], caps: ['J', '↓'] },
   { action: 'newer', keys: ['k', 'ArrowUp'], caps: ['K', '↑'] },
+  { action: 'pageDown', keys: ['Space', 'PageDown'], caps: ['Space'] },
+  { action: 'pageUp', keys: ['Shift+Space', 'PageUp'], caps: ['⇧ Space'] },
   { action: 'link', keys: ['o'], caps: ['O'] },
   { action: 'remove', keys: ['#', 'Delete', 'Backspace'], caps: ['#', 'Del'] },
   { action: 'close', keys: ['Escape'], caps: ['Esc'] },
@@ -12,20 +14,33 @@ export const shortcuts = [
   { action: 'help', keys: ['?'], caps: ['?'] },
 ] as const;
 
-const TAKES_KEYS = 'input:not([type=radio]), textarea, select, [role=menu]';
+function keyOf({ key, shiftKey }: KeyboardEvent) {
+  if (key === ' ') return shiftKey ? 'Shift+Space' : 'Space';
+  return key.length === 1 ? key.toLowerCase() : key;
+}
+
+const POPUPS = '[role=dialog], [role=menu]';
+
+/** The elements that have a use of their own for a key. A focused pane, or a body's frame, scrolls by itself. */
+function takersOf(key: string) {
+  if (key.endsWith('Space')) return 'input, textarea, select, iframe, button';
+  if (/^(Arrow|Page)/.test(key)) return 'input, textarea, select, iframe, div[tabindex]';
+  return 'input:not([type=radio]), textarea';
+}
 
 export function useShortcuts(handlers: Partial<Record<(typeof shortcuts)[number]['action'], () => unknown>>) {
   useWindowEvent('keydown', (event) => {
-    const key = event.key.length === 1 ? event.key.toLowerCase() : event.key;
-    const isTaken =
-      event.target instanceof Element &&
-      event.target.closest(key.startsWith('Arrow') ? `${TAKES_KEYS}, input` : TAKES_KEYS);
-    if (event.ctrlKey || event.metaKey || event.altKey || isTaken || document.querySelector('[role=dialog]')) return;
+    const { target, ctrlKey, metaKey, altKey } = event;
+    const key = keyOf(event);
+    // The Escape that closes a dialog arrives here when that has already left the page.
+    const isTaken = target instanceof Element && (target.matches(takersOf(key)) || target.closest(POPUPS));
+    if (ctrlKey || metaKey || altKey || isTaken || document.querySelector(POPUPS)) return;
 
     const pressed = shortcuts.find(({ keys }) => keys.some((candidate) => candidate === key));
     const handle = pressed && handlers[pressed.action];
     if (!handle) return;
     event.preventDefault();
+    if (target instanceof HTMLSelectElement) target.blur();
     handle();
   });
 }

@@ -1,10 +1,12 @@
-import { useInbox, useUnreadCount } from '@multipush/client/inbox/context';
-import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
+import { useUnreadCount } from '@multipush/client/inbox/context';
+import { useMarkAllRead } from '@multipush/client/inbox/use-actions';
+import { type InboxList, useInboxList } from '@multipush/client/inbox/use-inbox-list';
+import { useTokenChoices } from '@multipush/client/inbox/use-token-choices';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { space } from '@multipush/client/theme';
 import type { InboxFilter } from '@multipush/contract/inbox';
-import type { SendToken } from '@multipush/contract/tokens';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Rss from 'lucide-react-native/icons/rss';
@@ -12,7 +14,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { confirm } from '../../ui/confirm.tsx';
 import type { EmptyStateProps } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -31,14 +32,16 @@ export function InboxScreen() {
   const t = useInboxWords();
   const [filter, setFilter] = useState<InboxFilter['filter']>('all');
   const [search, setSearch] = useState('');
-  const [token, setToken] = useState<SendToken>();
-  const shown = { filter, search, tokenId: token?.id };
+  const [tokenId, setTokenId] = useState<string>();
+  const tokens = useTokenChoices(tokenId);
+  const token = tokens.find(({ id }) => id === tokenId);
+  const shown = { filter, search, tokenId };
   const list = useInboxList(shown);
-  const empty = useEmptyState(shown);
+  const empty = useEmptyState(list);
 
   const actions = (
     <>
-      <TokenFilter chosen={token} onChoose={setToken} />
+      <TokenFilter tokens={tokens} chosenId={tokenId} onChoose={setTokenId} />
       <MarkAllRead />
     </>
   );
@@ -60,7 +63,7 @@ export function InboxScreen() {
           tone="neutral"
           icon={ListFilter}
           text={t('onlyToken', { name: token.name })}
-          action={{ label: t('showAll'), onPress: () => setToken(undefined) }}
+          action={{ label: t('showAll'), onPress: () => setTokenId(undefined) }}
         />
       )}
       <QueryState flush query={list}>
@@ -76,23 +79,23 @@ export function InboxScreen() {
 
 function MarkAllRead() {
   const t = useInboxWords();
-  const inbox = useInbox();
   const count = useUnreadCount();
-
-  async function markAllRead() {
-    const question = { title: t('markAllTitle', { count }), message: t('markAllHint'), confirmLabel: t('markRead') };
-    if (await confirm(question)) await inbox.markAllRead();
-  }
-
+  const markAllRead = useMarkAllRead(t('markRead'));
   return <IconButton icon={CheckCheck} label={t('markAllRead')} disabled={count === 0} onPress={markAllRead} />;
 }
 
-function useEmptyState({ filter, search, tokenId }: InboxFilter): EmptyStateProps {
+const emptyLooks = {
+  empty: { icon: Inbox },
+  noMatch: { icon: SearchX, tone: 'neutral' },
+  noMatchHere: { icon: CloudOff, tone: 'neutral' },
+  noUnread: { icon: CheckCheck, tone: 'success' },
+  noTopic: { icon: Rss },
+} as const;
+
+function useEmptyState({ whyEmpty }: InboxList): EmptyStateProps {
   const t = useInboxWords();
   const navigation = useAppNavigation();
-  if (search?.trim() || tokenId) return { icon: SearchX, tone: 'neutral', title: t('noMatch'), hint: t('noMatchHint') };
-  if (filter === 'unread') return { icon: CheckCheck, tone: 'success', title: t('noUnread'), hint: t('noUnreadHint') };
-  if (filter === 'topic') return { icon: Rss, title: t('noTopic'), hint: t('noTopicHint') };
-  const action = { label: t('tokenAndDocs'), onPress: () => navigation.navigate('Tokens') };
-  return { icon: Inbox, title: t('empty'), hint: t('emptyHint'), action };
+  const firstStep = { label: t('tokenAndDocs'), onPress: () => navigation.navigate('Tokens') };
+  const action = whyEmpty === 'empty' ? firstStep : undefined;
+  return { ...emptyLooks[whyEmpty], title: t(whyEmpty), hint: t(`${whyEmpty}Hint`), action };
 }

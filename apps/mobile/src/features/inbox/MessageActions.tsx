@@ -1,4 +1,5 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
+import { useSourceActions } from '@multipush/client/inbox/use-actions';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Message } from '@multipush/contract/inbox';
 import { parseBody, toText } from '@multipush/render';
@@ -13,7 +14,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Menu } from '../../ui/Sheet.tsx';
 import { useCopy } from '../../ui/useCopy.ts';
 import { MuteButton } from '../alerting/silence/MuteButton.tsx';
-import { useDeleteMessage } from './useDeleteMessage.ts';
+import { useDeleteItem } from './useDeleteItem.ts';
 
 export function MessageActions({ message }: { message: Message }) {
   const { id: messageId, topicId, title } = message;
@@ -21,25 +22,24 @@ export function MessageActions({ message }: { message: Message }) {
   const common = useCommonWords();
   const navigation = useAppNavigation();
   const copy = useCopy();
-  const remove = useDeleteMessage(messageId, () => navigation.goBack());
-  const sourceId = topicId ?? message.tokenId;
-  const source = sourceId && { id: sourceId, name: message.source ?? '' };
+  const remove = useDeleteItem(message, () => navigation.goBack());
+  const { mutable, reportable, viewableTopicId } = useSourceActions(message);
   const [isOpen, setOpen] = useState(false);
 
   const origin = topicId
-    ? { title: t('viewTopic'), icon: Rss, onPress: () => navigation.navigate('TopicDetail', { topicId }) }
+    ? viewableTopicId !== undefined && {
+        title: t('viewTopic'),
+        icon: Rss,
+        onPress: () => navigation.navigate('TopicDetail', { topicId: viewableTopicId }),
+      }
     : { title: t('deliveries'), icon: Send, onPress: () => navigation.navigate('DeliveryDetail', { messageId }) };
 
   return (
     <>
-      {topicId && (
-        <IconButton
-          icon={Flag}
-          label={t('report')}
-          onPress={() => navigation.navigate('Report', { topicId, messageId })}
-        />
+      {reportable && (
+        <IconButton icon={Flag} label={t('report')} onPress={() => navigation.navigate('Report', reportable)} />
       )}
-      {source && <MuteButton source={source} />}
+      {mutable && <MuteButton source={mutable} />}
       <IconButton icon={Copy} label={t('copyMessage')} onPress={() => copy(toText(parseBody(message)) || title)} />
       <IconButton icon={Ellipsis} label={common('more')} onPress={() => setOpen(true)} />
       {isOpen && <Menu title={title} items={[origin, remove]} onClose={() => setOpen(false)} />}

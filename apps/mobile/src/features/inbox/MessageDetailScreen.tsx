@@ -1,10 +1,9 @@
-import { hasCode } from '@multipush/client/api/api-error';
 import { useErrorText } from '@multipush/client/i18n/errors';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { isLongTitle } from '@multipush/client/inbox/title';
 import { useOpenedMessage } from '@multipush/client/inbox/use-message';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import type { Message } from '@multipush/contract/inbox';
+import type { KeptMessage } from '@multipush/contract/inbox';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -37,7 +36,7 @@ export function MessageDetailScreen({ route }: ScreenProps<'MessageDetail'>) {
       actions={query.data && <MessageActions message={query.data} />}
       footer={url && <Button icon={ExternalLink} label={t('openLink')} onPress={() => openLink(url)} />}
     >
-      {hasCode(query.error, 'message_not_found') ? (
+      {query.isGone ? (
         <EmptyState icon={MailX} tone="neutral" title={t('gone')} hint={errorText(query.error)} />
       ) : (
         <QueryState query={query}>{(message) => <Letter message={message} />}</QueryState>
@@ -46,7 +45,7 @@ export function MessageDetailScreen({ route }: ScreenProps<'MessageDetail'>) {
   );
 }
 
-function Letter({ message }: { message: Message }) {
+function Letter({ message }: { message: KeptMessage }) {
   const time = useTimeText();
   return (
     <>

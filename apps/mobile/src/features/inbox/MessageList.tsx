@@ -1,6 +1,7 @@
 import { useInbox } from '@multipush/client/inbox/context';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { useTimeText } from '@multipush/client/i18n/time';
+import { space } from '@multipush/client/theme';
 import type { InboxItem } from '@multipush/contract/inbox';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
@@ -13,10 +14,11 @@ import { EmptyState, type EmptyStateProps } from '../../ui/EmptyState.tsx';
 import { PullToRefresh } from '../../ui/PullToRefresh';
 import { Loading } from '../../ui/QueryState.tsx';
 import { Menu } from '../../ui/Sheet.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { MessageRow } from './MessageRow.tsx';
 import { useChannelIcons } from './useChannelIcons.ts';
-import { useDeleteMessage } from './useDeleteMessage.ts';
+import { useDeleteItem } from './useDeleteItem.ts';
 
 const NEAR_TOP = 40;
 
@@ -24,11 +26,12 @@ interface Props {
   items: InboxItem[];
   empty: EmptyStateProps;
   isLoadingMore: boolean;
+  isCutShort: boolean;
   loadMore: () => void;
   refetch: () => Promise<unknown>;
 }
 
-export function MessageList({ items, empty, isLoadingMore, loadMore, refetch }: Props) {
+export function MessageList({ items, empty, isLoadingMore, isCutShort, loadMore, refetch }: Props) {
   const navigation = useAppNavigation();
   const colors = useColors();
   const time = useTimeText();
@@ -67,7 +70,7 @@ export function MessageList({ items, empty, isLoadingMore, loadMore, refetch }: 
             )
           }
           ItemSeparatorComponent={RowDivider}
-          ListFooterComponent={isLoadingMore ? Loading : RowDivider}
+          ListFooterComponent={isCutShort ? CutShort : isLoadingMore ? Loading : RowDivider}
           onEndReached={loadMore}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
@@ -83,10 +86,18 @@ export function MessageList({ items, empty, isLoadingMore, loadMore, refetch }: 
 
 const RowDivider = () => <Divider inset="tile" />;
 
+function CutShort() {
+  return (
+    <Text variant="secondary" color="muted" centered style={{ padding: space.lg }}>
+      {useInboxWords()('cutShort')}
+    </Text>
+  );
+}
+
 function RowMenu({ item, onClose }: { item: InboxItem; onClose: () => void }) {
   const t = useInboxWords();
   const inbox = useInbox();
-  const remove = useDeleteMessage(item.id);
+  const remove = useDeleteItem(item);
   const markRead = { title: t('markRead'), icon: Check, onPress: () => inbox.markRead(item.id) };
   return <Menu title={item.title} items={[!item.readAt && markRead, remove]} onClose={onClose} />;
 }

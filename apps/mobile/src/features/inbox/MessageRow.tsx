@@ -5,7 +5,8 @@ import { size, space } from '@multipush/client/theme';
 import type { ChannelIcon as IconName } from '@multipush/contract/channels';
 import type { InboxItem } from '@multipush/contract/inbox';
 import Rss from 'lucide-react-native/icons/rss';
-import { Pressable, View } from 'react-native';
+import { useRef } from 'react';
+import { type GestureResponderEvent, Pressable, View } from 'react-native';
 import { ChannelIcon, channelIcons } from '../../ui/ChannelIcon.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -31,12 +32,26 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
   const common = useCommonWords();
   const styles = useStyles();
   const tone = priorityTones[item.priority];
+  const isHeld = useRef(false);
+
+  function hold() {
+    isHeld.current = true;
+    onHold();
+  }
+
+  // A browser would click whatever is under the finger as it lifts, which by then is the menu.
+  function lift(event: GestureResponderEvent) {
+    if (isHeld.current) event.preventDefault();
+  }
+
   return (
     <Pressable
       role="button"
       testID="message"
       onPress={onPress}
-      onLongPress={onHold}
+      onLongPress={hold}
+      onTouchStart={() => (isHeld.current = false)}
+      onTouchEnd={lift}
       accessibilityActions={[{ name: 'longpress', label: common('more') }]}
       onAccessibilityAction={onHold}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}

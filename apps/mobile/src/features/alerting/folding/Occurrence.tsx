@@ -1,8 +1,8 @@
 import { priorityTones } from '@multipush/client/inbox/priority';
-import { useOpenedMessage } from '@multipush/client/inbox/use-message';
+import { useShownMessage } from '@multipush/client/inbox/use-message';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { space } from '@multipush/client/theme';
-import type { InboxItem } from '@multipush/contract/inbox';
+import type { InboxItem, Message } from '@multipush/contract/inbox';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -21,8 +21,15 @@ import { useOpenLink } from '../../browser/useOpenLink.ts';
 import { MessageBody } from '../../inbox/MessageBody.tsx';
 import { MessageParams } from '../../inbox/MessageParams.tsx';
 
+interface Props {
+  item: InboxItem;
+  /** The whole of it, if that is on this device. */
+  kept?: Message;
+  time: string;
+}
+
 /** One send of a folded message, which opens in place. */
-export function Occurrence({ item: { id, title, preview, priority, count }, time }: { item: InboxItem; time: string }) {
+export function Occurrence({ item: { id, title, preview, priority, count }, kept, time }: Props) {
   const t = useInboxWords();
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
@@ -50,19 +57,19 @@ export function Occurrence({ item: { id, title, preview, priority, count }, time
         </Stack>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} size={16} />
       </Pressable>
-      {isOpen && <Contents messageId={id} />}
+      {isOpen && <Contents messageId={id} kept={kept} />}
     </>
   );
 }
 
-function Contents({ messageId }: { messageId: string }) {
+function Contents({ messageId, kept }: { messageId: string; kept?: Message }) {
   const t = useInboxWords();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openLink = useOpenLink();
   return (
     <Stack gap="md" style={styles.contents}>
-      <QueryState query={useOpenedMessage(messageId)}>
+      <QueryState query={useShownMessage(messageId, kept)}>
         {({ content, contentType, params, url }) => (
           <>
             {content.trim() !== '' && <MessageBody content={content} contentType={contentType} />}

@@ -2,7 +2,7 @@ import { useOccurrences } from '@multipush/client/alerting/use-occurrences';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useStoryTime } from '@multipush/client/sending/use-timeline';
 import { radius } from '@multipush/client/theme';
-import type { InboxItem } from '@multipush/contract/inbox';
+import type { KeptMessage } from '@multipush/contract/inbox';
 import { View } from 'react-native';
 import { Button } from '../../../ui/Button.tsx';
 import { Divider } from '../../../ui/Divider.tsx';
@@ -13,10 +13,10 @@ import { makeStyles } from '../../../ui/theme.ts';
 import { Occurrence } from './Occurrence.tsx';
 
 /** Every send that shares this message's inbox row. Draws nothing for a message that stands alone. */
-export function Occurrences({ message }: { message: InboxItem }) {
+export function Occurrences({ message }: { message: KeptMessage }) {
   const t = useAlertingWords();
   const styles = useStyles();
-  const query = useOccurrences(message.id);
+  const query = useOccurrences(message);
   const timeText = useStoryTime(message);
   const { count } = query.data?.[0] ?? message;
   if (count < 2) return null;
@@ -32,7 +32,11 @@ export function Occurrences({ message }: { message: InboxItem }) {
             {items.map((item, index) => (
               <View key={item.id} role="listitem">
                 {index > 0 && <Divider inset="none" />}
-                <Occurrence item={item} time={timeText(item.createdAt)} />
+                <Occurrence
+                  item={item}
+                  kept={[message, ...(message.earlier ?? [])].find(({ id }) => id === item.id)}
+                  time={timeText(item.createdAt)}
+                />
               </View>
             ))}
           </View>

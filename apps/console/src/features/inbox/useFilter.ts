@@ -1,0 +1,32 @@
+import { InboxFilter } from '@multipush/contract/inbox';
+import { useState } from 'react';
+import { useLocation, useNavigate } from 'react-router';
+
+function filterOf(query: string): InboxFilter {
+  const { filter, search, tokenId } = Object.fromEntries(new URLSearchParams(query));
+  return { filter: 'all', ...InboxFilter.safeParse({ filter, search, tokenId }).data };
+}
+
+function queryOf({ filter, search, tokenId }: InboxFilter) {
+  const params = new URLSearchParams({
+    ...(filter !== 'all' && { filter }),
+    ...(search && { search }),
+    ...(tokenId && { tokenId }),
+  });
+  return params.size > 0 ? `?${params.toString()}` : '';
+}
+
+/** The filter lives in the address, so that Reload and Back keep it. Its copy here lets typing show at once. */
+export function useFilter() {
+  const { search: query } = useLocation();
+  const navigate = useNavigate();
+  const [held, hold] = useState(() => ({ query, filter: filterOf(query) }));
+  if (query !== held.query) hold({ query, filter: query === queryOf(held.filter) ? held.filter : filterOf(query) });
+
+  function change(filter: InboxFilter) {
+    hold({ query, filter });
+    void navigate({ search: queryOf(filter) }, { replace: true, flushSync: true });
+  }
+
+  return [held.filter, change] as const;
+}
