@@ -5,7 +5,7 @@ import { type Platform, PlatformContext } from './platform/platform.ts';
 import { Connected } from './shell/Connected.tsx';
 import { Frame } from './shell/Frame.tsx';
 import { keep } from './state/keep.ts';
-import { SESSION_KEY, useSession } from './state/session.ts';
+import { resumeSession, SESSION_KEY, useSession } from './state/session.ts';
 import { SETTINGS_KEY, useSettings } from './state/settings.ts';
 
 export function App({ platform }: { platform: Platform }) {
@@ -17,7 +17,10 @@ export function App({ platform }: { platform: Platform }) {
       keep(useSettings, platform.settings, SETTINGS_KEY),
       keep(useSession, platform.secrets, SESSION_KEY),
     ];
-    void Promise.all(stores).then(() => setRestored(true));
+    void Promise.all(stores).then(() => {
+      resumeSession(platform.defaultServerUrl);
+      setRestored(true);
+    });
   }, [platform]);
 
   // Whatever makes a request or reads an identifier lives under Connected, and so waits for consent.

@@ -3,18 +3,24 @@ import { useDisclosure } from '@mantine/hooks';
 import { useOnline } from '@multipush/client/api/use-online';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { WifiOff } from 'lucide-react';
+import { lazy, Suspense } from 'react';
 import { Outlet, useNavigation } from 'react-router';
+import { useUser } from '../state/session.ts';
+import { useSettings } from '../state/settings.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { Logo } from '../ui/Logo.tsx';
 import { Rail } from './Rail.tsx';
 import classes from './Shell.module.css';
 import { useShellWords } from './words.ts';
 
+const Notifier = lazy(() => import('../features/devices/Notifier.tsx'));
+
 export function Shell() {
   const t = useShellWords();
   const common = useCommonWords();
   const isOnline = useOnline();
   const isLoadingPage = useNavigation().state === 'loading';
+  const notifies = useSettings().notifiedUserId === useUser().id;
   const [isMenuOpen, menu] = useDisclosure();
   return (
     <div className={classes.shell}>
@@ -42,6 +48,7 @@ export function Shell() {
         {!isOnline && <Banner flush icon={WifiOff} text={common('offline')} />}
         <Outlet />
       </main>
+      <Suspense>{notifies && <Notifier />}</Suspense>
     </div>
   );
 }

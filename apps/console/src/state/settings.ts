@@ -8,6 +8,8 @@ interface Settings {
   theme: Scheme | 'system';
   language: Language | 'system';
   consentAt?: string;
+  /** Who turned desktop notifications on in this browser. */
+  notifiedUserId?: string;
 }
 
 export const useSettings = create(

@@ -7,6 +7,7 @@ import { channelsScreens } from '../features/channels/screens.tsx';
 import { inboxScreens } from '../features/inbox/screens.tsx';
 import { useNotificationTaps } from '../features/notifications/useNotificationTaps.ts';
 import { useNotificationTray } from '../features/notifications/useNotificationTray.ts';
+import { useShownReports } from '../features/notifications/useShownReports.ts';
 import { sendingScreens } from '../features/sending/screens.tsx';
 import { topicsScreens } from '../features/topics/screens.tsx';
 import { usePlatform } from '../platform/platform.ts';
@@ -29,6 +30,7 @@ export function MainNavigation() {
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
   useNotificationTaps(isReady ? navigation : undefined);
+  useShownReports();
   useNotificationTray();
   return <Navigation ref={navigation} screens={screens} linking={linking} onReady={() => setReady(true)} />;
 }

@@ -1,8 +1,8 @@
 import type { InboxCache } from '@multipush/client/inbox/cache';
 import type { Outbox } from '@multipush/client/inbox/outbox';
 import type { OpenSocket } from '@multipush/client/live/connect-live';
-import type { NewDevice, PushRegistration } from '@multipush/contract/devices';
-import type { ServerInfo } from '@multipush/contract/server';
+import type { PushReceiver } from '@multipush/client/push/receiver';
+import type { NewDevice } from '@multipush/contract/devices';
 import type { Language } from '@multipush/contract/text';
 import type { LinkingOptions } from '@react-navigation/native';
 import { type ComponentType, createContext, type Ref, use } from 'react';
@@ -17,19 +17,21 @@ export interface Storage {
   onChangeElsewhere?(key: string, listener: () => void): void;
 }
 
-export type Permission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
+export interface ShownNotification {
+  messageId: unknown;
+  /** In milliseconds. */
+  shownAt: number;
+}
 
-export interface Notifications {
-  getPermission(): Promise<Permission>;
-  requestPermission(): Promise<Permission>;
+export interface Notifications extends PushReceiver {
   /** Browsers ask for permission only after a tap. */
   asksOnlyOnTap?: boolean;
   /** Absent where an app cannot open the place at which a refusal is undone. */
   openSettings?: () => Promise<void>;
-  /** Gives nothing when the server has no provider that reaches this device. */
-  register(server: ServerInfo): Promise<PushRegistration | undefined>;
-  unregister(): Promise<void>;
-  onTokenChange(listener: () => void): Unsubscribe;
+  /** Opens the place at which urgent alerts are let through Do Not Disturb, where the system has one. */
+  openUrgentSettings?: () => Promise<void>;
+  /** Absent in browsers, whose service worker reports to the server itself. */
+  onShown?: (listener: (shown: ShownNotification[]) => void) => Unsubscribe;
   /** Also reports the tap that started the app. */
   onTap(listener: (messageId: unknown) => void): Unsubscribe;
   setBadge(count: number): Promise<unknown>;

@@ -1,21 +1,19 @@
-import type { Notifications } from './platform.ts';
-
 /** Holds a tap on a notification until the app has got far enough to open the message. */
-export function createTaps() {
-  let listener: ((messageId: unknown) => void) | undefined;
-  let held: unknown;
+export function createTaps<Tap = unknown>() {
+  let listener: ((tap: Tap) => void) | undefined;
+  let held: Tap | undefined;
 
-  function report(messageId: unknown) {
-    if (listener) listener(messageId);
-    else held = messageId ?? held;
+  function report(tap: Tap) {
+    if (listener) listener(tap);
+    else held = tap ?? held;
   }
 
-  const onTap: Notifications['onTap'] = (next) => {
+  function onTap(next: (tap: Tap) => void) {
     listener = next;
     if (held) next(held);
     held = undefined;
     return () => (listener = undefined);
-  };
+  }
 
   return { report, onTap };
 }

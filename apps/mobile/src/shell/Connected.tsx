@@ -15,7 +15,8 @@ import { SignedOut } from './SignedOut.tsx';
 
 export function Connected() {
   const platform = usePlatform();
-  const serverUrl = useSettings((settings) => settings.serverUrl ?? platform.defaultServerUrl);
+  const chosenUrl = useSettings((settings) => settings.serverUrl ?? platform.defaultServerUrl);
+  const serverUrl = useSession((state) => state.serverUrl ?? chosenUrl);
   const userId = useSession(({ session }) => session?.user.id);
   useEndSignIns();
 
@@ -63,7 +64,7 @@ function apiOf(serverUrl: string, { exclusively, secrets }: Platform) {
     tokens: {
       // A request that outlives its sign-in must not be repeated as whoever signs in next.
       get: () => (current()?.user.id === userId ? current() : undefined),
-      set: startSession,
+      set: (renewed) => startSession(renewed, serverUrl),
       exclusively: exclusively && ((renewal) => exclusively(() => reload().then(renewal))),
     },
   });

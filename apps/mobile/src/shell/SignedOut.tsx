@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { SignInScreen } from '../features/sign-in/SignInScreen.tsx';
 import { usePlatform } from '../platform/platform.ts';
+import { useSession } from '../state/session.ts';
 
 export function SignedOut() {
   const { openInboxCache, outbox, notifications } = usePlatform();
@@ -10,9 +11,10 @@ export function SignedOut() {
     outbox?.clear();
     void Promise.allSettled([
       openInboxCache().then((cache) => cache.wipe()),
-      notifications.unregister(),
-      notifications.dismiss(() => true),
-      notifications.setBadge(0),
+      notifications.dismiss(() => true).then(() => notifications.setBadge(0)),
+      // Only after a sign-out: just before a first sign-in, it could cost the phone its new token.
+      useSession.getState().mustUnregister &&
+        notifications.unregister().then(() => useSession.setState({ mustUnregister: undefined })),
     ]);
   }, [openInboxCache, outbox, notifications]);
 

@@ -4,6 +4,7 @@ import { privacyPolicy } from '@multipush/client/consent/policy';
 import { useLocalized } from '@multipush/client/i18n/words';
 import { useState } from 'react';
 import { Page } from '../../ui/Page.tsx';
+import { DesktopNotifications } from '../devices/DesktopNotifications.tsx';
 import { PolicyDialog } from '../sign-in/PolicyDialog.tsx';
 import { DeletionDialog } from './DeletionDialog.tsx';
 import { Devices } from './Devices.tsx';
@@ -21,6 +22,7 @@ export function AccountPage() {
       <Profile />
       <Methods />
       <Devices />
+      <DesktopNotifications />
       <Group justify="space-between">
         <Button variant="default" onClick={() => show('policy')}>
           {localized(privacyPolicy.title)}

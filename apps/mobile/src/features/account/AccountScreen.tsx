@@ -19,6 +19,7 @@ import { useUser } from '../../state/user.ts';
 import { Button } from '../../ui/Button.tsx';
 import { confirm } from '../../ui/confirm.tsx';
 import { Group } from '../../ui/Group.tsx';
+import { NotEncrypted } from '../../ui/NotEncrypted.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ServerSheet } from '../sign-in/ServerSheet.tsx';
@@ -44,6 +45,7 @@ export function AccountScreen() {
 
   return (
     <Screen title={t('account')}>
+      <NotEncrypted />
       <Group padded>
         <Identity />
         <Button icon={ScanLine} label={scannerWords('title')} onPress={() => navigation.navigate('Scanner')} />

@@ -14,6 +14,8 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Stack } from '../../ui/Stack.tsx';
+import { DoNotDisturb } from '../notifications/DoNotDisturb.tsx';
+import { RingControls } from '../notifications/RingControls.tsx';
 
 export function DevicesScreen() {
   const t = useAccountWords();
@@ -24,11 +26,15 @@ export function DevicesScreen() {
         {(items) => (
           <Group footer={t('devicesHint')}>
             {items.map((device) => (
-              <DeviceRow key={device.id} device={device} />
+              <Stack key={device.id}>
+                <DeviceRow device={device} />
+                <RingControls device={device} />
+              </Stack>
             ))}
           </Group>
         )}
       </QueryState>
+      <DoNotDisturb />
     </Screen>
   );
 }

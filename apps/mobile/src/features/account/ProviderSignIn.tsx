@@ -25,7 +25,7 @@ export function ProviderSignIn() {
   const signIn = useProviderProof((proof) =>
     api
       .call(signInWithProvider, { body: { ...arrival, proof } }, { timeoutMs: PROVIDER_TIMEOUT_MS })
-      .then(startSession),
+      .then((session) => startSession(session, api.serverUrl)),
   );
   if (providers.length === 0) return null;
 

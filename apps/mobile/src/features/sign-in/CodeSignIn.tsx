@@ -19,7 +19,9 @@ export function CodeSignIn() {
   const api = useApi();
   const arrival = useArrival();
   const flow = useCodeSignIn((entry) =>
-    api.call(signInWithCode, { body: { ...arrival, ...entry } }).then(startSession),
+    api
+      .call(signInWithCode, { body: { ...arrival, ...entry } })
+      .then((session) => startSession(session, api.serverUrl)),
   );
   const { form, addressKind, canSendCodes, hasCodeField, resendIn, lockText } = flow;
   const isLocked = lockText !== undefined;

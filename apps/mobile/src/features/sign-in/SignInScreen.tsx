@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { Button } from '../../ui/Button.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { Masthead } from '../../ui/Masthead.tsx';
+import { NotEncrypted } from '../../ui/NotEncrypted.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { ProviderSignIn } from '../account/ProviderSignIn.tsx';
@@ -18,6 +19,7 @@ export function SignInScreen() {
   return (
     <Screen>
       <Masthead title={t('title')} text={t('tagline')} />
+      <NotEncrypted />
       <Group padded>{serverUrl ? <CodeSignIn /> : <ServerForm />}</Group>
       {serverUrl !== '' && (
         <>

@@ -1,48 +1,47 @@
-import type { Notifications, Permission } from '../platform.ts';
+import { webPushReceiver } from '@multipush/client/push/web-push';
+import type { Notifications } from '../platform.ts';
 import { createTaps } from '../taps.ts';
+
+/** An older tap is not why the app was opened. */
+const TAP_LIFE_MS = 2 * 60_000;
+/** The app can come to the front before the service worker has been told of the tap. */
+const SECOND_LOOK_MS = 1000;
 
 const taps = createTaps();
 
-// The service worker tells an open app of a tap, and starts a closed one at an address that names the message.
+async function takeStoredTap() {
+  const stored = await caches.open('multipush-taps');
+  const tap = await (await stored.match('tapped'))?.json();
+  if (tap && (await stored.delete('tapped')) && Date.now() - tap.at < TAP_LIFE_MS) taps.report(tap.messageId);
+}
+
+// Over plain HTTP there are no caches, and no notifications to tap.
+const lookForTap = () => void takeStoredTap().catch(() => undefined);
+
+// The service worker tells an open app of a tap, starts a closed one at an address that names the message, and stores it.
 const startedWith = new URLSearchParams(location.search).get('message');
 if (startedWith) history.replaceState(null, '', location.pathname);
 taps.report(startedWith);
-navigator.serviceWorker?.addEventListener('message', ({ data }) => taps.report(data.tappedMessageId));
+lookForTap();
+navigator.serviceWorker?.addEventListener('message', ({ data }) => {
+  taps.report(data.tappedMessageId);
+  lookForTap();
+});
+document.addEventListener('visibilitychange', () => {
+  if (document.hidden) return;
+  lookForTap();
+  setTimeout(lookForTap, SECOND_LOOK_MS);
+});
 
-const isSupported = 'Notification' in window && 'PushManager' in window && 'serviceWorker' in navigator;
-const permissionOf = (answer: NotificationPermission): Permission => (answer === 'default' ? 'undetermined' : answer);
-const installedWorker = async () => (isSupported ? navigator.serviceWorker.getRegistration() : undefined);
-
-function hasKey({ options }: PushSubscription, key: string) {
-  const held = String.fromCharCode(...new Uint8Array(options.applicationServerKey ?? new ArrayBuffer()));
-  return held === atob(key.replaceAll('-', '+').replaceAll('_', '/'));
-}
+const installed = async () => navigator.serviceWorker?.getRegistration();
 
 export const notifications: Notifications = {
-  getPermission: async () => (isSupported ? permissionOf(Notification.permission) : 'unsupported'),
-  requestPermission: () => Notification.requestPermission().then(permissionOf),
+  ...webPushReceiver({ installed, active: () => navigator.serviceWorker.ready }),
   asksOnlyOnTap: true,
-  async register({ webPushKey }) {
-    if (!webPushKey) return undefined;
-    const { pushManager } = await navigator.serviceWorker.ready;
-    const earlier = await pushManager.getSubscription();
-    if (earlier && !hasKey(earlier, webPushKey)) await earlier.unsubscribe();
-    const subscription = await pushManager.subscribe({ userVisibleOnly: true, applicationServerKey: webPushKey });
-    return { provider: 'webpush', token: JSON.stringify(subscription), environment: 'production' };
-  },
-  async unregister() {
-    const subscription = await (await installedWorker())?.pushManager.getSubscription();
-    await subscription?.unsubscribe();
-  },
-  onTokenChange(listener) {
-    const watch = new AbortController();
-    navigator.serviceWorker?.addEventListener('message', ({ data }) => data.hasNewSubscription && listener(), watch);
-    return () => watch.abort();
-  },
   onTap: taps.onTap,
   setBadge: async (count) => navigator.setAppBadge?.(count),
   async dismiss(isStale) {
-    for (const shown of (await (await installedWorker())?.getNotifications()) ?? []) {
+    for (const shown of (await (await installed())?.getNotifications?.()) ?? []) {
       if (isStale(shown.tag)) shown.close();
     }
   },

@@ -1,10 +1,13 @@
+import type { Permission } from '@multipush/client/push/receiver';
 import * as System from 'expo-notifications';
-import { Linking } from 'react-native';
-import type { Notifications, Permission } from '../platform.ts';
+import { AppState, Linking, Platform } from 'react-native';
+import type { Notifications } from '../platform.ts';
 import { createTaps } from '../taps.ts';
+import { createChannels, openUrgentSettings } from './android-channels.ts';
 import { type PushService, systemPush } from './push-service.ts';
 
-const TOKEN_TIMEOUT_MS = 15_000;
+const isAndroid = Platform.OS === 'android';
+const DRAWING_MS = 1000;
 
 // The bundler drops the require, and JPush with it, from a build that has no key.
 const service: PushService = process.env.EXPO_PUBLIC_JPUSH_APP_KEY
@@ -12,12 +15,14 @@ const service: PushService = process.env.EXPO_PUBLIC_JPUSH_APP_KEY
   : systemPush;
 
 const taps = createTaps();
+const tappedNotifications = createTaps<System.Notification>();
 const messageIdOf = ({ request }: System.Notification) => request.content.data?.messageId;
 
 function reportResponse(response: System.NotificationResponse | null) {
   if (!response) return;
   System.clearLastNotificationResponse();
   taps.report(messageIdOf(response.notification));
+  tappedNotifications.report(response.notification);
 }
 
 /** A tap on one of JPush's notifications arrives as a link. */
@@ -40,32 +45,56 @@ System.setNotificationHandler({
 const permissionOf = ({ granted, canAskAgain }: System.NotificationPermissionsStatus): Permission =>
   granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 
-/** The server names this channel in every push, and Android asks for no permission until an app has one. */
-const createChannel = () =>
-  System.setNotificationChannelAsync('messages', { name: 'Multipush', importance: System.AndroidImportance.MAX });
-
-// Without Google's services, the request for a token is never answered.
-const inTime = <Result>(work: Promise<Result>) =>
-  new Promise<Result>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('the push service gave no token')), TOKEN_TIMEOUT_MS);
-    void work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+async function inTray() {
+  const presented = await System.getPresentedNotificationsAsync();
+  return Promise.all(
+    presented.map(async (shown) => ({
+      identifier: shown.request.identifier,
+      shownAt: shown.date,
+      messageId: messageIdOf(shown) ?? (await service.messageIdOf?.(shown)),
+    })),
+  );
+}
 
 export const notifications: Notifications = {
-  getPermission: () => createChannel().then(System.getPermissionsAsync).then(permissionOf),
+  async getPermission() {
+    if (isAndroid) await createChannels();
+    return permissionOf(await System.getPermissionsAsync());
+  },
   requestPermission: () => System.requestPermissionsAsync().then(permissionOf),
   openSettings: () => Linking.openSettings(),
+  openUrgentSettings: isAndroid ? openUrgentSettings : undefined,
   async register({ pushProviders }) {
     const { provider } = service;
-    return pushProviders.includes(provider) ? { provider, ...(await inTime(service.register())) } : undefined;
+    return pushProviders.includes(provider) ? { provider, ...(await service.register()) } : undefined;
   },
   unregister: () => service.unregister(),
   onTokenChange: (listener) => service.onTokenChange(listener),
   onTap: taps.onTap,
-  setBadge: (count) => System.setBadgeCountAsync(count),
+  // None of our code runs for a push in the background, so those are found in the tray, or by their tap.
+  onShown(listener) {
+    const lookInTray = () => void inTray().then(listener, () => undefined);
+    const tell = (shown: System.Notification) => listener([{ messageId: messageIdOf(shown), shownAt: shown.date }]);
+    const stopTaps = tappedNotifications.onTap(tell);
+    const watches = [
+      // Received is not yet shown: its channel may be switched off.
+      System.addNotificationReceivedListener(() => setTimeout(lookInTray, DRAWING_MS)),
+      AppState.addEventListener('change', (state) => state === 'active' && lookInTray()),
+    ];
+    lookInTray();
+    return () => {
+      stopTaps();
+      for (const watch of watches) watch.remove();
+    };
+  },
+  async setBadge(count) {
+    // On Android a badge of 0 clears the tray, even of an alert that has arrived since the count was taken.
+    const wouldClearAlert = isAndroid && count === 0 && (await inTray()).some(({ messageId }) => messageId);
+    if (!wouldClearAlert) await System.setBadgeCountAsync(count);
+  },
   async dismiss(isStale) {
-    for (const shown of await System.getPresentedNotificationsAsync()) {
-      if (isStale(messageIdOf(shown))) await System.dismissNotificationAsync(shown.request.identifier);
+    for (const { messageId, identifier } of await inTray()) {
+      if (isStale(messageId)) await System.dismissNotificationAsync(identifier);
     }
   },
 };

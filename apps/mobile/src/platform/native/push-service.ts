@@ -1,12 +1,19 @@
 import type { PushProvider, PushRegistration } from '@multipush/contract/devices';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
-import { addPushTokenListener, getDevicePushTokenAsync, unregisterForNotificationsAsync } from 'expo-notifications';
+import {
+  addPushTokenListener,
+  getDevicePushTokenAsync,
+  type Notification,
+  unregisterForNotificationsAsync,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifications } from '../platform.ts';
 
 export interface PushService extends Pick<Notifications, 'unregister' | 'onTokenChange'> {
   provider: PushProvider;
   register(): Promise<Omit<PushRegistration, 'provider'>>;
+  /** For a service that draws its own notifications, which then carry none of our data. */
+  messageIdOf?(shown: Notification): Promise<string | undefined>;
 }
 
 let latestToken: unknown;

@@ -1,0 +1,3 @@
+.device + .device {
+  border-top: var(--hairline);
+}

@@ -1,0 +1,29 @@
+import { useOtherChannels } from '@multipush/client/push/use-other-channels';
+import { usePushWords } from '@multipush/client/push/words';
+import { useAppNavigation } from '../../navigation/routes.ts';
+import { Button } from '../../ui/Button.tsx';
+import { Stack } from '../../ui/Stack.tsx';
+import { Text } from '../../ui/Text.tsx';
+
+export function OtherChannels({ onChoose }: { onChoose?: () => void }) {
+  const t = usePushWords();
+  const navigation = useAppNavigation();
+
+  function open(type: string) {
+    onChoose?.();
+    navigation.navigate('Channel', { type });
+  }
+
+  return (
+    <Stack gap="sm">
+      <Text variant="secondary" color="muted">
+        {t('otherChannels')}
+      </Text>
+      <Stack row wrap gap="sm">
+        {useOtherChannels().map(({ type, name }) => (
+          <Button key={type} variant="secondary" label={name} onPress={() => open(type)} />
+        ))}
+      </Stack>
+    </Stack>
+  );
+}
