@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Client, StreamableHTTPClientTransport } from '@modelcontextprotocol/client';
 import { describe, expect, onTestFinished } from 'vitest';
+import { getMessage } from '@multipush/contract/inbox';
 import { SendRequest } from '@multipush/contract/send';
 import { createToken } from '@multipush/contract/tokens';
 import { bearer } from '../world/client.ts';
@@ -32,6 +33,38 @@ describe.for([
     expect(Object.keys(properties)).toEqual([...Object.keys(SendRequest.shape), 'wait', 'idempotencyKey']);
     expect(properties.content).toMatchObject({ type: 'string', maxLength: 50_000, description: expect.any(String) });
     expect(required).toEqual([]);
+    expect(JSON.stringify(tools)).not.toMatch(/propertyNames|additionalProperties|\$schema|\$ref/);
+  });
+
+  test('takes arguments as models write them', async ({ world }) => {
+    const user = await world.signIn();
+    const { call } = await connect(world, user.token);
+    const everyArgument = [...Object.keys(SendRequest.shape), 'wait', 'idempotencyKey'];
+    const all = (value) => Object.fromEntries(everyArgument.map((name) => [name, value]));
+
+    for (const [given, stored] of [
+      [
+        { ...all(null), title: 'Null' },
+        { title: 'Null', url: null },
+      ],
+      [
+        { ...all(''), title: 'Empty', escalate: {} },
+        { title: 'Empty', contentType: 'markdown' },
+      ],
+      [
+        { title: 404, channels: '["app", "sms"]', params: '{"n":3}' },
+        { title: '404', requestedChannels: ['app', 'sms'], params: { n: '3' } },
+      ],
+      [
+        { title: 'Loud', channels: 'app', priority: 'High', wait: '1' },
+        { requestedChannels: ['app'], priority: 'high' },
+      ],
+    ]) {
+      const { id, refusal } = await call('send_message', given);
+      expect(refusal).toBeUndefined();
+      expect(await user.call(getMessage, { params: { id } })).toMatchObject(stored);
+    }
+    expect((await call('send_message', { title: 't', channels: '["app"' })).refusal).toContain('not valid JSON');
   });
 
   test('lists the channels, sends to one, waits, and reads the result', async ({ world }) => {
@@ -92,6 +125,20 @@ describe.for([
     expect(refusal).not.toContain('channel_instances');
     expect(world.faults().join()).toContain('running an MCP tool');
   });
+});
+
+test('a client that takes no event stream is answered in JSON', async ({ world }) => {
+  const { script } = await world.signIn();
+  const post = (accept: string, body: string) => script.fetch('/mcp', { method: 'POST', body, headers: { accept } });
+  const rpc = (call: object) => JSON.stringify({ jsonrpc: '2.0', ...call });
+  const listChannels = rpc({ id: 1, method: 'tools/call', params: { name: 'list_channels', arguments: null } });
+
+  for (const accept of ['application/json', '*/*']) {
+    expect((await post(accept, listChannels)).body.result.structuredContent.items[0].target).toBe('app');
+    expect((await post(accept, rpc({ method: 'notifications/initialized' }))).status).toBe(202);
+  }
+  expect((await post('text/event-stream', listChannels)).body).toMatch(/^event: message/);
+  expect(await post('*/*', '{"jsonrpc"')).toMatchObject({ status: 400, body: { error: { code: -32700 } } });
 });
 
 test('a wrong token, a foreign page and a GET are each refused as the protocol says', async ({ world }) => {

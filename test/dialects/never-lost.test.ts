@@ -119,12 +119,12 @@ test('no token reaches a log or a refusal', async ({ world, user, post }) => {
   const refusals = [];
   for (const [path, body] of everyWay(user.token, 'Fine')) {
     await post(path, body);
-    refusals.push(await post(path, new Uint8Array([0xff])));
+    refusals.push(await post(path, 'Not gzip', { 'content-encoding': 'gzip' }));
   }
   for (const text of ['Short', 'Long'.repeat(20_000)]) {
     for (const way of everyWay(wrong, text)) refusals.push(await post(...way));
   }
-  refusals.push(await post(`/bark/${user.token}/95%`), await post(`/hooks/unknown/${user.token}`));
+  refusals.push(await post(`/bark/${user.token}/a/b/c/95%`), await post(`/hooks/unknown/${user.token}`));
   refusals.push(await post('/pushplus/send', `{"token":${user.token}}`, { 'content-type': 'application/json' }));
 
   expect((await user.inbox()).items).toHaveLength(11);

@@ -19,6 +19,7 @@ const PUBLIC = [
   /^\/api\/callbacks\/(wechat|qq)$/,
   /^\/api\/web-push\/shown$/,
   /^\/(m|ping)\/:key/,
+  /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
   // Its GET and DELETE, which only answer 405.
   /^\/mcp$/,
 ];

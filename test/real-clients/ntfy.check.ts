@@ -36,6 +36,14 @@ test('a text file arrives below its message', async ({ world, user }) => {
   expect(await user.latest()).toMatchObject({ text: 'Done\n\ncopied 3 files', params: { attachment: 'backup.log' } });
 });
 
+test('it reads our reply to a file of a thousand lines', async ({ world, user }) => {
+  const file = join(await scratchFolder(), 's.log');
+  const log = Array.from({ length: 1000 }, (_, line) => line + 1).join('\n');
+  await writeFile(file, log);
+  await publish(world, user.token, `--file=${file}`);
+  expect((await user.latest()).text).toBe(log);
+});
+
 test('it fails with our reason when the token is wrong', async ({ world }) => {
   await expect(publish(world, 'backups', '--message=Lost')).rejects.toThrow('missing, wrong or revoked');
 });

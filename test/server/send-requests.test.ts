@@ -68,6 +68,8 @@ describe('the same message', () => {
     ],
     ['text with the rest in the query', () => post('text/plain', content, `?${new URLSearchParams(rest).toString()}`)],
     ['the query alone', () => post(undefined, undefined, `?${new URLSearchParams(flat).toString()}`)],
+    ['a GET', () => user.script.fetch(`/api/send?${new URLSearchParams(flat).toString()}`)],
+    ["other services' names", () => postJson({ subject: texts.title, Text: content, url: texts.url, params })],
   ] as const)('comes from %s', async ([, send]) => {
     const got = await stored(send());
     expect(got).toMatchObject({ ...message, contentType: 'markdown' });
@@ -139,6 +141,7 @@ test.for([
 test.for([
   ['content=R&D build failed', 'D build failed'],
   ['content=hi&chanels=sms', 'chanels'],
+  ['message=ho&content=hi', 'message'],
 ])('%s is sent, with a warning that names the stray field', async ([form, stray]) => {
   const { status, body } = await post(FORM, form);
   expect([status, body.warnings]).toEqual([200, [expect.stringContaining(`"${stray}"`)]]);
@@ -159,7 +162,7 @@ test.for([
     /malformed/,
   ],
   ['nothing to say', JSON_TYPE, '{"content":" "}', 400, /title or a content/],
-  ["only another service's field", JSON_TYPE, '{"message":"hi"}', 400, /title or a content.*"message"/],
+  ['only an unknown field', JSON_TYPE, '{"contnet":"hi"}', 400, /title or a content.*"contnet"/],
   ['two contents', FORM, 'content=a&content=b', 400, /^content: must be given once/],
   ['an unknown channel', FORM, 'title=a&channels=wechta', 400, /no channel "wechta".*wechat/],
   ['a long title', FORM, `title=${'长'.repeat(101)}`, 400, /^title: must be at most 100/],
@@ -184,6 +187,21 @@ test.for(['level=error msg="a+b & c" url=/pay', '{"level":"error","key":"a"}'])(
     expect(await stored(post(FORM, log, '?title=Log'))).toMatchObject({ title: 'Log', content: log });
   },
 );
+
+test.for([
+  ['GET', () => world.anyone.fetch(`/api/send?token=${user.token}&message=Leak`), 'Leak'],
+  ['POST', () => post(FORM, 'message=Leak&title=Home'), 'Home'],
+  ['POST with a title in its address', () => post(FORM, 'message=Leak', '?title=Home'), 'Home'],
+  ['POST_JSON', () => postJson({ message: 'Leak', title: 'Home' }), 'Home'],
+] as const)("Home Assistant's REST notifier sends by %s", async ([, send, title]) => {
+  expect(await stored(send())).toMatchObject({ title, content: 'Leak' });
+});
+
+test("a link preview's HEAD sends nothing", async () => {
+  const { cursor } = await user.inbox();
+  await fetch(`${world.url}/api/send?token=${user.token}&message=Leak`, { method: 'HEAD' });
+  expect((await user.inbox()).cursor).toBe(cursor);
+});
 
 test('a first line that became the title is not previewed again', async () => {
   expect(await stored(postJson({ content: '# Backup done\n12 GB' }))).toMatchObject({

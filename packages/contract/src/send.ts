@@ -97,3 +97,16 @@ export const sendMessage = route({
     'unavailable',
   ],
 });
+
+export const sendByQuery = route({
+  method: 'GET',
+  path: sendMessage.path,
+  access: 'sender',
+  summary: 'Send a message with GET',
+  description:
+    "For a tool that can only call a URL, such as Home Assistant's REST notifier. It takes every field of the POST.",
+  query: z.object({ ...sendMessage.body.shape, ...sendMessage.query.shape }).omit({ params: true, escalate: true }),
+  headers: sendMessage.headers,
+  reply: SendReply,
+  errors: sendMessage.errors,
+});

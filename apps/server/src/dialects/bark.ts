@@ -4,7 +4,25 @@ import type { Core } from '../core.ts';
 import { ApiError, invalidField } from '../http/api-error.ts';
 import { unixTime, type Dialect } from './shared/dialect.ts';
 import type { Incoming } from './shared/fit.ts';
-import { pickFields, readPath, readPathAsForm, readSources } from './shared/read.ts';
+import { fieldReader, pickFields, readPath, readPathAsForm } from './shared/read.ts';
+
+const read = fieldReader(BarkMessage, {
+  content: 'body',
+  texts: ['title', 'subtitle', 'markdown', 'url', 'group', 'copy', 'image'],
+  ignored: [
+    'sound',
+    'icon',
+    'badge',
+    'call',
+    'volume',
+    'isarchive',
+    'autocopy',
+    'automaticallycopy',
+    'action',
+    'category',
+    'iv',
+  ],
+});
 
 const LEVELS = new Map<string | undefined, Priority>([
   ['passive', 'low'],
@@ -30,11 +48,12 @@ async function sendToEach(keys: string[], sendTo: (token: string) => Promise<unk
   });
 }
 
-export const bark = ({ clock }: Core): Dialect => ({
+export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
   routes: barkRoutes,
+  tokenOf: (request) => read.inQuery(request).device_key,
 
   async answer(request, send) {
-    const fields = pickFields(BarkMessage, ...(await readSources(request, 'body')), readPathAsForm(request));
+    const fields = pickFields(BarkMessage, ...(await read.sources(request)), readPathAsForm(request));
     const { title, subtitle, markdown, body, url, level, id, group, copy, image } = fields;
     if (fields.ciphertext) throw invalidField('ciphertext', 'cannot be read here; turn encryption off in the sender');
 
@@ -49,7 +68,7 @@ export const bark = ({ clock }: Core): Dialect => ({
     };
     const sendTo = (token?: string) => send({ ...message, token });
     if (fields.device_keys && !readPath(request).token) {
-      const data = await sendToEach(fields.device_keys.split(','), sendTo);
+      const data = await sendToEach(fields.device_keys.split(',', MAX_DEVICE_KEYS + 1), sendTo);
       return { ...SUCCESS, data, timestamp: unixTime(clock) };
     }
     await sendTo(fields.device_key);

@@ -9,6 +9,7 @@ import { describeForgeEvent } from './hooks/github.ts';
 import { describeJson } from './hooks/json.ts';
 import { describeKumaNotice } from './hooks/uptime-kuma.ts';
 import { ntfy } from './ntfy.ts';
+import { addProbes } from './probes.ts';
 import { pushPlus } from './pushplus.ts';
 import { serverChan } from './serverchan.ts';
 import { serveDialect, type Describe, type Dialect } from './shared/dialect.ts';
@@ -34,4 +35,5 @@ export function addDialects(api: Api, parts: Parts) {
     ...[gotify, ntfy, bark, pushPlus, serverChan, slack].map((create) => create(parts)),
   ];
   for (const dialect of dialects) serveDialect(api, parts, dialect);
+  addProbes(api, parts);
 }

@@ -4,7 +4,9 @@ import type { Priority } from '@multipush/contract/message';
 import type { Core } from '../core.ts';
 import { currentDate } from '../outside/clock.ts';
 import type { Dialect } from './shared/dialect.ts';
-import { pickFields, readHeader, readSources } from './shared/read.ts';
+import { fieldReader, pickFields, readHeader } from './shared/read.ts';
+
+const read = fieldReader(GotifyMessage, { content: 'message', texts: ['title'], ignored: ['id', 'appid', 'date'] });
 
 /** Gotify's own app is silent up to 3, but 0 and 1 are what most tools send unless they are told otherwise. */
 function priorityOf(level: number): Priority | undefined {
@@ -17,15 +19,16 @@ function priorityOf(level: number): Priority | undefined {
 /** Clients require a positive integer, and some hold it in 32 bits. */
 const numberFor = (id: string) => Number.parseInt(id.slice(-7), 16) + 1;
 
-export const gotify = ({ clock }: Core): Dialect => ({
+export const gotify = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
   routes: gotifyRoutes,
+  tokenOf: (request) => read.inQuery(request).token ?? readHeader(request, 'x-gotify-key'),
 
   async answer(request, send) {
-    const fields = pickFields(GotifyMessage, ...(await readSources(request, 'message')));
+    const fields = pickFields(GotifyMessage, ...(await read.sources(request)));
     const { 'client::display': display, 'client::notification': notification } = fields.extras ?? {};
     const priority = Math.trunc(fields.priority ?? 0);
     const { id, stored } = await send({
-      token: fields.token ?? readHeader(request, 'x-gotify-key'),
+      token: fields.token,
       title: fields.title,
       content: fields.message,
       contentType: display?.contentType === 'text/markdown' ? 'markdown' : 'text',

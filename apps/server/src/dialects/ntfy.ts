@@ -1,18 +1,17 @@
-import { isUtf8 } from 'node:buffer';
 import type { FastifyRequest } from 'fastify';
-import { NtfyActions, NtfyMessage, ntfyRoutes } from '@multipush/contract/dialects/ntfy';
+import { NTFY_TRIGGERS, NtfyActions, NtfyMessage, ntfyRoutes } from '@multipush/contract/dialects/ntfy';
 import { limits } from '@multipush/contract/limits';
 import { Priority } from '@multipush/contract/message';
-import { titleOf, type Source } from '@multipush/render';
+import { clip, titleOf, type Source } from '@multipush/render';
 import type { Core } from '../core.ts';
 import { ApiError } from '../http/api-error.ts';
-import { bodyBytes, readQuery, readText } from '../http/body.ts';
-import { isRecord, parseJson } from '../http/decode.ts';
+import { readQuery, readText } from '../http/body.ts';
+import { decodeText, isRecord, parseJson } from '../http/decode.ts';
 import { HOUR, SECOND } from '../outside/clock.ts';
 import { unixTime, type Dialect } from './shared/dialect.ts';
 import { loadEmoji } from './shared/emoji.ts';
 import { notApplied } from './shared/fit.ts';
-import { jsonOrText, pickFields, readHeader, readPath } from './shared/read.ts';
+import { jsonOrText, LOSSY, pickFields, readHeader, readPath } from './shared/read.ts';
 
 const ALIASES: Record<Exclude<keyof NtfyMessage, 'topic'>, string[]> = {
   title: ['t'],
@@ -41,17 +40,19 @@ const LEVELS: Record<Priority, string[]> = {
 const CACHE_SECONDS = (12 * HOUR) / SECOND;
 const MAX_TAGS = 1000;
 const MAX_EMOJI = 5;
+/** The ntfy command reads no more of a reply than this, and fails on JSON that is cut off. */
+const MAX_REPLY_BYTES = 4096;
 
 const priorityOf = (level = '') => Priority.options.find((ours) => LEVELS[ours].includes(level.trim().toLowerCase()));
 
 /** Node gives a header one character a byte. */
 async function decodeHeader(value: string) {
-  const text = Buffer.from(value, 'latin1').toString();
+  const text = decodeText(Buffer.from(value, 'latin1'), LOSSY);
   return text.includes('=?') ? (await import('postal-mime')).decodeWords(text) : text;
 }
 
 async function readOptions(request: FastifyRequest) {
-  const query = readQuery(request);
+  const query = readQuery(request, LOSSY);
   const options: Record<string, string | undefined> = {};
   for (const [option, aliases] of Object.entries(ALIASES)) {
     const names = [option, ...aliases];
@@ -64,21 +65,29 @@ async function readOptions(request: FastifyRequest) {
   return options;
 }
 
+/** A log with a few bad bytes is still text, and so is a short message in an undeclared charset. */
+function isBinaryFile(text: string, filename: string | undefined) {
+  const start = text.slice(0, 1000);
+  const unreadable = start.split('\ufffd').length - 1;
+  return (filename !== undefined || start.includes('\0')) && unreadable > Math.max(1, start.length / 10);
+}
+
 async function readMessage(request: FastifyRequest): Promise<NtfyMessage> {
-  const { topic } = readPath(request);
+  const { topic, sequence } = readPath(request);
   const options = await readOptions(request);
+  if (sequence && !NTFY_TRIGGERS.includes(sequence)) options.sequence_id = sequence;
+  const text = readText(request, LOSSY);
   if (!topic) {
-    const json = parseJson(readText(request));
+    const json = parseJson(text);
     if (!isRecord(json)) throw new ApiError('invalid_json', { message: 'the body must be a JSON object' });
     return pickFields(NtfyMessage, options, json);
   }
-  const isBinaryFile = options.filename && !isUtf8(bodyBytes(request));
-  const body = isBinaryFile ? '[The attached file was not kept]' : readText(request).trimEnd();
+  const body = isBinaryFile(text, options.filename) ? '[The attached file was not kept]' : text.trimEnd();
   return NtfyMessage.parse({ ...options, topic, message: [options.message, body].filter(Boolean).join('\n\n') });
 }
 
 function readCredential(request: FastifyRequest) {
-  const inQuery = Buffer.from(readQuery(request).auth?.toString() ?? '', 'base64').toString();
+  const inQuery = Buffer.from(readQuery(request, LOSSY).auth?.toString() ?? '', 'base64').toString();
   const [scheme = '', value = ''] = (request.headers.authorization ?? inQuery).trim().split(/\s+/);
   if (scheme.toLowerCase() !== 'basic') return value || undefined;
   const [user, password] = Buffer.from(value, 'base64').toString().split(':');
@@ -109,8 +118,16 @@ async function withEmoji(title: string | undefined, tags: string[] | undefined, 
   return emoji ? `${emoji} ${title ?? titleOf(body, limits.title - emoji.length - 1)}` : title;
 }
 
-export const ntfy = ({ clock }: Core): Dialect => ({
+/** ntfy's reply repeats the message. Where that is too much, only the start of its text is repeated. */
+function replyOf(receipt: object, echo: { message?: string; [option: string]: unknown }) {
+  const whole = { ...receipt, ...echo };
+  if (Buffer.byteLength(JSON.stringify(whole)) <= MAX_REPLY_BYTES) return whole;
+  return { ...receipt, message: clip(echo.message ?? '', { max: MAX_REPLY_BYTES / 2, unit: 'jsonBytes' }) };
+}
+
+export const ntfy = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
   routes: ntfyRoutes,
+  tokenOf: (request) => readCredential(request) ?? readPath(request).topic,
 
   async answer(request, send) {
     const {
@@ -147,8 +164,8 @@ export const ntfy = ({ clock }: Core): Dialect => ({
       },
     });
     const time = unixTime(clock);
-    const expires = time + CACHE_SECONDS;
-    return { id, time, expires, event: 'message', topic: topic ?? '', title, message: stored.content, tags, click };
+    const receipt = { id, time, expires: time + CACHE_SECONDS, event: 'message', topic: topic ?? '' };
+    return replyOf(receipt, { title, message: stored.content, tags, click, sequence_id: options.sequence_id });
   },
 
   refusal: ({ status, message }) => ({ body: { code: status * 100 + 1, http: status, error: message } }),

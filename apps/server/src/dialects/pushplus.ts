@@ -10,7 +10,9 @@ import type { Parts } from '../parts.ts';
 import { listFields } from './hooks/json.ts';
 import type { Dialect } from './shared/dialect.ts';
 import { notApplied, type Incoming } from './shared/fit.ts';
-import { jsonOrText, pickFields, readPath, readSources } from './shared/read.ts';
+import { fieldReader, jsonOrText, pickFields, readPath } from './shared/read.ts';
+
+const read = fieldReader(PushPlusMessage, { content: 'content', texts: ['title'], ignored: ['pre'] });
 
 const OUR_NAMES = new Map([
   ['mail', 'email'],
@@ -23,7 +25,7 @@ const CODES: Partial<Record<string, number>> = { invalid_token: 903, rate_limite
 const MARKUP = /<\/[a-z]|<(br|hr|img|p)\b|&#?\w{1,32};/i;
 
 async function readMessage(request: FastifyRequest) {
-  const [query, body] = await readSources(request, 'content');
+  const [query, body] = await read.sources(request);
   const inUrl = pickFields(PushPlusMessage, query, readPath(request));
   // This is how another service's webhook is pointed at PushPlus.
   const isBodyContent = inUrl.template === 'json' && inUrl.token && !inUrl.content;
@@ -48,7 +50,7 @@ function bodyOf({ content = '', template = 'html' }: PushPlusMessage): Incoming 
   }
 }
 
-export function pushPlus({ db, clock, channels }: Parts): Dialect {
+export function pushPlus({ db, clock, channels }: Pick<Parts, 'db' | 'clock' | 'channels'>): Dialect {
   /** PushPlus's `webhook` covers chat robots too, so its code may be that of any of our instances. */
   async function typeOfWebhook(token: string, code: string) {
     const owner = await findToken(db, token.trim());
@@ -72,6 +74,7 @@ export function pushPlus({ db, clock, channels }: Parts): Dialect {
 
   return {
     routes: pushPlusRoutes,
+    tokenOf: (request) => read.inQuery(request).token,
 
     async answer(request, send) {
       const message = await readMessage(request);

@@ -1,8 +1,16 @@
 import { ServerChanMessage, serverChanRoutes } from '@multipush/contract/dialects/serverchan';
 import type { Dialect } from './shared/dialect.ts';
-import { pickFields, readSources } from './shared/read.ts';
+import { fieldReader, pickFields } from './shared/read.ts';
 
 const BAD_KEY = 40001;
+/** ServerChan's own limit. Searching a long text for another long one can take minutes. */
+const SHORT_LENGTH = 64;
+
+const read = fieldReader(ServerChanMessage, {
+  content: 'desp',
+  texts: ['title', 'text', 'short', 'tags'],
+  ignored: ['channel', 'openid', 'noip', 'encoded'],
+});
 
 /** Clients differ in which of the three numbers they test. */
 const replyOf = (code: number, message: string, data: object) => ({
@@ -16,11 +24,11 @@ export const serverChan = (): Dialect => ({
   routes: serverChanRoutes,
 
   async answer(request, send) {
-    const { title, text, desp, short, tags } = pickFields(ServerChanMessage, ...(await readSources(request, 'desp')));
+    const { title, text, desp, short, tags } = pickFields(ServerChanMessage, ...(await read.sources(request)));
     const { id } = await send({
       title: title ?? text,
       // `short` is the preview, and ours is the start of the body.
-      content: short && !desp?.includes(short) ? `${short}\n\n${desp ?? ''}` : desp,
+      content: short && !desp?.includes(short.slice(0, SHORT_LENGTH)) ? `${short}\n\n${desp ?? ''}` : desp,
       contentType: 'markdown',
       params: { tags: tags?.replaceAll('|', ', ') },
     });

@@ -4,6 +4,7 @@ import type { Db } from '../db/database.ts';
 import { parseInput } from './api-error.ts';
 import { readJsonOnly } from './body.ts';
 import { createOnce, type CreationNeeds } from './create-once.ts';
+import { receiveBody, releaseBody } from './receive.ts';
 
 export interface SignedIn {
   userId: string;
@@ -32,6 +33,14 @@ type Exchange<R extends Route> = Callers[R['access']] & { request: FastifyReques
 type Creating<R extends Route> = R extends { idempotent: true } ? { tx: Db } : object;
 type Awaitable<T> = T | Promise<T>;
 
+interface RawOptions extends Pick<RouteOptions, 'bodyLimit' | 'errorHandler' | 'exposeHeadRoute'> {
+  /** The handler finds out who is calling, and then calls `receiveBody` or takes `request.raw` as a stream. */
+  leavesBodyUnread?: true;
+}
+
+/** Unless a public route says otherwise. A sign-in or a provider's event takes a few thousand. */
+const PUBLIC_BODY_BYTES = 64 * 1024;
+
 export type Api = ReturnType<typeof createApi>;
 
 /** The only way to add a route, so that each has an access rule and a place in the reference. */
@@ -47,15 +56,24 @@ export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds
   function raw<R extends Route>(
     route: R,
     handle: (exchange: Exchange<R>) => unknown,
-    options: Pick<RouteOptions, 'bodyLimit' | 'errorHandler' | 'exposeHeadRoute'> = {},
+    { leavesBodyUnread, ...options }: RawOptions = {},
   ) {
     routes.push(route);
     const admit: Gate[Access] = gate[route.access];
     app.route({
+      ...(route.access === 'public' && { bodyLimit: PUBLIC_BODY_BYTES }),
       ...options,
       method: route.method,
       url: route.path,
-      handler: async (request, reply) => handle({ ...(await admit(request, route)), request, reply } as Exchange<R>),
+      async handler(request, reply) {
+        try {
+          const caller: { userId?: string } = await admit(request, route);
+          if (!leavesBodyUnread) await receiveBody(request, caller.userId);
+          return await handle({ ...caller, request, reply } as Exchange<R>);
+        } finally {
+          releaseBody(request);
+        }
+      },
     });
   }
 

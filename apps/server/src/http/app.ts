@@ -9,6 +9,8 @@ import { ApiError } from './api-error.ts';
 import { answerBrowsers } from './browsers.ts';
 import { drainOnClose } from './drain.ts';
 import { refuse, refuseUnparsedRequest, toApiError } from './errors.ts';
+import { mendPath } from './path.ts';
+import { leaveBodiesUnread } from './receive.ts';
 
 // Bark's clients put the whole text in the path, at nine bytes a Chinese character.
 const MAX_URL_AND_HEADERS = 64 * 1024;
@@ -23,6 +25,10 @@ export function createApp({ settings, log, report }: Core) {
     void refuse(reply, refusal).type('application/json').send(refusal.toJSON());
   }
 
+  // A proxy may pass our sub-path on or strip it.
+  const withoutBasePath = (url: string) =>
+    basePath && url.startsWith(`${basePath}/`) ? url.slice(basePath.length) : url;
+
   const app = Fastify({
     bodyLimit: limits.requestBytes,
     requestTimeout: MINUTE,
@@ -36,17 +42,12 @@ export function createApp({ settings, log, report }: Core) {
     exposeHeadRoutes: false,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     genReqId: () => `${idPrefix}-${++requestCount}`,
-    // A proxy may pass our sub-path on or strip it.
-    rewriteUrl: ({ url = '/' }) => (basePath && url.startsWith(`${basePath}/`) ? url.slice(basePath.length) : url),
+    rewriteUrl: ({ url = '/' }) => withoutBasePath(mendPath(url)),
     clientErrorHandler: refuseUnparsedRequest,
     frameworkErrors: answerError,
   });
 
-  app.removeAllContentTypeParsers();
-  // Fastify remembers its choice of parser only for a type that has been named.
-  for (const type of ['application/json', 'application/x-www-form-urlencoded', '*']) {
-    app.addContentTypeParser(type, { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
-  }
+  leaveBodiesUnread(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) =>
     request.url === basePath ? reply.redirect(`${basePath}/`) : answerError(new ApiError('not_found'), request, reply),

@@ -1,82 +1,80 @@
-import { MIMEType } from 'node:util';
-import { Busboy } from '@fastify/busboy';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './api-error.ts';
-import { decodeText, parseForm, parseJson, toFields, type Fields } from './decode.ts';
+import { charsetIn, decodeText, encodingOf, parseJson, type Decoding } from './decode.ts';
+import { parseForm, parseMultipart, type Fields } from './forms.ts';
 
 export type Body = { kind: 'json'; value: unknown } | { kind: 'form'; fields: Fields } | { kind: 'text'; text: string };
 
+export interface Reading extends Pick<Decoding, 'isLossy'> {
+  maxJsonValues?: number;
+  /** Is given a form or a query before it is split and unescaped. */
+  mendForm?: (form: string) => string;
+}
+
+/** Far more than any route of our own API takes. */
+const MAX_API_JSON_VALUES = 5000;
 const NO_BYTES = Buffer.alloc(0);
-const MAX_PARTS = 100;
+/** Enough of a body to tell JSON, a form and text apart. */
+const OPENING_BYTES = 1024;
 
 export const bodyBytes = ({ body }: FastifyRequest) => (Buffer.isBuffer(body) ? body : NO_BYTES);
 
-function charsetOf({ headers }: FastifyRequest) {
-  const header = headers['content-type'];
-  return header?.includes(';') ? (new MIMEType(header).params.get('charset') ?? undefined) : undefined;
+const decodingOf = ({ headers }: FastifyRequest, { isLossy }: Reading): Decoding => ({
+  charset: charsetIn(headers['content-type']),
+  isLossy,
+});
+
+export const readText = (request: FastifyRequest, reading: Reading = {}) =>
+  decodeText(bodyBytes(request), decodingOf(request, reading));
+
+const readFields = (form: string, { isLossy, mendForm }: Reading, charset?: string) =>
+  parseForm(mendForm?.(form) ?? form, { charset, isLossy });
+
+/** Unlike `request.query`, this keeps a stray % among real escapes, and treats bad bytes as a body's. */
+export function readQuery({ url }: FastifyRequest, reading: Reading = {}): Fields {
+  const start = url.indexOf('?');
+  return start < 0 ? {} : readFields(url.slice(start + 1), reading);
 }
 
-export const readText = (request: FastifyRequest) => decodeText(bodyBytes(request), charsetOf(request));
-
-/** Unlike `request.query`, this keeps a stray % among real escapes and refuses bytes that are not UTF-8. */
-export function readQuery({ url }: FastifyRequest): Fields {
-  const start = url.indexOf('?');
-  return start < 0 ? {} : parseForm(url.slice(start + 1));
+function readForm(request: FastifyRequest, reading: Reading) {
+  const encoding = encodingOf(bodyBytes(request), decodingOf(request, reading));
+  // A form is split by its bytes, and in UTF-16 an & has two.
+  return encoding.startsWith('utf-16')
+    ? readFields(Buffer.from(readText(request, reading)).toString('latin1'), reading)
+    : readFields(bodyBytes(request).toString('latin1'), reading, encoding === 'utf-8' ? undefined : encoding);
 }
 
 const isJson = ({ mediaType = '' }: FastifyRequest) => /[/+]json$/.test(mediaType);
 
+const readJson = (request: FastifyRequest, reading: Reading) =>
+  parseJson(readText(request, reading), reading.maxJsonValues);
+
 export function readJsonOnly(request: FastifyRequest) {
   if (bodyBytes(request).length === 0) return {};
   if (!isJson(request)) throw new ApiError('unsupported_media_type');
-  return parseJson(readText(request));
+  return readJson(request, { maxJsonValues: MAX_API_JSON_VALUES });
 }
 
 /** Reads a body as its sender meant it, for routes that take a send token. */
-export async function readBody(request: FastifyRequest): Promise<Body> {
+export async function readBody(request: FastifyRequest, reading: Reading = {}): Promise<Body> {
   const bytes = bodyBytes(request);
   if (bytes.length === 0) return { kind: 'form', fields: {} };
-  if (isJson(request)) return { kind: 'json', value: parseJson(readText(request)) };
+  if (isJson(request)) return { kind: 'json', value: readJson(request, reading) };
 
+  const decoding = decodingOf(request, reading);
   switch (request.mediaType) {
     case 'multipart/form-data':
-      return { kind: 'form', fields: await readMultipart(request) };
+      return { kind: 'form', fields: await parseMultipart(bytes, request.headers['content-type'], decoding) };
     // This is curl's label for whatever it is given.
     case 'application/x-www-form-urlencoded':
     case undefined: {
-      const undecoded = bytes.toString('latin1');
-      if (/^(\xef\xbb\xbf)?\s*'?\{/.test(undecoded)) return { kind: 'json', value: parseJson(readText(request)) };
-      if (/^(\xef\xbb\xbf)?[\w.%[\]&-]+=/.test(undecoded)) {
-        return { kind: 'form', fields: parseForm(undecoded, charsetOf(request)) };
-      }
+      const opening = decodeText(bytes.subarray(0, OPENING_BYTES), { ...decoding, isLossy: true });
+      if (/^\s*'?\{/.test(opening)) return { kind: 'json', value: readJson(request, reading) };
+      if (/^[\w.%[\]&-]+=/.test(opening)) return { kind: 'form', fields: readForm(request, reading) };
       break;
     }
   }
-  return { kind: 'text', text: readText(request) };
-}
-
-async function readMultipart(request: FastifyRequest) {
-  const parts: [name: string, chunks: Buffer[]][] = [];
-  try {
-    await new Promise((resolve, reject) => {
-      const headers = { 'content-type': request.headers['content-type'] ?? '' };
-      // As files, parts come as bytes, which we decode strictly.
-      new Busboy({ headers, isPartAFile: () => true, limits: { parts: MAX_PARTS } })
-        .on('file', (name, part) => {
-          const chunks: Buffer[] = [];
-          parts.push([name, chunks]);
-          part.on('data', (chunk: Buffer) => chunks.push(chunk)).on('error', reject);
-        })
-        .on('partsLimit', reject)
-        .on('error', reject)
-        .on('finish', () => resolve(undefined))
-        .end(bodyBytes(request));
-    });
-  } catch {
-    const message = `the multipart body is malformed or has more than ${MAX_PARTS} parts`;
-    throw new ApiError('invalid_request', { message });
-  }
-  return toFields(parts.map(([name, chunks]) => [name, decodeText(Buffer.concat(chunks), charsetOf(request))]));
+  return { kind: 'text', text: readText(request, reading) };
 }
 
 export function bearerToken({ headers }: Pick<FastifyRequest, 'headers'>) {

@@ -1,7 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { sendMessage } from '@multipush/contract/send';
 import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
 import { SECOND } from '../outside/clock.ts';
@@ -10,32 +9,19 @@ import { ApiError } from './api-error.ts';
 /** Says what any error means to the caller, and reports those that are our fault. */
 export function toApiError(error: unknown, request: FastifyRequest, report: Core['report']) {
   if (error instanceof ApiError) return error;
-  const { statusCode = 500, code } = error as FastifyError;
-  const { url, bodyLimit } = request.routeOptions;
-  // Nothing else in a send can be that large.
-  if (statusCode === 413 && url === sendMessage.path) return new ApiError('content_too_long');
-  if (statusCode === 413) {
-    return new ApiError('request_too_large', { message: `a request may be at most ${bodyLimit} bytes` });
-  }
+  const { statusCode = 500 } = error as FastifyError;
   if (statusCode === 415) return new ApiError('unsupported_media_type', { message: 'the Content-Type is malformed' });
-  if (code === 'FST_ERR_BAD_URL') {
-    return new ApiError('invalid_request', { message: 'the path is not percent-encoded UTF-8; write a % as %25' });
-  }
   if (statusCode < 500) return new ApiError('invalid_request');
 
   // The route's pattern, as the path itself may hold a token.
-  report(error, `answering ${request.method} ${url}`, request.id);
+  report(error, `answering ${request.method} ${request.routeOptions.url}`, request.id);
   if (isOutage(error)) return new ApiError('unavailable', { waitMs: 2 * SECOND });
   return new ApiError('internal_error', { message: `something went wrong on the server (request ${request.id})` });
 }
 
-/** Hanging up on a client that is still sending, as Fastify would, can cost it our answer. */
-export const hearOut = (reply: FastifyReply) => reply.removeHeader('connection');
-
 /** Sets the status and headers of a refusal, whatever its body is to be. */
 export function refuse(reply: FastifyReply, { status, retryAfter }: ApiError) {
   if (retryAfter) reply.header('retry-after', retryAfter);
-  if (status === 413) hearOut(reply);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   return reply.code(status).header('x-request-id', reply.request.id);
 }

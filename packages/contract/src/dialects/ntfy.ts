@@ -39,10 +39,15 @@ const shared = {
   refusal: { description: "In ntfy's words", schema: z.object({ code: z.int(), http: z.int(), error: z.string() }) },
 };
 
-const triggers = ['publish', 'send', 'trigger'].map((verb) => `/ntfy/:topic/${verb}`);
+export const NTFY_TRIGGERS = ['publish', 'send', 'trigger'];
+const triggers = NTFY_TRIGGERS.map((verb) => `/ntfy/:topic/${verb}`);
 
 export const ntfyRoutes = [
-  ...dialectRoutes(['POST', 'PUT'], ['/ntfy/:topic'], { ...shared, body: z.string(), alsoTakes: ['text/plain'] }),
+  ...dialectRoutes(['POST', 'PUT'], ['/ntfy/:topic', '/ntfy/:topic/:sequence'], {
+    ...shared,
+    body: z.string(),
+    alsoTakes: ['text/plain'],
+  }),
   ...dialectRoutes(['POST', 'PUT'], ['/ntfy'], { ...shared, body: NtfyMessage }),
   ...dialectRoutes(['GET'], triggers, { ...shared, body: NtfyMessage.omit({ topic: true }) }),
 ];

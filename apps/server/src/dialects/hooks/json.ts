@@ -1,3 +1,4 @@
+import { limits } from '@multipush/contract/limits';
 import { clip } from '@multipush/render';
 import { isRecord } from '../../http/decode.ts';
 import type { Incoming } from '../shared/fit.ts';
@@ -15,9 +16,21 @@ function* leavesOf(value: unknown, path: string): Generator<[path: string, text:
   if (typeof value !== 'object') return yield [path, typeof value === 'string' ? value : JSON.stringify(value)];
   if (Array.isArray(value) && value.every((item) => typeof item !== 'object'))
     return yield* leavesOf(value.join(', '), path);
-  for (const [key, inner] of Array.isArray(value) ? value.entries() : Object.entries(value)) {
-    yield* leavesOf(inner, (path && `${path}.`) + clip(String(key), LONGEST_KEY));
+  for (const key of Array.isArray(value) ? value.keys() : Object.keys(value)) {
+    yield* leavesOf(Reflect.get(value, key), (path && `${path}.`) + clip(String(key), LONGEST_KEY));
   }
+}
+
+/** A list that is too long keeps only its start and its end, so what lies far from both need not be written. */
+function nearEitherEnd(leaves: [path: string, text: string][]) {
+  let before = 0;
+  let after = leaves.reduce((sum, [, text]) => sum + text.length, 0);
+  return leaves.filter(([, text]) => {
+    after -= text.length;
+    const isNear = before <= 2 * limits.content || after <= limits.content / 4;
+    before += text.length;
+    return isNear;
+  });
 }
 
 /** Any JSON as HTML, one value a line, as in `order.total: 42`. */
@@ -26,7 +39,9 @@ export function listFields(value: unknown) {
   const leaves = leavesOf(value, '')
     .take(MAX_FIELDS + 1)
     .toArray();
-  const lines = leaves.slice(0, MAX_FIELDS).map(([path, text]) => (path && `${bold(plain(path))}: `) + plain(text));
+  const lines = nearEitherEnd(leaves.slice(0, MAX_FIELDS)).map(
+    ([path, text]) => (path && `${bold(plain(path))}: `) + plain(text),
+  );
   return list(lines) + (leaves.length > MAX_FIELDS ? paragraph(`[Shortened to the first ${MAX_FIELDS} values]`) : '');
 }
 

@@ -1,7 +1,7 @@
 import { KumaNotice } from '@multipush/contract/dialects/hooks';
 import { readQuery } from '../../http/body.ts';
 import type { Describe } from '../shared/dialect.ts';
-import { jsonOrText } from '../shared/read.ts';
+import { jsonOrText, LOSSY } from '../shared/read.ts';
 import { describeJson } from './json.ts';
 import { NO_ALARM } from './no-alarm.ts';
 
@@ -9,7 +9,10 @@ import { NO_ALARM } from './no-alarm.ts';
 const STATES = ['Down', 'Up', 'Pending', 'Maintenance'];
 
 export const describeKumaNotice: Describe = (body, request) => {
-  const inQuery = Object.entries(readQuery(request)).map(([name, value]) => [name, jsonOrText(value.toString())]);
+  const inQuery = Object.entries(readQuery(request, LOSSY)).map(([name, value]) => [
+    name,
+    jsonOrText(value.toString()),
+  ]);
   const payload: unknown = request.method === 'GET' ? Object.fromEntries(inQuery) : body;
   const { monitor, heartbeat, msg } = KumaNotice.safeParse(payload).data ?? {};
   const state = STATES[heartbeat?.status ?? -1];

@@ -2,11 +2,11 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { DIALECT_REQUEST_BYTES } from '@multipush/contract/dialects/lenient';
 import type { Route } from '@multipush/contract/route';
 import type { SendReply, SendRequest } from '@multipush/contract/send';
-import { findToken } from '../../features/tokens/tokens.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
-import { bearerToken, bodyBytes } from '../../http/body.ts';
+import { bearerToken } from '../../http/body.ts';
 import { refuse, toApiError } from '../../http/errors.ts';
+import { receiveBody } from '../../http/receive.ts';
 import { SECOND, type Clock } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { fingerprint } from '../../vault.ts';
@@ -14,7 +14,7 @@ import { fit, type Incoming } from './fit.ts';
 import { readPath } from './read.ts';
 
 interface Sending extends Incoming {
-  /** Needed only where it is neither the path's `:token` nor a Bearer credential. */
+  /** Needed only where it is in the body. */
   token?: string;
   /** Names each alert that is firing under `key`. */
   members?: string[];
@@ -28,27 +28,27 @@ export type Describe = (payload: unknown, request: FastifyRequest) => Sending;
 /** Another service's way of taking a message. */
 export interface Dialect {
   routes: Route[];
+  /** Finds a token outside the body that is neither the path's `:token` nor a Bearer credential. */
+  tokenOf?(request: FastifyRequest): string | undefined;
   /** Reads the request, sends it, and gives the reply's body. */
   answer(request: FastifyRequest, send: Send): Promise<unknown>;
   /** Without this, a refusal is in our own words. */
   refusal?(error: ApiError): { status?: number; body: unknown };
 }
 
-/** A larger body is not parsed for a caller whose token is wrong. */
-const TRUSTED_BYTES = 64 * 1024;
-
 export const unixTime = (clock: Clock) => Math.floor(clock.now() / SECOND);
 
-export function serveDialect(api: Api, parts: Parts, dialect: Dialect) {
+export function serveDialect(api: Api, parts: Pick<Parts, 'send' | 'report'>, dialect: Dialect) {
   async function answer({ request }: { request: FastifyRequest }) {
     const pathToken = readPath(request).token;
-    if (pathToken !== undefined && bodyBytes(request).length > TRUSTED_BYTES) {
-      if (!(await findToken(parts.db, pathToken.trim()))) throw new ApiError('invalid_token');
-    }
+    const earlyToken = pathToken ?? dialect.tokenOf?.(request) ?? bearerToken(request);
+    await receiveBody(request, earlyToken && (await parts.send.ownerOf(earlyToken)));
 
     return dialect.answer(request, async ({ token, members, deliveryId, ...incoming }) => {
-      const credential = pathToken ?? token ?? bearerToken(request);
+      const credential = pathToken ?? token ?? earlyToken;
       if (!credential) throw new ApiError('invalid_token');
+      // Fitting a long text is work that a wrong token must not cause.
+      if (credential !== earlyToken) await parts.send.ownerOf(credential);
       const stored = fit(incoming);
       const sent = await parts.send({
         token: credential,
@@ -68,5 +68,6 @@ export function serveDialect(api: Api, parts: Parts, dialect: Dialect) {
     void refuse(reply, refusal).code(status).send(body);
   }
 
-  for (const route of dialect.routes) api.raw(route, answer, { bodyLimit: DIALECT_REQUEST_BYTES, errorHandler });
+  const options = { bodyLimit: DIALECT_REQUEST_BYTES, leavesBodyUnread: true, errorHandler } as const;
+  for (const route of dialect.routes) api.raw(route, answer, options);
 }

@@ -39,7 +39,7 @@ function sortParams(given: Incoming['params'] = {}) {
   const leftOver: string[] = [];
   for (const [rawName, rawValue] of Object.entries(given)) {
     if (!rawValue) continue;
-    const [name, value] = [singleLine(rawName), printable(rawValue).trim()];
+    const [name, value] = [singleLine(shorten(rawName, 'text')), printable(rawValue).trim()];
     const hasRoom = kept.size < limits.params && name && !kept.has(name);
     if (hasRoom && fitsIn(name, limits.paramName) && fitsIn(value, limits.paramValue)) kept.set(name, value);
     else leftOver.push(`${name}: ${value}`);
@@ -49,9 +49,9 @@ function sortParams(given: Incoming['params'] = {}) {
 
 /** Makes a valid request of anything. A title, link or param that does not fit its field moves to the body. */
 export function fit({ title = '', content = '', url, params: givenParams, key, ...rest }: Incoming): SendRequest {
-  const wholeTitle = singleLine(title);
+  const wholeTitle = singleLine(shorten(title, 'text'));
   const shortTitle = clipTo(wholeTitle, limits.title);
-  const link = url ? Link.safeParse(url).data : undefined;
+  const link = url && fitsIn(url.trim(), limits.url) ? Link.safeParse(url).data : undefined;
   const { params, leftOver } = sortParams(givenParams);
   if (url && !link) leftOver.unshift(`Link: ${url}`);
 
@@ -63,7 +63,7 @@ export function fit({ title = '', content = '', url, params: givenParams, key, .
     content: shorten(printable(body.filter(Boolean).join('\n\n')), rest.contentType),
     url: link,
     params,
-    key: key && (key === singleLine(key) && fitsIn(key, limits.key) ? key : fingerprint(key)),
+    key: key && (fitsIn(key, limits.key) && key === singleLine(key) ? key : fingerprint(key)),
   };
 }
 

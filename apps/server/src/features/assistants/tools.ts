@@ -11,6 +11,7 @@ import type { Parts } from '../../parts.ts';
 import { describeDeliveries } from '../deliveries/queries.ts';
 import { awaitFirstResults } from '../send/wait.ts';
 import { nameTargets } from '../targets/overview.ts';
+import { portable, readArguments } from './arguments.ts';
 
 const TOO_LONG = `content too long: shorten it to ${limits.content} characters, or link to the rest with url`;
 
@@ -30,6 +31,9 @@ const SendArguments = z.strictObject({
 });
 
 const StatusArguments = z.object({ id: Id.describe('The id that send_message gave.') });
+
+const sendInput = portable(z.preprocess(readArguments, SendArguments));
+const statusInput = portable(StatusArguments);
 
 const TRY_AGAIN = 'Try again in a few seconds, with the same idempotencyKey if you gave one.';
 
@@ -67,7 +71,7 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
       title: 'Send a message',
       description:
         "Notify the user. Give a title, a content or both; the title is what a lock screen shows, so put the outcome there. Leave channels out to use the user's defaults. A result means that the message is in their inbox, so don't send it again, even if a delivery is queued or has failed.",
-      inputSchema: SendArguments,
+      inputSchema: sendInput,
       annotations: { destructiveHint: false },
     },
     ({ idempotencyKey, wait, ...request }) =>
@@ -83,7 +87,7 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
       title: 'Get delivery status',
       description:
         'See what became of a message on each channel: queued, sending, delivered or failed, with the reason. A queued delivery is retried by itself.',
-      inputSchema: StatusArguments,
+      inputSchema: statusInput,
       annotations: { readOnlyHint: true },
     },
     ({ id }) => resultOf(() => describeDeliveries(parts.db, caller, id)),

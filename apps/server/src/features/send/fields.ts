@@ -1,14 +1,18 @@
 import type { FastifyRequest } from 'fastify';
+import { limits } from '@multipush/contract/limits';
 import type { ContentType } from '@multipush/contract/message';
 import type { SendRequest } from '@multipush/contract/send';
 import { ApiError, invalidField } from '../../http/api-error.ts';
-import { readBody, readQuery, readText, type Body } from '../../http/body.ts';
+import { bearerToken, readBody, readQuery, readText, type Body } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
+import { MAX_FIELDS } from '../../http/forms.ts';
 
 type FieldName = keyof SendRequest | 'token' | 'wait';
 type Reader = (value: unknown, name: string) => unknown;
 
 export const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value, null, 2));
+
+const isUnset = (value: unknown) => value == null || value === '';
 
 /** A form can hold a list or a map only as JSON text. */
 const unpacked = (value: unknown) => (typeof value === 'string' && /^\s*[[{]/.test(value) ? parseJson(value) : value);
@@ -21,23 +25,30 @@ function single(value: unknown, name: string) {
 const trimmed = (value: unknown, name: string) => single(value, name).trim() || undefined;
 const word: Reader = (value, name) => trimmed(value, name)?.toLowerCase();
 
-const list: Reader = (value) =>
+// One item past a limit is enough for the contract to refuse a list or a map, so the rest is not read.
+const list = (value: unknown) =>
   [unpacked(value)]
     .flat()
-    .flatMap((item) => asText(item ?? '').split(/[,，;]/))
-    .filter((item) => item.trim());
+    .values()
+    .flatMap((item) => asText(item ?? '').matchAll(/[^,，;\s][^,，;]*/g))
+    .map(([name]) => name)
+    .take(limits.targetsPerSend + 1)
+    .toArray();
 
 const map: Reader = (value) => {
   const record = unpacked(value);
   // PHP and Lua write an empty map as [].
   if (Array.isArray(record) && record.length === 0) return undefined;
   if (!isRecord(record)) return record;
-  return Object.fromEntries(Object.entries(record).map(([key, inner]) => [key, asText(inner ?? '')]));
+  const keys = Object.keys(record).slice(0, limits.params + 1);
+  return Object.fromEntries(keys.map((key) => [key, asText(record[key] ?? '')]));
 };
 
-const escalation: Reader = (value, name) => {
+const escalation: Reader = (value) => {
   const record = unpacked(value);
-  return isRecord(record) && 'channels' in record ? { ...record, channels: list(record.channels, name) } : record;
+  if (!isRecord(record)) return record;
+  if (Object.values(record).every(isUnset)) return undefined;
+  return 'channels' in record ? { ...record, channels: list(record.channels) } : record;
 };
 
 const readers: Record<FieldName, Reader> = {
@@ -56,6 +67,18 @@ const readers: Record<FieldName, Reader> = {
   escalate: escalation,
 };
 
+const isFieldName = (name: string): name is FieldName => Object.hasOwn(readers, name);
+
+/** One field in the shape that the contract checks, or nothing if it is unset. */
+export function readField(name: string, value: unknown) {
+  if (isUnset(value)) return undefined;
+  return isFieldName(name) ? readers[name](value, name) : value;
+}
+
+/** What other services and tools, such as Home Assistant, call our fields. Ours win where both are given. */
+const ALIASES = { title: ['subject'], content: ['message', 'text', 'body', 'msg', 'desp', 'description'] };
+const isAlias = (given: string) => Object.values(ALIASES).some((aliases) => aliases.includes(given.toLowerCase()));
+
 /** `Title`, `content_type` and `channels[]` are spellings of our names. */
 const spellingOf = (name: string) => name.toLowerCase().replace(/[\s_-]|\[\d*\]$/g, '');
 const names = new Map(
@@ -67,14 +90,25 @@ const NESTED = /^(params|escalate)[.[](.+?)\]?$/i;
 
 const TYPES_OF_TEXT: Partial<Record<string, ContentType>> = { 'text/html': 'html', 'text/markdown': 'markdown' };
 
-const nameFor = (given: string) => names.get(given) ?? names.get(spellingOf(given.replace(NESTED, '$1')));
-const has = (given: object, name: FieldName) => Object.keys(given).some((key) => nameFor(key) === name);
+const nameFor = (given: string) => names.get(given) ?? names.get(spellingOf(given.replace(NESTED, '$1').slice(0, 100)));
+
+/** An object with more fields than a form may have is no send. */
+function keysOf(given: object) {
+  const keys = Object.keys(given);
+  return keys.length > MAX_FIELDS ? undefined : keys;
+}
+
+const has = (given: object, name: FieldName) => keysOf(given)?.some((key) => nameFor(key) === name);
+const isAllOurs = (given: object) => keysOf(given)?.every((key) => nameFor(key) ?? isAlias(key));
 
 /** `fetch` labels a JSON string as plain text. */
 function sendWrittenAsJson(text: string) {
   try {
     const value = /^\s*\{/.test(text) && parseJson(text);
-    return isRecord(value) && (has(value, 'title') || has(value, 'content')) ? value : undefined;
+    if (!isRecord(value)) return undefined;
+    const isSend =
+      has(value, 'title') || has(value, 'content') || (isAllOurs(value) && Object.keys(value).some(isAlias));
+    return isSend ? value : undefined;
   } catch {
     return undefined;
   }
@@ -88,11 +122,20 @@ function givenIn(body: Body, request: FastifyRequest, query: object): Record<str
   const given = body.kind === 'form' ? body.fields : body.value;
   // A log that is piped through curl can look like a form, or be JSON.
   if (awaitsContent && request.mediaType !== 'multipart/form-data') {
-    const isOurs = isRecord(given) && (has(given, 'content') || Object.keys(given).every(nameFor));
+    const isOurs = isRecord(given) && (has(given, 'content') || isAllOurs(given));
     if (!isOurs) return asContent(readText(request));
   }
   if (!isRecord(given)) throw new ApiError('invalid_json', { message: 'the body must be a JSON object' });
+  if (!keysOf(given)) throw invalidField('body', `must have at most ${MAX_FIELDS} fields`);
   return given;
+}
+
+/** A token that can be checked before the body is read. */
+export function tokenOutsideBody(request: FastifyRequest) {
+  const bearer = bearerToken(request);
+  if (bearer) return bearer;
+  const inQuery = Object.entries(readQuery(request)).find(([name]) => nameFor(name) === 'token');
+  return inQuery && trimmed(inQuery[1], 'token');
 }
 
 /** Gathers a send's fields from the query and the body, in the shapes that the contract then checks. */
@@ -108,8 +151,14 @@ export async function readSendFields(request: FastifyRequest) {
       const key = name !== given && NESTED.exec(given)?.[2];
       if (!name) strays.push([given, value]);
       else if (key) fields[name] = merged(name, fields[name], readers[name]({ [key]: value }, given));
-      else if (value != null && value !== '') fields[name] = merged(name, fields[name], readers[name](value, given));
+      else if (!isUnset(value)) fields[name] = merged(name, fields[name], readers[name](value, given));
     }
+  }
+  for (const name of ['title', 'content'] as const) {
+    if (fields[name] !== undefined) continue;
+    const index = strays.findIndex(([given, value]) => ALIASES[name].includes(given.toLowerCase()) && !isUnset(value));
+    const [alias] = index < 0 ? [] : strays.splice(index, 1);
+    if (alias) fields[name] = single(alias[1], alias[0]);
   }
   return { fields, strays };
 }

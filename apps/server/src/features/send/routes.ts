@@ -1,10 +1,11 @@
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { sendMessage, SendRequest } from '@multipush/contract/send';
+import { sendByQuery, sendMessage, SendRequest } from '@multipush/contract/send';
 import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
-import { bearerToken } from '../../http/body.ts';
+import { receiveBody, releaseBody } from '../../http/receive.ts';
 import type { Parts } from '../../parts.ts';
-import { readSendFields } from './fields.ts';
+import { readSendFields, tokenOutsideBody } from './fields.ts';
 import { awaitFirstResults } from './wait.ts';
 
 const MAX_WARNINGS = 10;
@@ -15,26 +16,37 @@ function warnOf([stray]: [string, unknown]) {
   return `ignored the unknown field "${stray.slice(0, 100)}"${advice}`;
 }
 
+async function accept({ send }: Pick<Parts, 'send'>, request: FastifyRequest) {
+  const earlyToken = tokenOutsideBody(request);
+  await receiveBody(request, earlyToken && (await send.ownerOf(earlyToken)));
+  const { fields, strays } = await readSendFields(request);
+  const token = earlyToken ?? fields.token;
+  if (typeof token !== 'string') throw new ApiError('invalid_token');
+  if (!earlyToken) await send.ownerOf(token);
+
+  const warnings = strays.slice(0, MAX_WARNINGS).map(warnOf);
+  if (warnings.length > 0 && fields.title === undefined && fields.content === undefined) {
+    throw new ApiError('empty_message', { message: `give a title or a content; ${warnings.join('; ')}` });
+  }
+  const wait = fields.wait === undefined ? undefined : parseInput(sendMessage.query, fields).wait;
+  const idempotencyKey = request.headers['idempotency-key']
+    ? parseInput(sendMessage.headers, request.headers)['idempotency-key']
+    : undefined;
+
+  const sent = await send({ token, request: parseInput(CompiledRequest, fields), idempotencyKey });
+  if (fields.instanceCode && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
+    warnings.push('ignored "instanceCode", as none of the channels has instances');
+  }
+  return { sent, wait, warnings };
+}
+
 export function addSend(api: Api, parts: Parts) {
-  api.raw(sendMessage, async ({ request }) => {
-    const { fields, strays } = await readSendFields(request);
-    const token = bearerToken(request) ?? fields.token;
-    if (typeof token !== 'string') throw new ApiError('invalid_token');
-
-    const warnings = strays.slice(0, MAX_WARNINGS).map(warnOf);
-    if (warnings.length > 0 && fields.title === undefined && fields.content === undefined) {
-      throw new ApiError('empty_message', { message: `give a title or a content; ${warnings.join('; ')}` });
-    }
-    const wait = fields.wait === undefined ? undefined : parseInput(sendMessage.query, fields).wait;
-    const idempotencyKey = request.headers['idempotency-key']
-      ? parseInput(sendMessage.headers, request.headers)['idempotency-key']
-      : undefined;
-
-    const sent = await parts.send({ token, request: parseInput(CompiledRequest, fields), idempotencyKey });
-    if (fields.instanceCode && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
-      warnings.push('ignored "instanceCode", as none of the channels has instances');
-    }
+  async function answer({ request }: { request: FastifyRequest }) {
+    const { sent, wait, warnings } = await accept(parts, request);
+    releaseBody(request);
     const deliveries = wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries;
     return { id: sent.id, deliveries, warnings: warnings.length > 0 ? warnings : undefined };
-  });
+  }
+
+  for (const route of [sendMessage, sendByQuery]) api.raw(route, answer, { leavesBodyUnread: true });
 }

@@ -3,16 +3,20 @@ import type { Route } from '@multipush/contract/route';
 import type { Db } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Gate } from '../../http/api.ts';
-import { bearerToken, readQuery } from '../../http/body.ts';
-import { readSendFields } from '../send/fields.ts';
+import { bearerToken } from '../../http/body.ts';
+import { receiveBody } from '../../http/receive.ts';
+import { readSendFields, tokenOutsideBody } from '../send/fields.ts';
 import { findToken, looksLikeSendToken } from '../tokens/tokens.ts';
 import type { Sessions } from './sessions.ts';
 
+async function tokenInBody(request: FastifyRequest) {
+  await receiveBody(request);
+  return (await readSendFields(request)).fields.token;
+}
+
 async function sendTokenOf(request: FastifyRequest, { access }: Route) {
   // A post is read like a send, so its token may be in the body too.
-  const given =
-    bearerToken(request) ??
-    (access === 'userOrTopicToken' ? (await readSendFields(request)).fields : readQuery(request)).token;
+  const given = tokenOutsideBody(request) ?? (access === 'userOrTopicToken' && (await tokenInBody(request)));
   return typeof given === 'string' && looksLikeSendToken(given) ? given : undefined;
 }
 

@@ -1,0 +1,97 @@
+import * as fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { keepAmpersands } from '@multipush/server/dialects/shared/ampersands';
+import { startWorld } from '../world/world.ts';
+import { AS_CURL, posterTo, readerIn } from './reader.ts';
+
+let world, user;
+
+beforeAll(async () => {
+  world = await startWorld({ settings: { SEND_RATE_PER_MINUTE: '10000' } });
+  user = await readerIn(world);
+});
+
+afterAll(async () => {
+  await world.close();
+  expect(world.faults()).toEqual([]);
+});
+
+const curl = (path: string, body?: string, headers = {}) =>
+  posterTo(world)(path.replace('TOKEN', user.token), body, { ...AS_CURL, ...headers });
+
+async function stored(path: string, body?: string) {
+  expect((await curl(path, body)).status).toBe(200);
+  return user.latest();
+}
+
+test.for([
+  ['/serverchan/TOKEN.send', 'title=CI&desp=R&D build failed', { title: 'CI', text: 'R&D build failed' }],
+  ['/serverchan/TOKEN.send', 'title=Q&A&desp=make && make test&channel=9', { title: 'Q&A', text: 'make && make test' }],
+  ['/serverchan/TOKEN.send', 'desp=研发&测试=失败', { text: '研发&测试=失败' }],
+  ['/serverchan/TOKEN.send?title=AT&T&desp=down&_=1700000000', undefined, { title: 'AT&T', text: 'down' }],
+  [
+    '/bark/TOKEN',
+    'body=See this&sound=alarm&url=https://a.cn/?b=1&c=2',
+    { text: 'See this', url: 'https://a.cn/?b=1&c=2' },
+  ],
+  ['/gotify/message?token=TOKEN&flag', 'message=ran x 2>&1&priority=10', { text: 'ran x 2>&1', priority: 'urgent' }],
+  ['/pushplus/send/TOKEN', 'content=a &lt; b', { text: 'a < b' }],
+  ['/slack/TOKEN', 'payload={"text":"R&D at a=1&b=2"}', { text: 'R&D at a=1&b=2' }],
+  ['/hooks/json/TOKEN', 'title=P&L late&text=Chase it', { title: 'P&L late', text: 'Chase it' }],
+] as const)('an & in a text is kept: %s %s', async ([path, body, message]) => {
+  expect(await stored(path, body)).toMatchObject(message);
+});
+
+test('a form that was escaped is left as it is, whatever its fields', async () => {
+  const pairs = fc.array(
+    fc.tuple(fc.constantFrom('desp', 'channel', 'unknown'), fc.string({ unit: 'grapheme-ascii' })),
+  );
+  const isUntouched = fc.property(pairs, (fields) => {
+    const form = new URLSearchParams(fields).toString();
+    expect([keepAmpersands(form), keepAmpersands(form, { texts: ['desp'], others: ['channel'] })]).toEqual([
+      form,
+      form,
+    ]);
+  });
+  await fc.assert(isUntouched, { seed: 1 });
+});
+
+test.for([
+  ['/gotify//message?token=TOKEN', 'message=One', { text: 'One' }],
+  ['//api/send?token=TOKEN&url=https://a.cn//b', 'content=Two', { text: 'Two', url: 'https://a.cn//b' }],
+  ['/ntfy//TOKEN', 'Three', { text: 'Three' }],
+  ['/bark//TOKEN//Disk/a%2F%2Fb', undefined, { title: 'Disk', text: 'a//b' }],
+  ['/bark/TOKEN/Disk/95%%20of%201%2B1', undefined, { title: 'Disk', text: '95% of 1+1' }],
+] as const)('a doubled slash or a bare percent sign is taken: %s', async ([path, body, message]) => {
+  expect(await stored(path, body)).toMatchObject(message);
+});
+
+test.for([
+  ['/gotify/version', { version: '2.0.0', commit: 'multipush', buildDate: 'unknown' }],
+  ['/gotify/health', { health: 'green', database: 'green' }],
+  ['/ntfy/v1/health', { healthy: true }],
+  ['/bark/ping', { code: 200, message: 'pong', timestamp: expect.any(Number) }],
+  ['/bark/healthz', 'ok'],
+  ['/bark/info', expect.objectContaining({ version: 'v2.0.0' })],
+] as const)('%s, which a sender may check first, needs no token', async ([path, reply]) => {
+  const { status, body } = await world.anyone.fetch(path);
+  expect([status, body]).toEqual([200, reply]);
+});
+
+test("ntfy's sequence is the same in the path as in a header", async () => {
+  expect((await curl('/ntfy/TOKEN/nightly', 'Started')).body.sequence_id).toBe('nightly');
+  await curl('/ntfy/TOKEN', 'Finished', { 'X-Sequence-ID': 'nightly' });
+  expect(await user.latest()).toMatchObject({ title: 'Finished', count: 2 });
+
+  await curl('/ntfy/TOKEN/publish', 'One');
+  expect(await stored('/ntfy/TOKEN/publish', 'Another')).toMatchObject({ title: 'Another', count: 1 });
+});
+
+test.for([{ message: '"满"\n'.repeat(5000) }, { title: '长'.repeat(2000) }, { tags: Array(900).fill('a-tag') }])(
+  "ntfy's reply fits in the 4,096 bytes that its command reads: case %#",
+  async (fields) => {
+    const { headers, body } = await curl('/ntfy', JSON.stringify({ topic: user.token, ...fields }));
+    expect(Number(headers.get('content-length'))).toBeLessThanOrEqual(4096);
+    expect(body).toMatchObject({ id: (await user.latest()).id, event: 'message', message: expect.any(String) });
+  },
+);
