@@ -74,7 +74,10 @@ test('a failed delivery is explained in Chinese, and so is a retry that cannot h
   await ops.send({ title: '磁盘告警', channels: ['sms', 'webhook'] });
   await openTab(page, '发送');
   await sends(page).click();
-  await expect(deliveries(page)).toHaveText([/^短信失败渠道未配置.*管理员开通/, /对方要求停止发送重新保存.*HTTP 410/]);
+  await expect(deliveries(page)).toHaveText([
+    /^短信失败渠道未配置.*管理员开通/,
+    /对方要求停止发送（HTTP 410）重新保存/,
+  ]);
 
   await button(page, '重试短信').click();
   await expect(group(page, '短信').getByRole('alert')).toHaveText(/^仍然失败/);

@@ -4,7 +4,10 @@ import { EmailSettings } from '@multipush/server/outside/email/settings';
 import { emailRig, faultsIn, MESSAGE_ID } from './rig.ts';
 
 const MAIL_FROM = 'push@example.com';
-const rejectedFor = (words) => ({ kind: 'rejected', reason: expect.stringContaining(words) });
+const rejectedFor = (reason) => ({
+  kind: 'rejected',
+  reason: expect.objectContaining({ provider: 'SMTP', ...reason }),
+});
 
 test('a mail has both parts, a stable id, and no header from its subject', async () => {
   const { fake, send } = await emailRig();
@@ -25,7 +28,7 @@ test.each(['a@example.com,b@example.com', 'a@example.com\r\nRCPT TO:<b@example.c
   'nothing is sent to %j',
   async (to) => {
     const { fake, send } = await emailRig();
-    expect(await send({ to })).toEqual(rejectedFor('not valid'));
+    expect(await send({ to })).toEqual(rejectedFor({ code: 'invalid_address' }));
     expect(fake.sent).toEqual([]);
   },
 );
@@ -33,7 +36,7 @@ test.each(['a@example.com,b@example.com', 'a@example.com\r\nRCPT TO:<b@example.c
 test("a refused recipient is rejected in the server's words", async () => {
   const { fake, send } = await emailRig();
   fake.refuseOnce(550, 'Mailbox not found');
-  expect(await send()).toEqual(rejectedFor('550 Mailbox not found'));
+  expect(await send()).toEqual(rejectedFor({ code: 'refused', providerText: '550 Mailbox not found' }));
 });
 
 test('a burst of notices shares a few logins, and a code has a connection of its own', async () => {
@@ -46,13 +49,13 @@ test('a burst of notices shares a few logins, and a code has a connection of its
 
 test('by default the password is withheld from a server without STARTTLS', async () => {
   const { fake, send } = await emailRig(({ settings }) => ({ SMTP_URL: settings.SMTP_URL.split('?')[0] }));
-  expect(await send()).toEqual(rejectedFor('STARTTLS'));
+  expect(await send()).toEqual(rejectedFor({ code: 'tls_failed' }));
   expect(fake.logins()).toBe(0);
 });
 
 test('smtps:// on a plain port says so', async () => {
   const { send } = await emailRig(({ settings }) => ({ SMTP_URL: settings.SMTP_URL.replace('smtp', 'smtps') }));
-  expect(await send()).toEqual(rejectedFor('port does not speak TLS'));
+  expect(await send()).toEqual(rejectedFor({ code: 'tls_failed' }));
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import { HOUR } from '@multipush/server/outside/clock';
 import { startAliyunSms } from '../fakes/aliyun-sms.ts';
 import { startApns } from '../fakes/apns.ts';
@@ -88,10 +89,11 @@ const senders = [
 ];
 
 function expectFailure(outcome, kind, { settings, token }) {
-  expect(outcome).toMatchObject({ kind, reason: expect.stringMatching(/^\P{C}{10,300}$/u) });
+  expect(outcome.kind).toBe(kind);
+  expect(reasonSentence(outcome.reason)).toMatch(/^\P{C}{10,300}$/u);
   const secrets = Object.keys(settings).filter((name) => /SECRET|KEY|TOKEN|ACCOUNT|URL/.test(name));
   for (const secret of [WRONG, token ?? WRONG, '93% used', ...secrets.map((name) => settings[name])]) {
-    expect(outcome.reason).not.toContain(secret);
+    expect(JSON.stringify(outcome.reason)).not.toContain(secret);
   }
 }
 
@@ -118,7 +120,7 @@ describe.each(senders)('$name', (sender) => {
     const rig = await open(wrongSecret);
     const outcome = await rig.send();
     expectFailure(outcome, 'rejected', rig);
-    expect(outcome.reason).toContain(refusal);
+    expect(reasonSentence(outcome.reason)).toContain(refusal);
     expect(rig.fake.sent).toEqual([]);
   });
 
@@ -136,7 +138,7 @@ describe.each(senders)('$name', (sender) => {
     const outcome = send({ signal: deadline.signal });
     await vi.waitUntil(() => fake.calls?.length ?? fake.connections(), { timeout: 30_000, interval: 5 });
     deadline.abort();
-    expect(await outcome).toMatchObject({ kind: 'retry', reason: expect.stringContaining('No answer in time') });
+    expect(await outcome).toMatchObject({ kind: 'retry', reason: { code: 'timeout' } });
 
     fake.misbehave(undefined);
     expect(await send()).toMatchObject({ kind: 'delivered' });

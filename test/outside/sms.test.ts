@@ -60,13 +60,21 @@ describe('Aliyun', () => {
   test('a daily limit fails at once', async () => {
     const { send } = await smsRig(startAliyunSms);
     for (let count = 0; count < 50; count += 1) await send();
-    expect(await send()).toEqual({ kind: 'rejected', reason: expect.stringContaining('isv.BUSINESS_LIMIT_CONTROL') });
+    expect(await send()).toMatchObject({
+      kind: 'rejected',
+      reason: { code: 'quota_spent', providerCode: 'isv.BUSINESS_LIMIT_CONTROL' },
+    });
   });
 
   test('a refusal never repeats the code', async () => {
     const { fake, sendCode } = await smsRig(startAliyunSms);
     fake.answerOnce({ json: { Code: 'isv.INVALID_PARAMETERS', Message: 'Bad value 482913' } });
-    expect((await sendCode()).reason).toBe('Aliyun refused the SMS: isv.INVALID_PARAMETERS Bad value [hidden]');
+    expect((await sendCode()).reason).toEqual({
+      code: 'refused',
+      provider: 'Aliyun',
+      providerCode: 'isv.INVALID_PARAMETERS',
+      providerText: 'Bad value [hidden]',
+    });
   });
 });
 
@@ -91,7 +99,10 @@ describe('Tencent Cloud', () => {
       await send();
       advance(MINUTE);
     }
-    expect(await send()).toEqual({ kind: 'rejected', reason: expect.stringContaining('OneHourLimit') });
+    expect(await send()).toMatchObject({
+      kind: 'rejected',
+      reason: { providerCode: expect.stringContaining('OneHourLimit') },
+    });
   });
 
   test.each([

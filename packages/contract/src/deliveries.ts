@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ChannelType, Priority } from './message.ts';
+import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, PageQuery, Timestamp } from './text.ts';
 
@@ -10,21 +11,6 @@ export type DeliveryStatus = z.infer<typeof DeliveryStatus>;
 
 export const isUnderway = ({ status }: { status: DeliveryStatus }) => status === 'queued' || status === 'sending';
 
-/** The errors and notes that we word ourselves, so that clients can translate them. */
-export const deliveryTexts = {
-  notConfigured: 'channel not configured',
-  unknownInstance: 'instance code not found',
-  channelUnavailable: 'this server is not set up for this channel',
-  noReachableDevice: 'no reachable device',
-  noPushDevice: 'inbox only: no device is registered for push',
-  lowPriority: 'inbox only: low priority never rings',
-  quietHours: 'inbox only: quiet hours',
-  muted: 'inbox only: muted',
-  repeat: 'inbox only: the same alert rang less than five minutes ago',
-  overRate: "inbox only: past the token's rate",
-  inDigest: 'sent in a digest',
-} as const;
-
 export const Delivery = z
   .object({
     id: Id,
@@ -32,15 +18,26 @@ export const Delivery = z
     instanceCode: z.string().nullable().meta({ example: 'ops' }),
     cause: z.enum(['requested', 'fallback', 'escalation']),
     status: DeliveryStatus,
-    error: z.string().nullable().meta({ description: 'Why the latest attempt failed.', example: null }),
+    error: z
+      .string()
+      .nullable()
+      .meta({ description: 'Why the latest attempt failed. For people: the wording may change.', example: null }),
+    errorCode: Reason.shape.code.nullable().meta({ example: null }),
     note: z.string().nullable().meta({ description: 'Such as why a delivered message did not ring.', example: null }),
+    noteCode: Reason.shape.code.nullable().meta({ example: null }),
+    reason: Reason.nullable().meta({ description: 'What `error` or `note` is worded from.', example: null }),
     attempts: z.int().meta({ example: 0 }),
     updatedAt: Timestamp,
   })
   .meta({ id: 'Delivery' });
 export type Delivery = z.infer<typeof Delivery>;
 
-const Attempt = z.object({ startedAt: Timestamp, durationMs: z.int(), error: z.string().nullable() });
+const Attempt = z.object({
+  startedAt: Timestamp,
+  durationMs: z.int(),
+  error: z.string().nullable(),
+  reason: Reason.nullable(),
+});
 
 export const DeliveryDetail = Delivery.extend({
   createdAt: Timestamp,

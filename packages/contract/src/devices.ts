@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Priority } from './message.ts';
+import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, Name, requiredLine, Timestamp } from './text.ts';
 
@@ -102,6 +103,7 @@ export const ringDevice = route({
     id: z.string(),
     result: z.enum(['accepted', 'unreachable', 'refused', 'unregistered']),
     error: z.string().nullable().describe('Why the push service did not accept it.'),
+    reason: Reason.optional(),
   }),
   errors: ['device_not_found', 'too_many_tests'],
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { idempotent } from './idempotency.ts';
 import { limits } from './limits.ts';
 import { ChannelType, InstanceCode } from './message.ts';
+import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, line, listOf, Name, requiredLine, Timestamp } from './text.ts';
 
@@ -18,6 +19,7 @@ export const Instance = z
     options: z.record(z.string(), z.string()),
     isDefault: z.boolean(),
     problem: z.string().nullable().describe('Why it is no longer called. Saving it or a manual retry clears this.'),
+    reason: Reason.nullable().meta({ description: 'What `problem` is worded from.', example: null }),
     createdAt: Timestamp,
   })
   .meta({ id: 'Instance' });
@@ -90,7 +92,7 @@ export const testInstance = route({
   access: 'user',
   summary: 'Send a test message with these settings, saved or not',
   body: InstanceSettings.extend({ type: ChannelType, id: Id.optional().describe('Whose stored secret to use.') }),
-  reply: z.object({ ok: z.boolean(), error: z.string().nullable() }),
+  reply: z.object({ ok: z.boolean(), error: z.string().nullable(), reason: Reason.optional() }),
   errors: ['unknown_channel', 'instance_not_found', 'too_many_tests'],
 });
 

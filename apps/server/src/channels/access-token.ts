@@ -1,3 +1,4 @@
+import type { Reason } from '@multipush/contract/reasons';
 import type { ProviderAccess } from '../outside/http/provider-http.ts';
 import { retry, type Failure } from '../outside/outcome.ts';
 import { tokenCache, type AccessToken } from '../outside/token-cache.ts';
@@ -15,7 +16,7 @@ export interface TokenAccess extends ProviderAccess {
 
 export interface TokenRefused {
   kind: 'token_refused';
-  reason: string;
+  reason: Reason;
 }
 
 export interface Answered<Value> {

@@ -22,12 +22,8 @@ const protocol: Protocol = {
   },
   refusals: [
     // Not `gone`: its server says the same when its own database fails, and opening the app registers it again.
-    {
-      text: /device ?token|Unregistered/i,
-      kind: 'rejected',
-      says: 'does not know this device: open the app and copy its address again',
-    },
-    { text: /PayloadTooLarge/, kind: 'rejected', says: "found the push too large: shorten this instance's address" },
+    { text: /device ?token|Unregistered/i, kind: 'rejected', reason: 'unknown_device' },
+    { text: /PayloadTooLarge/, kind: 'rejected', reason: 'too_long' },
   ],
 };
 

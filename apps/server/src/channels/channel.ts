@@ -52,8 +52,8 @@ export interface BoundChannel extends Adapter<BindingTarget> {
   /** Whether the server has this provider's settings. */
   available: boolean;
   warning?: Localized;
-  /** What its owner should know about a binding now. */
-  notice?(target: BindingTarget, problem: string | null): Promise<ChannelInfo['notice']>;
+  /** What its owner should know now about a binding that has no problem. */
+  notice?(target: BindingTarget): Promise<ChannelInfo['notice']>;
 }
 
 export interface AdapterNeeds {

@@ -19,27 +19,19 @@ const protocol: Protocol = {
     return said && { accepted: said.errcode === 0, code: said.errcode, text: said.errmsg };
   },
   refusals: [
-    { codes: [410100, 130101], kind: 'retry', says: 'has paused this robot for ten minutes', afterMs: 10 * MINUTE },
+    { codes: [410100, 130101], ...common.throttling, afterMs: 10 * MINUTE },
     { codes: [660026], ...common.throttling, afterMs: MINUTE },
     { codes: [-1], ...common.busy },
     // One code covers every security check, and only its changeable wording tells them apart.
     { codes: [310000], text: /keyword|关键词/i, ...common.missingKeyword },
     { codes: [310000], text: /sign not match|签名不匹配/i, ...common.wrongSignature },
     { codes: [310000], text: /whitelist|白名单/i, ...common.unlistedAddress },
-    {
-      codes: [310000],
-      kind: 'rejected',
-      says: "failed a security check: check the secret, the keyword and the server's clock",
-    },
+    { codes: [310000], kind: 'rejected', reason: 'security_check_failed' },
     { codes: [300001, 300005, 400101], ...common.unknownWebhook },
-    { codes: [400106, 400013], kind: 'gone', says: 'no longer has this robot or its group: add a new robot' },
-    { codes: [400102], kind: 'rejected', says: "has this robot switched off: turn it on in the group's settings" },
-    {
-      codes: [430101, 430102, 430103, 430104],
-      kind: 'rejected',
-      says: 'judged a link, an image or some text unsafe: reword the message',
-    },
-    { codes: [90030], kind: 'rejected', says: "says that your organisation has spent this month's webhook allowance" },
+    { codes: [400106, 400013], kind: 'gone', reason: 'unknown_recipient' },
+    { codes: [400102], kind: 'rejected', reason: 'switched_off' },
+    { codes: [430101, 430102, 430103, 430104], kind: 'rejected', reason: 'content_refused' },
+    { codes: [90030], kind: 'rejected', reason: 'quota_spent' },
   ],
 };
 

@@ -29,11 +29,7 @@ const protocol: Protocol = {
     // Discord blocks a server that goes on calling a dead webhook.
     { status: 404, ...common.unknownWebhook },
     { codes: [50027], ...common.unknownWebhook },
-    {
-      codes: [220001],
-      kind: 'rejected',
-      says: "needs a post in this forum: add ?thread_id= and the post's ID to the address",
-    },
+    { codes: [220001], kind: 'rejected', reason: 'unknown_thread' },
   ],
 };
 

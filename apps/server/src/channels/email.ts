@@ -1,4 +1,3 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
 import type { EmailSender } from '../outside/email/email-sender.ts';
 import { rejected } from '../outside/outcome.ts';
 import type { BoundChannel } from './channel.ts';
@@ -20,7 +19,7 @@ export const email = (sender: EmailSender | undefined): BoundChannel => ({
   available: sender !== undefined,
 
   async send({ address: to }, letter, signal) {
-    if (!sender) return rejected(deliveryTexts.channelUnavailable);
+    if (!sender) return rejected({ code: 'channel_unavailable' });
     const { deliveryId: id, title: subject } = letter;
     return sender.send(
       { kind: 'notice', id, to, subject, text: textOf(letter, TEXT_PART), html: htmlOf(letter) },

@@ -20,9 +20,9 @@ const protocol: Protocol = {
     return readJson(reply, Accepted) && { accepted: true, code: reply.status };
   },
   refusals: [
-    { codes: [40101], kind: 'rejected', says: "refused the access token: check this instance's token" },
-    { codes: [40301], kind: 'rejected', says: 'protects this topic: give an access token that may write to it' },
-    { codes: [42908], kind: 'rejected', says: "says that today's message allowance is spent" },
+    { codes: [40101], kind: 'rejected', reason: 'wrong_credential' },
+    { codes: [40301], kind: 'rejected', reason: 'not_permitted' },
+    { codes: [42908], kind: 'rejected', reason: 'quota_spent' },
     { status: 429, ...common.throttling, afterMs: MINUTE },
   ],
 };

@@ -1,5 +1,6 @@
+import type { ReasonCode } from '@multipush/contract/reasons';
 import type { HttpReply, HttpRequest } from '../outside/http/http.ts';
-import { isTemporary, providerText, retryAfterMs, unusableReply } from '../outside/http/replies.ts';
+import { failureByStatus, quote, retryAfterMs, unusableReply } from '../outside/http/replies.ts';
 import { delivered, type Failure, type Outcome } from '../outside/outcome.ts';
 import type { AdapterNeeds, InstanceTarget } from './channel.ts';
 
@@ -17,8 +18,7 @@ interface KnownRefusal {
   text?: RegExp;
   status?: number;
   kind: Failure['kind'];
-  /** Follows the provider's name: what happened, and what to do about it. */
-  says: string;
+  reason: ReasonCode;
   afterMs?: number;
 }
 
@@ -32,12 +32,12 @@ export interface Protocol<Said extends Answer = Answer> {
 
 /** What several providers' refusals come down to. */
 export const common = {
-  throttling: { kind: 'retry', says: 'is limiting how fast we may send' },
-  busy: { kind: 'retry', says: 'is busy' },
-  unknownWebhook: { kind: 'gone', says: 'does not know this webhook: paste its address again' },
-  wrongSignature: { kind: 'rejected', says: "refused the signature: check this instance's secret" },
-  missingKeyword: { kind: 'rejected', says: "wants one of the robot's keywords: set it in this instance" },
-  unlistedAddress: { kind: 'rejected', says: "refused this server's IP address: add it to the robot's allowlist" },
+  throttling: { kind: 'retry', reason: 'throttled' },
+  busy: { kind: 'retry', reason: 'provider_busy' },
+  unknownWebhook: { kind: 'gone', reason: 'unknown_webhook' },
+  wrongSignature: { kind: 'rejected', reason: 'wrong_signature' },
+  missingKeyword: { kind: 'rejected', reason: 'missing_keyword' },
+  unlistedAddress: { kind: 'rejected', reason: 'unlisted_address' },
 } satisfies Record<string, KnownRefusal>;
 
 /** Names a robot by the credential in its URL, so that it keeps one pace through any proxy or spelling. */
@@ -49,20 +49,22 @@ function secretsOf({ url, secret = '' }: InstanceTarget) {
   return [secret, ...([pathname, ...searchParams.values(), secret].join(' ').match(/[\w-]{10,}/g) ?? [])];
 }
 
-function explain({ name, refusals }: Protocol, target: InstanceTarget, reply: HttpReply, answer: Answer, now: number) {
+function explain(
+  { name, refusals }: Protocol,
+  target: InstanceTarget,
+  reply: HttpReply,
+  answer: Answer,
+  now: number,
+): Failure {
   const { code, text = '', waitSeconds } = answer;
-  const candidates: KnownRefusal[] = [...refusals, { status: 429, ...common.throttling }];
-  const known = candidates.find(
+  const known = refusals.find(
     ({ codes = [code], text: wording = /^/, status = reply.status }) =>
       codes.includes(code) && wording.test(text) && status === reply.status,
   );
-  const detail = providerText(known ? String(code) : `${code} ${text}`, secretsOf(target));
-  const asked = waitSeconds ? { headers: { 'retry-after': String(waitSeconds) } } : reply;
-  return {
-    kind: known?.kind ?? (isTemporary(reply) ? 'retry' : 'rejected'),
-    reason: `${name} ${known?.says ?? 'refused the message'} (${detail})`,
-    afterMs: retryAfterMs(asked, now) ?? known?.afterMs,
-  } satisfies Failure;
+  const said = quote(name, code, known ? undefined : text, secretsOf(target));
+  const askedMs = retryAfterMs(waitSeconds ? { headers: { 'retry-after': String(waitSeconds) } } : reply, now);
+  if (!known) return failureByStatus(reply, said, askedMs);
+  return { kind: known.kind, reason: { code: known.reason, ...said }, afterMs: askedMs ?? known.afterMs };
 }
 
 /** Makes one call and classifies it. The provider's answer comes along, for an adapter that can try another way. */
@@ -79,6 +81,5 @@ export async function callRobot<Said extends Answer>(
   if (answer?.accepted && reply.ok) return delivered;
   if (answer && !answer.accepted) return { ...explain(protocol, target, reply, answer, clock.now()), answer };
 
-  const failure = unusableReply(protocol.name, reply, clock.now());
-  return isTemporary(reply) ? failure : { ...failure, reason: `${failure.reason}: check this instance's address` };
+  return unusableReply(protocol.name, reply, clock.now());
 }

@@ -16,12 +16,12 @@ const protocol: Protocol = {
   },
   refusals: [
     { codes: ['no_service', 'no_service_id', 'no_team', 'invalid_token'], ...common.unknownWebhook },
-    { codes: ['channel_not_found'], kind: 'gone', says: 'no longer has this channel: add a webhook to another' },
-    { codes: ['channel_is_archived'], kind: 'rejected', says: 'has archived this channel: restore it, or use another' },
+    { codes: ['channel_not_found'], kind: 'gone', reason: 'unknown_recipient' },
+    { codes: ['channel_is_archived'], kind: 'rejected', reason: 'switched_off' },
     {
       codes: ['action_prohibited', 'posting_to_general_channel_denied', 'no_active_hooks'],
       kind: 'rejected',
-      says: "does not let this webhook post: ask the workspace's admin",
+      reason: 'not_permitted',
     },
   ],
 };

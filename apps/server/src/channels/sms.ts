@@ -1,4 +1,3 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
 import { clip, preview } from '@multipush/render';
 import { rejected } from '../outside/outcome.ts';
 import type { SmsSender } from '../outside/sms/sms-sender.ts';
@@ -28,7 +27,7 @@ export const sms = (sender: SmsSender | undefined): BoundChannel => ({
   available: sender?.kinds.includes('notice') ?? false,
 
   async send({ address: to }, letter, signal) {
-    if (!sender) return rejected(deliveryTexts.channelUnavailable);
+    if (!sender) return rejected({ code: 'channel_unavailable' });
     return sender.send({ kind: 'notice', to, params: { title: letter.title }, text: freeTextOf(letter) }, signal);
   },
 });

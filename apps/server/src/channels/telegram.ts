@@ -25,18 +25,10 @@ const protocol: Protocol<Answer & { newChatId?: number }> = {
     return { accepted: said.ok, code: said.error_code ?? reply.status, text: said.description, waitSeconds, newChatId };
   },
   refusals: [
-    { codes: [401, 404], kind: 'gone', says: 'does not know this bot token: copy it again from @BotFather' },
-    {
-      codes: [403],
-      kind: 'rejected',
-      says: 'does not let the bot write there: press Start in its chat, or add it to the group',
-    },
-    {
-      text: /chat not found/i,
-      kind: 'rejected',
-      says: 'cannot find the chat: check the chat ID, and that the bot is in it',
-    },
-    { text: /thread not found/i, kind: 'rejected', says: 'cannot find the topic: check the topic ID' },
+    { codes: [401, 404], kind: 'gone', reason: 'wrong_credential' },
+    { codes: [403], kind: 'rejected', reason: 'not_permitted' },
+    { text: /chat not found/i, kind: 'rejected', reason: 'unknown_recipient' },
+    { text: /thread not found/i, kind: 'rejected', reason: 'unknown_thread' },
   ],
 };
 
@@ -136,7 +128,7 @@ export const telegram = (needs: AdapterNeeds): InstanceChannel => ({
     const newChatId = outcome.answer?.newChatId;
     if (!newChatId) return outcome;
     const followed = await sendTo(newChatId);
-    const note = `the group's chat ID is now ${newChatId}: update this instance`;
+    const note = { code: 'chat_moved', value: String(newChatId) } as const;
     return followed.kind === 'delivered' ? { ...followed, note } : followed;
   },
 });

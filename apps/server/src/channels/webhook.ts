@@ -1,6 +1,7 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import { z } from 'zod';
 import { SECOND } from '../outside/clock.ts';
+import type { HttpReply } from '../outside/http/http.ts';
 import { retryAfterMs } from '../outside/http/replies.ts';
 import { delivered, gone, retry } from '../outside/outcome.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
@@ -18,6 +19,18 @@ function sign(secret: string, id: string, timestamp: string, body: string) {
   const encoded = encodedKeyIn(secret);
   const key = encoded ? Buffer.from(encoded, 'base64') : secret;
   return `v1,${createHmac('sha256', key).update(`${id}.${timestamp}.`).update(body).digest('base64')}`;
+}
+
+function failureOf(reply: HttpReply, now: number) {
+  const { status } = reply;
+  const value = String(status);
+  if (status === 410) return gone({ code: 'http_gone', value });
+  if (status < 400) return retry({ code: 'http_redirect', value });
+
+  const afterMs = retryAfterMs(reply, now);
+  if (status === 429) return retry({ code: 'throttled', provider: 'Webhook', providerCode: 'HTTP 429' }, afterMs);
+  if (status === 401 || status === 403) return retry({ code: 'http_denied', value }, afterMs);
+  return retry({ code: status < 500 ? 'http_refused' : 'http_fault', value }, afterMs);
 }
 
 export const webhook = ({ http, clock }: AdapterNeeds): InstanceChannel => ({
@@ -59,10 +72,6 @@ export const webhook = ({ http, clock }: AdapterNeeds): InstanceChannel => ({
 
     const reply = await http.request({ url: target.url, headers, body, signal });
     if (reply.kind !== 'answered') return reply;
-    if (reply.ok) return delivered;
-    const reason = `the webhook answered HTTP ${reply.status}`;
-    if (reply.status === 410) return gone(`${reason}, asking us to stop: save this instance again to resume`);
-    if (reply.status < 400) return retry(`${reason}: redirects are not followed, so save the final address`);
-    return retry(reason, retryAfterMs(reply, clock.now()));
+    return reply.ok ? delivered : failureOf(reply, clock.now());
   },
 });

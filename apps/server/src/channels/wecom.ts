@@ -27,11 +27,7 @@ const protocol: Protocol = {
     { codes: [45009], ...common.throttling, afterMs: MINUTE },
     { codes: [-1, 45033], ...common.busy },
     { codes: [93000], ...common.unknownWebhook },
-    {
-      codes: [93004, 93008],
-      kind: 'rejected',
-      says: "has this robot switched off or out of its group: check the group's settings",
-    },
+    { codes: [93004, 93008], kind: 'rejected', reason: 'switched_off' },
   ],
 };
 

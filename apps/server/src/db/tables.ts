@@ -3,6 +3,7 @@ import type { QuietHours } from '@multipush/contract/alerting';
 import type { Delivery, DeliveryStatus } from '@multipush/contract/deliveries';
 import type { Platform, PushObstacle, PushProvider } from '@multipush/contract/devices';
 import type { ContentType, Escalation, Priority } from '@multipush/contract/message';
+import type { Reason } from '@multipush/contract/reasons';
 import type { SendReply } from '@multipush/contract/send';
 import type { Language } from '@multipush/contract/text';
 import type { ColumnType, Generated } from 'kysely';
@@ -88,7 +89,7 @@ export interface Tables {
     name: string;
     sealedSettings: string;
     isDefault: boolean;
-    problem: string | null;
+    problem: Reason | null;
     createdAt: Date;
   };
   channelBindings: {
@@ -96,7 +97,7 @@ export interface Tables {
     userId: string;
     type: string;
     target: string;
-    problem: string | null;
+    problem: Reason | null;
     createdAt: Date;
   };
   messages: {
@@ -149,14 +150,14 @@ export interface Tables {
     channel: string;
     instanceCode: string | null;
     status: DeliveryStatus;
-    error: string | null;
-    note: string | null;
+    error: Reason | null;
+    note: Reason | null;
     providerMessageId: string | null;
     pushedDevices: string[] | null;
     isNotice: Generated<boolean>;
     isPaced: Generated<boolean>;
   };
-  deliveryAttempts: { deliveryId: string; claim: number; startedAt: Date; durationMs: number; error: string | null };
+  deliveryAttempts: { deliveryId: string; claim: number; startedAt: Date; durationMs: number; error: Reason | null };
   idempotencyKeys: { tokenId: string; key: string; fingerprint: string; reply: Json<SendReply>; expiresAt: Date };
   paces: { key: string; calls: Generated<Date[]>; heldUntil: Date | null; expiresAt: Date };
   sendCounts: {

@@ -1,4 +1,3 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
 import type { Adapter, InstanceTarget } from '../channels/channel.ts';
 import type { Letter } from '../channels/letter.ts';
 import type { Channels } from '../channels/registry.ts';
@@ -43,7 +42,7 @@ export function createAttempter(core: Core, channels: Channels, queue: DeliveryQ
       const digest = format && (await gatherDigest(core, queue, targetId, letter, format));
       passengers = digest?.passengers;
       const result = await adapter.send(target, digest?.letter ?? letter, signal);
-      return digest && result.kind === 'delivered' ? { ...result, note: deliveryTexts.inDigest } : result;
+      return digest && result.kind === 'delivered' ? { ...result, note: { code: 'in_digest' } } : result;
     });
     if (outcome.kind === 'gone' && !(await wasEditedSince(core, claimed))) {
       await setProblem(core.db, claimed.userId, [targetId], outcome.reason);
@@ -61,11 +60,11 @@ export function createAttempter(core: Core, channels: Channels, queue: DeliveryQ
       if (targetId && sealedSettings)
         return callAdapter(channel, core.vault.open<InstanceTarget>(sealedSettings), targetId, claimed);
     } else if (!channel.available) {
-      return { outcome: rejected(deliveryTexts.channelUnavailable) };
+      return { outcome: rejected({ code: 'channel_unavailable' }) };
     } else if (targetId && address) {
       return callAdapter(channel, { bindingId: targetId, userId, address }, targetId, claimed);
     }
     // Its instance or binding was removed while it waited.
-    return { outcome: rejected(deliveryTexts.notConfigured) };
+    return { outcome: rejected({ code: 'not_configured' }) };
   };
 }

@@ -1,5 +1,6 @@
 import type { QuietHours } from '@multipush/contract/alerting';
 import type { DeliveryStatus } from '@multipush/contract/deliveries';
+import type { Reason } from '@multipush/contract/reasons';
 import type { Letter } from '../channels/letter.ts';
 import { statement, type Db } from '../db/database.ts';
 import type { DeliveryCause } from '../db/tables.ts';
@@ -15,11 +16,11 @@ export interface Claim extends Omit<Letter, 'pageUrl'> {
   /** Already `delivered` when a push has reached some devices and others are being retried. */
   status: DeliveryStatus;
   attempts: number;
-  error: string | null;
+  error: Reason | null;
   targetId: string | null;
   sealedSettings: string | null;
   address: string | null;
-  problem: string | null;
+  problem: Reason | null;
   hasFallback: boolean;
   /** Whether its owner has been told that this target fails. */
   isFailing: boolean;

@@ -28,7 +28,7 @@ export function createCourier(core: Core, channels: Channels, queue: DeliveryQue
   function blameOurselves(error: unknown): Attempted {
     if (isOutage(error)) throw error;
     report(error, 'attempting a delivery');
-    return { outcome: retry('something went wrong on the server: its log has the details') };
+    return { outcome: retry({ code: 'server_fault' }) };
   }
 
   return {

@@ -18,9 +18,9 @@ const applyVerdicts = statement<Required<DueDelivery> & Pick<Verdict, 'needsFoll
       provider_message_id = v."providerMessageId", pushed_devices = v."pushedDevices",
       is_paced = v."isPaced" is true, turn = turn + 1, updated_at = $2
     from jsonb_to_recordset($1) as v (
-      "deliveryId" uuid, claim int, status text, attempts int, error text, note text, "nextAttemptAt" timestamptz,
+      "deliveryId" uuid, claim int, status text, attempts int, error jsonb, note jsonb, "nextAttemptAt" timestamptz,
       "providerMessageId" text, "pushedDevices" uuid[], "startedAt" timestamptz, "durationMs" bigint,
-      "attemptError" text, "isPaced" boolean, "needsFollowUp" boolean)
+      "attemptError" jsonb, "isPaced" boolean, "needsFollowUp" boolean)
     where d.id = v."deliveryId" and d.claim = v.claim
     returning d.*, v."startedAt", v."durationMs", v."attemptError", v."needsFollowUp"
   ), recovered as (

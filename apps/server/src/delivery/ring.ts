@@ -1,4 +1,3 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
 import type { PushRegistration } from '@multipush/contract/devices';
 import { preview } from '@multipush/render';
 import type { Core } from '../core.ts';
@@ -12,8 +11,8 @@ const NOTIFICATION_LENGTH = 300;
 
 /** The `app` channel: pushes to each device that this delivery has not yet rung. */
 export async function ringDevices({ db, clock, vault, push }: Core, claimed: Claim) {
-  const note = !claimed.pushedDevices?.length && reasonNotToRing(claimed, clock.now());
-  if (note) return { outcome: { kind: 'delivered', note } as const };
+  const code = !claimed.pushedDevices?.length && reasonNotToRing(claimed, clock.now());
+  if (code) return { outcome: { kind: 'delivered', note: { code } } as const };
 
   const { userId, title, messageId, priority, unread } = claimed;
   const payload = { title, body: preview(claimed, NOTIFICATION_LENGTH), messageId };
@@ -38,6 +37,6 @@ export async function ringDevices({ db, clock, vault, push }: Core, claimed: Cla
 
   const toRetry = outcomes.filter((outcome) => outcome.kind === 'retry');
   const [longestWait] = toRetry.toSorted((a, b) => (b.afterMs ?? 0) - (a.afterMs ?? 0));
-  const otherwise = pushedDevices.length > 0 ? delivered : rejected(deliveryTexts.noReachableDevice);
+  const otherwise = pushedDevices.length > 0 ? delivered : rejected({ code: 'no_reachable_device' });
   return { outcome: longestWait ?? outcomes.find(({ kind }) => kind === 'rejected') ?? otherwise, pushedDevices };
 }

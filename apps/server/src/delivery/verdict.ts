@@ -1,5 +1,5 @@
 import type { DeliveryStatus } from '@multipush/contract/deliveries';
-import { printable } from '@multipush/contract/text';
+import type { Reason } from '@multipush/contract/reasons';
 import { SECOND } from '../outside/clock.ts';
 import type { Attempted } from './attempt.ts';
 import type { Claim } from './claim.ts';
@@ -12,8 +12,8 @@ export interface Verdict {
   claim: number;
   status: DeliveryStatus;
   attempts: number;
-  error?: string | null;
-  note?: string;
+  error?: Reason | null;
+  note?: Reason;
   nextAttemptAt?: Date;
   isPaced?: boolean;
   /** Whether a fallback, or a notice about its target, may be due. */
@@ -23,7 +23,7 @@ export interface Verdict {
   /** These three describe the attempt, if one was spent. */
   startedAt?: Date;
   durationMs?: number;
-  attemptError?: string;
+  attemptError?: Reason;
 }
 
 export type Standing = Pick<Claim, 'deliveryId' | 'claim' | 'attempts' | 'error' | 'hasFallback' | 'isFailing'>;
@@ -59,12 +59,13 @@ export function judge(
     return { ...spent, status: 'delivered', note: outcome.note, providerMessageId: outcome.providerMessageId };
   }
 
-  const reason = printable(outcome.reason);
+  const { reason } = outcome;
   const delay = RETRY_DELAYS[attempts];
   const nextAttemptAt =
     outcome.kind === 'retry' && delay ? new Date(now + Math.max(delay, outcome.afterMs ?? 0)) : undefined;
   const failed = { ...spent, attemptError: reason, nextAttemptAt };
-  if (pushedDevices?.length) return { ...failed, status: 'delivered', note: `not every device rang: ${reason}` };
+  if (pushedDevices?.length)
+    return { ...failed, status: 'delivered', note: { code: 'some_devices_failed', cause: reason } };
   if (nextAttemptAt) return { ...failed, status: 'queued', error: reason };
   return { ...failed, status: 'failed', error: reason, needsFollowUp: claimed.hasFallback || !claimed.isFailing };
 }

@@ -1,3 +1,5 @@
+import type { Reason } from '@multipush/contract/reasons';
+import { reasonNotice } from '@multipush/contract/reasons/word';
 import type { Language } from '@multipush/contract/text';
 import type { Draft } from './draft.ts';
 
@@ -24,7 +26,8 @@ export function rateNotice(language: Language, tokenName: string, limit: number,
   );
 }
 
-export function failureNotice(language: Language, target: string, reason: string) {
+export function failureNotice(language: Language, target: string, error: Reason) {
+  const reason = reasonNotice(error)[language];
   return notice(
     {
       en: {

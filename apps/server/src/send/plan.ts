@@ -1,7 +1,8 @@
-import { deliveryTexts, type Delivery } from '@multipush/contract/deliveries';
+import type { Delivery } from '@multipush/contract/deliveries';
 import type { SendReply } from '@multipush/contract/send';
 import type { Channels } from '../channels/registry.ts';
 import { newId } from '../db/ids.ts';
+import { describeDelivery } from '../delivery/describe.ts';
 import { SECOND } from '../outside/clock.ts';
 import { resolveTargets, type Routed } from './resolve.ts';
 import type { Draft } from './draft.ts';
@@ -21,7 +22,7 @@ export interface Origin {
 export type PlannedMessage = ReturnType<typeof planMessage>;
 
 const unlessEmpty = (names?: string[]) => (names?.length ? names : undefined);
-const reachesNobody = ({ status, note }: Routed) => status === 'failed' || note === deliveryTexts.noPushDevice;
+const reachesNobody = ({ status, note }: Routed) => status === 'failed' || note?.code === 'no_push_device';
 const asDeliveries = (routes: Routed[], cause: Delivery['cause']) =>
   routes.map((routed) => Object.assign(routed, { id: newId(), cause, isExpress: false }));
 
@@ -65,10 +66,7 @@ export function planMessage(
       : undefined;
 
   const silence =
-    (isPastRate && deliveryTexts.overRate) ||
-    (priority === 'low' && deliveryTexts.lowPriority) ||
-    (fold?.isRepeat && deliveryTexts.repeat) ||
-    undefined;
+    (isPastRate && 'over_rate') || (priority === 'low' && 'low_priority') || (fold?.isRepeat && 'repeat') || undefined;
   const requested = resolveTargets(channels, sender, names, { instanceCode, silence });
   const fallsBackNow = fallback !== undefined && requested.some(reachesNobody);
   const deliveries = asDeliveries(requested, 'requested');
@@ -109,6 +107,16 @@ export const replyTo = ({ id, deliveries }: PlannedMessage, updatedAt: string): 
   id,
   deliveries: deliveries.map((delivery) => {
     const { channel, instanceCode, cause, status, error, note } = delivery;
-    return { id: delivery.id, channel, instanceCode, cause, status, error, note, attempts: 0, updatedAt };
+    return describeDelivery({
+      id: delivery.id,
+      channel,
+      instanceCode,
+      cause,
+      status,
+      error,
+      note,
+      attempts: 0,
+      updatedAt,
+    });
   }),
 });

@@ -1,11 +1,11 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
 import { splitTargetName } from '@multipush/contract/message';
+import type { Reason, ReasonCode } from '@multipush/contract/reasons';
 import type { Channel, Channels } from '../channels/registry.ts';
 
 /** Where one user can be reached. */
 export interface Reach {
   /** Instances, and bindings, which have no code. */
-  targets: { id: string; type: string; code: string | null; isDefault: boolean; problem: string | null }[];
+  targets: { id: string; type: string; code: string | null; isDefault: boolean; problem: Reason | null }[];
   /** Null if no device has registered for push, false if providers have disabled all that have. */
   canRing: boolean | null;
 }
@@ -16,14 +16,14 @@ export interface Routed {
   instanceCode: string | null;
   targetId: string | null;
   status: 'queued' | 'delivered' | 'failed';
-  error: string | null;
-  note: string | null;
+  error: Reason | null;
+  note: Reason | null;
 }
 
 export interface Routing {
   instanceCode?: string;
   /** Why `app` must not ring. */
-  silence?: string;
+  silence?: ReasonCode;
   /** Targets that have the message already. */
   except?: Place[];
 }
@@ -42,17 +42,17 @@ export function resolveTarget(
     error: null,
     note: null,
   };
-  const failed = (error: string): Routed => ({ ...routed, status: 'failed', error });
+  const failed = (error: Reason): Routed => ({ ...routed, status: 'failed', error });
 
   if (channel.setup === 'devices') {
     if (silence || canRing === null)
-      return { ...routed, status: 'delivered', note: silence ?? deliveryTexts.noPushDevice };
-    return canRing ? routed : failed(deliveryTexts.noReachableDevice);
+      return { ...routed, status: 'delivered', note: { code: silence ?? 'no_push_device' } };
+    return canRing ? routed : failed({ code: 'no_reachable_device' });
   }
 
   const ofType = targets.filter(({ type }) => type === channel.type);
   const target = ofType.find((candidate) => (code ? candidate.code === code : candidate.isDefault));
-  if (!target) return failed(ofType.length > 0 ? deliveryTexts.unknownInstance : deliveryTexts.notConfigured);
+  if (!target) return failed(ofType.length > 0 ? { code: 'unknown_instance' } : { code: 'not_configured' });
   return { ...(target.problem ? failed(target.problem) : routed), instanceCode: target.code, targetId: target.id };
 }
 

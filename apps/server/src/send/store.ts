@@ -36,7 +36,7 @@ const store = statement<{ taken: [userId: string, seqBefore: number][] | null }>
     select d.id, message.id, user_id, "targetId", $2, $2, "isNotice", cause, channel, "instanceCode",
       case when "isExpress" then 'sending' else status end, error, note
     from message, jsonb_to_recordset(deliveries) as d (
-      id uuid, "targetId" uuid, cause text, channel text, "instanceCode" text, status text, error text, note text,
+      id uuid, "targetId" uuid, cause text, channel text, "instanceCode" text, status text, error jsonb, note jsonb,
       "isExpress" boolean)
   ), counted as (
     insert into send_counts as c (user_id, quarter, sent, delivered, failed)

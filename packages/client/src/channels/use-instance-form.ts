@@ -6,6 +6,7 @@ import {
   testInstance,
   updateInstance,
 } from '@multipush/contract/instances';
+import type { Explanation } from '@multipush/contract/reasons/word';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ApiError } from '../api/api-error.ts';
@@ -13,8 +14,8 @@ import { useRouteMutation } from '../api/queries.ts';
 import { useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useErrorText } from '../i18n/errors.ts';
-import { useLanguage, useLocalized } from '../i18n/words.ts';
-import { explainFailure } from './failure-causes.ts';
+import { useExplanation } from '../i18n/reasons.ts';
+import { useLocalized } from '../i18n/words.ts';
 import { bodyOf, changesOf, codeFromName, initialValues, pathOf, schemaFor, settingsOf } from './instance-values.ts';
 import { useChannelWords } from './words.ts';
 
@@ -25,7 +26,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
   const t = useChannelWords();
   const localized = useLocalized();
   const errorText = useErrorText();
-  const language = useLanguage();
+  const explain = useExplanation();
   const [defaultValues] = useState(initialValues(channel, instance));
   const form = useSchemaForm(schemaFor(channel, t('needsHttp')), { defaultValues });
   const [secret, keepsSecret] = useWatch({ control: form.control, name: ['secret', 'keepsSecret'] });
@@ -67,9 +68,9 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     };
   }
 
-  function faultText(kind: 'pausedUntilSaved' | 'testFailed', reason: string) {
-    const { text, hint, original } = explainFailure(reason, language);
-    return [t(kind, { reason: text }), hint, original].filter(Boolean).join('\n');
+  function faultText(kind: 'pausedUntilSaved' | 'testFailed', fault: Explanation | undefined) {
+    const { text = '', hint, detail } = fault ?? {};
+    return [t(kind, { reason: text }), hint, detail].filter(Boolean).join('\n');
   }
 
   // A type always has a default, so the switch can only move it here, never away.
@@ -79,7 +80,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
   return {
     form,
     title: t(instance ? 'editInstance' : 'newInstance', { channel: localized(channel.name) }),
-    problem: instance?.problem ? faultText('pausedUntilSaved', instance.problem) : undefined,
+    problem: instance?.problem ? faultText('pausedUntilSaved', explain(instance.reason, instance.problem)) : undefined,
     /** Ready to show. Each one's value is at its `path` in the form. */
     fields: channel.fields.map(describe),
     isDefaultFixed,
@@ -95,7 +96,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     isTesting: test.isPending,
     testResult: test.data && {
       ok: test.data.ok,
-      text: test.data.ok ? t('testPassed') : faultText('testFailed', test.data.error ?? ''),
+      text: test.data.ok ? t('testPassed') : faultText('testFailed', explain(test.data.reason, test.data.error)),
     },
     test: async () => {
       form.clearErrors('root');

@@ -2,8 +2,7 @@ import { deleteInstance, type Instance, listInstances } from '@multipush/contrac
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
 import { useCommonWords } from '../i18n/common.ts';
-import { useLanguage } from '../i18n/words.ts';
-import { explainFailure } from './failure-causes.ts';
+import { useExplanation } from '../i18n/reasons.ts';
 import { useChannelWords } from './words.ts';
 
 /** Those of one channel type, or all of them. */
@@ -15,8 +14,11 @@ export function useInstances(type?: string) {
 /** For a list. The editor tells the rest. */
 export function usePausedText() {
   const t = useChannelWords();
-  const language = useLanguage();
-  return (problem: string) => t('paused', { reason: explainFailure(problem, language).text });
+  const explain = useExplanation();
+  return ({ reason, problem }: Pick<Instance, 'reason' | 'problem'>) => {
+    const fault = explain(reason, problem);
+    return fault && t('paused', { reason: fault.text });
+  };
 }
 
 export function useDeleteInstance({ id, name }: Instance, onDeleted?: () => unknown) {

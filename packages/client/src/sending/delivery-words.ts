@@ -1,12 +1,10 @@
-import { type DeliveryStatus, deliveryTexts } from '@multipush/contract/deliveries';
-import { explainFailure, type Explanation } from '../channels/failure-causes.ts';
-import { defineWords, useLanguage } from '../i18n/words.ts';
+import type { DeliveryStatus } from '@multipush/contract/deliveries';
+import { defineWords } from '../i18n/words.ts';
 import type { Tone } from '../theme.ts';
 
 /** A delivery's status and its cause are keys here. */
 export const useDeliveryWords = defineWords('deliveries', {
   en: {
-    ...deliveryTexts,
     title: 'Delivery Detail',
     timeline: 'Timeline',
     openMessage: 'Open message',
@@ -42,17 +40,6 @@ export const useDeliveryWords = defineWords('deliveries', {
     comma: ', ',
   },
   zh: {
-    notConfigured: '渠道未配置',
-    unknownInstance: '找不到该实例编码',
-    channelUnavailable: '此服务器未开通该渠道',
-    noReachableDevice: '没有可送达的设备',
-    noPushDevice: '仅进入收件箱：没有设备开启推送',
-    lowPriority: '仅进入收件箱：低优先级不响铃',
-    quietHours: '仅进入收件箱：免打扰时段',
-    muted: '仅进入收件箱：已静音',
-    repeat: '仅进入收件箱：相同告警五分钟内已响过铃',
-    overRate: '仅进入收件箱：超出令牌的发送频率',
-    inDigest: '已合并在摘要中发送',
     title: '投递详情',
     timeline: '时间线',
     openMessage: '打开消息',
@@ -94,16 +81,3 @@ export const statusTones: Record<DeliveryStatus, Tone> = {
   delivered: 'success',
   failed: 'danger',
 };
-
-const ourTexts = Object.keys(deliveryTexts) as (keyof typeof deliveryTexts)[];
-
-/** Explains a delivery's error or note in the reader's language. */
-export function useExplanation() {
-  const t = useDeliveryWords();
-  const language = useLanguage();
-  return (remark: string | null | undefined): Explanation | undefined => {
-    if (!remark) return undefined;
-    const key = ourTexts.find((candidate) => deliveryTexts[candidate] === remark);
-    return key ? { text: t(key) } : explainFailure(remark, language);
-  };
-}

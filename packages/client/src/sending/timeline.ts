@@ -1,4 +1,5 @@
 import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
+import type { Reason } from '@multipush/contract/reasons';
 
 export type EventKind =
   | 'sent'
@@ -21,23 +22,25 @@ export interface StoryEvent {
   device?: string;
   /** The server's error or note. */
   remark?: string | null;
+  reason?: Reason | null;
   attempt?: { number: number; ms: number };
 }
 
 function eventsOfDelivery(delivery: DeliveryDetail): StoryEvent[] {
-  const { channel, instanceCode, status, history, attempts, nextAttemptAt, updatedAt, error, note } = delivery;
+  const { channel, instanceCode, status, history, attempts, nextAttemptAt, updatedAt, error, note, reason } = delivery;
   const targets = [instanceCode ? `${channel}:${instanceCode}` : channel];
   const events = history.map((attempt, index): StoryEvent => ({
     kind: attempt.error === null ? 'delivered' : 'failed',
     at: attempt.startedAt,
     targets,
     remark: attempt.error ?? note,
+    reason: attempt.error === null && note ? reason : attempt.reason,
     attempt: { number: index + 1, ms: attempt.durationMs },
   }));
   if (status === 'queued' && nextAttemptAt) events.push({ kind: 'due', at: nextAttemptAt, targets });
   // A delivery with nothing to call is settled without an attempt.
   if ((status === 'delivered' || status === 'failed') && (attempts === 0 || events.at(-1)?.kind !== status))
-    events.push({ kind: status, at: updatedAt, targets, remark: error ?? note });
+    events.push({ kind: status, at: updatedAt, targets, remark: error ?? note, reason });
   return events;
 }
 

@@ -3,7 +3,8 @@ import { type DeliveryDetail, retryDelivery, type SendStory } from '@multipush/c
 import { useRouteMutation } from '../api/queries.ts';
 import { useTargetLook } from '../channels/use-targets.ts';
 import { useErrorText } from '../i18n/errors.ts';
-import { useDeliveryWords, useExplanation } from './delivery-words.ts';
+import { useExplanation } from '../i18n/reasons.ts';
+import { useDeliveryWords } from './delivery-words.ts';
 import { useStoryTime } from './use-timeline.ts';
 
 /** Whether the channel's own screen holds something that may mend a failure. */
@@ -22,7 +23,7 @@ export function useDelivery(delivery: DeliveryDetail, story: SendStory) {
   const { label, icon, channel } = useTargetLook()(delivery);
   const retry = useRouteMutation(retryDelivery, { refreshes: ['deliveries'] });
 
-  const remark = explain(error ?? note);
+  const remark = explain(delivery.reason, error ?? note);
   const facts = [
     timeText(updatedAt),
     cause !== 'requested' && t(cause),

@@ -1,8 +1,9 @@
 import type { SendStory } from '@multipush/contract/deliveries';
 import { type TargetLike, useTargetLook } from '../channels/use-targets.ts';
+import { useExplanation } from '../i18n/reasons.ts';
 import { useTimeText } from '../i18n/time.ts';
 import type { Tone } from '../theme.ts';
-import { useDeliveryWords, useExplanation } from './delivery-words.ts';
+import { useDeliveryWords } from './delivery-words.ts';
 import { type EventKind, timelineOf } from './timeline.ts';
 
 const tones: Record<EventKind, Tone> = {
@@ -37,14 +38,14 @@ export function useTimeline(story: SendStory) {
   const explain = useExplanation();
   const targetsText = useTargetsText();
   const timeText = useStoryTime(story);
-  return timelineOf(story).map(({ kind, at, targets = [], device = '', remark, attempt }) => {
-    const { text, original } = explain(remark) ?? {};
+  return timelineOf(story).map(({ kind, at, targets = [], device = '', remark, reason, attempt }) => {
+    const { text, detail } = explain(reason, remark) ?? {};
     return {
       kind,
       tone: tones[kind],
       time: at && timeText(at),
       text: t(`${kind}Event`, { target: targetsText(targets), device }),
-      detail: [attempt && t('attemptTook', attempt), text, original].filter(Boolean).join(' · '),
+      detail: [attempt && t('attemptTook', attempt), text, detail].filter(Boolean).join(' · '),
     };
   });
 }

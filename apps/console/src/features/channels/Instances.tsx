@@ -44,7 +44,7 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
     >
       {instance.problem && (
         <Text size="sm" c="danger">
-          {pausedText(instance.problem)}
+          {pausedText(instance)}
         </Text>
       )}
     </Row>

@@ -41,7 +41,7 @@ function DeliveryRow({ story, delivery }: { story: SendStory; delivery: Delivery
         </Text>
       )}
       {remark?.hint && <Text size="sm">{remark.hint}</Text>}
-      {[remark?.original, facts].filter(Boolean).map((line) => (
+      {[remark?.detail, facts].filter(Boolean).map((line) => (
         <Text key={line} size="xs" c="dimmed">
           {line}
         </Text>

@@ -5,7 +5,6 @@ import type { ProviderAccess } from '../../outside/http/provider-http.ts';
 import { providerText, readJson, unusableReply } from '../../outside/http/replies.ts';
 import { delivered, gone, rejected, retry, type Failure } from '../../outside/outcome.ts';
 import type { Answered } from '../access-token.ts';
-import { MUST_WRITE, SIGNED_OUT, UNCONFIRMED } from './wording.ts';
 
 /** The version of Tencent's client whose protocol this is. The header packs it into one number, a byte a part. */
 const CLIENT = { version: '2.4.9', packed: String(0x02_04_09) };
@@ -68,9 +67,11 @@ function headersOf({ json, token }: Call<unknown>) {
 }
 
 function refusalOf(code: number, words: string) {
-  if (code === -14) return gone(`${SIGNED_OUT.en} (${code})`);
-  if (code === -2) return rejected(`${MUST_WRITE.en} (${code})`);
-  return (code === -1 ? retry : rejected)(`ClawBot refused: ${words} (${code})`);
+  const said = { provider: 'ClawBot', providerCode: String(code) };
+  if (code === -14) return gone({ code: 'disconnected', ...said });
+  if (code === -2) return rejected({ code: 'awaiting_reply', ...said });
+  if (code === -1) return retry({ code: 'provider_busy', ...said, providerText: words });
+  return rejected({ code: 'refused', ...said, providerText: words });
 }
 
 const asBot = ({ baseUrl, token }: Bot, path: string, body: object) => ({
@@ -143,7 +144,7 @@ export function clawBotApi({ providerHttp, clock }: ProviderAccess) {
       };
       const answer = await call({ ...asBot(bot, 'sendmessage', { msg }), reply: Sent }, signal);
       if (answer.kind !== 'ok') return answer;
-      return answer.value.message_id ? delivered : rejected(UNCONFIRMED);
+      return answer.value.message_id ? delivered : rejected({ code: 'dropped', provider: 'ClawBot' });
     },
   };
 }

@@ -1,16 +1,17 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
+import { reasonNotice } from '@multipush/contract/reasons/word';
 import { DAY, HOUR, type Clock } from '../../outside/clock.ts';
 import { rejected } from '../../outside/outcome.ts';
 import type { BindingTarget, BoundChannel } from '../channel.ts';
 import { textOf, type Letter } from '../letter.ts';
 import type { Bot, ClawBotApi } from './api.ts';
-import { describeAllowance, MUST_WRITE, reminder, SIGNED_OUT } from './wording.ts';
+import { describeAllowance, reminder } from './wording.ts';
 
 /** What one message from the user allows the bot. */
 const TURN = { sends: 10, ms: DAY };
 /** With no more than this left of a turn, messages ask for a reply. */
 const NEARLY_OVER = { sends: 2, ms: 4 * HOUR };
 const LONGEST_TEXT = 4000;
+const AWAITING_REPLY = { code: 'awaiting_reply', provider: 'ClawBot' } as const;
 
 /** A bot, and what it has sent since its user last wrote. */
 interface Session {
@@ -55,23 +56,24 @@ export function clawbot(api: ClawBotApi | undefined, sessions: Sessions, clock: 
     },
     available: api !== undefined,
 
-    async notice(target, problem) {
-      if (problem) return { text: SIGNED_OUT, needsAction: true };
+    async notice(target) {
       const session = await sessions.find(target);
       const left = session && !session.refused ? sendsLeft(session) : 0;
-      return left > 0 ? { text: describeAllowance(left), needsAction: false } : { text: MUST_WRITE, needsAction: true };
+      return left > 0
+        ? { text: describeAllowance(left), needsAction: false }
+        : { text: reasonNotice(AWAITING_REPLY), needsAction: true };
     },
 
     // Our count is an estimate, so the provider is asked even when it is used up.
     async send(target, letter, signal) {
-      if (!api) return rejected(deliveryTexts.channelUnavailable);
+      if (!api) return rejected({ code: 'channel_unavailable' });
       const session = await sessions.countSend(target);
-      if (!session?.context) return rejected(MUST_WRITE.en);
+      if (!session?.context) return rejected(AWAITING_REPLY);
 
       const text = textWithin(letter, sendsLeft(session), msLeft(session));
       const message = { id: letter.deliveryId, to: target.address, context: session.context, text };
       const outcome = await api.send(session.bot, message, signal);
-      const failure = outcome.kind !== 'delivered' && (outcome.reason.startsWith(MUST_WRITE.en) ? 'refused' : 'failed');
+      const failure = outcome.kind !== 'delivered' && (outcome.reason.code === 'awaiting_reply' ? 'refused' : 'failed');
       await sessions.settleSend(target, session.turn, failure || 'sent');
       return outcome;
     },

@@ -10,6 +10,7 @@ import type { QqBot } from '../../settings/qq.ts';
 /** QQ issues the next token only in the last minute of the current one. */
 const RENEWAL_LEAD = 45 * SECOND;
 const MARKDOWN = 2;
+const TOKEN_REFUSED = { code: 'setting_refused', provider: 'QQ', setting: 'QQ_BOT_SECRET' } as const;
 
 const Issued = z.object({ access_token: z.string().min(1), expires_in: z.coerce.number() });
 const Sent = z.object({ id: z.string().min(1) });
@@ -35,7 +36,7 @@ export function qqApi(bot: QqBot, access: TokenAccess) {
       const headers = { authorization: `QQBot ${token}` };
       const reply = await providerHttp.request({ url: `${bot.url}/v2/${path}`, headers, json, signal });
       if (reply.kind !== 'answered') return reply;
-      if (refusesToken(reply)) return { kind: 'token_refused', reason: "QQ refused this server's access token" };
+      if (refusesToken(reply)) return { kind: 'token_refused', reason: TOKEN_REFUSED };
       return { kind: 'ok', value: { reply, token } };
     });
 

@@ -1,5 +1,6 @@
 import { createPrivateKey, sign, verify } from 'node:crypto';
 import { z } from 'zod';
+import type { Reason } from '@multipush/contract/reasons';
 import { ProviderId, type Contact } from '../contact.ts';
 import { qqProblems } from './refusals.ts';
 
@@ -28,17 +29,17 @@ const Details = z.object({
 });
 
 /** The problem that each event leaves its user or group with. */
-const PROBLEM_AFTER = new Map([
+const PROBLEM_AFTER = new Map<string, Reason | null>([
   ['FRIEND_ADD', null],
-  ['FRIEND_DEL', qqProblems.notFriend.en],
+  ['FRIEND_DEL', qqProblems.notFriend],
   ['C2C_MESSAGE_CREATE', null],
   ['C2C_MSG_RECEIVE', null],
-  ['C2C_MSG_REJECT', qqProblems.switchedOff.en],
+  ['C2C_MSG_REJECT', qqProblems.switchedOff],
   ['GROUP_ADD_ROBOT', null],
-  ['GROUP_DEL_ROBOT', qqProblems.notInGroup.en],
+  ['GROUP_DEL_ROBOT', qqProblems.notInGroup],
   ['GROUP_AT_MESSAGE_CREATE', null],
   ['GROUP_MSG_RECEIVE', null],
-  ['GROUP_MSG_REJECT', qqProblems.switchedOff.en],
+  ['GROUP_MSG_REJECT', qqProblems.switchedOff],
 ]);
 
 /** Gives nothing for an event that does not concern bindings. */

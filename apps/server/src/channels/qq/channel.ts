@@ -1,15 +1,12 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
 import { DAY, MINUTE, SECOND } from '../../outside/clock.ts';
 import { rejected } from '../../outside/outcome.ts';
 import type { BoundChannel, Pace } from '../channel.ts';
-import { noticeFrom } from '../contact.ts';
 import { textOf, type TextFormat } from '../letter.ts';
 import type { QqApi } from './api.ts';
-import { qqProblems } from './refusals.ts';
 import type { QqBot } from '../../settings/qq.ts';
 
 const FORMAT: TextFormat = { flavor: 'qq', limit: { max: 2000, unit: 'utf16' } };
-const WITHOUT_LINKS = "sent without links, which QQ refused: this server's operator can register them for the bot";
+const WITHOUT_LINKS = { code: 'links_removed', provider: 'QQ' } as const;
 
 function pacesOfBot({ appId, isVerified }: QqBot, address: string): Pace[] {
   if (address.startsWith('groups/')) return [{ key: `qq:${appId}:groups`, calls: isVerified ? 60 : 30, perMs: MINUTE }];
@@ -31,7 +28,6 @@ export const qq = (api: QqApi | undefined): BoundChannel => ({
     zh: '把本服务器的机器人加为 QQ 好友或加入群聊，它会转发每条消息。',
   },
   available: api !== undefined,
-  notice: noticeFrom(Object.values(qqProblems)),
   format: () => FORMAT,
   paces: ({ address }) => [
     { key: `qq:${address}`, calls: 20, perMs: MINUTE },
@@ -40,7 +36,7 @@ export const qq = (api: QqApi | undefined): BoundChannel => ({
   ],
 
   async send({ address }, letter, signal) {
-    if (!api) return rejected(deliveryTexts.channelUnavailable);
+    if (!api) return rejected({ code: 'channel_unavailable' });
     const outcome = await api.send(address, textOf(letter, FORMAT), signal);
     if (!outcome.refusesLinks) return outcome;
     const resent = await api.send(address, textOf(letter, { ...FORMAT, links: false }), signal);

@@ -60,8 +60,7 @@ export function weChatApi(account: OfficialAccount, access: TokenAccess) {
     authorised<Value>(signal, async (token) => {
       const answer = await post(path, { json, reply, token, signal });
       const isTokenRefused = answer.kind !== 'ok' && TOKEN_CODES.includes(answer.code ?? 0);
-      if (!isTokenRefused) return answer;
-      return { kind: 'token_refused', reason: `WeChat refused this server's access token (${answer.code})` };
+      return isTokenRefused ? { kind: 'token_refused', reason: answer.reason } : answer;
     });
 
   return {

@@ -81,7 +81,7 @@ export async function readEvent(xml: string): Promise<Contact | LateFailure | { 
     case 'SCAN':
       return { kind: 'contact', address, problem: null, text: key?.replace(/^qrscene_/, '') };
     case 'unsubscribe':
-      return { kind: 'contact', address, problem: UNFOLLOWED.en };
+      return { kind: 'contact', address, problem: UNFOLLOWED };
     case 'TEMPLATESENDJOBFINISH': {
       if (!providerMessageId || !status?.startsWith('failed')) return { kind: 'no_news' };
       const outcome = status.includes('user block') ? lateFailures.blocked : lateFailures.system;

@@ -1,9 +1,6 @@
-import { deliveryTexts } from '@multipush/contract/deliveries';
 import { rejected } from '../../outside/outcome.ts';
 import type { BoundChannel } from '../channel.ts';
-import { noticeFrom } from '../contact.ts';
 import type { WeChatApi } from './api.ts';
-import { UNFOLLOWED } from './refusals.ts';
 
 /** `countLateFailures` says how often WeChat has accepted a delivery and then reported it as failed. */
 export const wechat = (
@@ -19,10 +16,9 @@ export const wechat = (
     zh: '扫码关注本服务器的公众号，消息会以卡片形式送达，点开即可查看全文。',
   },
   available: api !== undefined,
-  notice: noticeFrom([UNFOLLOWED]),
 
   async send({ address }, letter, signal) {
-    if (!api) return rejected(deliveryTexts.channelUnavailable);
+    if (!api) return rejected({ code: 'channel_unavailable' });
     // After a timeout WeChat should drop the repeat, but after a failure that it reported it must not.
     const repeatKey = `${letter.deliveryId}-${await countLateFailures(letter.deliveryId)}`;
     return api.sendTemplate(address, letter, repeatKey, signal);

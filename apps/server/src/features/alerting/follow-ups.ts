@@ -89,9 +89,10 @@ async function isNews({ clock }: Parts, db: Db, { userId, channel, instanceCode,
 }
 
 async function tellOwner(parts: Parts, tx: Db, { userId, channel, instanceCode, error }: Failure) {
+  if (!error) return;
   const { language } = await preferencesOf(tx, userId);
   const target = parts.channels.get(channel).name[language] + (instanceCode ? ` (${instanceCode})` : '');
-  await sendFromServer(parts, tx, userId, failureNotice(language, target, error ?? ''), NOTICE);
+  await sendFromServer(parts, tx, userId, failureNotice(language, target, error), NOTICE);
 }
 
 async function followUpFailure(parts: Parts, deliveryId: string) {

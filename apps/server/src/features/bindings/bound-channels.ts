@@ -11,8 +11,6 @@ import { storedSessions } from './clawbot/sessions.ts';
 import { connectProviders } from './providers.ts';
 import { countLateFailures } from './wechat-failures.ts';
 
-const OUTSIDE_COUNTRIES = "this server sends no SMS to this number's country: its operator can add it to SMS_COUNTRIES";
-
 /** Automatic retries are free, or a provider's outage would use up a day's quota on nothing. */
 async function chargeOnce(core: Core, medium: Medium, userId: string, deliveryId: string) {
   const isRetry = await core.db
@@ -27,7 +25,7 @@ async function chargeOnce(core: Core, medium: Medium, userId: string, deliveryId
 const withQuota = (core: Core, medium: Medium, channel: BoundChannel): BoundChannel => ({
   ...channel,
   async send(target, letter, signal) {
-    if (medium === 'SMS' && !isAllowedCountry(core, target.address)) return rejected(OUTSIDE_COUNTRIES);
+    if (medium === 'SMS' && !isAllowedCountry(core, target.address)) return rejected({ code: 'country_not_allowed' });
     return (await chargeOnce(core, medium, target.userId, letter.deliveryId)) ?? channel.send(target, letter, signal);
   },
 });

@@ -1,3 +1,4 @@
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { Answered } from '../../channels/access-token.ts';
 import type { Core } from '../../core.ts';
 import { spend } from '../../db/allowances.ts';
@@ -27,5 +28,7 @@ export async function askProvider<Value>(
   if (waitMs) throw new ApiError('too_many_codes', { waitMs });
   const answer = await withDeadline(core.clock, call, START_TIMEOUT);
   if (answer.kind === 'ok') return answer.value;
-  throw new ApiError('binding_failed', { message: `the binding could not be started: ${answer.reason}` });
+  throw new ApiError('binding_failed', {
+    message: `the binding could not be started: ${reasonSentence(answer.reason)}`,
+  });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { limits } from '@multipush/contract/limits';
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { Language } from '@multipush/contract/text';
 import type { Core } from '../../core.ts';
 import { spend, type Allowance } from '../../db/allowances.ts';
@@ -78,7 +79,7 @@ async function deliverCode(core: Core, { address, use, language, userId }: CodeR
       : core.sms?.send({ ...message, params: { code, minutes: String(CODE_MINUTES) } }, signal),
   );
   if (outcome && outcome.kind !== 'delivered') {
-    throw new ApiError('code_not_sent', { message: `the code could not be sent: ${outcome.reason}` });
+    throw new ApiError('code_not_sent', { message: `the code could not be sent: ${reasonSentence(outcome.reason)}` });
   }
 }
 

@@ -1,5 +1,7 @@
 import type { Delivery } from '@multipush/contract/deliveries';
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { Db } from '../../db/database.ts';
+import { describeDelivery } from '../../delivery/describe.ts';
 import { orFail } from '../../http/api-error.ts';
 import { describeFollowUps } from '../alerting/describe.ts';
 import { pushReportsOf } from '../devices/reports.ts';
@@ -43,6 +45,11 @@ export async function describeDeliveries(
     .orderBy('attempt.claim')
     .execute();
   const historyOf = (id: string) =>
-    attempts.flatMap(({ deliveryId, ...attempt }) => (deliveryId === id ? attempt : []));
-  return { ...message, items: deliveries.map((delivery) => ({ ...delivery, history: historyOf(delivery.id) })) };
+    attempts.flatMap(({ deliveryId, error, ...attempt }) =>
+      deliveryId === id ? { ...attempt, error: error && reasonSentence(error), reason: error } : [],
+    );
+  return {
+    ...message,
+    items: deliveries.map((delivery) => ({ ...describeDelivery(delivery), history: historyOf(delivery.id) })),
+  };
 }

@@ -1,4 +1,5 @@
 import * as routes from '@multipush/contract/deliveries';
+import { describeDelivery } from '../../delivery/describe.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
@@ -21,6 +22,6 @@ export function addDeliveries(api: Api, parts: Parts) {
       .where((eb) => eb.and({ id, userId }))
       .executeTakeFirstOrThrow(orFail('delivery_not_found'));
     if (retried === 0) throw new ApiError('delivery_not_failed');
-    return delivery;
+    return describeDelivery(delivery);
   });
 }

@@ -4,6 +4,7 @@ import type { DeliveryStatus, SendFilter } from '@multipush/contract/deliveries'
 import { anyOf, type Db } from '../../db/database.ts';
 import { pageOf } from '../../db/page.ts';
 import { firstMatches, walkingIndexes } from '../../db/walk.ts';
+import { describeDelivery } from '../../delivery/describe.ts';
 import { inboxOf, seqOf } from '../inbox/feed.ts';
 import { scanInbox } from '../inbox/scan.ts';
 import { selectDeliveries } from './queries.ts';
@@ -44,6 +45,6 @@ export async function sendLog(db: Db, userId: string, page: SendPage) {
   const ids = sends.filter(({ topicId }) => !topicId).map(({ id }) => id);
   const deliveries = await selectDeliveries(db).select('messageId').where('messageId', '=', anyOf(ids)).execute();
   const deliveriesOf = (id: string) =>
-    deliveries.flatMap(({ messageId, ...delivery }) => (messageId === id ? delivery : []));
+    deliveries.flatMap(({ messageId, ...delivery }) => (messageId === id ? describeDelivery(delivery) : []));
   return pageOf(sends, page.limit, (send) => ({ ...send, deliveries: deliveriesOf(send.id) }));
 }

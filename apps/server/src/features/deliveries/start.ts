@@ -9,7 +9,7 @@ const start = statement<DueDelivery & { status: string }>(`
   update deliveries d set
     target_id = r."targetId", instance_code = r."instanceCode", status = r.status, error = r.error, note = r.note,
     attempts = 0, turn = turn + 1, claim = claim + 1, updated_at = $2
-  from jsonb_to_recordset($1) as r (id uuid, "targetId" uuid, "instanceCode" text, status text, error text, note text)
+  from jsonb_to_recordset($1) as r (id uuid, "targetId" uuid, "instanceCode" text, status text, error jsonb, note jsonb)
   where d.id = r.id
   returning d.id, d.user_id, d.target_id, d.turn, d.status`);
 

@@ -1,4 +1,5 @@
 import { type PushRegistration, TEST_PUSH_PREFIX } from '@multipush/contract/devices';
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { Core } from '../../core.ts';
 import { spend } from '../../db/allowances.ts';
 import { newId } from '../../db/ids.ts';
@@ -39,5 +40,6 @@ export async function sendTestPush(
     push.send(device, { ...WORDS[language], messageId: id }, { priority: 'normal', badge: unread, signal }),
   );
   if (outcome.kind === 'gone') await disableDevice(db, device);
-  return { id, result: RESULTS[outcome.kind], error: outcome.kind === 'delivered' ? null : outcome.reason };
+  const reason = outcome.kind === 'delivered' ? undefined : outcome.reason;
+  return { id, result: RESULTS[outcome.kind], error: reason ? reasonSentence(reason) : null, reason };
 }

@@ -24,13 +24,11 @@ export function codeQuotas({ settings }: Pick<Core, 'settings'>, medium: Medium,
 export async function spendOnAlert(core: Core, medium: Medium, userId: string) {
   const perUser = core.settings.quotas[`${medium}_DAILY_PER_USER`];
   if (await spend(core, { key: `alerts:${medium}:${userId}`, max: perUser, periodMs: DAY })) {
-    return rejected(`your daily ${NAMES[medium]} quota of ${perUser} is used up`);
+    return rejected({ code: 'user_quota_spent', provider: NAMES[medium], value: String(perUser) });
   }
   const total = core.settings.quotas[`${medium}_DAILY_TOTAL`];
   if (await spend(core, { key: `alerts:${medium}`, max: total, periodMs: DAY })) {
-    return rejected(
-      `this server's daily ${NAMES[medium]} quota is used up: its operator can raise ${medium}_DAILY_TOTAL`,
-    );
+    return rejected({ code: 'server_quota_spent', provider: NAMES[medium], setting: `${medium}_DAILY_TOTAL` });
   }
   return undefined;
 }

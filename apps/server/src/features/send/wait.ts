@@ -1,4 +1,5 @@
 import { isUnderway, type Delivery, type DeliveryStatus } from '@multipush/contract/deliveries';
+import { describeDelivery } from '../../delivery/describe.ts';
 import type { SendReply } from '@multipush/contract/send';
 import type { Unsent } from '../../http/api.ts';
 import { SECOND, withDeadline } from '../../outside/clock.ts';
@@ -25,7 +26,7 @@ export async function awaitFirstResults({ db, hub, clock, report }: Parts, sent:
     try {
       do {
         news = Promise.withResolvers();
-        deliveries = await selectDeliveries(db).where('messageId', '=', sent.id).execute();
+        deliveries = (await selectDeliveries(db).where('messageId', '=', sent.id).execute()).map(describeDelivery);
         if (!deliveries.some(lacksResult) || deadline.aborted) return;
         await news.promise;
       } while (!deadline.aborted);

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { NewInstance } from '@multipush/contract/instances';
 import { limits } from '@multipush/contract/limits';
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { InstanceTarget } from '../../channels/channel.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
@@ -19,9 +20,16 @@ export const instancesOf = (db: Db, userId: string) =>
 export const findInstance = (db: Db, userId: string, id: string) =>
   instancesOf(db, userId).where('id', '=', id).executeTakeFirstOrThrow(orFail('instance_not_found'));
 
-export function describeInstance(vault: Vault, { sealedSettings, userId: _owner, ...instance }: InstanceRow) {
+export function describeInstance(vault: Vault, { sealedSettings, userId: _owner, problem, ...instance }: InstanceRow) {
   const { url, secret, options } = vault.open<InstanceTarget & { options: Record<string, string> }>(sealedSettings);
-  return { ...instance, url, hasSecret: secret !== undefined, options };
+  return {
+    ...instance,
+    problem: problem && reasonSentence(problem),
+    reason: problem,
+    url,
+    hasSecret: secret !== undefined,
+    options,
+  };
 }
 
 async function requireFreeCode(

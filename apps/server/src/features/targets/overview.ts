@@ -1,4 +1,6 @@
 import type { ChannelInfo, Target } from '@multipush/contract/channels';
+import type { Reason } from '@multipush/contract/reasons';
+import { reasonNotice } from '@multipush/contract/reasons/word';
 import type { Channel } from '../../channels/registry.ts';
 import type { Db } from '../../db/database.ts';
 import type { Parts } from '../../parts.ts';
@@ -22,8 +24,7 @@ async function loadSetup(db: Db, userId: string) {
 type Setup = Awaited<ReturnType<typeof loadSetup>>;
 
 const counted = (count: number) => ({ count, state: count > 0 ? 'ready' : 'not_set' }) as const;
-const asNotice = (problem?: string | null) =>
-  problem ? { text: { en: problem, zh: problem }, needsAction: true } : null;
+const asNotice = (problem?: Reason | null) => (problem ? { text: reasonNotice(problem), needsAction: true } : null);
 
 async function stateOf(channel: Channel, { instances, bindings, devices }: Setup): Promise<Partial<ChannelInfo>> {
   if (channel.setup === 'devices') return counted(devices.length);
@@ -41,7 +42,7 @@ async function stateOf(channel: Channel, { instances, bindings, devices }: Setup
   const binding = bindings.find(({ type }) => type === channel.type);
   if (!binding) return { warning };
   const { id: bindingId, userId, target: address, problem } = binding;
-  const notice = (await channel.notice?.({ bindingId, userId, address }, problem)) ?? asNotice(problem);
+  const notice = asNotice(problem) ?? (await channel.notice?.({ bindingId, userId, address })) ?? null;
   return { ...counted(1), warning, notice, boundTo: channel.setup === 'guided' ? null : address };
 }
 

@@ -1,4 +1,5 @@
 import type { InstanceSettings } from '@multipush/contract/instances';
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { InstanceTarget } from '../../channels/channel.ts';
 import type { Letter } from '../../channels/letter.ts';
 import { spend } from '../../db/allowances.ts';
@@ -51,5 +52,7 @@ export async function tryInstance(
   const send = (signal: AbortSignal) => channel.send(target, letter, signal);
   const outcome = await callPaced(parts, channel.paces?.(target) ?? [], send, TEST_TIMEOUT);
   if (outcome.kind === 'paced') throw new ApiError('too_many_tests', { waitMs: outcome.afterMs });
-  return outcome.kind === 'delivered' ? { ok: true, error: null } : { ok: false, error: outcome.reason };
+  return outcome.kind === 'delivered'
+    ? { ok: true, error: null }
+    : { ok: false, error: reasonSentence(outcome.reason), reason: outcome.reason };
 }

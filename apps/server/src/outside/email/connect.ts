@@ -22,7 +22,7 @@ export function connectEmail({ SMTP_URL: server, MAIL_FROM: from }: EmailSetting
 
   return {
     async send({ kind, to, subject, text, html, id }, signal) {
-      if (!isMailbox(to)) return rejected('The email address is not valid');
+      if (!isMailbox(to)) return rejected({ code: 'invalid_address', provider: 'SMTP' });
       // Auto-Submitted keeps out-of-office replies away.
       const headers = { 'Auto-Submitted': 'auto-generated' };
       try {

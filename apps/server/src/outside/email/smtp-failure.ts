@@ -1,25 +1,26 @@
 import type { NodemailerError } from 'nodemailer';
+import type { Reason } from '@multipush/contract/reasons';
 import { networkReason } from '../http/network-reason.ts';
 import { providerText } from '../http/replies.ts';
 import { type Failure, rejected, retry } from '../outcome.ts';
 
-const SUMMARIES: Record<string, string> = {
-  EAUTH: 'The mail server refused the login in SMTP_URL',
-  ETLS: 'The mail server offers no STARTTLS, which SMTP_URL requires',
+const provider = 'SMTP';
+
+const REFUSALS: Partial<Record<string, Reason>> = {
+  EAUTH: { code: 'setting_refused', setting: 'SMTP_URL' },
+  ETLS: { code: 'tls_failed' },
 };
 
 export function smtpFailure(error: unknown, signal: AbortSignal, secrets: string[]): Failure {
   const fault: Partial<NodemailerError> = error instanceof Error ? error : {};
   const { code = '', message = '', response, responseCode } = fault;
   if (responseCode) {
-    const words = providerText(response, secrets);
-    if (responseCode < 500) return retry(`The mail server deferred the mail: ${words}`);
-    return rejected(`${SUMMARIES[code] ?? 'The mail server refused the mail'}: ${words}`);
+    const said = { provider, providerText: providerText(response, secrets) };
+    if (responseCode < 500) return retry({ code: 'provider_busy', ...said });
+    return rejected({ code: 'refused', ...REFUSALS[code], ...said });
   }
   // nodemailer gives every socket fault the same code, so only the message tells these apart.
-  if (message.includes('wrong version number')) {
-    return rejected("The mail server's port does not speak TLS: SMTP_URL needs port 465, or smtp:// for STARTTLS");
-  }
-  if (message.includes('certificate')) return rejected("The mail server's TLS certificate is not trusted");
-  return retry(`Mail server: ${networkReason(error, signal)}`);
+  if (message.includes('wrong version number')) return rejected({ code: 'tls_failed', provider });
+  if (message.includes('certificate')) return rejected({ code: 'untrusted_certificate', provider });
+  return retry({ ...networkReason(error, signal), provider });
 }

@@ -1,11 +1,19 @@
 import { type Dispatcher, errors } from 'undici';
+import type { Reason, ReasonCode } from '@multipush/contract/reasons';
 import { type Failure, rejected, retry } from '../outcome.ts';
 import { exchange } from './exchange.ts';
 import type { Http, HttpReply, HttpRequest } from './http.ts';
 import { networkReason } from './network-reason.ts';
 
-/** Ends a call that must not be made. Its message is the reason that the user sees. */
-export class Refusal extends Error {}
+/** Ends a call that must not be made. */
+export class Refusal extends Error {
+  readonly reason: Reason;
+
+  constructor(code: ReasonCode) {
+    super(code);
+    this.reason = { code };
+  }
+}
 
 interface ClientOptions {
   agent: Dispatcher;
@@ -36,9 +44,9 @@ export function createClient({ agent, maxReplyBytes, checkUrl }: ClientOptions):
 function parseUrl(address: string | URL) {
   const url = typeof address === 'string' ? URL.parse(address) : address;
   if (url?.protocol !== 'https:' && url?.protocol !== 'http:') {
-    throw new Refusal('The address must be an http:// or https:// URL');
+    throw new Refusal('invalid_address');
   }
-  if (url.username || url.password) throw new Refusal('The address must not hold a user name or password');
+  if (url.username || url.password) throw new Refusal('invalid_address');
   return url;
 }
 
@@ -49,8 +57,7 @@ function encodeBody({ json, body }: HttpRequest) {
 }
 
 function failureOf(error: unknown, signal: AbortSignal): Failure {
-  if (error instanceof Refusal) return rejected(error.message);
-  if (error instanceof errors.InvalidArgumentError)
-    return rejected('A token or header holds a character that HTTP does not allow');
+  if (error instanceof Refusal) return rejected(error.reason);
+  if (error instanceof errors.InvalidArgumentError) return rejected({ code: 'invalid_header' });
   return retry(networkReason(error, signal));
 }

@@ -15,7 +15,7 @@ interface GuardOptions {
 
 const MAX_REPLY_BYTES = 128 * 1024;
 // It leaves out what a name resolved to, which would let a user map the operator's network.
-const NOT_PUBLIC = "The address is not public: this server's operator can allow it with OUTBOUND_ALLOW_CIDRS";
+const NOT_PUBLIC = 'address_not_public';
 
 const systemResolve = async (hostname: string) => (await lookup(hostname, { all: true })).map(({ address }) => address);
 

@@ -1,8 +1,9 @@
+import type { Reason } from '@multipush/contract/reasons';
 import { singleLine } from '@multipush/contract/text';
 import { clip } from '@multipush/render';
 import type { z } from 'zod';
 import { HOUR, SECOND } from '../clock.ts';
-import { retry } from '../outcome.ts';
+import { rejected, retry } from '../outcome.ts';
 import type { HttpReply } from './http.ts';
 
 const LONGEST_WAIT = HOUR;
@@ -35,9 +36,22 @@ export function providerText(text: string | undefined, secrets: string[] = []) {
   return clip(line, { max: LONGEST_PROVIDER_TEXT, unit: 'characters' });
 }
 
+/** What a provider said, as the parameters of a reason. */
+export const quote = (provider: string, code: string | number, text?: string, secrets: string[] = []) => ({
+  provider,
+  providerCode: providerText(String(code), secrets),
+  providerText: providerText(text, secrets) || undefined,
+});
+
 /** For a reply that is not in the provider's format, such as a gateway's error page. */
 export const unusableReply = (provider: string, reply: HttpReply, now: number) =>
-  retry(`${provider} gave no usable answer (HTTP ${reply.status})`, retryAfterMs(reply, now));
+  retry({ code: 'no_usable_answer', provider, providerCode: `HTTP ${reply.status}` }, retryAfterMs(reply, now));
 
 /** Whether the status alone says that the same call may succeed later. */
 export const isTemporary = ({ status }: HttpReply) => status === 429 || status >= 500;
+
+/** For a refusal whose cause only its status tells. `afterMs` is the wait, should it be temporary. */
+export function failureByStatus(reply: HttpReply, said: Omit<Reason, 'code'>, afterMs?: number) {
+  if (!isTemporary(reply)) return rejected({ code: 'refused', ...said });
+  return retry({ code: reply.status === 429 ? 'throttled' : 'provider_busy', ...said }, afterMs);
+}

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import { ApiError } from '../../http/api-error.ts';
 import { SECOND, withDeadline } from '../clock.ts';
 import type { HttpRequest } from '../http/http.ts';
@@ -25,7 +26,7 @@ export function askerOf(provider: string, { providerHttp, clock, log }: Identity
 
   async function reach(request: Omit<HttpRequest, 'signal'>) {
     const reply = await withDeadline(clock, (signal) => providerHttp.request({ ...request, signal }), TIMEOUT);
-    if (reply.kind !== 'answered') throw unreachable(reply.reason);
+    if (reply.kind !== 'answered') throw unreachable(reasonSentence(reply.reason));
     if (isTemporary(reply)) throw unreachable(`no usable answer (HTTP ${reply.status})`);
     return reply;
   }

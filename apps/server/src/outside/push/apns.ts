@@ -2,7 +2,7 @@ import type { Priority } from '@multipush/contract/message';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { type Clock, currentDate, MINUTE, SECOND } from '../clock.ts';
-import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
+import { isTemporary, providerText, quote, readJson, unusableReply } from '../http/replies.ts';
 import { gone, rejected, retry } from '../outcome.ts';
 import { tokenCache } from '../token-cache.ts';
 import { apnsConnection } from './apns-connection.ts';
@@ -67,7 +67,7 @@ export function apns(settings: PushSettings, clock: Clock): ProviderSender | und
       if (reason === 'ExpiredProviderToken') tokens.forget(token);
       else if (reason === 'UnrelatedKeyIdInToken' || reason === 'IdleTimeout') connection.close();
       else if (!isTemporary(reply)) return lastingFailure({ ...refused, reason }, device);
-      return retry(`APNs cannot take the push now: ${reason}`);
+      return retry({ code: reply.status === 429 ? 'throttled' : 'provider_busy', ...quote('APNs', reason) });
     },
     close() {
       for (const connection of Object.values(connections)) connection.close();
@@ -76,10 +76,11 @@ export function apns(settings: PushSettings, clock: Clock): ProviderSender | und
 }
 
 function lastingFailure({ reason, timestamp = Infinity }: z.infer<typeof Refused>, device: PushDevice) {
-  if (reason === 'BadDeviceToken') return gone(`APNs does not know this device in ${device.environment}: ${reason}`);
+  const said = quote('APNs', reason);
+  if (reason === 'BadDeviceToken') return gone({ code: 'unknown_device', ...said });
   if (reason !== 'Unregistered' && reason !== 'ExpiredToken') {
-    return rejected(`APNs refused the push: ${reason}. Check this server's APNS settings`);
+    return rejected({ code: 'setting_refused', setting: 'APNS_*', ...said });
   }
-  if (device.registeredAt.getTime() > timestamp) return retry("APNs has not yet seen this device's new registration");
-  return gone(`APNs no longer knows this device: ${reason}`);
+  // Apple may not yet have seen a registration that is newer than its refusal.
+  return (device.registeredAt.getTime() > timestamp ? retry : gone)({ code: 'unknown_device', ...said });
 }

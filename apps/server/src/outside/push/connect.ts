@@ -23,7 +23,7 @@ export function connectPush(
     providers: PushProvider.options.filter((provider) => senders[provider]),
     send: async (device, payload, options) =>
       senders[device.provider]?.send(device, payload, options) ??
-      rejected(`This server has no settings for ${device.provider} push`),
+      rejected({ code: 'channel_unavailable', provider: device.provider }),
     close() {
       for (const sender of Object.values(senders)) sender?.close?.();
     },

@@ -2,7 +2,7 @@ import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { currentDate, dateIn, MINUTE, SECOND } from '../clock.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
-import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
+import { isTemporary, quote, readJson, unusableReply } from '../http/replies.ts';
 import { rejected } from '../outcome.ts';
 import { tokenCache } from '../token-cache.ts';
 import type { ServiceAccount } from './settings.ts';
@@ -31,7 +31,7 @@ export const fcmTokens = (account: ServiceAccount, url: string, { providerHttp, 
       return { kind: 'token', value: granted.access_token, renewAt };
     }
     const refused = readJson(reply, Refused);
-    if (!refused || isTemporary(reply)) return unusableReply("Google's token service", reply, clock.now());
-    const words = providerText(`${refused.error} ${refused.error_description}`, [assertion]);
-    return rejected(`Google refused this server's FCM_SERVICE_ACCOUNT: ${words}`);
+    if (!refused || isTemporary(reply)) return unusableReply('Google', reply, clock.now());
+    const said = quote('Google', refused.error, refused.error_description, [assertion]);
+    return rejected({ code: 'setting_refused', setting: 'FCM_SERVICE_ACCOUNT', ...said });
   });

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { MINUTE } from '../clock.ts';
 import type { HttpReply } from '../http/http.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
-import { isTemporary, providerText, readJson, retryAfterMs, unusableReply } from '../http/replies.ts';
-import { type Failure, gone, rejected, retry } from '../outcome.ts';
+import { failureByStatus, quote, readJson, retryAfterMs, unusableReply } from '../http/replies.ts';
+import { type Failure, gone } from '../outcome.ts';
 import { fcmTokens } from './fcm-token.ts';
 import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
 import type { PushSettings } from './settings.ts';
@@ -62,11 +62,14 @@ export function fcm(settings: PushSettings, access: ProviderAccess): ProviderSen
       if (!error) return unusableReply('FCM', reply, clock.now());
 
       const code = error.details.find(({ errorCode }) => errorCode)?.errorCode ?? error.status;
+      const said = quote('FCM', code, error.message, [device.token]);
       // A bare 404 may be a wrong project, and INVALID_ARGUMENT our own payload.
-      if (code === 'UNREGISTERED') return gone(`FCM no longer knows this device: ${code}`);
-      const reason = `FCM refused the push: ${providerText(`${code} ${error.message}`, [device.token])}`;
-      if (!isTemporary(reply)) return rejected(reason);
-      return retry(reason, retryAfterMs(reply, clock.now()) ?? (reply.status === 429 ? MINUTE : undefined));
+      if (code === 'UNREGISTERED') return gone({ code: 'unknown_device', ...said });
+      return failureByStatus(
+        reply,
+        said,
+        retryAfterMs(reply, clock.now()) ?? (reply.status === 429 ? MINUTE : undefined),
+      );
     },
   };
 }

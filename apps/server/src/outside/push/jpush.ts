@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { MINUTE } from '../clock.ts';
 import { basicAuth } from '../http/basic-auth.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
-import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
-import { gone, rejected, retry } from '../outcome.ts';
+import { failureByStatus, quote, readJson, unusableReply } from '../http/replies.ts';
+import { gone } from '../outcome.ts';
 import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
 import type { PushSettings } from './settings.ts';
 
@@ -55,10 +55,10 @@ export function jpush(settings: PushSettings, { providerHttp, clock }: ProviderA
       const error = readJson(reply, Refused)?.error;
       if (!error) return unusableReply('JPush', reply, clock.now());
 
-      if (error.code === NO_SUCH_DEVICE) return gone(`JPush no longer knows this device: ${error.code}`);
-      const reason = `JPush refused the push: ${providerText(`${error.code} ${error.message}`, [secret, device.token])}`;
+      const said = quote('JPush', error.code, error.message, [secret, device.token]);
+      if (error.code === NO_SUCH_DEVICE) return gone({ code: 'unknown_device', ...said });
       // Its quota is counted by the minute.
-      return isTemporary(reply) ? retry(reason, reply.status === 429 ? MINUTE : undefined) : rejected(reason);
+      return failureByStatus(reply, said, reply.status === 429 ? MINUTE : undefined);
     },
   };
 }

@@ -3,8 +3,8 @@ import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { type Clock, dateIn, HOUR } from '../clock.ts';
 import type { Http } from '../http/http.ts';
-import { isTemporary, readJson, retryAfterMs } from '../http/replies.ts';
-import { delivered, gone, rejected, retry } from '../outcome.ts';
+import { failureByStatus, quote, readJson, retryAfterMs } from '../http/replies.ts';
+import { delivered, gone, rejected } from '../outcome.ts';
 import { tokenCache } from '../token-cache.ts';
 import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
 import { pushHashOf } from './push-sender.ts';
@@ -19,7 +19,8 @@ const Subscription = z.object({
   keys: z.object({ p256dh: z.string(), auth: z.string() }),
 });
 
-const UNUSABLE = gone("This browser's push subscription is not valid");
+const provider = 'Web Push';
+const UNUSABLE = gone({ code: 'unknown_device', provider });
 
 /** A subscription's endpoint comes from the user, so `http` must be the guarded client. */
 export function webPush(
@@ -46,8 +47,7 @@ export function webPush(
       const subscription = readJson({ text: device.token }, Subscription);
       const keys = device.webPushKeys ?? configuredKeys;
       if (!subscription) return UNUSABLE;
-      if (!keys)
-        return rejected("This browser subscribed with Web Push keys that are no longer in this server's settings");
+      if (!keys) return rejected({ code: 'missing_setting', setting: 'WEB_PUSH_PRIVATE_KEY' });
       const facts = { messageId: payload.messageId, priority, badge, reportKey: pushHashOf(device) };
       const message = fitPayload(payload, MAX_BYTES, (alert) => ({ ...alert, ...facts }));
       const body = await seal(JSON.stringify(message), subscription.keys);
@@ -68,10 +68,11 @@ export function webPush(
 
       if (reply.ok) return delivered;
       const { status } = reply;
-      if (status === 404 || status === 410) return gone(`This browser's push subscription has ended (HTTP ${status})`);
-      const refused = status === 401 || status === 403 ? "this server's Web Push key" : 'the push';
-      const reason = `The browser's push service refused ${refused} (HTTP ${status})`;
-      return isTemporary(reply) ? retry(reason, retryAfterMs(reply, clock.now())) : rejected(reason);
+      const said = quote(provider, `HTTP ${status}`);
+      if (status === 404 || status === 410) return gone({ code: 'unknown_device', ...said });
+      if (status === 401 || status === 403)
+        return rejected({ code: 'setting_refused', setting: 'WEB_PUSH_*', ...said });
+      return failureByStatus(reply, said, retryAfterMs(reply, clock.now()));
     },
   };
 }

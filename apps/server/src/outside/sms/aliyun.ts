@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { MINUTE } from '../clock.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
-import { isTemporary, providerText, readJson, unusableReply } from '../http/replies.ts';
+import { isTemporary, quote, readJson, unusableReply } from '../http/replies.ts';
 import { rejected, retry } from '../outcome.ts';
 import type { SmsSettings } from './settings.ts';
 import { signAliyun } from './signatures.ts';
@@ -29,7 +29,7 @@ export function aliyunSms(settings: SmsSettings, { providerHttp, clock }: Provid
 
   return templateSender(settings, async ({ to, signName, templateId, variables, secrets }, signal) => {
     if (service === 'verification' && !to.startsWith('+86')) {
-      return rejected('This server can send SMS only to mainland China numbers');
+      return rejected({ code: 'country_not_allowed', provider: 'Aliyun' });
     }
     const params = {
       // +1 keeps its plus: without it, the number would be some stranger's mainland mobile.
@@ -49,9 +49,13 @@ export function aliyunSms(settings: SmsSettings, { providerHttp, clock }: Provid
     if (code === 'OK') return { kind: 'delivered', providerMessageId: answer.BizId ?? answer.Model?.BizId };
 
     // The service refuses with HTTP 200. Other statuses come from the gateway, whose words quote the whole request.
-    const words = providerText(reply.ok ? `${code} ${message}` : code, [id, secret, ...secrets]);
-    const reason = `Aliyun refused the SMS: ${words}`;
-    if (THROTTLED.test(code)) return LONG_LIMIT.test(message) ? rejected(reason) : retry(reason, MINUTE);
-    return code === 'isp.SYSTEM_ERROR' || isTemporary(reply) ? retry(reason) : rejected(reason);
+    const said = quote('Aliyun', code, reply.ok ? message : undefined, [id, secret, ...secrets]);
+    if (THROTTLED.test(code)) {
+      return LONG_LIMIT.test(message)
+        ? rejected({ code: 'quota_spent', ...said })
+        : retry({ code: 'throttled', ...said }, MINUTE);
+    }
+    if (code === 'isp.SYSTEM_ERROR' || isTemporary(reply)) return retry({ code: 'provider_busy', ...said });
+    return rejected({ code: 'refused', ...said });
   });
 }

@@ -33,7 +33,9 @@ export function templateSender(
     kinds: templates.notice.id ? ['code', 'notice'] : ['code'],
     async send({ to, kind, params }, signal) {
       const template = templates[kind];
-      if (!template.id || !signName) return rejected(`This server has no SMS template for a ${kind}`);
+      if (!template.id || !signName) {
+        return rejected({ code: 'missing_setting', setting: `SMS_${kind.toUpperCase()}_TEMPLATE` });
+      }
       const values: Record<string, string> =
         kind === 'code' ? params : { title: noticeTitle(params.title, settings.SMS_TITLE_LENGTH) };
       const variables = template.variables.map(({ name, value }): [string, string] => [name, values[value] ?? '']);

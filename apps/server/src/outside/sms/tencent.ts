@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SECOND } from '../clock.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
-import { providerText, readJson, unusableReply } from '../http/replies.ts';
+import { quote, readJson, unusableReply } from '../http/replies.ts';
 import { rejected, retry } from '../outcome.ts';
 import type { SmsSettings } from './settings.ts';
 import { signTencent } from './signatures.ts';
@@ -45,9 +45,9 @@ export function tencentSms(settings: SmsSettings, { providerHttp, clock }: Provi
     if (!status) return unusableReply('Tencent Cloud', reply, clock.now());
     if (status.Code === 'Ok') return { kind: 'delivered', providerMessageId: status.SerialNo };
 
-    const words = providerText(`${status.Code} ${status.Message}`, [id, secret, ...secrets]);
-    const reason = `Tencent Cloud refused the SMS: ${words}`;
-    if (THROTTLED.test(status.Code)) return retry(reason, 30 * SECOND);
-    return TEMPORARY.test(status.Code) ? retry(reason) : rejected(reason);
+    const said = quote('Tencent Cloud', status.Code, status.Message, [id, secret, ...secrets]);
+    if (THROTTLED.test(status.Code)) return retry({ code: 'throttled', ...said }, 30 * SECOND);
+    if (TEMPORARY.test(status.Code)) return retry({ code: 'provider_busy', ...said });
+    return rejected({ code: 'refused', ...said });
   });
 }

@@ -2,8 +2,7 @@ import { clip } from '@multipush/render';
 import { z } from 'zod';
 import { basicAuth } from '../http/basic-auth.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
-import { isTemporary, providerText, readJson, retryAfterMs, unusableReply } from '../http/replies.ts';
-import { rejected, retry } from '../outcome.ts';
+import { failureByStatus, quote, readJson, retryAfterMs, unusableReply } from '../http/replies.ts';
 import { withoutLinks } from './notice-title.ts';
 import type { SmsSettings } from './settings.ts';
 import type { SmsSender } from './sms-sender.ts';
@@ -35,8 +34,8 @@ export function twilioSms(settings: SmsSettings, { providerHttp, clock }: Provid
       if (!refused) return unusableReply('Twilio', reply, clock.now());
 
       const secrets = [account, token, ...(kind === 'code' ? [params.code] : [])];
-      const reason = `Twilio refused the SMS: ${providerText(`${refused.code} ${refused.message}`, secrets)}`;
-      return isTemporary(reply) ? retry(reason, retryAfterMs(reply, clock.now())) : rejected(reason);
+      const said = quote('Twilio', refused.code, refused.message, secrets);
+      return failureByStatus(reply, said, retryAfterMs(reply, clock.now()));
     },
   };
 }

@@ -26,7 +26,7 @@ export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo
       {(instances) => (
         <>
           <Group title={t('instanceList')} footer={t('instancesHint')}>
-            {instances.map(({ id, name, code, isDefault, problem }) => (
+            {instances.map(({ id, name, code, isDefault, reason, problem }) => (
               <Row
                 key={id}
                 title={name}
@@ -36,7 +36,7 @@ export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo
                 <Text variant="secondary" color="muted" mono>
                   {code}
                 </Text>
-                <ErrorText>{problem && pausedText(problem)}</ErrorText>
+                <ErrorText>{pausedText({ reason, problem })}</ErrorText>
               </Row>
             ))}
           </Group>

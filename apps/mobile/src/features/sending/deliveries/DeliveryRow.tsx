@@ -38,7 +38,7 @@ export function DeliveryRow({ delivery, story }: { delivery: DeliveryDetail; sto
           </Text>
         )}
         {remark?.hint ? <Text variant="secondary">{remark.hint}</Text> : null}
-        {[remark?.original, facts].filter(Boolean).map((line) => (
+        {[remark?.detail, facts].filter(Boolean).map((line) => (
           <Text key={line} variant="caption" color="muted" tabular selectable>
             {line}
           </Text>

@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { Core } from '../../../core.ts';
 import { withUserLock, type Db } from '../../../db/database.ts';
 import { newId } from '../../../db/ids.ts';
@@ -58,7 +59,7 @@ export function createPoller({ db, clock, log, report }: Core, pollOnce: (poll: 
 
   function blameOurselves(error: unknown) {
     report(error, 'polling ClawBot');
-    return retry('a fault on this server');
+    return retry({ code: 'server_fault' });
   }
 
   async function keepPolling(poll: Poll) {
@@ -71,7 +72,7 @@ export function createPoller({ db, clock, log, report }: Core, pollOnce: (poll: 
 
       failures = 'reason' in round ? failures + 1 : 0;
       if ('reason' in round && failures === 3)
-        log.warn({ pollId: poll.id }, `A ClawBot poll is failing: ${round.reason}`);
+        log.warn({ pollId: poll.id }, `A ClawBot poll is failing: ${reasonSentence(round.reason)}`);
       const waitMs = pauseAfter(round, failures, clock.now() - startedAt);
       if (waitMs > 0) await pause(clock, waitMs, poll.signal);
     }
