@@ -1,7 +1,9 @@
 import { execFile, spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { signInWithCode } from '@multipush/contract/sign-in';
@@ -14,6 +16,13 @@ import { freePort } from './ports.ts';
 
 const startFlags = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 const entry = (name: string) => fileURLToPath(import.meta.resolve(`@multipush/server/${name}`));
+
+/** The arguments that a checkout's `npm start` gives to Node. */
+async function startArgumentsOf(checkout: string) {
+  const { scripts }: typeof manifest = JSON.parse(await readFile(join(checkout, 'package.json'), 'utf8'));
+  const [, ...words] = scripts.start.split(' ');
+  return words.map((word) => (word.startsWith('--') ? word : join(checkout, word)));
+}
 
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 
@@ -37,10 +46,11 @@ export async function createDeployment(settings: Environment = {}) {
   const admin = async (words: string[], more: Environment = {}) =>
     (await promisify(execFile)(process.execPath, [entry('admin'), ...words], optionsWith(more))).stdout;
 
-  /** Rejects with the process's output if it exits instead of becoming ready. */
-  async function start(more: Environment = {}) {
+  /** Runs this source, or a `checkout` as its `npm start` would. Rejects with the output of a process that exits. */
+  async function start(more: Environment = {}, checkout?: string) {
     const port = more.PORT ?? String(await freePort());
-    const child = spawn(process.execPath, [...startFlags, entry('main')], optionsWith({ ...more, PORT: port }));
+    const args = checkout ? await startArgumentsOf(checkout) : [...startFlags, entry('main')];
+    const child = spawn(process.execPath, args, optionsWith({ ...more, PORT: port }));
     const exited = once(child, 'close').then(([code]) => code as number | null);
     const kill = (signal: NodeJS.Signals = 'SIGKILL') => (child.kill(signal), exited);
     stoppers.push(kill);

@@ -36,8 +36,8 @@ export interface WorldOptions<Fakes> {
 
 type Arrival = Partial<Omit<RequestOf<typeof signInWithCode>['body'], 'code'>>;
 
-const selectDueJobs = statement(
-  "select from pgboss.job where state <= 'active' and start_after <= $1 and name not like '%pgboss%' limit 1",
+const selectDueQueues = statement<{ name: string }>(
+  "select distinct name from pgboss.job where state <= 'active' and start_after <= $1 and name not like '%pgboss%'",
 );
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
@@ -103,12 +103,15 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
   /** Waits until all that is due has been done. With a fake that hangs, advance the clock past the timeout first. */
   async function deliverDue() {
     const all = services.map(({ parts }) => parts);
+    const dueQueues = () => selectDueQueues(all[0]!.db, new Date(now()));
+    let due = await dueQueues();
     // A delivery that fails leads to a follow-up, and that to other deliveries.
     do {
-      await Promise.all(all.map(({ jobs }) => jobs.boss.drain()));
+      await Promise.all(all.flatMap(({ jobs }) => due.map(({ name }) => jobs.boss.drain(name))));
       for (const { worker } of all) worker.wake();
       await Promise.all(all.map(({ background }) => background.finish()));
-    } while ((await selectDueJobs(all[0]!.db, new Date(now()))).length > 0);
+      due = await dueQueues();
+    } while (due.length > 0);
   }
 
   async function signIn({ address = `user-${randomUUID().slice(0, 8)}@example.com`, ...arrival }: Arrival = {}) {
