@@ -132,14 +132,26 @@ describe('a post with a send time', () => {
     expect(await owner.tryToPost(topic, { sendAt: inMinutes(world, 91 * 24 * 60) })).toBe('400 send_time_too_far');
   });
 
-  test('is refused once the topic has its fill of them', async ({ world }) => {
+  test('spends nothing of this hour, is listed soonest first, and is refused once the topic has its fill', async ({
+    world,
+  }) => {
     const { topic, owner } = await setScene(world);
-    const sendAt = inMinutes(world, 600);
-    for (let count = 1; count <= topicLimits.scheduledPosts; count++) {
-      await owner.post(topic, { title: 'Later', sendAt });
-      if (count === topicLimits.postsPerHour) await world.advance({ minutes: 61 });
-    }
-    expect(await owner.tryToPost(topic, { sendAt })).toBe('409 too_many_scheduled_posts');
+    const days = Array.from({ length: topicLimits.scheduledPosts }, (_, index) => index + 1);
+    for (const day of days) await owner.post(topic, { title: `${day}`, sendAt: inMinutes(world, day * 24 * 60) });
+    await owner.post(topic, { title: 'Now' });
+
+    expect((await owner.broadcasts(topic)).map(({ title }) => title)).toEqual([...days.map(String), 'Now']);
+    expect(await owner.tryToPost(topic, { sendAt: inMinutes(world, 600) })).toBe('409 too_many_scheduled_posts');
+  });
+
+  test('counts in the hour in which it goes out', async ({ world }) => {
+    const { topic, owner } = await setScene(world);
+    const sendAt = inMinutes(world, 10);
+    for (let count = 0; count < topicLimits.postsPerHour; count++) await owner.post(topic, { title: 'Soon', sendAt });
+
+    await expect(owner.post(topic, { title: 'Now' })).rejects.toThrow('try again in 70 min');
+    expect(await owner.tryToPost(topic, { sendAt: inMinutes(world, 69) })).toBe('409 send_time_crowded');
+    expect((await owner.post(topic, { title: 'Later', sendAt: inMinutes(world, 70) })).status).toBe('scheduled');
   });
 
   test.for([

@@ -12,7 +12,7 @@ test('the back office admits a person only between grant-reviewer and revoke-rev
     return answers.filter(({ status }) => status === 403).length;
   };
 
-  expect(await refusals()).toBe(11);
+  expect(await refusals()).toBe(12);
   await world.admin('grant-reviewer', person.address);
   expect(await refusals()).toBe(0);
   await world.admin('revoke-reviewer', person.address);
@@ -55,6 +55,30 @@ test('a decision applies only to the text that the reviewer saw', async ({ world
     expect(await refusal(reviewer.request(route, { ...at(topic), body }))).toBe('409 topic_changed');
   }
   expect(await owner.discover()).toEqual([]);
+});
+
+test('a reviewer finds an edit by its new name, sees whose it is, and can undo a rejection', async ({ world }) => {
+  const { topic, owner, reviewer } = await setScene(world);
+  await owner.change(topic, { name: 'Evening wrap' });
+  await owner.create({ name: 'Evening news' });
+  const { items } = await reviewer.call(routes.listReviewTopics, { query: { search: 'evening' } });
+  expect(items.map((item) => item.owner)).toEqual([owner.address, owner.address]);
+
+  for (const item of items) {
+    const reopen = () => reviewer.call(routes.reopenTopic, { ...at(item), body: { revision: item.revision } });
+    await expect(reopen()).rejects.toThrow('topic_changed');
+    await reviewer.reject(item, 'By mistake');
+    expect(await reopen()).toMatchObject({ awaitsReview: true, reason: null });
+    await reviewer.approve(item);
+  }
+  expect(await owner.discover()).toEqual(['Evening wrap', 'Evening news']);
+});
+
+test("reviewers and subscribers see that a topic's owner is disabled", async ({ world }) => {
+  const { topic, owner, reader, reviewer } = await setScene(world);
+  await world.admin('disable-account', owner.address);
+  expect(await reader.view(topic)).toMatchObject({ isOwnerActive: false });
+  expect((await reviewer.call(routes.listReviewTopics)).items).toMatchObject([{ isOwnerActive: false }]);
 });
 
 describe('new text for an approved topic', () => {

@@ -67,6 +67,14 @@ test('names are counted in characters, and an account owns a limited number of t
   expect(refused.map(({ reason }) => /too_many_topics/.test(reason))).toEqual([true, true]);
 });
 
+test('a name must have something to see in it', async ({ world }) => {
+  const owner = await someone(world);
+  for (const name of ['\u200b', '\u3164', '\u2800', '\u00ad', '\ufe0f', '\u2060 \u200d']) {
+    await expect(owner.create({ name })).rejects.toThrow('name: must not be empty');
+  }
+  for (const name of ['👩‍💻', '警', '#']) expect(await owner.create({ name })).toMatchObject({ name });
+});
+
 test('an account has a limited number of subscriptions', async ({ world }) => {
   const { topic, owner, stranger } = await setScene(world);
   await world.query(

@@ -21,6 +21,7 @@ const Mute = z.object({
 
 const Alerting = z.object({
   quietHours: QuietHours.nullable(),
+  lastQuietHours: QuietHours.nullable().describe('Those last set, even if they have been turned off since.'),
   timeZone: z.string().describe("The account's, in which quiet hours are told."),
   mutes: z.array(Mute),
 });

@@ -12,6 +12,7 @@ export const BindingProgress = z.object({
   instructions: Localized,
   qr: z.string().nullable().describe('Text to draw as a QR code.'),
   code: z.string().nullable().describe('For the user to send to the bot.'),
+  address: z.string().optional().describe('Where a code was sent.'),
 });
 export type BindingProgress = z.infer<typeof BindingProgress>;
 

@@ -47,6 +47,9 @@ export const Broadcast = PostSummary.extend({
   status: PostStatus,
   reached: z.int().describe("How many subscribers' inboxes it has arrived in."),
   read: z.int(),
+  isPrivate: z
+    .boolean()
+    .describe('Written or sent while the topic was private, so not for those who came later through Discover.'),
 }).meta({ id: 'Broadcast' });
 export type Broadcast = z.infer<typeof Broadcast>;
 
@@ -72,6 +75,7 @@ export const publishPost = route({
     'empty_message',
     'send_time_passed',
     'send_time_too_far',
+    'send_time_crowded',
     'topic_not_found',
     'topic_not_approved',
     'topic_suspended',
@@ -98,7 +102,7 @@ export const getPost = route({
   access: 'user',
   summary: 'Get a whole post',
   params: ById,
-  reply: Post,
+  reply: Post.extend({ isReported: z.boolean().describe('Whether you have an open report of it.') }),
   errors: ['post_not_found'],
 });
 
@@ -106,7 +110,8 @@ export const listBroadcasts = route({
   ...oneTopic,
   method: 'GET',
   path: '/api/topics/:id/broadcasts',
-  summary: 'List every post of your topic with its counts, latest send time first',
+  summary: 'List every post of your topic with its counts',
+  description: 'The first page starts with all scheduled posts, the next one first. The rest follow, newest first.',
   query: PageQuery,
   reply: pageOf(Broadcast),
 });

@@ -44,8 +44,10 @@ export const createReport = route({
   errors: ['topic_not_found', 'post_not_found', 'already_reported', 'too_many_reports'],
 });
 
-export const ReviewTopic = Topic.omit({ isOwner: true, isSubscribed: true, inviteCode: true })
+export const ReviewTopic = Topic.omit({ isOwner: true, isSubscribed: true, isReported: true, inviteCode: true })
   .extend({
+    owner: z.string().describe('Their email address, phone number or id.'),
+    isDeleted: z.boolean().describe('A deleted topic shows only in its reports.'),
     edit: Topic.shape.edit.describe('New text that would replace the approved text.'),
     reason: Topic.shape.reason.describe('Why the topic is suspended, or it or its edit was rejected.'),
     awaitsReview: z.boolean().describe('Whether it can be approved or rejected now.'),
@@ -56,6 +58,10 @@ export const ReviewTopic = Topic.omit({ isOwner: true, isSubscribed: true, invit
   .meta({ id: 'ReviewTopic' });
 export type ReviewTopic = z.infer<typeof ReviewTopic>;
 
+/** Whether the topic, or its edit, stands rejected. */
+export const isRejected = ({ status, edit }: Pick<Topic, 'status' | 'edit'>) =>
+  status === 'rejected' || (status === 'approved' && edit?.status === 'rejected');
+
 export const ReviewReport = Report.extend({
   topic: ReviewTopic,
   reportedText: TopicText.describe('What the topic said of itself when it was reported.'),
@@ -63,15 +69,15 @@ export const ReviewReport = Report.extend({
 }).meta({ id: 'ReviewReport' });
 export type ReviewReport = z.infer<typeof ReviewReport>;
 
-export const ReviewAction = z.enum(['approve', 'reject', 'suspend', 'restore', 'resolve']);
+export const ReviewAction = z.enum(['approve', 'reject', 'reopen', 'suspend', 'restore', 'resolve']);
 export type ReviewAction = z.infer<typeof ReviewAction>;
 
 export const ReviewLogEntry = z.object({
   id: Id,
   action: ReviewAction,
   reviewer: z.string().nullable().describe('Their email address, phone number or id; null once the account is gone.'),
-  topicId: Id.nullable().describe('Null once the topic is gone, as is its name.'),
-  topicName: z.string().nullable(),
+  topicId: Id.nullable().describe('Null once the topic is gone.'),
+  topicName: z.string().nullable().describe("Null once its owner's account is gone."),
   note: z.string().nullable().describe('The reason or note that the reviewer gave.'),
   createdAt: Timestamp,
 });
@@ -137,6 +143,13 @@ export const rejectTopic = route({
   path: '/api/review/topics/:id/reject',
   summary: 'Reject a topic or its edit',
   body: Seen.extend(ReasonForm.shape),
+});
+
+export const reopenTopic = route({
+  ...decision,
+  path: '/api/review/topics/:id/reopen',
+  summary: 'Undo a rejection, so that the topic or its edit awaits review again',
+  body: Seen,
 });
 
 export const suspendTopic = route({

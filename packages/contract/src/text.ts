@@ -25,11 +25,16 @@ const upTo = (schema: z.ZodString, max: number) =>
 /** A possibly empty line of typed text. */
 export const line = (max: number) => upTo(z.string().overwrite(singleLine), max);
 export const requiredLine = (max: number) => line(max).min(1, 'must not be empty');
+/** Anything but spaces, zero-width characters, fillers, lone marks and the blank Braille cell. */
+const visibleCharacter = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\p{M}\u2800]/u;
+/** A line by which people must be able to tell one thing from another. */
+export const visibleLine = (max: number) =>
+  requiredLine(max).refine((value) => visibleCharacter.test(value), 'must not be empty');
 /** Typed text that may span lines. */
 export const paragraph = (max: number) => upTo(z.string().overwrite(printable).trim(), max);
 
 export const Id = z.uuid();
-export const Name = requiredLine(limits.name);
+export const Name = visibleLine(limits.name);
 export const Timestamp = z.iso.datetime({ offset: true });
 export const ById = z.object({ id: Id });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idempotent } from './idempotency.ts';
 import { routesTagged } from './route.ts';
-import { ById, Id, line, listOf, PageQuery, paragraph, requiredLine, Timestamp } from './text.ts';
+import { ById, Id, line, listOf, PageQuery, paragraph, requiredLine, Timestamp, visibleLine } from './text.ts';
 
 const route = routesTagged('Topics');
 
@@ -16,8 +16,11 @@ export const topicLimits = {
   subscriptionsPerUser: 200,
   postsPerHour: 30,
   scheduledPosts: 50,
+  schedulingsPerHour: 100,
   scheduleDays: 90,
   reportsPerDay: 20,
+  /** For which reviewers keep what was reported of a deleted topic, and longer while a report is open. */
+  evidenceDays: 30,
   inviteGuessesPerHour: 10,
 } as const;
 
@@ -32,7 +35,7 @@ export type TopicStatus = z.infer<typeof TopicStatus>;
 
 /** What a reviewer approves. */
 export const TopicText = z.object({
-  name: requiredLine(topicLimits.name).meta({ example: 'Morning briefing' }),
+  name: visibleLine(topicLimits.name).meta({ example: 'Morning briefing' }),
   description: paragraph(topicLimits.description),
   category: TopicCategory,
   scheduleNote: line(topicLimits.scheduleNote).meta({ example: 'Weekdays at 08:00' }),
@@ -50,7 +53,10 @@ export const Topic = TopicText.extend({
   subscriberCount: z.int(),
   createdAt: Timestamp,
   isOwner: z.boolean(),
+  isOwnerActive: z.boolean().describe("While the owner's account is disabled or being deleted, it sends nothing."),
   isSubscribed: z.boolean(),
+  isReported: z.boolean().describe('Whether you have an open report of the topic itself.'),
+  wasListed: z.boolean().describe('Once it has been in Discover, its text is reviewed even while it is private.'),
   inviteCode: z.string().nullable().describe('For the owner of a private topic.'),
   edit: TopicEdit.nullable().describe('For the owner: new text that nobody else sees until it is approved.'),
   reason: z.string().nullable().describe('For the owner: why the topic is suspended, or it or its edit was rejected.'),
@@ -60,7 +66,8 @@ export type Topic = z.infer<typeof Topic>;
 export const canBroadcast = ({ status }: Pick<Topic, 'status'>) => status === 'approved';
 
 /** Whether it is in Discover. */
-export const isListed = ({ status, visibility }: Topic) => status === 'approved' && visibility === 'public';
+export const isListed = ({ status, visibility, isOwnerActive }: Topic) =>
+  status === 'approved' && visibility === 'public' && isOwnerActive;
 
 export const TopicForm = TopicText.extend({ visibility: Visibility });
 export type TopicForm = z.infer<typeof TopicForm>;
@@ -135,7 +142,7 @@ export const deleteTopic = route({
   ...oneTopic,
   method: 'DELETE',
   summary: 'Delete a topic',
-  description: 'Its posts leave every inbox.',
+  description: 'Its posts leave every inbox. Reviewers keep what was reported.',
 });
 
 const subscription = { ...oneTopic, path: '/api/topics/:id/subscription' } as const;

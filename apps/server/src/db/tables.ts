@@ -26,6 +26,7 @@ export interface Tables {
     language: Language;
     timeZone: string;
     quietHours: Json<QuietHours | null>;
+    lastQuietHours: Json<QuietHours | null>;
     consentAt: Date;
     createdAt: Date;
   };

@@ -20,7 +20,7 @@ export function addAlerting(api: Api, parts: Parts) {
   async function describe(userId: string) {
     const user = await db
       .selectFrom('users')
-      .select(['quietHours', 'timeZone'])
+      .select(['quietHours', 'lastQuietHours', 'timeZone'])
       .where('id', '=', userId)
       .executeTakeFirstOrThrow();
     const mutes = await db
@@ -40,7 +40,7 @@ export function addAlerting(api: Api, parts: Parts) {
   }
 
   const setQuietHours = (userId: string, quietHours: string | null) =>
-    change(userId, db.updateTable('users').set({ quietHours }).where('id', '=', userId));
+    change(userId, db.updateTable('users').set({ quietHours, lastQuietHours: quietHours ?? undefined }).where('id', '=', userId));
 
   api.on(routes.getAlerting, ({ userId }) => describe(userId));
   api.on(routes.setQuietHours, ({ userId, body }) => setQuietHours(userId, JSON.stringify(body)));

@@ -16,7 +16,7 @@ export interface Slot {
 }
 
 interface Details {
-  /** These two are shown to the user. */
+  /** These three are shown to the user. */
   qr?: string;
   code?: string;
   address?: string;
@@ -78,6 +78,7 @@ export const progressOf = ({ stage, details }: BindingRequest): BindingProgress 
   ...stages[stage],
   qr: details.qr ?? null,
   code: details.code ?? null,
+  address: details.address,
 });
 
 /** Binds a verified address. An earlier binding keeps its id, so deliveries that are waiting follow it. */

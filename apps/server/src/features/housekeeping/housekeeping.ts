@@ -44,7 +44,7 @@ const forgetCounts = statement(`
 
 export function scheduleHousekeeping(core: Core) {
   const { db, clock, jobs } = core;
-  sweepExpired(core, 'limits', ['codes', 'allowances', 'idempotencyKeys', 'paces']);
+  sweepExpired(core, 'limits', ['codes', 'allowances', 'idempotencyKeys', 'creations', 'paces']);
 
   jobs.every('43 * * * *', 'forget-old-counts', () =>
     inBatches(async () => (await forgetCounts(db, dateIn(clock, -COUNTS_KEPT))).length),

@@ -1,4 +1,5 @@
 import type { Updateable } from 'kysely';
+import { isRejected } from '@multipush/contract/review';
 import type { Core } from '../../core.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
@@ -11,13 +12,16 @@ import { concernsReviewers, selectReviewTopics, toReviewTopic } from './topics.t
 type Decision =
   | { action: 'approve'; revision: number; reason?: never }
   | { action: 'reject'; revision: number; reason: string }
+  | { action: 'reopen'; revision: number; reason?: never }
   | { action: 'suspend'; reason: string }
   | { action: 'restore'; reason?: never };
 
 /** Whether the topic is still as the reviewer saw it. */
 function stillApplies(topic: TopicRow, decision: Decision) {
-  if ('revision' in decision) return topic.awaitsReview && topic.revision === decision.revision;
-  return (topic.status === 'suspended') === (decision.action === 'restore');
+  if (!('revision' in decision)) return (topic.status === 'suspended') === (decision.action === 'restore');
+  return (
+    topic.revision === decision.revision && (decision.action === 'reopen' ? isRejected(topic) : topic.awaitsReview)
+  );
 }
 
 function effectOf(topic: TopicRow, { action, reason }: Decision): Updateable<TopicTables['topics']> {
@@ -31,6 +35,12 @@ function effectOf(topic: TopicRow, { action, reason }: Decision): Updateable<Top
         edit: topic.edit && { ...topic.edit, status: 'rejected' },
         rejection: reason,
       };
+    case 'reopen':
+      return {
+        review: topic.review === 'rejected' ? 'pending' : topic.review,
+        edit: topic.edit && { ...topic.edit, status: 'pending' },
+        rejection: null,
+      };
     case 'suspend':
       return { suspension: reason };
     case 'restore':
@@ -38,7 +48,12 @@ function effectOf(topic: TopicRow, { action, reason }: Decision): Updateable<Top
   }
 }
 
-export const decide = ({ db, clock }: Core, reviewerId: string, topicId: string, decision: Decision) =>
+export const decide = (
+  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  reviewerId: string,
+  topicId: string,
+  decision: Decision,
+) =>
   db.transaction().execute(async (tx) => {
     const { action, reason: note } = decision;
     const topic = await lockTopic(tx)
@@ -50,7 +65,7 @@ export const decide = ({ db, clock }: Core, reviewerId: string, topicId: string,
     await tx.updateTable('topics').set(effectOf(topic, decision)).where('id', '=', topicId).execute();
     if (action === 'suspend') await stopPosts(tx, clock, topicId);
     const judged = ('revision' in decision && topic.edit) || topic;
-    await logAct(tx, clock, { reviewerId, topicId, topicName: judged.name, action, note });
+    await logAct(tx, clock, { reviewerId, topicId, topicName: judged.name, ownerId: topic.ownerId, action, note });
     await announceChange(tx, [topic.ownerId], 'topics');
     return toReviewTopic(await selectReviewTopics(tx).where('id', '=', topicId).executeTakeFirstOrThrow());
   });

@@ -30,7 +30,7 @@ function findReported(tx: Db, userId: string, { topicId, messageId }: NewReport)
     .executeTakeFirstOrThrow(orFail('post_not_found'));
 }
 
-export const addReport = ({ db, clock }: Core, reporterId: string, report: NewReport) =>
+export const addReport = ({ db, clock }: Pick<Core, 'db' | 'clock'>, reporterId: string, report: NewReport) =>
   db.transaction().execute(async (tx) => {
     const reportedText = textOf(await findReported(tx, reporterId, report));
     const note = report.note || null;
@@ -53,7 +53,6 @@ export async function listReports(db: Db, page: { status: ReportStatus; before?:
     .selectFrom('reports')
     .select([...REPORT_COLUMNS, 'reportedText'])
     .where('status', '=', page.status)
-    .where('topicId', 'in', existingTopics(db).select('id'))
     .where('id', '<', page.before ?? MAX);
   const { items, hasMore } = await takePage(found.orderBy('id', 'desc'), page.limit, (report) => report);
   if (items.length === 0) return { items: [], hasMore };
@@ -71,13 +70,20 @@ export async function listReports(db: Db, page: { status: ReportStatus; before?:
   };
 }
 
-export const resolveReport = ({ db, clock }: Core, reviewerId: string, id: string, note?: string) =>
+export const resolveReport = (
+  { db, clock }: Pick<Core, 'db' | 'clock'>,
+  reviewerId: string,
+  id: string,
+  note?: string,
+) =>
   db.transaction().execute(async (tx) => {
-    const { topicId, reportedText } = await tx
+    const { reportedText, ...topic } = await tx
       .updateTable('reports')
       .set({ status: 'resolved' })
-      .where((eb) => eb.and({ id, status: 'open' }))
-      .returning(['topicId', 'reportedText'])
+      .where((eb) => eb.and({ 'reports.id': id, 'reports.status': 'open' }))
+      .from('topics')
+      .whereRef('topics.id', '=', 'topicId')
+      .returning(['topicId', 'ownerId', 'reportedText'])
       .executeTakeFirstOrThrow(orFail('report_not_found'));
-    await logAct(tx, clock, { reviewerId, topicId, topicName: reportedText.name, action: 'resolve', note });
+    await logAct(tx, clock, { reviewerId, ...topic, topicName: reportedText.name, action: 'resolve', note });
   });

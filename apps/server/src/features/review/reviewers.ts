@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { announceChange } from '../../live/announce.ts';
 
@@ -11,3 +12,8 @@ export async function tellReviewers(db: Db) {
   const ids = reviewers.map(({ id }) => id);
   await announceChange(db, ids, 'review');
 }
+
+/** How reviewers know the account whose id is in this column: by its email address, its phone number or that id. */
+export const accountName = (column: string) => sql<string>`coalesce(
+  (select subject from sign_in_methods where user_id = ${sql.ref(column)} and kind in ('email', 'phone') order by kind limit 1),
+  ${sql.ref(column)}::text)`;

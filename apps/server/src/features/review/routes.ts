@@ -30,6 +30,9 @@ export function addReview(api: Api, core: Core) {
   api.on(routes.rejectTopic, ({ userId, params, body }) =>
     decide(core, userId, params.id, { action: 'reject', ...body }),
   );
+  api.on(routes.reopenTopic, ({ userId, params, body }) =>
+    decide(core, userId, params.id, { action: 'reopen', ...body }),
+  );
   api.on(routes.suspendTopic, ({ userId, params, body }) =>
     decide(core, userId, params.id, { action: 'suspend', ...body }),
   );

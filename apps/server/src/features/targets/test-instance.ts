@@ -6,15 +6,13 @@ import { spend } from '../../db/allowances.ts';
 import { newId } from '../../db/ids.ts';
 import { callPaced } from '../../delivery/pacing.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { currentDate, MINUTE, SECOND } from '../../outside/clock.ts';
+import { currentDate, MINUTE } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { preferencesOf } from '../sign-in/users.ts';
 import { toTarget } from './instance-settings.ts';
 import { findInstance } from './instances.ts';
 
 const TESTS_PER_MINUTE = 20;
-/** The app gives up on a request after ten seconds. */
-const TEST_TIMEOUT = 8 * SECOND;
 
 const TEST_MESSAGE = {
   en: { title: 'Test from Multipush', content: 'If you can read this, the channel **works**.' },
@@ -50,7 +48,7 @@ export async function tryInstance(
     pageUrl: () => settings.PUBLIC_URL,
   };
   const send = (signal: AbortSignal) => channel.send(target, letter, signal);
-  const outcome = await callPaced(parts, channel.paces?.(target) ?? [], send, TEST_TIMEOUT);
+  const outcome = await callPaced(parts, channel.paces?.(target) ?? [], send);
   if (outcome.kind === 'paced') throw new ApiError('too_many_tests', { waitMs: outcome.afterMs });
   return outcome.kind === 'delivered'
     ? { ok: true, error: null }

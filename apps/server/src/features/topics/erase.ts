@@ -1,11 +1,15 @@
+import type { ExpressionBuilder } from 'kysely';
 import { NIL } from 'uuid';
+import { topicLimits } from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
 import { statement, type Db } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
+import type { Tables } from '../../db/tables.ts';
 import { announceChange, announceInbox } from '../../live/announce.ts';
-import { currentDate, type Clock } from '../../outside/clock.ts';
+import { currentDate, dateIn, DAY, type Clock } from '../../outside/clock.ts';
 import { eraseMessages } from '../housekeeping/housekeeping.ts';
 import { tellReviewers } from '../review/reviewers.ts';
+import { openReportsOf } from '../review/topics.ts';
 import { stopPosts } from './stop.ts';
 import { leaveTopic, subscribedTopicIds } from './subscriptions.ts';
 import type { TopicRow } from './tables.ts';
@@ -29,7 +33,7 @@ const removeEntries = statement(`
   update inbox_entries e set state = 'deleted', changed_seq = inbox.seq
   from inbox where message_id = $1 and e.user_id = inbox.user_id`);
 
-export async function erasePost({ db, preparedDb }: Needs, postId: string) {
+async function removeFromInboxes({ preparedDb }: Needs, postId: string) {
   let after: string = NIL;
   await inBatches(() =>
     preparedDb.transaction().execute(async (tx) => {
@@ -40,8 +44,12 @@ export async function erasePost({ db, preparedDb }: Needs, postId: string) {
       return readers.length;
     }),
   );
-  await eraseMessages(db, [postId]);
-  await db.deleteFrom('posts').where('id', '=', postId).execute();
+}
+
+export async function erasePost(needs: Needs, postId: string) {
+  await removeFromInboxes(needs, postId);
+  await eraseMessages(needs.db, [postId]);
+  await needs.db.deleteFrom('posts').where('id', '=', postId).execute();
 }
 
 const dropSubscribers = statement<{ userId: string }>(`
@@ -50,21 +58,46 @@ const dropSubscribers = statement<{ userId: string }>(`
     and user_id = any (array (select user_id from subscriptions where topic_id = $1 limit ${BATCH_SIZE}))
   returning user_id`);
 
-/** Erases a closed topic. If it is interrupted, running it again finishes the work. */
-async function eraseTopic(needs: Needs, topicId: string) {
+const isReported = (eb: ExpressionBuilder<Tables, 'posts'>) =>
+  eb.exists(eb.selectFrom('reports').whereRef('messageId', '=', 'posts.id'));
+
+/** Takes a closed topic from its readers, and erases all but what was reported. Running it again finishes the work. */
+async function withdrawTopic(needs: Needs, topicId: string) {
   const { db } = needs;
   await inBatches(async () => {
     const dropped = (await dropSubscribers(db, topicId)).map(({ userId }) => userId);
     await announceChange(db, dropped, 'topics');
     return dropped.length;
   });
+  const posts = db.selectFrom('posts').select('id').where('topicId', '=', topicId);
   await inBatches(async () => {
-    const posts = await db.selectFrom('posts').select('id').where('topicId', '=', topicId).limit(BATCH_SIZE).execute();
-    for (const { id } of posts) await erasePost(needs, id);
-    return posts.length;
+    const unreported = await posts
+      .where((eb) => eb.not(isReported(eb)))
+      .limit(BATCH_SIZE)
+      .execute();
+    for (const { id } of unreported) await erasePost(needs, id);
+    return unreported.length;
   });
-  await db.updateTable('reviewLog').set({ topicName: null }).where('topicId', '=', topicId).execute();
+  for (const { id } of await posts.execute()) await removeFromInboxes(needs, id);
+}
+
+/** Erases a closed topic with its reports. */
+async function eraseTopic(needs: Needs, topicId: string) {
+  const { db } = needs;
+  await withdrawTopic(needs, topicId);
+  const reported = await db.selectFrom('posts').select('id').where('topicId', '=', topicId).execute();
+  for (const { id } of reported) await erasePost(needs, id);
   await db.deleteFrom('topics').where('id', '=', topicId).execute();
+}
+
+async function eraseOldEvidence(needs: Needs) {
+  const settled = await needs.db
+    .selectFrom('topics')
+    .select('id')
+    .where('deletedAt', '<', dateIn(needs.clock, -topicLimits.evidenceDays * DAY))
+    .where((eb) => eb.not(eb.exists(openReportsOf(eb))))
+    .execute();
+  for (const { id } of settled) await eraseTopic(needs, id);
 }
 
 /** Hides a locked topic from everyone and stops all that it does. */
@@ -82,7 +115,16 @@ async function closeTopic(tx: Db, clock: Clock, topic: TopicRow) {
 /** Gives the function by which an owner deletes a topic: it is gone at once, and erased by a job. */
 export function createTopicRemover(core: Core) {
   const queue = core.jobs.queue<{ topicId: string }>('erase-topic', { expireInSeconds: 600 });
-  queue.work(({ topicId }) => eraseTopic(core, topicId));
+  queue.work(async ({ topicId }) => {
+    const report = await core.db
+      .selectFrom('reports')
+      .select('id')
+      .where('topicId', '=', topicId)
+      .limit(1)
+      .executeTakeFirst();
+    await (report ? withdrawTopic : eraseTopic)(core, topicId);
+  });
+  core.jobs.every('29 3 * * *', 'erase-old-evidence', () => eraseOldEvidence(core));
 
   return (ownerId: string, topicId: string) =>
     withOwnTopic(core.db, ownerId, topicId, async (tx, topic) => {
@@ -105,6 +147,7 @@ export async function eraseTopicsOf(needs: Needs, userId: string) {
     await eraseTopic(needs, id);
   }
   for (const { topicId } of await subscribedTopicIds(db, userId).execute()) await leaveTopic(db, userId, topicId);
+  await db.updateTable('reviewLog').set({ topicName: null }).where('ownerId', '=', userId).execute();
   await db.deleteFrom('reports').where('reporterId', '=', userId).execute();
   await tellReviewers(db);
 }

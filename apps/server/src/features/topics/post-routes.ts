@@ -5,7 +5,7 @@ import { announceChange } from '../../live/announce.ts';
 import type { Parts } from '../../parts.ts';
 import { createFanOut } from './fan-out.ts';
 import { readPost } from './post-fields.ts';
-import { findPost, hasGoneOut, isReadableBy, listBroadcasts, listPosts } from './posts.ts';
+import { findPost, findPostFor, hasGoneOut, isReadableBy, listBroadcasts, listPosts } from './posts.ts';
 import { createPublisher } from './publish.ts';
 import { describeTopic } from './topics.ts';
 
@@ -30,7 +30,7 @@ export function addPostRoutes(api: Api, parts: Parts) {
     return listPosts(db, (eb) => eb.and([hasGoneOut(eb), isReadableBy(userId)(eb)]), { topicId: topic.id, ...query });
   });
 
-  api.on(routes.getPost, ({ userId, params }) => findPost(db, isReadableBy(userId), params.id));
+  api.on(routes.getPost, ({ userId, params }) => findPostFor(db, userId, params.id));
 
   api.on(routes.listBroadcasts, async ({ userId, params, query }) => {
     const topic = await describeTopic(parts, userId, params.id);

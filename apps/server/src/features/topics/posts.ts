@@ -4,7 +4,7 @@ import { takePage } from '../../db/page.ts';
 import type { Tables } from '../../db/tables.ts';
 import { orFail } from '../../http/api-error.ts';
 import { opening, toItem, toMessage } from '../inbox/items.ts';
-import { existingTopics, isListed, subscriptionOf } from './topics.ts';
+import { isListed, isReportedBy, subscriptionOf } from './topics.ts';
 
 export type OnPosts = ExpressionBuilder<Tables, 'topics' | 'posts'>;
 type Rule = typeof isPublic;
@@ -30,11 +30,13 @@ export const isReadableBy =
       isOpen.and(isListed(eb)),
       eb(since, '<=', eb.fn.coalesce('privateRevision', 'revision')),
     ]);
-    return eb.or([eb('ownerId', '=', userId), hasGoneOut(eb).and('topics.status', '<>', 'suspended').and(isAudience)]);
+    const isForReader = hasGoneOut(eb).and('topics.status', '<>', 'suspended').and(isAudience);
+    return eb.and([eb('topics.deletedAt', 'is', null), eb('ownerId', '=', userId).or(isForReader)]);
   };
 
 const selectPosts = (db: Db) =>
-  existingTopics(db)
+  db
+    .selectFrom('topics')
     .innerJoin('posts', 'posts.topicId', 'topics.id')
     .innerJoin('messages', 'messages.id', 'posts.id')
     .select(['posts.id', 'posts.topicId', 'title', 'priority', 'sendAt', 'contentType']);
@@ -54,11 +56,15 @@ function selectPage(db: Db, { topicId, before }: PostPage) {
 export const listPosts = (db: Db, rule: Rule, page: PostPage) =>
   takePage(selectPage(db, page).where(rule), page.limit, toItem);
 
+const selectWhole = (db: Db, rule: Rule, id: string) =>
+  selectPosts(db).select(['source', 'content', 'url', 'params']).where('posts.id', '=', id).where(rule);
+
 export const findPost = (db: Db, rule: Rule, id: string) =>
-  selectPosts(db)
-    .select(['source', 'content', 'url', 'params'])
-    .where('posts.id', '=', id)
-    .where(rule)
+  selectWhole(db, rule, id).executeTakeFirstOrThrow(orFail('post_not_found')).then(toMessage);
+
+export const findPostFor = (db: Db, userId: string, id: string) =>
+  selectWhole(db, isReadableBy(userId), id)
+    .select(isReportedBy(userId, 'posts.id'))
     .executeTakeFirstOrThrow(orFail('post_not_found'))
     .then(toMessage);
 
@@ -66,6 +72,14 @@ const readCount = sql<number>`(
   select count(*) from inbox_entries e
   where message_id = posts.id and from_topic and read_at is not null and (e.user_id <> owner_id or reaches_owner))`;
 
-/** For the topic's owner alone. */
-export const listBroadcasts = (db: Db, page: PostPage) =>
-  takePage(selectPage(db, page).select(['posts.status', 'reached', readCount.as('read')]), page.limit, toItem);
+const isPrivate = sql<boolean>`private_revision is not null`;
+
+/** For the topic's owner alone. The few scheduled posts come before the first page, the next one first. */
+export async function listBroadcasts(db: Db, page: PostPage) {
+  const all = selectPage(db, page).select(['posts.status', 'reached', readCount.as('read'), isPrivate.as('isPrivate')]);
+  const scheduled = page.before ? [] : await all.where('posts.status', '=', 'scheduled').execute();
+  const { items, hasMore } = await takePage(all.where('posts.status', '<>', 'scheduled'), page.limit, toItem);
+  // One may have gone out between the two queries.
+  const stillWaiting = scheduled.filter(({ id }) => !items.some((item) => item.id === id));
+  return { items: [...stillWaiting.reverse().map(toItem), ...items], hasMore };
+}

@@ -1,15 +1,15 @@
 import type { NewPost } from '@multipush/contract/posts';
-import { canBroadcast, topicLimits } from '@multipush/contract/topics';
+import { canBroadcast } from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
-import { spend } from '../../db/allowances.ts';
 import type { Db } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { currentDate, dateIn, DAY, HOUR, MINUTE, type Clock } from '../../outside/clock.ts';
+import { currentDate, dateIn, DAY, type Clock } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';
 import { withTitle } from '../../send/draft.ts';
 import { releasePost } from './batches.ts';
 import type { FanOut } from './fan-out.ts';
+import { checkRoom, checkSendTime } from './post-limits.ts';
 import type { TopicRow } from './tables.ts';
 import { withOwnTopic } from './topics.ts';
 
@@ -20,34 +20,11 @@ interface Order {
   idempotencyKey?: string;
 }
 
-/** A script that names the present minute, or whose clock is a little behind, means now. */
-const GRACE = 5 * MINUTE;
-
-async function checkMayPublish(tx: Db, clock: Clock, topic: TopicRow) {
+async function checkMayPublish(tx: Db, topic: TopicRow) {
   const owner = await tx.selectFrom('users').select('status').where('id', '=', topic.ownerId).executeTakeFirstOrThrow();
   if (owner.status === 'deleting') throw new ApiError('account_deleting');
   if (topic.status === 'suspended') throw new ApiError('topic_suspended');
   if (!canBroadcast(topic)) throw new ApiError('topic_not_approved');
-
-  const max = topicLimits.postsPerHour;
-  const waitMs = await spend({ db: tx, clock }, { key: `posts:${topic.ownerId}:${topic.id}`, max, periodMs: HOUR });
-  if (waitMs) throw new ApiError('too_many_posts', { waitMs, message: `a topic may post ${max} times an hour` });
-}
-
-/** Gives the time to wait for, or nothing if the post goes out now. */
-async function checkSendTime(tx: Db, clock: Clock, topicId: string, sendAt: Date) {
-  if (sendAt < dateIn(clock, -GRACE)) throw new ApiError('send_time_passed', { field: 'sendAt' });
-  if (sendAt <= currentDate(clock)) return undefined;
-  if (sendAt > dateIn(clock, topicLimits.scheduleDays * DAY))
-    throw new ApiError('send_time_too_far', { field: 'sendAt' });
-
-  const waiting = await tx
-    .selectFrom('posts')
-    .select('id')
-    .where((eb) => eb.and({ topicId, status: 'scheduled' }))
-    .execute();
-  if (waiting.length >= topicLimits.scheduledPosts) throw new ApiError('too_many_scheduled_posts');
-  return sendAt;
 }
 
 const fingerprintOf = (post: NewPost) => fingerprint(JSON.stringify(post));
@@ -71,8 +48,9 @@ export function createPublisher({ db, clock }: Core, fanOut: FanOut) {
   async function store(tx: Db, topic: TopicRow, { post, idempotencyKey }: Order) {
     const { id: topicId, ownerId } = topic;
     const { sendAt, params, ...message } = withTitle(post);
-    await checkMayPublish(tx, clock, topic);
-    const later = sendAt ? await checkSendTime(tx, clock, topicId, new Date(sendAt)) : undefined;
+    await checkMayPublish(tx, topic);
+    const later = sendAt ? checkSendTime(clock, new Date(sendAt)) : undefined;
+    await checkRoom(tx, clock, topic, later);
 
     const id = newId();
     const now = currentDate(clock);

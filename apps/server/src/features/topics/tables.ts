@@ -55,6 +55,7 @@ export interface TopicTables {
     reviewerId: string | null;
     topicId: string | null;
     topicName: string | null;
+    ownerId: string | null;
     action: ReviewAction;
     note: string | null;
     createdAt: Date;

@@ -1,4 +1,4 @@
-import type { ExpressionBuilder, InferResult } from 'kysely';
+import { sql, type ExpressionBuilder, type InferResult } from 'kysely';
 import type { TopicText } from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
 import type { Db } from '../../db/database.ts';
@@ -20,10 +20,9 @@ export const textOf = ({ name, description, category, scheduleNote }: TopicText)
 
 export const existingTopics = (db: Db) => db.selectFrom('topics').where('topics.deletedAt', 'is', null);
 
-/** In Discover, and open to anyone who is signed in. */
-export const isListed = (eb: OnTopics) =>
-  eb.and({ 'topics.visibility': 'public', 'topics.status': 'approved' }).and(
-    eb.exists(
+export const hasActiveOwner = (eb: OnTopics) =>
+  eb
+    .exists(
       eb
         .selectFrom('users')
         .whereRef('users.id', '=', 'topics.ownerId')
@@ -31,7 +30,19 @@ export const isListed = (eb: OnTopics) =>
         .where('users.disabledAt', 'is', null)
         // The offset keeps PostgreSQL from reading every user ahead of time.
         .offset(0),
-    ),
+    )
+    .$castTo<boolean>();
+
+/** In Discover, and open to anyone who is signed in. */
+export const isListed = (eb: OnTopics) =>
+  eb.and({ 'topics.visibility': 'public', 'topics.status': 'approved' }).and(hasActiveOwner(eb));
+
+/** A second report of the same topic or post would be refused. */
+export const isReportedBy = (userId: string, subject: 'topics.id' | 'posts.id') =>
+  sql<boolean>`exists (
+    select from reports r
+    where reporter_id = ${userId} and coalesce(r.message_id, r.topic_id) = ${sql.ref(subject)} and r.status = 'open')`.as(
+    'isReported',
   );
 
 export const subscriptionOf = (eb: OnTopics, userId: string) =>
@@ -51,13 +62,14 @@ export const mentions =
 export const selectTopics = (db: Db, userId: string) =>
   existingTopics(db)
     .selectAll()
-    .select((eb) => eb.exists(subscriptionOf(eb, userId)).$castTo<boolean>().as('isSubscribed'));
+    .select((eb) => eb.exists(subscriptionOf(eb, userId)).$castTo<boolean>().as('isSubscribed'))
+    .select((eb) => [hasActiveOwner(eb).as('isOwnerActive'), isReportedBy(userId, 'topics.id')]);
 
 type SelectedTopic = InferResult<ReturnType<typeof selectTopics>>[number];
 
-export const sharedFields = (row: TopicRow) => {
-  const { id, ownerId, visibility, status, subscriberCount, createdAt } = row;
-  return { id, ownerId, ...textOf(row), visibility, status, subscriberCount, createdAt };
+export const sharedFields = (row: TopicRow & { isOwnerActive: boolean }) => {
+  const { id, ownerId, isOwnerActive, visibility, status, wasListed, subscriberCount, createdAt } = row;
+  return { id, ownerId, isOwnerActive, ...textOf(row), visibility, status, wasListed, subscriberCount, createdAt };
 };
 
 /** What only the owner and reviewers see. */
@@ -71,6 +83,7 @@ export const seenBy = (vault: Vault, userId: string) => (row: SelectedTopic) => 
     inviteCode: isOwner && row.sealedInvite ? vault.open(row.sealedInvite) : null,
     isOwner,
     isSubscribed: row.isSubscribed,
+    isReported: row.isReported,
   };
 };
 
