@@ -100,6 +100,8 @@ test("a topic's life: create, approve, subscribe, broadcast, report, suspend, re
   await refuse(staff, 'Suspend', 'Advertising');
   await button(staff, 'Resolve').click();
   await dialogButton(staff, 'Resolve').click();
+  await expect(staff.getByRole('article').getByRole('status')).toBeFocused();
+  await button(staff, 'Bring the list up to date').click();
   await expect(staff.getByText('No reports')).toBeVisible();
 
   await expect(main(owner)).toContainText('Suspended: Advertising');
@@ -135,6 +137,15 @@ test('an edit waits for review, and its rejection tells the owner why', async ({
   await refuse(staff, 'Reject', 'Misleading name');
   await expect(main(page)).toContainText('Your changes were rejected: Misleading name');
   expect(await stranger.discover()).toEqual(['Morning briefing']);
+
+  await button(page, 'Edit topic').click();
+  await dialogButton(page, 'Submit for review').click();
+  await expect(page.getByRole('dialog')).toContainText('Nothing has changed');
+  await choose(page, 'Private');
+  await expect(dialogButton(page, 'Save')).toBeVisible();
+  await field(page, 'Description').fill('For the team alone');
+  await expect(page.getByRole('dialog')).toContainText('a reviewer reads any change');
+  await expect(dialogButton(page, 'Submit for review')).toBeVisible();
 });
 
 test.describe('east of Greenwich', () => {

@@ -20,7 +20,7 @@ const SPANS = [
   ['forGood', null],
 ] as const;
 
-const useAlerting = () =>
+export const useAlerting = () =>
   useRouteQuery(
     'alerting',
     getAlerting,

@@ -2,6 +2,7 @@ import { clearQuietHours, QuietHours, setQuietHours } from '@multipush/contract/
 import { useRouteMutation } from '../api/queries.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useErrorText } from '../i18n/errors.ts';
+import { useAlerting } from './use-mutes.ts';
 import { useAlertingWords } from './words.ts';
 
 const NIGHT: QuietHours = { start: '22:00', end: '07:00' };
@@ -10,7 +11,9 @@ const NIGHT: QuietHours = { start: '22:00', end: '07:00' };
 export function useQuietHoursForm(saved: QuietHours | null) {
   const t = useAlertingWords();
   const errorText = useErrorText();
-  const form = useSchemaForm(QuietHours, { defaultValues: saved ?? NIGHT, values: saved ?? undefined });
+  const last = useAlerting().data?.lastQuietHours;
+  const values = saved ?? last ?? NIGHT;
+  const form = useSchemaForm(QuietHours, { defaultValues: values, values });
   const setting = useRouteMutation(setQuietHours, { refreshes: ['alerting'] });
   const clearing = useRouteMutation(clearQuietHours, { refreshes: ['alerting'] });
   const { errors } = form.formState;

@@ -50,17 +50,26 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
   const begin = useRouteMutation(startBinding, { onSuccess: keep });
   const enter = useRouteMutation(enterBindingCode, { onSuccess: keep });
 
-  const [isStarted, setStarted] = useState(false);
+  const [phase, setPhase] = useState<'resuming' | 'idle' | 'started'>(addressKind ? 'resuming' : 'idle');
   const poll = useRouteQuery('channels', getBindingProgress, request, {
-    enabled: ({ state }) => isStarted && state.data?.step !== 'done',
+    enabled: ({ state }) => phase !== 'idle' && state.data?.step !== 'done',
+    gcTime: 0,
     refetchInterval: ({ state }) =>
       state.data?.step === 'waiting' && !hasCode(state.error, 'binding_not_found') && POLL_MS,
   });
-  const progress = isStarted ? poll.data : undefined;
+  const progress = phase === 'started' ? poll.data : undefined;
   const step = progress && hasCode(poll.error, 'binding_not_found') ? 'expired' : (progress?.step ?? 'idle');
 
+  // A code that was sent before the screen was left is still good.
+  if (phase === 'resuming' && poll.data?.step === 'enter_code') setPhase('started');
+  const sentTo = progress?.address;
+  const { setValue } = addressForm;
+  useEffect(() => {
+    if (sentTo && codeSentTo === undefined) setValue('address', sentTo);
+  }, [sentTo, codeSentTo, setValue]);
+
   const finish = useEffectEvent(() => {
-    setStarted(false);
+    setPhase('idle');
     setCodeSentTo(undefined);
     addressForm.reset();
     onBound();
@@ -81,6 +90,7 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
     /** Also resends a code. A failure lands in `addressForm`'s errors. */
     start: addressForm.submit(
       async ({ address }) => {
+        if (phase === 'resuming') setPhase('idle');
         const hasFreshCode = address === codeSentTo && resend.secondsLeft > 0;
         if (!hasFreshCode) {
           await begin.mutateAsync({ ...request, body: { address: address || undefined } });
@@ -88,14 +98,14 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
           if (addressKind) resend.start(limits.codeResendSeconds);
         }
         codeForm.reset();
-        setStarted(true);
+        setPhase('started');
       },
       { invalid_address: 'address', country_not_allowed: 'address' },
     ),
     enterCode: codeForm.submit((body) => enter.mutateAsync({ ...request, body }).then(() => codeForm.reset()), {
       wrong_code: 'code',
     }),
-    cancel: () => setStarted(false),
+    cancel: () => setPhase('idle'),
   } as const;
 }
 

@@ -19,6 +19,9 @@ import { useLocalized } from '../i18n/words.ts';
 import { bodyOf, changesOf, codeFromName, initialValues, pathOf, schemaFor, settingsOf } from './instance-values.ts';
 import { useChannelWords } from './words.ts';
 
+/** The server gives a test the 15 seconds that it gives a delivery. */
+const TEST_TIMEOUT_MS = 25_000;
+
 export type InstanceEditor = ReturnType<typeof useInstanceForm>;
 
 /** The Instance Editor of any channel type, drawn from the fields that the server declares for it. */
@@ -39,7 +42,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
 
   const store = useEditor({ create: createInstance, update: updateInstance, refreshes: ['channels'], changesOf });
   const opened = instance && { id: instance.id, body: bodyOf(channel, defaultValues) };
-  const test = useRouteMutation(testInstance, { onError: show });
+  const test = useRouteMutation(testInstance, { timeoutMs: TEST_TIMEOUT_MS, onError: show });
   const generate = useRouteMutation(generateSecret, {
     onSuccess: (reply) => form.setValue('secret', reply.secret, { shouldDirty: true, shouldValidate: true }),
     onError: show,

@@ -44,11 +44,10 @@ function useTargetChoices(chosen: string[]) {
   });
 }
 
-/** Offers at first only what is chosen, and up to `most` targets that are ready. `showAll` is there while some are hidden. */
-export function useOfferedTargets(chosen: string[], most: number) {
+/** Offers at first only what is ready or chosen. `showAll` is there while some are hidden. */
+export function useOfferedTargets(chosen: string[]) {
   const [showsAll, setShowsAll] = useState(false);
   const choices = useTargetChoices(chosen);
-  const suggested = choices.filter(({ isReady }) => isReady).slice(0, most);
-  const offered = choices.filter((choice) => showsAll || suggested.includes(choice) || chosen.includes(choice.value));
+  const offered = choices.filter(({ value, isReady }) => showsAll || isReady || chosen.includes(value));
   return { offered, showAll: offered.length < choices.length ? () => setShowsAll(true) : undefined };
 }

@@ -118,6 +118,10 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
   ],
   binding_failed: ["The provider couldn't start the binding. Try again.", '服务商未能开始绑定，请重试。'],
 
+  send_time_crowded: [
+    'A topic can send 30 posts an hour, and that hour is full. Choose another time.',
+    '每个主题每小时最多群发 30 条，该时段已排满，请换个时间。',
+  ],
   topic_not_found: ['This topic is no longer available.', '该主题已不存在或不可见。'],
   invite_not_found: ['No topic has this invite code. Check it with the owner.', '邀请码无效，请向主题创建者核对。'],
   post_not_found: ['This post has been removed.', '该内容已被移除。'],
@@ -142,8 +146,14 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
     '定时群发数量已达上限，请先取消一条。',
   ],
   too_many_reports: ['You have made too many reports today. Try again tomorrow.', '今天的举报次数过多，请明天再试。'],
-  too_many_invite_guesses: ['Too many wrong invite codes. Try again later.', '邀请码错误次数过多，请稍后再试。'],
-  too_many_posts: ['This topic is posting too often. Try again later.', '该主题群发过于频繁，请稍后再试。'],
+  too_many_invite_guesses: [
+    'Too many wrong invite codes. Try again in {{minutes}} min.',
+    '邀请码错误次数过多，请 {{minutes}} 分钟后再试。',
+  ],
+  too_many_posts: [
+    'This topic is posting too often. Try again in {{minutes}} min.',
+    '该主题群发过于频繁，请 {{minutes}} 分钟后再试。',
+  ],
 
   source_not_found: ['That token or subscription no longer exists.', '该令牌或订阅已不存在。'],
   heartbeat_not_found: ['That heartbeat has been deleted.', '该心跳监控已被删除。'],

@@ -12,7 +12,7 @@ export function errorText(error: unknown, language: Language) {
   if (error.code === 'invalid_request' && error.field)
     return ruleText(error.message.replace(`${error.field}: `, ''), language);
   const [en, zh] = errorWords[error.code] ?? [error.message, error.message];
-  return { en, zh }[language];
+  return { en, zh }[language].replace('{{minutes}}', String(Math.ceil((error.retryAfter ?? 60) / 60)));
 }
 
 /** Words any failure for the reader. */

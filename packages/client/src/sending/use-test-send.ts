@@ -4,12 +4,15 @@ import { Link, sendMessage, type SendRequest, Title } from '@multipush/contract/
 import { fitsIn, line, paragraph } from '@multipush/contract/text';
 import { revealToken, type SendToken } from '@multipush/contract/tokens';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useApi } from '../api/context.ts';
 import { useAtMostOnce } from '../api/use-at-most-once.ts';
+import { changedFields } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
+import { ruleText } from '../i18n/rules.ts';
+import { useLanguage } from '../i18n/words.ts';
 import { escalationOf, Routing, routingOf } from './routing.ts';
 import { useSendingWords } from './words.ts';
 
@@ -65,6 +68,7 @@ export type TestSend = ReturnType<typeof useTestSend>;
 /** Sends as a script would: through the public route, with one of the user's tokens. */
 export function useTestSend(tokens: SendToken[], preset: { channels?: string[] } = {}) {
   const t = useSendingWords();
+  const language = useLanguage();
   const api = useApi();
   const queryClient = useQueryClient();
   const blank = { title: '', content: '', instanceCode: '', url: '', key: '', params: [] };
@@ -73,15 +77,18 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
   });
   const params = useFieldArray({ control: form.control, name: 'params' });
   const chosenId = useWatch({ control: form.control, name: 'tokenId' });
+  const token = tokens.find(({ id }) => id === chosenId);
+  const setByHand = useRef(preset);
 
-  /** Also shows that token's defaults, so the form always says what will happen. */
+  /** Also shows that token's defaults, wherever the user has not chosen for themselves. */
   function chooseToken(tokenId: string) {
-    const routing = routingOf(tokens.find(({ id }) => id === tokenId));
-    form.reset({ ...form.getValues(), ...routing, ...preset, tokenId }, { keepDefaultValues: true });
+    const filledIn = { ...routingOf(token), ...setByHand.current };
+    setByHand.current = { ...setByHand.current, ...changedFields(filledIn, form.getValues()) };
+    const defaults = routingOf(tokens.find(({ id }) => id === tokenId));
+    form.reset({ ...form.getValues(), ...defaults, ...setByHand.current, tokenId }, { keepDefaultValues: true });
   }
 
   // The chosen token may be revoked on another device.
-  const token = tokens.find(({ id }) => id === chosenId);
   const replacementId = token ? undefined : tokens[0]?.id;
   const { setValue } = form;
   useEffect(() => {
@@ -116,7 +123,10 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
       },
       { empty_message: 'title', content_too_long: 'content' },
     ),
-    sent: sending.data,
+    sent: sending.data && {
+      id: sending.data.id,
+      warning: sending.data.warnings?.map((warning) => ruleText(warning, language)).join('\n'),
+    },
     dismiss: sending.reset,
   };
 }

@@ -19,6 +19,7 @@ export const useReportWords = defineWords('reports', {
     noteHint: 'Optional. Write it before you choose.',
     topicPrivacy: 'A reviewer will look at this topic. Its owner is not told who reported it.',
     messagePrivacy: "A reviewer will read this message. The topic's owner is not told who reported it.",
+    alreadyReported: 'Reported',
     reported: 'Reported. A reviewer will look at it.',
   },
   zh: {
@@ -38,6 +39,7 @@ export const useReportWords = defineWords('reports', {
     noteHint: '选填，请在点选原因之前填写。',
     topicPrivacy: '审核人员将查看该主题。创建者不会知道是谁举报的。',
     messagePrivacy: '审核人员将查看这条消息。创建者不会知道是谁举报的。',
+    alreadyReported: '已举报',
     reported: '已举报，审核人员会尽快处理。',
   },
 });

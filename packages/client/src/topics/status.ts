@@ -20,10 +20,12 @@ export const postTones: Record<PostStatus, Tone> = {
 };
 
 /** What stands in the topic's way and what to do about it, if anything does. */
-export function useTopicNotice({ status, edit, reason, isOwner }: Topic): { text: string; tone: Tone } | undefined {
+export function useTopicNotice(topic: Topic): { text: string; tone: Tone } | undefined {
+  const { status, edit, reason, isOwner } = topic;
   const t = useTopicWords();
   const owner = useOwnerWords();
   const values = { reason: reason ?? '' };
+  if (!topic.isOwnerActive) return { text: t('inactiveNotice'), tone: 'warning' };
   if (status === 'approved') {
     return edit ? { text: owner(`${edit.status}EditNotice`, values), tone: topicTones[edit.status] } : undefined;
   }
@@ -33,6 +35,8 @@ export function useTopicNotice({ status, edit, reason, isOwner }: Topic): { text
 
 /** What saving the editor with this visibility leads to. */
 export function useVisibilityHint(visibility: Visibility, topic?: Topic) {
+  const t = useOwnerWords();
   const isChange = topic !== undefined && topic.visibility !== visibility;
-  return useOwnerWords()(isChange ? `${visibility}ChangeHint` : `${visibility}Hint`);
+  const hint = t(isChange ? `${visibility}ChangeHint` : `${visibility}Hint`);
+  return visibility === 'private' && topic?.wasListed ? `${hint} ${t('stillReviewedHint')}` : hint;
 }

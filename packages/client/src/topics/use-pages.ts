@@ -12,7 +12,7 @@ export function usePages<R extends Route>(
   subject: Subject,
   route: R,
   request: Request<R> & { query?: object },
-  options?: { refetchInterval?: number; placeholderData?: typeof keepPreviousData },
+  options?: { refetchInterval?: number; gcTime?: number; placeholderData?: typeof keepPreviousData },
 ) {
   const api = useApi();
   return useInfiniteQuery({

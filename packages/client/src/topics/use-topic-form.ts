@@ -1,7 +1,7 @@
 import { createTopic, JoinForm, joinTopic, type Topic, TopicForm, updateTopic } from '@multipush/contract/topics';
 import { useWatch } from 'react-hook-form';
 import { useRouteMutation } from '../api/queries.ts';
-import { useEditor } from '../forms/use-editor.ts';
+import { changedFields, useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useCommonWords } from '../i18n/common.ts';
 import { useOwnerWords } from './owner-words.ts';
@@ -28,18 +28,22 @@ export function useTopicForm(topic?: Topic) {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const store = useEditor({ create: createTopic, update: updateTopic, refreshes: ['topics'] });
-  const isPublic = useWatch({ control: form.control, name: 'visibility' }) === 'public';
+  const typed = useWatch({ control: form.control });
+  const changed = Object.keys(changedFields<typeof typed>(opened?.body ?? {}, typed));
+  const isReviewed =
+    typed.visibility === 'public' || (topic?.wasListed && changed.some((name) => name !== 'visibility'));
   const plainLabel = topic ? common('save') : t('create');
 
   /** Makes the submit handler. `outcome` tells the owner whether a reviewer comes next. */
   const save = (onSaved: (saved: Topic, outcome: string) => void) =>
     form.submit(async (body) => {
+      if (isReviewed && changed.length === 0) return form.setError('root', { message: t('unchanged') });
       const saved = await store(body, opened);
       const awaitsReview = saved.status === 'pending' || saved.edit?.status === 'pending';
       onSaved(saved, awaitsReview ? t('submitted') : common('saved'));
     });
 
-  return { form, save, saveLabel: isPublic ? t('submit') : plainLabel };
+  return { form, save, saveLabel: isReviewed ? t('submit') : plainLabel };
 }
 
 export function useJoinForm(onJoined: (topic: Topic) => void) {

@@ -53,7 +53,8 @@ const itemsOf = ({ items }: { items: Topic[] }) => items;
 
 export const useOwnTopics = () => useRouteQuery('topics', listOwnTopics, {}, { select: itemsOf });
 
-export const useSubscribedTopics = () => useRouteQuery('topics', listSubscribedTopics, {}, { select: itemsOf });
+export const useSubscribedTopics = ({ isInView = false } = {}) =>
+  useRouteQuery('topics', listSubscribedTopics, {}, { select: itemsOf, ...(isInView && POLLED) });
 
 export const useTopic = (id: string) => useRouteQuery('topics', getTopic, { params: { id } }, POLLED);
 

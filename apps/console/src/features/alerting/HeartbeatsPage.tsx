@@ -2,16 +2,16 @@ import { Button } from '@mantine/core';
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { useHeartbeats, useHeartbeatStatus } from '@multipush/client/alerting/use-heartbeats';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
-import { HeartPulse, Plus } from 'lucide-react';
+import { HeartOff, HeartPulse, Plus } from 'lucide-react';
 import { useState } from 'react';
-import { useParams } from 'react-router';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
-import { Split } from '../../ui/Split.tsx';
+import { Detail, Split } from '../../ui/Split.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
+import { useCurrent } from '../../ui/useCurrent.ts';
 import { HeartbeatDialog } from './HeartbeatDialog.tsx';
 import { HeartbeatPane } from './HeartbeatPane.tsx';
 import { stateIcons } from './stateIcons.ts';
@@ -19,7 +19,7 @@ import { stateIcons } from './stateIcons.ts';
 export function HeartbeatsPage() {
   const t = useHeartbeatWords();
   const query = useHeartbeats();
-  const current = useCurrent(query.data);
+  const { current, isGone } = useCurrent(query.data);
   const [editing, edit] = useState<{ heartbeat?: Heartbeat }>();
   const add = (
     <Button variant="light" px="md" leftSection={<Plus size={16} />} onClick={() => edit({})}>
@@ -46,20 +46,16 @@ export function HeartbeatsPage() {
           {current && (
             <HeartbeatPane key={current.id} heartbeat={current} onEdit={() => edit({ heartbeat: current })} />
           )}
+          {isGone && (
+            <Detail>
+              <EmptyState icon={HeartOff} title={t('gone')} />
+            </Detail>
+          )}
         </Split>
       )}
       {editing && <HeartbeatDialog {...editing} onClose={() => edit(undefined)} />}
     </>
   );
-}
-
-/** The one in the address, or else the first. That one stays open when a failing job moves above it. */
-function useCurrent(heartbeats: Heartbeat[] = []) {
-  const [shownId, setShownId] = useState<string>();
-  const wantedId = useParams().id ?? shownId;
-  const current = heartbeats.find(({ id }) => id === wantedId) ?? heartbeats[0];
-  if (current?.id !== shownId) setShownId(current?.id);
-  return current;
 }
 
 function HeartbeatRow({ heartbeat, isCurrent }: { heartbeat: Heartbeat; isCurrent: boolean }) {

@@ -1,7 +1,7 @@
 import { Group, NativeSelect } from '@mantine/core';
 import { useDebounced } from '@multipush/client/forms/use-debounced';
 import { useReviewWords } from '@multipush/client/review/words';
-import { useReviewTopics } from '@multipush/client/review/use-review';
+import { useReviewTopics, versionOf } from '@multipush/client/review/use-review';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { TopicStatus } from '@multipush/contract/topics';
 import { SearchX } from 'lucide-react';
@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { SearchInput } from '../../ui/SearchInput.tsx';
+import { HeldList } from './HeldList.tsx';
 import { TopicCard } from './TopicCard.tsx';
 
 export function AllTopics() {
@@ -16,7 +17,10 @@ export function AllTopics() {
   const topicText = useTopicWords();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState<TopicStatus>();
-  const query = useReviewTopics({ status, search: useDebounced(search.trim()) });
+  const filter = { status, search: useDebounced(search.trim()) };
+  const query = useReviewTopics(filter);
+  const listKey = JSON.stringify([filter, query.isPlaceholderData]);
+  const empty = { icon: SearchX, title: topicText('noMatch'), hint: t('noTopicsHint') };
   return (
     <>
       <Group wrap="nowrap">
@@ -31,8 +35,8 @@ export function AllTopics() {
           onChange={({ target }) => setStatus(TopicStatus.safeParse(target.value).data)}
         />
       </Group>
-      <QueryState query={query} empty={{ icon: SearchX, title: topicText('noMatch'), hint: t('noTopicsHint') }}>
-        {(topics) => topics.map((topic) => <TopicCard key={topic.id} topic={topic} />)}
+      <QueryState query={query}>
+        {(items) => <HeldList key={listKey} items={items} versionOf={versionOf} card={TopicCard} empty={empty} />}
       </QueryState>
       <LoadMore query={query} />
     </>

@@ -1,22 +1,15 @@
-import { Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { useReviewWords } from '@multipush/client/review/words';
 import { useReviewLog } from '@multipush/client/review/use-review';
 import type { ReviewLogEntry } from '@multipush/contract/review';
-import { Ban, Check, Flag, History, Undo2, X } from 'lucide-react';
+import { History } from 'lucide-react';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Time } from '../../ui/Time.tsx';
-
-const tiles = {
-  approve: { icon: Check, tone: 'success' },
-  reject: { icon: X, tone: 'danger' },
-  suspend: { icon: Ban, tone: 'danger' },
-  restore: { icon: Undo2, tone: 'accent' },
-  resolve: { icon: Flag, tone: 'neutral' },
-} as const;
+import { outcomeLooks } from './Outcome.tsx';
 
 export function DecisionLog() {
   const t = useReviewWords();
@@ -24,10 +17,14 @@ export function DecisionLog() {
   const row = ({ id, action, reviewer, topicName, note, createdAt }: ReviewLogEntry) => (
     <Row
       key={id}
-      leading={<IconTile {...tiles[action]} />}
+      leading={<IconTile {...outcomeLooks[action]} />}
       title={`${t(`${action}Done`)} · ${topicName ?? t('goneTopic')}`}
-      subtitle={reviewer ?? t('goneReviewer')}
-      trailing={<Time at={createdAt} as="full" />}
+      subtitle={
+        <Group justify="space-between" gap="0 12px">
+          {reviewer ?? t('goneReviewer')}
+          <Time at={createdAt} as="full" />
+        </Group>
+      }
     >
       {note && <Text size="sm">{note}</Text>}
     </Row>

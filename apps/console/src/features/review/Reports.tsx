@@ -2,9 +2,10 @@ import { Button, Group, SegmentedControl, Text } from '@mantine/core';
 import { useSchemaForm } from '@multipush/client/forms/use-schema-form';
 import { useReviewWords } from '@multipush/client/review/words';
 import { useReportWords } from '@multipush/client/topics/report-words';
-import { useReports, useReviewActions } from '@multipush/client/review/use-review';
+import type { Held } from '@multipush/client/review/use-held-list';
+import { useDecisions, useReports, useResolveReport } from '@multipush/client/review/use-review';
 import { ReportStatus, resolveReport, type ReviewReport } from '@multipush/contract/review';
-import { Flag } from 'lucide-react';
+import { Flag, Trash } from 'lucide-react';
 import { useState } from 'react';
 import { TextAreaField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
@@ -12,18 +13,20 @@ import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Time } from '../../ui/Time.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { ReviewPostDialog } from '../topics/PostDialog.tsx';
 import { PostRow } from '../topics/PostRow.tsx';
 import { TopicBadge } from '../topics/TopicBadge.tsx';
 import { TopicSummary } from '../topics/TopicSummary.tsx';
-import { RefuseButton } from './RefuseButton.tsx';
+import { HeldList } from './HeldList.tsx';
+import { Outcome } from './Outcome.tsx';
+import { ReasonDialog } from './ReasonDialog.tsx';
 
 export function Reports() {
   const t = useReviewWords();
   const [status, setStatus] = useState<ReportStatus>('open');
   const query = useReports(status);
+  const empty = { icon: Flag, title: t('noReports'), hint: t('noReportsHint') };
   return (
     <>
       <SegmentedControl
@@ -33,18 +36,25 @@ export function Reports() {
         value={status}
         onChange={setStatus}
       />
-      <QueryState query={query} empty={{ icon: Flag, title: t('noReports'), hint: t('noReportsHint') }}>
-        {(reports) => reports.map((report) => <ReportCard key={report.id} {...report} />)}
+      <QueryState query={query}>
+        {(items) => (
+          <HeldList key={status} items={items} versionOf={(report) => report.status} card={ReportCard} empty={empty} />
+        )}
       </QueryState>
       <LoadMore query={query} />
     </>
   );
 }
 
-function ReportCard({ id, reason, note, status, createdAt, topic, reportedText, post }: ReviewReport) {
+function ReportCard({ item, ...held }: Held<ReviewReport>) {
+  const { id, reason, note, status, createdAt, reportedText, post } = item;
   const t = useReviewWords();
   const reasonText = useReportWords()(reason);
-  const [dialog, show] = useState<'post' | 'resolve'>();
+  const { decide, made } = useDecisions(item.topic);
+  const resolution = useResolveReport();
+  const topic = made ? ({ ...item.topic, status: 'suspended' } as const) : item.topic;
+  const badge = topic.isDeleted ? <ToneBadge icon={Trash}>{t('deleted')}</ToneBadge> : <TopicBadge topic={topic} />;
+  const [dialog, show] = useState<'post' | 'suspend' | 'resolve'>();
   const close = () => show(undefined);
   return (
     <article aria-label={`${reasonText}: ${reportedText.name}`}>
@@ -62,7 +72,10 @@ function ReportCard({ id, reason, note, status, createdAt, topic, reportedText, 
             </Text>
           )}
         </div>
-        <TopicSummary topic={reportedText} badges={<TopicBadge topic={topic} />} />
+        <TopicSummary topic={reportedText} badges={badge} />
+        <Text size="xs" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+          {t('owner', { owner: topic.owner })}
+        </Text>
         {post && (
           <Section flush>
             <PostRow post={post} onOpen={() => show('post')} />
@@ -70,26 +83,42 @@ function ReportCard({ id, reason, note, status, createdAt, topic, reportedText, 
         )}
         {status === 'open' && (
           <Group justify="end">
-            {topic.status !== 'suspended' && <RefuseButton action="suspend" topic={topic} />}
-            <Button onClick={() => show('resolve')}>{t('resolve')}</Button>
+            {resolution.isSuccess || (held.fate && !resolution.isPending) ? (
+              <Outcome {...held} made={resolution.isSuccess && !dialog ? 'resolve' : undefined} />
+            ) : (
+              <>
+                {topic.status !== 'suspended' && !topic.isDeleted && (
+                  <Button variant="subtle" color="danger" onClick={() => show('suspend')}>
+                    {t('suspend')}
+                  </Button>
+                )}
+                {/* Takes the focus from Suspend, once that has gone. */}
+                <Button key={made} autoFocus={Boolean(made)} onClick={() => show('resolve')}>
+                  {t('resolve')}
+                </Button>
+              </>
+            )}
           </Group>
         )}
       </Section>
       {dialog === 'post' && post && <ReviewPostDialog id={post.id} onClose={close} />}
-      {dialog === 'resolve' && <ResolveDialog id={id} onClose={close} />}
+      {dialog === 'suspend' && <ReasonDialog action="suspend" name={topic.name} decide={decide} onClose={close} />}
+      {dialog === 'resolve' && (
+        <ResolveDialog resolve={(body) => resolution.mutateAsync({ params: { id }, body })} onClose={close} />
+      )}
     </article>
   );
 }
 
-function ResolveDialog({ id, onClose }: { id: string; onClose: () => void }) {
+interface ResolveProps {
+  resolve: (body: { note?: string }) => Promise<void>;
+  onClose: () => void;
+}
+
+function ResolveDialog({ resolve, onClose }: ResolveProps) {
   const t = useReviewWords();
-  const { resolve } = useReviewActions();
   const form = useSchemaForm(resolveReport.body, { defaultValues: { note: '' } });
-  const submit = form.submit(async (body) => {
-    await resolve.mutateAsync({ params: { id }, body });
-    toast(t('resolveDone'));
-    onClose();
-  });
+  const submit = form.submit((body) => resolve(body).then(onClose));
   return (
     <FormDialog title={t('resolveTitle')} form={form} submitLabel={t('resolve')} onSubmit={submit} onClose={onClose}>
       <TextAreaField control={form.control} name="note" label={t('note')} description={t('noteHint')} data-autofocus />

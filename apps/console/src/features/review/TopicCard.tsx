@@ -1,9 +1,10 @@
-import { Button, Group, Paper, Text } from '@mantine/core';
+import { Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { useReviewWords } from '@multipush/client/review/words';
-import { useReviewActions, useReviewPosts } from '@multipush/client/review/use-review';
-import type { ReviewTopic } from '@multipush/contract/review';
+import type { Held } from '@multipush/client/review/use-held-list';
+import { type Decision, useDecisions, useReviewPosts } from '@multipush/client/review/use-review';
+import { isRejected, type ReviewTopic } from '@multipush/contract/review';
 import { ChevronDown, ChevronUp, Flag, Newspaper } from 'lucide-react';
 import { useState } from 'react';
 import { Banner } from '../../ui/Banner.tsx';
@@ -16,9 +17,11 @@ import { ReviewPostDialog } from '../topics/PostDialog.tsx';
 import { PostRow } from '../topics/PostRow.tsx';
 import { EditBadge, TopicBadge } from '../topics/TopicBadge.tsx';
 import { TopicSummary } from '../topics/TopicSummary.tsx';
-import { RefuseButton } from './RefuseButton.tsx';
+import { Outcome } from './Outcome.tsx';
+import { ReasonDialog, type Refusal } from './ReasonDialog.tsx';
 
-export function TopicCard({ topic }: { topic: ReviewTopic }) {
+export function TopicCard(held: Held<ReviewTopic>) {
+  const topic = held.item;
   const t = useReviewWords();
   const time = useTimeText();
   const [showsPosts, posts] = useDisclosure();
@@ -45,6 +48,10 @@ export function TopicCard({ topic }: { topic: ReviewTopic }) {
           </Paper>
         )}
         <Banner tone="neutral" text={topic.reason && t('reasonGiven', { reason: topic.reason })} />
+        <Text size="xs" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+          {t('owner', { owner: topic.owner })}
+          {awaitsReview && ` · ${t('submitted', { when: time.relative(topic.submittedAt) })}`}
+        </Text>
         <Group>
           <Button
             variant="subtle"
@@ -55,12 +62,7 @@ export function TopicCard({ topic }: { topic: ReviewTopic }) {
           >
             {t('posts')}
           </Button>
-          {awaitsReview && (
-            <Text size="xs" c="dimmed">
-              {t('submitted', { when: time.relative(topic.submittedAt) })}
-            </Text>
-          )}
-          <Decisions topic={topic} />
+          <Decisions {...held} />
         </Group>
         {showsPosts && <Posts topicId={topic.id} />}
       </Section>
@@ -68,36 +70,50 @@ export function TopicCard({ topic }: { topic: ReviewTopic }) {
   );
 }
 
-function Decisions({ topic }: { topic: ReviewTopic }) {
+function Decisions({ item: topic, fate, showLatest }: Held<ReviewTopic>) {
   const t = useReviewWords();
   const tell = useOutcome();
-  const { approve, restore } = useReviewActions();
-  const { id, revision, status, awaitsReview } = topic;
+  const { decide, made, isDeciding } = useDecisions(topic);
+  const [refusal, askReason] = useState<Refusal>();
+  const { status, awaitsReview } = topic;
+  const judged = (refusal === 'reject' && topic.edit) || topic;
 
-  // The second half of a double click would land on the next topic in the queue.
-  function approveOnce({ detail: clicks }: { detail: number }) {
-    if (clicks < 2) tell(approve.mutateAsync({ params: { id }, body: { revision } }), t('approveDone'));
-  }
+  const atOnce = (decision: Decision, variant = 'default') => (
+    <Button variant={variant} loading={isDeciding && !refusal} onClick={() => tell(decide(decision))}>
+      {t(decision)}
+    </Button>
+  );
+  const withReason = (action: Refusal, variant = 'default') => (
+    <Button variant={variant} color="danger" onClick={() => askReason(action)}>
+      {t(action)}
+    </Button>
+  );
 
   return (
-    <Group ms="auto" justify="end">
-      {status === 'suspended' && (
-        <Button
-          variant="default"
-          loading={restore.isPending}
-          onClick={() => tell(restore.mutateAsync({ params: { id } }), t('restoreDone'))}
-        >
-          {t('restore')}
-        </Button>
+    <Group ms="auto" justify="end" w={{ base: '100%', xs: 'auto' }}>
+      {made || (fate && !isDeciding) ? (
+        <Outcome made={made} fate={fate} showLatest={showLatest} />
+      ) : (
+        <>
+          {status === 'suspended' && atOnce('restore')}
+          {status === 'approved' && withReason('suspend', 'subtle')}
+          {isRejected(topic) && atOnce('reopen')}
+          {awaitsReview && withReason('reject')}
+          {awaitsReview && atOnce('approve', 'filled')}
+        </>
       )}
-      {status === 'approved' && <RefuseButton action="suspend" topic={topic} />}
-      {awaitsReview && (
-        <Group>
-          <RefuseButton action="reject" topic={topic} />
-          <Button loading={approve.isPending} onClick={approveOnce}>
-            {t('approve')}
-          </Button>
-        </Group>
+      {refusal && (
+        <ReasonDialog action={refusal} name={judged.name} decide={decide} onClose={() => askReason(undefined)}>
+          <TopicSummary topic={judged} />
+          {fate === 'changed' && !made && !isDeciding && (
+            <Stack gap="xs">
+              <Banner text={t('changedHint')} />
+              <Button variant="light" onClick={showLatest}>
+                {t('showLatest')}
+              </Button>
+            </Stack>
+          )}
+        </ReasonDialog>
       )}
     </Group>
   );

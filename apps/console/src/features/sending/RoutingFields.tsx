@@ -10,8 +10,6 @@ import classes from './RoutingFields.module.css';
 
 // These read their form from a FormProvider, as a token's and a test send's differ in all else.
 
-const SUGGESTED_TARGETS = 12;
-
 export function ChannelsField() {
   const t = useSendingWords();
   const isEmpty = useWatch<Routing, 'channels'>({ name: 'channels' }).length === 0;
@@ -43,7 +41,7 @@ interface Props {
 function TargetsField({ name, ...wrapper }: Props) {
   const t = useChannelWords();
   const { field, fieldState } = useController<Routing, Props['name']>({ name });
-  const { offered, showAll } = useOfferedTargets(field.value, SUGGESTED_TARGETS);
+  const { offered, showAll } = useOfferedTargets(field.value);
   return (
     <Input.Wrapper
       role="group"

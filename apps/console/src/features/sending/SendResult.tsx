@@ -2,13 +2,14 @@ import { Anchor } from '@mantine/core';
 import { useSendStory } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { Link } from 'react-router';
+import { Banner } from '../../ui/Banner.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Revealed } from '../../ui/Revealed.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { DeliveryRows } from './DeliveryRows.tsx';
 import { MessageIdRow } from './MessageIdRow.tsx';
 
-export function SendResult({ id }: { id: string }) {
+export function SendResult({ id, warning }: { id: string; warning?: string }) {
   const t = useSendingWords();
   return (
     <Revealed>
@@ -21,6 +22,7 @@ export function SendResult({ id }: { id: string }) {
           </Anchor>
         }
       >
+        <Banner flush text={warning} />
         <MessageIdRow id={id} />
         <QueryState query={useSendStory(id)}>{(story) => <DeliveryRows story={story} />}</QueryState>
       </Section>

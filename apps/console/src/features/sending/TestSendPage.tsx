@@ -35,7 +35,7 @@ function Workbench({ tokens }: { tokens: SendToken[] }) {
     <SimpleGrid type="container" cols={{ base: 1, '760px': 2 }} spacing="xl">
       <TestSendForm flow={flow} tokens={tokens} />
       <Stack gap="xl">
-        {flow.sent && <SendResult key={flow.sent.id} id={flow.sent.id} />}
+        {flow.sent && <SendResult key={flow.sent.id} {...flow.sent} />}
         <DraftPreview flow={flow} source={token?.name} />
         {token && <Curl flow={flow} token={token} />}
       </Stack>

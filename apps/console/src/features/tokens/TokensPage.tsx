@@ -5,20 +5,20 @@ import { useTokens } from '@multipush/client/sending/use-tokens';
 import type { SendToken } from '@multipush/contract/tokens';
 import { KeyRound, Plus } from 'lucide-react';
 import { useState } from 'react';
-import { useParams } from 'react-router';
+import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
-import { Split } from '../../ui/Split.tsx';
+import { Detail, Split } from '../../ui/Split.tsx';
+import { useCurrent } from '../../ui/useCurrent.ts';
 import { TokenDialog } from './TokenDialog.tsx';
 import { TokenPane } from './TokenPane.tsx';
 
 export function TokensPage() {
   const t = useTokenWords();
   const query = useTokens();
-  const { id } = useParams();
   const [editing, edit] = useState<{ token?: SendToken }>();
-  const current = query.data?.find((token) => token.id === id) ?? query.data?.[0];
+  const { current, isGone } = useCurrent(query.data);
   return (
     <>
       <Split
@@ -35,6 +35,11 @@ export function TokensPage() {
         }
       >
         {current && <TokenPane key={current.id} token={current} onEdit={() => edit({ token: current })} />}
+        {isGone && (
+          <Detail>
+            <EmptyState icon={KeyRound} title={t('gone')} />
+          </Detail>
+        )}
       </Split>
       {editing && <TokenDialog {...editing} onClose={() => edit(undefined)} />}
     </>

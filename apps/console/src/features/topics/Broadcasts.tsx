@@ -3,6 +3,7 @@ import { usePostWords } from '@multipush/client/topics/post-words';
 import { postTones } from '@multipush/client/topics/status';
 import { useBroadcasts, useCancelPost } from '@multipush/client/topics/use-posts';
 import type { Broadcast } from '@multipush/contract/posts';
+import type { Topic } from '@multipush/contract/topics';
 import { Ban, CalendarClock, CircleCheck, CircleMinus, LoaderCircle, Megaphone } from 'lucide-react';
 import { useState } from 'react';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -19,15 +20,20 @@ const icons = {
   stopped: Ban,
 };
 
-export function Broadcasts({ topicId }: { topicId: string }) {
+export function Broadcasts({ topic }: { topic: Topic }) {
   const t = usePostWords();
-  const query = useBroadcasts(topicId);
+  const query = useBroadcasts(topic.id);
   const [openId, open] = useState<string>();
   const opened = query.data?.find(({ id }) => id === openId);
   const close = () => open(undefined);
 
-  const row = ({ status, reached, read, ...post }: Broadcast) => (
-    <PostRow key={post.id} post={post} onOpen={open}>
+  const row = ({ status, reached, read, isPrivate, ...post }: Broadcast) => (
+    <PostRow
+      key={post.id}
+      post={post}
+      note={isPrivate && topic.visibility === 'public' && t('membersOnly')}
+      onOpen={open}
+    >
       <ToneBadge tone={postTones[status]} icon={icons[status]}>
         {t(status)}
       </ToneBadge>

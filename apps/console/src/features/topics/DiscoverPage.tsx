@@ -88,7 +88,7 @@ function Subscribed() {
   const t = useTopicWords();
   return (
     <QueryState
-      query={useSubscribedTopics()}
+      query={useSubscribedTopics({ isInView: true })}
       empty={{ icon: Rss, title: t('noSubscriptions'), hint: t('noSubscriptionsHint') }}
     >
       {(topics) => <TopicRows topics={topics} page="discover" />}

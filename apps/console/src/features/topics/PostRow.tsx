@@ -4,15 +4,14 @@ import type { ReactNode } from 'react';
 import { Row } from '../../ui/Row.tsx';
 import { Time } from '../../ui/Time.tsx';
 
-export function PostRow({
-  post,
-  onOpen,
-  children,
-}: {
+interface Props {
   post: PostSummary;
+  note?: ReactNode;
   onOpen: (id: string) => void;
   children?: ReactNode;
-}) {
+}
+
+export function PostRow({ post, note, onOpen, children }: Props) {
   return (
     <Row
       onClick={() => onOpen(post.id)}
@@ -27,6 +26,11 @@ export function PostRow({
         {children}
         <Time at={post.sendAt} as="full" />
       </Group>
+      {note && (
+        <Text size="xs" c="warning">
+          {note}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -2,7 +2,7 @@ import { Button } from '@mantine/core';
 import { useInbox } from '@multipush/client/inbox/context';
 import { usePostWords } from '@multipush/client/topics/post-words';
 import { useReportWords } from '@multipush/client/topics/report-words';
-import { usePosts } from '@multipush/client/topics/use-posts';
+import { usePost, usePosts } from '@multipush/client/topics/use-posts';
 import type { Topic } from '@multipush/contract/topics';
 import { Flag, Newspaper } from 'lucide-react';
 import { useState } from 'react';
@@ -11,11 +11,10 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { PostDialog } from './PostDialog.tsx';
 import { PostRow } from './PostRow.tsx';
-import { ReportDialog } from './ReportButton.tsx';
+import { ReportDialog, ReportedBadge } from './ReportButton.tsx';
 
 export function RecentPosts({ topic: { id: topicId, isSubscribed } }: { topic: Topic }) {
   const t = usePostWords();
-  const reportText = useReportWords();
   const inbox = useInbox();
   const query = usePosts(topicId);
   const [openId, open] = useState<string>();
@@ -26,11 +25,7 @@ export function RecentPosts({ topic: { id: topicId, isSubscribed } }: { topic: T
     open(id);
   }
 
-  const report = (
-    <Button variant="default" leftSection={<Flag size={15} />} onClick={() => setReporting(true)}>
-      {reportText('report')}
-    </Button>
-  );
+  const report = openId && <ReportPost id={openId} onClick={() => setReporting(true)} />;
   return (
     <Section flush title={t('recentPosts')}>
       <QueryState query={query} empty={{ icon: Newspaper, title: t('noPosts'), hint: t('noPostsHint') }}>
@@ -40,5 +35,17 @@ export function RecentPosts({ topic: { id: topicId, isSubscribed } }: { topic: T
       {openId && !isReporting && <PostDialog id={openId} actions={report} onClose={() => open(undefined)} />}
       {isReporting && <ReportDialog topicId={topicId} messageId={openId} onClose={() => setReporting(false)} />}
     </Section>
+  );
+}
+
+function ReportPost({ id, onClick }: { id: string; onClick: () => void }) {
+  const t = useReportWords();
+  const { data: post, isError } = usePost(id);
+  if (!post || isError) return null;
+  if (post.isReported) return <ReportedBadge />;
+  return (
+    <Button variant="default" leftSection={<Flag size={15} />} onClick={onClick}>
+      {t('report')}
+    </Button>
   );
 }

@@ -10,6 +10,7 @@ import { TextAreaField } from '../../ui/fields.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { toast } from '../../ui/toast.tsx';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 
 type Subject = Pick<NewReport, 'topicId' | 'messageId'>;
@@ -24,6 +25,8 @@ export function ReportButton(subject: Subject) {
     </>
   );
 }
+
+export const ReportedBadge = () => <ToneBadge icon={Flag}>{useReportWords()('alreadyReported')}</ToneBadge>;
 
 export function ReportDialog({ onClose, ...subject }: Subject & { onClose: () => void }) {
   const t = useReportWords();

@@ -20,7 +20,7 @@ import { ComposerDialog } from './ComposerDialog.tsx';
 import { InviteCode } from './InviteCode.tsx';
 import { OwnerActions } from './OwnerActions.tsx';
 import { RecentPosts } from './RecentPosts.tsx';
-import { ReportButton } from './ReportButton.tsx';
+import { ReportButton, ReportedBadge } from './ReportButton.tsx';
 import { SubscribeButton } from './Subscribe.tsx';
 import { TopicBadge } from './TopicBadge.tsx';
 import { TopicSummary } from './TopicSummary.tsx';
@@ -51,7 +51,7 @@ function OpenTopic({ id }: { id: string }) {
           <>
             <About topic={topic} />
             {topic.isOwner ? (
-              <Broadcasts topicId={id} />
+              <Broadcasts topic={topic} />
             ) : (
               topic.status !== 'suspended' && <RecentPosts topic={topic} />
             )}
@@ -67,8 +67,9 @@ function OpenTopic({ id }: { id: string }) {
 function HeaderActions({ topic }: { topic: Topic }) {
   return (
     <>
+      {topic.isReported && <ReportedBadge />}
       {topic.isSubscribed && <MuteMenu source={topic} />}
-      {topic.isOwner ? <OwnerActions topic={topic} /> : <ReportButton topicId={topic.id} />}
+      {topic.isOwner ? <OwnerActions topic={topic} /> : !topic.isReported && <ReportButton topicId={topic.id} />}
     </>
   );
 }

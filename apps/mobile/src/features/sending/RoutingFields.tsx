@@ -15,8 +15,6 @@ import { FormField } from '../../ui/TextField.tsx';
 
 // These go inside the FormProvider of any form that has the Routing fields.
 
-const SUGGESTED_TARGETS = 8;
-
 interface TargetsProps {
   name: 'channels' | 'fallback' | 'escalateTo';
   label: string;
@@ -28,7 +26,7 @@ export function TargetsField({ name, ...words }: TargetsProps) {
   const sendingWords = useSendingWords();
   const { field, fieldState } = useController<Routing, typeof name>({ name });
   const { value: chosen, onChange } = field;
-  const { offered, showAll } = useOfferedTargets(chosen, SUGGESTED_TARGETS);
+  const { offered, showAll } = useOfferedTargets(chosen);
   const whenEmpty = name === 'channels' && chosen.length === 0 ? sendingWords('noChannelsHint') : undefined;
 
   const toggle = (target: string) =>

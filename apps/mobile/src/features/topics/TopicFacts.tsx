@@ -6,6 +6,7 @@ import type { Topic } from '@multipush/contract/topics';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Lock from 'lucide-react-native/icons/lock';
+import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/Badge.tsx';
@@ -27,6 +28,7 @@ export function TopicFacts({ topic }: { topic: Topic }) {
       {edit && !showsStatus && (
         <Badge label={owner(`${edit.status}Edit`)} tone={topicTones[edit.status]} icon={statusIcons[edit.status]} />
       )}
+      {!topic.isOwnerActive && <Badge label={t('inactive')} icon={UserX} />}
       {visibility === 'private' && <Badge label={t('private')} icon={Lock} />}
       <Fact icon={Users} text={t('subscribers', { count: topic.subscriberCount })} />
       {scheduleNote !== '' && <Fact icon={CalendarClock} text={scheduleNote} />}

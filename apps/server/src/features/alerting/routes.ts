@@ -40,7 +40,13 @@ export function addAlerting(api: Api, parts: Parts) {
   }
 
   const setQuietHours = (userId: string, quietHours: string | null) =>
-    change(userId, db.updateTable('users').set({ quietHours, lastQuietHours: quietHours ?? undefined }).where('id', '=', userId));
+    change(
+      userId,
+      db
+        .updateTable('users')
+        .set({ quietHours, lastQuietHours: quietHours ?? undefined })
+        .where('id', '=', userId),
+    );
 
   api.on(routes.getAlerting, ({ userId }) => describe(userId));
   api.on(routes.setQuietHours, ({ userId, body }) => setQuietHours(userId, JSON.stringify(body)));

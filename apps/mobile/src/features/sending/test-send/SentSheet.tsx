@@ -1,12 +1,19 @@
 import { useSendStory } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { useAppNavigation } from '../../../navigation/routes.ts';
+import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { MessageId } from '../MessageId.tsx';
 import { Outcomes } from '../Outcomes.tsx';
 
-export function SentSheet({ messageId, onClose }: { messageId: string; onClose: () => void }) {
+interface Props {
+  messageId: string;
+  warning?: string;
+  onClose: () => void;
+}
+
+export function SentSheet({ messageId, warning, onClose }: Props) {
   const t = useSendingWords();
   const navigation = useAppNavigation();
   const story = useSendStory(messageId).data;
@@ -18,6 +25,7 @@ export function SentSheet({ messageId, onClose }: { messageId: string; onClose: 
 
   return (
     <Sheet padded title={t('sent')} onClose={onClose}>
+      {warning && <Banner text={warning} />}
       {story && <Outcomes deliveries={story.items} />}
       <MessageId id={messageId} />
       <Button label={t('viewDeliveries')} onPress={viewDeliveries} />

@@ -78,7 +78,7 @@ function Composer({ tokens, preset }: { tokens: SendToken[]; preset?: { channels
         </Group>
         <MoreFields form={form} />
       </FormProvider>
-      {sent && <SentSheet messageId={sent.id} onClose={testSend.dismiss} />}
+      {sent && <SentSheet messageId={sent.id} warning={sent.warning} onClose={testSend.dismiss} />}
     </Screen>
   );
 }

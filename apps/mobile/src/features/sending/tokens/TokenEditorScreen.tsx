@@ -47,7 +47,7 @@ export function TokenEditorScreen({ route, navigation }: ScreenProps<'TokenEdito
           <SafetyNetFields />
         </FormProvider>
       </Group>
-      {token && <RevokeButton token={token} onRevoked={() => leave()} />}
+      {token && <RevokeButton token={token} onRevoked={() => leave(() => navigation.popTo('Tokens', {}))} />}
     </Screen>
   );
 }

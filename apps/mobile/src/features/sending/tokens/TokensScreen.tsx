@@ -3,6 +3,7 @@ import { useTokens } from '@multipush/client/sending/use-tokens';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ScreenProps } from '../../../navigation/routes.ts';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { QueryState } from '../../../ui/QueryState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
@@ -12,14 +13,16 @@ import { TokenCard } from './TokenCard.tsx';
 export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
   const t = useTokenWords();
   const query = useTokens();
-  const token = query.data?.find(({ id }) => id === route.params?.tokenId) ?? query.data?.[0];
+  const chosenId = route.params?.tokenId;
+  const token = query.data?.find(({ id }) => !chosenId || id === chosenId);
+  const showOthers = { label: t('showOthers'), onPress: () => navigation.setParams({ tokenId: undefined }) };
   const add = { label: t('newToken'), onPress: () => navigation.navigate('TokenEditor', {}) };
 
   return (
     <Screen title={t('title')} actions={<IconButton icon={Plus} {...add} />}>
       <QueryState query={query} empty={{ icon: KeyRound, title: t('empty'), hint: t('emptyHint'), action: add }}>
         {(tokens) =>
-          token && (
+          token ? (
             <>
               <TokenCard
                 key={token.id}
@@ -29,6 +32,8 @@ export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
               />
               <Docs token={token} />
             </>
+          ) : (
+            <EmptyState icon={KeyRound} tone="neutral" title={t('gone')} action={showOthers} />
           )
         }
       </QueryState>

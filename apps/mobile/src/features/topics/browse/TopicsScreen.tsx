@@ -2,6 +2,7 @@ import { space } from '@multipush/client/theme';
 import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { useOwnTopics, useSubscribedTopics } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
+import { useIsFocused } from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import Rss from 'lucide-react-native/icons/rss';
@@ -61,7 +62,7 @@ export function TopicsScreen() {
 function Subscribed({ browse }: { browse: Action }) {
   const t = useTopicWords();
   const empty = { icon: Rss, title: t('noSubscriptions'), hint: t('noSubscriptionsHint'), action: browse };
-  return <TopicList query={useSubscribedTopics()} empty={empty} />;
+  return <TopicList query={useSubscribedTopics({ isInView: useIsFocused() })} empty={empty} />;
 }
 
 function MyTopics({ create }: { create: Action }) {

@@ -4,6 +4,7 @@ import { usePostWords } from '@multipush/client/topics/post-words';
 import { postTones } from '@multipush/client/topics/status';
 import { useCancelPost } from '@multipush/client/topics/use-posts';
 import type { Broadcast } from '@multipush/contract/posts';
+import type { Topic } from '@multipush/contract/topics';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
@@ -11,7 +12,7 @@ import { Text } from '../../../ui/Text.tsx';
 import { statusIcons } from '../icons.ts';
 import { PostRow } from './PostRow.tsx';
 
-export function BroadcastRow({ post, onPress }: { post: Broadcast; onPress: () => void }) {
+export function BroadcastRow({ post, topic, onPress }: { post: Broadcast; topic: Topic; onPress: () => void }) {
   const t = usePostWords();
   const time = useTimeText();
   const { status, sendAt, reached, read } = post;
@@ -23,6 +24,11 @@ export function BroadcastRow({ post, onPress }: { post: Broadcast; onPress: () =
         <Text variant="caption" color="muted" tabular>
           {wentOut ? t('counts', { reached, read }) : time.full(sendAt)}
         </Text>
+        {post.isPrivate && topic.visibility === 'public' && (
+          <Text variant="caption" color="warning">
+            {t('membersOnly')}
+          </Text>
+        )}
       </PostRow>
       {status === 'scheduled' && <Cancel post={post} />}
     </Stack>

@@ -58,7 +58,7 @@ export function Broadcasts({ topic }: { topic: Topic }) {
   const open = (messageId: string) => navigation.navigate('Post', { messageId, isOwn: true });
   return (
     <PostList title={t('posts')} emptyHint={t('noBroadcastsHint')} query={useBroadcasts(topic.id)}>
-      {(post) => <BroadcastRow key={post.id} post={post} onPress={() => open(post.id)} />}
+      {(post) => <BroadcastRow key={post.id} post={post} topic={topic} onPress={() => open(post.id)} />}
     </PostList>
   );
 }

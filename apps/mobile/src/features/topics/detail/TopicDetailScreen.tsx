@@ -1,11 +1,9 @@
 import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { usePostWords } from '@multipush/client/topics/post-words';
-import { useReportWords } from '@multipush/client/topics/report-words';
 import { useTopic } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { canBroadcast, type Topic } from '@multipush/contract/topics';
 import { useQueryClient } from '@tanstack/react-query';
-import Flag from 'lucide-react-native/icons/flag';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes.ts';
@@ -20,6 +18,7 @@ import { MuteButton } from '../../alerting/silence/MuteButton.tsx';
 import { Found } from '../Found.tsx';
 import { categoryIcons } from '../icons.ts';
 import { InviteCode } from '../InviteCode.tsx';
+import { ReportButton } from '../ReportButton.tsx';
 import { SubscribeButton } from '../Subscribe.tsx';
 import { TopicFacts, TopicNotice } from '../TopicFacts.tsx';
 import { Broadcasts, RecentPosts } from './Posts.tsx';
@@ -77,7 +76,6 @@ function Card({ topic }: { topic: Topic }) {
 function HeaderActions({ topic }: { topic: Topic }) {
   const { id: topicId, isOwner, isSubscribed } = topic;
   const edit = useOwnerWords()('editTopic');
-  const report = useReportWords()('report');
   const { navigate } = useAppNavigation();
   return (
     <>
@@ -85,7 +83,7 @@ function HeaderActions({ topic }: { topic: Topic }) {
       {isOwner ? (
         <IconButton icon={Pencil} label={edit} onPress={() => navigate('TopicEditor', { topicId })} />
       ) : (
-        <IconButton icon={Flag} label={report} onPress={() => navigate('Report', { topicId })} />
+        <ReportButton topicId={topicId} isReported={topic.isReported} />
       )}
     </>
   );
