@@ -14,13 +14,19 @@ export type Element = {
   children: Node[];
   /** Whether a block lies anywhere inside. */
   hasBlocks?: boolean;
+  /** Set on the one paragraph of a `text` body. */
+  plainText?: 'lines' | 'columns';
 };
 
 /** Text is decoded and its white space is already collapsed, so every space and newline left in it counts. */
 export type Node = string | Element;
 
 /** A sanitised message body. Only this package looks inside. */
-export type Body = { readonly nodes: Node[] };
+export type Body = {
+  readonly nodes: Node[];
+  /** The start of `nodes`, larger than `size` unless it is all of them. A long body is parsed only that far. */
+  opening(size: number): { nodes: Node[]; isWhole: boolean };
+};
 
 export const words = (list: string) => new Set(list.trim().split(/\s+/));
 
@@ -32,11 +38,14 @@ export const element = (tag: string, children: Node[] = [], attributes: Properti
   attributes,
   style: {},
   children,
+  hasBlocks: false,
 });
 
 export const isElement = (node: Node) => typeof node !== 'string';
 
-export const isHeading = (tag: string) => /^h[1-6]$/.test(tag);
+const headingTags = words('h1 h2 h3 h4 h5 h6');
+
+export const isHeading = (tag: string) => headingTags.has(tag);
 
 export const holdsBlock = (node: Node) => isElement(node) && (node.hasBlocks || blockTags.has(node.tag));
 
@@ -44,6 +53,10 @@ export function textOf(node: Node): string {
   if (!isElement(node)) return node;
   return node.tag === 'br' ? '\n' : node.children.map(textOf).join('');
 }
+
+/** Each UTF-16 unit of text and each empty element, such as an image, counts as one. */
+export const sizeOf = (nodes: Node[]): number =>
+  nodes.reduce((size, node) => size + (isElement(node) ? Math.max(1, sizeOf(node.children)) : node.length), 0);
 
 /** The cells of a table, row by row. */
 export const rowsOf = (table: Element): Element[][] =>

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import MarkdownIt from 'markdown-it';
 import { describe, expect, test } from 'vitest';
 import { escapeText, measure, parseBody, toText } from '../src/index.ts';
+import { sizeOf } from '../src/tree.ts';
 import { flavors, fullUrl, html, markdown, seeded, sources, text, write } from './support.ts';
 
 const table = '| Host | Used |\n|-|-|\n| db1 | 91% |\n';
@@ -68,7 +69,7 @@ describe('flavors', () => {
 
   test('any plain text reads the same after a CommonMark renderer', async () => {
     const reader = new MarkdownIt({ html: true });
-    const signs = fc.constantFrom(...'a 磁 * _ ` ~ [ ] ( ) < > & \\ # ! : = amp; --- <b>'.split(' '), ' ', '\n');
+    const signs = fc.constantFrom(...'a 磁 * _ ` ~ [ ] ( ) < > & \\ # ! : = amp; --- <b> - + 7. 2) |'.split(' '), ' ', '\n');
     const visible = (value) => value.replace(/\s/g, '');
     await fc.assert(
       fc.property(fc.string({ unit: signs, maxLength: 20, size: 'max' }), (content) => {
@@ -136,6 +137,47 @@ describe('fitting', () => {
       expect(Buffer.byteLength(written)).toBeGreaterThan(4000);
       expect(written).toContain('https://example.com/j');
       expect(written.split('\n').at(-1)).toContain(fullUrl);
+    }
+  });
+
+  test.each(Object.entries(giants).slice(1, 5))('a small channel leaves most of a giant %s unparsed', (_name, content) => {
+    const body = markdown(content);
+    write('wecom', body, { max: 4096 });
+    expect(sizeOf(body.opening(0).nodes)).toBeLessThan(sizeOf(body.nodes) / 3);
+  });
+
+  test('a body that is parsed in part is written as if it were parsed whole', async () => {
+    const blocks = fc.constantFrom(
+      `${table}${'| db2 | **磁盘** |\n'.repeat(60)}`,
+      `<section><table>${'<tr><td>db1</td><td>91%</td></tr>'.repeat(60)}</table></section>`,
+      `<pre>\n${'**a**\n\n'.repeat(200)}</pre>`,
+      `<style>\n${'p { color: red }\n\n'.repeat(90)}</style>`,
+      `<!--\n${'hidden\n\n'.repeat(200)}-->`,
+      `<img\nalt="chart"\nsrc="data:image/png;base64,${'A'.repeat(2000)}"\nwidth="9">`,
+      `~~~\n${'# step\n'.repeat(200)}~~~`,
+      'See [the graph][g] and *act*. '.repeat(60),
+      '- one\n  - two\n'.repeat(50),
+    );
+    const bodies = fc.record({
+      content: fc.array(blocks, { minLength: 4 }).map((all) => `${all.join('\n\n')}\n\n[g]: https://example.com/g`),
+      contentType: fc.constantFrom('markdown', 'html', 'text'),
+    });
+    await fc.assert(
+      fc.property(bodies, fc.constantFrom(...flavors), fc.integer({ min: 200, max: 3000 }), (source, flavor, max) => {
+        const whole = parseBody(source);
+        expect(whole.opening(Infinity).isWhole).toBe(true);
+        expect(write(flavor, parseBody(source), { max })).toBe(write(flavor, whole, { max }));
+      }),
+      { ...seeded, numRuns: 80 },
+    );
+  });
+
+  test('targets that share a body each get their own title, params and links', () => {
+    const body = markdown(giants.table);
+    for (const name of ['a', 'b']) {
+      expect(write('wecom', body, { max: 500, url: `https://example.com/${name}` })).toContain(`.com/${name})`);
+      expect(write('wecom', body, { max: 500, title: name })).toContain(`### ${name}`);
+      expect(write('wecom', body, { params: { name } })).toContain(`name: ${name}`);
     }
   });
 

@@ -32,10 +32,18 @@ test.each([
   [`See <a href="https://example.com/${long}">log</a>`, 'See'],
   [`<section><p>See</p><style>${long}</style></section>`, 'See'],
   [`<table><tr><td>See <!-- ${long} --></td></tr></table>`, 'See'],
-  [`See **${long}**`, `See ${'x'.repeat(15)}…`],
+  [`See **${long}**`, `See **${'x'.repeat(13)}…`],
   [`A <script> tag ${long}`, 'A <script> tag xxxx…'],
 ])('a preview of a body cut inside its markup %#', (content, expected) => {
   expect(preview({ content: content.slice(0, 600), contentType: 'markdown' }, 20)).toBe(expected);
+});
+
+test.each([
+  ['html', `<!doctype html><html><head><style>${'p{color:red}'.repeat(3000)}</style></head><body><p>db down</p>`],
+  ['markdown', `<style>\n${'p { color: red }\n'.repeat(2000)}</style>\n\n**db** down`],
+  ['markdown', `![](data:image/png;base64,${'A'.repeat(30_000)})\ndb down`],
+])('a preview passes over a long style sheet or image %#', (contentType, content) => {
+  expect(preview({ content, contentType })).toBe('db down');
 });
 
 test('any preview or title is one line within its length', async () => {

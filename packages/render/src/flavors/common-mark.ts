@@ -1,19 +1,25 @@
-import type { Syntax, Wrap } from '../text/syntax.ts';
+import type { Place, Syntax, Wrap } from '../text/syntax.ts';
 
 /** Characters at the places where Markdown would act on them. `a_b`, `2 * 3` and `[ok]` are not among them. */
 const ACTIVE = new RegExp(
   [
     /\\(?=[!-/:-@[-`{-~]|$)/,
     /[*_`~]+/,
-    /(?<=\])[(:]/,
+    /[(:](?<=\].)/,
     /<(?=[a-zA-Z/!?]|$)/,
     /&(?=#?\w{1,32};)/,
-    /(?<=^ {0,3})(?:>|#(?=#{0,5}(?: |$))|[-=](?=[-= ]*$))/,
+    /#(?<= #)(?=#*$)/,
   ]
     .map(({ source }) => source)
     .join('|'),
   'gm',
 );
+
+/** The sign that would make its line a quote, a heading, a rule or the second line of a table. */
+const BLOCK_SIGN = /^( {0,3})(>|#(?=#{0,5}(?: |$))|=(?=[= ]*$)|(?=[ |:]*-)[-|:](?=[ |:-]*$))/gm;
+
+/** A provider would redraw the signs of a diff as bullets, and count `404.` and `500.` as 404 and 405. */
+const LIST_MARKER = /^( {0,3}\d{1,9}(?=[.)])| {0,3}(?=[-+]))(.)(?=\s|$)/gm;
 
 const WORD = /[\p{L}\p{N}]/u;
 
@@ -28,10 +34,17 @@ function isInert(markers: string, offset: number, text: string, isAlone: boolean
 }
 
 /** An escape that applies `protect` to a character only where Markdown would act on it. */
-export const escapeWith = (protect: Wrap) => (text: string, isAlone: boolean) =>
-  text.replace(ACTIVE, (match, offset: number) =>
-    isInert(match, offset, text, isAlone) ? match : match.replace(/./g, protect),
-  );
+export function escapeWith(protect: Wrap, protectListMarker?: Wrap) {
+  return (text: string, { isAlone, startsLine }: Place) => {
+    const escaped = text.replace(ACTIVE, (match, offset: number) =>
+      isInert(match, offset, text, isAlone) ? match : match.replace(/./g, protect),
+    );
+    if (!startsLine && !text.includes('\n')) return escaped;
+    const atLineStart = (rewrite?: Wrap) => (match: string, lead: string, sign: string, offset: number) =>
+      offset > 0 || startsLine ? (rewrite?.(match) ?? lead + protect(sign)) : match;
+    return escaped.replace(BLOCK_SIGN, atLineStart()).replace(LIST_MARKER, atLineStart(protectListMarker));
+  };
+}
 
 /** The full-width twin of an ASCII sign. It reads the same, and no provider takes it for markup. */
 export const fullWidth: Wrap = (sign) => String.fromCharCode(sign.charCodeAt(0) + 0xfee0);
@@ -73,6 +86,6 @@ export const commonMark = {
 } satisfies Syntax;
 
 /** For providers that document no way to escape, where a backslash might simply show. */
-export const unescapable = { ...commonMark, escape: escapeWith(fullWidth) } satisfies Syntax;
+export const unescapable = { ...commonMark, escape: escapeWith(fullWidth, (marker) => commonMark.indent + marker) } satisfies Syntax;
 
 export const markdown: Syntax = { ...commonMark, address: (url) => `<${url}>` };

@@ -3,8 +3,8 @@ import { between, commonMark, fixedFence, markdown, widen } from './common-mark.
 
 export const discord: Syntax = {
   ...markdown,
-  // Text between two pairs of bars would be hidden as a spoiler.
-  escape: (text, isAlone) => commonMark.escape(text, isAlone).replaceAll('||', '\\|\\|'),
+  // Text between two pairs of bars would be hidden as a spoiler, and two underscores underline even inside a word.
+  escape: (text, place) => commonMark.escape(text, place).replace(/(?<!\\)([|_])\1/g, '\\$1\\$1'),
   defuse: widen(/<(?=@)|@(?=everyone|here)/g),
   lineBreak: undefined,
   needsSpace: undefined,

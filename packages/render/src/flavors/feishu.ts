@@ -10,7 +10,7 @@ export const feishuText: Syntax = { defuse: widen(/<(?=\s*(?:at|person)\b)/gi) }
 export const feishu: Syntax = {
   ...commonMark,
   ...feishuText,
-  escape: (text, isAlone) => escapeMarkdown(text, isAlone).replace(/</g, entity),
+  escape: (text, place) => escapeMarkdown(text, place).replace(/</g, entity),
   lineBreak: '<br>',
   strike: between('~~'),
   image: undefined,

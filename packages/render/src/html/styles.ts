@@ -25,6 +25,10 @@ const rules = {
   '.mp-wide>table': 'width:max-content;min-width:max-content',
   '.mp-scroll:not(.mp-wide) th': 'min-width:5.8em',
   '.mp-wide td': 'max-width:18em',
+  '.mp-columns': 'white-space:pre;overflow-x:auto',
+  // A transparent chart is drawn for white paper, unless its sender put another colour behind it.
+  'img:not(.mp-fill *)': 'background-color:#fff',
+  'img[tabindex]': 'cursor:zoom-in;outline-offset:-2px',
   // A background must reach behind floated text too.
   'div.mp-fill': 'display:flow-root',
   'p.mp-fill': 'display:flow-root',

@@ -45,6 +45,7 @@ export function elementStyles({
     mark: 'padding:0 .15em;border-radius:3px',
     pre: `${block};padding:.85em 1em;border-radius:8px;background-color:${subtle};overflow-x:auto;font-size:.85em;line-height:1.5;${MONOSPACE}`,
     'pre code': 'padding:0;background:none;font:inherit',
+    '.mp-text': `margin:0;font-size:.9em;${MONOSPACE};white-space:pre-wrap`,
     img: 'max-width:100%;height:auto;border-radius:6px;vertical-align:middle',
     '.mp-scroll': `${block};overflow-x:auto`,
     table: 'border-collapse:collapse;overflow-wrap:break-word;font-variant-numeric:tabular-nums',

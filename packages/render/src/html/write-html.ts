@@ -54,7 +54,15 @@ function scrolling(table: Element, html: string, context: Context): string {
   return `<div${attributesOf(attributes)}>${html}</div>`;
 }
 
+/** Columns, as from `df -h`, line up only if they scroll instead of wrapping. */
+function writePlainText({ plainText, children }: Element, context: Context): string {
+  const look = plainText === 'columns' ? { class: 'mp-text mp-columns', tabindex: '0' } : { class: 'mp-text' };
+  const style = themeStyle('.mp-text', context) || undefined;
+  return `<div${attributesOf({ ...look, style })}>${write(children, context)}</div>`;
+}
+
 function writeElement(node: Element, context: Context): string {
+  if (node.plainText) return writePlainText(node, context);
   const { tag } = node;
   const { surface, ink, fill } = colorsOf(node, context.surface);
   const dark = context.darkSurface && colorsOf(node, context.darkSurface);

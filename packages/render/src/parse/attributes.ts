@@ -23,10 +23,13 @@ const checksByTag: Record<string, Record<string, Check>> = {
   th: cell,
 };
 
+const commonChecks = Object.entries(common);
+const checks = new Map(Object.entries(checksByTag).map(([tag, own]) => [tag, [...Object.entries(own), ...commonChecks]]));
+
 export function safeAttributes(tag: string, given: Properties): Properties {
   const kept: Properties = tag === 'img' ? { alt: '' } : {};
   if (Object.keys(given).length === 0) return kept;
-  for (const [name, isSafe] of Object.entries({ ...checksByTag[tag], ...common })) {
+  for (const [name, isSafe] of checks.get(tag) ?? commonChecks) {
     const value = given[name]?.replace(/\s+/g, ' ').trim();
     if (value !== undefined && isSafe(value)) kept[name] = value;
   }

@@ -1,22 +1,13 @@
 // CommonMark stops reading Markdown from a line that starts with a tag to the next blank line, so
 // `<h3>Disk</h3>⏎**91%**⏎db1` would show its asterisks on one line. This rule takes only the lines that are HTML.
 import type { StateBlock } from 'markdown-it';
-import { type MarkupTest, markupTest, startsBlock } from './tags.ts';
-
-const OPENING = /^<(?:!--|!doctype|\/?([a-z][a-z\d]*)(?=[\s/>]|$)([^<>]*))/i;
+import { surveyOf, tagAt } from './survey.ts';
+import { escapeStraySigns, startsBlock } from './tags.ts';
 
 /** Comments and elements whose content is not Markdown. The second or third group is empty while one is open. */
-const VERBATIM = /<(pre|script|style|textarea)(?=[\s>])[^]*?(<\/\1>|$)|<!--[^]*?(-->|$)/gi;
+export const VERBATIM = /<(pre|script|style|textarea)(?=[\s>])[^]*?(<\/\1>|$)|<!--[^]*?(-->|$)/gi;
 
-type Survey = { isMarkup: MarkupTest; missingEnds: Set<string> };
-
-const surveys = new WeakMap<StateBlock, Survey>();
-
-function surveyOf(state: StateBlock): Survey {
-  const survey = surveys.get(state) ?? { isMarkup: markupTest(state.src), missingEnds: new Set() };
-  surveys.set(state, survey);
-  return survey;
-}
+const missingEndsByState = new WeakMap<StateBlock, Set<string>>();
 
 export const lineAt = (state: StateBlock, line: number) =>
   state.src.slice((state.bMarks[line] ?? 0) + (state.tShift[line] ?? 0), state.eMarks[line]);
@@ -24,9 +15,9 @@ export const lineAt = (state: StateBlock, line: number) =>
 const indentAt = (state: StateBlock, line: number) => (state.sCount[line] ?? 0) - state.blkIndent;
 
 function opensHtml(state: StateBlock, line: number): boolean {
-  const [opening, name, attributes = ''] = OPENING.exec(lineAt(state, line)) ?? [];
-  if (!name) return opening !== undefined;
-  return startsBlock(name.toLowerCase()) && surveyOf(state).isMarkup(name, attributes);
+  const start = (state.bMarks[line] ?? 0) + (state.tShift[line] ?? 0);
+  const name = state.src[start] === '<' ? tagAt(state.src, start, surveyOf(state)) : undefined;
+  return name !== undefined && (name === '' || startsBlock(name));
 }
 
 /** What would close the verbatim element, comment or tag that `text` leaves open. */
@@ -39,13 +30,13 @@ function awaitedEnd(text: string): string | undefined {
 /** The line that closes whatever `start` leaves open, or `start` itself. */
 function closingLine(state: StateBlock, start: number, end: number): number {
   const awaited = awaitedEnd(lineAt(state, start));
-  const { missingEnds } = surveyOf(state);
-  if (!awaited || missingEnds.has(awaited)) return start;
+  const missingEnds = missingEndsByState.get(state);
+  if (!awaited || missingEnds?.has(awaited)) return start;
   for (let line = start + 1; line < end; line++) {
     if (lineAt(state, line).toLowerCase().includes(awaited)) return line;
   }
   // Searching again for each of a thousand unclosed tags would take quadratic time.
-  missingEnds.add(awaited);
+  missingEndsByState.set(state, new Set(missingEnds).add(awaited));
   return start;
 }
 
@@ -68,7 +59,7 @@ export function htmlLines(state: StateBlock, start: number, end: number, silent:
   let done = 0;
   for (const { 0: verbatim, index } of html.matchAll(VERBATIM)) {
     pushInline(state, html.slice(done, index));
-    state.push('html_block', '', 0).content = verbatim;
+    state.push('html_block', '', 0).content = escapeStraySigns(verbatim, surveyOf(state).isMarkup);
     done = index + verbatim.length;
   }
   pushInline(state, html.slice(done));

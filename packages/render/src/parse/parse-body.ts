@@ -1,28 +1,98 @@
-import { type Body, element, type Source } from '../tree.ts';
-import { linkify, markdownToHtml } from './markdown.ts';
+import { type Body, element, type Node, sizeOf, type Source } from '../tree.ts';
+import { VERBATIM } from './html-lines.ts';
+import { linkify, markdownParser } from './markdown.ts';
 import { sanitise } from './sanitise.ts';
+import { closedTags, escapeStraySigns, markupTest } from './tags.ts';
+
+type Parser = (from: number, to: number) => Node[];
+
+/** A longer line is prose or a log, which reads better wrapped. */
+const LONGEST_ROW = 160;
+
+function hasColumns(text: string) {
+  const lines = text.split('\n');
+  const isRow = (line: string) => /\S(?: {2,}|\t+)\S|^[|│].*[|│]$/.test(line);
+  return lines.every(({ length }) => length <= LONGEST_ROW) && lines.filter(isRow).length > 1;
+}
+
+export const parsers: Record<Source['contentType'], (source: string) => Parser> = {
+  markdown: markdownParser,
+  html(source) {
+    const isMarkup = markupTest(closedTags(source));
+    return (from, to) => sanitise(escapeStraySigns(source.slice(from, to), isMarkup));
+  },
+  text: (source) => (from, to) => {
+    const text = source.slice(from, to).trimEnd();
+    return [{ ...element('p', linkify(text)), plainText: hasColumns(text) ? 'columns' : 'lines' }];
+  },
+};
 
 // oxlint-disable-next-line no-control-regex -- terminal colour codes and other control characters
 const UNPRINTABLE = /\x1b\[[\d;?]*[a-z]|[\0-\x08\x0b\x0c\x0e-\x1f\x7f]/gi;
 
-// Not a line that the next one makes a heading or a table's head.
-const FIRST_LINE = /^(?:#{1,6} )?(.{1,400})(?:\r?\n(?![ |:=-]{2,}\r?(?:\n|$))|$)/;
-
-export function belowTitle({ content, title }: Source) {
-  const [line, words] = (title && FIRST_LINE.exec(content)) || [];
-  // A title cannot be tapped, so a line with an address stays.
-  return line && words?.trim() === title && !line.includes('://') ? content.slice(line.length) : content;
-}
-
-export function parseBody(source: Source): Body {
-  const { contentType } = source;
-  const text = belowTitle(source)
+export const clean = (content: string) =>
+  content
     .replace(UNPRINTABLE, '')
     .replace(/^\ufeff/, '')
     .replace(/\r\n?/g, '\n');
-  if (!text.trim()) return { nodes: [] };
-  if (contentType === 'text') {
-    return { nodes: [{ ...element('p', linkify(text.trimEnd())), style: { 'white-space': 'pre-wrap' } }] };
+
+// Not a line that the next one underlines or makes a table's head.
+const FIRST_LINE = /^(?:#{1,6} )?(.{1,400})(?:\n(?![ |:=-]{2,}(?:\n|$))|$)/;
+
+/** Where a body starts to be shown, which is after a first line that only repeats the title. */
+export function startBelow(title: string | undefined, text: string): number {
+  const [line, words] = (title && FIRST_LINE.exec(text)) || [];
+  // A title cannot be tapped, so a line with an address stays.
+  return line && words?.trim() === title && !line.includes('://') ? line.length : 0;
+}
+
+/** The end of a line or, in a very long one, of an element or a word. */
+const PAUSE = /.{0,500}\n|[^]*?(?:<\/\w+>|\s(?!")|$)/y;
+
+/** The first place from `position` on where parsing can stop and leave what came before unchanged. */
+function stopAfter(position: number, text: string): number {
+  PAUSE.lastIndex = position;
+  let stop = PAUSE.test(text) ? PAUSE.lastIndex : text.length;
+  const tagStart = text.lastIndexOf('<', stop - 1);
+  if (tagStart < 0) return stop;
+  stop = Math.max(stop, tagStart + (/^<[a-z][^<>]*>/i.exec(text.slice(tagStart))?.[0].length ?? 0));
+  for (const { 0: verbatim, index } of text.matchAll(VERBATIM)) {
+    if (index >= stop) break;
+    stop = Math.max(stop, index + verbatim.length);
   }
-  return { nodes: sanitise(contentType === 'html' ? text : markdownToHtml(text)) };
+  return stop;
+}
+
+/** Less than this is not worth a parse of its own. */
+const SMALLEST_STEP = 800;
+
+/** The last words before a stop may belong to markup that ends after it, so this many are parsed and not used. */
+const UNSURE_SIZE = 100;
+
+/** Nothing is parsed until it is asked for, and then little more than that. */
+export function parseBody({ content, contentType, title }: Source): Body {
+  const text = clean(content);
+  const from = startBelow(title, text);
+  const parse = parsers[contentType](text);
+  let [to, size] = [text.slice(from).trim() ? from : text.length, 0];
+  let nodes: Node[] = [];
+
+  function opening(wanted: number) {
+    while (to < text.length && size < wanted + UNSURE_SIZE) {
+      const length = to - from;
+      const likelyLength = ((wanted + UNSURE_SIZE) * (length + 1)) / (size + 1);
+      const position = from + Math.ceil(Math.max(1.15 * likelyLength, 1.5 * length, SMALLEST_STEP));
+      to = position + SMALLEST_STEP < text.length ? stopAfter(position, text) : text.length;
+      nodes = parse(from, to);
+      size = sizeOf(nodes);
+    }
+    return { nodes, isWhole: to === text.length };
+  }
+
+  return {
+    opening,
+    get nodes() {
+      return opening(Infinity).nodes;
+    },
+  };
 }

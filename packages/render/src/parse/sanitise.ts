@@ -3,7 +3,7 @@ import { blockTags, type Element, element, type Node, type Properties } from '..
 import { safeAttributes } from './attributes.ts';
 import { settle, tagWithin } from './structure.ts';
 import { safeStyle } from './style.ts';
-import { droppedTags, escapeStraySigns, keptTag } from './tags.ts';
+import { droppedTags, keptTag } from './tags.ts';
 
 /** Deeper elements give up their tags and keep their text. */
 const MAX_DEPTH = 48;
@@ -15,29 +15,31 @@ export const SOFT_BREAK = '<br data-soft="">';
 type Scope = { kept?: Element; isDropped: boolean; keepsSpace: boolean };
 
 /** Builds a new tree from what is allowed. No piece of the input is ever passed on as markup. */
-class TreeBuilder implements Partial<Handler> {
+export class TreeBuilder implements Partial<Handler> {
   readonly root = element('div');
   private readonly ancestors = [this.root];
   private readonly outerScopes: Scope[] = [];
+  private readonly styles = new Map<string, Properties>();
   private scope: Scope = { isDropped: false, keepsSpace: false };
   private position: 'lineStart' | 'afterSpace' | 'afterWord' | 'afterSoftBreak' = 'lineStart';
 
-  onopentag(name: string, given: Properties) {
-    const style = safeStyle(name, given);
+  onopentag(name: string, given?: Properties) {
+    const style = given ? safeStyle(name, given, this.styles) : {};
     this.outerScopes.push(this.scope);
     this.scope = {
       isDropped: this.scope.isDropped || droppedTags.has(name) || style.display === 'none',
       keepsSpace: this.scope.keepsSpace || name === 'pre' || 'white-space' in style,
+      kept: undefined,
     };
     const known = keptTag(name);
     if (!known || this.scope.isDropped) return;
-    if (known === 'br') return 'data-soft' in given ? this.breakSoftly() : this.breakLine();
+    if (known === 'br') return given && 'data-soft' in given ? this.breakSoftly() : this.breakLine();
 
     const tag = tagWithin(known, this.ancestors);
-    const attributes = safeAttributes(tag, given);
+    const attributes = given ? safeAttributes(tag, given) : {};
     if (tag === 'img' && !attributes.src) return this.ontext(attributes.alt ?? '');
     if (tag !== 'img' && this.ancestors.length > MAX_DEPTH) return blockTags.has(tag) ? this.breakSoftly() : undefined;
-    this.open({ tag: tag === 'a' && !attributes.href ? 'span' : tag, attributes, style, children: [] });
+    this.open({ tag: tag === 'a' && !attributes.href ? 'span' : tag, attributes, style, children: [], hasBlocks: false });
   }
 
   onclosetag() {
@@ -71,7 +73,7 @@ class TreeBuilder implements Partial<Handler> {
     this.scope.kept = kept;
   }
 
-  private breakSoftly() {
+  breakSoftly() {
     if (this.position !== 'lineStart') this.position = 'afterSoftBreak';
   }
 
@@ -88,8 +90,9 @@ class TreeBuilder implements Partial<Handler> {
   }
 }
 
+/** Signs that are text must already be escaped in `html`. */
 export function sanitise(html: string): Node[] {
   const builder = new TreeBuilder();
-  new Parser(builder).end(escapeStraySigns(html));
+  new Parser(builder).end(html);
   return builder.root.children;
 }

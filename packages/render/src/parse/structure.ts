@@ -48,7 +48,7 @@ export function settle(parent: Element) {
   parent.hasBlocks = parent.children.some(holdsBlock);
   if (parent.hasBlocks) makeRoomForBlocks(parent);
   const allowed = childrenOf[parent.tag];
-  if (!allowed) return;
+  if (!allowed || parent.children.every((child) => isElement(child) && allowed.includes(child.tag))) return;
 
   const children: Node[] = [];
   const wrappers: Element[] = [];

@@ -52,8 +52,20 @@ function keep(style: Properties, property: string, value: string | undefined) {
   else if (value.startsWith('pre')) style[property] = 'pre-wrap';
 }
 
-/** The harmless part of an element's inline style, with old attributes such as `bgcolor` folded in. */
-export function safeStyle(name: string, attributes: Properties): Properties {
+function readStyle(css: string, known: Map<string, Properties>): Properties {
+  let style = known.get(css);
+  if (!style) {
+    known.set(css, (style = {}));
+    for (const [property, value] of declarationsOf(css)) keep(style, property, value);
+  }
+  return style;
+}
+
+/**
+ * The harmless part of an element's inline style, with old attributes such as `bgcolor` folded in.
+ * A body repeats a few styles on every row, so those already read are kept in `known`.
+ */
+export function safeStyle(name: string, attributes: Properties, known: Map<string, Properties>): Properties {
   const style: Properties = {};
   if (name === 'font') {
     keep(style, 'color', attributes.color);
@@ -62,6 +74,5 @@ export function safeStyle(name: string, attributes: Properties): Properties {
   }
   if (name !== 'table') keep(style, 'text-align', name === 'center' ? 'center' : attributes.align);
   keep(style, 'background-color', name === 'mark' ? '#fff1a8' : attributes.bgcolor);
-  if (attributes.style) for (const [property, value] of declarationsOf(attributes.style)) keep(style, property, value);
-  return style;
+  return attributes.style ? Object.assign(style, readStyle(attributes.style, known)) : style;
 }

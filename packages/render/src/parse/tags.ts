@@ -38,28 +38,33 @@ const TAG = /<(\/?)([a-z][a-z\d:-]*)((?:[\s/][^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"
 
 export type MarkupTest = (name: string, attributes: string) => boolean;
 
-/** Tells the tags of `source` from text that only looks like one: `<module>`, `List<Object>`, `a<b and c>d`. */
-export function markupTest(source: string): MarkupTest {
-  const closed = new Set(source.match(/<\/[a-z][a-z\d:]*(?=\s*>)/gi)?.map((tag) => tag.slice(2).toLowerCase()));
+const isKnown = (name: string) => keptTag(name) !== undefined || droppedTags.has(name) || unwrappedTags.has(name);
+
+/** The elements that have an end tag somewhere in `source`. */
+export function closedTags(source: string): Set<string> {
+  const written = new Set(source.match(/<\/[a-z][a-z\d:]*(?=\s*>)/gi));
+  return new Set([...written].map((tag) => tag.slice(2).toLowerCase()).filter(isKnown));
+}
+
+/** Tells tags from text that only looks like one: `<module>`, `List<Object>`, `a<b and c>d`. */
+export function markupTest(closed: Set<string>): MarkupTest {
   return (written, attributes) => {
     const name = written.toLowerCase();
-    const isKept = keptTag(name) !== undefined;
-    if (!isKept && !droppedTags.has(name) && !unwrappedTags.has(name)) return false;
     if (closed.has(name)) return true;
+    if (!isKnown(name)) return false;
     // Left open, it would take the rest of the message with it.
     if (droppedTags.has(name)) return false;
     if (attributes.includes('=')) return true;
     if (/[^\s/]/.test(attributes)) return false;
     if (/^(?:BR|HR|LI)$/.test(written)) return true;
-    return written === name && (isKept ? !everydayWords.has(name) : skeletonTags.has(name));
+    return written === name && (keptTag(name) ? !everydayWords.has(name) : skeletonTags.has(name));
   };
 }
 
 const SIGN = new RegExp(`${TAG.source}|<!doctype[^<>]*>|<!--|<|&(?=\\w+=)`, 'gi');
 
 /** Escapes each `<` that starts no markup, and the `&` of `&region=`, so that the HTML parser keeps them as text. */
-export function escapeStraySigns(html: string): string {
-  const isMarkup = markupTest(html);
+export function escapeStraySigns(html: string, isMarkup: MarkupTest): string {
   const lastCommentEnd = html.lastIndexOf('-->');
   return html.replace(SIGN, (match, _slash, name: string | undefined, attributes: string, offset: number) => {
     if (name) return isMarkup(name, attributes) ? match : match.replaceAll('<', '&lt;');

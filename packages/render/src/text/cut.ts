@@ -5,11 +5,7 @@ import { isElement, type Node, textOf } from '../tree.ts';
 /** Half an address leads to the wrong place, so one of ordinary length is kept or left out whole. */
 const MAX_WHOLE_ADDRESS = 200;
 
-/** Each UTF-16 unit of text and each empty element, such as an image, counts as one. */
-export const sizeOf = (nodes: Node[]): number =>
-  nodes.reduce((size, node) => size + (isElement(node) ? Math.max(1, sizeOf(node.children)) : node.length), 0);
-
-/** The start of `nodes`, up to `size`, with an ellipsis where the rest was. */
+/** The start of `nodes`, up to `size`, with an ellipsis where the rest was. If all fits, it is `nodes` itself. */
 export function cut(nodes: Node[], size: number): Node[] {
   let room = size;
 
@@ -22,18 +18,20 @@ export function cut(nodes: Node[], size: number): Node[] {
     if (node.children.length === 0) return --room < 0 ? ELLIPSIS : node;
 
     const children = take(node.children);
+    if (room >= 0) return node;
     const { href } = node.attributes;
-    if (room >= 0 || href === undefined || href !== textOf(node)) return { ...node, children };
+    if (href === undefined || href !== textOf(node)) return { ...node, children };
     return href.length > MAX_WHOLE_ADDRESS ? children.map(textOf).join('') : ELLIPSIS;
   }
 
   function take(children: Node[]): Node[] {
-    const kept: Node[] = [];
+    let count = 0;
     for (const node of children) {
-      kept.push(takeNode(node));
-      if (room < 0) break;
+      const kept = takeNode(node);
+      if (room < 0) return [...children.slice(0, count), kept];
+      count++;
     }
-    return kept;
+    return children;
   }
 
   return size > 0 ? take(nodes) : [];

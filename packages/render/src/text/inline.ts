@@ -1,6 +1,6 @@
 import { sealUrl } from '../parse/urls.ts';
 import type { Node } from '../tree.ts';
-import { type Run, runsOf, type Writer } from './runs.ts';
+import { PLAIN, type Run, runsOf, type Writer } from './runs.ts';
 import type { Syntax, Wrap } from './syntax.ts';
 
 /** Outermost first. */
@@ -21,15 +21,16 @@ function groupsBy(runs: Run[], layer: (typeof layers)[number]) {
   return groups;
 }
 
-function writeRun({ text, format }: Run, syntax: Syntax, isAlone: boolean): string {
-  if (format.src && syntax.image) return syntax.image(syntax.escape?.(text, false) ?? text, sealUrl(format.src));
-  if (format.code && syntax.code) return wrapLines(text, syntax.code);
-  return syntax.escape?.(text, isAlone) ?? text;
+function writeRun({ text, format, startsLine }: Run, syntax: Syntax, isAlone: boolean): string {
+  if (format.code && !format.src && syntax.code) return wrapLines(text, syntax.code);
+  const escaped = syntax.escape?.(text, { isAlone, startsLine }) ?? text;
+  return format.src && syntax.image ? syntax.image(escaped, sealUrl(format.src)) : escaped;
 }
 
 function writeRuns(runs: Run[], syntax: Syntax, depth = 0): string {
   const layer = layers[depth];
   if (!layer) return runs.map((run) => writeRun(run, syntax, false)).join('');
+  if (!runs.some(({ format }) => format[layer])) return writeRuns(runs, syntax, depth + 1);
 
   const written = groupsBy(runs, layer).map(({ value, runs: group }, index, groups) => {
     const inner = writeRuns(group, syntax, depth + 1);
@@ -38,7 +39,9 @@ function writeRuns(runs: Run[], syntax: Syntax, depth = 0): string {
     if (layer === 'href') {
       const url = sealUrl(String(value));
       if (text === value && syntax.address) return syntax.address(url);
-      return wrapLines(inner, (label) => syntax.link?.(label, url) ?? label);
+      const link = wrapLines(inner, (label) => syntax.link?.(label, url) ?? label);
+      // Right after an exclamation mark, a Markdown link is an image.
+      return link.startsWith('[') && groups[index - 1]?.runs.at(-1)?.text.endsWith('!') ? ` ${link}` : link;
     }
     const gap = (edge = '', neighbour = '') =>
       edge.trim() && WORD.test(neighbour) && syntax.needsSpace?.(edge) ? ' ' : '';
@@ -50,17 +53,18 @@ function writeRuns(runs: Run[], syntax: Syntax, depth = 0): string {
 }
 
 /** Writes inline content as lines, with no blank one at either end. */
-export function writeLines(nodes: Node[], writer: Writer): string[] {
-  const runs = runsOf(nodes, writer);
+export function writeLines(nodes: Node[], writer: Writer, startsLine = true): string[] {
+  const runs = runsOf(nodes, writer, startsLine);
   const [first] = runs;
-  const isAlone = first && runs.length === 1 && Object.keys(first.format).length === 0;
+  const isAlone = first && runs.length === 1 && first.format === PLAIN;
   const text = (isAlone ? writeRun(first, writer.syntax, true) : writeRuns(runs, writer.syntax)).trimEnd();
-  if (!text) return [];
+  if (!text.includes('\n')) return text ? [text] : [];
   const lines = text.split('\n').map((line) => line.trimEnd());
   return lines.slice(lines.findIndex(Boolean));
 }
 
-export const writeLine = (nodes: Node[], writer: Writer) => writeLines(nodes, writer).filter(Boolean).join(' ').trim();
+/** For a heading or a cell, whose own marker starts the line. */
+export const writeLine = (nodes: Node[], writer: Writer) => writeLines(nodes, writer, false).filter(Boolean).join(' ').trim();
 
 export function writeParagraph(nodes: Node[], writer: Writer): string {
   const { lineBreak, indent } = writer.syntax;

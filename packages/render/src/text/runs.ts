@@ -12,7 +12,7 @@ type Format = {
 };
 
 /** A stretch of text in one format. Chat markup nests badly, so inline elements are flattened into these. */
-export type Run = { text: string; format: Format };
+export type Run = { text: string; format: Format; startsLine: boolean };
 
 export type Writer = {
   syntax: Syntax;
@@ -33,10 +33,14 @@ const markOf = ({ tag, style }: Element) =>
 
 const formatKeys = ['href', 'src', 'bold', 'italic', 'strike', 'code'] as const;
 
+const isSame = (a: Format, b: Format) => a === b || formatKeys.every((key) => a[key] === b[key]);
+
+export const PLAIN: Format = {};
+
 const withoutUrls = (text: string) => text.replace(/(?:https?:\/\/|\bwww\.)[!-~]*/gi, '[…]');
 
 /** Flattens `nodes`, keeping only the formats that the writer's syntax has. */
-export function runsOf(nodes: Node[], { syntax, links }: Writer): Run[] {
+export function runsOf(nodes: Node[], { syntax, links }: Writer, startsLine: boolean): Run[] {
   const runs: Run[] = [];
   let added = 0;
 
@@ -44,8 +48,8 @@ export function runsOf(nodes: Node[], { syntax, links }: Writer): Run[] {
     const text = format.href ? given.replaceAll('\n', ' ') : given;
     const last = runs.at(-1);
     if (text.trim() || format.src) added += 1;
-    if (last && !format.src && formatKeys.every((key) => last.format[key] === format[key])) last.text += text;
-    else if (text || format.src) runs.push({ text, format });
+    if (last && !format.src && isSame(last.format, format)) last.text += text;
+    else if (text || format.src) runs.push({ text, format, startsLine: format === PLAIN && (last?.text.endsWith('\n') ?? startsLine) });
   }
 
   function addLink(label: Node[], href: string, format: Format) {
@@ -79,6 +83,6 @@ export function runsOf(nodes: Node[], { syntax, links }: Writer): Run[] {
     }
   }
 
-  visit(nodes, {});
-  return links === 'none' ? runs.map(({ text, format }) => ({ text: withoutUrls(text), format })) : runs;
+  visit(nodes, PLAIN);
+  return links === 'none' ? runs.map((run) => ({ ...run, text: withoutUrls(run.text) })) : runs;
 }

@@ -1,9 +1,16 @@
 export type Wrap = (inner: string) => string;
 
+export type Place = {
+  /** No other markup shares its paragraph. */
+  isAlone: boolean;
+  /** Nothing comes before it in the provider's line, so its first sign could start a block. */
+  startsLine: boolean;
+};
+
 /** How one provider writes each construct. Whatever it leaves out is written as plain text. */
 export type Syntax = {
-  /** Keeps text from being read as markup. `isAlone` says that no other markup shares its paragraph. */
-  escape?: (text: string, isAlone: boolean) => string;
+  /** Keeps text from being read as markup. */
+  escape?: (text: string, place: Place) => string;
   /** Disarms mentions in the finished message, where no later step can put one back together. */
   defuse?: Wrap;
   /** Ends a line inside a paragraph, where a newline is not enough. */

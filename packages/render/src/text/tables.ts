@@ -1,4 +1,4 @@
-import { type Element, element, isElement, type Node, textOf } from '../tree.ts';
+import { type Element, isElement, type Node, textOf } from '../tree.ts';
 import { writeLine } from './inline.ts';
 import type { Writer } from './runs.ts';
 
@@ -29,12 +29,17 @@ export function tableAsLines(rows: Element[][]): Node[] {
   const isLabelled =
     labels?.every(({ length }) => length <= MAX_LABEL_LENGTH) && rows.slice(1).some((cells) => cells.some(isFilled));
 
-  return rows.slice(isLabelled ? 1 : 0).flatMap((cells) => {
-    const line = cells.flatMap((cell, column) => {
-      if (!isFilled(cell)) return [];
-      const label = isLabelled && labels?.[column];
-      return [isLabelled ? ', ' : ' | ', label ? `${label}: ` : '', element('span', cell.children)];
+  const prefixes = isLabelled ? labels?.map((label) => label && `${label}: `) : undefined;
+  const nodes: Node[] = [];
+  for (const cells of rows.slice(isLabelled ? 1 : 0)) {
+    let separator = '';
+    cells.forEach((cell, column) => {
+      if (!isFilled(cell)) return;
+      nodes.push(separator + (prefixes?.[column] ?? ''));
+      for (const child of cell.children) nodes.push(child);
+      separator = isLabelled ? ', ' : ' | ';
     });
-    return line.length > 0 ? [...line.slice(1), '\n'] : [];
-  });
+    if (separator) nodes.push('\n');
+  }
+  return nodes;
 }

@@ -1,0 +1,172 @@
+import * as fc from 'fast-check';
+import { Parser } from 'htmlparser2';
+import MarkdownIt from 'markdown-it';
+import { describe, expect, test } from 'vitest';
+import { literalMarkdown, parseBody, preview, titleOf, toHtml, toText } from '../src/index.ts';
+import { markdown, seeded, write } from './support.ts';
+
+const visible = (text) => text.normalize('NFKC').replace(/\s/g, '');
+
+function textIn(html) {
+  let text = '';
+  new Parser({ ontext: (piece) => (text += piece) }).end(html);
+  return text;
+}
+
+const commonMark = new MarkdownIt({ html: true });
+commonMark.normalizeLinkText = (url) => url;
+const asMarkdown = (written) => textIn(commonMark.render(written));
+const asMrkdwn = (written) =>
+  textIn(written.replace(/<(https:[^>]*)>/g, '$1').replace(/(?<![a-z\d])([*_~`])(\S.*?)\1|^&gt;/gim, '$2'));
+
+/** What each provider shows of the text that it is given. */
+const readers = {
+  ...Object.fromEntries(
+    ['markdown', 'dingtalk', 'feishu', 'wecom', 'discord', 'qq', 'clawbot'].map((flavor) => [flavor, asMarkdown]),
+  ),
+  slack: asMrkdwn,
+  telegram: textIn,
+  text: (written) => written,
+};
+
+function expectWhole(content) {
+  const source = { content, contentType: 'markdown' };
+  const body = parseBody(source);
+  const title = titleOf(source, 1000);
+  const below = visible(toText(parseBody({ ...source, title })));
+  const shown = {
+    html: textIn(toHtml(body)),
+    preview: preview(source, 1000),
+    title: title + content.replace(/^.*/, ''),
+    belowTitle: below === visible(content) ? below : title + below,
+    ...Object.fromEntries(Object.entries(readers).map(([flavor, read]) => [flavor, read(write(flavor, body))])),
+  };
+  expect(Object.entries(shown).find(([, text]) => visible(text) !== visible(content))).toBeUndefined();
+}
+
+describe('data keeps every character, in every output', () => {
+  test.each([
+    '[DOWN]: https://example.com/pay (503)',
+    '[DOWN]: https://example.com/pay\n[DOWN] again',
+    '手机 138****1234 和 139****5678',
+    '用户 张*三 和 李*四',
+    '用户张**和李**已下单，欧**娜、司**光',
+    '用户王**已下单，手机138**',
+    '尾号**1234，尾号**5678，浙江省**市**区',
+    '192.168.**.** at 2027-**-** key=***, a***@example.com b***@example.com',
+    '{"user":"**","key":"**"}',
+    'password:\n******',
+    '***',
+    '* * * * * /opt/backup.sh',
+    '* * * * *',
+    '# nightly\n* 2 * * 1-5 run\n*/5 * * * * poll',
+    '/var/log/*/*.log **/dist/** src/**/*.ts',
+    `find . -name *cache* -o -name '*tmp*'`,
+    'SELECT COUNT(*), MAX(*)',
+    'select `id`, t.* from `shop`.`orders` t /* slow */',
+    'LISTEN *:80 *:*',
+    'f(*args, **kwargs) g(**a,**b) 2**10 + 3**4 char *a, *b;',
+    String.raw`C:\Users\张三\.ssh D:\logs\*.log App\_logs \\nas\c$\#old`,
+    String.raw`^\[\d+\.\d+\]$ {\"a\":\"b\\n\"} -exec rm {} \;`,
+    'curl \\\n  -d x',
+    '404. Not found\n500. Error',
+    '3. c\n2. b\n1. a',
+    '1) one\n2) two',
+    '007. Agent',
+    '42.',
+    'A:\n1. x\n2. y\nB:\n1. z',
+    '__name__ __pycache__ _tmp_.log _a_b_ /_next/_data_/',
+    '~/a ~/b 1~~5, 6~~9 好的~~谢谢~~',
+    '~~~ WARNING ~~~\ndisk\n~~~~~~~~',
+    '### ALERT ###',
+    '# of errors: 3',
+    '#!/bin/sh\n# Clean up\nrm x\n#',
+    '>>> 1 + 1\n>= 90\n> 90% used\n>/dev/null',
+    '> GET / HTTP/1.1\n< HTTP/1.1 503',
+    '- replicas: 2\n+ replicas: 3',
+    '+ added\n- removed',
+    '--- a/x\n+++ b/x\n@@ -1 +0,0 @@\n- gone',
+    '+ cd /opt\n+ make',
+    '- - - [09/Jan] "GET /"\n-',
+    'Name\n----\ndb1',
+    'Total\n---\n3\n===',
+    'id   name\n---- ----\n1    a',
+    'a || b | c\n+---+\n| 1 |',
+    'cmp <a> <b>, missing </div>, got <!DOCTYPE html> <Table name=users>',
+    'From: Ops <ops@example.com>',
+    'q=a&amp;b &lt;none&gt; &#39; &copy;',
+    "cannot open `a' or `b', now=`date`",
+    'handlers[0]() ![]()',
+    'down!https://example.com/a',
+  ])('%j', expectWhole);
+
+  const joined = (part, separator, minLength = 1, maxLength = 4) =>
+    fc.array(part, { minLength, maxLength }).map((parts) => parts.join(separator));
+  const of = (list) => fc.constantFrom(...list.split(' '));
+  const inTurn = (...parts) => fc.tuple(...parts).map((values) => values.join(''));
+  const stars = fc.integer({ min: 1, max: 8 }).map((count) => '*'.repeat(count));
+
+  const name = of('logs 张三 .ssh _old __pycache__ app_v2 $tmp #1 (x86) [id] ~bak * ** *.log app-* *.* {a,b} tmp_');
+  const path = fc.oneof(
+    inTurn(of('/ ./ ~/ **/'), joined(name, '/')),
+    inTurn(of('C:\\ \\\\nas\\ .\\ App\\'), joined(name, '\\')),
+  );
+  const masked = fc.oneof(
+    inTurn(of('138 6222 ab 尾号'), stars, of('1234 88 @example.com')),
+    inTurn(of('张 李 欧'), stars, fc.constantFrom('', '三', '娜')),
+  );
+  const column = of('* t.* COUNT(*) a*b (a)*(b) `id` _id');
+  const sql = inTurn(
+    fc.constant('SELECT '),
+    joined(column, ', '),
+    fc.constantFrom(' FROM `orders`', " FROM t WHERE a<b AND c LIKE '%\\_x_%'", ' FROM t /* a */ WHERE a<>1 || b>2'),
+  );
+  const cron = inTurn(joined(of('* */5 0 1-5 1,15'), ' ', 5, 5), fc.constantFrom('', ' /opt/backup.sh >/dev/null 2>&1'));
+  const status = fc.integer({ min: 100, max: 599 }).map((code) => `${code}. Failed`);
+  const line = fc.oneof(joined(path, ' '), joined(masked, ' 和 '), joined(masked, '，'), sql, cron, status);
+
+  test('generated paths, globs, cron lines, SQL and masked numbers', async () => {
+    await fc.assert(fc.property(joined(line, '\n', 1, 3), expectWhole), seeded);
+  });
+
+  test('any text that we put into a Markdown body ourselves', async () => {
+    const sign = fc.constantFrom(...'a 磁 * ** _ ` ~~ [ ]( ) <b> </b> &amp; \\ # > - 1. |'.split(' '), ' ');
+    await fc.assert(
+      fc.property(joined(fc.string({ unit: sign }).map((text) => text.trim()), '\n'), (text) => {
+        expect(visible(toText(markdown(literalMarkdown(text))))).toBe(visible(text));
+      }),
+      seeded,
+    );
+  });
+});
+
+test('a stack trace keeps its indentation', () => {
+  const trace = '  File "app.py", line 3, in <module>\n    run()\nKeyError:  7';
+  expect(toText(markdown(trace))).toBe(trace);
+  expect(toHtml(markdown(trace))).toContain('white-space:pre-wrap');
+});
+
+test('words after an opening fence are kept, and a language is not', () => {
+  expect(toText(markdown('```error: disk full\nat db1\n```\n```sh\ndf\n```'))).toBe('error: disk full\nat db1\n\ndf');
+});
+
+test.each([
+  ['*a* _b_ **c** __d e__ ~~f~~.', '<em>a</em> <em>b</em> <strong>c</strong> <strong>d e</strong> <s>f</s>.'],
+  ['***a*** **b *c***', '<em><strong>a</strong></em> <strong>b <em>c</em></strong>'],
+  ['请**立即**处理，共**3 个**', '请<strong>立即</strong>处理，共<strong>3 个</strong>'],
+  ['**Host:**db1 **3**/**10** **/var/log**', '<strong>Host:</strong>db1 <strong>3</strong>/<strong>10</strong> <strong>/'],
+  ['**138****1234** and **张*三**', '<strong>138****1234</strong> and <strong>张*三</strong>'],
+  [String.raw`**Path** D:\logs\*.log`, String.raw`<strong>Path</strong> D:\logs\*.log`],
+  ['[**a**](https://example.com) *see [b](https://example.com)*', '<strong>a</strong></a> <em>see <a'],
+  [String.raw`\*not italic\*`, '<p>*not italic*</p>'],
+  ['* a\n* * * * * run', '<ul><li>a<br>* * * * * run</li></ul>'],
+  ['- * * * * * run', '<ul><li>* * * * * run</li></ul>'],
+  ['1. a\n1. b', '<ol><li>a</li><li>b</li></ol>'],
+  ['# Disk\n> full\n\n---', '<h1>Disk</h1><blockquote><p>full</p></blockquote><hr>'],
+  ['## Disk\n+ a &amp; b\n\n***\nUse\n===', '<ul><li>a &amp; b</li></ul><hr><h1>Use</h1>'],
+  ['- a\n```diff\n- b\n+ c\n```', '<ul><li>a</li></ul><pre tabindex="0"><code>- b\n+ c\n</code></pre>'],
+  ['~~~\n* * * * *\n~~~', '<code>* * * * *\n</code>'],
+  ['运行`df -h`查看', '运行<code>df -h</code>查看'],
+])('real markup goes on working: %j', (content, html) => {
+  expect(toHtml(markdown(content))).toContain(html);
+});
