@@ -1,37 +1,46 @@
-import { escapeHtml } from '@multipush/render';
+import { decodeEntities, escapeHtml } from '@multipush/render';
 import { shorten } from './shared/fit.ts';
-import { link, plain } from './shared/html.ts';
+import { bold, link, plain } from './shared/html.ts';
+
+// Markers stand around whole words, so those of `张*三`, `/*/*.log` and `COUNT(*)` are text. So is one after U+034F,
+// which is how senders such as Healthchecks escape it.
+const EMPHASIS =
+  /(?<![\p{L}\p{N}/\\.=]|\u034f)(?<marker>\*\*?|_|~~?)(?<!\*{3}|(?<=\*)\k<marker>|__)(?<inner>(?![\s*),.])(?:(?!\k<marker>).){1,2000})(?<![\s(/\\]|\u034f)\k<marker>(?!\k<marker>|\.?[a-zA-Z\d/\\@])/u;
 
 const MARKUP = new RegExp(
   [
     /```(?<block>[^]+?)```\n?/,
     /`(?<code>[^`\n]+)`/,
     /<(?<target>(?:https?:|mailto:|[@#!])[^<>|\s]+)(?:\|(?<label>[^<>]*))?>/,
+    // Mattermost's headings and links. Further down, a single # is likelier a comment.
+    /(?:(?<=^|\n)#{2,6}|^#(?! of )) +(?<heading>[^\n]*[^\s#])(?=[ \r]*(?:\n|$))/,
+    /\[(?<words>[^[\]\n]+)\]\((?<address>https?:\/\/[^\s()]+)\)/,
     // A bare address is matched so that its underscores are left alone.
     /https?:\/\/[^\s<>*`]+/,
-    /(?<![\w*])(?<stars>\*\*?)(?<b>[^*\s][^*\n]*)(?<!\s)\k<stars>(?![\w*])/,
-    /(?<!\w)_(?<i>[^_\s][^_\n]*)(?<!\s)_(?!\w)/,
-    /(?<![\w~])~(?<s>[^~\s][^~\n]*)(?<!\s)~(?![\w~])/,
+    EMPHASIS,
   ]
     .map(({ source }) => source)
     .join('|'),
-  'g',
+  'gu',
 );
 
-/** Slack has these three escapes and no others. */
-export const unescapeSlack = (text: string) =>
-  text.replaceAll('&lt;', '<').replaceAll('&gt;', '>').replaceAll('&amp;', '&');
+const TAGS: Partial<Record<string, string>> = { '*': 'b', _: 'i', '~': 's' };
+
+/** Slack has three entities, but senders escape with their HTML library, which writes more. */
+export const unescapeSlack = (text: string) => decodeEntities(text).replace(/\u034f(?=[*_~`])/g, '');
 
 function writeMarkup({ 0: written, groups = {} }: RegExpExecArray) {
-  const { block, code, target, label } = groups;
+  const { block, code, target, label, heading, words, address, marker = '', inner = '' } = groups;
   if (block) return `<pre>${escapeHtml(unescapeSlack(block).replace(/^\n|\n$/g, ''))}</pre>`;
   if (code) return `<code>${escapeHtml(unescapeSlack(code))}</code>`;
   if (target) {
     const shown = unescapeSlack(label || target.replace(/^!/, '@'));
     return link(shown, unescapeSlack(target)) || plain(shown);
   }
-  const tag = ['b', 'i', 's'].find((name) => groups[name]);
-  return tag ? `<${tag}>${mrkdwnToHtml(groups[tag])}</${tag}>` : plain(unescapeSlack(written));
+  if (heading) return bold(mrkdwnToHtml(heading.replace(/^[# ]+ /, '')));
+  if (words && address) return link(unescapeSlack(words), unescapeSlack(address));
+  const tag = /[^ -/:-@]/.test(inner) && TAGS[marker.charAt(0)];
+  return tag ? `<${tag}>${mrkdwnToHtml(inner)}</${tag}>` : plain(unescapeSlack(written));
 }
 
 /** Slack's markup only looks like Markdown: `*bold*`, `_italic_`, `~struck~`, `<https://example.com|label>`. */

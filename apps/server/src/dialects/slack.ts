@@ -45,7 +45,7 @@ function writeAttachment(attachment: SlackAttachment, heading: object | undefine
   return [
     asLines([
       mrkdwnToHtml(attachment.pretext),
-      plain(attachment.author_name),
+      plain(wordsOf(attachment.author_name)),
       ownTitle && bold(link(ownTitle, attachment.title_link) || plain(ownTitle)),
     ]),
     ...(told.some(Boolean) || fallback === title ? told : [mrkdwnToHtml(fallback)]),
@@ -81,7 +81,7 @@ export const slack = (): Dialect => ({
     const withEmoji = (html: string) =>
       html.replace(EMOJI_NAME, (written, _tag, name = '') => emojiFor(name) ?? written);
     await send({
-      title: withEmoji(wordsOf(header?.text ?? titled?.title)),
+      title: withEmoji(wordsOf(header?.text ?? titled?.title).replace(/^#{2,6} +/, '')),
       content: withEmoji(content),
       contentType: 'html',
       url: attachments.find(({ title_link }) => title_link)?.title_link ?? button?.url,

@@ -13,6 +13,8 @@ const Alert = z.object({
   fingerprint: Text,
   generatorURL: Text,
   values: Labels,
+  valueString: Text,
+  imageURL: Text,
   dashboardURL: Text,
   panelURL: Text,
   silenceURL: Text,
@@ -52,8 +54,9 @@ export const KumaNotice = z.object({
 const Thread = maybe(z.object({ number: Text, title: Text, body: Text, html_url: Text, merged: Text }));
 const Remark = maybe(z.object({ body: Text, content: Text, state: Text, html_url: Text }));
 const Run = maybe(
-  z.object({ id: Text, name: Text, display_title: Text, head_branch: Text, conclusion: Text, html_url: Text }),
+  z.object({ id: Text, name: Text, display_title: Text, head_branch: Text, status: Text, conclusion: Text, html_url: Text, app: maybe(z.object({ name: Text })) }),
 );
+const Finding = z.object({ severity: Text, summary: Text, description: Text });
 
 export const ForgeEvent = z.object({
   action: Text,
@@ -76,9 +79,43 @@ export const ForgeEvent = z.object({
   workflow_run: Run,
   workflow_job: Run,
   check_run: Run,
+  check_suite: Run,
+  sha: Text,
+  context: Text,
+  state: Text,
+  description: Text,
+  target_url: Text,
+  branches: many(z.object({ name: Text })),
+  environment: Text,
+  deployment: maybe(z.object({ id: Text, ref: Text, environment: Text })),
+  deployment_status: maybe(z.object({ state: Text, description: Text, environment: Text, log_url: Text, target_url: Text })),
+  alert: maybe(Finding.extend({ security_advisory: maybe(Finding), rule: maybe(Finding), affected_package_name: Text, secret_type_display_name: Text, html_url: Text })),
+  security_advisory: maybe(Finding),
   release: maybe(z.object({ tag_name: Text, name: Text, body: Text, html_url: Text })),
 });
 export type ForgeEvent = z.infer<typeof ForgeEvent>;
+
+export const GitLabEvent = z.object({
+  object_kind: Text,
+  project: maybe(z.object({ path_with_namespace: Text, web_url: Text })),
+  project_name: Text,
+  user: maybe(z.object({ username: Text })),
+  user_username: Text,
+  ref: Text,
+  commit: maybe(z.object({ message: Text })),
+  commit_title: Text,
+  object_attributes: maybe(z.object({ id: Text, iid: Text, ref: Text, status: Text, action: Text, state: Text, title: Text, url: Text })),
+  builds: many(z.object({ name: Text, status: Text, failure_reason: Text })),
+  build_id: Text,
+  build_name: Text,
+  build_status: Text,
+  build_failure_reason: Text,
+  deployment_id: Text,
+  deployable_url: Text,
+  environment: Text,
+  status: Text,
+});
+export type GitLabEvent = z.infer<typeof GitLabEvent>;
 
 const hook = (kind: string, summary: string, body: z.ZodType, methods: Route['method'][] = ['POST']) =>
   dialectRoutes(methods, [`/hooks/${kind}/:token`], {

@@ -1,7 +1,9 @@
 import { AlertGroup, type Alert } from '@multipush/contract/dialects/hooks';
 import type { Priority } from '@multipush/contract/message';
+import { escapeHtml } from '@multipush/render';
 import type { Describe } from '../shared/dialect.ts';
 import { bold, fact, inRow, link, list, paragraph, plain } from '../shared/html.ts';
+import { ownMessage, ownTitle, seriesOf } from './grafana.ts';
 import { describeJson } from './json.ts';
 import { NO_ALARM } from './no-alarm.ts';
 
@@ -15,9 +17,6 @@ const SEVERITIES: [Priority, RegExp][] = [
   ['urgent', /^(critical|crit|fatal|emergency|disaster|page)$/i],
   ['high', /^(error|high|major)$/i],
 ];
-
-/** What Grafana's default templates write, which only repeats the alerts. */
-const STOCK_TEXT = /^\s*(\[|\*\*)(firing|resolved)\b/i;
 
 const isFiring = ({ status }: Alert) => status !== 'resolved';
 
@@ -35,6 +34,8 @@ function timeOf(written = '') {
   return time.getTime() > 0 ? `${time.toISOString().slice(0, 16).replace('T', ' ')} UTC` : undefined;
 }
 
+const graph = (url = '') => (/^https?:\/\//.test(url) ? `<img src="${escapeHtml(url)}" alt="Graph">` : '');
+
 function inFull(alert: Alert, common: Labels, state: string) {
   const { summary, description, message, runbook_url: runbook, ...notes } = alert.annotations ?? {};
   return paragraph(
@@ -47,6 +48,7 @@ function inFull(alert: Alert, common: Labels, state: string) {
         .join('\n'),
     ),
     plain(ownLabels(alert, common)),
+    plain(seriesOf(alert).join('\n')),
     fact('Values', asPairs(shown(alert.values))),
     fact('Started', timeOf(alert.startsAt)),
     isFiring(alert) ? '' : fact('Ended', timeOf(alert.endsAt)),
@@ -56,17 +58,15 @@ function inFull(alert: Alert, common: Labels, state: string) {
       link('Source', alert.generatorURL),
       isFiring(alert) ? link('Silence', alert.silenceURL) : '',
     ]),
+    graph(alert.imageURL),
   );
 }
 
 const inBrief = (alert: Alert, common: Labels, state: string) =>
-  inRow([state, plain(alert.annotations?.summary), plain(ownLabels(alert, common))]);
+  inRow([state, plain(alert.annotations?.summary), plain(ownLabels(alert, common)), ...seriesOf(alert).map(plain)]);
 
-function contentOf(
-  { commonLabels, message = '', truncatedAlerts = 0 }: AlertGroup,
-  firing: Alert[],
-  resolved: Alert[],
-) {
+function contentOf(group: AlertGroup, firing: Alert[], resolved: Alert[]) {
+  const { commonLabels, truncatedAlerts = 0 } = group;
   const alerts = [...firing, ...resolved];
   const stateOf = (alert: Alert) => (firing.length > 0 && !isFiring(alert) ? 'Resolved' : '');
   const counts = Object.entries({ firing, resolved }).map(([state, { length }]) =>
@@ -74,7 +74,7 @@ function contentOf(
   );
   const unshown = Math.max(0, alerts.length - SHOWN_AT_ALL) + truncatedAlerts;
   return [
-    STOCK_TEXT.test(message) ? '' : paragraph(plain(message.trim())),
+    paragraph(plain(ownMessage(group))),
     alerts.length > 1 ? paragraph(inRow(counts)) : '',
     ...alerts.slice(0, SHOWN_IN_FULL).map((alert) => inFull(alert, commonLabels, stateOf(alert))),
     list(alerts.slice(SHOWN_IN_FULL, SHOWN_AT_ALL).map((alert) => inBrief(alert, commonLabels, stateOf(alert)))),
@@ -82,12 +82,14 @@ function contentOf(
   ].join('');
 }
 
+/** Grafana names every rule's lack of data `DatasourceNoData`, and tells the rule in a label of its own. */
+const nameOf = ({ labels }: Alert) => [...new Set([labels?.alertname, labels?.rulename])].filter(Boolean).join(' for ');
+
 /** It holds no count, since another title would ring when one alert of many resolves. */
-function subjectOf({ title, groupLabels, commonLabels, alerts = [] }: AlertGroup) {
-  if (title && !STOCK_TEXT.test(title)) return title;
-  const names = [...new Set(alerts.flatMap(({ labels }) => labels?.alertname ?? []))].sort();
+function subjectOf({ groupLabels, commonLabels, alerts = [] }: AlertGroup) {
+  const names = [...new Set(alerts.map(nameOf).filter(Boolean))].sort();
   const what = names.length > 3 ? `${names.slice(0, 2).join(', ')} and others` : names.join(', ') || 'alert';
-  const grouping = shown(groupLabels).map(([name, value]) => (name === 'alertname' ? '' : value));
+  const grouping = shown(groupLabels).map(([name, value]) => (name === 'alertname' || name === 'rulename' ? '' : value));
   const where = [...new Set([commonLabels?.instance, ...grouping])].filter(Boolean).join(', ');
   return where ? `${what} (${where})` : what;
 }
@@ -103,10 +105,11 @@ export const describeAlertGroup: Describe = (payload) => {
   const alerts = group.alerts.map((alert) => ({ ...alert, status: alert.status ?? group.status }));
   const { firing = [], resolved = [] } = Object.groupBy(alerts, (alert) => (isFiring(alert) ? 'firing' : 'resolved'));
   const first = firing[0] ?? resolved[0];
-  const subject = subjectOf(group);
+  const state = firing.length > 0 ? 'Firing' : 'Resolved';
+  const subject = ownTitle(group) ?? subjectOf(group);
   const links = [first?.panelURL, first?.dashboardURL, first?.generatorURL, group.externalURL];
   return {
-    title: `${firing.length > 0 ? 'Firing' : 'Resolved'}: ${subject}`,
+    title: new RegExp(`^\\W*${state}\\b`, 'i').test(subject) ? subject : `${state}: ${subject}`,
     content: contentOf(group, firing, resolved),
     contentType: 'html',
     url: links.find((url) => url?.startsWith('http')),

@@ -1,25 +1,18 @@
 import { ForgeEvent } from '@multipush/contract/dialects/hooks';
 import { isRecord } from '../../http/decode.ts';
 import type { Describe } from '../shared/dialect.ts';
-import type { Incoming } from '../shared/fit.ts';
-import { link, list, paragraph, plain } from '../shared/html.ts';
+import { fact, link, list, paragraph, plain } from '../shared/html.ts';
 import { readHeader } from '../shared/read.ts';
 import { describeJson, listFields } from './json.ts';
-import { NO_ALARM } from './no-alarm.ts';
-
-type Story = Omit<Incoming, 'contentType'>;
+import { inWords, outcomeIn, runAt, type Story } from './outcome.ts';
 
 /** Gives nothing for an event that is not its kind. */
 type Teller = (event: ForgeEvent & { name: string; actor: string }) => Story | undefined;
 
 const MAX_COMMITS = 20;
 
-const OUTCOMES = new Map([
-  ['success', 'passed'],
-  ['failure', 'failed'],
-  ['synchronize', 'updated'],
-  ['synchronized', 'updated'],
-  // Gitea tells a review's verdict only by the event's name.
+/** Gitea tells a review's verdict only by the event's name. */
+const VERDICTS = new Map([
   ['pull_request_approved', 'approved'],
   ['pull_request_rejected', 'changes requested'],
 ]);
@@ -27,8 +20,6 @@ const OUTCOMES = new Map([
 /** What every event repeats, and the API's own addresses. */
 const BOILERPLATE =
   /^(action|repository|organization|sender|installation|enterprise|owner|user|node_id|(?!html|target)(\w+_)?url)$/;
-
-const inWords = (word = '') => OUTCOMES.get(word) ?? word.replaceAll('_', ' ');
 
 const ping: Teller = ({ name }) => (name === 'ping' ? { title: 'Webhook connected' } : undefined);
 
@@ -61,7 +52,7 @@ const conversation: Teller = ({ name, actor, action, issue, pull_request: pull, 
       return action === 'created' ? `${actor} commented on ${number}` : `Comment on ${number} ${inWords(action)}`;
     if (!pull) return `${issue ? 'Issue' : 'Discussion'} ${number} ${inWords(action)}`;
     if (action === 'closed' && pull.merged === 'true') return `PR ${number} merged`;
-    return `PR ${number} ${OUTCOMES.get(name) ?? inWords(action === 'submitted' ? review?.state : action)}`;
+    return `PR ${number} ${VERDICTS.get(name) ?? inWords(action === 'submitted' ? review?.state : action)}`;
   }
 
   const remark = comment ?? review;
@@ -73,17 +64,45 @@ const conversation: Teller = ({ name, actor, action, issue, pull_request: pull, 
   };
 };
 
+const deployment: Teller = ({ name, action, deployment, deployment_status: status, workflow_run: run, ...event }) => {
+  if (!name.startsWith('deployment')) return undefined;
+  const environment = status?.environment ?? event.environment ?? deployment?.environment;
+  const state = status?.state ?? (action === 'requested' ? 'review_requested' : action);
+  return {
+    title: `Deployment ${environment ? `to ${environment} ` : ''}${inWords(state)}`,
+    content: paragraph(plain(status?.description), fact('Workflow', run?.name), fact('Ref', deployment?.ref ?? run?.head_branch)),
+    url: status?.log_url ?? status?.target_url ?? run?.html_url,
+    ...(status && runAt(state, deployment?.id && `deployment:${deployment.id}`)),
+  };
+};
+
+const RUNS = ['workflow_run', 'workflow_job', 'check_run', 'check_suite'] as const;
+
 const build: Teller = ({ name, action, ...event }) => {
-  const run = event.workflow_run ?? event.workflow_job ?? event.check_run;
+  // Other events carry the run that caused them, whose state is not their news.
+  const kind = RUNS.find((known) => known === name);
+  const run = kind && event[kind];
   if (!run) return undefined;
   const { id, conclusion, head_branch: branch } = run;
+  const subject = run.name ?? (name === 'check_suite' ? `${run.app?.name ?? 'All'} checks` : 'Workflow');
+  const state = conclusion ?? (run.status === 'waiting' ? run.status : action);
   return {
-    title: `${run.name ?? 'Workflow'} ${inWords(conclusion ?? action)}${branch ? ` on ${branch}` : ''}`,
+    title: `${subject} ${inWords(state)}${branch ? ` on ${branch}` : ''}${conclusion && action === 'rerequested' ? ', rerun requested' : ''}`,
     content: paragraph(plain(run.display_title)),
     url: run.html_url,
-    // A run reports each of its stages. They share a row, and only its end or a wait for approval rings.
-    key: id && `${name}:${id}`,
-    ...(!conclusion && action !== 'waiting' && { ...NO_ALARM, priority: 'low' }),
+    // A repository hears only a suite's ends, so under one key a second failure would be a silent repeat.
+    ...runAt(state, id && name !== 'check_suite' ? `${name}:${id}` : undefined),
+  };
+};
+
+const commitStatus: Teller = ({ name, context = 'Status', state, sha = '', branches = [], ...event }) => {
+  if (name !== 'status') return undefined;
+  const place = (branches.length === 1 && branches[0]?.name) || sha.slice(0, 7);
+  return {
+    title: `${context} ${inWords(state)}${place && ` on ${place}`}`,
+    content: paragraph(plain(event.description)),
+    url: event.target_url,
+    ...runAt(state, `status:${sha}:${context}`),
   };
 };
 
@@ -97,6 +116,18 @@ const release: Teller = ({ action, release }) =>
 const withoutBoilerplate = (payload: unknown): unknown =>
   JSON.parse(JSON.stringify(payload, (key, value: unknown) => (BOILERPLATE.test(key) ? undefined : value)));
 
+function anyEvent({ name, action, alert, security_advisory: advisory }: Parameters<Teller>[0], payload: unknown): Story {
+  const own = withoutBoilerplate(payload);
+  const finding = advisory ?? alert?.security_advisory ?? alert?.rule ?? alert;
+  const words = [name, action, outcomeIn(own), finding?.severity && `(${finding.severity})`].filter(Boolean);
+  const about = finding?.summary ?? finding?.description ?? alert?.affected_package_name ?? alert?.secret_type_display_name;
+  return {
+    title: [...new Set(words.map(inWords))].join(' ') + (about ? `: ${about}` : ''),
+    content: listFields(own),
+    url: alert?.html_url,
+  };
+}
+
 /** For GitHub, and for Gitea and Forgejo, which send its headers too. */
 export const describeForgeEvent: Describe = (payload, request) => {
   const name = readHeader(request, 'x-github-event') ?? readHeader(request, 'x-gitea-event');
@@ -105,10 +136,8 @@ export const describeForgeEvent: Describe = (payload, request) => {
   const event = ForgeEvent.parse(payload);
   const { repository, organization, sender, action } = event;
   const told = { ...event, name, actor: sender?.login ?? 'Someone' };
-  const story = [ping, push, conversation, build, release].map((tell) => tell(told)).find(Boolean) ?? {
-    title: `${inWords(name)} ${inWords(action)}`,
-    content: listFields(withoutBoilerplate(payload)),
-  };
+  const tellers = [ping, push, deployment, build, commitStatus, conversation, release];
+  const story = tellers.map((tell) => tell(told)).find(Boolean) ?? anyEvent(told, payload);
   const place = repository?.full_name ?? organization?.login;
   return {
     ...story,
