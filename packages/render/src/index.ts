@@ -1,12 +1,12 @@
 export { escapeHtml } from './escape-html.ts';
 export type { Flavor } from './flavors/index.ts';
-export { frameScriptHash, readFrameMessage, toDocument } from './html/document.ts';
+export { frameScriptHash, type Picture, readFrameMessage, toDocument, toPictureDocument } from './html/document.ts';
 export { bodyScript } from './html/scripts.ts';
 export { bodyStyles, paletteVariables } from './html/styles.ts';
 export { FONTS } from './html/theme.ts';
 export { toEmailHtml, toHtml } from './html/write-html.ts';
 export { clip, type Limit, measure } from './limit.ts';
-export { literalMarkdown } from './parse/markdown.ts';
+export { decodeEntities, literalMarkdown } from './parse/markdown.ts';
 export { parseBody } from './parse/parse-body.ts';
 export { compose, escapeText, toText } from './text/compose.ts';
 export { EXCERPT_LENGTH, preview, titleOf } from './text/summary.ts';

@@ -1,4 +1,5 @@
 import { palettes, type Scheme } from '../palette.ts';
+import { pictureStyles } from './picture.ts';
 import { darkColors, elementStyles, lightColors, type BodyColors } from './theme.ts';
 
 const themed = elementStyles({
@@ -50,6 +51,10 @@ export const layoutStyles = [
 
 /** Styles for the fragment from `toHtml`. They follow the reader's colour scheme. */
 export const bodyStyles = `${layoutStyles}
+${pictureStyles}
+.mp-viewer{width:100%;height:100%;max-width:none;max-height:none;padding:0;border:0;background:${palettes.dark.ground}}
+.mp-viewer button{position:absolute;top:8px;right:8px;width:44px;height:44px;padding:12px;border:0;border-radius:10px;background:${palettes.dark.subtle};cursor:pointer}
+.mp-viewer svg{display:block;stroke:${palettes.dark.text};stroke-width:2;stroke-linecap:round}
 ${paletteStyles(lightColors)}
 @media (prefers-color-scheme:dark){${paletteStyles(darkColors)}
 .mp-ink{color:var(--mp-dark-ink)!important}.mp-fill{background-color:var(--mp-dark-fill)!important}}`;

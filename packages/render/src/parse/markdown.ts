@@ -88,6 +88,8 @@ export function literalMarkdown(text: string): string {
   return escaped === text ? text : `<span>${escaped}</span>`;
 }
 
+export const decodeEntities = (text: string) => text.replace(/&#?\w{1,31};/g, (entity) => markdown.utils.unescapeAll(entity));
+
 /** Plain text with its addresses made into links. */
 export function linkify(text: string): Node[] {
   const nodes: Node[] = [];

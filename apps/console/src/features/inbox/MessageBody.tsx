@@ -1,47 +1,34 @@
-import { useWindowEvent } from '@mantine/hooks';
+import { useFrameLook } from '@multipush/client/inbox/frame-look';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import { palettes, typeScale } from '@multipush/client/theme';
-import { parseBody, readFrameMessage, type Source, toDocument } from '@multipush/render';
-import { useMemo, useRef, useState } from 'react';
+import { typeScale } from '@multipush/client/theme';
+import { parseBody, type Picture, type Source, toDocument } from '@multipush/render';
+import { useMemo, useState } from 'react';
 import { useScheme } from '../../state/settings.ts';
+import { PictureViewer } from '../../ui/PictureViewer.tsx';
+import { SealedFrame } from '../../ui/SealedFrame.tsx';
 import { openLink } from './openLink.ts';
 
-const FONT_SCALE = typeScale.body.fontSize / 16;
-
-/** A sender's Markdown or HTML, in a frame that can reach neither this page nor its cookie. */
+/** A sender's Markdown or HTML. */
 export default function MessageBody({ title, content, contentType }: Source) {
   const t = useInboxWords();
-  const scheme = useScheme();
-  const frame = useRef<HTMLIFrameElement>(null);
+  const look = useFrameLook(useScheme());
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
+  const [picture, setPicture] = useState<Picture>();
+  const html = useMemo(() => toDocument(parseBody({ title, content, contentType }), look), [title, content, contentType, look]);
 
-  const html = useMemo(() => {
-    const colors = { ...palettes[scheme], background: palettes[scheme].surface };
-    return toDocument(parseBody({ title, content, contentType }), {
-      scheme,
-      colors,
-      fontScale: FONT_SCALE,
-      imageFailedLabel: t('imageFailed'),
-    });
-  }, [title, content, contentType, scheme, t]);
-
-  useWindowEvent('message', ({ source, data }) => {
-    const told = source === frame.current?.contentWindow ? readFrameMessage(data) : null;
-    if (told?.type === 'height') setHeight(told.height);
-    if (told?.type === 'link') openLink(told.url);
-  });
-
-  // Without the key, each new body would add an entry to the browser's history.
   return (
-    <iframe
-      key={html}
-      ref={frame}
-      title={t('body')}
-      srcDoc={html}
-      sandbox="allow-scripts"
-      width="100%"
-      height={height}
-      style={{ border: 0 }}
-    />
+    <>
+      <SealedFrame
+        html={html}
+        label={t('body')}
+        height={height}
+        onMessage={(told) => {
+          if (told.type === 'height') setHeight(told.height);
+          if (told.type === 'link') openLink(told.url);
+          if (told.type === 'picture') setPicture(told);
+        }}
+      />
+      {picture && <PictureViewer url={picture.url} alt={picture.alt} onClose={() => setPicture(undefined)} />}
+    </>
   );
 }

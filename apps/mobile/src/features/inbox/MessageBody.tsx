@@ -1,39 +1,35 @@
+import { useFrameLook } from '@multipush/client/inbox/frame-look';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
-import { parseBody, readFrameMessage, type Source, toDocument } from '@multipush/render';
+import { parseBody, type Picture, readFrameMessage, type Source, toDocument } from '@multipush/render';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePlatform } from '../../platform/platform.ts';
-import { useColors, useScheme } from '../../ui/theme.ts';
+import { PictureViewer } from '../../ui/PictureViewer.tsx';
+import { useScheme } from '../../ui/theme.ts';
 import { useOpenLink } from '../browser/useOpenLink.ts';
-
-const DOCUMENT_FONT_SIZE = 16;
 
 /** A sender's Markdown or HTML, sealed in a frame of its own. It belongs on the `surface` colour. */
 export function MessageBody({ title, content, contentType }: Source) {
   const t = useInboxWords();
   const { BodyFrame } = usePlatform();
-  const scheme = useScheme();
-  const colors = useColors();
+  const look = useFrameLook(useScheme(), useWindowDimensions().fontScale);
   const openLink = useOpenLink();
-  const fontScale = (useWindowDimensions().fontScale * typeScale.body.fontSize) / DOCUMENT_FONT_SIZE;
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
-
-  const html = useMemo(() => {
-    const look = {
-      scheme,
-      fontScale,
-      colors: { ...colors, background: colors.surface },
-      imageFailedLabel: t('imageFailed'),
-    };
-    return toDocument(parseBody({ title, content, contentType }), look);
-  }, [title, content, contentType, scheme, colors, fontScale, t]);
+  const [picture, setPicture] = useState<Picture>();
+  const html = useMemo(() => toDocument(parseBody({ title, content, contentType }), look), [title, content, contentType, look]);
 
   function receive(data: unknown) {
     const message = readFrameMessage(data);
     if (message?.type === 'height') setHeight(message.height);
     if (message?.type === 'link') void openLink(message.url);
+    if (message?.type === 'picture') setPicture(message);
   }
 
-  return <BodyFrame html={html} label={t('body')} height={height} onMessage={receive} />;
+  return (
+    <>
+      <BodyFrame html={html} label={t('body')} height={height} onMessage={receive} />
+      {picture && <PictureViewer url={picture.url} alt={picture.alt} onClose={() => setPicture(undefined)} />}
+    </>
+  );
 }

@@ -14,6 +14,7 @@ const WORDS = {
   en: {
     locale: 'en',
     imageFailed: "Image didn't load",
+    close: 'Close',
     footer: 'Sent with Multipush',
     gone: 'This message is no longer here',
     whyGone: 'A link works for 30 days, or until its message is deleted. If it is yours, look in your Multipush inbox.',
@@ -21,6 +22,7 @@ const WORDS = {
   zh: {
     locale: 'zh-CN',
     imageFailed: '图片加载失败',
+    close: '关闭',
     footer: '由 Multipush 发送',
     gone: '这条消息已无法查看',
     whyGone: '链接在 30 天后或消息被删除后失效。如果这是你的消息，请到 Multipush 收件箱查看。',
@@ -55,7 +57,7 @@ const policyFor = (scripts: string[]) =>
   ].join('; ');
 
 function page(language: Language, title: string, main: string, scripts: string[] = []) {
-  const { locale, imageFailed, footer } = WORDS[language];
+  const { locale, imageFailed, close, footer } = WORDS[language];
   const headers = {
     'content-type': 'text/html; charset=utf-8',
     'content-security-policy': policyFor(scripts),
@@ -72,7 +74,7 @@ function page(language: Language, title: string, main: string, scripts: string[]
 <title>${escapeHtml(title)}</title>
 <link rel="icon" href="data:,">
 <style>${pageStyles}</style>
-</head><body data-image-failed="${escapeHtml(imageFailed)}">
+</head><body data-image-failed="${escapeHtml(imageFailed)}" data-close="${close}">
 ${main}
 <footer>${footer}</footer>
 ${scripts.map((script) => `<script>${script}</script>`).join('')}
