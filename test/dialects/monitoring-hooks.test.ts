@@ -125,11 +125,18 @@ describe('Grafana', () => {
   test('nothing that only one field tells is dropped', async ({ user, post }) => {
     const valueString = "[ var='B0' metric='used' labels={host=nas-2} value=91 ], [ var='C' labels={} value=1 ]";
     const labels = { alertname: 'DatasourceNoData', rulename: 'Disk use' };
-    const stock = '**Firing**\n\nValue: B=97.5\nLabels:\n - instance = db-1\nAnnotations:\n - summary = Nearly full\nSource: https://example.com/graph\n';
+    const stock =
+      '**Firing**\n\nValue: B=97.5\nLabels:\n - instance = db-1\nAnnotations:\n - summary = Nearly full\nSource: https://example.com/graph\n';
     for (const [payload, expected] of [
       [group({ ...fromGrafana, valueString }), { preview: expect.stringContaining('used (host=nas-2): 91 Values') }],
-      [group({ ...fromGrafana, valueString: 'nas-2 is at 91' }), { preview: expect.stringContaining('nas-2 is at 91') }],
-      [group({ ...fromGrafana, imageURL: 'https://example.com/g.png' }), { content: expect.stringContaining('<img src="https://example.com/g.png"') }],
+      [
+        group({ ...fromGrafana, valueString: 'nas-2 is at 91' }),
+        { preview: expect.stringContaining('nas-2 is at 91') },
+      ],
+      [
+        group({ ...fromGrafana, imageURL: 'https://example.com/g.png' }),
+        { content: expect.stringContaining('<img src="https://example.com/g.png"') },
+      ],
       [group({ ...fromGrafana, labels }), { title: 'Firing: DatasourceNoData for Disk use' }],
       [
         { ...group(fromGrafana), title: '[FIRING] Shop is slow', message: '**Firing** Call the DBA' },

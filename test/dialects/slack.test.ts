@@ -31,8 +31,14 @@ test("Slack's markup is read, and everything else stays text", async ({ user, po
     [':warning: at 10:100:5 `:x: *a*`', '⚠️ at 10:100:5 <code>:x: *a*</code>'],
     ['&quot;a&quot; &#x27;b&#39; &#43;1 &amp;quot; &x;', '&quot;a&quot; &#39;b&#39; +1 &amp;quot; &amp;x;'],
     ['\u034f*/5 \u034f* \u034f*a\u034f* \u034f*-\u034f*-1', '*/5 * *a* *-*-1'],
-    ['张*三 和 李*四 /var/*/*.log COUNT(*), MAX(*) *:* 138****1', '张*三 和 李*四 /var/*/*.log COUNT(*), MAX(*) *:* 138****1'],
-    ['**a** ~~b~~ *_c_* [d](https://example.com)', '<b>a</b> <s>b</s> <b><i>c</i></b> <a href="https://example.com">d</a>'],
+    [
+      '张*三 和 李*四 /var/*/*.log COUNT(*), MAX(*) *:* 138****1',
+      '张*三 和 李*四 /var/*/*.log COUNT(*), MAX(*) *:* 138****1',
+    ],
+    [
+      '**a** ~~b~~ *_c_* [d](https://example.com)',
+      '<b>a</b> <s>b</s> <b><i>c</i></b> <a href="https://example.com">d</a>',
+    ],
     ['```\na < b\n```', '<pre>a &lt; b</pre>'],
   ]) {
     await post(`/slack/${user.token}`, { text });
@@ -59,7 +65,7 @@ test('blocks inside an attachment give the title, the facts and the link, as fro
   });
 });
 
-test("a Mattermost heading is the title, without its signs", async ({ user, post }) => {
+test('a Mattermost heading is the title, without its signs', async ({ user, post }) => {
   await post(`/slack/hooks/${user.token}`, { text: '##### nas CPU high\n97%\n# of cores: 4' });
   expect(await user.latest()).toMatchObject({ title: 'nas CPU high', text: 'nas CPU high\n97%\n# of cores: 4' });
 });

@@ -69,7 +69,11 @@ describe('flavors', () => {
 
   test('any plain text reads the same after a CommonMark renderer', async () => {
     const reader = new MarkdownIt({ html: true });
-    const signs = fc.constantFrom(...'a 磁 * _ ` ~ [ ] ( ) < > & \\ # ! : = amp; --- <b> - + 7. 2) |'.split(' '), ' ', '\n');
+    const signs = fc.constantFrom(
+      ...'a 磁 * _ ` ~ [ ] ( ) < > & \\ # ! : = amp; --- <b> - + 7. 2) |'.split(' '),
+      ' ',
+      '\n',
+    );
     const visible = (value) => value.replace(/\s/g, '');
     await fc.assert(
       fc.property(fc.string({ unit: signs, maxLength: 20, size: 'max' }), (content) => {
@@ -140,11 +144,14 @@ describe('fitting', () => {
     }
   });
 
-  test.each(Object.entries(giants).slice(1, 5))('a small channel leaves most of a giant %s unparsed', (_name, content) => {
-    const body = markdown(content);
-    write('wecom', body, { max: 4096 });
-    expect(sizeOf(body.opening(0).nodes)).toBeLessThan(sizeOf(body.nodes) / 3);
-  });
+  test.each(Object.entries(giants).slice(1, 5))(
+    'a small channel leaves most of a giant %s unparsed',
+    (_name, content) => {
+      const body = markdown(content);
+      write('wecom', body, { max: 4096 });
+      expect(sizeOf(body.opening(0).nodes)).toBeLessThan(sizeOf(body.nodes) / 3);
+    },
+  );
 
   test('a body that is parsed in part is written as if it were parsed whole', async () => {
     const blocks = fc.constantFrom(

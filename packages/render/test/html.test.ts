@@ -174,7 +174,7 @@ test('escapeHtml is safe inside either quote', () => {
   expect(escapeHtml(`<a b="c" d='&'>`)).toBe('&lt;a b=&quot;c&quot; d=&#39;&amp;&#39;&gt;');
 });
 
-test('readFrameMessage accepts only heights and safe links', () => {
+test('readFrameMessage accepts only heights, and safe links and pictures', () => {
   expect(readFrameMessage('{"type":"height","height":120}')).toEqual({ type: 'height', height: 120 });
   expect(readFrameMessage('{"type":"link","url":"https://example.com"}')).toEqual({
     type: 'link',
@@ -188,6 +188,7 @@ test('readFrameMessage accepts only heights and safe links', () => {
     '7',
     '{"type":"height","height":"1"}',
     '{"type":"link","url":"javascript:run()"}',
+    '{"type":"picture","url":"javascript:run()","alt":""}',
   ]) {
     expect(readFrameMessage(data)).toBeNull();
   }

@@ -121,7 +121,10 @@ describe('data keeps every character, in every output', () => {
     joined(column, ', '),
     fc.constantFrom(' FROM `orders`', " FROM t WHERE a<b AND c LIKE '%\\_x_%'", ' FROM t /* a */ WHERE a<>1 || b>2'),
   );
-  const cron = inTurn(joined(of('* */5 0 1-5 1,15'), ' ', 5, 5), fc.constantFrom('', ' /opt/backup.sh >/dev/null 2>&1'));
+  const cron = inTurn(
+    joined(of('* */5 0 1-5 1,15'), ' ', 5, 5),
+    fc.constantFrom('', ' /opt/backup.sh >/dev/null 2>&1'),
+  );
   const status = fc.integer({ min: 100, max: 599 }).map((code) => `${code}. Failed`);
   const line = fc.oneof(joined(path, ' '), joined(masked, ' 和 '), joined(masked, '，'), sql, cron, status);
 
@@ -132,9 +135,15 @@ describe('data keeps every character, in every output', () => {
   test('any text that we put into a Markdown body ourselves', async () => {
     const sign = fc.constantFrom(...'a 磁 * ** _ ` ~~ [ ]( ) <b> </b> &amp; \\ # > - 1. |'.split(' '), ' ');
     await fc.assert(
-      fc.property(joined(fc.string({ unit: sign }).map((text) => text.trim()), '\n'), (text) => {
-        expect(visible(toText(markdown(literalMarkdown(text))))).toBe(visible(text));
-      }),
+      fc.property(
+        joined(
+          fc.string({ unit: sign }).map((text) => text.trim()),
+          '\n',
+        ),
+        (text) => {
+          expect(visible(toText(markdown(literalMarkdown(text))))).toBe(visible(text));
+        },
+      ),
       seeded,
     );
   });
@@ -154,7 +163,10 @@ test.each([
   ['*a* _b_ **c** __d e__ ~~f~~.', '<em>a</em> <em>b</em> <strong>c</strong> <strong>d e</strong> <s>f</s>.'],
   ['***a*** **b *c***', '<em><strong>a</strong></em> <strong>b <em>c</em></strong>'],
   ['请**立即**处理，共**3 个**', '请<strong>立即</strong>处理，共<strong>3 个</strong>'],
-  ['**Host:**db1 **3**/**10** **/var/log**', '<strong>Host:</strong>db1 <strong>3</strong>/<strong>10</strong> <strong>/'],
+  [
+    '**Host:**db1 **3**/**10** **/var/log**',
+    '<strong>Host:</strong>db1 <strong>3</strong>/<strong>10</strong> <strong>/',
+  ],
   ['**138****1234** and **张*三**', '<strong>138****1234</strong> and <strong>张*三</strong>'],
   [String.raw`**Path** D:\logs\*.log`, String.raw`<strong>Path</strong> D:\logs\*.log`],
   ['[**a**](https://example.com) *see [b](https://example.com)*', '<strong>a</strong></a> <em>see <a'],

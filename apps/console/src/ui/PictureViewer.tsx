@@ -16,7 +16,12 @@ export function PictureViewer({ onClose, ...picture }: Picture & { onClose: () =
   const html = toPictureDocument(picture, useFrameLook(useScheme()));
   return (
     <Dialog fullScreen title={picture.alt || t('picture')} styles={styles} onClose={onClose}>
-      <SealedFrame html={html} label={t('enlarged')} height="100%" onMessage={({ type }) => type === 'close' && onClose()} />
+      <SealedFrame
+        html={html}
+        label={t('enlarged')}
+        height="100%"
+        onMessage={({ type }) => type === 'close' && onClose()}
+      />
     </Dialog>
   );
 }

@@ -21,6 +21,15 @@ export function SealedFrame({ html, label, height, onMessage }: Props) {
 
   // Without the key, each new page would add an entry to the browser's history.
   return (
-    <iframe key={html} ref={frame} title={label} srcDoc={html} sandbox="allow-scripts" width="100%" height={height} style={{ display: 'block', border: 0 }} />
+    <iframe
+      key={html}
+      ref={frame}
+      title={label}
+      srcDoc={html}
+      sandbox="allow-scripts"
+      width="100%"
+      height={height}
+      style={{ display: 'block', border: 0 }}
+    />
   );
 }

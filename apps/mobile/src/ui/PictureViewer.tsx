@@ -25,7 +25,13 @@ export function PictureViewer({ onClose, ...picture }: Picture & { onClose: () =
 
   return (
     <Overlay label={title} position="center" onClose={onClose}>
-      <View style={[StyleSheet.absoluteFill, styles.viewer, { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }]}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.viewer,
+          { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+        ]}
+      >
         <View style={styles.header}>
           <Text role="heading" aria-level={2} variant="heading" numberOfLines={1} style={styles.filling}>
             {title}

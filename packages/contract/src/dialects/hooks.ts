@@ -54,7 +54,16 @@ export const KumaNotice = z.object({
 const Thread = maybe(z.object({ number: Text, title: Text, body: Text, html_url: Text, merged: Text }));
 const Remark = maybe(z.object({ body: Text, content: Text, state: Text, html_url: Text }));
 const Run = maybe(
-  z.object({ id: Text, name: Text, display_title: Text, head_branch: Text, status: Text, conclusion: Text, html_url: Text, app: maybe(z.object({ name: Text })) }),
+  z.object({
+    id: Text,
+    name: Text,
+    display_title: Text,
+    head_branch: Text,
+    status: Text,
+    conclusion: Text,
+    html_url: Text,
+    app: maybe(z.object({ name: Text })),
+  }),
 );
 const Finding = z.object({ severity: Text, summary: Text, description: Text });
 
@@ -88,8 +97,18 @@ export const ForgeEvent = z.object({
   branches: many(z.object({ name: Text })),
   environment: Text,
   deployment: maybe(z.object({ id: Text, ref: Text, environment: Text })),
-  deployment_status: maybe(z.object({ state: Text, description: Text, environment: Text, log_url: Text, target_url: Text })),
-  alert: maybe(Finding.extend({ security_advisory: maybe(Finding), rule: maybe(Finding), affected_package_name: Text, secret_type_display_name: Text, html_url: Text })),
+  deployment_status: maybe(
+    z.object({ state: Text, description: Text, environment: Text, log_url: Text, target_url: Text }),
+  ),
+  alert: maybe(
+    Finding.extend({
+      security_advisory: maybe(Finding),
+      rule: maybe(Finding),
+      affected_package_name: Text,
+      secret_type_display_name: Text,
+      html_url: Text,
+    }),
+  ),
   security_advisory: maybe(Finding),
   release: maybe(z.object({ tag_name: Text, name: Text, body: Text, html_url: Text })),
 });
@@ -104,7 +123,9 @@ export const GitLabEvent = z.object({
   ref: Text,
   commit: maybe(z.object({ message: Text })),
   commit_title: Text,
-  object_attributes: maybe(z.object({ id: Text, iid: Text, ref: Text, status: Text, action: Text, state: Text, title: Text, url: Text })),
+  object_attributes: maybe(
+    z.object({ id: Text, iid: Text, ref: Text, status: Text, action: Text, state: Text, title: Text, url: Text }),
+  ),
   builds: many(z.object({ name: Text, status: Text, failure_reason: Text })),
   build_id: Text,
   build_name: Text,

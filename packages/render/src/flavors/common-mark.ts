@@ -2,14 +2,7 @@ import type { Place, Syntax, Wrap } from '../text/syntax.ts';
 
 /** Characters at the places where Markdown would act on them. `a_b`, `2 * 3` and `[ok]` are not among them. */
 const ACTIVE = new RegExp(
-  [
-    /\\(?=[!-/:-@[-`{-~]|$)/,
-    /[*_`~]+/,
-    /[(:](?<=\].)/,
-    /<(?=[a-zA-Z/!?]|$)/,
-    /&(?=#?\w{1,32};)/,
-    /#(?<= #)(?=#*$)/,
-  ]
+  [/\\(?=[!-/:-@[-`{-~]|$)/, /[*_`~]+/, /[(:](?<=\].)/, /<(?=[a-zA-Z/!?]|$)/, /&(?=#?\w{1,32};)/, /#(?<= #)(?=#*$)/]
     .map(({ source }) => source)
     .join('|'),
   'gm',
@@ -86,6 +79,9 @@ export const commonMark = {
 } satisfies Syntax;
 
 /** For providers that document no way to escape, where a backslash might simply show. */
-export const unescapable = { ...commonMark, escape: escapeWith(fullWidth, (marker) => commonMark.indent + marker) } satisfies Syntax;
+export const unescapable = {
+  ...commonMark,
+  escape: escapeWith(fullWidth, (marker) => commonMark.indent + marker),
+} satisfies Syntax;
 
 export const markdown: Syntax = { ...commonMark, address: (url) => `<${url}>` };

@@ -18,7 +18,11 @@ type DocumentOptions = {
 
 export type Picture = { url: string; alt: string };
 
-type FrameMessage = { type: 'height'; height: number } | { type: 'link'; url: string } | ({ type: 'picture' } & Picture) | { type: 'close' };
+type FrameMessage =
+  | { type: 'height'; height: number }
+  | { type: 'link'; url: string }
+  | ({ type: 'picture' } & Picture)
+  | { type: 'close' };
 
 /** A `srcdoc` frame also obeys its parent's content policy, which must therefore list this in `script-src`. */
 export const frameScriptHash = `'sha256-${btoa(String.fromCharCode(...sha256(new TextEncoder().encode(frameScript))))}'`;
@@ -48,7 +52,10 @@ export const toDocument = (body: Body, options: DocumentOptions) => page(toHtmlO
 
 /** A page like that of `toDocument`, which shows one picture and lets the reader zoom in. */
 export const toPictureDocument = ({ url, alt }: Picture, options: DocumentOptions) =>
-  page(`<div class="mp-body mp-stage" tabindex="0"><img src="${escapeHtml(url)}" alt="${escapeHtml(alt)}"></div>`, options);
+  page(
+    `<div class="mp-body mp-stage" tabindex="0"><img src="${escapeHtml(url)}" alt="${escapeHtml(alt)}"></div>`,
+    options,
+  );
 
 function parseJson(text: string): unknown {
   try {
@@ -66,6 +73,7 @@ export function readFrameMessage(data: unknown): FrameMessage | null {
   if (type === 'height' && typeof height === 'number' && Number.isFinite(height) && height >= 0)
     return { type, height };
   if (type === 'link' && typeof url === 'string' && isLinkUrl(url)) return { type, url };
-  if (type === 'picture' && typeof url === 'string' && isImageUrl(url) && typeof alt === 'string') return { type, url, alt };
+  if (type === 'picture' && typeof url === 'string' && isImageUrl(url) && typeof alt === 'string')
+    return { type, url, alt };
   return type === 'close' ? { type } : null;
 }

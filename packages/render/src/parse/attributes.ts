@@ -24,7 +24,9 @@ const checksByTag: Record<string, Record<string, Check>> = {
 };
 
 const commonChecks = Object.entries(common);
-const checks = new Map(Object.entries(checksByTag).map(([tag, own]) => [tag, [...Object.entries(own), ...commonChecks]]));
+const checks = new Map(
+  Object.entries(checksByTag).map(([tag, own]) => [tag, [...Object.entries(own), ...commonChecks]]),
+);
 
 export function safeAttributes(tag: string, given: Properties): Properties {
   const kept: Properties = tag === 'img' ? { alt: '' } : {};

@@ -38,7 +38,9 @@ markdown.validateLink = (url) => isLinkUrl(url) || isImageUrl(url);
 markdown.normalizeLink = markdown.normalizeLinkText = (url) => url;
 
 const hasHtml = (tokens: Token[]): boolean =>
-  tokens.some(({ type, children }) => type === 'html_block' || type === 'html_inline' || (children && hasHtml(children)));
+  tokens.some(
+    ({ type, children }) => type === 'html_block' || type === 'html_inline' || (children && hasHtml(children)),
+  );
 
 const attributesOf = ({ attrs }: Token) =>
   attrs ? Object.fromEntries(attrs.map(([name, value]) => [name, String(value)])) : undefined;
@@ -88,7 +90,8 @@ export function literalMarkdown(text: string): string {
   return escaped === text ? text : `<span>${escaped}</span>`;
 }
 
-export const decodeEntities = (text: string) => text.replace(/&#?\w{1,31};/g, (entity) => markdown.utils.unescapeAll(entity));
+export const decodeEntities = (text: string) =>
+  text.replace(/&#?\w{1,31};/g, (entity) => markdown.utils.unescapeAll(entity));
 
 /** Plain text with its addresses made into links. */
 export function linkify(text: string): Node[] {

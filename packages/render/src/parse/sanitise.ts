@@ -39,7 +39,13 @@ export class TreeBuilder implements Partial<Handler> {
     const attributes = given ? safeAttributes(tag, given) : {};
     if (tag === 'img' && !attributes.src) return this.ontext(attributes.alt ?? '');
     if (tag !== 'img' && this.ancestors.length > MAX_DEPTH) return blockTags.has(tag) ? this.breakSoftly() : undefined;
-    this.open({ tag: tag === 'a' && !attributes.href ? 'span' : tag, attributes, style, children: [], hasBlocks: false });
+    this.open({
+      tag: tag === 'a' && !attributes.href ? 'span' : tag,
+      attributes,
+      style,
+      children: [],
+      hasBlocks: false,
+    });
   }
 
   onclosetag() {

@@ -64,7 +64,8 @@ export function writeLines(nodes: Node[], writer: Writer, startsLine = true): st
 }
 
 /** For a heading or a cell, whose own marker starts the line. */
-export const writeLine = (nodes: Node[], writer: Writer) => writeLines(nodes, writer, false).filter(Boolean).join(' ').trim();
+export const writeLine = (nodes: Node[], writer: Writer) =>
+  writeLines(nodes, writer, false).filter(Boolean).join(' ').trim();
 
 export function writeParagraph(nodes: Node[], writer: Writer): string {
   const { lineBreak, indent } = writer.syntax;

@@ -49,7 +49,8 @@ export function runsOf(nodes: Node[], { syntax, links }: Writer, startsLine: boo
     const last = runs.at(-1);
     if (text.trim() || format.src) added += 1;
     if (last && !format.src && isSame(last.format, format)) last.text += text;
-    else if (text || format.src) runs.push({ text, format, startsLine: format === PLAIN && (last?.text.endsWith('\n') ?? startsLine) });
+    else if (text || format.src)
+      runs.push({ text, format, startsLine: format === PLAIN && (last?.text.endsWith('\n') ?? startsLine) });
   }
 
   function addLink(label: Node[], href: string, format: Format) {

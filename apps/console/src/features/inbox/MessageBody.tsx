@@ -14,7 +14,10 @@ export default function MessageBody({ title, content, contentType }: Source) {
   const look = useFrameLook(useScheme());
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
-  const html = useMemo(() => toDocument(parseBody({ title, content, contentType }), look), [title, content, contentType, look]);
+  const html = useMemo(
+    () => toDocument(parseBody({ title, content, contentType }), look),
+    [title, content, contentType, look],
+  );
 
   return (
     <>

@@ -17,7 +17,10 @@ export function MessageBody({ title, content, contentType }: Source) {
   const openLink = useOpenLink();
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
-  const html = useMemo(() => toDocument(parseBody({ title, content, contentType }), look), [title, content, contentType, look]);
+  const html = useMemo(
+    () => toDocument(parseBody({ title, content, contentType }), look),
+    [title, content, contentType, look],
+  );
 
   function receive(data: unknown) {
     const message = readFrameMessage(data);

@@ -89,7 +89,9 @@ const nameOf = ({ labels }: Alert) => [...new Set([labels?.alertname, labels?.ru
 function subjectOf({ groupLabels, commonLabels, alerts = [] }: AlertGroup) {
   const names = [...new Set(alerts.map(nameOf).filter(Boolean))].sort();
   const what = names.length > 3 ? `${names.slice(0, 2).join(', ')} and others` : names.join(', ') || 'alert';
-  const grouping = shown(groupLabels).map(([name, value]) => (name === 'alertname' || name === 'rulename' ? '' : value));
+  const grouping = shown(groupLabels).map(([name, value]) =>
+    name === 'alertname' || name === 'rulename' ? '' : value,
+  );
   const where = [...new Set([commonLabels?.instance, ...grouping])].filter(Boolean).join(', ');
   return where ? `${what} (${where})` : what;
 }

@@ -4,10 +4,12 @@ import type { Describe } from '../shared/dialect.ts';
 import { fact, link, list, paragraph, plain } from '../shared/html.ts';
 import { readHeader } from '../shared/read.ts';
 import { describeJson, listFields } from './json.ts';
-import { inWords, outcomeIn, runAt, type Story } from './outcome.ts';
+import { deploymentTitle, inWords, outcomeIn, runAt, runTitle, type Story } from './outcome.ts';
+
+type NamedEvent = ForgeEvent & { name: string; actor: string };
 
 /** Gives nothing for an event that is not its kind. */
-type Teller = (event: ForgeEvent & { name: string; actor: string }) => Story | undefined;
+type Teller = (event: NamedEvent) => Story | undefined;
 
 const MAX_COMMITS = 20;
 
@@ -69,8 +71,12 @@ const deployment: Teller = ({ name, action, deployment, deployment_status: statu
   const environment = status?.environment ?? event.environment ?? deployment?.environment;
   const state = status?.state ?? (action === 'requested' ? 'review_requested' : action);
   return {
-    title: `Deployment ${environment ? `to ${environment} ` : ''}${inWords(state)}`,
-    content: paragraph(plain(status?.description), fact('Workflow', run?.name), fact('Ref', deployment?.ref ?? run?.head_branch)),
+    title: deploymentTitle(environment, state),
+    content: paragraph(
+      plain(status?.description),
+      fact('Workflow', run?.name),
+      fact('Ref', deployment?.ref ?? run?.head_branch),
+    ),
     url: status?.log_url ?? status?.target_url ?? run?.html_url,
     ...(status && runAt(state, deployment?.id && `deployment:${deployment.id}`)),
   };
@@ -87,7 +93,7 @@ const build: Teller = ({ name, action, ...event }) => {
   const subject = run.name ?? (name === 'check_suite' ? `${run.app?.name ?? 'All'} checks` : 'Workflow');
   const state = conclusion ?? (run.status === 'waiting' ? run.status : action);
   return {
-    title: `${subject} ${inWords(state)}${branch ? ` on ${branch}` : ''}${conclusion && action === 'rerequested' ? ', rerun requested' : ''}`,
+    title: runTitle(subject, state, branch) + (conclusion && action === 'rerequested' ? ', rerun requested' : ''),
     content: paragraph(plain(run.display_title)),
     url: run.html_url,
     // A repository hears only a suite's ends, so under one key a second failure would be a silent repeat.
@@ -99,7 +105,7 @@ const commitStatus: Teller = ({ name, context = 'Status', state, sha = '', branc
   if (name !== 'status') return undefined;
   const place = (branches.length === 1 && branches[0]?.name) || sha.slice(0, 7);
   return {
-    title: `${context} ${inWords(state)}${place && ` on ${place}`}`,
+    title: runTitle(context, state, place),
     content: paragraph(plain(event.description)),
     url: event.target_url,
     ...runAt(state, `status:${sha}:${context}`),
@@ -116,11 +122,12 @@ const release: Teller = ({ action, release }) =>
 const withoutBoilerplate = (payload: unknown): unknown =>
   JSON.parse(JSON.stringify(payload, (key, value: unknown) => (BOILERPLATE.test(key) ? undefined : value)));
 
-function anyEvent({ name, action, alert, security_advisory: advisory }: Parameters<Teller>[0], payload: unknown): Story {
+function anyEvent({ name, action, alert, security_advisory: advisory }: NamedEvent, payload: unknown): Story {
   const own = withoutBoilerplate(payload);
   const finding = advisory ?? alert?.security_advisory ?? alert?.rule ?? alert;
   const words = [name, action, outcomeIn(own), finding?.severity && `(${finding.severity})`].filter(Boolean);
-  const about = finding?.summary ?? finding?.description ?? alert?.affected_package_name ?? alert?.secret_type_display_name;
+  const about =
+    finding?.summary ?? finding?.description ?? alert?.affected_package_name ?? alert?.secret_type_display_name;
   return {
     title: [...new Set(words.map(inWords))].join(' ') + (about ? `: ${about}` : ''),
     content: listFields(own),
@@ -134,7 +141,7 @@ export const describeForgeEvent: Describe = (payload, request) => {
   if (!name || !isRecord(payload)) return describeJson(payload);
 
   const event = ForgeEvent.parse(payload);
-  const { repository, organization, sender, action } = event;
+  const { repository, organization, sender } = event;
   const told = { ...event, name, actor: sender?.login ?? 'Someone' };
   const tellers = [ping, push, deployment, build, commitStatus, conversation, release];
   const story = tellers.map((tell) => tell(told)).find(Boolean) ?? anyEvent(told, payload);

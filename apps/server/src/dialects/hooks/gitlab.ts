@@ -1,8 +1,6 @@
 import { GitLabEvent } from '@multipush/contract/dialects/hooks';
 import { fact, list, paragraph, plain } from '../shared/html.ts';
-import { inWords, runAt, type Story } from './outcome.ts';
-
-const onBranch = (ref?: string) => (ref ? ` on ${ref.replace(/^refs\/\w+\//, '')}` : '');
+import { deploymentTitle, inWords, onBranch, runAt, runTitle, type Story } from './outcome.ts';
 
 const commitOf = (event: GitLabEvent) => plain(event.commit_title ?? event.commit?.message?.split('\n', 1)[0]);
 
@@ -13,9 +11,11 @@ function pipeline(event: GitLabEvent): Story {
   const { id, ref, status, url } = event.object_attributes ?? {};
   const failures = (event.builds ?? [])
     .filter((job) => job.status === 'failed')
-    .map(({ name = 'A job', failure_reason: reason }) => plain(`${name} failed${reason ? `: ${inWords(reason)}` : ''}`));
+    .map(({ name = 'A job', failure_reason: reason }) =>
+      plain(`${name} failed${reason ? `: ${inWords(reason)}` : ''}`),
+    );
   return {
-    title: `Pipeline ${inWords(status)}${onBranch(ref)}`,
+    title: runTitle('Pipeline', status, ref),
     content: paragraph(commitOf(event)) + list(failures),
     url: url ?? pageOf(event, 'pipelines', id),
     ...runAt(status, id && `gitlab-pipeline:${id}`),
@@ -25,7 +25,7 @@ function pipeline(event: GitLabEvent): Story {
 function job(event: GitLabEvent): Story {
   const { build_id: id, build_name: name = '', build_status: status, build_failure_reason: reason } = event;
   return {
-    title: `Job ${name} ${inWords(status)}${onBranch(event.ref)}`,
+    title: runTitle(`Job ${name}`, status, event.ref),
     // A job that has not failed has the reason `unknown_failure`.
     content: paragraph(commitOf(event), status === 'failed' ? fact('Reason', inWords(reason)) : ''),
     url: pageOf(event, 'jobs', id),
@@ -36,7 +36,7 @@ function job(event: GitLabEvent): Story {
 function deployment(event: GitLabEvent): Story {
   const { deployment_id: id, environment, status } = event;
   return {
-    title: `Deployment ${environment ? `to ${environment} ` : ''}${inWords(status)}`,
+    title: deploymentTitle(environment, status),
     content: paragraph(commitOf(event), fact('Ref', event.ref)),
     url: event.deployable_url,
     ...runAt(status, id && `gitlab-deployment:${id}`),
@@ -46,7 +46,10 @@ function deployment(event: GitLabEvent): Story {
 function anyEvent({ object_kind: kind, object_attributes: subject = {}, ref, project }: GitLabEvent): Story {
   const done = subject.action?.replace(/^(open|reopen|clos|merg|updat|creat|delet)e?$/, '$1ed') ?? subject.state;
   const words = [inWords(kind), subject.iid, done].filter(Boolean).join(' ');
-  return { title: words + onBranch(ref) + (subject.title ? `: ${subject.title}` : ''), url: subject.url ?? project?.web_url };
+  return {
+    title: words + onBranch(ref) + (subject.title ? `: ${subject.title}` : ''),
+    url: subject.url ?? project?.web_url,
+  };
 }
 
 const TELLERS = new Map(Object.entries({ pipeline, build: job, deployment }));

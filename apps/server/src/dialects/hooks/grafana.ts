@@ -20,9 +20,13 @@ const STOCK_LINE =
 export function ownMessage({ message = '', alerts = [] }: AlertGroup): string {
   if (!STOCK_START.test(message)) return message.trim();
   const linesOf = (text: string) => text.split('\n').map((line) => line.trim());
-  const pairs = alerts.flatMap(({ labels = {}, annotations = {} }) => [labels, annotations].flatMap((set) => Object.entries(set)));
+  const pairs = alerts.flatMap(({ labels = {}, annotations = {} }) =>
+    [labels, annotations].flatMap((set) => Object.entries(set)),
+  );
   const listed = new Set(pairs.flatMap(([name, value = '']) => linesOf(`- ${name} = ${value}`)));
-  return linesOf(message).filter((line) => !listed.has(line) && !STOCK_LINE.test(line)).join('\n');
+  return linesOf(message)
+    .filter((line) => !listed.has(line) && !STOCK_LINE.test(line))
+    .join('\n');
 }
 
 const SERIES = /^\[ (?:var='[^']*' )?(?:metric='(.{0,500}?)' )?labels=\{(.{0,2000})\} (?:type='\w*' )?value=(\S+) \]$/;
@@ -36,7 +40,10 @@ export function seriesOf({ valueString, labels = {}, values = {} }: Alert): stri
   const lines = all.slice(0, MAX_SERIES).flatMap((series) => {
     const [, metric = '', pairs = '', value] = SERIES.exec(series) ?? [];
     if (!value) return series;
-    const others = pairs.split(', ').filter((pair) => !known.has(pair)).join(', ');
+    const others = pairs
+      .split(', ')
+      .filter((pair) => !known.has(pair))
+      .join(', ');
     const name = metric && others ? `${metric} (${others})` : metric || others;
     return name || !hasValues ? `${name || 'Value'}: ${value}` : [];
   });

@@ -1,3 +1,4 @@
+import { clip } from '@multipush/render';
 import { isRecord } from '../../http/decode.ts';
 import type { Incoming } from '../shared/fit.ts';
 import { NO_ALARM } from './no-alarm.ts';
@@ -7,7 +8,7 @@ export type Story = Omit<Incoming, 'contentType'>;
 
 const WORDS = new Map(
   Object.entries({
-    success: 'passed',
+    success: 'succeeded',
     failure: 'failed',
     error: 'failed with an error',
     startup_failure: 'failed to start',
@@ -20,8 +21,20 @@ const WORDS = new Map(
 
 export const inWords = (word = '') => WORDS.get(word) ?? word.replaceAll('_', ' ');
 
+/** A long name must not push the outcome out of the title. */
+const brief = (name: string) => clip(name, { max: 40, unit: 'characters' });
+
+export const onBranch = (ref?: string) => (ref ? ` on ${ref.replace(/^refs\/\w+\//, '')}` : '');
+
+export const runTitle = (name: string, state?: string, ref?: string) =>
+  `${brief(name)} ${state === 'success' ? 'passed' : inWords(state)}${onBranch(ref)}`;
+
+export const deploymentTitle = (environment?: string, state = 'created') =>
+  `Deployment ${environment ? `to ${brief(environment)} ` : ''}${inWords(state)}`;
+
 /** Any other state rings, so that one we don't know cannot hide a failure. */
-const UNDER_WAY = /^(created|(re)?requested|scheduled|queued|pending|waiting_for_resource|preparing|in_progress|running|canceling|inactive)$/;
+const UNDER_WAY =
+  /^(created|(re)?requested|scheduled|queued|pending|waiting_for_resource|preparing|in_progress|running|canceling|inactive)$/;
 
 /** A run reports each of its stages. They share a row, and only its end or a wait for a person rings. */
 export const runAt = (state = '', key?: string): Story =>
@@ -35,7 +48,9 @@ const MAX_SEARCHED_FIELDS = 100;
 
 function fieldsOf(value: unknown): [string, unknown][] {
   if (!isRecord(value)) return [];
-  return Object.keys(value).slice(0, MAX_SEARCHED_FIELDS).map((name) => [name, value[name]]);
+  return Object.keys(value)
+    .slice(0, MAX_SEARCHED_FIELDS)
+    .map((name) => [name, value[name]]);
 }
 
 function worstAmong(fields: [string, unknown][]) {
