@@ -1,11 +1,18 @@
 import { sql } from 'kysely';
-import { preview, type Source } from '@multipush/render';
+import { EXCERPT_LENGTH, preview, type Source } from '@multipush/render';
 import type { Db } from '../../db/database.ts';
 
-/** A preview is made from this much of a body, so that listing never loads a whole one. */
-const OPENING_LENGTH = 600;
+const excerpt = sql`substr(content, 1, ${sql.lit(EXCERPT_LENGTH)})`;
 
-export const opening = sql<string>`substr(content, 1, ${sql.lit(OPENING_LENGTH)})`.as('content');
+const MARKUP = String.raw`<(?:head|style|script|svg)\M.*|<!--.*|<[!/a-z][^>]*>?|\]\([^)]*|\s+`;
+const ENOUGH_TEXT = 100;
+
+/** What a preview is made from. Listing loads a whole body only if its start is nearly all markup, as a page's is. */
+export const opening = sql<string>`case
+  when octet_length(content) <= ${sql.lit(EXCERPT_LENGTH)} then content
+  when ${excerpt} not like '%<%' and ${excerpt} not like '%](%' then ${excerpt}
+  when length(regexp_replace(${excerpt}, ${MARKUP}, '', 'gi')) >= ${sql.lit(ENOUGH_TEXT)} then ${excerpt}
+  else content end`.as('content');
 
 // Occurrences are deleted from the oldest on, so the first one left tells how many have gone.
 const countLeft = sql<number>`case when messages.count = 1 then 1 else messages.count + 1 - (
@@ -31,16 +38,13 @@ export const selectItems = (db: Db, userId: string) => selectOpenings(db, userId
 export const selectMessages = (db: Db, userId: string) =>
   selectEntries(db, userId).select(['entry.userId', 'content', 'url', 'params']).where('state', '<>', 'deleted');
 
-const previewOf = ({ title, content, contentType }: Source) =>
-  preview({ title, content: content.slice(0, OPENING_LENGTH), contentType });
-
 export const toItem = <Row extends Source>({ content, contentType, ...item }: Row) => ({
   ...item,
-  preview: previewOf({ title: item.title, content, contentType }),
+  preview: preview({ title: item.title, content, contentType }),
 });
 
 export const toMessage = <Row extends Source & { params: Record<string, string> | null }>(row: Row) => ({
   ...row,
   params: row.params ?? {},
-  preview: previewOf(row),
+  preview: preview(row),
 });
