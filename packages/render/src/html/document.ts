@@ -42,6 +42,7 @@ body{margin:0;font:${16 * fontScale}px ${FONTS}}
 ${layoutStyles}
 ${paletteStyles(colors)}
 ${pictureStyles}
+.mp-stage.mp-body{background:${colors.subtle}}
 .mp-stage.mp-body>*{margin:auto;max-width:none;border-radius:0}
 </style>
 </head><body data-image-failed="${escapeHtml(imageFailedLabel)}">${html}<script>${frameScript}</script></body></html>`;

@@ -67,6 +67,7 @@ export function writtenNumbers({ tokens }: StateCore) {
   for (const token of tokens) {
     if (uncounted.has(token)) {
       token.tag = 'div';
+      if (token.level === 0 && token.nesting > 0) token.attrSet('style', 'margin-bottom:.85em');
       if (token.info) numbers += `${token.info}${token.markup} `;
     } else if (token.content) {
       token.content = numbers + token.content;

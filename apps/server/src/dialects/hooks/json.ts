@@ -3,8 +3,11 @@ import { clip } from '@multipush/render';
 import { isRecord } from '../../http/decode.ts';
 import type { Incoming } from '../shared/fit.ts';
 import { bold, list, paragraph, plain } from '../shared/html.ts';
+import { tellGitLabEvent } from './gitlab.ts';
+import { inWords, outcomeIn } from './outcome.ts';
 
-const TITLE_NAMES = ['title', 'subject', 'summary', 'event', 'event_name', 'event_type', 'object_kind', 'name'];
+const TITLE_NAMES = ['title', 'subject', 'summary'];
+const KIND_NAMES = ['event', 'event_name', 'event_type', 'object_kind', 'name'];
 const TEXT_NAMES = ['message', 'content', 'text', 'body', 'description', 'msg'];
 const LINK_NAMES = ['html_url', 'web_url', 'url', 'link', 'ruleurl'];
 
@@ -45,6 +48,11 @@ export function listFields(value: unknown) {
   return list(lines) + (leaves.length > MAX_FIELDS ? paragraph(`[Shortened to the first ${MAX_FIELDS} values]`) : '');
 }
 
+function withOutcome(kind: string | undefined, payload: unknown) {
+  const outcome = inWords(outcomeIn(payload));
+  return kind && !kind.toLowerCase().includes(outcome) ? `${kind} ${outcome}` : kind;
+}
+
 /** Lifts out the fields that usually hold a title, a text and a link, and lists all the others. */
 export function describeJson(payload: unknown): Incoming {
   if (typeof payload === 'string') return { content: payload, contentType: 'text' };
@@ -61,6 +69,8 @@ export function describeJson(payload: unknown): Incoming {
     }
   }
 
-  const [title, text, url] = [lift(TITLE_NAMES), lift(TEXT_NAMES), lift(LINK_NAMES, /^https?:\/\/\S/)];
-  return { title, url, content: paragraph(plain(text)) + listFields(others), contentType: 'html' };
+  const title = lift(TITLE_NAMES) ?? withOutcome(lift(KIND_NAMES), payload);
+  const [text, url] = [lift(TEXT_NAMES), lift(LINK_NAMES, /^https?:\/\/\S/)];
+  const story = tellGitLabEvent(payload) ?? { title, url };
+  return { ...story, content: story.content ?? paragraph(plain(text)) + listFields(others), contentType: 'html' };
 }

@@ -2,7 +2,7 @@ import { limits } from '@multipush/contract/limits';
 import type { ContentType } from '@multipush/contract/message';
 import { Link, type SendRequest } from '@multipush/contract/send';
 import { fitsIn, printable, singleLine } from '@multipush/contract/text';
-import { clip, escapeText } from '@multipush/render';
+import { clip, literalMarkdown } from '@multipush/render';
 import { fingerprint } from '../../vault.ts';
 import { paragraph, plain } from './html.ts';
 
@@ -18,7 +18,7 @@ const KEPT_AT_START = limits.content - KEPT_AT_END - 2 * SHORTENED.length;
 
 const asParagraph: Record<ContentType, (text: string) => string> = {
   text: (text) => text,
-  markdown: (text) => escapeText(text, 'markdown'),
+  markdown: literalMarkdown,
   html: (text) => paragraph(plain(text)),
 };
 
