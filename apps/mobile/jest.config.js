@@ -1,6 +1,5 @@
 // These ship only as ES modules, which Jest needs compiled.
-const ES_MODULES =
-  '@sentry|@shopify/flash-list|@noble|lucide-react-native|htmlparser2|dom[a-z-]+|entities|markdown-it';
+const ES_MODULES = '@sentry|@shopify/flash-list|@noble|lucide-react-native|htmlparser2|dom[a-z-]+|entities|markdown-it';
 
 function onPhone(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
