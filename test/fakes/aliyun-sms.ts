@@ -12,6 +12,8 @@ const TEMPLATES: Record<string, { action: string; variables: string[] }> = {
 /** What mainland providers refuse in a template's variable. */
 export const LINK = /:\/\/|\w\.[a-z]{2}|\d+(\.\d+){3}|[【】]/i;
 
+const SYMBOL_OR_MOBILE = /[\p{S}#&]|1[3-9]\d{9}/u;
+
 const refuse = (Code: string, Message: string, status = 200): Reply => ({
   status,
   json: { Code, Message, RequestId: randomUUID() },
@@ -74,6 +76,8 @@ export async function startAliyunSms({ now }: { now: () => number }) {
     if (approved.variables.some((name) => !params[name])) return refuse('isv.TEMPLATE_MISSING_PARAMETERS', '缺少变量');
     if (values.some((value) => value.length > 35)) return refuse('isv.PARAM_LENGTH_LIMIT', '参数超出长度限制');
     if (values.some((value) => LINK.test(value))) return refuse('isv.PARAM_NOT_SUPPORT_URL', '不支持URL');
+    if (values.some((value) => SYMBOL_OR_MOBILE.test(value)))
+      return refuse('isv.TEMPLATE_PARAMS_ILLEGAL', '变量不符合规范');
     if (params.code && !admitsCode(to)) return refuse('isv.BUSINESS_LIMIT_CONTROL', '触发分钟级流控Permits:1');
     if (!params.code && !admitsNotice(to)) return refuse('isv.BUSINESS_LIMIT_CONTROL', '触发天级流控Permits:50');
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { jsonIn, sizeOf } from './robot.ts';
-import { startWire } from './wire.ts';
+import { basicLogin, startWire } from './wire.ts';
 
 const LEVELS = ['passive', 'active', 'timeSensitive', 'critical'];
 
@@ -11,10 +11,11 @@ function apnsPayloadSize({ title, body, sound = '1107', ...custom }: Record<stri
   return sizeOf(json) + 5 * (json.match(/[<>&]/g) ?? []).length;
 }
 
-/** A server under the path /bark, with one device. */
+/** A server under the path /bark, with one device. Set `guards.login` to put it behind Basic authentication. */
 export async function startBark({ now }: { now: () => number }) {
   const key = randomBytes(11).toString('hex');
   const sent: { to: string; text: string; push: Record<string, string> }[] = [];
+  const guards = { login: '' };
   const answer = (code: number, message: string) => ({
     status: code,
     json: { code, message, timestamp: Math.floor(now() / 1000) },
@@ -22,6 +23,7 @@ export async function startBark({ now }: { now: () => number }) {
 
   const wire = await startWire((call) => {
     if (call.url.pathname !== '/bark/push') return { status: 404 };
+    if (guards.login && basicLogin(call) !== guards.login) return { status: 418, text: "I'm a teapot" };
     const { device_key: device, ...push } = jsonIn(call) ?? {};
     if (!device) return answer(400, 'device key is empty');
     if (device !== key)
@@ -32,5 +34,5 @@ export async function startBark({ now }: { now: () => number }) {
     sent.push({ to: 'iPhone', text: [push.title, push.body || 'NoContent'].filter(Boolean).join('\n\n'), push });
     return answer(200, 'success');
   });
-  return { ...wire, sent, key, instance: { type: 'bark', url: `${wire.url}/bark/${key}/` } };
+  return { ...wire, sent, key, guards, instance: { type: 'bark', url: `${wire.url}/bark/${key}/` } };
 }

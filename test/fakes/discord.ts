@@ -19,6 +19,8 @@ export async function startDiscord({ now }: { now: () => number }) {
 
   const wire = await startWire((call) => {
     const { pathname, searchParams } = call.url;
+    if (!/^DiscordBot \(.+, .+\)/.test(call.headers['user-agent'] ?? ''))
+      return refuse(403, 40333, 'internal network error');
     if (!pathname.startsWith(WEBHOOK)) return refuse(404, 10015, 'Unknown Webhook');
     if (pathname !== WEBHOOK + key) return refuse(401, 50027, 'Invalid Webhook Token');
     if (!rates.every((admits) => admits())) {

@@ -10,11 +10,13 @@ export function ntfyRefusal(code: number, error: string) {
   return { status, json: { code, http: status, error } };
 }
 
-/** A server with one protected topic and the default request limit. */
+/** A server with one protected topic and the default request limit. `quota.daily` starts as ntfy.sh's. */
 export async function startNtfy({ now }: { now: () => number }) {
   const key = `alerts-${randomBytes(8).toString('hex')}`;
   const token = `tk_${randomBytes(15).toString('hex').slice(1)}`;
   const sent: { to: string; text: string; priority: number; markdown: boolean; click?: string }[] = [];
+  const quota = { daily: 250 };
+  const days: number[] = [];
   let refilledAt = 0;
 
   const wire = await startWire((call) => {
@@ -31,6 +33,11 @@ export async function startNtfy({ now }: { now: () => number }) {
     if (refilledAt - now() > (BURST - 1) * REFILL_MS) return ntfyRefusal(42901, 'limit reached: too many requests');
     refilledAt = Math.max(refilledAt, now()) + REFILL_MS;
 
+    const today = Math.floor(now() / 86_400_000);
+    if (days.filter((day) => day === today).length >= quota.daily)
+      return ntfyRefusal(42908, 'limit reached: daily message quota reached');
+    days.push(today);
+
     sent.push({
       to: topic,
       text: [title, message || 'triggered'].filter(Boolean).join('\n\n'),
@@ -40,5 +47,14 @@ export async function startNtfy({ now }: { now: () => number }) {
     });
     return { json: { id: String(sent.length), time: Math.floor(now() / 1000), event: 'message', topic, message } };
   });
-  return { ...wire, sent, key, instance: { type: 'ntfy', url: `${wire.url}/${key}`, secret: token } };
+  /** As if this many requests had just come. */
+  const spendBurst = (requests: number) => void (refilledAt = now() + requests * REFILL_MS);
+  return {
+    ...wire,
+    sent,
+    key,
+    quota,
+    spendBurst,
+    instance: { type: 'ntfy', url: `${wire.url}/${key}`, secret: token },
+  };
 }

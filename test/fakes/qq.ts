@@ -4,6 +4,7 @@ import { type Call, rateLimit, type Reply, startWire } from './wire.ts';
 const APP_ID = '102000001';
 const PERSON = 'E4F4AEA33253A2797FB897C50B81D7ED';
 const GROUP = 'C9F778FE6ADF9D1D1DBE395BF744A33A';
+const BOT = '7B1D3A5C9E2F4068A1B3C5D7E9F02468';
 const LIVE_MARKUP = /<@|<qqbot-|@everyone/;
 
 const refuse = (status: number, errCode: number, message: string, code = errCode): Reply => ({
@@ -26,7 +27,7 @@ export async function startQq({ now, url }: { now: () => number; url: string }) 
   const links = new Map<string, { code: string; isUsed?: boolean }>();
   /** Friends and groups, and whether each takes messages that are not replies. */
   const contacts = new Map<string, boolean>();
-  const policy = { allowsProactive: true, allowsLinks: true, offersFriendLinks: true };
+  const policy = { allowsProactive: true, allowsLinks: true, allowsMarkdown: true, offersFriendLinks: true };
   const botLimits = {
     users: [rateLimit(now, 5, 1000), rateLimit(now, 30, 60_000)],
     groups: [rateLimit(now, 30, 60_000)],
@@ -57,6 +58,7 @@ export async function startQq({ now, url }: { now: () => number; url: string }) 
     if (!contacts.has(to)) return refuse(400, place === 'users' ? 40054004 : 40034101, 'no such friend or group');
     if (!contacts.get(to)) return refuse(400, 40054013, 'the user refuses messages');
     if (!policy.allowsProactive) return refuse(400, 40034105, 'proactive messages are not allowed');
+    if (type === 2 && !policy.allowsMarkdown) return refuse(400, 40034012, '不允许发送原生 markdown', 50056);
     if (text.length > 2000) return refuse(400, 40054007, 'message too long');
     if (!policy.allowsLinks && text.includes('://')) return refuse(400, 40054010, 'url not allowed', 304003);
     if (!recipientLimits.every((admits) => admits(to)) || !botLimits[place].every((admits) => admits())) {
@@ -155,6 +157,18 @@ export async function startQq({ now, url }: { now: () => number; url: string }) 
         group_openid: group,
         author: { member_openid: PERSON },
         content: ` ${text} `,
+      });
+    },
+
+    /** In a group that lets the bot read everything, a mention comes as any other message. */
+    async writeInOpenGroup(text: string, mentionsBot: boolean, group = GROUP) {
+      contacts.set(group, true);
+      const mention = mentionsBot && { content: `<@${BOT}> ${text}`, mentions: [{ id: BOT, is_you: true }] };
+      await emit('GROUP_MESSAGE_CREATE', {
+        group_openid: group,
+        author: { member_openid: PERSON },
+        content: text,
+        ...mention,
       });
     },
 

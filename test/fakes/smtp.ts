@@ -35,6 +35,7 @@ export async function startSmtp() {
   const sent: Mail[] = [];
   const refusals: Error[] = [];
   const sockets = new Set<Socket>();
+  const greetings = new Set<string>();
   let misbehaviour: Misbehaviour | undefined;
   let logins = 0;
 
@@ -55,7 +56,12 @@ export async function startSmtp() {
       if (auth.username === USER && auth.password === password) done(null, { user: USER });
       else done(refusal(535, '5.7.8 Authentication failed'));
     },
-    onMailFrom: ({ address }, _session, done) => done(address === USER ? null : refusal(553, '5.7.1 Not your address')),
+    onMailFrom({ address }, { hostNameAppearsAs: greeting }, done) {
+      greetings.add(greeting);
+      // As Google's relay does.
+      if (/^(\[127\.|localhost$)/.test(greeting)) done(refusal(421, '4.7.0 Try again later (EHLO)'));
+      else done(address === USER ? null : refusal(553, '5.7.1 Not your address'));
+    },
     onRcptTo: (_address, _session, done) => done(refusals.shift()),
     onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
@@ -83,6 +89,7 @@ export async function startSmtp() {
       MAIL_FROM: `Multipush <${USER}>`,
     },
     sent,
+    greetings,
     logins: () => logins,
     connections: () => sockets.size,
     /** Answers the next recipient so: 4xx defers it, 5xx refuses it. */

@@ -53,7 +53,7 @@ export async function startTencentSms({ now }: { now: () => number }) {
     if (VARIABLE_COUNTS[template] !== params.length) return 'FailedOperation.TemplateIncorrectOrUnapproved';
     const format = template === CODE_TEMPLATE ? /^\d{1,6}$/ : /./;
     if (!params.every((value) => format.test(value))) return 'InvalidParameterValue.TemplateParameterFormatError';
-    if (params.some((value) => value.length > 35)) return 'InvalidParameterValue.TemplateParameterLengthLimit';
+    if (params.some((value) => value.length > 6)) return 'InvalidParameterValue.TemplateParameterLengthLimit';
     if (params.some((value) => LINK.test(value))) return 'InvalidParameterValue.ProhibitedUseUrlInTemplateParameter';
     if (!admitsSoon(to)) return 'LimitExceeded.PhoneNumberThirtySecondLimit';
     if (!admitsThisHour(to)) return 'LimitExceeded.PhoneNumberOneHourLimit';

@@ -51,12 +51,15 @@ export async function startWebPush({ now }: { now: () => number }) {
   const browsers = new Map<string, Browser>();
   const admits = rateLimit(now, 100, 60_000);
 
-  function isAuthorised({ url, headers }: Call, { serverKey }: Browser) {
+  /** In Apple's words. */
+  function authorisationFault({ url, headers }: Call, { serverKey }: Browser) {
     const [, jwt = '', key] = headers.authorization?.match(/^vapid t=(\S+), ?k=(\S+)$/) ?? [];
-    const claims = key === serverKey && openJwt(jwt, 'ES256', verifyingKey(serverKey))?.claims;
-    if (!claims) return false;
+    if (key !== serverKey) return 'VapidPkHashMismatch';
+    const claims = openJwt(jwt, 'ES256', verifyingKey(serverKey))?.claims;
+    if (!claims) return 'BadJwtToken';
     const secondsLeft = claims.exp - now() / 1000;
-    return claims.aud === url.origin && isPublicContact(claims.sub) && secondsLeft > 0 && secondsLeft <= 86_400;
+    const isGood = claims.aud === url.origin && isPublicContact(claims.sub) && secondsLeft > 0 && secondsLeft <= 86_400;
+    return isGood ? undefined : 'BadJwtToken';
   }
 
   const wire = await startWire((call) => {
@@ -64,7 +67,8 @@ export async function startWebPush({ now }: { now: () => number }) {
     const browser = browsers.get(url.href);
     const urgency = String(headers.urgency ?? 'normal');
     if (!browser) return { status: 410 };
-    if (!isAuthorised(call, browser)) return { status: 403 };
+    const reason = authorisationFault(call, browser);
+    if (reason) return { status: 403, json: { reason } };
     if (headers['content-encoding'] !== 'aes128gcm') return { status: 415 };
     if (!/^\d+$/.test(String(headers.ttl)) || !/^(very-low|low|normal|high)$/.test(urgency)) return { status: 400 };
     if (raw.length > 4096) return { status: 413 };

@@ -1,7 +1,12 @@
 import { type KeyObject, verify } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type IncomingMessage, type ServerResponse } from 'node:http';
-import { createServer as createHttp2Server, type Http2ServerRequest, type Http2ServerResponse } from 'node:http2';
+import {
+  createSecureServer,
+  createServer as createHttp2Server,
+  type Http2ServerRequest,
+  type Http2ServerResponse,
+} from 'node:http2';
 import type { AddressInfo, Server, Socket } from 'node:net';
 import { pipeline, Readable, type Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -32,7 +37,7 @@ type Request = IncomingMessage | Http2ServerRequest;
 type Response = ServerResponse | Http2ServerResponse;
 
 /** A loopback server that records each call and answers it with `handle`. A handler that throws answers 500. */
-export async function startWire(handle: (call: Call) => Reply | Promise<Reply>, { http2 = false } = {}) {
+export async function startWire(handle: (call: Call) => Reply | Promise<Reply>, { http2 = false, pem = '' } = {}) {
   const calls: Call[] = [];
   const cannedReplies: Reply[] = [];
   const sockets = new Set<Socket>();
@@ -61,7 +66,9 @@ export async function startWire(handle: (call: Call) => Reply | Promise<Reply>, 
     serve(request, response).catch((error) => answer(response, { status: 500, text: `The fake failed: ${error}` }));
   }
 
-  const server: Server = http2 ? createHttp2Server(onRequest) : createServer(onRequest);
+  const createPlain = () => (http2 ? createHttp2Server(onRequest) : createServer(onRequest));
+  // With TLS it offers both versions of HTTP, as providers do.
+  const server: Server = pem ? createSecureServer({ key: pem, cert: pem, allowHTTP1: true }, onRequest) : createPlain();
   server.on('connection', (socket) => {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket));

@@ -39,6 +39,16 @@ test("a refused recipient is rejected in the server's words", async () => {
   expect(await send()).toEqual(rejectedFor({ code: 'refused', providerText: '550 Mailbox not found' }));
 });
 
+test.each([
+  ['https://push.example.org/app', 'push.example.org'],
+  ['http://192.168.1.7:8080', 'example.com'],
+  ['http://nas.local', 'example.com'],
+])('a server at %s greets the relay as %s', async (publicUrl, name) => {
+  const { fake, send } = await emailRig({}, publicUrl);
+  expect(await send()).toEqual({ kind: 'delivered' });
+  expect([...fake.greetings]).toEqual([name]);
+});
+
 test('a burst of notices shares a few logins, and a code has a connection of its own', async () => {
   const { fake, send } = await emailRig();
   const notices = Array.from({ length: 100 }, () => send());
@@ -80,5 +90,5 @@ test.each([
 });
 
 test('without settings there is no sender', () => {
-  expect(connectEmail(EmailSettings.parse({}))).toBeUndefined();
+  expect(connectEmail(EmailSettings.parse({}), 'http://localhost')).toBeUndefined();
 });

@@ -47,6 +47,7 @@ const senders = [
     open: (changes) => smsRig(startTencentSms, changes),
     wrongSecret: { TENCENT_SMS_SECRET_KEY: WRONG },
     refusal: 'AuthFailure.SignatureFailure',
+    shownTitle: 'Disk a',
   },
   {
     name: 'Twilio',
@@ -105,7 +106,7 @@ describe.each(senders)('$name', (sender) => {
     const { fake, send } = await open();
     expect(await send()).toMatchObject({ kind: 'delivered' });
     expect(fake.sent).toHaveLength(1);
-    expect(JSON.stringify(fake.sent)).toContain('Disk almost full');
+    expect(JSON.stringify(fake.sent)).toContain(sender.shownTitle ?? 'Disk almost full');
   });
 
   test('fits 50,000 Chinese characters to what the provider takes', async () => {

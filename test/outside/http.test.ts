@@ -17,7 +17,7 @@ describe('the address classifier', () => {
      2002:7f00:1:: 2001::1 010.0.0.1 example.com`.split(/\s+/),
   )('bars %s', (address) => expect(mayCall(address)).toBe(false));
 
-  test.each(['8.8.8.8', '223.5.5.5', '2400:3200::1', '::ffff:8.8.8.8'])('admits %s', (address) => {
+  test.each(['8.8.8.8', '223.5.5.5', '2400:3200::1', '::ffff:8.8.8.8', '64:ff9b::808:808'])('admits %s', (address) => {
     expect(mayCall(address)).toBe(true);
   });
 

@@ -177,6 +177,38 @@ describe('FCM', () => {
 });
 
 describe('Web Push', () => {
+  test("reads Edge's and Apple's own ways to refuse", async () => {
+    const { fake, send } = await pushRig('webpush', startWebPush);
+    for (const [reply, outcome] of [
+      [
+        { status: 406, headers: { 'retry-after': '900' } },
+        { kind: 'retry', reason: { code: 'throttled' }, afterMs: 900_000 },
+      ],
+      [
+        { headers: { 'x-wns-notificationstatus': 'channelThrottled' } },
+        { kind: 'retry', reason: { code: 'throttled' } },
+      ],
+      [{ headers: { 'x-wns-status': 'dropped' } }, { kind: 'retry', reason: { code: 'dropped' } }],
+      [{ status: 410, headers: { 'x-wns-status': 'dropped' } }, { kind: 'gone' }],
+      [{ status: 201, headers: { 'x-wns-status': 'received' } }, { kind: 'delivered' }],
+      [
+        { status: 403, json: { reason: 'BadJwtToken' } },
+        { kind: 'rejected', reason: { setting: 'WEB_PUSH_CONTACT' } },
+      ],
+    ]) {
+      fake.answerOnce(reply);
+      expect(await send()).toMatchObject(outcome);
+    }
+  });
+
+  test.each(['admin@nas.local', 'https://192.168.1.7'])(
+    'a contact of %s gives way to one that Apple takes',
+    async (WEB_PUSH_CONTACT) => {
+      const { send } = await pushRig('webpush', startWebPush, { WEB_PUSH_CONTACT });
+      expect(await send()).toEqual({ kind: 'delivered' });
+    },
+  );
+
   test('the browser decrypts the message, which is urgent unless low', async () => {
     const sent = await sendAtEachPriority('webpush');
     expect(sent[3].message).toEqual({

@@ -39,9 +39,9 @@ async function withFake(start, changes) {
   };
 }
 
-export async function emailRig(changes = {}) {
+export async function emailRig(changes = {}, publicUrl = 'http://localhost:8080') {
   const rig = await withFake(startSmtp, changes);
-  const sender = closeAfterTest(connectEmail(EmailSettings.parse(rig.settings)));
+  const sender = closeAfterTest(connectEmail(EmailSettings.parse(rig.settings), publicUrl));
   const send = ({ title = 'Disk almost full', body = '93% used', signal = patient(), ...rest } = {}) =>
     sender.send({ kind: 'notice', id: MESSAGE_ID, to: 'ops@example.com', subject: title, text: body, ...rest }, signal);
   return { ...rig, send };

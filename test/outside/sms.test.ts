@@ -39,6 +39,12 @@ describe('Aliyun', () => {
     ]);
   });
 
+  test('a title whose symbols are refused goes again as words alone', async () => {
+    const { fake, send } = await smsRig(startAliyunSms);
+    expect(await send({ title: '🔥 load>9.5 #7 找13800138000' })).toMatchObject({ kind: 'delivered' });
+    expect(fake.sent).toMatchObject([{ params: { title: 'load 9.5 7 找尾号8000' } }]);
+  });
+
   test('a template may have no variables', async () => {
     const { fake, send } = await smsRig(startAliyunSms, {
       SMS_NOTICE_TEMPLATE: 'SMS_FIXED',
@@ -93,6 +99,12 @@ describe('Tencent Cloud', () => {
     expect(fake.sent).toEqual([{ to: '+8613800138000', template: '1001', params: ['5', '482913'] }]);
   });
 
+  test('a title that is too long for the account goes again as six characters', async () => {
+    const { fake, send } = await smsRig(startTencentSms);
+    expect(await send({ title: '[数据库主库宕机] db1' })).toMatchObject({ kind: 'delivered' });
+    expect(fake.sent).toMatchObject([{ params: ['数据库主库宕'] }]);
+  });
+
   test('an hourly limit fails at once', async () => {
     const { send, advance } = await smsRig(startTencentSms);
     for (let count = 0; count < 5; count += 1) {
@@ -142,6 +154,8 @@ describe('a notice title', () => {
     ['api.example.com/v1 500', 'api 500'],
     ['v1.2.3 load 9.5', 'v1.2.3 load 9.5'],
     ['https://example.com', '-'],
+    ['回电 +86 138-0013-8000', '回电 尾号8000'],
+    ['订单 2027138001380001', '订单 2027138001380001'],
     ['一二三四五六七八九十一二三四五六七八👨‍👩‍👧', '一二三四五六七八九十一二三四五六七八…'],
   ])('%s becomes %s', (title, cleaned) => expect(noticeTitle(title, 20)).toBe(cleaned));
 

@@ -31,6 +31,8 @@ export const ReasonCode = z.enum([
   'invalid_address',
   'invalid_header',
   'address_not_public',
+  'fake_ip_dns',
+  'proxy_failed',
   'host_not_found',
   'connection_refused',
   'connection_closed',

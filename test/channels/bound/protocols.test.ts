@@ -6,8 +6,25 @@ import { isSignedByWeChat, openCallback } from '@multipush/server/channels/wecha
 import { fillTemplate } from '@multipush/server/channels/wechat/template';
 import { TemplateField } from '@multipush/server/settings/wechat';
 import { readSettings } from '@multipush/server/settings/settings';
+import { compose, parseBody } from '@multipush/render';
 import { signAsQq } from '../../fakes/qq.ts';
 import { encrypt } from '../../fakes/wechat-callbacks.ts';
+
+test('ClawBot keeps the underscores that WeChat would take for italics', () => {
+  const written = (content: string) =>
+    compose(
+      { body: parseBody({ content, contentType: 'markdown' }), params: {} },
+      {
+        flavor: 'clawbot',
+        limit: { max: 4000, unit: 'utf16' },
+        fullUrl: 'https://example.com',
+        labels: { full: '', open: '' },
+      },
+    );
+  expect(written('report_final_v2.pdf')).toBe('report＿final＿v2.pdf');
+  expect(written('db_1 is down')).toBe('db_1 is down');
+  expect(written('https://example.com/a_b_c')).toBe('[https://example.com/a_b_c](https://example.com/a_b_c)');
+});
 
 describe('vectors from wechat-crypto and @wecom/crypto', () => {
   const keys = {
@@ -78,12 +95,23 @@ describe("a WeChat template's fields", () => {
     ['keyword1=params.constructor', '-'],
   ])('%s gives %s', ([field, value]) => expect(fill(field)).toBe(value));
 
+  test.for([
+    ['amount1', '已支付 ¥1,299.50元。', '¥1299.50元'],
+    ['amount1', '订单 202701020030001 共 88 元', '88'],
+    ['car_number1', '车辆 粤A·8Z888 已入场', '粤A8Z888'],
+    ['car_number1', '粤a8z888挂', '粤A8Z888挂'],
+    ['short_thing1', '磁盘空间不足', '磁盘空间…'],
+  ])('%s takes from %s only %s', ([name, title, value]) => expect(fill(`${name}=title`, { title })).toBe(value));
+
   test('keep their rules whatever the text', async () => {
     const rules = {
       thing1: /^[^\p{Cc}\p{Cs}\p{Extended_Pictographic}]{1,20}$/u,
       character_string2: /^[!-~]{1,32}$/,
       number3: /^(?=.{1,32}$)\d+(\.\d+)?$/,
       phrase4: /^\p{Script=Han}{1,5}$/u,
+      short_thing6: /^[^\p{Cc}\p{Cs}\p{Extended_Pictographic}]{1,5}$/u,
+      amount7: /^\p{Sc}?\d{1,10}(\.\d+)?元?$/u,
+      car_number8: /^(?=.{1,8}$)\p{Script=Han}?[A-Za-z\d]+\p{Script=Han}?$/u,
       phone_number5: /^[\d+-]{1,17}$/,
     };
     const texts = fc.oneof(

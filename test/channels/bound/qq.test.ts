@@ -41,6 +41,15 @@ describe('binding', () => {
     expect(await qq.deliver()).toMatchObject({ status: 'failed', error: expect.stringContaining('no longer in') });
   });
 
+  test('a group that lets the bot read everything, by a mention alone', async () => {
+    const { qq, fake } = await setUp({ isBound: false });
+    const { code } = await qq.start();
+    await fake.writeInOpenGroup(code, false, 'CHATTER');
+    await fake.writeInOpenGroup(code, true, 'ONCALL');
+    await qq.deliver();
+    expect(fake.sent).toMatchObject([{ to: 'ONCALL' }]);
+  });
+
   test('takes a code once, and not after ten minutes', async () => {
     const { world, qq, fake } = await setUp({ isBound: false });
     const expired = await qq.start();
@@ -113,6 +122,14 @@ describe('sending', () => {
       note: expect.stringContaining('without links'),
     });
     expect(fake.sent).toMatchObject([{ text: expect.stringContaining('See the graph') }]);
+  });
+
+  test('goes again as plain text from a bot that may send neither Markdown nor links', async () => {
+    const { qq, fake } = await setUp();
+    Object.assign(fake.policy, { allowsMarkdown: false, allowsLinks: false });
+    const delivery = await qq.deliver({ content: '**db1** @everyone [graph](https://example.com/a)' });
+    expect(delivery).toMatchObject({ status: 'delivered', attempts: 1, noteCode: 'links_removed' });
+    expect(fake.sent).toMatchObject([{ text: 'Disk full\n\ndb1 ＠everyone graph', mentions: false }]);
   });
 
   test('mentions nobody', async () => {

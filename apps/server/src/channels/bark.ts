@@ -12,15 +12,20 @@ const PAYLOAD_BYTES = 3800;
 const LEVELS = { low: 'passive', normal: 'active', high: 'timeSensitive', urgent: 'critical' };
 const KEPT_PARAMETERS = ['group', 'sound', 'icon', 'call', 'volume', 'isArchive'];
 
+/** Its own server answers 418, and a reverse proxy before it 401. */
+const LOGIN_REFUSED = [418, 401];
+
 const Reply = z.object({ code: z.number(), message: z.string() });
 
 const protocol: Protocol = {
   name: 'Bark',
   read(reply) {
+    if (LOGIN_REFUSED.includes(reply.status)) return { accepted: false, code: reply.status };
     const said = readJson(reply, Reply);
     return said && { accepted: said.code === 200, code: said.code, text: said.message };
   },
   refusals: [
+    { codes: LOGIN_REFUSED, kind: 'rejected', reason: 'wrong_credential' },
     // Not `gone`: its server says the same when its own database fails, and opening the app registers it again.
     { text: /device ?token|Unregistered/i, kind: 'rejected', reason: 'unknown_device' },
     { text: /PayloadTooLarge/, kind: 'rejected', reason: 'too_long' },
@@ -65,6 +70,17 @@ export const bark = (needs: AdapterNeeds): InstanceChannel => ({
       },
       check: (url) => (deviceAt(url).key ? undefined : 'must include the device key, as in https://api.day.app/KEY'),
     },
+    {
+      name: 'secret',
+      kind: 'secret',
+      required: false,
+      label: { en: 'Server login', zh: '服务器账号' },
+      placeholder: 'user:password',
+      hint: {
+        en: 'Needed if your own Bark server has Basic authentication.',
+        zh: '自建的 Bark 服务器开启了 Basic 认证时必填，格式为 用户名:密码。',
+      },
+    },
   ],
   format: () => FORMAT,
   paces(target) {
@@ -77,6 +93,14 @@ export const bark = (needs: AdapterNeeds): InstanceChannel => ({
     const { url, key, parameters } = deviceAt(target.url);
     // With the same id, a repeated attempt replaces the first notification.
     const fields = { device_key: key, id: letter.deliveryId, level: LEVELS[letter.priority], url: tapLinkOf(letter) };
-    return callRobot(needs, protocol, target, { url, json: withText({ ...parameters, ...fields }, letter), signal });
+    const headers = target.secret
+      ? { authorization: `Basic ${Buffer.from(target.secret).toString('base64')}` }
+      : undefined;
+    return callRobot(needs, protocol, target, {
+      url,
+      headers,
+      json: withText({ ...parameters, ...fields }, letter),
+      signal,
+    });
   },
 });

@@ -10,7 +10,15 @@ import { callRobot, common, robotKey, type Protocol } from './robot.ts';
 /** A request may hold 20,000 bytes. With the title, the keyword and the JSON around them, this stays under 19,000. */
 const FORMAT: TextFormat = { flavor: 'dingtalk', limit: { max: 17_500, unit: 'jsonBytes' } };
 
-const Reply = z.object({ errcode: z.number(), errmsg: z.string().optional() });
+/** Its documentation shows the code both as a number and as text. */
+const Code = z.union([
+  z.number(),
+  z
+    .string()
+    .regex(/^-?\d+$/)
+    .transform(Number),
+]);
+const Reply = z.object({ errcode: Code, errmsg: z.string().optional() });
 
 const protocol: Protocol = {
   name: 'DingTalk',

@@ -12,6 +12,8 @@ const FORMAT: TextFormat = { flavor: 'discord', limit: { max: 4096, unit: 'utf16
 const { light, dark } = palettes;
 const STRIPE_COLORS = { low: dark.muted, normal: light.accent, high: dark.warning, urgent: light.danger };
 const SUPPRESS_NOTIFICATIONS = 1 << 12;
+/** Discord may block a client that names itself in any other form. */
+const HEADERS = { 'user-agent': 'DiscordBot (Multipush, 1)' };
 
 const Accepted = z.object({ id: z.string() });
 const Refused = z.object({ message: z.string(), code: z.number().optional(), retry_after: z.number().optional() });
@@ -65,6 +67,6 @@ export const discord = (needs: AdapterNeeds): InstanceChannel => ({
     };
     const flags = letter.priority === 'low' ? SUPPRESS_NOTIFICATIONS : undefined;
     const json = { embeds: [embed], allowed_mentions: { parse: [] }, flags };
-    return callRobot(needs, protocol, target, { url, json, signal });
+    return callRobot(needs, protocol, target, { url, headers: HEADERS, json, signal });
   },
 });

@@ -28,6 +28,7 @@ const protocol: Protocol = {
   refusals: [
     { codes: [11232, 99991400, 429], ...common.throttling, afterMs: 10 * SECOND },
     { codes: [9499], text: /too many/i, ...common.throttling, afterMs: 10 * SECOND },
+    { codes: [19006], ...common.busy },
     { codes: [19001], ...common.unknownWebhook },
     { codes: [19021], ...common.wrongSignature },
     { codes: [19022], ...common.unlistedAddress },

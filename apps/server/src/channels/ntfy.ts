@@ -1,6 +1,8 @@
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
-import { MINUTE } from '../outside/clock.ts';
+import { DAY, HOUR, MINUTE } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
+import type { Failure } from '../outside/outcome.ts';
 import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
 import { textOf, type TextFormat } from './letter.ts';
 import { tapLinkOf, titleAndBody } from './notification.ts';
@@ -40,6 +42,33 @@ const formatOf = ({ options }: InstanceTarget): TextFormat => ({
   limit: { max: 4000, unit: 'jsonBytes' },
   without: ['title', 'url'],
 });
+
+/** ntfy.sh bans an address that goes on publishing past its daily quota, so that refusal is repeated here for a while. */
+function publisher(needs: AdapterNeeds): InstanceChannel['send'] {
+  const spentQuotas = new LRUCache<string, { failure: Failure; until: number }>({ max: 1000 });
+
+  return async (target, letter, signal) => {
+    const { server, topic } = topicAt(target.url);
+    const account = `${server} ${target.secret ?? ''}`;
+    const now = needs.clock.now();
+    const spent = spentQuotas.get(account);
+    if (spent && now < spent.until) return spent.failure;
+
+    const format = formatOf(target);
+    const { title, body: message } = titleAndBody(letter.title, textOf(letter, format));
+    // A title that stands in for the body is plain text.
+    const markdown = format.flavor === 'markdown' && title !== undefined;
+    const json = { topic, title, message, markdown, priority: PRIORITIES[letter.priority], click: tapLinkOf(letter) };
+    const headers = target.secret ? { authorization: `Bearer ${target.secret}` } : undefined;
+    const outcome = await callRobot(needs, protocol, target, { url: server, headers, json, signal });
+
+    if (outcome.kind === 'rejected' && outcome.reason.code === 'quota_spent') {
+      // The quota is renewed at midnight UTC, or sooner by a better plan.
+      spentQuotas.set(account, { failure: outcome, until: now + Math.min(HOUR, DAY - (now % DAY)) });
+    }
+    return outcome;
+  };
+}
 
 export const ntfy = (needs: AdapterNeeds): InstanceChannel => ({
   type: 'ntfy',
@@ -83,17 +112,7 @@ export const ntfy = (needs: AdapterNeeds): InstanceChannel => ({
     ),
   ],
   format: formatOf,
-  // ntfy counts by caller, whatever the topic.
-  paces: ({ url, secret = '' }) => [{ key: `ntfy:${topicAt(url).server}:${secret}`, calls: 60, perMs: MINUTE }],
-
-  send(target, letter, signal) {
-    const { server, topic } = topicAt(target.url);
-    const format = formatOf(target);
-    const { title, body: message } = titleAndBody(letter.title, textOf(letter, format));
-    // A title that stands in for the body is plain text.
-    const markdown = format.flavor === 'markdown' && title !== undefined;
-    const json = { topic, title, message, markdown, priority: PRIORITIES[letter.priority], click: tapLinkOf(letter) };
-    const headers = target.secret ? { authorization: `Bearer ${target.secret}` } : undefined;
-    return callRobot(needs, protocol, target, { url: server, headers, json, signal });
-  },
+  // ntfy sustains one request in five seconds from an IP address, whatever the topic and, on most plans, the token.
+  paces: ({ url }) => [{ key: `ntfy:${new URL(url).origin}`, calls: 12, perMs: MINUTE }],
+  send: publisher(needs),
 });

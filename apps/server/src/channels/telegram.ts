@@ -7,6 +7,8 @@ import { callRobot, type Answer, type Protocol } from './robot.ts';
 
 /** Telegram counts the text without its tags, so counting them too errs on the safe side. */
 const FORMAT: TextFormat = { flavor: 'telegram', limit: { max: 4096, unit: 'utf16' } };
+/** Its link ends in 1, but Telegram takes a message for it only without a topic. */
+const GENERAL_TOPIC = 1;
 const MARKUP_REFUSED = /entit(y|ies)/i;
 
 const Reply = z.object({
@@ -110,7 +112,7 @@ export const telegram = (needs: AdapterNeeds): InstanceChannel => ({
   async send(target, letter, signal) {
     const { chatId, threadId } = target.options;
     const manner = {
-      message_thread_id: threadId && Number(threadId),
+      message_thread_id: Number(threadId) > GENERAL_TOPIC ? Number(threadId) : undefined,
       disable_notification: letter.priority === 'low',
       link_preview_options: { is_disabled: true },
     };

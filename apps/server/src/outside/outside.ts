@@ -28,15 +28,16 @@ export interface Outside {
 }
 
 export async function connectOutside(settings: Settings, clock = systemClock): Promise<Outside> {
-  const http = createGuardedHttp({ allowCidrs: settings.OUTBOUND_ALLOW_CIDRS });
-  const providerHttp = createProviderHttp();
+  const { proxy, PUBLIC_URL: publicUrl } = settings;
+  const http = createGuardedHttp({ allowCidrs: settings.OUTBOUND_ALLOW_CIDRS, proxy });
+  const providerHttp = createProviderHttp(proxy);
   return {
     clock,
     log: createLog(settings.LOG_LEVEL),
     http,
     providerHttp,
-    push: connectPush(settings.push, { http, providerHttp, clock, publicUrl: settings.PUBLIC_URL }),
-    email: connectEmail(settings.email),
+    push: connectPush(settings.push, { http, providerHttp, clock, publicUrl, proxy }),
+    email: connectEmail(settings.email, publicUrl),
     sms: connectSms(settings.sms, { providerHttp, clock }),
     monitor: await connectMonitor(settings.monitor),
   };

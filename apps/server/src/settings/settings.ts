@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { EmailSettings } from '../outside/email/settings.ts';
 import { isCidr } from '../outside/http/address-guard.ts';
+import { ProxySettings } from '../outside/http/proxy.ts';
 import { AppleSettings } from '../outside/identity/apple.ts';
 import { OidcSettings } from '../outside/identity/oidc.ts';
 import { WeChatSignInSettings } from '../outside/identity/wechat.ts';
@@ -68,6 +69,7 @@ const Groups = z.object({
   sms: SmsSettings,
   push: PushSettings,
   monitor: MonitorSettings,
+  proxy: ProxySettings,
 });
 
 function namesIn(group: z.core.$ZodType): string[] {

@@ -41,6 +41,10 @@ export const providerWordings: Partial<Record<string, Partial<Record<ReasonCode,
     },
   },
   Bark: {
+    wrong_credential: {
+      en: ["This Bark server wants a login: check this instance's user name and password"],
+      zh: ['该 Bark 服务器需要登录', '请检查实例中的用户名和密码。'],
+    },
     unknown_device: {
       en: ['Bark does not know this device: open the app and copy its address again'],
       zh: ['Bark 找不到这台设备', '请打开 Bark，重新复制推送地址。'],
@@ -93,7 +97,7 @@ export const providerWordings: Partial<Record<string, Partial<Record<ReasonCode,
     },
     not_permitted: {
       en: ["QQ does not let the bot write first: allow it in the bot's settings in QQ"],
-      zh: ['QQ 不允许机器人主动发消息', '请在 QQ 的机器人设置中允许它主动发言。'],
+      zh: ['QQ 不允许机器人主动发消息', '请在 QQ 的机器人设置中允许；群聊需由群主开启“机器人主动在群聊内发言”。'],
     },
     unlisted_address: unlistedByOperator,
   },

@@ -86,6 +86,16 @@ export const wordings: Record<ReasonCode, Wording> = {
     en: ["The address is not public: this server's operator can allow it with OUTBOUND_ALLOW_CIDRS"],
     zh: ['不允许访问内网地址', '请改用公网地址，或请服务器管理员把它加入 OUTBOUND_ALLOW_CIDRS。'],
   },
+  fake_ip_dns: {
+    en: [
+      "This server's DNS gives a proxy's fake IP addresses: its operator can add 198.18.0.0/15 to OUTBOUND_ALLOW_CIDRS",
+    ],
+    zh: ['服务器的 DNS 返回了代理软件的 Fake-IP 地址', '服务器管理员可以把 198.18.0.0/15 加入 OUTBOUND_ALLOW_CIDRS。'],
+  },
+  proxy_failed: {
+    en: ["This server's proxy did not make the connection: its operator must check HTTPS_PROXY"],
+    zh: ['服务器的代理未能建立连接', '请服务器管理员检查 HTTPS_PROXY。'],
+  },
   host_not_found: {
     en: ['The host name was not found', "Check the address's spelling."],
     zh: ['域名无法解析', '请检查地址的拼写。'],

@@ -1,5 +1,19 @@
 import type { Syntax } from '../text/syntax.ts';
-import { unescapable } from './common-mark.ts';
+import { fullWidth, unescapable } from './common-mark.ts';
+
+/** WeChat takes any two underscores for italics, even inside a word. An address must keep its own. */
+function escape(text: string, isAlone: boolean) {
+  const escaped = unescapable.escape(text, isAlone);
+  if (isAlone && escaped.indexOf('_') === escaped.lastIndexOf('_')) return escaped;
+  return escaped.replace(/https?:\/\/[!-~]+|_/g, (match) => (match === '_' ? fullWidth(match) : match));
+}
 
 /** What Tencent's own client lets through to WeChat. Italic markers would show around Chinese text. */
-export const clawbot: Syntax = { ...unescapable, italic: undefined, image: undefined, headings: 4, tables: Infinity };
+export const clawbot: Syntax = {
+  ...unescapable,
+  escape,
+  italic: undefined,
+  image: undefined,
+  headings: 4,
+  tables: Infinity,
+};

@@ -4,7 +4,7 @@ import { markdown } from './common-mark.ts';
 import { dingtalk } from './dingtalk.ts';
 import { discord } from './discord.ts';
 import { feishu, feishuText } from './feishu.ts';
-import { qq } from './qq.ts';
+import { qq, qqText } from './qq.ts';
 import { slack } from './slack.ts';
 import { telegram, telegramText } from './telegram.ts';
 import { wecom, wecomLegacy, wecomText } from './wecom.ts';
@@ -25,6 +25,7 @@ export const flavors = {
   slack,
   discord,
   qq,
+  qqText,
   clawbot,
 };
 

@@ -1,10 +1,12 @@
 import type { Syntax } from '../text/syntax.ts';
 import { between, unescapable, widen } from './common-mark.ts';
 
+export const qqText: Syntax = { defuse: widen(/<(?=@|qqbot-)|@(?=everyone)/gi) };
+
 /** QQ lists no code or tables, and shows an image only when told its size. */
 export const qq: Syntax = {
   ...unescapable,
-  defuse: widen(/<(?=@|qqbot-)|@(?=everyone)/gi),
+  ...qqText,
   strike: between('~~'),
   image: undefined,
   code: undefined,

@@ -4,12 +4,12 @@ import type { HttpReply } from '../../outside/http/http.ts';
 import { readJson } from '../../outside/http/replies.ts';
 import type { Failure, Outcome } from '../../outside/outcome.ts';
 import { withAccessToken, type Answered, type TokenAccess } from '../access-token.ts';
-import { refusalOf, refusesLinks, refusesToken } from './refusals.ts';
+import { refusalOf, refusedPart, refusesToken } from './refusals.ts';
 import type { QqBot } from '../../settings/qq.ts';
 
 /** QQ issues the next token only in the last minute of the current one. */
 const RENEWAL_LEAD = 45 * SECOND;
-const MARKDOWN = 2;
+const [TEXT, MARKDOWN] = [0, 2];
 const TOKEN_REFUSED = { code: 'setting_refused', provider: 'QQ', setting: 'QQ_BOT_SECRET' } as const;
 
 const Issued = z.object({ access_token: z.string().min(1), expires_in: z.coerce.number() });
@@ -50,13 +50,18 @@ export function qqApi(bot: QqBot, access: TokenAccess) {
     },
 
     /** `address` is `users/OPENID` or `groups/OPENID`. */
-    async send(address: string, content: string, signal: AbortSignal): Promise<Outcome & { refusesLinks?: boolean }> {
-      const answer = await post(`${address}/messages`, { msg_type: MARKDOWN, markdown: { content } }, signal);
+    async send(
+      address: string,
+      { content, markdown }: { content: string; markdown: boolean },
+      signal: AbortSignal,
+    ): Promise<Outcome & { refused?: ReturnType<typeof refusedPart> }> {
+      const json = markdown ? { msg_type: MARKDOWN, markdown: { content } } : { msg_type: TEXT, content };
+      const answer = await post(`${address}/messages`, json, signal);
       if (answer.kind !== 'ok') return answer;
       const { reply, token } = answer.value;
       // HTTP 201 and 202 carry errors, so only an id means success.
       if (reply.ok && readJson(reply, Sent)) return { kind: 'delivered' };
-      return { ...refusalOf(reply, [bot.secret, token], clock.now()), refusesLinks: refusesLinks(reply) };
+      return { ...refusalOf(reply, [bot.secret, token], clock.now()), refused: refusedPart(reply) };
     },
   };
 }

@@ -25,6 +25,7 @@ const Details = z.object({
   group_openid: id,
   author: z.object({ user_openid: id }).optional().catch(undefined),
   content: text,
+  mentions: z.array(z.unknown()).catch([]),
   scene_param: text,
 });
 
@@ -38,6 +39,7 @@ const PROBLEM_AFTER = new Map<string, Reason | null>([
   ['GROUP_ADD_ROBOT', null],
   ['GROUP_DEL_ROBOT', qqProblems.notInGroup],
   ['GROUP_AT_MESSAGE_CREATE', null],
+  ['GROUP_MESSAGE_CREATE', null],
   ['GROUP_MSG_RECEIVE', null],
   ['GROUP_MSG_REJECT', qqProblems.switchedOff],
 ]);
@@ -47,6 +49,9 @@ export function contactIn({ t: type, d: details }: { t: string; d: unknown }): C
   const problem = PROBLEM_AFTER.get(type);
   const { data } = Details.safeParse(details);
   if (problem === undefined || !data) return undefined;
+
+  // A bot that may read a whole group gets its mentions under this name too, among all the talk.
+  if (type === 'GROUP_MESSAGE_CREATE' && data.mentions.length === 0 && !data.content?.includes('<@')) return undefined;
 
   const [place, openId] = type.startsWith('GROUP_')
     ? ['groups', data.group_openid]

@@ -37,9 +37,14 @@ export const qq = (api: QqApi | undefined): BoundChannel => ({
 
   async send({ address }, letter, signal) {
     if (!api) return rejected({ code: 'channel_unavailable' });
-    const outcome = await api.send(address, textOf(letter, FORMAT), signal);
-    if (!outcome.refusesLinks) return outcome;
-    const resent = await api.send(address, textOf(letter, { ...FORMAT, links: false }), signal);
-    return resent.kind === 'delivered' ? { ...resent, note: WITHOUT_LINKS } : resent;
+    const parts = { markdown: true, links: true };
+    for (;;) {
+      const { markdown, links } = parts;
+      const content = textOf(letter, { ...FORMAT, flavor: markdown ? 'qq' : 'qqText', links });
+      const outcome = await api.send(address, { content, markdown }, signal);
+      if (outcome.kind === 'delivered') return links ? outcome : { ...outcome, note: WITHOUT_LINKS };
+      if (!outcome.refused || !parts[outcome.refused]) return outcome;
+      parts[outcome.refused] = false;
+    }
   },
 });

@@ -16,6 +16,7 @@ export const qqProblems = {
 
 const TOKEN_CODES = [11243, 11244];
 const THROTTLE_CODES = [40034100, 22009, 100001, 40023001];
+const MARKDOWN_CODES = [50056, 304036, 40034011, 40034012, 40034124, 40034127];
 const LINK_CODES = [304003, 40054010];
 
 const MEANINGS: [codes: number[], failure: (reason: Reason) => Failure, reason: Reason][] = [
@@ -30,7 +31,7 @@ const MEANINGS: [codes: number[], failure: (reason: Reason) => Failure, reason: 
   [[40054002], rejected, { code: 'switched_off' }],
   [[40054007, 40054018], rejected, { code: 'too_long' }],
   [[304023], rejected, { code: 'held_for_review' }],
-  [[40034006, 40034011, ...LINK_CODES], rejected, { code: 'content_refused' }],
+  [[40034006, ...LINK_CODES], rejected, { code: 'content_refused' }],
 ];
 
 const Code = z.coerce.number().catch(0);
@@ -47,7 +48,11 @@ const hasCode = (reply: HttpReply, wanted: number[]) => codesIn(reply).some((cod
 export const refusesToken = (reply: HttpReply) =>
   hasCode(reply, TOKEN_CODES) || (reply.status === 401 && !MEANINGS.some(([codes]) => hasCode(reply, codes)));
 
-export const refusesLinks = (reply: HttpReply) => hasCode(reply, LINK_CODES);
+/** The part of a message without which QQ may yet take it. */
+export function refusedPart(reply: HttpReply) {
+  if (hasCode(reply, MARKDOWN_CODES)) return 'markdown';
+  return hasCode(reply, LINK_CODES) ? 'links' : undefined;
+}
 
 export function refusalOf(reply: HttpReply, secrets: string[], now: number) {
   const codes = codesIn(reply).join(', ');

@@ -1,16 +1,24 @@
+import { domainToASCII } from 'node:url';
 import { createTransport } from 'nodemailer';
 import { delivered, rejected } from '../outcome.ts';
+import { isPublicDomain } from '../public-domain.ts';
 import type { EmailSender } from './email-sender.ts';
 import { type EmailSettings, isMailbox } from './settings.ts';
 import { smtpFailure } from './smtp-failure.ts';
 
-export function connectEmail({ SMTP_URL: server, MAIL_FROM: from }: EmailSettings): EmailSender | undefined {
+export function connectEmail(
+  { SMTP_URL: server, MAIL_FROM: from }: EmailSettings,
+  publicUrl: string,
+): EmailSender | undefined {
   if (!server || !from) return undefined;
-  const domain = from.address.split('@')[1];
+  const [, domain = ''] = from.address.split('@');
+  const { hostname } = new URL(publicUrl);
 
   const openPool = (maxConnections: number) =>
     createTransport({
       ...server,
+      // In a container nodemailer would greet as [127.0.0.1], which some relays refuse.
+      name: isPublicDomain(hostname) ? hostname : domainToASCII(domain),
       pool: true,
       maxConnections,
       // Retrying is the worker's job, so that every attempt is recorded.

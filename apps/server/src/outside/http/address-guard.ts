@@ -5,10 +5,23 @@ type Address = ipaddr.IPv4 | ipaddr.IPv6;
 type Range = [Address, number];
 
 const GLOBAL_IPV6 = ipaddr.parseCIDR('2000::/3');
+const NAT64 = ipaddr.parseCIDR('64:ff9b::/96');
 /** Looks public, but on Azure it is the host's own service. */
 const AZURE_HOST = '168.63.129.16';
 
 const isWithin = (address: Address, [base, bits]: Range) => address.kind() === base.kind() && address.match(base, bits);
+
+/** An IPv6 address that only stands for an IPv4 one, by mapping or through NAT64, is read as that. */
+function parse(ip: string) {
+  if (!isIP(ip) || !ipaddr.isValid(ip)) return undefined;
+  const address = ipaddr.process(ip);
+  return isWithin(address, NAT64) ? ipaddr.fromByteArray(address.toByteArray().slice(-4)) : address;
+}
+
+export function isInRange(ip: string, cidr: string) {
+  const address = parse(ip);
+  return address !== undefined && isWithin(address, ipaddr.parseCIDR(cidr));
+}
 
 function isPublic(address: Address) {
   if (address.range() !== 'unicast') return false;
@@ -23,8 +36,8 @@ export const isCidr = (text: string) => isIP(text.replace(/\/\d+$/, '')) !== 0 &
 export function addressGuard(allowCidrs: string[]) {
   const allowed = allowCidrs.map((cidr) => ipaddr.parseCIDR(cidr));
   return (ip: string) => {
-    if (!isIP(ip) || !ipaddr.isValid(ip)) return false;
-    const address = ipaddr.process(ip);
+    const address = parse(ip);
+    if (!address) return false;
     return allowed.some((range) => isWithin(address, range)) || isPublic(address);
   };
 }

@@ -1,31 +1,16 @@
-import { type Dispatcher, errors } from 'undici';
-import type { Reason, ReasonCode } from '@multipush/contract/reasons';
-import { type Failure, rejected, retry } from '../outcome.ts';
+import { Agent, errors } from 'undici';
+import { type Failure, rejected } from '../outcome.ts';
+import type { Connector } from './connector.ts';
 import { exchange } from './exchange.ts';
 import type { Http, HttpReply, HttpRequest } from './http.ts';
-import { networkReason } from './network-reason.ts';
+import { networkFailure } from './network-reason.ts';
 
-/** Ends a call that must not be made. */
-export class Refusal extends Error {
-  readonly reason: Reason;
+export function createClient(connect: Connector, maxReplyBytes: number): Http {
+  const agent = new Agent({ connect });
 
-  constructor(code: ReasonCode) {
-    super(code);
-    this.reason = { code };
-  }
-}
-
-interface ClientOptions {
-  agent: Dispatcher;
-  maxReplyBytes: number;
-  /** Throws a Refusal to stop the call. */
-  checkUrl?: (url: URL) => void;
-}
-
-export function createClient({ agent, maxReplyBytes, checkUrl }: ClientOptions): Http {
-  async function call(request: HttpRequest): Promise<HttpReply> {
-    const url = parseUrl(request.url);
-    checkUrl?.(url);
+  async function call(request: HttpRequest): Promise<HttpReply | Failure> {
+    const url = typeof request.url === 'string' ? URL.parse(request.url) : request.url;
+    if (!url || !isCallable(url)) return rejected({ code: 'invalid_address' });
     const { type, body } = encodeBody(request);
     const headers: Record<string, string | undefined> = { 'user-agent': 'Multipush', 'content-type': type };
     for (const [name, value] of Object.entries(request.headers ?? {})) headers[name.toLowerCase()] = value;
@@ -41,14 +26,7 @@ export function createClient({ agent, maxReplyBytes, checkUrl }: ClientOptions):
   };
 }
 
-function parseUrl(address: string | URL) {
-  const url = typeof address === 'string' ? URL.parse(address) : address;
-  if (url?.protocol !== 'https:' && url?.protocol !== 'http:') {
-    throw new Refusal('invalid_address');
-  }
-  if (url.username || url.password) throw new Refusal('invalid_address');
-  return url;
-}
+const isCallable = ({ protocol, username, password }: URL) => /^https?:$/.test(protocol) && !username && !password;
 
 function encodeBody({ json, body }: HttpRequest) {
   if (json !== undefined) return { type: 'application/json', body: JSON.stringify(json) };
@@ -57,7 +35,6 @@ function encodeBody({ json, body }: HttpRequest) {
 }
 
 function failureOf(error: unknown, signal: AbortSignal): Failure {
-  if (error instanceof Refusal) return rejected(error.reason);
   if (error instanceof errors.InvalidArgumentError) return rejected({ code: 'invalid_header' });
-  return retry(networkReason(error, signal));
+  return networkFailure(error, signal);
 }

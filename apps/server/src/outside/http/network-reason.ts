@@ -1,4 +1,5 @@
 import type { Reason, ReasonCode } from '@multipush/contract/reasons';
+import { type Failure, retry } from '../outcome.ts';
 
 const CAUSES: [systemCode: RegExp, code: ReasonCode][] = [
   [/^(ENOTFOUND|EAI_)/, 'host_not_found'],
@@ -16,3 +17,16 @@ export function networkReason(error: unknown, signal: AbortSignal): Reason {
   if (typeof providerCode !== 'string') return { code: 'connection_failed' };
   return { code: CAUSES.find(([pattern]) => pattern.test(providerCode))?.[1] ?? 'connection_failed', providerCode };
 }
+
+/** Ends a call whose failure is already known. */
+export class CallError extends Error {
+  readonly failure: Failure;
+
+  constructor(failure: Failure) {
+    super(failure.reason.code);
+    this.failure = failure;
+  }
+}
+
+export const networkFailure = (error: unknown, signal: AbortSignal) =>
+  error instanceof CallError ? error.failure : retry(networkReason(error, signal));

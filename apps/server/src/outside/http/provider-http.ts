@@ -1,7 +1,9 @@
-import { Agent } from 'undici';
 import type { Clock } from '../clock.ts';
 import { createClient } from './client.ts';
+import { createConnector } from './connector.ts';
 import type { Http } from './http.ts';
+import type { ProxySettings } from './proxy.ts';
+import { openRouter } from './routes.ts';
 
 /** What a sender needs to call its provider. */
 export interface ProviderAccess {
@@ -12,4 +14,5 @@ export interface ProviderAccess {
 const MAX_REPLY_BYTES = 1024 * 1024;
 
 /** The client for addresses that the operator sets. A call waits until its signal aborts, so long polls fit. */
-export const createProviderHttp = (): Http => createClient({ agent: new Agent(), maxReplyBytes: MAX_REPLY_BYTES });
+export const createProviderHttp = (proxy?: ProxySettings) =>
+  createClient(createConnector(openRouter(), proxy), MAX_REPLY_BYTES);

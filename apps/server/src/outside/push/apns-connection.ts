@@ -1,9 +1,10 @@
+import { addAbortListener } from 'node:events';
 import { type ClientHttp2Session, connect, type IncomingHttpHeaders } from 'node:http2';
-import { MINUTE } from '../clock.ts';
+import type { Connector } from '../http/connector.ts';
 import { startReply } from '../http/exchange.ts';
 import type { HttpReply } from '../http/http.ts';
-import { networkReason } from '../http/network-reason.ts';
-import { type Failure, retry } from '../outcome.ts';
+import { networkFailure } from '../http/network-reason.ts';
+import type { Failure } from '../outcome.ts';
 
 const MAX_REPLY_BYTES = 4096;
 
@@ -15,24 +16,34 @@ interface Post {
 }
 
 /** The one long-lived HTTP/2 connection that Apple asks for, opened at the first push and again once it ends. */
-export function apnsConnection(origin: string) {
+export function apnsConnection(origin: string, connector: Connector) {
+  const { protocol, host, hostname, port } = new URL(origin);
   let current: ClientHttp2Session | undefined;
+  let opening: Promise<ClientHttp2Session> | undefined;
 
-  function open() {
+  const startSession = () =>
+    new Promise<ClientHttp2Session>((resolve, reject) => {
+      connector({ protocol, host, hostname, port }, (error, socket) => {
+        if (error) return reject(error);
+        // Apple allows one stream until it has seen a good token.
+        current = connect(origin, { createConnection: () => socket, peerMaxConcurrentStreams: 1 });
+        // Each open stream reports the same error.
+        resolve(current.on('error', () => {}));
+      });
+    });
+
+  async function open() {
     if (current && !current.closed && !current.destroyed) return current;
-    // Apple allows one stream until it has seen a good token.
-    current = connect(origin, { peerMaxConcurrentStreams: 1 });
-    // Routers forget a silent connection, and the next alert would wait out its deadline.
-    current.on('connect', (_session, socket) => socket.setKeepAlive(true, MINUTE));
-    // Each open stream reports the same error.
-    current.on('error', () => {});
-    return current;
+    return (opening ??= startSession().finally(() => (opening = undefined)));
   }
 
   return {
     async post({ path, headers, body, signal }: Post): Promise<HttpReply | Failure> {
-      const session = open();
+      let session: ClientHttp2Session | undefined;
       try {
+        const deadline = Promise.withResolvers<never>();
+        using _listener = addAbortListener(signal, deadline.reject);
+        session = await Promise.race([open(), deadline.promise]);
         const stream = session.request({ ':method': 'POST', ':path': path, ...headers }, { signal });
         const answer = await new Promise<IncomingHttpHeaders>((resolve, reject) => {
           stream.on('response', resolve).on('error', reject).on('close', reject).end(body);
@@ -43,10 +54,8 @@ export function apnsConnection(origin: string) {
         return reply.end();
       } catch (error) {
         // A connection that left one push unanswered is not trusted with the next.
-        if (session.connecting) session.destroy();
-        else session.close();
-        // A stream that never opened is only cancelled: the connection's own error is its cause.
-        return retry(networkReason(error instanceof Error ? (error.cause ?? error) : error, signal));
+        session?.close();
+        return networkFailure(error, signal);
       }
     },
     /** Pushes under way may finish. */

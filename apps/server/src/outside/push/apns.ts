@@ -2,7 +2,10 @@ import type { Priority } from '@multipush/contract/message';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { type Clock, currentDate, MINUTE, SECOND } from '../clock.ts';
+import { createConnector } from '../http/connector.ts';
+import type { ProxySettings } from '../http/proxy.ts';
 import { isTemporary, providerText, quote, readJson, unusableReply } from '../http/replies.ts';
+import { openRouter } from '../http/routes.ts';
 import { gone, rejected, retry } from '../outcome.ts';
 import { tokenCache } from '../token-cache.ts';
 import { apnsConnection } from './apns-connection.ts';
@@ -23,12 +26,13 @@ const LEVELS: Record<Priority, { priority: number; interruption: string; sound?:
 
 const Refused = z.object({ reason: z.string(), timestamp: z.number().optional() });
 
-export function apns(settings: PushSettings, clock: Clock): ProviderSender | undefined {
+export function apns(settings: PushSettings, clock: Clock, proxy?: ProxySettings): ProviderSender | undefined {
   const { APNS_KEY: key, APNS_KEY_ID: kid, APNS_TEAM_ID: iss, APNS_BUNDLE_ID: topic } = settings;
   if (!key || !topic) return undefined;
+  const connector = createConnector(openRouter(), proxy, { http2: true });
   const connections = {
-    production: apnsConnection(settings.APNS_URL),
-    sandbox: apnsConnection(settings.APNS_SANDBOX_URL),
+    production: apnsConnection(settings.APNS_URL, connector),
+    sandbox: apnsConnection(settings.APNS_SANDBOX_URL, connector),
   };
   const tokens = tokenCache(clock, async () => {
     const jwt = new SignJWT({ iss }).setProtectedHeader({ alg: 'ES256', kid }).setIssuedAt(currentDate(clock));

@@ -1,6 +1,7 @@
 import { PushProvider } from '@multipush/contract/devices';
 import type { Http } from '../http/http.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
+import type { ProxySettings } from '../http/proxy.ts';
 import { rejected } from '../outcome.ts';
 import { apns } from './apns.ts';
 import { fcm } from './fcm.ts';
@@ -11,10 +12,10 @@ import { webPush } from './web-push.ts';
 
 export function connectPush(
   settings: PushSettings,
-  access: ProviderAccess & { http: Http; publicUrl: string },
+  access: ProviderAccess & { http: Http; publicUrl: string; proxy?: ProxySettings },
 ): PushSender {
   const senders = {
-    apns: apns(settings, access.clock),
+    apns: apns(settings, access.clock, access.proxy),
     fcm: fcm(settings, access),
     webpush: webPush(settings, access),
     jpush: jpush(settings, access),

@@ -1,4 +1,5 @@
 import { createPrivateKey, generateKeyPairSync } from 'node:crypto';
+import { isPublicDomain } from '../public-domain.ts';
 
 /** In base64url. The public key is one marker byte, then its two coordinates. */
 export interface WebPushKeys {
@@ -20,10 +21,11 @@ export function signingKey({ publicKey, privateKey: d }: WebPushKeys) {
   return createPrivateKey({ format: 'jwk', key: { kty: 'EC', crv: 'P-256', x, y, d } });
 }
 
-const PRIVATE_HOST = /^[^.]+$|\.(\d+|localhost|local|localdomain|internal|lan|home|corp|arpa|test|example|invalid)$/;
-
 /** Apple refuses every push whose contact is not on a public domain, so a private server names a neutral one. */
 export function defaultContact(publicUrl: string) {
   const { hostname } = new URL(publicUrl);
-  return PRIVATE_HOST.test(hostname) ? 'mailto:multipush@example.com' : `https://${hostname}`;
+  return isPublicDomain(hostname) ? `https://${hostname}` : 'mailto:multipush@example.com';
 }
+
+export const isPublicContact = (contact: string) =>
+  isPublicDomain(URL.parse(contact.replace(/^mailto:.*@/, 'https://'))?.hostname ?? '');

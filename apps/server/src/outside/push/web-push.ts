@@ -2,14 +2,14 @@ import { SignJWT } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { type Clock, dateIn, HOUR } from '../clock.ts';
-import type { Http } from '../http/http.ts';
+import type { Http, HttpReply } from '../http/http.ts';
 import { failureByStatus, quote, readJson, retryAfterMs } from '../http/replies.ts';
-import { delivered, gone, rejected } from '../outcome.ts';
+import { delivered, gone, rejected, retry } from '../outcome.ts';
 import { tokenCache } from '../token-cache.ts';
 import { fitPayload, type ProviderSender, TTL_SECONDS } from './provider.ts';
 import { pushHashOf } from './push-sender.ts';
 import type { PushSettings } from './settings.ts';
-import { defaultContact, signingKey, type WebPushKeys } from './vapid.ts';
+import { defaultContact, isPublicContact, signingKey, type WebPushKeys } from './vapid.ts';
 
 /** Encryption brings this to the 4,096 bytes that every push service takes. */
 const MAX_BYTES = 3993;
@@ -18,6 +18,8 @@ const Subscription = z.object({
   endpoint: z.url({ protocol: /^https?$/ }),
   keys: z.object({ p256dh: z.string(), auth: z.string() }),
 });
+
+const AppleRefusal = z.object({ reason: z.string().regex(/^\w{1,40}$/) });
 
 const provider = 'Web Push';
 const UNUSABLE = gone({ code: 'unknown_device', provider });
@@ -29,7 +31,8 @@ export function webPush(
 ): ProviderSender {
   const { WEB_PUSH_PUBLIC_KEY: publicKey, WEB_PUSH_PRIVATE_KEY: privateKey } = settings;
   const configuredKeys = publicKey && privateKey ? { publicKey, privateKey } : undefined;
-  const sub = settings.WEB_PUSH_CONTACT ?? defaultContact(publicUrl);
+  const { WEB_PUSH_CONTACT: contact } = settings;
+  const sub = contact && isPublicContact(contact) ? contact : defaultContact(publicUrl);
   const tokenCaches = new LRUCache<string, ReturnType<typeof tokenCache>, { aud: string; keys: WebPushKeys }>({
     max: 100,
     memoMethod: (_name, _stale, { context: { aud, keys } }) =>
@@ -64,17 +67,25 @@ export function webPush(
         urgency: priority === 'low' ? 'normal' : 'high',
       };
       const reply = await http.request({ url, headers, body, signal });
-      if (reply.kind !== 'answered') return reply;
-
-      if (reply.ok) return delivered;
-      const { status } = reply;
-      const said = quote(provider, `HTTP ${status}`);
-      if (status === 404 || status === 410) return gone({ code: 'unknown_device', ...said });
-      if (status === 401 || status === 403)
-        return rejected({ code: 'setting_refused', setting: 'WEB_PUSH_*', ...said });
-      return failureByStatus(reply, said, retryAfterMs(reply, clock.now()));
+      return reply.kind === 'answered' ? outcomeOf(reply, clock.now()) : reply;
     },
   };
+}
+
+function outcomeOf(reply: HttpReply, now: number) {
+  const { status, headers } = reply;
+  // Edge's push service tells in a header what became of a push that it answered with success.
+  const fate = [headers['x-wns-status'] ?? headers['x-wns-notificationstatus']].flat()[0]?.toLowerCase();
+  const appleReason = readJson(reply, AppleRefusal)?.reason;
+  const said = quote(provider, `HTTP ${status}`, fate ?? appleReason);
+  const afterMs = retryAfterMs(reply, now);
+
+  if (status === 406 || fate === 'channelthrottled') return retry({ code: 'throttled', ...said }, afterMs);
+  if (reply.ok) return fate === 'dropped' ? retry({ code: 'dropped', ...said }) : delivered;
+  if (status === 404 || status === 410) return gone({ code: 'unknown_device', ...said });
+  if (status !== 401 && status !== 403) return failureByStatus(reply, said, afterMs);
+  const setting = appleReason === 'BadJwtToken' ? 'WEB_PUSH_CONTACT' : 'WEB_PUSH_PRIVATE_KEY';
+  return rejected({ code: 'setting_refused', setting, ...said });
 }
 
 /** Undefined when the subscription's keys are not real keys. */

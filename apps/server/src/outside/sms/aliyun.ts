@@ -19,6 +19,7 @@ const Answer = Receipt.extend({ Code: z.string(), Message: z.string().catch(''),
 const THROTTLED = /^Throttling|BUSINESS_LIMIT_CONTROL$|FREQUENCY_FAIL$/i;
 /** One code covers the limits of a minute, an hour and a day. The last two outlast our retries. */
 const LONG_LIMIT = /小时级|天级/;
+const VARIABLE_REFUSED = /^isv\.(TEMPLATE_PARAMS_ILLEGAL|UNSUPPORTED_CONTENT|PARAM_NOT_SUPPORT_URL)$/;
 
 export function aliyunSms(settings: SmsSettings, { providerHttp, clock }: ProviderAccess) {
   const { ALIYUN_SMS_ACCESS_KEY_ID: id, ALIYUN_SMS_ACCESS_KEY_SECRET: secret, ALIYUN_SMS_SERVICE: service } = settings;
@@ -56,6 +57,6 @@ export function aliyunSms(settings: SmsSettings, { providerHttp, clock }: Provid
         : retry({ code: 'throttled', ...said }, MINUTE);
     }
     if (code === 'isp.SYSTEM_ERROR' || isTemporary(reply)) return retry({ code: 'provider_busy', ...said });
-    return rejected({ code: 'refused', ...said });
+    return rejected({ code: VARIABLE_REFUSED.test(code) ? 'content_refused' : 'refused', ...said });
   });
 }

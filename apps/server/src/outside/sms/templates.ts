@@ -1,5 +1,5 @@
 import { type Outcome, rejected } from '../outcome.ts';
-import { noticeTitle } from './notice-title.ts';
+import { noticeTitle, plainTitle } from './notice-title.ts';
 import type { SmsSettings } from './settings.ts';
 import type { SmsSender } from './sms-sender.ts';
 
@@ -12,6 +12,9 @@ interface TemplateSms {
   /** What a refusal must not repeat. */
   secrets: string[];
 }
+
+/** Tencent Cloud's limit for a variable. Older accounts have a higher one. */
+const SHORTEST_LIMIT = 6;
 
 const CODE = { name: 'code', value: 'code' };
 const MINUTES = { name: 'min', value: 'minutes' };
@@ -32,15 +35,22 @@ export function templateSender(
   return {
     kinds: templates.notice.id ? ['code', 'notice'] : ['code'],
     async send({ to, kind, params }, signal) {
-      const template = templates[kind];
-      if (!template.id || !signName) {
+      const { id: templateId, variables: wanted } = templates[kind];
+      if (!templateId || !signName) {
         return rejected({ code: 'missing_setting', setting: `SMS_${kind.toUpperCase()}_TEMPLATE` });
       }
-      const values: Record<string, string> =
-        kind === 'code' ? params : { title: noticeTitle(params.title, settings.SMS_TITLE_LENGTH) };
-      const variables = template.variables.map(({ name, value }): [string, string] => [name, values[value] ?? '']);
-      const secrets = kind === 'code' ? [params.code] : [];
-      return deliver({ to, signName, templateId: template.id, variables, secrets }, signal);
+      const fill = (values: Record<string, string>, secrets: string[] = []) => {
+        const variables = wanted.map(({ name, value }): [string, string] => [name, values[value] ?? '']);
+        return deliver({ to, signName, templateId, variables, secrets }, signal);
+      };
+      if (kind === 'code') return fill(params, [params.code]);
+
+      // What a variable may hold differs by account and template, and only a refusal tells.
+      const max = settings.SMS_TITLE_LENGTH;
+      const outcome = await fill({ title: noticeTitle(params.title, max) });
+      const refusal = outcome.kind === 'rejected' && outcome.reason.code;
+      if (refusal === 'too_long') return fill({ title: plainTitle(params.title, SHORTEST_LIMIT) });
+      return refusal === 'content_refused' ? fill({ title: plainTitle(params.title, max) }) : outcome;
     },
   };
 }

@@ -47,6 +47,7 @@ export function tencentSms(settings: SmsSettings, { providerHttp, clock }: Provi
 
     const said = quote('Tencent Cloud', status.Code, status.Message, [id, secret, ...secrets]);
     if (THROTTLED.test(status.Code)) return retry({ code: 'throttled', ...said }, 30 * SECOND);
+    if (status.Code.endsWith('.TemplateParameterLengthLimit')) return rejected({ code: 'too_long', ...said });
     if (TEMPORARY.test(status.Code)) return retry({ code: 'provider_busy', ...said });
     return rejected({ code: 'refused', ...said });
   });
