@@ -40,8 +40,8 @@ test('it reads our reply to a file of a thousand lines', async ({ world, user })
   const file = join(await scratchFolder(), 's.log');
   const log = Array.from({ length: 1000 }, (_, line) => line + 1).join('\n');
   await writeFile(file, log);
-  await publish(world, user.token, `--file=${file}`);
-  expect((await user.latest()).text).toBe(log);
+  await publish(world, user.token, `--file=${file}`, '--message=Done');
+  expect((await user.latest()).text).toBe(`Done\n\n${log}`);
 });
 
 test('it fails with our reason when the token is wrong', async ({ world }) => {
