@@ -1,8 +1,14 @@
+import { globSync, readFileSync } from 'node:fs';
 import { defineConfig } from '@playwright/test';
-import { chromiumArgs, chromiumPath } from './test/browser/chromium.ts';
+import { chromiumArgs, chromiumPath, lightChromiumPath } from './test/browser/chromium.ts';
+import { workers } from './test/world/workers.ts';
 
 const { APP_DIST, CONSOLE_DIST, CI } = process.env;
 const ownBuild = APP_DIST ?? CONSOLE_DIST;
+const withNotifications = globSync('test/**/*.spec.ts').filter((file) =>
+  readFileSync(file).includes("'notifications'"),
+);
+const launching = (executablePath?: string) => ({ launchOptions: { executablePath, args: chromiumArgs } });
 
 export default defineConfig({
   testDir: 'test',
@@ -12,12 +18,15 @@ export default defineConfig({
   outputDir: ownBuild ? `${ownBuild}-results` : 'test-results',
   fullyParallel: true,
   forbidOnly: Boolean(CI),
-  workers: 2,
+  workers,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  projects: [
+    { name: 'full', testMatch: withNotifications, use: launching(chromiumPath) },
+    { name: 'light', testIgnore: withNotifications, use: launching(lightChromiumPath) },
+  ],
   use: {
-    launchOptions: { executablePath: chromiumPath, args: chromiumArgs },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',

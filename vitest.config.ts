@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { workers } from './test/world/workers.ts';
 
 export default defineConfig({
   test: {
@@ -10,7 +11,6 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
-    // Each worker runs whole servers, and a stock PostgreSQL admits 100 connections.
-    maxWorkers: 3,
+    maxWorkers: workers,
   },
 });

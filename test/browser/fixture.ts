@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { builtPages } from '@multipush/server/http/pages';
 import { test as base, expect, type Page } from '@playwright/test';
@@ -59,9 +60,14 @@ export const test = base.extend<Fixtures>({
     provide(({ page = mainPage, ...look } = {}) => openAppAt(page, world.url, look)),
 });
 
+const axeSource = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+
 /** Scans what the page shows now against WCAG 2.2 AA. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
+    // The other mode opens a second page for each scan, which only frames need.
+    .setLegacyMode(page.frames().length === 1)
+    .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   expect(

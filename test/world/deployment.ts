@@ -40,7 +40,12 @@ export async function createDeployment(settings: Environment = {}) {
   // Away from the repository, whose .env is the developer's.
   const optionsWith = (more: Environment) => ({
     cwd: tmpdir(),
-    env: { PGPASSWORD: process.env.PGPASSWORD, ...environment, ...more },
+    env: {
+      PGPASSWORD: process.env.PGPASSWORD,
+      NODE_COMPILE_CACHE: process.env.NODE_COMPILE_CACHE,
+      ...environment,
+      ...more,
+    },
   });
 
   const admin = async (words: string[], more: Environment = {}) =>

@@ -1,3 +1,5 @@
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { PgBoss } from 'pg-boss';
 import { migrate } from '@multipush/server/db/migrate';
 import { createLog } from '@multipush/server/log';
@@ -11,5 +13,7 @@ export default async function createTemplate() {
   await boss.start();
   await boss.stop();
   process.env.TEST_TEMPLATE = name;
+  // Workers and the servers that tests start then compile each file only once between them.
+  process.env.NODE_COMPILE_CACHE ??= join(tmpdir(), 'multipush-compile-cache');
   return drop;
 }
