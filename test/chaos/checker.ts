@@ -4,48 +4,84 @@ import type { Acknowledged } from './senders.ts';
 export interface Evidence {
   database: Deployment['database'];
   acknowledged: Acknowledged[];
-  clients: { userId: string; seen: string[] }[];
-  taken: Map<string, number>;
+  unconfirmed: Set<string>;
+  clients: { userId: string; seen: string[]; removed: Set<string> }[];
+  /** Each call to the webhook, oldest first, and whether it was answered 200. */
+  arrivals: { id: string; wasTaken: boolean }[];
 }
 
-/** Gives each broken promise with how often it was broken. */
-export async function check({ database, acknowledged, clients, taken }: Evidence) {
+export const OVERTAKEN = 'messages that a newer one of their key overtook';
+
+/** How many arrivals came after that of a newer message with the same key. */
+function countOvertaken({ acknowledged, arrivals }: Evidence) {
+  const sends = new Map(acknowledged.map(({ id, key }, place) => [id, { key, place }]));
+  const newestByKey = new Map<string, number>();
+  let overtaken = 0;
+  for (const { key, place } of arrivals.flatMap(({ id }) => sends.get(id) ?? [])) {
+    if (!key) continue;
+    if (place < (newestByKey.get(key) ?? 0)) overtaken++;
+    else newestByKey.set(key, place);
+  }
+  return overtaken;
+}
+
+async function countBreaches(evidence: Evidence) {
+  const { database, acknowledged, unconfirmed, clients, arrivals } = evidence;
   const entries = await database.query(
-    'select e.message_id || e.user_id::text as entry from inbox_entries e join messages on id = message_id',
+    'select id, e.user_id as "userId", e.state, title, key from inbox_entries e join messages on id = message_id',
   );
-  const stored = new Set(entries.map(({ entry }) => entry));
-  const promised = new Set(acknowledged.map(({ id, userId }) => id + userId));
-  const idsByUser = Map.groupBy(acknowledged, ({ userId }) => userId);
   const [{ unfinished }] = await database.query(
     "select count(*)::int as unfinished from deliveries where status <> 'delivered'",
   );
-  const overClients = (count: (seen: string[], expected: Set<string>) => number) =>
+  const taken = new Set(arrivals.flatMap(({ id, wasTaken }) => (wasTaken ? id : [])));
+  const promised = new Set(acknowledged.map(({ id, userId }) => id + userId));
+  const stored = new Set(entries.map(({ id, userId }) => id + userId));
+  const unpromised = entries.filter(({ id, userId }) => !promised.has(id + userId)).map(({ title }) => title);
+  const listed = entries.filter(({ state }) => state === 'listed');
+  const listedKeys = listed.flatMap(({ key }) => key ?? []);
+  const listedByUser = Map.groupBy(listed, ({ userId }) => userId);
+  const overClients = (count: (client: Evidence['clients'][number], inbox: Set<string>) => number) =>
     clients.reduce(
-      (sum, { userId, seen }) => sum + count(seen, new Set(idsByUser.get(userId)?.map(({ id }) => id))),
+      (sum, client) => sum + count(client, new Set(listedByUser.get(client.userId)?.map(({ id }) => id))),
       0,
     );
 
-  const counts = {
+  return {
     'acknowledged sends lost': promised.difference(stored).size,
-    'inbox entries doubled': stored.difference(promised).size,
-    'entries that a client missed': overClients((seen, expected) => expected.difference(new Set(seen)).size),
-    'entries that a client got twice': overClients((seen) => seen.length - new Set(seen).size),
+    'inbox entries doubled': unpromised.length - unconfirmed.intersection(new Set(unpromised)).size,
+    'keys with more than one inbox row': listedKeys.length - new Set(listedKeys).size,
+    'entries that a client missed': overClients(({ seen }, inbox) => inbox.difference(new Set(seen)).size),
+    'entries that a client got twice': overClients(({ seen }) => seen.length - new Set(seen).size),
+    'folded entries that a client kept': overClients(
+      ({ seen, removed }, inbox) => new Set(seen).difference(removed).difference(inbox).size,
+    ),
     'deliveries stuck or failed': unfinished as number,
-    'sends that never reached their webhook': acknowledged.filter(({ id }) => !taken.has(id)).length,
+    'messages that never reached their webhook': new Set(entries.map(({ id }) => id)).difference(taken).size,
+    [OVERTAKEN]: countOvertaken(evidence),
   };
-  return Object.entries(counts).flatMap(([promise, count]) => (count > 0 ? `${promise}: ${count}` : []));
 }
 
-/** Breaks each promise once, and says whether the checker notices all six. */
-export async function noticesPlantedLosses(evidence: Evidence) {
-  const { database, acknowledged, clients, taken } = evidence;
-  const [lost, stuck] = acknowledged;
+/** Gives each broken promise with how often it was broken. */
+export const check = async (evidence: Evidence) =>
+  Object.entries(await countBreaches(evidence)).flatMap(([promise, count]) =>
+    count > 0 ? `${promise}: ${count}` : [],
+  );
+
+/** Breaks each promise once, and gives those whose breach the checker then overlooks. */
+export async function overlookedFaults(evidence: Evidence) {
+  const { database, acknowledged, clients } = evidence;
+  const [lost, stuck] = acknowledged.filter(({ key }) => !key);
+  const byKey = Map.groupBy(acknowledged, ({ key }) => key);
+  const [older] = byKey.values().find(([first, second]) => first?.key && second)!;
   await database.query('delete from inbox_entries where message_id = $1', [lost!.id]);
   await database.query('insert into inbox_entries (message_id, user_id, seq) values ($1, gen_random_uuid(), 1)', [
     stuck!.id,
   ]);
-  await database.query("update deliveries set status = 'sending' where message_id = $1", [stuck!.id]);
-  taken.delete(stuck!.id);
-  clients[0]!.seen.copyWithin(0, 1, 2);
-  return (await check(evidence)).length === 6;
+  await database.query("update inbox_entries set state = 'listed' where message_id = $1", [older!.id]);
+  await database.query("update deliveries set status = 'failed' where message_id = $1", [stuck!.id]);
+  clients[0]!.seen = ['no longer listed', 'no longer listed'];
+  const arrivals = [...evidence.arrivals.filter(({ id }) => id !== stuck!.id), { id: older!.id, wasTaken: true }];
+  return Object.entries(await countBreaches({ ...evidence, arrivals })).flatMap(([promise, count]) =>
+    count > 0 ? [] : promise,
+  );
 }

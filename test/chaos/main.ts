@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE } from '@multipush/server/outside/clock';
 import { createDeployment } from '../world/deployment.ts';
 import { seedUsers } from '../world/population.ts';
-import { check, noticesPlantedLosses } from './checker.ts';
+import { check, overlookedFaults, OVERTAKEN } from './checker.ts';
 import { startCluster } from './cluster.ts';
 import { options } from './options.ts';
 import { startUnreliableReceiver } from './receiver.ts';
@@ -24,7 +24,7 @@ async function run() {
     .map((user, index) => startSyncingClient(cluster.urls, user, `client ${index}`));
 
   let isSending = true;
-  const [{ acknowledged, setbacks }] = await Promise.all([
+  const [{ acknowledged, unconfirmed, setbacks, tokenEdits }] = await Promise.all([
     sendAll(cluster.urls, users).finally(() => {
       isSending = false;
       for (const client of clients) client.settle();
@@ -32,30 +32,39 @@ async function run() {
     cluster.harassWhile(() => isSending),
   ]);
 
-  const evidence = { database: deployment.database, acknowledged, clients, taken: receiver.taken };
+  const evidence = { database: deployment.database, acknowledged, unconfirmed, clients, arrivals: receiver.arrivals };
   const giveUpAt = Date.now() + TIME_TO_SETTLE;
-  while ((await check(evidence)).length > 0 && Date.now() < giveUpAt) await pause(3000);
+  const maySettle = async () => (await check(evidence)).some((breach) => !breach.startsWith(OVERTAKEN));
+  while ((await maySettle()) && Date.now() < giveUpAt) await pause(3000);
   for (const client of clients) client.stop();
 
   const broken = [
     ...(await check(evidence)),
     ...(await cluster.close()).map((lastWords) => `a process crashed: ${lastWords}`),
   ];
-  if (setbacks[500]) broken.push(`sends answered 500: ${setbacks[500]}`);
-  if (broken.length === 0 && !(await noticesPlantedLosses(evidence)))
-    broken.push('the checker overlooked a planted loss');
+  if (setbacks[500]) broken.push(`requests answered 500: ${setbacks[500]}`);
+  if (tokenEdits === 0) broken.push('no token edit was accepted');
+  if (broken.length === 0)
+    broken.push(...(await overlookedFaults(evidence)).map((fault) => `the checker overlooked planted ${fault}`));
+  const taken = receiver.arrivals.filter(({ wasTaken }) => wasTaken).map(({ id }) => id);
   console.log({
     seed: options.seed,
     seconds: Math.round((Date.now() - startedAt) / 1000),
     acknowledgedSends: acknowledged.length,
+    keyedSends: acknowledged.filter(({ key }) => key).length,
+    unconfirmedSends: unconfirmed.size,
+    tokenEdits,
     triesRepeatedAfter: setbacks,
     processFaults: cluster.faults,
     receiverFaults: receiver.mishaps,
-    repeatedWebhooks: receiver.taken.values().reduce((sum, times) => sum + times - 1, 0),
+    repeatedWebhooks: taken.length - new Set(taken).size,
   });
   return broken;
 }
 
 const broken = await run();
-console.log(broken.join('\n') || 'Nothing was lost, doubled, missed or stuck. The checker noticed each planted loss.');
+console.log(
+  broken.join('\n') ||
+    'Nothing was lost, doubled, missed, stuck or out of order. The checker noticed each planted fault.',
+);
 process.exit(broken.length === 0 ? 0 : 1);

@@ -13,8 +13,7 @@ const MISHAPS = [
 /** Hangs, resets or answers 500 to some first calls. Later ones succeed, which bounds the run. */
 export async function startUnreliableReceiver() {
   const called = new Set<string>();
-  /** How often each message has been answered 200. */
-  const taken = new Map<string, number>();
+  const arrivals: { id: string; wasTaken: boolean }[] = [];
   const mishaps = { hang: 0, reset: 0, error: 0 };
 
   const server = createServer(async (request, response) => {
@@ -24,7 +23,7 @@ export async function startUnreliableReceiver() {
     called.add(data.id);
     const mishap = MISHAPS.find(([, upTo]) => luck < upTo)?.[0];
     if (mishap) mishaps[mishap]++;
-    else taken.set(data.id, (taken.get(data.id) ?? 0) + 1);
+    arrivals.push({ id: data.id, wasTaken: !mishap });
 
     if (mishap === 'reset') request.socket.resetAndDestroy();
     else if (mishap !== 'hang') response.writeHead(mishap ? 500 : 200).end();
@@ -32,7 +31,7 @@ export async function startUnreliableReceiver() {
   await once(server.listen({ port: 0, host: '127.0.0.1', backlog: 4096 }), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    taken,
+    arrivals,
     mishaps,
     [Symbol.dispose]: () => server.close().closeAllConnections(),
   };

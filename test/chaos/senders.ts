@@ -1,50 +1,89 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { request } from 'undici';
 import { bearer } from '../world/client.ts';
-import { choose, options } from './options.ts';
+import { chance, choose, options } from './options.ts';
 
 const SENDERS = 96;
 const MAX_TRIES = 200;
+const SHARES = { idempotent: 0.3, keyed: 0.3 };
+const EDIT_INTERVAL_MS = 50;
+
+interface User {
+  id: string;
+  token: string;
+  accessToken: () => Promise<string>;
+}
 
 export interface Acknowledged {
   id: string;
   userId: string;
+  title: string;
+  key: string | undefined;
 }
 
-/** Sends as a careful script does: with an idempotency key, and again on any server until one answers 200. */
-export async function sendAll(urls: string[], users: { id: string; token: string }[]) {
-  const acknowledged: Acknowledged[] = [];
-  const setbacks: Record<string, number> = {};
-
-  async function trySend(url: string, token: string, title: string) {
-    const { statusCode, body } = await request(`${url}/api/send`, {
-      method: 'POST',
-      headers: { ...bearer(token), 'content-type': 'application/json', 'idempotency-key': title },
-      body: JSON.stringify({ title, channels: ['webhook'] }),
+async function call(method: 'POST' | 'PATCH', url: string, headers: Record<string, string>, json: object) {
+  try {
+    const { statusCode, body } = await request(url, {
+      method,
+      headers: { 'content-type': 'application/json', ...headers },
+      body: JSON.stringify(json),
       signal: AbortSignal.timeout(1500),
     });
-    return { status: statusCode, ...((await body.json()) as { id?: string }) };
+    return { status: statusCode, id: ((await body.json()) as { id?: string }).id };
+  } catch {
+    return { status: 'no answer' };
   }
+}
 
-  async function send(index: number) {
-    const user = users[index % users.length]!;
+/** Makes every send, again on any server until one answers 200, while users keep editing their tokens. */
+export async function sendAll(urls: string[], users: User[]) {
+  /** A key's sends are made one after another, so they are listed in their true order. */
+  const acknowledged: Acknowledged[] = [];
+  /** The titles of tries that failed without an idempotency key. Each may have been committed all the same. */
+  const unconfirmed = new Set<string>();
+  const setbacks: Record<string, number> = {};
+  const noteSetback = (status: string | number) => (setbacks[status] = (setbacks[status] ?? 0) + 1);
+  let next = 0;
+  let tokenEdits = 0;
+
+  async function send(index: number, sender: number) {
+    const isIdempotent = chance(`idempotent ${index}`) < SHARES.idempotent;
+    const key = chance(`keyed ${index}`) < SHARES.keyed ? `sender-${sender}` : undefined;
+    const user = users[(key ? sender : index) % users.length]!;
     for (let tries = 0; tries < MAX_TRIES; tries++) {
-      const url = choose(urls, `send ${index} try ${tries}`);
-      const { status, id } = await trySend(url, user.token, `Send ${index}`).catch(() => ({
-        status: 'no answer',
-        id: undefined,
-      }));
-      if (id) return void acknowledged.push({ id, userId: user.id });
-      setbacks[status] = (setbacks[status] ?? 0) + 1;
+      const title = isIdempotent ? `Send ${index}` : `Send ${index}, try ${tries}`;
+      const { status, id } = await call(
+        'POST',
+        `${choose(urls, `send ${index} try ${tries}`)}/api/send`,
+        { ...bearer(user.token), ...(isIdempotent && { 'idempotency-key': title }) },
+        { title, key, channels: ['webhook'] },
+      );
+      if (id) return void acknowledged.push({ id, userId: user.id, title, key });
+      if (!isIdempotent) unconfirmed.add(title);
+      noteSetback(status);
       await pause(20);
     }
     throw new Error(`Send ${index} was never accepted: ${JSON.stringify(setbacks)}`);
   }
 
-  let next = 0;
-  async function keepSending() {
-    while (next < options.sends) await send(next++);
+  async function keepSending(sender: number) {
+    while (next < options.sends) await send(next++, sender);
   }
-  await Promise.all(Array.from({ length: SENDERS }, keepSending));
-  return { acknowledged, setbacks };
+
+  /** Each edit outdates what every process remembers of that user. */
+  async function keepEditing() {
+    for (let edit = 0; next < options.sends; edit++) {
+      // A seeded token has its user's id.
+      const { id, accessToken } = choose(users, `editor ${edit}`);
+      const url = `${choose(urls, `edit ${edit}`)}/api/tokens/${id}`;
+      const change = { name: `Edit ${edit}`, defaultPriority: choose(['low', 'normal', 'urgent'], `priority ${edit}`) };
+      const { status } = await call('PATCH', url, bearer(await accessToken()), change);
+      if (status === 200) tokenEdits++;
+      else noteSetback(status);
+      await pause(EDIT_INTERVAL_MS);
+    }
+  }
+
+  await Promise.all([keepEditing(), ...Array.from({ length: SENDERS }, (_, sender) => keepSending(sender))]);
+  return { acknowledged, unconfirmed, setbacks, tokenEdits };
 }

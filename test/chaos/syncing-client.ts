@@ -7,6 +7,7 @@ import { chance, choose } from './options.ts';
 /** Catches up only when its live connection says to, so a lost event shows as a missed entry. */
 export function startSyncingClient(urls: string[], user: { id: string; accessToken(): Promise<string> }, name: string) {
   const seen: string[] = [];
+  const removed = new Set<string>();
   let cursor = '0';
   let mood: 'restless' | 'settled' | 'stopped' = 'restless';
 
@@ -14,6 +15,7 @@ export function startSyncingClient(urls: string[], user: { id: string; accessTok
     for (let hasMore = true; hasMore;) {
       const page = await createClient(url, () => bearer(accessToken)).call(listMessages, { query: { after: cursor } });
       seen.push(...page.items.map(({ id }) => id));
+      for (const id of page.removedIds) removed.add(id);
       ({ cursor, hasMore } = page);
     }
   }
@@ -43,5 +45,5 @@ export function startSyncingClient(urls: string[], user: { id: string; accessTok
   }
 
   void comeAndGo();
-  return { userId: user.id, seen, settle: () => void (mood = 'settled'), stop: () => void (mood = 'stopped') };
+  return { userId: user.id, seen, removed, settle: () => void (mood = 'settled'), stop: () => void (mood = 'stopped') };
 }
