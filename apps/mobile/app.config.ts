@@ -27,7 +27,10 @@ const blockedPermissions = [
 
 const plugins: NonNullable<ExpoConfig['plugins']> = [
   './plugins/with-firebase-off-until-consent.js',
-  ['expo-notifications', { icon: './public/mark.png', color: ACCENT, defaultChannel: 'messages' }],
+  './plugins/with-no-capture-in-pages.js',
+  './plugins/with-plain-http.js',
+  ['./plugins/with-wechat-sdk.js', { isLinked: Boolean(WECHAT_APP_ID) }],
+  ['expo-notifications', { icon: './public/mark.png', color: ACCENT, defaultChannel: 'normal' }],
   [
     'expo-camera',
     {
@@ -51,7 +54,12 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: {
-    'zh-Hans': { ios: { NSCameraUsageDescription: 'Multipush 需要使用相机扫描二维码，以登录网页控制台。' } },
+    'zh-Hans': {
+      ios: {
+        NSLocalNetworkUsageDescription: 'Multipush 需要访问本地网络，以连接其中的服务器并打开消息里的链接。',
+        NSCameraUsageDescription: 'Multipush 需要使用相机扫描二维码，以登录网页控制台。',
+      },
+    },
   },
   ios: {
     bundleIdentifier: APP_ID,
@@ -60,7 +68,11 @@ const config: ExpoConfig = {
     // High and urgent messages pass a Focus mode only with this.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     associatedDomains: WECHAT_UNIVERSAL_LINK ? [`applinks:${new URL(WECHAT_UNIVERSAL_LINK).host}`] : undefined,
-    infoPlist: WECHAT_APP_ID ? { LSApplicationQueriesSchemes: ['weixin', 'weixinULAPI', 'weixinURLParamsAPI'] } : {},
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Multipush uses the local network to reach a server there, and to open links in your messages.',
+      ...(WECHAT_APP_ID && { LSApplicationQueriesSchemes: ['weixin', 'weixinULAPI', 'weixinURLParamsAPI'] }),
+    },
   },
   android: {
     package: APP_ID,

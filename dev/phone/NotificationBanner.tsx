@@ -5,7 +5,7 @@ import { Text } from '@multipush/mobile/src/ui/Text.tsx';
 import { makeStyles } from '@multipush/mobile/src/ui/theme.ts';
 import { useEffect } from 'react';
 import { Pressable } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hidePush, tapPush, useShownPush } from './local-notifications.ts';
 
 const SHOWN_MS = 15_000;
@@ -14,6 +14,7 @@ const SHOWN_MS = 15_000;
 export function NotificationBanner() {
   const { push } = useShownPush();
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
 
   useEffect(() => {
     if (!push) return;
@@ -27,7 +28,7 @@ export function NotificationBanner() {
       role="button"
       aria-label={`Notification: ${push.title}`}
       onPress={() => tapPush(push)}
-      style={styles.banner}
+      style={[styles.banner, { top: top + space.sm }]}
     >
       <Logo size={38} />
       <Stack grow>
@@ -45,7 +46,6 @@ export function NotificationBanner() {
 const useStyles = makeStyles((colors) => ({
   banner: {
     position: 'absolute',
-    top: (initialWindowMetrics?.insets.top ?? 0) + space.sm,
     left: space.sm,
     right: space.sm,
     marginHorizontal: 'auto',

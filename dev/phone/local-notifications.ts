@@ -36,6 +36,8 @@ export const localNotifications: Notifications = {
   unregister: async () => {},
   onTokenChange: () => () => {},
   onTap: taps.onTap,
+  onShown: (listener) =>
+    useShownPush.subscribe(({ push }) => push && listener([{ messageId: push.messageId, shownAt: Date.now() }])),
   setBadge: async () => {},
   async dismiss(isStale) {
     if (isStale(useShownPush.getState().push?.messageId)) hidePush();

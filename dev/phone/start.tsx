@@ -1,6 +1,7 @@
 import { App } from '@multipush/mobile/src/App.tsx';
 import type { Platform } from '@multipush/mobile/src/platform/platform.ts';
 import { registerRootComponent } from 'expo';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { localNotifications, showPushesOf } from './local-notifications.ts';
 import { NotificationBanner } from './NotificationBanner.tsx';
 
@@ -16,9 +17,9 @@ export function start(real: Platform) {
   };
 
   registerRootComponent(() => (
-    <>
+    <SafeAreaProvider>
       <App platform={platform} />
       <NotificationBanner />
-    </>
+    </SafeAreaProvider>
   ));
 }

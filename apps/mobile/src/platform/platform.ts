@@ -49,7 +49,7 @@ export interface BodyFrameProps {
 
 export interface PageState {
   url: string;
-  /** It has gone on to another site, and the platform does not say which. */
+  /** It has gone on to another page, and the platform does not say which. */
   hasLeftUnseen: boolean;
   title: string;
   isLoading: boolean;
@@ -62,6 +62,8 @@ export interface PageFrameProps {
   ref: Ref<{ goBack(): void }>;
   onChange: (change: Partial<PageState>) => void;
   onFail: () => void;
+  /** The system has ended the page's process, and the frame must be replaced. */
+  onKilled: () => void;
   /** The page asked for a new window, or for a link that is another app's to open. */
   onOutsideLink: (url: string) => void;
 }

@@ -1,6 +1,6 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, TextInput } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useColors } from './theme.ts';
 import { ToastHost } from './toast.tsx';
@@ -12,10 +12,20 @@ interface Props {
   children: ReactNode;
 }
 
+/** On iOS an overlay lies below the keyboard, and makes no room for one that was already up. */
+function useDismissKeyboard() {
+  // Read before the overlay's own fields can take the focus.
+  const [typingBehind] = useState(() => Platform.OS === 'ios' && TextInput.State.currentlyFocusedInput());
+  useEffect(() => {
+    if (typingBehind) TextInput.State.blurTextInput(typingBehind);
+  }, [typingBehind]);
+}
+
 /** Dims the app behind a dialog or a sheet. */
 export function Overlay({ label, position, onClose, children }: Props) {
   const colors = useColors();
   const common = useCommonWords();
+  useDismissKeyboard();
   const content = (
     <KeyboardAvoidingView
       behavior="padding"

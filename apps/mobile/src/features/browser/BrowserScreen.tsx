@@ -23,6 +23,9 @@ import { UrlBar } from './UrlBar.tsx';
 import { useOpenLink } from './useOpenLink.ts';
 import { useWords } from './words.ts';
 
+/** A page that is killed again this soon is itself the cause. */
+const CRASH_LOOP_MS = 10_000;
+
 const opening = (url: string): PageState => ({
   url,
   title: '',
@@ -43,9 +46,18 @@ export function BrowserScreen({ route, navigation }: ScreenProps<'Browser'>) {
   const [page, setPage] = useState(opening(visit.url));
   const isThirdParty = page.hasLeftUnseen || !isTrusted(page.url, trustedDomains);
 
+  const fail = () => setVisit({ ...visit, hasFailed: true });
+
   function reload() {
     setVisit({ url: page.url, count: visit.count + 1, hasFailed: !isOnline });
     setPage(opening(page.url));
+  }
+
+  const killedAt = useRef(0);
+  function revive() {
+    if (Date.now() - killedAt.current < CRASH_LOOP_MS) fail();
+    else reload();
+    killedAt.current = Date.now();
   }
 
   // Android's Back button steps through the site's pages before it closes the browser.
@@ -92,17 +104,18 @@ export function BrowserScreen({ route, navigation }: ScreenProps<'Browser'>) {
             url={visit.url}
             startsTrusted={isTrusted(visit.url, trustedDomains)}
             onChange={(change) => setPage((known) => ({ ...known, ...change }))}
-            onFail={() => setVisit({ ...visit, hasFailed: true })}
+            onFail={fail}
+            onKilled={revive}
             onOutsideLink={openLink}
           />
         )}
       </Stack>
-      {sitesMayRefuseFrame && !visit.hasFailed && (
+      {sitesMayRefuseFrame && (
         <Banner
           flush
           tone="neutral"
           icon={Info}
-          text={t('mayRefuse')}
+          text={t(visit.hasFailed ? 'mayWorkOutside' : 'mayRefuse')}
           action={{ label: t('openOutside'), onPress: () => Linking.openURL(page.url) }}
         />
       )}

@@ -1,5 +1,5 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { radius, size, space } from '@multipush/client/theme';
+import { radius, space } from '@multipush/client/theme';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -37,11 +37,8 @@ export function UrlBar({ page, isLoading, onReload }: { page: PageState; isLoadi
           </Text>
         </Stack>
       </Stack>
-      {isLoading ? (
-        <ActivityIndicator aria-label={common('loading')} color={colors.accent} style={styles.spinner} />
-      ) : (
-        <IconButton icon={RotateCw} color="muted" label={t('reload')} onPress={onReload} />
-      )}
+      {isLoading && <ActivityIndicator aria-label={common('loading')} color={colors.accent} />}
+      <IconButton icon={RotateCw} color="muted" label={t('reload')} onPress={onReload} />
     </View>
   );
 }
@@ -57,5 +54,4 @@ const useStyles = makeStyles((colors) => ({
   },
   address: { paddingVertical: space.xs },
   url: { flex: 1 },
-  spinner: { width: size.target, height: size.target },
 }));

@@ -1,7 +1,7 @@
-import { escapeHtml } from '@multipush/render';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import type { BodyFrameProps, PageFrameProps } from '../platform.ts';
+import { answers, fenceAround, probe } from './probe.ts';
 
 export function BodyFrame({ html, label, height, onMessage }: BodyFrameProps) {
   const frame = useRef<HTMLIFrameElement>(null);
@@ -37,11 +37,48 @@ const filling = {
   background: 'white',
 } as const;
 
+const STALLED_MS = 10_000;
+const LAST_CHANCE_MS = 5000;
+
+/** Gives the frame's `onLoad`. Works out what a browser will not say: that the host is dead, hangs or has been left. */
+function useLoadWatch({ url, startsTrusted, onChange, onFail }: PageFrameProps) {
+  const [hasLoaded, setLoaded] = useState(false);
+  const report = useEffectEvent((found: Awaited<ReturnType<typeof probe>>) => {
+    if (found === 'dead') onFail();
+    if (found === 'leaves') onChange({ hasLeftUnseen: true });
+  });
+
+  useEffect(() => {
+    const watch = new AbortController();
+    const { signal } = watch;
+    const pause = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));
+
+    async function inspect() {
+      // The fence tells where a trusted site leads, so a link that acts, such as a ping, is not asked for twice.
+      if (hasLoaded)
+        return startsTrusted && (await answers(new URL(url).origin, signal)) ? 'stays' : probe(url, signal);
+      // A page that is only waiting for a slow picture answers at once.
+      await pause(STALLED_MS);
+      return (await Promise.race([answers(url, signal), pause(LAST_CHANCE_MS)])) ? 'stays' : 'dead';
+    }
+
+    void inspect().then((found) => signal.aborted || report(found));
+    return () => watch.abort();
+  }, [url, startsTrusted, hasLoaded]);
+
+  return () => {
+    onChange({ isLoading: false, ...(hasLoaded && !startsTrusted && { hasLeftUnseen: true }) });
+    setLoaded(true);
+  };
+}
+
 /**
  * A page cannot see where its frame goes. So a trusted site is shown inside a fence, whose content policy admits that
  * origin alone: a breach tells us that the site has led elsewhere, and it is then loaded again without the fence.
  */
-export function PageFrame({ url, startsTrusted, onChange }: PageFrameProps) {
+export function PageFrame(props: PageFrameProps) {
+  const { url, startsTrusted, onChange } = props;
+  const onLoad = useLoadWatch(props);
   const [fence, setFence] = useState<Document | null>(null);
   const [hasLeft, setLeft] = useState(false);
   const page = (
@@ -50,7 +87,7 @@ export function PageFrame({ url, startsTrusted, onChange }: PageFrameProps) {
       src={url}
       sandbox="allow-scripts allow-same-origin allow-forms allow-popups allow-popups-to-escape-sandbox"
       referrerPolicy="no-referrer"
-      onLoad={() => onChange({ isLoading: false })}
+      onLoad={onLoad}
       style={filling}
     />
   );
@@ -64,12 +101,11 @@ export function PageFrame({ url, startsTrusted, onChange }: PageFrameProps) {
     setFence(inside);
   }
 
-  const policy = `<meta http-equiv="Content-Security-Policy" content="frame-src ${escapeHtml(new URL(url).origin)}">`;
   return (
     <>
       <iframe
         title={new URL(url).host}
-        srcDoc={policy}
+        srcDoc={fenceAround(url, 'frame-src')}
         onLoad={({ currentTarget }) => watch(currentTarget.contentDocument)}
         style={filling}
       />

@@ -6,6 +6,9 @@ import type { Platform, Storage } from '../platform.ts';
 import { account } from './account.ts';
 import { BodyFrame, PageFrame } from './frames.tsx';
 import { notifications } from './notifications.ts';
+import { keepClearOfKeyboard } from './viewport.ts';
+
+if (visualViewport) keepClearOfKeyboard(visualViewport);
 
 const storage: Storage = {
   get: async (key) => localStorage.getItem(key),
