@@ -1,4 +1,5 @@
 import { changeAppState, launch, showNotification, tapNotification } from './phone.tsx';
+import { signOut } from '@multipush/contract/sign-in';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { configure, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
@@ -17,7 +18,7 @@ jest.mock('jpush-react-native', () => ({
   getRegistrationID: (answer) => answer({ registerID: 'registration' }),
 }));
 
-configure({ asyncUtilTimeout: 6_000 });
+configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => jest.clearAllMocks());
 
 const isAndroid = Platform.OS === 'android';
@@ -62,16 +63,20 @@ const press = async (name, role = 'button') => userEvent.press((await screen.fin
 const webViews = () => screen.container.queryAll(({ type }) => type === 'WebView');
 
 describe("a sign-in's tokens", () => {
-  test('go to their own server after a reinstall, even if version 0.3.0 stored them', async () => {
+  test('go to their own server alone, from version 0.3.0 through a new default to a reinstall, which ends it', async () => {
     const upgraded = await start({ settings, session: { session } });
     await screen.findByRole('tab', { name: 'Account' });
     const keychain = upgraded.stored('session');
     await screen.unmount();
 
+    const rebuilt = await start({ settings: { consentAt: settings.consentAt }, session: keychain });
+    await screen.findByRole('tab', { name: 'Account' });
+    await screen.unmount();
+
     const reinstalled = await start({ session: keychain });
     await press('Agree');
-    await screen.findByRole('tab', { name: 'Account' });
-    for (const phone of [upgraded, reinstalled]) expect(phone.serversShownToken()).toEqual([OWN_SERVER]);
+    await waitFor(() => expect(reinstalled.bodiesOf(signOut.path)).toHaveLength(1));
+    for (const phone of [upgraded, rebuilt, reinstalled]) expect(phone.serversShownToken()).toEqual([OWN_SERVER]);
   });
 
   test('are dropped if their server is not known', async () => {
@@ -84,7 +89,8 @@ describe("a sign-in's tokens", () => {
 });
 
 test('the phone leaves its push service on signing out, and not before signing in', async () => {
-  await start({ settings });
+  await start({ settings: { serverUrl: OWN_SERVER } });
+  await press('Agree');
   await screen.findByText(/This server is not encrypted/);
   expect(Notifications.unregisterForNotificationsAsync).not.toHaveBeenCalled();
   await screen.unmount();

@@ -27,18 +27,6 @@ const SIGNED_OUT = { session: undefined, serverUrl: undefined, mustUnregister: t
 export const startSession = (session: Session, serverUrl: string) =>
   useSession.setState({ session, serverUrl, mustUnregister: undefined });
 
-/** Runs once both stores are restored. The iOS keychain outlives a reinstall, and the settings do not. */
-export function resumeSession(defaultServerUrl: string) {
-  const { session, serverUrl } = useSession.getState();
-  const settings = useSettings.getState();
-  const chosenUrl = settings.serverUrl ?? defaultServerUrl;
-  if (!session || serverUrl === chosenUrl) return;
-  if (serverUrl) changeSettings({ serverUrl });
-  // Version 0.3.0 kept the address in the settings alone. If those are gone, nobody knows whose the tokens are.
-  else if (settings.consentAt) startSession(session, chosenUrl);
-  else useSession.setState(SIGNED_OUT);
-}
-
 export const setUser = (user: User) =>
   useSession.setState(({ session }) => (session?.user.id === user.id ? { session: { ...session, user } } : {}));
 
@@ -51,4 +39,18 @@ export function signOut(serverUrl: string) {
   if (!session) return;
   const tokens = { accessToken: session.accessToken, refreshToken: session.refreshToken };
   useSession.setState({ ...SIGNED_OUT, ending: [...ending, { serverUrl, tokens }] });
+}
+
+/** Runs once both stores are restored, and keeps a sign-in with its server whatever this build's default is. */
+export function resumeSession(defaultServerUrl: string) {
+  const { session, serverUrl } = useSession.getState();
+  const { consentAt, serverUrl: chosenUrl = defaultServerUrl } = useSettings.getState();
+  if (!session) return;
+  if (serverUrl && serverUrl !== chosenUrl) changeSettings({ serverUrl });
+
+  // The iOS keychain outlives a reinstall. The settings do not, and version 0.3.0 kept the address only there.
+  const isReinstall = !consentAt;
+  if (!isReinstall) startSession(session, serverUrl ?? chosenUrl);
+  else if (serverUrl) signOut(serverUrl);
+  else useSession.setState(SIGNED_OUT);
 }

@@ -1,3 +1,7 @@
 .device + .device {
   border-top: var(--hairline);
 }
+/* Other channels are offered once. */
+.device:has(.offer) ~ .device .offer {
+  display: none;
+}

@@ -25,7 +25,7 @@ export function DeviceGroup({ name, status, children }: { name?: string; status?
 function OtherChannels() {
   const t = usePushWords();
   return (
-    <Group gap="sm">
+    <Group gap="sm" className={classes.offer}>
       <Text size="sm" c="dimmed">
         {t('otherChannels')}
       </Text>

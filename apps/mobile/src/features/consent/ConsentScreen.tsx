@@ -3,7 +3,6 @@ import { useLocalized } from '@multipush/client/i18n/words';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { usePlatform } from '../../platform/platform.ts';
-import { forgetSession } from '../../state/session.ts';
 import { changeSettings } from '../../state/settings.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -13,11 +12,7 @@ import { Stack } from '../../ui/Stack.tsx';
 import { Policy } from './Policy.tsx';
 import { useWords } from './words.ts';
 
-function agree() {
-  // The iOS keychain outlives the app, so a fresh install can find a sign-in to a server that it no longer knows.
-  forgetSession();
-  changeSettings({ consentAt: new Date().toISOString() });
-}
+const agree = () => changeSettings({ consentAt: new Date().toISOString() });
 
 export function ConsentScreen() {
   const t = useWords();

@@ -34,7 +34,7 @@ export function RingControls({ device }: { device: Device }) {
       )}
       {status && <Banner {...status} icon={icons[status.tone]} />}
       {device.isCurrent && !canRing(device) && <Remedy />}
-      {status?.tone === 'warning' && <OtherChannels />}
+      {status?.tone === 'warning' && (device.isCurrent || canRing(device)) && <OtherChannels />}
     </Stack>
   );
 }
