@@ -60,20 +60,18 @@ test('a read row turns unread again, and a syncing device sees it replaced', asy
   });
 });
 
-test("tapping the first occurrence's notification reads the row, but a read made before a repeat does not", async ({
-  world,
-}) => {
+test("tapping the first occurrence's notification reads the row, unless a later one says more", async ({ world }) => {
   const user = await world.signIn();
   const [first, second] = [await user.send(firing), await user.send(firing)];
   const readOfflineAt = new Date(world.now()).toISOString();
   await world.advance({ seconds: 10 });
   await user.send(firing);
-  await world.advance({ seconds: 10 });
-
   await user.call(markRead, { params: first, body: { readAt: readOfflineAt } });
-  expect((await user.inbox()).unreadCount).toBe(1);
-  await user.call(markRead, { params: second });
   expect((await user.inbox()).unreadCount).toBe(0);
+
+  await user.send({ ...firing, content: 'Now at 99%' });
+  await user.call(markRead, { params: second });
+  expect((await user.inbox()).unreadCount).toBe(1);
 });
 
 test('reading or deleting an old occurrence leaves later news alone', async ({ world }) => {

@@ -1,5 +1,7 @@
 import { EventEmitter, once } from 'node:events';
+import { listMessages } from '@multipush/contract/inbox';
 import { LIVE_PATH } from '@multipush/contract/live';
+import { bearer, createClient } from './client.ts';
 
 /** Opens a live connection and waits until it is ready. */
 export async function openLive(url: string, accessToken: string) {
@@ -30,9 +32,15 @@ export async function openLive(url: string, accessToken: string) {
     closed,
     close: () => socket.close(),
 
+    /** The inbox row, as a client finds it by catching up on each hint. */
     async item(messageId: string) {
-      const isWanted = ({ id }: { id: string }) => id === messageId;
-      return (await next(({ items }) => items?.some(isWanted))).items.find(isWanted);
+      for (let seen = 0; ;) {
+        await next((event) => event.type === 'inbox' && events.indexOf(event) >= seen);
+        seen = events.length;
+        const { items } = await createClient(url, () => bearer(accessToken)).call(listMessages);
+        const item = items.find(({ id }) => id === messageId);
+        if (item) return item;
+      }
     },
   };
 }

@@ -39,6 +39,9 @@ type Arrival = Partial<Omit<RequestOf<typeof signInWithCode>['body'], 'code'>>;
 const selectDueQueues = statement<{ name: string }>(
   "select distinct name from pgboss.job where state <= 'active' and start_after <= $1 and name not like '%pgboss%'",
 );
+const selectDueFollowUps = statement(
+  'select from alerts where due_at <= $1 union all select from deliveries where needs_follow_up',
+);
 
 export type World = Awaited<ReturnType<typeof startWorld>>;
 
@@ -108,10 +111,10 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
     // A delivery that fails leads to a follow-up, and that to other deliveries.
     do {
       await Promise.all(all.flatMap(({ jobs }) => due.map(({ name }) => jobs.boss.drain(name))));
-      for (const { worker } of all) worker.wake();
+      for (const { parts, followUps } of services) for (const poll of [parts.worker, followUps]) poll.wake();
       await Promise.all(all.map(({ background }) => background.finish()));
       due = await dueQueues();
-    } while (due.length > 0);
+    } while (due.length > 0 || (await selectDueFollowUps(all[0]!.db, new Date(now()))).length > 0);
   }
 
   async function signIn({ address = `user-${randomUUID().slice(0, 8)}@example.com`, ...arrival }: Arrival = {}) {

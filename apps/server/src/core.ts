@@ -1,3 +1,4 @@
+import { createBackground } from './background.ts';
 import { isOutage, openDatabase, openPreparedDatabase } from './db/database.ts';
 import { createJobs } from './jobs.ts';
 import { createMetrics } from './metrics.ts';
@@ -8,9 +9,10 @@ import { createVault } from './vault.ts';
 /** What every feature may rely on. */
 export type Core = ReturnType<typeof createCore>;
 
-export function createCore(settings: Settings, outside: Outside, { tendsJobs = true } = {}) {
+export function createCore(settings: Settings, outside: Outside) {
   const { log, clock, monitor } = outside;
-  const unfinished = new Set<Promise<unknown>>();
+  // One connection listens, and one is pg-boss's. Sends and deliveries have half the rest, which no request can take.
+  const half = (settings.DATABASE_CONNECTIONS - 2) / 2;
 
   /** For a fault of ours. `doing` completes "Failed while…" and holds nothing of a user's. */
   function report(err: unknown, doing: string, requestId?: string) {
@@ -23,22 +25,12 @@ export function createCore(settings: Settings, outside: Outside, { tendsJobs = t
     ...outside,
     settings,
     report,
-    db: openDatabase(settings.DATABASE_URL, log),
-    preparedDb: openPreparedDatabase(settings.DATABASE_URL, log),
+    db: openDatabase(settings.DATABASE_URL, log, { max: Math.ceil(half) }),
+    preparedDb: openPreparedDatabase(settings.DATABASE_URL, log, Math.floor(half)),
     metrics: createMetrics(),
     vault: createVault(settings.SECRET_KEY),
-    jobs: createJobs(settings.DATABASE_URL, clock, report, tendsJobs),
-
-    /** Work that no request waits for, but that stopping does. */
-    background: {
-      run(doing: string, work: Promise<unknown>) {
-        const watched = work.catch((error) => report(error, doing)).finally(() => unfinished.delete(watched));
-        unfinished.add(watched);
-      },
-      async finish() {
-        while (unfinished.size > 0) await Promise.all(unfinished);
-      },
-    },
+    jobs: createJobs(settings.DATABASE_URL, clock, report),
+    background: createBackground(clock, report),
   };
 }
 

@@ -6,7 +6,7 @@ export type Jobs = ReturnType<typeof createJobs>;
 export type NewJob<Data> = Omit<JobInsert, 'data' | 'startAfter'> & { data: Data; startAfter?: Date };
 
 /** Work that has not ended after this long is taken to have died with its process. */
-export const JOB_EXPIRY = 30 * SECOND;
+const JOB_EXPIRY = 30 * SECOND;
 
 const QUEUE_DEFAULTS = {
   expireInSeconds: JOB_EXPIRY / SECOND,
@@ -20,25 +20,24 @@ const QUEUE_DEFAULTS = {
 const POOL_TIMEOUTS = { connectionTimeoutMillis: 5 * SECOND, query_timeout: 30 * SECOND, keepAlive: true };
 
 /** Makes a pg-boss call part of our transaction. */
-export const within = (tx: Db) => ({
+const within = (tx: Db) => ({
   db: { executeSql: async (text: string, values: unknown[] = []) => ({ rows: await statement(text)(tx, ...values) }) },
 });
 
+export const JOBS_CHANNEL = 'jobs';
+const announceJob = statement(`select pg_notify('${JOBS_CHANNEL}', $1)`);
+
 /**
- * Features declare their queues and schedules while the service is composed; `start` puts them into effect.
- * One thread of a process `tends` them all: it migrates, listens, keeps the schedules and brings back expired jobs.
+ * Schedules and infrequent work. Features declare their queues while the service is composed, and `start` puts them
+ * into effect. It has one connection, and hears of new jobs through the one that listens for live events.
  */
-export function createJobs(url: string, clock: Clock, report: (error: unknown, doing: string) => void, tends: boolean) {
+export function createJobs(url: string, clock: Clock, report: (error: unknown, doing: string) => void) {
   const boss = new PgBoss({
     connectionString: url,
     application_name: 'multipush',
-    max: 3,
+    max: 1,
     ...POOL_TIMEOUTS,
     clock,
-    migrate: tends,
-    useListenNotify: tends,
-    schedule: tends,
-    supervise: tends,
     superviseIntervalSeconds: 10,
     monitorIntervalSeconds: 5,
     openTelemetry: { enabled: false },
@@ -46,9 +45,10 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
   boss.on('error', (error) => report(error, 'running the job queue'));
   const queues: (() => Promise<unknown>)[] = [];
   const workers: (() => Promise<unknown>)[] = [];
+  const workerIds = new Map<string, string>();
 
   function queue<Data extends object>(name: string, options: Omit<Queue, 'name'> = {}) {
-    queues.push(() => boss.createQueue(name, { ...QUEUE_DEFAULTS, notify: true, retryDelay: 5, ...options }));
+    queues.push(() => boss.createQueue(name, { ...QUEUE_DEFAULTS, retryDelay: 5, ...options }));
     return {
       name,
 
@@ -57,10 +57,8 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
         const atOnce = dateIn(clock, -MINUTE);
         const dated = jobs.map((job) => ({ ...job, startAfter: job.startAfter ?? atOnce }));
         if (dated.length > 0) await boss.insert(name, dated, within(tx));
+        if (jobs.some(({ startAfter }) => !startAfter)) await announceJob(tx, name);
       },
-
-      /** Commits by itself, on pg-boss's own connections, and counts the delay on the database's clock. */
-      addLater: (data: Data, delay: number) => boss.send(name, data, { startAfter: delay / SECOND }),
 
       /** A job that throws, or whose process dies, runs again. */
       work(
@@ -76,10 +74,22 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
             throw new Error('See the log');
           }
         };
-        workers.push(() => boss.work<Data>(name, workOptions, handleEach));
+        workers.push(async () => workerIds.set(name, await boss.work<Data>(name, workOptions, handleEach)));
       },
     };
   }
+
+  const tasks = new Map<string, () => Promise<unknown>>();
+  const scheduled = queue<{ name: string }>('scheduled', { policy: 'stately', retryLimit: 0, expireInSeconds: 300 });
+  scheduled.work(
+    async ({ name }) =>
+      tasks
+        .get(name)?.()
+        .catch((error) => report(error, `working on ${name}`)),
+    {
+      batchSize: 20,
+    },
+  );
 
   return {
     boss,
@@ -87,8 +97,15 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
 
     /** Runs `task` on one of the processes at each time of the cron expression. */
     every(cron: string, name: string, task: () => Promise<unknown>) {
-      queue(name, { policy: 'stately', retryLimit: 0, expireInSeconds: 300 }).work(task);
-      workers.push(() => boss.schedule(name, cron, null, { missed: 'once' }));
+      tasks.set(name, task);
+      workers.push(() =>
+        boss.schedule(scheduled.name, cron, { name }, { key: name, singletonKey: name, missed: 'once' }),
+      );
+    },
+
+    onNotice(name: string) {
+      const workerId = workerIds.get(name);
+      if (workerId) boss.notifyWorker(workerId);
     },
 
     async start() {

@@ -1,9 +1,11 @@
 import type { AddressInfo } from 'node:net';
 import { closeCore, createCore } from './core.ts';
+import { listen } from './db/listen.ts';
 import { migrate } from './db/migrate.ts';
-import type { Worker } from './delivery/worker.ts';
 import { addDialects } from './dialects/feature.ts';
 import { addAccount } from './features/account/feature.ts';
+import { addAlerts } from './features/alerting/alert-routes.ts';
+import { createFollowUps } from './features/alerting/follow-ups.ts';
 import { addAlerting } from './features/alerting/routes.ts';
 import { addAssistants } from './features/assistants/feature.ts';
 import { addBindings } from './features/bindings/feature.ts';
@@ -29,6 +31,8 @@ import { addTopics } from './features/topics/feature.ts';
 import { createApi } from './http/api.ts';
 import { createApp } from './http/app.ts';
 import { servePages, type BuiltPages } from './http/pages.ts';
+import { JOBS_CHANNEL } from './jobs.ts';
+import { LIVE_CHANNEL } from './live/announce.ts';
 import { serveLiveConnections } from './live/sockets.ts';
 import type { Outside } from './outside/outside.ts';
 import { createParts } from './parts.ts';
@@ -42,6 +46,7 @@ const features = [
   addInbox,
   addTokens,
   addTargets,
+  addAlerts,
   addAlerting,
   addTopics,
   addAssistants,
@@ -55,27 +60,27 @@ const features = [
 
 export type Service = ReturnType<typeof createService>;
 
-/**
- * The composition root. It takes the outside world as an argument, and does nothing until it is started.
- * Unless it is given a worker on another thread, it delivers on this one.
- */
-export function createService(settings: Settings, outside: Outside, pages?: BuiltPages, threadWorker?: Worker) {
-  const parts = createParts(createCore(settings, outside), threadWorker);
+/** The composition root. It takes the outside world as an argument, and does nothing until it is started. */
+export function createService(settings: Settings, outside: Outside, pages?: BuiltPages) {
+  const parts = createParts(createCore(settings, outside));
   const { db, log, jobs, hub, worker, sessions } = parts;
 
   const app = createApp(parts);
   const api = createApi(app, createGate(db, sessions), parts);
   for (const addFeature of features) addFeature(api, parts);
-  const running = [addBindings(api, parts), addHeartbeats(api, parts), worker];
+  const followUps = createFollowUps(parts);
+  const running = [addBindings(api, parts), addHeartbeats(api, parts), followUps, worker];
   addReference(app, api, settings.PUBLIC_URL);
   if (pages) servePages(app, pages);
   const liveConnections = serveLiveConnections(app.server, parts);
   addMetrics(api, parts, liveConnections.count);
   scheduleHousekeeping(parts);
   scheduleRetention(parts);
+  let stopListening: (() => Promise<void>) | undefined;
 
   return {
     parts,
+    followUps,
     routes: api.routes,
 
     /** Gives the port that it listens on. */
@@ -83,7 +88,8 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
       await migrate(settings.DATABASE_URL, log);
       await checkSecretKey(parts);
       await ensureWebPushKeys(parts);
-      await Promise.all([jobs.start(), hub.start()]);
+      await jobs.start();
+      stopListening = await listen(settings.DATABASE_URL, log, { [LIVE_CHANNEL]: hub, [JOBS_CHANNEL]: jobs });
       await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
       for (const part of running) await part.start();
       return (app.server.address() as AddressInfo).port;
@@ -94,7 +100,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
       liveConnections.close();
       await app.close();
       for (const part of running) await part.stop();
-      await hub.stop();
+      await stopListening?.();
       await closeCore(parts);
     },
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ChannelType, Priority } from './message.ts';
+import { AlertStatus, ChannelType, Priority } from './message.ts';
 import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, PageQuery, Timestamp } from './text.ts';
@@ -54,6 +54,7 @@ export const SendStory = listOf(DeliveryDetail).extend({
   shownOn: z
     .array(z.object({ deviceName: z.string(), shownAt: Timestamp }))
     .describe('The devices that have reported showing its notification. Not every platform can report.'),
+  alert: AlertStatus.nullable(),
   fallback: z.object({ channels: z.array(z.string()), usedAt: Timestamp.nullable() }).nullable(),
   escalation: z
     .object({ channels: z.array(z.string()), dueAt: Timestamp, state: z.enum(['pending', 'sent', 'cancelled']) })

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
-import { ContentType, Priority } from './message.ts';
+import { AlertStatus, ContentType, Priority } from './message.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, line, listOf, PageQuery, Timestamp } from './text.ts';
 
@@ -24,11 +24,12 @@ export const InboxItem = z
     source: z.string().nullable().describe('The name that its token or topic had when it was sent.'),
     createdAt: Timestamp,
     readAt: Timestamp.nullable(),
+    alert: AlertStatus.nullable().describe('Set on a send that has a key or an escalation, or must be acknowledged.'),
   })
   .meta({ id: 'InboxItem' });
 export type InboxItem = z.infer<typeof InboxItem>;
 
-/** Apart from `readAt` and `count`, a message never changes. */
+/** Apart from `readAt` and `alert` and `count`, a message never changes. */
 export const Message = InboxItem.extend({
   userId: Id.describe('Whose inbox it is in.'),
   content: z.string(),

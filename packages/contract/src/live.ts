@@ -1,5 +1,3 @@
-import type { InboxItem } from './inbox.ts';
-
 /** A WebSocket. Its first frame from the client is a `LiveHello`; every frame from the server is a `LiveEvent`. */
 export const LIVE_PATH = '/api/live';
 
@@ -15,11 +13,8 @@ export interface LiveHello {
 }
 
 export type LiveSubject =
-  'deliveries' | 'tokens' | 'channels' | 'devices' | 'account' | 'topics' | 'review' | 'alerting';
+  'deliveries' | 'tokens' | 'channels' | 'devices' | 'account' | 'topics' | 'review' | 'alerting' | 'alerts';
 
 /** Events are hints. After `ready` and `inbox`, a client catches up from its cursor, which nothing else may move. */
 export type LiveEvent =
-  | { type: 'ready' }
-  | { type: 'pulse' }
-  | { type: 'inbox'; items: InboxItem[] }
-  | { type: 'changed'; subject: LiveSubject };
+  { type: 'ready' } | { type: 'pulse' } | { type: 'inbox' } | { type: 'changed'; subject: LiveSubject };

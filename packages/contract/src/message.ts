@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
+import { Id, Timestamp } from './text.ts';
 
 export const ContentType = z.enum(['markdown', 'html', 'text']);
 export type ContentType = z.infer<typeof ContentType>;
@@ -33,11 +34,49 @@ const TargetName = z
 
 export const TargetNames = z.array(TargetName).max(limits.targetsPerSend);
 
-export const Escalation = z.object({
-  afterSeconds: z.coerce.number<number>().int().min(1).max(limits.escalationSeconds).meta({ example: 300 }),
+const seconds = (least: number) => z.coerce.number<number>().int().min(least).max(limits.escalationSeconds);
+
+export const Step = z.object({
+  afterSeconds: seconds(1).meta({ description: "Counted from the alert's start.", example: 300 }),
   channels: TargetNames.meta({ example: ['sms'] }),
+  repeatSeconds: seconds(limits.shortestRepeatSeconds)
+    .optional()
+    .describe("Repeats end a day after the alert's start."),
 });
+export type Step = z.infer<typeof Step>;
+
+export const Escalation = z.union([Step, z.array(Step).max(limits.escalationSteps)]);
 export type Escalation = z.infer<typeof Escalation>;
+
+/** In order of time. A step without channels is none. */
+export const stepsOf = (escalation: Escalation | null | undefined): Step[] =>
+  escalation
+    ? [escalation]
+        .flat()
+        .filter(({ channels }) => channels.length > 0)
+        .sort((a, b) => a.afterSeconds - b.afterSeconds)
+    : [];
+
+export const AlertState = z.enum(['firing', 'acknowledged', 'resolved']);
+export type AlertState = z.infer<typeof AlertState>;
+
+export const AlertStatus = z
+  .object({
+    id: Id,
+    messageId: Id.describe('Its latest occurrence.'),
+    state: AlertState,
+    isTracked: z
+      .boolean()
+      .describe('False for a key that only reports progress, which is never among the open alerts.'),
+    mustAcknowledge: z.boolean(),
+    firedAt: Timestamp,
+    acknowledgedAt: Timestamp.nullable(),
+    snoozedUntil: Timestamp.nullable(),
+    resolvedAt: Timestamp.nullable(),
+    nextStep: z.object({ dueAt: Timestamp, channels: z.array(z.string()) }).nullable(),
+  })
+  .meta({ id: 'Alert' });
+export type AlertStatus = z.infer<typeof AlertStatus>;
 
 export function splitTargetName(name: string) {
   const [channel = '', instanceCode] = name.split(':');

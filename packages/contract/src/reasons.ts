@@ -1,14 +1,22 @@
 import { z } from 'zod';
 
-/** One for each cause, whichever provider it comes from. Codes are stored, so none is ever renamed or removed. */
-export const ReasonCode = z.enum([
-  // Notes on a delivered message.
-  'no_push_device',
+/** Why a delivery was kept from ringing. Its status is `delivered` all the same. */
+export const Silence = z.enum([
   'low_priority',
   'quiet_hours',
   'muted',
   'repeat',
   'over_rate',
+  'acknowledged',
+  'resolved',
+]);
+export type Silence = z.infer<typeof Silence>;
+
+/** One for each cause, whichever provider it comes from. Codes are stored, so none is ever renamed or removed. */
+export const ReasonCode = z.enum([
+  // Notes on a delivered message.
+  ...Silence.options,
+  'no_push_device',
   'in_digest',
   'some_devices_failed',
   'links_removed',
@@ -21,6 +29,7 @@ export const ReasonCode = z.enum([
   'no_reachable_device',
   'superseded',
   'interrupted',
+  'account_closed',
   'server_fault',
   'missing_setting',
   'user_quota_spent',

@@ -38,11 +38,17 @@ export const SendRequest = z.object({
   url: Link.optional().describe('Opened by the Open Link button.'),
   params: Params.optional().describe('Shown with the message and passed to webhooks.'),
   priority: Priority.optional().describe('Low never rings. Urgent passes quiet hours.'),
-  key: requiredLine(limits.key).optional().describe("A token's sends with the same key share one inbox row."),
+  key: requiredLine(limits.key)
+    .optional()
+    .describe("A token's sends with the same key share one inbox row, and are one alert."),
   fallback: TargetNames.optional().describe(
     'Used once if a requested delivery finally fails, or `app` has no device to ring.',
   ),
-  escalate: Escalation.optional().describe('Sends to these channels too if the message is still unread by then.'),
+  escalate: Escalation.optional().describe(
+    'One step, or a list of them, to run until the alert is acknowledged or resolved.',
+  ),
+  mustAcknowledge: z.boolean().optional().describe('Opening or deleting the message then does not acknowledge it.'),
+  resolved: z.boolean().optional().describe('With `key`: the alert is over, and whoever was paged is told.'),
 });
 export type SendRequest = z.infer<typeof SendRequest>;
 

@@ -12,6 +12,9 @@ export interface Pace {
   perMs: number;
 }
 
+/** A webhook's reader is a program, which wants every message, and each in its own call. */
+export const isReadByPeople = (channel: string) => channel !== 'webhook';
+
 export interface ChannelFacts {
   type: string;
   name: Localized;

@@ -14,6 +14,9 @@ export interface Letter {
   url: string | null;
   params: Record<string, string>;
   priority: Priority;
+  key?: string | null;
+  /** It says that the alert under its key is over. */
+  resolved?: boolean;
   createdAt: Date;
   /** The recipient's. */
   language: Language;

@@ -60,7 +60,17 @@ export const webhook = ({ http, clock }: AdapterNeeds): InstanceChannel => ({
 
   async send(target, letter, signal) {
     const { deliveryId, messageId: id, title, content, contentType, url, params, priority, createdAt } = letter;
-    const data = { id, title, content, contentType, url, params, priority };
+    const data = {
+      id,
+      title,
+      content,
+      contentType,
+      url,
+      params,
+      priority,
+      key: letter.key ?? null,
+      resolved: letter.resolved ?? false,
+    };
     const body = JSON.stringify({ type: 'message.created', timestamp: createdAt, data });
     const timestamp = String(Math.floor(clock.now() / SECOND));
     const headers = {

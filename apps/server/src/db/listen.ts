@@ -5,16 +5,15 @@ import type { Logger } from 'pino';
 import { SECOND } from '../outside/clock.ts';
 
 interface Listener {
-  channel: string;
   onNotice(this: void, payload: string): void;
   /** Notices sent while the connection was down are lost. */
-  onResumed(this: void): void;
+  onResumed?(this: void): void;
 }
 
 const PROBE_INTERVAL = 10 * SECOND;
 
-/** Holds one LISTEN connection for as long as it takes, and gives the function that ends it. */
-export async function listen(url: string, log: Logger, { channel, onNotice, onResumed }: Listener) {
+/** Holds one connection that listens to these channels for as long as it takes, and gives the function that ends it. */
+export async function listen(url: string, log: Logger, listeners: Record<string, Listener>) {
   let stopped = false;
 
   async function connect() {
@@ -25,10 +24,10 @@ export async function listen(url: string, log: Logger, { channel, onNotice, onRe
       query_timeout: PROBE_INTERVAL,
     });
     const hangUp = () => void client.connection.stream.destroy();
-    client.on('error', hangUp).on('notification', ({ payload = '' }) => onNotice(payload));
+    client.on('error', hangUp).on('notification', ({ channel, payload = '' }) => listeners[channel]?.onNotice(payload));
     try {
       await client.connect();
-      await client.query(`listen ${channel}`);
+      for (const channel in listeners) await client.query(`listen ${channel}`);
     } catch (error) {
       hangUp();
       throw error;
@@ -51,7 +50,7 @@ export async function listen(url: string, log: Logger, { channel, onNotice, onRe
       const client = await connect().catch(() => pause(SECOND / 2));
       if (!client) continue;
       current = client;
-      return stopped ? client.end() : onResumed();
+      return stopped ? client.end() : Object.values(listeners).forEach(({ onResumed }) => onResumed?.());
     }
   }
 

@@ -28,10 +28,25 @@ async function checkReachable(db: Db, url: string) {
   }
 }
 
+const backendOf = async (db: Db) =>
+  (await sql<{ pid: number }>`select pg_backend_pid() as pid`.execute(db)).rows[0]?.pid;
+
+/** Live events, session settings and prepared statements all need each connection to keep a backend of its own. */
+async function checkSessionsAreKept(db: Db) {
+  const [first, other, again] = await db
+    .connection()
+    .execute(async (held) => [await backendOf(held), await backendOf(db), await backendOf(held)]);
+  if (first === again && first !== other) return;
+  throw new StartupError(
+    'DATABASE_URL leads to a pooler in transaction mode: set its pool_mode to session, or connect to PostgreSQL directly.',
+  );
+}
+
 /** Safe to run from several processes at once: the migrator holds a lock. */
 export async function migrate(url: string, log: Logger) {
-  await using db = openDatabase(url, log, { max: 1, query_timeout: undefined, pipeline: false });
+  await using db = openDatabase(url, log, { max: 2, query_timeout: undefined, pipeline: false });
   await checkReachable(db, url);
+  await checkSessionsAreKept(db);
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
   if (error) throw error;
 }

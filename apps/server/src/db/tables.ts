@@ -1,8 +1,9 @@
 import type { SignInMethod, User } from '@multipush/contract/account';
 import type { QuietHours } from '@multipush/contract/alerting';
+import type { AlertEvent } from '@multipush/contract/alerts';
 import type { Delivery, DeliveryStatus } from '@multipush/contract/deliveries';
 import type { Platform, PushObstacle, PushProvider } from '@multipush/contract/devices';
-import type { ContentType, Escalation, Priority } from '@multipush/contract/message';
+import type { AlertState, ContentType, Escalation, Priority } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
 import type { SendReply } from '@multipush/contract/send';
 import type { Language } from '@multipush/contract/text';
@@ -12,6 +13,7 @@ import type { ColumnType, Generated } from 'kysely';
 type Json<Value> = ColumnType<Value, string | Extract<Value, null>, string | Extract<Value, null>>;
 
 export type DeliveryCause = Delivery['cause'] | 'broadcast';
+export type DeliveryWait = 'slot' | 'result' | 'retry' | 'pace' | 'earlier' | 'summary';
 
 /** The migrations explain the columns. A feature adds its own tables in its tables.ts. */
 export interface Tables {
@@ -79,7 +81,8 @@ export interface Tables {
     defaultChannels: string[];
     defaultPriority: Generated<Priority>;
     defaultFallback: Generated<string[]>;
-    defaultEscalate: Escalation | null;
+    defaultEscalate: Json<Escalation | null>;
+    lastUsedAt: Date | null;
     createdAt: Date;
   };
   channelInstances: {
@@ -119,14 +122,22 @@ export interface Tables {
     isNotice: Generated<boolean>;
     key: string | null;
     count: Generated<number>;
-    members: string[] | null;
-    rangAt: Date | null;
+    alertId: string | null;
+    changedCount: number | null;
+    resolved: Generated<boolean>;
     fallback: string[] | null;
     fellBackAt: Date | null;
-    escalateTo: string[] | null;
-    escalateAt: Date | null;
-    escalatedAt: Date | null;
   };
+  alerts: {
+    id: string;
+    userId: string;
+    sourceId: string;
+    messageId: string;
+    state: AlertState;
+    firedAt: Date;
+    openUntil: Date | null;
+  };
+  alertEvents: Omit<AlertEvent, 'createdAt'> & { id: Generated<number>; alertId: string; createdAt: Date };
   inboxEntries: {
     messageId: string;
     userId: string;
@@ -143,9 +154,11 @@ export interface Tables {
     targetId: string | null;
     createdAt: Date;
     updatedAt: Date;
-    nextAttemptAt: Date | null;
+    dueAt: Date | null;
+    waitsFor: DeliveryWait | null;
+    loudness: Generated<number>;
+    alertId: string | null;
     attempts: Generated<number>;
-    turn: Generated<number>;
     claim: Generated<number>;
     cause: Generated<DeliveryCause>;
     channel: string;
@@ -156,11 +169,10 @@ export interface Tables {
     providerMessageId: string | null;
     pushedDevices: string[] | null;
     isNotice: Generated<boolean>;
-    isPaced: Generated<boolean>;
   };
   deliveryAttempts: { deliveryId: string; claim: number; startedAt: Date; durationMs: number; error: Reason | null };
   idempotencyKeys: { tokenId: string; key: string; fingerprint: string; reply: Json<SendReply>; expiresAt: Date };
-  paces: { key: string; calls: Generated<Date[]>; heldUntil: Date | null; expiresAt: Date };
+  paces: { key: string; heldUntil: Date | null; expiresAt: Date };
   sendCounts: {
     userId: string;
     quarter: Date;

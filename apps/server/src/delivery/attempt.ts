@@ -1,70 +1,140 @@
-import type { Adapter, InstanceTarget } from '../channels/channel.ts';
-import type { Letter } from '../channels/letter.ts';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Reason } from '@multipush/contract/reasons';
+import type { Adapter, InstanceTarget, Pace } from '../channels/channel.ts';
+import type { Letter, TextFormat } from '../channels/letter.ts';
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
+import { isOutage } from '../db/database.ts';
+import { oneAtATime } from '../one-at-a-time.ts';
+import { currentTime } from '../outside/clock.ts';
+import { delivered, type Outcome } from '../outside/outcome.ts';
+import type { Target } from './accounts.ts';
+import { LOUDNESS, targetOf, type Claim, type Delivery } from './delivery.ts';
+import { gatherDigest, gatherSummary } from './digest.ts';
+import { callPaced } from './pacing.ts';
 import { pageUrlOf } from './page-address.ts';
-import { setProblem } from './problems.ts';
-import { rejected, type Outcome } from '../outside/outcome.ts';
-import type { Claim } from './claim.ts';
-import { gatherDigest } from './digest.ts';
-import { callPaced, type Paced } from './pacing.ts';
-import type { DeliveryQueue } from './queue.ts';
+import { reportProblem } from './problems.ts';
+import { endSummary } from './queue.ts';
+import { isExhausted, type Attempt } from './result.ts';
 import { ringDevices } from './ring.ts';
-import type { Standing } from './verdict.ts';
 
-export interface Attempted {
-  outcome: Outcome | Paced;
-  pushedDevices?: string[];
-  /** Other deliveries that went in the same digest, and share its outcome. */
-  passengers?: Standing[];
+export type AttemptNeeds = Pick<Core, 'db' | 'preparedDb' | 'clock' | 'vault' | 'push' | 'settings' | 'report'> & {
+  channels: Channels;
+};
+
+/** `alongside` are the other deliveries that went in the same digest, and share its outcome. */
+type Attempted = Attempt & { alongside?: Delivery[] };
+
+type Answer = Outcome & Pick<Attempt, 'pushedDevices'>;
+
+/** One target, ready to be called. */
+interface Endpoint {
+  format?: TextFormat;
+  paces?: Pace[];
+  send(letter: Letter, signal: AbortSignal): Promise<Answer>;
 }
 
-const wasEditedSince = ({ db }: Core, { targetId, sealedSettings }: Claim) =>
-  db
-    .selectFrom('channelInstances')
-    .select('id')
-    .where('id', '=', targetId)
-    .where('sealedSettings', '<>', sealedSettings)
-    .executeTakeFirst();
+/** A longer body can take milliseconds to render. */
+const LONG_CONTENT = 5000;
 
-export function createAttempter(core: Core, channels: Channels, queue: DeliveryQueue) {
-  async function callAdapter<Target>(
-    adapter: Adapter<Target>,
-    target: Target,
-    targetId: string,
-    claimed: Claim,
-  ): Promise<Attempted> {
-    const letter: Letter = { ...claimed, pageUrl: () => pageUrlOf(core, claimed.deliveryId) };
-    const format = adapter.format?.(target);
-    let passengers: Standing[] | undefined;
+const refused = (reason: Reason): Attempted => ({ outcome: { kind: 'rejected', reason } });
 
-    const outcome = await callPaced(core, adapter.paces?.(target) ?? [], async (signal) => {
-      const digest = format && (await gatherDigest(core, queue, targetId, letter, format));
-      passengers = digest?.passengers;
-      const result = await adapter.send(target, digest?.letter ?? letter, signal);
-      return digest && result.kind === 'delivered' ? { ...result, note: { code: 'in_digest' } } : result;
-    });
-    if (outcome.kind === 'gone' && !(await wasEditedSince(core, claimed))) {
-      await setProblem(core.db, claimed.userId, [targetId], outcome.reason);
+export function createAttempter(
+  needs: AttemptNeeds,
+  reasonForSilence: (claim: Claim, now: number) => Reason | undefined,
+) {
+  const { db, preparedDb, clock, vault, channels, report } = needs;
+  const inUsersTurn = oneAtATime();
+
+  const through = <Address>(adapter: Adapter<Address>, address: Address, userId: string, target: Target): Endpoint => ({
+    format: adapter.format?.(address),
+    paces: adapter.paces?.(address),
+    async send(letter, signal) {
+      const outcome = await adapter.send(address, letter, signal);
+      if (outcome.kind === 'gone') await reportProblem(db, userId, target, outcome.reason);
+      return outcome;
+    },
+  });
+
+  function endpointOf(claim: Claim): Endpoint | Reason {
+    const { userId, targetId } = claim.delivery;
+    const channel = channels.get(claim.delivery.channel);
+    if (channel.setup === 'devices') return { send: (letter, signal) => ringDevices(needs, claim, letter, signal) };
+
+    const target = claim.account.targets.find(({ id }) => id === targetId);
+    if (target?.problem) return target.problem;
+    if (channel.setup === 'instances') {
+      if (target?.sealedSettings)
+        return through(channel, vault.open<InstanceTarget>(target.sealedSettings), userId, target);
+    } else if (!channel.available) {
+      return { code: 'channel_unavailable' };
+    } else if (target?.address) {
+      return through(channel, { bindingId: target.id, userId, address: target.address }, userId, target);
     }
-    return { outcome, passengers };
+    // It was removed while the delivery waited.
+    return { code: 'not_configured' };
   }
 
-  return async function attemptDelivery(claimed: Claim): Promise<Attempted> {
-    const { userId, targetId, sealedSettings, address, problem } = claimed;
-    const channel = channels.get(claimed.channel);
-    if (channel.setup === 'devices') return ringDevices(core, claimed);
-    if (problem) return { outcome: rejected(problem) };
+  async function call({ delivery, message, account }: Claim, endpoint: Endpoint): Promise<Attempted> {
+    const { id: deliveryId, userId } = delivery;
+    const { language, timeZone } = account;
+    // Providers deliver a low priority without a sound, and an escalation rings.
+    const priority = message.priority === 'low' && delivery.cause === 'escalation' ? 'normal' : message.priority;
+    const own: Letter = {
+      ...message,
+      priority,
+      deliveryId,
+      language,
+      timeZone,
+      pageUrl: () => pageUrlOf(needs, deliveryId),
+    };
+    const startedAt = clock.now();
+    let alongside: Delivery[] | undefined;
 
-    if (channel.setup === 'instances') {
-      if (targetId && sealedSettings)
-        return callAdapter(channel, core.vault.open<InstanceTarget>(sealedSettings), targetId, claimed);
-    } else if (!channel.available) {
-      return { outcome: rejected({ code: 'channel_unavailable' }) };
-    } else if (targetId && address) {
-      return callAdapter(channel, { bindingId: targetId, userId, address }, targetId, claimed);
+    async function sendSummary(signal: AbortSignal) {
+      const summary = await gatherSummary(needs, delivery, own, endpoint.format);
+      const outcome = summary ? await endpoint.send(summary, signal) : delivered;
+      if (outcome.kind === 'delivered') await endSummary(preparedDb, currentTime(clock), targetOf(delivery));
+      return outcome;
     }
-    // Its instance or binding was removed while it waited.
-    return { outcome: rejected({ code: 'not_configured' }) };
+
+    async function send(signal: AbortSignal) {
+      const digest = endpoint.format && (await gatherDigest(needs, delivery, own, endpoint.format));
+      alongside = digest?.deliveries;
+      // A user gets one long rendering a turn of the event loop, so that everyone else's work goes on between them.
+      if (digest || own.content.length > LONG_CONTENT) await inUsersTurn(userId, () => nextTurn());
+      const outcome = await endpoint.send(digest?.letter ?? own, signal);
+      return digest && outcome.kind === 'delivered' ? { ...outcome, note: { code: 'in_digest' } as const } : outcome;
+    }
+
+    const caller = { userId, isUrgent: delivery.loudness === LOUDNESS.urgent };
+    const outcome = await callPaced<Answer>(
+      needs,
+      endpoint.paces ?? [],
+      caller,
+      delivery.status === 'failed' ? sendSummary : send,
+    );
+    return {
+      outcome,
+      startedAt,
+      alongside,
+      pushedDevices: outcome.kind === 'paced' ? undefined : outcome.pushedDevices,
+    };
+  }
+
+  return async function attempt(claim: Claim): Promise<Attempted> {
+    if (!claim.account.isActive) return refused({ code: 'account_closed' });
+    if (isExhausted(claim.delivery)) return refused({ code: 'interrupted' });
+    const note = claim.delivery.status !== 'failed' && reasonForSilence(claim, clock.now());
+    if (note) return { outcome: claim.delivery.pushedDevices?.length ? delivered : { kind: 'delivered', note } };
+
+    try {
+      const endpoint = endpointOf(claim);
+      return 'code' in endpoint ? refused(endpoint) : await call(claim, endpoint);
+    } catch (error) {
+      if (isOutage(error)) throw error;
+      report(error, 'attempting a delivery');
+      return { outcome: { kind: 'retry', reason: { code: 'server_fault' } }, startedAt: clock.now() };
+    }
   };
 }

@@ -1,85 +1,83 @@
-import { isLouder, type Priority } from '@multipush/contract/message';
+// Letters that stand for several messages, with a link to the hosted page of each.
+import { Priority } from '@multipush/contract/message';
 import { clip, escapeHtml, measure } from '@multipush/render';
 import { textOf, type Letter, type TextFormat } from '../channels/letter.ts';
 import type { Core } from '../core.ts';
-import { statement } from '../db/database.ts';
 import { newId } from '../db/ids.ts';
+import { currentTime } from '../outside/clock.ts';
+import type { Delivery } from './delivery.ts';
 import { pageUrlOf } from './page-address.ts';
-import { JOB_EXPIRY } from '../jobs.ts';
-import { currentDate, dateIn } from '../outside/clock.ts';
-import type { DeliveryQueue, DueDelivery } from './queue.ts';
-import type { Standing } from './verdict.ts';
+import { claimBacklog, gatherMissed, lockBacklog, type Listed } from './queue.ts';
+
+type Needs = Pick<Core, 'preparedDb' | 'clock' | 'settings' | 'vault'>;
 
 /** Fewer than this are soon through by themselves, with their bodies. */
 const SMALLEST_DIGEST = 5;
-const LARGEST_DIGEST = 100;
+const MOST_LINES = 100;
 const TITLE_LENGTH = { max: 60, unit: 'characters' } as const;
 /** Leaves an adapter room for what it adds, such as a keyword. */
 const USABLE_SHARE = 0.9;
 
-type Line = Pick<Letter, 'deliveryId' | 'title' | 'priority'>;
-
-const lockBacklog = statement<Line>(`
-  select d.id as delivery_id, m.title, m.priority from deliveries d join messages m on m.id = d.message_id
-  where d.target_id = $1 and d.is_paced order by d.id limit ${LARGEST_DIGEST - 1} for update of d skip locked`);
-
-// The new turn cancels the job that each was waiting on. Only the first of a digest speaks for a failing target.
-const board = statement<DueDelivery & Standing>(`
-  update deliveries d set
-    status = 'sending', is_paced = false, next_attempt_at = null, turn = turn + 1, claim = claim + 1, updated_at = $2
-  from messages m where d.id = any ($1) and m.id = d.message_id
-  returning d.id, d.id as delivery_id, d.user_id, d.target_id, d.turn, d.claim, d.attempts, d.error,
-    m.fallback is not null as has_fallback, true as is_failing`);
-
-function writeDigest(core: Core, first: Letter, others: Line[]): Letter {
-  const lines = [first, ...others].toSorted((a, b) => a.deliveryId.localeCompare(b.deliveryId));
-  const links = lines.map(
-    ({ deliveryId, title }) =>
-      `<li><a href="${escapeHtml(pageUrlOf(core, deliveryId))}">${escapeHtml(clip(title, TITLE_LENGTH))}</a></li>`,
-  );
+function writeList(needs: Needs, first: Letter, title: string, lines: Listed[]): Letter {
+  const links = lines
+    .toSorted((a, b) => (a.id < b.id ? -1 : 1))
+    .map(
+      (line) =>
+        `<li><a href="${escapeHtml(pageUrlOf(needs, line.id))}">${escapeHtml(clip(line.title, TITLE_LENGTH))}</a></li>`,
+    );
+  const { language, timeZone, createdAt, pageUrl } = first;
   // A provider that drops repeats by id must not take this for the message that it starts with.
   const id = newId();
   return {
-    ...first,
     deliveryId: id,
     messageId: id,
-    title: { en: `${lines.length} messages`, zh: `${lines.length} 条消息` }[first.language],
+    title,
     content: `<ul>${links.join('')}</ul>`,
     contentType: 'html',
+    priority: Priority.options[Math.max(...lines.map(({ loudness }) => loudness))] ?? 'normal',
     url: null,
     params: {},
-    priority: lines.reduce(
-      (loudest: Priority, { priority }) => (isLouder(priority, loudest) ? priority : loudest),
-      'low',
-    ),
+    language,
+    timeZone,
+    createdAt,
+    pageUrl,
   };
 }
 
-function fitDigest(core: Core, first: Letter, others: Line[], format: TextFormat): { letter: Letter; others: Line[] } {
-  const letter = writeDigest(core, first, others);
+/** Keeps as many of the first lines as the channel takes. */
+function fitList(write: (lines: Listed[]) => Letter, lines: Listed[], format?: TextFormat): [Letter, Listed[]] {
+  const letter = write(lines);
+  if (!format || lines.length <= 2) return [letter, lines];
   const { max, unit } = format.limit;
   const size = measure(textOf(letter, { ...format, limit: { max: Number.MAX_SAFE_INTEGER, unit } }), unit);
   const share = (max * USABLE_SHARE) / size;
-  if (share >= 1 || others.length === 1) return { letter, others };
-  return fitDigest(core, first, others.slice(0, Math.max(1, others.length * share)), format);
+  return share >= 1 ? [letter, lines] : fitList(write, lines.slice(0, Math.max(2, lines.length * share)), format);
 }
 
-/** If pacing has built a backlog for this target, gives one letter that links to as much of it as fits. */
-export const gatherDigest = (core: Core, queue: DeliveryQueue, targetId: string, first: Letter, format: TextFormat) =>
-  core.db.transaction().execute(async (tx) => {
-    const backlog = await lockBacklog(tx, targetId);
-    if (backlog.length + 1 < SMALLEST_DIGEST) return undefined;
+/** If pacing has built a backlog for this delivery's target, claims as much of it as one letter can list. */
+export const gatherDigest = (needs: Needs, delivery: Delivery, first: Letter, format: TextFormat) =>
+  needs.preparedDb.pipeline(async (tx) => {
+    const backlog = await lockBacklog(tx, delivery, MOST_LINES - 1);
+    if (backlog.length + 1 < SMALLEST_DIGEST) return tx.commitWith(undefined);
 
-    const { letter, others } = fitDigest(core, first, backlog, format);
-    const passengers = await board(
-      tx,
-      others.map(({ deliveryId }) => deliveryId),
-      currentDate(core.clock),
+    const titleOf = (count: number) => ({ en: `${count} messages`, zh: `${count} 条消息` })[first.language];
+    const [letter, [, ...others]] = fitList(
+      (lines) => writeList(needs, first, titleOf(lines.length), lines),
+      [{ ...delivery, title: first.title }, ...backlog],
+      format,
     );
-    // If this process dies with the digest, each passenger goes again.
-    await queue.add(
-      tx,
-      passengers.map((passenger) => ({ ...passenger, nextAttemptAt: dateIn(core.clock, JOB_EXPIRY) })),
-    );
-    return { letter, passengers };
+    const ids = others.map(({ id }) => id);
+    return { letter, deliveries: await tx.commitWith(claimBacklog(tx, currentTime(needs.clock), ids)) };
   });
+
+/** Lists what this failed delivery's target has missed, unless all of it has been deleted since. */
+export async function gatherSummary(needs: Needs, delivery: Delivery, first: Letter, format?: TextFormat) {
+  const missed = await gatherMissed(needs.preparedDb, delivery, MOST_LINES);
+  const total = missed[0]?.total;
+  if (!total) return undefined;
+  const title = {
+    en: `${total} ${total === 1 ? 'message' : 'messages'} could not be delivered here`,
+    zh: `有 ${total} 条消息未能送达`,
+  }[first.language];
+  return fitList((lines) => writeList(needs, first, title, lines), missed, format)[0];
+}

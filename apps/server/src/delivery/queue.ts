@@ -1,93 +1,328 @@
-import type { Core } from '../core.ts';
-import { statement, type Db } from '../db/database.ts';
-import type { DeliveryCause } from '../db/tables.ts';
-import { within } from '../jobs.ts';
+/**
+ * `deliveries` is its own queue, and every change to a row's state is made here. A row is attempted once its due time
+ * has come. Claiming it counts the attempt and moves that time past the call's timeout, so a retry, a pause for pacing
+ * and the recovery from a dead process are one mechanism.
+ */
+import { NIL } from 'uuid';
+import { jsonStatement, statement, type Connection } from '../db/database.ts';
+import { announcing } from '../live/announce.ts';
+import { LOUDNESS, targetOf, type Claim, type Delivery, type NewDelivery } from './delivery.ts';
+import type { Result } from './result.ts';
+import type { Room } from './slots.ts';
 
-/** How many jobs one target may have under way, across all processes, so that a dead one holds few slots. */
-const SLOTS_PER_TARGET = {
-  default: 8,
-  // One at a time, so that the first can take the rest along in a digest.
-  tiers: { paced: 1 },
-};
+// Every statement takes the time as its first parameter.
+const NOW = '$1::timestamptz';
+const LEASE_END = `${NOW} + interval '30 seconds'`;
+const TARGET = 'coalesce(target_id, user_id)';
+const IS_DUE = `due_at <= ${NOW} and cause <> 'broadcast'`;
 
-/** Past this many calls, only a target with none under way gets a slot. */
-const CROWDED = 512;
-/** A take locks as many jobs as it asks for, even if their target then has room for few. */
-const JOBS_PER_TAKE = { usual: 32, afterFull: 256 };
+/** The unfinished deliveries of one alert to one target, of which only the first has a due time. */
+const lineOf = (alertId: string, target: string) =>
+  `deliveries where alert_id = ${alertId} and ${TARGET} = ${target} and position is not null`;
+const HAS_LATER = `exists (select from ${lineOf('d.alert_id', 'coalesce(d.target_id, d.user_id)')} and position > d.position)`;
 
-export interface Turn {
-  deliveryId: string;
-  turn: number;
-}
+type InLine = Pick<Delivery, 'alertId' | 'targetId' | 'userId'>;
 
-export interface DueDelivery {
-  id: string;
-  userId: string;
-  targetId: string | null;
-  turn?: number;
-  cause?: DeliveryCause;
-  nextAttemptAt?: Date | null;
-  isPaced?: boolean;
-}
+// Sends and results lock the first rows of lines in this same order.
+const lineName = (delivery: InLine) => delivery.alertId + targetOf(delivery);
+const byLine = (a: InLine, b: InLine) => (lineName(a) < lineName(b) ? -1 : 1);
 
-export type FollowUp =
-  { kind: 'failure'; deliveryId: string } | { kind: 'escalation'; userId: string; messageId: string };
+// The lock that this takes makes the first in line end either before a newcomer looks for it, or after it can be seen.
+const hurryLines = statement(`
+  update deliveries d set
+    is_outdated = true,
+    loudness = greatest(d.loudness, n.loudness),
+    due_at = case when waits_for = 'pace' or waits_for = 'retry' and not is_outdated then ${NOW} else due_at end
+  from jsonb_to_recordset($2) as n ("alertId" uuid, "targetId" uuid, "userId" uuid, loudness int), lateral (
+    select id from ${lineOf('n."alertId"', 'coalesce(n."targetId", n."userId")')}
+    order by position limit 1 for no key update
+  ) as first
+  where d.id = first.id`);
 
-const selectLongestWait = statement<{ seconds: number }>(`
-  select extract(epoch from $1 - coalesce(next_attempt_at, updated_at))::float as seconds
-  from pgboss.job join deliveries d on d.id = (data ->> 'deliveryId')::uuid and turn = (data ->> 'turn')::int
-  where name = 'deliveries' and state < 'active' and start_after <= $1
-  order by start_after limit 1`);
+const ENTERING = `
+  entering as materialized (
+    select *,
+      case waits_for when 'slot' then ${NOW} when 'result' then ${LEASE_END} end as due_at,
+      case when waits_for is not null and "alertId" is not null then nextval('delivery_positions') end as position,
+      (waits_for is not distinct from 'result')::int as claims
+    from jsonb_to_recordset($2) as n (
+      id uuid, "messageId" uuid, "userId" uuid, "targetId" uuid, "alertId" uuid, channel text, "instanceCode" text,
+      cause text, status text, error jsonb, note jsonb, loudness int, "waitsFor" text, "isNotice" boolean,
+      "isPage" boolean, "isOutdated" boolean, "needsFollowUp" boolean
+    ), lateral (
+      select case
+        when "waitsFor" is null or "alertId" is null then "waitsFor"
+        when exists (select from ${lineOf('"alertId"', 'coalesce("targetId", "userId")')} offset 0) then 'earlier'
+        else "waitsFor" end
+      offset 0
+    ) as place (waits_for)
+  )`;
 
-/** The user's own id stands for their devices. */
-export const targetOf = ({ targetId, userId }: DueDelivery) => targetId ?? userId;
+const insert = jsonStatement<{ id: string }>(
+  `select id from entering where "waitsFor" = 'result' and waits_for = 'earlier'`,
+  `${ENTERING}, stored as (
+    insert into deliveries (
+      id, message_id, user_id, target_id, alert_id, channel, instance_code, cause, status, error, note, loudness,
+      waits_for, due_at, position, attempts, claim, is_notice, is_page, is_outdated, needs_follow_up, created_at, updated_at)
+    select id, "messageId", "userId", "targetId", "alertId", channel, "instanceCode", cause,
+      case claims when 1 then 'sending' else status end, error, note, loudness, waits_for, due_at, position, claims, claims,
+      "isNotice" is true, "isPage" is true, "isOutdated" is true, "needsFollowUp" is true, ${NOW}, ${NOW}
+    from entering
+  ), counted as (
+    insert into send_counts as c (user_id, quarter, sent, delivered, failed)
+    select "userId", quarter_of(${NOW}), count(distinct "messageId") filter (where cause = 'requested'),
+      count(*) filter (where status = 'delivered'), count(*) filter (where status = 'failed')
+    from entering where "isNotice" is not true and cause <> 'broadcast' group by 1
+    on conflict (user_id, quarter, settled_later) do update set
+      sent = c.sent + excluded.sent, delivered = c.delivered + excluded.delivered, failed = c.failed + excluded.failed
+  )`,
+);
 
-const jobFor = (delivery: DueDelivery) => ({
-  data: { deliveryId: delivery.id, turn: delivery.turn ?? 0 },
-  group: { id: targetOf(delivery), ...(delivery.isPaced && { tier: 'paced' }) },
-  priority: delivery.cause === 'broadcast' ? 0 : 1,
-  startAfter: delivery.nextAttemptAt ?? undefined,
-});
+const restart = statement(`
+  with ${ENTERING}
+  update deliveries d set
+    target_id = "targetId", alert_id = "alertId", instance_code = "instanceCode", status = n.status, error = n.error,
+    note = n.note, loudness = n.loudness, waits_for = n.waits_for, due_at = n.due_at, position = n.position,
+    attempts = 0, claim = claim + 1, is_page = "isPage" is true, is_outdated = "isOutdated" is true,
+    needs_follow_up = "needsFollowUp" is true, failing_since = null, updated_at = ${NOW}
+  from entering n where d.id = n.id`);
 
-export type DeliveryQueue = ReturnType<typeof createDeliveryQueue>;
-
-export function createDeliveryQueue({ preparedDb, jobs }: Core) {
-  // The process that adds a job wakes its own worker, and the others poll.
-  const queue = jobs.queue<Turn>('deliveries', { notify: false, retryDelay: 0, partition: true });
-  const followUps = jobs.queue<FollowUp>('follow-ups');
-  let wasFull = false;
-
-  return {
-    /** Call `worker.wake()` once `tx` has committed. */
-    add: (tx: Db, deliveries: DueDelivery[]) => queue.add(tx, deliveries.map(jobFor)),
-    followUps,
-
-    async finish(tx: Db, jobIds: string[]) {
-      if (jobIds.length > 0) await jobs.boss.deleteJob(queue.name, jobIds, within(tx));
-    },
-
-    /** For deliveries that have failed for good. */
-    followUpFailures: (tx: Db, deliveryIds: string[]) =>
-      followUps.add(
-        tx,
-        deliveryIds.map((deliveryId) => ({ data: { kind: 'failure', deliveryId } })),
-      ),
-
-    /** `busySlots` is how many jobs this process has under way. */
-    async take(busySlots: number) {
-      const isCalm = busySlots < SLOTS_PER_TARGET.default;
-      const taken = await jobs.boss.fetch<Turn>(queue.name, {
-        batchSize: wasFull ? JOBS_PER_TAKE.afterFull : JOBS_PER_TAKE.usual,
-        groupConcurrency: busySlots > CROWDED ? 1 : SLOTS_PER_TARGET,
-        // Prepared, it is much quicker, but only on its own connections does pg-boss hop over a stuck target's backlog.
-        ...(isCalm && within(preparedDb)),
-      });
-      wasFull = taken.length >= JOBS_PER_TAKE.usual;
-      const mayHaveFilledTarget =
-        busySlots + taken.length >= SLOTS_PER_TARGET.default || taken.some((job) => job.groupTier);
-      return { taken, mayBeMore: taken.length > 0 && mayHaveFilledTarget };
-    },
-
-    longestWait: async (db: Db, now: Date) => (await selectLongestWait(db, now))[0]?.seconds ?? 0,
+function enter(write: typeof insert) {
+  return (tx: Connection, now: string, deliveries: NewDelivery[]) => {
+    const lastInLine = new Map<string, NewDelivery>();
+    for (const delivery of deliveries) {
+      if (!delivery.alertId || !delivery.waitsFor) continue;
+      const earlier = lastInLine.get(lineName(delivery));
+      if (earlier) [earlier.isOutdated, delivery.waitsFor] = [true, 'earlier'];
+      lastInLine.set(lineName(delivery), delivery);
+    }
+    return Promise.all([
+      lastInLine.size > 0 && hurryLines(tx, now, JSON.stringify([...lastInLine.values()].sort(byLine))),
+      deliveries.length > 0 ? write(tx, now, JSON.stringify(deliveries)) : [],
+    ]).then(([, behind]) => {
+      const ids = new Set(behind.map(({ id }) => id));
+      if (ids.size > 0) for (const delivery of deliveries) if (ids.has(delivery.id)) delivery.waitsFor = 'earlier';
+    });
   };
 }
+
+/** Their owners must be locked. One that was to be stored as claimed may come to wait for an earlier one instead. */
+export const addDeliveries = enter(insert);
+
+/** The same, for deliveries that have ended and are to start again. */
+export const restartDeliveries = enter(restart);
+
+const selectOvertaken = jsonStatement<{ id: string }>(`
+  select id from json_to_recordset($1) as n (id uuid, "messageId" uuid, "alertId" uuid, "targetId" uuid, "userId" uuid)
+  where exists (
+    select from deliveries later
+    where alert_id = "alertId" and later.id > "messageId" and message_id > "messageId"
+      and ${TARGET} = coalesce("targetId", "userId") and (position is not null or status = 'delivered' and attempts > 0))`);
+
+/** For deliveries that start late: ends those whose target already has, or is about to get, a newer message. */
+export async function supersedeOvertaken(tx: Connection, deliveries: NewDelivery[]) {
+  const overtaken = new Set((await selectOvertaken(tx, JSON.stringify(deliveries))).map(({ id }) => id));
+  const superseded = { status: 'failed', error: { code: 'superseded' }, waitsFor: undefined } as const;
+  return deliveries.map((each): NewDelivery =>
+    each.waitsFor && overtaken.has(each.id) ? { ...each, ...superseded } : each,
+  );
+}
+
+const FIELDS = `
+  id, message_id as "messageId", user_id as "userId", target_id as "targetId", alert_id as "alertId", channel, cause,
+  status, error, loudness, attempts, claim, is_outdated as "isOutdated", failing_since as "failingSince",
+  pushed_devices as "pushedDevices", is_page as "isPage"`;
+
+// A push that has reached some devices stays delivered, and one that waits for a summary stays failed. Summaries count
+// no attempts, so one whose result has been lost is claimed for the last time.
+const claiming = (ids: string) => `
+  update deliveries d set
+    claim = claim + 1,
+    is_outdated = case waits_for when 'earlier' then ${HAS_LATER} else is_outdated end,
+    attempts = attempts + (status <> 'failed')::int,
+    status = case status when 'queued' then 'sending' else status end,
+    due_at = case when status <> 'failed' or waits_for <> 'result' then ${LEASE_END} end,
+    updated_at = case status when 'failed' then updated_at else ${NOW} end,
+    waits_for = 'result'
+  where id = any (${ids})
+  returning ${FIELDS}`;
+
+const CLAIMS_AT_ONCE = 128;
+
+interface Claimed {
+  deliveries: (Delivery & Pick<Claim, 'unread' | 'alertState'> & { version: number })[];
+  messages: (Omit<Claim['message'], 'createdAt'> & { createdAt: string })[];
+  lastTarget: string | null;
+}
+
+// It hops along the index from one target to the next, so no backlog is read to find what is behind it. What waits for
+// a pace or a summary is claimed alone, and takes the rest along in one message.
+const claim = jsonStatement<Claimed>(
+  `select
+    (select coalesce(json_agg(d), '[]') from (
+      select claimed.*, unread, send_version as version,
+        (select state from alerts where id = "alertId" and "isPage") as "alertState"
+      from claimed join inboxes on user_id = "userId" order by loudness desc, claimed.id
+    ) as d) as deliveries,
+    (select coalesce(json_agg(m), '[]') from (
+      select id as "messageId", title, content, content_type as "contentType", url, coalesce(params, '{}') as params,
+        priority, key, resolved, created_at as "createdAt", coalesce(topic_id, token_id) as "sourceId"
+      from messages where id = any (array (select "messageId" from claimed))
+    ) as m) as messages,
+    (select target from waiting where hops = ${CLAIMS_AT_ONCE}) as "lastTarget"`,
+  `recursive waiting (target, hops) as (
+    select $2::uuid, 0
+    union all
+    select (select ${TARGET} from deliveries where ${TARGET} > target and ${IS_DUE} order by 1 limit 1), hops + 1
+    from waiting where target is not null and hops < ${CLAIMS_AT_ONCE}
+  ), candidate as (
+    select id, user_id, loudness, row_number() over (partition by user_id order by loudness desc, place, due_at) as turn
+    from waiting, lateral (
+      select *, row_number() over () as place from (
+        select id, user_id, loudness, due_at, waits_for from deliveries where ${TARGET} = target and ${IS_DUE}
+        order by loudness desc, due_at limit greatest(0, $3 - coalesce(($4::jsonb ->> target::text)::int, 0))
+      ) as first
+    ) as due
+    where hops > 0 and (waits_for not in ('pace', 'summary') or place = 1 and not exists (
+      select from deliveries
+      where ${TARGET} = target and due_at > ${NOW} and cause <> 'broadcast' and waits_for = 'result' offset 0))
+  ), direct as (
+    select locked.id from (
+      select id from candidate where turn + coalesce(($6::jsonb ->> user_id::text)::int, 0) <= $5
+      order by turn, loudness desc limit least($7, ${CLAIMS_AT_ONCE})
+    ) as chosen, lateral (
+      select id from deliveries where id = chosen.id and due_at <= ${NOW} for no key update skip locked
+    ) as locked
+  ), broadcast as (
+    select id from deliveries where due_at <= ${NOW} and cause = 'broadcast'
+    order by due_at limit least($8, ${CLAIMS_AT_ONCE} - (select count(*) from direct)) for no key update skip locked
+  ), claimed as (${claiming('array (table direct union all table broadcast)')})`,
+);
+
+/** Claims what is due at the targets that follow `after`. Gives a `lastTarget` if there are more to look at. */
+export async function claimDue(db: Connection, now: string, room: Room, after: string = NIL) {
+  const { perTarget, callsByTarget, perUser, callsByUser, direct, broadcasts } = room;
+  return (await claim(db, now, after, perTarget, callsByTarget, perUser, callsByUser, direct, broadcasts))[0];
+}
+
+export type Listed = Pick<Delivery, 'id' | 'loudness'> & { title: string };
+
+/** What a digest may take along: those of its urgency that wait for the pace, and then those in line behind them. */
+export const lockBacklog = (tx: Connection, first: Delivery, limit: number) =>
+  selectBacklog(tx, targetOf(first), first.loudness === LOUDNESS.urgent, first.claim > 1 ? first.alertId : null, limit);
+
+const selectBacklog = jsonStatement<Listed>(
+  `select id, loudness, (select title from messages where id = message_id)
+  from (table paced union all table behind) as backlog limit $4`,
+  `paced as materialized (
+    select id, loudness, message_id, alert_id from deliveries
+    where ${TARGET} = $1 and waits_for = 'pace' and (loudness = ${LOUDNESS.urgent}) = $2
+    order by id limit $4 for no key update skip locked
+  ), behind as (
+    select line.* from (select $3::uuid union select alert_id from paced) as alert (id), lateral (
+      select id, loudness, message_id, alert_id from ${lineOf('alert.id', '$1')} and waits_for = 'earlier'
+      order by position limit $4 for no key update
+    ) as line
+  )`,
+);
+
+export const claimBacklog = jsonStatement<Delivery>('table claimed', `claimed as (${claiming('$2')})`);
+
+const missedAt = (target: string) => `${TARGET} = ${target} and waits_for = 'summary'`;
+const joinSummary = statement(`update deliveries set due_at = null where ${missedAt('$1')} and due_at is not null`);
+
+const selectMissed = jsonStatement<Listed & { total: number }>(`
+  select *, count(*) over () as total from (
+    select distinct on (message_id) d.id, loudness, title
+    from (
+      select * from deliveries where ${missedAt('$1')} and due_at is null union all select * from deliveries where id = $2
+    ) as d join messages m on m.id = message_id
+    where deleted_at is null order by message_id desc
+  ) as missed limit $3`);
+
+/** The latest of the messages that this delivery's target has missed. From now on they wait for its summary. */
+export async function gatherMissed(db: Connection, delivery: Delivery, limit: number) {
+  await joinSummary(db, targetOf(delivery));
+  return selectMissed(db, targetOf(delivery), delivery.id, limit);
+}
+
+/** The target can be reached again, so what waits to be retried there need wait no longer. */
+export const endSummary = statement(`
+  with told as (update deliveries set waits_for = null where ${missedAt('$2')} and due_at is null)
+  update deliveries set due_at = ${NOW} where id = any (array (
+    select id from deliveries where ${TARGET} = $2 and due_at > ${NOW} and cause <> 'broadcast' and waits_for = 'retry'
+    for no key update skip locked))`);
+
+// Matching on the claim makes a late result, from an attempt that has been replaced, change nothing.
+const record = statement(`
+  with recorded as (
+    update deliveries d set
+      status = r.status, attempts = r.attempts, error = r.error, note = r.note, waits_for = r."waitsFor",
+      due_at = case when r."waitsFor" = 'retry' and is_outdated and r."isOutdated" is not true then ${NOW} else r."dueAt" end,
+      position = case when r."waitsFor" in ('retry', 'pace') and alert_id is not null then coalesce(position, 0) end,
+      failing_since = r."failingSince", needs_follow_up = needs_follow_up or r."needsFollowUp" is true,
+      provider_message_id = r."providerMessageId", pushed_devices = r."pushedDevices",
+      updated_at = case d.status when 'failed' then updated_at else ${NOW} end
+    from jsonb_to_recordset($2) as r (
+      id uuid, claim int, status text, attempts int, error jsonb, note jsonb, "waitsFor" text, "dueAt" timestamptz,
+      "isOutdated" boolean, "failingSince" timestamptz, "needsFollowUp" boolean, "providerMessageId" text,
+      "pushedDevices" uuid[], attempt jsonb)
+    where d.id = r.id and d.claim = r.claim
+    returning d.*, r.attempt
+  ), recovered as (
+    delete from failing_targets f using recorded r
+    where f.target_id = coalesce(r.target_id, r.user_id) and r.status = 'delivered' and attempt is not null
+  ), history as (
+    insert into delivery_attempts (delivery_id, claim, started_at, duration_ms, error)
+    select id, claim, (attempt ->> 'startedAt')::timestamptz, (attempt -> 'durationMs')::bigint, attempt -> 'error'
+    from recorded where attempt is not null
+  )
+  ${announcing("recorded where cause <> 'broadcast'", { type: 'changed', subject: 'deliveries' })}`);
+
+const advanceLines = statement(`
+  update deliveries d set
+    waits_for = 'slot', due_at = ${NOW}, loudness = greatest(d.loudness, r.loudness), failing_since = r."failingSince",
+    is_outdated = ${HAS_LATER}
+  from jsonb_to_recordset($2) as r ("alertId" uuid, "targetId" uuid, "userId" uuid, loudness int, "failingSince" timestamptz),
+    lateral (select id from ${lineOf('r."alertId"', 'coalesce(r."targetId", r."userId")')} order by position limit 1) as first
+  where d.id = first.id and waits_for = 'earlier'
+  returning 1`);
+
+/** Tells whether a delivery that waited behind one of these is now due. */
+export function recordResults(tx: Connection, now: string, results: Result[]) {
+  const inLine = results.some(({ alertId }) => alertId);
+  const json = JSON.stringify(inLine ? results.toSorted(byLine) : results);
+  return Promise.all([record(tx, now, json), inLine ? advanceLines(tx, now, json) : []]).then(
+    ([, advanced]) => advanced.length > 0,
+  );
+}
+
+/** Ends the pushes of these posts. The new claim voids any attempt that is under way. */
+export const stopBroadcasts = statement(`
+  update deliveries set
+    status = case status when 'delivered' then status else 'failed' end,
+    waits_for = null, due_at = null, claim = claim + 1
+  where id = any (array (
+    select id from deliveries where message_id = any ($1) and waits_for is not null order by id for no key update))`);
+
+export type Failure = Delivery & { instanceCode: string | null; createdAt: string; hasLater: boolean };
+
+/** Call it in the transaction that follows them up. */
+export const takeFailures = jsonStatement<Failure>(
+  'select * from taken order by id',
+  `taken as (
+    update deliveries d set needs_follow_up = false
+    where id = any (array (
+      select id from deliveries where user_id = $1 and needs_follow_up limit 20 for no key update skip locked))
+    returning ${FIELDS}, instance_code as "instanceCode", created_at as "createdAt", exists (
+      select from deliveries where alert_id = d.alert_id and id > d.id and ${TARGET} = coalesce(d.target_id, d.user_id)
+        and (position is not null or attempts > 0)
+    ) as "hasLater"
+  )`,
+);
+
+const selectLongestWait = statement<{ seconds: number | null }>(
+  `select extract(epoch from ${NOW} - min(due_at))::float as seconds from deliveries where ${IS_DUE}`,
+);
+
+export const longestWait = async (db: Connection, now: string) => (await selectLongestWait(db, now))[0]?.seconds ?? 0;

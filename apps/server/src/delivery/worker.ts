@@ -1,95 +1,85 @@
-import type { Channels } from '../channels/registry.ts';
+import type { Reason } from '@multipush/contract/reasons';
 import type { Core } from '../core.ts';
-import { currentDate, SECOND } from '../outside/clock.ts';
-import { claimDeliveries, type Claim } from './claim.ts';
-import { createCourier } from './courier.ts';
-import type { DeliveryQueue } from './queue.ts';
-import { createRush } from './rush.ts';
+import { createBatcher } from '../db/batcher.ts';
+import { currentTime, SECOND } from '../outside/clock.ts';
+import type { Accounts } from './accounts.ts';
+import { createAttempter, type AttemptNeeds } from './attempt.ts';
+import type { Claim } from './delivery.ts';
+import { claimDue, recordResults } from './queue.ts';
+import { resultOf, type Result } from './result.ts';
+import { createSlots, type Call } from './slots.ts';
 
-const SLOTS = 2048;
-/** Finds retries that have come due, and jobs that another process has no room for. */
+/** Finds retries that have come due, and what another process has no room for. */
 const POLL_INTERVAL = SECOND / 2;
 
-/** It may be on another thread, so it takes and gives only plain data. */
-export interface Worker {
-  start(): Promise<void>;
-  /** Takes no more jobs. Those under way finish as background work. */
-  stop(): Promise<void>;
-  /** Looks for jobs at once. */
-  wake(): unknown;
-  /** Attempts an express delivery, and tells whether its target took it. */
-  rush(deliveryId: string): Promise<boolean>;
-  metrics(): Promise<string>;
-  /** Answers unless its thread is stuck. */
-  ping(): Promise<void>;
-}
+type Needs = AttemptNeeds & Pick<Core, 'background' | 'metrics'> & { accounts: Accounts };
 
-/**
- * Takes jobs in batches but finishes each on its own, so that a slow call holds back no other.
- * pg-boss's `work()` would wait for a whole batch.
- */
-export function createWorker(core: Core, channels: Channels, queue: DeliveryQueue): Worker {
-  const { preparedDb, clock, background } = core;
-  const courier = createCourier(core, channels, queue);
-  let poll: unknown;
-  let busySlots = 0;
-  let isTaking = false;
-  let mayHaveWork = false;
+export type Worker = ReturnType<typeof createWorker>;
 
-  // If this throws, the job expires and runs again.
-  async function work(jobId: string, claimed: Claim | undefined) {
-    busySlots++;
-    try {
-      await courier.record({ jobId, verdicts: claimed ? await courier.attempt(claimed) : [] });
-    } finally {
-      busySlots--;
+/** Claims deliveries in batches but finishes each on its own, so that a slow call holds back no other. */
+export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now: number) => Reason | undefined) {
+  const { preparedDb, accounts, clock, background, metrics } = needs;
+  const slots = createSlots();
+  const attempt = createAttempter(needs, reasonForSilence);
+
+  const record = createBatcher(async (batch: Result[][]) => {
+    const isMoreDue = await preparedDb.pipeline((tx) =>
+      tx.commitWith(recordResults(tx, currentTime(clock), batch.flat())),
+    );
+    if (isMoreDue) poll.wake();
+    return batch;
+  });
+
+  // If this throws, the claim runs out and the delivery is claimed again.
+  async function deliver(claim: Claim, wasQueued: boolean) {
+    const { delivery } = claim;
+    let mayBeAwaited = wasQueued;
+    const attempted = await attempt(claim).finally(() => {
+      mayBeAwaited ||= !slots.hasRoomFor(delivery);
+      slots.release(delivery);
+    });
+    const results = [delivery, ...(attempted.alongside ?? [])].map((each) => resultOf(each, attempted, clock.now()));
+    for (const { attempt, channel, status } of results) if (attempt) metrics.attempts.inc({ channel, status });
+    await record(results);
+    if (mayBeAwaited) poll.wake();
+  }
+
+  let lastTarget: string | undefined;
+  let claimedThisRound = 0;
+
+  /** Tells whether to go on: it stops once a whole round of the targets has given nothing. */
+  async function claimNext() {
+    const due = await claimDue(preparedDb, currentTime(clock), slots.room(), lastTarget);
+    if (!due) return false;
+    // A broadcast would fill the cache with accounts that send nothing.
+    const owners = await accounts(preparedDb, due.deliveries, { keep: false });
+    const messages = new Map(
+      due.messages.map((each) => [each.messageId, { ...each, createdAt: new Date(each.createdAt) }]),
+    );
+    for (const { unread, alertState, ...delivery } of due.deliveries) {
+      const [account, message] = [owners.get(delivery.userId), messages.get(delivery.messageId)];
+      if (!account || !message) continue;
+      slots.take(delivery);
+      background.run('delivering', deliver({ delivery, message, account, unread, alertState }, true));
     }
-    wake();
+
+    claimedThisRound = (lastTarget ? claimedThisRound : 0) + due.deliveries.length;
+    lastTarget = due.lastTarget ?? undefined;
+    return lastTarget !== undefined || claimedThisRound > 0;
   }
 
-  async function takeJobs() {
-    isTaking = true;
-    try {
-      while (poll && mayHaveWork && busySlots < SLOTS) {
-        mayHaveWork = false;
-        const { taken, mayBeMore } = await queue.take(busySlots);
-        if (taken.length === 0) continue;
-        mayHaveWork ||= mayBeMore;
-        const claims = await claimDeliveries(
-          preparedDb,
-          taken.map(({ data }) => data),
-          currentDate(clock),
-        );
-        for (const { id, data } of taken) {
-          const claimed = claims.get(data.deliveryId);
-          // A job that is left over from an earlier turn may come in the same take as the current one.
-          background.run('delivering', work(id, claimed?.turn === data.turn ? claimed : undefined));
-        }
-      }
-    } finally {
-      isTaking = false;
-    }
-  }
-
-  function wake() {
-    mayHaveWork = true;
-    if (!isTaking) background.run('taking deliveries', takeJobs());
-  }
+  const poll = background.poll('claiming deliveries', POLL_INTERVAL, claimNext);
 
   return {
-    wake,
-    rush: createRush(core, courier),
-    metrics: courier.metrics,
-    ping: () => Promise.resolve(),
+    ...poll,
 
-    async start() {
-      poll = clock.setInterval(wake, POLL_INTERVAL);
-      wake();
+    /** Takes a slot for a delivery that is about to be stored, if there is one. Then `deliver` or `release` it. */
+    reserve(delivery: Call) {
+      const hasRoom = slots.hasRoomFor(delivery);
+      if (hasRoom) slots.take(delivery);
+      return hasRoom;
     },
-
-    async stop() {
-      clock.clearInterval(poll);
-      poll = undefined;
-    },
+    release: slots.release,
+    deliver: (claim: Claim) => background.run('delivering', deliver(claim, false)),
   };
 }

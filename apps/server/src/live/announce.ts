@@ -3,14 +3,12 @@ import { statement, type Db } from '../db/database.ts';
 
 export const LIVE_CHANNEL = 'live';
 
-/** A notice is limited to 8,000 bytes, so an inbox event travels without its items. */
 export interface Notice {
-  /** The process that has already told its own connections. */
-  origin?: string;
   userIds: string[];
-  event: Exclude<LiveEvent, { type: 'inbox' }> | { type: 'inbox' };
+  event: LiveEvent;
 }
 
+/** A notice is limited to 8,000 bytes. */
 const USERS_PER_NOTICE = 180;
 const notify = statement(`select pg_notify('${LIVE_CHANNEL}', notice) from unnest($1::text[]) as notice`);
 
@@ -22,10 +20,10 @@ export async function announce(db: Db, userIds: string[], event: { type: string;
   if (notices.length > 0) await notify(db, notices);
 }
 
-/** The same as SQL, for a statement that is its own transaction. `rows` have a `user_id`, of few enough for one notice. */
-export const announcing = (rows: string, event: Notice['event'], origin = 'null') => `
-  select pg_notify('${LIVE_CHANNEL}', json_build_object(
-    'origin', ${origin}, 'userIds', json_agg(distinct user_id), 'event', json '${JSON.stringify(event)}')::text)
+/** The same as SQL, for a statement to end with. `rows` have a `user_id`, of few enough for one notice. */
+export const announcing = (rows: string, event: LiveEvent) => `
+  select pg_notify('${LIVE_CHANNEL}',
+    json_build_object('userIds', json_agg(distinct user_id), 'event', json '${JSON.stringify(event)}')::text)
   from ${rows} having count(*) > 0`;
 
 export const announceChange = (db: Db, userIds: string[], subject: LiveSubject) =>

@@ -2,7 +2,6 @@ import type { IncomingHttpHeaders, Server } from 'node:http';
 import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import { z } from 'zod';
 import { LIVE_PATH, LIVE_PULSE_SECONDS, LIVE_UNAUTHORIZED, type LiveHello } from '@multipush/contract/live';
-import { inboxOf } from '../features/inbox/feed.ts';
 import { ApiError, parseInput } from '../http/api-error.ts';
 import { parseJson } from '../http/decode.ts';
 import { SECOND } from '../outside/clock.ts';
@@ -33,15 +32,18 @@ function drop(this: WebSocket) {
   this.terminate();
 }
 
-export function serveLiveConnections(server: Server, { db, hub, sessions, background }: Parts) {
+export function serveLiveConnections(
+  server: Server,
+  { hub, sessions, background }: Pick<Parts, 'hub' | 'sessions' | 'background'>,
+) {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: 4096 });
 
   async function closeIfSignedOut(socket: WebSocket, deviceId: string) {
     if (!(await sessions.isAlive(deviceId))) socket.close(LIVE_UNAUTHORIZED);
   }
 
-  function follow(socket: WebSocket, userId: string, deviceId: string, seq: number) {
-    const stopWatching = hub.watch(userId, seq, (event) => {
+  function follow(socket: WebSocket, userId: string, deviceId: string) {
+    const stopWatching = hub.watch(userId, (event) => {
       write(socket, event);
       if (event.type === 'ready' || (event.type === 'changed' && event.subject === 'devices')) {
         background.run('checking a live connection', closeIfSignedOut(socket, deviceId));
@@ -54,10 +56,9 @@ export function serveLiveConnections(server: Server, { db, hub, sessions, backgr
     try {
       const { accessToken } = parseInput(Hello, parseJson((frame as Buffer).toString()));
       const { userId, deviceId } = await (accessToken ? sessions.byToken(accessToken) : sessions.byCookie({ headers }));
-      const { seq } = await inboxOf(db, userId);
       if (socket.readyState !== socket.OPEN) return;
       if (hub.countWatchers(userId) >= CONNECTIONS_PER_USER) return socket.close(TRY_AGAIN_LATER);
-      follow(socket, userId, deviceId, seq);
+      follow(socket, userId, deviceId);
       // The device may have been removed just before we began to watch.
       await closeIfSignedOut(socket, deviceId);
       write(socket, { type: 'ready' });

@@ -7,13 +7,14 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-/** Well inside a job's expiry, so that a hung call is recorded rather than taken for a dead worker. */
+/** Well inside a claim's 30 seconds, so that a hung call is recorded rather than taken for a dead worker. */
 const CALL_TIMEOUT = 15 * SECOND;
 
 export const systemClock: Clock = { now: Date.now, setTimeout, clearTimeout, setInterval, clearInterval };
 
 export const dateIn = (clock: Clock, ms: number) => new Date(clock.now() + ms);
 export const currentDate = (clock: Clock) => new Date(clock.now());
+export const currentTime = (clock: Clock) => currentDate(clock).toISOString();
 
 /** Runs an outside call with a signal that aborts once `ms` have passed on this clock. */
 export async function withDeadline<T>(clock: Clock, call: (signal: AbortSignal) => Promise<T>, ms = CALL_TIMEOUT) {

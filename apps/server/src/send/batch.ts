@@ -1,127 +1,158 @@
+import type { Delivery } from '@multipush/contract/deliveries';
 import type { SendReply } from '@multipush/contract/send';
+import type { Alert } from '../alerts/alert.ts';
+import { findAlertsByKey, saveAlerts } from '../alerts/store.ts';
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
-import { inTransaction, type Db } from '../db/database.ts';
-import type { Express } from '../delivery/express.ts';
-import type { DeliveryQueue } from '../delivery/queue.ts';
+import type { Connection, Db } from '../db/database.ts';
+import type { Accounts, Token } from '../delivery/accounts.ts';
+import type { Claim, NewDelivery } from '../delivery/delivery.ts';
+import { describeDelivery } from '../delivery/describe.ts';
+import { addDeliveries } from '../delivery/queue.ts';
 import type { Worker } from '../delivery/worker.ts';
 import { ApiError } from '../http/api-error.ts';
-import type { Hub } from '../live/hub.ts';
-import { currentDate } from '../outside/clock.ts';
-import { NOTICE, rateNotice } from './notices.ts';
-import { toItem } from '../features/inbox/items.ts';
+import { changeEntries } from '../live/entries.ts';
+import { MINUTE } from '../outside/clock.ts';
 import type { Draft } from './draft.ts';
-import { createFolds } from './folds.ts';
-import { planMessage, replyTo, type Origin, type PlannedMessage } from './plan.ts';
-import { countAgainstRate } from './rate.ts';
-import type { Holder, Sender } from './senders.ts';
-import { storeMessages } from './store.ts';
-import { enqueueWork, workOf, type Work } from './work.ts';
+import { NOTICE, rateNotice } from './notices.ts';
+import { planMessage, priorityOf, type Origin, type Plan } from './plan.ts';
+import { countAgainstRate, lastUseOf } from './rate.ts';
+import { lockActiveSender, type Sender } from './senders.ts';
+import { noteTokenUses, storeMessages } from './store.ts';
 
-export interface SendNeeds extends Core {
-  channels: Channels;
-  deliveryQueue: DeliveryQueue;
-  worker: Worker;
-  express: Express;
-  hub: Hub;
-}
+export type BatchNeeds = Pick<Core, 'settings' | 'clock'> & { channels: Channels; accounts: Accounts };
 
-interface TokenSend extends Holder {
-  draft: Draft;
-  keepPastRate?: boolean;
-}
+/** Messages that share a commit. With a worker, a delivery that it has room for is stored as already claimed. */
+export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connection, worker?: Worker) {
+  const now = clock.now();
+  const createdAt = new Date(now);
+  const time = createdAt.toISOString();
+  const senders = new Set<Sender>();
+  const knownAlerts = new Map<string, Alert & { isUnread?: boolean }>();
+  const changedAlerts = new Map<string, Alert>();
+  const messages: Parameters<typeof storeMessages>[3] = [];
+  const deliveries: NewDelivery[] = [];
+  const claims = new Map<NewDelivery, Claim>();
+  const foldedIds: string[] = [];
+  const usedTokenIds: string[] = [];
 
-function asInboxItem(message: PlannedMessage, seq: number, createdAt: string) {
-  const { id, title, content, contentType, priority, count, requestedChannels, tokenId, source } = message;
-  const shown = { id, title, content, contentType, priority, count, requestedChannels, tokenId, source };
-  return toItem({ ...shown, seq, createdAt, topicId: null, readAt: null });
-}
+  const describe = ({ id, channel, instanceCode, cause, status, error, note }: NewDelivery) =>
+    describeDelivery({
+      id,
+      channel,
+      instanceCode,
+      cause: cause as Delivery['cause'],
+      status,
+      error,
+      note,
+      attempts: 0,
+      updatedAt: time,
+    });
 
-/**
- * Sends that share a commit: `add` each, `store` them all, and `publish` once that has committed. Without
- * `willPublish`, every delivery is queued, and this process hears of the arrivals as the others do.
- */
-export function startBatch(needs: SendNeeds, { willPublish = true } = {}) {
-  const { settings, clock, channels, deliveryQueue, worker, express, hub, metrics } = needs;
-  const now = currentDate(clock);
-  const createdAt = now.toISOString();
-  const folds = createFolds(now);
-  const trip = willPublish ? express.startTrip(now) : undefined;
-  const planned = new Map<Sender, PlannedMessage[]>();
-  const withWork: Work[] = [];
-  let taken = new Map<string, number>();
-  const took = ({ userId }: { userId: string }) => taken.has(userId);
-
-  function messagesOf(sender: Sender) {
-    const messages = planned.get(sender) ?? [];
-    planned.set(sender, messages);
-    return messages;
+  function claimIfRoom({ account, unread }: Sender, { message, deliveries }: Plan, sourceId: string | null) {
+    for (const delivery of deliveries) {
+      if (!delivery.waitsFor || !worker?.reserve(delivery)) continue;
+      delivery.waitsFor = 'result';
+      const { id: messageId, title, content, contentType, url = null, params = {}, priority, key, resolved } = message;
+      claims.set(delivery, {
+        delivery: { ...delivery, status: 'sending', attempts: 1, claim: 1 },
+        message: { messageId, title, content, contentType, url, params, priority, key, resolved, createdAt, sourceId },
+        account,
+        unread,
+      });
+    }
   }
 
-  function plan(draft: Draft, origin: Origin) {
-    const message = planMessage(draft, origin, { channels, folds, now });
-    messagesOf(origin.sender).push(message);
-    const work = workOf(message, origin.token !== undefined && !draft.channels, trip);
-    if (work) withWork.push(work);
-    return replyTo(message, createdAt);
+  function add(sender: Sender, draft: Draft, origin: Origin): SendReply {
+    const last = draft.key ? knownAlerts.get(origin.sourceId + draft.key) : undefined;
+    if (last) foldedIds.push(last.messageId);
+    if (!last?.isUnread) sender.unread++;
+
+    const plan = planMessage(draft, origin, { account: sender.account, channels, last, now });
+    const { message, alert } = plan;
+    if (alert) {
+      knownAlerts.set(alert.sourceId + alert.key, Object.assign(alert, { isUnread: true }));
+      changedAlerts.set(alert.id, alert);
+    }
+    senders.add(sender);
+    messages.push(Object.assign(message, { seq: ++sender.seq }));
+    deliveries.push(...plan.deliveries);
+    claimIfRoom(sender, plan, origin.sourceId ?? null);
+    return { id: message.id, deliveries: plan.deliveries.map(describe) };
+  }
+
+  function rateOf({ rates }: Sender, { id }: Token) {
+    const known = rates.find((each) => each.id === id)?.rate;
+    const rate = known ?? { sends: [] };
+    if (!known) rates.push({ id, rate });
+    if (Math.floor(lastUseOf(rate) / MINUTE) < Math.floor(now / MINUTE)) usedTokenIds.push(id);
+    return rate;
   }
 
   return {
-    now,
-    plan,
-    took,
+    createdAt,
+    add,
 
-    /** Must come before adding a send that has a `key`. */
-    loadFolds: (tx: Db, sends: TokenSend[]) =>
-      folds.load(
+    /** Must follow the locks, and come before adding a draft that has a `key`. */
+    async loadAlerts(names: { sourceId: string; key: string }[]) {
+      if (names.length === 0) return;
+      const found = await findAlertsByKey(
         tx,
-        sends.flatMap(({ token, draft: { key } }) => (key ? { tokenId: token.id, key } : [])),
-      ),
+        names.map(({ sourceId }) => sourceId),
+        names.map(({ key }) => key),
+      );
+      for (const alert of found) knownAlerts.set(alert.sourceId + alert.key, alert);
+    },
 
-    /** The answer holds only if the sender turns out to be taken. That goes for a refusal too. */
-    add({ sender, token, draft, keepPastRate }: TokenSend): SendReply | ApiError {
+    addWithinRate(sender: Sender, token: Token, draft: Draft, keepPastRate?: boolean) {
       const limit = settings.SEND_RATE_PER_MINUTE;
-      const excess = countAgainstRate(token.rate, limit, now.getTime(), keepPastRate);
-      if (excess?.isFirst) plan(rateNotice(sender.language, token.name, limit, excess.isKept), { sender, ...NOTICE });
-      if (!excess || excess.isKept)
-        return plan(draft, { sender, token, source: token.name, isPastRate: excess?.isKept });
-
-      messagesOf(sender);
-      return new ApiError('rate_limited', {
-        waitMs: excess.waitMs,
-        message: `a token may send ${limit} times a minute`,
-      });
-    },
-
-    async store(db: Db) {
-      if (planned.size === 0) return;
-      await trip?.prepare();
-      const write = async (tx: Db) => {
-        const stored = await storeMessages(tx, planned, now, willPublish ? hub.origin : undefined);
-        await folds.replaceRows(tx);
-        const work = withWork.filter(({ message }) => stored.has(message.userId));
-        if (work.length > 0) await enqueueWork(tx, deliveryQueue, work);
-        return stored;
-      };
-      // One statement is a transaction by itself.
-      taken = await (withWork.length > 0 ? inTransaction(db, write) : write(db));
-    },
-
-    publish() {
-      let accepted = 0;
-      for (const [sender, messages] of planned) {
-        const seqBefore = taken.get(sender.userId);
-        if (seqBefore === undefined) continue;
-        sender.version++;
-        messages.forEach((message, index) => {
-          if (!message.isNotice) accepted++;
-          const seq = seqBefore + index + 1;
-          hub.arrived(sender.userId, seq, () => asInboxItem(message, seq, createdAt));
+      const isUrgent = priorityOf(draft, token) === 'urgent';
+      const endsAlert =
+        draft.resolved === true && (knownAlerts.get(token.id + draft.key)?.state ?? 'resolved') !== 'resolved';
+      const excess = countAgainstRate(rateOf(sender, token), limit, now, { keepPastRate, isUrgent, endsAlert });
+      senders.add(sender);
+      if (excess?.isFirst)
+        add(sender, rateNotice(sender.account.language, token.name, limit, { ...excess, isUrgent }), NOTICE);
+      if (excess && !excess.isKept) {
+        return new ApiError('rate_limited', {
+          waitMs: excess.waitMs,
+          message: `a token may send ${limit} times a minute`,
         });
       }
-      metrics.sends.inc(accepted);
-      trip?.depart(took);
-      if (withWork.length > 0) worker.wake();
+      return add(sender, draft, { token, source: token.name, sourceId: token.id, isPastRate: excess?.isKept });
+    },
+
+    /** Sends every statement before it returns, so that a commit can follow at once. */
+    store: () =>
+      Promise.all([
+        addDeliveries(tx, time, deliveries),
+        senders.size > 0 && storeMessages(tx, time, [...senders], messages),
+        foldedIds.length > 0 && changeEntries(tx, { messageIds: foldedIds }, { state: 'folded' }),
+        changedAlerts.size > 0 && saveAlerts(tx, time, [...changedAlerts.values()]),
+        usedTokenIds.length > 0 && noteTokenUses(tx, time, usedTokenIds),
+      ]),
+
+    /** Hands the worker its claims, or gives their slots back. */
+    finish(isCommitted: boolean) {
+      for (const [{ waitsFor }, claim] of claims) {
+        if (isCommitted && waitsFor === 'result') worker?.deliver(claim);
+        else worker?.release(claim.delivery);
+      }
+      if (deliveries.some(({ waitsFor }) => waitsFor && waitsFor !== 'result')) worker?.wake();
     },
   };
+}
+
+/**
+ * Sends with no rate to keep to, as part of the transaction that decides to, so that it happens exactly once.
+ * Gives nothing if the account is closed. Wake the worker once `tx` has committed.
+ */
+export async function sendFromServer(needs: BatchNeeds, tx: Db, userId: string, draft: Draft, origin: Origin) {
+  const sender = await lockActiveSender(needs.accounts, tx, userId);
+  if (!sender) return undefined;
+  const batch = startBatch(needs, tx);
+  await batch.loadAlerts(origin.sourceId && draft.key ? [{ sourceId: origin.sourceId, key: draft.key }] : []);
+  const reply = batch.add(sender, draft, origin);
+  await batch.store();
+  return reply;
 }

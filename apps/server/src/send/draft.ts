@@ -1,9 +1,10 @@
 import { limits } from '@multipush/contract/limits';
+import { stepsOf } from '@multipush/contract/message';
 import type { SendRequest } from '@multipush/contract/send';
 import { singleLine } from '@multipush/contract/text';
 import { clip, titleOf } from '@multipush/render';
 import type { Channels } from '../channels/registry.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiError, invalidField } from '../http/api-error.ts';
 
 /** A request that has passed every check that needs no database. */
 export type Draft = SendRequest & { title: string; content: string; members?: string[] };
@@ -21,6 +22,11 @@ export function withTitle<Request extends Pick<SendRequest, 'title' | 'content' 
 }
 
 export function toDraft(channels: Channels, request: SendRequest): Draft {
-  channels.checkTargetNames(request.channels, request.fallback, request.escalate?.channels);
+  channels.checkTargetNames(
+    request.channels,
+    request.fallback,
+    ...stepsOf(request.escalate).map((step) => step.channels),
+  );
+  if (request.resolved && !request.key) throw invalidField('resolved', 'needs the key of the alert that is over');
   return withTitle(request);
 }

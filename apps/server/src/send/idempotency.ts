@@ -1,5 +1,5 @@
 import type { SendReply } from '@multipush/contract/send';
-import { statement, type Db } from '../db/database.ts';
+import { jsonStatement, statement, type Connection } from '../db/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { DAY } from '../outside/clock.ts';
 
@@ -12,8 +12,8 @@ export interface KeyUse {
 
 type Answered = KeyUse & { reply: SendReply };
 
-const selectAnswers = statement<Answered>(`
-  select token_id, key, fingerprint, reply
+const selectAnswers = jsonStatement<Answered>(`
+  select token_id as "tokenId", key, fingerprint, reply
   from unnest($1::uuid[], $2::text[]) as wanted (token_id, key) join idempotency_keys using (token_id, key)
   where expires_at > $3`);
 
@@ -26,7 +26,7 @@ const insertAnswers = statement(`
 const nameOf = ({ tokenId, key }: KeyUse) => tokenId + key;
 
 /** What these keys have been answered before, and within this batch. Their owners must be locked. */
-export async function openKeyLedger(tx: Db, uses: KeyUse[], now: Date) {
+export async function loadAnswers(tx: Connection, uses: KeyUse[], now: Date) {
   const stored =
     uses.length > 0
       ? await selectAnswers(
@@ -40,7 +40,7 @@ export async function openKeyLedger(tx: Db, uses: KeyUse[], now: Date) {
   const added: Answered[] = [];
 
   return {
-    earlierAnswer(use: KeyUse) {
+    find(use: KeyUse) {
       const earlier = answers.get(nameOf(use));
       return (
         earlier && (earlier.fingerprint === use.fingerprint ? earlier.reply : new ApiError('idempotency_conflict'))

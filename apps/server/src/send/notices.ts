@@ -1,18 +1,27 @@
+import { limits } from '@multipush/contract/limits';
 import type { Reason } from '@multipush/contract/reasons';
 import { reasonNotice } from '@multipush/contract/reasons/word';
 import type { Language } from '@multipush/contract/text';
+import { clip } from '@multipush/render';
 import type { Draft } from './draft.ts';
 
 export const NOTICE = { source: 'Multipush', isNotice: true };
 
-const notice = (words: { title: string; content: string }): Draft => ({
+/** One about an urgent message passes quiet hours, as that would have. */
+const notice = (isUrgent: boolean, words: { title: string; content: string }): Draft => ({
   ...words,
   contentType: 'text',
-  priority: 'high',
+  priority: isUrgent ? 'urgent' : 'high',
 });
 
-export function rateNotice(language: Language, tokenName: string, limit: number, isKept: boolean) {
+export function rateNotice(
+  language: Language,
+  tokenName: string,
+  limit: number,
+  { isKept, isUrgent }: Record<'isKept' | 'isUrgent', boolean>,
+) {
   return notice(
+    isUrgent,
     {
       en: {
         title: `Token “${tokenName}” is sending too fast`,
@@ -26,9 +35,10 @@ export function rateNotice(language: Language, tokenName: string, limit: number,
   );
 }
 
-export function failureNotice(language: Language, target: string, error: Reason) {
+export function failureNotice(language: Language, target: string, error: Reason, isUrgent: boolean) {
   const reason = reasonNotice(error)[language];
   return notice(
+    isUrgent,
     {
       en: {
         title: `Deliveries to ${target} are failing`,
@@ -41,3 +51,12 @@ export function failureNotice(language: Language, target: string, error: Reason)
     }[language],
   );
 }
+
+export const resolutionNotice = (language: Language, title: string): Draft => ({
+  title: clip({ en: `Resolved: ${title}`, zh: `已恢复：${title}` }[language], {
+    max: limits.title,
+    unit: 'characters',
+  }),
+  content: '',
+  contentType: 'text',
+});

@@ -1,122 +1,116 @@
-import type { Delivery } from '@multipush/contract/deliveries';
-import type { SendReply } from '@multipush/contract/send';
+import { hash } from 'node:crypto';
+import { stepsOf } from '@multipush/contract/message';
+import { addOccurrence, resolve, type Actor, type Alert } from '../alerts/alert.ts';
+import { REPEAT_SILENCE } from '../alerts/silence.ts';
 import type { Channels } from '../channels/registry.ts';
 import { newId } from '../db/ids.ts';
-import { describeDelivery } from '../delivery/describe.ts';
-import { SECOND } from '../outside/clock.ts';
-import { resolveTargets, type Routed } from './resolve.ts';
+import type { Account, Token } from '../delivery/accounts.ts';
+import { targetOf, type NewDelivery } from '../delivery/delivery.ts';
 import type { Draft } from './draft.ts';
-import type { Folds } from './folds.ts';
-import type { Sender, SenderToken } from './senders.ts';
+import { namesOfPaged, reachesNobody, routeAll, type Routing } from './route.ts';
 
 export interface Origin {
-  sender: Sender;
-  /** Absent from what the server sends by itself. */
-  token?: SenderToken;
   source: string;
+  /** Whose keys these are: a token's or a heartbeat's. */
+  sourceId?: string;
+  /** Gives its defaults to the send. */
+  token?: Token;
   isNotice?: boolean;
   isPastRate?: boolean;
+  /** The person who resolves an alert by this message. */
+  actor?: Actor;
 }
 
-/** A message with its deliveries, ready to be stored. */
-export type PlannedMessage = ReturnType<typeof planMessage>;
+export type Plan = ReturnType<typeof planMessage>;
 
 const unlessEmpty = (names?: string[]) => (names?.length ? names : undefined);
-const reachesNobody = ({ status, note }: Routed) => status === 'failed' || note?.code === 'no_push_device';
-const asDeliveries = (routes: Routed[], cause: Delivery['cause']) =>
-  routes.map((routed) => Object.assign(routed, { id: newId(), cause, isExpress: false }));
+
+export const priorityOf = (draft: Draft, token?: Token) => draft.priority ?? token?.defaultPriority ?? 'normal';
 
 /** What the send asks for, or else its token's defaults. Past the rate, it goes no further than the inbox. */
 function wishesOf(draft: Draft, { token, isPastRate }: Origin) {
-  if (isPastRate) return { names: ['app'] };
+  if (isPastRate) return { names: ['app'], steps: [] };
   return {
     names: unlessEmpty(draft.channels ?? token?.defaultChannels) ?? ['app'],
     fallback: unlessEmpty(draft.fallback ?? token?.defaultFallback),
-    escalation: draft.escalate ?? token?.defaultEscalate,
+    steps: stepsOf(draft.escalate ?? token?.defaultEscalate),
   };
 }
 
+const bodyHashOf = ({ content, url, params }: Draft) => hash('sha1', content + JSON.stringify([url, params]), 'base64');
+
+/** A change that was silenced as a repeat rings when that silence ends, unless a later occurrence has by then. */
+function planReminder(alert: Alert, deliveries: NewDelivery[]) {
+  const silenced = deliveries.filter(({ note }) => note?.code === 'repeat');
+  const isOwed = silenced.length > 0 && (alert.remindAt !== null || alert.changedCount === alert.count);
+  alert.remindAt = isOwed
+    ? Math.min(...silenced.map((each) => alert.paged[targetOf(each)] ?? 0)) + REPEAT_SILENCE
+    : null;
+}
+
+/** Gives a message with its deliveries, ready to be stored. `last` is the alert that its key names, if there is one. */
 export function planMessage(
   draft: Draft,
   origin: Origin,
-  { channels, folds, now }: { channels: Channels; folds: Folds; now: Date },
+  { account, channels, last, now }: { account: Account; channels: Channels; last?: Alert; now: number },
 ) {
-  const { sender, token, source, isNotice = false, isPastRate } = origin;
-  const { title, content, contentType, url, key, members, instanceCode } = draft;
-  const { userId } = sender;
-  const id = newId();
-  const priority = draft.priority ?? token?.defaultPriority ?? 'normal';
-  const { names, fallback, escalation } = wishesOf(draft, origin);
-  const escalateTo = unlessEmpty(escalation?.channels);
-  const fold =
-    key && token
-      ? folds.add(
-          {
-            id,
-            userId,
-            tokenId: token.id,
-            key,
-            title,
-            priority,
-            members: members ?? null,
-            escalates: Boolean(escalateTo),
-          },
-          !isPastRate,
-        )
-      : undefined;
+  const { token, source, sourceId = null, isNotice, isPastRate } = origin;
+  const { title, content, contentType, url, key, instanceCode, resolved, mustAcknowledge = false } = draft;
+  const [messageId, userId] = [newId(), account.id];
+  const priority = priorityOf(draft, token);
+  const { names, fallback, steps } = wishesOf(draft, origin);
+  const paged = resolved && last && last.state !== 'resolved' ? namesOfPaged(last, account) : [];
 
-  const silence =
-    (isPastRate && 'over_rate') || (priority === 'low' && 'low_priority') || (fold?.isRepeat && 'repeat') || undefined;
-  const requested = resolveTargets(channels, sender, names, { instanceCode, silence });
-  const fallsBackNow = fallback !== undefined && requested.some(reachesNobody);
-  const deliveries = asDeliveries(requested, 'requested');
-  if (fallsBackNow) {
-    const routes = resolveTargets(channels, sender, fallback, { silence, except: requested });
-    deliveries.push(...asDeliveries(routes, 'fallback'));
+  let alert: Alert | undefined;
+  if (sourceId && (key || steps.length > 0 || mustAcknowledge)) {
+    const text = { title, priority, bodyHash: bodyHashOf(draft), members: draft.members ?? null };
+    const occurrence = { userId, sourceId, key: key ?? messageId, messageId, steps, mustAcknowledge, ...text };
+    alert = resolved ? resolve(last, occurrence, now, origin.actor) : addOccurrence(last, occurrence, now);
   }
 
-  const escalates = escalation && escalateTo && !fold?.willEscalateAnyway;
+  const routing: Routing = {
+    account,
+    messageId,
+    sourceId,
+    priority,
+    cause: 'requested',
+    now,
+    alert,
+    isResolution: resolved,
+    isNotice,
+    isPastRate,
+  };
+  const deliveries = routeAll(channels, routing, [...names, ...paged], { instanceCode });
+  const requestedChannels = [...new Set(deliveries.map(({ channel }) => channel))];
+  const fallsBack = fallback && deliveries.some(reachesNobody);
+  if (fallsBack)
+    deliveries.push(...routeAll(channels, { ...routing, cause: 'fallback' }, fallback, { except: deliveries }));
+  if (alert) planReminder(alert, deliveries);
 
-  return {
-    id,
+  // A caller that names its channels is told of those that fail at once. Of any other, nobody would be.
+  const isUnseen = !isNotice && (!token || !draft.channels || alert?.isTracked);
+  for (const delivery of deliveries) if (isUnseen && delivery.status === 'failed') delivery.needsFollowUp = true;
+
+  const message = {
+    id: messageId,
     userId,
-    tokenId: token?.id ?? null,
+    tokenId: token?.id,
     isNotice,
     source,
     title,
     content,
     contentType,
     priority,
-    requestedChannels: [...new Set(requested.map(({ channel }) => channel))],
+    requestedChannels,
     url,
-    // As text, since jsonb would reorder the keys.
-    params: draft.params && JSON.stringify(draft.params),
-    key: fold && key,
-    count: fold?.count ?? 1,
-    members,
-    rangAt: fold?.rangAt,
+    params: draft.params,
+    key,
+    resolved,
+    alertId: alert?.id,
+    count: alert?.count,
+    changedCount: alert?.changedCount,
     fallback,
-    fellBackAt: fallsBackNow ? now : undefined,
-    escalateTo,
-    escalateAt: escalates ? new Date(now.getTime() + escalation.afterSeconds * SECOND) : undefined,
-    deliveries,
+    fallsBack,
   };
+  return { message, deliveries, alert };
 }
-
-export const replyTo = ({ id, deliveries }: PlannedMessage, updatedAt: string): SendReply => ({
-  id,
-  deliveries: deliveries.map((delivery) => {
-    const { channel, instanceCode, cause, status, error, note } = delivery;
-    return describeDelivery({
-      id: delivery.id,
-      channel,
-      instanceCode,
-      cause,
-      status,
-      error,
-      note,
-      attempts: 0,
-      updatedAt,
-    });
-  }),
-});

@@ -1,11 +1,17 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
 import type { SendReply, SendRequest } from '@multipush/contract/send';
+import type { Core } from '../core.ts';
+import { createBatcher } from '../db/batcher.ts';
+import { jsonStatement } from '../db/database.ts';
+import type { Worker } from '../delivery/worker.ts';
 import { ApiError } from '../http/api-error.ts';
 import { SECOND } from '../outside/clock.ts';
 import { fingerprint } from '../vault.ts';
-import type { SendNeeds } from './batch.ts';
-import { createCommit } from './commit.ts';
-import { toDraft } from './draft.ts';
-import { createSenderMemory } from './memory.ts';
+import { startBatch, type BatchNeeds } from './batch.ts';
+import { toDraft, type Draft } from './draft.ts';
+import { loadAnswers, type KeyUse } from './idempotency.ts';
+import { lockSenders } from './senders.ts';
 
 export interface SendOrder {
   token: string;
@@ -13,42 +19,134 @@ export interface SendOrder {
   idempotencyKey?: string;
   /** For a sender that cannot slow down or retry: past the token's rate, store it without delivering it. */
   keepPastRate?: boolean;
-  /** Ids of the alerts firing under the request's `key`. One that the last occurrence lacked makes this one news. */
+  /** From a monitor: ids of the alerts firing under the request's `key`. One that the last send lacked is news. */
   members?: string[];
+}
+
+interface TokenOwner {
+  hash: string;
+  tokenId: string;
+  userId: string;
+}
+
+interface Pending {
+  owner: TokenOwner;
+  draft: Draft;
+  keepPastRate?: boolean;
+  keyUse?: KeyUse;
 }
 
 /** Past this many uncommitted sends, the process sheds load. A long one counts as several. */
 const MAX_WAITING = 4096;
 const CHARACTERS_PER_PLACE = 5000;
+/** In milliseconds, between tries of a send whose user is locked. They add up to about four seconds. */
+const PAUSES = [1, 1, 2, 2, 4, 4, 8, 16, 32, ...Array<number>(60).fill(64)];
 
-/** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
-export function createSend(needs: SendNeeds) {
-  const memory = createSenderMemory(needs.preparedDb);
-  const commit = createCommit(needs, memory);
+const selectOwners = jsonStatement<TokenOwner>(
+  'select token_hash as hash, id as "tokenId", user_id as "userId" from send_tokens where token_hash = any ($1) and topic_id is null',
+);
+
+export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metrics'>, worker: Worker) {
+  const { preparedDb, accounts, channels, metrics } = needs;
+  // These may have been revoked since. A commit checks each under its owner's lock.
+  const owners = new LRUCache<string, TokenOwner>({ maxSize: 50_000, sizeCalculation: () => 1 });
   let waiting = 0;
 
-  /** Whose token this is, or throws `invalid_token`. A remembered token costs no query, and may since have been revoked. */
-  async function ownerOf(token: string) {
-    const tokenHash = fingerprint(token.trim());
-    return (memory.get(tokenHash) ?? (await memory.lookUp(tokenHash))).sender.userId;
+  const findOwner = createBatcher<string, TokenOwner>(async (hashes) => {
+    for (const owner of await selectOwners(preparedDb, hashes)) owners.set(owner.hash, owner);
+    return hashes.map((hash) => owners.get(hash) ?? new ApiError('invalid_token'));
+  });
+
+  /** Two round trips: lock and read, then write and commit. A send whose user is locked elsewhere gets no answer. */
+  const commitBatch = (sends: Pending[]) =>
+    preparedDb.pipeline(async (tx) => {
+      const batch = startBatch(needs, tx, worker);
+      const [senders, answers] = await Promise.all([
+        lockSenders(
+          accounts,
+          tx,
+          sends.map(({ owner }) => owner.userId),
+          'skip',
+        ),
+        loadAnswers(
+          tx,
+          sends.flatMap(({ keyUse }) => keyUse ?? []),
+          batch.createdAt,
+        ),
+        batch.loadAlerts(sends.flatMap(({ owner, draft: { key } }) => (key ? { sourceId: owner.tokenId, key } : []))),
+      ]);
+
+      let accepted = 0;
+      function answer({ owner, draft, keepPastRate, keyUse }: Pending) {
+        const sender = senders.get(owner.userId);
+        if (!sender) return undefined;
+        const token = sender.account.isActive && sender.account.tokens.find(({ hash }) => hash === owner.hash);
+        if (!token) {
+          owners.delete(owner.hash);
+          return new ApiError('invalid_token');
+        }
+        const earlier = keyUse && answers.find(keyUse);
+        if (earlier) return earlier;
+        const reply = batch.addWithinRate(sender, token, draft, keepPastRate);
+        if (reply instanceof ApiError) return reply;
+        if (keyUse) answers.add({ ...keyUse, reply });
+        accepted++;
+        return reply;
+      }
+
+      let isCommitted = false;
+      try {
+        const replies = sends.map(answer);
+        await tx.commitWith(Promise.all([batch.store(), answers.save()]));
+        isCommitted = true;
+        metrics.sends.inc(accepted);
+        return replies;
+      } finally {
+        batch.finish(isCommitted);
+      }
+    });
+
+  const commit = createBatcher<Pending, SendReply | undefined>(commitBatch, ({ owner }) => owner.userId);
+
+  /** It waits here rather than in the database, so a locked user holds neither a connection nor their neighbours. */
+  async function commitWhenUnlocked(send: Pending) {
+    for (const ms of PAUSES) {
+      if (waiting > MAX_WAITING / 2) break;
+      await pause(ms);
+      const reply = await commit(send);
+      if (reply) return reply;
+    }
+    // A user who has been erased looks the same.
+    owners.delete(send.owner.hash);
+    await findOwner(send.owner.hash);
+    throw new ApiError('unavailable', { waitMs: SECOND });
   }
 
-  async function send(order: SendOrder): Promise<SendReply> {
-    const { token, request, idempotencyKey: key, keepPastRate, members } = order;
+  /** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
+  async function send({ token, request, idempotencyKey: key, keepPastRate, members }: SendOrder): Promise<SendReply> {
     if (waiting >= MAX_WAITING) throw new ApiError('unavailable', { waitMs: SECOND });
-    const tokenHash = fingerprint(token.trim());
-    const draft = toDraft(needs.channels, request);
-    if (members) draft.members = members.map(fingerprint);
-    const idempotency = key ? { key, fingerprint: fingerprint(JSON.stringify(request)) } : undefined;
+    const hash = fingerprint(token.trim());
+    const draft = toDraft(channels, request);
+    if (members) Object.assign(draft, { members: members.map(fingerprint), resolved: members.length === 0 });
 
     const places = 1 + Math.floor(draft.content.length / CHARACTERS_PER_PLACE);
     waiting += places;
     try {
-      const { sender } = memory.get(tokenHash) ?? (await memory.lookUp(tokenHash));
-      return await commit({ tokenHash, userId: sender.userId, draft, idempotency, keepPastRate });
+      const owner = owners.get(hash) ?? (await findOwner(hash));
+      const keyUse = key
+        ? { tokenId: owner.tokenId, key, fingerprint: fingerprint(JSON.stringify(request)) }
+        : undefined;
+      const pending = { owner, draft, keepPastRate, keyUse };
+      return (await commit(pending)) ?? (await commitWhenUnlocked(pending));
     } finally {
       waiting -= places;
     }
+  }
+
+  /** Whose token this is, or throws `invalid_token`. A remembered token costs no query, and may since have been revoked. */
+  async function ownerOf(token: string) {
+    const hash = fingerprint(token.trim());
+    return (owners.get(hash) ?? (await findOwner(hash))).userId;
   }
 
   return Object.assign(send, { ownerOf });

@@ -46,6 +46,8 @@ const ServerSettings = z.object({
   PUBLIC_URL: baseUrl,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535, 'must be a port number').default(8080),
+  PROCESSES: count(1),
+  DATABASE_CONNECTIONS: z.coerce.number('must be a number').int().min(6, 'must be 6 or more').default(10),
   OUTBOUND_ALLOW_CIDRS: commaList(Cidr).default([]),
   SEND_RATE_PER_MINUTE: count(60),
   TRUST_PROXY: TrustedProxies.default([]),

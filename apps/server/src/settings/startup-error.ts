@@ -1,12 +1,15 @@
 /** A fault that the person at the terminal can fix from its message alone. */
 export class StartupError extends Error {}
 
-const INSUFFICIENT_PRIVILEGE = '42501';
+const DATABASE_FAULTS: Partial<Record<string, (message: string) => string>> = {
+  '42501': (message) =>
+    `The user in DATABASE_URL must own its database (${message}): run ALTER DATABASE name OWNER TO user.`,
+  '25006': () => 'The database in DATABASE_URL is read-only or a standby: name one that takes writes.',
+};
 
 function sentenceFor(error: unknown) {
   if (error instanceof StartupError) return error.message;
-  if (!(error instanceof Error && 'code' in error && error.code === INSUFFICIENT_PRIVILEGE)) return undefined;
-  return `The user in DATABASE_URL must own its database (${error.message}): run ALTER DATABASE name OWNER TO user.`;
+  return error instanceof Error && 'code' in error ? DATABASE_FAULTS[String(error.code)]?.(error.message) : undefined;
 }
 
 /** Runs an entry point, printing such a fault as a sentence rather than as a stack. */

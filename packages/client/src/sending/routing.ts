@@ -1,5 +1,5 @@
 import { limits } from '@multipush/contract/limits';
-import { type Escalation, Priority, TargetNames } from '@multipush/contract/message';
+import { Priority, stepsOf, TargetNames, type Escalation } from '@multipush/contract/message';
 import type { SendToken } from '@multipush/contract/tokens';
 import { z } from 'zod';
 import { decimalOf, decimalText } from '../forms/decimal.ts';
@@ -35,8 +35,8 @@ export const routingOf = (token?: SendToken): Routing => ({
   channels: token?.defaultChannels ?? ['app'],
   priority: token?.defaultPriority ?? 'normal',
   fallback: token?.defaultFallback ?? [],
-  escalateTo: token?.defaultEscalate?.channels ?? [],
-  escalateMinutes: minutesText(token?.defaultEscalate?.afterSeconds ?? USUAL_ESCALATION_SECONDS),
+  escalateTo: stepsOf(token?.defaultEscalate)[0]?.channels ?? [],
+  escalateMinutes: minutesText(stepsOf(token?.defaultEscalate)[0]?.afterSeconds ?? USUAL_ESCALATION_SECONDS),
 });
 
 export const escalationOf = ({ escalateTo, escalateMinutes }: Routing): Escalation | null =>

@@ -1,5 +1,7 @@
 export const alertErrors = {
   source_not_found: [404, 'you have no such token or subscription'],
+  not_an_alert: [409, 'this message was sent with no key, no escalation and no need to acknowledge it'],
+  alert_fired_again: [409, 'the alert has fired again since this message: open its latest'],
   heartbeat_not_found: [404, 'no such heartbeat'],
   too_many_heartbeats: [409, 'this account has as many heartbeats as it may'],
 } as const;

@@ -27,6 +27,8 @@ export const wordings: Record<ReasonCode, Wording> = {
     zh: ['仅进入收件箱：相同告警五分钟内已响过铃'],
   },
   over_rate: { en: ["inbox only: past the token's rate"], zh: ['仅进入收件箱：超出令牌的发送频率'] },
+  acknowledged: { en: ['inbox only: the alert is acknowledged'], zh: ['仅进入收件箱：告警已确认'] },
+  resolved: { en: ['inbox only: the alert is over'], zh: ['仅进入收件箱：告警已恢复'] },
   in_digest: { en: ['sent in a digest'], zh: ['已合并在摘要中发送'] },
   some_devices_failed: {
     en: ['not every device rang', 'Open the app once on the device that stayed silent.'],
@@ -53,6 +55,7 @@ export const wordings: Record<ReasonCode, Wording> = {
     en: ['the server stopped before it could record the result', 'The message may have arrived all the same.'],
     zh: ['服务器在记录结果之前停止了', '消息仍有可能已经送达。'],
   },
+  account_closed: { en: ['the account was deleted or disabled while this waited'], zh: ['等待期间账号已注销或被停用'] },
   server_fault: {
     en: ['something went wrong on the server: its log has the details'],
     zh: ['服务器内部出错', '请服务器管理员查看日志。'],

@@ -33,10 +33,7 @@ const selectStrayMessages = statement<{ messageId: string }>(`
 const eraseUser = statement(`
   with erased_counts as (delete from send_counts where user_id = $1),
   erased_allowances as (delete from allowances where strpos(key, $1::text) > 0),
-  targets as (select id from channel_instances where user_id = $1 union select id from channel_bindings where user_id = $1),
-  erased_jobs as (
-    delete from pgboss.job
-    where strpos(concat(group_id, singleton_key, data), $1::text) > 0 or group_id in (select id::text from targets))
+  erased_jobs as (delete from pgboss.job where strpos(concat(singleton_key, data), $1::text) > 0)
   delete from users where id = $1`);
 
 const idsOf = (rows: { messageId: string }[] = []) => rows.map(({ messageId }) => messageId);

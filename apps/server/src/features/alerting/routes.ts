@@ -1,15 +1,13 @@
+import type { Compilable } from 'kysely';
 import * as routes from '@multipush/contract/alerting';
+import { withUserLock } from '../../db/database.ts';
 import { orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
-import { workOnFollowUps } from './follow-ups.ts';
 
-export function addAlerting(api: Api, parts: Parts) {
-  const { db, clock } = parts;
-  workOnFollowUps(parts);
-
+export function addAlerting(api: Api, { db, clock }: Pick<Parts, 'db' | 'clock'>) {
   const sourcesOf = (userId: string) =>
     db
       .selectFrom('sendTokens')
@@ -33,8 +31,8 @@ export function addAlerting(api: Api, parts: Parts) {
     return { ...user, mutes };
   }
 
-  async function change(userId: string, query: { execute(): Promise<unknown> }) {
-    await query.execute();
+  async function change(userId: string, query: Compilable) {
+    await withUserLock(db, userId, (tx) => tx.executeQuery(query));
     await announceChange(db, [userId], 'alerting');
     return describe(userId);
   }

@@ -17,7 +17,7 @@ async function chargeOnce(core: Core, medium: Medium, userId: string, deliveryId
     .selectFrom('deliveries')
     .select('id')
     .where('id', '=', deliveryId)
-    .where('attempts', '>', 0)
+    .where('attempts', '>', 1)
     .executeTakeFirst();
   return isRetry ? undefined : spendOnAlert(core, medium, userId);
 }

@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import type { Delivery } from '@multipush/contract/deliveries';
 import { reasonSentence } from '@multipush/contract/reasons/word';
-import type { Db } from '../../db/database.ts';
+import { describeAlert, describeEscalation } from '../../alerts/describe.ts';
+import { alertWithId } from '../../alerts/store.ts';
+import { anyOf, type Db } from '../../db/database.ts';
 import { describeDelivery } from '../../delivery/describe.ts';
 import { orFail } from '../../http/api-error.ts';
-import { describeFollowUps } from '../alerting/describe.ts';
 import { pushReportsOf } from '../devices/reports.ts';
 
 /** A broadcast's deliveries are its subscribers', and its owner may not learn who they are. */
@@ -15,41 +17,43 @@ export const selectDeliveries = (db: Db) =>
     .$narrowType<Pick<Delivery, 'cause'>>()
     .orderBy('id');
 
+const nextAttemptAt = sql<Date | null>`case when waits_for in ('retry', 'pace') then due_at end`.as('nextAttemptAt');
+
+export async function withHistory(db: Db, query: ReturnType<typeof selectDeliveries>) {
+  const deliveries = await query.select(['createdAt', nextAttemptAt]).execute();
+  const attempts = await db
+    .selectFrom('deliveryAttempts')
+    .select(['deliveryId', 'startedAt', 'durationMs', 'error'])
+    .where('deliveryId', '=', anyOf(deliveries.map(({ id }) => id)))
+    .orderBy('claim')
+    .execute();
+  const historyOf = (id: string) =>
+    attempts.flatMap(({ deliveryId, error, ...attempt }) =>
+      deliveryId === id ? { ...attempt, error: error && reasonSentence(error), reason: error } : [],
+    );
+  return deliveries.map((delivery) => ({ ...describeDelivery(delivery), history: historyOf(delivery.id) }));
+}
+
 /** With a `tokenId`, only a message that this token sent is found. */
 export async function describeDeliveries(
   db: Db,
   { userId, tokenId }: { userId: string; tokenId?: string },
   messageId: string,
 ) {
-  const { topicId, title, priority, createdAt, ...plans } = await db
+  const { topicId, fallback, fellBackAt, alert, ...message } = await db
     .selectFrom('messages')
     .leftJoin('inboxEntries as entry', (join) => join.onRef('messageId', '=', 'id').on('entry.userId', '=', userId))
-    .select(['title', 'priority', 'createdAt', 'topicId', 'readAt'])
-    .select(['fallback', 'fellBackAt', 'escalateTo', 'escalateAt', 'escalatedAt'])
+    .select(['title', 'priority', 'createdAt', 'topicId', 'readAt', 'fallback', 'fellBackAt'])
+    .select(alertWithId('messages.alertId').as('alert'))
     .where((eb) => eb.and({ id: messageId, 'messages.userId': userId, tokenId }))
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(orFail('message_not_found'));
-  const shownOn = await pushReportsOf(db, messageId);
-  const message = { title, priority, createdAt, shownOn, readAt: plans.readAt, ...describeFollowUps(plans) };
-  if (topicId) return { ...message, items: [] };
-
-  const deliveries = await selectDeliveries(db)
-    .select(['createdAt', 'nextAttemptAt'])
-    .where('messageId', '=', messageId)
-    .execute();
-  const attempts = await db
-    .selectFrom('deliveryAttempts as attempt')
-    .innerJoin('deliveries', 'deliveries.id', 'deliveryId')
-    .select(['deliveryId', 'startedAt', 'durationMs', 'attempt.error'])
-    .where('messageId', '=', messageId)
-    .orderBy('attempt.claim')
-    .execute();
-  const historyOf = (id: string) =>
-    attempts.flatMap(({ deliveryId, error, ...attempt }) =>
-      deliveryId === id ? { ...attempt, error: error && reasonSentence(error), reason: error } : [],
-    );
   return {
     ...message,
-    items: deliveries.map((delivery) => ({ ...describeDelivery(delivery), history: historyOf(delivery.id) })),
+    alert: alert && describeAlert(alert),
+    escalation: alert && describeEscalation(alert),
+    fallback: fallback && { channels: fallback, usedAt: fellBackAt },
+    shownOn: await pushReportsOf(db, messageId),
+    items: topicId ? [] : await withHistory(db, selectDeliveries(db).where('messageId', '=', messageId)),
   };
 }

@@ -99,14 +99,3 @@ export const deleteDevice = (db: Db, userId: string, deviceId: string) =>
   withUserLock(db, userId, (tx) =>
     tx.deleteFrom('devices').where('userId', '=', userId).where('id', '=', deviceId).returning('id').executeTakeFirst(),
   );
-
-/** Leaves the device alone if it has registered again since the provider was asked. */
-export const disableDevice = (db: Db, device: { id: string; userId: string; registeredAt: Date }) =>
-  withUserLock(db, device.userId, (tx) =>
-    tx
-      .updateTable('devices')
-      .set({ enabled: false })
-      .where('id', '=', device.id)
-      .where('pushRegisteredAt', '=', device.registeredAt)
-      .execute(),
-  );

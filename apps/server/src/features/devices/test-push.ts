@@ -3,9 +3,9 @@ import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { Core } from '../../core.ts';
 import { spend } from '../../db/allowances.ts';
 import { newId } from '../../db/ids.ts';
+import { disableDevice } from '../../delivery/problems.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { MINUTE, withDeadline } from '../../outside/clock.ts';
-import { disableDevice } from './devices.ts';
 
 const TESTS_PER_MINUTE = 10;
 

@@ -3,7 +3,7 @@ import { withUserLock, type Db } from '../../db/database.ts';
 import { currentDate, SECOND } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { announceChange } from '../../live/announce.ts';
-import { sendFromServer } from '../../send/from-server.ts';
+import { sendFromServer } from '../../send/batch.ts';
 import { preferencesOf } from '../sign-in/users.ts';
 import { wordAlert, type Turn } from './alerts.ts';
 import { earlinessOf, nextCall } from './schedule.ts';

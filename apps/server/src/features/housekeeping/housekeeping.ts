@@ -24,7 +24,10 @@ export function sweepExpired({ db, clock, jobs }: Core, name: string, tables: Ex
 
 const erase = statement(`
   with erased_deliveries as (delete from deliveries where message_id = any ($1) returning id),
-  erased_attempts as (delete from delivery_attempts where delivery_id in (select id from erased_deliveries))
+  erased_attempts as (delete from delivery_attempts where delivery_id in (select id from erased_deliveries)),
+  erased_events as (delete from alert_events where message_id = any ($1)),
+  erased_alerts as (
+    delete from alerts where id = any (array (select alert_id from messages where id = any ($1))) and message_id = any ($1))
   delete from messages where id = any ($1)`);
 
 /** Erases messages with their deliveries and attempts. Their inbox entries are the caller's to deal with. */
@@ -33,7 +36,8 @@ export const eraseMessages = (db: Db, messageIds: string[]) => erase(db, message
 const selectErasable = statement<{ id: string }>(`
   select id from messages m
   where deleted_at is not null
-    and not exists (select from deliveries where message_id = m.id and status in ('queued', 'sending'))
+    and not exists (select from deliveries where message_id = m.id and (status = 'queued' or due_at is not null))
+    and not exists (select from alerts where id = m.alert_id and message_id = m.id and open_until > $1)
   limit ${BATCH_SIZE}`);
 
 const COUNTS_KEPT = 10 * DAY;
@@ -52,7 +56,7 @@ export function scheduleHousekeeping(core: Core) {
 
   jobs.every('* * * * *', 'erase-deleted-messages', () =>
     inBatches(async () => {
-      const erasable = await selectErasable(db);
+      const erasable = await selectErasable(db, currentDate(clock));
       await eraseMessages(
         db,
         erasable.map(({ id }) => id),

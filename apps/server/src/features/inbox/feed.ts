@@ -63,7 +63,7 @@ const selectChanges = statement<{ messageId: string; position: number }>(`
     where user_id = $1 and changed_seq > $2 order by changed_seq limit $3)
   order by position limit $3`);
 
-export async function changesAfter(db: Db, userId: string, after: number, limit: number) {
+async function changesAfter(db: Db, userId: string, after: number, limit: number) {
   const changes = await selectChanges(db, userId, after, limit + 1);
   const page = changes.slice(0, limit);
   const ids = page.map(({ messageId }) => messageId);

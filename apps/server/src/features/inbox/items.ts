@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 import { EXCERPT_LENGTH, preview, type Source } from '@multipush/render';
+import type { Alert } from '../../alerts/alert.ts';
+import { describeAlert } from '../../alerts/describe.ts';
+import { alertWithId } from '../../alerts/store.ts';
 import type { Db } from '../../db/database.ts';
 
 const excerpt = sql`substr(content, 1, ${sql.lit(EXCERPT_LENGTH)})`;
@@ -17,7 +20,7 @@ export const opening = sql<string>`case
 // Occurrences are deleted from the oldest on, so the first one left tells how many have gone.
 const countLeft = sql<number>`case when messages.count = 1 then 1 else messages.count + 1 - (
   select min(count) from messages as fold
-  where fold.token_id = messages.token_id and fold.key = messages.key and fold.deleted_at is null) end`.as('count');
+  where fold.alert_id = messages.alert_id and fold.deleted_at is null) end`.as('count');
 
 /** Includes a "mark all read" that has yet to be written to the entry. */
 const readAt = sql<Date | null>`coalesce(entry.read_at, (
@@ -28,7 +31,7 @@ const selectEntries = (db: Db, userId: string) =>
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
-    .select([readAt.as('readAt'), countLeft, 'contentType'])
+    .select([readAt.as('readAt'), countLeft, 'contentType', alertWithId('messages.alertId').as('alert')])
     .where('entry.userId', '=', userId);
 
 export const selectOpenings = (db: Db, userId: string) => selectEntries(db, userId).select(opening);
@@ -38,13 +41,17 @@ export const selectItems = (db: Db, userId: string) => selectOpenings(db, userId
 export const selectMessages = (db: Db, userId: string) =>
   selectEntries(db, userId).select(['entry.userId', 'content', 'url', 'params']).where('state', '<>', 'deleted');
 
-export const toItem = <Row extends Source>({ content, contentType, ...item }: Row) => ({
+type Stored = Source & { alert?: Alert | null };
+
+export const toItem = <Row extends Stored>({ content, contentType, alert, ...item }: Row) => ({
   ...item,
+  alert: alert ? describeAlert(alert) : null,
   preview: preview({ title: item.title, content, contentType }),
 });
 
-export const toMessage = <Row extends Source & { params: Record<string, string> | null }>(row: Row) => ({
+export const toMessage = <Row extends Stored & { params: Record<string, string> | null }>({ alert, ...row }: Row) => ({
   ...row,
+  alert: alert ? describeAlert(alert) : null,
   params: row.params ?? {},
   preview: preview(row),
 });

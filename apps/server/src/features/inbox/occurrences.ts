@@ -7,22 +7,28 @@ export const findEntry = (db: Db, userId: string, messageId: string) =>
   db
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'messageId')
-    .select(['id', 'tokenId', 'key', 'count', 'title', 'rangAt', 'readAt', 'fromTopic'])
+    .select(['id', 'alertId', 'count', 'readAt', 'fromTopic'])
     .where((eb) => eb.and({ 'entry.userId': userId, messageId }))
     .where('state', '<>', 'deleted')
     .executeTakeFirstOrThrow(orFail('message_not_found'));
 
+export interface Occurrence {
+  id: string;
+  alertId: string | null;
+  count: number;
+}
+
 /** The ids of the messages that share this one's inbox row, its own included. */
-export function selectFold(db: Db, { id, tokenId, key }: Awaited<ReturnType<typeof findEntry>>) {
+export function selectFold(db: Db, { id, alertId }: Occurrence) {
   const messages = db.selectFrom('messages').select('id');
-  if (!key) return messages.where('id', '=', id);
-  return messages.where((eb) => eb.and({ tokenId, key })).where('deletedAt', 'is', null);
+  if (!alertId) return messages.where('id', '=', id);
+  return messages.where('alertId', '=', alertId).where('deletedAt', 'is', null);
 }
 
 const selectLatestOfKeys = statement<{ id: string }>(`
   select latest.id
-  from (select distinct token_id, key from messages where id = any ($1) and key is not null) as fold, lateral (
-    select id from messages where token_id = fold.token_id and key = fold.key and deleted_at is null
+  from (select distinct alert_id from messages where id = any ($1) and alert_id is not null) as fold, lateral (
+    select id from messages where alert_id = fold.alert_id and deleted_at is null
     order by count desc limit 1
   ) as latest`);
 

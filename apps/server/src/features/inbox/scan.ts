@@ -1,19 +1,10 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { walkingIndexes } from '../../db/walk.ts';
-
-const latestScans = new Map<string, Promise<unknown>>();
+import { oneAtATime } from '../../one-at-a-time.ts';
 
 /** A scan that finds nothing reads a whole account, so one user's must not take every connection. */
-async function oneAtATime<Result>(userId: string, work: () => Promise<Result>) {
-  const result = latestScans.get(userId)?.then(work, work) ?? work();
-  latestScans.set(userId, result);
-  try {
-    return await result;
-  } finally {
-    if (latestScans.get(userId) === result) latestScans.delete(userId);
-  }
-}
+const inUsersTurn = oneAtATime();
 
 /** Reads one user's inbox entries, which `query` calls `entry`, from the newest until enough of them have matched. */
 export async function scanInbox<Schema, Table extends keyof Schema, Row>(
@@ -26,6 +17,6 @@ export async function scanInbox<Schema, Table extends keyof Schema, Row>(
     .where(sql<boolean>`${seq} < ${below}`)
     .orderBy(seq, 'desc')
     .limit(limit);
-  const { rows } = await oneAtATime(userId, () => walkingIndexes(db, (tx) => tx.executeQuery(page)));
+  const { rows } = await inUsersTurn(userId, () => walkingIndexes(db, (tx) => tx.executeQuery(page)));
   return rows;
 }

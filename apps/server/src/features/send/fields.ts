@@ -1,4 +1,5 @@
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { limits } from '@multipush/contract/limits';
 import type { ContentType } from '@multipush/contract/message';
 import type { SendRequest } from '@multipush/contract/send';
@@ -44,12 +45,17 @@ const map: Reader = (value) => {
   return Object.fromEntries(keys.map((key) => [key, asText(record[key] ?? '')]));
 };
 
-const escalation: Reader = (value) => {
+function escalation(value: unknown): unknown {
   const record = unpacked(value);
+  if (Array.isArray(record)) return record.flatMap((step) => escalation(step) ?? []);
   if (!isRecord(record)) return record;
-  if (Object.values(record).every(isUnset)) return undefined;
-  return 'channels' in record ? { ...record, channels: list(record.channels) } : record;
-};
+  const step = Object.fromEntries(Object.entries(record).filter(([, inner]) => !isUnset(inner)));
+  if (Object.keys(step).length === 0) return undefined;
+  return 'channels' in record ? { ...step, channels: list(record.channels) } : step;
+}
+
+const Flag = z.stringbool();
+const flag: Reader = (value, name) => Flag.safeParse(trimmed(value, name)).data ?? value;
 
 const readers: Record<FieldName, Reader> = {
   token: trimmed,
@@ -65,6 +71,8 @@ const readers: Record<FieldName, Reader> = {
   key: trimmed,
   fallback: list,
   escalate: escalation,
+  mustAcknowledge: flag,
+  resolved: flag,
 };
 
 const isFieldName = (name: string): name is FieldName => Object.hasOwn(readers, name);

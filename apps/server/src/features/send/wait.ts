@@ -1,4 +1,4 @@
-import { isUnderway, type Delivery, type DeliveryStatus } from '@multipush/contract/deliveries';
+import { isUnderway, type Delivery } from '@multipush/contract/deliveries';
 import { describeDelivery } from '../../delivery/describe.ts';
 import type { SendReply } from '@multipush/contract/send';
 import type { Unsent } from '../../http/api.ts';
@@ -6,23 +6,26 @@ import { SECOND, withDeadline } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { selectDeliveries } from '../deliveries/queries.ts';
 
-const lacksResult = (delivery: { status: DeliveryStatus; attempts: number }) =>
-  isUnderway(delivery) && delivery.attempts === 0;
+const lacksResult = (delivery: Unsent<Delivery>) => isUnderway(delivery) && !delivery.error;
 
 /** The deliveries once each has had its first result, or as they stand when the time is up. */
-export async function awaitFirstResults({ db, hub, clock, report }: Parts, sent: SendReply, seconds: number) {
+export async function awaitFirstResults(
+  { db, hub, clock, report }: Pick<Parts, 'db' | 'hub' | 'clock' | 'report'>,
+  sent: SendReply,
+  seconds: number,
+) {
   let deliveries: Unsent<Delivery>[] = sent.deliveries;
   if (!deliveries.some(lacksResult)) return deliveries;
 
   async function follow(deadline: AbortSignal) {
-    const entry = await db
-      .selectFrom('inboxEntries')
-      .select(['userId', 'seq'])
-      .where('messageId', '=', sent.id)
+    const { userId } = await db
+      .selectFrom('messages')
+      .select('userId')
+      .where('id', '=', sent.id)
       .executeTakeFirstOrThrow();
     let news = Promise.withResolvers<void>();
     deadline.addEventListener('abort', () => news.resolve());
-    const stopWatching = hub.watch(entry.userId, entry.seq, ({ type }) => type !== 'inbox' && news.resolve());
+    const stopWatching = hub.watch(userId, ({ type }) => type !== 'inbox' && news.resolve());
     try {
       do {
         news = Promise.withResolvers();

@@ -9,7 +9,7 @@ import { storedWebPushKeys } from '../devices/web-push-keys.ts';
 const OK = { status: 'ok' } as const;
 
 export function addServerInfo(api: Api, parts: Parts) {
-  const { preparedDb, settings, push, worker } = parts;
+  const { preparedDb, settings, push } = parts;
   const codeMethods = (['email', 'phone'] as const).filter((kind) => canSendCodesTo(parts, kind));
   let webPushKey = settings.push.WEB_PUSH_PUBLIC_KEY;
 
@@ -24,10 +24,11 @@ export function addServerInfo(api: Api, parts: Parts) {
     sentryDsn: settings.monitor.SENTRY_APP_DSN ?? settings.monitor.SENTRY_DSN ?? null,
   }));
 
-  api.on(routes.checkHealth, () => worker.ping().then(() => OK));
+  api.on(routes.checkHealth, () => OK);
 
   api.on(routes.checkReadiness, async () => {
-    await Promise.all([sql`select`.execute(preparedDb), worker.ping()]);
+    // A standby or a read-only database refuses even an update of nothing.
+    await sql`update inboxes set seq = seq where false`.execute(preparedDb);
     return OK;
   });
 }

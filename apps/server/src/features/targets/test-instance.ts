@@ -48,7 +48,7 @@ export async function tryInstance(
     pageUrl: () => settings.PUBLIC_URL,
   };
   const send = (signal: AbortSignal) => channel.send(target, letter, signal);
-  const outcome = await callPaced(parts, channel.paces?.(target) ?? [], send);
+  const outcome = await callPaced(parts, channel.paces?.(target) ?? [], { userId, isUrgent: false }, send);
   if (outcome.kind === 'paced') throw new ApiError('too_many_tests', { waitMs: outcome.afterMs });
   return outcome.kind === 'delivered'
     ? { ok: true, error: null }

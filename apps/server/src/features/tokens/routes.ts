@@ -1,12 +1,13 @@
 import type { ExpressionBuilder, Updateable } from 'kysely';
 import { limits } from '@multipush/contract/limits';
+import { stepsOf } from '@multipush/contract/message';
 import * as routes from '@multipush/contract/tokens';
 import { withUserLock } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
-import { addToken, mintToken, TOKEN_COLUMNS } from './tokens.ts';
+import { addToken, asColumns, mintToken, TOKEN_COLUMNS } from './tokens.ts';
 
 const ownedBy = (userId: string, id?: string) => (eb: ExpressionBuilder<Tables, 'sendTokens'>) =>
   eb.and({ userId, id }).and('topicId', 'is', null);
@@ -23,7 +24,11 @@ export function addTokens(api: Api, { db, clock, vault, channels }: Parts) {
     );
 
   const checkDefaults = ({ defaultChannels, defaultFallback, defaultEscalate }: Partial<routes.NewToken>) =>
-    channels.checkTargetNames(defaultChannels, defaultFallback, defaultEscalate?.channels);
+    channels.checkTargetNames(
+      defaultChannels,
+      defaultFallback,
+      ...stepsOf(defaultEscalate).map((step) => step.channels),
+    );
 
   api.on(routes.listTokens, async ({ userId }) => ({
     items: await db.selectFrom('sendTokens').select(TOKEN_COLUMNS).where(ownedBy(userId)).orderBy('id').execute(),
@@ -49,7 +54,7 @@ export function addTokens(api: Api, { db, clock, vault, channels }: Parts) {
 
   api.on(routes.updateToken, ({ userId, params, body }) => {
     checkDefaults(body);
-    return change(userId, params.id, body);
+    return change(userId, params.id, asColumns(body));
   });
 
   api.on(routes.regenerateToken, async ({ userId, params }) => {

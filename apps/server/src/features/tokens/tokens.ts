@@ -26,6 +26,12 @@ export function mintToken(vault: Vault) {
   return { token, stored: { tokenHash: fingerprint(token), sealedToken: vault.seal(token), last4: token.slice(-4) } };
 }
 
+/** The driver would write a list of steps as an array rather than as JSON. */
+export const asColumns = <Fields extends Partial<NewToken>>({ defaultEscalate, ...others }: Fields) => ({
+  ...others,
+  defaultEscalate: defaultEscalate && JSON.stringify(defaultEscalate),
+});
+
 export async function addToken(
   { db, clock, vault }: Pick<Core, 'db' | 'clock' | 'vault'>,
   userId: string,
@@ -35,7 +41,7 @@ export async function addToken(
   const added = await withUserLock(db, userId, (tx) =>
     tx
       .insertInto('sendTokens')
-      .values({ id: newId(), userId, ...chosen, defaultChannels, ...stored, createdAt: currentDate(clock) })
+      .values({ id: newId(), userId, ...asColumns(chosen), defaultChannels, ...stored, createdAt: currentDate(clock) })
       .returning(TOKEN_COLUMNS)
       .executeTakeFirstOrThrow(),
   );

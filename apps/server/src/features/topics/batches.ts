@@ -1,7 +1,7 @@
 import { NIL } from 'uuid';
 import { statement, type Db } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
-import type { DeliveryQueue } from '../../delivery/queue.ts';
+import { addDeliveries } from '../../delivery/queue.ts';
 import { announceInbox } from '../../live/announce.ts';
 import type { PostRow } from './tables.ts';
 
@@ -65,17 +65,12 @@ const selectRingable = statement<{ userId: string }>(`
     and (select bool_or(enabled) from devices where user_id = e.user_id and push_hash is not null)
   order by user_id limit ${READERS_PER_BATCH}`);
 
-const insertPushes = statement(`
-  insert into deliveries (id, user_id, message_id, created_at, updated_at, cause, channel, status)
-  select id, user_id, $3, $4, $4, 'broadcast', 'app', 'queued' from unnest($1::uuid[], $2::uuid[]) as push (id, user_id)`);
-
 /** Queues a push for the next readers who have a phone to ring, and gives those deliveries in order. */
-export async function queuePushes(tx: Db, queue: DeliveryQueue, post: OwnedPost, now: Date) {
+export async function queuePushes(tx: Db, post: OwnedPost, now: Date) {
   const ringable = await selectRingable(tx, post.id, post.lastUserId ?? NIL, post.reachesOwner ? null : post.ownerId);
-  const readers = ringable.map(({ userId }) => userId);
-  const pushes = readers.map((userId) => ({ id: newId(), userId, targetId: null, cause: 'broadcast' as const }));
-  const ids = pushes.map(({ id }) => id);
-  await insertPushes(tx, ids, readers, post.id, now);
-  await queue.add(tx, pushes);
+  const push = { messageId: post.id, channel: 'app', cause: 'broadcast', status: 'queued', waitsFor: 'slot' } as const;
+  const unset = { targetId: null, alertId: null, instanceCode: null, error: null, note: null, loudness: 0 };
+  const pushes = ringable.map(({ userId }) => ({ id: newId(), userId, ...push, ...unset }));
+  await addDeliveries(tx, now.toISOString(), pushes);
   return pushes;
 }

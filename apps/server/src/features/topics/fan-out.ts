@@ -2,7 +2,7 @@ import type { Updateable } from 'kysely';
 import type { Priority } from '@multipush/contract/message';
 import { statement, type Db } from '../../db/database.ts';
 import { announceChange } from '../../live/announce.ts';
-import { currentDate, dateIn, SECOND } from '../../outside/clock.ts';
+import { currentDate } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { fillInboxes, queuePushes, READERS_PER_BATCH, releasePost, type OwnedPost } from './batches.ts';
 import type { TopicTables } from './tables.ts';
@@ -10,15 +10,11 @@ import type { TopicTables } from './tables.ts';
 /** After these, a job hands over to a new one, well before it expires and behind any post that is waiting. */
 const BATCHES_PER_JOB = 25;
 
-/** Pushes are queued no faster than they are taken, since a long queue slows every other delivery. */
-const PAUSE_FOR_WORKERS = SECOND / 5;
-
-type OpenPost = OwnedPost & { priority: Priority; mayProceed: boolean; isAheadOfWorkers: boolean };
+type OpenPost = OwnedPost & { priority: Priority; mayProceed: boolean };
 
 const lockOpenPost = statement<OpenPost>(`
   select p.*, owner_id, priority,
-    u.status = 'active' and disabled_at is null and (p.status = 'sending' or t.status = 'approved') as may_proceed,
-    exists (select from deliveries where id = sample_push_id and claim = 0) as is_ahead_of_workers
+    u.status = 'active' and disabled_at is null and (p.status = 'sending' or t.status = 'approved') as may_proceed
   from posts p
   join messages m on m.id = p.id
   join topics t on t.id = p.topic_id
@@ -32,7 +28,13 @@ export type FanOut = ReturnType<typeof createFanOut>;
  * Takes a post to every inbox first, and then to the phones. Each batch commits together with the post's place in its
  * list of readers, under the post's lock, so a job that runs twice or dies midway neither repeats nor skips anyone.
  */
-export function createFanOut({ db, preparedDb, clock, jobs, deliveryQueue, worker }: Parts) {
+export function createFanOut({
+  db,
+  preparedDb,
+  clock,
+  jobs,
+  worker,
+}: Pick<Parts, 'db' | 'preparedDb' | 'clock' | 'jobs' | 'worker'>) {
   const queue = jobs.queue<{ postId: string }>('broadcasts');
 
   /** Does the next batch, and gives what the post becomes. */
@@ -43,8 +45,8 @@ export function createFanOut({ db, preparedDb, clock, jobs, deliveryQueue, worke
       return { status: 'sending' };
     }
     if (post.stage === 'pushes') {
-      const last = (await queuePushes(tx, deliveryQueue, post, currentDate(clock)))[READERS_PER_BATCH - 1];
-      return last ? { lastUserId: last.userId, samplePushId: last.id } : { status: 'sent' };
+      const last = (await queuePushes(tx, post, currentDate(clock)))[READERS_PER_BATCH - 1];
+      return last ? { lastUserId: last.userId } : { status: 'sent' };
     }
     const readers = await fillInboxes(tx, post);
     const reached = post.reached + readers.length;
@@ -56,7 +58,6 @@ export function createFanOut({ db, preparedDb, clock, jobs, deliveryQueue, worke
     preparedDb.transaction().execute(async (tx) => {
       const [post] = await lockOpenPost(tx, postId);
       if (!post) return 'finished';
-      if (post.isAheadOfWorkers) return 'waiting';
       const change = await advance(tx, post);
       await tx.updateTable('posts').set(change).where('id', '=', postId).execute();
       if (change.status) await announceChange(tx, [post.ownerId], 'topics');
@@ -67,9 +68,7 @@ export function createFanOut({ db, preparedDb, clock, jobs, deliveryQueue, worke
 
   async function runJob({ postId }: { postId: string }) {
     for (let done = 0; done < BATCHES_PER_JOB; done++) {
-      const outcome = await runBatch(postId);
-      if (outcome === 'finished') return;
-      if (outcome === 'waiting') return start(db, postId, dateIn(clock, PAUSE_FOR_WORKERS));
+      if ((await runBatch(postId)) === 'finished') return;
       worker.wake();
     }
     await start(db, postId);

@@ -33,7 +33,6 @@ export interface TopicTables {
     status: Generated<PostStatus>;
     stage: Generated<'inboxes' | 'pushes'>;
     lastUserId: string | null;
-    samplePushId: string | null;
     reached: Generated<number>;
     reachesOwner: Generated<boolean>;
     idempotencyKey: string | null;

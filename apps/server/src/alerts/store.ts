@@ -1,0 +1,100 @@
+// An alert is read and written only under its owner's lock.
+import { sql } from 'kysely';
+import { jsonStatement, statement, type Connection } from '../db/database.ts';
+import { announcing } from '../live/announce.ts';
+import { changeEntries } from '../live/entries.ts';
+import { LAPSE, type Alert } from './alert.ts';
+import { nextStepTime } from './ladder.ts';
+
+const TYPES: Record<Exclude<keyof Alert, 'events'> | 'dueAt' | 'openUntil', string> = {
+  id: 'uuid',
+  userId: 'uuid',
+  sourceId: 'uuid',
+  key: 'text',
+  state: 'text',
+  isTracked: 'boolean',
+  isTaken: 'boolean',
+  mustAcknowledge: 'boolean',
+  messageId: 'uuid',
+  title: 'text',
+  priority: 'text',
+  bodyHash: 'text',
+  members: 'text[]',
+  count: 'int',
+  firedCount: 'int',
+  newsCount: 'int',
+  changedCount: 'int',
+  paged: 'jsonb',
+  steps: 'jsonb',
+  firedAt: 'time',
+  occurredAt: 'time',
+  ladderAt: 'time',
+  steppedAt: 'time',
+  remindAt: 'time',
+  snoozedUntil: 'time',
+  acknowledgedAt: 'time',
+  acknowledgedBy: 'uuid',
+  resolvedAt: 'time',
+  dueAt: 'time',
+  openUntil: 'time',
+};
+
+const each = (write: (field: string, column: string, type: string) => string) =>
+  Object.entries(TYPES)
+    .map(([field, type]) => write(`"${field}"`, field.replace(/[A-Z]/g, '_$&').toLowerCase(), type))
+    .join(', ');
+
+const FIELDS = each((field, column, type) =>
+  type === 'time' ? `round(date_part('epoch', a.${column}) * 1000) as ${field}` : `a.${column} as ${field}`,
+);
+
+/** The alert with the id in this column, for a query that the builder writes. */
+export const alertWithId = (column: string) => sql<Alert | null>`(
+  select to_json(alert) from (select ${sql.raw(FIELDS)} from alerts a where a.id = ${sql.ref(column)}) as alert)`;
+
+export const findAlerts = jsonStatement<Alert>(`select ${FIELDS} from alerts a where id = any ($1)`);
+
+export const findAlertsByKey = jsonStatement<Alert & { isUnread: boolean }>(`
+  select ${FIELDS},
+    (select state = 'listed' and read_at is null from inbox_entries where message_id = a.message_id and user_id = a.user_id)
+      as "isUnread"
+  from unnest($1::uuid[], $2::text[]) as wanted (source_id, key) join alerts a using (source_id, key)`);
+
+export const findDueAlerts = jsonStatement<Alert>(
+  `select ${FIELDS} from alerts a where user_id = $1 and due_at <= $2 order by due_at limit 100`,
+);
+
+const save = statement(`
+  with alert as materialized (
+    select * from jsonb_to_recordset($2) as alert (
+      ${each((field, _column, type) => `${field} ${type === 'time' ? 'float' : type}`)}, events jsonb)
+  ), saved as (
+    insert into alerts (${each((_field, column) => column)})
+    select ${each((field, _column, type) => (type === 'time' ? `to_timestamp(${field} / 1000)` : field))} from alert
+    on conflict (id) do update set ${each((_field, column) => `${column} = excluded.${column}`)}
+  ), noted as (
+    insert into alert_events (alert_id, created_at, message_id, kind, user_id, via)
+    select id, $1, event.* from alert, jsonb_to_recordset(events) as event ("messageId" uuid, kind text, "userId" uuid, via text)
+  )
+  ${announcing('(select "userId" from alert where "isTracked") as owner (user_id)', { type: 'changed', subject: 'alerts' })}`);
+
+/** One that nobody will ever resolve leaves the list some time after it is acknowledged. */
+function openUntilOf({ isTracked, state, members, snoozedUntil, occurredAt, acknowledgedAt }: Alert) {
+  if (!isTracked || state === 'resolved') return null;
+  return state === 'firing' || members || snoozedUntil ? 'infinity' : Math.max(occurredAt, acknowledgedAt ?? 0) + LAPSE;
+}
+
+const dueTimeOf = (alert: Alert) =>
+  Math.min(nextStepTime(alert) ?? Infinity, alert.snoozedUntil ?? Infinity, alert.remindAt ?? Infinity);
+
+export function saveAlerts(tx: Connection, now: string, alerts: Alert[]) {
+  // JSON writes Infinity as null.
+  const rows = alerts.map((alert) => Object.assign(alert, { dueAt: dueTimeOf(alert), openUntil: openUntilOf(alert) }));
+  return save(tx, now, JSON.stringify(rows));
+}
+
+/** For a change that brings no new message: the inbox rows that show these alerts are reported again. */
+export async function updateAlerts(tx: Connection, now: string, alerts: Alert[]) {
+  await saveAlerts(tx, now, alerts);
+  await changeEntries(tx, { messageIds: alerts.map(({ messageId }) => messageId) });
+}

@@ -1,0 +1,51 @@
+import type { DeliveryStatus } from '@multipush/contract/deliveries';
+import type { AlertState, Priority } from '@multipush/contract/message';
+import type { Reason } from '@multipush/contract/reasons';
+import type { Letter } from '../channels/letter.ts';
+import type { DeliveryCause, DeliveryWait } from '../db/tables.ts';
+import type { Account } from './accounts.ts';
+
+export type Content = Omit<Letter, 'deliveryId' | 'language' | 'timeZone' | 'pageUrl'>;
+
+export const LOUDNESS: Record<Priority, number> = { low: 0, normal: 1, high: 2, urgent: 3 };
+
+/** The migration that made `deliveries` a queue explains these columns. */
+export interface Delivery {
+  id: string;
+  messageId: string;
+  userId: string;
+  targetId: string | null;
+  alertId: string | null;
+  channel: string;
+  cause: DeliveryCause;
+  status: DeliveryStatus;
+  error: Reason | null;
+  loudness: number;
+  attempts: number;
+  claim: number;
+  isOutdated?: boolean;
+  failingSince?: string | null;
+  pushedDevices?: string[] | null;
+}
+
+export interface NewDelivery extends Omit<Delivery, 'attempts' | 'claim'> {
+  instanceCode: string | null;
+  note: Reason | null;
+  waitsFor?: DeliveryWait;
+  isNotice?: boolean;
+  isPage?: boolean;
+  needsFollowUp?: boolean;
+}
+
+/** A delivery that this process may attempt, with all that the attempt needs. */
+export interface Claim {
+  delivery: Delivery;
+  message: Content & { sourceId: string | null };
+  account: Account;
+  unread: number;
+  /** Of the alert that it is a page of. */
+  alertState?: AlertState | null;
+}
+
+/** The user's own id stands for their devices. */
+export const targetOf = ({ targetId, userId }: Pick<Delivery, 'targetId' | 'userId'>) => targetId ?? userId;

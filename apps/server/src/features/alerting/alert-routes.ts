@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import * as routes from '@multipush/contract/alerts';
+import { describeAlert } from '../../alerts/describe.ts';
+import { alertWithId } from '../../alerts/store.ts';
+import type { Db } from '../../db/database.ts';
+import { ApiError, orFail } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import { currentDate, SECOND } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import type { BatchNeeds } from '../../send/batch.ts';
+import { selectDeliveries, withHistory } from '../deliveries/queries.ts';
+import { acknowledgeMessage, resolveMessage } from './handle.ts';
+
+const TIMELINE_LENGTH = 200;
+
+async function listOpen(db: Db, { userId, tokenId }: { userId: string; tokenId?: string }, now: Date, limit: number) {
+  const open = db
+    .selectFrom('alerts')
+    .where((eb) => eb.and({ 'alerts.userId': userId, sourceId: tokenId }))
+    .where('openUntil', '>', now);
+  const { total, firing } = await open
+    .select([sql<number>`count(*)`.as('total'), sql<number>`count(*) filter (where state = 'firing')`.as('firing')])
+    .executeTakeFirstOrThrow();
+  const page = open
+    .select(['id', 'messageId'])
+    .orderBy('state', 'desc')
+    .orderBy('firedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit);
+  const rows = await db
+    .selectFrom(page.as('page'))
+    .select((eb) => [
+      alertWithId('page.id').$notNull().as('alert'),
+      eb.selectFrom('messages').select('source').whereRef('messages.id', '=', 'page.messageId').as('source'),
+    ])
+    .execute();
+  const items = rows.map(({ alert, source }) => {
+    const { key, title, priority, count, firedCount } = alert;
+    return { ...describeAlert(alert), key, title, priority, source, count: count - firedCount + 1 };
+  });
+  return { items, total, firing };
+}
+
+async function timelineOf(db: Db, userId: string, messageId: string) {
+  const { alert } = await db
+    .selectFrom('messages')
+    .select(alertWithId('messages.alertId').as('alert'))
+    .where((eb) => eb.and({ id: messageId, userId }))
+    .executeTakeFirstOrThrow(orFail('message_not_found'));
+  if (!alert) throw new ApiError('not_an_alert');
+  const events = await db
+    .selectFrom('alertEvents')
+    .select(['kind', 'createdAt', 'userId', 'via'])
+    .where('alertId', '=', alert.id)
+    .orderBy('id', 'desc')
+    .limit(TIMELINE_LENGTH)
+    .execute();
+  const latest = selectDeliveries(db).where('alertId', '=', alert.id).clearOrderBy().orderBy('id', 'desc');
+  const deliveries = await withHistory(db, latest.limit(TIMELINE_LENGTH));
+  return {
+    alert: describeAlert(alert),
+    steps: alert.steps,
+    events: events.reverse(),
+    deliveries: deliveries.reverse(),
+  };
+}
+
+export function addAlerts(api: Api, needs: BatchNeeds & Pick<Parts, 'db' | 'worker'>) {
+  const { db, clock } = needs;
+  api.on(routes.listAlerts, ({ userId, query }) => listOpen(db, { userId }, currentDate(clock), query.limit));
+  api.on(routes.getAlertTimeline, ({ userId, params }) => timelineOf(db, userId, params.id));
+  api.on(routes.acknowledgeAlert, ({ userId, params }) => acknowledgeMessage(needs, { userId }, params.id));
+  api.on(routes.snoozeAlert, ({ userId, params, body }) =>
+    acknowledgeMessage(needs, { userId }, params.id, clock.now() + body.seconds * SECOND),
+  );
+  api.on(routes.resolveAlert, ({ userId, tokenId, params }) => resolveMessage(needs, { userId, tokenId }, params.id));
+}

@@ -1,0 +1,91 @@
+// What follows a delivery that has failed for good: its fallback, another try of an open alert, and a notice.
+import type { Alert } from '../../alerts/alert.ts';
+import { alertWithId, saveAlerts } from '../../alerts/store.ts';
+import { spend } from '../../db/allowances.ts';
+import type { Db } from '../../db/database.ts';
+import type { Account } from '../../delivery/accounts.ts';
+import { addDeliveries, supersedeOvertaken, takeFailures, type Failure } from '../../delivery/queue.ts';
+import { currentTime, DAY, HOUR } from '../../outside/clock.ts';
+import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
+import { failureNotice, NOTICE } from '../../send/notices.ts';
+import { routeAll } from '../../send/route.ts';
+import { escalateTo } from './steps.ts';
+
+const STEP_PATIENCE = 7 * DAY;
+
+async function fallBack({ channels, clock }: BatchNeeds, tx: Db, account: Account, messageId: string, alert?: Alert) {
+  const made = await tx
+    .selectFrom('deliveries')
+    .select(['channel', 'instanceCode', 'cause', 'status'])
+    .where('messageId', '=', messageId)
+    .execute();
+  if (!made.some(({ cause, status }) => cause === 'requested' && status === 'failed')) return [];
+
+  const due = await tx
+    .updateTable('messages')
+    .set({ fellBackAt: new Date(clock.now()) })
+    .where((eb) => eb.and({ id: messageId, fellBackAt: null }))
+    .where('fallback', 'is not', null)
+    .returning(['fallback', 'priority', 'tokenId as sourceId', 'resolved as isResolution'])
+    .executeTakeFirst();
+  if (!due?.fallback) return [];
+  const routing = { ...due, account, messageId, alert, cause: 'fallback', now: clock.now() } as const;
+  return supersedeOvertaken(tx, routeAll(channels, routing, due.fallback, { except: made }));
+}
+
+/** A step whose target may come back is tried again. For a target that cannot, the owner's devices ring. */
+function keepPaging(needs: BatchNeeds, account: Account, alert: Alert, failure: Failure) {
+  const { channel, targetId, cause, failingSince, hasLater } = failure;
+  const code = account.targets.find(({ id }) => id === targetId)?.code;
+  const isTriedAgain =
+    cause === 'escalation' && failingSince && !hasLater && needs.clock.now() - alert.ladderAt < STEP_PATIENCE;
+  const names = isTriedAgain ? [code ? `${channel}:${code}` : channel] : [];
+  const rangAt = alert.paged[account.id];
+  const isOwnerTold = cause === 'escalation' ? (rangAt ?? 0) >= Date.parse(failure.createdAt) : Boolean(rangAt);
+  if (channel !== 'app' && !failingSince && !isOwnerTold) names.push('app');
+  return escalateTo(needs, account, alert, names);
+}
+
+async function isNews({ clock }: BatchNeeds, db: Db, { userId, channel, instanceCode, ...failure }: Failure) {
+  const targetId = channel === 'app' ? userId : failure.targetId;
+  // A target may fail every other message, and one that is not set up can never be seen to recover.
+  const allowance = { key: `notices:${userId}:${channel}:${instanceCode}`, max: 1, periodMs: targetId ? HOUR : DAY };
+  const isKnown =
+    targetId && (await db.selectFrom('failingTargets').selectAll().where('targetId', '=', targetId).executeTakeFirst());
+  if (isKnown || (await spend({ db, clock }, allowance))) return false;
+  if (targetId) await db.insertInto('failingTargets').values({ targetId, userId }).execute();
+  return true;
+}
+
+async function followUp(needs: BatchNeeds, tx: Db, account: Account, failure: Failure) {
+  const { messageId, channel, instanceCode, error } = failure;
+  const message = await tx
+    .selectFrom('messages')
+    .select(['priority', alertWithId('messages.alertId').as('alert')])
+    .where('id', '=', messageId)
+    .executeTakeFirst();
+  if (!message || !error) return;
+  const alert = message.alert ?? undefined;
+
+  const deliveries = await fallBack(needs, tx, account, messageId, alert);
+  if (alert?.isTracked && alert.state === 'firing') deliveries.push(...keepPaging(needs, account, alert, failure));
+  await addDeliveries(tx, currentTime(needs.clock), deliveries);
+  if (alert) await saveAlerts(tx, currentTime(needs.clock), [alert]);
+
+  if (!(await isNews(needs, tx, failure))) return;
+  const target = needs.channels.get(channel).name[account.language] + (instanceCode ? ` (${instanceCode})` : '');
+  await sendFromServer(
+    needs,
+    tx,
+    account.id,
+    failureNotice(account.language, target, error, message.priority === 'urgent'),
+    NOTICE,
+  );
+}
+
+/** Follows up a locked user's failures. Gives how many there were. */
+export async function followUpFailures(needs: BatchNeeds, tx: Db, account: Account) {
+  const failures = await takeFailures(tx, account.id);
+  for (const failure of failures) if (account.isActive) await followUp(needs, tx, account, failure);
+  return failures.length;
+}

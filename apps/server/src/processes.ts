@@ -1,0 +1,29 @@
+import cluster from 'node:cluster';
+import { once } from 'node:events';
+
+/** Runs this entry point as several identical processes on one port, and replaces any that dies after it has started. */
+export function runProcesses(count: number) {
+  let isStopping = false;
+
+  function stop() {
+    isStopping = true;
+    for (const child of Object.values(cluster.workers ?? {})) child?.process.kill('SIGTERM');
+  }
+
+  async function fork() {
+    let hasStarted = false;
+    const child = cluster.fork().on('exit', (code) => {
+      if (hasStarted && !isStopping) return void fork();
+      process.exitCode ||= isStopping ? code : 1;
+      stop();
+    });
+    await once(child, 'listening');
+    hasStarted = true;
+  }
+
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  // The first goes alone, so that a fault of the set-up is told once.
+  void fork().then(() => {
+    for (let started = 1; started < count && !isStopping; started++) void fork();
+  });
+}

@@ -1,0 +1,128 @@
+import { splitTargetName, type Priority } from '@multipush/contract/message';
+import type { Reason } from '@multipush/contract/reasons';
+import type { Alert } from '../alerts/alert.ts';
+import { reasonForSilence, REPEAT_SILENCE } from '../alerts/silence.ts';
+import type { Channel, Channels } from '../channels/registry.ts';
+import { newId } from '../db/ids.ts';
+import type { Account } from '../delivery/accounts.ts';
+import { LOUDNESS, targetOf, type NewDelivery } from '../delivery/delivery.ts';
+
+/** A message that is to be delivered, and why. */
+export interface Routing {
+  account: Account;
+  messageId: string;
+  sourceId: string | null;
+  priority: Priority;
+  cause: NewDelivery['cause'];
+  now: number;
+  /** Its `paged` gains each target that is routed to. */
+  alert?: Alert;
+  isResolution?: boolean;
+  isNotice?: boolean;
+  isPastRate?: boolean;
+}
+
+type Place = Pick<NewDelivery, 'channel' | 'instanceCode'>;
+
+function findTarget({ targets }: Account, channel: Channel, instanceCode?: string | null) {
+  const code = (channel.setup === 'instances' && instanceCode) || null;
+  const target = targets.find((each) => each.type === channel.type && (code ? each.code === code : each.isDefault));
+  const place = { channel: channel.type, instanceCode: target?.code ?? code, targetId: target?.id ?? null };
+  if (target || channel.setup === 'devices') return { ...place, problem: target?.problem };
+  const hasOthers = targets.some(({ type }) => type === channel.type);
+  return { ...place, problem: { code: hasOthers ? 'unknown_instance' : 'not_configured' } satisfies Reason };
+}
+
+/** A delivery with nothing to call is settled from the start. */
+export function routeTo(routing: Routing, channel: Channel, code?: string | null): NewDelivery {
+  const {
+    account,
+    messageId,
+    sourceId,
+    priority,
+    cause,
+    now,
+    alert,
+    isResolution = false,
+    isNotice,
+    isPastRate,
+  } = routing;
+  const { instanceCode, targetId, problem } = findTarget(account, channel, code);
+  const isEscalation = cause === 'escalation';
+  // A group's robot is still told what one of its people has already handled.
+  const isPage = alert?.isTracked && !isResolution && (cause !== 'requested' || channel.setup !== 'instances');
+  const delivery: NewDelivery = {
+    id: newId(),
+    messageId,
+    userId: account.id,
+    targetId,
+    alertId: alert?.id ?? null,
+    channel: channel.type,
+    instanceCode,
+    cause,
+    status: 'queued',
+    error: null,
+    note: null,
+    loudness: LOUDNESS[isEscalation ? 'urgent' : priority],
+    isNotice,
+    isPage,
+    waitsFor: undefined,
+  };
+  const failed = (error: Reason) => Object.assign(delivery, { status: 'failed', error });
+  const settled = (note: Reason) => Object.assign(delivery, { status: 'delivered', note });
+  if (problem) return failed(problem);
+
+  const pagedAt = alert?.paged[targetOf(delivery)];
+  const isHandled = alert?.isTracked && alert.state !== 'firing';
+  const isRepeat = pagedAt ? isHandled || now - pagedAt < REPEAT_SILENCE : false;
+  const isAllClear = isResolution && pagedAt !== undefined;
+  const alertState = isPage ? alert.state : undefined;
+  const canRing = account.devices.some(({ enabled }) => enabled);
+  const ring = {
+    channel: channel.type,
+    priority,
+    sourceId,
+    isEscalation,
+    isAllClear,
+    isRepeat,
+    isPastRate,
+    alertState,
+  };
+  const silence = reasonForSilence(ring, canRing ? account : undefined, now);
+  // A storm of repeats would bury the alert's timeline.
+  if (silence && isRepeat) delivery.alertId = null;
+  if (silence) return settled({ code: silence });
+
+  if (channel.setup === 'devices' && !canRing && account.devices.length > 0)
+    return failed({ code: 'no_reachable_device' });
+  if (alert) alert.paged[targetOf(delivery)] = now;
+  if (channel.setup === 'devices' && !canRing) return settled({ code: 'no_push_device' });
+  delivery.waitsFor = 'slot';
+  return delivery;
+}
+
+/** Names that reach the same target, such as `webhook` and `webhook:ops`, make one delivery. */
+export function routeAll(
+  channels: Channels,
+  routing: Routing,
+  names: string[],
+  { instanceCode, except = [] }: { instanceCode?: string; except?: Place[] } = {},
+) {
+  const deliveries: NewDelivery[] = [];
+  for (const name of names) {
+    const named = splitTargetName(name);
+    const channel = channels.get(named.channel);
+    const code = findTarget(routing.account, channel, named.instanceCode ?? instanceCode).instanceCode;
+    const isSame = (place: Place) => place.channel === channel.type && place.instanceCode === code;
+    if (!deliveries.some(isSame) && !except.some(isSame)) deliveries.push(routeTo(routing, channel, code));
+  }
+  return deliveries;
+}
+
+/** Of those targets that the account still has. */
+export const namesOfPaged = ({ paged }: Alert, { id, targets }: Account) =>
+  [{ id, type: 'app', code: null }, ...targets]
+    .filter((target) => target.id in paged)
+    .map(({ type, code }) => (code ? `${type}:${code}` : type));
+
+export const reachesNobody = ({ status, note }: NewDelivery) => status === 'failed' || note?.code === 'no_push_device';
