@@ -244,10 +244,7 @@ test("past a hook's rate and in quiet hours, a critical alert still rings, and i
   await wait(world);
   await monitor([]);
   await wait(world);
-  expect([rung(), (await alertOf(critical)).state]).toEqual([
-    ['Firing: DiskFull', 'Resolved: DiskFull'],
-    'resolved',
-  ]);
+  expect([rung(), (await alertOf(critical)).state]).toEqual([['Firing: DiskFull', 'Resolved: DiskFull'], 'resolved']);
 
   await Promise.all(Array.from({ length: 60 }, (_, n) => monitor(['a'], { name: `Down${n}` })));
   await wait(world);

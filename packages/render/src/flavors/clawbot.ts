@@ -1,10 +1,10 @@
-import type { Syntax } from '../text/syntax.ts';
+import type { Place, Syntax } from '../text/syntax.ts';
 import { fullWidth, unescapable } from './common-mark.ts';
 
 /** WeChat takes any two underscores for italics, even inside a word. An address must keep its own. */
-function escape(text: string, isAlone: boolean) {
-  const escaped = unescapable.escape(text, isAlone);
-  if (isAlone && escaped.indexOf('_') === escaped.lastIndexOf('_')) return escaped;
+function escape(text: string, place: Place) {
+  const escaped = unescapable.escape(text, place);
+  if (place.isAlone && escaped.indexOf('_') === escaped.lastIndexOf('_')) return escaped;
   return escaped.replace(/https?:\/\/[!-~]+|_/g, (match) => (match === '_' ? fullWidth(match) : match));
 }
 
