@@ -22,6 +22,7 @@ type FrameMessage =
   | { type: 'height'; height: number }
   | { type: 'link'; url: string }
   | ({ type: 'picture' } & Picture)
+  | { type: 'key'; key: string }
   | { type: 'close' };
 
 /** A `srcdoc` frame also obeys its parent's content policy, which must therefore list this in `script-src`. */
@@ -70,11 +71,12 @@ function parseJson(text: string): unknown {
 export function readFrameMessage(data: unknown): FrameMessage | null {
   const message = typeof data === 'string' ? parseJson(data) : null;
   if (typeof message !== 'object') return null;
-  const { type, height, url, alt }: Record<string, unknown> = { ...message };
+  const { type, height, url, alt, key }: Record<string, unknown> = { ...message };
   if (type === 'height' && typeof height === 'number' && Number.isFinite(height) && height >= 0)
     return { type, height };
   if (type === 'link' && typeof url === 'string' && isLinkUrl(url)) return { type, url };
   if (type === 'picture' && typeof url === 'string' && isImageUrl(url) && typeof alt === 'string')
     return { type, url, alt };
+  if (type === 'key' && typeof key === 'string') return { type, key };
   return type === 'close' ? { type } : null;
 }

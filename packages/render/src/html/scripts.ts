@@ -63,6 +63,9 @@ export const frameScript = `(() => {
   const postHeight = () => post({ type: 'height', height: Math.ceil(document.body.getBoundingClientRect().height) });
   new ResizeObserver(postHeight).observe(document.body);
   addEventListener('load', postHeight);
+  addEventListener('keydown', ({ key, ctrlKey, metaKey, altKey }) => {
+    if (!ctrlKey && !metaKey && !altKey) post({ type: 'key', key });
+  });
   addEventListener('click', (event) => {
     const link = event.target.closest('a[href]');
     if (!link) return;

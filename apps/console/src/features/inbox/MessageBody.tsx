@@ -8,6 +8,10 @@ import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { SealedFrame } from '../../ui/SealedFrame.tsx';
 import { openLink } from './openLink.ts';
 
+/** A frame that has the focus gets every key, and the page's shortcuts would hear none. */
+const pressOnPage = (key: string) =>
+  document.activeElement?.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
+
 /** A sender's Markdown or HTML. */
 export default function MessageBody({ title, content, contentType }: Source) {
   const t = useInboxWords();
@@ -29,6 +33,7 @@ export default function MessageBody({ title, content, contentType }: Source) {
           if (told.type === 'height') setHeight(told.height);
           if (told.type === 'link') openLink(told.url);
           if (told.type === 'picture') setPicture(told);
+          if (told.type === 'key') pressOnPage(told.key);
         }}
       />
       {picture && <PictureViewer url={picture.url} alt={picture.alt} onClose={() => setPicture(undefined)} />}

@@ -19,7 +19,10 @@ export function useScrollPlace(list: InboxList) {
   useEffect(() => {
     if (index < 0 || hasReturned.current) return;
     hasReturned.current = true;
-    ref.current?.children[index]?.scrollIntoView();
+    const row = ref.current?.children[index];
+    row?.scrollIntoView();
+    // The rows around it get their true heights only once they have been drawn.
+    requestAnimationFrame(() => requestAnimationFrame(() => row?.scrollIntoView()));
   }, [index]);
 
   function firstInSight() {
