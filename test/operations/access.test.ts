@@ -18,7 +18,7 @@ const PUBLIC = [
   /^\/api\/web-logins(\/:id\/collect)?$/,
   /^\/api\/callbacks\/(wechat|qq)$/,
   /^\/api\/web-push\/shown$/,
-  /^\/(m|ping)\/:key/,
+  /^\/(m|ping|api\/push)\/:key/,
   /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
   // Its GET and DELETE, which only answer 405.
   /^\/mcp$/,

@@ -44,10 +44,10 @@ test('regenerating and revoking take effect at once, on every server', async ({ 
   expect((await user.inbox()).items).toHaveLength(4);
 });
 
-test('an account has at most 20 tokens, even when it asks for many at once', async ({ world }) => {
+test('an account has at most 100 tokens, even when it asks for many at once', async ({ world }) => {
   const user = await world.signIn();
-  await Promise.all(Array.from({ length: 25 }, () => user.request(createToken, { body: { name: 'CI' } })));
-  expect((await user.call(listTokens)).items).toHaveLength(20);
+  await Promise.all(Array.from({ length: 105 }, () => user.request(createToken, { body: { name: 'CI' } })));
+  expect((await user.call(listTokens)).items).toHaveLength(100);
 });
 
 test('a token sees its own results and the names of targets, and no more', async ({ world }) => {

@@ -14,10 +14,12 @@ export const limits = {
   snoozeSeconds: 7 * 86_400,
   idempotencyKey: 200,
   name: 50,
-  tokensPerUser: 20,
+  tokensPerUser: 100,
   instancesPerUser: 100,
   devicesPerUser: 50,
   heartbeatsPerUser: 100,
+  callsPerHeartbeat: 100,
+  callOutput: 4000,
   pageSize: 50,
   largestPage: 200,
   /** 50,000 emoji take 600 KB as JSON escapes or as a URL-encoded form. */

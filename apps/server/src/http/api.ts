@@ -5,6 +5,7 @@ import { parseInput } from './api-error.ts';
 import { readJsonOnly } from './body.ts';
 import { createOnce, type CreationNeeds } from './create-once.ts';
 import { receiveBody, releaseBody } from './receive.ts';
+import { repliesWithWarnings, warnOfUnknownFields } from './warnings.ts';
 
 export interface SignedIn {
   userId: string;
@@ -82,15 +83,20 @@ export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds
     route: R,
     handle: (exchange: Exchange<R> & ParsedRequestOf<R> & Creating<R>) => Awaitable<NoInfer<Unsent<ReplyOf<R>>>>,
   ) {
+    const warns = repliesWithWarnings(route);
     raw(route, async (exchange) => {
       const { request, reply } = exchange;
+      const given = route.body && readJsonOnly(request);
       const parts = {
         params: route.params && parseInput(route.params, request.params),
         query: route.query && parseInput(route.query, request.query),
         headers: route.headers && parseInput(route.headers, request.headers),
-        body: route.body && parseInput(route.body, readJsonOnly(request)),
+        body: route.body && parseInput(route.body, given),
       };
-      const run = (tx?: Db) => handle({ ...exchange, ...({ ...parts, tx } as ParsedRequestOf<R> & Creating<R>) });
+      async function run(tx?: Db) {
+        const answer = await handle({ ...exchange, ...({ ...parts, tx } as ParsedRequestOf<R> & Creating<R>) });
+        return warns ? warnOfUnknownFields(answer as object, given, parts.body) : answer;
+      }
       if (route.idempotent) {
         const { userId } = exchange as Exchange<R> & { userId: string };
         const key = parts.headers?.['idempotency-key'] as string | undefined;

@@ -24,7 +24,7 @@ export interface Routing {
 
 type Place = Pick<NewDelivery, 'channel' | 'instanceCode'>;
 
-function findTarget({ targets }: Account, channel: Channel, instanceCode?: string | null) {
+export function findTarget({ targets }: Account, channel: Channel, instanceCode?: string | null) {
   const code = (channel.setup === 'instances' && instanceCode) || null;
   const target = targets.find((each) => each.type === channel.type && (code ? each.code === code : each.isDefault));
   const place = { channel: channel.type, instanceCode: target?.code ?? code, targetId: target?.id ?? null };

@@ -89,7 +89,7 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
   delivery_not_found: ['That delivery no longer exists. Send the message again.', '该投递记录已不存在，请重新发送。'],
   delivery_not_failed: ['That delivery is already being retried, or has arrived.', '该投递已在重试或已送达。'],
   idempotency_conflict: ['That key was used for another message. Use a new one.', '该幂等键已用于其他消息，请换一个。'],
-  too_many_tokens: ['An account can have 20 tokens. Revoke one first.', '每个账号最多 20 个令牌，请先吊销一个。'],
+  too_many_tokens: ['An account can have 100 tokens. Revoke one first.', '每个账号最多 100 个令牌，请先吊销一个。'],
   cursor_expired: ['The inbox is out of date. Refresh it.', '收件箱数据已过期，请刷新。'],
   content_too_long: ['The body is over 50,000 characters. Shorten it.', '正文超过 50,000 个字符，请缩短。'],
   rate_limited: ['This token is sending too fast. Wait a minute.', '此令牌发送过于频繁，请一分钟后再试。'],
@@ -157,6 +157,7 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
 
   source_not_found: ['That token or subscription no longer exists.', '该令牌或订阅已不存在。'],
   heartbeat_not_found: ['That heartbeat has been deleted.', '该心跳监控已被删除。'],
+  call_not_found: ['Newer calls have replaced this one in the history.', '这条记录已被更新的上报覆盖。'],
   too_many_heartbeats: [
     'You have as many heartbeats as an account may. Delete one first.',
     '心跳监控数量已达上限，请先删除一个。',

@@ -4,16 +4,16 @@ import { sendByQuery, sendMessage, SendRequest } from '@multipush/contract/send'
 import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { receiveBody, releaseBody } from '../../http/receive.ts';
+import { MAX_WARNINGS, unknownField } from '../../http/warnings.ts';
 import type { Parts } from '../../parts.ts';
 import { readSendFields, tokenOutsideBody } from './fields.ts';
 import { awaitFirstResults } from './wait.ts';
 
-const MAX_WARNINGS = 10;
 const CompiledRequest = z.compile(SendRequest, { strict: true });
 
 function warnOf([stray]: [string, unknown]) {
   const advice = /\s/.test(stray) ? '; if it is text that followed an &, send it with --data-urlencode' : '';
-  return `ignored the unknown field "${stray.slice(0, 100)}"${advice}`;
+  return unknownField(stray) + advice;
 }
 
 async function accept({ send }: Pick<Parts, 'send'>, request: FastifyRequest) {
