@@ -2,6 +2,7 @@ import { type Device, ringDevice } from '@multipush/contract/devices';
 import { useRouteMutation } from '../api/queries.ts';
 import { useCountdown } from '../forms/use-countdown.ts';
 import { useErrorText } from '../i18n/errors.ts';
+import { useExplanation } from '../i18n/reasons.ts';
 import type { Tone } from '../theme.ts';
 import { usePushWords } from './words.ts';
 
@@ -20,6 +21,7 @@ export interface RingStatus {
 export function useRing(device: Device) {
   const t = usePushWords();
   const errorText = useErrorText();
+  const explain = useExplanation();
   const wait = useCountdown();
   const { data, error, isPending, mutate } = useRouteMutation(ringDevice, {
     refreshes: ['devices'],
@@ -35,7 +37,10 @@ export function useRing(device: Device) {
     if (error) return { tone: 'danger', text: errorText(error) };
     // A device that was unregistered and can ring has registered again since.
     if (!data || data.result === 'unregistered') return undefined;
-    if (data.result !== 'accepted') return { tone: 'warning', text: `${t(data.result)}\n${data.error}` };
+    if (data.result !== 'accepted') {
+      const why = explain(data.reason, data.error);
+      return { tone: 'warning', text: [t(data.result), why?.text, why?.detail].filter(Boolean).join('\n') };
+    }
     if (device.shownTestId === data.id) return { tone: 'success', text: t('shown') };
     if (wait.secondsLeft > 0) return { tone: 'neutral', text: t('waiting') };
     return { tone: 'warning', text: t(device.platform === 'web' ? 'noReport' : 'noReportFromApp') };
