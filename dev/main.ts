@@ -14,6 +14,7 @@ import { startStandIns } from './stand-ins.ts';
 const host = process.env.HOST || '127.0.0.1';
 const firstPort = Number(process.env.PORT) || 8080;
 const ports = { server: firstPort, app: firstPort + 1, console: firstPort + 2, standIns: firstPort + 3 };
+const pages = { app: `${import.meta.dirname}/pages/app`, console: `${import.meta.dirname}/pages/console` };
 
 function addressOf(port: number) {
   const lan = Object.values(networkInterfaces())
@@ -35,7 +36,7 @@ await runEntry(async () => {
   const environment = { ...process.env, PUBLIC_URL: url, DATABASE_URL: await prepareDatabase() };
   let isSeeded = false;
   const standIns = await startStandIns(url, ({ to, text }) => isSeeded && console.log(`To ${to}: ${text}`));
-  const service = await createDevService(environment, standIns);
+  const service = await createDevService(environment, standIns, { pages });
   await serve(service);
 
   const [token] = await Promise.all([
@@ -60,7 +61,7 @@ Multipush is running. Ctrl-C stops it all.
   Stand-ins  ${addressOf(ports.standIns)}
   API        ${url}/docs
 
-Sign in as ${DEMO}, or as ${REVIEWER} for the back office. Codes are printed here.
+Sign in as ${DEMO}, the operator, or as ${REVIEWER}. Codes are printed here.
 
 Send to the app and a webhook:
 

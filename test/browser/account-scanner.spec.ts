@@ -5,6 +5,7 @@ import { QRCode } from 'react-qr-code';
 import { createClient } from '../world/client.ts';
 import { launchCameraPhone } from './camera.ts';
 import { button, dialogButton, expect, expectAccessible, openTab, test } from './fixture.ts';
+import { loseNextAnswer } from './lose-answer.ts';
 
 const FIREFOX_ON_LINUX = 'Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0';
 const QUESTION = 'Sign in to web console on Firefox/Linux?';
@@ -32,7 +33,7 @@ async function scan(phone, openApp, picture) {
   return person;
 }
 
-test('a scan and Confirm sign the browser in, and the same code then reads as expired', async ({
+test('a scan and Confirm sign the browser in despite a lost answer, and the same code then reads as expired', async ({
   world,
   page,
   openApp,
@@ -44,9 +45,11 @@ test('a scan and Confirm sign the browser in, and the same code then reads as ex
   expect(await login.collect()).toEqual({ status: 'scanned', user: null });
   await expectAccessible(phone.page);
 
+  await loseNextAnswer(phone.page, '/confirm');
   await dialogButton(phone.page, 'Confirm').click();
+  await expect.poll(login.collect).toMatchObject({ status: 'confirmed', user: { id: person.id } });
+  await button(phone.page, 'Retry').click();
   await expect(phone.page.getByText('Signed in on Firefox/Linux')).toBeVisible();
-  expect(await login.collect()).toMatchObject({ status: 'confirmed', user: { id: person.id } });
 
   await button(phone.page, 'QR Scanner').click();
   await expect(phone.page.getByText(EXPIRED)).toBeVisible();

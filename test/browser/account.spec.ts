@@ -3,6 +3,7 @@ import { listDevices } from '@multipush/contract/devices';
 import { sendMessage } from '@multipush/contract/send';
 import { startAliyunSms } from '../fakes/aliyun-sms.ts';
 import { button, dialogButton, expect, expectAccessible, openTab, test } from './fixture.ts';
+import { loseNextAnswer } from './lose-answer.ts';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const choose = (page, group, name) =>
@@ -41,7 +42,7 @@ test('Account says who is signed in, keeps dark mode over a restart, and leads t
 test.describe('in Shanghai', () => {
   test.use({ timezoneId: 'Asia/Shanghai' });
 
-  test('the language changes at once, and is saved with the time zone, after a retry if need be', async ({
+  test('the language changes at once, and is saved without the time zone, after a retry if need be', async ({
     page,
     context,
     openApp,
@@ -54,7 +55,7 @@ test.describe('in Shanghai', () => {
 
     await context.setOffline(false);
     await button(page, '重试').click();
-    await expect.poll(() => ops.call(getAccount)).toMatchObject({ language: 'zh', timeZone: 'Asia/Shanghai' });
+    await expect.poll(() => ops.call(getAccount)).toMatchObject({ language: 'zh', timeZone: 'UTC' });
   });
 
   test("the account can take this device's time zone", async ({ page, openApp }) => {
@@ -63,6 +64,54 @@ test.describe('in Shanghai', () => {
     await expect(page.getByText('Switch to')).toBeHidden();
     expect(await ops.call(getAccount)).toMatchObject({ timeZone: 'Asia/Shanghai' });
   });
+});
+
+test('an app in another language than the account says so, and offers to change that', async ({ page, openApp }) => {
+  const ops = await openApp({ language: 'zh' });
+  await openTab(page, '账号');
+  await expect(page.getByText('发给你的验证码和系统通知使用 English。')).toBeVisible();
+  await button(page, '改为简体中文').click();
+  await expect(page.getByText('使用 English')).toBeHidden();
+  await expect.poll(() => ops.call(getAccount)).toMatchObject({ language: 'zh' });
+});
+
+test('closing the Server sheet while it connects changes nothing', async ({ page, world, openApp }) => {
+  const ops = await openApp();
+  const other = await world.addServer();
+  const asked = new Promise<any>((resolve) => void page.route(`${other}/api/server`, resolve));
+  await openRow(page, 'Server');
+  await page.getByLabel('Server address').fill(other);
+  await button(page, 'Connect').click();
+  const held = await asked;
+  await dialogButton(page, 'Close').click();
+  await Promise.all([
+    page.waitForEvent('requestfinished', (request) => request.url().startsWith(other)),
+    held.continue(),
+  ]);
+
+  await openRow(page, 'Server');
+  await expect(page.getByLabel('Server address')).toHaveValue(world.url);
+  expect((await ops.call(listDevices)).items).toHaveLength(2);
+});
+
+test('a password is set and deletes the account, which is said even if the answer is lost', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await openRow(page, 'Sign-in methods');
+  await button(page, 'Set a password').click();
+  await page.getByLabel('New password').fill('correct horse battery');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Password saved')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await openRow(page, 'Delete account');
+  await page.getByRole('textbox', { name: 'Password' }).fill('correct horse battery');
+  await loseNextAnswer(page, '/api/account/deletion');
+  await button(page, 'Delete account').click();
+  await dialogButton(page, 'Delete').click();
+  await expect(page.getByText('Your account is being deleted. To keep it, sign in before')).toBeVisible();
 });
 
 test.describe('with SMS', () => {
@@ -78,7 +127,16 @@ test.describe('with SMS', () => {
     await expect(button(page, 'Unlink Email')).toBeDisabled();
     await expectAccessible(page);
 
+    await button(page, 'Change Email').click();
+    await page.getByRole('textbox', { name: 'Email' }).fill('138 0013 8000');
+    await button(page, 'Send code').click();
+    await expect(page.getByRole('alert')).toHaveText('Must be an email address');
+    await dialogButton(page, 'Close').click();
+
     await button(page, 'Link Phone').click();
+    await page.getByLabel('Phone number').fill('other＠example.com');
+    await button(page, 'Send code').click();
+    await expect(page.getByRole('alert')).toHaveText('Must be a phone number');
     await page.getByLabel('Phone number').fill('138');
     await button(page, 'Send code').click();
     await expect(page.getByRole('alert')).toContainText('a phone number with its country code');

@@ -28,6 +28,7 @@ test('a mailed code signs in once and registers the device, after an inline erro
 }) => {
   await openSignIn();
   const { code, wrongCode } = await requestMailedCode(page, world);
+  await expect(page.getByText('If Ops@Example.COM can sign in here, a code should arrive')).toBeVisible();
   await enterCode(page, wrongCode);
   await expect(page.getByRole('alert')).toHaveText('That code is wrong or has expired. Check it, or get a new one.');
   await expectAccessible(page);
@@ -61,12 +62,10 @@ test('resending waits 60 seconds', async ({ page, world, openSignIn }) => {
 test('five wrong codes lock sign-in for 15 minutes', async ({ page, world, openSignIn }) => {
   await page.clock.install();
   await openSignIn({ theme: 'dark' });
-  const { code, wrongCode } = await requestMailedCode(page, world);
+  const { wrongCode } = await requestMailedCode(page, world);
   for (let attempt = 0; attempt < 5; attempt++) {
     await Promise.all([page.waitForResponse('**/api/auth/verify'), enterCode(page, wrongCode)]);
   }
-  await codeField(page).fill(code);
-  await codeField(page).press('Enter');
   await expect(page.getByText('Sign-in is locked for 15 minutes.')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeDisabled();
   await expectAccessible(page);
@@ -122,7 +121,7 @@ test('two tabs renew one sign-in without ending it', async ({ page, context, wor
   }
 });
 
-test('a device that is removed elsewhere returns to Sign-In, and keeps no message', async ({
+test('a device that is removed elsewhere returns to Sign-In, is told why, and keeps no message', async ({
   page,
   context,
   world,
@@ -137,6 +136,7 @@ test('a device that is removed elsewhere returns to Sign-In, and keeps no messag
   const { id } = (await ops.call(listDevices)).items.find(({ name }) => name === 'Web app');
   await ops.call(removeDevice, { params: { id } });
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('This device was removed from your account')).toBeVisible();
   await page.getByLabel('Email').fill(ops.address);
 
   await context.route('**/api/messages?*', (route) => route.abort());
@@ -164,6 +164,7 @@ test.describe('with no way to send codes', () => {
 
   test("an operator's code signs in", async ({ page, world, openSignIn }) => {
     await openSignIn();
+    await button(page, 'Use a code').click();
     await expect(page.getByText("This server can't send codes.")).toBeVisible();
     await page.getByLabel('Email or phone number').fill('ops@example.com');
     await enterCode(page, await world.admin('sign-in-code', 'ops@example.com'));

@@ -7,6 +7,7 @@ import { signInAsync } from 'expo-apple-authentication';
 import { Camera } from 'expo-camera';
 import { File } from 'expo-file-system';
 import * as WeChat from 'expo-native-wechat';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import { AppState, Linking, Platform } from 'react-native';
 import { account } from '../src/platform/native/account.ts';
 
@@ -14,6 +15,7 @@ jest.mock('@react-native-ml-kit/barcode-scanning', () => ({ scan: jest.fn(async 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), close: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { wechat: { appId: 'wx0123456789abcdef' } } } }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ delete: jest.fn() })) }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-apple-authentication', () => ({
   ...jest.requireActual('expo-apple-authentication'),
   isAvailableAsync: async () => require('react-native').Platform.OS === 'ios',
@@ -49,12 +51,15 @@ const LOGIN_ID = '0194d1b2-7c3e-4a10-8f21-5b6c7d8e9f01';
 const settings = { consentAt: '2027-01-01T00:00:00Z', serverUrl: 'https://push.example.com' };
 const user = { id: 'ops', status: 'active', email: null, phone: null, methods: ['wechat'], timeZone: 'UTC' };
 const session = { accessToken: 'access', refreshToken: 'refresh', user };
-const server = { signInMethods: ['email', 'apple', 'wechat'], pushProviders: [], sentryDsn: null };
+const server = { signInMethods: ['email', 'apple', 'wechat', 'oidc'], pushProviders: [], sentryDsn: null };
 const answers = {
   'GET /api/server': server,
   'GET /api/account': user,
   'GET /api/messages': { items: [], removedIds: [], cursor: '0', hasMore: false, unreadCount: 0 },
   'POST /api/auth/apple/nonce': { nonce: 'fresh-nonce' },
+  'POST /api/auth/oidc': { url: 'https://id.example.com/auth', flow: 'sealed' },
+  'POST /api/auth/pairing': { secret: 'secret', checkNumber: 42 },
+  'POST /api/auth/pairing/collect': { session },
   'POST /api/auth/provider': session,
   'POST /api/account/deletion': { purgeAt: '2027-01-14T00:00:00Z' },
   [`POST /api/web-logins/${LOGIN_ID}/scan`]: { clientInfo: 'Chrome/macOS' },
@@ -63,8 +68,9 @@ const answers = {
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const bodiesOf = (requests, wanted) => requests.filter(({ route }) => route === wanted).map(({ body }) => body);
 
-async function openAccount() {
-  const { requests } = await launch({ stored: { settings, session: { session } }, answers });
+async function openAccount(methods = user.methods) {
+  const stored = { settings, session: { session } };
+  const { requests } = await launch({ stored, answers: { ...answers, 'GET /api/account': { ...user, methods } } });
   await press('Account', 'tab');
   return requests;
 }
@@ -99,6 +105,52 @@ if (Platform.OS === 'ios') {
   });
 }
 
+const apple = { method: 'apple', identityToken: 'identity', authorizationCode: 'authorization' };
+const providers = [
+  { name: 'WeChat', proof: { method: 'wechat', code: 'wechat-code' } },
+  ...(Platform.OS === 'ios' ? [{ name: 'Apple', proof: apple }] : []),
+];
+
+test.each(providers)('$name is linked to a signed-in account', async ({ name, proof }) => {
+  signInAsync.mockResolvedValue(apple);
+  const requests = await openAccount(['oidc']);
+  await press(/Sign-in methods/);
+  await press(`Link ${name}`);
+  await screen.findByText(`${name} linked`);
+  expect(bodiesOf(requests, 'POST /api/account/methods')).toEqual([{ proof }]);
+});
+
+test.each(providers)('an account without an address is deleted by a fresh $name sign-in', async ({ name, proof }) => {
+  signInAsync.mockResolvedValue(apple);
+  const requests = await openAccount([proof.method]);
+  await press('Delete account');
+  await screen.findByText(`Sign in with ${name} once more.`);
+  await press('Delete account');
+  await press('Delete');
+  await screen.findByText('Sign in to Multipush');
+  expect(bodiesOf(requests, 'POST /api/account/deletion')).toEqual([{ proof }]);
+});
+
+test("OpenID Connect goes through the system's browser", async () => {
+  openAuthSessionAsync.mockResolvedValue({ type: 'success', url: 'multipush://oidc?code=1&state=native.2' });
+  const { requests } = await launch({ stored: { settings }, answers });
+  await press('Sign in with SSO');
+  await screen.findByRole('tab', { name: 'Account' });
+  expect(openAuthSessionAsync).toHaveBeenCalledWith('https://id.example.com/auth', 'multipush://oidc');
+  const proof = { method: 'oidc', flow: 'sealed', answer: 'code=1&state=native.2' };
+  expect(bodiesOf(requests, 'POST /api/auth/provider')).toMatchObject([{ proof }]);
+});
+
+test('a build that names no server takes it from a pairing code', async () => {
+  BarcodeScanning.scan.mockResolvedValueOnce([{ value: 'https://example.org/push/app/#pair=482913572046' }]);
+  const { requests } = await launch({ stored: { settings: { consentAt: settings.consentAt } }, answers });
+  await press('Pair with the console');
+  await press('Scan the QR code');
+  await screen.findByRole('tab', { name: 'Account' });
+  expect(bodiesOf(requests, 'POST /api/auth/pairing')).toMatchObject([{ code: '482913572046' }]);
+  expect(new Set(requests.map(({ config }) => config.baseURL))).toEqual(new Set(['https://example.org/push']));
+});
+
 test("WeChat's code signs in", async () => {
   const { requests } = await launch({ stored: { settings }, answers });
   await press('Sign in with WeChat');
@@ -130,18 +182,6 @@ test('a link is shared to a WeChat chat, and a missing WeChat is known to be so'
   expect(WeChat.shareWebpage).toHaveBeenCalledWith({ webpageUrl: 'https://example.com/', title: 'Status', scene: 0 });
   WeChat.isWechatInstalled.mockResolvedValueOnce({ success: false });
   expect(await account.wechat.isAvailable()).toBe(false);
-});
-
-test('an account without an address is deleted by a fresh WeChat sign-in', async () => {
-  const requests = await openAccount();
-  await press('Delete account');
-  await screen.findByText('Sign in with WeChat once more.');
-  await press('Delete account');
-  await press('Delete');
-  await screen.findByText('Sign in to Multipush');
-  expect(bodiesOf(requests, 'POST /api/account/deletion')).toEqual([
-    { proof: { method: 'wechat', code: 'wechat-code' } },
-  ]);
 });
 
 test('ML Kit reads a login code from a picture, which is then deleted', async () => {

@@ -11,6 +11,8 @@ export const PairingCode = z
   .regex(/^\d{12}$/, 'must be 12 digits')
   .meta({ example: '482913572046' });
 
+export const groupDigits = (code: string) => code.replace(/\d{4}\B/g, '$& ');
+
 /** What the QR code holds. A phone's camera opens it in the browser app. */
 export const pairingUrl = (serverUrl: string, code: string) => `${serverUrl}/app/#pair=${code}`;
 

@@ -27,6 +27,9 @@ test('a sign-in method is linked and another unlinked, and the last one stays', 
 }) => {
   await openConsole('/account');
   await button(page, 'Link Phone').click();
+  await field(page, 'Phone number').fill('other@example.com');
+  await dialogButton(page, 'Send code').click();
+  await expect(page.getByText('Must be a phone number')).toBeVisible();
   await field(page, 'Phone number').fill('+86 138 0013 8000');
   await prove(page, world.sms);
   await dialogButton(page, 'Link').click();

@@ -3,9 +3,11 @@ import { createServer, request } from 'node:http';
 import { connect } from 'node:net';
 import { pipeline } from 'node:stream';
 import { listDevices, removeDevice } from '@multipush/contract/devices';
+import { createRecoveryLink } from '@multipush/server/features/sign-in/links';
 import { launchCameraPhone } from '../camera.ts';
 import { openTab } from '../fixture.ts';
 import { body, row } from '../inbox-page.ts';
+import { loseNextAnswer } from '../lose-answer.ts';
 import { button, expect, expectAccessible, field, heading, railLink, test } from './fixture.ts';
 
 const qr = (page) => page.getByRole('img', { name: 'Sign-in QR code' });
@@ -82,6 +84,7 @@ test.describe('with no way to send codes', () => {
 
   test("an operator's code signs in", async ({ page, world }) => {
     await agree(page, world.url);
+    await button(page, 'Use a code').click();
     await expect(page.getByText("This server can't send codes.")).toBeVisible();
     await enterOperatorCode(page, world, 'ops@example.com');
     await expect(heading(page, 'Get Started')).toBeVisible();
@@ -112,11 +115,43 @@ test('several tabs sign in, receive, read and sign out together', async ({ page,
   await expect(other.getByText('No messages yet')).toBeVisible();
 });
 
-test('a browser that is removed from the devices is signed out at once', async ({ page, openConsole }) => {
+test('a browser that is removed from the devices is signed out at once, and told why', async ({
+  page,
+  openConsole,
+}) => {
   const ops = await openConsole('/inbox');
   const { id } = (await ops.call(listDevices)).items.find(({ isCurrent }) => !isCurrent);
   await ops.call(removeDevice, { params: { id } });
-  await expect(signInTitle(page)).toBeVisible();
+  await expect(page.getByText('This device was removed from your account')).toBeVisible();
+});
+
+test('a recovery link sets a password despite a lost answer, and the fifth wrong one shows the lock', async ({
+  page,
+  world,
+}) => {
+  const ops = await world.signIn();
+  await page.goto((await createRecoveryLink(world.parts, ops.id)).url);
+  await expect(field(page, 'Email or phone number')).toHaveValue(ops.address);
+  await field(page, 'Password').fill('correct horse battery');
+  await loseNextAnswer(page, '/api/auth/link');
+  await button(page, 'Agree and sign in').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Agree and sign in').click();
+
+  await railLink(page, 'Account').click();
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill('correct horse battery');
+  await field(page, 'New password').fill('another password');
+  await button(page, 'Save').click();
+  await button(page, 'Sign out').click();
+  await field(page, 'Email').fill(ops.address);
+  await button(page, 'Use a password').click();
+  await field(page, 'Password').fill('correct horse battery');
+  for (let attempt = 0; attempt < 5; attempt++) {
+    await Promise.all([page.waitForResponse('**/api/auth/password/cookie'), button(page, 'Sign in').click()]);
+  }
+  await expect(page.getByText('Too many wrong passwords. Try again in 15 minutes')).toBeVisible();
 });
 
 /** Serves the world under /push, and nothing else. */

@@ -134,7 +134,7 @@ test.for([
   const settings = {
     [`${medium}_DAILY_PER_USER`]: '2',
     [`${medium}_DAILY_TOTAL`]: '3',
-    [`${medium}_DAILY_CODES`]: '3',
+    [`${medium}_DAILY_CODES`]: '6', // Half of them are kept for signing in.
   };
   const world = await worldWith({ fakes: { sms: startTwilio }, settings });
   const fake = world[kind.fake];

@@ -7,11 +7,13 @@ import { InboxProvider } from '@multipush/client/inbox/context';
 import { browserOutbox } from '@multipush/client/inbox/outbox';
 import { getAccount } from '@multipush/contract/account';
 import { lazy, Suspense, useEffect, useState } from 'react';
+import { useMatch } from 'react-router';
 import { serverUrl, UserContext, useSession } from '../state/session.ts';
 import { Awaiting } from '../ui/QueryState.tsx';
 import { Shell } from './Shell.tsx';
 
 const SignInPage = lazy(() => import('../features/sign-in/SignInPage.tsx'));
+const LinkPage = lazy(() => import('../features/sign-in/LinkPage.tsx'));
 const DeletionPendingPage = lazy(() => import('../features/account/DeletionPendingPage.tsx'));
 
 const outbox = browserOutbox('multipush.console.outbox');
@@ -45,6 +47,7 @@ function AsUser({ userId }: { userId: string | undefined }) {
 
 function Gate() {
   const { user } = useSession();
+  const linkSecret = useMatch('link/:secret')?.params.secret;
   const account = useRouteQuery('account', getAccount, {});
 
   useEffect(() => {
@@ -55,13 +58,14 @@ function Gate() {
     if (user === null) outbox.clear();
   }, [user]);
 
-  if (user === null) return <SignInPage />;
   if (user === undefined)
     return (
       <Center component="main" mih="100dvh">
         <Awaiting query={account} />
       </Center>
     );
+  if (linkSecret) return <LinkPage key={linkSecret} secret={linkSecret} />;
+  if (user === null) return <SignInPage />;
   if (user.purgeAt) return <DeletionPendingPage purgeAt={user.purgeAt} />;
   return (
     <UserContext value={user}>

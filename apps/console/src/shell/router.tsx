@@ -1,3 +1,4 @@
+import { readOidcReturn } from '@multipush/client/sign-in/oidc-redirect';
 import type { ComponentType } from 'react';
 import { createHashRouter, Navigate } from 'react-router';
 import { Connected } from './Connected.tsx';
@@ -10,6 +11,8 @@ const page = (path: string, load: () => Promise<ComponentType>) => ({
   lazy: async () => ({ Component: await load().catch(() => PageFailed) }),
   ErrorBoundary: PageFailed,
 });
+
+readOidcReturn();
 
 export const router = createHashRouter([
   {

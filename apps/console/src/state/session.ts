@@ -17,6 +17,9 @@ export function changeUser(user: User | null) {
   tabs.postMessage(user);
 }
 
+/** For the answer of a route that has set the cookie. */
+export const enter = ({ user }: { user: User }) => changeUser(user);
+
 export const UserContext = createContext<User | undefined>(undefined);
 
 export function useUser() {

@@ -1,4 +1,6 @@
+import type { OidcIntent } from '@multipush/client/sign-in/oidc-redirect';
 import type { Scheme } from '@multipush/client/theme';
+import type { OidcClient } from '@multipush/contract/sign-in';
 import type { ComponentType } from 'react';
 
 export interface Apple {
@@ -14,6 +16,12 @@ export interface WeChat {
   /** Gives the code for the server to exchange, or nothing if the user declined. */
   authorize(): Promise<string | undefined>;
   shareLink(link: { url: string; title: string }): Promise<void>;
+}
+
+export interface Oidc {
+  client: OidcClient;
+  /** Gives the provider's answer, or nothing if the user declined or this page has left for the provider. */
+  authorize(started: { url: string; flow: string }, intent: OidcIntent): Promise<string | void>;
 }
 
 export interface CameraProps {
@@ -40,6 +48,11 @@ export interface Monitor {
 export interface AccountPlatform {
   apple?: Apple;
   wechat?: WeChat;
+  oidc: Oidc;
+  /** Where the camera opens a pairing code in the app. Also reports the code that started it. */
+  onPairingCode?: (listener: (code: string) => void) => () => void;
+  /** In a tab of an iPhone's browser, which cannot ring and shares no sign-in with the Home Screen's app. */
+  mustInstallToRing?: boolean;
   loadScanner: () => Promise<Scanner>;
   startMonitor: (dsn: string) => Promise<Monitor>;
 }

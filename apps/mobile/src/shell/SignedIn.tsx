@@ -1,21 +1,28 @@
+import { useAccountOidcReturn } from '@multipush/client/account/use-deletion';
 import { useRouteQuery } from '@multipush/client/api/queries';
 import { InboxProvider } from '@multipush/client/inbox/context';
 import { getAccount, type User } from '@multipush/contract/account';
 import { useEffect } from 'react';
 import { DeletionPendingScreen } from '../features/account/DeletionPendingScreen.tsx';
+import { useScannerWords } from '../features/account/scanner/words.ts';
 import { MainNavigation } from '../navigation/MainNavigation.tsx';
 import { Navigation } from '../navigation/Navigation.tsx';
 import { usePlatform } from '../platform/platform.ts';
-import { setUser } from '../state/session.ts';
+import { forgetSession, setUser } from '../state/session.ts';
 import { UserContext } from '../state/user.ts';
+import { toast } from '../ui/toast.tsx';
 
 export function SignedIn({ user }: { user: User }) {
-  const { openInboxCache, outbox, openSocket } = usePlatform();
+  const { openInboxCache, outbox, openSocket, onPairingCode } = usePlatform();
+  const t = useScannerWords();
   const { data: latest } = useRouteQuery('account', getAccount, {});
 
   useEffect(() => {
     if (latest) setUser(latest);
   }, [latest]);
+
+  useAccountOidcReturn(user, forgetSession);
+  useEffect(() => onPairingCode?.(() => toast(t('alreadySignedIn'), 'danger')), [onPairingCode, t]);
 
   return (
     <UserContext value={user}>

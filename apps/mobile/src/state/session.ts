@@ -14,6 +14,8 @@ interface SessionState {
   serverUrl?: string;
   /** From a sign-out until this device has left its push service. */
   mustUnregister?: boolean;
+  /** The sign-in that the server last ended, kept to ask it why. */
+  ended?: { serverUrl: string; refreshToken: string };
   /** Sign-ins that are over on this device, and that their server has yet to be told about. */
   ending: EndingSignIn[];
 }
@@ -25,13 +27,17 @@ export const useSession = create<SessionState>(() => ({ ending: [] }));
 const SIGNED_OUT = { session: undefined, serverUrl: undefined, mustUnregister: true };
 
 export const startSession = (session: Session, serverUrl: string) =>
-  useSession.setState({ session, serverUrl, mustUnregister: undefined });
+  useSession.setState({ session, serverUrl, mustUnregister: undefined, ended: undefined });
 
 export const setUser = (user: User) =>
   useSession.setState(({ session }) => (session?.user.id === user.id ? { session: { ...session, user } } : {}));
 
 /** For a sign-in that the server has already ended. The cache, the queue and the notifications go with it. */
-export const forgetSession = () => useSession.setState(SIGNED_OUT);
+export const forgetSession = () =>
+  useSession.setState(({ session, serverUrl, ended }) => ({
+    ...SIGNED_OUT,
+    ended: session && serverUrl ? { serverUrl, refreshToken: session.refreshToken } : ended,
+  }));
 
 /** Takes effect here at once, even offline. The server is told as soon as it can be reached. */
 export function signOut(serverUrl: string) {

@@ -17,15 +17,26 @@ export interface CodeProofOptions {
   kind: AddressKind;
   /** Without one, the form's `address` field asks for it. */
   address?: string;
+  /** What that field starts with. */
+  suggested?: string;
   /** Its failure is shown on the form. */
   onProof: (proof: Proof) => Promise<unknown>;
 }
 
+// The server takes either kind, and would replace the account's other address.
+const looksLikeEmail = (typed: string) => typed.normalize('NFKC').includes('@');
+const entries = {
+  email: CodeEntry.extend({ address: CodeEntry.shape.address.refine(looksLikeEmail, 'must be an email address') }),
+  phone: CodeEntry.extend({
+    address: CodeEntry.shape.address.refine((typed) => !looksLikeEmail(typed), 'must be a phone number'),
+  }),
+};
+
 /** Has a signed-in user show, by a code, that an address is theirs. */
-export function useCodeProof({ purpose, kind, address = '', onProof }: CodeProofOptions) {
+export function useCodeProof({ purpose, kind, address, suggested = '', onProof }: CodeProofOptions) {
   const t = useSignInWords();
   const errorText = useErrorText();
-  const form = useSchemaForm(CodeEntry, { defaultValues: { address, code: '' } });
+  const form = useSchemaForm(entries[kind], { defaultValues: { address: address ?? suggested, code: '' } });
   const { secondsLeft, start: holdResend } = useCountdown();
   const [isAwaitingCode, setAwaitingCode] = useState(false);
   const canSendCodes = useServerInfo().data?.signInMethods.includes(kind) ?? true;

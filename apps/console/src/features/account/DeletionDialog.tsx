@@ -1,59 +1,79 @@
-import { Paper, SegmentedControl, Text } from '@mantine/core';
-import { useDeleteAccount } from '@multipush/client/account/use-account';
-import type { AddressKind } from '@multipush/client/account/use-code-proof';
+import { Paper, SegmentedControl, Stack, Text } from '@mantine/core';
+import { useDeletion, usePasswordProof, useProofChoice } from '@multipush/client/account/use-deletion';
+import { useMethodNames } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
-import { useTimeText } from '@multipush/client/i18n/time';
-import { useState } from 'react';
+import type { OwnerProof } from '@multipush/contract/account';
+import type { ReactNode } from 'react';
 import { changeUser, useUser } from '../../state/session.ts';
 import { Dialog } from '../../ui/Dialog.tsx';
+import { FormDialog } from '../../ui/FormDialog.tsx';
+import { PasswordField } from '../../ui/PasswordField.tsx';
 import { Row } from '../../ui/Row.tsx';
-import { toast } from '../../ui/toast.tsx';
+import { OidcButton } from '../sign-in/OidcButton.tsx';
 import { ProofDialog } from './ProofDialog.tsx';
 
 const STAGES = ['atOnce', 'forAWeek', 'afterAWeek'] as const;
-const KINDS: AddressKind[] = ['email', 'phone'];
 
 export function DeletionDialog({ onClose }: { onClose: () => void }) {
   const t = useAccountWords();
-  const time = useTimeText();
+  const nameOf = useMethodNames();
   const user = useUser();
-  const [kind, setKind] = useState<AddressKind>(user.email ? 'email' : 'phone');
-  const address = user[kind];
-  const deletion = useDeleteAccount((purgeAt) => {
-    changeUser(null);
-    toast(t('deletionStarted', { date: time.date(purgeAt) }));
-  });
+  const { kind, options, choose } = useProofChoice(user, ['oidc']);
+  const { deleteNow } = useDeletion(() => changeUser(null));
 
-  if (!address)
-    return (
-      <Dialog title={t('deleteAccount')} onClose={onClose}>
-        <Text>{t('cannotProve')}</Text>
-      </Dialog>
-    );
-  return (
-    <ProofDialog
-      key={kind}
-      title={t('deleteTitle')}
-      submitLabel={t('deleteAccount')}
-      purpose="delete_account"
-      kind={kind}
-      address={address}
-      onProof={(proof) => deletion.mutateAsync({ body: { proof } })}
-      onClose={onClose}
-    >
+  const preamble = (
+    <>
       <Paper withBorder>
         {STAGES.map((stage) => (
           <Row key={stage} title={t(stage)} subtitle={t(`${stage}Hint`)} />
         ))}
       </Paper>
-      {user.email && user.phone && (
-        <SegmentedControl
-          aria-label={t('proveIt')}
-          data={KINDS.map((value) => ({ value, label: t(value) }))}
-          value={kind}
-          onChange={setKind}
-        />
+      {options.length > 1 && (
+        <SegmentedControl aria-label={t('proveIt')} data={options} value={kind} onChange={choose} />
       )}
-    </ProofDialog>
+    </>
+  );
+  const dialog = { title: t('deleteTitle'), submitLabel: t('deleteAccount'), onProof: deleteNow, onClose };
+
+  if (kind === 'password') return <ByPassword {...dialog}>{preamble}</ByPassword>;
+  if (kind === 'email' || kind === 'phone') {
+    return (
+      <ProofDialog key={kind} {...dialog} purpose="delete_account" kind={kind} address={user[kind] ?? ''}>
+        {preamble}
+      </ProofDialog>
+    );
+  }
+  return (
+    <Dialog title={dialog.title} size={520} onClose={onClose}>
+      {kind ? (
+        <Stack gap="lg">
+          {preamble}
+          <Text c="dimmed">{t('proveByProvider', { method: nameOf(kind) })}</Text>
+          <OidcButton intent="delete" color="danger">
+            {t('deleteAccount')}
+          </OidcButton>
+        </Stack>
+      ) : (
+        <Text>{t('cannotProve')}</Text>
+      )}
+    </Dialog>
+  );
+}
+
+interface ByPasswordProps {
+  title: string;
+  submitLabel: string;
+  onProof: (proof: OwnerProof) => Promise<unknown>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function ByPassword({ onProof, children, ...dialog }: ByPasswordProps) {
+  const { form, submit } = usePasswordProof(onProof);
+  return (
+    <FormDialog {...dialog} destructive form={form} onSubmit={submit}>
+      {children}
+      <PasswordField control={form.control} name="password" data-autofocus />
+    </FormDialog>
   );
 }

@@ -1,5 +1,6 @@
-import { SegmentedControl } from '@mantine/core';
-import { useUpdateAccount } from '@multipush/client/account/use-account';
+import { Button, SegmentedControl } from '@mantine/core';
+import { useAccountLanguage } from '@multipush/client/account/use-account';
+import { useIdentity } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { languageNames, languageOf } from '@multipush/client/i18n/words';
@@ -22,25 +23,24 @@ export function Profile() {
   const time = useTimeText();
   const user = useUser();
   const { theme, language } = useSettings();
-  const languageSave = useUpdateAccount();
+  const { name, role } = useIdentity(user);
+  const { save, notice } = useAccountLanguage(user);
 
   function chooseLanguage(chosen: typeof language) {
     changeSettings({ language: chosen });
-    languageSave.mutate({ body: { language: chosen === 'system' ? languageOf(navigator.languages) : chosen } });
+    save(chosen === 'system' ? languageOf(navigator.languages) : chosen);
   }
 
   return (
     <Section flush>
       <Row
         leading={<IconTile icon={CircleUser} />}
-        title={
-          user.email ?? user.phone ?? t('signedInWith', { method: user.methods.map((method) => t(method)).join(' · ') })
-        }
+        title={name}
         subtitle={t('since', { date: time.date(user.createdAt) })}
         trailing={
-          user.isReviewer && (
+          role && (
             <ToneBadge tone="accent" icon={ShieldCheck}>
-              {t('reviewer')}
+              {role}
             </ToneBadge>
           )
         }
@@ -68,9 +68,18 @@ export function Profile() {
             onChange={chooseLanguage}
           />
         }
-      >
-        {languageSave.isError && <Banner text={t('languageNotSaved')} />}
-      </Row>
+      />
+      {notice && (
+        <Banner
+          flush
+          text={notice.text}
+          action={
+            <Button variant="subtle" color="warning" size="compact-sm" onClick={notice.action.onPress}>
+              {notice.action.label}
+            </Button>
+          }
+        />
+      )}
       <TimeZoneRow />
     </Section>
   );

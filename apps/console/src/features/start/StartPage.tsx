@@ -1,15 +1,14 @@
 import { Button, Group, Loader, Stack, Text, ThemeIcon, Title } from '@mantine/core';
-import { useApi } from '@multipush/client/api/context';
+import { useDisclosure } from '@mantine/hooks';
+import { useDevices } from '@multipush/client/account/use-devices';
 import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
 import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useDocs } from '@multipush/client/sending/use-docs';
+import { useFirstSend } from '@multipush/client/sending/use-first-send';
 import { useSendStory } from '@multipush/client/sending/use-sends';
-import { useTokenSecret } from '@multipush/client/sending/use-tokens';
 import type { InboxItem } from '@multipush/contract/inbox';
-import { sendMessage } from '@multipush/contract/send';
 import type { SendToken } from '@multipush/contract/tokens';
-import { useMutation } from '@tanstack/react-query';
 import { Check, Inbox } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -19,12 +18,13 @@ import { Page } from '../../ui/Page.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
+import { RingMyPhone, runsApp } from '../devices/RingMyPhone.tsx';
 import { DeliveryRows } from '../sending/DeliveryRows.tsx';
 import { Samples } from '../tokens/Samples.tsx';
 import { TokenSecret } from '../tokens/TokenSecret.tsx';
 import { WithTokens } from '../tokens/WithTokens.tsx';
 import { NextSteps } from './NextSteps.tsx';
+import { PairPhone } from './PairPhone.tsx';
 import { useWords } from './words.ts';
 
 export function StartPage() {
@@ -38,27 +38,10 @@ export function StartPage() {
 function Steps({ token }: { token: SendToken }) {
   const t = useWords();
   const tokenText = useTokenWords();
-  const api = useApi();
-  const tell = useOutcome();
-  const secret = useTokenSecret(token).data;
   const samples = useDocs(token).samples.filter(({ group }) => group === 'script');
   const arrived = useInboxList({ filter: 'all' }).data?.find(({ tokenId }) => tokenId);
-  const hello = useMutation({
-    mutationFn: () =>
-      api.call(sendMessage, { body: { title: t('hello'), content: t('helloBody') } }, { bearer: secret }),
-  });
-
-  const step = (number: number, title: string, content: ReactNode) => (
-    <Stack gap="sm">
-      <Group>
-        <ThemeIcon size={22} radius="xl" color={arrived ? 'success' : 'accent'} fz="xs" fw={700}>
-          {arrived ? <Check size={14} /> : number}
-        </ThemeIcon>
-        <Title order={3}>{title}</Title>
-      </Group>
-      {content}
-    </Stack>
-  );
+  const hello = useFirstSend(token, { title: t('hello'), content: t('helloBody') });
+  const isDone = arrived !== undefined;
 
   return (
     <>
@@ -70,23 +53,18 @@ function Steps({ token }: { token: SendToken }) {
           {t('lead')}
         </Text>
       </div>
-      {step(
-        1,
-        t('token'),
+      <PhoneStep />
+      <Step number={2} title={t('token')} isDone={isDone}>
         <Section hint={tokenText('tokenHint')}>
           <TokenSecret token={token} />
-        </Section>,
-      )}
-      {step(
-        2,
-        t('send'),
+        </Section>
+      </Step>
+      <Step number={3} title={t('send')} isDone={isDone}>
         <Section>
           <Samples samples={samples} />
-        </Section>,
-      )}
-      {step(
-        3,
-        t('arrive'),
+        </Section>
+      </Step>
+      <Step number={4} title={t('arrive')} isDone={isDone}>
         <Section flush>
           <div aria-live="polite">
             {arrived ? (
@@ -96,22 +74,55 @@ function Steps({ token }: { token: SendToken }) {
                 leading={<Loader size={18} />}
                 title={t('waiting')}
                 trailing={
-                  <Button
-                    variant="light"
-                    disabled={!secret}
-                    loading={hello.isPending}
-                    onClick={() => tell(hello.mutateAsync())}
-                  >
+                  <Button variant="light" disabled={!hello.isReady} loading={hello.isPending} onClick={hello.send}>
                     {t('sendHere')}
                   </Button>
                 }
               />
             )}
           </div>
-        </Section>,
-      )}
+        </Section>
+      </Step>
       {arrived && <NextSteps />}
     </>
+  );
+}
+
+function PhoneStep() {
+  const t = useWords();
+  const hasPhone = useDevices().data?.some(runsApp);
+  const [wantsAnother, another] = useDisclosure();
+  return (
+    <Step number={1} title={t('app')} isDone={hasPhone}>
+      {(hasPhone === false || wantsAnother) && <PairPhone onPaired={another.close} />}
+      <RingMyPhone />
+      {hasPhone && !wantsAnother && (
+        <Button variant="subtle" me="auto" onClick={another.open}>
+          {t('pairAnother')}
+        </Button>
+      )}
+    </Step>
+  );
+}
+
+interface StepProps {
+  number: number;
+  title: string;
+  isDone: boolean | undefined;
+  children: ReactNode;
+}
+
+function Step({ number, title, isDone, children }: StepProps) {
+  return (
+    <Stack gap="sm">
+      <Group>
+        <ThemeIcon size={22} radius="xl" color={isDone ? 'success' : 'accent'} fz="xs" fw={700}>
+          {isDone ? <Check size={14} /> : number}
+        </ThemeIcon>
+        <Title order={3}>{title}</Title>
+      </Group>
+      {children}
+    </Stack>
   );
 }
 

@@ -1,4 +1,5 @@
 import { useDevices } from '@multipush/client/account/use-devices';
+import { useMethodNames } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useApi } from '@multipush/client/api/context';
 import { privacyPolicy } from '@multipush/client/consent/policy';
@@ -31,6 +32,7 @@ export function AccountScreen() {
   const t = useAccountWords();
   const signInWords = useSignInWords();
   const scannerWords = useScannerWords();
+  const nameOf = useMethodNames();
   const localized = useLocalized();
   const navigation = useAppNavigation();
   const { serverUrl } = useApi();
@@ -55,7 +57,7 @@ export function AccountScreen() {
         <Row
           icon={KeyRound}
           title={t('methods')}
-          subtitle={methods.map((method) => t(method)).join(' · ')}
+          subtitle={methods.map(nameOf).join(' · ')}
           onPress={() => navigation.navigate('SignInMethods')}
         />
         <Row

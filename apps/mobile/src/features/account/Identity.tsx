@@ -1,3 +1,4 @@
+import { useIdentity } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useTimeText } from '@multipush/client/i18n/time';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -11,19 +12,20 @@ import { Text } from '../../ui/Text.tsx';
 export function Identity() {
   const t = useAccountWords();
   const time = useTimeText();
-  const { email, phone, methods, createdAt, isReviewer } = useUser();
+  const user = useUser();
+  const { name, role } = useIdentity(user);
   return (
     <Stack row gap="md">
       <IconTile icon={UserRound} />
       <Stack grow>
         <Text selectable strong>
-          {email ?? phone ?? t('signedInWith', { method: t(methods.includes('apple') ? 'apple' : 'wechat') })}
+          {name}
         </Text>
         <Stack row wrap gap="sm">
           <Text variant="secondary" color="muted">
-            {t('since', { date: time.date(createdAt) })}
+            {t('since', { date: time.date(user.createdAt) })}
           </Text>
-          {isReviewer && <Badge tone="accent" icon={ShieldCheck} label={t('reviewer')} />}
+          {role !== undefined && <Badge tone="accent" icon={ShieldCheck} label={role} />}
         </Stack>
       </Stack>
     </Stack>

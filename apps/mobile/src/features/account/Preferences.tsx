@@ -1,6 +1,5 @@
-import { useUpdateAccount } from '@multipush/client/account/use-account';
+import { useAccountLanguage, useUpdateAccount } from '@multipush/client/account/use-account';
 import { useAccountWords } from '@multipush/client/account/words';
-import { useCommonWords } from '@multipush/client/i18n/common';
 import { useErrorText } from '@multipush/client/i18n/errors';
 import { languageNames, languageOf } from '@multipush/client/i18n/words';
 import { Language, TimeZone } from '@multipush/contract/text';
@@ -23,16 +22,13 @@ const useDeviceTimeZone = () => TimeZone.safeParse(useCalendars()[0].timeZone).d
 
 export function Preferences() {
   const t = useAccountWords();
-  const common = useCommonWords();
   const { theme, language } = useSettings();
   const ofSystem = languageOf(useLocales().map(({ languageTag }) => languageTag));
-  const timeZone = useDeviceTimeZone();
-  const update = useUpdateAccount();
+  const { save, notice } = useAccountLanguage(useUser());
 
-  // The server words its codes and notices in the account's language.
   function chooseLanguage(chosen: Settings['language']) {
     changeSettings({ language: chosen });
-    update.mutate({ body: { language: chosen === 'system' ? ofSystem : chosen, timeZone } });
+    save(chosen === 'system' ? ofSystem : chosen);
   }
 
   return (
@@ -52,12 +48,7 @@ export function Preferences() {
         value={language}
         onChange={chooseLanguage}
       />
-      {update.isError && (
-        <Banner
-          text={t('languageNotSaved')}
-          action={{ label: common('retry'), onPress: () => chooseLanguage(language) }}
-        />
-      )}
+      {notice && <Banner {...notice} />}
     </Group>
   );
 }

@@ -1,8 +1,11 @@
 import { PROVIDER_TIMEOUT_MS } from '@multipush/client/account/use-account';
+import { useMethodNames } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useApi } from '@multipush/client/api/context';
+import { useRouteMutation } from '@multipush/client/api/queries';
 import { useErrorText } from '@multipush/client/i18n/errors';
-import { asSignInError } from '@multipush/client/sign-in/use-code-sign-in';
+import { useOidcReturn } from '@multipush/client/sign-in/oidc-redirect';
+import { asSignInError } from '@multipush/client/sign-in/use-sign-in-form';
 import { signInWithProvider } from '@multipush/contract/sign-in';
 import { usePlatform } from '../../platform/platform.ts';
 import { startSession } from '../../state/session.ts';
@@ -17,22 +20,25 @@ import { useProviderProof, useProviders } from './useProviders.ts';
 export function ProviderSignIn() {
   const t = useAccountWords();
   const errorText = useErrorText();
-  const api = useApi();
+  const { serverUrl } = useApi();
   const arrival = useArrival();
   const scheme = useScheme();
   const { apple } = usePlatform();
   const providers = useProviders();
-  const signIn = useProviderProof((proof) =>
-    api
-      .call(signInWithProvider, { body: { ...arrival, proof } }, { timeoutMs: PROVIDER_TIMEOUT_MS })
-      .then((session) => startSession(session, api.serverUrl)),
-  );
+  const nameOf = useMethodNames();
+  const entering = useRouteMutation(signInWithProvider, {
+    timeoutMs: PROVIDER_TIMEOUT_MS,
+    onSuccess: (session) => startSession(session, serverUrl),
+  });
+  const signIn = useProviderProof('sign_in', (proof) => entering.mutateAsync({ body: { ...arrival, proof } }));
+  useOidcReturn('sign_in', (proof) => entering.mutate({ body: { ...arrival, proof } }));
+  const error = signIn.isIdle ? entering.error : signIn.error;
   if (providers.length === 0) return null;
 
   return (
     <Stack gap="sm">
       {providers.map((provider) => {
-        const isBusy = signIn.isPending && signIn.variables === provider;
+        const isBusy = signIn.isIdle ? entering.isPending : signIn.isPending && signIn.variables === provider;
         const start = () => signIn.isPending || signIn.mutate(provider);
         return provider === 'apple' && apple && !isBusy ? (
           <apple.Button key={provider} scheme={scheme} onPress={start} />
@@ -41,13 +47,13 @@ export function ProviderSignIn() {
             key={provider}
             variant="secondary"
             icon={methodIcons[provider]}
-            label={t('signInWith', { method: t(provider) })}
+            label={t('signInWith', { method: nameOf(provider) })}
             busy={isBusy}
             onPress={start}
           />
         );
       })}
-      <ErrorText>{signIn.error && errorText(asSignInError(signIn.error))}</ErrorText>
+      <ErrorText>{error && errorText(asSignInError(error))}</ErrorText>
     </Stack>
   );
 }

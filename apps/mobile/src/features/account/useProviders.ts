@@ -1,13 +1,12 @@
+import { PROVIDER_TIMEOUT_MS } from '@multipush/client/account/use-account';
+import { isProvider, type Provider } from '@multipush/client/account/use-methods';
 import { useApi } from '@multipush/client/api/context';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
-import type { ProviderProof, SignInMethod } from '@multipush/contract/account';
-import { createAppleNonce } from '@multipush/contract/sign-in';
+import type { OidcIntent } from '@multipush/client/sign-in/oidc-redirect';
+import type { ProviderProof } from '@multipush/contract/account';
+import { createAppleNonce, startOidc } from '@multipush/contract/sign-in';
 import { useMutation, useQueries } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/platform.ts';
-
-export type Provider = ProviderProof['method'];
-
-export const isProvider = (method: SignInMethod) => method !== 'email' && method !== 'phone';
 
 /** The providers that both the server and this device have. Their SDKs are not touched unless the server has them. */
 export function useProviders() {
@@ -16,7 +15,7 @@ export function useProviders() {
   const checks = useQueries({
     queries: offered.map((provider) => ({
       queryKey: ['provider', provider],
-      queryFn: () => provider !== 'oidc' && (platform[provider]?.isAvailable() ?? false),
+      queryFn: () => provider === 'oidc' || (platform[provider]?.isAvailable() ?? false),
       networkMode: 'always' as const,
     })),
   });
@@ -24,18 +23,26 @@ export function useProviders() {
 }
 
 /** Sends the user to a provider, and hands on the proof unless they decline. */
-export function useProviderProof(onProof: (proof: ProviderProof) => Promise<unknown>) {
+export function useProviderProof(intent: OidcIntent, onProof: (proof: ProviderProof) => Promise<unknown>) {
   const api = useApi();
-  const { apple, wechat } = usePlatform();
+  const { apple, wechat, oidc } = usePlatform();
   return useMutation({
     async mutationFn(method: Provider) {
       if (method === 'apple') {
         const { nonce } = await api.call(createAppleNonce);
         const credential = await apple?.authorize(nonce);
         if (credential) await onProof({ method, ...credential });
-      } else {
+      } else if (method === 'wechat') {
         const code = await wechat?.authorize();
-        if (code) await onProof({ method: 'wechat', code });
+        if (code) await onProof({ method, code });
+      } else {
+        const started = await api.call(
+          startOidc,
+          { body: { client: oidc.client } },
+          { timeoutMs: PROVIDER_TIMEOUT_MS },
+        );
+        const answer = await oidc.authorize(started, intent);
+        if (answer) await onProof({ method, flow: started.flow, answer });
       }
     },
   });

@@ -1,6 +1,7 @@
 import { useApi } from '@multipush/client/api/context';
 import { isServerAt, serverUrlOf } from '@multipush/client/server/server-address';
 import { useSignInWords } from '@multipush/client/sign-in/words';
+import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { signOut, useSession } from '../../state/session.ts';
 import { changeSettings } from '../../state/settings.ts';
@@ -23,14 +24,21 @@ export function ServerForm({ onDone }: { onDone?: () => void }) {
   const { serverUrl: current } = useApi();
   const isSignedIn = useSession(({ session }) => session !== undefined);
   const form = useForm({ defaultValues: { address: current } });
+  const check = useMutation({ mutationFn: isServerAt });
 
-  const connect = form.handleSubmit(async ({ address }) => {
-    const serverUrl = serverUrlOf(address);
-    if (!serverUrl) return form.setError('address', { message: t('badAddress') });
-    if (!(await isServerAt(serverUrl))) return form.setError('address', { message: t('noServer') });
+  function moveTo(serverUrl: string) {
     if (serverUrl !== current) signOut(current);
     changeSettings({ serverUrl });
     onDone?.();
+  }
+
+  const connect = form.handleSubmit(({ address }) => {
+    const serverUrl = serverUrlOf(address);
+    if (!serverUrl) return form.setError('address', { message: t('badAddress') });
+    // A callback that is given here is dropped if the form has been closed by then.
+    check.mutate(serverUrl, {
+      onSuccess: (isThere) => (isThere ? moveTo(serverUrl) : form.setError('address', { message: t('noServer') })),
+    });
   });
 
   return (
@@ -46,7 +54,7 @@ export function ServerForm({ onDone }: { onDone?: () => void }) {
         enterKeyHint="go"
         onSubmitEditing={() => connect()}
       />
-      <Button label={t('connect')} busy={form.formState.isSubmitting} onPress={connect} />
+      <Button label={t('connect')} busy={check.isPending} onPress={connect} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { privateReporting } from '@multipush/contract/scrub';
+import { NATIVE_OIDC_RETURN } from '@multipush/contract/sign-in';
 import { applicationId, nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import Constants from 'expo-constants';
 import type { AccountPlatform } from '../account.ts';
@@ -11,6 +12,15 @@ const wechatApp: WeChatApp | undefined = Constants.expoConfig?.extra?.wechat;
 export const account: AccountPlatform = {
   apple,
   wechat: wechatApp && connectWeChat(wechatApp),
+
+  oidc: {
+    client: 'native',
+    async authorize({ url }) {
+      const { openAuthSessionAsync }: typeof import('expo-web-browser') = require('expo-web-browser');
+      const result = await openAuthSessionAsync(url, NATIVE_OIDC_RETURN);
+      return result.type === 'success' ? result.url.slice(result.url.indexOf('?') + 1) : undefined;
+    },
+  },
 
   async loadScanner() {
     const { scanner }: typeof import('./scanner.tsx') = require('./scanner.tsx');

@@ -1,72 +1,39 @@
+import { hasCode } from '@multipush/client/api/api-error';
+import { useApi } from '@multipush/client/api/context';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { focusManager, useMutation } from '@tanstack/react-query';
-import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useEffect, useState } from 'react';
+import { useErrorText } from '@multipush/client/i18n/errors';
+import { space } from '@multipush/client/theme';
 import type { ScreenProps } from '../../../navigation/routes.ts';
-import { usePlatform } from '../../../platform/platform.ts';
-import { confirm } from '../../../ui/confirm.tsx';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
-import { Loading } from '../../../ui/QueryState.tsx';
+import { Banner } from '../../../ui/Banner.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
-import { LoginScanner } from './LoginScanner.tsx';
+import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { QrScanner } from './QrScanner.tsx';
+import { useLoginScan } from './useLoginScan.ts';
 import { useScannerWords } from './words.ts';
 
 export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
-  return (
-    <Screen title={useScannerWords()('title')}>
-      <WithCamera onDone={() => navigation.isFocused() && navigation.goBack()} />
-    </Screen>
-  );
-}
-
-/** Asks for the camera once. After a refusal it looks again, without asking, whenever the user returns to the app. */
-function useCameraAccess() {
-  const { loadScanner } = usePlatform();
-  const {
-    data,
-    isError,
-    mutate: check,
-  } = useMutation({
-    async mutationFn({ mayAsk }: { mayAsk: boolean }) {
-      const scanner = await loadScanner();
-      return { scanner, isAllowed: await scanner.isAllowed(mayAsk) };
-    },
-  });
-  const isRefused = data?.isAllowed === false;
-
-  useEffect(() => check({ mayAsk: true }), [check]);
-  useEffect(
-    () => focusManager.subscribe((isBack) => isBack && isRefused && check({ mayAsk: false })),
-    [check, isRefused],
-  );
-  return { scanner: data?.scanner, isRefused, isMissing: isError, ask: () => check({ mayAsk: true }) };
-}
-
-function WithCamera({ onDone }: { onDone: () => void }) {
   const t = useScannerWords();
   const common = useCommonWords();
-  const { scanner, isRefused, isMissing, ask } = useCameraAccess();
-  const [hasFailed, setFailed] = useState(false);
+  const errorText = useErrorText();
+  const host = useApi().serverUrl.replace(/^https?:\/\//, '');
+  const { onScan, retry, isBusy, mismatch, error } = useLoginScan(() => navigation.isFocused() && navigation.goBack());
+  const retryAction = hasCode(error, 'qr_expired') ? undefined : { label: common('retry'), onPress: retry };
 
-  function retry() {
-    setFailed(false);
-    ask();
-  }
-
-  async function explainSettings() {
-    if (await confirm({ title: t('inBrowser'), message: t('inBrowserHint'), confirmLabel: common('retry') })) retry();
-  }
-
-  if (isMissing || hasFailed) {
-    const action = { label: common('retry'), onPress: retry };
-    return (
-      <EmptyState icon={CameraOff} tone="warning" title={t('noCamera')} hint={t('noCameraHint')} action={action} />
-    );
-  }
-  if (!scanner) return <Loading />;
-  if (isRefused) {
-    const action = { label: t('settings'), onPress: scanner.openSettings ?? explainSettings };
-    return <EmptyState icon={CameraOff} tone="warning" title={t('denied')} hint={t('deniedHint')} action={action} />;
-  }
-  return <LoginScanner Camera={scanner.Camera} onFail={() => setFailed(true)} onDone={onDone} />;
+  return (
+    <Screen title={t('title')}>
+      <QrScanner onScan={onScan} isBusy={isBusy}>
+        {error && <Banner text={errorText(error)} action={retryAction} />}
+        {mismatch && <Banner text={t(mismatch)} />}
+        <Stack gap="xs" style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
+          <Text variant="heading" centered>
+            {t('aim')}
+          </Text>
+          <Text color="muted" centered>
+            {t('aimHint', { host })}
+          </Text>
+        </Stack>
+      </QrScanner>
+    </Screen>
+  );
 }

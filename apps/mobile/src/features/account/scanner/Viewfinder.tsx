@@ -1,15 +1,9 @@
-import { hasCode } from '@multipush/client/api/api-error';
-import { useApi } from '@multipush/client/api/context';
-import { useCommonWords } from '@multipush/client/i18n/common';
-import { useErrorText } from '@multipush/client/i18n/errors';
-import { palettes, radius, space } from '@multipush/client/theme';
+import { palettes, radius } from '@multipush/client/theme';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { Scanner } from '../../../platform/account.ts';
-import { Banner } from '../../../ui/Banner.tsx';
+import type { CameraProps, Scanner } from '../../../platform/account.ts';
 import { Stack } from '../../../ui/Stack.tsx';
-import { Text } from '../../../ui/Text.tsx';
-import { useLoginScan } from './useLoginScan.ts';
 import { useScannerWords } from './words.ts';
 
 // A camera's picture is the same in both themes, so what is drawn on it is too.
@@ -18,19 +12,16 @@ const AROUND_WINDOW = 'M0 0h100v100H0z M19 15h62a4 4 0 0 1 4 4v62a4 4 0 0 1-4 4H
 const CORNERS =
   'M15 27v-8a4 4 0 0 1 4-4h8 M73 15h8a4 4 0 0 1 4 4v8 M85 73v8a4 4 0 0 1-4 4h-8 M27 85h-8a4 4 0 0 1-4-4v-8';
 
-interface Props extends Pick<Scanner, 'Camera'> {
-  onFail: () => void;
-  onDone: () => void;
+export interface ViewfinderProps extends Pick<CameraProps, 'onScan'> {
+  isBusy: boolean;
+  /** Below the picture. */
+  children?: ReactNode;
 }
 
-export function LoginScanner({ Camera, onFail, onDone }: Props) {
-  const t = useScannerWords();
-  const common = useCommonWords();
-  const errorText = useErrorText();
-  const host = useApi().serverUrl.replace(/^https?:\/\//, '');
-  const { onScan, retry, isBusy, isForeign, error } = useLoginScan(onDone);
-  const retryAction = hasCode(error, 'qr_expired') ? undefined : { label: common('retry'), onPress: retry };
+type Props = ViewfinderProps & CameraProps & Pick<Scanner, 'Camera'>;
 
+export function Viewfinder({ Camera, onScan, onFail, isBusy, children }: Props) {
+  const t = useScannerWords();
   return (
     <Stack gap="lg" style={styles.column}>
       <View role="img" aria-label={t('viewfinder')} aria-busy={isBusy} style={styles.viewfinder}>
@@ -41,16 +32,7 @@ export function LoginScanner({ Camera, onFail, onDone }: Props) {
         </Svg>
         {isBusy && <ActivityIndicator aria-hidden size="large" color={accent} />}
       </View>
-      {error && <Banner text={errorText(error)} action={retryAction} />}
-      {isForeign && <Banner text={t('notOurs')} />}
-      <Stack gap="xs" style={styles.words}>
-        <Text variant="heading" centered>
-          {t('aim')}
-        </Text>
-        <Text color="muted" centered>
-          {t('aimHint', { host })}
-        </Text>
-      </Stack>
+      {children}
     </Stack>
   );
 }
@@ -65,5 +47,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
     backgroundColor: surface,
   },
-  words: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -1,35 +1,33 @@
 import { useApi } from '@multipush/client/api/context';
 import { addressInputs } from '@multipush/client/sign-in/code-entry';
-import { useCodeSignIn } from '@multipush/client/sign-in/use-code-sign-in';
+import { useSignInForm } from '@multipush/client/sign-in/use-sign-in-form';
 import { useSignInWords } from '@multipush/client/sign-in/words';
-import { signInWithCode } from '@multipush/contract/sign-in';
-import Info from 'lucide-react-native/icons/info';
+import { type Session, signInWithCode, signInWithPassword } from '@multipush/contract/sign-in';
 import Lock from 'lucide-react-native/icons/lock';
 import { startSession } from '../../state/session.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { CodeField } from '../../ui/CodeField.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
+import { PasswordField } from '../../ui/PasswordField.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { FormField } from '../../ui/TextField.tsx';
 import { useArrival } from './useArrival.ts';
 
-export function CodeSignIn() {
+export function SignInForm() {
   const t = useSignInWords();
   const api = useApi();
   const arrival = useArrival();
-  const flow = useCodeSignIn((entry) =>
-    api
-      .call(signInWithCode, { body: { ...arrival, ...entry } })
-      .then((session) => startSession(session, api.serverUrl)),
-  );
-  const { form, addressKind, canSendCodes, hasCodeField, resendIn, lockText } = flow;
+  const enter = (session: Session) => startSession(session, api.serverUrl);
+  const flow = useSignInForm({
+    byCode: (entry) => api.call(signInWithCode, { body: { ...arrival, ...entry } }).then(enter),
+    byPassword: (entry) => api.call(signInWithPassword, { body: { ...arrival, ...entry } }).then(enter),
+  });
+  const { form, addressKind, asksFor, lockText } = flow;
   const isLocked = lockText !== undefined;
-  const resendLabel = resendIn > 0 ? t('resendIn', { seconds: resendIn }) : t('resend');
 
   return (
     <>
-      {!canSendCodes && <Banner tone="accent" icon={Info} text={t('noCodes')} />}
       <FormField
         control={form.control}
         name="address"
@@ -38,14 +36,17 @@ export function CodeSignIn() {
         {...addressInputs[addressKind]}
         enterKeyHint="next"
         onChangeText={flow.onAddressChange}
-        onSubmitEditing={hasCodeField ? () => form.setFocus('code') : canSendCodes ? flow.sendCode : flow.showCodeField}
+        onSubmitEditing={asksFor ? () => form.setFocus(asksFor) : flow.sendCode}
       />
-      {hasCodeField && (
+      {asksFor === 'password' && (
+        <PasswordField control={form.control} name="password" label={t('password')} onSubmitEditing={flow.signIn} />
+      )}
+      {asksFor === 'code' && (
         <CodeField
           control={form.control}
           name="code"
           label={t('code')}
-          hint={canSendCodes ? flow.codeHint : undefined}
+          hint={flow.codeHint}
           autoFocus={form.getValues('address') !== ''}
           enterKeyHint="go"
           onSubmitEditing={flow.signIn}
@@ -54,19 +55,20 @@ export function CodeSignIn() {
       {isLocked && <Banner tone="danger" icon={Lock} text={lockText} />}
       <ErrorText>{form.formState.errors.root?.message}</ErrorText>
       <Stack gap="xs">
-        {hasCodeField && (
+        {asksFor && (
           <Button label={t('signIn')} busy={form.formState.isSubmitting} disabled={isLocked} onPress={flow.signIn} />
         )}
-        {canSendCodes && (
+        {flow.offersCode && (
           <Button
-            variant={hasCodeField ? 'plain' : 'primary'}
-            label={hasCodeField ? resendLabel : t('sendCode')}
+            variant={asksFor ? 'plain' : 'primary'}
+            label={flow.sendLabel}
             busy={flow.isSending}
-            disabled={isLocked || resendIn > 0}
+            disabled={flow.mustWait}
             onPress={flow.sendCode}
           />
         )}
-        {!hasCodeField && <Button variant="plain" label={t('haveCode')} onPress={flow.showCodeField} />}
+        {!asksFor && <Button variant="plain" label={t('haveCode')} onPress={flow.showCodeField} />}
+        <Button variant="plain" label={flow.switchLabel} onPress={flow.switchSecret} />
       </Stack>
     </>
   );

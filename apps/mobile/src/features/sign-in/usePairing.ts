@@ -1,0 +1,48 @@
+import { createApi } from '@multipush/client/api/api';
+import { hasCode } from '@multipush/client/api/api-error';
+import { claimPairing, collectPairing } from '@multipush/contract/pairing';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { usePlatform } from '../../platform/platform.ts';
+import { startSession } from '../../state/session.ts';
+import { changeSettings } from '../../state/settings.ts';
+import { useArrival } from './useArrival.ts';
+
+const POLL_MS = 1000;
+
+/** Claims a pairing code at the server that it names, and signs in once the console has confirmed. */
+export function usePairing() {
+  const arrival = useArrival();
+  const { defaultServerUrl } = usePlatform();
+
+  const claiming = useMutation({
+    async mutationFn({ serverUrl, code }: { serverUrl: string; code: string }) {
+      const api = createApi({ serverUrl });
+      return { api, ...(await api.call(claimPairing, { body: { code, phoneName: arrival.device?.name ?? '' } })) };
+    },
+  });
+
+  async function collect({ api, secret }: NonNullable<typeof claiming.data>, signal: AbortSignal) {
+    const { session } = await api.call(collectPairing, { body: { ...arrival, secret } }, { signal });
+    if (session) {
+      startSession(session, api.serverUrl);
+      changeSettings({ serverUrl: api.serverUrl === defaultServerUrl ? undefined : api.serverUrl });
+    }
+    return null;
+  }
+
+  const claimed = claiming.data;
+  const { error } = useQuery({
+    queryKey: ['pairing', claimed?.secret],
+    queryFn: claimed ? ({ signal }) => collect(claimed, signal) : skipToken,
+    refetchInterval: ({ state }) => !hasCode(state.error, 'pairing_expired') && POLL_MS,
+    networkMode: 'always',
+  });
+
+  return {
+    claim: claiming.mutate,
+    isClaiming: claiming.isPending,
+    /** Set while the console has yet to answer. */
+    awaited: hasCode(error, 'pairing_expired') ? undefined : claimed,
+    error: claiming.error ?? error,
+  };
+}

@@ -1,0 +1,38 @@
+import { defineWords } from '@multipush/client/i18n/words';
+
+export const useWords = defineWords('pairing', {
+  en: {
+    pair: 'Pair with the console',
+    pairHint: 'Sign in to the console on your computer, and open Get Started. It shows a code for this phone.',
+    scan: 'Scan the QR code',
+    notPairing: "That isn't a pairing code. Use the one under Get Started.",
+    code: 'Pairing code',
+    codeHint: 'The 12 digits beside the QR code.',
+    continue: 'Continue',
+    confirmThere: 'Confirm on the console',
+    confirmHint: 'The console at {{host}} now asks about this number.',
+    install: 'First add this to your Home Screen',
+    installHint: 'An iPhone rings only for an app that is on its Home Screen.',
+    share: 'Tap Share, then Add to Home Screen',
+    open: 'Open Multipush from the Home Screen',
+    pairThere: 'Choose “Pair with the console”, and scan or type this code',
+    stay: 'Stay in the browser, without ringing',
+  },
+  zh: {
+    pair: '与控制台配对',
+    pairHint: '在电脑上登录控制台并打开“快速上手”，那里会显示这部手机的配对码。',
+    scan: '扫描二维码',
+    notPairing: '这不是配对二维码，请扫描“快速上手”中的二维码。',
+    code: '配对码',
+    codeHint: '二维码旁边的 12 位数字。',
+    continue: '继续',
+    confirmThere: '请在控制台上确认',
+    confirmHint: '{{host}} 的控制台正在等你核对这个数字。',
+    install: '请先添加到主屏幕',
+    installHint: '在 iPhone 上，只有添加到主屏幕的应用才能响铃。',
+    share: '点按“共享”，再选“添加到主屏幕”',
+    open: '从主屏幕打开 Multipush',
+    pairThere: '选择“与控制台配对”，再扫码或输入配对码',
+    stay: '留在浏览器中（不会响铃）',
+  },
+});
