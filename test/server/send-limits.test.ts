@@ -113,6 +113,6 @@ describe('?wait', () => {
     const answering = sendAndWait(5);
     await expect.poll(() => receiver.calls).toHaveLength(1);
     await world.advance({ seconds: 5 });
-    expect((await answering).body.deliveries[1]).toMatchObject({ attempts: 0, error: null });
+    expect((await answering).body.deliveries[1]).toMatchObject({ status: 'sending', attempts: 1, error: null });
   });
 });

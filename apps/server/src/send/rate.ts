@@ -44,12 +44,12 @@ export const isWorthStoring = (rate: TokenRate, now: number) =>
 
 interface Counted {
   keepPastRate?: boolean;
-  isUrgent: boolean;
-  endsAlert: boolean;
+  isUrgent?: boolean;
+  endsAlert?: boolean;
 }
 
 /** Counts a send in `rate`. Gives nothing if it may be delivered. */
-export function countAgainstRate(rate: TokenRate, limit: number, now: number, send: Counted) {
+export function countAgainstRate(rate: TokenRate, limit: number, now: number, send: Counted = {}) {
   const { keepPastRate = false, isUrgent, endsAlert } = send;
   function take(window: 'sends' | 'urgent' | 'keptPastRate', allowed: number) {
     const hasRoom = waitForRoom(rate[window] ?? [], allowed, now) === 0;
