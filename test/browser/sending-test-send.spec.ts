@@ -27,8 +27,9 @@ test('Test Send sends every field, and shows the message ID', async ({ page, wor
   await page.getByRole('radio', { name: 'High' }).click();
   await field(page, 'Folding key').fill('disk/db-1');
   await chip(page, 'Fallback', 'Webhook').click();
-  await chip(page, 'Escalation', 'Webhook').click();
-  await field(page, 'Minutes unread before escalating').fill('1,5');
+  await button(page, 'Add step').click();
+  await chip(page, 'Step 1', 'Webhook').click();
+  await field(page, 'After (min)').fill('1,5');
   await expectAccessible(page);
 
   const id = await send(page);
@@ -86,7 +87,13 @@ test('choosing a token shows its defaults, which one send can turn off, and anot
   const ops = await openApp();
   const defaultEscalate = { afterSeconds: 600, channels: ['email'] };
   const pager = await ops.call(createToken, {
-    body: { name: 'Pager', defaultPriority: 'urgent', defaultFallback: ['email'], defaultEscalate },
+    body: {
+      name: 'Pager',
+      defaultPriority: 'urgent',
+      defaultFallback: ['email'],
+      defaultEscalate,
+      defaultMustAcknowledge: true,
+    },
   });
   await openFromSendTab(page, 'Test Send');
   await field(page, 'Title').fill('Only a drill');
@@ -94,10 +101,12 @@ test('choosing a token shows its defaults, which one send can turn off, and anot
   await page.getByRole('radio', { name: 'Pager' }).click();
   await rowOf(page, 'More').click();
   await expect(page.getByRole('radio', { name: 'Urgent' })).toBeChecked();
-  for (const list of ['Fallback', 'Escalation']) await chip(page, list, 'Email').click();
+  await chip(page, 'Fallback', 'Email').click();
+  await button(page, 'Remove step 1').click();
+  await page.getByRole('switch', { name: 'Must be acknowledged' }).uncheck();
 
   const story = await ops.call(listDeliveries, { params: { id: await send(page) } });
-  expect(story).toMatchObject({ title: 'Only a drill', priority: 'urgent', fallback: null, escalation: null });
+  expect(story).toMatchObject({ title: 'Only a drill', priority: 'urgent', fallback: null, alert: null });
   expect((await ops.inbox()).items).toMatchObject([{ source: 'Pager' }]);
 
   await dialogButton(page, 'Close').click();

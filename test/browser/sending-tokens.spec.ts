@@ -56,16 +56,28 @@ test('a named token is made with its defaults, edited and revoked', async ({ pag
 
   await field(page, 'Name').fill('Alertmanager');
   await page.getByRole('radio', { name: 'Urgent' }).click();
-  for (const [list, channel] of Object.entries({ Channels: 'Slack', Fallback: 'Email', Escalation: 'Telegram' })) {
+  await button(page, 'Ring me every minute, and text me after five').click();
+  await button(page, 'Add step').click();
+  await button(page, 'Remove step 2').click();
+  await button(page, 'Save').click();
+  await expect(group(page, 'Step 2').getByRole('alert')).toHaveText('Must not be empty');
+  for (const [list, channel] of Object.entries({ Channels: 'Slack', Fallback: 'Email', 'Step 2': 'Telegram' })) {
     await group(page, list).getByRole('button', { name: 'Others' }).click();
     await chip(page, list, channel).click();
   }
-  await field(page, 'Minutes unread before escalating').fill('10');
+  await page.getByRole('switch', { name: 'Must be acknowledged' }).click();
   await expectAccessible(page);
   await button(page, 'Save').click();
 
   await expect(rowOf(page, 'Name and defaults')).toContainText(
-    'Sends to App push, Slack\nUrgent priority\nFalls back to Email\nEscalates to Telegram after 10 min',
+    [
+      'Sends to App push, Slack',
+      'Urgent priority',
+      'Falls back to Email',
+      'Escalates to App push after 1 min, then every 1 min',
+      'Escalates to Telegram after 10 min',
+      'Must be acknowledged',
+    ].join('\n'),
   );
   expect(await added()).toMatchObject([
     {
@@ -73,12 +85,16 @@ test('a named token is made with its defaults, edited and revoked', async ({ pag
       defaultChannels: ['app', 'slack'],
       defaultPriority: 'urgent',
       defaultFallback: ['email'],
-      defaultEscalate: { afterSeconds: 600, channels: ['telegram'] },
+      defaultEscalate: [
+        { afterSeconds: 60, repeatSeconds: 60, channels: ['app'] },
+        { afterSeconds: 600, channels: ['telegram'] },
+      ],
+      defaultMustAcknowledge: true,
     },
   ]);
 
   await rowOf(page, 'Name and defaults').click();
-  await chip(page, 'Escalation', 'Telegram').click();
+  for (const step of [2, 1]) await button(page, `Remove step ${step}`).click();
   await button(page, 'Save').click();
   await expect.poll(added).toMatchObject([{ defaultFallback: ['email'], defaultEscalate: null }]);
 

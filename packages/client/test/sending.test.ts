@@ -5,7 +5,10 @@ import { expect, test } from 'vitest';
 import { escalationOf, Routing, routingOf } from '../src/sending/routing.ts';
 import { countText, successRateText } from '../src/sending/use-stats.ts';
 
-const escalatingAfter = (escalateMinutes: string) => ({ ...routingOf(), escalateTo: ['sms'], escalateMinutes });
+const withStep = (typed) => ({
+  ...routingOf(),
+  steps: [{ channels: ['sms'], afterMinutes: '5', repeatMinutes: '', ...typed }],
+});
 
 test('the success rate never rounds a lone failure or success away', () => {
   const rates = [null, 0, 0.00001, 2 / 3, 0.99999, 1];
@@ -23,18 +26,32 @@ test.for([
   expect([countText(count, 'en'), countText(count, 'zh')]).toEqual([en, zh]);
 });
 
-test('a wait set in seconds through the API survives a form that shows minutes', async () => {
-  const survives = (afterSeconds: number) => {
-    const token = { defaultEscalate: { channels: ['sms'], afterSeconds } } as SendToken;
-    return escalationOf(Routing.parse(routingOf(token))).afterSeconds === afterSeconds;
+test('steps set in seconds through the API survive a form that shows minutes', async () => {
+  const secondsFrom = (min: number) => fc.integer({ min, max: limits.escalationSeconds });
+  const step = fc.record({
+    channels: fc.constant(['sms']),
+    afterSeconds: secondsFrom(1),
+    repeatSeconds: fc.option(secondsFrom(limits.shortestRepeatSeconds), { nil: undefined }),
+  });
+  const ladder = fc.array(step, { minLength: 1, maxLength: limits.escalationSteps });
+  const survives = (steps) => {
+    const saved = escalationOf(Routing.parse(routingOf({ defaultEscalate: steps } as SendToken)));
+    expect(saved).toEqual(steps.toSorted((a, b) => a.afterSeconds - b.afterSeconds));
   };
-  await fc.assert(fc.property(fc.integer({ min: 1, max: limits.escalationSeconds }), survives), { seed: 1 });
+  await fc.assert(fc.property(ladder, survives), { seed: 1 });
 });
 
 test.for([' 1.5 ', '1,5 ', '１．５', '1。5'])('a wait typed as %j is 90 seconds', (typed) => {
-  expect(escalationOf(Routing.parse(escalatingAfter(typed))).afterSeconds).toBe(90);
+  const steps = escalationOf(Routing.parse(withStep({ afterMinutes: typed, repeatMinutes: typed })));
+  expect(steps).toMatchObject([{ afterSeconds: 90, repeatSeconds: 90 }]);
 });
 
-test.for(['', '0', '-5', 'soon', '1,000', '1441'])('a wait typed as %j is refused', (typed) => {
-  expect(Routing.safeParse(escalatingAfter(typed)).error.issues).toMatchObject([{ path: ['escalateMinutes'] }]);
+test.for([
+  ...['', '0', '-5', 'soon', '1,000', '1441'].map((afterMinutes) => ({ afterMinutes })),
+  ...['0', '0.4', 'often', '1441'].map((repeatMinutes) => ({ repeatMinutes })),
+  { channels: [] },
+])('a step with %j is refused', (typed) => {
+  expect(Routing.safeParse(withStep(typed)).error.issues).toMatchObject([
+    { path: ['steps', 0, ...Object.keys(typed)] },
+  ]);
 });

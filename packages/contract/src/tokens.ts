@@ -15,6 +15,7 @@ export const SendToken = z
     defaultPriority: Priority,
     defaultFallback: z.array(z.string()),
     defaultEscalate: Escalation.nullable(),
+    defaultMustAcknowledge: z.boolean(),
     createdAt: Timestamp,
   })
   .meta({ id: 'SendToken' });
@@ -28,6 +29,7 @@ export const NewToken = z.object({
   defaultPriority: Priority.optional(),
   defaultFallback: TargetNames.optional(),
   defaultEscalate: Escalation.nullish(),
+  defaultMustAcknowledge: z.boolean().optional(),
 });
 export type NewToken = z.infer<typeof NewToken>;
 

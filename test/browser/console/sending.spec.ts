@@ -130,16 +130,20 @@ test('a token is made with its defaults, regenerated and revoked', async ({ page
   await choose(page, 'Urgent');
   await tick(page, 'Fallback', 'Others…');
   await tick(page, 'Fallback', 'Email');
-  await tick(page, 'Escalation', 'Others…');
-  await tick(page, 'Escalation', 'Webhook');
-  await field(page, 'Minutes unread before escalating').fill('10');
+  await button(page, 'Add step').click();
+  await tick(page, 'Step 1', 'Others…');
+  await tick(page, 'Step 1', 'Webhook');
+  await field(page, 'After (min)').fill('10');
+  await field(page, 'Repeat (min)').fill('2');
+  await page.getByText('Must be acknowledged').click();
   await dialogButton(page, 'Save').click();
   await expect(heading(page, 'Pager')).toBeVisible();
   expect((await ops.call(listTokens)).items.find(({ name }) => name === 'Pager')).toMatchObject({
     defaultChannels: ['app'],
     defaultPriority: 'urgent',
     defaultFallback: ['email'],
-    defaultEscalate: { afterSeconds: 600, channels: ['webhook'] },
+    defaultEscalate: [{ afterSeconds: 600, repeatSeconds: 120, channels: ['webhook'] }],
+    defaultMustAcknowledge: true,
   });
 
   await button(page, 'Revoke').click();

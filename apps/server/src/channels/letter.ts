@@ -17,6 +17,9 @@ export interface Letter {
   key?: string | null;
   /** It says that the alert under its key is over. */
   resolved?: boolean;
+  alertId?: string | null;
+  /** It asks its reader to acknowledge that alert. */
+  isPage?: boolean;
   createdAt: Date;
   /** The recipient's. */
   language: Language;

@@ -82,6 +82,7 @@ export interface Tables {
     defaultPriority: Generated<Priority>;
     defaultFallback: Generated<string[]>;
     defaultEscalate: Json<Escalation | null>;
+    defaultMustAcknowledge: Generated<boolean>;
     lastUsedAt: Date | null;
     createdAt: Date;
   };

@@ -13,6 +13,7 @@ export interface Token {
   defaultPriority: Priority;
   defaultFallback: string[];
   defaultEscalate: Escalation | null;
+  defaultMustAcknowledge: boolean;
 }
 
 /** An instance, or a binding, which has an address in place of a code and settings. */
@@ -49,7 +50,8 @@ const selectAccounts = jsonStatement<Account>(`
     ${listOf('select source_id as "sourceId", until from mutes where user_id = u.id')} as mutes,
     ${listOf(`
       select id, token_hash as hash, name, default_channels as "defaultChannels", default_priority as "defaultPriority",
-        default_fallback as "defaultFallback", default_escalate as "defaultEscalate"
+        default_fallback as "defaultFallback", default_escalate as "defaultEscalate",
+        default_must_acknowledge as "defaultMustAcknowledge"
       from send_tokens where user_id = u.id and topic_id is null`)} as tokens,
     ${listOf(`
       select id, type, code, is_default as "isDefault", problem, sealed_settings as "sealedSettings", null as address

@@ -76,7 +76,7 @@ export function createAttempter(
   }
 
   async function call({ delivery, message, account }: Claim, endpoint: Endpoint): Promise<Attempted> {
-    const { id: deliveryId, userId } = delivery;
+    const { id: deliveryId, userId, alertId, isPage } = delivery;
     const { language, timeZone } = account;
     // Providers deliver a low priority without a sound, and an escalation rings.
     const priority = message.priority === 'low' && delivery.cause === 'escalation' ? 'normal' : message.priority;
@@ -84,6 +84,8 @@ export function createAttempter(
       ...message,
       priority,
       deliveryId,
+      alertId,
+      isPage,
       language,
       timeZone,
       pageUrl: () => pageUrlOf(needs, deliveryId),

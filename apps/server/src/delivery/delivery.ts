@@ -23,6 +23,7 @@ export interface Delivery {
   loudness: number;
   attempts: number;
   claim: number;
+  isPage?: boolean;
   isOutdated?: boolean;
   failingSince?: string | null;
   pushedDevices?: string[] | null;
@@ -33,7 +34,6 @@ export interface NewDelivery extends Omit<Delivery, 'attempts' | 'claim'> {
   note: Reason | null;
   waitsFor?: DeliveryWait;
   isNotice?: boolean;
-  isPage?: boolean;
   needsFollowUp?: boolean;
 }
 

@@ -55,7 +55,8 @@ export function planMessage(
   { account, channels, last, now }: { account: Account; channels: Channels; last?: Alert; now: number },
 ) {
   const { token, source, sourceId = null, isNotice, isPastRate } = origin;
-  const { title, content, contentType, url, key, instanceCode, resolved, mustAcknowledge = false } = draft;
+  const { title, content, contentType, url, key, instanceCode, resolved } = draft;
+  const mustAcknowledge = !resolved && (draft.mustAcknowledge ?? token?.defaultMustAcknowledge ?? false);
   const [messageId, userId] = [newId(), account.id];
   const priority = priorityOf(draft, token);
   const { names, fallback, steps } = wishesOf(draft, origin);

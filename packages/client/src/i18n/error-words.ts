@@ -155,6 +155,8 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
     '该主题群发过于频繁，请 {{minutes}} 分钟后再试。',
   ],
 
+  not_an_alert: ['This message is not an alert.', '这条消息不是告警。'],
+  alert_fired_again: ['This alert has fired again. Open its latest message.', '该告警已再次触发，请打开最新消息。'],
   source_not_found: ['That token or subscription no longer exists.', '该令牌或订阅已不存在。'],
   heartbeat_not_found: ['That heartbeat has been deleted.', '该心跳监控已被删除。'],
   call_not_found: ['Newer calls have replaced this one in the history.', '这条记录已被更新的上报覆盖。'],

@@ -46,7 +46,7 @@ const schemaWith = (repeatedParam: string) =>
 
 /** Leaves out what the token would supply anyway, and spells out an empty list that must override its default. */
 function requestOf(values: z.output<ReturnType<typeof schemaWith>>, token: SendToken): Partial<SendRequest> {
-  const { title, content, channels, instanceCode, url, key, priority, fallback } = values;
+  const { title, content, channels, instanceCode, url, key, priority, fallback, mustAcknowledge } = values;
   const usual = routingOf(token);
   const params = values.params.filter(({ name }) => name).map(({ name, value }) => [name, value] as const);
   return {
@@ -59,7 +59,8 @@ function requestOf(values: z.output<ReturnType<typeof schemaWith>>, token: SendT
     priority: priority === usual.priority ? undefined : priority,
     key,
     fallback: fallback.length + usual.fallback.length > 0 ? fallback : undefined,
-    escalate: escalationOf(values) ?? (token.defaultEscalate ? { ...token.defaultEscalate, channels: [] } : undefined),
+    escalate: escalationOf(values) ?? (usual.steps.length > 0 ? [] : undefined),
+    mustAcknowledge: mustAcknowledge === usual.mustAcknowledge ? undefined : mustAcknowledge,
   };
 }
 

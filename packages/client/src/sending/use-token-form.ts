@@ -13,6 +13,7 @@ const bodyOf = (values: z.infer<typeof TokenValues>): NewToken => ({
   defaultPriority: values.priority,
   defaultFallback: values.fallback,
   defaultEscalate: escalationOf(values),
+  defaultMustAcknowledge: values.mustAcknowledge,
 });
 
 /** Edits a token's name and defaults, or makes a new token. */

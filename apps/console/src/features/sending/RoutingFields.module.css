@@ -15,3 +15,6 @@
     text-overflow: ellipsis;
   }
 }
+.preset span {
+  white-space: normal;
+}

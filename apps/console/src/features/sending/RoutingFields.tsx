@@ -1,10 +1,14 @@
-import { Button, Chip, Group, Input } from '@mantine/core';
+import { Button, Chip, Group, Input, Paper, Stack, Text } from '@mantine/core';
+import { useLadderWords } from '@multipush/client/alerting/ladder-words';
+import { useLadder } from '@multipush/client/alerting/use-ladder';
 import { useOfferedTargets } from '@multipush/client/channels/use-targets';
 import { useChannelWords } from '@multipush/client/channels/words';
 import type { Routing } from '@multipush/client/sending/routing';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { Plus, X } from 'lucide-react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { TextField } from '../../ui/fields.tsx';
+import { SwitchField, TextField } from '../../ui/fields.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { PriorityField } from '../../ui/PriorityField.tsx';
 import classes from './RoutingFields.module.css';
 
@@ -18,22 +22,76 @@ export function ChannelsField() {
 
 export function AlertFields() {
   const t = useSendingWords();
+  const ladderText = useLadderWords();
   const { control } = useFormContext<Routing>();
-  const escalates = useWatch({ control, name: 'escalateTo' }).length > 0;
   return (
     <>
       <PriorityField control={control} name="priority" />
       <TargetsField name="fallback" label={t('fallback')} description={t('fallbackHint')} />
-      <TargetsField name="escalateTo" label={t('escalation')} description={t('escalationHint')} />
-      {escalates && (
-        <TextField control={control} name="escalateMinutes" label={t('escalateAfter')} inputMode="decimal" />
-      )}
+      <LadderField />
+      <SwitchField
+        control={control}
+        name="mustAcknowledge"
+        label={ladderText('mustAcknowledge')}
+        description={ladderText('mustAcknowledgeHint')}
+      />
     </>
   );
 }
 
+function LadderField() {
+  const t = useLadderWords();
+  const { control, rows, canAdd, add, remove, applyPreset } = useLadder();
+  const minutes = { control, inputMode: 'decimal', flex: 1 } as const;
+  return (
+    <Input.Wrapper
+      role="group"
+      aria-label={t('escalation')}
+      label={t('escalation')}
+      labelElement="div"
+      description={t(rows.length > 0 ? 'stepsHint' : 'hint')}
+    >
+      <Stack gap="sm">
+        {rows.map(({ id }, index) => {
+          const nth = { number: index + 1 };
+          return (
+            <Paper key={id} role="group" aria-label={t('step', nth)} withBorder radius="md" p="md" pt="xs">
+              <Group justify="space-between">
+                <Text size="sm" fw={600}>
+                  {t('step', nth)}
+                </Text>
+                <IconButton icon={X} label={t('remove', nth)} me={-8} onClick={() => remove(index)} />
+              </Group>
+              <Group wrap="nowrap" align="start" mb="md">
+                <TextField {...minutes} name={`steps.${index}.afterMinutes`} label={t('after')} />
+                <TextField
+                  {...minutes}
+                  name={`steps.${index}.repeatMinutes`}
+                  label={t('repeat')}
+                  placeholder={t('once')}
+                />
+              </Group>
+              <TargetsField name={`steps.${index}.channels`} label={t('sendTo')} />
+            </Paper>
+          );
+        })}
+        <Group gap={6}>
+          {rows.length === 0 && (
+            <Button size="xs" variant="light" className={classes.preset} onClick={applyPreset}>
+              {t('preset')}
+            </Button>
+          )}
+          <Button size="xs" variant="default" leftSection={<Plus size={14} />} disabled={!canAdd} onClick={add}>
+            {t('add')}
+          </Button>
+        </Group>
+      </Stack>
+    </Input.Wrapper>
+  );
+}
+
 interface Props {
-  name: 'channels' | 'fallback' | 'escalateTo';
+  name: 'channels' | 'fallback' | `steps.${number}.channels`;
   label: string;
   description?: string;
 }

@@ -1,22 +1,33 @@
+import { useLadderWords } from '@multipush/client/alerting/ladder-words';
+import { useLadder } from '@multipush/client/alerting/use-ladder';
 import { useOfferedTargets } from '@multipush/client/channels/use-targets';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Routing } from '@multipush/client/sending/routing';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { space } from '@multipush/client/theme';
 import { Priority } from '@multipush/contract/message';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../ui/Button.tsx';
 import { channelIcons } from '../../ui/ChannelIcon.tsx';
 import { Chip } from '../../ui/Chip.tsx';
+import { Divider } from '../../ui/Divider.tsx';
 import { Fieldset } from '../../ui/Fieldset.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { Segmented } from '../../ui/Segmented.tsx';
 import { Stack } from '../../ui/Stack.tsx';
+import { SwitchRow } from '../../ui/SwitchRow.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { FormField } from '../../ui/TextField.tsx';
 
 // These go inside the FormProvider of any form that has the Routing fields.
 
 interface TargetsProps {
-  name: 'channels' | 'fallback' | 'escalateTo';
+  name: 'channels' | 'fallback' | `steps.${number}.channels`;
   label: string;
   hint?: string;
 }
@@ -62,18 +73,70 @@ export function PriorityField() {
   );
 }
 
-/** Where a message goes if it fails, and if it stays unread. */
+/** Where a message goes if it fails, and if nobody acknowledges it. */
 export function SafetyNetFields() {
   const t = useSendingWords();
-  const { control } = useFormContext<Routing>();
-  const escalates = useWatch({ control, name: 'escalateTo' }).length > 0;
   return (
     <>
       <TargetsField name="fallback" label={t('fallback')} hint={t('fallbackHint')} />
-      <TargetsField name="escalateTo" label={t('escalation')} hint={t('escalationHint')} />
-      {escalates && (
-        <FormField control={control} name="escalateMinutes" label={t('escalateAfter')} inputMode="decimal" />
-      )}
+      <LadderField />
+      <MustAcknowledgeField />
     </>
   );
 }
+
+function LadderField() {
+  const t = useLadderWords();
+  const { control, rows, canAdd, add, remove, applyPreset } = useLadder();
+  const minutes = { control, inputMode: 'decimal' } as const;
+  return (
+    <Fieldset label={t('escalation')} hint={t(rows.length > 0 ? 'stepsHint' : 'hint')}>
+      {rows.map(({ id }, index) => {
+        const nth = { number: index + 1 };
+        return (
+          <Stack key={id} role="group" aria-label={t('step', nth)} style={styles.step}>
+            <Divider inset="none" />
+            <Stack row style={styles.stepHeading}>
+              <Text strong>{t('step', nth)}</Text>
+              <IconButton icon={X} color="muted" label={t('remove', nth)} onPress={() => remove(index)} />
+            </Stack>
+            <Stack gap="md">
+              <Stack row gap="sm" align="flex-start">
+                <Stack grow>
+                  <FormField {...minutes} name={`steps.${index}.afterMinutes`} label={t('after')} />
+                </Stack>
+                <Stack grow>
+                  <FormField
+                    {...minutes}
+                    name={`steps.${index}.repeatMinutes`}
+                    label={t('repeat')}
+                    placeholder={t('once')}
+                  />
+                </Stack>
+              </Stack>
+              <TargetsField name={`steps.${index}.channels`} label={t('sendTo')} />
+            </Stack>
+          </Stack>
+        );
+      })}
+      {rows.length === 0 && <Button variant="secondary" label={t('preset')} onPress={applyPreset} />}
+      {canAdd && <Button variant="neutral" icon={Plus} label={t('add')} onPress={add} />}
+    </Fieldset>
+  );
+}
+
+function MustAcknowledgeField() {
+  const t = useLadderWords();
+  const { value, onChange } = useController<Routing, 'mustAcknowledge'>({ name: 'mustAcknowledge' }).field;
+  return (
+    <Stack style={styles.edgeToEdge}>
+      <SwitchRow title={t('mustAcknowledge')} subtitle={t('mustAcknowledgeHint')} value={value} onChange={onChange} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { paddingBottom: space.sm },
+  stepHeading: { justifyContent: 'space-between', marginEnd: -space.md },
+  edgeToEdge: { marginHorizontal: -space.lg, marginVertical: -space.sm },
+});

@@ -1,7 +1,8 @@
 import type { Incoming } from '../shared/fit.ts';
 
 /** A recovery or a progress report must not wake anyone, whatever the token's defaults are for an alert. */
-export const NO_ALARM: Pick<Incoming, 'priority' | 'escalate'> = {
+export const NO_ALARM: Pick<Incoming, 'priority' | 'escalate' | 'mustAcknowledge'> = {
   priority: 'normal',
-  escalate: { afterSeconds: 1, channels: [] },
+  escalate: [],
+  mustAcknowledge: false,
 };

@@ -14,6 +14,7 @@ export const TOKEN_COLUMNS = [
   'defaultPriority',
   'defaultFallback',
   'defaultEscalate',
+  'defaultMustAcknowledge',
   'createdAt',
 ] as const;
 
