@@ -104,7 +104,7 @@ test('quiet hours and a binding under way outlast a reload', async ({ page, worl
   await expect(page.getByText(/23:30.*06:15/)).toBeVisible();
 
   await page.goto(`${world.url}/#/channels/email`);
-  await page.getByRole('textbox').fill('oncall@example.com');
+  await page.getByRole('textbox', { name: 'Email' }).fill('oncall@example.com');
   await button(page, 'Send code').click();
   await expect(button(page, 'Confirm')).toBeVisible();
   await page.reload();

@@ -10,6 +10,7 @@ import type { ChannelInfo } from '@multipush/contract/channels';
 import { limits } from '@multipush/contract/limits';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { hasCode } from '../api/api-error.ts';
 import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
@@ -84,6 +85,7 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
     /** What to do now or, once expired, why it is over. */
     instructions: progress?.step === step ? localized(progress.instructions) : t('expired'),
     addressKind,
+    address: useWatch({ control: addressForm.control, name: 'address' }),
     addressForm,
     codeForm,
     resendIn: resend.secondsLeft,

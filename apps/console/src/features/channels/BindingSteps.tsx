@@ -40,7 +40,7 @@ export function BindingSteps({ flow, channel }: { flow: Binding; channel: string
     <form noValidate onSubmit={flow.enterCode}>
       <Stack gap="lg">
         <div>
-          {addressKind && <Text fw={600}>{addressForm.getValues('address')}</Text>}
+          {addressKind && <Text fw={600}>{flow.address}</Text>}
           <Text>{instructions}</Text>
         </div>
         {progress?.qr && <QrCode value={progress.qr} label={t('qr', { channel })} />}

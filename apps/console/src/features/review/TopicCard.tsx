@@ -27,15 +27,16 @@ export function TopicCard(held: Held<ReviewTopic>) {
   const [showsPosts, posts] = useDisclosure();
   const { edit, openReports, awaitsReview } = topic;
   const Chevron = showsPosts ? ChevronUp : ChevronDown;
+  // An outdated status is hidden, but keeps its room so that the cards below do not move.
   const badges = (
-    <>
+    <Group gap="2px 8px" style={{ visibility: held.fate && 'hidden' }}>
       <TopicBadge topic={topic} />
       {openReports > 0 && (
         <ToneBadge tone="warning" icon={Flag}>
           {t('openReports', { count: openReports })}
         </ToneBadge>
       )}
-    </>
+    </Group>
   );
 
   return (
@@ -48,10 +49,12 @@ export function TopicCard(held: Held<ReviewTopic>) {
           </Paper>
         )}
         <Banner tone="neutral" text={topic.reason && t('reasonGiven', { reason: topic.reason })} />
-        <Text size="xs" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
-          {t('owner', { owner: topic.owner })}
-          {awaitsReview && ` · ${t('submitted', { when: time.relative(topic.submittedAt) })}`}
-        </Text>
+        <Group justify="space-between" gap="0 12px" fz="xs" c="dimmed">
+          <Text inherit style={{ overflowWrap: 'anywhere' }}>
+            {t('owner', { owner: topic.owner })}
+          </Text>
+          {awaitsReview && t('submitted', { when: time.relative(topic.submittedAt) })}
+        </Group>
         <Group>
           <Button
             variant="subtle"

@@ -34,7 +34,7 @@ export function BindingSteps({ channel, binding }: { channel: ChannelInfo; bindi
       ) : (
         <Group padded>
           <Stack gap="xs" aria-live="polite">
-            {addressKind && <Text variant="heading">{addressForm.getValues('address')}</Text>}
+            {addressKind && <Text variant="heading">{binding.address}</Text>}
             <Text>{instructions}</Text>
           </Stack>
           {progress?.code ? <CodeForBot code={progress.code} /> : null}
