@@ -165,12 +165,12 @@ test('Remove signs the other device out at once', async ({ page, browser, openAp
   await using other = await browser.newPage();
   await openApp({ as: ops, page: other });
 
-  await expect(button(page, 'Remove Web app')).toBeVisible();
+  await expect(button(page, 'Remove Web app (2)')).toBeVisible();
   await expectAccessible(page);
-  await button(page, 'Remove Web app').click();
+  await button(page, 'Remove Web app (2)').click();
   await dialogButton(page, 'Remove').click();
   await expectSignedOut(other);
-  await expect(button(page, 'Remove Web app')).toBeHidden();
+  await expect(button(page, 'Remove Web app (2)')).toBeHidden();
 });
 
 test('Sign out asks first, and then ends the device on the server', async ({ page, openApp }) => {
