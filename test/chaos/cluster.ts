@@ -1,6 +1,6 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { startDatabaseProxy } from '../world/database-proxy.ts';
-import type { Deployment } from '../world/deployment.ts';
+import { THIS_CHECKOUT, type Deployment } from '../world/deployment.ts';
 import { chance, choose } from './options.ts';
 
 const PROCESSES = 3;
@@ -8,7 +8,7 @@ const FAULTS = ['kill', 'cut', 'stall'] as const;
 
 async function startMember(deployment: Deployment) {
   const proxy = await startDatabaseProxy(deployment.database.url);
-  let server = await deployment.start({ DATABASE_URL: proxy.url });
+  let server = await deployment.start({ DATABASE_URL: proxy.url }, THIS_CHECKOUT);
   const crashes: string[] = [];
 
   async function stop() {
@@ -29,7 +29,7 @@ async function startMember(deployment: Deployment) {
     stall: lasting(proxy.stall),
     async kill() {
       await stop();
-      server = await deployment.start({ DATABASE_URL: proxy.url, PORT: server.port });
+      server = await deployment.start({ DATABASE_URL: proxy.url, PORT: server.port }, THIS_CHECKOUT);
     },
     async close() {
       await stop();

@@ -24,6 +24,8 @@ async function startArgumentsOf(checkout: string) {
   return words.map((word) => (word.startsWith('--') ? word : join(checkout, word)));
 }
 
+export const THIS_CHECKOUT = join(import.meta.dirname, '../..');
+
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 
 /** The production entry as real processes, on a database of their own and the real clock. */

@@ -1,16 +1,18 @@
 import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import type { Logger } from 'pino';
+import { fromRoot } from '../root.ts';
 import { StartupError } from '../settings/startup-error.ts';
 import { openDatabase, type Db } from './database.ts';
 
-const folder = new URL('../../migrations/', import.meta.url);
+const folder = fromRoot('apps/server/migrations');
 
 async function getMigrations() {
   const fromFile = (name: string): Migration => ({
     async up(db) {
-      await sql.raw(await readFile(new URL(name, folder), 'utf8')).execute(db);
+      await sql.raw(await readFile(join(folder, name), 'utf8')).execute(db);
     },
   });
   return Object.fromEntries((await readdir(folder)).map((name) => [name, fromFile(name)]));

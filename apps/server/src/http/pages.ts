@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { fromRoot } from '../root.ts';
 import { basePathOf } from '../settings/environment.ts';
 import { StartupError } from '../settings/startup-error.ts';
 
@@ -12,8 +13,8 @@ export interface BuiltPages {
 }
 
 export const builtPages: BuiltPages = {
-  app: join(import.meta.dirname, '../../../mobile/dist'),
-  console: join(import.meta.dirname, '../../../console/dist'),
+  app: fromRoot('apps/mobile/dist'),
+  console: fromRoot('apps/console/dist'),
 };
 
 export const PAGE_HEADERS = {

@@ -2,9 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { callMcp, getSkill, mcpSessionRoutes } from '@multipush/contract/assistants';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
+import { fromRoot } from '../../root.ts';
 import type { createMcp } from './mcp.ts';
 
-const SKILL_FILE = new URL('../../../../../skills/multipush/SKILL.md', import.meta.url);
+const SKILL_FILE = fromRoot('skills/multipush/SKILL.md');
 const NO_SESSIONS = { jsonrpc: '2.0', id: null, error: { code: -32000, message: 'This MCP service takes only POST.' } };
 
 export function addAssistants(api: Api, parts: Parts) {

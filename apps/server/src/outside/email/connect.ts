@@ -1,5 +1,4 @@
 import { domainToASCII } from 'node:url';
-import { createTransport } from 'nodemailer';
 import { delivered, rejected } from '../outcome.ts';
 import { isPublicDomain } from '../public-domain.ts';
 import type { EmailSender } from './email-sender.ts';
@@ -14,8 +13,8 @@ export function connectEmail(
   const [, domain = ''] = from.address.split('@');
   const { hostname } = new URL(publicUrl);
 
-  const openPool = (maxConnections: number) =>
-    createTransport({
+  const openPool = async (maxConnections: number) =>
+    (await import('nodemailer')).createTransport({
       ...server,
       // In a container nodemailer would greet as [127.0.0.1], which some relays refuse.
       name: isPublicDomain(hostname) ? hostname : domainToASCII(domain),
@@ -34,14 +33,16 @@ export function connectEmail(
       // Auto-Submitted keeps out-of-office replies away.
       const headers = { 'Auto-Submitted': 'auto-generated' };
       try {
-        await pools[kind].sendMail({ from, to, subject, text, html, headers, messageId: `<${id}@${domain}>`, signal });
+        await (
+          await pools[kind]
+        ).sendMail({ from, to, subject, text, html, headers, messageId: `<${id}@${domain}>`, signal });
         return delivered;
       } catch (error) {
         return smtpFailure(error, signal, server.auth ? [server.auth.pass] : []);
       }
     },
     close() {
-      for (const pool of Object.values(pools)) pool.close();
+      for (const pool of Object.values(pools)) void pool.then((opened) => opened.close());
     },
   };
 }
