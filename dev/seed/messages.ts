@@ -63,6 +63,11 @@ export async function seedMessages(demo: Person) {
       channels: ['app', 'dingtalk', 'webhook'],
       priority: 'urgent',
       key: 'disk-db-1',
+      mustAcknowledge: true,
+      escalate: [
+        { afterSeconds: 900, channels: ['email'] },
+        { afterSeconds: 1800, channels: ['sms'] },
+      ],
       url: 'https://example.com/hosts/db-1',
       params: { host: 'db-1', region: 'cn-hangzhou' },
     });

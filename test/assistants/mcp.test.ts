@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Client, StreamableHTTPClientTransport } from '@modelcontextprotocol/client';
 import { describe, expect, onTestFinished } from 'vitest';
+import { acknowledgeAlert } from '@multipush/contract/alerts';
 import { getMessage } from '@multipush/contract/inbox';
 import { SendRequest } from '@multipush/contract/send';
 import { createToken } from '@multipush/contract/tokens';
@@ -24,16 +25,21 @@ describe.for([
     return { client, call };
   }
 
-  test('finds three tools, and every field of a send', async ({ world }) => {
+  test('finds the tools, and every field of a send', async ({ world }) => {
     const { client } = await connect(world, (await world.signIn()).token);
     expect(client.getProtocolEra()).toBe(era);
     const { tools } = await client.listTools();
-    expect(tools.map(({ name }) => name)).toEqual(['send_message', 'get_delivery_status', 'list_channels']);
+    expect(tools.map(({ name }) => name)).toEqual([
+      'send_message',
+      'get_delivery_status',
+      'resolve_alert',
+      'list_channels',
+    ]);
     const { properties, required = [] } = tools[0].inputSchema;
     expect(Object.keys(properties)).toEqual([...Object.keys(SendRequest.shape), 'wait', 'idempotencyKey']);
     expect(properties.content).toMatchObject({ type: 'string', maxLength: 50_000, description: expect.any(String) });
     expect(required).toEqual([]);
-    expect(JSON.stringify(tools)).not.toMatch(/propertyNames|additionalProperties|\$schema|\$ref/);
+    expect(JSON.stringify(tools)).not.toMatch(/propertyNames|additionalProperties|anyOf|\$schema|\$ref/);
   });
 
   test('takes arguments as models write them', async ({ world }) => {
@@ -86,6 +92,25 @@ describe.for([
     });
   });
 
+  test('raises an alert, learns that it is acknowledged, and resolves it', async ({ world }) => {
+    const user = await world.signInOnPhone();
+    const { call } = await connect(world, user.token);
+    const step = { afterSeconds: 60, channels: ['app'], repeatSeconds: 60 };
+    const raise = (escalate) =>
+      call('send_message', { title: 'Stuck', key: 'deploy', mustAcknowledge: true, escalate });
+    const firing = { state: 'firing', mustAcknowledge: true, nextStep: { channels: ['app'] } };
+
+    const { id, alert } = await raise([step]);
+    expect(alert).toMatchObject(firing);
+    await user.call(acknowledgeAlert, { params: { id } });
+    expect((await call('get_delivery_status', { id })).alert.state).toBe('acknowledged');
+    expect((await call('resolve_alert', { id })).alert.state).toBe('resolved');
+
+    expect((await raise(step)).alert).toMatchObject(firing);
+    expect((await call('resolve_alert', { id })).refusal).toContain('latest send');
+    expect((await call('send_message', { title: 'Done', key: 'deploy', resolved: true })).alert.state).toBe('resolved');
+  });
+
   test('a repeated call with its key sends once, at the largest size', async ({ world }) => {
     const user = await world.signIn();
     const { call } = await connect(world, user.token);
@@ -113,7 +138,8 @@ describe.for([
     const { id } = await user.send({ title: 'Private' });
     const { call } = await connect(world, (await user.call(createToken, { body: { name: 'Assistant' } })).token);
     expect(await call('get_delivery_status', { id })).toEqual(await call('get_delivery_status', { id: randomUUID() }));
-    expect((await call('get_delivery_status', { id })).refusal).toMatch(/^message_not_found/);
+    for (const tool of ['get_delivery_status', 'resolve_alert'])
+      expect((await call(tool, { id })).refusal).toMatch(/^message_not_found/);
   });
 
   test("is not told the text of the database's errors", async () => {

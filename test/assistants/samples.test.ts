@@ -84,10 +84,19 @@ test('the Skill installs from the server, is well formed, and each of its comman
   expect(skill).toMatch(
     /^---\nname: multipush\ndescription: ((?!: ).){1,1024}\ncompatibility: ((?!: ).){1,500}\n---\n/,
   );
-  const [send, listTargets, check] = Array.from(skill.matchAll(/```sh\n(.*?)```/gs), ([, script]) => script);
+  const [send, listTargets, check, raise, resolve] = Array.from(
+    skill.matchAll(/```sh\n(.*?)```/gs),
+    ([, script]) => script,
+  );
 
   const { id } = JSON.parse(await afterSetUp(send));
   expect(await user.latest()).toMatchObject({ id, text: "Moved 1,204 rows of R&D's $orders table, 100% of them." });
   expect(JSON.parse(await afterSetUp(listTargets)).items[0].target).toBe('app');
   expect(JSON.parse(await afterSetUp(check, { MESSAGE_ID: id })).items).toMatchObject([{ status: 'delivered' }]);
+
+  const raised = JSON.parse(await afterSetUp(raise));
+  const alert = async () => JSON.parse(await afterSetUp(check, { MESSAGE_ID: raised.id })).alert;
+  expect(await alert()).toMatchObject({ state: 'firing', mustAcknowledge: true, nextStep: { channels: ['app'] } });
+  await afterSetUp(resolve);
+  expect(await alert()).toMatchObject({ state: 'resolved' });
 });

@@ -17,7 +17,7 @@ const PUBLIC = [
   /^\/api\/auth\/((password|provider)(\/cookie)?|oidc(\/callback)?|link(\/check)?|pairing(\/collect)?)$/,
   /^\/api\/web-logins(\/:id\/collect)?$/,
   /^\/api\/callbacks\/(wechat|qq)$/,
-  /^\/api\/web-push\/shown$/,
+  /^\/api\/web-push\/(shown|acknowledge)$/,
   /^\/(m|ping|api\/push)\/:key/,
   /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
   // Its GET and DELETE, which only answer 405.
@@ -46,6 +46,7 @@ const ANY_BODY = {
   code: '123456',
   revision: 1,
   reason: 'spam',
+  seconds: 60,
 };
 
 let world, callers, owner, idsByParent;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DeliveryDetail } from './deliveries.ts';
+import { reportShownWebPush } from './devices.ts';
 import { limits } from './limits.ts';
 import { AlertStatus, Priority, Step } from './message.ts';
 import { routesTagged } from './route.ts';
@@ -20,7 +21,7 @@ export const AlertEvent = z.object({
   kind: z.enum(['fired', 'reopened', 'acknowledged', 'snoozed', 'resolved']),
   createdAt: Timestamp,
   userId: Id.nullable().describe('The person who did it.'),
-  via: z.string().nullable().describe('`read`, `delete`, or the channel whose link was used.'),
+  via: z.string().nullable().describe('`read`, `delete`, or the channel whose link or button was used.'),
 });
 export type AlertEvent = z.infer<typeof AlertEvent>;
 
@@ -61,6 +62,16 @@ export const acknowledgeAlert = route({
   path: '/api/messages/:id/acknowledge',
   summary: "Acknowledge this message's alert",
   description: 'It pages nobody more until there is news.',
+});
+
+export const acknowledgeFromWebPush = route({
+  method: 'POST',
+  path: '/api/web-push/acknowledge',
+  access: 'public',
+  summary: "Acknowledge an alert from a browser's notification",
+  description: reportShownWebPush.description,
+  body: reportShownWebPush.body.extend({ messageId: Id }),
+  errors: ['device_not_found', ...handling.errors],
 });
 
 export const snoozeAlert = route({

@@ -27,6 +27,9 @@ export const androidChannels = {
   urgent: 'urgent',
 } as const satisfies Record<Priority, string>;
 
+/** The kind of notification that has an Acknowledge button. */
+export const ALERT_CATEGORY = 'alert';
+
 export const PushObstacle = z
   .enum(['undetermined', 'denied', 'insecure', 'not_installed', 'unsupported', 'no_provider', 'no_service'])
   .describe(

@@ -22,6 +22,16 @@ export const reportPageShown = route({
   path: '/m/:key/read',
   access: 'public',
   summary: 'Report that the page was shown to a person',
-  description: 'The page of a WeChat delivery calls this, which marks the message read. Other keys change nothing.',
+  description:
+    'The page of a WeChat delivery calls this, which marks the message read but acknowledges nothing. Other keys change nothing.',
   params: ByPageKey,
+});
+
+export const acknowledgeOnPage = route({
+  ...getHostedPage,
+  method: 'POST',
+  path: '/m/:key/acknowledge',
+  summary: "Press the Acknowledge button of an alert's page",
+  description:
+    "Redirects to the page, which shows the alert's state. Only a link sent to its owner's own mail, SMS or WeChat acknowledges, and only the firing that it was sent for.",
 });

@@ -4,6 +4,7 @@ import { isLouder, type AlertState, type Priority, type Step } from '@multipush/
 import { newId } from '../db/ids.ts';
 import { HOUR } from '../outside/clock.ts';
 import { nextStepTime } from './ladder.ts';
+import { hasNewMember } from './members.ts';
 
 /** A script may never say that its alert is over. One that has been silent this long is taken to have been. */
 export const LAPSE = 2 * HOUR;
@@ -106,7 +107,7 @@ function fire(occurrence: Occurrence, last: Alert | undefined, now: number): Ale
 function append(alert: Alert, { messageId, title, priority, bodyHash, members }: Occurrence, now: number) {
   const isRetitled = title !== alert.title;
   const isReworded = bodyHash !== (alert.bodyHash ?? bodyHash);
-  const isWorse = isLouder(priority, alert.priority) || !new Set(members).isSubsetOf(new Set(alert.members));
+  const isWorse = isLouder(priority, alert.priority) || hasNewMember(members, alert.members);
   Object.assign(alert, { messageId, title, priority, bodyHash, members, occurredAt: now, count: alert.count + 1 });
   if (isWorse || isRetitled) endRepeatSilence(alert);
   if (isWorse || isRetitled || isReworded) alert.changedCount = alert.count;

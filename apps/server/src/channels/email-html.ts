@@ -28,10 +28,10 @@ function paramsTable({ params }: Letter) {
   return `<table style="width:100%;margin-top:20px;border-collapse:collapse;font-size:14px">${rows.join('')}</table>`;
 }
 
-function openButton({ url, language }: Letter) {
+function button(label: string, url: string | null, margin: string) {
   if (!url) return '';
   const look = `display:inline-block;padding:11px 20px;border-radius:8px;background:${colors.accent};color:${colors.onAccent};font-weight:600;text-decoration:none`;
-  return `<p style="margin:20px 0 0"><a href="${escapeHtml(url)}" style="${look}">${linkLabels[language].open}</a></p>`;
+  return `<p style="margin:${margin}"><a href="${escapeHtml(url)}" style="${look}">${label}</a></p>`;
 }
 
 /** Mail clients drop style sheets, so every style is inline. The page's link comes first, as they clip long mail. */
@@ -39,7 +39,12 @@ export function htmlOf(letter: Letter) {
   const { language } = letter;
   const small = `font-size:13px;color:${colors.muted}`;
   const body = bodyOf(letter);
-  const main = (body.nodes.length > 0 ? toEmailHtml(body) : '') + paramsTable(letter) + openButton(letter);
+  const labels = linkLabels[language];
+  const main =
+    (letter.isPage ? button(labels.acknowledge, letter.pageUrl(), '0 0 20px') : '') +
+    (body.nodes.length > 0 ? toEmailHtml(body) : '') +
+    paramsTable(letter) +
+    button(labels.open, letter.url, '20px 0 0');
   const rule = main && `margin-bottom:20px;padding-bottom:16px;border-bottom:1px solid ${colors.border};`;
   return `<!doctype html>
 <html lang="${language}"><head>

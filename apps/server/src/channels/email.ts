@@ -2,7 +2,7 @@ import type { EmailSender } from '../outside/email/email-sender.ts';
 import { rejected } from '../outside/outcome.ts';
 import type { BoundChannel } from './channel.ts';
 import { htmlOf } from './email-html.ts';
-import { textOf, type TextFormat } from './letter.ts';
+import { acknowledgeLineOf, textOf, type TextFormat } from './letter.ts';
 
 /** Room for the longest body, however much its tables and links grow when written out. */
 const TEXT_PART: TextFormat = { flavor: 'text', limit: { max: 200_000, unit: 'characters' } };
@@ -21,9 +21,7 @@ export const email = (sender: EmailSender | undefined): BoundChannel => ({
   async send({ address: to }, letter, signal) {
     if (!sender) return rejected({ code: 'channel_unavailable' });
     const { deliveryId: id, title: subject } = letter;
-    return sender.send(
-      { kind: 'notice', id, to, subject, text: textOf(letter, TEXT_PART), html: htmlOf(letter) },
-      signal,
-    );
+    const text = (letter.isPage ? `${acknowledgeLineOf(letter)}\n\n` : '') + textOf(letter, TEXT_PART);
+    return sender.send({ kind: 'notice', id, to, subject, text, html: htmlOf(letter) }, signal);
   },
 });

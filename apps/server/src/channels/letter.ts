@@ -29,9 +29,12 @@ export interface Letter {
 }
 
 export const linkLabels = {
-  en: { full: 'Read the full message', open: 'Open Link' },
-  zh: { full: '查看完整消息', open: '打开链接' },
+  en: { full: 'Read the full message', open: 'Open Link', acknowledge: 'Acknowledge' },
+  zh: { full: '查看完整消息', open: '打开链接', acknowledge: '确认告警' },
 };
+
+/** For a page in plain text. The link leads to the button. */
+export const acknowledgeLineOf = ({ language, pageUrl }: Letter) => `${linkLabels[language].acknowledge}: ${pageUrl()}`;
 
 const recentBodies = new LRUCache<string, Body>({ max: 32 });
 

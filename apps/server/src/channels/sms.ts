@@ -2,17 +2,19 @@ import { clip, preview } from '@multipush/render';
 import { rejected } from '../outside/outcome.ts';
 import type { SmsSender } from '../outside/sms/sms-sender.ts';
 import type { BoundChannel } from './channel.ts';
-import type { Letter } from './letter.ts';
+import { acknowledgeLineOf, type Letter } from './letter.ts';
 
 /** Two billed parts of Chinese. The link comes on top. */
 const LONGEST_SUMMARY = 134;
 
 /** For providers that take free text. */
-function freeTextOf(letter: Letter) {
+function freeTextOf(letter: Letter, to: string) {
   const opening = preview(letter, LONGEST_SUMMARY);
   // A message without a title takes one from its first line.
   const summary = opening.startsWith(letter.title) ? opening : `${letter.title}\n${opening}`.trim();
-  return `${clip(summary, { max: LONGEST_SUMMARY, unit: 'utf16' })}\n${letter.pageUrl()}`;
+  // Links are removed from texts to the mainland, where a label would be left pointing at nothing.
+  const link = letter.isPage && !to.startsWith('+86') ? acknowledgeLineOf(letter) : letter.pageUrl();
+  return `${clip(summary, { max: LONGEST_SUMMARY, unit: 'utf16' })}\n${link}`;
 }
 
 export const sms = (sender: SmsSender | undefined): BoundChannel => ({
@@ -28,6 +30,6 @@ export const sms = (sender: SmsSender | undefined): BoundChannel => ({
 
   async send({ address: to }, letter, signal) {
     if (!sender) return rejected({ code: 'channel_unavailable' });
-    return sender.send({ kind: 'notice', to, params: { title: letter.title }, text: freeTextOf(letter) }, signal);
+    return sender.send({ kind: 'notice', to, params: { title: letter.title }, text: freeTextOf(letter, to) }, signal);
   },
 });

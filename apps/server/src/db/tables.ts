@@ -138,7 +138,12 @@ export interface Tables {
     firedAt: Date;
     openUntil: Date | null;
   };
-  alertEvents: Omit<AlertEvent, 'createdAt'> & { id: Generated<number>; alertId: string; createdAt: Date };
+  alertEvents: Omit<AlertEvent, 'createdAt'> & {
+    id: Generated<number>;
+    alertId: string;
+    messageId: string;
+    createdAt: Date;
+  };
   inboxEntries: {
     messageId: string;
     userId: string;

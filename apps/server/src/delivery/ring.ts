@@ -1,12 +1,17 @@
 import type { PushRegistration } from '@multipush/contract/devices';
 import { preview } from '@multipush/render';
-import type { Letter } from '../channels/letter.ts';
+import { linkLabels, type Letter } from '../channels/letter.ts';
 import type { Core } from '../core.ts';
 import { delivered, rejected } from '../outside/outcome.ts';
 import type { Claim } from './delivery.ts';
 import { disableDevice } from './problems.ts';
 
 const NOTIFICATION_LENGTH = 300;
+
+const BUTTON_WORDS = {
+  en: { label: linkLabels.en.acknowledge, failed: 'Not acknowledged. Try again, or tap to open it.' },
+  zh: { label: linkLabels.zh.acknowledge, failed: '未能确认，请重试或点按打开。' },
+};
 
 /** The `app` channel: pushes to each device that this delivery has not yet rung. */
 export async function ringDevices(
@@ -16,7 +21,13 @@ export async function ringDevices(
   signal: AbortSignal,
 ) {
   const { userId, messageId } = delivery;
-  const payload = { title: letter.title, body: preview(letter, NOTIFICATION_LENGTH), messageId };
+  const payload = {
+    title: letter.title,
+    body: preview(letter, NOTIFICATION_LENGTH),
+    messageId,
+    alertId: letter.alertId ?? undefined,
+    acknowledge: letter.isPage ? BUTTON_WORDS[letter.language] : undefined,
+  };
   const pushedDevices = [...(delivery.pushedDevices ?? [])];
   const devices = account.devices.filter(({ id, enabled }) => enabled && !pushedDevices.includes(id));
 

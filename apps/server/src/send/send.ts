@@ -19,7 +19,7 @@ export interface SendOrder {
   idempotencyKey?: string;
   /** For a sender that cannot slow down or retry: past the token's rate, store it without delivering it. */
   keepPastRate?: boolean;
-  /** From a monitor: ids of the alerts firing under the request's `key`. One that the last send lacked is news. */
+  /** From a monitor: what is firing under the request's `key`, each made by `memberOf`. */
   members?: string[];
 }
 
@@ -127,7 +127,7 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
     if (waiting >= MAX_WAITING) throw new ApiError('unavailable', { waitMs: SECOND });
     const hash = fingerprint(token.trim());
     const draft = toDraft(channels, request);
-    if (members) Object.assign(draft, { members: members.map(fingerprint), resolved: members.length === 0 });
+    if (members) Object.assign(draft, { members, resolved: members.length === 0 });
 
     const places = 1 + Math.floor(draft.content.length / CHARACTERS_PER_PLACE);
     waiting += places;

@@ -2,7 +2,7 @@ import { reasonNotice } from '@multipush/contract/reasons/word';
 import { DAY, HOUR, type Clock } from '../../outside/clock.ts';
 import { rejected } from '../../outside/outcome.ts';
 import type { BindingTarget, BoundChannel } from '../channel.ts';
-import { textOf, type Letter } from '../letter.ts';
+import { acknowledgeLineOf, textOf, type Letter } from '../letter.ts';
 import type { Bot, ClawBotApi } from './api.ts';
 import { describeAllowance, reminder } from './wording.ts';
 
@@ -33,7 +33,9 @@ export interface Sessions {
 
 function textWithin(letter: Letter, sendsLeft: number, msLeft: number) {
   const isNearlyOver = sendsLeft <= NEARLY_OVER.sends || msLeft <= NEARLY_OVER.ms;
-  const ending = isNearlyOver ? `\n\n${reminder(sendsLeft)[letter.language]}` : '';
+  const ending =
+    (letter.isPage ? `\n\n${acknowledgeLineOf(letter)}` : '') +
+    (isNearlyOver ? `\n\n${reminder(sendsLeft)[letter.language]}` : '');
   return textOf(letter, { flavor: 'clawbot', limit: { max: LONGEST_TEXT - ending.length, unit: 'utf16' } }) + ending;
 }
 

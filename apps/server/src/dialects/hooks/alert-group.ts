@@ -1,6 +1,7 @@
 import { AlertGroup, type Alert } from '@multipush/contract/dialects/hooks';
 import type { Priority } from '@multipush/contract/message';
 import { escapeHtml } from '@multipush/render';
+import { memberOf } from '../../alerts/members.ts';
 import type { Describe } from '../shared/dialect.ts';
 import { bold, fact, inRow, link, list, paragraph, plain } from '../shared/html.ts';
 import { ownMessage, ownTitle, seriesOf } from './grafana.ts';
@@ -118,6 +119,8 @@ export const describeAlertGroup: Describe = (payload) => {
     params: Object.fromEntries(shown(group.commonLabels)),
     ...(firing.length > 0 ? { priority: priorityOf(firing) } : NO_ALARM),
     key: `alerts:${group.groupKey ?? subject}`,
-    members: firing.map(({ fingerprint, labels = {} }) => fingerprint ?? JSON.stringify(labels)),
+    members: firing.map(({ fingerprint, labels = {}, startsAt = '' }) =>
+      memberOf(fingerprint ?? JSON.stringify(labels), Date.parse(startsAt)),
+    ),
   };
 };

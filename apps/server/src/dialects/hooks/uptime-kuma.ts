@@ -1,5 +1,6 @@
 import { KumaNotice } from '@multipush/contract/dialects/hooks';
 import { readQuery } from '../../http/body.ts';
+import { memberOf } from '../../alerts/members.ts';
 import type { Describe } from '../shared/dialect.ts';
 import { jsonOrText, LOSSY } from '../shared/read.ts';
 import { describeJson } from './json.ts';
@@ -35,6 +36,6 @@ export const describeKumaNotice: Describe = (body, request) => {
     },
     ...(state !== 'Down' && NO_ALARM),
     key: `uptime-kuma:${monitorID}`,
-    members: state === 'Down' ? [monitorID] : [],
+    members: state === 'Down' ? [memberOf(monitorID)] : [],
   };
 };

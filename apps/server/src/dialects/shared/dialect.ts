@@ -16,7 +16,7 @@ import { readPath } from './read.ts';
 interface Sending extends Incoming {
   /** Needed only where it is in the body. */
   token?: string;
-  /** Names each alert that is firing under `key`. */
+  /** What is firing under `key`, each made by `memberOf`. */
   members?: string[];
   /** The sender's own id for this request, by which a redelivery is known. */
   deliveryId?: string;
@@ -54,7 +54,7 @@ export function serveDialect(api: Api, parts: Pick<Parts, 'send' | 'report'>, di
         token: credential,
         request: stored,
         keepPastRate: true,
-        members: members?.map(fingerprint),
+        members,
         // With the message in it, an id that a sender reuses cannot be refused as a conflict.
         idempotencyKey: deliveryId && fingerprint(deliveryId + JSON.stringify(stored)),
       });

@@ -9,15 +9,21 @@ import { currentDate, SECOND } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import type { BatchNeeds } from '../../send/batch.ts';
 import { selectDeliveries, withHistory } from '../deliveries/queries.ts';
+import { findWebPushDevice } from '../devices/reports.ts';
 import { acknowledgeMessage, resolveMessage } from './handle.ts';
 
 const TIMELINE_LENGTH = 200;
+
+/** Its owner is done with one that they have both acknowledged and deleted. */
+const isStillWanted = sql<boolean>`(state = 'firing' or snoozed_until is not null
+  or (select deleted_at is null from messages where id = alerts.message_id))`;
 
 async function listOpen(db: Db, { userId, tokenId }: { userId: string; tokenId?: string }, now: Date, limit: number) {
   const open = db
     .selectFrom('alerts')
     .where((eb) => eb.and({ 'alerts.userId': userId, sourceId: tokenId }))
-    .where('openUntil', '>', now);
+    .where('openUntil', '>', now)
+    .where(isStillWanted);
   const { total, firing } = await open
     .select([sql<number>`count(*)`.as('total'), sql<number>`count(*) filter (where state = 'firing')`.as('firing')])
     .executeTakeFirstOrThrow();
@@ -70,6 +76,10 @@ export function addAlerts(api: Api, needs: BatchNeeds & Pick<Parts, 'db' | 'work
   api.on(routes.listAlerts, ({ userId, query }) => listOpen(db, { userId }, currentDate(clock), query.limit));
   api.on(routes.getAlertTimeline, ({ userId, params }) => timelineOf(db, userId, params.id));
   api.on(routes.acknowledgeAlert, ({ userId, params }) => acknowledgeMessage(needs, { userId }, params.id));
+  api.on(routes.acknowledgeFromWebPush, async ({ body }) => {
+    const { userId } = await findWebPushDevice(db, body.reportKey);
+    await acknowledgeMessage(needs, { userId, via: 'app' }, body.messageId);
+  });
   api.on(routes.snoozeAlert, ({ userId, params, body }) =>
     acknowledgeMessage(needs, { userId }, params.id, clock.now() + body.seconds * SECOND),
   );

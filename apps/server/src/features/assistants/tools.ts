@@ -2,12 +2,14 @@ import type { CallToolResult, McpServer } from '@modelcontextprotocol/server';
 import { z } from 'zod';
 import type { ErrorCode } from '@multipush/contract/errors';
 import { limits } from '@multipush/contract/limits';
+import { Step } from '@multipush/contract/message';
 import { Content, IdempotencyKey, sendMessage, SendRequest } from '@multipush/contract/send';
 import { fitsIn, Id } from '@multipush/contract/text';
 import { isOutage } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Callers } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
+import { resolveMessage } from '../alerting/handle.ts';
 import { describeDeliveries } from '../deliveries/queries.ts';
 import { awaitFirstResults } from '../send/wait.ts';
 import { nameTargets } from '../targets/overview.ts';
@@ -25,15 +27,20 @@ const SendArguments = z.strictObject({
     .pipe(Content)
     .optional()
     .meta({ ...SendRequest.shape.content.meta(), maxLength: limits.content }),
+  // Described as a list alone, since not every model's API takes a choice of types.
+  escalate: z
+    .preprocess((steps) => [steps].flat(), z.array(Step).max(limits.escalationSteps))
+    .optional()
+    .describe('Steps that page the user until the alert is acknowledged or resolved. Use them only when asked to.'),
   idempotencyKey: IdempotencyKey.optional().describe(
     'Any unique text. For 24 hours, repeating the call with it sends nothing more.',
   ),
 });
 
-const StatusArguments = z.object({ id: Id.describe('The id that send_message gave.') });
+const MessageArguments = z.object({ id: Id.describe('The id that send_message gave.') });
 
 const sendInput = portable(z.preprocess(readArguments, SendArguments));
-const statusInput = portable(StatusArguments);
+const messageInput = portable(MessageArguments);
 
 const TRY_AGAIN = 'Try again in a few seconds, with the same idempotencyKey if you gave one.';
 
@@ -41,6 +48,8 @@ const ADVICE: Partial<Record<ErrorCode, string>> = {
   unknown_channel: 'Call list_channels to see which of them the user has set up.',
   idempotency_conflict: 'Use a new idempotencyKey for a new message.',
   message_not_found: 'Only messages sent with this token can be seen.',
+  not_an_alert: 'There is nothing to resolve.',
+  alert_fired_again: 'Use the id of the latest send with its key.',
   unavailable: TRY_AGAIN,
   internal_error: TRY_AGAIN,
 };
@@ -77,7 +86,10 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
     ({ idempotencyKey, wait, ...request }) =>
       resultOf(async () => {
         const sent = await parts.send({ token: caller.token, request, idempotencyKey });
-        return { id: sent.id, deliveries: wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries };
+        const deliveries = wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries;
+        const isAlert = request.key || request.escalate || request.mustAcknowledge;
+        const story = isAlert ? await describeDeliveries(parts.db, caller, sent.id) : undefined;
+        return { id: sent.id, deliveries, alert: story?.alert };
       }),
   );
 
@@ -86,11 +98,23 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
     {
       title: 'Get delivery status',
       description:
-        'See what became of a message on each channel: queued, sending, delivered or failed, with the reason. A queued delivery is retried by itself.',
-      inputSchema: statusInput,
+        'See what became of a message on each channel: queued, sending, delivered or failed, with the reason. A queued delivery is retried by itself, and a note says why a delivered one did not ring. `alert.state` is firing until the user acknowledges it or it is resolved.',
+      inputSchema: messageInput,
       annotations: { readOnlyHint: true },
     },
     ({ id }) => resultOf(() => describeDeliveries(parts.db, caller, id)),
+  );
+
+  server.registerTool(
+    'resolve_alert',
+    {
+      title: 'Resolve an alert',
+      description:
+        'Say that the trouble you reported is over. Its escalation stops, and whoever was paged is told. To word that yourself, call send_message with the same key and resolved: true instead.',
+      inputSchema: messageInput,
+      annotations: { destructiveHint: false, idempotentHint: true },
+    },
+    ({ id }) => resultOf(async () => ({ alert: await resolveMessage(parts, caller, id) })),
   );
 
   server.registerTool(

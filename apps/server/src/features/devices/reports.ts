@@ -1,6 +1,7 @@
 import { type ShownPush, TEST_PUSH_PREFIX } from '@multipush/contract/devices';
 import type { Core } from '../../core.ts';
 import { statement, type Db } from '../../db/database.ts';
+import { orFail } from '../../http/api-error.ts';
 import type { SignedIn } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
@@ -16,6 +17,14 @@ const insertReports = statement(`
   for key share of m
   on conflict do nothing
   returning 1`);
+
+/** A service worker holds no sign-in, and is known by the key that came in its push. */
+export const findWebPushDevice = (db: Db, reportKey: string) =>
+  db
+    .selectFrom('devices')
+    .select(['userId', 'id as deviceId'])
+    .where((eb) => eb.and({ pushProvider: 'webpush', pushHash: reportKey }))
+    .executeTakeFirstOrThrow(orFail('device_not_found'));
 
 const isTest = ({ messageId }: ShownPush) => messageId.startsWith(TEST_PUSH_PREFIX);
 

@@ -1,10 +1,10 @@
 import * as routes from '@multipush/contract/devices';
 import type { Core } from '../../core.ts';
-import { ApiError, orFail } from '../../http/api-error.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
 import { deleteDevice, startPushes, stopPushes } from './devices.ts';
-import { recordShown } from './reports.ts';
+import { findWebPushDevice, recordShown } from './reports.ts';
 import { sendTestPush } from './test-push.ts';
 
 export function addDevices(api: Api, core: Pick<Core, 'db' | 'clock' | 'vault' | 'settings' | 'push'>) {
@@ -41,11 +41,7 @@ export function addDevices(api: Api, core: Pick<Core, 'db' | 'clock' | 'vault' |
   api.on(routes.reportShownPushes, ({ body, ...caller }) => recordShown(core, caller, body.items));
 
   api.on(routes.reportShownWebPush, async ({ body: { reportKey, messageId } }) => {
-    const device = await db
-      .selectFrom('devices')
-      .select(['userId', 'id as deviceId'])
-      .where((eb) => eb.and({ pushProvider: 'webpush', pushHash: reportKey }))
-      .executeTakeFirstOrThrow(orFail('device_not_found'));
+    const device = await findWebPushDevice(db, reportKey);
     await recordShown(core, device, [{ messageId }]);
   });
 

@@ -3,6 +3,7 @@ import type { Language } from '@multipush/contract/text';
 import { bodyScript, escapeHtml, parseBody, toHtml } from '@multipush/render';
 import { badgeOf, sentAtOf } from '../../channels/heading.ts';
 import { linkLabels, type Letter } from '../../channels/letter.ts';
+import { alertPanel, type AlertPanel } from './alert-panel.ts';
 import { pageStyles } from './styles.ts';
 
 type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params'> & {
@@ -42,7 +43,7 @@ const readScript = `(() => {
 
 const sourceOf = (inline: string) => `'sha256-${hash('sha256', inline, 'base64')}'`;
 
-const policyFor = (scripts: string[]) =>
+const policyFor = (scripts: string[], hasForm: boolean) =>
   [
     "default-src 'none'",
     `script-src ${scripts.map(sourceOf).join(' ') || "'none'"}`,
@@ -52,15 +53,15 @@ const policyFor = (scripts: string[]) =>
     'img-src https: http: data:',
     `connect-src ${scripts.includes(readScript) ? "'self'" : "'none'"}`,
     "base-uri 'none'",
-    "form-action 'none'",
+    `form-action ${hasForm ? "'self'" : "'none'"}`,
     "frame-ancestors 'none'",
   ].join('; ');
 
-function page(language: Language, title: string, main: string, scripts: string[] = []) {
+function page(language: Language, title: string, main: string, scripts: string[] = [], hasForm = false) {
   const { locale, imageFailed, close, footer } = WORDS[language];
   const headers = {
     'content-type': 'text/html; charset=utf-8',
-    'content-security-policy': policyFor(scripts),
+    'content-security-policy': policyFor(scripts, hasForm),
     'cache-control': 'no-store',
     'referrer-policy': 'no-referrer',
     'x-content-type-options': 'nosniff',
@@ -99,9 +100,12 @@ function paramList({ params }: HostedMessage) {
 const openLink = ({ url, language }: HostedMessage) =>
   url ? `<a class="open" href="${escapeHtml(url)}" rel="noreferrer nofollow">${linkLabels[language].open}</a>` : '';
 
-export function messagePage(message: HostedMessage) {
-  const main = `<main>${heading(message)}${toHtml(parseBody(message))}${paramList(message)}${openLink(message)}</main>`;
-  return page(message.language, message.title, main, message.reportsRead ? [bodyScript, readScript] : [bodyScript]);
+export function messagePage(message: HostedMessage, panel?: AlertPanel) {
+  const { language, title, reportsRead } = message;
+  const top = heading(message) + (panel ? alertPanel(panel, language) : '');
+  const main = `<main>${top}${toHtml(parseBody(message))}${paramList(message)}${openLink(message)}</main>`;
+  const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
+  return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));
 }
 
 export function gonePage(language: Language) {

@@ -1,9 +1,14 @@
-import { ByPageKey, getHostedPage, reportPageShown } from '@multipush/contract/hosted-page';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { acknowledgeOnPage, ByPageKey, getHostedPage, reportPageShown } from '@multipush/contract/hosted-page';
+import { alertWithId } from '../../alerts/store.ts';
 import type { Core } from '../../core.ts';
+import { withUserLock } from '../../db/database.ts';
+import { deliveryIdIn, pageUrlOf } from '../../delivery/page-address.ts';
 import type { Api } from '../../http/api.ts';
-import { dateIn, DAY } from '../../outside/clock.ts';
-import { readMessage } from '../inbox/changes.ts';
-import { deliveryIdIn } from '../../delivery/page-address.ts';
+import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
+import { acknowledgeMessage } from '../alerting/handle.ts';
+import { readOccurrences } from '../inbox/changes.ts';
+import type { AlertPanel } from './alert-panel.ts';
 import { gonePage, messagePage } from './page.ts';
 
 const PAGE_LIFETIME = 30 * DAY;
@@ -11,8 +16,16 @@ const PAGE_LIFETIME = 30 * DAY;
 /** Its link goes to the recipient alone. A link in a group chat may be opened by anyone there. */
 const CHANNEL_THAT_REPORTS_READS = 'wechat';
 
-export function addHostedPage(api: Api, core: Core) {
-  const { db, vault, clock } = core;
+/** These reach the account's owner alone. QQ may be bound to a group. */
+const CHANNELS_THAT_ACKNOWLEDGE = new Set(['email', 'sms', 'wechat', 'clawbot']);
+
+function sendGonePage(request: FastifyRequest, reply: FastifyReply) {
+  const { headers, html } = gonePage(request.headers['accept-language']?.startsWith('zh') ? 'zh' : 'en');
+  return reply.code(404).headers(headers).send(html);
+}
+
+export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock' | 'settings'>) {
+  const { db, vault, clock, settings } = core;
 
   async function findPage(key: string) {
     const deliveryId = deliveryIdIn(vault, key);
@@ -26,6 +39,7 @@ export function addHostedPage(api: Api, core: Core) {
       )
       .select(['delivery.userId', 'delivery.messageId', 'language', 'timeZone', 'messages.createdAt'])
       .select(['title', 'content', 'contentType', 'url', 'params', 'priority'])
+      .select(['delivery.id', 'channel', 'messages.count', alertWithId('messages.alertId').as('alert')])
       .select((eb) => eb('channel', '=', CHANNEL_THAT_REPORTS_READS).$castTo<boolean>().as('reportsRead'))
       .where('delivery.id', '=', deliveryId)
       .where('delivery.updatedAt', '>', dateIn(clock, -PAGE_LIFETIME))
@@ -36,18 +50,50 @@ export function addHostedPage(api: Api, core: Core) {
       .executeTakeFirst();
   }
 
+  type Found = NonNullable<Awaited<ReturnType<typeof findPage>>>;
+
+  const findLaterFiring = (alertId: string, count: number) =>
+    db
+      .selectFrom('alertEvents as event')
+      .innerJoin('messages', 'messages.id', 'event.messageId')
+      .select('event.id')
+      .where('event.alertId', '=', alertId)
+      .where('kind', 'in', ['fired', 'reopened'])
+      .where('count', '>', count)
+      .limit(1)
+      .executeTakeFirst();
+
+  async function panelOf({ id, channel, count, alert }: Found): Promise<AlertPanel | undefined> {
+    if (!alert?.isTracked) return undefined;
+    if (alert.state !== 'firing') return { state: alert.snoozedUntil ? 'snoozed' : alert.state };
+    const signInUrl = `${settings.PUBLIC_URL}/#/inbox/${alert.messageId}`;
+    if (await findLaterFiring(alert.id, count)) return { state: 'firedAgain', signInUrl };
+    return CHANNELS_THAT_ACKNOWLEDGE.has(channel)
+      ? { state: 'firing', acknowledgeUrl: `${pageUrlOf(core, id)}/acknowledge` }
+      : { state: 'firing', signInUrl };
+  }
+
   api.raw(getHostedPage, async ({ request, reply }) => {
     const found = await findPage(ByPageKey.parse(request.params).key);
-    const browserLanguage = request.headers['accept-language']?.startsWith('zh') ? 'zh' : 'en';
-    const { headers, html } = found ? messagePage(found) : gonePage(browserLanguage);
-    return reply
-      .code(found ? 200 : 404)
-      .headers(headers)
-      .send(html);
+    if (!found) return sendGonePage(request, reply);
+    const { headers, html } = messagePage(found, await panelOf(found));
+    return reply.headers(headers).send(html);
   });
 
+  api.raw(acknowledgeOnPage, async ({ request, reply }) => {
+    const found = await findPage(ByPageKey.parse(request.params).key);
+    if (!found) return sendGonePage(request, reply);
+    if ((await panelOf(found))?.acknowledgeUrl)
+      await acknowledgeMessage(core, { userId: found.userId, via: found.channel }, found.messageId);
+    return reply.redirect(pageUrlOf(core, found.id), 303);
+  });
+
+  // A scanner that runs scripts can pass for a person, so this read leaves an alert firing.
   api.on(reportPageShown, async ({ params }) => {
     const found = await findPage(params.key);
-    if (found?.reportsRead) await readMessage(core, found.userId, found.messageId);
+    if (!found?.reportsRead) return;
+    const { userId, messageId: id, count, alert } = found;
+    const message = { id, count, alertId: alert?.id ?? null };
+    await withUserLock(db, userId, (tx) => readOccurrences(tx, userId, message, currentDate(clock)));
   });
 }

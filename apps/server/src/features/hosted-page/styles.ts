@@ -22,9 +22,17 @@ main > header p { margin: 8px 0 0; color: var(--muted); font-size: 13px; font-va
   background: var(--accent); color: var(--onAccent); font-weight: 600; text-align: center; text-decoration: none;
 }
 .open:active { opacity: 0.8; }
+main > .alert { margin-top: 16px; padding: 12px 16px; border-radius: 12px; color: var(--danger); background: var(--dangerTint); }
+main > .alert.acknowledged, main > .alert.snoozed { color: var(--warning); background: var(--warningTint); }
+main > .alert.resolved { color: var(--success); background: var(--successTint); }
+main > .alert p { flex: 1; margin: 0; font-size: 14px; }
+main > .alert b { display: block; font-size: 16px; }
+main > .alert .open { box-sizing: border-box; width: 100%; margin: 12px 0 4px; border: 0; font: inherit; font-weight: 600; cursor: pointer; }
 .why { margin: 8px 0 0; color: var(--muted); }
 body > footer { padding: 16px 16px 32px; color: var(--muted); font-size: 12px; text-align: center; }
 @media (min-width: 760px) {
   main { max-width: 640px; margin: 32px auto 0; padding: 32px; border: 1px solid var(--border); border-radius: 12px; }
   .open { display: inline-block; }
+  main > .alert { display: flex; align-items: center; gap: 16px; }
+  main > .alert .open { width: auto; margin: 0; }
 }`;

@@ -1,3 +1,4 @@
+import { ALERT_CATEGORY } from '@multipush/contract/devices';
 import type { Priority } from '@multipush/contract/message';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
@@ -44,18 +45,20 @@ export function apns(settings: PushSettings, clock: Clock, proxy?: ProxySettings
       const token = await tokens.get(signal);
       if (token.kind !== 'token') return token;
       const level = LEVELS[priority];
+      const { messageId, alertId } = payload;
+      const category = payload.acknowledge && ALERT_CATEGORY;
       const headers = {
         authorization: `bearer ${token.value}`,
         'apns-topic': topic,
         'apns-push-type': 'alert',
         'apns-priority': level.priority,
         'apns-expiration': Math.floor(clock.now() / SECOND) + TTL_SECONDS,
-        'apns-collapse-id': payload.messageId,
+        'apns-collapse-id': alertId ?? messageId,
       };
       const notification = fitPayload(payload, MAX_BYTES, (alert) => ({
-        aps: { alert, badge, sound: level.sound, 'interruption-level': level.interruption },
+        aps: { alert, badge, category, sound: level.sound, 'interruption-level': level.interruption },
         // expo-notifications hands the app this object and nothing else.
-        body: { messageId: payload.messageId },
+        body: { messageId, alertId },
       }));
       const connection = connections[device.environment];
       const path = `/3/device/${encodeURIComponent(device.token)}`;

@@ -1,4 +1,4 @@
-import { androidChannels } from '@multipush/contract/devices';
+import { ALERT_CATEGORY, androidChannels } from '@multipush/contract/devices';
 import { z } from 'zod';
 import { MINUTE } from '../clock.ts';
 import type { HttpReply } from '../http/http.ts';
@@ -43,13 +43,15 @@ export function fcm(settings: PushSettings, access: ProviderAccess): ProviderSen
 
   return {
     async send(device, payload, { priority, badge, signal }) {
+      const { messageId, alertId } = payload;
       // expo-notifications draws these fields itself. With a `notification` block, a tap can lose its data.
       const data = fitPayload(payload, MAX_BYTES, ({ title, body }) => ({
         title,
         message: body,
-        body: JSON.stringify({ messageId: payload.messageId }),
+        body: JSON.stringify({ messageId, alertId }),
         channelId: androidChannels[priority],
-        tag: payload.messageId,
+        categoryId: payload.acknowledge && ALERT_CATEGORY,
+        tag: alertId ?? messageId,
         badge: String(badge),
       }));
       const android = { priority: priority === 'low' ? 'NORMAL' : 'HIGH', ttl: `${TTL_SECONDS}s` };

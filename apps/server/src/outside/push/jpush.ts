@@ -24,7 +24,7 @@ export function jpush(settings: PushSettings, { providerHttp, clock }: ProviderA
   const headers = { authorization: basicAuth(appKey, secret) };
 
   return {
-    async send(device, { messageId, ...own }, { priority, signal }) {
+    async send(device, { messageId, alertId, ...own }, { priority, signal }) {
       // JPush shows nothing for an empty alert.
       const alert = genericText ? { title: 'Multipush', body: genericText } : { ...own, body: own.body || own.title };
       const notification = fitPayload(alert, MAX_BYTES, ({ title, body }) => ({
@@ -33,7 +33,7 @@ export function jpush(settings: PushSettings, { providerHttp, clock }: ProviderA
           alert: body,
           channel_id: androidChannels[priority],
           priority: LEVELS[priority],
-          extras: { messageId },
+          extras: { messageId, alertId },
           intent: { url: `multipush://message/${messageId}` },
         },
       }));

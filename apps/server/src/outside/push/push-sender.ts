@@ -23,6 +23,10 @@ export interface PushPayload {
   /** Plain text of any length: each provider cuts it to what it takes. */
   body: string;
   messageId: string;
+  /** A notification replaces the last one of its alert. */
+  alertId?: string;
+  /** Gives it an Acknowledge button. The words are for a service worker, which has none of its own. */
+  acknowledge?: { label: string; failed: string };
 }
 
 export interface PushOptions {

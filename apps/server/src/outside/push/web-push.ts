@@ -51,8 +51,8 @@ export function webPush(
       const keys = device.webPushKeys ?? configuredKeys;
       if (!subscription) return UNUSABLE;
       if (!keys) return rejected({ code: 'missing_setting', setting: 'WEB_PUSH_PRIVATE_KEY' });
-      const facts = { messageId: payload.messageId, priority, badge, reportKey: pushHashOf(device) };
-      const message = fitPayload(payload, MAX_BYTES, (alert) => ({ ...alert, ...facts }));
+      const facts = { ...payload, priority, badge, reportKey: pushHashOf(device) };
+      const message = fitPayload(payload, MAX_BYTES, (alert) => ({ ...facts, ...alert }));
       const body = await seal(JSON.stringify(message), subscription.keys);
       if (!body) return UNUSABLE;
 
@@ -65,6 +65,8 @@ export function webPush(
         'content-encoding': 'aes128gcm',
         ttl: String(TTL_SECONDS),
         urgency: priority === 'low' ? 'normal' : 'high',
+        // A browser that was closed gets only the last push of an alert. A topic has at most 32 characters.
+        ...(payload.alertId && { topic: payload.alertId.replaceAll('-', '') }),
       };
       const reply = await http.request({ url, headers, body, signal });
       return reply.kind === 'answered' ? outcomeOf(reply, clock.now()) : reply;
