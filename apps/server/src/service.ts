@@ -7,6 +7,7 @@ import { addAccount } from './features/account/feature.ts';
 import { addAlerts } from './features/alerting/alert-routes.ts';
 import { createFollowUps } from './features/alerting/follow-ups.ts';
 import { addAlerting } from './features/alerting/routes.ts';
+import { addApiKeys } from './features/api-keys/routes.ts';
 import { addAssistants } from './features/assistants/feature.ts';
 import { addBindings } from './features/bindings/feature.ts';
 import { addDeliveries } from './features/deliveries/routes.ts';
@@ -54,6 +55,7 @@ const features = [
   addSignIn,
   addAccount,
   addDevices,
+  addApiKeys,
   addHostedPage,
   addServerInfo,
 ];
@@ -63,10 +65,10 @@ export type Service = ReturnType<typeof createService>;
 /** The composition root. It takes the outside world as an argument, and does nothing until it is started. */
 export function createService(settings: Settings, outside: Outside, pages?: BuiltPages) {
   const parts = createParts(createCore(settings, outside));
-  const { db, log, jobs, hub, worker, sessions } = parts;
+  const { log, jobs, hub, worker, sessions } = parts;
 
   const app = createApp(parts);
-  const api = createApi(app, createGate(db, sessions), parts);
+  const api = createApi(app, createGate(parts, sessions), parts);
   for (const addFeature of features) addFeature(api, parts);
   const followUps = createFollowUps(parts);
   const running = [addBindings(api, parts), addHeartbeats(api, parts), followUps, worker];

@@ -29,6 +29,7 @@ export const listAlerts = route({
   method: 'GET',
   path: '/api/alerts',
   access: 'user',
+  scope: 'read',
   summary: 'List the open alerts, firing and newest first',
   query: PageQuery.pick({ limit: true }),
   reply: listOf(OpenAlert).extend({ total: z.int(), firing: z.int() }),
@@ -40,6 +41,7 @@ export const getAlertTimeline = route({
   ...ofMessage,
   method: 'GET',
   path: '/api/messages/:id/timeline',
+  scope: 'read',
   summary: "See who was tried for this message's alert, and what came of it",
   description: 'Gives the latest 200 events and deliveries, oldest first.',
   reply: z.object({

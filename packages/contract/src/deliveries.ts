@@ -79,6 +79,7 @@ export const listDeliveries = route({
   method: 'GET',
   path: '/api/messages/:id/deliveries',
   access: 'userOrToken',
+  scope: 'read',
   summary: 'See what became of a message',
   description: 'A send token sees only the messages that it sent.',
   params: ById,

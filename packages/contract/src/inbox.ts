@@ -63,6 +63,7 @@ export const listMessages = route({
   method: 'GET',
   path: '/api/messages',
   access: 'user',
+  scope: 'read',
   summary: 'List the inbox, or what has changed in it',
   description:
     'Gives the newest page, or an older one with `before`. With `after`, it gives every arrival, read and removal since that cursor, oldest change first and unfiltered. A cursor expires when it is very old, or when the server has been restored to a time before it.',
@@ -79,12 +80,19 @@ export const listMessages = route({
 
 const oneMessage = { path: '/api/messages/:id', access: 'user', params: ById, errors: ['message_not_found'] } as const;
 
-export const getMessage = route({ ...oneMessage, method: 'GET', summary: 'Get a whole message', reply: Message });
+export const getMessage = route({
+  ...oneMessage,
+  method: 'GET',
+  scope: 'read',
+  summary: 'Get a whole message',
+  reply: Message,
+});
 
 export const getMessages = route({
   method: 'POST',
   path: '/api/messages/lookup',
   access: 'user',
+  scope: 'read',
   summary: 'Get several whole messages',
   description: 'For filling an offline cache. Unknown ids are left out.',
   body: z.object({ ids: z.array(Id).min(1).max(limits.pageSize), withEarlier: z.boolean().optional() }),
@@ -95,6 +103,7 @@ export const listOccurrences = route({
   ...oneMessage,
   method: 'GET',
   path: '/api/messages/:id/occurrences',
+  scope: 'read',
   summary: "List the sends that share this message's row, newest first",
   query: PageQuery,
   reply: listOf(InboxItem).extend({ hasMore: z.boolean() }),

@@ -15,6 +15,7 @@ export const limits = {
   idempotencyKey: 200,
   name: 50,
   tokensPerUser: 100,
+  keysPerUser: 50,
   instancesPerUser: 100,
   devicesPerUser: 50,
   heartbeatsPerUser: 100,

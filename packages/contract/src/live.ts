@@ -13,7 +13,17 @@ export interface LiveHello {
 }
 
 export type LiveSubject =
-  'deliveries' | 'tokens' | 'channels' | 'devices' | 'account' | 'topics' | 'review' | 'alerting' | 'alerts';
+  | 'deliveries'
+  | 'tokens'
+  | 'channels'
+  | 'devices'
+  | 'account'
+  | 'topics'
+  | 'review'
+  | 'alerting'
+  | 'alerts'
+  | 'keys'
+  | 'operator';
 
 /** Events are hints. After `ready` and `inbox`, a client catches up from its cursor, which nothing else may move. */
 export type LiveEvent =

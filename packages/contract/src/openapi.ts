@@ -37,13 +37,14 @@ const NONE = z.object({});
 
 const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description }) as const;
 
-function errorResponses({ access, params, query, body, idempotent, errors: listed = [], refusal }: Route) {
+function errorResponses({ access, scope, params, query, body, idempotent, errors: listed = [], refusal }: Route) {
   if (refusal) {
     const { type = 'application/json', schema, description } = refusal;
     return { default: { description, content: { [type]: { schema } } } };
   }
   const codes = new Set<ErrorCode>([...RULES[access].errors, ...listed]);
   if (params || query || body) codes.add('invalid_request');
+  if (scope) codes.add('invalid_key').add('out_of_scope');
   if (idempotent) codes.add('idempotency_conflict');
 
   const responseFor = (sharingStatus: ErrorCode[]) => {
@@ -57,6 +58,11 @@ function errorResponses({ access, params, query, body, idempotent, errors: liste
   return Object.fromEntries(Array.from(byStatus, ([status, sharingStatus]) => [status, responseFor(sharingStatus)]));
 }
 
+const securityOf = ({ access, scope }: Route): Record<string, string[]>[] => [
+  ...RULES[access].schemes.map((scheme) => ({ [scheme]: [] })),
+  ...(scope ? [{ apiKey: [scope] }] : []),
+];
+
 function describeOperation(declared: Route): ZodOpenApiOperationObject {
   const { method, path, tag, summary, description, params, query, headers, body, reply } = declared;
   const { alsoTakes = [], replyType = 'application/json' } = declared;
@@ -67,7 +73,7 @@ function describeOperation(declared: Route): ZodOpenApiOperationObject {
     tags: [tag],
     summary,
     description,
-    security: params?.shape.token ? [] : RULES[declared.access].schemes.map((scheme) => ({ [scheme]: [] })),
+    security: params?.shape.token ? [] : securityOf(declared),
     requestParams: { path: params ?? NONE, query: query ?? NONE, header: headers ?? NONE },
     requestBody: body && {
       content: Object.fromEntries(
@@ -106,6 +112,7 @@ export function buildOpenApi(routes: Route[], serverUrl: string) {
       securitySchemes: {
         sendToken: bearer('From Token & Docs. It can send, list targets by name and read its own results.'),
         topicToken: bearer("From a topic's settings. It can post to that topic."),
+        apiKey: bearer('From Account, under API keys. It reaches the routes that name one of its scopes.'),
         accessToken: bearer('From POST /api/auth/verify.'),
       },
     },

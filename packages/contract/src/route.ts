@@ -15,11 +15,16 @@ import type { ErrorCode } from './errors.ts';
 export type Access =
   'public' | 'user' | 'reviewer' | 'operator' | 'token' | 'userOrToken' | 'userOrTopicToken' | 'sender';
 
+export const SCOPES = ['read', 'manage'] as const;
+export type Scope = (typeof SCOPES)[number];
+
 /** One declaration gives the server its validation, the clients their types and the reference its page. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   access: Access;
+  /** Also admits an API key with this scope, as its owner. Any other key gets 403. */
+  scope?: Scope;
   /** Lets in an account that is being deleted, which can do nothing else. */
   whileDeleting?: true;
   /** A repeat with the same Idempotency-Key gets the first reply. Declared by spreading `idempotent`. */

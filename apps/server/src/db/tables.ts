@@ -174,6 +174,7 @@ export interface Tables {
     note: Reason | null;
     providerMessageId: string | null;
     pushedDevices: string[] | null;
+    followsDefault: Generated<boolean>;
     isNotice: Generated<boolean>;
   };
   deliveryAttempts: { deliveryId: string; claim: number; startedAt: Date; durationMs: number; error: Reason | null };

@@ -24,6 +24,7 @@ export interface Delivery {
   attempts: number;
   claim: number;
   isPage?: boolean;
+  followsDefault?: boolean;
   isOutdated?: boolean;
   failingSince?: string | null;
   pushedDevices?: string[] | null;

@@ -48,7 +48,7 @@ const ENTERING = `
     from jsonb_to_recordset($2) as n (
       id uuid, "messageId" uuid, "userId" uuid, "targetId" uuid, "alertId" uuid, channel text, "instanceCode" text,
       cause text, status text, error jsonb, note jsonb, loudness int, "waitsFor" text, "isNotice" boolean,
-      "isPage" boolean, "isOutdated" boolean, "needsFollowUp" boolean
+      "isPage" boolean, "isOutdated" boolean, "needsFollowUp" boolean, "followsDefault" boolean
     ), lateral (
       select case
         when "waitsFor" is null or "alertId" is null then "waitsFor"
@@ -63,10 +63,12 @@ const insert = jsonStatement<{ id: string }>(
   `${ENTERING}, stored as (
     insert into deliveries (
       id, message_id, user_id, target_id, alert_id, channel, instance_code, cause, status, error, note, loudness,
-      waits_for, due_at, position, attempts, claim, is_notice, is_page, is_outdated, needs_follow_up, created_at, updated_at)
+      waits_for, due_at, position, attempts, claim, is_notice, is_page, is_outdated, needs_follow_up, follows_default,
+      created_at, updated_at)
     select id, "messageId", "userId", "targetId", "alertId", channel, "instanceCode", cause,
       case claims when 1 then 'sending' else status end, error, note, loudness, waits_for, due_at, position, claims, claims,
-      "isNotice" is true, "isPage" is true, "isOutdated" is true, "needsFollowUp" is true, ${NOW}, ${NOW}
+      "isNotice" is true, "isPage" is true, "isOutdated" is true, "needsFollowUp" is true, "followsDefault" is true,
+      ${NOW}, ${NOW}
     from entering
   ), counted as (
     insert into send_counts as c (user_id, quarter, sent, delivered, failed)

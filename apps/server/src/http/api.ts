@@ -1,4 +1,4 @@
-import type { Access, ParsedRequestOf, ReplyOf, Route } from '@multipush/contract/route';
+import type { Access, ParsedRequestOf, ReplyOf, Route, Scope } from '@multipush/contract/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { Db } from '../db/database.ts';
 import { parseInput } from './api-error.ts';
@@ -12,6 +12,13 @@ export interface SignedIn {
   deviceId: string;
 }
 
+/** On a route with a scope: a signed-in device, or else an API key. */
+export interface UserOrKey {
+  userId: string;
+  deviceId?: string;
+  keyId?: string;
+}
+
 export interface Callers extends Record<Access, object> {
   public: object;
   sender: object;
@@ -23,13 +30,17 @@ export interface Callers extends Record<Access, object> {
   userOrTopicToken: { userId: string; tokenId?: string; topicId?: string };
 }
 
-/** Tells who is calling, or throws if the route's access rule does not admit them. */
-export type Gate = { [A in Access]: (request: FastifyRequest, route: Route) => Promise<Callers[A]> };
+type CallerOf<R extends Route> = R extends { scope: Scope }
+  ? Omit<Callers[R['access']], 'deviceId'> & UserOrKey
+  : Callers[R['access']];
+
+/** Tells who is calling, or throws if the route's access rule and scope do not admit them. */
+export type Gate = (request: FastifyRequest, route: Route) => Promise<{ userId?: string }>;
 
 /** A reply before it is serialised, when a time may still be a Date. */
 export type Unsent<T> = string extends T ? T | Date : T extends object ? { [K in keyof T]: Unsent<T[K]> } : T;
 
-type Exchange<R extends Route> = Callers[R['access']] & { request: FastifyRequest; reply: FastifyReply };
+type Exchange<R extends Route> = CallerOf<R> & { request: FastifyRequest; reply: FastifyReply };
 /** The handler of an idempotent route must make all its queries on `tx`. */
 type Creating<R extends Route> = R extends { idempotent: true } ? { tx: Db } : object;
 type Awaitable<T> = T | Promise<T>;
@@ -60,7 +71,6 @@ export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds
     { leavesBodyUnread, ...options }: RawOptions = {},
   ) {
     routes.push(route);
-    const admit: Gate[Access] = gate[route.access];
     app.route({
       ...(route.access === 'public' && { bodyLimit: PUBLIC_BODY_BYTES }),
       ...options,
@@ -68,7 +78,7 @@ export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds
       url: route.path,
       async handler(request, reply) {
         try {
-          const caller: { userId?: string } = await admit(request, route);
+          const caller = await gate(request, route);
           if (!leavesBodyUnread) await receiveBody(request, caller.userId);
           return await handle({ ...caller, request, reply } as Exchange<R>);
         } finally {

@@ -66,6 +66,7 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
     loudness: LOUDNESS[isEscalation ? 'urgent' : priority],
     isNotice,
     isPage,
+    followsDefault: channel.setup === 'instances' ? !code : undefined,
     waitsFor: undefined,
   };
   const failed = (error: Reason) => Object.assign(delivery, { status: 'failed', error });
@@ -112,9 +113,12 @@ export function routeAll(
   for (const name of names) {
     const named = splitTargetName(name);
     const channel = channels.get(named.channel);
-    const code = findTarget(routing.account, channel, named.instanceCode ?? instanceCode).instanceCode;
-    const isSame = (place: Place) => place.channel === channel.type && place.instanceCode === code;
-    if (!deliveries.some(isSame) && !except.some(isSame)) deliveries.push(routeTo(routing, channel, code));
+    const code = named.instanceCode ?? instanceCode;
+    const found = findTarget(routing.account, channel, code).instanceCode;
+    const isSame = (place: Place) => place.channel === channel.type && place.instanceCode === found;
+    const same = deliveries.find(isSame);
+    if (same) same.followsDefault &&= !code;
+    else if (!except.some(isSame)) deliveries.push(routeTo(routing, channel, code));
   }
   return deliveries;
 }

@@ -68,6 +68,16 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
     '该登录方式已绑定其他账号，请先在那个账号解绑。',
   ],
   last_method: ['Keep at least one sign-in method. Add another first.', '至少要保留一种登录方式，请先添加其他方式。'],
+  last_operator: [
+    'The server would have no operator left. Appoint another first.',
+    '这样服务器就没有管理员了，请先任命另一位管理员。',
+  ],
+  account_not_found: ['That account has been deleted.', '该账号已注销。'],
+  account_inactive: ['That account is disabled or being deleted.', '该账号已停用或正在注销。'],
+  invalid_key: ['That API key is wrong or revoked. Use a current one.', 'API 密钥错误或已吊销，请使用有效的密钥。'],
+  out_of_scope: ["That API key can't do this. Create one that can.", '该 API 密钥没有此权限，请另建一个。'],
+  key_not_found: ['That API key has already been revoked.', '该 API 密钥已被吊销。'],
+  too_many_keys: ['An account can have 50 API keys. Revoke one first.', '每个账号最多 50 个 API 密钥，请先吊销一个。'],
   qr_expired: ['QR expired, refresh on the web page', '二维码已过期，请在网页上刷新'],
   code_too_soon: [
     'A code was just sent. Wait a minute before asking for another.',

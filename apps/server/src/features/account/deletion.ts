@@ -2,6 +2,7 @@ import { withUserLock, type Db } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
 import { dateIn, DAY } from '../../outside/clock.ts';
+import { revokeKeysOf } from '../api-keys/keys.ts';
 import { describeUser, FIRST_TOKEN_NAME } from '../sign-in/users.ts';
 import { addToken } from '../tokens/tokens.ts';
 import { isMethodOf, keepSecret } from './methods.ts';
@@ -10,10 +11,11 @@ import type { ProvenIdentity } from './proofs.ts';
 
 const CANCEL_WINDOW = 7 * DAY;
 
-/** Ends every token, every device and the sign-in at Apple. The caller holds the user's lock. */
+/** Ends every token, key and device, and the sign-in at Apple. The caller holds the user's lock. */
 export async function revokeAccess({ revokeApple }: AccountParts, tx: Db, userId: string) {
   await tx.deleteFrom('sendTokens').where('userId', '=', userId).execute();
   await tx.deleteFrom('devices').where('userId', '=', userId).execute();
+  await revokeKeysOf(tx, userId);
   await revokeApple(tx, userId);
 }
 

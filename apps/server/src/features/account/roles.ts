@@ -2,6 +2,7 @@ import type { Core } from '../../core.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
+import { revokeKeysOf } from '../api-keys/keys.ts';
 
 export interface Roles {
   isOperator?: boolean;
@@ -14,12 +15,15 @@ export async function setRoles(db: Db, userId: string, roles: Roles) {
   await announceChange(db, [userId], 'account');
 }
 
-/** Disabling ends the account's sign-ins, and stops its tokens until it is enabled again. */
+/** Disabling ends the account's sign-ins and API keys, and stops its tokens until it is enabled again. */
 export const setDisabled = ({ db, clock }: Pick<Core, 'db' | 'clock'>, userId: string, isDisabled: boolean) =>
   withUserLock(db, userId, async (tx) => {
     const disabledAt = isDisabled ? currentDate(clock) : null;
     await tx.updateTable('users').set({ disabledAt }).where('id', '=', userId).execute();
-    if (isDisabled) await tx.deleteFrom('devices').where('userId', '=', userId).execute();
+    if (isDisabled) {
+      await tx.deleteFrom('devices').where('userId', '=', userId).execute();
+      await revokeKeysOf(tx, userId);
+    }
     await tx
       .updateTable('inboxes')
       .set((eb) => ({ sendVersion: eb('sendVersion', '+', 1) }))

@@ -1,10 +1,11 @@
 import type { FastifyRequest } from 'fastify';
-import type { Route } from '@multipush/contract/route';
-import type { Db } from '../../db/database.ts';
+import type { Access, Route } from '@multipush/contract/route';
+import type { Core } from '../../core.ts';
 import { ApiError } from '../../http/api-error.ts';
-import type { Gate } from '../../http/api.ts';
+import type { Callers, Gate } from '../../http/api.ts';
 import { bearerToken } from '../../http/body.ts';
 import { receiveBody } from '../../http/receive.ts';
+import { admitKey, bearsKey } from '../api-keys/keys.ts';
 import { readSendFields, tokenOutsideBody } from '../send/fields.ts';
 import { findToken, looksLikeSendToken } from '../tokens/tokens.ts';
 import type { Sessions } from './sessions.ts';
@@ -20,7 +21,9 @@ async function sendTokenOf(request: FastifyRequest, { access }: Route) {
   return typeof given === 'string' && looksLikeSendToken(given) ? given : undefined;
 }
 
-export function createGate(db: Db, sessions: Sessions): Gate {
+type Rules = { [A in Access]: (request: FastifyRequest, route: Route) => Promise<Callers[A]> };
+
+export function createGate({ db, clock }: Pick<Core, 'db' | 'clock'>, sessions: Sessions): Gate {
   async function user(request: FastifyRequest, route: Route) {
     const accessToken = bearerToken(request);
     const session = await (accessToken ? sessions.byToken(accessToken) : sessions.byCookie(request));
@@ -40,7 +43,7 @@ export function createGate(db: Db, sessions: Sessions): Gate {
     ((await sendTokenOf(request, route)) ? token : user)(request, route);
   const anyone = async () => ({});
 
-  return {
+  const rules: Rules = {
     public: anyone,
     sender: anyone,
     user,
@@ -50,4 +53,9 @@ export function createGate(db: Db, sessions: Sessions): Gate {
     userOrToken: either,
     userOrTopicToken: either,
   };
+
+  return (request, route) =>
+    route.access !== 'public' && bearsKey(request.headers.authorization)
+      ? admitKey({ db, clock }, bearerToken(request) ?? '', route.scope)
+      : rules[route.access](request, route);
 }

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { idempotent } from './idempotency.ts';
+import { routesTagged, SCOPES } from './route.ts';
+import { ById, Id, listOf, Name, Timestamp } from './text.ts';
+
+const route = routesTagged('API keys');
+
+const Scopes = z
+  .array(z.enum(SCOPES, 'must be read or manage'))
+  .describe('`read` reads messages and alerts. `manage` reads and changes tokens, instances and heartbeats.');
+
+export const ApiKey = z
+  .object({
+    id: Id,
+    name: z.string(),
+    scopes: Scopes,
+    last4: z.string(),
+    createdAt: Timestamp,
+    lastUsedAt: Timestamp.nullable().describe('To the minute.'),
+  })
+  .meta({ id: 'ApiKey' });
+export type ApiKey = z.infer<typeof ApiKey>;
+
+export const NewApiKey = z.object({
+  name: Name.meta({ example: 'Status board' }),
+  scopes: Scopes.min(1, 'must not be empty'),
+});
+export type NewApiKey = z.infer<typeof NewApiKey>;
+
+const all = { path: '/api/keys', access: 'user' } as const;
+const one = { path: '/api/keys/:id', access: 'user', params: ById, errors: ['key_not_found'] } as const;
+
+export const listKeys = route({ ...all, method: 'GET', summary: 'List API keys', reply: listOf(ApiKey) });
+
+export const createKey = route({
+  ...all,
+  ...idempotent,
+  method: 'POST',
+  summary: 'Create an API key',
+  body: NewApiKey,
+  reply: ApiKey.extend({ key: z.string().describe('It cannot be shown again.') }),
+  errors: ['too_many_keys'],
+});
+
+export const renameKey = route({
+  ...one,
+  method: 'PATCH',
+  summary: 'Rename an API key',
+  body: NewApiKey.pick({ name: true }),
+  reply: ApiKey,
+});
+
+export const revokeKey = route({ ...one, method: 'DELETE', summary: 'Revoke an API key' });
