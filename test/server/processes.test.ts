@@ -87,7 +87,7 @@ test('SIGTERM lets a request and a delivery that are under way finish', async ()
 describe('at start', () => {
   test('a server with no account says how to make one', async () => {
     await using deployment = await createDeployment();
-    expect((await deployment.start()).output()).toContain('npm run admin -- sign-in-code');
+    expect((await deployment.start()).output()).toMatch(/Open http:\/\/127\.0\.0\.1\/#\/link\/\w{48} /);
     expect(await deployment.admin(['sign-in-code', '138', '0013', '8000'])).toMatch(/^\d{6}\n$/);
   });
 

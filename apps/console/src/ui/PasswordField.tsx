@@ -1,9 +1,9 @@
-import { ActionIcon } from '@mantine/core';
 import { useSignInWords } from '@multipush/client/sign-in/words';
 import { Eye, EyeOff } from 'lucide-react';
 import { type ComponentProps, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { TextField } from './fields.tsx';
+import { IconButton } from './IconButton.tsx';
 import { verbatim } from './inputKinds.ts';
 
 type Props<Values extends FieldValues, Output> = ComponentProps<typeof TextField<Values, Output>> & { isNew?: boolean };
@@ -11,7 +11,6 @@ type Props<Values extends FieldValues, Output> = ComponentProps<typeof TextField
 export function PasswordField<Values extends FieldValues, Output>({ isNew, ...props }: Props<Values, Output>) {
   const t = useSignInWords();
   const [isShown, setShown] = useState(false);
-  const Icon = isShown ? EyeOff : Eye;
   return (
     <TextField
       {...verbatim}
@@ -20,14 +19,12 @@ export function PasswordField<Values extends FieldValues, Output>({ isNew, ...pr
       label={t('password')}
       description={isNew && t('passwordRule')}
       rightSection={
-        <ActionIcon
-          variant="transparent"
-          color="var(--muted)"
-          aria-label={t(isShown ? 'hidePassword' : 'showPassword')}
+        <IconButton
+          icon={isShown ? EyeOff : Eye}
+          size={30}
+          label={t(isShown ? 'hidePassword' : 'showPassword')}
           onClick={() => setShown(!isShown)}
-        >
-          <Icon size={16} />
-        </ActionIcon>
+        />
       }
       {...props}
     />

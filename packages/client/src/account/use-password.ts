@@ -1,4 +1,4 @@
-import { NewPassword, removePassword, setPassword } from '@multipush/contract/account';
+import { NewPassword, removePassword, setPassword, type User } from '@multipush/contract/account';
 import { useState } from 'react';
 import { z } from 'zod';
 import { hasCode, isUnreachable } from '../api/api-error.ts';
@@ -6,6 +6,7 @@ import { useRouteMutation } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
 import { toast } from '../forms/toast.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
+import { useServerInfo } from '../server/use-server-info.ts';
 import { useAccountWords } from './words.ts';
 
 const Entry = z.object({ currentPassword: z.string(), password: NewPassword });
@@ -36,14 +37,19 @@ export function usePasswordForm(onSaved: () => void) {
   return { form, submit: form.submit(save) };
 }
 
-export function useRemovePassword() {
+/** Gives nothing unless the account has a password, and a method that works without it. */
+export function useRemovePassword({ hasPassword, methods, unconfirmedMethods }: User) {
   const t = useAccountWords();
+  const offered = useServerInfo().data?.signInMethods ?? [];
   const removal = useRouteMutation(removePassword, { refreshes: ['account'] });
-  return useDestructive({
+  const remove = useDestructive({
     title: t('removePasswordTitle'),
     message: t('unlinkHint'),
     confirmLabel: t('remove'),
     doneText: t('passwordRemoved'),
     act: () => removal.mutateAsync(),
   });
+  const mayRemove =
+    hasPassword && methods.some((method) => offered.includes(method) && !unconfirmedMethods.includes(method));
+  return mayRemove ? remove : undefined;
 }

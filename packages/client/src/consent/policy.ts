@@ -24,8 +24,8 @@ export const privacyPolicy: Policy = {
     {
       heading: { en: 'What the server keeps', zh: '服务器保存什么' },
       text: {
-        en: 'The email address, phone number, Apple or WeChat identifier that you sign in with; your language, time zone and time of consent; each device’s name, push token and last use, and why it cannot ring; your messages, when a device showed them, when you read them and how their deliveries went; and your tokens, channels, alert settings, topics, subscriptions and reports. Messages stay until you delete them, unless the operator has set a time limit. Your IP address is used to limit abuse. Send tokens and channel secrets are stored encrypted.',
-        zh: '你用于登录的邮箱、手机号、Apple 或微信标识；语言、时区和同意时间；每台设备的名称、推送标识、最近使用时间及无法推送的原因；你的消息及其通知显示时间、阅读时间和投递结果；以及你的令牌、渠道、告警设置、主题、订阅和举报。消息会保留到你删除为止，除非运营者设置了保留期限。IP 地址用于防止滥用。发送令牌和渠道密钥均加密保存。',
+        en: 'The email address, phone number, or Apple, WeChat or single sign-on identifier that you sign in with, and a hash of your password; your language, time zone and time of consent; each device’s name, push token and last use, and why it cannot ring; your messages, when a device showed them, when you read them and how their deliveries went; and your tokens, channels, alert settings, topics, subscriptions and reports. Messages stay until you delete them, unless the operator has set a time limit. Your IP address is used to limit abuse. Send tokens and channel secrets are stored encrypted.',
+        zh: '你用于登录的邮箱、手机号、Apple、微信或单点登录标识，以及密码的哈希值；语言、时区和同意时间；每台设备的名称、推送标识、最近使用时间及无法推送的原因；你的消息及其通知显示时间、阅读时间和投递结果；以及你的令牌、渠道、告警设置、主题、订阅和举报。消息会保留到你删除为止，除非运营者设置了保留期限。IP 地址用于防止滥用。发送令牌和渠道密钥均加密保存。',
       },
     },
     {

@@ -11,8 +11,9 @@ import { Row } from '../../ui/Row.tsx';
 
 export function PasswordRow() {
   const t = useAccountWords();
-  const { hasPassword } = useUser();
-  const remove = useRemovePassword();
+  const user = useUser();
+  const { hasPassword } = user;
+  const remove = useRemovePassword(user);
   const [isEditing, editing] = useDisclosure();
   const title = t(hasPassword ? 'changePassword' : 'setPassword');
   return (
@@ -22,7 +23,7 @@ export function PasswordRow() {
       subtitle={t(hasPassword ? 'passwordSet' : 'passwordNotSet')}
       trailing={
         <>
-          {hasPassword && (
+          {remove && (
             <Button variant="subtle" color="danger" aria-label={t('removePassword')} onClick={remove}>
               {t('remove')}
             </Button>

@@ -17,15 +17,16 @@ import { Stack } from '../../ui/Stack.tsx';
 
 export function PasswordRow() {
   const t = useAccountWords();
-  const { hasPassword } = useUser();
-  const remove = useRemovePassword();
+  const user = useUser();
+  const { hasPassword } = user;
+  const remove = useRemovePassword(user);
   const [isEditing, setEditing] = useState(false);
   const title = t(hasPassword ? 'changePassword' : 'setPassword');
 
   const actions = hasPassword ? (
     <Stack row style={{ marginEnd: -space.sm }}>
       <IconButton icon={Pencil} label={title} onPress={() => setEditing(true)} />
-      <IconButton icon={Trash} color="danger" label={t('removePassword')} onPress={remove} />
+      {remove && <IconButton icon={Trash} color="danger" label={t('removePassword')} onPress={remove} />}
     </Stack>
   ) : (
     <Button variant="secondary" label={t('set')} aria-label={title} onPress={() => setEditing(true)} />
