@@ -44,6 +44,17 @@ test('regenerating and revoking take effect at once, on every server', async ({ 
   expect((await user.inbox()).items).toHaveLength(4);
 });
 
+test('a token shows when it was last used', async ({ world }) => {
+  const user = await world.signIn();
+  await user.call(createToken, { body: { name: 'Idle' } });
+  for (const minutes of [1, 5]) {
+    await world.advance({ minutes });
+    await user.send({ title: 'Hi' });
+    const { items } = await user.call(listTokens);
+    expect(items).toMatchObject([{ lastUsedAt: new Date(world.now()).toISOString() }, { lastUsedAt: null }]);
+  }
+});
+
 test('an account has at most 100 tokens, even when it asks for many at once', async ({ world }) => {
   const user = await world.signIn();
   await Promise.all(Array.from({ length: 105 }, () => user.request(createToken, { body: { name: 'CI' } })));

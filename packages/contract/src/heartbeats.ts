@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { idempotent } from './idempotency.ts';
-import { Priority, TargetNames } from './message.ts';
+import { limits } from './limits.ts';
+import { Escalation, Priority, TargetNames } from './message.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, Name, requiredLine, Timestamp, TimeZone } from './text.ts';
+import { withWarnings } from './warnings.ts';
 
 const route = routesTagged('Heartbeats');
 
@@ -20,12 +22,23 @@ export const Schedule = z.union([
 ]);
 export type Schedule = z.infer<typeof Schedule>;
 
+export const Slug = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z0-9_-][a-z0-9._-]{0,99}$/, 'must be 1 to 100 of a-z, 0-9, _, - and ., with no . first')
+  .meta({ example: 'nightly-backup' });
+
 export const NewHeartbeat = z.object({
   name: Name.meta({ example: 'Nightly backup' }),
+  slug: Slug.nullish().describe('Names it in a call made with the ping key.'),
   schedule: Schedule,
-  graceSeconds: Seconds.meta({ description: 'How late a call may be.', example: 300 }),
+  graceSeconds: Seconds.meta({ description: 'How late a call may be, and how long a run may take.', example: 300 }),
   channels: TargetNames.optional().describe('Where its alerts go. Absent or empty means `app`.'),
   priority: Priority.optional().describe('Of the alert that it is down. At first, high.'),
+  fallback: TargetNames.optional(),
+  escalate: Escalation.nullish(),
+  mustAcknowledge: z.boolean().optional(),
 });
 export type NewHeartbeat = z.infer<typeof NewHeartbeat>;
 
@@ -33,17 +46,26 @@ export const Heartbeat = z
   .object({
     id: Id,
     name: z.string(),
+    slug: z.string().nullable(),
     schedule: Schedule,
     graceSeconds: z.int(),
     channels: z.array(z.string()),
     priority: Priority,
+    fallback: z.array(z.string()),
+    escalate: Escalation.nullable(),
+    mustAcknowledge: z.boolean(),
     url: z.string().describe('For the job to call.'),
-    state: z.enum(['new', 'up', 'silent', 'failed', 'paused']),
-    lastPingAt: Timestamp.nullable(),
+    state: z
+      .enum(['new', 'up', 'silent', 'stuck', 'failed', 'paused'])
+      .describe('`stuck`: a run started and did not end in time.'),
+    lastPingAt: Timestamp.nullable().describe('When it last reported success or failure.'),
+    runningSince: Timestamp.nullable().describe('The start of the oldest run that still has time to end.'),
     expectedAt: Timestamp.nullable().describe('When the next call is due, before the grace time.'),
   })
   .meta({ id: 'Heartbeat' });
 export type Heartbeat = z.infer<typeof Heartbeat>;
+
+export const isDown = (state: Heartbeat['state']) => state === 'silent' || state === 'stuck' || state === 'failed';
 
 const all = { path: '/api/heartbeats', access: 'user' } as const;
 const one = { path: '/api/heartbeats/:id', access: 'user', params: ById, errors: ['heartbeat_not_found'] } as const;
@@ -56,41 +78,74 @@ export const createHeartbeat = route({
   method: 'POST',
   summary: 'Watch a job, starting now',
   body: NewHeartbeat,
-  reply: Heartbeat,
-  errors: ['unknown_channel', 'too_many_heartbeats'],
+  reply: withWarnings(Heartbeat),
+  errors: ['unknown_channel', 'too_many_heartbeats', 'heartbeat_slug_taken'],
 });
 
 export const updateHeartbeat = route({
   ...one,
   method: 'PATCH',
   summary: 'Edit, pause or resume a heartbeat',
+  description: 'Pausing acknowledges its open alert.',
   body: NewHeartbeat.extend({ paused: z.boolean() }).partial(),
-  reply: Heartbeat,
+  reply: withWarnings(Heartbeat),
+  errors: ['heartbeat_not_found', 'unknown_channel', 'heartbeat_slug_taken'],
 });
 
-export const deleteHeartbeat = route({ ...one, method: 'DELETE', summary: 'Delete a heartbeat' });
-
-export const PingPath = z.object({
-  key: z.string(),
-  result: z.string().regex(/^(fail|-?\d{1,10})$/, 'must be fail or an exit status'),
+export const deleteHeartbeat = route({
+  ...one,
+  method: 'DELETE',
+  summary: 'Delete a heartbeat, and resolve its open alert',
 });
 
-export const pingRoutes = (['GET', 'POST'] as const).flatMap((method) => {
-  const ping = {
-    method,
-    access: 'public',
-    reply: z.string(),
-    replyType: 'text/plain',
-    errors: ['heartbeat_not_found'],
-  } as const;
-  return [
-    route({ ...ping, path: '/ping/:key', summary: 'Report that a job ran', params: PingPath.pick({ key: true }) }),
-    route({
-      ...ping,
-      path: '/ping/:key/:result',
-      summary: 'Report how a job ended',
-      description: 'Anything but 0 is a failure. The end of a posted body is shown in the alert.',
-      params: PingPath,
-    }),
-  ];
+export const HeartbeatCall = z
+  .object({
+    number: z.int().describe('Counted from 1.'),
+    createdAt: Timestamp,
+    kind: z.enum(['success', 'failure', 'start', 'log']),
+    exitStatus: z.int().nullable(),
+    runId: z.string().nullable(),
+    durationMs: z.int().nullable().describe('Of the run that it ended.'),
+    lastLine: z.string().describe('Of its output, shortened. Empty if it had none.'),
+  })
+  .meta({ id: 'HeartbeatCall' });
+export type HeartbeatCall = z.infer<typeof HeartbeatCall>;
+
+export const listCalls = route({
+  ...one,
+  method: 'GET',
+  path: '/api/heartbeats/:id/calls',
+  summary: `List a heartbeat's last ${limits.callsPerHeartbeat} calls, newest first`,
+  reply: listOf(HeartbeatCall),
+});
+
+export const getCallOutput = route({
+  ...one,
+  method: 'GET',
+  path: '/api/heartbeats/:id/output',
+  summary: 'Get the output that came with a call',
+  query: z.object({
+    call: z.coerce.number<number>().pipe(z.int32()).optional().describe('Its number. Absent means the latest.'),
+  }),
+  reply: z.object({ output: z.string() }),
+  errors: ['heartbeat_not_found', 'call_not_found'],
+});
+
+const pingKey = {
+  access: 'user',
+  reply: z.object({ key: z.string(), url: z.string().describe("To be followed by a slash and a heartbeat's slug.") }),
+} as const;
+
+export const getPingKey = route({
+  ...pingKey,
+  method: 'GET',
+  path: '/api/heartbeats/ping-key',
+  summary: 'Get the key that calls and creates heartbeats by slug',
+});
+
+export const regeneratePingKey = route({
+  ...pingKey,
+  method: 'POST',
+  path: '/api/heartbeats/ping-key/regenerate',
+  summary: 'Replace the ping key; the old one stops working at once',
 });

@@ -5,6 +5,7 @@ import { ChannelType, InstanceCode } from './message.ts';
 import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, line, listOf, Name, requiredLine, Timestamp } from './text.ts';
+import { withWarnings } from './warnings.ts';
 
 const route = routesTagged('Channels');
 
@@ -61,7 +62,7 @@ export const createInstance = route({
   access: 'user',
   summary: 'Add an instance',
   body: NewInstance,
-  reply: Instance,
+  reply: withWarnings(Instance),
   errors: ['unknown_channel', 'instance_code_taken', 'too_many_instances'],
 });
 
@@ -70,10 +71,34 @@ export const updateInstance = route({
   path: '/api/instances/:id',
   access: 'user',
   summary: 'Edit an instance',
+  description: 'Whatever is stored here and names its code follows a new one. Scripts must be changed by hand.',
   params: ById,
   body: NewInstance.omit({ type: true }).partial(),
-  reply: Instance,
+  reply: withWarnings(Instance),
   errors: ['instance_not_found', 'instance_code_taken'],
+});
+
+export const InstanceUse = z.object({
+  kind: z.enum(['token', 'heartbeat', 'alert', 'message']),
+  id: Id.describe('For an alert, that of its latest message.'),
+  name: z.string(),
+  byCode: z.boolean().describe("False if it reaches the instance only as its type's default."),
+});
+export type InstanceUse = z.infer<typeof InstanceUse>;
+
+export const listInstanceUses = route({
+  method: 'GET',
+  path: '/api/instances/:id/uses',
+  access: 'user',
+  summary: 'List what deleting an instance would affect',
+  description: 'Gives up to 100 of each kind. A message is one on its way, whose fallback has not been used.',
+  params: ById,
+  reply: listOf(InstanceUse).extend({
+    nextDefault: Instance.pick({ id: true, code: true, name: true })
+      .nullable()
+      .describe('What would take over, if this is the default and has a sibling.'),
+  }),
+  errors: ['instance_not_found'],
 });
 
 export const deleteInstance = route({

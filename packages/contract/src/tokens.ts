@@ -3,6 +3,7 @@ import { idempotent } from './idempotency.ts';
 import { Escalation, Priority, TargetNames } from './message.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, Name, Timestamp } from './text.ts';
+import { withWarnings } from './warnings.ts';
 
 const route = routesTagged('Tokens');
 
@@ -16,6 +17,7 @@ export const SendToken = z
     defaultFallback: z.array(z.string()),
     defaultEscalate: Escalation.nullable(),
     defaultMustAcknowledge: z.boolean(),
+    lastUsedAt: Timestamp.nullable().describe('Of its last send, to within a minute.'),
     createdAt: Timestamp,
   })
   .meta({ id: 'SendToken' });
@@ -48,7 +50,7 @@ export const createToken = route({
   access: 'user',
   summary: 'Create a send token',
   body: NewToken,
-  reply: RevealedToken,
+  reply: withWarnings(RevealedToken),
   errors: ['unknown_channel', 'too_many_tokens'],
 });
 
@@ -66,7 +68,7 @@ export const updateToken = route({
   method: 'PATCH',
   summary: 'Rename a token or change its defaults',
   body: NewToken.partial(),
-  reply: SendToken,
+  reply: withWarnings(SendToken),
 });
 
 export const regenerateToken = route({

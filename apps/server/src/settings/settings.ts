@@ -13,7 +13,7 @@ import { QqSettings } from './qq.ts';
 import { QuotaSettings } from './quotas.ts';
 import { SignInSettings } from './sign-in.ts';
 import { StartupError } from './startup-error.ts';
-import { baseUrl, commaList, count } from './types.ts';
+import { baseUrl, commaList, count, httpUrl } from './types.ts';
 import { WeChatSettings } from './wechat.ts';
 
 export type Environment = Record<string, string | undefined>;
@@ -54,6 +54,7 @@ const ServerSettings = z.object({
   TRUSTED_DOMAINS: commaList(z.hostname('must list domains such as example.com').toLowerCase()).default([]),
   RETENTION_DAYS: count(1).unwrap().optional(),
   METRICS_TOKEN: z.string().min(16, 'must be 16 characters or more').optional(),
+  WATCHDOG_URL: httpUrl.optional(),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

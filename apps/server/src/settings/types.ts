@@ -7,9 +7,13 @@ export const count = (byDefault: number) =>
     .min(1, 'must be 1 or more')
     .default(byDefault);
 
+export const httpUrl = z.url({
+  protocol: /^https?$/,
+  error: 'must be an address that starts with http:// or https://',
+});
+
 /** Without a trailing slash, so that a path can be appended. */
-export const baseUrl = z
-  .url({ protocol: /^https?$/, error: 'must be an address that starts with http:// or https://' })
+export const baseUrl = httpUrl
   .refine((url) => !/[?#]/.test(url), 'must be an address without ? or #')
   .overwrite((url) => url.replace(/\/+$/, ''));
 

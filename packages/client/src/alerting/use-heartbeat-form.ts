@@ -1,37 +1,34 @@
 import { createHeartbeat, type Heartbeat, NewHeartbeat, updateHeartbeat } from '@multipush/contract/heartbeats';
-import { Priority, TargetNames } from '@multipush/contract/message';
 import { TimeZone } from '@multipush/contract/text';
 import { useState } from 'react';
 import { z } from 'zod';
 import { ApiError } from '../api/api-error.ts';
 import { useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
+import { escalationOf, Routing } from '../sending/routing.ts';
 import { useHeartbeatWords } from './heartbeat-words.ts';
+import { stepRowsOf } from './ladder.ts';
 import { faultInSpan, secondsOf, Span, spanOf } from './span.ts';
 
 export const ScheduleKind = z.enum(['period', 'cron']);
 
 /** Holds both kinds of schedule, so that switching loses nothing. Only the chosen one is checked. */
-const HeartbeatValues = z
-  .object({
-    name: NewHeartbeat.shape.name,
-    kind: ScheduleKind,
-    period: Span,
-    cron: z.string().normalize('NFKC'),
-    timeZone: z.string().trim(),
-    grace: Span,
-    channels: TargetNames,
-    priority: Priority,
-  })
-  .superRefine(({ kind, period, timeZone, grace }, context) => {
-    const report = (path: string[], message?: string) => message && context.addIssue({ code: 'custom', path, message });
-    if (kind === 'period') report(['period', 'amount'], faultInSpan(period));
-    else report(['timeZone'], TimeZone.safeParse(timeZone).error?.issues.at(-1)?.message);
-    report(['grace', 'amount'], faultInSpan(grace));
-  });
+const HeartbeatValues = Routing.extend({
+  name: NewHeartbeat.shape.name,
+  kind: ScheduleKind,
+  period: Span,
+  cron: z.string().normalize('NFKC'),
+  timeZone: z.string().trim(),
+  grace: Span,
+}).superRefine(({ kind, period, timeZone, grace }, context) => {
+  const report = (path: string[], message?: string) => message && context.addIssue({ code: 'custom', path, message });
+  if (kind === 'period') report(['period', 'amount'], faultInSpan(period));
+  else report(['timeZone'], TimeZone.safeParse(timeZone).error?.issues.at(-1)?.message);
+  report(['grace', 'amount'], faultInSpan(grace));
+});
 export type HeartbeatValues = z.infer<typeof HeartbeatValues>;
 
-type Settings = Pick<Heartbeat, keyof NewHeartbeat>;
+type Settings = Pick<Heartbeat, Exclude<keyof NewHeartbeat, 'slug'>>;
 
 const DAY_SECONDS = 86_400;
 const BLANK: Settings = {
@@ -40,10 +37,13 @@ const BLANK: Settings = {
   graceSeconds: 1800,
   channels: [],
   priority: 'high',
+  fallback: [],
+  escalate: null,
+  mustAcknowledge: false,
 };
 
 const valuesOf = (
-  { name, schedule, graceSeconds, channels, priority }: Settings,
+  { name, schedule, graceSeconds, channels, priority, fallback, escalate, mustAcknowledge }: Settings,
   timeZone: string,
 ): HeartbeatValues => ({
   name,
@@ -54,12 +54,16 @@ const valuesOf = (
   grace: spanOf(graceSeconds),
   channels: channels.length > 0 ? channels : ['app'],
   priority,
+  fallback,
+  steps: stepRowsOf(escalate),
+  mustAcknowledge,
 });
 
-const bodyOf = ({ kind, period, cron, timeZone, grace, ...rest }: HeartbeatValues): Settings => ({
+const bodyOf = ({ kind, period, cron, timeZone, grace, steps, ...rest }: HeartbeatValues): Settings => ({
   ...rest,
   schedule: kind === 'cron' ? { cron, timeZone } : { periodSeconds: secondsOf(period) },
   graceSeconds: secondsOf(grace),
+  escalate: escalationOf({ steps }),
 });
 
 /** Edits a heartbeat, or makes a new one. A cron schedule starts out in the account's `timeZone`. */

@@ -1,4 +1,10 @@
-import { deleteHeartbeat, type Heartbeat, listHeartbeats, updateHeartbeat } from '@multipush/contract/heartbeats';
+import {
+  deleteHeartbeat,
+  type Heartbeat,
+  isDown,
+  listHeartbeats,
+  updateHeartbeat,
+} from '@multipush/contract/heartbeats';
 import dayjs from 'dayjs';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
@@ -19,15 +25,14 @@ const tones: Record<HeartbeatState, Tone> = {
   up: 'success',
   late: 'warning',
   silent: 'danger',
+  stuck: 'danger',
   failed: 'danger',
   paused: 'neutral',
 };
 
-const isDown = ({ state }: Heartbeat) => state === 'silent' || state === 'failed';
-
 const downFirst = ({ items }: { items: Heartbeat[] }) => [
-  ...items.filter(isDown),
-  ...items.filter((item) => !isDown(item)),
+  ...items.filter(({ state }) => isDown(state)),
+  ...items.filter(({ state }) => !isDown(state)),
 ];
 
 export const useHeartbeats = () => useRouteQuery('alerting', listHeartbeats, {}, { select: downFirst });

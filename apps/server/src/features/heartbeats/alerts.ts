@@ -1,46 +1,69 @@
-import type { Language } from '@multipush/contract/text';
-import { escapeHtml } from '@multipush/render';
+// Each heartbeat has one alert, whose member is the way in which it is down.
+import { acknowledge, type Alert } from '../../alerts/alert.ts';
+import { findAlertsByKey, updateAlerts } from '../../alerts/store.ts';
+import type { Db } from '../../db/database.ts';
+import { currentTime, type Clock } from '../../outside/clock.ts';
+import { startBatch, type BatchNeeds } from '../../send/batch.ts';
 import type { Draft } from '../../send/draft.ts';
+import { lockSenders } from '../../send/senders.ts';
+import { lastFailureOf } from './calls.ts';
+import type { News } from './states.ts';
 import type { HeartbeatRow } from './tables.ts';
+import { wordNews } from './wording.ts';
 
-export type Turn = { to: 'silent' | 'up' } | { to: 'failed'; result: string; output: string };
+const keyOf = ({ id }: HeartbeatRow) => `heartbeat:${id}`;
 
-const WORDS = {
-  en: {
-    silent: (name: string) => `${name} has gone silent`,
-    failed: (name: string) => `${name} failed`,
-    up: (name: string) => `${name} has recovered`,
-    lastCall: (time: string) => `It last called on ${time}.`,
-    neverCalled: 'It has never called.',
-    exitStatus: (status: string) => `Its exit status was ${status}.`,
-  },
-  zh: {
-    silent: (name: string) => `${name} 未按时上报`,
-    failed: (name: string) => `${name} 运行失败`,
-    up: (name: string) => `${name} 已恢复`,
-    lastCall: (time: string) => `最近一次上报：${time}。`,
-    neverCalled: '从未收到过它的上报。',
-    exitStatus: (status: string) => `退出码：${status}。`,
-  },
-};
+/** By their heartbeats' ids. */
+export async function openAlertsOf(tx: Db, heartbeats: HeartbeatRow[]) {
+  const ids = heartbeats.map(({ id }) => id);
+  const open = (await findAlertsByKey(tx, ids, heartbeats.map(keyOf))).filter(({ state }) => state !== 'resolved');
+  return new Map(open.map((alert) => [alert.sourceId, alert]));
+}
 
-export function wordAlert(
-  { name, lastPingAt, channels, priority }: HeartbeatRow,
-  turn: Turn,
-  reader: { language: Language; timeZone: string },
-): Draft {
-  const { language, timeZone } = reader;
-  const words = WORDS[language];
-  const time = lastPingAt?.toLocaleString(language, { timeZone, dateStyle: 'medium', timeStyle: 'short' });
-  const facts = [time ? words.lastCall(time) : words.neverCalled];
-  if (turn.to === 'failed' && turn.result !== 'fail') facts.unshift(words.exitStatus(turn.result));
-  const output = turn.to === 'failed' && turn.output ? `<pre>${escapeHtml(turn.output)}</pre>` : '';
-  return {
-    title: words[turn.to](name),
-    content: `<p>${facts.join(' ')}</p>${output}`,
-    contentType: 'html',
-    channels,
-    // Good news wakes nobody.
-    priority: turn.to === 'up' && priority !== 'low' ? 'normal' : priority,
-  };
+/** Stops its escalation. With no members left, the heartbeat's next trouble of any kind is news. */
+export async function acknowledgeAlertOf(clock: Clock, tx: Db, heartbeat: HeartbeatRow) {
+  const alert = (await openAlertsOf(tx, [heartbeat])).get(heartbeat.id);
+  if (!alert) return;
+  acknowledge(alert, { userId: heartbeat.userId }, clock.now());
+  await updateAlerts(tx, currentTime(clock), [{ ...alert, members: [] }]);
+}
+
+function isWorthSending({ kind }: News, open?: Alert) {
+  if (kind === 'up') return true;
+  return kind === 'deleted' ? open !== undefined : !open?.members?.includes(kind);
+}
+
+function routingOf(heartbeat: HeartbeatRow, { kind }: News): Partial<Draft> {
+  const { channels, fallback, priority, escalate, mustAcknowledge } = heartbeat;
+  const routing = { key: keyOf(heartbeat), channels, fallback };
+  return kind === 'up' || kind === 'deleted'
+    ? { ...routing, members: [], resolved: true, priority: priority === 'low' ? 'low' : 'normal' }
+    : { ...routing, members: [kind], priority, escalate: escalate ?? [], mustAcknowledge };
+}
+
+/** Sends what the owners, who must be locked, do not know yet, and sets each `isAlerted`. Tells whether it sent any. */
+export async function sendNews(needs: BatchNeeds, tx: Db, told: { heartbeat: HeartbeatRow; news: News }[]) {
+  const heartbeats = told.map(({ heartbeat }) => heartbeat);
+  const userIds = heartbeats.map(({ userId }) => userId);
+  const senders = await lockSenders(needs.accounts, tx, userIds, 'wait');
+  const open = await openAlertsOf(tx, heartbeats);
+  const batch = startBatch(needs, tx);
+  await batch.loadAlerts(heartbeats.map((heartbeat) => ({ sourceId: heartbeat.id, key: keyOf(heartbeat) })));
+
+  let hasSent = false;
+  for (const { heartbeat, news } of told) {
+    const { id, userId, name } = heartbeat;
+    const sender = senders.get(userId);
+    if (!sender?.account.isActive) continue;
+    const routing = routingOf(heartbeat, news);
+    heartbeat.isAlerted = !routing.resolved;
+    if (!isWorthSending(news, open.get(id))) continue;
+
+    const failure = news.kind === 'failed' && (await lastFailureOf(tx, id));
+    const draft = { ...routing, ...wordNews(heartbeat, { ...news, ...failure }, sender.account) };
+    batch.add(sender, draft, { source: name, sourceId: id, actor: news.kind === 'deleted' ? { userId } : undefined });
+    hasSent = true;
+  }
+  await batch.store();
+  return hasSent;
 }

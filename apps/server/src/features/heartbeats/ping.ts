@@ -1,75 +1,104 @@
-import type { FastifyRequest } from 'fastify';
-import { PingPath, pingRoutes } from '@multipush/contract/heartbeats';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { limits } from '@multipush/contract/limits';
-import { printable } from '@multipush/contract/text';
+import { kumaPushRoutes, PingPath, pingRoutes } from '@multipush/contract/pings';
 import { spend } from '../../db/allowances.ts';
 import { isOutage, withUserLock } from '../../db/database.ts';
 import { ApiError, orFail, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
-import { readText } from '../../http/body.ts';
-import { receiveBody } from '../../http/receive.ts';
+import { refuse, toApiError } from '../../http/errors.ts';
 import { MINUTE } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
+import type { BatchNeeds } from '../../send/batch.ts';
 import { fingerprint } from '../../vault.ts';
-import type { Turn } from './alerts.ts';
+import { isPingKey, ownerOfPingKey } from './ping-key.ts';
+import { readCall, readPingQuery } from './read-call.ts';
+import { addHeartbeat, findBySlug, findHeartbeat, saveCall } from './store.ts';
 import type { Uptime } from './uptime.ts';
-import { heartbeatsOf, type Watch } from './watch.ts';
 
-const OUTPUT_CHARACTERS = 4000;
-const Path = PingPath.partial({ result: true });
+type Needs = BatchNeeds & Pick<Parts, 'db' | 'vault' | 'worker' | 'report'>;
 
-/** The end of a job's log. One that is too long or cannot be read must not cost the alert. */
-async function readOutput(request: FastifyRequest, userId: string) {
-  try {
-    await receiveBody(request, userId);
-    const log = printable(readText(request, { isLossy: true })).trimEnd();
-    return Array.from(log.slice(-2 * OUTPUT_CHARACTERS))
-      .slice(-OUTPUT_CHARACTERS)
-      .join('')
-      .trimStart();
-  } catch (error) {
-    if (error instanceof ApiError) return `[The output was not kept: ${error.message}]`;
-    throw error;
-  }
+/** Healthchecks gives these to a check that a call creates. */
+const FIRST_SETTINGS = { schedule: { periodSeconds: 86_400 }, graceSeconds: 3600 };
+
+const SlugPath = PingPath.partial({ result: true });
+const KeyPath = SlugPath.partial({ slug: true });
+
+function readPath(params: unknown) {
+  const { key = '', slug, result } = params as Partial<Record<string, string>>;
+  if (isPingKey(key)) return parseInput(SlugPath, slug ? { key, slug, result } : { key, slug: result ?? '' });
+  if (slug) throw new ApiError('not_found');
+  // Clients of Healthchecks may write the key as a UUID.
+  return parseInput(KeyPath, { key: key.replaceAll('-', ''), result });
 }
 
-export function addPings(api: Api, parts: Parts, watch: Watch, uptime: Uptime) {
-  const { db, settings, worker } = parts;
+export function addPings(api: Api, needs: Needs, uptime: Uptime) {
+  const { db, settings, worker, report } = needs;
 
-  async function ping(request: FastifyRequest) {
-    const { key, result = '0' } = parseInput(Path, request.params);
-    const { id, userId } = await db
+  const byKey = (key: string) =>
+    db
       .selectFrom('heartbeats')
       .select(['id', 'userId'])
       .where('keyHash', '=', fingerprint(key))
       .executeTakeFirstOrThrow(orFail('heartbeat_not_found'));
-    const waitMs = await spend(parts, {
-      key: `pings:${userId}:${id}`,
-      max: settings.SEND_RATE_PER_MINUTE,
-      periodMs: MINUTE,
-    });
-    if (waitMs) throw new ApiError('rate_limited', { waitMs, message: 'too many calls to this heartbeat' });
 
-    const output = await readOutput(request, userId);
-    const turn: Turn = Number(result) === 0 ? { to: 'up' } : { to: 'failed', result, output };
-    await withUserLock(db, userId, async (tx) => {
-      const heartbeat = await heartbeatsOf(tx, userId).where('id', '=', id).executeTakeFirst();
-      if (heartbeat) await watch.hear(tx, heartbeat, turn);
-    });
-    worker.wake();
+  async function bySlug(key: string, slug: string, mayCreate: boolean) {
+    const { userId } = await ownerOfPingKey(db, key);
+    const known = await findBySlug(db, userId, slug);
+    if (known) return known;
+    if (!mayCreate)
+      throw new ApiError('heartbeat_not_found', { message: 'no heartbeat has this slug; ?create=1 would make one' });
+    const typed = { ...FIRST_SETTINGS, slug, name: slug.slice(0, limits.name) };
+    return withUserLock(
+      db,
+      userId,
+      async (tx) =>
+        (await findBySlug(tx, userId, slug)) ?? { ...(await addHeartbeat(needs, tx, userId, typed)), isNew: true },
+    );
   }
 
-  async function answer({ request }: { request: FastifyRequest }) {
-    try {
-      await ping(request);
-    } catch (error) {
+  async function take(request: FastifyRequest) {
+    const { key, slug, result } = readPath(request.params);
+    const { create = '', ...query } = readPingQuery(request);
+    const found = await (slug ? bySlug(key, slug, /^(1|true|yes)$/i.test(create)) : byKey(key));
+    const { id, userId } = found;
+
+    // A job that logs too much must still be able to say how it ended.
+    const allowance = `${result === 'log' ? 'logs' : 'pings'}:${userId}:${id}`;
+    const waitMs = await spend(needs, { key: allowance, max: settings.SEND_RATE_PER_MINUTE, periodMs: MINUTE });
+    if (waitMs) throw new ApiError('rate_limited', { waitMs, message: 'too many calls to this heartbeat' });
+
+    const call = await readCall(request, userId, { ...query, result });
+    const hasSent = await withUserLock(db, userId, async (tx) =>
+      saveCall(needs, tx, await findHeartbeat(tx, userId, id), call),
+    );
+    if (hasSent) worker.wake();
+    return { isNew: 'isNew' in found };
+  }
+
+  const ping = (request: FastifyRequest) =>
+    take(request).catch((error: unknown) => {
       if (isOutage(error)) uptime.noteLostCall();
       throw error;
-    }
-    return 'OK';
+    });
+
+  async function answer({ request, reply }: { request: FastifyRequest; reply: FastifyReply }) {
+    const { isNew } = await ping(request);
+    // runitor sends this many bytes from the end of the output.
+    void reply.code(isNew ? 201 : 200).header('ping-body-limit', 4 * limits.callOutput);
+    return isNew ? 'Created' : 'OK';
+  }
+
+  function refuseAsKuma(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+    const refusal = toApiError(error, request, report);
+    void refuse(reply, refusal).send({ ok: false, msg: refusal.message });
   }
 
   // `curl -I` and `wget --spider` call with HEAD. A link preview would call with GET anyway.
   const options = { exposeHeadRoute: true, leavesBodyUnread: true, bodyLimit: limits.requestBytes } as const;
   for (const route of pingRoutes) api.raw(route, answer, options);
+  for (const route of kumaPushRoutes)
+    api.raw(route, ({ request }) => ping(request).then(() => ({ ok: true })), {
+      ...options,
+      errorHandler: refuseAsKuma,
+    });
 }

@@ -1,5 +1,5 @@
 import type { Core } from '../../core.ts';
-import { statement } from '../../db/database.ts';
+import { statement, type Db } from '../../db/database.ts';
 import { currentDate, dateIn, DAY, SECOND } from '../../outside/clock.ts';
 
 const STAMP_INTERVAL = 5 * SECOND;
@@ -15,10 +15,27 @@ const stampUptime = statement(`
   )
   insert into uptime (seen_at) values ($1) on conflict (id) do update set seen_at = greatest(uptime.seen_at, $1)`);
 
+export interface Outage {
+  beganAt: number;
+  endedAt: number;
+}
+
+// Two processes may both have recorded the same one.
+const selectOutages = statement<{ beganAt: Date; endedAt: Date }>(`
+  select lower(outage) as began_at, upper(outage) as ended_at
+  from unnest((select range_agg(tstzrange(began_at, ended_at)) from outages where ended_at > $1)) as outage`);
+
+/** In order, and none overlaps another. */
+export const outagesSince = async (db: Db, time: number): Promise<Outage[]> =>
+  (await selectOutages(db, new Date(time))).map(({ beganAt, endedAt }) => ({
+    beganAt: beganAt.getTime(),
+    endedAt: endedAt.getTime(),
+  }));
+
 export type Uptime = ReturnType<typeof createUptime>;
 
-/** Records our own outages, so that a call which we were not there to take raises no alarm. */
-export function createUptime({ db, clock, background }: Core) {
+/** Records our own outages, so that a job is not blamed for a call which we were not there to take. */
+export function createUptime({ db, clock, background }: Pick<Core, 'db' | 'clock' | 'background'>) {
   let timer: unknown;
   // Even a restart of a second can lose a call.
   let wasAway = true;

@@ -11,8 +11,10 @@ import { currentDate } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import type { Vault } from '../../vault.ts';
 import { toTarget } from './instance-settings.ts';
+import { listUses, renameUses } from './uses.ts';
 
 type InstanceRow = Selectable<Tables['channelInstances']>;
+type Needs = Pick<Parts, 'db' | 'clock' | 'vault' | 'channels'>;
 
 export const instancesOf = (db: Db, userId: string) =>
   db.selectFrom('channelInstances').selectAll().where('userId', '=', userId).orderBy('id');
@@ -58,7 +60,7 @@ async function settleDefault(
   await tx.updateTable('channelInstances').set({ isDefault: true }).where('id', '=', chosen.id).execute();
 }
 
-export function addInstance({ db, clock, vault, channels }: Parts, userId: string, typed: NewInstance) {
+export function addInstance({ db, clock, vault, channels }: Needs, userId: string, typed: NewInstance) {
   const sealedSettings = vault.seal(toTarget(channels.withInstances(typed.type), typed));
   const { type, code, name } = typed;
   const instance = {
@@ -83,7 +85,12 @@ export function addInstance({ db, clock, vault, channels }: Parts, userId: strin
   });
 }
 
-export const editInstance = ({ db, vault, channels }: Parts, userId: string, id: string, typed: Partial<NewInstance>) =>
+export const editInstance = (
+  { db, clock, vault, channels }: Needs,
+  userId: string,
+  id: string,
+  typed: Partial<NewInstance>,
+) =>
   withUserLock(db, userId, async (tx) => {
     const stored = await findInstance(tx, userId, id);
     const { code = stored.code, name = stored.name } = typed;
@@ -98,9 +105,24 @@ export const editInstance = ({ db, vault, channels }: Parts, userId: string, id:
       .set({ code, name, sealedSettings: vault.seal(target), problem: null })
       .where('id', '=', id)
       .execute();
+    if (code !== stored.code) await renameUses(tx, stored, code, currentDate(clock));
     await settleDefault(tx, stored, typed.isDefault);
     return findInstance(tx, userId, id);
   });
+
+/** What deleting it would affect. */
+export async function describeUses({ db, clock }: Pick<Needs, 'db' | 'clock'>, userId: string, id: string) {
+  const instance = await findInstance(db, userId, id);
+  const oldestSibling = instancesOf(db, userId)
+    .clearSelect()
+    .select(['id', 'code', 'name'])
+    .where('type', '=', instance.type)
+    .where('id', '<>', id);
+  return {
+    items: await listUses(db, instance, currentDate(clock)),
+    nextDefault: (instance.isDefault && (await oldestSibling.executeTakeFirst())) || null,
+  };
+}
 
 export const removeInstance = (db: Db, userId: string, id: string) =>
   withUserLock(db, userId, async (tx) => {

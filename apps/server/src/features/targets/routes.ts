@@ -3,7 +3,7 @@ import * as routes from '@multipush/contract/instances';
 import { newWebhookSecret } from '../../channels/webhook.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
-import { addInstance, describeInstance, editInstance, instancesOf, removeInstance } from './instances.ts';
+import { addInstance, describeInstance, describeUses, editInstance, instancesOf, removeInstance } from './instances.ts';
 import { describeChannels, nameTargets } from './overview.ts';
 import { tryInstance } from './test-instance.ts';
 
@@ -22,6 +22,7 @@ export function addTargets(api: Api, parts: Parts) {
   api.on(routes.updateInstance, async ({ userId, params, body }) =>
     describeInstance(vault, await editInstance(parts, userId, params.id, body)),
   );
+  api.on(routes.listInstanceUses, ({ userId, params }) => describeUses(parts, userId, params.id));
   api.on(routes.deleteInstance, ({ userId, params }) => removeInstance(db, userId, params.id));
   api.on(routes.testInstance, ({ userId, body }) => tryInstance(parts, userId, body));
   api.on(routes.generateSecret, () => ({ secret: newWebhookSecret() }));

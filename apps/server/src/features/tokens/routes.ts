@@ -1,47 +1,44 @@
 import type { ExpressionBuilder, Updateable } from 'kysely';
 import { limits } from '@multipush/contract/limits';
-import { stepsOf } from '@multipush/contract/message';
 import * as routes from '@multipush/contract/tokens';
-import { withUserLock } from '../../db/database.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
+import { checkTargets } from '../targets/readiness.ts';
 import { addToken, asColumns, mintToken, TOKEN_COLUMNS } from './tokens.ts';
 
 const ownedBy = (userId: string, id?: string) => (eb: ExpressionBuilder<Tables, 'sendTokens'>) =>
   eb.and({ userId, id }).and('topicId', 'is', null);
 
-export function addTokens(api: Api, { db, clock, vault, channels }: Parts) {
-  const change = (userId: string, id: string, changes: Updateable<Tables['sendTokens']>) =>
-    withUserLock(db, userId, (tx) =>
-      tx
-        .updateTable('sendTokens')
-        .set({ ...changes, userId })
-        .where(ownedBy(userId, id))
-        .returning(TOKEN_COLUMNS)
-        .executeTakeFirstOrThrow(orFail('token_not_found')),
-    );
+const change = (tx: Db, userId: string, id: string, changes: Updateable<Tables['sendTokens']>) =>
+  tx
+    .updateTable('sendTokens')
+    .set({ ...changes, userId })
+    .where(ownedBy(userId, id))
+    .returning(TOKEN_COLUMNS)
+    .executeTakeFirstOrThrow(orFail('token_not_found'));
 
-  const checkDefaults = ({ defaultChannels, defaultFallback, defaultEscalate }: Partial<routes.NewToken>) =>
-    channels.checkTargetNames(
-      defaultChannels,
-      defaultFallback,
-      ...stepsOf(defaultEscalate).map((step) => step.channels),
-    );
+export function addTokens(api: Api, needs: Pick<Parts, 'db' | 'clock' | 'vault' | 'channels' | 'accounts'>) {
+  const { db, clock, vault } = needs;
+
+  async function checked<Token extends Partial<routes.NewToken>>(tx: Db, userId: string, token: Token) {
+    const { defaultChannels: channels, defaultFallback: fallback, defaultEscalate: escalate } = token;
+    return { ...token, warnings: await checkTargets(needs, tx, userId, { channels, fallback, escalate }) };
+  }
 
   api.on(routes.listTokens, async ({ userId }) => ({
     items: await db.selectFrom('sendTokens').select(TOKEN_COLUMNS).where(ownedBy(userId)).orderBy('id').execute(),
   }));
 
-  api.on(routes.createToken, ({ userId, body, tx }) => {
-    checkDefaults(body);
-    return withUserLock(tx, userId, async () => {
+  api.on(routes.createToken, ({ userId, body, tx }) =>
+    withUserLock(tx, userId, async () => {
       const held = await tx.selectFrom('sendTokens').select('id').where(ownedBy(userId)).execute();
       if (held.length >= limits.tokensPerUser) throw new ApiError('too_many_tokens');
-      return addToken({ db: tx, clock, vault }, userId, body);
-    });
-  });
+      return checked(tx, userId, await addToken({ db: tx, clock, vault }, userId, body));
+    }),
+  );
 
   api.on(routes.revealToken, async ({ userId, params }) => {
     const { sealedToken, ...token } = await db
@@ -52,14 +49,13 @@ export function addTokens(api: Api, { db, clock, vault, channels }: Parts) {
     return { ...token, token: vault.open(sealedToken) };
   });
 
-  api.on(routes.updateToken, ({ userId, params, body }) => {
-    checkDefaults(body);
-    return change(userId, params.id, asColumns(body));
-  });
+  api.on(routes.updateToken, ({ userId, params, body }) =>
+    withUserLock(db, userId, async (tx) => checked(tx, userId, await change(tx, userId, params.id, asColumns(body)))),
+  );
 
   api.on(routes.regenerateToken, async ({ userId, params }) => {
     const { token, stored } = mintToken(vault);
-    return { ...(await change(userId, params.id, stored)), token };
+    return { ...(await withUserLock(db, userId, (tx) => change(tx, userId, params.id, stored))), token };
   });
 
   api.on(routes.revokeToken, async ({ userId, params }) => {

@@ -15,6 +15,7 @@ export const TOKEN_COLUMNS = [
   'defaultFallback',
   'defaultEscalate',
   'defaultMustAcknowledge',
+  'lastUsedAt',
   'createdAt',
 ] as const;
 

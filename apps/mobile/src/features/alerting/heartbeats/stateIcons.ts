@@ -6,12 +6,14 @@ import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pause from 'lucide-react-native/icons/pause';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 
 export const stateIcons: Record<HeartbeatState, LucideIcon> = {
   new: Hourglass,
   up: HeartPulse,
   late: ClockAlert,
   silent: HeartOff,
+  stuck: TimerOff,
   failed: CircleX,
   paused: Pause,
 };
