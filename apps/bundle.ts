@@ -22,7 +22,8 @@ await build({
   output: {
     dir: 'dist/apps/server/src',
     sourcemap: true,
-    comments: { legal: true, annotation: false, jsdoc: false },
+    // The maps keep the comments, with the libraries' licences.
+    comments: false,
     // Names and lines stay, for stack traces. Node keeps the text in memory, at half the size if it is ASCII.
     minify: { mangle: false, compress: false, codegen: { removeWhitespace: false, asciiOnly: true } },
   },

@@ -68,6 +68,13 @@ async function borrow(pool: pg.Pool, isPrepared: boolean) {
           throw error;
         }),
     release: () => client.release(isSuspect),
+    /** What is sent before the next tick goes in one write, which wakes the database once. */
+    gatherWrites() {
+      const { stream } = client.connection;
+      if (stream.writableCorked) return;
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    },
   };
 }
 
@@ -108,7 +115,11 @@ export function openPreparedDatabase(url: string, log: Logger, max = 4) {
 
   /** `work` must end by committing. */
   async function pipeline<T>(work: (tx: Pipeline) => Promise<T>) {
-    const { query, release } = await borrow(pool, true);
+    const connection = await borrow(pool, true);
+    function query(text: string, values?: readonly unknown[]) {
+      connection.gatherWrites();
+      return connection.query(text, values);
+    }
     try {
       const begun = query('begin');
       const done = work({
@@ -120,7 +131,7 @@ export function openPreparedDatabase(url: string, log: Logger, max = 4) {
       if (!isOutage(error)) await query('rollback');
       throw error;
     } finally {
-      release();
+      connection.release();
     }
   }
 
