@@ -19,7 +19,7 @@ const PUBLIC = [
   /^\/api\/web-logins(\/:id\/collect)?$/,
   /^\/api\/callbacks\/(wechat|qq)$/,
   /^\/api\/web-push\/(shown|acknowledge)$/,
-  /^\/(m|ping|api\/push)\/:key/,
+  /^\/(m|f|ping|api\/push)\/:key/,
   /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
   // Its GET and DELETE, which only answer 405.
   /^\/mcp$/,
@@ -78,7 +78,11 @@ beforeAll(async () => {
   await owner.call(revokeKey, { params: revoked });
   const topicOf = (person, name) => person.call(createTopic, { body: { name, visibility: 'private' } });
 
-  const sent = await owner.send({ title: OWNED, key: 'disk', channels: ['sms'] });
+  const sent = await world.parts.withUpload(async (upload) => {
+    const file = await upload.add(owner.id, { name: OWNED }, [Buffer.from(OWNED)]);
+    const request = { title: OWNED, contentType: 'text', key: 'disk', channels: ['sms'] };
+    return { file, ...(await world.parts.send({ token: owner.token, request, files: [file] })) };
+  });
   const topic = await topicOf(owner, OWNED);
   await owner.call(issueTopicToken, { params: topic });
   await subscriber.call(joinTopic, { body: topic });
@@ -87,6 +91,7 @@ beforeAll(async () => {
   const sendAt = new Date(world.now() + 3_600_000).toISOString();
   idsByParent = {
     messages: sent.id,
+    files: sent.file.id,
     deliveries: sent.deliveries[0].id,
     tokens: owner.tokenId,
     keys: (await keyOf(owner, 'read')).id,
@@ -142,6 +147,7 @@ const ownersRows = async () => {
     'inboxes',
     'inbox_entries',
     'messages',
+    'files',
     'deliveries',
     'send_tokens',
     'channel_instances',

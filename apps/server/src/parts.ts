@@ -5,14 +5,28 @@ import { createAccounts } from './delivery/accounts.ts';
 import { createWorker } from './delivery/worker.ts';
 import { createBoundChannels } from './features/bindings/bound-channels.ts';
 import { createSessions } from './features/sign-in/sessions.ts';
+import { createFileStore } from './files/store.ts';
 import { createHub } from './live/hub.ts';
 import { createSend } from './send/send.ts';
+import { createUploads } from './send/uploads.ts';
 
 /** The core, and the long-lived parts that several features share. A function picks those that it needs. */
 export type Parts = ReturnType<typeof createParts>;
 
 export function createParts(core: Core) {
-  const shared = { ...core, channels: createChannels(core, createBoundChannels(core)), accounts: createAccounts() };
+  const shared = {
+    ...core,
+    channels: createChannels(core, createBoundChannels(core)),
+    accounts: createAccounts(),
+    files: createFileStore(core),
+  };
   const worker = createWorker(shared, silenceOfClaim);
-  return { ...shared, worker, send: createSend(shared, worker), hub: createHub(), sessions: createSessions(core) };
+  return {
+    ...shared,
+    worker,
+    send: createSend(shared, worker),
+    withUpload: createUploads(shared, worker),
+    hub: createHub(),
+    sessions: createSessions(core),
+  };
 }

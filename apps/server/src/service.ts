@@ -13,6 +13,7 @@ import { addBindings } from './features/bindings/feature.ts';
 import { addDeliveries } from './features/deliveries/routes.ts';
 import { addDevices } from './features/devices/routes.ts';
 import { ensureWebPushKeys } from './features/devices/web-push-keys.ts';
+import { addFiles } from './features/files/routes.ts';
 import { addHeartbeats } from './features/heartbeats/feature.ts';
 import { addHostedPage } from './features/hosted-page/routes.ts';
 import { scheduleHousekeeping } from './features/housekeeping/housekeeping.ts';
@@ -45,6 +46,7 @@ const features = [
   addDeliveries,
   addStats,
   addInbox,
+  addFiles,
   addTokens,
   addTargets,
   addAlerts,

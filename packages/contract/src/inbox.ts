@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Attachment } from './attachments.ts';
 import { limits } from './limits.ts';
 import { AlertStatus, ContentType, Priority } from './message.ts';
 import { routesTagged } from './route.ts';
@@ -19,6 +20,7 @@ export const InboxItem = z
         'Of the sends with its `key` up to this one, less those deleted. The row of the latest replaces the others.',
       ),
     requestedChannels: z.array(z.string()),
+    attachmentCount: z.int(),
     tokenId: Id.nullable(),
     topicId: Id.nullable(),
     source: z.string().nullable().describe('The name that its token or topic had when it was sent.'),
@@ -29,13 +31,14 @@ export const InboxItem = z
   .meta({ id: 'InboxItem' });
 export type InboxItem = z.infer<typeof InboxItem>;
 
-/** Apart from `readAt` and `alert` and `count`, a message never changes. */
+/** Apart from `readAt`, `alert`, `count` and `attachments`, a message never changes. */
 export const Message = InboxItem.extend({
   userId: Id.describe('Whose inbox it is in.'),
   content: z.string(),
   contentType: ContentType,
   url: z.string().nullable(),
   params: z.record(z.string(), z.string()),
+  attachments: z.array(Attachment),
 }).meta({ id: 'Message' });
 export type Message = z.infer<typeof Message>;
 

@@ -22,6 +22,7 @@ export type LiveSubject =
   | 'review'
   | 'alerting'
   | 'alerts'
+  | 'files'
   | 'keys'
   | 'operator';
 

@@ -21,6 +21,7 @@ export const ReasonCode = z.enum([
   'some_devices_failed',
   'links_removed',
   'chat_moved',
+  'files_linked',
 
   // This server's own decisions and faults.
   'not_configured',

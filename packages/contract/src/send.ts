@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LINKED_FILES_PER_MESSAGE, LinkedFile } from './attachments.ts';
 import { Delivery } from './deliveries.ts';
 import { limits } from './limits.ts';
 import { ContentType, Escalation, InstanceCode, Priority, TargetNames } from './message.ts';
@@ -37,6 +38,11 @@ export const SendRequest = z.object({
   instanceCode: InstanceCode.optional().describe('Picks the instance of each multi-instance channel named.'),
   url: Link.optional().describe('Opened by the Open Link button.'),
   params: Params.optional().describe('Shown with the message and passed to webhooks.'),
+  attachments: z
+    .array(LinkedFile)
+    .max(LINKED_FILES_PER_MESSAGE)
+    .optional()
+    .describe('Pictures or other files at addresses of their own, which the server does not fetch.'),
   priority: Priority.optional().describe('Low never rings. Urgent passes quiet hours.'),
   key: requiredLine(limits.key)
     .optional()
@@ -67,7 +73,7 @@ export const sendMessage = route({
   access: 'sender',
   summary: 'Send a message',
   description:
-    'A 200 means that the message is committed. Fields may come as JSON, as a form or in the query; a `text/plain` body is the content.',
+    'A 200 means that the message is committed. Fields may come as JSON, as a form or in the query; a `text/plain` body is the content. The file parts of a multipart body are attached, as is a binary body, which `filename` in the query names.',
   query: z.object({
     wait: z.coerce
       .number<number>()
@@ -99,9 +105,18 @@ export const sendMessage = route({
     'unknown_channel',
     'idempotency_conflict',
     'content_too_long',
+    'files_too_large',
+    'too_many_files',
     'rate_limited',
     'unavailable',
   ],
+});
+
+export const sendByPut = route({
+  ...sendMessage,
+  method: 'PUT',
+  summary: 'Send a message with PUT',
+  description: 'The same as the POST, for `curl -T FILE`.',
 });
 
 export const sendByQuery = route({
@@ -111,7 +126,9 @@ export const sendByQuery = route({
   summary: 'Send a message with GET',
   description:
     "For a tool that can only call a URL, such as Home Assistant's REST notifier. It takes every field of the POST.",
-  query: z.object({ ...sendMessage.body.shape, ...sendMessage.query.shape }).omit({ params: true, escalate: true }),
+  query: z
+    .object({ ...sendMessage.body.shape, ...sendMessage.query.shape })
+    .omit({ params: true, escalate: true, attachments: true }),
   headers: sendMessage.headers,
   reply: SendReply,
   errors: sendMessage.errors,

@@ -28,6 +28,8 @@ export interface Adapter<Target> extends ChannelFacts {
   format?(target: Target): TextFormat;
   /** An outcome's `afterMs` holds back every call under the first of these. */
   paces?(target: Target): Pace[];
+  /** For a channel that takes each file in a call of its own. */
+  callsFor?(this: void, letter: Letter): number;
   send(target: Target, letter: Letter, signal: AbortSignal): Promise<Outcome>;
 }
 

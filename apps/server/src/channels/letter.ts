@@ -1,7 +1,14 @@
 import { LRUCache } from 'lru-cache';
+import type { Attachment } from '@multipush/contract/attachments';
 import type { ContentType, Priority } from '@multipush/contract/message';
 import type { Language } from '@multipush/contract/text';
 import { compose, parseBody, type Body, type Flavor, type Limit } from '@multipush/render';
+
+export interface LetterFile extends Attachment {
+  /** Even to a channel that would take the file itself. */
+  goesAsLink: boolean;
+  read(): AsyncIterable<Buffer>;
+}
 
 /** One message on its way to one target. */
 export interface Letter {
@@ -13,6 +20,7 @@ export interface Letter {
   contentType: ContentType;
   url: string | null;
   params: Record<string, string>;
+  files?: LetterFile[];
   priority: Priority;
   key?: string | null;
   /** It says that the alert under its key is over. */

@@ -128,6 +128,7 @@ export interface Tables {
     resolved: Generated<boolean>;
     fallback: string[] | null;
     fellBackAt: Date | null;
+    fileCount: Generated<number>;
   };
   alerts: {
     id: string;

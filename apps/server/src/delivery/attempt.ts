@@ -5,6 +5,8 @@ import type { Letter, TextFormat } from '../channels/letter.ts';
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
+import { describeFiles } from '../files/describe.ts';
+import type { FileStore } from '../files/store.ts';
 import { oneAtATime } from '../one-at-a-time.ts';
 import { currentTime } from '../outside/clock.ts';
 import { delivered, type Outcome } from '../outside/outcome.ts';
@@ -20,6 +22,7 @@ import { ringDevices } from './ring.ts';
 
 export type AttemptNeeds = Pick<Core, 'db' | 'preparedDb' | 'clock' | 'vault' | 'push' | 'settings' | 'report'> & {
   channels: Channels;
+  files: FileStore;
 };
 
 /** `alongside` are the other deliveries that went in the same digest, and share its outcome. */
@@ -31,11 +34,26 @@ type Answer = Outcome & Pick<Attempt, 'pushedDevices'>;
 interface Endpoint {
   format?: TextFormat;
   paces?: Pace[];
+  callsFor?: Adapter<unknown>['callsFor'];
   send(letter: Letter, signal: AbortSignal): Promise<Answer>;
 }
 
 /** A longer body can take milliseconds to render. */
 const LONG_CONTENT = 5000;
+
+/** As long as a hosted page lasts. */
+const FILE_LINK_DAYS = 30;
+
+function filesOf(needs: AttemptNeeds, { userId, attempts, error }: Delivery, rows: Claim['message']['files']) {
+  if (!rows) return undefined;
+  // The files may be why it is failing, and must not cost the message.
+  const goesAsLink = attempts > 2 || error?.code === 'timeout';
+  return describeFiles(needs, rows, FILE_LINK_DAYS).map((file) => ({
+    ...file,
+    goesAsLink,
+    read: () => needs.files.read(userId, file),
+  }));
+}
 
 const refused = (reason: Reason): Attempted => ({ outcome: { kind: 'rejected', reason } });
 
@@ -49,6 +67,7 @@ export function createAttempter(
   const through = <Address>(adapter: Adapter<Address>, address: Address, userId: string, target: Target): Endpoint => ({
     format: adapter.format?.(address),
     paces: adapter.paces?.(address),
+    callsFor: adapter.callsFor,
     async send(letter, signal) {
       const outcome = await adapter.send(address, letter, signal);
       if (outcome.kind === 'gone') await reportProblem(db, userId, target, outcome.reason);
@@ -82,6 +101,7 @@ export function createAttempter(
     const priority = message.priority === 'low' && delivery.cause === 'escalation' ? 'normal' : message.priority;
     const own: Letter = {
       ...message,
+      files: filesOf(needs, delivery, message.files),
       priority,
       deliveryId,
       alertId,
@@ -109,7 +129,7 @@ export function createAttempter(
       return digest && outcome.kind === 'delivered' ? { ...outcome, note: { code: 'in_digest' } as const } : outcome;
     }
 
-    const caller = { userId, isUrgent: delivery.loudness === LOUDNESS.urgent };
+    const caller = { userId, isUrgent: delivery.loudness === LOUDNESS.urgent, calls: endpoint.callsFor?.(own) };
     const outcome = await callPaced<Answer>(
       needs,
       endpoint.paces ?? [],

@@ -3,9 +3,10 @@ import type { AlertState, Priority } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
 import type { Letter } from '../channels/letter.ts';
 import type { DeliveryCause, DeliveryWait } from '../db/tables.ts';
+import type { FileRow } from '../files/describe.ts';
 import type { Account } from './accounts.ts';
 
-export type Content = Omit<Letter, 'deliveryId' | 'language' | 'timeZone' | 'pageUrl'>;
+export type Content = Omit<Letter, 'deliveryId' | 'language' | 'timeZone' | 'pageUrl' | 'files'>;
 
 export const LOUDNESS: Record<Priority, number> = { low: 0, normal: 1, high: 2, urgent: 3 };
 
@@ -41,7 +42,7 @@ export interface NewDelivery extends Omit<Delivery, 'attempts' | 'claim'> {
 /** A delivery that this process may attempt, with all that the attempt needs. */
 export interface Claim {
   delivery: Delivery;
-  message: Content & { sourceId: string | null };
+  message: Content & { files?: FileRow[] | null; sourceId: string | null };
   account: Account;
   unread: number;
   /** Of the alert that it is a page of. */

@@ -10,6 +10,8 @@ type Needs = Pick<Core, 'preparedDb' | 'clock'>;
 interface Caller {
   userId: string;
   isUrgent: boolean;
+  /** If it makes more than one. It waits only for room for the first. */
+  calls?: number;
 }
 
 /** Oldest first. */
@@ -57,17 +59,18 @@ const hold = statement(
   'update paces set held_until = greatest(held_until, $2), expires_at = greatest(expires_at, $2) where key = $1',
 );
 
-/** Counts one call under every pace and gives 0, or counts none and gives the milliseconds to wait. */
+/** Counts the call under every pace and gives 0, or counts none and gives the milliseconds to wait. */
 const countCall = ({ preparedDb, clock }: Needs, paces: Pace[], caller: Caller) =>
   preparedDb.pipeline(async (tx) => {
     const rows = await lockPaces(tx, paces.map(rowKey), dateIn(clock, Math.max(...paces.map(periodOf))));
     const now = clock.now();
+    const made = Array.from({ length: caller.calls ?? 1 }, () => [now, markOf(caller)]);
     const windows = paces.map((pace) => {
       const key = rowKey(pace);
       const { calls = [], heldUntil } = rows.find((row) => row.key === key) ?? {};
       const recent = calls.filter(([at]) => at > now - periodOf(pace));
       const roomAt = Math.max(heldUntil ? Date.parse(heldUntil) : 0, timeOfRoom(pace, recent, caller));
-      return { key, roomAt, calls: [...recent, [now, markOf(caller)]] };
+      return { key, roomAt, calls: [...recent, ...made] };
     });
     const waitMs = Math.max(0, ...windows.map(({ roomAt }) => roomAt - now));
     await tx.commitWith(waitMs === 0 && saveCalls(tx, JSON.stringify(windows)));

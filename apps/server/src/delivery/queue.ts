@@ -5,6 +5,7 @@
  */
 import { NIL } from 'uuid';
 import { jsonStatement, statement, type Connection } from '../db/database.ts';
+import { FILES_OF_MESSAGE } from '../files/describe.ts';
 import { announcing } from '../live/announce.ts';
 import { LOUDNESS, targetOf, type Claim, type Delivery, type NewDelivery } from './delivery.ts';
 import type { Result } from './result.ts';
@@ -168,7 +169,8 @@ const claim = jsonStatement<Claimed>(
     ) as d) as deliveries,
     (select coalesce(json_agg(m), '[]') from (
       select id as "messageId", title, content, content_type as "contentType", url, coalesce(params, '{}') as params,
-        priority, key, resolved, created_at as "createdAt", coalesce(topic_id, token_id) as "sourceId"
+        priority, key, resolved, created_at as "createdAt", coalesce(topic_id, token_id) as "sourceId",
+        ${FILES_OF_MESSAGE} as files
       from messages where id = any (array (select "messageId" from claimed))
     ) as m) as messages,
     (select target from waiting where hops = ${CLAIMS_AT_ONCE}) as "lastTarget"`,

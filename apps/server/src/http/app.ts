@@ -31,7 +31,8 @@ export function createApp({ settings, log, report }: Core) {
 
   const app = Fastify({
     bodyLimit: limits.requestBytes,
-    requestTimeout: MINUTE,
+    // Long enough for 20 MB of files over a slow link. Headers still get only Node's one minute.
+    requestTimeout: 10 * MINUTE,
     http: {
       maxHeaderSize: MAX_URL_AND_HEADERS,
       // Java's client and `curl --http2` offer an upgrade to h2c on ordinary requests.

@@ -10,6 +10,7 @@ import type { Claim, NewDelivery } from '../delivery/delivery.ts';
 import { describeDelivery } from '../delivery/describe.ts';
 import { addDeliveries } from '../delivery/queue.ts';
 import type { Worker } from '../delivery/worker.ts';
+import { attachFiles, type Attaching } from '../files/handles.ts';
 import { ApiError } from '../http/api-error.ts';
 import { changeEntries } from '../live/entries.ts';
 import { MINUTE } from '../outside/clock.ts';
@@ -35,6 +36,7 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
   const claims = new Map<NewDelivery, Claim>();
   const foldedIds: string[] = [];
   const usedTokenIds: string[] = [];
+  const files: Attaching[] = [];
 
   const describe = ({ id, channel, instanceCode, cause, status, error, note }: NewDelivery) =>
     describeDelivery({
@@ -77,7 +79,9 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
     senders.add(sender);
     messages.push(Object.assign(message, { seq: ++sender.seq }));
     deliveries.push(...plan.deliveries);
-    claimIfRoom(sender, plan, origin.sourceId ?? null);
+    // A message with files is claimed from the database, which alone knows what has become of each.
+    if (!draft.files?.length) claimIfRoom(sender, plan, origin.sourceId ?? null);
+    else files.push({ userId: sender.userId, messageId: message.id, files: draft.files });
     return { id: message.id, deliveries: plan.deliveries.map(describe) };
   }
 
@@ -127,6 +131,7 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
       Promise.all([
         addDeliveries(tx, time, deliveries),
         senders.size > 0 && storeMessages(tx, time, [...senders], messages),
+        files.length > 0 && attachFiles(tx, files),
         foldedIds.length > 0 && changeEntries(tx, { messageIds: foldedIds }, { state: 'folded' }),
         changedAlerts.size > 0 && saveAlerts(tx, time, [...changedAlerts.values()]),
         usedTokenIds.length > 0 && noteTokenUses(tx, time, usedTokenIds),

@@ -4,10 +4,11 @@ import type { SendRequest } from '@multipush/contract/send';
 import { singleLine } from '@multipush/contract/text';
 import { clip, titleOf } from '@multipush/render';
 import type { Channels } from '../channels/registry.ts';
+import { linkedFile, type FileHandle } from '../files/handles.ts';
 import { ApiError, invalidField } from '../http/api-error.ts';
 
 /** A request that has passed every check that needs no database. */
-export type Draft = SendRequest & { title: string; content: string; members?: string[] };
+export type Draft = SendRequest & { title: string; content: string; members?: string[]; files?: FileHandle[] };
 
 /** Requires a title or a content, and takes a missing title from the first line. */
 export function withTitle<Request extends Pick<SendRequest, 'title' | 'content' | 'contentType'>>(request: Request) {
@@ -21,12 +22,19 @@ export function withTitle<Request extends Pick<SendRequest, 'title' | 'content' 
   return { ...request, title, content };
 }
 
-export function toDraft(channels: Channels, request: SendRequest): Draft {
+/** A message of nothing but files takes its title from their names. */
+function withFiles(request: SendRequest, uploaded: FileHandle[] = []) {
+  const files = [...uploaded, ...(request.attachments ?? []).map(linkedFile)];
+  const names = clip(files.map(({ name }) => name).join(', '), { max: limits.title, unit: 'characters' });
+  return { ...request, files, title: request.title || (request.content?.trim() ? undefined : names) };
+}
+
+export function toDraft(channels: Channels, request: SendRequest, files?: FileHandle[]): Draft {
   channels.checkTargetNames(
     request.channels,
     request.fallback,
     ...stepsOf(request.escalate).map((step) => step.channels),
   );
   if (request.resolved && !request.key) throw invalidField('resolved', 'needs the key of the alert that is over');
-  return withTitle(request);
+  return withTitle(files || request.attachments ? withFiles(request, files) : request);
 }

@@ -5,6 +5,7 @@ import type { Core } from '../core.ts';
 import { createBatcher } from '../db/batcher.ts';
 import { jsonStatement } from '../db/database.ts';
 import type { Worker } from '../delivery/worker.ts';
+import type { FileHandle } from '../files/handles.ts';
 import { ApiError } from '../http/api-error.ts';
 import { SECOND } from '../outside/clock.ts';
 import { fingerprint } from '../vault.ts';
@@ -21,6 +22,8 @@ export interface SendOrder {
   keepPastRate?: boolean;
   /** From a monitor: what is firing under the request's `key`, each made by `memberOf`. */
   members?: string[];
+  /** From `withUpload`, stored for the token's owner. */
+  files?: FileHandle[];
 }
 
 interface TokenOwner {
@@ -41,6 +44,9 @@ const MAX_WAITING = 4096;
 const CHARACTERS_PER_PLACE = 5000;
 /** In milliseconds, between tries of a send whose user is locked. They add up to about four seconds. */
 const PAUSES = [1, 1, 2, 2, 4, 4, 8, 16, 32, ...Array<number>(60).fill(64)];
+
+const fingerprintOf = (request: SendRequest, files: FileHandle[] = []) =>
+  fingerprint(JSON.stringify(request) + files.map(({ name, digest }) => `${digest}${name}`).join('/'));
 
 const selectOwners = jsonStatement<TokenOwner>(
   'select token_hash as hash, id as "tokenId", user_id as "userId" from send_tokens where token_hash = any ($1) and topic_id is null',
@@ -123,19 +129,24 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
   }
 
   /** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
-  async function send({ token, request, idempotencyKey: key, keepPastRate, members }: SendOrder): Promise<SendReply> {
+  async function send({
+    token,
+    request,
+    idempotencyKey: key,
+    keepPastRate,
+    members,
+    files,
+  }: SendOrder): Promise<SendReply> {
     if (waiting >= MAX_WAITING) throw new ApiError('unavailable', { waitMs: SECOND });
     const hash = fingerprint(token.trim());
-    const draft = toDraft(channels, request);
+    const draft = toDraft(channels, request, files);
     if (members) Object.assign(draft, { members, resolved: members.length === 0 });
 
     const places = 1 + Math.floor(draft.content.length / CHARACTERS_PER_PLACE);
     waiting += places;
     try {
       const owner = owners.get(hash) ?? (await findOwner(hash));
-      const keyUse = key
-        ? { tokenId: owner.tokenId, key, fingerprint: fingerprint(JSON.stringify(request)) }
-        : undefined;
+      const keyUse = key ? { tokenId: owner.tokenId, key, fingerprint: fingerprintOf(request, files) } : undefined;
       const pending = { owner, draft, keepPastRate, keyUse };
       return (await commit(pending)) ?? (await commitWhenUnlocked(pending));
     } finally {

@@ -12,4 +12,7 @@ export const QuotaSettings = z.object({
   SMS_DAILY_TOTAL: count(200),
   SMS_DAILY_CODES: count(100),
   SMS_COUNTRIES: commaList(Country).default(['CN']),
+  FILES_PER_MESSAGE: count(10),
+  FILE_MB_PER_MESSAGE: count(20),
+  FILE_MB_PER_ACCOUNT: count(1024),
 });

@@ -102,6 +102,15 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
   too_many_tokens: ['An account can have 100 tokens. Revoke one first.', '每个账号最多 100 个令牌，请先吊销一个。'],
   cursor_expired: ['The inbox is out of date. Refresh it.', '收件箱数据已过期，请刷新。'],
   content_too_long: ['The body is over 50,000 characters. Shorten it.', '正文超过 50,000 个字符，请缩短。'],
+  file_not_found: ['This file has been deleted.', '该文件已被删除。'],
+  files_too_large: [
+    'These files are too large for one message. Remove some.',
+    '文件总大小超过单条消息的上限，请移除部分文件。',
+  ],
+  too_many_files: [
+    'That is too many files for one message. Remove some.',
+    '文件数量超过单条消息的上限，请移除部分文件。',
+  ],
   rate_limited: ['This token is sending too fast. Wait a minute.', '此令牌发送过于频繁，请一分钟后再试。'],
 
   channel_unavailable: [

@@ -38,6 +38,7 @@ export const wordings: Record<ReasonCode, Wording> = {
     en: ["sent without links, which {provider} refused: this server's operator can register them for the bot"],
     zh: ['已去掉链接后发送', '服务器管理员可以为{provider}机器人登记这些链接。'],
   },
+  files_linked: { en: ['a file was not taken, and went as a link'], zh: ['对方未接收文件，已改为发送链接'] },
   chat_moved: {
     en: ["the group's chat ID is now {value}: update this instance"],
     zh: ['群组的会话 ID 已变为{value}', '请把新 ID 填入实例。'],

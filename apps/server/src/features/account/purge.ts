@@ -1,5 +1,6 @@
 import { statement, withUserLock, type Db } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
+import { eraseFilesOf } from '../../files/handles.ts';
 import { currentDate } from '../../outside/clock.ts';
 import { eraseMessages } from '../housekeeping/housekeeping.ts';
 import { eraseTopicsOf } from '../topics/erase.ts';
@@ -68,6 +69,7 @@ async function purge(parts: AccountParts, userId: string) {
   if (!isStillDue) return;
 
   await eraseTopicsOf(parts, userId);
+  await eraseFilesOf(db, userId);
   await inBatches(() => eraseInboxBatch(db, userId));
   await inBatches(() => eraseStrayMessages(db, userId));
   await withUserLock(db, userId, (tx) => eraseUser(tx, userId));

@@ -4,6 +4,7 @@ import type { Alert } from '../../alerts/alert.ts';
 import { describeAlert } from '../../alerts/describe.ts';
 import { alertWithId } from '../../alerts/store.ts';
 import type { Db } from '../../db/database.ts';
+import { filesOfMessage } from '../../files/describe.ts';
 
 const excerpt = sql`substr(content, 1, ${sql.lit(EXCERPT_LENGTH)})`;
 
@@ -32,6 +33,7 @@ const selectEntries = (db: Db, userId: string) =>
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
     .select([readAt.as('readAt'), countLeft, 'contentType', alertWithId('messages.alertId').as('alert')])
+    .select('fileCount as attachmentCount')
     .where('entry.userId', '=', userId);
 
 export const selectOpenings = (db: Db, userId: string) => selectEntries(db, userId).select(opening);
@@ -39,7 +41,9 @@ export const selectOpenings = (db: Db, userId: string) => selectEntries(db, user
 export const selectItems = (db: Db, userId: string) => selectOpenings(db, userId).where('state', '=', 'listed');
 
 export const selectMessages = (db: Db, userId: string) =>
-  selectEntries(db, userId).select(['entry.userId', 'content', 'url', 'params']).where('state', '<>', 'deleted');
+  selectEntries(db, userId)
+    .select(['entry.userId', 'content', 'url', 'params', filesOfMessage.as('files')])
+    .where('state', '<>', 'deleted');
 
 type Stored = Source & { alert?: Alert | null };
 

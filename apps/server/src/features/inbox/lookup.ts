@@ -1,5 +1,9 @@
-import { anyOf, statement, type Db } from '../../db/database.ts';
+import type { Core } from '../../core.ts';
+import { anyOf, statement } from '../../db/database.ts';
+import { describeFiles } from '../../files/describe.ts';
 import { selectMessages, toMessage } from './items.ts';
+
+type Needs = Pick<Core, 'db' | 'settings' | 'vault' | 'clock'>;
 
 const EARLIER_MESSAGES = 20;
 const EARLIER_BYTES = 64_000;
@@ -16,17 +20,19 @@ const selectEarlier = statement<{ id: string; earlierIds: string[] }>(`
   ) as earlier_ids
   from messages as later where id = any ($1)`);
 
-export const findMessages = async (db: Db, userId: string, ids: string[]) =>
-  (await selectMessages(db, userId).where('messageId', '=', anyOf(ids)).execute()).map(toMessage);
+export async function findMessages(needs: Needs, userId: string, ids: string[]) {
+  const rows = await selectMessages(needs.db, userId).where('messageId', '=', anyOf(ids)).execute();
+  return rows.map(({ files, ...row }) => ({ ...toMessage(row), attachments: describeFiles(needs, files) }));
+}
 
 /** Gives a folded message the latest of the occurrences before it. */
-export async function findMessagesWithEarlier(db: Db, userId: string, ids: string[]) {
-  const messages = await findMessages(db, userId, ids);
+export async function findMessagesWithEarlier(needs: Needs, userId: string, ids: string[]) {
+  const messages = await findMessages(needs, userId, ids);
   const foldedIds = messages.filter(({ count }) => count > 1).map(({ id }) => id);
   if (foldedIds.length === 0) return messages;
 
-  const folds = new Map((await selectEarlier(db, foldedIds)).map(({ id, earlierIds }) => [id, earlierIds]));
-  const earlier = await findMessages(db, userId, [...folds.values()].flat());
+  const folds = new Map((await selectEarlier(needs.db, foldedIds)).map(({ id, earlierIds }) => [id, earlierIds]));
+  const earlier = await findMessages(needs, userId, [...folds.values()].flat());
   const byId = new Map(earlier.map((message) => [message.id, message]));
   return messages.map((message) => ({
     ...message,

@@ -1,16 +1,15 @@
 import * as routes from '@multipush/contract/inbox';
 import type { Core } from '../../core.ts';
-import { orFail } from '../../http/api-error.ts';
+import { ApiError } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { readMessage, removeMessage } from './changes.ts';
 import { catchUp, inboxPage } from './feed.ts';
-import { selectMessages, toMessage } from './items.ts';
 import { findMessages, findMessagesWithEarlier } from './lookup.ts';
 import { occurrencesOf } from './occurrences.ts';
 import { createReadAll } from './read-all.ts';
 import { topicAccessOf } from './topic-access.ts';
 
-export function addInbox(api: Api, core: Pick<Core, 'db' | 'clock' | 'jobs'>) {
+export function addInbox(api: Api, core: Pick<Core, 'db' | 'clock' | 'jobs' | 'settings' | 'vault'>) {
   const { db } = core;
   const readAll = createReadAll(core);
 
@@ -18,14 +17,14 @@ export function addInbox(api: Api, core: Pick<Core, 'db' | 'clock' | 'jobs'>) {
     query.after ? catchUp(db, userId, query.after, query.limit) : inboxPage(db, userId, query),
   );
 
-  api.on(routes.getMessage, async ({ userId, params }) =>
-    toMessage(
-      await selectMessages(db, userId).where('id', '=', params.id).executeTakeFirstOrThrow(orFail('message_not_found')),
-    ),
-  );
+  api.on(routes.getMessage, async ({ userId, params }) => {
+    const [message] = await findMessages(core, userId, [params.id]);
+    if (!message) throw new ApiError('message_not_found');
+    return message;
+  });
 
   api.on(routes.getMessages, async ({ userId, body }) => ({
-    items: await (body.withEarlier ? findMessagesWithEarlier : findMessages)(db, userId, body.ids),
+    items: await (body.withEarlier ? findMessagesWithEarlier : findMessages)(core, userId, body.ids),
   }));
 
   api.on(routes.listOccurrences, ({ userId, params, query }) => occurrencesOf(db, userId, params.id, query));

@@ -54,6 +54,9 @@ function escalation(value: unknown): unknown {
   return 'channels' in record ? { ...step, channels: list(record.channels) } : step;
 }
 
+/** An address by itself stands for `{url}`. */
+const links: Reader = (value) => [unpacked(value)].flat().map((url) => (typeof url === 'string' ? { url } : url));
+
 const Flag = z.stringbool();
 const flag: Reader = (value, name) => Flag.safeParse(trimmed(value, name)).data ?? value;
 
@@ -67,6 +70,7 @@ const readers: Record<FieldName, Reader> = {
   instanceCode: trimmed,
   url: trimmed,
   params: map,
+  attachments: links,
   priority: word,
   key: trimmed,
   fallback: list,
@@ -107,7 +111,8 @@ function keysOf(given: object) {
 }
 
 const has = (given: object, name: FieldName) => keysOf(given)?.some((key) => nameFor(key) === name);
-const isAllOurs = (given: object) => keysOf(given)?.every((key) => nameFor(key) ?? isAlias(key));
+export const isOurField = (given: string) => nameFor(given) !== undefined || isAlias(given);
+const isAllOurs = (given: object) => keysOf(given)?.every(isOurField);
 
 /** `fetch` labels a JSON string as plain text. */
 function sendWrittenAsJson(text: string) {
@@ -138,21 +143,21 @@ function givenIn(body: Body, request: FastifyRequest, query: object): Record<str
   return given;
 }
 
-/** A token that can be checked before the body is read. */
-export function tokenOutsideBody(request: FastifyRequest) {
-  const bearer = bearerToken(request);
-  if (bearer) return bearer;
-  const inQuery = Object.entries(readQuery(request)).find(([name]) => nameFor(name) === 'token');
-  return inQuery && trimmed(inQuery[1], 'token');
+export function tokenIn(fields: object) {
+  const given = Object.entries(fields).find(([name]) => nameFor(name) === 'token');
+  return given && trimmed(given[1], 'token');
 }
 
+/** A token that can be checked before the body is read. */
+export const tokenOutsideBody = (request: FastifyRequest) => bearerToken(request) ?? tokenIn(readQuery(request));
+
 /** Gathers a send's fields from the query and the body, in the shapes that the contract then checks. */
-export async function readSendFields(request: FastifyRequest) {
+export async function readSendFields(request: FastifyRequest, body?: Body) {
   const fields: Partial<Record<FieldName, unknown>> = {};
   const strays: [name: string, value: unknown][] = [];
   const query = readQuery(request);
 
-  for (const part of [query, givenIn(await readBody(request), request, query)]) {
+  for (const part of [query, givenIn(body ?? (await readBody(request)), request, query)]) {
     for (const given in part) {
       const value = part[given];
       const name = nameFor(given);

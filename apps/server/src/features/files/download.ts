@@ -1,0 +1,52 @@
+import { Readable } from 'node:stream';
+import { create as disposition } from 'content-disposition';
+import { kindOf } from '@multipush/contract/attachments';
+import { downloadFile } from '@multipush/contract/files';
+import { fileIdIn } from '../../files/describe.ts';
+import { PIECE_BYTES } from '../../files/store.ts';
+import { ApiError, orFail } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import { createBodyBudget } from '../../http/body-budget.ts';
+import type { Parts } from '../../parts.ts';
+
+/** One piece is in the socket while the next waits. */
+const HELD_BYTES = 2 * PIECE_BYTES;
+
+/** No file may run as a page or a script of ours, whatever it holds or was labelled. */
+function headersOf({ name, type }: { name: string; type: string }) {
+  const kind = kindOf(type);
+  return {
+    'content-type': { picture: type, text: 'text/plain; charset=utf-8', download: 'application/octet-stream' }[kind],
+    'content-disposition': disposition(name, { type: kind === 'download' ? 'attachment' : 'inline' }),
+    'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; sandbox",
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'private, max-age=86400, immutable',
+    'x-robots-tag': 'noindex',
+  };
+}
+
+export function addDownloads(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'clock' | 'files'>) {
+  const budget = createBodyBudget();
+
+  api.raw(downloadFile, async ({ request, reply }) => {
+    const id = fileIdIn(parts, downloadFile.params.parse(request.params).key);
+    if (!id) throw new ApiError('file_not_found');
+    const file = await parts.db
+      .selectFrom('files')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['files.id', 'userId', 'files.name', 'files.type', 'size'])
+      .where((eb) => eb.and({ 'files.id': id, state: 'stored', status: 'active', disabledAt: null }))
+      .executeTakeFirstOrThrow(orFail('file_not_found'));
+
+    // Clients that have stopped reading are cut off to make room for others.
+    const hold = budget.hold({ id: file.userId, isStranger: false });
+    hold.signal.addEventListener('abort', () => reply.raw.destroy());
+    hold.growTo(Math.min(file.size ?? 0, HELD_BYTES));
+    try {
+      const pieces = Readable.from(parts.files.read(file.userId, file), { objectMode: false });
+      return await reply.headers({ ...headersOf(file), 'content-length': file.size ?? 0 }).send(pieces);
+    } finally {
+      hold.release();
+    }
+  });
+}

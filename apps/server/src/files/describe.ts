@@ -1,0 +1,50 @@
+/** Whoever may read a message is given signed addresses for its files, and an address is all that a download needs. */
+import { sql } from 'kysely';
+import { parse, stringify } from 'uuid';
+import type { Attachment } from '@multipush/contract/attachments';
+import type { Core } from '../core.ts';
+import { DAY } from '../outside/clock.ts';
+import { isSameSecret, type Vault } from '../vault.ts';
+
+export type AddressNeeds = Pick<Core, 'settings' | 'vault' | 'clock'>;
+
+/** As `Attachment`, but a stored file has no address yet. */
+export type FileRow = Attachment;
+
+/** SQL for the files of a row of `messages`, or null if it has none. */
+export const FILES_OF_MESSAGE = `case when messages.file_count > 0 then (
+  select json_agg(json_build_object('id', f.id, 'name', f.name, 'type', f.type, 'size', f.size, 'url', f.url, 'state', f.state)
+    order by f.position)
+  from files f where f.message_id = messages.id) end`;
+
+export const filesOfMessage = sql.raw<FileRow[] | null>(FILES_OF_MESSAGE);
+
+/** A file's id, the last day of the address in base 36, and their signature. */
+const KEY = /^([\w-]{22})([a-z\d]{4})([a-zA-Z\d]{22})(?:\.[a-z\d]+)?$/;
+
+/** A chat app may take a final `-` or `_` for punctuation and leave it out of the link. */
+const sign = (vault: Vault, text: string) => vault.digest('file', text).replace(/[-_]/g, '').slice(0, 22);
+
+/** It lasts at least this many days. It stays the same all day, so that caches can keep a picture. */
+export function fileUrlOf(
+  { settings, vault, clock }: AddressNeeds,
+  { id, name }: Pick<FileRow, 'id' | 'name'>,
+  days = 1,
+) {
+  const lastDay = (Math.floor(clock.now() / DAY) + days).toString(36).padStart(4, '0');
+  const signed = Buffer.from(parse(id)).toString('base64url') + lastDay;
+  // Some apps know a picture only by the end of its address.
+  const extension = /\.[a-z\d]{1,8}$/.exec(name.toLowerCase())?.[0] ?? '';
+  return `${settings.PUBLIC_URL}/f/${signed}${sign(vault, signed)}${extension}`;
+}
+
+/** Gives nothing for a key that is forged or has expired. */
+export function fileIdIn({ vault, clock }: Omit<AddressNeeds, 'settings'>, key: string) {
+  const [, packedId = '', lastDay = '', signature = ''] = KEY.exec(key) ?? [];
+  if (!isSameSecret(signature, sign(vault, packedId + lastDay))) return undefined;
+  if (Math.floor(clock.now() / DAY) > Number.parseInt(lastDay, 36)) return undefined;
+  return stringify(Buffer.from(packedId, 'base64url'));
+}
+
+export const describeFiles = (needs: AddressNeeds, files: FileRow[] | null, days?: number): Attachment[] =>
+  files?.map((file) => (file.state === 'stored' ? { ...file, url: fileUrlOf(needs, file, days) } : file)) ?? [];

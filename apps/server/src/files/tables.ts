@@ -1,0 +1,23 @@
+import type { Generated } from 'kysely';
+import type { Attachment } from '@multipush/contract/attachments';
+
+export interface FileTables {
+  files: {
+    id: string;
+    userId: string;
+    messageId: string | null;
+    position: number | null;
+    name: string;
+    type: string;
+    size: number | null;
+    url: string | null;
+    state: Generated<Attachment['state'] | 'arriving'>;
+    isHeld: Generated<boolean>;
+    eraseAt: Date | null;
+  };
+  fileUsage: { userId: string; used: Generated<number> };
+}
+
+declare module '../db/tables.ts' {
+  interface Tables extends FileTables {}
+}
