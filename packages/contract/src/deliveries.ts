@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { limits } from './limits.ts';
 import { AlertStatus, ChannelType, Priority } from './message.ts';
 import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
@@ -72,7 +73,11 @@ export const SendSummary = z.object({
 });
 export type SendSummary = z.infer<typeof SendSummary>;
 
-export const SendFilter = z.object({ channel: ChannelType.regex(/^[a-z]+$/).optional(), tokenId: Id.optional() });
+export const SendFilter = z.object({
+  channel: ChannelType.regex(/^[a-z]+$/).optional(),
+  tokenId: Id.optional(),
+  since: Timestamp.optional().describe('Leaves out what was sent before this time.'),
+});
 export type SendFilter = z.infer<typeof SendFilter>;
 
 export const listDeliveries = route({
@@ -100,11 +105,25 @@ export const retryDelivery = route({
   method: 'POST',
   path: '/api/deliveries/:id/retry',
   access: 'user',
-  summary: 'Retry a failed delivery',
-  description: 'Resets its attempts and uses the channel as it is set up now.',
+  summary: 'Retry a delivery that has failed, or waits for its next attempt',
+  description:
+    "Resets its attempts and uses the channel as it is set up now: a send that named no instance goes to today's default.",
   params: ById,
   reply: Delivery,
   errors: ['delivery_not_found', 'delivery_not_failed'],
+});
+
+export const listFailedDeliveries = route({
+  method: 'GET',
+  path: '/api/deliveries/failed',
+  access: 'user',
+  summary: 'Find the latest 1,000 failed deliveries that can be retried',
+  query: SendFilter,
+  reply: z.object({
+    ids: z.array(Id),
+    oldestAt: Timestamp.nullable().describe('When the oldest of them was sent.'),
+    hasMore: z.boolean(),
+  }),
 });
 
 export const retryFailedDeliveries = route({
@@ -112,6 +131,8 @@ export const retryFailedDeliveries = route({
   path: '/api/deliveries/retry',
   access: 'user',
   summary: 'Retry the latest 1,000 failed deliveries',
-  body: SendFilter,
+  body: SendFilter.extend({
+    ids: z.array(Id).max(limits.retriesAtOnce).optional().describe('Leaves out all but these.'),
+  }),
   reply: z.object({ retried: z.int() }),
 });

@@ -21,6 +21,7 @@ export const limits = {
   heartbeatsPerUser: 100,
   callsPerHeartbeat: 100,
   callOutput: 4000,
+  retriesAtOnce: 1000,
   pageSize: 50,
   largestPage: 200,
   /** 50,000 emoji take 600 KB as JSON escapes or as a URL-encoded form. */

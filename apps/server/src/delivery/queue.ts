@@ -115,6 +115,10 @@ export const addDeliveries = enter(insert);
 /** The same, for deliveries that have ended and are to start again. */
 export const restartDeliveries = enter(restart);
 
+/** For one that waits to be retried. It gets its attempts back, and keeps its place among its alert's deliveries. */
+export const retryAtOnce = statement(`
+  update deliveries set waits_for = 'slot', due_at = ${NOW}, attempts = 0, updated_at = ${NOW} where id = $2`);
+
 const selectOvertaken = jsonStatement<{ id: string }>(`
   select id from json_to_recordset($1) as n (id uuid, "messageId" uuid, "alertId" uuid, "targetId" uuid, "userId" uuid)
   where exists (

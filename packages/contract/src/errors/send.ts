@@ -6,7 +6,7 @@ export const sendErrors = {
   message_not_found: [404, 'no such message'],
   delivery_not_found: [404, 'no such delivery'],
   file_not_found: [404, 'this file has been deleted, or its address has expired'],
-  delivery_not_failed: [409, 'only a failed delivery can be retried'],
+  delivery_not_failed: [409, 'only a delivery that has failed, or waits for its next attempt, can be retried'],
   idempotency_conflict: [409, 'this Idempotency-Key was used with another body'],
   too_many_tokens: [409, 'an account can have at most 20 tokens'],
   cursor_expired: [410, 'this cursor is no longer good; load the newest page again'],

@@ -1,65 +1,95 @@
 import { sql } from 'kysely';
 import type { SendFilter } from '@multipush/contract/deliveries';
-import { withUserLock } from '../../db/database.ts';
-import { restartDeliveries, supersedeOvertaken } from '../../delivery/queue.ts';
+import { limits } from '@multipush/contract/limits';
+import { anyOf, withUserLock, type Db } from '../../db/database.ts';
+import { takePage } from '../../db/page.ts';
+import { setProblem } from '../../delivery/problems.ts';
+import { recordResults, restartDeliveries, retryAtOnce, supersedeOvertaken } from '../../delivery/queue.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentTime } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { routeTo } from '../../send/route.ts';
 import { lockActiveSender } from '../../send/senders.ts';
-import { setProblem } from '../../delivery/problems.ts';
 
-const MAX_AT_ONCE = 1000;
+type Needs = Pick<Parts, 'db' | 'clock' | 'accounts' | 'channels' | 'worker'>;
 
-/** Starts the user's failed deliveries afresh, against their targets as they are now. Gives how many it found. */
-export async function retryFailed(
-  { db, clock, accounts, channels, worker }: Pick<Parts, 'db' | 'clock' | 'accounts' | 'channels' | 'worker'>,
-  userId: string,
-  { id, channel, tokenId }: SendFilter & { id?: string },
-) {
+// Today's default if the send named no instance, unless that one has a delivery of the message already.
+const nextTargetId = sql<string | null>`coalesce((
+  select i.id from channel_instances i
+  where d.follows_default and i.user_id = d.user_id and i.type = d.channel and i.is_default and not exists (
+    select from deliveries where message_id = d.message_id and cause = d.cause and target_id = i.id)
+), d.target_id)`.as('nextTargetId');
+
+const selectRetriable = (db: Db, userId: string) =>
+  db
+    .selectFrom('deliveries as d')
+    .innerJoin('messages', 'messages.id', 'messageId')
+    .where('d.userId', '=', userId)
+    .where('cause', '<>', 'broadcast')
+    .where(sql<boolean>`error ->> 'code' <> 'superseded'`)
+    .where('deletedAt', 'is', null)
+    .orderBy('messageId', 'desc')
+    .orderBy('d.id', 'desc');
+
+/** The failures that the send log shows under this filter. */
+const selectFailed = (db: Db, userId: string, { channel, tokenId, since }: SendFilter) =>
+  selectRetriable(db, userId)
+    .where((eb) => eb.and({ status: 'failed', channel, tokenId, 'messages.isNotice': false }))
+    .where('messages.createdAt', '>=', new Date(since ?? 0));
+
+export async function listFailed(db: Db, userId: string, filter: SendFilter) {
+  const failed = selectFailed(db, userId, filter).select(['d.id', 'messages.createdAt']);
+  const { items, hasMore } = await takePage(failed, limits.retriesAtOnce, (row) => row);
+  return { ids: items.map(({ id }) => id), oldestAt: items.at(-1)?.createdAt ?? null, hasMore };
+}
+
+/** Starts the chosen deliveries afresh, against their targets as they are now. Gives how many it found. */
+async function retry(needs: Needs, userId: string, choose: (tx: Db) => ReturnType<typeof selectRetriable>) {
+  const { db, clock, accounts, channels, worker } = needs;
   const retried = await withUserLock(db, userId, async (tx) => {
-    const failed = await tx
-      .selectFrom('deliveries as d')
-      .innerJoin('messages', 'messages.id', 'messageId')
-      .select([
-        'd.id',
-        'channel',
-        'instanceCode',
-        'targetId',
-        'cause',
-        'messageId',
-        'messages.alertId',
-        'priority',
-        'tokenId',
-      ])
-      .where((eb) => eb.and({ 'd.id': id, 'd.userId': userId, status: 'failed', channel, tokenId }))
-      .where('cause', '<>', 'broadcast')
-      .where(sql<boolean>`error ->> 'code' <> 'superseded'`)
-      .where('deletedAt', 'is', null)
-      .orderBy('messageId', 'desc')
-      .orderBy('d.id', 'desc')
-      .limit(MAX_AT_ONCE)
+    const chosen = await choose(tx)
+      .select(['d.id', 'd.userId', 'messageId', 'messages.alertId', 'priority', 'tokenId', 'cause', 'loudness'])
+      .select(['channel', 'instanceCode', 'targetId', nextTargetId, 'status', 'error', 'attempts', 'claim'])
+      .limit(limits.retriesAtOnce)
+      .forNoKeyUpdate('d')
       .execute();
-    await setProblem(
-      tx,
-      userId,
-      failed.flatMap(({ targetId }) => targetId ?? []),
-      null,
-    );
-
+    const targetIds = chosen.flatMap((delivery) => delivery.nextTargetId ?? []);
+    await setProblem(tx, userId, targetIds, null);
     const account = (await lockActiveSender(accounts, tx, userId))?.account;
     if (!account) return 0;
-    const rerouted = failed
-      .toReversed()
-      .map(({ id, channel, instanceCode, targetId, alertId, tokenId, ...message }) => {
-        const code = account.targets.find((target) => target.id === targetId)?.code ?? instanceCode;
-        const routing = { ...message, account, sourceId: tokenId, now: clock.now() };
-        return { ...routeTo(routing, channels.get(channel), code), id, alertId };
-      });
-    await restartDeliveries(tx, currentTime(clock), await supersedeOvertaken(tx, rerouted));
+
+    const now = currentTime(clock);
+    const rerouted = [];
+    for (const delivery of chosen.toReversed()) {
+      const { id, messageId, alertId, priority, cause, status } = delivery;
+      if (status === 'queued' && delivery.nextTargetId === delivery.targetId) {
+        await retryAtOnce(tx, now, id);
+        continue;
+      }
+      // Ending it first frees whatever waits behind it at its old target.
+      if (status === 'queued') await recordResults(tx, now, [{ ...delivery, status: 'failed' }]);
+      const code = account.targets.find((target) => target.id === delivery.nextTargetId)?.code ?? delivery.instanceCode;
+      const routing = { account, messageId, priority, cause, sourceId: delivery.tokenId, now: clock.now() };
+      rerouted.push({ ...routeTo(routing, channels.get(delivery.channel), code), id, alertId });
+    }
+    await restartDeliveries(tx, now, await supersedeOvertaken(tx, rerouted));
     await announceChange(tx, [userId], 'deliveries');
-    return rerouted.length;
+    return chosen.length;
   });
   worker.wake();
   return retried;
 }
+
+/** Takes one that has failed, or that waits for its next attempt. */
+export const retryOne = (needs: Needs, userId: string, id: string) =>
+  retry(needs, userId, (tx) =>
+    selectRetriable(tx, userId)
+      .where('d.id', '=', id)
+      .where((eb) => eb('status', '=', 'failed').or(eb.and({ status: 'queued', waitsFor: 'retry' }))),
+  );
+
+export const retryFailed = (needs: Needs, userId: string, { ids, ...filter }: SendFilter & { ids?: string[] }) =>
+  retry(needs, userId, (tx) => {
+    const failed = selectFailed(tx, userId, filter);
+    return ids ? failed.where('d.id', '=', anyOf(ids)) : failed;
+  });

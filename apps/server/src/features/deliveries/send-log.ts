@@ -41,7 +41,9 @@ async function findSends(db: Db, userId: string, { tokenId, channel, status, bef
 }
 
 export async function sendLog(db: Db, userId: string, page: SendPage) {
-  const sends = await findSends(db, userId, { ...page, limit: page.limit + 1 });
+  const found = await findSends(db, userId, { ...page, limit: page.limit + 1 });
+  // As a condition of the scan, `since` would have it read the whole account in search of a full page.
+  const sends = found.filter(({ createdAt }) => createdAt >= new Date(page.since ?? 0));
   const ids = sends.filter(({ topicId }) => !topicId).map(({ id }) => id);
   const deliveries = await selectDeliveries(db).select('messageId').where('messageId', '=', anyOf(ids)).execute();
   const deliveriesOf = (id: string) =>
