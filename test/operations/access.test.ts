@@ -3,6 +3,7 @@ import { unmute } from '@multipush/contract/alerting';
 import { createKey, revokeKey } from '@multipush/contract/api-keys';
 import { listDevices } from '@multipush/contract/devices';
 import { createHeartbeat } from '@multipush/contract/heartbeats';
+import { createInvite } from '@multipush/contract/links';
 import { startPairing } from '@multipush/contract/pairing';
 import { publishPost } from '@multipush/contract/posts';
 import { createReport } from '@multipush/contract/review';
@@ -28,6 +29,8 @@ const PUBLIC = [
 /** And so is opening one to API keys. */
 const SCOPED = {
   read: /^(GET \/api\/(alerts|messages(\/:id(\/(deliveries|occurrences|timeline))?)?)|POST \/api\/messages\/lookup)$/,
+  // An instance's uses include the titles of messages.
+  manage: /^\w+ \/api\/(tokens|instances|heartbeats)(\/(?!:id\/uses)|$)/,
 };
 
 const PEOPLE = ['another user', 'an operator'];
@@ -95,6 +98,9 @@ beforeAll(async () => {
     deliveries: sent.deliveries[0].id,
     tokens: owner.tokenId,
     keys: (await keyOf(owner, 'read')).id,
+    // Not the owner's, whose inbox would be told of a recovery link.
+    accounts: subscriber.id,
+    invites: (await operator.call(createInvite, { body: {} })).id,
     mutes: owner.tokenId,
     devices: (await owner.call(listDevices)).items[0].id,
     instances: (await owner.addInstance({ url: `https://example.com/${OWNED}`, name: OWNED })).id,

@@ -19,6 +19,7 @@ import { addHostedPage } from './features/hosted-page/routes.ts';
 import { scheduleHousekeeping } from './features/housekeeping/housekeeping.ts';
 import { scheduleRetention } from './features/housekeeping/retention.ts';
 import { addInbox } from './features/inbox/routes.ts';
+import { addOperator } from './features/operator/routes.ts';
 import { addSend } from './features/send/routes.ts';
 import { checkSecretKey } from './features/server/key-check.ts';
 import { addMetrics } from './features/server/metrics-route.ts';
@@ -58,6 +59,7 @@ const features = [
   addAccount,
   addDevices,
   addApiKeys,
+  addOperator,
   addHostedPage,
   addServerInfo,
 ];

@@ -163,10 +163,10 @@ export const requestDeletion = route({
   path: '/api/account/deletion',
   access: 'user',
   summary: 'Delete the account',
-  description: 'Revokes every token and device at once, and purges everything after 7 days.',
+  description: 'Revokes every token, key and device at once, and purges everything after 7 days.',
   body: z.object({ proof: OwnerProof }),
   reply: z.object({ purgeAt: Timestamp }),
-  errors: [...proofErrors, 'method_not_found', 'wrong_current_password'],
+  errors: [...proofErrors, 'method_not_found', 'wrong_current_password', 'last_operator'],
 });
 
 export const cancelDeletion = route({

@@ -67,8 +67,14 @@ export type Heartbeat = z.infer<typeof Heartbeat>;
 
 export const isDown = (state: Heartbeat['state']) => state === 'silent' || state === 'stuck' || state === 'failed';
 
-const all = { path: '/api/heartbeats', access: 'user' } as const;
-const one = { path: '/api/heartbeats/:id', access: 'user', params: ById, errors: ['heartbeat_not_found'] } as const;
+const all = { path: '/api/heartbeats', access: 'user', scope: 'manage' } as const;
+const one = {
+  path: '/api/heartbeats/:id',
+  access: 'user',
+  scope: 'manage',
+  params: ById,
+  errors: ['heartbeat_not_found'],
+} as const;
 
 export const listHeartbeats = route({ ...all, method: 'GET', summary: 'List heartbeats', reply: listOf(Heartbeat) });
 
@@ -133,6 +139,7 @@ export const getCallOutput = route({
 
 const pingKey = {
   access: 'user',
+  scope: 'manage',
   reply: z.object({ key: z.string(), url: z.string().describe("To be followed by a slash and a heartbeat's slug.") }),
 } as const;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Address, NewPassword } from './account.ts';
+import { idempotent } from './idempotency.ts';
 import { routesTagged } from './route.ts';
 import { settingCookie } from './sign-in.ts';
 import { Id, Timestamp } from './text.ts';
@@ -16,6 +17,7 @@ export const NewLink = z.object({
 });
 
 export const createInvite = routesTagged('Operator')({
+  ...idempotent,
   method: 'POST',
   path: '/api/operator/invites',
   access: 'operator',

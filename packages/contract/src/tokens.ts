@@ -39,6 +39,7 @@ export const listTokens = route({
   method: 'GET',
   path: '/api/tokens',
   access: 'user',
+  scope: 'manage',
   summary: 'List send tokens',
   reply: listOf(SendToken),
 });
@@ -48,13 +49,20 @@ export const createToken = route({
   method: 'POST',
   path: '/api/tokens',
   access: 'user',
+  scope: 'manage',
   summary: 'Create a send token',
   body: NewToken,
   reply: withWarnings(RevealedToken),
   errors: ['unknown_channel', 'too_many_tokens'],
 });
 
-const oneToken = { path: '/api/tokens/:id', access: 'user', params: ById, errors: ['token_not_found'] } as const;
+const oneToken = {
+  path: '/api/tokens/:id',
+  access: 'user',
+  scope: 'manage',
+  params: ById,
+  errors: ['token_not_found'],
+} as const;
 
 export const revealToken = route({
   ...oneToken,

@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
+import type { AccountChange } from '@multipush/contract/operator';
 import type { Core } from '../core.ts';
-import { setDisabled, setRoles, type Roles } from '../features/account/roles.ts';
+import { inTransaction } from '../db/database.ts';
+import { changeAccount } from '../features/operator/accounts.ts';
+import { logAct } from '../features/operator/log.ts';
 import { readAddress } from '../outside/address.ts';
 import { issueOperatorCode } from '../features/sign-in/operator-code.ts';
 import { findUserBy } from '../features/sign-in/users.ts';
@@ -29,15 +32,20 @@ async function findAccount({ db, settings }: AdminNeeds, typed: string) {
   return user.id;
 }
 
-const changeRoles = (roles: Roles, outcome: string) => async (needs: AdminNeeds, typed: string) => {
-  await setRoles(needs.db, await findAccount(needs, typed), roles);
+const changing = (change: AccountChange, outcome: string) => async (needs: AdminNeeds, typed: string) => {
+  await changeAccount({ ...needs, operatorId: null }, await findAccount(needs, typed), change);
   return `${typed} is ${outcome}.`;
 };
 
-const changeDisabled = (isDisabled: boolean) => async (needs: AdminNeeds, typed: string) => {
-  await setDisabled(needs, await findAccount(needs, typed), isDisabled);
-  return `${typed} is ${isDisabled ? 'disabled' : 'enabled'}.`;
-};
+function printSignInCode(needs: AdminNeeds, typed: string) {
+  const address = readAddress(typed, needs.settings.signIn.PHONE_COUNTRY);
+  if (!address) throw new StartupError(`"${typed}" is neither an email address nor a phone number.`);
+  return inTransaction(needs.db, async (db) => {
+    const accountId = (await findUserBy(db, address))?.id;
+    await logAct({ ...needs, db, operatorId: null }, accountId ? 'sign_in_code' : 'sign_up_code', { accountId });
+    return issueOperatorCode({ ...needs, db }, address);
+  });
+}
 
 async function listAccounts({ db }: AdminNeeds) {
   const { rows } = await sql<{ line: string }>`
@@ -53,37 +61,37 @@ export const commands: Partial<Record<string, Command>> = {
   'sign-in-code': {
     argument: 'ADDRESS',
     summary: 'Print a code that signs this address in, even with sign-up closed',
-    run(needs, typed) {
-      const address = readAddress(typed, needs.settings.signIn.PHONE_COUNTRY);
-      if (!address) throw new StartupError(`"${typed}" is neither an email address nor a phone number.`);
-      return issueOperatorCode(needs, address);
-    },
+    run: printSignInCode,
   },
   'grant-operator': {
     argument: 'ADDRESS',
     summary: 'Appoint an operator',
-    run: changeRoles({ isOperator: true }, 'now an operator'),
+    run: changing({ isOperator: true }, 'now an operator'),
   },
   'revoke-operator': {
     argument: 'ADDRESS',
     summary: 'Dismiss an operator',
-    run: changeRoles({ isOperator: false }, 'no longer an operator'),
+    run: changing({ isOperator: false }, 'no longer an operator'),
   },
   'grant-reviewer': {
     argument: 'ADDRESS',
     summary: 'Appoint a reviewer',
-    run: changeRoles({ isReviewer: true }, 'now a reviewer'),
+    run: changing({ isReviewer: true }, 'now a reviewer'),
   },
   'revoke-reviewer': {
     argument: 'ADDRESS',
     summary: 'Dismiss a reviewer',
-    run: changeRoles({ isReviewer: false }, 'no longer a reviewer'),
+    run: changing({ isReviewer: false }, 'no longer a reviewer'),
   },
   'list-accounts': { summary: 'List every account', run: listAccounts },
   'disable-account': {
     argument: 'ADDRESS',
-    summary: "Stop an account's sign-ins and tokens at once",
-    run: changeDisabled(true),
+    summary: "Stop an account's sign-ins, keys and tokens at once",
+    run: changing({ isDisabled: true }, 'disabled'),
   },
-  'enable-account': { argument: 'ADDRESS', summary: 'Let a disabled account back in', run: changeDisabled(false) },
+  'enable-account': {
+    argument: 'ADDRESS',
+    summary: 'Let a disabled account back in',
+    run: changing({ isDisabled: false }, 'enabled'),
+  },
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { privateReporting, tagsOf } from '@multipush/contract/scrub';
 import { SECOND } from './clock.ts';
+import { delivered, rejected, retry, type Outcome } from './outcome.ts';
 
 // Given anything else, the SDK would start and report nothing.
 const Dsn = z
@@ -13,7 +14,17 @@ export const MonitorSettings = z.object({ SENTRY_DSN: Dsn.optional(), SENTRY_APP
 
 export interface Monitor {
   capture(error: unknown, doing: string): void;
+  /** Reports an error that is none, and waits for Sentry's answer. */
+  sendTest(signal: AbortSignal): Promise<Outcome>;
   close(): Promise<unknown>;
+}
+
+function outcomeOf(status: number | undefined) {
+  if (!status) return retry({ code: 'connection_failed' });
+  if (status < 300) return delivered;
+  const said = { provider: 'Sentry', providerCode: String(status) };
+  if (status === 429 || status >= 500) return retry({ code: 'provider_busy', ...said });
+  return rejected({ code: 'setting_refused', setting: 'SENTRY_DSN', ...said });
 }
 
 export async function connectMonitor({ SENTRY_DSN }: z.infer<typeof MonitorSettings>): Promise<Monitor | undefined> {
@@ -29,6 +40,15 @@ export async function connectMonitor({ SENTRY_DSN }: z.infer<typeof MonitorSetti
   });
   return {
     capture: (error, doing) => void Sentry.captureException(error, { tags: tagsOf(error, doing) }),
+    async sendTest(signal) {
+      const { promise, resolve } = Promise.withResolvers<Outcome>();
+      const id = Sentry.captureException(new Error(), { tags: { doing: 'testing Sentry, on purpose' } });
+      const stopListening = client?.on('afterSendEvent', (event, { statusCode }) => {
+        if (event.event_id === id) resolve(outcomeOf(statusCode));
+      });
+      signal.addEventListener('abort', () => resolve(retry({ code: 'timeout' })));
+      return promise.finally(stopListening);
+    },
     close: async () => client?.close(2 * SECOND),
   };
 }

@@ -8,6 +8,7 @@ import { addToken } from '../tokens/tokens.ts';
 import { isMethodOf, keepSecret } from './methods.ts';
 import type { AccountParts } from './parts.ts';
 import type { ProvenIdentity } from './proofs.ts';
+import { keepingAnOperator } from './roles.ts';
 
 const CANCEL_WINDOW = 7 * DAY;
 
@@ -21,16 +22,18 @@ export async function revokeAccess({ revokeApple }: AccountParts, tx: Db, userId
 
 /** `identity` is what the user proved, unless that was their password. */
 export const startDeletion = (parts: AccountParts, userId: string, identity?: ProvenIdentity) =>
-  withUserLock(parts.db, userId, async (tx) => {
-    if (identity && !(await isMethodOf(tx, userId, identity))) {
-      throw new ApiError('proof_refused', { message: 'this account does not sign in that way' });
-    }
-    if (identity) await keepSecret(tx, identity);
-    await revokeAccess(parts, tx, userId);
-    const purgeAt = dateIn(parts.clock, CANCEL_WINDOW);
-    await tx.updateTable('users').set({ status: 'deleting', purgeAt }).where('id', '=', userId).execute();
-    return { purgeAt };
-  });
+  keepingAnOperator(parts.db, (db) =>
+    withUserLock(db, userId, async (tx) => {
+      if (identity && !(await isMethodOf(tx, userId, identity))) {
+        throw new ApiError('proof_refused', { message: 'this account does not sign in that way' });
+      }
+      if (identity) await keepSecret(tx, identity);
+      await revokeAccess(parts, tx, userId);
+      const purgeAt = dateIn(parts.clock, CANCEL_WINDOW);
+      await tx.updateTable('users').set({ status: 'deleting', purgeAt }).where('id', '=', userId).execute();
+      return { purgeAt };
+    }),
+  );
 
 export const cancelDeletion = (parts: AccountParts, userId: string) =>
   withUserLock(parts.db, userId, async (tx) => {

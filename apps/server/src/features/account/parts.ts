@@ -1,5 +1,6 @@
 import { returnFromOidc } from '@multipush/contract/sign-in';
 import { connectApple } from '../../outside/identity/apple.ts';
+import type { IdentityAccess } from '../../outside/identity/ask.ts';
 import { connectOidc } from '../../outside/identity/oidc.ts';
 import { connectWeChat } from '../../outside/identity/wechat.ts';
 import type { Parts } from '../../parts.ts';
@@ -8,9 +9,16 @@ import { createAppleRevoker } from './apple-revocations.ts';
 /** The shared parts and the sign-in providers. A provider without settings is undefined. */
 export type AccountParts = ReturnType<typeof withProviders>;
 
+export function connectSignInProviders(needs: IdentityAccess & Pick<Parts, 'settings'>) {
+  const { account, PUBLIC_URL } = needs.settings;
+  return {
+    apple: connectApple(account, needs),
+    wechat: connectWeChat(account, needs),
+    oidc: connectOidc(account, PUBLIC_URL + returnFromOidc.path, needs),
+  };
+}
+
 export function withProviders(parts: Parts) {
-  const apple = connectApple(parts.settings.account, parts);
-  const wechat = connectWeChat(parts.settings.account, parts);
-  const oidc = connectOidc(parts.settings.account, parts.settings.PUBLIC_URL + returnFromOidc.path, parts);
-  return { ...parts, providers: { apple, wechat, oidc }, revokeApple: createAppleRevoker(parts, apple) };
+  const providers = connectSignInProviders(parts);
+  return { ...parts, providers, revokeApple: createAppleRevoker(parts, providers.apple) };
 }

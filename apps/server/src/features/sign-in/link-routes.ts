@@ -6,7 +6,7 @@ import type { Api } from '../../http/api.ts';
 import { requireAddress } from '../../outside/address.ts';
 import type { Parts } from '../../parts.ts';
 import { setRoles } from '../account/roles.ts';
-import { createInviteLink, findLink, spendLink } from './links.ts';
+import { findLink, spendLink } from './links.ts';
 import { hashPassword } from './password-hash.ts';
 import { storePassword } from './passwords.ts';
 import { createAccount, describeUser, insertMethod } from './users.ts';
@@ -46,8 +46,6 @@ export function addLinks(api: Api, parts: Pick<Parts, 'db' | 'clock' | 'vault' |
       return userId;
     });
   }
-
-  api.on(routes.createInvite, ({ userId }) => createInviteLink(parts, userId));
 
   api.on(routes.describeLink, async ({ body }) => {
     const { purpose, userId } = await findLink(parts, body.secret);

@@ -49,7 +49,7 @@ export function connectApple(settings: z.infer<typeof AppleSettings>, access: Id
 
   const refusal = (error: string) =>
     error === 'invalid_client'
-      ? misconfigured('APPLE_BUNDLE_ID, APPLE_TEAM_ID, APPLE_KEY_ID or APPLE_KEY')
+      ? misconfigured('APPLE_BUNDLE_ID, APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_KEY')
       : new ApiError('proof_refused');
 
   async function readToken(identityToken: string) {

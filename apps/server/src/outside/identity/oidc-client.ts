@@ -16,6 +16,8 @@ export interface OidcChecks {
   codeVerifier: string;
 }
 
+const CLIENT_SETTINGS = 'OIDC_CLIENT_ID, OIDC_CLIENT_SECRET';
+
 export type OidcClient = ReturnType<typeof createOidcClient>;
 
 export function createOidcClient({ issuer, clientId, secret, redirectUri }: Registration, access: IdentityAccess) {
@@ -66,7 +68,7 @@ export function createOidcClient({ issuer, clientId, secret, redirectUri }: Regi
 
   function refusalFor(error: Error) {
     const reason = error instanceof oidc.ResponseBodyError ? error.error : error.message;
-    if (reason === 'invalid_client') return misconfigured('OIDC_CLIENT_ID or OIDC_CLIENT_SECRET');
+    if (reason === 'invalid_client') return misconfigured(CLIENT_SETTINGS);
     access.log.info({ reason }, 'An OpenID Connect sign-in was refused');
     return new ApiError('proof_refused');
   }
@@ -85,6 +87,15 @@ export function createOidcClient({ issuer, clientId, secret, redirectUri }: Regi
         code_challenge_method: 'S256',
       });
       return { url: url.href, checks };
+    },
+
+    /** Tries a code that is known to be wrong. A provider says so only to a client that it knows. */
+    async offerCode(code: string) {
+      const grant = { code, redirect_uri: redirectUri, code_verifier: oidc.randomPKCECodeVerifier() };
+      await oidc.genericGrantRequest(await discover(), 'authorization_code', grant).catch((error: Error) => {
+        if (error instanceof oidc.ResponseBodyError && error.error === 'invalid_grant') return;
+        throw ownCause(error) ?? misconfigured(CLIENT_SETTINGS);
+      });
     },
 
     finish: async (answer: string, checks: OidcChecks) =>

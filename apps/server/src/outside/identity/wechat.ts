@@ -29,9 +29,9 @@ export function connectWeChat(settings: z.infer<typeof WeChatSignInSettings>, ac
       url.search = new URLSearchParams({ appid, secret, code, grant_type: 'authorization_code' }).toString();
       const answer = await ask({ url, method: 'GET' }, Answer);
       if ('openid' in answer) return `${appid}:${answer.openid}`;
-      if (BUSY.includes(answer.errcode)) throw unreachable(`WeChat is busy (${answer.errcode})`);
-      if (WRONG_SETTINGS.includes(answer.errcode))
-        throw misconfigured('WECHAT_SIGN_IN_APP_ID or WECHAT_SIGN_IN_SECRET');
+      if (BUSY.includes(answer.errcode))
+        throw unreachable({ code: 'provider_busy', provider: 'WeChat', providerCode: String(answer.errcode) });
+      if (WRONG_SETTINGS.includes(answer.errcode)) throw misconfigured('WECHAT_SIGN_IN_APP_ID, WECHAT_SIGN_IN_SECRET');
       throw new ApiError('proof_refused');
     },
   };
