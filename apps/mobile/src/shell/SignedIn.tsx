@@ -21,7 +21,7 @@ export function SignedIn({ user }: { user: User }) {
     if (latest) setUser(latest);
   }, [latest]);
 
-  useAccountOidcReturn(user, forgetSession);
+  useAccountOidcReturn(forgetSession);
   useEffect(() => onPairingCode?.(() => toast(t('alreadySignedIn'), 'danger')), [onPairingCode, t]);
 
   return (

@@ -9,7 +9,7 @@ import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useTimeText } from '../i18n/time.ts';
 import { useOidcReturn } from '../sign-in/oidc-redirect.ts';
 import { PROVIDER_TIMEOUT_MS } from './use-account.ts';
-import { isProvider, type Provider, useMethod, useMethodNames } from './use-methods.ts';
+import { isProvider, type Provider, useLinkMethod, useMethodNames } from './use-methods.ts';
 import { useAccountWords } from './words.ts';
 
 export type ProofKind = SignInMethod | 'password';
@@ -50,9 +50,9 @@ export function useDeletion(onDeleted: () => void) {
 }
 
 /** Finishes the linking or the deletion for which this browser went to the OpenID provider. */
-export function useAccountOidcReturn(user: User, onDeleted: () => void) {
+export function useAccountOidcReturn(onDeleted: () => void) {
   const tell = useOutcome();
-  const { link } = useMethod(user, 'oidc');
+  const link = useLinkMethod('oidc');
   const { askAndDelete } = useDeletion(onDeleted);
   useOidcReturn('link', (proof) => tell(link(proof)));
   useOidcReturn('delete', (proof) => tell(askAndDelete(proof)));

@@ -35,15 +35,21 @@ export function useShownMethods(user: User, isUsable: (provider: Provider) => bo
   return SignInMethod.options.filter((method) => shown.includes(method));
 }
 
+export function useLinkMethod(method: SignInMethod) {
+  const t = useAccountWords();
+  const nameOf = useMethodNames();
+  const { mutateAsync } = useRouteMutation(routes.addSignInMethod, {
+    refreshes: ['account'],
+    timeoutMs: PROVIDER_TIMEOUT_MS,
+    onSuccess: () => toast(t('methodLinked', { method: nameOf(method) })),
+  });
+  return (proof: Proof) => mutateAsync({ body: { proof } });
+}
+
 /** One row of the sign-in methods: its words, and what can be done with it. */
 export function useMethod(user: User, method: SignInMethod) {
   const t = useAccountWords();
   const named = { method: useMethodNames()(method) };
-  const adding = useRouteMutation(routes.addSignInMethod, {
-    refreshes: ['account'],
-    timeoutMs: PROVIDER_TIMEOUT_MS,
-    onSuccess: () => toast(t('methodLinked', named)),
-  });
   const removal = useRouteMutation(routes.removeSignInMethod, { refreshes: ['account'] });
   // An account that version 0.3.0 stored on the phone has no such list.
   const { unconfirmedMethods = [] } = user as Partial<User>;
@@ -61,7 +67,7 @@ export function useMethod(user: User, method: SignInMethod) {
     unconfirmed,
     linkLabel: t(verb),
     linkTitle: t(`${verb}Method`, named),
-    link: (proof: Proof) => adding.mutateAsync({ body: { proof } }),
+    link: useLinkMethod(method),
     mayUnlink: isLinked && user.methods.length > 1 && !removal.isPending,
     unlinkTitle: t('unlinkMethod', named),
     unlink: useDestructive({

@@ -22,4 +22,10 @@ export class ApiError extends Error {
 export const hasCode = (error: unknown, ...codes: FailureCode[]) =>
   error instanceof ApiError && codes.includes(error.code);
 
+/** The wrong guess that sets off a lock names the wait too. */
+export const isLockedOut = (error: unknown) =>
+  error instanceof ApiError &&
+  error.retryAfter !== undefined &&
+  hasCode(error, 'sign_in_locked', 'wrong_code', 'wrong_password', 'wrong_current_password');
+
 export const isUnreachable = (error: unknown) => hasCode(error, 'network', 'timeout', 'unavailable');

@@ -1,6 +1,6 @@
 import type { Language } from '@multipush/contract/text';
 import { useCallback } from 'react';
-import { ApiError } from '../api/api-error.ts';
+import { ApiError, isLockedOut } from '../api/api-error.ts';
 import { errorWords } from './error-words.ts';
 import { ruleText } from './rules.ts';
 import { useLanguage } from './words.ts';
@@ -11,7 +11,7 @@ export function errorText(error: unknown, language: Language) {
   if (!(error instanceof ApiError)) return unexpected[language];
   if (error.code === 'invalid_request' && error.field)
     return ruleText(error.message.replace(`${error.field}: `, ''), language);
-  const [en, zh] = errorWords[error.code] ?? [error.message, error.message];
+  const [en, zh] = errorWords[isLockedOut(error) ? 'sign_in_locked' : error.code] ?? [error.message, error.message];
   return { en, zh }[language].replace('{{minutes}}', String(Math.ceil((error.retryAfter ?? 60) / 60)));
 }
 

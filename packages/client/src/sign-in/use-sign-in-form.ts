@@ -2,7 +2,7 @@ import { Password } from '@multipush/contract/account';
 import { requestSignInCode } from '@multipush/contract/sign-in';
 import { useState } from 'react';
 import { z } from 'zod';
-import { ApiError, hasCode, isUnreachable } from '../api/api-error.ts';
+import { ApiError, hasCode, isLockedOut, isUnreachable } from '../api/api-error.ts';
 import { useRouteMutation } from '../api/queries.ts';
 import { useCountdown } from '../forms/use-countdown.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
@@ -52,8 +52,7 @@ export function useSignInForm({ byCode, byPassword }: Ways) {
 
   function show(error: unknown) {
     const seconds = error instanceof ApiError ? error.retryAfter : undefined;
-    // The wrong guess that sets off a lock names the wait too.
-    if (hasCode(error, 'sign_in_locked', 'wrong_code', 'wrong_password') && seconds) return lock.start(seconds);
+    if (isLockedOut(error) && seconds) return lock.start(seconds);
     if (hasCode(error, 'code_too_soon') && seconds) return awaitCode(seconds);
     form.setError(fieldAtFault(error), { message: errorText(asSignInError(error), language) });
   }

@@ -19,7 +19,7 @@ const icons = { email: Mail, phone: Phone, apple: Apple, wechat: MessageCircle, 
 export function Methods() {
   const t = useAccountWords();
   const user = useUser();
-  useAccountOidcReturn(user, () => changeUser(null));
+  useAccountOidcReturn(() => changeUser(null));
   return (
     <Section flush title={t('methods')} hint={t('methodsHint')}>
       {useShownMethods(user).map((method) => (
