@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { routesTagged } from './route.ts';
+import { Tag } from './tags.ts';
 import { ById, Id, Timestamp } from './text.ts';
 
 const route = routesTagged('Quiet hours and mutes');
@@ -24,6 +25,7 @@ const Alerting = z.object({
   lastQuietHours: QuietHours.nullable().describe('Those last set, even if they have been turned off since.'),
   timeZone: z.string().describe("The account's, in which quiet hours are told."),
   mutes: z.array(Mute),
+  tagMutes: z.array(z.object({ tag: z.string().describe('In lower case.'), until: Mute.shape.until })),
 });
 
 export const getAlerting = route({
@@ -57,3 +59,20 @@ export const mute = route({
 });
 
 export const unmute = route({ ...oneMute, method: 'DELETE', summary: 'Unmute a token or a topic' });
+
+const tagMutes = { path: '/api/alerting/tag-mutes', access: 'user', reply: Alerting } as const;
+
+export const muteTag = route({
+  ...tagMutes,
+  method: 'PUT',
+  summary: 'Mute a tag',
+  description: 'A message with any muted tag does not ring. It still reaches the inbox and its other channels.',
+  body: mute.body.extend({ tag: Tag }),
+});
+
+export const unmuteTag = route({
+  ...tagMutes,
+  method: 'DELETE',
+  summary: 'Unmute a tag',
+  query: z.object({ tag: Tag }),
+});

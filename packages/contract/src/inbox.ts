@@ -14,6 +14,7 @@ export const InboxItem = z
     title: z.string(),
     preview: z.string(),
     priority: Priority,
+    tags: z.array(z.string()),
     count: z
       .int()
       .describe(

@@ -4,6 +4,7 @@ import { Delivery } from './deliveries.ts';
 import { limits } from './limits.ts';
 import { ContentType, Escalation, InstanceCode, Priority, TargetNames } from './message.ts';
 import { routesTagged } from './route.ts';
+import { Tags } from './tags.ts';
 import { fitsIn, Id, line, paragraph, printable, requiredLine } from './text.ts';
 
 const route = routesTagged('Sending');
@@ -43,6 +44,7 @@ export const SendRequest = z.object({
     .max(LINKED_FILES_PER_MESSAGE)
     .optional()
     .describe('Pictures or other files at addresses of their own, which the server does not fetch.'),
+  tags: Tags.optional().describe('Short labels, such as `prod`, by which the reader can filter and mute.'),
   priority: Priority.optional().describe('Low never rings. Urgent passes quiet hours.'),
   key: requiredLine(limits.key)
     .optional()

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { AlertState, Priority } from '@multipush/contract/message';
 import type { Silence } from '@multipush/contract/reasons';
+import { hasTag } from '@multipush/contract/tags';
 import { isReadByPeople } from '../channels/channel.ts';
 import type { Account } from '../delivery/accounts.ts';
 import type { Claim } from '../delivery/delivery.ts';
@@ -13,6 +14,7 @@ interface Ring {
   channel: string;
   priority: Priority;
   sourceId: string | null;
+  tags?: string[] | null;
   isEscalation: boolean;
   /** It tells a target that was paged that the alert is over. */
   isAllClear: boolean;
@@ -22,7 +24,7 @@ interface Ring {
   alertState?: AlertState | null;
 }
 
-type Reader = Pick<Account, 'mutes' | 'quietHours' | 'timeZone'>;
+type Reader = Pick<Account, 'mutes' | 'tagMutes' | 'quietHours' | 'timeZone'>;
 
 const wallClocks = new LRUCache<string, Intl.DateTimeFormat>({
   max: 100,
@@ -37,8 +39,11 @@ function isInQuietHours({ quietHours, timeZone }: Reader, now: number) {
   return start < end ? time >= start && time < end : time >= start || time < end;
 }
 
-const hasMuted = ({ mutes }: Reader, sourceId: string | null, now: number) =>
-  mutes.some((mute) => mute.sourceId === sourceId && (!mute.until || Date.parse(mute.until) > now));
+const isInForce = ({ until }: { until: string | null }, now: number) => !until || Date.parse(until) > now;
+
+const hasMuted = ({ mutes, tagMutes }: Reader, { sourceId, tags }: Ring, now: number) =>
+  mutes.some((mute) => mute.sourceId === sourceId && isInForce(mute, now)) ||
+  (tags && tagMutes.some((mute) => hasTag(tags, mute.tag) && isInForce(mute, now)));
 
 /** The one policy on what rings. There is no `reader` where there is no device to keep quiet. */
 export function reasonForSilence(ring: Ring, reader: Reader | undefined, now: number): Silence | undefined {
@@ -47,7 +52,7 @@ export function reasonForSilence(ring: Ring, reader: Reader | undefined, now: nu
   if (ring.isRepeat && !ring.isEscalation && isReadByPeople(ring.channel)) return 'repeat';
   if (ring.channel !== 'app') return undefined;
 
-  if (reader && hasMuted(reader, ring.sourceId, now)) return 'muted';
+  if (reader && hasMuted(reader, ring, now)) return 'muted';
   if (ring.isEscalation || ring.isAllClear) return undefined;
   if (ring.priority === 'low') return 'low_priority';
   if (reader && ring.priority !== 'urgent' && isInQuietHours(reader, now)) return 'quiet_hours';
@@ -56,8 +61,9 @@ export function reasonForSilence(ring: Ring, reader: Reader | undefined, now: nu
 
 /** Asks again before each attempt, since any of it may have changed while the delivery waited. */
 export function silenceOfClaim({ delivery: { channel, cause }, message, account, alertState }: Claim, now: number) {
-  const { priority, sourceId, resolved = false } = message;
-  const ring = { channel, priority, sourceId, alertState, isEscalation: cause === 'escalation', isAllClear: resolved };
+  const { priority, sourceId, tags, resolved = false } = message;
+  const isEscalation = cause === 'escalation';
+  const ring = { channel, priority, sourceId, tags, alertState, isEscalation, isAllClear: resolved };
   const code = reasonForSilence(ring, account, now);
   return code && { code };
 }

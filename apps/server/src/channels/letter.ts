@@ -21,6 +21,7 @@ export interface Letter {
   url: string | null;
   params: Record<string, string>;
   files?: LetterFile[];
+  tags?: string[] | null;
   priority: Priority;
   key?: string | null;
   /** It says that the alert under its key is over. */

@@ -67,6 +67,7 @@ export const webhook = ({ http, clock }: AdapterNeeds): InstanceChannel => ({
       contentType,
       url,
       params,
+      tags: letter.tags ?? [],
       priority,
       key: letter.key ?? null,
       resolved: letter.resolved ?? false,

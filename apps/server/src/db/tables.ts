@@ -60,6 +60,7 @@ export interface Tables {
   codes: { address: string; purpose: string; digest: string | null; sentAt: Date; expiresAt: Date };
   allowances: { key: string; used: number; expiresAt: Date };
   mutes: { userId: string; sourceId: string; until: Date | null };
+  tagMutes: { userId: string; tag: string; until: Date | null };
   failingTargets: { targetId: string; userId: string };
   keyCheck: { sealedText: string };
   inboxes: {
@@ -128,6 +129,8 @@ export interface Tables {
     resolved: Generated<boolean>;
     fallback: string[] | null;
     fellBackAt: Date | null;
+    tags: string[] | null;
+    isPastRetention: Generated<boolean>;
     fileCount: Generated<number>;
   };
   alerts: {
@@ -152,6 +155,7 @@ export interface Tables {
     changedSeq: number | null;
     readAt: Date | null;
     fromTopic: Generated<boolean>;
+    isStarred: Generated<boolean>;
     state: Generated<'listed' | 'folded' | 'deleted'>;
   };
   deliveries: {

@@ -36,6 +36,7 @@ export interface Account {
   timeZone: string;
   quietHours: QuietHours | null;
   mutes: { sourceId: string; until: string | null }[];
+  tagMutes: { tag: string; until: string | null }[];
   tokens: Token[];
   targets: Target[];
   /** Those that have registered for push. */
@@ -48,6 +49,7 @@ const selectAccounts = jsonStatement<Account>(`
   select u.id, i.send_version as version, u.disabled_at is null and u.status = 'active' as "isActive",
     u.language, u.time_zone as "timeZone", u.quiet_hours as "quietHours",
     ${listOf('select source_id as "sourceId", until from mutes where user_id = u.id')} as mutes,
+    ${listOf('select tag, until from tag_mutes where user_id = u.id')} as "tagMutes",
     ${listOf(`
       select id, token_hash as hash, name, default_channels as "defaultChannels", default_priority as "defaultPriority",
         default_fallback as "defaultFallback", default_escalate as "defaultEscalate",

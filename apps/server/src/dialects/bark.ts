@@ -62,6 +62,7 @@ export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
       content: [subtitle, markdown ?? body].filter(Boolean).join(markdown ? '\n\n' : '\n'),
       contentType: markdown ? 'markdown' : 'text',
       url,
+      tags: [group],
       params: { group, copy, image },
       priority: LEVELS.get(level?.toLowerCase()),
       key: id && `bark:${id}`,

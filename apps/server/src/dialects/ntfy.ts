@@ -4,6 +4,7 @@ import { limits } from '@multipush/contract/limits';
 import { Priority } from '@multipush/contract/message';
 import { clip, titleOf, type Source } from '@multipush/render';
 import type { Core } from '../core.ts';
+import { holdsSendToken } from '../features/tokens/tokens.ts';
 import { ApiError } from '../http/api-error.ts';
 import { readQuery, readText } from '../http/body.ts';
 import { decodeText, isRecord, parseJson } from '../http/decode.ts';
@@ -141,6 +142,7 @@ export const ntfy = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
       ...options
     } = await readMessage(request);
     const token = readCredential(request) ?? topic;
+    const topicName = topic === token || holdsSendToken(topic ?? '') ? undefined : topic;
     const isMarkdown = /^(1|yes|true)$/i.test(options.markdown ?? '') || request.mediaType === 'text/markdown';
     const body: Source = { content, contentType: isMarkdown ? 'markdown' : 'text' };
     const tags = options.tags?.split(',', MAX_TAGS).map((tag) => tag.trim());
@@ -155,8 +157,9 @@ export const ntfy = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
       url,
       priority: priorityOf(options.priority),
       key: options.sequence_id && `ntfy:${topic === token ? '' : topic}:${options.sequence_id}`,
+      tags: [topicName, ...(tags ?? [])],
       params: {
-        topic: topic === token ? undefined : topic,
+        topic: topicName,
         tags: tags?.join(', '),
         attachment: options.attach ?? options.filename,
         ...Object.fromEntries(views.filter((view) => view.url !== url).map((view) => [view.label ?? 'link', view.url])),

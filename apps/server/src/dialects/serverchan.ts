@@ -1,4 +1,5 @@
 import { ServerChanMessage, serverChanRoutes } from '@multipush/contract/dialects/serverchan';
+import { tagLimits } from '@multipush/contract/tags';
 import type { Dialect } from './shared/dialect.ts';
 import { fieldReader, pickFields } from './shared/read.ts';
 
@@ -30,6 +31,7 @@ export const serverChan = (): Dialect => ({
       // `short` is the preview, and ours is the start of the body.
       content: short && !desp?.includes(short.slice(0, SHORT_LENGTH)) ? `${short}\n\n${desp ?? ''}` : desp,
       contentType: 'markdown',
+      tags: tags?.split('|', tagLimits.perMessage),
       params: { tags: tags?.replaceAll('|', ', ') },
     });
     return replyOf(0, '', { pushid: id, readkey: '', error: 'SUCCESS' });

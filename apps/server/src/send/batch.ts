@@ -58,7 +58,20 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
       const { id: messageId, title, content, contentType, url = null, params = {}, priority, key, resolved } = message;
       claims.set(delivery, {
         delivery: { ...delivery, status: 'sending', attempts: 1, claim: 1 },
-        message: { messageId, title, content, contentType, url, params, priority, key, resolved, createdAt, sourceId },
+        message: {
+          messageId,
+          title,
+          content,
+          contentType,
+          url,
+          params,
+          tags: message.tags,
+          priority,
+          key,
+          resolved,
+          createdAt,
+          sourceId,
+        },
         account,
         unread,
       });

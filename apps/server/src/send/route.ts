@@ -12,6 +12,8 @@ export interface Routing {
   account: Account;
   messageId: string;
   sourceId: string | null;
+  /** Where they are not at hand, a muted one is found before the attempt. */
+  tags?: string[];
   priority: Priority;
   cause: NewDelivery['cause'];
   now: number;
@@ -83,6 +85,7 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
     channel: channel.type,
     priority,
     sourceId,
+    tags: routing.tags,
     isEscalation,
     isAllClear,
     isRepeat,

@@ -37,7 +37,17 @@ export type AlertGroup = z.infer<typeof AlertGroup>;
 
 export const KumaNotice = z.object({
   msg: Text,
-  monitor: maybe(z.object({ id: Text, name: Text, url: Text, hostname: Text, port: Text, description: Text })),
+  monitor: maybe(
+    z.object({
+      id: Text,
+      name: Text,
+      url: Text,
+      hostname: Text,
+      port: Text,
+      description: Text,
+      tags: many(z.object({ name: Text, value: Text })),
+    }),
+  ),
   heartbeat: maybe(
     z.object({
       monitorID: Text,

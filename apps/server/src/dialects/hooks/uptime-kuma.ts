@@ -29,6 +29,7 @@ export const describeKumaNotice: Describe = (body, request) => {
     content: [heartbeat.msg ?? msg, monitor.description].filter(Boolean).join('\n\n'),
     contentType: 'text',
     url,
+    tags: monitor.tags?.map((tag) => [tag.name, tag.value].filter(Boolean).join(':')),
     params: {
       address: url ?? (hostname && port ? `${hostname}:${port}` : hostname),
       time: localDateTime ? `${localDateTime} ${timezone}` : time && `${time} UTC`,

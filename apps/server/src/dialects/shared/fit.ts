@@ -1,13 +1,15 @@
 import { limits } from '@multipush/contract/limits';
 import type { ContentType } from '@multipush/contract/message';
 import { Link, type SendRequest } from '@multipush/contract/send';
+import { distinctTags, Tag, tagLimits } from '@multipush/contract/tags';
 import { fitsIn, printable, singleLine } from '@multipush/contract/text';
 import { clip, literalMarkdown } from '@multipush/render';
 import { fingerprint } from '../../vault.ts';
 import { paragraph, plain } from './html.ts';
 
 /** A message as another tool gave it, held to none of our limits. */
-export interface Incoming extends Omit<SendRequest, 'params'> {
+export interface Incoming extends Omit<SendRequest, 'params' | 'tags'> {
+  tags?: (string | undefined)[];
   params?: Record<string, string | undefined>;
 }
 
@@ -47,8 +49,13 @@ function sortParams(given: Incoming['params'] = {}) {
   return { params: kept.size > 0 ? Object.fromEntries(kept) : undefined, leftOver };
 }
 
+function fitTags(given: (string | undefined)[]) {
+  const tags = given.slice(0, 2 * tagLimits.perMessage).map((tag = '') => clipTo(tag.trim(), tagLimits.length));
+  return distinctTags(tags.flatMap((tag) => (tag && Tag.safeParse(tag).data) || [])).slice(0, tagLimits.perMessage);
+}
+
 /** Makes a valid request of anything. A title, link or param that does not fit its field moves to the body. */
-export function fit({ title = '', content = '', url, params: givenParams, key, ...rest }: Incoming): SendRequest {
+export function fit({ title = '', content = '', url, params: givenParams, tags, key, ...rest }: Incoming): SendRequest {
   const wholeTitle = singleLine(shorten(title, 'text'));
   const shortTitle = clipTo(wholeTitle, limits.title);
   const link = url && fitsIn(url.trim(), limits.url) ? Link.safeParse(url).data : undefined;
@@ -63,6 +70,7 @@ export function fit({ title = '', content = '', url, params: givenParams, key, .
     content: shorten(printable(body.filter(Boolean).join('\n\n')), rest.contentType),
     url: link,
     params,
+    tags: tags && fitTags(tags),
     key: key && (fitsIn(key, limits.key) && key === singleLine(key) ? key : fingerprint(key)),
   };
 }

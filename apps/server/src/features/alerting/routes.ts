@@ -1,7 +1,8 @@
 import type { Compilable } from 'kysely';
 import * as routes from '@multipush/contract/alerting';
+import { tagKey, tagLimits } from '@multipush/contract/tags';
 import { withUserLock } from '../../db/database.ts';
-import { orFail } from '../../http/api-error.ts';
+import { invalidField, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
@@ -14,6 +15,15 @@ export function addAlerting(api: Api, { db, clock }: Pick<Parts, 'db' | 'clock'>
       .select('id')
       .where('userId', '=', userId)
       .unionAll(db.selectFrom('subscriptions').select('topicId as id').where('userId', '=', userId));
+
+  const tagMutesOf = (userId: string) =>
+    db
+      .selectFrom('tagMutes')
+      .select(['tag', 'until'])
+      .where('userId', '=', userId)
+      .where((eb) => eb('until', 'is', null).or('until', '>', currentDate(clock)))
+      .orderBy('tag')
+      .execute();
 
   async function describe(userId: string) {
     const user = await db
@@ -28,11 +38,13 @@ export function addAlerting(api: Api, { db, clock }: Pick<Parts, 'db' | 'clock'>
       .where('sourceId', 'in', sourcesOf(userId))
       .where((eb) => eb('until', 'is', null).or('until', '>', currentDate(clock)))
       .execute();
-    return { ...user, mutes };
+    return { ...user, mutes, tagMutes: await tagMutesOf(userId) };
   }
 
-  async function change(userId: string, query: Compilable) {
-    await withUserLock(db, userId, (tx) => tx.executeQuery(query));
+  async function change(userId: string, ...queries: Compilable[]) {
+    await withUserLock(db, userId, async (tx) => {
+      for (const query of queries) await tx.executeQuery(query);
+    });
     await announceChange(db, [userId], 'alerting');
     return describe(userId);
   }
@@ -68,6 +80,29 @@ export function addAlerting(api: Api, { db, clock }: Pick<Parts, 'db' | 'clock'>
     change(
       userId,
       db.deleteFrom('mutes').where((eb) => eb.and({ userId, sourceId: params.id })),
+    ),
+  );
+
+  api.on(routes.muteTag, async ({ userId, body }) => {
+    const [tag, until] = [tagKey(body.tag), body.until ? new Date(body.until) : null];
+    const others = (await tagMutesOf(userId)).filter((other) => other.tag !== tag);
+    if (others.length >= tagLimits.muted)
+      throw invalidField(
+        'tag',
+        `would be one more than the ${tagLimits.muted} that can be muted; unmute another first`,
+      );
+    const lapsed = db.deleteFrom('tagMutes').where('userId', '=', userId).where('until', '<=', currentDate(clock));
+    const upsert = db
+      .insertInto('tagMutes')
+      .values({ userId, tag, until })
+      .onConflict((conflict) => conflict.columns(['userId', 'tag']).doUpdateSet({ until }));
+    return change(userId, lapsed, upsert);
+  });
+
+  api.on(routes.unmuteTag, ({ userId, query }) =>
+    change(
+      userId,
+      db.deleteFrom('tagMutes').where((eb) => eb.and({ userId, tag: tagKey(query.tag) })),
     ),
   );
 }

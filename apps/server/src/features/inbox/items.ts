@@ -34,6 +34,7 @@ const selectEntries = (db: Db, userId: string) =>
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
     .select([readAt.as('readAt'), countLeft, 'contentType', alertWithId('messages.alertId').as('alert')])
     .select('fileCount as attachmentCount')
+    .select(sql<string[]>`coalesce(tags, '{}')`.as('tags'))
     .where('entry.userId', '=', userId);
 
 export const selectOpenings = (db: Db, userId: string) => selectEntries(db, userId).select(opening);

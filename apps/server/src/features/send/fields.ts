@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { limits } from '@multipush/contract/limits';
 import type { ContentType } from '@multipush/contract/message';
 import type { SendRequest } from '@multipush/contract/send';
+import { tagLimits } from '@multipush/contract/tags';
 import { ApiError, invalidField } from '../../http/api-error.ts';
 import { bearerToken, readBody, readQuery, readText, type Body } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
@@ -33,7 +34,7 @@ const list = (value: unknown) =>
     .values()
     .flatMap((item) => asText(item ?? '').matchAll(/[^,，;\s][^,，;]*/g))
     .map(([name]) => name)
-    .take(limits.targetsPerSend + 1)
+    .take(Math.max(limits.targetsPerSend, tagLimits.perMessage) + 1)
     .toArray();
 
 const map: Reader = (value) => {
@@ -71,6 +72,7 @@ const readers: Record<FieldName, Reader> = {
   url: trimmed,
   params: map,
   attachments: links,
+  tags: list,
   priority: word,
   key: trimmed,
   fallback: list,

@@ -22,6 +22,8 @@ export const TOKEN_COLUMNS = [
 /** An access token is a JWT, which has dots. */
 export const looksLikeSendToken = (text: string) => !text.includes('.');
 
+export const holdsSendToken = (text: string) => /mp_[\da-f]{32}/.test(text);
+
 /** A double click selects it whole, and it is a valid ntfy topic and path segment. */
 export function mintToken(vault: Vault) {
   const token = `mp_${randomBytes(16).toString('hex')}`;
