@@ -2,6 +2,7 @@ import { listInstances } from '@multipush/contract/instances';
 import { Webhook } from 'standardwebhooks';
 import { startTelegram } from '../fakes/telegram.ts';
 import { startWebhook } from '../fakes/webhook.ts';
+import { addHeartbeat } from './alerting-page.ts';
 import { button, dialogButton, expect, expectAccessible, test } from './fixture.ts';
 import { clipboard, field, openChannel, openFromSendTab, rowOf, shown } from './sending-page.ts';
 
@@ -68,7 +69,12 @@ test('a code is unique, the default can move, and deleting it hands it back', as
   await expect(rowOf(page, '(ops|Database)')).toHaveText(['opsops', 'DatabasedbDefault']);
 
   await rowOf(page, 'Database').click();
+  await addHeartbeat(ops, { channels: ['webhook:db'] });
+  await addHeartbeat(ops, { name: 'Report', fallback: ['webhook'] });
   await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    /still used by the heartbeat “Backup”\..*“ops” becomes the default.*there instead: the heartbeat “Report”/s,
+  );
   await dialogButton(page, 'Delete').click();
   await expect(rowOf(page, '(ops|Database)')).toHaveText(['opsopsDefault']);
 });

@@ -17,7 +17,9 @@ export function ConfirmHost() {
       zIndex={400}
       centered
     >
-      <Text c="dimmed">{asked?.message}</Text>
+      <Text c="dimmed" style={{ whiteSpace: 'pre-line' }}>
+        {asked?.message}
+      </Text>
       <Group justify="end" mt="xl">
         <Button variant="default" onClick={() => answer(false)}>
           {asked?.cancelLabel ?? common('cancel')}

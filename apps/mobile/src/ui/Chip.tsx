@@ -1,6 +1,7 @@
 import { radius, size, space } from '@multipush/client/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
@@ -12,24 +13,35 @@ interface Props {
   /** Given, it makes the chip a checkbox. */
   selected?: boolean;
   icon?: LucideIcon;
+  /** Marks a choice that would not work as things stand. */
+  warns?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
 }
 
-export function Chip({ label, onPress, selected, icon, role = selected === undefined ? 'button' : 'checkbox' }: Props) {
+export function Chip({
+  label,
+  onPress,
+  selected,
+  icon,
+  warns,
+  role = selected === undefined ? 'button' : 'checkbox',
+}: Props) {
   const styles = useStyles();
-  const ink = selected ? 'accent' : 'muted';
+  const tone = warns ? 'warning' : 'accent';
+  const ink = selected ? tone : 'muted';
   const glyph = selected ? Check : icon;
   return (
     <Pressable
       role={role}
       aria-checked={selected}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.chip, selected && styles.selected, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.chip, selected && styles[tone], pressed && styles.pressed]}
     >
       {glyph && <Icon icon={glyph} color={ink} size={16} />}
       <Text variant="secondary" strong color={ink} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {warns && <Icon icon={TriangleAlert} color="warning" size={14} />}
     </Pressable>
   );
 }
@@ -49,7 +61,8 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  accent: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  warning: { borderColor: colors.warning, backgroundColor: colors.warningTint },
   pressed: { opacity: 0.7 },
   label: { flexShrink: 1 },
 }));

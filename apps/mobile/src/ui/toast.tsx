@@ -2,6 +2,7 @@ import { useToast } from '@multipush/client/forms/toast';
 import { floatingShadow, radius, space } from '@multipush/client/theme';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +15,7 @@ import { makeStyles } from './theme.ts';
 export { useOutcome } from '@multipush/client/forms/actions';
 export { toast } from '@multipush/client/forms/toast';
 
-const icons = { success: CircleCheck, danger: CircleAlert };
+const icons = { success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 const ABOVE_TAB_BAR = 76;
 
 const useHosts = create<string[]>(() => []);

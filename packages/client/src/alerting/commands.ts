@@ -27,4 +27,7 @@ export const commandsOf = ({ url, schedule }: Heartbeat) =>
       name: 'output',
       code: `out=$(${JOB} 2>&1); code=$?; echo "$out" | tail -c 4000 | ${CURL} --data-binary @- ${url}/$code`,
     },
+    { name: 'timed', code: `${CURL} ${url}/start; ${JOB}; ${CURL} ${url}/$?` },
   ] as const;
+
+export const creatingCommand = (pingKeyUrl: string) => `${CURL} '${pingKeyUrl}/my-job?create=1'`;

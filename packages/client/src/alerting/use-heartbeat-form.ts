@@ -3,6 +3,7 @@ import { TimeZone } from '@multipush/contract/text';
 import { useState } from 'react';
 import { z } from 'zod';
 import { ApiError } from '../api/api-error.ts';
+import { useWarnOfUnready } from '../channels/use-targets.ts';
 import { useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { escalationOf, Routing } from '../sending/routing.ts';
@@ -72,17 +73,21 @@ export function useHeartbeatForm(heartbeat: Heartbeat | undefined, timeZone: str
   const [defaultValues] = useState(valuesOf(heartbeat ?? BLANK, timeZone));
   const form = useSchemaForm(HeartbeatValues, { defaultValues });
   const store = useEditor({ create: createHeartbeat, update: updateHeartbeat, refreshes: ['alerting'] });
+  const warnOfUnready = useWarnOfUnready();
   const opened = heartbeat && { id: heartbeat.id, body: bodyOf(defaultValues) };
 
   /** Makes the submit handler. */
   const save = (onSaved: (saved: Heartbeat) => void) =>
-    form.submit((values) =>
-      store(bodyOf(values), opened).then(onSaved, (error: unknown) => {
+    form.submit(async (values) => {
+      try {
+        onSaved(await store(bodyOf(values), opened));
+        warnOfUnready(values);
+      } catch (error) {
         // Only the server reads cron, and its parser speaks English alone.
         if (!(error instanceof ApiError && error.field?.startsWith('schedule'))) throw error;
         form.setError('cron', { message: t('badExpression') }, { shouldFocus: true });
-      }),
-    );
+      }
+    });
 
   return { form, save };
 }

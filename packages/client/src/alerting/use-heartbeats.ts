@@ -5,6 +5,7 @@ import {
   listHeartbeats,
   updateHeartbeat,
 } from '@multipush/contract/heartbeats';
+import { stepsOf } from '@multipush/contract/message';
 import dayjs from 'dayjs';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
@@ -15,14 +16,16 @@ import { useTargetsText } from '../sending/use-timeline.ts';
 import { useSendingWords } from '../sending/words.ts';
 import type { Tone } from '../theme.ts';
 import { useHeartbeatWords } from './heartbeat-words.ts';
+import { useLadderWords } from './ladder-words.ts';
 import { spanOf } from './span.ts';
 
 /** A heartbeat is late from when its call is due until its grace time ends. */
-export type HeartbeatState = Heartbeat['state'] | 'late';
+export type HeartbeatState = Heartbeat['state'] | 'late' | 'running';
 
 const tones: Record<HeartbeatState, Tone> = {
   new: 'accent',
   up: 'success',
+  running: 'accent',
   late: 'warning',
   silent: 'danger',
   stuck: 'danger',
@@ -53,26 +56,31 @@ export function useDeleteHeartbeat({ id, name }: Heartbeat, onDeleted: () => unk
 }
 
 /** How a heartbeat stands, ready to show. */
-export function useHeartbeatStatus({ state: stored, lastPingAt, expectedAt }: Heartbeat) {
+export function useHeartbeatStatus({ state: stored, lastPingAt, runningSince, expectedAt }: Heartbeat) {
   const t = useHeartbeatWords();
   const time = useTimeText();
   const now = dayjs();
-  const state: HeartbeatState = expectedAt && now.isAfter(expectedAt) ? 'late' : stored;
+  const waiting = expectedAt && now.isAfter(expectedAt) ? 'late' : stored;
+  const state: HeartbeatState = runningSince && !isDown(stored) ? 'running' : waiting;
   // A device whose clock is behind must not put the last call in the future.
-  const calledAt = lastPingAt && Math.min(Date.parse(lastPingAt), now.valueOf());
+  const ago = (at: string) => ({ time: time.relative(Math.min(Date.parse(at), now.valueOf())) });
+  const lastEnd = lastPingAt ? t('calledAt', ago(lastPingAt)) : t('neverCalled');
   return {
     state,
     tone: tones[state],
     label: t(state),
     hint: t(`${state}Hint`),
-    lastCall: calledAt ? t('calledAt', { time: time.relative(calledAt) }) : t('neverCalled'),
-    nextCall: expectedAt && t(state === 'late' ? 'wasDueAt' : 'dueAt', { time: time.relative(expectedAt) }),
+    lastCall: runningSince ? t('startedAt', ago(runningSince)) : lastEnd,
+    nextCall:
+      !runningSince && expectedAt && t(state === 'late' ? 'wasDueAt' : 'dueAt', { time: time.relative(expectedAt) }),
   };
 }
 
-export function useHeartbeatFacts({ schedule, graceSeconds, channels, priority, lastPingAt, expectedAt }: Heartbeat) {
+export function useHeartbeatFacts(heartbeat: Heartbeat) {
+  const { slug, schedule, graceSeconds, channels, priority, fallback, escalate, lastPingAt, expectedAt } = heartbeat;
   const t = useHeartbeatWords();
   const sendingWords = useSendingWords();
+  const ladderWords = useLadderWords();
   const priorityText = useInboxWords();
   const targetsText = useTargetsText();
   const time = useTimeText();
@@ -94,5 +102,13 @@ export function useHeartbeatFacts({ schedule, graceSeconds, channels, priority, 
     { label: t('grace'), value: spanText(graceSeconds, 'Span') },
     { label: t('alertsGoTo'), value: targetsText(channels.length > 0 ? channels : ['app']) },
     { label: sendingWords('priority'), value: priorityText(priority) },
+    { label: sendingWords('fallback'), value: targetsText(fallback) },
+    {
+      label: ladderWords('escalation'),
+      value: stepsOf(escalate)
+        .map((step) => targetsText(step.channels))
+        .join(' → '),
+    },
+    { label: t('slug'), value: slug, isCode: true },
   ].filter(({ value }) => value);
 }

@@ -86,6 +86,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     problem: instance?.problem ? faultText('pausedUntilSaved', explain(instance.reason, instance.problem)) : undefined,
     /** Ready to show. Each one's value is at its `path` in the form. */
     fields: channel.fields.map(describe),
+    codeHint: t(instance ? 'codeChangeHint' : 'codeHint'),
     isDefaultFixed,
     defaultHint: t(isDefaultFixed ? whyFixed : 'defaultHint'),
     /** Fills in a new instance's code until the user has been to that field. */

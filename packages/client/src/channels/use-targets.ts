@@ -1,6 +1,8 @@
 import { splitTargetName } from '@multipush/contract/message';
 import { useState } from 'react';
+import { toast } from '../forms/toast.ts';
 import { useLocalized } from '../i18n/words.ts';
+import type { Routing } from '../sending/routing.ts';
 import { useChannels } from './use-channels.ts';
 import { useInstances } from './use-instances.ts';
 import { useChannelWords } from './words.ts';
@@ -20,6 +22,40 @@ export function useTargetLook() {
   };
 }
 
+/** Tells which names a message would not reach now. Until that is known, it accuses none. */
+function useUnready() {
+  const t = useChannelWords();
+  const instances = useInstances().data;
+  const lookOf = useTargetLook();
+
+  function isUnready(name: string) {
+    const { channel } = lookOf(name);
+    if (!channel || !instances || channel.setup === 'devices') return false;
+    if (channel.setup !== 'instances') return channel.state !== 'ready' || channel.notice?.needsAction === true;
+    const { instanceCode } = splitTargetName(name);
+    const named = instances.find(
+      ({ type, code, isDefault }) => type === channel.type && (instanceCode ? code === instanceCode : isDefault),
+    );
+    return !named || named.problem !== null;
+  }
+
+  function warningOf(names: string[], words: 'notReady' | 'savedNotReady') {
+    const labels = [...new Set(names)].filter(isUnready).map((name) => lookOf(name).label);
+    return labels.length > 0 ? t(words, { count: labels.length, targets: labels.join(t('comma')) }) : undefined;
+  }
+
+  return { isUnready, warningOf };
+}
+
+/** Gives the function to call once a token's or a heartbeat's routing is saved. */
+export function useWarnOfUnready() {
+  const { warningOf } = useUnready();
+  return ({ channels, fallback, steps }: Routing) => {
+    const warning = warningOf([...channels, ...fallback, ...steps.flatMap((step) => step.channels)], 'savedNotReady');
+    if (warning) toast(warning, 'warning');
+  };
+}
+
 /** Everything that a list of channels may name. What is `chosen` stays on offer after it is deleted, to be unticked. */
 function useTargetChoices(chosen: string[]) {
   const t = useChannelWords();
@@ -33,21 +69,26 @@ function useTargetChoices(chosen: string[]) {
       const byCode = instances.filter((instance) => instance.type === type).map(({ code }) => `${type}:${code}`);
       // A lone instance is the default, which the bare name reaches.
       const values = [type, ...byCode.filter((value) => count > 1 || chosen.includes(value))];
-      return values.map((value) => ({ value, isReady: state === 'ready' || setup === 'devices' }));
+      return values.map((value) => ({ value, isSetUp: state === 'ready' || setup === 'devices' }));
     });
   const gone = chosen.filter((name) => !offered.some(({ value }) => value === name));
 
-  return [...offered, ...gone.map((value) => ({ value, isReady: false }))].map((choice) => {
+  return [...offered, ...gone.map((value) => ({ value, isSetUp: false }))].map((choice) => {
     const { label, icon, channel } = lookOf(choice.value);
     const meansDefault = channel?.type === choice.value && channel.setup === 'instances' && channel.count > 1;
     return { ...choice, icon, label: meansDefault ? t('defaultOf', { channel: label }) : label };
   });
 }
 
-/** Offers at first only what is ready or chosen. `showAll` is there while some are hidden. */
+/** Offers at first only what is set up or chosen. `showAll` is there while some are hidden. */
 export function useOfferedTargets(chosen: string[]) {
   const [showsAll, setShowsAll] = useState(false);
   const choices = useTargetChoices(chosen);
-  const offered = choices.filter(({ value, isReady }) => showsAll || isReady || chosen.includes(value));
-  return { offered, showAll: offered.length < choices.length ? () => setShowsAll(true) : undefined };
+  const { isUnready, warningOf } = useUnready();
+  const offered = choices.filter(({ value, isSetUp }) => showsAll || isSetUp || chosen.includes(value));
+  return {
+    offered: offered.map((choice) => ({ ...choice, isUnready: isUnready(choice.value) })),
+    warning: warningOf(chosen, 'notReady'),
+    showAll: offered.length < choices.length ? () => setShowsAll(true) : undefined,
+  };
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
-const SHOWN_MS = { success: 3000, danger: 8000 };
+const SHOWN_MS = { success: 3000, warning: 8000, danger: 8000 };
 
 interface Toast {
   text: string;

@@ -1,9 +1,20 @@
 import { listTokens, regenerateToken, revealToken, revokeToken, type SendToken } from '@multipush/contract/tokens';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
+import { useTimeText } from '../i18n/time.ts';
 import { useTokenWords } from './token-words.ts';
 
-export const useTokens = () => useRouteQuery('tokens', listTokens, {}, { select: ({ items }) => items });
+/** No live event tells of a token's use, which is recorded to the minute. */
+const REFRESH_MS = 60_000;
+
+export const useTokens = () =>
+  useRouteQuery('tokens', listTokens, {}, { select: ({ items }) => items, refetchInterval: REFRESH_MS });
+
+export function useLastUseText({ lastUsedAt }: SendToken) {
+  const t = useTokenWords();
+  const time = useTimeText();
+  return lastUsedAt ? t('lastUsed', { time: time.full(lastUsedAt) }) : t('neverUsed');
+}
 
 export const maskedToken = ({ last4 }: Pick<SendToken, 'last4'>) => `••••••••••••${last4}`;
 

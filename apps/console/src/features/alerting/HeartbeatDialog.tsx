@@ -10,8 +10,7 @@ import { useUser } from '../../state/session.ts';
 import { SegmentedField, SelectField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
-import { PriorityField } from '../../ui/PriorityField.tsx';
-import { ChannelsField } from '../sending/RoutingFields.tsx';
+import { AlertFields, ChannelsField } from '../sending/RoutingFields.tsx';
 
 export function HeartbeatDialog({ heartbeat, onClose }: { heartbeat?: Heartbeat; onClose: () => void }) {
   const t = useHeartbeatWords();
@@ -38,7 +37,7 @@ export function HeartbeatDialog({ heartbeat, onClose }: { heartbeat?: Heartbeat;
         <Divider />
         <Title order={3}>{t('alert')}</Title>
         <ChannelsField />
-        <PriorityField control={control} name="priority" />
+        <AlertFields />
       </FormProvider>
     </FormDialog>
   );

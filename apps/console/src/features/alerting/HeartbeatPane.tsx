@@ -19,6 +19,7 @@ import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
 import { useOutcome } from '../../ui/toast.tsx';
+import { HeartbeatHistory } from './HeartbeatHistory.tsx';
 import { stateIcons } from './stateIcons.ts';
 
 export function HeartbeatPane({ heartbeat, onEdit }: { heartbeat: Heartbeat; onEdit: () => void }) {
@@ -36,6 +37,7 @@ export function HeartbeatPane({ heartbeat, onEdit }: { heartbeat: Heartbeat; onE
   return (
     <Detail title={heartbeat.name} actions={actions}>
       <Status heartbeat={heartbeat} />
+      <HeartbeatHistory heartbeatId={heartbeat.id} />
       <Section title={t('howToCall')} hint={t('listHint')}>
         {commandsOf(heartbeat).map((command) => (
           <Stack key={command.name} gap="xs">

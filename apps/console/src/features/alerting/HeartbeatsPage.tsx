@@ -1,8 +1,8 @@
-import { Button } from '@mantine/core';
+import { Button, Group } from '@mantine/core';
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { useHeartbeats, useHeartbeatStatus } from '@multipush/client/alerting/use-heartbeats';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
-import { HeartOff, HeartPulse, Plus } from 'lucide-react';
+import { HeartOff, HeartPulse, Plus, Terminal } from 'lucide-react';
 import { useState } from 'react';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -14,6 +14,7 @@ import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { useCurrent } from '../../ui/useCurrent.ts';
 import { HeartbeatDialog } from './HeartbeatDialog.tsx';
 import { HeartbeatPane } from './HeartbeatPane.tsx';
+import { PingKeyDialog } from './PingKeyDialog.tsx';
 import { stateIcons } from './stateIcons.ts';
 
 export function HeartbeatsPage() {
@@ -21,9 +22,15 @@ export function HeartbeatsPage() {
   const query = useHeartbeats();
   const { current, isGone } = useCurrent(query.data);
   const [editing, edit] = useState<{ heartbeat?: Heartbeat }>();
+  const [showsKey, setShowsKey] = useState(false);
   const add = (
     <Button variant="light" px="md" leftSection={<Plus size={16} />} onClick={() => edit({})}>
       {t('newHeartbeat')}
+    </Button>
+  );
+  const fromScript = (
+    <Button variant="subtle" px="md" leftSection={<Terminal size={16} />} onClick={() => setShowsKey(true)}>
+      {t('fromScript')}
     </Button>
   );
   const list = (
@@ -39,10 +46,21 @@ export function HeartbeatsPage() {
     <>
       {query.data?.length === 0 ? (
         <Page title={t('title')}>
-          <EmptyState icon={HeartPulse} tone="accent" title={t('empty')} hint={t('emptyHint')} action={add} />
+          <EmptyState
+            icon={HeartPulse}
+            tone="accent"
+            title={t('empty')}
+            hint={t('emptyHint')}
+            action={
+              <Group justify="center">
+                {add}
+                {fromScript}
+              </Group>
+            }
+          />
         </Page>
       ) : (
-        <Split title={t('title')} actions={add} list={list}>
+        <Split title={t('title')} actions={add} list={list} footer={<Group p="sm">{fromScript}</Group>}>
           {current && (
             <HeartbeatPane key={current.id} heartbeat={current} onEdit={() => edit({ heartbeat: current })} />
           )}
@@ -54,6 +72,7 @@ export function HeartbeatsPage() {
         </Split>
       )}
       {editing && <HeartbeatDialog {...editing} onClose={() => edit(undefined)} />}
+      {showsKey && <PingKeyDialog onClose={() => setShowsKey(false)} />}
     </>
   );
 }

@@ -42,7 +42,7 @@ export function InstanceDialog({ channel, instance, onClose }: Props) {
     >
       <Banner text={editor.problem} />
       <TextField control={form.control} name="name" label={t('name')} data-autofocus onValue={editor.onNameChange} />
-      <TextField control={form.control} name="code" label={t('code')} description={t('codeHint')} {...verbatim} />
+      <TextField control={form.control} name="code" label={t('code')} description={editor.codeHint} {...verbatim} />
       {editor.fields.map((field) => (
         <Field key={field.path} editor={editor} field={field} />
       ))}

@@ -18,3 +18,7 @@
 .preset span {
   white-space: normal;
 }
+.unready {
+  margin-inline-start: 6px;
+  vertical-align: -2px;
+}

@@ -5,7 +5,7 @@ import { useOfferedTargets } from '@multipush/client/channels/use-targets';
 import { useChannelWords } from '@multipush/client/channels/words';
 import type { Routing } from '@multipush/client/sending/routing';
 import { useSendingWords } from '@multipush/client/sending/words';
-import { Plus, X } from 'lucide-react';
+import { Plus, TriangleAlert, X } from 'lucide-react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { SwitchField, TextField } from '../../ui/fields.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -99,7 +99,7 @@ interface Props {
 function TargetsField({ name, ...wrapper }: Props) {
   const t = useChannelWords();
   const { field, fieldState } = useController<Routing, Props['name']>({ name });
-  const { offered, showAll } = useOfferedTargets(field.value);
+  const { offered, warning, showAll } = useOfferedTargets(field.value);
   return (
     <Input.Wrapper
       role="group"
@@ -110,9 +110,15 @@ function TargetsField({ name, ...wrapper }: Props) {
     >
       <Chip.Group multiple value={field.value} onChange={field.onChange}>
         <Group gap={6}>
-          {offered.map(({ value, label }) => (
-            <Chip key={value} value={value} classNames={{ root: classes.chip, label: classes.label }}>
+          {offered.map(({ value, label, isUnready }) => (
+            <Chip
+              key={value}
+              value={value}
+              color={isUnready ? 'warning' : undefined}
+              classNames={{ root: classes.chip, label: classes.label }}
+            >
               {label}
+              {isUnready && <TriangleAlert size={13} className={classes.unready} />}
             </Chip>
           ))}
           {showAll && (
@@ -122,6 +128,11 @@ function TargetsField({ name, ...wrapper }: Props) {
           )}
         </Group>
       </Chip.Group>
+      {warning && (
+        <Text size="sm" c="warning" mt="xs">
+          {warning}
+        </Text>
+      )}
     </Input.Wrapper>
   );
 }

@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useTokenSummary } from '@multipush/client/sending/use-token-summary';
-import { useTokens } from '@multipush/client/sending/use-tokens';
+import { useLastUseText, useTokens } from '@multipush/client/sending/use-tokens';
 import type { SendToken } from '@multipush/contract/tokens';
 import { KeyRound, Plus } from 'lucide-react';
 import { useState } from 'react';
@@ -53,7 +53,12 @@ function TokenRow({ token, isCurrent }: { token: SendToken; isCurrent: boolean }
       isCurrent={isCurrent}
       leading={<IconTile icon={KeyRound} />}
       title={token.name}
-      subtitle={useTokenSummary(token).join(' · ')}
+      subtitle={
+        <>
+          <div>{useTokenSummary(token).join(' · ')}</div>
+          {useLastUseText(token)}
+        </>
+      }
     />
   );
 }

@@ -37,7 +37,7 @@ export function TargetsField({ name, ...words }: TargetsProps) {
   const sendingWords = useSendingWords();
   const { field, fieldState } = useController<Routing, typeof name>({ name });
   const { value: chosen, onChange } = field;
-  const { offered, showAll } = useOfferedTargets(chosen);
+  const { offered, warning, showAll } = useOfferedTargets(chosen);
   const whenEmpty = name === 'channels' && chosen.length === 0 ? sendingWords('noChannelsHint') : undefined;
 
   const toggle = (target: string) =>
@@ -46,17 +46,23 @@ export function TargetsField({ name, ...words }: TargetsProps) {
   return (
     <Fieldset hint={whenEmpty} {...words} error={fieldState.error?.message}>
       <Stack row wrap gap="sm">
-        {offered.map(({ value, label, icon }) => (
+        {offered.map(({ value, label, icon, isUnready }) => (
           <Chip
             key={value}
             label={label}
             icon={icon && channelIcons[icon]}
+            warns={isUnready}
             selected={chosen.includes(value)}
             onPress={() => toggle(value)}
           />
         ))}
         {showAll && <Chip icon={Ellipsis} label={t('otherChannels')} onPress={showAll} />}
       </Stack>
+      {warning && (
+        <Text variant="secondary" color="warning">
+          {warning}
+        </Text>
+      )}
     </Fieldset>
   );
 }

@@ -10,7 +10,7 @@ import { Group } from '../../../ui/Group.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
-import { PriorityField, TargetsField } from '../../sending/RoutingFields.tsx';
+import { PriorityField, SafetyNetFields, TargetsField } from '../../sending/RoutingFields.tsx';
 import { ScheduleFields } from './ScheduleFields.tsx';
 
 export function HeartbeatEditorScreen({ route, navigation }: ScreenProps<'HeartbeatEditor'>) {
@@ -46,6 +46,7 @@ export function HeartbeatEditorScreen({ route, navigation }: ScreenProps<'Heartb
         <Group padded title={t('alert')}>
           <TargetsField name="channels" label={t('alertsGoTo')} />
           <PriorityField />
+          <SafetyNetFields />
         </Group>
       </FormProvider>
     </Screen>

@@ -11,6 +11,7 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { QueryState } from '../../../ui/QueryState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Commands } from './Commands.tsx';
+import { History } from './History.tsx';
 import { StatusCard } from './StatusCard.tsx';
 
 export function HeartbeatScreen({ route, navigation }: ScreenProps<'Heartbeat'>) {
@@ -31,6 +32,7 @@ export function HeartbeatScreen({ route, navigation }: ScreenProps<'Heartbeat'>)
           heartbeat ? (
             <>
               <StatusCard heartbeat={heartbeat} />
+              <History heartbeatId={heartbeat.id} />
               <Commands heartbeat={heartbeat} />
               <DeleteButton heartbeat={heartbeat} onDeleted={() => navigation.goBack()} />
             </>

@@ -3,6 +3,8 @@ import { useHeartbeats, useHeartbeatStatus } from '@multipush/client/alerting/us
 import type { Heartbeat } from '@multipush/contract/heartbeats';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
+import Terminal from 'lucide-react-native/icons/terminal';
+import { useState } from 'react';
 import { type ScreenProps, useAppNavigation } from '../../../navigation/routes.ts';
 import { Group } from '../../../ui/Group.tsx';
 import { inkOf } from '../../../ui/Icon.tsx';
@@ -11,11 +13,13 @@ import { QueryState } from '../../../ui/QueryState.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Text } from '../../../ui/Text.tsx';
+import { PingKeySheet } from './PingKeySheet.tsx';
 import { stateIcons } from './stateIcons.ts';
 
 export function HeartbeatsScreen({ navigation }: ScreenProps<'Heartbeats'>) {
   const t = useHeartbeatWords();
   const query = useHeartbeats();
+  const [showsKey, setShowsKey] = useState(false);
   const add = { label: t('newHeartbeat'), onPress: () => navigation.navigate('HeartbeatEditor', {}) };
   return (
     <Screen title={t('title')} actions={<IconButton icon={Plus} {...add} />} onRefresh={query.refetch}>
@@ -28,6 +32,12 @@ export function HeartbeatsScreen({ navigation }: ScreenProps<'Heartbeats'>) {
           </Group>
         )}
       </QueryState>
+      {query.data && (
+        <Group>
+          <Row icon={Terminal} title={t('fromScript')} onPress={() => setShowsKey(true)} />
+        </Group>
+      )}
+      {showsKey && <PingKeySheet onClose={() => setShowsKey(false)} />}
     </Screen>
   );
 }

@@ -74,7 +74,7 @@ function Editor({ channel, opened }: { channel: ChannelInfo; opened?: Instance }
       {editor.problem ? <Banner text={editor.problem} /> : null}
       <Group padded>
         <FormField control={control} name="name" label={t('name')} onChangeText={editor.onNameChange} />
-        <FormField control={control} name="code" label={t('code')} hint={t('codeHint')} mono />
+        <FormField control={control} name="code" label={t('code')} hint={editor.codeHint} mono />
       </Group>
       <Group padded>
         {editor.fields.map((field) => (

@@ -1,7 +1,7 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useTokenSummary } from '@multipush/client/sending/use-token-summary';
-import { maskedToken, useRegenerateToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
+import { maskedToken, useLastUseText, useRegenerateToken, useTokenSecret } from '@multipush/client/sending/use-tokens';
 import { space } from '@multipush/client/theme';
 import type { SendToken } from '@multipush/contract/tokens';
 import Copy from 'lucide-react-native/icons/copy';
@@ -16,6 +16,7 @@ import { IconButton } from '../../../ui/IconButton.tsx';
 import { StaleBanner } from '../../../ui/QueryState.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
+import { Text } from '../../../ui/Text.tsx';
 import { useCopy } from '../../../ui/useCopy.ts';
 import { TokenPicker } from '../TokenPicker.tsx';
 
@@ -31,6 +32,7 @@ export function TokenCard({ tokens, token, onChoose }: Props) {
   const navigation = useAppNavigation();
   const copy = useCopy();
   const summary = useTokenSummary(token);
+  const lastUse = useLastUseText(token);
   const reveal = useTokenSecret(token);
   const secret = reveal.data;
   const [isShown, setShown] = useState(false);
@@ -51,6 +53,9 @@ export function TokenCard({ tokens, token, onChoose }: Props) {
         <CodeBlock wrap trailing={peek}>
           {(isShown && secret) || maskedToken(token)}
         </CodeBlock>
+        <Text variant="secondary" color="muted">
+          {lastUse}
+        </Text>
         {reveal.isError && <StaleBanner query={reveal} />}
         <Stack row gap="sm" align="stretch">
           <Button grow icon={Copy} label={common('copy')} disabled={!secret} onPress={() => secret && copy(secret)} />
