@@ -36,7 +36,7 @@ describe.for([
       'list_channels',
     ]);
     const { properties, required = [] } = tools[0].inputSchema;
-    expect(Object.keys(properties)).toEqual([...Object.keys(SendRequest.shape), 'wait', 'idempotencyKey']);
+    expect(Object.keys(properties)).toEqual([...Object.keys(SendRequest.shape), 'wait', 'files', 'idempotencyKey']);
     expect(properties.content).toMatchObject({ type: 'string', maxLength: 50_000, description: expect.any(String) });
     expect(required).toEqual([]);
     expect(JSON.stringify(tools)).not.toMatch(/propertyNames|additionalProperties|anyOf|\$schema|\$ref/);

@@ -135,7 +135,7 @@ describe('Grafana', () => {
       ],
       [
         group({ ...fromGrafana, imageURL: 'https://example.com/g.png' }),
-        { content: expect.stringContaining('<img src="https://example.com/g.png"') },
+        { attachments: [{ name: 'g.png', type: 'image/png', url: 'https://example.com/g.png' }] },
       ],
       [group({ ...fromGrafana, labels }), { title: 'Firing: DatasourceNoData for Disk use' }],
       [

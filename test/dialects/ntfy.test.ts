@@ -84,12 +84,12 @@ test('view actions become links, and the reader is told of options that had no e
   expect(params).toEqual({ 'Logs, today': 'https://example.com/logs?a=1', 'not applied': 'delay, actions' });
 });
 
-test('the message that comes with a picture arrives without it', async ({ user, post }) => {
+test('the message that comes with a picture arrives with it', async ({ user, post }) => {
   const jpeg = new Uint8Array([0xff, 0xd8, 0xff, 0xe0]);
   await post(`/ntfy/${user.token}`, jpeg, { Filename: 'door.jpg', Message: 'Motion' }, 'PUT');
   expect(await user.latest()).toMatchObject({
-    text: 'Motion\n\n[The attached file was not kept]',
-    params: { attachment: 'door.jpg' },
+    text: 'Motion',
+    attachments: [{ name: 'door.jpg', type: 'image/jpeg', size: 4 }],
   });
 });
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { jsonIn } from './robot.ts';
+import { formIn, jsonIn, type ReceivedFile } from './robot.ts';
 import { rateLimit, startWire } from './wire.ts';
 
 const WEBHOOK = '/api/webhooks/1200000000000000000/';
@@ -16,8 +16,9 @@ export async function startDiscord({ now }: { now: () => number }) {
   const key = randomBytes(51).toString('base64url');
   const sent: { to: string; text: string; mentions: string[]; isSilent: boolean }[] = [];
   const rates = [rateLimit(now, 5, 2000), rateLimit(now, 30, 60_000)];
+  const files: ReceivedFile[] = [];
 
-  const wire = await startWire((call) => {
+  const wire = await startWire(async (call) => {
     const { pathname, searchParams } = call.url;
     if (!/^DiscordBot \(.+, .+\)/.test(call.headers['user-agent'] ?? ''))
       return refuse(403, 40333, 'internal network error');
@@ -27,7 +28,8 @@ export async function startDiscord({ now }: { now: () => number }) {
       return { status: 429, json: { message: 'You are being rate limited.', retry_after: 1.5, global: false } };
     }
 
-    const { content = '', allowed_mentions: allowed, flags, ...rest } = jsonIn(call) ?? {};
+    const { payload_json: payload = '{}', ...parts } = (await formIn(call)) ?? {};
+    const { content = '', allowed_mentions: allowed, flags, ...rest } = jsonIn(call) ?? JSON.parse(payload);
     const embeds: Embed[] = rest.embeds ?? [];
     const inEmbeds = embeds.flatMap(({ title, description }) => [title, description]);
     const text = [content, ...inEmbeds].filter(Boolean).join('\n\n');
@@ -39,8 +41,9 @@ export async function startDiscord({ now }: { now: () => number }) {
     if (isTooLong) return refuse(400, 50035, 'Invalid Form Body');
 
     const mentions = allowed?.parse?.length === 0 ? [] : (text.match(/<@[!&]?\d+>|@everyone|@here/g) ?? []);
+    for (const name in parts) if (/^files\[\d\]$/.test(name)) files.push({ kind: 'file', ...parts[name] });
     sent.push({ to: searchParams.get('thread_id') ?? '#alerts', text, mentions, isSilent: flags === SILENT });
     return searchParams.get('wait') === 'true' ? { json: { id: String(sent.length), embeds } } : { status: 204 };
   });
-  return { ...wire, sent, key, instance: { type: 'discord', url: wire.url + WEBHOOK + key } };
+  return { ...wire, sent, files, key, instance: { type: 'discord', url: wire.url + WEBHOOK + key } };
 }

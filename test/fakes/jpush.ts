@@ -11,6 +11,11 @@ const Body = z.strictObject({
       alert: z.string().min(1),
       channel_id: z.string(),
       priority: z.int().min(-2).max(2),
+      style: z.literal(3).optional(),
+      big_pic_path: z
+        .url()
+        .regex(/\.(png|jpe?g)$/i)
+        .optional(),
       extras: z.record(z.string(), z.string()),
       intent: z.strictObject({ url: z.url() }),
     }),

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer, type Socket } from 'node:net';
 import { buffer } from 'node:stream/consumers';
-import PostalMime from 'postal-mime';
+import PostalMime, { type Attachment } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { flood, type Misbehaviour } from './wire.ts';
 
@@ -14,6 +14,7 @@ interface Mail {
   text: string;
   html: string | undefined;
   headers: Record<string, string>;
+  attachments: Attachment[];
 }
 
 const USER = 'push@example.com';
@@ -42,9 +43,9 @@ export async function startSmtp() {
   async function accept(raw: Buffer, to: string[]) {
     const lines = raw.toString('latin1').split('\r\n');
     if (lines.some((line) => line.length > LONGEST_LINE)) throw refusal(554, '5.6.0 Line too long');
-    const { from, subject = '', text = '', html, headers } = await PostalMime.parse(raw);
+    const { from, subject = '', text = '', html, headers, attachments } = await PostalMime.parse(raw);
     const headersByName = Object.fromEntries(headers.map(({ key, value }) => [key, value]));
-    sent.push({ from: from?.address ?? '', to, subject, text, html, headers: headersByName });
+    sent.push({ from: from?.address ?? '', to, subject, text, html, headers: headersByName, attachments });
   }
 
   const relay = new SMTPServer({

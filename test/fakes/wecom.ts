@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { jsonIn, sizeOf } from './robot.ts';
-import { rateLimit, startWire } from './wire.ts';
+import { hash, randomUUID } from 'node:crypto';
+import { formIn, isPngOrJpeg, jsonIn, sizeOf, type ReceivedFile } from './robot.ts';
+import { rateLimit, startWire, type Call } from './wire.ts';
 
 const MOST_BYTES: Record<string, number> = { text: 2048, markdown: 4096, markdown_v2: 4096 };
 
@@ -16,14 +16,37 @@ export async function startWecom({ now }: { now: () => number }) {
   const sent: { to: string; text: string; kind: string; mentions: string[] }[] = [];
   const admits = rateLimit(now, 20, 60_000);
 
+  const media = new Map<string, ReceivedFile>();
+  const files: ReceivedFile[] = [];
+
+  async function upload(call: Call) {
+    const file = (await formIn(call))?.media;
+    if (call.url.searchParams.get('type') !== 'file') return wecomRefusal(40004, 'invalid media type');
+    if (!(file?.bytes?.length > 5)) return wecomRefusal(44001, 'empty media data');
+    const id = randomUUID();
+    media.set(id, { kind: 'file', ...file });
+    return { json: { errcode: 0, errmsg: 'ok', type: 'file', media_id: id } };
+  }
+
+  function sendFile({ image, file }: any) {
+    const bytes = Buffer.from(image?.base64 ?? '', 'base64');
+    const isImage = isPngOrJpeg(bytes) && bytes.length <= 2 * 1024 * 1024 && hash('md5', bytes) === image.md5;
+    const taken = isImage ? { kind: 'image', bytes } : media.get(file?.media_id);
+    if (!taken) return wecomRefusal(40007, 'invalid media');
+    files.push(taken);
+    return { json: { errcode: 0, errmsg: 'ok' } };
+  }
+
   const wire = await startWire((call) => {
-    if (call.url.pathname !== '/cgi-bin/webhook/send') return { status: 404 };
+    if (!/^\/cgi-bin\/webhook\/(send|upload_media)$/.test(call.url.pathname)) return { status: 404 };
     if (call.url.searchParams.get('key') !== key) return wecomRefusal(93000, 'invalid webhook url');
+    if (call.url.pathname.endsWith('upload_media')) return upload(call);
     if (!admits()) return wecomRefusal(45009, 'api freq out of limit');
     const body = jsonIn(call);
     if (!body) return wecomRefusal(93017, 'invalid json request');
 
     const kind = body.msgtype;
+    if (kind === 'image' || kind === 'file') return sendFile({ [kind]: body[kind] });
     const [most, text] = [MOST_BYTES[kind], body[kind]?.content];
     if (!most) return wecomRefusal(40008, 'invalid message type');
     if (!text) return wecomRefusal(44004, 'empty content');
@@ -34,5 +57,5 @@ export async function startWecom({ now }: { now: () => number }) {
     sent.push({ to: 'group', text, kind, mentions: [...inText, ...names, ...numbers] });
     return { json: { errcode: 0, errmsg: 'ok' } };
   });
-  return { ...wire, sent, key, instance: { type: 'wecom', url: `${wire.url}/cgi-bin/webhook/send?key=${key}` } };
+  return { ...wire, sent, files, key, instance: { type: 'wecom', url: `${wire.url}/cgi-bin/webhook/send?key=${key}` } };
 }

@@ -3,6 +3,7 @@ import { devNull } from 'node:os';
 import { join } from 'node:path';
 import { expect } from 'vitest';
 import { test } from '../dialects/reader.ts';
+import { download, picture } from '../files/samples.ts';
 import { program, scratchFolder } from './programs.ts';
 
 const ntfy = program('ntfy');
@@ -42,6 +43,23 @@ test('it reads our reply to a file of a thousand lines', async ({ world, user })
   await writeFile(file, log);
   await publish(world, user.token, `--file=${file}`, '--message=Done');
   expect((await user.latest()).text).toBe(`Done\n\n${log}`);
+});
+
+test('--file keeps a picture byte for byte, and --attach links one', async ({ world, user }) => {
+  const [file, bytes] = [join(await scratchFolder(), '截图 1.png'), picture(5_000_000)];
+  await writeFile(file, bytes);
+  const { attachment } = JSON.parse((await publish(world, user.token, `--file=${file}`)).stdout);
+  expect(await user.latest()).toMatchObject({
+    title: '截图 1.png',
+    attachments: [{ ...attachment, type: 'image/png' }],
+  });
+  expect((await download(attachment)).equals(bytes)).toBe(true);
+
+  await publish(world, user.token, '--attach=https://example.com/cam?id=1', '--filename=door.jpg', '--message=Motion');
+  expect(await user.latest()).toMatchObject({
+    text: 'Motion',
+    attachments: [{ name: 'door.jpg', type: 'image/jpeg', url: 'https://example.com/cam?id=1' }],
+  });
 });
 
 test('it fails with our reason when the token is wrong', async ({ world }) => {

@@ -70,7 +70,7 @@ test.for([
 });
 
 test('strangers whose paused uploads fill the budget lose them, and keep nobody from sending', async () => {
-  const slowButKnown = await pauseBeforeLastByte(`/ntfy/${user.token}`);
+  const slowButKnown = await pauseBeforeLastByte(`/hooks/json/${user.token}`);
   const strangers = [];
   for (let n = 0; n < 20; n++) {
     strangers.push(await pauseBeforeLastByte('/gotify/message', `X-Forwarded-For: 203.0.113.${n}`));
@@ -87,9 +87,9 @@ test('strangers whose paused uploads fill the budget lose them, and keep nobody 
 
 test("a user's paused uploads push out their own, and not another user's older one", async () => {
   const greedy = await world.signIn();
-  const older = await pauseBeforeLastByte(`/ntfy/${user.token}`);
+  const older = await pauseBeforeLastByte(`/hooks/json/${user.token}`);
   const uploads = [];
-  for (let n = 0; n < 14; n++) uploads.push(await pauseBeforeLastByte(`/ntfy/${greedy.token}`));
+  for (let n = 0; n < 14; n++) uploads.push(await pauseBeforeLastByte(`/hooks/json/${greedy.token}`));
   await droppedAmong(uploads).toBeGreaterThanOrEqual(14 - BODY_BUDGET.perUser / (4 * MB));
   await older.write('x');
   await answerTo(older).toMatch(/^HTTP\/1.1 200/);
@@ -122,7 +122,7 @@ test('large sends that come together all arrive, also from senders who hang up',
 });
 
 test('a body of no declared length is refused once it passes the limit', async () => {
-  const body = ReadableStream.from([Buffer.alloc(MB), Buffer.alloc(MB)]);
+  const body = ReadableStream.from([Buffer.alloc(MB, 'x'), Buffer.alloc(MB, 'x')]);
   const answer = await user.script.fetch('/api/send', { method: 'POST', body, duplex: 'half' });
   expect(answer.body.code).toBe('content_too_long');
 });

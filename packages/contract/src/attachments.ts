@@ -39,9 +39,13 @@ export function kindOf(type: string) {
   return TEXT.test(type) ? 'text' : 'download';
 }
 
+/** A push has 4 KB for everything. */
+const LONGEST_PICTURE_URL = 1000;
+
 /** The address of the picture that stands for a message in a notification. */
 export const firstPictureIn = (attachments: Attachment[] | undefined) =>
-  attachments?.find(({ type, url }) => url && kindOf(type) === 'picture')?.url ?? undefined;
+  attachments?.find(({ type, url }) => url && url.length <= LONGEST_PICTURE_URL && kindOf(type) === 'picture')?.url ??
+  undefined;
 
 const UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
 

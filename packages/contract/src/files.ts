@@ -18,6 +18,9 @@ export const downloadFile = route({
   errors: ['file_not_found'],
 });
 
+/** The share of its room at which an account is warned. */
+export const NEARLY_FULL = 0.9;
+
 export const StoredFile = Attachment.extend({
   messageId: Id,
   title: z.string().describe("Its message's."),
@@ -53,7 +56,7 @@ export const deleteOldFiles = route({
   path: '/api/files/delete',
   access: 'user',
   summary: 'Delete the files of old messages',
-  description: 'The messages stay.',
+  description: 'The messages stay, and starred ones keep their files.',
   body: z.object({ olderThanDays: z.int().min(1).max(3650) }),
   reply: z.object({ freed: z.int().describe('In bytes.') }),
 });

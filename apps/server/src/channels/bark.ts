@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { firstPictureIn } from '@multipush/contract/attachments';
 import { MINUTE } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
@@ -99,7 +100,7 @@ export const bark = (needs: AdapterNeeds): InstanceChannel => ({
     return callRobot(needs, protocol, target, {
       url,
       headers,
-      json: withText({ ...parameters, ...fields }, letter),
+      json: withText({ ...parameters, ...fields, image: firstPictureIn(letter.files) }, letter),
       signal,
     });
   },

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { firstPictureIn, MB } from '@multipush/contract/attachments';
 import { escapeText } from '@multipush/render';
 import { palettes } from '@multipush/render/palette';
 import { MINUTE, SECOND } from '../outside/clock.ts';
+import { multipart } from '../outside/http/multipart.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
+import { linkedFilesOf, storedFilesWithin, withFilesOrLinks } from './files.ts';
 import { textOf, type TextFormat } from './letter.ts';
 import { webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
@@ -11,6 +14,7 @@ import { callRobot, common, robotKey, type Protocol } from './robot.ts';
 const FORMAT: TextFormat = { flavor: 'discord', limit: { max: 4096, unit: 'utf16' }, without: ['title'] };
 const { light, dark } = palettes;
 const STRIPE_COLORS = { low: dark.muted, normal: light.accent, high: dark.warning, urgent: light.danger };
+const FILE_BYTES = 20 * MB;
 const SUPPRESS_NOTIFICATIONS = 1 << 12;
 /** Discord may block a client that names itself in any other form. */
 const HEADERS = { 'user-agent': 'DiscordBot (Multipush, 1)' };
@@ -60,13 +64,20 @@ export const discord = (needs: AdapterNeeds): InstanceChannel => ({
     const url = new URL(target.url);
     // Without it, Discord answers before it knows whether the message was saved.
     url.searchParams.set('wait', 'true');
+    const picture = firstPictureIn(linkedFilesOf(letter));
     const embed = {
       title: escapeText(letter.title, 'discord'),
       description: textOf(letter, FORMAT) || undefined,
+      image: picture && { url: picture },
       color: Number.parseInt(STRIPE_COLORS[letter.priority].slice(1), 16),
     };
     const flags = letter.priority === 'low' ? SUPPRESS_NOTIFICATIONS : undefined;
     const json = { embeds: [embed], allowed_mentions: { parse: [] }, flags };
-    return callRobot(needs, protocol, target, { url, headers: HEADERS, json, signal });
+    return withFilesOrLinks(storedFilesWithin(letter, FILE_BYTES), (files) => {
+      if (files.length === 0) return callRobot(needs, protocol, target, { url, headers: HEADERS, json, signal });
+      const parts = Object.fromEntries(files.map((file, index) => [`files[${index}]`, file]));
+      const { headers, body } = multipart({ payload_json: JSON.stringify(json), ...parts });
+      return callRobot(needs, protocol, target, { url, headers: { ...HEADERS, ...headers }, body, signal });
+    });
   },
 });

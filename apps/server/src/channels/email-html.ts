@@ -1,7 +1,9 @@
+import { kindOf } from '@multipush/contract/attachments';
 import { escapeHtml, FONTS, toEmailHtml } from '@multipush/render';
 import { palettes } from '@multipush/render/palette';
+import { fileLabelOf } from './file-label.ts';
 import { badgeOf, sentAtOf } from './heading.ts';
-import { bodyOf, linkLabels, type Letter } from './letter.ts';
+import { bodyOf, linkLabels, type Letter, type LetterFile } from './letter.ts';
 
 const colors = palettes.light;
 
@@ -28,6 +30,20 @@ function paramsTable({ params }: Letter) {
   return `<table style="width:100%;margin-top:20px;border-collapse:collapse;font-size:14px">${rows.join('')}</table>`;
 }
 
+export const contentIdOf = ({ id }: LetterFile) => `${id}@multipush`;
+
+function fileList({ files = [], language }: Letter, enclosed: LetterFile[]) {
+  const paragraphs = files.map((file) => {
+    const label = escapeHtml(fileLabelOf(file, language));
+    if (!file.url) return label;
+    const source = escapeHtml(enclosed.includes(file) ? `cid:${contentIdOf(file)}` : file.url);
+    const picture = `<img src="${source}" alt="" style="display:block;max-width:100%;margin-bottom:4px;border-radius:8px">`;
+    return `${kindOf(file.type) === 'picture' ? picture : ''}<a href="${escapeHtml(file.url)}" style="color:${colors.accent}">${label}</a>`;
+  });
+  const look = `margin:16px 0 0;font-size:14px;color:${colors.muted};overflow-wrap:anywhere`;
+  return paragraphs.map((inner) => `<p style="${look}">${inner}</p>`).join('');
+}
+
 function button(label: string, url: string | null, margin: string) {
   if (!url) return '';
   const look = `display:inline-block;padding:11px 20px;border-radius:8px;background:${colors.accent};color:${colors.onAccent};font-weight:600;text-decoration:none`;
@@ -35,7 +51,7 @@ function button(label: string, url: string | null, margin: string) {
 }
 
 /** Mail clients drop style sheets, so every style is inline. The page's link comes first, as they clip long mail. */
-export function htmlOf(letter: Letter) {
+export function htmlOf(letter: Letter, enclosed: LetterFile[] = []) {
   const { language } = letter;
   const small = `font-size:13px;color:${colors.muted}`;
   const body = bodyOf(letter);
@@ -43,6 +59,7 @@ export function htmlOf(letter: Letter) {
   const main =
     (letter.isPage ? button(labels.acknowledge, letter.pageUrl(), '0 0 20px') : '') +
     (body.nodes.length > 0 ? toEmailHtml(body) : '') +
+    fileList(letter, enclosed) +
     paramsTable(letter) +
     button(labels.open, letter.url, '20px 0 0');
   const rule = main && `margin-bottom:20px;padding-bottom:16px;border-bottom:1px solid ${colors.border};`;

@@ -1,11 +1,24 @@
+import { Readable } from 'node:stream';
+import { kindOf, MB } from '@multipush/contract/attachments';
 import type { EmailSender } from '../outside/email/email-sender.ts';
 import { rejected } from '../outside/outcome.ts';
 import type { BoundChannel } from './channel.ts';
-import { htmlOf } from './email-html.ts';
+import { contentIdOf, htmlOf } from './email-html.ts';
+import { storedFilesWithin, withFilesOrLinks, type StoredFile } from './files.ts';
 import { acknowledgeLineOf, textOf, type TextFormat } from './letter.ts';
 
 /** Room for the longest body, however much its tables and links grow when written out. */
 const TEXT_PART: TextFormat = { flavor: 'text', limit: { max: 200_000, unit: 'characters' } };
+
+/** Encoding brings this to nearly 20 MB, which the common providers take. */
+const FILE_BYTES = 14 * MB;
+
+const attachmentOf = (file: StoredFile) => ({
+  filename: file.name,
+  contentType: file.type,
+  content: Readable.from(file.read(), { objectMode: false }),
+  cid: kindOf(file.type) === 'picture' ? contentIdOf(file) : undefined,
+});
 
 export const email = (sender: EmailSender | undefined): BoundChannel => ({
   type: 'email',
@@ -22,6 +35,9 @@ export const email = (sender: EmailSender | undefined): BoundChannel => ({
     if (!sender) return rejected({ code: 'channel_unavailable' });
     const { deliveryId: id, title: subject } = letter;
     const text = (letter.isPage ? `${acknowledgeLineOf(letter)}\n\n` : '') + textOf(letter, TEXT_PART);
-    return sender.send({ kind: 'notice', id, to, subject, text, html: htmlOf(letter) }, signal);
+    return withFilesOrLinks(storedFilesWithin(letter, FILE_BYTES), (files) => {
+      const [html, attachments] = [htmlOf(letter, files), files.map(attachmentOf)];
+      return sender.send({ kind: 'notice', id, to, subject, text, html, attachments }, signal);
+    });
   },
 });

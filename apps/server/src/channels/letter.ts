@@ -3,6 +3,7 @@ import type { Attachment } from '@multipush/contract/attachments';
 import type { ContentType, Priority } from '@multipush/contract/message';
 import type { Language } from '@multipush/contract/text';
 import { compose, parseBody, type Body, type Flavor, type Limit } from '@multipush/render';
+import { fileLabelOf } from './file-label.ts';
 
 export interface LetterFile extends Attachment {
   /** Even to a channel that would take the file itself. */
@@ -70,6 +71,7 @@ export function textOf(letter: Letter, { without = [], ...format }: TextFormat) 
     url: without.includes('url') ? undefined : letter.url,
     body: bodyOf(letter),
     params: letter.params,
+    files: letter.files?.map((file) => ({ label: fileLabelOf(file, letter.language), href: file.url })),
   };
   return compose(message, { ...format, fullUrl: letter.pageUrl(), labels: linkLabels[letter.language] });
 }

@@ -1,15 +1,22 @@
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
+import { MB } from '@multipush/contract/attachments';
 import { DAY, HOUR, MINUTE } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { Failure } from '../outside/outcome.ts';
 import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
+import { storedFilesOf, withFilesOrLinks, type StoredFile } from './files.ts';
 import { textOf, type TextFormat } from './letter.ts';
 import { tapLinkOf, titleAndBody } from './notification.ts';
 import { formatField } from './robot-fields.ts';
 import { callRobot, common, type Protocol } from './robot.ts';
 
 const PRIORITIES = { low: 2, normal: 3, high: 4, urgent: 5 };
+
+/** What its server takes unless it is set otherwise. */
+const FILE_BYTES = 15 * MB;
+/** Its JSON may take 8 KB. */
+const LONGEST_FILE_URL = 2048;
 
 const Accepted = z.object({ event: z.literal('message') });
 const Refused = z.object({ code: z.number(), error: z.string() });
@@ -43,6 +50,21 @@ const formatOf = ({ options }: InstanceTarget): TextFormat => ({
   without: ['title', 'url'],
 });
 
+/** With a file for the body, the fields go in headers, encoded as in mail. */
+function uploadOf(file: StoredFile, fields: Record<string, string | number | boolean | undefined>) {
+  const headers = Object.entries({ ...fields, filename: file.name }).flatMap(([name, value]) =>
+    value
+      ? [
+          [
+            `x-${name}`,
+            typeof value === 'string' ? `=?UTF-8?B?${Buffer.from(value).toString('base64')}?=` : String(value),
+          ],
+        ]
+      : [],
+  );
+  return { headers: { ...Object.fromEntries(headers), 'content-length': String(file.size) }, body: file.read() };
+}
+
 /** ntfy.sh bans an address that goes on publishing past its daily quota, so that refusal is repeated here for a while. */
 function publisher(needs: AdapterNeeds): InstanceChannel['send'] {
   const spentQuotas = new LRUCache<string, { failure: Failure; until: number }>({ max: 1000 });
@@ -58,9 +80,24 @@ function publisher(needs: AdapterNeeds): InstanceChannel['send'] {
     const { title, body: message } = titleAndBody(letter.title, textOf(letter, format));
     // A title that stands in for the body is plain text.
     const markdown = format.flavor === 'markdown' && title !== undefined;
-    const json = { topic, title, message, markdown, priority: PRIORITIES[letter.priority], click: tapLinkOf(letter) };
+    const fields = { title, message, markdown, priority: PRIORITIES[letter.priority], click: tapLinkOf(letter) };
     const headers = target.secret ? { authorization: `Bearer ${target.secret}` } : undefined;
-    const outcome = await callRobot(needs, protocol, target, { url: server, headers, json, signal });
+    const linked = letter.files?.find(({ url }) => url && url.length <= LONGEST_FILE_URL);
+    const json = { topic, ...fields, attach: linked?.url, filename: linked?.name };
+    // A message has one file. In a header, ntfy would take the \n of C:\new for a line break.
+    const uploads = message.includes('\\n') ? [] : storedFilesOf(letter, FILE_BYTES).slice(0, 1);
+
+    const outcome = await withFilesOrLinks(uploads, ([file]) => {
+      if (!file) return callRobot(needs, protocol, target, { url: server, headers, json, signal });
+      const upload = uploadOf(file, fields);
+      const url = server.replace(/\?|$/, `${topic}$&`);
+      return callRobot(needs, protocol, target, {
+        url,
+        headers: { ...headers, ...upload.headers },
+        body: upload.body,
+        signal,
+      });
+    });
 
     if (outcome.kind === 'rejected' && outcome.reason.code === 'quota_spent') {
       // The quota is renewed at midnight UTC, or sooner by a better plan.

@@ -78,7 +78,7 @@ export async function callRobot<Said extends Answer>(
   if (reply.kind !== 'answered') return reply;
 
   const answer = protocol.read(reply);
-  if (answer?.accepted && reply.ok) return delivered;
+  if (answer?.accepted && reply.ok) return { ...delivered, answer };
   if (answer && !answer.accepted) return { ...explain(protocol, target, reply, answer, clock.now()), answer };
 
   return unusableReply(protocol.name, reply, clock.now());

@@ -1,7 +1,10 @@
 import { z } from 'zod';
+import { firstPictureIn, MB } from '@multipush/contract/attachments';
 import { MINUTE, SECOND } from '../outside/clock.ts';
+import { multipart } from '../outside/http/multipart.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
+import { followedByFiles, linkedFilesOf, storedFilesOf, withFilesOrLinks, type StoredFile } from './files.ts';
 import { textOf, type TextFormat } from './letter.ts';
 import { callRobot, type Answer, type Protocol } from './robot.ts';
 
@@ -9,6 +12,9 @@ import { callRobot, type Answer, type Protocol } from './robot.ts';
 const FORMAT: TextFormat = { flavor: 'telegram', limit: { max: 4096, unit: 'utf16' } };
 /** Its link ends in 1, but Telegram takes a message for it only without a topic. */
 const GENERAL_TOPIC = 1;
+const CAPTION_LENGTH = 1024;
+const PHOTO_BYTES = 10 * MB;
+const DOCUMENT_BYTES = 50 * MB;
 const MARKUP_REFUSED = /entit(y|ies)/i;
 
 const Reply = z.object({
@@ -86,9 +92,9 @@ const fields: InstanceChannel['fields'] = [
 /** Also finds it inside a pasted address or a message from BotFather. */
 const tokenIn = (text = '') => /(?:^|\s|bot)(\d+:[\w-]+)/.exec(text)?.[1];
 
-function endpointOf({ url, secret }: InstanceTarget) {
+function endpointOf({ url, secret }: InstanceTarget, method = 'sendMessage') {
   const { origin, pathname } = new URL(url);
-  return `${origin}${pathname.replace(/\/(bot(\d+:.*|\/)?)?$/, '')}/bot${tokenIn(secret)}/sendMessage`;
+  return `${origin}${pathname.replace(/\/(bot(\d+:.*|\/)?)?$/, '')}/bot${tokenIn(secret)}/${method}`;
 }
 
 export const telegram = (needs: AdapterNeeds): InstanceChannel => ({
@@ -109,20 +115,49 @@ export const telegram = (needs: AdapterNeeds): InstanceChannel => ({
     return [{ key, calls: 1, perMs: SECOND }, ...inGroups, { key: bot, calls: 30, perMs: SECOND }];
   },
 
+  callsFor: (letter) => 1 + storedFilesOf(letter, DOCUMENT_BYTES).length,
+
   async send(target, letter, signal) {
     const { chatId, threadId } = target.options;
     const manner = {
       message_thread_id: Number(threadId) > GENERAL_TOPIC ? Number(threadId) : undefined,
       disable_notification: letter.priority === 'low',
-      link_preview_options: { is_disabled: true },
     };
+    const picture = firstPictureIn(linkedFilesOf(letter));
+    const preview = { link_preview_options: picture ? { url: picture } : { is_disabled: true } };
     const post = (message: object) =>
-      callRobot(needs, protocol, target, { url: endpointOf(target), json: { ...message, ...manner }, signal });
+      callRobot(needs, protocol, target, {
+        url: endpointOf(target),
+        json: { ...message, ...manner, ...preview },
+        signal,
+      });
 
-    async function sendTo(chat?: string | number) {
-      const asHtml = await post({ chat_id: chat, text: textOf(letter, FORMAT), parse_mode: 'HTML' });
+    const text = textOf(letter, FORMAT);
+
+    async function postText(chat?: string | number) {
+      const asHtml = await post({ chat_id: chat, text, parse_mode: 'HTML' });
       if (!MARKUP_REFUSED.test(asHtml.answer?.text ?? '')) return asHtml;
       return post({ chat_id: chat, text: textOf(letter, { ...FORMAT, flavor: 'telegramText' }) });
+    }
+
+    /** A picture that is too long or too narrow for a photo goes as a document. */
+    async function postFile(file: StoredFile, message: Parameters<typeof multipart>[0]) {
+      const upload = (method: string, part: string) => {
+        const form = multipart({ ...manner, ...message, [part]: file });
+        return callRobot(needs, protocol, target, { url: endpointOf(target, method), ...form, signal });
+      };
+      const asPhoto =
+        /^image\/(png|jpeg|webp)$/.test(file.type) && file.size <= PHOTO_BYTES && (await upload('sendPhoto', 'photo'));
+      return asPhoto && asPhoto.kind !== 'rejected' ? asPhoto : upload('sendDocument', 'document');
+    }
+
+    async function sendTo(chat?: string | number) {
+      const files = storedFilesOf(letter, DOCUMENT_BYTES);
+      const captioned = files.splice(0, text.length <= CAPTION_LENGTH ? 1 : 0);
+      const first = await withFilesOrLinks(captioned, ([file]) =>
+        file ? postFile(file, { chat_id: chat, caption: text, parse_mode: 'HTML' }) : postText(chat),
+      );
+      return followedByFiles(first, files, (file) => postFile(file, { chat_id: chat, disable_notification: true }));
     }
 
     const outcome = await sendTo(chatId);

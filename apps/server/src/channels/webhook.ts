@@ -71,6 +71,7 @@ export const webhook = ({ http, clock }: AdapterNeeds): InstanceChannel => ({
       priority,
       key: letter.key ?? null,
       resolved: letter.resolved ?? false,
+      attachments: letter.files?.map(({ name, type, size, url, state }) => ({ name, type, size, url, state })),
     };
     const body = JSON.stringify({ type: 'message.created', timestamp: createdAt, data });
     const timestamp = String(Math.floor(clock.now() / SECOND));

@@ -1,10 +1,15 @@
+import { hash } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
+import { MB } from '@multipush/contract/attachments';
 import { MINUTE } from '../outside/clock.ts';
+import { multipart } from '../outside/http/multipart.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
+import { followedByFiles, storedFilesOf, type StoredFile } from './files.ts';
 import { textOf, type TextFormat } from './letter.ts';
 import { formatField, webhookField } from './robot-fields.ts';
-import { callRobot, common, robotKey, type Protocol } from './robot.ts';
+import { callRobot, common, robotKey, type Answer, type Protocol } from './robot.ts';
 
 const MessageType = z.enum(['markdown_v2', 'markdown', 'text']);
 
@@ -14,14 +19,24 @@ const FORMATS: Record<z.infer<typeof MessageType>, TextFormat> = {
   text: { flavor: 'wecomText', limit: { max: 2048, unit: 'bytes' } },
 };
 
-const Reply = z.object({ errcode: z.number(), errmsg: z.string().default('') });
+const IMAGE_BYTES = 2 * MB;
+const FILE_BYTES = 20 * MB;
 
-const protocol: Protocol = {
+const Reply = z.object({ errcode: z.number(), errmsg: z.string().default(''), media_id: z.string().optional() });
+
+const protocol: Protocol<Answer & { mediaId?: string }> = {
   name: 'WeCom',
   read(reply) {
     const said = readJson(reply, Reply);
     // What follows the hint names this server's outgoing address.
-    return said && { accepted: said.errcode === 0, code: said.errcode, text: said.errmsg.split(/,? hint:/)[0] };
+    return (
+      said && {
+        accepted: said.errcode === 0,
+        code: said.errcode,
+        text: said.errmsg.split(/,? hint:/)[0],
+        mediaId: said.media_id,
+      }
+    );
   },
   refusals: [
     { codes: [45009], ...common.throttling, afterMs: MINUTE },
@@ -32,6 +47,21 @@ const protocol: Protocol = {
 };
 
 const messageTypeOf = ({ options }: InstanceTarget) => MessageType.parse(options.format);
+
+async function sendFile(needs: AdapterNeeds, target: InstanceTarget, file: StoredFile, signal: AbortSignal) {
+  const post = (json: object) => callRobot(needs, protocol, target, { url: target.url, json, signal });
+  if (/^image\/(png|jpeg)$/.test(file.type) && file.size <= IMAGE_BYTES) {
+    // It may have been deleted since, and WeCom then refuses the empty picture.
+    const bytes = await buffer(file.read()).catch(() => Buffer.alloc(0));
+    return post({ msgtype: 'image', image: { base64: bytes.toString('base64'), md5: hash('md5', bytes) } });
+  }
+
+  const url = new URL(target.url);
+  url.pathname = url.pathname.replace(/send\/?$/, 'upload_media');
+  url.searchParams.set('type', 'file');
+  const upload = await callRobot(needs, protocol, target, { url, ...multipart({ media: file }), signal });
+  return upload.kind === 'delivered' ? post({ msgtype: 'file', file: { media_id: upload.answer?.mediaId } }) : upload;
+}
 
 export const wecom = (needs: AdapterNeeds): InstanceChannel => ({
   type: 'wecom',
@@ -58,10 +88,12 @@ export const wecom = (needs: AdapterNeeds): InstanceChannel => ({
   ],
   format: (target) => FORMATS[messageTypeOf(target)],
   paces: ({ url }) => [{ key: robotKey('wecom', url, /key=([\w-]{16,})/), calls: 20, perMs: MINUTE }],
+  callsFor: (letter) => 1 + storedFilesOf(letter, FILE_BYTES).length,
 
-  send(target, letter, signal) {
+  async send(target, letter, signal) {
     const msgtype = messageTypeOf(target);
     const json = { msgtype, [msgtype]: { content: textOf(letter, FORMATS[msgtype]) } };
-    return callRobot(needs, protocol, target, { url: target.url, json, signal });
+    const message = await callRobot(needs, protocol, target, { url: target.url, json, signal });
+    return followedByFiles(message, storedFilesOf(letter, FILE_BYTES), (file) => sendFile(needs, target, file, signal));
   },
 });

@@ -1,3 +1,4 @@
+import { firstPictureIn } from '@multipush/contract/attachments';
 import type { PushRegistration } from '@multipush/contract/devices';
 import { preview } from '@multipush/render';
 import { linkLabels, type Letter } from '../channels/letter.ts';
@@ -25,6 +26,7 @@ export async function ringDevices(
     title: letter.title,
     body: preview(letter, NOTIFICATION_LENGTH),
     messageId,
+    picture: firstPictureIn(letter.files),
     alertId: letter.alertId ?? undefined,
     acknowledge: letter.isPage ? BUTTON_WORDS[letter.language] : undefined,
   };

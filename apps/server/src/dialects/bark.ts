@@ -3,6 +3,7 @@ import type { Priority } from '@multipush/contract/message';
 import type { Core } from '../core.ts';
 import { ApiError, invalidField } from '../http/api-error.ts';
 import { unixTime, type Dialect } from './shared/dialect.ts';
+import { picturesAt } from './shared/files.ts';
 import type { Incoming } from './shared/fit.ts';
 import { fieldReader, pickFields, readPath, readPathAsForm } from './shared/read.ts';
 
@@ -57,13 +58,15 @@ export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
     const { title, subtitle, markdown, body, url, level, id, group, copy, image } = fields;
     if (fields.ciphertext) throw invalidField('ciphertext', 'cannot be read here; turn encryption off in the sender');
 
+    const attachments = picturesAt(image);
     const message: Incoming = {
       title,
       content: [subtitle, markdown ?? body].filter(Boolean).join(markdown ? '\n\n' : '\n'),
       contentType: markdown ? 'markdown' : 'text',
       url,
       tags: [group],
-      params: { group, copy, image },
+      params: { group, copy, image: attachments ? undefined : image },
+      attachments,
       priority: LEVELS.get(level?.toLowerCase()),
       key: id && `bark:${id}`,
     };

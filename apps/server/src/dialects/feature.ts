@@ -17,8 +17,9 @@ import { readPayload } from './shared/read.ts';
 import { slack } from './slack.ts';
 
 /** A tool's own webhook, whose sender takes any 2xx and so gets our usual reply. */
-const hook = (routes: Route[], describe: Describe): Dialect => ({
+const hook = (routes: Route[], describe: Describe, { keepsRequest = true } = {}): Dialect => ({
   routes,
+  keepsRequest,
   async answer(request, send) {
     const { id, deliveries } = await send(describe(await readPayload(request), request));
     return { id, deliveries };
@@ -29,8 +30,9 @@ export function addDialects(api: Api, parts: Parts) {
   const dialects = [
     hook(hookRoutes.alertmanager, describeAlertGroup),
     hook(hookRoutes.grafana, describeAlertGroup),
-    hook(hookRoutes.uptimeKuma, describeKumaNotice),
-    hook(hookRoutes.github, describeForgeEvent),
+    // These two may hold passwords in fields that a message never shows.
+    hook(hookRoutes.uptimeKuma, describeKumaNotice, { keepsRequest: false }),
+    hook(hookRoutes.github, describeForgeEvent, { keepsRequest: false }),
     hook(hookRoutes.json, describeJson),
     ...[gotify, ntfy, bark, pushPlus, serverChan, slack].map((create) => create(parts)),
   ];

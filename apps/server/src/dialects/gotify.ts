@@ -4,6 +4,7 @@ import type { Priority } from '@multipush/contract/message';
 import type { Core } from '../core.ts';
 import { currentDate } from '../outside/clock.ts';
 import type { Dialect } from './shared/dialect.ts';
+import { picturesAt } from './shared/files.ts';
 import { fieldReader, pickFields, readHeader } from './shared/read.ts';
 
 const read = fieldReader(GotifyMessage, { content: 'message', texts: ['title'], ignored: ['id', 'appid', 'date'] });
@@ -27,13 +28,15 @@ export const gotify = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
     const fields = pickFields(GotifyMessage, ...(await read.sources(request)));
     const { 'client::display': display, 'client::notification': notification } = fields.extras ?? {};
     const priority = Math.trunc(fields.priority ?? 0);
+    const attachments = picturesAt(notification?.bigImageUrl);
     const { id, stored } = await send({
       token: fields.token,
       title: fields.title,
       content: fields.message,
       contentType: display?.contentType === 'text/markdown' ? 'markdown' : 'text',
       url: notification?.click?.url,
-      params: { image: notification?.bigImageUrl },
+      params: { image: attachments ? undefined : notification?.bigImageUrl },
+      attachments,
       priority: priorityOf(priority),
     });
     const { title = '', content: message } = stored;

@@ -1,18 +1,26 @@
 import type { FastifyRequest } from 'fastify';
+import { LinkedFile } from '@multipush/contract/attachments';
 import { NTFY_TRIGGERS, NtfyActions, NtfyMessage, ntfyRoutes } from '@multipush/contract/dialects/ntfy';
 import { limits } from '@multipush/contract/limits';
 import { Priority } from '@multipush/contract/message';
 import { clip, titleOf, type Source } from '@multipush/render';
-import type { Core } from '../core.ts';
 import { holdsSendToken } from '../features/tokens/tokens.ts';
+import { fileUrlOf } from '../files/describe.ts';
+import { linkedFile, type FileHandle } from '../files/handles.ts';
+import { cleanName } from '../files/identify.ts';
 import { ApiError } from '../http/api-error.ts';
 import { readQuery, readText } from '../http/body.ts';
 import { decodeText, isRecord, parseJson } from '../http/decode.ts';
 import { HOUR, SECOND } from '../outside/clock.ts';
-import { unixTime, type Dialect } from './shared/dialect.ts';
+import type { Parts } from '../parts.ts';
+import type { Upload } from '../send/uploads.ts';
+import { readUpload } from './ntfy-upload.ts';
+import { unixTime, type Dialect, type Send } from './shared/dialect.ts';
 import { loadEmoji } from './shared/emoji.ts';
 import { notApplied } from './shared/fit.ts';
 import { jsonOrText, LOSSY, pickFields, readHeader, readPath } from './shared/read.ts';
+
+type Needs = Pick<Parts, 'clock' | 'settings' | 'vault' | 'send' | 'withUpload'>;
 
 const ALIASES: Record<Exclude<keyof NtfyMessage, 'topic'>, string[]> = {
   title: ['t'],
@@ -66,24 +74,17 @@ async function readOptions(request: FastifyRequest) {
   return options;
 }
 
-/** A log with a few bad bytes is still text, and so is a short message in an undeclared charset. */
-function isBinaryFile(text: string, filename: string | undefined) {
-  const start = text.slice(0, 1000);
-  const unreadable = start.split('\ufffd').length - 1;
-  return (filename !== undefined || start.includes('\0')) && unreadable > Math.max(1, start.length / 10);
-}
-
-async function readMessage(request: FastifyRequest): Promise<NtfyMessage> {
+async function readMessage({ send }: Needs, request: FastifyRequest, upload: Upload): Promise<NtfyMessage> {
   const { topic, sequence } = readPath(request);
   const options = await readOptions(request);
   if (sequence && !NTFY_TRIGGERS.includes(sequence)) options.sequence_id = sequence;
-  const text = readText(request, LOSSY);
   if (!topic) {
-    const json = parseJson(text);
+    const json = parseJson(readText(request, LOSSY));
     if (!isRecord(json)) throw new ApiError('invalid_json', { message: 'the body must be a JSON object' });
     return pickFields(NtfyMessage, options, json);
   }
-  const body = isBinaryFile(text, options.filename) ? '[The attached file was not kept]' : text.trimEnd();
+  const userId = await send.ownerOf(readCredential(request) ?? topic);
+  const body = await readUpload(request, upload, userId, options.attach ? undefined : options.filename);
   return NtfyMessage.parse({ ...options, topic, message: [options.message, body].filter(Boolean).join('\n\n') });
 }
 
@@ -119,6 +120,11 @@ async function withEmoji(title: string | undefined, tags: string[] | undefined, 
   return emoji ? `${emoji} ${title ?? titleOf(body, limits.title - emoji.length - 1)}` : title;
 }
 
+function attachmentOf(needs: Needs, { id, name, type, size, state, url }: FileHandle) {
+  if (id && state === 'stored') return { name, type, size, url: fileUrlOf(needs, { id, name }) };
+  return url && url.length <= MAX_REPLY_BYTES / 4 ? { name, url } : undefined;
+}
+
 /** ntfy's reply repeats the message. Where that is too much, only the start of its text is repeated. */
 function replyOf(receipt: object, echo: { message?: string; [option: string]: unknown }) {
   const whole = { ...receipt, ...echo };
@@ -126,50 +132,52 @@ function replyOf(receipt: object, echo: { message?: string; [option: string]: un
   return { ...receipt, message: clip(echo.message ?? '', { max: MAX_REPLY_BYTES / 2, unit: 'jsonBytes' }) };
 }
 
-export const ntfy = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
+async function publish(needs: Needs, request: FastifyRequest, send: Send, upload: Upload) {
+  const { topic, title, message, click, delay, email, call, ...options } = await readMessage(needs, request, upload);
+  const link = options.attach
+    ? LinkedFile.safeParse({ url: options.attach, name: cleanName(options.filename) }).data
+    : undefined;
+  const [file = link && linkedFile(link)] = upload.files;
+  const content = message ?? (file ? '' : 'triggered');
+  const token = readCredential(request) ?? topic;
+  const topicName = topic === token || holdsSendToken(topic ?? '') ? undefined : topic;
+  const isMarkdown = /^(1|yes|true)$/i.test(options.markdown ?? '') || request.mediaType === 'text/markdown';
+  const body: Source = { content, contentType: isMarkdown ? 'markdown' : 'text' };
+  const tags = options.tags?.split(',', MAX_TAGS).map((tag) => tag.trim());
+  const actions = readActions(options.actions);
+  const views = actions.filter(({ action }) => action === 'view');
+  const url = click ?? views[0]?.url;
+
+  const { id, stored } = await send({
+    ...body,
+    token,
+    title: await withEmoji(title ?? (content ? undefined : file?.name), tags, body),
+    url,
+    priority: priorityOf(options.priority),
+    files: file?.id ? upload.files : undefined,
+    attachments: link && [link],
+    key: options.sequence_id && `ntfy:${topic === token ? '' : topic}:${options.sequence_id}`,
+    tags: [topicName, ...(tags ?? [])],
+    params: {
+      topic: topicName,
+      tags: tags?.join(', '),
+      attachment: link ? undefined : (options.attach ?? (file ? undefined : options.filename)),
+      ...Object.fromEntries(views.filter((view) => view.url !== url).map((view) => [view.label ?? 'link', view.url])),
+      ...notApplied({ delay, email, call, actions: actions.length > views.length }),
+    },
+  });
+  const time = unixTime(needs.clock);
+  const receipt = { id, time, expires: time + CACHE_SECONDS, event: 'message', topic: topic ?? '' };
+  return replyOf(
+    { ...receipt, attachment: file && attachmentOf(needs, file) },
+    { title, message: stored.content, tags, click, sequence_id: options.sequence_id },
+  );
+}
+
+export const ntfy = (needs: Needs): Dialect => ({
   routes: ntfyRoutes,
   tokenOf: (request) => readCredential(request) ?? readPath(request).topic,
-
-  async answer(request, send) {
-    const {
-      topic,
-      title,
-      message: content = 'triggered',
-      click,
-      delay,
-      email,
-      call,
-      ...options
-    } = await readMessage(request);
-    const token = readCredential(request) ?? topic;
-    const topicName = topic === token || holdsSendToken(topic ?? '') ? undefined : topic;
-    const isMarkdown = /^(1|yes|true)$/i.test(options.markdown ?? '') || request.mediaType === 'text/markdown';
-    const body: Source = { content, contentType: isMarkdown ? 'markdown' : 'text' };
-    const tags = options.tags?.split(',', MAX_TAGS).map((tag) => tag.trim());
-    const actions = readActions(options.actions);
-    const views = actions.filter(({ action }) => action === 'view');
-    const url = click ?? views[0]?.url;
-
-    const { id, stored } = await send({
-      ...body,
-      token,
-      title: await withEmoji(title, tags, body),
-      url,
-      priority: priorityOf(options.priority),
-      key: options.sequence_id && `ntfy:${topic === token ? '' : topic}:${options.sequence_id}`,
-      tags: [topicName, ...(tags ?? [])],
-      params: {
-        topic: topicName,
-        tags: tags?.join(', '),
-        attachment: options.attach ?? options.filename,
-        ...Object.fromEntries(views.filter((view) => view.url !== url).map((view) => [view.label ?? 'link', view.url])),
-        ...notApplied({ delay, email, call, actions: actions.length > views.length }),
-      },
-    });
-    const time = unixTime(clock);
-    const receipt = { id, time, expires: time + CACHE_SECONDS, event: 'message', topic: topic ?? '' };
-    return replyOf(receipt, { title, message: stored.content, tags, click, sequence_id: options.sequence_id });
-  },
-
+  streamsBody: (request) => readPath(request).topic !== undefined,
+  answer: (request, send) => needs.withUpload((upload) => publish(needs, request, send, upload)),
   refusal: ({ status, message }) => ({ body: { code: status * 100 + 1, http: status, error: message } }),
 });

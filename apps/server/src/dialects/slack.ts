@@ -55,6 +55,7 @@ function writeAttachment(attachment: SlackAttachment, heading: object | undefine
 
 export const slack = (): Dialect => ({
   routes: slackRoutes,
+  keepsRequest: true,
 
   async answer(request, send) {
     const payload = await readPayload(request, MAX_VALUES);

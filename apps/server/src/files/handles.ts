@@ -30,6 +30,13 @@ export function linkedFile({ url, name: given, type }: LinkedFile): FileHandle {
   return { name, type: typeOfLink({ name: named, type }), size: null, state: 'linked', url: href };
 }
 
+export function warningsOf(files: FileHandle[]) {
+  const lost = files.filter(({ state }) => state === 'no_room');
+  return lost.length > 0
+    ? lost.map(({ name }) => `"${name}" was not kept, as the account has no room for it`)
+    : undefined;
+}
+
 const idsOf = (files: FileHandle[]) => files.flatMap(({ id }) => id ?? []);
 
 // A stored file whose row has been swept is still named by its message.

@@ -38,7 +38,10 @@ function claimedType({ name = '', type = '' }: FileLabel) {
 // The list is a plain object, in which `constructor` would be found.
 const typeByName = (name: string) => (/^\.[a-z\d]{1,8}$/i.test(extname(name)) ? lookup(extname(name)) : undefined);
 
-export const typeOfLink = (label: FileLabel) => claimedType(label) ?? UNKNOWN_TYPE;
+export function typeOfLink(label: FileLabel) {
+  const byName = typeByName(label.name ?? '') ?? UNKNOWN_TYPE;
+  return kindOf(byName) === 'picture' ? byName : (claimedType(label) ?? byName);
+}
 
 /** A log with a few bad bytes is still text, and so is an unnamed message in an undeclared charset. */
 function isBinary(opening: Buffer, { name, type }: FileLabel) {
@@ -52,7 +55,10 @@ function isBinary(opening: Buffer, { name, type }: FileLabel) {
 
 /** Whether these bytes could not be read as the body of a message. */
 export const isOnlyAFile = (opening: Buffer, label: FileLabel) =>
-  opening.length > 0 && (NEVER_A_BODY.test(claimedType(label) ?? '') || isBinary(opening, label));
+  opening.length > 0 &&
+  (NEVER_A_BODY.test(claimedType(label) ?? '') ||
+    typeByName(label.name ?? '') === 'text/html' ||
+    isBinary(opening, label));
 
 /** A file's name and media type. A picture is known by its bytes, and anything else first by its label. */
 export async function identify(opening: Buffer, label: FileLabel) {

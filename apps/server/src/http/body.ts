@@ -44,7 +44,7 @@ function readForm(request: FastifyRequest, reading: Reading) {
     : readFields(bodyBytes(request).toString('latin1'), reading, encoding === 'utf-8' ? undefined : encoding);
 }
 
-const isJson = ({ mediaType = '' }: FastifyRequest) => /[/+]json$/.test(mediaType);
+export const isJson = ({ mediaType = '' }: FastifyRequest) => /[/+]json$/.test(mediaType);
 
 const readJson = (request: FastifyRequest, reading: Reading) =>
   parseJson(readText(request, reading), reading.maxJsonValues);

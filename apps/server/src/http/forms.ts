@@ -1,19 +1,16 @@
-import { Dicer } from '@fastify/busboy';
 import { ApiError } from './api-error.ts';
-import { charsetIn, decodeText, parameter, type Decoding } from './decode.ts';
+import { charsetIn, decodeText, type Decoding } from './decode.ts';
+import { partsOf, type Part } from './multipart.ts';
 
 /** A name that is given more than once has a list. */
 export type Fields = Record<string, string | string[]>;
 
 export const MAX_FIELDS = 200;
-const MAX_PARTS = 100;
 const [PERCENT, PLUS, SPACE] = [0x25, 0x2b, 0x20];
 /** By a character's code. NaN where it is no hex digit. */
 const HEX_VALUES = Array.from({ length: 128 }, (_, code) => Number.parseInt(String.fromCharCode(code), 16));
 
 const hexAt = (text: string, index: number) => HEX_VALUES[text.charCodeAt(index)] ?? Number.NaN;
-const boundaryIn = parameter('boundary');
-const nameIn = parameter('name');
 
 /** Takes text with one character a byte. A % that starts no escape stays, as people type "95% full". */
 export function decodeUrlPart(part: string, decoding?: Decoding) {
@@ -44,52 +41,19 @@ export function parseForm(form: string, decoding?: Decoding) {
   );
 }
 
-interface Part {
-  headers: Partial<Record<string, string[]>>;
-  chunks: Buffer[];
-}
-
-/** The parser cannot be stopped, and takes long over a hundred thousand parts. */
-function hasTooManyParts(bytes: Buffer, boundary: string) {
-  let at = -1;
-  // One more boundary closes the last part.
-  for (let found = 0; found <= MAX_PARTS + 1; found++) {
-    at = bytes.indexOf(`--${boundary}`, at + 1);
-    if (at < 0) return false;
-  }
-  return true;
-}
-
-const splitParts = (bytes: Buffer, boundary = '') =>
-  new Promise<Part[]>((resolve, reject) => {
-    if (!boundary || hasTooManyParts(bytes, boundary)) return reject(new RangeError('No parts, or too many'));
-    const parts: Part[] = [];
-    new Dicer({ boundary, maxHeaderPairs: 20 })
-      .on('part', (stream) => {
-        const chunks: Buffer[] = [];
-        stream.on('header', (headers) => parts.push({ headers, chunks }));
-        stream.on('data', (chunk: Buffer) => chunks.push(chunk)).on('error', reject);
-      })
-      .on('error', reject)
-      .on('finish', () => resolve(parts))
-      .end(bytes);
-  });
+export const fieldOf = ({ name, type }: Part, bytes: Buffer, decoding: Decoding): [name: string, value: string] => [
+  name,
+  decodeText(bytes, { ...decoding, charset: charsetIn(type) ?? decoding.charset }),
+];
 
 export async function parseMultipart(bytes: Buffer, contentType: string | undefined, decoding: Decoding) {
-  const parts = await splitParts(bytes, boundaryIn(contentType)).catch(() => {
-    const message = `the multipart body is malformed or has more than ${MAX_PARTS} parts`;
-    throw new ApiError('invalid_request', { message });
-  });
-  return toFields(
-    parts.map(({ headers, chunks }) => {
-      const name = Buffer.from(nameIn(headers['content-disposition']?.[0]) ?? '', 'latin1');
-      const charset = charsetIn(headers['content-type']?.[0]) ?? decoding.charset;
-      return [decodeText(name, { isLossy: true }), decodeText(Buffer.concat(chunks), { ...decoding, charset })];
-    }),
-  );
+  const pairs = [];
+  for await (const part of partsOf([bytes], contentType))
+    pairs.push(fieldOf(part, Buffer.concat(await Array.fromAsync(part.chunks)), decoding));
+  return toFields(pairs);
 }
 
-function toFields(pairs: [name: string, value: string][]) {
+export function toFields(pairs: [name: string, value: string][]) {
   const fields: Fields = Object.create(null);
   for (const [name, value] of pairs) {
     const earlier = fields[name];

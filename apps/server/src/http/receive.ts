@@ -1,11 +1,12 @@
 import type { IncomingMessage } from 'node:http';
-import { finished } from 'node:stream';
 import { unzipSync } from 'node:zlib';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { sendMessage } from '@multipush/contract/send';
+import { peek, whole, type Chunks } from '../files/chunks.ts';
 import { ApiError } from './api-error.ts';
 import { createBodyBudget, type BodyHold } from './body-budget.ts';
 import { createBodyPace } from './body-pace.ts';
+import { bodyBytes } from './body.ts';
 import { networkOf } from './network.ts';
 
 declare module 'fastify' {
@@ -19,6 +20,8 @@ declare module 'fastify' {
 
 /** A body this small costs little more than its connection, so it is never dropped or kept waiting. */
 const SMALL_BYTES = 16 * 1024;
+/** About what a body has in memory at any time if it is passed on as it comes. */
+const STREAMING_BYTES = 1024 * 1024;
 
 /** Stops Fastify from reading bodies, which it would do before anyone has asked who is calling. */
 export function leaveBodiesUnread(app: FastifyInstance) {
@@ -31,27 +34,34 @@ export function leaveBodiesUnread(app: FastifyInstance) {
   }
 }
 
+export const declaredLength = ({ headers }: FastifyRequest) =>
+  headers['transfer-encoding'] ? undefined : Number(headers['content-length'] ?? 0);
+
+const uploaderOf = ({ ip }: FastifyRequest, userId?: string) => ({ id: userId ?? networkOf(ip), isStranger: !userId });
+
+const holdFor = (request: FastifyRequest, userId?: string) =>
+  (request.bodyHold ??= request.server.bodies.budget.hold(uploaderOf(request, userId)));
+
 /** Takes in the body's bytes for the functions of body.ts, on a user's account or else on a stranger's. */
-export async function receiveBody(request: FastifyRequest, userId?: string) {
+export async function receiveBody(request: FastifyRequest, userId?: string, opened?: Chunks) {
   if (request.body) return;
   const { raw, headers, server } = request;
   const isZipped = isCompressed(headers['content-encoding']);
-  const length = headers['transfer-encoding'] ? undefined : Number(headers['content-length'] ?? 0);
+  const length = declaredLength(request);
   if (raw.readableLength === length && length <= SMALL_BYTES && !isZipped) {
     request.body = raw.read(length) ?? Buffer.alloc(0);
     return;
   }
 
-  const uploader = { id: userId ?? networkOf(request.ip), isStranger: !userId };
-  const hold = (request.bodyHold = server.bodies.budget.hold(uploader));
+  const hold = holdFor(request, userId);
   const { bodyLimit } = request.routeOptions;
   const most = length ?? bodyLimit;
-  let bytes = most <= bodyLimit && (await collect(raw, most, hold));
+  let bytes = most <= bodyLimit && (await collect(opened ?? chunksOf(raw, hold), most, hold));
   if (!bytes) throw tooLarge(request);
 
   if (isZipped || bytes.length > SMALL_BYTES) {
     hold.growTo(Math.max(bytes.buffer.byteLength, SMALL_BYTES));
-    await server.bodies.awaitPace(uploader.id, hold.signal);
+    await server.bodies.awaitPace(uploaderOf(request, userId).id, hold.signal);
   }
   if (isZipped && bytes.length > 0) {
     bytes = unzip(request, bytes);
@@ -62,42 +72,66 @@ export async function receiveBody(request: FastifyRequest, userId?: string) {
   request.body = bytes;
 }
 
+/**
+ * For a body that may be a file, or hold some: gives its first bytes, and all of it to read as it comes. Pass the chunks
+ * on to `receiveBody` if it turns out to be text. A compressed body is taken in whole, within the route's usual limit.
+ */
+export async function openBody(request: FastifyRequest, userId: string | undefined, bytes: number) {
+  if (isCompressed(request.headers['content-encoding']) || (declaredLength(request) ?? Infinity) <= SMALL_BYTES) {
+    await receiveBody(request, userId);
+    return whole(bodyBytes(request));
+  }
+  return peek(chunksOf(request.raw, holdFor(request, userId)), bytes);
+}
+
 /** Happens once a request is handled. A route that goes on to wait should do it sooner. */
 export function releaseBody(request: FastifyRequest) {
+  // What is left of a refused body is discarded as it arrives.
+  if (request.bodyHold) request.raw.on('data', () => {});
   request.bodyHold?.release();
   request.bodyHold = null;
   request.body = undefined;
 }
 
-/** Gives nothing if more than `most` bytes come. What is left of a refused body is discarded as it arrives. */
-function collect(stream: IncomingMessage, most: number, hold: BodyHold) {
-  const { promise, resolve, reject } = Promise.withResolvers<Buffer | undefined>();
+function nextChange(stream: IncomingMessage, signal: AbortSignal) {
+  const { promise, resolve } = Promise.withResolvers<void>();
+  const wake = () => resolve();
+  stream.on('readable', wake).on('close', wake);
+  signal.addEventListener('abort', wake);
+  return promise.finally(() => {
+    stream.off('readable', wake).off('close', wake);
+    signal.removeEventListener('abort', wake);
+  });
+}
+
+async function* chunksOf(stream: IncomingMessage, hold: BodyHold) {
+  // Not 'end', which never comes if the sender has hung up without waiting for the answer.
+  for (let held = 0; stream.readableLength > 0 || !stream.complete;) {
+    const chunk: Buffer | null = stream.read();
+    if (chunk && held < STREAMING_BYTES) {
+      held = Math.min(held + chunk.length, STREAMING_BYTES);
+      if (held > SMALL_BYTES) hold.growTo(held);
+    }
+    hold.signal.throwIfAborted();
+    if (chunk) yield chunk;
+    else if (stream.destroyed) throw new ApiError('invalid_request', { message: 'the body was cut short' });
+    else await nextChange(stream, hold.signal);
+  }
+}
+
+/** Gives nothing if more than `most` bytes come. */
+async function collect(chunks: Chunks, most: number, hold: BodyHold) {
   // One buffer, since a list of one-byte chunks would take a hundred times their size.
   let bytes = Buffer.alloc(0);
   let length = 0;
-
-  function take() {
-    for (let chunk: Buffer | null; (chunk = stream.read());) {
-      const needed = length + chunk.length;
-      if (needed > most) return resolve(undefined);
-      if (needed > bytes.length) bytes = Buffer.concat([bytes], Math.min(4 * needed, most));
-      if (needed > SMALL_BYTES) hold.growTo(bytes.length);
-      length += chunk.copy(bytes, length);
-    }
-    // Not 'end', which never comes if the sender has hung up without waiting for the answer.
-    if (stream.complete) resolve(bytes.subarray(0, length));
+  for await (const chunk of chunks) {
+    const needed = length + chunk.length;
+    if (needed > most) return undefined;
+    if (needed > bytes.length) bytes = Buffer.concat([bytes], Math.min(4 * needed, most));
+    if (needed > SMALL_BYTES) hold.growTo(bytes.length);
+    length += chunk.copy(bytes, length);
   }
-
-  hold.signal.addEventListener('abort', () => reject(hold.signal.reason));
-  const stopWatching = finished(stream.on('readable', take), (error) => {
-    take();
-    if (error) reject(new ApiError('invalid_request', { message: 'the body was cut short' }));
-  });
-  return promise.finally(() => {
-    stopWatching();
-    stream.off('readable', take).on('data', () => {});
-    bytes = Buffer.alloc(0);
-  });
+  return bytes.subarray(0, length);
 }
 
 function tooLarge({ routeOptions: { url, bodyLimit } }: FastifyRequest) {

@@ -5,7 +5,7 @@ import type { Core } from '../core.ts';
 import { createBatcher } from '../db/batcher.ts';
 import { jsonStatement } from '../db/database.ts';
 import type { Worker } from '../delivery/worker.ts';
-import type { FileHandle } from '../files/handles.ts';
+import { warningsOf, type FileHandle } from '../files/handles.ts';
 import { ApiError } from '../http/api-error.ts';
 import { SECOND } from '../outside/clock.ts';
 import { fingerprint } from '../vault.ts';
@@ -95,6 +95,7 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
         if (earlier) return earlier;
         const reply = batch.addWithinRate(sender, token, draft, keepPastRate);
         if (reply instanceof ApiError) return reply;
+        if (draft.files) reply.warnings = warningsOf(draft.files);
         if (keyUse) answers.add({ ...keyUse, reply });
         accepted++;
         return reply;

@@ -1,4 +1,5 @@
 import { formatSize, MB } from '@multipush/contract/attachments';
+import { NEARLY_FULL } from '@multipush/contract/files';
 import type { Language } from '@multipush/contract/text';
 import type { Core } from '../core.ts';
 import { spend } from '../db/allowances.ts';
@@ -27,8 +28,6 @@ export interface Upload {
 }
 
 type Needs = BatchNeeds & Pick<Core, 'db' | 'report'> & { files: FileStore };
-
-const NEARLY_FULL = 0.9;
 
 function roomNotice(language: Language, used: string, room: string, lost: string | undefined) {
   return {

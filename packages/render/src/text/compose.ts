@@ -8,7 +8,13 @@ import { cut } from './cut.ts';
 import { type Draft, fill } from './fill.ts';
 import type { Writer } from './runs.ts';
 
-type Message = { title?: string; body: Body; url?: string | null; params?: Record<string, string> };
+type Message = {
+  title?: string;
+  body: Body;
+  url?: string | null;
+  params?: Record<string, string>;
+  files?: { label: string; href: string | null }[];
+};
 
 type ComposeOptions = {
   flavor: Flavor;
@@ -35,11 +41,12 @@ function writeLink(label: string, href: string | null | undefined, writer: Write
   );
 }
 
-function writeWithin(rooms: Rooms, { title, body, params = {} }: Message, writer: Writer): Draft {
+function writeWithin(rooms: Rooms, { title, body, params = {}, files = [] }: Message, writer: Writer): Draft {
   const heading = element(`h${Math.min(writer.syntax.headings ?? TITLE_LEVEL, TITLE_LEVEL)}`, [title ?? '']);
   const lines = Object.entries(params).map(([name, value]) => `${name}: ${value}`);
   const facts = element('p', linkify(lines.join('\n')));
-  const contentUpTo = (size: number) => [heading, ...body.opening(size).nodes, facts];
+  const attached = files.map(({ label, href }) => element('p', [href ? element('a', [label], { href }) : label]));
+  const contentUpTo = (size: number) => [heading, ...body.opening(size).nodes, facts, ...attached];
 
   const { text, isWhole, size } = fill(rooms.cut, (most) => {
     const content = contentUpTo(most);
@@ -79,7 +86,7 @@ export function compose(message: Message, { flavor, limit, fullUrl, labels, link
 
   const roomBefore = (end: string) => ({ ...limit, max: limit.max - measure(end && `\n\n${end}`, limit.unit) });
   const rooms = { whole: roomBefore(open), cut: roomBefore(ending) };
-  const key = JSON.stringify([flavor, links, rooms, message.title, message.params]);
+  const key = JSON.stringify([flavor, links, rooms, message.title, message.params, message.files]);
   const { text, isWhole } = shared(message.body, key, () => writeWithin(rooms, message, writer));
   return paragraphs(text, isWhole ? open : ending);
 }

@@ -1,8 +1,9 @@
 import { AlertGroup, type Alert } from '@multipush/contract/dialects/hooks';
 import type { Priority } from '@multipush/contract/message';
-import { escapeHtml } from '@multipush/render';
 import { memberOf } from '../../alerts/members.ts';
 import type { Describe } from '../shared/dialect.ts';
+import { picturesAt } from '../shared/files.ts';
+import { SHORTENED } from '../shared/fit.ts';
 import { bold, fact, inRow, link, list, paragraph, plain } from '../shared/html.ts';
 import { ownMessage, ownTitle, seriesOf } from './grafana.ts';
 import { describeJson } from './json.ts';
@@ -35,8 +36,6 @@ function timeOf(written = '') {
   return time.getTime() > 0 ? `${time.toISOString().slice(0, 16).replace('T', ' ')} UTC` : undefined;
 }
 
-const graph = (url = '') => (/^https?:\/\//.test(url) ? `<img src="${escapeHtml(url)}" alt="Graph">` : '');
-
 function inFull(alert: Alert, common: Labels, state: string) {
   const { summary, description, message, runbook_url: runbook, ...notes } = alert.annotations ?? {};
   return paragraph(
@@ -56,10 +55,10 @@ function inFull(alert: Alert, common: Labels, state: string) {
     inRow([
       link('Runbook', runbook) || fact('Runbook', runbook),
       link('Dashboard', alert.panelURL ?? alert.dashboardURL),
+      link('Graph', alert.imageURL),
       link('Source', alert.generatorURL),
       isFiring(alert) ? link('Silence', alert.silenceURL) : '',
     ]),
-    graph(alert.imageURL),
   );
 }
 
@@ -79,7 +78,7 @@ function contentOf(group: AlertGroup, firing: Alert[], resolved: Alert[]) {
     alerts.length > 1 ? paragraph(inRow(counts)) : '',
     ...alerts.slice(0, SHOWN_IN_FULL).map((alert) => inFull(alert, commonLabels, stateOf(alert))),
     list(alerts.slice(SHOWN_IN_FULL, SHOWN_AT_ALL).map((alert) => inBrief(alert, commonLabels, stateOf(alert)))),
-    unshown > 0 ? paragraph(`[Shortened: ${unshown} more not shown]`) : '',
+    unshown > 0 ? paragraph(`${SHORTENED}: ${unshown} more not shown]`) : '',
   ].join('');
 }
 
@@ -117,6 +116,7 @@ export const describeAlertGroup: Describe = (payload) => {
     contentType: 'html',
     url: links.find((url) => url?.startsWith('http')),
     params: Object.fromEntries(shown(group.commonLabels)),
+    attachments: picturesAt(...[...firing, ...resolved].slice(0, SHOWN_IN_FULL).map(({ imageURL }) => imageURL)),
     ...(firing.length > 0 ? { priority: priorityOf(firing) } : NO_ALARM),
     key: `alerts:${group.groupKey ?? subject}`,
     members: firing.map(({ fingerprint, labels = {}, startsAt = '' }) =>

@@ -1,7 +1,7 @@
 import { limits } from '@multipush/contract/limits';
 import { clip } from '@multipush/render';
 import { isRecord } from '../../http/decode.ts';
-import type { Incoming } from '../shared/fit.ts';
+import { SHORTENED, type Incoming } from '../shared/fit.ts';
 import { bold, list, paragraph, plain } from '../shared/html.ts';
 import { tellGitLabEvent } from './gitlab.ts';
 import { inWords, outcomeIn } from './outcome.ts';
@@ -45,7 +45,7 @@ export function listFields(value: unknown) {
   const lines = nearEitherEnd(leaves.slice(0, MAX_FIELDS)).map(
     ([path, text]) => (path && `${bold(plain(path))}: `) + plain(text),
   );
-  return list(lines) + (leaves.length > MAX_FIELDS ? paragraph(`[Shortened to the first ${MAX_FIELDS} values]`) : '');
+  return list(lines) + (leaves.length > MAX_FIELDS ? paragraph(`${SHORTENED} to the first ${MAX_FIELDS} values]`) : '');
 }
 
 function withOutcome(kind: string | undefined, payload: unknown) {

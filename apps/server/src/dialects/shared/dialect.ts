@@ -2,6 +2,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { DIALECT_REQUEST_BYTES } from '@multipush/contract/dialects/lenient';
 import type { Route } from '@multipush/contract/route';
 import type { SendReply, SendRequest } from '@multipush/contract/send';
+import type { FileHandle } from '../../files/handles.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { bearerToken } from '../../http/body.ts';
@@ -9,8 +10,10 @@ import { refuse, toApiError } from '../../http/errors.ts';
 import { receiveBody } from '../../http/receive.ts';
 import { SECOND, type Clock } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
+import type { SendOrder } from '../../send/send.ts';
 import { fingerprint } from '../../vault.ts';
-import { fit, type Incoming } from './fit.ts';
+import { wholeRequest, wholeText } from './files.ts';
+import { fit, SHORTENED, type Incoming } from './fit.ts';
 import { readPath } from './read.ts';
 
 interface Sending extends Incoming {
@@ -20,9 +23,11 @@ interface Sending extends Incoming {
   members?: string[];
   /** The sender's own id for this request, by which a redelivery is known. */
   deliveryId?: string;
+  /** What the request uploaded, which includes the whole of a long text. */
+  files?: FileHandle[];
 }
 
-type Send = (sending: Sending) => Promise<SendReply & { stored: SendRequest }>;
+export type Send = (sending: Sending) => Promise<SendReply & { stored: SendRequest }>;
 export type Describe = (payload: unknown, request: FastifyRequest) => Sending;
 
 /** Another service's way of taking a message. */
@@ -30,6 +35,10 @@ export interface Dialect {
   routes: Route[];
   /** Finds a token outside the body that is neither the path's `:token` nor a Bearer credential. */
   tokenOf?(request: FastifyRequest): string | undefined;
+  /** Whether `answer` takes this body as it arrives. */
+  streamsBody?(request: FastifyRequest): boolean;
+  /** Its messages are composed from the request's body, so it is that which a shortened one keeps. */
+  keepsRequest?: boolean;
   /** Reads the request, sends it, and gives the reply's body. */
   answer(request: FastifyRequest, send: Send): Promise<unknown>;
   /** Without this, a refusal is in our own words. */
@@ -38,26 +47,37 @@ export interface Dialect {
 
 export const unixTime = (clock: Clock) => Math.floor(clock.now() / SECOND);
 
-export function serveDialect(api: Api, parts: Pick<Parts, 'send' | 'report'>, dialect: Dialect) {
+export function serveDialect(api: Api, parts: Pick<Parts, 'send' | 'withUpload' | 'report'>, dialect: Dialect) {
+  const sendWithWhole = (order: SendOrder, { name, bytes }: { name: string; bytes: Buffer }) =>
+    parts.withUpload(async (upload) => {
+      if (bytes.length <= upload.bytesLeft) await upload.add(await parts.send.ownerOf(order.token), { name }, [bytes]);
+      return parts.send({ ...order, files: upload.files });
+    });
+
   async function answer({ request }: { request: FastifyRequest }) {
     const pathToken = readPath(request).token;
     const earlyToken = pathToken ?? dialect.tokenOf?.(request) ?? bearerToken(request);
-    await receiveBody(request, earlyToken && (await parts.send.ownerOf(earlyToken)));
+    const userId = earlyToken && (await parts.send.ownerOf(earlyToken));
+    if (!dialect.streamsBody?.(request)) await receiveBody(request, userId);
 
-    return dialect.answer(request, async ({ token, members, deliveryId, ...incoming }) => {
+    return dialect.answer(request, async ({ token, members, deliveryId, files, ...incoming }) => {
       const credential = pathToken ?? token ?? earlyToken;
       if (!credential) throw new ApiError('invalid_token');
       // Fitting a long text is work that a wrong token must not cause.
       if (credential !== earlyToken) await parts.send.ownerOf(credential);
       const stored = fit(incoming);
-      const sent = await parts.send({
+      const order = {
         token: credential,
         request: stored,
         keepPastRate: true,
         members,
+        files,
         // With the message in it, an id that a sender reuses cannot be refused as a conflict.
         idempotencyKey: deliveryId && fingerprint(deliveryId + JSON.stringify(stored)),
-      });
+      };
+      const sent = await (!files && stored.content?.includes(SHORTENED)
+        ? sendWithWhole(order, dialect.keepsRequest ? wholeRequest(request) : wholeText(incoming))
+        : parts.send(order));
       return { ...sent, stored };
     });
   }

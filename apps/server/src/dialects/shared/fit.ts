@@ -15,8 +15,10 @@ export interface Incoming extends Omit<SendRequest, 'params' | 'tags'> {
 
 /** A log tells its cause at the start or its result at the end, so both are kept. */
 const KEPT_AT_END = 10_000;
-const SHORTENED = `[Shortened here: the whole was over ${limits.content.toLocaleString('en')} characters]`;
-const KEPT_AT_START = limits.content - KEPT_AT_END - 2 * SHORTENED.length;
+/** Every note of a cut begins so, and a message that has one keeps the whole as a file. */
+export const SHORTENED = '[Shortened';
+const NOTE = `${SHORTENED} here: the whole was over ${limits.content.toLocaleString('en')} characters]`;
+const KEPT_AT_START = limits.content - KEPT_AT_END - 2 * NOTE.length;
 
 const asParagraph: Record<ContentType, (text: string) => string> = {
   text: (text) => text,
@@ -32,8 +34,8 @@ export function shorten(content: string, contentType: ContentType) {
   const end = content.slice(-KEPT_AT_END);
   const endFrom = (boundary: string) => (end.includes(boundary) ? end.slice(end.indexOf(boundary)) : '');
   return contentType === 'html'
-    ? start.replace(/<[^<>]*$/, '') + paragraph(SHORTENED) + endFrom('<')
-    : `${start}\n\n${SHORTENED}\n${endFrom('\n')}`;
+    ? start.replace(/<[^<>]*$/, '') + paragraph(NOTE) + endFrom('<')
+    : `${start}\n\n${NOTE}\n${endFrom('\n')}`;
 }
 
 function sortParams(given: Incoming['params'] = {}) {

@@ -14,6 +14,7 @@ import { describeDeliveries } from '../deliveries/queries.ts';
 import { awaitFirstResults } from '../send/wait.ts';
 import { nameTargets } from '../targets/overview.ts';
 import { portable, readArguments } from './arguments.ts';
+import { FilesArgument, sendWithFiles } from './files.ts';
 
 const TOO_LONG = `content too long: shorten it to ${limits.content} characters, or link to the rest with url`;
 
@@ -32,6 +33,7 @@ const SendArguments = z.strictObject({
     .preprocess((steps) => [steps].flat(), z.array(Step).max(limits.escalationSteps))
     .optional()
     .describe('Steps that page the user until the alert is acknowledged or resolved. Use them only when asked to.'),
+  files: FilesArgument,
   idempotencyKey: IdempotencyKey.optional().describe(
     'Any unique text. For 24 hours, repeating the call with it sends nothing more.',
   ),
@@ -83,13 +85,13 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
       inputSchema: sendInput,
       annotations: { destructiveHint: false },
     },
-    ({ idempotencyKey, wait, ...request }) =>
+    ({ idempotencyKey, wait, files, ...request }) =>
       resultOf(async () => {
-        const sent = await parts.send({ token: caller.token, request, idempotencyKey });
+        const sent = await sendWithFiles(parts, { token: caller.token, request, idempotencyKey }, files);
         const deliveries = wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries;
         const isAlert = request.key || request.escalate || request.mustAcknowledge;
         const story = isAlert ? await describeDeliveries(parts.db, caller, sent.id) : undefined;
-        return { id: sent.id, deliveries, alert: story?.alert };
+        return { id: sent.id, deliveries, alert: story?.alert, warnings: sent.warnings };
       }),
   );
 

@@ -50,6 +50,17 @@ export function addFiles(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'clock' |
     const old = storedFiles(userId)
       .select('files.id')
       .where('createdAt', '<', dateIn(clock, -body.olderThanDays * DAY))
+      .where((eb) =>
+        eb.not(
+          eb.exists(
+            eb
+              .selectFrom('inboxEntries as entry')
+              .select('seq')
+              .whereRef('entry.messageId', '=', 'messages.id')
+              .where('isStarred', '=', true),
+          ),
+        ),
+      )
       .orderBy('files.id')
       .limit(BATCH_SIZE);
     let freed = 0;

@@ -1,12 +1,15 @@
 import { hash } from 'node:crypto';
+import type { Attachment } from '@multipush/contract/attachments';
 import type { Language } from '@multipush/contract/text';
 import { bodyScript, escapeHtml, parseBody, toHtml } from '@multipush/render';
 import { badgeOf, sentAtOf } from '../../channels/heading.ts';
 import { linkLabels, type Letter } from '../../channels/letter.ts';
 import { alertPanel, type AlertPanel } from './alert-panel.ts';
+import { fileList } from './file-list.ts';
 import { pageStyles } from './styles.ts';
 
-type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params'> & {
+type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params' | 'files'> & {
+  files: Attachment[];
   params: Letter['params'] | null;
   reportsRead: boolean;
 };
@@ -103,7 +106,7 @@ const openLink = ({ url, language }: HostedMessage) =>
 export function messagePage(message: HostedMessage, panel?: AlertPanel) {
   const { language, title, reportsRead } = message;
   const top = heading(message) + (panel ? alertPanel(panel, language) : '');
-  const main = `<main>${top}${toHtml(parseBody(message))}${paramList(message)}${openLink(message)}</main>`;
+  const main = `<main>${top}${toHtml(parseBody(message))}${fileList(message.files, language)}${paramList(message)}${openLink(message)}</main>`;
   const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
   return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));
 }

@@ -4,6 +4,7 @@ import { alertWithId } from '../../alerts/store.ts';
 import type { Core } from '../../core.ts';
 import { withUserLock } from '../../db/database.ts';
 import { deliveryIdIn, pageUrlOf } from '../../delivery/page-address.ts';
+import { describeFiles, filesOfMessage } from '../../files/describe.ts';
 import type { Api } from '../../http/api.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 import { acknowledgeMessage } from '../alerting/handle.ts';
@@ -38,7 +39,7 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
         join.onRef('entry.messageId', '=', 'messages.id').onRef('entry.userId', '=', 'users.id'),
       )
       .select(['delivery.userId', 'delivery.messageId', 'language', 'timeZone', 'messages.createdAt'])
-      .select(['title', 'content', 'contentType', 'url', 'params', 'priority'])
+      .select(['title', 'content', 'contentType', 'url', 'params', 'priority', filesOfMessage.as('files')])
       .select(['delivery.id', 'channel', 'messages.count', alertWithId('messages.alertId').as('alert')])
       .select((eb) => eb('channel', '=', CHANNEL_THAT_REPORTS_READS).$castTo<boolean>().as('reportsRead'))
       .where('delivery.id', '=', deliveryId)
@@ -76,7 +77,7 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
   api.raw(getHostedPage, async ({ request, reply }) => {
     const found = await findPage(ByPageKey.parse(request.params).key);
     if (!found) return sendGonePage(request, reply);
-    const { headers, html } = messagePage(found, await panelOf(found));
+    const { headers, html } = messagePage({ ...found, files: describeFiles(core, found.files) }, await panelOf(found));
     return reply.headers(headers).send(html);
   });
 

@@ -17,7 +17,8 @@ export const asText = (value: unknown) => (typeof value === 'string' ? value : J
 const isUnset = (value: unknown) => value == null || value === '';
 
 /** A form can hold a list or a map only as JSON text. */
-const unpacked = (value: unknown) => (typeof value === 'string' && /^\s*[[{]/.test(value) ? parseJson(value) : value);
+export const unpacked = (value: unknown) =>
+  typeof value === 'string' && /^\s*[[{]/.test(value) ? parseJson(value) : value;
 
 function single(value: unknown, name: string) {
   if (Array.isArray(value)) throw invalidField(name, 'must be given once, and not as a list');

@@ -1,12 +1,15 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { sendByQuery, sendMessage, SendRequest } from '@multipush/contract/send';
+import { sendByPut, sendByQuery, sendMessage, SendRequest } from '@multipush/contract/send';
+import type { FileHandle } from '../../files/handles.ts';
 import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
+import { isJson, type Body } from '../../http/body.ts';
 import { receiveBody, releaseBody } from '../../http/receive.ts';
 import { MAX_WARNINGS, unknownField } from '../../http/warnings.ts';
 import type { Parts } from '../../parts.ts';
 import { readSendFields, tokenOutsideBody } from './fields.ts';
+import { readUpload } from './upload.ts';
 import { awaitFirstResults } from './wait.ts';
 
 const CompiledRequest = z.compile(SendRequest, { strict: true });
@@ -16,16 +19,33 @@ function warnOf([stray]: [string, unknown]) {
   return unknownField(stray) + advice;
 }
 
-async function accept({ send }: Pick<Parts, 'send'>, request: FastifyRequest) {
+async function accept({ send, withUpload }: Pick<Parts, 'send' | 'withUpload'>, request: FastifyRequest) {
   const earlyToken = tokenOutsideBody(request);
-  await receiveBody(request, earlyToken && (await send.ownerOf(earlyToken)));
-  const { fields, strays } = await readSendFields(request);
+  const userId = earlyToken && (await send.ownerOf(earlyToken));
+  if (isJson(request)) {
+    await receiveBody(request, userId);
+    return sendFields(send, request, earlyToken);
+  }
+  return withUpload(async (upload) => {
+    const body = await readUpload(request, upload, { userId, ownerOf: send.ownerOf });
+    return sendFields(send, request, earlyToken, body, upload.files.length > 0 ? upload.files : undefined);
+  });
+}
+
+async function sendFields(
+  send: Parts['send'],
+  request: FastifyRequest,
+  earlyToken?: string,
+  body?: Body,
+  files?: FileHandle[],
+) {
+  const { fields, strays } = await readSendFields(request, body);
   const token = earlyToken ?? fields.token;
   if (typeof token !== 'string') throw new ApiError('invalid_token');
   if (!earlyToken) await send.ownerOf(token);
 
-  const warnings = strays.slice(0, MAX_WARNINGS).map(warnOf);
-  if (warnings.length > 0 && fields.title === undefined && fields.content === undefined) {
+  const warnings = (files ? strays.filter(([name]) => name !== 'filename') : strays).slice(0, MAX_WARNINGS).map(warnOf);
+  if (warnings.length > 0 && (fields.title ?? fields.content ?? fields.attachments ?? files) === undefined) {
     throw new ApiError('empty_message', { message: `give a title or a content; ${warnings.join('; ')}` });
   }
   const wait = fields.wait === undefined ? undefined : parseInput(sendMessage.query, fields).wait;
@@ -33,7 +53,8 @@ async function accept({ send }: Pick<Parts, 'send'>, request: FastifyRequest) {
     ? parseInput(sendMessage.headers, request.headers)['idempotency-key']
     : undefined;
 
-  const sent = await send({ token, request: parseInput(CompiledRequest, fields), idempotencyKey });
+  const sent = await send({ token, request: parseInput(CompiledRequest, fields), idempotencyKey, files });
+  if (sent.warnings) warnings.push(...sent.warnings);
   if (fields.instanceCode && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
     warnings.push('ignored "instanceCode", as none of the channels has instances');
   }
@@ -48,5 +69,5 @@ export function addSend(api: Api, parts: Parts) {
     return { id: sent.id, deliveries, warnings: warnings.length > 0 ? warnings : undefined };
   }
 
-  for (const route of [sendMessage, sendByQuery]) api.raw(route, answer, { leavesBodyUnread: true });
+  for (const route of [sendMessage, sendByPut, sendByQuery]) api.raw(route, answer, { leavesBodyUnread: true });
 }

@@ -28,14 +28,16 @@ export function connectEmail(
   const pools = { code: openPool(2), notice: openPool(5) };
 
   return {
-    async send({ kind, to, subject, text, html, id }, signal) {
+    async send({ kind, to, subject, text, html, id, attachments: files = [] }, signal) {
       if (!isMailbox(to)) return rejected({ code: 'invalid_address', provider: 'SMTP' });
       // Auto-Submitted keeps out-of-office replies away.
       const headers = { 'Auto-Submitted': 'auto-generated' };
+      // Without it, an attached mail would go unencoded, with its line ends changed.
+      const attachments = files.map((file) => ({ ...file, contentTransferEncoding: 'base64' as const }));
       try {
         await (
           await pools[kind]
-        ).sendMail({ from, to, subject, text, html, headers, messageId: `<${id}@${domain}>`, signal });
+        ).sendMail({ from, to, subject, text, html, attachments, headers, messageId: `<${id}@${domain}>`, signal });
         return delivered;
       } catch (error) {
         return smtpFailure(error, signal, server.auth ? [server.auth.pass] : []);

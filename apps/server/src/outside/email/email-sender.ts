@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { Outcome } from '../outcome.ts';
 
 export interface Email {
@@ -7,6 +8,8 @@ export interface Email {
   subject: string;
   text: string;
   html?: string;
+  /** The HTML shows a picture by its `cid`. */
+  attachments?: { filename: string; contentType: string; content: Readable; cid?: string }[];
   /** The same on every attempt, so that a mail client can drop a repeat. */
   id: string;
 }

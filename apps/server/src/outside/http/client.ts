@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { Agent, errors } from 'undici';
 import { type Failure, rejected } from '../outcome.ts';
 import type { Connector } from './connector.ts';
@@ -31,7 +32,8 @@ const isCallable = ({ protocol, username, password }: URL) => /^https?:$/.test(p
 function encodeBody({ json, body }: HttpRequest) {
   if (json !== undefined) return { type: 'application/json', body: JSON.stringify(json) };
   if (body instanceof URLSearchParams) return { type: 'application/x-www-form-urlencoded', body: body.toString() };
-  return { type: undefined, body };
+  const isStream = typeof body === 'object' && !(body instanceof Uint8Array);
+  return { type: undefined, body: isStream ? Readable.from(body, { objectMode: false }) : body };
 }
 
 function failureOf(error: unknown, signal: AbortSignal): Failure {

@@ -8,7 +8,7 @@ export interface HttpRequest {
   /** Serialised and labelled as JSON. */
   json?: unknown;
   /** Sent as it is; URLSearchParams are labelled as a form. */
-  body?: string | Uint8Array | URLSearchParams;
+  body?: string | Uint8Array | URLSearchParams | AsyncIterable<Buffer>;
   signal: AbortSignal;
 }
 

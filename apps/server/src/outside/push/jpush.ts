@@ -12,6 +12,8 @@ const MAX_BYTES = 4000;
 const NO_SUCH_DEVICE = 1011;
 /** The default class is marketing, which phone makers ration and silence. */
 const SYSTEM_MESSAGE = 1;
+const BIG_PICTURE = 3;
+const SHOWN_PICTURE = /\.(png|jpe?g)$/i;
 const LEVELS = { low: -1, normal: 1, high: 2, urgent: 2 };
 
 const Accepted = z.object({ msg_id: z.union([z.string(), z.number()]) });
@@ -24,7 +26,7 @@ export function jpush(settings: PushSettings, { providerHttp, clock }: ProviderA
   const headers = { authorization: basicAuth(appKey, secret) };
 
   return {
-    async send(device, { messageId, alertId, ...own }, { priority, signal }) {
+    async send(device, { messageId, alertId, picture = '', ...own }, { priority, signal }) {
       // JPush shows nothing for an empty alert.
       const alert = genericText ? { title: 'Multipush', body: genericText } : { ...own, body: own.body || own.title };
       const notification = fitPayload(alert, MAX_BYTES, ({ title, body }) => ({
@@ -33,6 +35,7 @@ export function jpush(settings: PushSettings, { providerHttp, clock }: ProviderA
           alert: body,
           channel_id: androidChannels[priority],
           priority: LEVELS[priority],
+          ...(!genericText && SHOWN_PICTURE.test(picture) && { style: BIG_PICTURE, big_pic_path: picture }),
           extras: { messageId, alertId },
           intent: { url: `multipush://message/${messageId}` },
         },

@@ -23,6 +23,8 @@ export interface PushPayload {
   /** Plain text of any length: each provider cuts it to what it takes. */
   body: string;
   messageId: string;
+  /** The address of a picture to show, where the platform can. */
+  picture?: string;
   /** A notification replaces the last one of its alert. */
   alertId?: string;
   /** Gives it an Acknowledge button. The words are for a service worker, which has none of its own. */
