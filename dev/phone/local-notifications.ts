@@ -39,7 +39,8 @@ export const localNotifications: Notifications = {
   onShown: (listener) =>
     useShownPush.subscribe(({ push }) => push && listener([{ messageId: push.messageId, shownAt: Date.now() }])),
   setBadge: async () => {},
-  async dismiss(isStale) {
-    if (isStale(useShownPush.getState().push?.messageId)) hidePush();
+  async dismiss(pick) {
+    const { push } = useShownPush.getState();
+    if (push && pick([push]).length > 0) hidePush();
   },
 };

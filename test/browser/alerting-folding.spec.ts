@@ -67,7 +67,7 @@ test('opening a message on one device cancels its escalation, as another sees', 
   for (const title of ['Site down', 'Left unread']) await ops.send({ title, escalate });
   await openSend(page, 'Site down');
   const lastEvent = page.getByTestId('event').last();
-  await expect(lastEvent).toHaveText('Escalates to Webhook unless read');
+  await expect(lastEvent).toHaveText('Escalates to Webhook unless acknowledged');
 
   await using otherPhone = await browser.newPage();
   await openApp({ as: ops, page: otherPhone });

@@ -1,5 +1,5 @@
 import { listDevices } from '@multipush/contract/devices';
-import { markRead } from '@multipush/contract/inbox';
+import { markAllRead, markRead } from '@multipush/contract/inbox';
 import { startWebPush } from '../fakes/web-push.ts';
 import { button, expect, expectAccessible, openTab, test as base } from './fixture.ts';
 import { body, expectTitles, unreadDots } from './inbox-page.ts';
@@ -146,6 +146,40 @@ test('one message by push, live connection and fetch is one row and one alert, w
   await expect.poll(phone.shown).toHaveLength(1);
 
   await phone.ops.call(markRead, { params: { id }, body: {} });
+  await expect.poll(phone.shown).toEqual([]);
+});
+
+test('an alert has one notification, which a repeat leaves, news replaces and its button acknowledges', async ({
+  page,
+  world,
+  phone,
+}) => {
+  const alert = { title: 'Disk at 91%', key: 'disk', priority: 'urgent' };
+  await phone.receive(alert);
+  await world.advance({ seconds: 3 });
+  await phone.ops.send(alert);
+  await phone.ops.call(markAllRead, { body: {} });
+  await expect(page.getByText('×2')).toBeVisible();
+  await expect(unreadDots(page)).toHaveCount(0);
+  expect(await phone.shown()).toMatchObject([{ title: 'Disk at 91%' }]);
+
+  await page.goto(`${world.url}/healthz`);
+  await phone.receive({ ...alert, title: 'Disk full' });
+  await expect.poll(phone.shown).toMatchObject([{ title: 'Disk full' }]);
+  expect(await phone.inWorker('registration.getNotifications().then(([{ actions }]) => actions[0].title)')).toBe(
+    'Acknowledge',
+  );
+
+  await world.restart({
+    async whileDown() {
+      await phone.tap('acknowledge');
+      await expect
+        .poll(phone.shown)
+        .toEqual([{ title: 'Disk full', body: expect.stringMatching(/^Not acknowledged/) }]);
+    },
+  });
+  await phone.tap('acknowledge');
+  await expect.poll(async () => (await phone.ops.inbox()).items[0].alert.state).toBe('acknowledged');
   await expect.poll(phone.shown).toEqual([]);
 });
 

@@ -48,9 +48,10 @@ export async function connectPushService(page: Page, webPush: any, folder = 'app
     },
     shown: () =>
       inWorker('registration.getNotifications().then((all) => all.map(({ title, body }) => ({ title, body })))'),
-    tap: () =>
+    /** With an `action`, it presses that button. */
+    tap: (action = '') =>
       inWorker(
-        "registration.getNotifications().then(([notification]) => dispatchEvent(new NotificationEvent('notificationclick', { notification })))",
+        `registration.getNotifications().then(([notification]) => dispatchEvent(new NotificationEvent('notificationclick', { notification, action: '${action}' })))`,
       ),
   };
 }

@@ -1,25 +1,38 @@
 // What the service workers of app and console share. Each lives one folder below the server, and supplies `openMessage`.
 
-async function show({ title, body, messageId, priority, badge, reportKey }) {
-  await self.registration.showNotification(title, {
+const post = (action, { messageId, reportKey }) =>
+  fetch(`../api/web-push/${action}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ messageId, reportKey }),
+    signal: AbortSignal.timeout(10_000),
+  });
+
+function notify(push) {
+  const { title, body, messageId, alertId, priority, acknowledge } = push;
+  return self.registration.showNotification(title, {
     body,
-    // A push that is delivered twice replaces itself and rings once.
-    tag: messageId,
+    data: push,
+    // A message that is pushed twice replaces itself and rings once. Each push of an alert replaces the last, and rings.
+    tag: alertId ?? messageId,
+    renotify: Boolean(alertId),
+    actions: acknowledge ? [{ action: 'acknowledge', title: acknowledge.label }] : [],
     icon: '../app/icon-192.png',
     badge: '../app/mark.png',
     silent: priority === 'low',
-    requireInteraction: priority === 'urgent',
+    requireInteraction: priority === 'urgent' || Boolean(acknowledge),
   });
+}
+
+async function show(push) {
+  await notify(push);
   // A phone can be rung by a server that it cannot reach, such as one behind a VPN.
-  await Promise.allSettled([
-    self.navigator.setAppBadge?.(badge),
-    fetch('../api/web-push/shown', {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ messageId, reportKey }),
-      signal: AbortSignal.timeout(10_000),
-    }),
-  ]);
+  await Promise.allSettled([self.navigator.setAppBadge?.(push.badge), post('shown', push)]);
+}
+
+async function sendAcknowledgement(push) {
+  const reply = await post('acknowledge', push).catch(() => undefined);
+  if (!reply?.ok) await notify({ ...push, body: push.acknowledge.failed });
 }
 
 async function reportNewSubscription() {
@@ -30,6 +43,8 @@ async function reportNewSubscription() {
 self.addEventListener('push', (event) => event.waitUntil(show(event.data.json())));
 self.addEventListener('pushsubscriptionchange', (event) => event.waitUntil(reportNewSubscription()));
 self.addEventListener('notificationclick', (event) => {
+  // One that version 0.3 showed has only its tag.
+  const push = event.notification.data ?? { messageId: event.notification.tag };
   event.notification.close();
-  event.waitUntil(self.openMessage(event.notification.tag));
+  event.waitUntil(event.action === 'acknowledge' ? sendAcknowledgement(push) : self.openMessage(push.messageId));
 });

@@ -122,6 +122,16 @@ test('tapping one alert leaves another that the app has yet to hear of, and both
   expect([...phone.tray.keys()]).toEqual([second.id]);
 });
 
+test("a notification's Acknowledge button is heeded even when it starts the app", async () => {
+  tapNotification(first.id, 'acknowledge');
+  const phone = await start();
+  await screen.findByText('Acknowledged');
+  expect(phone.bodiesOf(`POST /api/messages/${first.id}/acknowledge`)).toHaveLength(1);
+  expect(Notifications.setNotificationCategoryAsync).toHaveBeenCalledWith('alert', [
+    expect.objectContaining({ identifier: 'acknowledge', buttonTitle: 'Acknowledge' }),
+  ]);
+});
+
 test('pages get no camera or location, and one that the system kills comes back unless it keeps dying', async () => {
   const kill = () => fireEvent(webViews().at(-1), isAndroid ? 'renderProcessGone' : 'contentProcessDidTerminate');
   tapNotification(first.id);
@@ -182,8 +192,8 @@ if (isAndroid) {
       extras: { messageId: first.id },
     });
 
-    const idOfShownAt = (date) =>
-      createJPush('key').messageIdOf({ date, request: { content: { title: 'Down', body: 'db-1' } } });
+    const idOfShownAt = async (date) =>
+      (await createJPush('key').dataOf({ date, request: { content: { title: 'Down', body: 'db-1' } } }))?.messageId;
     expect([await idOfShownAt(Date.now()), await idOfShownAt(Date.now() + 60_000)]).toEqual([first.id, undefined]);
   });
 }

@@ -17,6 +17,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { MAX: 7 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
+  setNotificationCategoryAsync: jest.fn(async () => null),
   deleteNotificationChannelAsync: jest.fn(async () => {}),
   getPermissionsAsync: jest.fn(async () => mockPhone.permission),
   requestPermissionsAsync: jest.fn(async () => (mockPhone.permission = mockPhone.answerToPrompt)),
@@ -69,9 +70,12 @@ export const showNotification = (
   date = Date.now(),
 ) => mockPhone.tray.set(identifier, { date, request: { identifier, content } });
 
-export function tapNotification(messageId) {
+export function tapNotification(messageId, actionIdentifier?) {
   mockPhone.tray?.delete(messageId);
-  mockPhone.onResponse({ notification: { date: Date.now(), request: { content: { data: { messageId } } } } });
+  mockPhone.onResponse({
+    actionIdentifier,
+    notification: { date: Date.now(), request: { content: { data: { messageId } } } },
+  });
 }
 
 /** Starts the app from its native entry. `answers` holds the server's reply to each `METHOD /path`. */

@@ -21,7 +21,7 @@ test('the first run leads from the token to a delivered message', async ({ page,
   await expect(page.getByText('Waiting for your first message')).toBeVisible();
   await expect(page.getByRole('main')).not.toContainText(token);
   await runCopiedCurl(page, 'Copy with token');
-  await expect(page.getByText('Delivered', { exact: true })).toBeVisible();
+  await expect(page.getByText('Delivered to inbox', { exact: true })).toBeVisible();
   await page.getByRole('link', { name: 'Open message' }).click();
   await expect(body(page).getByText('is at 91%')).toBeVisible();
 });
@@ -135,7 +135,7 @@ test('a token is made with its defaults, regenerated and revoked', async ({ page
   await tick(page, 'Step 1', 'Webhook');
   await field(page, 'After (min)').fill('10');
   await field(page, 'Repeat (min)').fill('2');
-  await page.getByText('Must be acknowledged').click();
+  await page.getByRole('switch', { name: 'Must be acknowledged' }).check();
   await dialogButton(page, 'Save').click();
   await expect(heading(page, 'Pager')).toBeVisible();
   expect((await ops.call(listTokens)).items.find(({ name }) => name === 'Pager')).toMatchObject({

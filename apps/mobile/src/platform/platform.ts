@@ -2,6 +2,7 @@ import type { InboxCache } from '@multipush/client/inbox/cache';
 import type { Outbox } from '@multipush/client/inbox/outbox';
 import type { OpenSocket } from '@multipush/client/live/connect-live';
 import type { PushReceiver } from '@multipush/client/push/receiver';
+import type { NotificationData } from '@multipush/client/push/tray';
 import type { NewDevice } from '@multipush/contract/devices';
 import type { Language } from '@multipush/contract/text';
 import type { LinkingOptions } from '@react-navigation/native';
@@ -34,9 +35,11 @@ export interface Notifications extends PushReceiver {
   onShown?: (listener: (shown: ShownNotification[]) => void) => Unsubscribe;
   /** Also reports the tap that started the app. */
   onTap(listener: (messageId: unknown) => void): Unsubscribe;
+  /** Presses of a notification's Acknowledge button. Absent in browsers, whose service worker tells the server. */
+  onAcknowledge?: (listener: (messageId: unknown) => void) => Unsubscribe;
   setBadge(count: number): Promise<unknown>;
-  /** Takes down the notifications of the messages that `isStale` picks. */
-  dismiss(isStale: (messageId: unknown) => boolean): Promise<void>;
+  /** Takes down the notifications that `pick` gives. */
+  dismiss(pick: <Shown extends NotificationData>(tray: Shown[]) => Shown[]): Promise<void>;
 }
 
 export interface BodyFrameProps {

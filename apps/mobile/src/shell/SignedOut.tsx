@@ -11,7 +11,7 @@ export function SignedOut() {
     outbox?.clear();
     void Promise.allSettled([
       openInboxCache().then((cache) => cache.wipe()),
-      notifications.dismiss(() => true).then(() => notifications.setBadge(0)),
+      notifications.dismiss((tray) => tray).then(() => notifications.setBadge(0)),
       // Only after a sign-out: just before a first sign-in, it could cost the phone its new token.
       useSession.getState().mustUnregister &&
         notifications.unregister().then(() => useSession.setState({ mustUnregister: undefined })),

@@ -12,6 +12,11 @@ const patterns = {
   zh: { locale: 'zh-cn', yesterday: '[昨天]', day: 'M月D日', date: 'YYYY年M月D日' },
 };
 
+const ageUnits = {
+  en: { day: 'd', hour: 'h', minute: 'min' },
+  zh: { day: '天', hour: '小时', minute: '分钟' },
+};
+
 type Time = string | number | Date;
 
 /** Times in the reader's own zone. */
@@ -25,11 +30,19 @@ export function timeText(language: Language, today: Time) {
     return at(time).isSame(today, 'year') ? day : date;
   }
 
+  function age(since: Time) {
+    const unit = (['day', 'hour'] as const).find((each) => dayjs().diff(since, each) > 0) ?? 'minute';
+    const count = dayjs().diff(since, unit);
+    return `${count > 0 ? count : '<1'} ${ageUnits[language][unit]}`;
+  }
+
   return {
     /** For a row: `00:30`, `Yesterday` or `Jan 5`. */
     short: (time: Time) => at(time).format(shortPattern(time)),
     /** `Jan 5, 2027 00:30` */
     full: (time: Time) => at(time).format(`${date} HH:mm`),
+    /** `00:30` today, and in full on any other day. */
+    minute: (time: Time) => at(time).format(at(time).isSame(today, 'day') ? 'HH:mm' : `${date} HH:mm`),
     /** `Jan 5, 2027` */
     date: (time: Time) => at(time).format(date),
     /** `00:30:12` */
@@ -38,6 +51,10 @@ export function timeText(language: Language, today: Time) {
     weekday: (time: Time) => at(time).format('ddd'),
     /** `5 minutes ago` or `in an hour` */
     relative: (time: Time) => at(time).fromNow(),
+    /** `12 min` or `3 h` */
+    age,
+    /** For what is past, even if this device's clock is behind the server's. */
+    ago: (time: Time) => at(Math.min(at(time).valueOf(), Date.now())).fromNow(),
   };
 }
 

@@ -18,14 +18,14 @@ import {
   withChanges,
   withOlderPage,
 } from './replica.ts';
-import { sendWrite, type Write } from './writes.ts';
+import { type Change, sendWrite, type Write } from './writes.ts';
 
 export interface InboxState extends Kept {
   /** The newest messages, with pending writes applied. Undefined until the cache or the server has answered. */
   items: InboxItem[] | undefined;
   unreadCount: number;
   /** What the server has done lately. Older pages, which are fetched apart from the replica, may not show it. */
-  settled: Write[];
+  settled: Change[];
   /** Goes up whenever `settled` is not enough to bring older pages up to date. */
   generation: number;
   /** False while all that is known comes from the cache. */
@@ -80,7 +80,7 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
 
   /** Gives nothing when starting again from the newest page is the only way, or the shorter one. */
   async function followFeed(replica: Replica) {
-    const beyond: Write[] = [];
+    const beyond: Change[] = [];
     try {
       for (let seen = 0; seen < KEPT_MESSAGES; seen += limits.largestPage) {
         const changes = await list({ after: replica.cursor });
@@ -191,8 +191,10 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
       (await loaded.then(() => cache.readBody(id)).catch(ignore)) ??
       api.call(getMessage, { params: { id } }, { signal }),
     async markRead(id: string) {
-      const isRead = store.getState().items?.some((item) => item.id === id && item.readAt);
-      if (!isRead) await enqueue({ type: 'read', id, readAt: now() });
+      const row = store.getState().items?.find((item) => item.id === id);
+      // Opening acknowledges an alert, which marking all read has not done.
+      const acknowledges = row?.alert?.isTracked && row.alert.state === 'firing' && !row.alert.mustAcknowledge;
+      if (!row?.readAt || acknowledges) await enqueue({ type: 'read', id, readAt: now() });
     },
     /** Whatever arrived after `newest` stays unread, however long this waits in the queue. */
     markAllRead: (newest: InboxItem) =>

@@ -1,5 +1,5 @@
 import type { InboxItem, InboxPage } from '@multipush/contract/inbox';
-import { withWrites, type Write } from './writes.ts';
+import { type Change, withWrites, type Write } from './writes.ts';
 
 export const KEPT_MESSAGES = 1000;
 
@@ -40,12 +40,15 @@ export function withChanges({ items, floor }: Replica, changes: InboxPage) {
   return trimmed({ items: [...byId.values()].sort((a, b) => b.seq - a.seq), floor, cursor, unreadCount });
 }
 
-/** The changes to messages that are older than the replica. Being read or removed is all that can happen to one. */
-export function changesBeyond({ items, floor }: Replica, changes: InboxPage): Write[] {
+/** The changes to messages that are older than the replica. */
+export function changesBeyond({ items, floor }: Replica, changes: InboxPage): Change[] {
   const held = new Set(items.map(({ id }) => id));
   return [
     ...changes.items.flatMap(({ id, seq, readAt }) =>
       seq < floor && readAt ? { type: 'read' as const, id, readAt } : [],
+    ),
+    ...changes.items.flatMap(({ id, seq, alert }) =>
+      seq < floor && alert ? { type: 'alert' as const, id, alert } : [],
     ),
     ...changes.removedIds.flatMap((id) => (held.has(id) ? [] : { type: 'delete' as const, id })),
   ];

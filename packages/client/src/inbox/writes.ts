@@ -9,17 +9,22 @@ export type Write =
   | { type: 'readAll'; upToSeq: number; upToId?: string; readAt: string }
   | { type: 'delete'; id: string };
 
+export type Change = Write | { type: 'alert'; id: string; alert: InboxItem['alert'] };
+
 /** The rows as they will be once the server has the writes. */
-export function withWrites(items: InboxItem[], writes: Write[]) {
+export function withWrites(items: InboxItem[], writes: Change[]) {
   if (writes.length === 0) return items;
   const deleted = new Set(writes.flatMap((write) => (write.type === 'delete' ? write.id : [])));
   const reads = new Map(writes.flatMap((write) => (write.type === 'read' ? [[write.id, write] as const] : [])));
+  const alerts = new Map(writes.flatMap((write) => (write.type === 'alert' ? [[write.id, write.alert] as const] : [])));
   const sweeps = writes.filter((write) => write.type === 'readAll');
   return items
     .filter(({ id }) => !deleted.has(id))
     .map((item) => {
       const read = reads.get(item.id) ?? sweeps.find(({ upToSeq }) => item.seq <= upToSeq);
-      return read && !item.readAt ? { ...item, readAt: read.readAt } : item;
+      const alert = alerts.get(item.id);
+      const row = alert ? { ...item, alert } : item;
+      return read && !row.readAt ? { ...row, readAt: read.readAt } : row;
     });
 }
 

@@ -1,10 +1,15 @@
+import type { AlertEvent, getAlertTimeline } from '@multipush/contract/alerts';
 import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
 import type { Reason } from '@multipush/contract/reasons';
+import type { ReplyOf } from '@multipush/contract/route';
+import { type ShownStatus, shownStatusOf } from './status.ts';
+
+export type AlertStory = ReplyOf<typeof getAlertTimeline>;
 
 export type EventKind =
+  | AlertEvent['kind']
+  | Exclude<ShownStatus, 'queued' | 'sending'>
   | 'sent'
-  | 'delivered'
-  | 'failed'
   | 'due'
   | 'fallback'
   | 'escalationPending'
@@ -20,6 +25,9 @@ export interface StoryEvent {
   /** Names such as `webhook:db`. */
   targets?: string[];
   device?: string;
+  /** How a person did it: `read`, `delete`, `hand` or a channel. */
+  via?: string;
+  cause?: DeliveryDetail['cause'];
   /** The server's error or note. */
   remark?: string | null;
   reason?: Reason | null;
@@ -27,7 +35,8 @@ export interface StoryEvent {
 }
 
 function eventsOfDelivery(delivery: DeliveryDetail): StoryEvent[] {
-  const { channel, instanceCode, status, history, attempts, nextAttemptAt, updatedAt, error, note, reason } = delivery;
+  const { channel, instanceCode, history, attempts, nextAttemptAt, updatedAt, error, note, reason } = delivery;
+  const status = shownStatusOf(delivery);
   const targets = [instanceCode ? `${channel}:${instanceCode}` : channel];
   const events = history.map((attempt, index): StoryEvent => ({
     kind: attempt.error === null ? 'delivered' : 'failed',
@@ -39,15 +48,16 @@ function eventsOfDelivery(delivery: DeliveryDetail): StoryEvent[] {
   }));
   if (status === 'queued' && nextAttemptAt) events.push({ kind: 'due', at: nextAttemptAt, targets });
   // A delivery with nothing to call is settled without an attempt.
-  if ((status === 'delivered' || status === 'failed') && (attempts === 0 || events.at(-1)?.kind !== status))
+  if (status !== 'queued' && status !== 'sending' && (attempts === 0 || events.at(-1)?.kind !== status))
     events.push({ kind: status, at: updatedAt, targets, remark: error ?? note, reason });
   return events;
 }
 
 const momentOf = ({ at }: StoryEvent) => (at ? Date.parse(at) : Number.MAX_SAFE_INTEGER);
+const inOrder = (events: StoryEvent[]) => events.sort((a, b) => momentOf(a) - momentOf(b));
 
 /** Everything that happened to a send, then what is still to come. Within one moment, a cause precedes its effect. */
-export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escalation }: SendStory) {
+export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escalation, alert }: SendStory) {
   const causedBy = (cause: DeliveryDetail['cause']) => items.filter((delivery) => delivery.cause === cause);
   const escalated = causedBy('escalation');
   const targets = escalation?.channels;
@@ -56,12 +66,30 @@ export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escala
   if (fallback?.usedAt) events.push({ kind: 'fallback', at: fallback.usedAt, targets: fallback.channels });
   events.push(...causedBy('fallback').flatMap(eventsOfDelivery));
   if (escalation?.state === 'pending') events.push({ kind: 'escalationPending', at: escalation.dueAt, targets });
-  if (escalation?.state === 'sent')
-    events.push({ kind: 'escalated', at: escalated[0]?.createdAt ?? escalation.dueAt, targets });
+  if (escalation?.state === 'sent') {
+    const first = escalated.find((delivery) => delivery.createdAt >= escalation.dueAt);
+    events.push({ kind: 'escalated', at: first?.createdAt ?? escalation.dueAt, targets });
+  }
   events.push(...escalated.flatMap(eventsOfDelivery));
   for (const { deviceName, shownAt } of shownOn) events.push({ kind: 'shown', at: shownAt, device: deviceName });
   if (readAt) events.push({ kind: 'read', at: readAt });
-  if (escalation?.state === 'cancelled') events.push({ kind: 'escalationCancelled', at: readAt, targets });
+  const handledAt = alert?.acknowledgedAt ?? alert?.resolvedAt ?? null;
+  if (escalation?.state === 'cancelled') events.push({ kind: 'escalationCancelled', at: handledAt, targets });
 
-  return events.sort((a, b) => momentOf(a) - momentOf(b));
+  return inOrder(events);
+}
+
+/** The same for the latest firing of an alert, across all its occurrences. */
+export function alertTimelineOf({ alert: { firedAt, nextStep }, events, deliveries }: AlertStory) {
+  const isOfFiring = ({ createdAt }: { createdAt: string }) => createdAt >= firedAt;
+  const changes = events
+    .filter(isOfFiring)
+    .map(({ kind, createdAt, userId, via }) => ({ kind, at: createdAt, via: via ?? (userId ? 'hand' : undefined) }));
+  const tries = deliveries
+    .filter(isOfFiring)
+    .flatMap((delivery) => eventsOfDelivery(delivery).map((event) => ({ ...event, cause: delivery.cause })));
+  const next: StoryEvent[] = nextStep
+    ? [{ kind: 'escalationPending', at: nextStep.dueAt, targets: nextStep.channels }]
+    : [];
+  return inOrder([...changes, ...tries, ...next]);
 }

@@ -5,6 +5,7 @@ import { useTargetLook } from '../channels/use-targets.ts';
 import { useErrorText } from '../i18n/errors.ts';
 import { useExplanation } from '../i18n/reasons.ts';
 import { useDeliveryWords } from './delivery-words.ts';
+import { shownStatusOf } from './status.ts';
 import { useStoryTime } from './use-timeline.ts';
 
 /** Whether the channel's own screen holds something that may mend a failure. */
@@ -15,7 +16,8 @@ export type ShownDelivery = ReturnType<typeof useDelivery>;
 
 /** One row of Delivery Detail, ready to show. */
 export function useDelivery(delivery: DeliveryDetail, story: SendStory) {
-  const { id, status, cause, error, note, attempts, updatedAt, nextAttemptAt } = delivery;
+  const { id, cause, error, note, attempts, updatedAt, nextAttemptAt } = delivery;
+  const status = shownStatusOf(delivery);
   const t = useDeliveryWords();
   const explain = useExplanation();
   const errorText = useErrorText();
@@ -34,6 +36,7 @@ export function useDelivery(delivery: DeliveryDetail, story: SendStory) {
   const failedAtOnce = retry.data?.status === 'failed' ? t('failedAgain') : undefined;
 
   return {
+    status,
     target: label,
     icon,
     remark: remark && channel?.state === 'unavailable' && error ? { ...remark, hint: t('unavailableHint') } : remark,

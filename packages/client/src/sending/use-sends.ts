@@ -9,6 +9,7 @@ import {
 import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { shownStatusOf } from './status.ts';
 
 export type LogFilter = SendFilter & { status?: DeliveryStatus };
 
@@ -49,6 +50,6 @@ export const hasFailures = ({ status = 'failed', channel }: LogFilter, sends: Se
   status === 'failed' &&
   sends
     .flatMap(({ deliveries }) => deliveries)
-    .some((delivery) => delivery.status === 'failed' && (!channel || delivery.channel === channel));
+    .some((delivery) => shownStatusOf(delivery) === 'failed' && (!channel || delivery.channel === channel));
 
 export const useRetryAllFailed = () => useRouteMutation(retryFailedDeliveries, { refreshes: ['deliveries'] });

@@ -1,15 +1,21 @@
+import { getAlertTimeline } from '@multipush/contract/alerts';
 import type { SendStory } from '@multipush/contract/deliveries';
+import { alertTones } from '../alerting/alert-state.ts';
+import { useRouteQuery } from '../api/queries.ts';
 import { type TargetLike, useTargetLook } from '../channels/use-targets.ts';
 import { useExplanation } from '../i18n/reasons.ts';
 import { useTimeText } from '../i18n/time.ts';
 import type { Tone } from '../theme.ts';
 import { useDeliveryWords } from './delivery-words.ts';
-import { type EventKind, timelineOf } from './timeline.ts';
+import { statusTones } from './status.ts';
+import { type AlertStory, alertTimelineOf, type EventKind, timelineOf } from './timeline.ts';
 
 const tones: Record<EventKind, Tone> = {
+  ...statusTones,
+  ...alertTones,
+  fired: 'danger',
+  reopened: 'danger',
   sent: 'accent',
-  delivered: 'success',
-  failed: 'danger',
   due: 'neutral',
   fallback: 'warning',
   escalationPending: 'warning',
@@ -32,20 +38,39 @@ export function useStoryTime({ createdAt }: Pick<SendStory, 'createdAt'>) {
   return (at: string) => (date(at) === date(createdAt) ? clock(at) : `${date(at)} ${clock(at)}`);
 }
 
-/** A send's story in order, ready to show. */
-export function useTimeline(story: SendStory) {
+export const useAlertStory = (messageId: string) =>
+  useRouteQuery('deliveries', getAlertTimeline, { params: { id: messageId } });
+
+const WAYS: Partial<Record<string, 'byRead' | 'byDelete' | 'byNotification' | 'byHand'>> = {
+  read: 'byRead',
+  delete: 'byDelete',
+  app: 'byNotification',
+  hand: 'byHand',
+};
+
+/** The story of a send or of an alert in order, ready to show. */
+export function useTimeline(story: SendStory | AlertStory) {
   const t = useDeliveryWords();
   const explain = useExplanation();
   const targetsText = useTargetsText();
-  const timeText = useStoryTime(story);
-  return timelineOf(story).map(({ kind, at, targets = [], device = '', remark, reason, attempt }) => {
+  const isOfSend = 'items' in story;
+  const timeText = useStoryTime({ createdAt: isOfSend ? story.createdAt : story.alert.firedAt });
+  const events = isOfSend ? timelineOf(story) : alertTimelineOf(story);
+  return events.map(({ kind, at, targets = [], device = '', via, cause, remark, reason, attempt }) => {
     const { text, detail } = explain(reason, remark) ?? {};
+    const details = [
+      via && t(WAYS[via] ?? 'byLink', { target: targetsText([via]) }),
+      cause && cause !== 'requested' && t(cause),
+      attempt && t('attemptTook', attempt),
+      text,
+      detail,
+    ];
     return {
       kind,
       tone: tones[kind],
       time: at && timeText(at),
       text: t(`${kind}Event`, { target: targetsText(targets), device }),
-      detail: [attempt && t('attemptTook', attempt), text, detail].filter(Boolean).join(' · '),
+      detail: details.filter(Boolean).join(' · '),
     };
   });
 }

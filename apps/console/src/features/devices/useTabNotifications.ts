@@ -2,23 +2,39 @@ import { useRouteQuery } from '@multipush/client/api/queries';
 import { useInbox } from '@multipush/client/inbox/context';
 import { getAlerting } from '@multipush/contract/alerting';
 import type { InboxItem } from '@multipush/contract/inbox';
+import { isLouder } from '@multipush/contract/message';
 import type { ReplyOf } from '@multipush/contract/route';
 import { useEffect, useEffectEvent } from 'react';
 import { useNavigate } from 'react-router';
 
 type Alerting = ReplyOf<typeof getAlerting>;
 
-function isSilenced({ priority, topicId, tokenId }: InboxItem, { mutes, quietHours, timeZone }: Alerting) {
+function isMuted({ topicId, tokenId }: InboxItem, { mutes }: Alerting) {
   const mute = mutes.find(({ sourceId }) => sourceId === (topicId ?? tokenId));
-  if (mute && (!mute.until || Date.parse(mute.until) > Date.now())) return true;
-  if (!quietHours || priority === 'urgent') return false;
+  return mute && (!mute.until || Date.parse(mute.until) > Date.now());
+}
+
+function isInQuietHours({ quietHours, timeZone }: Alerting) {
+  if (!quietHours) return false;
   const { start, end } = quietHours;
   const now = new Date().toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
   return start < end ? now >= start && now < end : now >= start || now < end;
 }
 
-const isForDevices = ({ priority, requestedChannels }: InboxItem) =>
-  priority !== 'low' && requestedChannels.includes('app');
+function isForDevices({ priority, requestedChannels, readAt }: InboxItem, alerting: Alerting | undefined) {
+  if (readAt || priority === 'low' || !requestedChannels.includes('app')) return false;
+  return priority === 'urgent' || !alerting || !isInQuietHours(alerting);
+}
+
+const repeats = (item: InboxItem, last: InboxItem) =>
+  item.title === last.title && item.alert?.state === last.alert?.state && !isLouder(item.priority, last.priority);
+
+/** A step, or the end of a snooze, brings no message. It shows only in what the alert has next. */
+function hasPagedDevices({ alert }: InboxItem, { alert: before }: InboxItem) {
+  if (alert?.state !== 'firing') return false;
+  const step = before?.nextStep;
+  return Boolean(before?.snoozedUntil ?? (step?.channels.includes('app') && step.dueAt !== alert.nextStep?.dueAt));
+}
 
 /** Notifies from the live connection, for a browser that has no push service, such as Chrome in mainland China. */
 export function useTabNotifications(enabled: boolean) {
@@ -26,10 +42,23 @@ export function useTabNotifications(enabled: boolean) {
   const { store } = useInbox();
   const alerting = useRouteQuery('alerting', getAlerting, {}, { enabled }).data;
 
-  const notify = useEffectEvent((item: InboxItem) => {
-    if (item.readAt || !isForDevices(item) || (alerting && isSilenced(item, alerting))) return;
-    // The tag makes several tabs show one.
-    const options = { body: item.preview, tag: item.id, silent: item.count > 1, icon: 'app/icon-192.png' };
+  const notify = useEffectEvent((item: InboxItem, earlier: InboxItem[] = []) => {
+    const { alert } = item;
+    const last = alert && earlier.find((row) => row.alert?.id === alert.id);
+    const isPage = last && hasPagedDevices(item, last);
+    const hasArrived = item.seq > (earlier[0]?.seq ?? 0) && isForDevices(item, alerting);
+    if (!(isPage || hasArrived) || (alerting && isMuted(item, alerting))) return;
+    const silent = Boolean(last && !isPage && repeats(item, last));
+    if (silent && alert?.isTracked && alert.state !== 'firing') return;
+
+    // The tag makes several tabs, and all the occurrences of an alert, show one.
+    const options = {
+      body: item.preview,
+      tag: alert?.id ?? item.id,
+      silent,
+      renotify: Boolean(alert) && !silent,
+      icon: 'app/icon-192.png',
+    };
     const shown = new Notification(item.title, { ...options, requireInteraction: item.priority === 'urgent' });
     shown.addEventListener('click', () => {
       shown.close();
@@ -41,8 +70,7 @@ export function useTabNotifications(enabled: boolean) {
   useEffect(() => {
     if (!enabled) return;
     return store.subscribe(({ items = [] }, { hasSynced, replica }) => {
-      const newestKnown = replica?.items[0]?.seq ?? 0;
-      for (const item of hasSynced ? items : []) if (item.seq > newestKnown) notify(item);
+      for (const item of hasSynced ? items : []) notify(item, replica?.items);
     });
   }, [enabled, store]);
 }

@@ -1,4 +1,5 @@
 import { Button, Text } from '@mantine/core';
+import { showsOpenAlerts } from '@multipush/client/alerting/use-open-alerts';
 import { useUnreadCount } from '@multipush/client/inbox/context';
 import { useMarkAllRead } from '@multipush/client/inbox/use-actions';
 import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
@@ -10,6 +11,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { Awaiting, FailureBanner } from '../../ui/QueryState.tsx';
 import { Split } from '../../ui/Split.tsx';
+import { OpenAlerts } from '../alerting/OpenAlerts.tsx';
 import { InboxFilters } from './InboxFilters.tsx';
 import { KeyHints, KeyList } from './KeyHints.tsx';
 import { MessagePane } from './MessagePane.tsx';
@@ -59,7 +61,12 @@ export function InboxPage() {
       <Split
         title={t('title')}
         actions={count > 0 && <IconButton icon={CheckCheck} label={t('markAllRead')} onClick={readAll} />}
-        filters={<InboxFilters value={filter} onChange={setFilter} />}
+        filters={
+          <>
+            <InboxFilters value={filter} onChange={setFilter} />
+            {showsOpenAlerts(filter) && <OpenAlerts />}
+          </>
+        }
         list={
           <>
             {rows ? <MessageRows ref={ref} items={rows} currentId={id} /> : <Awaiting query={list} />}

@@ -3,7 +3,7 @@ import { isLongTitle } from '@multipush/client/inbox/title';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Message } from '@multipush/contract/inbox';
 import { ExternalLink } from 'lucide-react';
-import { lazy, Suspense } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { Loading } from '../../ui/QueryState.tsx';
 import { Time } from '../../ui/Time.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
@@ -13,7 +13,7 @@ const renderer = import('./MessageBody.tsx');
 const MessageBody = lazy(() => renderer);
 
 /** A message, a post or a draft of either, as its reader sees it. It belongs on the `surface` colour. */
-export function Letter({ message }: { message: Partial<Message> }) {
+export function Letter({ message, aboveBody }: { message: Partial<Message>; aboveBody?: ReactNode }) {
   const { title, createdAt } = message;
   return (
     <Stack component="article" gap="lg">
@@ -32,6 +32,7 @@ export function Letter({ message }: { message: Partial<Message> }) {
           )}
         </Group>
       </Stack>
+      {aboveBody}
       <Divider />
       <LetterContent message={message} />
     </Stack>

@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Detail } from '../../ui/Split.tsx';
+import { DeletedMessageAlert } from '../alerting/AlertCard.tsx';
 import { MuteMenu } from '../alerting/MuteMenu.tsx';
 import { ReportButton } from '../topics/ReportButton.tsx';
 import { openLink } from './openLink.ts';
@@ -35,7 +36,10 @@ export function MessagePane({ id, onDeleted }: { id: string; onDeleted: () => vo
       actions={query.data && <Actions message={query.data} onDeleted={onDeleted} />}
     >
       {query.isGone ? (
-        <EmptyState icon={MailX} title={t('gone')} hint={errorText(query.error)} />
+        <>
+          <DeletedMessageAlert messageId={id} />
+          <EmptyState icon={MailX} title={t('gone')} hint={errorText(query.error)} />
+        </>
       ) : (
         <QueryState query={query}>{(message) => <WithOccurrences message={message} />}</QueryState>
       )}

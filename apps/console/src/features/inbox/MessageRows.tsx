@@ -10,6 +10,7 @@ import { useLocation } from 'react-router';
 import { channelIcon } from '../../ui/channelIcon.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import rowClasses from '../../ui/Row.module.css';
+import { AlertBadge } from '../alerting/AlertBadge.tsx';
 import classes from './inbox.module.css';
 import { MessageBadges } from './MessageBadges.tsx';
 
@@ -84,6 +85,7 @@ const MessageRow = memo(function MessageRow({ item, href, icon, time, isCurrent 
           </Text>
         )}
         <Group gap={6} mt={2} wrap="nowrap">
+          {item.alert?.isTracked && <AlertBadge alert={item.alert} />}
           <MessageBadges item={item} />
         </Group>
       </div>

@@ -10,6 +10,7 @@ import { Link, useLocation } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
+import { MessageAlert } from '../alerting/AlertCard.tsx';
 import { Letter, LetterContent } from './Letter.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 
@@ -32,7 +33,7 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
       {newest.id !== message.id && (
         <Banner tone="accent" icon={Layers} text={t('newer', { title: newest.title })} action={showNewest} />
       )}
-      <Letter message={message} />
+      <Letter message={message} aboveBody={<MessageAlert message={message} />} />
       {newest.count > 1 && (
         <Stack component="section" aria-label={t('occurrences')} gap="sm">
           <Title order={3}>{t('occurrenceCount', { count: newest.count })}</Title>

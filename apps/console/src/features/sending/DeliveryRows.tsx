@@ -1,6 +1,7 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { statusTones, useDeliveryWords } from '@multipush/client/sending/delivery-words';
+import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
+import { statusTones } from '@multipush/client/sending/status';
 import { type ShownDelivery, useDelivery } from '@multipush/client/sending/use-delivery';
 import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
 import { RotateCw } from 'lucide-react';
@@ -15,10 +16,9 @@ export const DeliveryRows = ({ story }: { story: SendStory }) =>
   story.items.map((delivery) => <DeliveryRow key={delivery.id} story={story} delivery={delivery} />);
 
 function DeliveryRow({ story, delivery }: { story: SendStory; delivery: DeliveryDetail }) {
-  const { channel, status, error } = delivery;
   const t = useDeliveryWords();
   const shown = useDelivery(delivery, story);
-  const { target, icon, remark, facts } = shown;
+  const { status, target, icon, remark, facts } = shown;
   return (
     <Row
       leading={
@@ -36,7 +36,7 @@ function DeliveryRow({ story, delivery }: { story: SendStory; delivery: Delivery
       }
     >
       {remark && (
-        <Text size="sm" c={error ? 'danger' : 'dimmed'}>
+        <Text size="sm" c={status === 'failed' ? 'danger' : 'dimmed'}>
           {remark.text}
         </Text>
       )}
@@ -46,7 +46,7 @@ function DeliveryRow({ story, delivery }: { story: SendStory; delivery: Delivery
           {line}
         </Text>
       ))}
-      {status === 'failed' && <Remedies channel={channel} {...shown} />}
+      {status === 'failed' && <Remedies channel={delivery.channel} {...shown} />}
     </Row>
   );
 }

@@ -26,7 +26,7 @@ export function SendRow({ send, isCurrent }: { send: SendSummary; isCurrent?: bo
     >
       <Group gap="2px 12px">
         {useOutcomes(send.deliveries).map(({ status, tone, text }) => (
-          <Fact key={status} icon={statusIcons[status]} tone={tone} text={text} />
+          <Fact key={text} icon={statusIcons[status]} tone={tone} text={text} />
         ))}
         {send.topicId && <Fact icon={Megaphone} text={t('broadcast')} />}
         {send.tokenName && <Fact icon={send.topicId ? Rss : KeyRound} text={send.tokenName} />}

@@ -1,5 +1,5 @@
 import { Group, Text, ThemeIcon, Timeline } from '@mantine/core';
-import type { EventKind } from '@multipush/client/sending/timeline';
+import type { AlertStory, EventKind } from '@multipush/client/sending/timeline';
 import { useTimeline } from '@multipush/client/sending/use-timeline';
 import type { SendStory } from '@multipush/contract/deliveries';
 import {
@@ -15,8 +15,14 @@ import {
   Smartphone,
   X,
 } from 'lucide-react';
+import { alertIcons } from '../alerting/AlertBadge.tsx';
+import { statusIcons } from './statusIcons.ts';
 
 const icons: Record<EventKind, LucideIcon> = {
+  ...statusIcons,
+  ...alertIcons,
+  fired: alertIcons.firing,
+  reopened: alertIcons.firing,
   sent: Send,
   delivered: Check,
   failed: X,
@@ -29,7 +35,7 @@ const icons: Record<EventKind, LucideIcon> = {
   read: Eye,
 };
 
-export function StoryTimeline({ story }: { story: SendStory }) {
+export function StoryTimeline({ story }: { story: SendStory | AlertStory }) {
   return (
     <Timeline bulletSize={24} lineWidth={1} styles={{ itemBullet: { border: 0 } }}>
       {useTimeline(story).map(({ kind, tone, time, text, detail }, index) => {

@@ -1,3 +1,11 @@
-import { CircleCheck, CircleDashed, CircleX, Clock } from 'lucide-react';
+import { BellOff, CircleCheck, CircleDashed, CircleX, Clock, Inbox, SkipForward } from 'lucide-react';
 
-export const statusIcons = { queued: Clock, sending: CircleDashed, delivered: CircleCheck, failed: CircleX };
+export const statusIcons = {
+  queued: Clock,
+  sending: CircleDashed,
+  delivered: CircleCheck,
+  failed: CircleX,
+  silenced: BellOff,
+  inboxOnly: Inbox,
+  superseded: SkipForward,
+};

@@ -1,3 +1,4 @@
+import { showsOpenAlerts } from '@multipush/client/alerting/use-open-alerts';
 import { useUnreadCount } from '@multipush/client/inbox/context';
 import { useMarkAllRead } from '@multipush/client/inbox/use-actions';
 import { type InboxList, useInboxList } from '@multipush/client/inbox/use-inbox-list';
@@ -22,6 +23,7 @@ import { SearchField } from '../../ui/SearchField.tsx';
 import { Segmented } from '../../ui/Segmented.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { WhileShown } from '../../ui/WhileShown.tsx';
+import { OpenAlerts } from '../alerting/alerts/OpenAlerts.tsx';
 import { PushBanner } from '../notifications/PushBanner.tsx';
 import { MessageList } from './MessageList.tsx';
 import { TokenFilter } from './TokenFilter.tsx';
@@ -38,6 +40,7 @@ export function InboxScreen() {
   const shown = { filter, search, tokenId };
   const list = useInboxList(shown);
   const empty = useEmptyState(list);
+  const header = showsOpenAlerts(shown) ? <OpenAlerts /> : undefined;
 
   const actions = (
     <>
@@ -69,7 +72,7 @@ export function InboxScreen() {
       <QueryState flush query={list}>
         {(items) => (
           <WhileShown>
-            <MessageList key={JSON.stringify(shown)} {...list} items={items} empty={empty} />
+            <MessageList key={JSON.stringify(shown)} {...list} items={items} header={header} empty={empty} />
           </WhileShown>
         )}
       </QueryState>

@@ -14,6 +14,7 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { DeletedMessageAlert, MessageAlert } from '../alerting/alerts/AlertCard.tsx';
 import { NewerBanner } from '../alerting/folding/NewerBanner.tsx';
 import { Occurrences } from '../alerting/folding/Occurrences.tsx';
 import { useOpenLink } from '../browser/useOpenLink.ts';
@@ -37,7 +38,10 @@ export function MessageDetailScreen({ route }: ScreenProps<'MessageDetail'>) {
       footer={url && <Button icon={ExternalLink} label={t('openLink')} onPress={() => openLink(url)} />}
     >
       {query.isGone ? (
-        <EmptyState icon={MailX} tone="neutral" title={t('gone')} hint={errorText(query.error)} />
+        <>
+          <DeletedMessageAlert messageId={route.params.messageId} />
+          <EmptyState icon={MailX} tone="neutral" title={t('gone')} hint={errorText(query.error)} />
+        </>
       ) : (
         <QueryState query={query}>{(message) => <Letter message={message} />}</QueryState>
       )}
@@ -61,6 +65,7 @@ function Letter({ message }: { message: KeptMessage }) {
           </Text>
         </Stack>
       </Stack>
+      <MessageAlert message={message} />
       <Divider inset="none" />
       {message.content.trim() !== '' && (
         <MessageBody title={message.title} content={message.content} contentType={message.contentType} />

@@ -6,7 +6,7 @@ import type { InboxItem } from '@multipush/contract/inbox';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
-import { useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Divider } from '../../ui/Divider.tsx';
@@ -24,6 +24,7 @@ const NEAR_TOP = 40;
 
 interface Props {
   items: InboxItem[];
+  header?: ReactElement;
   empty: EmptyStateProps;
   isLoadingMore: boolean;
   isCutShort: boolean;
@@ -31,7 +32,7 @@ interface Props {
   refetch: () => Promise<unknown>;
 }
 
-export function MessageList({ items, empty, isLoadingMore, isCutShort, loadMore, refetch }: Props) {
+export function MessageList({ items, header, empty, isLoadingMore, isCutShort, loadMore, refetch }: Props) {
   const navigation = useAppNavigation();
   const colors = useColors();
   const time = useTimeText();
@@ -50,6 +51,7 @@ export function MessageList({ items, empty, isLoadingMore, isCutShort, loadMore,
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
         >
+          {header}
           {isLoadingMore ? <Loading /> : <EmptyState {...empty} />}
         </ScrollView>
       ) : (
@@ -70,6 +72,7 @@ export function MessageList({ items, empty, isLoadingMore, isCutShort, loadMore,
             )
           }
           ItemSeparatorComponent={RowDivider}
+          ListHeaderComponent={header}
           ListFooterComponent={isCutShort ? CutShort : isLoadingMore ? Loading : RowDivider}
           onEndReached={loadMore}
           refreshControl={refreshControl}

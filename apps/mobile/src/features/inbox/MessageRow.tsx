@@ -13,6 +13,7 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { makeStyles } from '../../ui/theme.ts';
+import { AlertBadge } from '../alerting/alerts/AlertBadge.tsx';
 import { CountBadge } from '../alerting/folding/CountBadge.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 
@@ -72,7 +73,8 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
             {item.preview}
           </Text>
         )}
-        <Stack row gap="sm" style={styles.details}>
+        <Stack row wrap={item.alert?.isTracked} gap="sm" style={styles.details}>
+          {item.alert?.isTracked && <AlertBadge alert={item.alert} />}
           <CountBadge count={item.count} />
           <MessageBadges item={item} />
           <Stack row wrap grow gap="sm" style={styles.otherIcons}>

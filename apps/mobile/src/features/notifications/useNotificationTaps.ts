@@ -1,13 +1,26 @@
+import { useAlertWords } from '@multipush/client/alerting/alert-words';
+import { useApi } from '@multipush/client/api/context';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { useInbox } from '@multipush/client/inbox/context';
+import { acknowledgeAlert } from '@multipush/contract/alerts';
 import { Id } from '@multipush/contract/text';
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { usePlatform } from '../../platform/platform.ts';
 
 /** A tap opens the message and marks it read, even if its body cannot be loaded just then. */
 export function useNotificationTaps(navigation: NavigationContainerRef<ReactNavigation.RootParamList> | undefined) {
   const { notifications } = usePlatform();
+  const t = useAlertWords();
+  const api = useApi();
+  const tell = useOutcome();
   const inbox = useInbox();
+
+  const acknowledge = useEffectEvent((pressed: unknown) => {
+    const id = Id.safeParse(pressed).data;
+    if (id) tell(api.call(acknowledgeAlert, { params: { id } }).then(inbox.sync), t('acknowledged'));
+  });
+  useEffect(() => notifications.onAcknowledge?.((pressed) => acknowledge(pressed)), [notifications]);
 
   useEffect(() => {
     if (!navigation) return;

@@ -1,12 +1,13 @@
 import { useInbox } from '@multipush/client/inbox/context';
 import { coalesce } from '@multipush/client/live/coalesce';
+import { staleAmong } from '@multipush/client/push/tray';
 import type { InboxItem } from '@multipush/contract/inbox';
 import { useEffect } from 'react';
 import { usePlatform } from '../../platform/platform.ts';
 
 const ignore = () => undefined;
 
-/** Keeps the icon's badge at the unread count, and takes down what has been read or deleted on any device. */
+/** Keeps the icon's badge at the unread count, and takes down what has been handled on any device. */
 export function useNotificationTray() {
   const { notifications } = usePlatform();
   const { store } = useInbox();
@@ -15,11 +16,9 @@ export function useNotificationTray() {
     let earlier: InboxItem[] = [];
 
     const dismissStale = coalesce(async () => {
-      const { items = [] } = store.getState();
-      const stale = new Set<unknown>([...earlier, ...items].map(({ id }) => id));
-      for (const { id, readAt } of items) if (!readAt) stale.delete(id);
-      earlier = items;
-      if (stale.size > 0) await notifications.dismiss((id) => stale.has(id)).catch(ignore);
+      const rows = { earlier, current: store.getState().items ?? [] };
+      earlier = rows.current;
+      await notifications.dismiss((tray) => staleAmong(tray, rows, Date.now())).catch(ignore);
     });
     const setBadge = () => notifications.setBadge(store.getState().unreadCount).catch(ignore);
 

@@ -11,7 +11,7 @@ export function Outcomes({ deliveries, lines }: { deliveries: Delivery[]; lines?
   return (
     <Stack>
       {outcomes.map(({ status, tone, text }) => (
-        <Stack key={status} row gap="xs">
+        <Stack key={text} row gap="xs">
           <Icon icon={statusIcons[status]} color={inkOf(tone)} size={14} />
           <Text
             variant="secondary"

@@ -40,9 +40,12 @@ export const notifications: Notifications = {
   asksOnlyOnTap: true,
   onTap: taps.onTap,
   setBadge: async (count) => navigator.setAppBadge?.(count),
-  async dismiss(isStale) {
-    for (const shown of (await (await installed())?.getNotifications?.()) ?? []) {
-      if (isStale(shown.tag)) shown.close();
-    }
+  async dismiss(pick) {
+    const shown = (await (await installed())?.getNotifications?.()) ?? [];
+    const tray = shown.map((notification) => {
+      const { messageId = notification.tag, alertId } = notification.data ?? {};
+      return { notification, messageId, alertId };
+    });
+    for (const { notification } of pick(tray)) notification.close();
   },
 };

@@ -18,10 +18,12 @@ const CHANNELS = [
 /** It had no vibration, and Android lets an app change little but the name of a channel that exists. */
 const RETIRED_CHANNEL = 'messages';
 
+/** For words that the system shows, outside the app. */
+export const systemLanguage = () => languageOf(getLocales().map(({ languageTag }) => languageTag));
+
 /** The server names one in every push, and Android asks for no permission until an app has one. */
 export async function createChannels() {
-  // They are shown in the system's settings, so in its language.
-  const language = languageOf(getLocales().map(({ languageTag }) => languageTag));
+  const language = systemLanguage();
   for (const { id, name, vibrationPattern } of CHANNELS) {
     await setNotificationChannelAsync(id, {
       name: name[language],

@@ -1,9 +1,9 @@
+import type { NotificationData } from '@multipush/client/push/tray';
 import KeyValueStore from 'expo-sqlite/kv-store';
 import JPush from 'jpush-react-native';
 import type { PushService } from './push-service.ts';
 
-interface Arrival {
-  messageId: string | undefined;
+interface Arrival extends NotificationData {
   title: string;
   body: string;
   at: number;
@@ -33,7 +33,8 @@ export function createJPush(appKey: string): PushService {
         JPush.addConnectEventListener(({ connectEnable }) => connectEnable && onConnected.forEach((tell) => tell()));
         JPush.addNotificationListener(({ notificationEventType, extras, title, content }) => {
           if (notificationEventType !== 'notificationArrived') return;
-          void keepArrival({ messageId: extras?.messageId, title, body: content, at: Date.now() });
+          const { messageId, alertId } = extras ?? {};
+          void keepArrival({ messageId, alertId, title, body: content, at: Date.now() });
         });
         JPush.init({ appKey, channel: 'default', production: true });
         isStarted = true;
@@ -48,12 +49,12 @@ export function createJPush(appKey: string): PushService {
       await KeyValueStore.setItemAsync(ARRIVALS_KEY, '[]');
     },
     // The library tells us of an arrival but not of its id in the tray, so the two are matched by their words and time.
-    async messageIdOf({ date, request: { content } }) {
+    async dataOf({ date, request: { content } }) {
       const distance = ({ at }: Arrival) => Math.abs(at - date);
       const [nearest] = readArrivals(await KeyValueStore.getItemAsync(ARRIVALS_KEY))
         .filter(({ title, body }) => title === content.title && body === content.body)
         .sort((a, b) => distance(a) - distance(b));
-      return nearest && distance(nearest) < SAME_MOMENT_MS ? nearest.messageId : undefined;
+      return nearest && distance(nearest) < SAME_MOMENT_MS ? nearest : undefined;
     },
     onTokenChange(listener) {
       onConnected.add(listener);

@@ -1,13 +1,15 @@
 import type { Permission } from '@multipush/client/push/receiver';
+import { ALERT_CATEGORY } from '@multipush/contract/devices';
 import * as System from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import type { Notifications } from '../platform.ts';
 import { createTaps } from '../taps.ts';
-import { createChannels, openUrgentSettings } from './android-channels.ts';
+import { createChannels, openUrgentSettings, systemLanguage } from './android-channels.ts';
 import { type PushService, systemPush } from './push-service.ts';
 
 const isAndroid = Platform.OS === 'android';
 const DRAWING_MS = 1000;
+const ACKNOWLEDGE = 'acknowledge';
 
 // The bundler drops the require, and JPush with it, from a build that has no key.
 const service: PushService = process.env.EXPO_PUBLIC_JPUSH_APP_KEY
@@ -15,12 +17,14 @@ const service: PushService = process.env.EXPO_PUBLIC_JPUSH_APP_KEY
   : systemPush;
 
 const taps = createTaps();
+const acknowledgements = createTaps();
 const tappedNotifications = createTaps<System.Notification>();
 const messageIdOf = ({ request }: System.Notification) => request.content.data?.messageId;
 
 function reportResponse(response: System.NotificationResponse | null) {
   if (!response) return;
   System.clearLastNotificationResponse();
+  if (response.actionIdentifier === ACKNOWLEDGE) acknowledgements.report(messageIdOf(response.notification));
   taps.report(messageIdOf(response.notification));
   tappedNotifications.report(response.notification);
 }
@@ -42,23 +46,35 @@ System.setNotificationHandler({
   }),
 });
 
+/** The button opens the app, as none of its code would run otherwise once the system has ended it. */
+function createAlertCategory() {
+  const buttonTitle = { en: 'Acknowledge', zh: '确认告警' }[systemLanguage()];
+  const button = { identifier: ACKNOWLEDGE, buttonTitle, options: { opensAppToForeground: true } };
+  return System.setNotificationCategoryAsync(ALERT_CATEGORY, [button]);
+}
+
 const permissionOf = ({ granted, canAskAgain }: System.NotificationPermissionsStatus): Permission =>
   granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 
 async function inTray() {
   const presented = await System.getPresentedNotificationsAsync();
   return Promise.all(
-    presented.map(async (shown) => ({
-      identifier: shown.request.identifier,
-      shownAt: shown.date,
-      messageId: messageIdOf(shown) ?? (await service.messageIdOf?.(shown)),
-    })),
+    presented.map(async (shown) => {
+      const data = messageIdOf(shown) ? shown.request.content.data : await service.dataOf?.(shown);
+      return {
+        identifier: shown.request.identifier,
+        shownAt: shown.date,
+        messageId: data?.messageId,
+        alertId: data?.alertId,
+      };
+    }),
   );
 }
 
 export const notifications: Notifications = {
   async getPermission() {
     if (isAndroid) await createChannels();
+    await createAlertCategory();
     return permissionOf(await System.getPermissionsAsync());
   },
   requestPermission: () => System.requestPermissionsAsync().then(permissionOf),
@@ -71,6 +87,7 @@ export const notifications: Notifications = {
   unregister: () => service.unregister(),
   onTokenChange: (listener) => service.onTokenChange(listener),
   onTap: taps.onTap,
+  onAcknowledge: acknowledgements.onTap,
   // None of our code runs for a push in the background, so those are found in the tray, or by their tap.
   onShown(listener) {
     const lookInTray = () => void inTray().then(listener, () => undefined);
@@ -92,9 +109,7 @@ export const notifications: Notifications = {
     const wouldClearAlert = isAndroid && count === 0 && (await inTray()).some(({ messageId }) => messageId);
     if (!wouldClearAlert) await System.setBadgeCountAsync(count);
   },
-  async dismiss(isStale) {
-    for (const { messageId, identifier } of await inTray()) {
-      if (isStale(messageId)) await System.dismissNotificationAsync(identifier);
-    }
+  async dismiss(pick) {
+    for (const { identifier } of pick(await inTray())) await System.dismissNotificationAsync(identifier);
   },
 };

@@ -1,3 +1,4 @@
+import type { NotificationData } from '@multipush/client/push/tray';
 import type { PushProvider, PushRegistration } from '@multipush/contract/devices';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import {
@@ -13,7 +14,7 @@ export interface PushService extends Pick<Notifications, 'unregister' | 'onToken
   provider: PushProvider;
   register(): Promise<Omit<PushRegistration, 'provider'>>;
   /** For a service that draws its own notifications, which then carry none of our data. */
-  messageIdOf?(shown: Notification): Promise<string | undefined>;
+  dataOf?(shown: Notification): Promise<NotificationData | undefined>;
 }
 
 let latestToken: unknown;

@@ -1,5 +1,6 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { statusTones, useDeliveryWords } from '@multipush/client/sending/delivery-words';
+import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
+import { statusTones } from '@multipush/client/sending/status';
 import { type ShownDelivery, useDelivery } from '@multipush/client/sending/use-delivery';
 import { space } from '@multipush/client/theme';
 import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
@@ -15,10 +16,9 @@ import { Text } from '../../../ui/Text.tsx';
 import { statusIcons } from '../statusIcons.ts';
 
 export function DeliveryRow({ delivery, story }: { delivery: DeliveryDetail; story: SendStory }) {
-  const { channel, status, error } = delivery;
   const t = useDeliveryWords();
   const shown = useDelivery(delivery, story);
-  const { target, icon, remark, facts } = shown;
+  const { status, target, icon, remark, facts } = shown;
 
   return (
     <Stack row gap="md" align="flex-start" role="group" aria-label={target} testID="delivery" style={styles.row}>
@@ -33,7 +33,7 @@ export function DeliveryRow({ delivery, story }: { delivery: DeliveryDetail; sto
           </Stack>
         </Stack>
         {remark && (
-          <Text variant="secondary" color={error ? 'danger' : 'muted'} selectable>
+          <Text variant="secondary" color={status === 'failed' ? 'danger' : 'muted'} selectable>
             {remark.text}
           </Text>
         )}
@@ -43,7 +43,7 @@ export function DeliveryRow({ delivery, story }: { delivery: DeliveryDetail; sto
             {line}
           </Text>
         ))}
-        {status === 'failed' && <Remedies channel={channel} {...shown} />}
+        {status === 'failed' && <Remedies channel={delivery.channel} {...shown} />}
       </Stack>
     </Stack>
   );

@@ -1,4 +1,4 @@
-import type { EventKind } from '@multipush/client/sending/timeline';
+import type { AlertStory, EventKind } from '@multipush/client/sending/timeline';
 import { useTimeline } from '@multipush/client/sending/use-timeline';
 import { space } from '@multipush/client/theme';
 import type { SendStory } from '@multipush/contract/deliveries';
@@ -15,12 +15,15 @@ import { Icon, inkOf } from '../../../ui/Icon.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { makeStyles } from '../../../ui/theme.ts';
+import { alertIcons } from '../../alerting/alerts/AlertBadge.tsx';
 import { statusIcons } from '../statusIcons.ts';
 
 const icons: Record<EventKind, LucideIcon> = {
+  ...statusIcons,
+  ...alertIcons,
+  fired: alertIcons.firing,
+  reopened: alertIcons.firing,
   sent: Send,
-  delivered: statusIcons.delivered,
-  failed: statusIcons.failed,
   due: statusIcons.queued,
   fallback: CornerDownRight,
   escalationPending: Hourglass,
@@ -30,7 +33,7 @@ const icons: Record<EventKind, LucideIcon> = {
   read: Eye,
 };
 
-export function Timeline({ story }: { story: SendStory }) {
+export function Timeline({ story }: { story: SendStory | AlertStory }) {
   const styles = useStyles();
   const events = useTimeline(story);
   return (

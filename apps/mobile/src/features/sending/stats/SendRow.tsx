@@ -1,5 +1,6 @@
 import { useTargetLook } from '@multipush/client/channels/use-targets';
 import { useTimeText } from '@multipush/client/i18n/time';
+import { shownStatusOf } from '@multipush/client/sending/status';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { space } from '@multipush/client/theme';
 import type { SendSummary } from '@multipush/contract/deliveries';
@@ -20,7 +21,7 @@ export function SendRow({ send: { id, title, createdAt, topicId, deliveries } }:
   const lookOf = useTargetLook();
   const navigation = useAppNavigation();
   const styles = useStyles();
-  const failed = deliveries.find(({ status }) => status === 'failed');
+  const failed = deliveries.find((delivery) => shownStatusOf(delivery) === 'failed');
   const leading = failed ?? deliveries[0];
 
   return (
