@@ -56,7 +56,7 @@ const light = await openApp({ theme: 'light', language: 'en' });
 await shoot(light, 'inbox');
 
 const dark = await openApp({ theme: 'dark', language: 'en' });
-await dark.getByText('Disk almost full on db-1').click();
+await dark.getByTestId('message').getByText('Disk almost full on db-1').click();
 await shoot(dark, 'message');
 
 const chinese = await openApp({ theme: 'light', language: 'zh' });
@@ -74,7 +74,7 @@ const desk = await browser.newPage({
 });
 await desk.request.post(url + signInToConsole.path, { data: await signInOf(service, DEMO), headers: { origin: url } });
 await desk.goto(`${url}/#/inbox`);
-await desk.getByText('Disk almost full on db-1').click();
+await desk.getByTestId('message').getByText('Disk almost full on db-1').click();
 await shoot(desk, 'console');
 
 await browser.close();
