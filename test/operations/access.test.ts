@@ -57,6 +57,7 @@ const ANY_BODY = {
   text: 'Hi',
   code: '123456',
   revision: 1,
+  index: 0,
   seconds: 60,
   reason: 'spam',
   seconds: 60,

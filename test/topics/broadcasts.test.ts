@@ -129,7 +129,7 @@ describe('a post with a send time', () => {
     const { topic, owner } = await setScene(world);
     expect((await owner.post(topic, { title: 'Now', sendAt: inMinutes(world, -1) })).status).toBe('sending');
     expect(await owner.tryToPost(topic, { sendAt: inMinutes(world, -60) })).toBe('400 send_time_passed');
-    expect(await owner.tryToPost(topic, { sendAt: inMinutes(world, 91 * 24 * 60) })).toBe('400 send_time_too_far');
+    expect(await owner.tryToPost(topic, { sendAt: inMinutes(world, 367 * 24 * 60) })).toBe('400 send_time_too_far');
   });
 
   test('spends nothing of this hour, is listed soonest first, and is refused once the topic has its fill', async ({

@@ -4,6 +4,7 @@ import type { RequestOf } from '@multipush/contract/route';
 import { signInWithCode } from '@multipush/contract/sign-in';
 import { commands } from '@multipush/server/admin/commands';
 import { statement } from '@multipush/server/db/database';
+import { selectUsersWithDueSends } from '@multipush/server/features/scheduled/scheduler';
 import type { BuiltPages } from '@multipush/server/http/pages';
 import { createLog } from '@multipush/server/log';
 import { DAY, HOUR, MINUTE, SECOND } from '@multipush/server/outside/clock';
@@ -107,14 +108,16 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
   async function deliverDue() {
     const all = services.map(({ parts }) => parts);
     const dueQueues = () => selectDueQueues(all[0]!.db, new Date(now()));
+    const isDue = async (select: typeof selectUsersWithDueSends) =>
+      (await select(all[0]!.db, new Date(now()))).length > 0;
     let due = await dueQueues();
     // A delivery that fails leads to a follow-up, and that to other deliveries.
     do {
       await Promise.all(all.flatMap(({ jobs }) => due.map(({ name }) => jobs.boss.drain(name))));
-      for (const { parts, followUps } of services) for (const poll of [parts.worker, followUps]) poll.wake();
+      for (const { polls } of services) for (const poll of polls) poll.wake();
       await Promise.all(all.map(({ background }) => background.finish()));
       due = await dueQueues();
-    } while (due.length > 0 || (await selectDueFollowUps(all[0]!.db, new Date(now()))).length > 0);
+    } while (due.length > 0 || (await isDue(selectDueFollowUps)) || (await isDue(selectUsersWithDueSends)));
   }
 
   async function signIn({ address = `user-${randomUUID().slice(0, 8)}@example.com`, ...arrival }: Arrival = {}) {

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { silenceOfClaim } from './alerts/silence.ts';
 import { createChannels } from './channels/registry.ts';
 import type { Core } from './core.ts';
@@ -5,6 +6,7 @@ import { createAccounts } from './delivery/accounts.ts';
 import { createWorker } from './delivery/worker.ts';
 import { createBoundChannels } from './features/bindings/bound-channels.ts';
 import { createSessions } from './features/sign-in/sessions.ts';
+import { createFanOut } from './features/topics/fan-out.ts';
 import { createFileStore } from './files/store.ts';
 import { createHub } from './live/hub.ts';
 import { createSend } from './send/send.ts';
@@ -20,6 +22,8 @@ export function createParts(core: Core) {
     accounts: createAccounts(),
     files: createFileStore(core),
   };
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
   const worker = createWorker(shared, silenceOfClaim);
   return {
     ...shared,
@@ -27,6 +31,9 @@ export function createParts(core: Core) {
     send: createSend(shared, worker),
     withUpload: createUploads(shared, worker),
     hub: createHub(),
+    fanOut: createFanOut({ ...core, worker }),
+    /** Ends the requests that only wait, which would hold up a stop. */
+    stopping,
     sessions: createSessions(core),
   };
 }

@@ -20,6 +20,9 @@ import { scheduleHousekeeping } from './features/housekeeping/housekeeping.ts';
 import { scheduleRetention } from './features/housekeeping/retention.ts';
 import { addInbox } from './features/inbox/routes.ts';
 import { addOperator } from './features/operator/routes.ts';
+import { addQuestions } from './features/questions/routes.ts';
+import { addScheduled } from './features/scheduled/routes.ts';
+import { createScheduler } from './features/scheduled/scheduler.ts';
 import { addSend } from './features/send/routes.ts';
 import { checkSecretKey } from './features/server/key-check.ts';
 import { addMetrics } from './features/server/metrics-route.ts';
@@ -44,6 +47,8 @@ import type { Settings } from './settings/settings.ts';
 /** In the order in which the reference lists them. */
 const features = [
   addSend,
+  addQuestions,
+  addScheduled,
   addDeliveries,
   addStats,
   addInbox,
@@ -75,7 +80,8 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   const api = createApi(app, createGate(parts, sessions), parts);
   for (const addFeature of features) addFeature(api, parts);
   const followUps = createFollowUps(parts);
-  const running = [addBindings(api, parts), addHeartbeats(api, parts), followUps, worker];
+  const scheduler = createScheduler(parts);
+  const running = [addBindings(api, parts), addHeartbeats(api, parts), scheduler, followUps, worker];
   addReference(app, api, settings.PUBLIC_URL);
   if (pages) servePages(app, pages);
   const liveConnections = serveLiveConnections(app.server, parts);
@@ -86,7 +92,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
 
   return {
     parts,
-    followUps,
+    polls: [scheduler, followUps, worker],
     routes: api.routes,
 
     /** Gives the port that it listens on. */
@@ -104,6 +110,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
     /** Takes no new work, and finishes the requests and deliveries that are under way. */
     async stop() {
       liveConnections.close();
+      parts.stopping.abort();
       await app.close();
       for (const part of running) await part.stop();
       await stopListening?.();

@@ -17,7 +17,7 @@ export const Delivery = z
     id: Id,
     channel: ChannelType,
     instanceCode: z.string().nullable().meta({ example: 'ops' }),
-    cause: z.enum(['requested', 'fallback', 'escalation']),
+    cause: z.enum(['requested', 'fallback', 'escalation', 'answer']),
     status: DeliveryStatus,
     error: z
       .string()
@@ -51,6 +51,7 @@ export const SendStory = listOf(DeliveryDetail).extend({
   title: z.string(),
   priority: Priority,
   createdAt: Timestamp,
+  sendAt: Timestamp.optional().describe('Set while it waits for its time.'),
   readAt: Timestamp.nullable(),
   shownOn: z
     .array(z.object({ deviceName: z.string(), shownAt: Timestamp }))

@@ -3,6 +3,8 @@ import { accountErrors } from './errors/account.ts';
 import { alertErrors } from './errors/alerts.ts';
 import { channelErrors } from './errors/channels.ts';
 import { generalErrors } from './errors/general.ts';
+import { questionErrors } from './errors/questions.ts';
+import { scheduleErrors } from './errors/scheduled.ts';
 import { sendErrors } from './errors/send.ts';
 import { topicErrors } from './errors/topics.ts';
 
@@ -14,6 +16,8 @@ export const errors = {
   ...channelErrors,
   ...topicErrors,
   ...alertErrors,
+  ...questionErrors,
+  ...scheduleErrors,
 } satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof errors;

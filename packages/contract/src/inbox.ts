@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { Action, Question } from './actions.ts';
 import { Attachment } from './attachments.ts';
 import { limits } from './limits.ts';
 import { AlertStatus, ContentType, Priority } from './message.ts';
@@ -28,17 +29,19 @@ export const InboxItem = z
     createdAt: Timestamp,
     readAt: Timestamp.nullable(),
     alert: AlertStatus.nullable().describe('Set on a send that has a key or an escalation, or must be acknowledged.'),
+    question: Question.nullable().describe('Set on a send that has answer buttons or allows a reply.'),
   })
   .meta({ id: 'InboxItem' });
 export type InboxItem = z.infer<typeof InboxItem>;
 
-/** Apart from `readAt`, `alert`, `count` and `attachments`, a message never changes. */
+/** Apart from `readAt`, `alert`, `question`, its buttons' results, `count` and `attachments`, a message never changes. */
 export const Message = InboxItem.extend({
   userId: Id.describe('Whose inbox it is in.'),
   content: z.string(),
   contentType: ContentType,
   url: z.string().nullable(),
   params: z.record(z.string(), z.string()),
+  actions: z.array(Action),
   attachments: z.array(Attachment),
 }).meta({ id: 'Message' });
 export type Message = z.infer<typeof Message>;

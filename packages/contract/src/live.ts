@@ -22,6 +22,8 @@ export type LiveSubject =
   | 'review'
   | 'alerting'
   | 'alerts'
+  | 'answers'
+  | 'scheduled'
   | 'files'
   | 'keys'
   | 'operator';

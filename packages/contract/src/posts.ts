@@ -4,7 +4,7 @@ import { Priority } from './message.ts';
 import { routesTagged } from './route.ts';
 import { sendMessage, SendReply, SendRequest } from './send.ts';
 import { ById, Id, PageQuery, Timestamp } from './text.ts';
-import { oneTopic, pageOf, topicLimits } from './topics.ts';
+import { oneTopic, pageOf } from './topics.ts';
 
 const route = routesTagged('Broadcasts');
 
@@ -15,10 +15,8 @@ export type PostPriority = z.infer<typeof PostPriority>;
 export const NewPost = SendRequest.pick({ title: true, content: true, contentType: true, url: true }).extend({
   params: SendRequest.shape.params.describe('Shown with the post.'),
   priority: PostPriority.default('normal').describe('Low never rings.'),
-  sendAt: z.iso
-    .datetime({ offset: true, error: 'must be a time with its offset, such as 2030-01-31T08:00:00+08:00' })
-    .optional()
-    .describe(`Up to ${topicLimits.scheduleDays} days ahead. Without one, the post goes out now.`),
+  sendAt: SendRequest.shape.sendAt.describe('Up to a year ahead. Without one, the post goes out now.'),
+  delaySeconds: SendRequest.shape.delaySeconds,
 });
 export type NewPost = z.infer<typeof NewPost>;
 
@@ -80,6 +78,7 @@ export const publishPost = route({
     'topic_not_approved',
     'topic_suspended',
     'too_many_scheduled_posts',
+    'too_many_scheduled',
     'idempotency_conflict',
     'content_too_long',
     'too_many_posts',
@@ -119,8 +118,9 @@ export const listBroadcasts = route({
 export const cancelPost = route({
   method: 'POST',
   path: '/api/posts/:id/cancel',
-  access: 'user',
+  access: 'userOrTopicToken',
   summary: 'Cancel a scheduled post',
+  description: "A topic's token can cancel only its own.",
   params: ById,
   errors: ['post_not_found', 'post_already_sent'],
 });

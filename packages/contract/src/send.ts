@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import { NewActions } from './actions.ts';
 import { LINKED_FILES_PER_MESSAGE, LinkedFile } from './attachments.ts';
 import { Delivery } from './deliveries.ts';
 import { limits } from './limits.ts';
 import { ContentType, Escalation, InstanceCode, Priority, TargetNames } from './message.ts';
 import { routesTagged } from './route.ts';
+import { scheduleLimits } from './scheduled.ts';
 import { Tags } from './tags.ts';
-import { fitsIn, Id, line, paragraph, printable, requiredLine } from './text.ts';
+import { fitsIn, Id, line, Link, paragraph, printable, requiredLine, Timestamp } from './text.ts';
 
 const route = routesTagged('Sending');
 
@@ -17,17 +19,19 @@ export const Content = z
   .overwrite(printable)
   .meta({ maxLength: limits.content });
 
-const SCHEMES_THAT_RUN_OR_READ = /^(javascript|vbscript|data|file|blob|about|content|intent):/i;
-
-export const Link = line(limits.url).refine(
-  (link) => /^([a-z][a-z0-9+.-]*:\/\/|mailto:|tel:)\S/i.test(link) && !SCHEMES_THAT_RUN_OR_READ.test(link),
-  'must be a whole link, such as https://example.com/status',
-);
-
 const Params = z
   .record(requiredLine(limits.paramName), paragraph(limits.paramValue))
   .refine((params) => Object.keys(params).length <= limits.params, `must have at most ${limits.params} keys`)
   .meta({ maxProperties: limits.params });
+
+const Seconds = z.coerce.number<number>().int();
+
+const WebhookName = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^(webhook:)?[a-z0-9_-]{1,32}$/, 'must be the code of a webhook instance, such as ops')
+  .overwrite((name) => (/^webhook(:|$)/.test(name) ? name : `webhook:${name}`));
 
 export const SendRequest = z.object({
   title: Title.optional().describe('Without one, the first line of the content is the title.'),
@@ -57,12 +61,25 @@ export const SendRequest = z.object({
   ),
   mustAcknowledge: z.boolean().optional().describe('Opening or deleting the message then does not acknowledge it.'),
   resolved: z.boolean().optional().describe('With `key`: the alert is over, and whoever was paged is told.'),
+  actions: NewActions.optional().describe('Buttons. One with an `id` makes the message a question.'),
+  allowReply: z.boolean().optional().describe('Makes the message a question that takes a typed reply.'),
+  answerWithinSeconds: Seconds.min(1)
+    .max(scheduleLimits.days * 86_400)
+    .optional()
+    .describe('The question expires this long after it goes out.'),
+  answerTo: WebhookName.optional().describe('The code of a webhook instance, which is sent the answer.'),
+  sendAt: z.iso
+    .datetime({ offset: true, error: 'must be a time with its offset, such as 2030-01-31T08:00:00+08:00' })
+    .optional()
+    .describe('Up to a year ahead. A newer send with the same `key` replaces one that is still waiting.'),
+  delaySeconds: Seconds.min(0).optional().describe('In place of `sendAt`.'),
 });
 export type SendRequest = z.infer<typeof SendRequest>;
 
 export const SendReply = z.object({
   id: Id,
   deliveries: z.array(Delivery),
+  sendAt: Timestamp.optional().describe('Set if it waits. It has no deliveries until then.'),
   warnings: z.array(z.string()).optional().meta({ description: 'Names any field that was ignored.', example: [] }),
 });
 export type SendReply = z.infer<typeof SendReply>;

@@ -38,6 +38,13 @@ export const Name = visibleLine(limits.name);
 export const Timestamp = z.iso.datetime({ offset: true });
 export const ById = z.object({ id: Id });
 
+const SCHEMES_THAT_RUN_OR_READ = /^(javascript|vbscript|data|file|blob|about|content|intent):/i;
+
+export const Link = line(limits.url).refine(
+  (link) => /^([a-z][a-z0-9+.-]*:\/\/|mailto:|tel:)\S/i.test(link) && !SCHEMES_THAT_RUN_OR_READ.test(link),
+  'must be a whole link, such as https://example.com/status',
+);
+
 export const Language = z.enum(['en', 'zh']);
 export type Language = z.infer<typeof Language>;
 

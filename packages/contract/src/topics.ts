@@ -17,7 +17,6 @@ export const topicLimits = {
   postsPerHour: 30,
   scheduledPosts: 50,
   schedulingsPerHour: 100,
-  scheduleDays: 90,
   reportsPerDay: 20,
   /** For which reviewers keep what was reported of a deleted topic, and longer while a report is open. */
   evidenceDays: 30,

@@ -1,4 +1,5 @@
 import type { SignInMethod, User } from '@multipush/contract/account';
+import type { Action, Question } from '@multipush/contract/actions';
 import type { QuietHours } from '@multipush/contract/alerting';
 import type { AlertEvent } from '@multipush/contract/alerts';
 import type { Delivery, DeliveryStatus } from '@multipush/contract/deliveries';
@@ -129,6 +130,10 @@ export interface Tables {
     resolved: Generated<boolean>;
     fallback: string[] | null;
     fellBackAt: Date | null;
+    actions: Json<Action[] | null>;
+    sealedRequests: string | null;
+    question: Json<Question | null>;
+    answerTo: string[] | null;
     tags: string[] | null;
     isPastRetention: Generated<boolean>;
     fileCount: Generated<number>;

@@ -71,13 +71,6 @@ const HOLD_MARGIN = 365 * DAY;
 export const holdFiles = (tx: Connection, files: FileHandle[], sendAt: Date) =>
   hold(tx, idsOf(files), new Date(sendAt.getTime() + HOLD_MARGIN));
 
-const release = statement(
-  "update files set state = 'removed', erase_at = '-infinity' where id = any ($1) and message_id is null",
-);
-
-/** Frees the room of held files whose send will not go out. */
-export const releaseFiles = (tx: Connection, files: FileHandle[]) => release(tx, idsOf(files));
-
 const discard = statement('delete from files where id = any ($1) and message_id is null and not is_held returning 1');
 
 /** Erases those that were neither attached nor held, and tells how many that was. */

@@ -11,20 +11,24 @@ import { describeDelivery } from '../delivery/describe.ts';
 import { addDeliveries } from '../delivery/queue.ts';
 import type { Worker } from '../delivery/worker.ts';
 import { attachFiles, type Attaching } from '../files/handles.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiError, invalidField } from '../http/api-error.ts';
 import { changeEntries } from '../live/entries.ts';
 import { MINUTE } from '../outside/clock.ts';
+import { storeActions } from './actions.ts';
 import type { Draft } from './draft.ts';
 import { NOTICE, rateNotice } from './notices.ts';
 import { planMessage, priorityOf, type Origin, type Plan } from './plan.ts';
 import { countAgainstRate, lastUseOf } from './rate.ts';
+import { hasTarget } from './route.ts';
+import { sendTimeOf, startSchedule, type Schedule } from './schedule.ts';
 import { lockActiveSender, type Sender } from './senders.ts';
 import { noteTokenUses, storeMessages } from './store.ts';
 
-export type BatchNeeds = Pick<Core, 'settings' | 'clock'> & { channels: Channels; accounts: Accounts };
+export type BatchNeeds = Pick<Core, 'settings' | 'clock' | 'vault'> & { channels: Channels; accounts: Accounts };
 
 /** Messages that share a commit. With a worker, a delivery that it has room for is stored as already claimed. */
-export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connection, worker?: Worker) {
+export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
+  const { settings, clock, vault, channels } = needs;
   const now = clock.now();
   const createdAt = new Date(now);
   const time = createdAt.toISOString();
@@ -36,7 +40,10 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
   const claims = new Map<NewDelivery, Claim>();
   const foldedIds: string[] = [];
   const usedTokenIds: string[] = [];
+  const withActions: Parameters<typeof storeActions>[3] = [];
   const files: Attaching[] = [];
+  let schedule: Schedule | undefined;
+  const openSchedule = () => (schedule ??= startSchedule(needs, tx, now));
 
   const describe = ({ id, channel, instanceCode, cause, status, error, note }: NewDelivery) =>
     describeDelivery({
@@ -92,9 +99,11 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
     senders.add(sender);
     messages.push(Object.assign(message, { seq: ++sender.seq }));
     deliveries.push(...plan.deliveries);
-    // A message with files is claimed from the database, which alone knows what has become of each.
-    if (!draft.files?.length) claimIfRoom(sender, plan, origin.sourceId ?? null);
-    else files.push({ userId: sender.userId, messageId: message.id, files: draft.files });
+    const hasActions = draft.actions?.length || draft.allowReply;
+    if (hasActions) withActions.push({ id: message.id, draft });
+    if (draft.files?.length) files.push({ userId: sender.userId, messageId: message.id, files: draft.files });
+    // A message with files or buttons is claimed from the database, which alone knows what has become of each.
+    else if (!hasActions) claimIfRoom(sender, plan, origin.sourceId ?? null);
     return { id: message.id, deliveries: plan.deliveries.map(describe) };
   }
 
@@ -121,7 +130,17 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
       for (const alert of found) knownAlerts.set(alert.sourceId + alert.key, alert);
     },
 
+    /** Likewise, for a draft of these users' that has a time. */
+    loadSchedule: (userIds: string[]) => userIds.length > 0 && openSchedule().load(userIds),
+
     addWithinRate(sender: Sender, token: Token, draft: Draft, keepPastRate?: boolean) {
+      const { userId, account } = sender;
+      const sendAt = sendTimeOf(draft, now);
+      if (sendAt instanceof ApiError) return sendAt;
+      if (sendAt && !openSchedule().hasRoom(userId, token, draft)) return new ApiError('too_many_scheduled');
+      if (draft.answerTo && !hasTarget(channels, account, draft.answerTo))
+        return invalidField('answerTo', 'must be the code of one of your webhook instances');
+
       const limit = settings.SEND_RATE_PER_MINUTE;
       const isUrgent = priorityOf(draft, token) === 'urgent';
       const endsAlert =
@@ -136,7 +155,10 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
           message: `a token may send ${limit} times a minute`,
         });
       }
-      return add(sender, draft, { token, source: token.name, sourceId: token.id, isPastRate: excess?.isKept });
+      const isPastRate = excess !== undefined;
+      if (draft.key) openSchedule().replace(token.id, draft.key);
+      if (sendAt) return openSchedule().add({ userId, token, draft, sendAt, isPastRate });
+      return add(sender, draft, { token, source: token.name, sourceId: token.id, isPastRate });
     },
 
     /** Sends every statement before it returns, so that a commit can follow at once. */
@@ -145,6 +167,8 @@ export function startBatch({ settings, clock, channels }: BatchNeeds, tx: Connec
         addDeliveries(tx, time, deliveries),
         senders.size > 0 && storeMessages(tx, time, [...senders], messages),
         files.length > 0 && attachFiles(tx, files),
+        withActions.length > 0 && storeActions(vault, tx, now, withActions),
+        schedule?.store(),
         foldedIds.length > 0 && changeEntries(tx, { messageIds: foldedIds }, { state: 'folded' }),
         changedAlerts.size > 0 && saveAlerts(tx, time, [...changedAlerts.values()]),
         usedTokenIds.length > 0 && noteTokenUses(tx, time, usedTokenIds),

@@ -1,3 +1,4 @@
+import { asksQuestion } from '@multipush/contract/actions';
 import { limits } from '@multipush/contract/limits';
 import { stepsOf } from '@multipush/contract/message';
 import type { SendRequest } from '@multipush/contract/send';
@@ -36,5 +37,10 @@ export function toDraft(channels: Channels, request: SendRequest, files?: FileHa
     ...stepsOf(request.escalate).map((step) => step.channels),
   );
   if (request.resolved && !request.key) throw invalidField('resolved', 'needs the key of the alert that is over');
+  if ((request.answerTo || request.answerWithinSeconds) && !asksQuestion(request))
+    throw invalidField(
+      request.answerTo ? 'answerTo' : 'answerWithinSeconds',
+      'needs allowReply, or a button with an id',
+    );
   return withTitle(files || request.attachments ? withFiles(request, files) : request);
 }

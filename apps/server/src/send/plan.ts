@@ -17,6 +17,8 @@ export interface Origin {
   token?: Token;
   isNotice?: boolean;
   isPastRate?: boolean;
+  /** The id that it was given when it began to wait. */
+  scheduledId?: string;
   /** The person who resolves an alert by this message. */
   actor?: Actor;
 }
@@ -54,10 +56,10 @@ export function planMessage(
   origin: Origin,
   { account, channels, last, now }: { account: Account; channels: Channels; last?: Alert; now: number },
 ) {
-  const { token, source, sourceId = null, isNotice, isPastRate } = origin;
+  const { token, source, sourceId = null, isNotice, isPastRate, scheduledId } = origin;
   const { title, content, contentType, url, key, instanceCode, resolved } = draft;
   const mustAcknowledge = !resolved && (draft.mustAcknowledge ?? token?.defaultMustAcknowledge ?? false);
-  const [messageId, userId] = [newId(), account.id];
+  const [messageId, userId] = [scheduledId ?? newId(), account.id];
   const priority = priorityOf(draft, token);
   const { names, fallback, steps } = wishesOf(draft, origin);
   const paged = resolved && last && last.state !== 'resolved' ? namesOfPaged(last, account) : [];
@@ -90,7 +92,7 @@ export function planMessage(
   if (alert) planReminder(alert, deliveries);
 
   // A caller that names its channels is told of those that fail at once. Of any other, nobody would be.
-  const isUnseen = !isNotice && (!token || !draft.channels || alert?.isTracked);
+  const isUnseen = !isNotice && (!token || scheduledId || !draft.channels || alert?.isTracked);
   for (const delivery of deliveries) if (isUnseen && delivery.status === 'failed') delivery.needsFollowUp = true;
 
   const message = {

@@ -35,6 +35,11 @@ export function findTarget({ targets }: Account, channel: Channel, instanceCode?
   return { ...place, problem: { code: hasOthers ? 'unknown_instance' : 'not_configured' } satisfies Reason };
 }
 
+export function hasTarget(channels: Channels, account: Account, name: string) {
+  const { channel, instanceCode } = splitTargetName(name);
+  return findTarget(account, channels.get(channel), instanceCode).targetId !== null;
+}
+
 /** A delivery with nothing to call is settled from the start. */
 export function routeTo(routing: Routing, channel: Channel, code?: string | null): NewDelivery {
   const {

@@ -80,6 +80,9 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
           batch.createdAt,
         ),
         batch.loadAlerts(sends.flatMap(({ owner, draft: { key } }) => (key ? { sourceId: owner.tokenId, key } : []))),
+        batch.loadSchedule(
+          sends.filter(({ draft }) => draft.sendAt || draft.delaySeconds).map(({ owner }) => owner.userId),
+        ),
       ]);
 
       let accepted = 0;

@@ -152,10 +152,16 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
   already_reported: ['You have already reported this. A reviewer will look at it.', '你已举报过，审核人员会尽快处理。'],
   too_many_topics: ['You own as many topics as an account may. Delete one first.', '主题数量已达上限，请先删除一个。'],
   send_time_passed: [
-    'That time has passed. Choose a later one, or post now.',
+    'That time has passed. Choose a later one, or send now.',
     '该时间已过，请选择更晚的时间或立即发送。',
   ],
-  send_time_too_far: ['Choose a time within the next 90 days.', '请选择 90 天以内的时间。'],
+  send_time_too_far: ['Choose a time within the next year.', '请选择一年以内的时间。'],
+  already_sent: ['This message has already gone out.', '这条消息已经发出。'],
+  too_many_scheduled: ['1,000 sends are already scheduled. Cancel one first.', '定时消息已达 1,000 条，请先取消一条。'],
+  not_a_question: ['This message takes no answer.', '这条消息无需回答。'],
+  already_answered: ['This was already answered, and the first answer stands.', '这个问题已有回答，以先提交的为准。'],
+  question_expired: ['This question has expired, so your answer was not sent.', '这个问题已过期，你的回答没有发出。'],
+  too_many_presses: ['That is too many calls. Wait a minute.', '调用过于频繁，请一分钟后再试。'],
   too_many_subscriptions: [
     'You have as many subscriptions as an account may. Leave a topic first.',
     '订阅数量已达上限，请先退订一个主题。',

@@ -1,7 +1,7 @@
 import { limits } from '@multipush/contract/limits';
 import { InstanceCode } from '@multipush/contract/message';
-import { Link, sendMessage, type SendRequest, Title } from '@multipush/contract/send';
-import { fitsIn, line, paragraph } from '@multipush/contract/text';
+import { sendMessage, type SendRequest, Title } from '@multipush/contract/send';
+import { fitsIn, line, Link, paragraph } from '@multipush/contract/text';
 import { revealToken, type SendToken } from '@multipush/contract/tokens';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';

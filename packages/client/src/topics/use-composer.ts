@@ -1,6 +1,5 @@
 import { NewPost, publishPost } from '@multipush/contract/posts';
 import type { ReplyOf } from '@multipush/contract/route';
-import { topicLimits } from '@multipush/contract/topics';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { useRouteMutation } from '../api/queries.ts';
@@ -43,7 +42,7 @@ export function useComposer(id: string) {
 export const sendTimeRange = () => ({
   earliest: new Date(),
   suggested: dayjs().add(75, 'minutes').startOf('hour').toDate(),
-  latest: dayjs().add(topicLimits.scheduleDays, 'days').toDate(),
+  latest: dayjs().add(1, 'year').toDate(),
 });
 
 /** As an `<input type="datetime-local">` holds it. */

@@ -1,6 +1,4 @@
 export const topicErrors = {
-  send_time_passed: [400, 'the send time has passed; leave it out to post now'],
-  send_time_too_far: [400, 'the send time may be at most 90 days ahead'],
   send_time_crowded: [409, 'this topic has as many posts in that hour as it may; choose another time'],
   topic_not_found: [404, 'no such topic'],
   invite_not_found: [404, 'no topic has this invite code'],

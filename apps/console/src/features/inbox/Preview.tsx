@@ -2,7 +2,7 @@ import { useDebounced } from '@multipush/client/forms/use-debounced';
 import { defineWords } from '@multipush/client/i18n/words';
 import type { Message } from '@multipush/contract/inbox';
 import { limits } from '@multipush/contract/limits';
-import { Link } from '@multipush/contract/send';
+import { Link } from '@multipush/contract/text';
 import { fitsIn } from '@multipush/contract/text';
 import { Eye } from 'lucide-react';
 import { EmptyState } from '../../ui/EmptyState.tsx';

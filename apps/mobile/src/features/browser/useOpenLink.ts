@@ -1,4 +1,4 @@
-import { Link } from '@multipush/contract/send';
+import { Link } from '@multipush/contract/text';
 import { Linking } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { confirm } from '../../ui/confirm.tsx';

@@ -1,8 +1,8 @@
 import { limits } from '@multipush/contract/limits';
 import type { ContentType } from '@multipush/contract/message';
-import { Link, type SendRequest } from '@multipush/contract/send';
+import type { SendRequest } from '@multipush/contract/send';
 import { distinctTags, Tag, tagLimits } from '@multipush/contract/tags';
-import { fitsIn, printable, singleLine } from '@multipush/contract/text';
+import { fitsIn, Link, printable, singleLine } from '@multipush/contract/text';
 import { clip, literalMarkdown } from '@multipush/render';
 import { fingerprint } from '../../vault.ts';
 import { paragraph, plain } from './html.ts';

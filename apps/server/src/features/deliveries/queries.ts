@@ -7,6 +7,7 @@ import { anyOf, type Db } from '../../db/database.ts';
 import { describeDelivery } from '../../delivery/describe.ts';
 import { orFail } from '../../http/api-error.ts';
 import { pushReportsOf } from '../devices/reports.ts';
+import { describeScheduled } from '../scheduled/queries.ts';
 
 /** A broadcast's deliveries are its subscribers', and its owner may not learn who they are. */
 export const selectDeliveries = (db: Db) =>
@@ -40,6 +41,8 @@ export async function describeDeliveries(
   { userId, tokenId }: { userId: string; tokenId?: string },
   messageId: string,
 ) {
+  const scheduled = await describeScheduled(db, { userId, tokenId }, messageId);
+  if (scheduled) return scheduled;
   const { topicId, fallback, fellBackAt, alert, ...message } = await db
     .selectFrom('messages')
     .leftJoin('inboxEntries as entry', (join) => join.onRef('messageId', '=', 'id').on('entry.userId', '=', userId))

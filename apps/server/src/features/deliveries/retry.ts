@@ -70,7 +70,11 @@ async function retry(needs: Needs, userId: string, choose: (tx: Db) => ReturnTyp
       if (status === 'queued') await recordResults(tx, now, [{ ...delivery, status: 'failed' }]);
       const code = account.targets.find((target) => target.id === delivery.nextTargetId)?.code ?? delivery.instanceCode;
       const routing = { account, messageId, priority, cause, sourceId: delivery.tokenId, now: clock.now() };
-      rerouted.push({ ...routeTo(routing, channels.get(delivery.channel), code), id, alertId });
+      rerouted.push({
+        ...routeTo(routing, channels.get(delivery.channel), code),
+        id,
+        alertId: cause === 'answer' ? null : alertId,
+      });
     }
     await restartDeliveries(tx, now, await supersedeOvertaken(tx, rerouted));
     await announceChange(tx, [userId], 'deliveries');

@@ -33,11 +33,13 @@ const erase = statement(`
 /** Erases messages with their deliveries and attempts. Their inbox entries are the caller's to deal with. */
 export const eraseMessages = (db: Db, messageIds: string[]) => erase(db, messageIds);
 
+// An answer is kept for a day, for a sender that has yet to fetch it.
 const selectErasable = statement<{ id: string }>(`
   select id from messages m
   where deleted_at is not null
     and not exists (select from deliveries where message_id = m.id and (status = 'queued' or due_at is not null))
     and not exists (select from alerts where id = m.alert_id and message_id = m.id and open_until > $1)
+    and ((question #>> '{answer, answeredAt}')::timestamptz > $1::timestamptz - interval '1 day') is not true
   limit ${BATCH_SIZE}`);
 
 const COUNTS_KEPT = 10 * DAY;

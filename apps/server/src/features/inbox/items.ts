@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import type { Action } from '@multipush/contract/actions';
 import { EXCERPT_LENGTH, preview, type Source } from '@multipush/render';
 import type { Alert } from '../../alerts/alert.ts';
 import { describeAlert } from '../../alerts/describe.ts';
@@ -27,12 +28,14 @@ const countLeft = sql<number>`case when messages.count = 1 then 1 else messages.
 const readAt = sql<Date | null>`coalesce(entry.read_at, (
   select min(read_at) from pending_reads where user_id = entry.user_id and up_to_seq >= entry.seq))`;
 
+const actions = sql<Action[]>`coalesce(actions, '[]')`.as('actions');
+
 const selectEntries = (db: Db, userId: string) =>
   db
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
-    .select([readAt.as('readAt'), countLeft, 'contentType', alertWithId('messages.alertId').as('alert')])
+    .select([readAt.as('readAt'), countLeft, 'contentType', 'question', alertWithId('messages.alertId').as('alert')])
     .select('fileCount as attachmentCount')
     .select(sql<string[]>`coalesce(tags, '{}')`.as('tags'))
     .where('entry.userId', '=', userId);
@@ -43,7 +46,7 @@ export const selectItems = (db: Db, userId: string) => selectOpenings(db, userId
 
 export const selectMessages = (db: Db, userId: string) =>
   selectEntries(db, userId)
-    .select(['entry.userId', 'content', 'url', 'params', filesOfMessage.as('files')])
+    .select(['entry.userId', 'content', 'url', 'params', actions, filesOfMessage.as('files')])
     .where('state', '<>', 'deleted');
 
 type Stored = Source & { alert?: Alert | null };

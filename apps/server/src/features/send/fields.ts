@@ -51,13 +51,35 @@ function escalation(value: unknown): unknown {
   const record = unpacked(value);
   if (Array.isArray(record)) return record.flatMap((step) => escalation(step) ?? []);
   if (!isRecord(record)) return record;
-  const step = Object.fromEntries(Object.entries(record).filter(([, inner]) => !isUnset(inner)));
+  const step = withoutUnset(record);
   if (Object.keys(step).length === 0) return undefined;
   return 'channels' in record ? { ...step, channels: list(record.channels) } : step;
 }
 
 /** An address by itself stands for `{url}`. */
 const links: Reader = (value) => [unpacked(value)].flat().map((url) => (typeof url === 'string' ? { url } : url));
+
+const withoutUnset = (record: object) =>
+  Object.fromEntries(Object.entries(record).filter(([, value]) => !isUnset(value)));
+
+/** A label by itself, as in `actions=Approve,Reject`, is an answer with that id. */
+function buttons(value: unknown) {
+  const given = unpacked(value);
+  return (typeof given === 'string' ? list(given) : [given].flat().slice(0, limits.targetsPerSend)).map((item) => {
+    const button = isRecord(item) ? withoutUnset(item) : { label: asText(item) };
+    const { label, id = Object.keys(button).length === 1 ? label : undefined } = button;
+    return { ...button, id: typeof id === 'number' ? String(id) : id };
+  });
+}
+
+// As `date` prints it, with or without seconds, and with the space that a form makes of an unescaped +.
+const LOOSE_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:[.,]\d+)?)? ?(?:Z|([ +-])(\d\d):?(\d\d)?)$/i;
+
+const time: Reader = (value, name) => {
+  const typed = trimmed(value, name);
+  const [matched, day, clock, seconds = ':00', sign, hours = '00', minutes = '00'] = LOOSE_TIME.exec(typed ?? '') ?? [];
+  return matched ? `${day}T${clock}${seconds.replace(',', '.')}${sign === '-' ? '-' : '+'}${hours}:${minutes}` : typed;
+};
 
 const Flag = z.stringbool();
 const flag: Reader = (value, name) => Flag.safeParse(trimmed(value, name)).data ?? value;
@@ -80,6 +102,12 @@ const readers: Record<FieldName, Reader> = {
   escalate: escalation,
   mustAcknowledge: flag,
   resolved: flag,
+  actions: buttons,
+  allowReply: flag,
+  answerWithinSeconds: trimmed,
+  answerTo: trimmed,
+  sendAt: time,
+  delaySeconds: trimmed,
 };
 
 const isFieldName = (name: string): name is FieldName => Object.hasOwn(readers, name);

@@ -55,7 +55,7 @@ async function sendFields(
 
   const sent = await send({ token, request: parseInput(CompiledRequest, fields), idempotencyKey, files });
   if (sent.warnings) warnings.push(...sent.warnings);
-  if (fields.instanceCode && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
+  if (fields.instanceCode && !sent.sendAt && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
     warnings.push('ignored "instanceCode", as none of the channels has instances');
   }
   return { sent, wait, warnings };
@@ -66,7 +66,7 @@ export function addSend(api: Api, parts: Parts) {
     const { sent, wait, warnings } = await accept(parts, request);
     releaseBody(request);
     const deliveries = wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries;
-    return { id: sent.id, deliveries, warnings: warnings.length > 0 ? warnings : undefined };
+    return { id: sent.id, deliveries, sendAt: sent.sendAt, warnings: warnings.length > 0 ? warnings : undefined };
   }
 
   for (const route of [sendMessage, sendByPut, sendByQuery]) api.raw(route, answer, { leavesBodyUnread: true });

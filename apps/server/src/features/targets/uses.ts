@@ -60,6 +60,23 @@ const PLACES: Place[] = [
     lists: ['fallback'],
     subject: 'deliveries',
   },
+  {
+    kind: 'message',
+    table: 'messages',
+    shownAs: ['id', 'title'],
+    rows: `user_id = given.owner and answer_to is not null and deleted_at is null
+      and ((question ->> 'expiresAt')::timestamptz <= given.time) is not true`,
+    lists: ['answer_to'],
+    subject: 'answers',
+  },
+  {
+    kind: 'message',
+    table: 'scheduled_sends',
+    shownAs: ['id', 'title'],
+    rows: 'user_id = given.owner',
+    documents: ['targets'],
+    subject: 'scheduled',
+  },
 ];
 
 const GIVEN = '(select $1::uuid as owner, $2::timestamptz as time) as given';

@@ -1,9 +1,10 @@
 import type { Updateable } from 'kysely';
 import type { Priority } from '@multipush/contract/message';
+import type { Core } from '../../core.ts';
 import { statement, type Db } from '../../db/database.ts';
+import type { Worker } from '../../delivery/worker.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
-import type { Parts } from '../../parts.ts';
 import { fillInboxes, queuePushes, READERS_PER_BATCH, releasePost, type OwnedPost } from './batches.ts';
 import type { TopicTables } from './tables.ts';
 
@@ -22,6 +23,11 @@ const lockOpenPost = statement<OpenPost>(`
   where p.id = $1 and p.status in ('scheduled', 'sending')
   for no key update of p`);
 
+const lockDuePosts = statement<{ id: string }>(`
+  select p.id from topics t join posts p on topic_id = t.id
+  where owner_id = $1 and p.status = 'scheduled' and send_at <= $2
+  order by send_at, p.id limit 20 for no key update of p skip locked`);
+
 export type FanOut = ReturnType<typeof createFanOut>;
 
 /**
@@ -34,7 +40,7 @@ export function createFanOut({
   clock,
   jobs,
   worker,
-}: Pick<Parts, 'db' | 'preparedDb' | 'clock' | 'jobs' | 'worker'>) {
+}: Pick<Core, 'db' | 'preparedDb' | 'clock' | 'jobs'> & { worker: Worker }) {
   const queue = jobs.queue<{ postId: string }>('broadcasts');
 
   /** Does the next batch, and gives what the post becomes. */
@@ -54,26 +60,35 @@ export function createFanOut({
     return post.priority === 'low' ? { reached, status: 'sent' } : { reached, stage: 'pushes', lastUserId: null };
   }
 
-  const runBatch = (postId: string) =>
-    preparedDb.transaction().execute(async (tx) => {
-      const [post] = await lockOpenPost(tx, postId);
-      if (!post) return 'finished';
-      const change = await advance(tx, post);
-      await tx.updateTable('posts').set(change).where('id', '=', postId).execute();
-      if (change.status) await announceChange(tx, [post.ownerId], 'topics');
-      return 'advanced';
-    });
+  async function runBatch(tx: Db, postId: string) {
+    const [post] = await lockOpenPost(tx, postId);
+    if (!post) return 'finished';
+    const change = await advance(tx, post);
+    await tx.updateTable('posts').set(change).where('id', '=', postId).execute();
+    if (change.status) await announceChange(tx, [post.ownerId], 'topics');
+    return 'advanced';
+  }
 
-  const start = (tx: Db, postId: string, startAfter?: Date) => queue.add(tx, [{ data: { postId }, startAfter }]);
+  const start = (tx: Db, postId: string) => queue.add(tx, [{ data: { postId } }]);
+
+  /** Starts the posts of a locked owner whose time has come, and tells how many there were. */
+  async function releaseDue(tx: Db, ownerId: string) {
+    const due = await lockDuePosts(tx, ownerId, currentDate(clock));
+    for (const { id } of due) {
+      await runBatch(tx, id);
+      await start(tx, id);
+    }
+    return due.length;
+  }
 
   async function runJob({ postId }: { postId: string }) {
     for (let done = 0; done < BATCHES_PER_JOB; done++) {
-      if ((await runBatch(postId)) === 'finished') return;
+      if ((await preparedDb.transaction().execute((tx) => runBatch(tx, postId))) === 'finished') return;
       worker.wake();
     }
     await start(db, postId);
   }
 
   queue.work(runJob, { localConcurrency: 2 });
-  return { start };
+  return { start, releaseDue };
 }

@@ -1,14 +1,13 @@
+import { scheduleLimits } from '@multipush/contract/scheduled';
 import { topicLimits } from '@multipush/contract/topics';
 import { spend } from '../../db/allowances.ts';
-import type { Db } from '../../db/database.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { currentDate, dateIn, DAY, HOUR, MINUTE, type Clock } from '../../outside/clock.ts';
+import { dateIn, HOUR, MINUTE, type Clock } from '../../outside/clock.ts';
+import { selectWaiting } from '../../send/schedule.ts';
 import type { TopicRow } from './tables.ts';
 
-const { postsPerHour, scheduledPosts, schedulingsPerHour, scheduleDays } = topicLimits;
-
-/** A script that names the present minute, or whose clock is a little behind, means now. */
-const GRACE = 5 * MINUTE;
+const { postsPerHour, scheduledPosts, schedulingsPerHour } = topicLimits;
 
 /** The first time from `wanted` on at which one more post overfills no hour, given the other posts' times. */
 export function nextRoom(taken: number[], wanted: number) {
@@ -18,13 +17,6 @@ export function nextRoom(taken: number[], wanted: number) {
   }
   if (hasRoom(wanted)) return wanted;
   return Math.min(...taken.map((time) => time + HOUR).filter((time) => time > wanted && hasRoom(time)));
-}
-
-/** Gives the time to wait for, or nothing if the post goes out now. */
-export function checkSendTime(clock: Clock, sendAt: Date) {
-  if (sendAt < dateIn(clock, -GRACE)) throw new ApiError('send_time_passed', { field: 'sendAt' });
-  if (sendAt > dateIn(clock, scheduleDays * DAY)) throw new ApiError('send_time_too_far', { field: 'sendAt' });
-  return sendAt > currentDate(clock) ? sendAt : undefined;
 }
 
 const tooOften = (rule: string, waitMs: number) =>
@@ -49,6 +41,8 @@ export async function checkRoom(tx: Db, clock: Clock, { id, ownerId }: TopicRow,
   if (others.filter(({ status }) => status === 'scheduled').length >= scheduledPosts) {
     throw new ApiError('too_many_scheduled_posts');
   }
+  const waiting = await withUserLock(tx, ownerId, () => selectWaiting(tx, [ownerId]));
+  if (waiting.length >= scheduleLimits.perAccount) throw new ApiError('too_many_scheduled');
   // Cancelled posts are kept, so scheduling and cancelling must have an end too.
   const allowance = { key: `schedulings:${ownerId}:${id}`, max: schedulingsPerHour, periodMs: HOUR };
   const waitMs = await spend({ db: tx, clock }, allowance);

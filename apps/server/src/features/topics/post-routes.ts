@@ -1,17 +1,16 @@
 import * as routes from '@multipush/contract/posts';
-import { ApiError, orFail, parseInput } from '../../http/api-error.ts';
+import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
-import { announceChange } from '../../live/announce.ts';
 import type { Parts } from '../../parts.ts';
-import { createFanOut } from './fan-out.ts';
 import { readPost } from './post-fields.ts';
 import { findPost, findPostFor, hasGoneOut, isReadableBy, listBroadcasts, listPosts } from './posts.ts';
 import { createPublisher } from './publish.ts';
+import { cancelScheduledPost } from './stop.ts';
 import { describeTopic } from './topics.ts';
 
 export function addPostRoutes(api: Api, parts: Parts) {
   const { db } = parts;
-  const publish = createPublisher(parts, createFanOut(parts));
+  const publish = createPublisher(parts, parts.fanOut);
 
   api.raw(routes.publishPost, async ({ request, userId, tokenId, topicId: tokensTopicId }) => {
     const topicId = parseInput(routes.publishPost.params, request.params).id.toLowerCase();
@@ -22,7 +21,7 @@ export function addPostRoutes(api: Api, parts: Parts) {
       ? parseInput(routes.publishPost.headers, request.headers)['idempotency-key']
       : undefined;
     const { post, warnings } = await readPost(request);
-    return { ...(await publish({ ownerId: userId, topicId, post, idempotencyKey })), warnings };
+    return { ...(await publish({ ownerId: userId, topicId, post, tokenId, idempotencyKey })), warnings };
   });
 
   api.on(routes.listPosts, async ({ userId, params, query }) => {
@@ -38,15 +37,8 @@ export function addPostRoutes(api: Api, parts: Parts) {
     return listBroadcasts(db, { topicId: topic.id, ...query });
   });
 
-  api.on(routes.cancelPost, async ({ userId, params }) => {
-    const { id } = await findPost(db, (eb) => eb('ownerId', '=', userId), params.id);
-    await db
-      .updateTable('posts')
-      .set({ status: 'cancelled' })
-      .where('id', '=', id)
-      .where('status', 'in', ['scheduled', 'cancelled'])
-      .returning('id')
-      .executeTakeFirstOrThrow(orFail('post_already_sent'));
-    await announceChange(db, [userId], 'topics');
+  api.on(routes.cancelPost, async ({ userId, tokenId, params }) => {
+    const { id } = await findPost(db, (eb) => eb.and({ ownerId: userId, 'posts.tokenId': tokenId }), params.id);
+    if (!(await cancelScheduledPost(db, userId, id))) throw new ApiError('post_already_sent');
   });
 }

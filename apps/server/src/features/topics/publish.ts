@@ -5,11 +5,12 @@ import type { Db } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { currentDate, dateIn, DAY, type Clock } from '../../outside/clock.ts';
+import { sendTimeOf } from '../../send/schedule.ts';
 import { fingerprint } from '../../vault.ts';
 import { withTitle } from '../../send/draft.ts';
 import { releasePost } from './batches.ts';
 import type { FanOut } from './fan-out.ts';
-import { checkRoom, checkSendTime } from './post-limits.ts';
+import { checkRoom } from './post-limits.ts';
 import type { TopicRow } from './tables.ts';
 import { withOwnTopic } from './topics.ts';
 
@@ -17,6 +18,7 @@ interface Order {
   ownerId: string;
   topicId: string;
   post: NewPost;
+  tokenId?: string;
   idempotencyKey?: string;
 }
 
@@ -43,13 +45,14 @@ async function findEarlier(tx: Db, clock: Clock, { topicId, post, idempotencyKey
   return earlier?.id;
 }
 
-/** Gives the function that commits a post with the job that will take it to its readers. */
+/** Gives the function that commits a post and, unless it waits, the job that takes it to its readers. */
 export function createPublisher({ db, clock }: Core, fanOut: FanOut) {
-  async function store(tx: Db, topic: TopicRow, { post, idempotencyKey }: Order) {
+  async function store(tx: Db, topic: TopicRow, { post, tokenId, idempotencyKey }: Order) {
     const { id: topicId, ownerId } = topic;
-    const { sendAt, params, ...message } = withTitle(post);
+    const { sendAt, delaySeconds, params, ...message } = withTitle(post);
     await checkMayPublish(tx, topic);
-    const later = sendAt ? checkSendTime(clock, new Date(sendAt)) : undefined;
+    const later = sendTimeOf({ sendAt, delaySeconds }, clock.now());
+    if (later instanceof ApiError) throw later;
     await checkRoom(tx, clock, topic, later);
 
     const id = newId();
@@ -75,12 +78,14 @@ export function createPublisher({ db, clock }: Core, fanOut: FanOut) {
         topicId,
         privateRevision,
         sendAt: later ?? now,
+        tokenId,
         idempotencyKey,
         fingerprint: idempotencyKey && fingerprintOf(post),
       })
       .execute();
-    await fanOut.start(tx, id, later);
-    if (!later) await releasePost(tx, { id, ownerId }, now);
+    if (later) return id;
+    await fanOut.start(tx, id);
+    await releasePost(tx, { id, ownerId }, now);
     return id;
   }
 

@@ -35,6 +35,7 @@ export interface TopicTables {
     lastUserId: string | null;
     reached: Generated<number>;
     reachesOwner: Generated<boolean>;
+    tokenId: string | null;
     idempotencyKey: string | null;
     fingerprint: string | null;
   };

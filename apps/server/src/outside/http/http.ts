@@ -3,7 +3,7 @@ import type { Failure } from '../outcome.ts';
 export interface HttpRequest {
   url: string | URL;
   /** POST unless given. */
-  method?: 'GET' | 'POST';
+  method?: 'GET' | 'HEAD' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   headers?: Record<string, string>;
   /** Serialised and labelled as JSON. */
   json?: unknown;

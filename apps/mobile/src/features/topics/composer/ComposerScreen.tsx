@@ -3,7 +3,7 @@ import { usePostWords } from '@multipush/client/topics/post-words';
 import { useComposer } from '@multipush/client/topics/use-composer';
 import { useTopic } from '@multipush/client/topics/use-topics';
 import { limits } from '@multipush/contract/limits';
-import { Link } from '@multipush/contract/send';
+import { Link } from '@multipush/contract/text';
 import { canBroadcast, type Topic } from '@multipush/contract/topics';
 import { titleOf } from '@multipush/render';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
