@@ -55,7 +55,7 @@ test('a heartbeat made on screen fails and recovers through the lines that it of
   await expect(status(page, 'Up')).toBeVisible();
   const timed = await copy(page, 'With the run time');
   for (let run = 0; run < 2; run++) await runAround(timed, 'true');
-  await expect(page.getByRole('img', { name: /^Succeeded.*Took/ })).toHaveCount(2);
+  await expect(page.getByRole('img', { name: /^Succeeded · 0 ms/ })).toHaveCount(2);
   await button(page, 'Show all 6 calls').click();
   await expect(rowOf(page, 'Exit status 2')).toContainText('No space left');
   await expect(shown(page, 'Copied')).toBeHidden();

@@ -102,7 +102,7 @@ test('a heartbeat is created, fails, recovers, and is paused and deleted', async
   await fetch(url, { method: 'POST', body: 'Packing\n12 files' });
   await expect(section(page, 'Run time')).toContainText('Median 11 s · Longest 20 s');
   await expectAccessible(page);
-  await page.getByRole('button', { name: /Took 20 s.*12 files/ }).click();
+  await page.getByRole('button', { name: /^Succeeded · 20 s.*12 files/ }).click();
   await expect(page.getByRole('dialog')).toContainText(/Packing\s12 files/);
   await dialogButton(page, 'Close').click();
 

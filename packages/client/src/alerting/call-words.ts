@@ -11,8 +11,6 @@ export const useCallWords = defineWords('heartbeatCalls', {
     exited: 'Exit status {{status}}',
     start: 'Started',
     log: 'Log',
-    took: 'Took {{duration}}',
-    run: 'Run {{id}}',
     copyOutput: 'Copy output',
 
     durations: 'Run time',
@@ -32,8 +30,6 @@ export const useCallWords = defineWords('heartbeatCalls', {
     exited: '退出码 {{status}}',
     start: '开始运行',
     log: '日志',
-    took: '耗时 {{duration}}',
-    run: '运行 ID {{id}}',
     copyOutput: '复制输出',
 
     durations: '运行耗时',

@@ -9,7 +9,7 @@ import { useCallWords } from './call-words.ts';
 const FIRST_SHOWN = 5;
 const CHARTED_RUNS = 30;
 /** Enough of a UUID to pair two rows by eye. */
-const RUN_ID_SHOWN = 13;
+const RUN_ID_SHOWN = 8;
 
 const tones: Record<HeartbeatCall['kind'], Tone> = {
   success: 'success',
@@ -44,13 +44,15 @@ export function useCallHistory(heartbeatId: string) {
 
   const calls = (query.data ?? []).map((call) => {
     const { kind, exitStatus, createdAt, durationMs, runId } = call;
-    const details = [
-      `${time.date(createdAt)} ${time.clock(createdAt)}`,
-      durationMs !== null && t('took', { duration: durationText(durationMs) }),
-      runId && t('run', { id: runId.length > RUN_ID_SHOWN ? `…${runId.slice(1 - RUN_ID_SHOWN)}` : runId }),
-    ];
-    const title = exitStatus ? t('exited', { status: exitStatus }) : t(kind);
-    return { ...call, heartbeatId, tone: tones[kind], title, details: details.filter(Boolean).join(' · ') };
+    const outcome = exitStatus ? t('exited', { status: exitStatus }) : t(kind);
+    const when = `${time.date(createdAt)} ${time.clock(createdAt)}`;
+    return {
+      ...call,
+      heartbeatId,
+      tone: tones[kind],
+      title: durationMs === null ? outcome : `${outcome} · ${durationText(durationMs)}`,
+      details: runId ? `${when} · #${runId.slice(-RUN_ID_SHOWN)}` : when,
+    };
   });
 
   function chartOf(runs: typeof calls) {

@@ -26,13 +26,14 @@ export const findBySlug = (db: Db, userId: string, slug: string) =>
 
 const STATE = ['id', 'state', 'isAlerted', 'runs', 'callCount', 'lastPingAt', 'expectedAt', 'dueAt'] as const;
 
+// The list of ids keeps the planner, which takes any JSON for 100 rows, from reading the whole table.
 const updateStates = statement(`
   with saved as (
     update heartbeats h set state = n.state, is_alerted = "isAlerted", runs = n.runs, call_count = "callCount",
       last_ping_at = "lastPingAt", expected_at = "expectedAt", due_at = "dueAt"
     from jsonb_to_recordset($1) as n (id uuid, state text, "isAlerted" boolean, runs jsonb, "callCount" int,
       "lastPingAt" timestamptz, "expectedAt" timestamptz, "dueAt" timestamptz)
-    where h.id = n.id returning user_id
+    where h.id = any ($2) and h.id = n.id returning user_id
   )
   ${announcing('saved', { type: 'changed', subject: 'alerting' })}`);
 
@@ -41,7 +42,11 @@ export async function saveStates(needs: BatchNeeds, tx: Db, changes: { heartbeat
   const told = changes.flatMap(({ heartbeat, news = untoldNews(heartbeat) }) => (news ? { heartbeat, news } : []));
   const hasSent = told.length > 0 && (await sendNews(needs, tx, told));
   const states = changes.map(({ heartbeat }) => Object.fromEntries(STATE.map((field) => [field, heartbeat[field]])));
-  await updateStates(tx, JSON.stringify(states));
+  await updateStates(
+    tx,
+    JSON.stringify(states),
+    states.map(({ id }) => id),
+  );
   return hasSent;
 }
 
