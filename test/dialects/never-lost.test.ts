@@ -98,8 +98,9 @@ test("past the token's rate a tool's sends are kept without ringing, up to ten t
 });
 
 test('a request past the stated size is refused, with that size', async ({ user, post }) => {
-  expect((await post(`/ntfy/${user.token}`, 'x'.repeat(DIALECT_REQUEST_BYTES))).status).toBe(200);
-  expect((await post(`/ntfy/${user.token}`, 'x'.repeat(DIALECT_REQUEST_BYTES + 1))).body).toEqual({
+  const ofSize = (bytes: number) => JSON.stringify({ topic: user.token, message: 'Hi' }).padEnd(bytes);
+  expect((await post('/ntfy', ofSize(DIALECT_REQUEST_BYTES))).status).toBe(200);
+  expect((await post('/ntfy', ofSize(DIALECT_REQUEST_BYTES + 1))).body).toEqual({
     code: 41301,
     http: 413,
     error: `a request may be at most ${DIALECT_REQUEST_BYTES} bytes`,
