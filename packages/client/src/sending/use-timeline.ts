@@ -25,11 +25,11 @@ const tones: Record<EventKind, Tone> = {
   read: 'accent',
 };
 
-/** Words names such as `['sms', 'webhook:db']` as `SMS, Webhook · db`. */
+/** Words names such as `['sms', 'webhook:db']` as `SMS, Webhook · db`, each once. */
 export function useTargetsText() {
   const t = useDeliveryWords();
   const lookOf = useTargetLook();
-  return (targets: TargetLike[]) => targets.map((target) => lookOf(target).label).join(t('comma'));
+  return (targets: TargetLike[]) => [...new Set(targets.map((target) => lookOf(target).label))].join(t('comma'));
 }
 
 /** A time in a story: to the second, and with its date if that is not the day of the send. */
