@@ -5,6 +5,7 @@ import { delivered } from '@multipush/server/outside/outcome';
 import type { PushPayload, PushSender } from '@multipush/server/outside/push/push-sender';
 
 export interface LocalPush {
+  userId: string;
   deviceId: string;
   token: string;
   payload: PushPayload;
@@ -15,7 +16,7 @@ export function localPush(db: () => Db, record: (push: LocalPush) => void): Push
   return {
     providers: PushProvider.options,
     async send({ id: deviceId, userId, token }, payload) {
-      record({ deviceId, token, payload });
+      record({ userId, deviceId, token, payload });
       await announce(db(), [userId], { type: 'push', deviceId, token, payload });
       return delivered;
     },

@@ -7,7 +7,9 @@ import { createInvite } from '@multipush/contract/links';
 import { startPairing } from '@multipush/contract/pairing';
 import { publishPost } from '@multipush/contract/posts';
 import { createReport } from '@multipush/contract/review';
+import { addOverride } from '@multipush/contract/rota';
 import { signOut } from '@multipush/contract/sign-in';
+import { createTeam } from '@multipush/contract/teams';
 import { createTopic, issueTopicToken, joinTopic, unsubscribe } from '@multipush/contract/topics';
 import { scanWebLogin, startWebLogin } from '@multipush/contract/web-login';
 import { startWorld } from '../world/world.ts';
@@ -20,7 +22,7 @@ const PUBLIC = [
   /^\/api\/web-logins(\/:id\/collect)?$/,
   /^\/api\/callbacks\/(wechat|qq)$/,
   /^\/api\/web-push\/(shown|acknowledge)$/,
-  /^\/(m|f|ping|api\/push)\/:key/,
+  /^\/(m|f|calendar|ping|api\/push)\/:key/,
   /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
   // Its GET and DELETE, which only answer 405.
   /^\/mcp$/,
@@ -28,9 +30,9 @@ const PUBLIC = [
 
 /** And so is opening one to API keys. */
 const SCOPED = {
-  read: /^(GET \/api\/(alerts|messages(\/:id(\/(deliveries|occurrences|timeline))?)?)|POST \/api\/messages\/lookup)$/,
+  read: /^(GET \/api\/((stats\/)?alerts|teams\/:id\/shifts|messages(\/:id(\/(deliveries|occurrences|timeline))?)?)|POST \/api\/messages\/lookup)$/,
   // An instance's uses include the titles of messages.
-  manage: /^\w+ \/api\/(tokens|instances|heartbeats)(\/(?!:id\/uses)|$)/,
+  manage: /^\w+ \/api\/(tokens|instances|heartbeats)(\/(?!:id\/(uses|move))|$)/,
 };
 
 const PEOPLE = ['another user', 'an operator'];
@@ -60,7 +62,6 @@ const ANY_BODY = {
   index: 0,
   seconds: 60,
   reason: 'spam',
-  seconds: 60,
 };
 
 let world, callers, owner, idsByParent;
@@ -93,7 +94,12 @@ beforeAll(async () => {
   const webLogin = await world.anyone.call(startWebLogin, { headers: { origin: world.url } });
   await owner.call(scanWebLogin, { params: webLogin });
   const sendAt = new Date(world.now() + 3_600_000).toISOString();
+  const team = await owner.call(createTeam, { body: { name: OWNED } });
+  const cover = { userId: owner.id, startsAt: sendAt, endsAt: '2999-01-01T00:00' };
   idsByParent = {
+    teams: team.id,
+    members: owner.id,
+    overrides: (await owner.call(addOverride, { params: team, body: cover })).id,
     messages: sent.id,
     files: sent.file.id,
     deliveries: sent.deliveries[0].id,
@@ -145,7 +151,14 @@ function aimedAtOwner({ path, method }) {
     namesOwnersThing ||= isId;
     params[name] = isId ? idsByParent[parent] : 'email';
   }
-  const body = { ...ANY_BODY, ids: [idsByParent.messages], topicId: idsByParent.topics, id: idsByParent.instances };
+  const body = {
+    ...ANY_BODY,
+    ids: [idsByParent.messages],
+    topicId: idsByParent.topics,
+    id: idsByParent.instances,
+    userId: owner.id,
+  };
+  if (namesOwnersThing) body.teamId = idsByParent.teams;
   return { namesOwnersThing, input: { params, body: method === 'GET' ? undefined : body } };
 }
 

@@ -32,6 +32,7 @@ import { createGate } from './features/sign-in/gate.ts';
 import { addSignIn } from './features/sign-in/routes.ts';
 import { addStats } from './features/stats/routes.ts';
 import { addTargets } from './features/targets/routes.ts';
+import { addTeams } from './features/teams/feature.ts';
 import { addTokens } from './features/tokens/routes.ts';
 import { addTopics } from './features/topics/feature.ts';
 import { createApi } from './http/api.ts';
@@ -79,9 +80,12 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   const app = createApp(parts);
   const api = createApi(app, createGate(parts, sessions), parts);
   for (const addFeature of features) addFeature(api, parts);
-  const followUps = createFollowUps(parts);
-  const scheduler = createScheduler(parts);
-  const running = [addBindings(api, parts), addHeartbeats(api, parts), scheduler, followUps, worker];
+  const polls = [addTeams(api, parts), createScheduler(parts), createFollowUps(parts), worker];
+  const running: Record<'start' | 'stop', () => void | Promise<void>>[] = [
+    addBindings(api, parts),
+    addHeartbeats(api, parts),
+    ...polls,
+  ];
   addReference(app, api, settings.PUBLIC_URL);
   if (pages) servePages(app, pages);
   const liveConnections = serveLiveConnections(app.server, parts);
@@ -92,7 +96,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
 
   return {
     parts,
-    polls: [scheduler, followUps, worker],
+    polls,
     routes: api.routes,
 
     /** Gives the port that it listens on. */

@@ -32,6 +32,7 @@ export const getAlerting = route({
   method: 'GET',
   path: '/api/alerting',
   access: 'user',
+  team: 'member',
   summary: 'Get the quiet hours and the mutes in force',
   reply: Alerting,
 });
@@ -47,13 +48,20 @@ export const setQuietHours = route({
 
 export const clearQuietHours = route({ ...quietHours, method: 'DELETE', summary: 'Turn quiet hours off' });
 
-const oneMute = { path: '/api/alerting/mutes/:id', access: 'user', params: ById, reply: Alerting } as const;
+const oneMute = {
+  path: '/api/alerting/mutes/:id',
+  access: 'user',
+  team: 'admin',
+  params: ById,
+  reply: Alerting,
+} as const;
 
 export const mute = route({
   ...oneMute,
   method: 'PUT',
   summary: 'Mute a token or a topic',
-  description: 'Its messages still reach the inbox and their other channels.',
+  description:
+    "Its messages still reach the inbox and their other channels. A team's mute, of a token or a heartbeat, is a maintenance window: nothing is delivered, and what is still firing at its end then pages.",
   body: z.object({ until: Mute.shape.until.default(null) }),
   errors: ['source_not_found'],
 });

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { DeliveryDetail } from './deliveries.ts';
 import { reportShownWebPush } from './devices.ts';
+import { TeamBadge } from './inbox.ts';
 import { limits } from './limits.ts';
 import { AlertStatus, Priority, Step } from './message.ts';
+import { teamLimits } from './rota.ts';
 import { routesTagged } from './route.ts';
-import { ById, Id, listOf, PageQuery, Timestamp } from './text.ts';
+import { ById, Id, line, listOf, PageQuery, Timestamp } from './text.ts';
 
 const route = routesTagged('Alerts');
 
@@ -13,14 +15,18 @@ export const OpenAlert = AlertStatus.extend({
   title: z.string(),
   priority: Priority,
   source: z.string().nullable(),
+  team: TeamBadge.nullable(),
   count: z.int().describe('Of its occurrences since it fired.'),
 });
 export type OpenAlert = z.infer<typeof OpenAlert>;
 
 export const AlertEvent = z.object({
-  kind: z.enum(['fired', 'reopened', 'acknowledged', 'snoozed', 'resolved']),
+  kind: z.enum(['fired', 'reopened', 'acknowledged', 'snoozed', 'handed_over', 'resolved']),
   createdAt: Timestamp,
   userId: Id.nullable().describe('The person who did it.'),
+  name: z.string().nullable().describe('Theirs, while they are in its team.'),
+  toName: z.string().nullable().describe('Of the member whom it was handed to.'),
+  note: z.string().nullable(),
   via: z.string().nullable().describe('`read`, `delete`, or the channel whose link or button was used.'),
 });
 export type AlertEvent = z.infer<typeof AlertEvent>;
@@ -30,12 +36,20 @@ export const listAlerts = route({
   path: '/api/alerts',
   access: 'user',
   scope: 'read',
+  team: 'member',
   summary: 'List the open alerts, firing and newest first',
+  description: "A person's include those of their teams.",
   query: PageQuery.pick({ limit: true }),
   reply: listOf(OpenAlert).extend({ total: z.int(), firing: z.int() }),
 });
 
-const ofMessage = { access: 'user', params: ById, errors: ['message_not_found', 'not_an_alert'] } as const;
+const ofMessage = {
+  access: 'user',
+  team: 'member',
+  teamFrom: 'message',
+  params: ById,
+  errors: ['message_not_found', 'not_an_alert'],
+} as const;
 
 export const getAlertTimeline = route({
   ...ofMessage,
@@ -90,4 +104,13 @@ export const resolveAlert = route({
   access: 'userOrToken',
   summary: "Resolve this message's alert",
   description: 'Whoever was paged is told. A send token can resolve only its own.',
+});
+
+export const handOverAlert = route({
+  ...handling,
+  path: '/api/messages/:id/hand-over',
+  summary: "Hand a team's alert to another member",
+  description: 'It pages them and fires until they acknowledge it. Its ladder starts over, with them as `oncall`.',
+  body: z.object({ userId: Id, note: line(teamLimits.note).optional() }),
+  errors: [...handling.errors, 'member_not_found', 'alert_over'],
 });

@@ -65,6 +65,7 @@ export const listChannels = route({
   method: 'GET',
   path: '/api/channels',
   access: 'user',
+  team: 'member',
   summary: 'Describe each channel: its fields, binding method and state',
   reply: listOf(ChannelInfo),
 });
@@ -81,6 +82,7 @@ export const listTargets = route({
   method: 'GET',
   path: '/api/targets',
   access: 'userOrToken',
+  team: 'member',
   summary: 'List, by name, where a send can go',
   reply: listOf(Target),
 });

@@ -17,6 +17,10 @@ export const Delivery = z
     id: Id,
     channel: ChannelType,
     instanceCode: z.string().nullable().meta({ example: 'ops' }),
+    recipient: z
+      .object({ userId: Id, name: z.string().nullable() })
+      .nullish()
+      .meta({ description: 'In a team, the member whose channel it is. One who has left has no name.', example: null }),
     cause: z.enum(['requested', 'fallback', 'escalation', 'answer']),
     status: DeliveryStatus,
     error: z
@@ -86,6 +90,8 @@ export const listDeliveries = route({
   path: '/api/messages/:id/deliveries',
   access: 'userOrToken',
   scope: 'read',
+  team: 'member',
+  teamFrom: 'message',
   summary: 'See what became of a message',
   description: 'A send token sees only the messages that it sent.',
   params: ById,
@@ -97,6 +103,7 @@ export const listSends = route({
   method: 'GET',
   path: '/api/sends',
   access: 'user',
+  team: 'member',
   summary: 'List sends, newest first',
   query: PageQuery.extend({ ...SendFilter.shape, status: DeliveryStatus.optional() }),
   reply: listOf(SendSummary).extend({ hasMore: z.boolean() }),
@@ -106,6 +113,8 @@ export const retryDelivery = route({
   method: 'POST',
   path: '/api/deliveries/:id/retry',
   access: 'user',
+  team: 'admin',
+  teamFrom: 'delivery',
   summary: 'Retry a delivery that has failed, or waits for its next attempt',
   description:
     "Resets its attempts and uses the channel as it is set up now: a send that named no instance goes to today's default.",
@@ -118,6 +127,7 @@ export const listFailedDeliveries = route({
   method: 'GET',
   path: '/api/deliveries/failed',
   access: 'user',
+  team: 'admin',
   summary: 'Find the latest 1,000 failed deliveries that can be retried',
   query: SendFilter,
   reply: z.object({
@@ -131,6 +141,7 @@ export const retryFailedDeliveries = route({
   method: 'POST',
   path: '/api/deliveries/retry',
   access: 'user',
+  team: 'admin',
   summary: 'Retry the latest 1,000 failed deliveries',
   body: SendFilter.extend({
     ids: z.array(Id).max(limits.retriesAtOnce).optional().describe('Leaves out all but these.'),

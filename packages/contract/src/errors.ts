@@ -6,6 +6,7 @@ import { generalErrors } from './errors/general.ts';
 import { questionErrors } from './errors/questions.ts';
 import { scheduleErrors } from './errors/scheduled.ts';
 import { sendErrors } from './errors/send.ts';
+import { teamErrors } from './errors/teams.ts';
 import { topicErrors } from './errors/topics.ts';
 
 /** Each code with its HTTP status and its usual message. */
@@ -18,6 +19,7 @@ export const errors = {
   ...alertErrors,
   ...questionErrors,
   ...scheduleErrors,
+  ...teamErrors,
 } satisfies Record<string, readonly [status: number, message: string]>;
 
 export type ErrorCode = keyof typeof errors;

@@ -32,6 +32,7 @@ export const listFiles = route({
   method: 'GET',
   path: '/api/files',
   access: 'user',
+  team: 'member',
   summary: 'See how much room files take, and list the largest',
   query: PageQuery.pick({ limit: true }),
   reply: listOf(StoredFile).extend({
@@ -45,6 +46,7 @@ export const deleteFile = route({
   method: 'DELETE',
   path: '/api/files/:id',
   access: 'user',
+  team: 'admin',
   summary: 'Delete a file',
   description: 'Its message stays, and says that the file was deleted.',
   params: ById,
@@ -55,6 +57,7 @@ export const deleteOldFiles = route({
   method: 'POST',
   path: '/api/files/delete',
   access: 'user',
+  team: 'admin',
   summary: 'Delete the files of old messages',
   description: 'The messages stay, and starred ones keep their files.',
   body: z.object({ olderThanDays: z.int().min(1).max(3650) }),

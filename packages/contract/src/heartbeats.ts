@@ -54,7 +54,7 @@ export const Heartbeat = z
     fallback: z.array(z.string()),
     escalate: Escalation.nullable(),
     mustAcknowledge: z.boolean(),
-    url: z.string().describe('For the job to call.'),
+    url: z.string().describe('For the job to call. Empty for a member of a team who is no admin.'),
     state: z
       .enum(['new', 'up', 'silent', 'stuck', 'failed', 'paused'])
       .describe('`stuck`: a run started and did not end in time.'),
@@ -76,12 +76,19 @@ const one = {
   errors: ['heartbeat_not_found'],
 } as const;
 
-export const listHeartbeats = route({ ...all, method: 'GET', summary: 'List heartbeats', reply: listOf(Heartbeat) });
+export const listHeartbeats = route({
+  ...all,
+  method: 'GET',
+  team: 'member',
+  summary: 'List heartbeats',
+  reply: listOf(Heartbeat),
+});
 
 export const createHeartbeat = route({
   ...all,
   ...idempotent,
   method: 'POST',
+  team: 'admin',
   summary: 'Watch a job, starting now',
   body: NewHeartbeat,
   reply: withWarnings(Heartbeat),
@@ -91,6 +98,7 @@ export const createHeartbeat = route({
 export const updateHeartbeat = route({
   ...one,
   method: 'PATCH',
+  team: 'admin',
   summary: 'Edit, pause or resume a heartbeat',
   description: 'Pausing acknowledges its open alert.',
   body: NewHeartbeat.extend({ paused: z.boolean() }).partial(),
@@ -101,6 +109,7 @@ export const updateHeartbeat = route({
 export const deleteHeartbeat = route({
   ...one,
   method: 'DELETE',
+  team: 'admin',
   summary: 'Delete a heartbeat, and resolve its open alert',
 });
 
@@ -121,6 +130,7 @@ export const listCalls = route({
   ...one,
   method: 'GET',
   path: '/api/heartbeats/:id/calls',
+  team: 'member',
   summary: `List a heartbeat's last ${limits.callsPerHeartbeat} calls, newest first`,
   reply: listOf(HeartbeatCall),
 });
@@ -129,6 +139,7 @@ export const getCallOutput = route({
   ...one,
   method: 'GET',
   path: '/api/heartbeats/:id/output',
+  team: 'member',
   summary: 'Get the output that came with a call',
   query: z.object({
     call: z.coerce.number<number>().pipe(z.int32()).optional().describe('Its number. Absent means the latest.'),
@@ -147,6 +158,7 @@ export const getPingKey = route({
   ...pingKey,
   method: 'GET',
   path: '/api/heartbeats/ping-key',
+  team: 'admin',
   summary: 'Get the key that calls and creates heartbeats by slug',
 });
 
@@ -154,5 +166,6 @@ export const regeneratePingKey = route({
   ...pingKey,
   method: 'POST',
   path: '/api/heartbeats/ping-key/regenerate',
+  team: 'admin',
   summary: 'Replace the ping key; the old one stops working at once',
 });

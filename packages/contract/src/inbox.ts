@@ -8,6 +8,8 @@ import { ById, Id, line, listOf, PageQuery, Timestamp } from './text.ts';
 
 const route = routesTagged('Inbox');
 
+export const TeamBadge = z.object({ id: Id, name: z.string() });
+
 export const InboxItem = z
   .object({
     id: Id,
@@ -25,6 +27,7 @@ export const InboxItem = z
     attachmentCount: z.int(),
     tokenId: Id.nullable(),
     topicId: Id.nullable(),
+    team: TeamBadge.nullish(),
     source: z.string().nullable().describe('The name that its token or topic had when it was sent.'),
     createdAt: Timestamp,
     readAt: Timestamp.nullable(),

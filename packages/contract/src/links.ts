@@ -23,7 +23,7 @@ export const createInvite = routesTagged('Operator')({
   access: 'operator',
   summary: 'Make a link that creates one account',
   description: 'It is good for 7 days, whatever SIGN_UP says, and while its maker is an operator.',
-  body: z.object({}),
+  body: z.object({ teamId: Id.optional().describe('Also admits them into this team, of which you are an admin.') }),
   reply: NewLink,
 });
 
@@ -35,7 +35,11 @@ export const describeLink = route({
   access: 'public',
   summary: 'See what a link is for, without using it',
   body: z.object({ secret }),
-  reply: z.object({ purpose: LinkPurpose, address: z.string().nullable().describe('Null if the link asks for one.') }),
+  reply: z.object({
+    purpose: LinkPurpose,
+    address: z.string().nullable().describe('Null if the link asks for one.'),
+    teamName: z.string().optional(),
+  }),
   errors: ['link_expired'],
 });
 

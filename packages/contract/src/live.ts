@@ -26,6 +26,7 @@ export type LiveSubject =
   | 'scheduled'
   | 'files'
   | 'keys'
+  | 'teams'
   | 'operator';
 
 /** Events are hints. After `ready` and `inbox`, a client catches up from its cursor, which nothing else may move. */

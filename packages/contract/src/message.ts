@@ -36,12 +36,26 @@ export const TargetNames = z.array(TargetName).max(limits.targetsPerSend);
 
 const seconds = (least: number) => z.coerce.number<number>().int().min(least).max(limits.escalationSeconds);
 
+export const AUDIENCES = ['oncall', 'next', 'everyone'] as const;
+export type Audience = (typeof AUDIENCES)[number];
+export const isAudience = (to: string): to is Audience => AUDIENCES.some((each) => each === to);
+
 export const Step = z.object({
   afterSeconds: seconds(1).meta({ description: "Counted from the alert's start.", example: 300 }),
   channels: TargetNames.meta({ example: ['sms'] }),
   repeatSeconds: seconds(limits.shortestRepeatSeconds)
     .optional()
     .describe("Repeats end a day after the alert's start."),
+  to: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .refine((to) => isAudience(to) || Id.safeParse(to).success, "must be oncall, next, everyone or a member's id")
+    .optional()
+    .meta({
+      description: "In a team, whose channels: `oncall`, `next`, `everyone` or a member's id.",
+      example: 'oncall',
+    }),
 });
 export type Step = z.infer<typeof Step>;
 
@@ -73,7 +87,13 @@ export const AlertStatus = z
     acknowledgedAt: Timestamp.nullable(),
     snoozedUntil: Timestamp.nullable(),
     resolvedAt: Timestamp.nullable(),
-    nextStep: z.object({ dueAt: Timestamp, channels: z.array(z.string()) }).nullable(),
+    nextStep: z.object({ dueAt: Timestamp, channels: z.array(z.string()), to: z.string().optional() }).nullable(),
+    acknowledgedBy: Id.nullish(),
+    holder: z
+      .object({ userId: Id, name: z.string(), note: z.string().nullable() })
+      .optional()
+      .describe('In a team, who has acknowledged it or, while it is firing, been handed it.'),
+    isHeld: z.boolean().optional().describe('Its team has muted its source. If still firing when that ends, it pages.'),
   })
   .meta({ id: 'Alert' });
 export type AlertStatus = z.infer<typeof AlertStatus>;

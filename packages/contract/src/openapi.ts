@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 import { ErrorReply, errors, type ErrorCode } from './errors.ts';
-import { routesTagged, type Access, type Route } from './route.ts';
+import { routesTagged, TEAM_HEADER, type Access, type Route } from './route.ts';
 
 const route = routesTagged('Server');
 
@@ -37,7 +37,18 @@ const NONE = z.object({});
 
 const bearer = (description: string) => ({ type: 'http', scheme: 'bearer', description }) as const;
 
-function errorResponses({ access, scope, params, query, body, idempotent, errors: listed = [], refusal }: Route) {
+function errorResponses({
+  access,
+  scope,
+  team,
+  teamFrom,
+  params,
+  query,
+  body,
+  idempotent,
+  errors: listed = [],
+  refusal,
+}: Route) {
   if (refusal) {
     const { type = 'application/json', schema, description } = refusal;
     return { default: { description, content: { [type]: { schema } } } };
@@ -45,6 +56,8 @@ function errorResponses({ access, scope, params, query, body, idempotent, errors
   const codes = new Set<ErrorCode>([...RULES[access].errors, ...listed]);
   if (params || query || body) codes.add('invalid_request');
   if (scope) codes.add('invalid_key').add('out_of_scope');
+  if (team) codes.add(teamFrom === 'team' ? 'team_not_found' : 'not_a_member');
+  if (team === 'admin') codes.add('not_an_admin');
   if (idempotent) codes.add('idempotency_conflict');
 
   const responseFor = (sharingStatus: ErrorCode[]) => {
@@ -63,8 +76,13 @@ const securityOf = ({ access, scope }: Route): Record<string, string[]>[] => [
   ...(scope ? [{ apiKey: [scope] }] : []),
 ];
 
+const TeamHeader = z.uuid().optional().describe('Acts for the team with this id, in your current role.');
+
+const headersOf = ({ headers = NONE, team, teamFrom }: Route) =>
+  team && !teamFrom ? headers.extend({ [TEAM_HEADER]: TeamHeader }) : headers;
+
 function describeOperation(declared: Route): ZodOpenApiOperationObject {
-  const { method, path, tag, summary, description, params, query, headers, body, reply } = declared;
+  const { method, path, tag, summary, description, params, query, body, reply } = declared;
   const { alsoTakes = [], replyType = 'application/json' } = declared;
   return {
     operationId: `${method.toLowerCase()}${path.replace(/^\/api/, '')}`.replace(/\W+(\w?)/g, (_, initial: string) =>
@@ -74,7 +92,7 @@ function describeOperation(declared: Route): ZodOpenApiOperationObject {
     summary,
     description,
     security: params?.shape.token ? [] : securityOf(declared),
-    requestParams: { path: params ?? NONE, query: query ?? NONE, header: headers ?? NONE },
+    requestParams: { path: params ?? NONE, query: query ?? NONE, header: headersOf(declared) },
     requestBody: body && {
       content: Object.fromEntries(
         ['application/json', ...alsoTakes].map((type) => [

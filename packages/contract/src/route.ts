@@ -18,6 +18,10 @@ export type Access =
 export const SCOPES = ['read', 'manage'] as const;
 export type Scope = (typeof SCOPES)[number];
 
+export const TEAM_HEADER = 'multipush-team';
+export const TEAM_ROLES = ['admin', 'member'] as const;
+export type TeamRole = (typeof TEAM_ROLES)[number];
+
 /** One declaration gives the server its validation, the clients their types and the reference its page. */
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -25,6 +29,10 @@ export interface Route {
   access: Access;
   /** Also admits an API key with this scope, as its owner. Any other key gets 403. */
   scope?: Scope;
+  /** With the Multipush-Team header, it acts for that team if the caller has this role. Elsewhere the header gets 403. */
+  team?: TeamRole;
+  /** What its `:id` names. If that is a team's, no header is needed. */
+  teamFrom?: 'team' | 'message' | 'delivery';
   /** Lets in an account that is being deleted, which can do nothing else. */
   whileDeleting?: true;
   /** A repeat with the same Idempotency-Key gets the first reply. Declared by spreading `idempotent`. */

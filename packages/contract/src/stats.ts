@@ -22,6 +22,7 @@ export const getStats = route({
   method: 'GET',
   path: '/api/stats',
   access: 'user',
+  team: 'member',
   summary: 'Get the 7-day trend',
   query: z.object({ timeZone: TimeZone.optional().describe("Decides where days begin. Defaults to the account's.") }),
   reply: Stats,

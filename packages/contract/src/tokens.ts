@@ -40,6 +40,7 @@ export const listTokens = route({
   path: '/api/tokens',
   access: 'user',
   scope: 'manage',
+  team: 'member',
   summary: 'List send tokens',
   reply: listOf(SendToken),
 });
@@ -50,6 +51,7 @@ export const createToken = route({
   path: '/api/tokens',
   access: 'user',
   scope: 'manage',
+  team: 'admin',
   summary: 'Create a send token',
   body: NewToken,
   reply: withWarnings(RevealedToken),
@@ -67,6 +69,7 @@ const oneToken = {
 export const revealToken = route({
   ...oneToken,
   method: 'GET',
+  team: 'admin',
   summary: 'Get a token, to copy it',
   reply: RevealedToken,
 });
@@ -74,6 +77,7 @@ export const revealToken = route({
 export const updateToken = route({
   ...oneToken,
   method: 'PATCH',
+  team: 'admin',
   summary: 'Rename a token or change its defaults',
   body: NewToken.partial(),
   reply: withWarnings(SendToken),
@@ -83,8 +87,9 @@ export const regenerateToken = route({
   ...oneToken,
   method: 'POST',
   path: '/api/tokens/:id/regenerate',
+  team: 'admin',
   summary: 'Replace a token; the old one stops working at once',
   reply: RevealedToken,
 });
 
-export const revokeToken = route({ ...oneToken, method: 'DELETE', summary: 'Revoke a token' });
+export const revokeToken = route({ ...oneToken, method: 'DELETE', team: 'admin', summary: 'Revoke a token' });

@@ -26,6 +26,7 @@ async function findAccount({ db, settings }: AdminNeeds, typed: string) {
     : db
         .selectFrom('users')
         .select('id')
+        .where('isTeam', '=', false)
         .where(sql`id::text`, '=', typed)
         .executeTakeFirst());
   if (!user) throw new StartupError(`There is no account "${typed}": it must sign in once first.`);
@@ -53,7 +54,7 @@ async function listAccounts({ db }: AdminNeeds) {
       (select string_agg(case when kind in ('email', 'phone') then subject else kind end, ' ' order by kind)
         from sign_in_methods where user_id = id),
       case when is_operator then '(operator)' when is_reviewer then '(reviewer)' end) as line
-    from users order by id`.execute(db);
+    from users where not is_team order by id`.execute(db);
   return rows.map(({ line }) => line).join('\n');
 }
 

@@ -28,6 +28,8 @@ export interface Occurrence {
 export interface Actor {
   userId?: string;
   via?: string;
+  toUserId?: string;
+  note?: string;
 }
 
 /** The migration explains the fields. Times are in milliseconds. */
@@ -50,6 +52,11 @@ export interface Alert extends Occurrence {
   acknowledgedAt: number | null;
   acknowledgedBy: string | null;
   resolvedAt: number | null;
+  handedTo: string | null;
+  handoverNote: string | null;
+  heldUntil: number | null;
+  /** Of the member who has it. It is only read. */
+  holderName?: string | null;
   /** Not yet saved. */
   events?: (Actor & { kind: AlertEvent['kind']; messageId: string })[];
 }
@@ -69,6 +76,9 @@ const firing = (now: number) =>
     acknowledgedAt: null,
     acknowledgedBy: null,
     resolvedAt: null,
+    handedTo: null,
+    handoverNote: null,
+    heldUntil: null,
   }) as const;
 
 /** Its ladder starts again. */
@@ -82,7 +92,12 @@ function endRepeatSilence({ paged }: Alert) {
 }
 
 /** Anything else under a key is only progress, which nobody has to handle. */
-const needsHandling = ({ members, steps, mustAcknowledge, priority }: Occurrence) =>
+export const needsHandling = ({
+  members,
+  steps,
+  mustAcknowledge,
+  priority,
+}: Pick<Occurrence, 'members' | 'steps' | 'mustAcknowledge' | 'priority'>) =>
   members !== null || steps.length > 0 || mustAcknowledge || priority === 'urgent';
 
 function fire(occurrence: Occurrence, last: Alert | undefined, now: number): Alert {
@@ -115,7 +130,7 @@ function append(alert: Alert, { messageId, title, priority, bodyHash, members }:
 }
 
 const hasLapsed = (alert: Alert, now: number) =>
-  now - alert.occurredAt > LAPSE && !nextStepTime(alert) && !alert.snoozedUntil;
+  now - alert.occurredAt > LAPSE && !nextStepTime(alert) && !alert.snoozedUntil && !alert.heldUntil;
 
 export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, now: number) {
   const isScripted = occurrence.members === null;
@@ -149,7 +164,13 @@ export function resolve(last: Alert | undefined, occurrence: Occurrence, now: nu
   if (alert.state === 'resolved') return alert;
 
   endRepeatSilence(alert);
-  const ended = { state: 'resolved', resolvedAt: now, snoozedUntil: null, changedCount: alert.count } as const;
+  const ended = {
+    state: 'resolved',
+    resolvedAt: now,
+    snoozedUntil: null,
+    heldUntil: null,
+    changedCount: alert.count,
+  } as const;
   note(Object.assign(alert, ended), 'resolved', actor);
   return alert;
 }
@@ -157,9 +178,24 @@ export function resolve(last: Alert | undefined, occurrence: Occurrence, now: nu
 /** With `until`, it fires again then unless it is over. Of two acknowledgements, the first stands. */
 export function acknowledge(alert: Alert, actor: Actor, now: number, until?: number) {
   if (alert.state === 'resolved' || (alert.isTaken && !alert.snoozedUntil && !until)) return;
-  const by = { acknowledgedAt: alert.acknowledgedAt ?? now, acknowledgedBy: actor.userId ?? null };
+  const by = {
+    acknowledgedAt: alert.acknowledgedAt ?? now,
+    acknowledgedBy: actor.userId ?? null,
+    handedTo: null,
+    heldUntil: null,
+  };
   Object.assign(alert, by, { state: 'acknowledged', isTracked: true, isTaken: true, snoozedUntil: until ?? null });
   note(alert, until ? 'snoozed' : 'acknowledged', actor);
+}
+
+/** It fires again, for the member who is to take it. */
+export function handOver(alert: Alert, handover: Actor & { toUserId: string }, now: number) {
+  Object.assign(alert, firing(now), {
+    isTracked: true,
+    handedTo: handover.toUserId,
+    handoverNote: handover.note || null,
+  });
+  note(alert, 'handed_over', handover);
 }
 
 /** For a person who has opened or deleted the occurrence with this count. Tells whether that acknowledged it. */

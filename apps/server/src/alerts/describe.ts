@@ -9,7 +9,14 @@ const isoOrNull = (time: number | null) => (time === null ? null : iso(time));
 
 function nextStepOf(alert: Alert) {
   const time = nextStepTime(alert);
-  return time ? { dueAt: iso(time), channels: channelsOf(stepsDueBy(alert, time)) } : null;
+  if (!time || alert.heldUntil) return null;
+  const steps = stepsDueBy(alert, time);
+  return { dueAt: iso(time), channels: channelsOf(steps), to: steps.at(-1)?.to };
+}
+
+function holderOf({ acknowledgedBy, handedTo, holderName: name, handoverNote: note }: Alert) {
+  const userId = acknowledgedBy ?? handedTo;
+  return userId && name ? { userId, name, note } : undefined;
 }
 
 export const describeAlert = (alert: Alert): AlertStatus => ({
@@ -23,6 +30,9 @@ export const describeAlert = (alert: Alert): AlertStatus => ({
   snoozedUntil: isoOrNull(alert.snoozedUntil),
   resolvedAt: isoOrNull(alert.resolvedAt),
   nextStep: nextStepOf(alert),
+  acknowledgedBy: alert.acknowledgedBy,
+  holder: holderOf(alert),
+  isHeld: alert.heldUntil ? true : undefined,
 });
 
 /** The ladder's next step, or else what became of its first. */

@@ -5,7 +5,9 @@ import { hasTag } from '@multipush/contract/tags';
 import { isReadByPeople } from '../channels/channel.ts';
 import type { Account } from '../delivery/accounts.ts';
 import type { Claim } from '../delivery/delivery.ts';
-import { MINUTE } from '../outside/clock.ts';
+import { DAY, MINUTE } from '../outside/clock.ts';
+import type { Alert } from './alert.ts';
+import { onCallOf } from './on-call.ts';
 
 export const REPEAT_SILENCE = 5 * MINUTE;
 
@@ -20,6 +22,10 @@ interface Ring {
   isAllClear: boolean;
   isRepeat?: boolean;
   isPastRate?: boolean;
+  /** Its team has muted its source. */
+  isInMaintenance?: boolean;
+  /** It goes to the person on call. */
+  isOnDuty?: boolean;
   /** Of the alert that it asks someone to handle. */
   alertState?: AlertState | null;
 }
@@ -45,25 +51,49 @@ const hasMuted = ({ mutes, tagMutes }: Reader, { sourceId, tags }: Ring, now: nu
   mutes.some((mute) => mute.sourceId === sourceId && isInForce(mute, now)) ||
   (tags && tagMutes.some((mute) => hasTag(tags, mute.tag) && isInForce(mute, now)));
 
+const teamMuteOf = ({ team, mutes }: Account, sourceId: string | null, now: number) =>
+  team ? mutes.find((mute) => mute.sourceId === sourceId && isInForce(mute, now)) : undefined;
+
+export const isInMaintenance = (owner: Account, sourceId: string | null, now: number) =>
+  teamMuteOf(owner, sourceId, now) !== undefined;
+
+/** Holds a firing alert until its team's mute ends, and tells whether it did. A mute with no end is looked at daily. */
+export function holdIfMuted(owner: Account, alert: Alert, now: number) {
+  const mute = alert.isTracked && alert.state === 'firing' && teamMuteOf(owner, alert.sourceId, now);
+  if (mute) alert.heldUntil = mute.until ? Date.parse(mute.until) : now + DAY;
+  return Boolean(mute);
+}
+
 /** The one policy on what rings. There is no `reader` where there is no device to keep quiet. */
 export function reasonForSilence(ring: Ring, reader: Reader | undefined, now: number): Silence | undefined {
   if (ring.isPastRate) return 'over_rate';
   if (ring.alertState && ring.alertState !== 'firing') return ring.alertState;
+  if (ring.isInMaintenance && !ring.isAllClear) return 'maintenance';
   if (ring.isRepeat && !ring.isEscalation && isReadByPeople(ring.channel)) return 'repeat';
   if (ring.channel !== 'app') return undefined;
 
-  if (reader && hasMuted(reader, ring, now)) return 'muted';
+  if (reader && !ring.isOnDuty && hasMuted(reader, ring, now)) return 'muted';
   if (ring.isEscalation || ring.isAllClear) return undefined;
   if (ring.priority === 'low') return 'low_priority';
-  if (reader && ring.priority !== 'urgent' && isInQuietHours(reader, now)) return 'quiet_hours';
+  if (reader && !ring.isOnDuty && ring.priority !== 'urgent' && isInQuietHours(reader, now)) return 'quiet_hours';
   return undefined;
 }
 
 /** Asks again before each attempt, since any of it may have changed while the delivery waited. */
-export function silenceOfClaim({ delivery: { channel, cause }, message, account, alertState }: Claim, now: number) {
+export function silenceOfClaim({ delivery, message, account, owner, alertState }: Claim, now: number) {
+  const { channel, cause, recipientId } = delivery;
   const { priority, sourceId, tags, resolved = false } = message;
-  const isEscalation = cause === 'escalation';
-  const ring = { channel, priority, sourceId, tags, alertState, isEscalation, isAllClear: resolved };
+  const ring = {
+    channel,
+    priority,
+    sourceId,
+    tags,
+    alertState,
+    isEscalation: cause === 'escalation',
+    isAllClear: resolved,
+    isInMaintenance: isInMaintenance(owner, sourceId, now),
+    isOnDuty: Boolean(recipientId) && onCallOf(owner, now)?.current === recipientId,
+  };
   const code = reasonForSilence(ring, account, now);
   return code && { code };
 }

@@ -6,7 +6,7 @@ import { changeEntries } from '../live/entries.ts';
 import { LAPSE, type Alert } from './alert.ts';
 import { nextStepTime } from './ladder.ts';
 
-const TYPES: Record<Exclude<keyof Alert, 'events'> | 'dueAt' | 'openUntil', string> = {
+const TYPES: Record<Exclude<keyof Alert, 'events' | 'holderName'> | 'dueAt' | 'openUntil', string> = {
   id: 'uuid',
   userId: 'uuid',
   sourceId: 'uuid',
@@ -35,6 +35,9 @@ const TYPES: Record<Exclude<keyof Alert, 'events'> | 'dueAt' | 'openUntil', stri
   acknowledgedAt: 'time',
   acknowledgedBy: 'uuid',
   resolvedAt: 'time',
+  handedTo: 'uuid',
+  handoverNote: 'text',
+  heldUntil: 'time',
   dueAt: 'time',
   openUntil: 'time',
 };
@@ -44,9 +47,13 @@ const each = (write: (field: string, column: string, type: string) => string) =>
     .map(([field, type]) => write(`"${field}"`, field.replace(/[A-Z]/g, '_$&').toLowerCase(), type))
     .join(', ');
 
-const FIELDS = each((field, column, type) =>
+const COLUMNS = each((field, column, type) =>
   type === 'time' ? `round(date_part('epoch', a.${column}) * 1000) as ${field}` : `a.${column} as ${field}`,
 );
+
+const FIELDS = `${COLUMNS},
+  (select name from team_members where team_id = a.user_id and user_id = coalesce(a.acknowledged_by, a.handed_to))
+    as "holderName"`;
 
 /** The alert with the id in this column, for a query that the builder writes. */
 export const alertWithId = (column: string) => sql<Alert | null>`(
@@ -64,6 +71,10 @@ export const findDueAlerts = jsonStatement<Alert>(
   `select ${FIELDS} from alerts a where user_id = $1 and due_at <= $2 order by due_at limit 100`,
 );
 
+export const findOpenAlerts = jsonStatement<Alert>(
+  `select ${FIELDS} from alerts a where user_id = $1 and open_until > $2 order by state desc, fired_at desc`,
+);
+
 const save = statement(`
   with alert as materialized (
     select * from jsonb_to_recordset($2) as alert (
@@ -73,8 +84,9 @@ const save = statement(`
     select ${each((field, _column, type) => (type === 'time' ? `to_timestamp(${field} / 1000)` : field))} from alert
     on conflict (id) do update set ${each((_field, column) => `${column} = excluded.${column}`)}
   ), noted as (
-    insert into alert_events (alert_id, created_at, message_id, kind, user_id, via)
-    select id, $1, event.* from alert, jsonb_to_recordset(events) as event ("messageId" uuid, kind text, "userId" uuid, via text)
+    insert into alert_events (alert_id, created_at, message_id, kind, user_id, via, to_user_id, note)
+    select id, $1, event.* from alert, jsonb_to_recordset(events) as event (
+      "messageId" uuid, kind text, "userId" uuid, via text, "toUserId" uuid, note text)
   )
   ${announcing('(select "userId" from alert where "isTracked") as owner (user_id)', { type: 'changed', subject: 'alerts' })}`);
 
@@ -85,6 +97,7 @@ function openUntilOf({ isTracked, state, members, snoozedUntil, occurredAt, ackn
 }
 
 const dueTimeOf = (alert: Alert) =>
+  alert.heldUntil ??
   Math.min(nextStepTime(alert) ?? Infinity, alert.snoozedUntil ?? Infinity, alert.remindAt ?? Infinity);
 
 export function saveAlerts(tx: Connection, now: string, alerts: Alert[]) {

@@ -156,10 +156,21 @@ export function jsonStatement<Row>(select: string, withQueries?: string) {
 /** Unlike `in`, this is one parameter, and may be empty. */
 export const anyOf = (ids: string[]) => sql<string>`any (${ids})`;
 
-/** Runs `work` while no other change to this user's inbox, tokens, targets or devices can. */
+const lockInbox = statement<{ isTeam: boolean }>(
+  'select (select is_team from users where id = $1) from inboxes where user_id = $1 for no key update',
+);
+const lockMembers = statement(`
+  select from inboxes where user_id = any (array (select user_id from team_members where team_id = $1))
+  order by user_id for no key update`);
+
+/**
+ * Runs `work` while no other change to this user's inbox, tokens, targets or devices can. A team's members are locked
+ * after it, so whoever holds a person's lock must not ask for a team's.
+ */
 export function withUserLock<T>(db: Db, userId: string, work: (tx: Db) => Promise<T>) {
   return inTransaction(db, async (tx) => {
-    await tx.selectFrom('inboxes').select('userId').where('userId', '=', userId).forNoKeyUpdate().execute();
+    const [locked] = await lockInbox(tx, userId);
+    if (locked?.isTeam) await lockMembers(tx, userId);
     return work(tx);
   });
 }

@@ -25,6 +25,7 @@ export interface Tables {
     disabledAt: Date | null;
     isReviewer: Generated<boolean>;
     isOperator: Generated<boolean>;
+    isTeam: Generated<boolean>;
     passwordHash: string | null;
     language: Language;
     timeZone: string;
@@ -147,7 +148,8 @@ export interface Tables {
     firedAt: Date;
     openUntil: Date | null;
   };
-  alertEvents: Omit<AlertEvent, 'createdAt'> & {
+  alertEvents: Omit<AlertEvent, 'createdAt' | 'name' | 'toName'> & {
+    toUserId: string | null;
     id: Generated<number>;
     alertId: string;
     messageId: string;
@@ -161,12 +163,14 @@ export interface Tables {
     readAt: Date | null;
     fromTopic: Generated<boolean>;
     isStarred: Generated<boolean>;
+    teamId: string | null;
     state: Generated<'listed' | 'folded' | 'deleted'>;
   };
   deliveries: {
     id: string;
     messageId: string;
     userId: string;
+    recipientId: string | null;
     targetId: string | null;
     createdAt: Date;
     updatedAt: Date;

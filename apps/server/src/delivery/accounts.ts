@@ -4,6 +4,7 @@ import type { Escalation, Priority } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
 import type { Language } from '@multipush/contract/text';
 import { jsonStatement, type Connection } from '../db/database.ts';
+import { TEAM_OF_ACCOUNT, type Team } from './teams.ts';
 
 export interface Token {
   id: string;
@@ -41,13 +42,16 @@ export interface Account {
   targets: Target[];
   /** Those that have registered for push. */
   devices: { id: string; enabled: boolean; sealedPush: string; registeredAt: string }[];
+  team: Team | null;
+  /** Of a team that is locked: the accounts of its members, less those that are closed. */
+  people?: Account[];
 }
 
 const listOf = (query: string) => `(select coalesce(json_agg(item), '[]') from (${query}) as item)`;
 
 const selectAccounts = jsonStatement<Account>(`
   select u.id, i.send_version as version, u.disabled_at is null and u.status = 'active' as "isActive",
-    u.language, u.time_zone as "timeZone", u.quiet_hours as "quietHours",
+    u.language, u.time_zone as "timeZone", u.quiet_hours as "quietHours", ${TEAM_OF_ACCOUNT} as team,
     ${listOf('select source_id as "sourceId", until from mutes where user_id = u.id')} as mutes,
     ${listOf('select tag, until from tag_mutes where user_id = u.id')} as "tagMutes",
     ${listOf(`

@@ -19,6 +19,7 @@ import { reportProblem } from './problems.ts';
 import { endSummary } from './queue.ts';
 import { isExhausted, type Attempt } from './result.ts';
 import { ringDevices } from './ring.ts';
+import { findMember } from './teams.ts';
 
 export type AttemptNeeds = Pick<Core, 'db' | 'preparedDb' | 'clock' | 'vault' | 'push' | 'settings' | 'report'> & {
   channels: Channels;
@@ -76,7 +77,7 @@ export function createAttempter(
   });
 
   function endpointOf(claim: Claim): Endpoint | Reason {
-    const { userId, targetId } = claim.delivery;
+    const [userId, { targetId }] = [claim.account.id, claim.delivery];
     const channel = channels.get(claim.delivery.channel);
     if (channel.setup === 'devices') return { send: (letter, signal) => ringDevices(needs, claim, letter, signal) };
 
@@ -146,6 +147,8 @@ export function createAttempter(
 
   return async function attempt(claim: Claim): Promise<Attempted> {
     if (!claim.account.isActive) return refused({ code: 'account_closed' });
+    if (claim.delivery.recipientId && !findMember(claim.owner.team, claim.account.id))
+      return refused({ code: 'left_team' });
     if (isExhausted(claim.delivery)) return refused({ code: 'interrupted' });
     const note = claim.delivery.status !== 'failed' && reasonForSilence(claim, clock.now());
     if (note) return { outcome: claim.delivery.pushedDevices?.length ? delivered : { kind: 'delivered', note } };

@@ -15,6 +15,8 @@ export interface Delivery {
   id: string;
   messageId: string;
   userId: string;
+  /** In a team, the member whose channel it is. */
+  recipientId?: string | null;
   targetId: string | null;
   alertId: string | null;
   channel: string;
@@ -43,11 +45,14 @@ export interface NewDelivery extends Omit<Delivery, 'attempts' | 'claim'> {
 export interface Claim {
   delivery: Delivery;
   message: Content & { files?: FileRow[] | null; sourceId: string | null };
+  /** The one whose target it is. */
   account: Account;
+  /** The one that sent it, which differs if that is a team. */
+  owner: Account;
   unread: number;
   /** Of the alert that it is a page of. */
   alertState?: AlertState | null;
 }
 
-/** The user's own id stands for their devices. */
+/** A person's own id stands for their devices. A delivery to a member has it as its `targetId`. */
 export const targetOf = ({ targetId, userId }: Pick<Delivery, 'targetId' | 'userId'>) => targetId ?? userId;

@@ -49,7 +49,7 @@ const ENTERING = `
     from jsonb_to_recordset($2) as n (
       id uuid, "messageId" uuid, "userId" uuid, "targetId" uuid, "alertId" uuid, channel text, "instanceCode" text,
       cause text, status text, error jsonb, note jsonb, loudness int, "waitsFor" text, "isNotice" boolean,
-      "isPage" boolean, "isOutdated" boolean, "needsFollowUp" boolean, "followsDefault" boolean
+      "isPage" boolean, "isOutdated" boolean, "needsFollowUp" boolean, "followsDefault" boolean, "recipientId" uuid
     ), lateral (
       select case
         when "waitsFor" is null or "alertId" is null then "waitsFor"
@@ -65,11 +65,11 @@ const insert = jsonStatement<{ id: string }>(
     insert into deliveries (
       id, message_id, user_id, target_id, alert_id, channel, instance_code, cause, status, error, note, loudness,
       waits_for, due_at, position, attempts, claim, is_notice, is_page, is_outdated, needs_follow_up, follows_default,
-      created_at, updated_at)
+      recipient_id, created_at, updated_at)
     select id, "messageId", "userId", "targetId", "alertId", channel, "instanceCode", cause,
       case claims when 1 then 'sending' else status end, error, note, loudness, waits_for, due_at, position, claims, claims,
       "isNotice" is true, "isPage" is true, "isOutdated" is true, "needsFollowUp" is true, "followsDefault" is true,
-      ${NOW}, ${NOW}
+      "recipientId", ${NOW}, ${NOW}
     from entering
   ), counted as (
     insert into send_counts as c (user_id, quarter, sent, delivered, failed)
@@ -138,7 +138,7 @@ export async function supersedeOvertaken(tx: Connection, deliveries: NewDelivery
 const FIELDS = `
   id, message_id as "messageId", user_id as "userId", target_id as "targetId", alert_id as "alertId", channel, cause,
   status, error, loudness, attempts, claim, is_outdated as "isOutdated", failing_since as "failingSince",
-  pushed_devices as "pushedDevices", is_page as "isPage"`;
+  pushed_devices as "pushedDevices", is_page as "isPage", recipient_id as "recipientId"`;
 
 // A push that has reached some devices stays delivered, and one that waits for a summary stays failed. Summaries count
 // no attempts, so one whose result has been lost is claimed for the last time.
@@ -157,7 +157,7 @@ const claiming = (ids: string) => `
 const CLAIMS_AT_ONCE = 128;
 
 interface Claimed {
-  deliveries: (Delivery & Pick<Claim, 'unread' | 'alertState'> & { version: number })[];
+  deliveries: (Delivery & Pick<Claim, 'unread' | 'alertState'> & { version: number; teamVersion: number })[];
   messages: (Omit<Claim['message'], 'createdAt'> & { createdAt: string })[];
   lastTarget: string | null;
 }
@@ -168,8 +168,9 @@ const claim = jsonStatement<Claimed>(
   `select
     (select coalesce(json_agg(d), '[]') from (
       select claimed.*, unread, send_version as version,
+        (select send_version from inboxes where user_id = "userId" and "recipientId" is not null) as "teamVersion",
         (select state from alerts where id = "alertId" and "isPage") as "alertState"
-      from claimed join inboxes on user_id = "userId" order by loudness desc, claimed.id
+      from claimed join inboxes on user_id = coalesce("recipientId", "userId") order by loudness desc, claimed.id
     ) as d) as deliveries,
     (select coalesce(json_agg(m), '[]') from (
       select id as "messageId", title, content, content_type as "contentType", url, coalesce(params, '{}') as params,
@@ -312,6 +313,13 @@ export const stopBroadcasts = statement(`
     waits_for = null, due_at = null, claim = claim + 1
   where id = any (array (
     select id from deliveries where message_id = any ($1) and waits_for is not null order by id for no key update))`);
+
+/** For a member who has left: what waits to go to them in a digest or a summary is attempted alone, and so refused. */
+export const ungather = statement(`
+  update deliveries set waits_for = case waits_for when 'pace' then 'slot' end, due_at = case waits_for when 'pace' then due_at end
+  where id = any (array (
+    select id from deliveries where user_id = $1 and recipient_id = $2 and waits_for in ('pace', 'summary')
+    for no key update skip locked))`);
 
 export type Failure = Delivery & { instanceCode: string | null; createdAt: string; hasLater: boolean };
 

@@ -21,7 +21,7 @@ export async function ringDevices(
   letter: Letter,
   signal: AbortSignal,
 ) {
-  const { userId, messageId } = delivery;
+  const [userId, { messageId }] = [account.id, delivery];
   const payload = {
     title: letter.title,
     body: preview(letter, NOTIFICATION_LENGTH),

@@ -51,16 +51,25 @@ export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now:
   async function claimNext() {
     const due = await claimDue(preparedDb, currentTime(clock), slots.room(), lastTarget);
     if (!due) return false;
+    const versions = due.deliveries.flatMap(({ userId, recipientId, version, teamVersion }) =>
+      recipientId
+        ? [
+            { userId: recipientId, version },
+            { userId, version: teamVersion },
+          ]
+        : { userId, version },
+    );
     // A broadcast would fill the cache with accounts that send nothing.
-    const owners = await accounts(preparedDb, due.deliveries, { keep: false });
+    const owners = await accounts(preparedDb, versions, { keep: false });
     const messages = new Map(
       due.messages.map((each) => [each.messageId, { ...each, createdAt: new Date(each.createdAt) }]),
     );
     for (const { unread, alertState, ...delivery } of due.deliveries) {
-      const [account, message] = [owners.get(delivery.userId), messages.get(delivery.messageId)];
-      if (!account || !message) continue;
+      const [owner, account] = [owners.get(delivery.userId), owners.get(delivery.recipientId ?? delivery.userId)];
+      const message = messages.get(delivery.messageId);
+      if (!owner || !account || !message) continue;
       slots.take(delivery);
-      background.run('delivering', deliver({ delivery, message, account, unread, alertState }, true));
+      background.run('delivering', deliver({ delivery, message, account, owner, unread, alertState }, true));
     }
 
     claimedThisRound = (lastTarget ? claimedThisRound : 0) + due.deliveries.length;

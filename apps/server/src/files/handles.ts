@@ -47,7 +47,7 @@ const attach = statement(`
     from json_to_recordset($1) as file (
       id uuid, "userId" uuid, "messageId" uuid, position int, name text, type text, size bigint, url text, state text)
     on conflict (id) do update set message_id = excluded.message_id, position = excluded.position, erase_at = null
-      where files.message_id is null and files.user_id = excluded.user_id
+      where files.message_id is null
     returning user_id, message_id
   ), counted as (
     update messages set file_count = total

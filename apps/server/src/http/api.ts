@@ -1,4 +1,4 @@
-import type { Access, ParsedRequestOf, ReplyOf, Route, Scope } from '@multipush/contract/route';
+import type { Access, ParsedRequestOf, ReplyOf, Route, Scope, TeamRole } from '@multipush/contract/route';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { Db } from '../db/database.ts';
 import { parseInput } from './api-error.ts';
@@ -17,6 +17,12 @@ export interface UserOrKey {
   userId: string;
   deviceId?: string;
   keyId?: string;
+}
+
+/** On a route that declares a role in a team, `userId` may be a team's, and `member` is then who acts for it. */
+export interface Acting {
+  userId: string;
+  member?: { userId: string; role: TeamRole };
 }
 
 export interface Callers extends Record<Access, object> {
@@ -40,7 +46,8 @@ export type Gate = (request: FastifyRequest, route: Route) => Promise<{ userId?:
 /** A reply before it is serialised, when a time may still be a Date. */
 export type Unsent<T> = string extends T ? T | Date : T extends object ? { [K in keyof T]: Unsent<T[K]> } : T;
 
-type Exchange<R extends Route> = CallerOf<R> & { request: FastifyRequest; reply: FastifyReply };
+type Exchange<R extends Route> = CallerOf<R> &
+  (R extends { team: TeamRole } ? Acting : object) & { request: FastifyRequest; reply: FastifyReply };
 /** The handler of an idempotent route must make all its queries on `tx`. */
 type Creating<R extends Route> = R extends { idempotent: true } ? { tx: Db } : object;
 type Awaitable<T> = T | Promise<T>;

@@ -26,6 +26,15 @@ export const announcing = (rows: string, event: LiveEvent) => `
     json_build_object('userIds', json_agg(distinct user_id), 'event', json '${JSON.stringify(event)}')::text)
   from ${rows} having count(*) > 0`;
 
+/** For any number of rows, such as the members of several teams. */
+export const announcingToMany = (rows: string, event: LiveEvent) => `
+  select (${announcing('unnest(user_ids) as user_id', event)})
+  from (
+    select array_agg(user_id) as user_ids
+    from (select user_id, row_number() over () / ${USERS_PER_NOTICE} as notice from ${rows} group by user_id) as numbered
+    group by notice
+  ) as notices`;
+
 export const announceChange = (db: Db, userIds: string[], subject: LiveSubject) =>
   announce(db, userIds, { type: 'changed', subject });
 

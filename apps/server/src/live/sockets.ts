@@ -6,6 +6,7 @@ import { ApiError, parseInput } from '../http/api-error.ts';
 import { parseJson } from '../http/decode.ts';
 import { SECOND } from '../outside/clock.ts';
 import type { Parts } from '../parts.ts';
+import { watchTeams } from './teams.ts';
 
 const HELLO_TIMEOUT = 10 * SECOND;
 /** A client this far behind is dropped, and catches up from its cursor when it returns. */
@@ -34,7 +35,7 @@ function drop(this: WebSocket) {
 
 export function serveLiveConnections(
   server: Server,
-  { hub, sessions, background }: Pick<Parts, 'hub' | 'sessions' | 'background'>,
+  { db, hub, sessions, background }: Pick<Parts, 'db' | 'hub' | 'sessions' | 'background'>,
 ) {
   const sockets = new WebSocketServer({ noServer: true, maxPayload: 4096 });
 
@@ -43,13 +44,18 @@ export function serveLiveConnections(
   }
 
   function follow(socket: WebSocket, userId: string, deviceId: string) {
+    const teams = watchTeams(db, hub, userId, (event) => write(socket, event));
     const stopWatching = hub.watch(userId, (event) => {
       write(socket, event);
+      if (event.type === 'ready' || (event.type === 'changed' && event.subject === 'teams')) {
+        background.run("following a member's teams", teams.refresh());
+      }
       if (event.type === 'ready' || (event.type === 'changed' && event.subject === 'devices')) {
         background.run('checking a live connection', closeIfSignedOut(socket, deviceId));
       }
     });
-    socket.on('close', stopWatching);
+    socket.on('close', stopWatching).on('close', teams.stop);
+    return teams.refresh();
   }
 
   async function admit(socket: WebSocket, headers: IncomingHttpHeaders, frame: RawData) {
@@ -58,7 +64,7 @@ export function serveLiveConnections(
       const { userId, deviceId } = await (accessToken ? sessions.byToken(accessToken) : sessions.byCookie({ headers }));
       if (socket.readyState !== socket.OPEN) return;
       if (hub.countWatchers(userId) >= CONNECTIONS_PER_USER) return socket.close(TRY_AGAIN_LATER);
-      follow(socket, userId, deviceId);
+      await follow(socket, userId, deviceId);
       // The device may have been removed just before we began to watch.
       await closeIfSignedOut(socket, deviceId);
       write(socket, { type: 'ready' });

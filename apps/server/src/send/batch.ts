@@ -5,10 +5,11 @@ import { findAlertsByKey, saveAlerts } from '../alerts/store.ts';
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
 import type { Connection, Db } from '../db/database.ts';
-import type { Accounts, Token } from '../delivery/accounts.ts';
+import type { Account, Accounts, Token } from '../delivery/accounts.ts';
 import type { Claim, NewDelivery } from '../delivery/delivery.ts';
 import { describeDelivery } from '../delivery/describe.ts';
 import { addDeliveries } from '../delivery/queue.ts';
+import { findMember } from '../delivery/teams.ts';
 import type { Worker } from '../delivery/worker.ts';
 import { attachFiles, type Attaching } from '../files/handles.ts';
 import { ApiError, invalidField } from '../http/api-error.ts';
@@ -22,7 +23,7 @@ import { countAgainstRate, lastUseOf } from './rate.ts';
 import { hasTarget } from './route.ts';
 import { sendTimeOf, startSchedule, type Schedule } from './schedule.ts';
 import { lockActiveSender, type Sender } from './senders.ts';
-import { noteTokenUses, storeMessages } from './store.ts';
+import { noteTokenUses, storeMemberEntries, storeMessages, type MemberEntry } from './store.ts';
 
 export type BatchNeeds = Pick<Core, 'settings' | 'clock' | 'vault'> & { channels: Channels; accounts: Accounts };
 
@@ -39,17 +40,22 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
   const deliveries: NewDelivery[] = [];
   const claims = new Map<NewDelivery, Claim>();
   const foldedIds: string[] = [];
+  const memberEntries: MemberEntry[] = [];
   const usedTokenIds: string[] = [];
   const withActions: Parameters<typeof storeActions>[3] = [];
   const files: Attaching[] = [];
   let schedule: Schedule | undefined;
   const openSchedule = () => (schedule ??= startSchedule(needs, tx, now));
 
-  const describe = ({ id, channel, instanceCode, cause, status, error, note }: NewDelivery) =>
+  const describe = (
+    { id, channel, instanceCode, cause, status, error, note, recipientId }: NewDelivery,
+    { team }: Account,
+  ) =>
     describeDelivery({
       id,
       channel,
       instanceCode,
+      recipient: recipientId ? { userId: recipientId, name: findMember(team, recipientId)?.name ?? null } : undefined,
       cause: cause as Delivery['cause'],
       status,
       error,
@@ -58,10 +64,11 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       updatedAt: time,
     });
 
-  function claimIfRoom({ account, unread }: Sender, { message, deliveries }: Plan, sourceId: string | null) {
+  function claimIfRoom(sender: Sender, { message, deliveries }: Plan, sourceId: string | null) {
     for (const delivery of deliveries) {
       if (!delivery.waitsFor || !worker?.reserve(delivery)) continue;
       delivery.waitsFor = 'result';
+      const { account, unread } = sender.readers?.find(({ userId }) => userId === delivery.recipientId) ?? sender;
       const { id: messageId, title, content, contentType, url = null, params = {}, priority, key, resolved } = message;
       claims.set(delivery, {
         delivery: { ...delivery, status: 'sending', attempts: 1, claim: 1 },
@@ -80,8 +87,18 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
           sourceId,
         },
         account,
+        owner: sender.account,
         unread,
       });
+    }
+  }
+
+  function share(readers: Sender[], message: Plan['message'], { onlyTo }: Origin, replacesUnread = false) {
+    for (const reader of readers) {
+      if (onlyTo && reader.userId !== onlyTo) continue;
+      if (!replacesUnread) reader.unread++;
+      senders.add(reader);
+      memberEntries.push({ messageId: message.id, userId: reader.userId, teamId: message.userId, seq: ++reader.seq });
     }
   }
 
@@ -99,12 +116,13 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
     senders.add(sender);
     messages.push(Object.assign(message, { seq: ++sender.seq }));
     deliveries.push(...plan.deliveries);
+    if (sender.readers) share(sender.readers, message, origin, last?.isUnread);
     const hasActions = draft.actions?.length || draft.allowReply;
     if (hasActions) withActions.push({ id: message.id, draft });
     if (draft.files?.length) files.push({ userId: sender.userId, messageId: message.id, files: draft.files });
     // A message with files or buttons is claimed from the database, which alone knows what has become of each.
     else if (!hasActions) claimIfRoom(sender, plan, origin.sourceId ?? null);
-    return { id: message.id, deliveries: plan.deliveries.map(describe) };
+    return { id: message.id, deliveries: plan.deliveries.map((each) => describe(each, sender.account)) };
   }
 
   function rateOf({ rates }: Sender, { id }: Token) {
@@ -169,6 +187,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
         files.length > 0 && attachFiles(tx, files),
         withActions.length > 0 && storeActions(vault, tx, now, withActions),
         schedule?.store(),
+        memberEntries.length > 0 && storeMemberEntries(tx, JSON.stringify(memberEntries)),
         foldedIds.length > 0 && changeEntries(tx, { messageIds: foldedIds }, { state: 'folded' }),
         changedAlerts.size > 0 && saveAlerts(tx, time, [...changedAlerts.values()]),
         usedTokenIds.length > 0 && noteTokenUses(tx, time, usedTokenIds),

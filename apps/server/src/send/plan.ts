@@ -1,11 +1,13 @@
 import { hash } from 'node:crypto';
 import { stepsOf } from '@multipush/contract/message';
-import { addOccurrence, resolve, type Actor, type Alert } from '../alerts/alert.ts';
-import { REPEAT_SILENCE } from '../alerts/silence.ts';
+import { addOccurrence, needsHandling, resolve, type Actor, type Alert } from '../alerts/alert.ts';
+import { passOnIfUnheard } from '../alerts/on-call.ts';
+import { holdIfMuted, REPEAT_SILENCE } from '../alerts/silence.ts';
 import type { Channels } from '../channels/registry.ts';
 import { newId } from '../db/ids.ts';
 import type { Account, Token } from '../delivery/accounts.ts';
 import { targetOf, type NewDelivery } from '../delivery/delivery.ts';
+import type { Team } from '../delivery/teams.ts';
 import type { Draft } from './draft.ts';
 import { namesOfPaged, reachesNobody, routeAll, type Routing } from './route.ts';
 
@@ -21,6 +23,8 @@ export interface Origin {
   scheduledId?: string;
   /** The person who resolves an alert by this message. */
   actor?: Actor;
+  /** The one member of a team whom it is for. */
+  onlyTo?: string;
 }
 
 export type Plan = ReturnType<typeof planMessage>;
@@ -39,6 +43,23 @@ function wishesOf(draft: Draft, { token, isPastRate }: Origin) {
   };
 }
 
+/** A team's alert must be acknowledged. Unless it is of low priority, it takes the team's ladder for want of its own. */
+function asTeams(draft: Draft, { token, sourceId }: Origin, { ladder }: Team): Draft {
+  const escalate = draft.escalate ?? token?.defaultEscalate;
+  const { members = null, mustAcknowledge = token?.defaultMustAcknowledge ?? false } = draft;
+  const priority = priorityOf(draft, token);
+  if (!sourceId || !needsHandling({ members, mustAcknowledge, priority, steps: stepsOf(escalate) })) return draft;
+  return { ...draft, mustAcknowledge: true, escalate: escalate ?? (priority === 'low' ? [] : ladder) };
+}
+
+/** Adds an all-clear for each member who was paged, on the channels that paged them. */
+function clearMembers(channels: Channels, routing: Routing, alert: Alert, deliveries: NewDelivery[]) {
+  for (const person of routing.account.people ?? [])
+    deliveries.push(
+      ...routeAll(channels, { ...routing, to: person.id }, namesOfPaged(alert, person), { except: deliveries }),
+    );
+}
+
 const bodyHashOf = ({ content, url, params }: Draft) => hash('sha1', content + JSON.stringify([url, params]), 'base64');
 
 /** A change that was silenced as a repeat rings when that silence ends, unless a later occurrence has by then. */
@@ -52,17 +73,19 @@ function planReminder(alert: Alert, deliveries: NewDelivery[]) {
 
 /** Gives a message with its deliveries, ready to be stored. `last` is the alert that its key names, if there is one. */
 export function planMessage(
-  draft: Draft,
+  given: Draft,
   origin: Origin,
   { account, channels, last, now }: { account: Account; channels: Channels; last?: Alert; now: number },
 ) {
+  const draft = account.team ? asTeams(given, origin, account.team) : given;
   const { token, source, sourceId = null, isNotice, isPastRate, scheduledId } = origin;
   const { title, content, contentType, url, key, instanceCode, resolved } = draft;
   const mustAcknowledge = !resolved && (draft.mustAcknowledge ?? token?.defaultMustAcknowledge ?? false);
   const [messageId, userId] = [scheduledId ?? newId(), account.id];
   const priority = priorityOf(draft, token);
   const { names, fallback, steps } = wishesOf(draft, origin);
-  const paged = resolved && last && last.state !== 'resolved' ? namesOfPaged(last, account) : [];
+  const ended = resolved && last?.state !== 'resolved' ? last : undefined;
+  const paged = ended ? namesOfPaged(ended, account) : [];
 
   let alert: Alert | undefined;
   if (sourceId && (key || steps.length > 0 || mustAcknowledge)) {
@@ -83,13 +106,17 @@ export function planMessage(
     isResolution: resolved,
     isNotice,
     isPastRate,
+    to: origin.onlyTo,
   };
   const deliveries = routeAll(channels, routing, [...names, ...paged], { instanceCode });
+  if (ended) clearMembers(channels, routing, ended, deliveries);
   const requestedChannels = [...new Set(deliveries.map(({ channel }) => channel))];
   const fallsBack = fallback && deliveries.some(reachesNobody);
   if (fallsBack)
     deliveries.push(...routeAll(channels, { ...routing, cause: 'fallback' }, fallback, { except: deliveries }));
   if (alert) planReminder(alert, deliveries);
+  if (alert && account.team && !holdIfMuted(account, alert, now) && alert.newsCount === alert.count && !isPastRate)
+    passOnIfUnheard(alert, deliveries, now);
 
   // A caller that names its channels is told of those that fail at once. Of any other, nobody would be.
   const isUnseen = !isNotice && (!token || scheduledId || !draft.channels || alert?.isTracked);

@@ -1,7 +1,8 @@
 import { splitTargetName, type Priority } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
 import type { Alert } from '../alerts/alert.ts';
-import { reasonForSilence, REPEAT_SILENCE } from '../alerts/silence.ts';
+import { onCallOf, recipientsOf } from '../alerts/on-call.ts';
+import { isInMaintenance, reasonForSilence, REPEAT_SILENCE } from '../alerts/silence.ts';
 import type { Channel, Channels } from '../channels/registry.ts';
 import { newId } from '../db/ids.ts';
 import type { Account } from '../delivery/accounts.ts';
@@ -22,9 +23,13 @@ export interface Routing {
   isResolution?: boolean;
   isNotice?: boolean;
   isPastRate?: boolean;
+  /** In a team, whose the personal channels are, as in a step. */
+  to?: string;
+  /** One of those people. */
+  recipient?: Account;
 }
 
-type Place = Pick<NewDelivery, 'channel' | 'instanceCode'>;
+type Place = Pick<NewDelivery, 'channel' | 'instanceCode' | 'recipientId'>;
 
 export function findTarget({ targets }: Account, channel: Channel, instanceCode?: string | null) {
   const code = (channel.setup === 'instances' && instanceCode) || null;
@@ -53,8 +58,10 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
     isResolution = false,
     isNotice,
     isPastRate,
+    recipient,
   } = routing;
-  const { instanceCode, targetId, problem } = findTarget(account, channel, code);
+  const reader = recipient ?? account;
+  const { instanceCode, targetId, problem } = findTarget(reader, channel, code);
   const isEscalation = cause === 'escalation';
   // A group's robot is still told what one of its people has already handled.
   const isPage = alert?.isTracked && !isResolution && (cause !== 'requested' || channel.setup !== 'instances');
@@ -62,7 +69,8 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
     id: newId(),
     messageId,
     userId: account.id,
-    targetId,
+    recipientId: recipient?.id,
+    targetId: recipient && channel.setup === 'devices' ? recipient.id : targetId,
     alertId: alert?.id ?? null,
     channel: channel.type,
     instanceCode,
@@ -85,7 +93,7 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
   const isRepeat = pagedAt ? isHandled || now - pagedAt < REPEAT_SILENCE : false;
   const isAllClear = isResolution && pagedAt !== undefined;
   const alertState = isPage ? alert.state : undefined;
-  const canRing = account.devices.some(({ enabled }) => enabled);
+  const canRing = reader.devices.some(({ enabled }) => enabled);
   const ring = {
     channel: channel.type,
     priority,
@@ -96,13 +104,15 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
     isRepeat,
     isPastRate,
     alertState,
+    isInMaintenance: isInMaintenance(account, sourceId, now),
+    isOnDuty: recipient && !isNotice && !isResolution && onCallOf(account, now)?.current === recipient.id,
   };
-  const silence = reasonForSilence(ring, canRing ? account : undefined, now);
+  const silence = reasonForSilence(ring, canRing ? reader : undefined, now);
   // A storm of repeats would bury the alert's timeline.
   if (silence && isRepeat) delivery.alertId = null;
   if (silence) return settled({ code: silence });
 
-  if (channel.setup === 'devices' && !canRing && account.devices.length > 0)
+  if (channel.setup === 'devices' && !canRing && reader.devices.length > 0)
     return failed({ code: 'no_reachable_device' });
   if (alert) alert.paged[targetOf(delivery)] = now;
   if (channel.setup === 'devices' && !canRing) return settled({ code: 'no_push_device' });
@@ -110,13 +120,22 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
   return delivery;
 }
 
+interface Choices {
+  instanceCode?: string;
+  except?: Place[];
+}
+
 /** Names that reach the same target, such as `webhook` and `webhook:ops`, make one delivery. */
 export function routeAll(
   channels: Channels,
   routing: Routing,
   names: string[],
-  { instanceCode, except = [] }: { instanceCode?: string; except?: Place[] } = {},
-) {
+  { instanceCode, except = [] }: Choices = {},
+): NewDelivery[] {
+  return (routing.account.team ? routeForTeam : routeEach)(channels, routing, names, instanceCode, except);
+}
+
+function routeEach(channels: Channels, routing: Routing, names: string[], instanceCode?: string, except: Place[] = []) {
   const deliveries: NewDelivery[] = [];
   for (const name of names) {
     const named = splitTargetName(name);
@@ -129,6 +148,36 @@ export function routeAll(
     else if (!except.some(isSame)) deliveries.push(routeTo(routing, channel, code));
   }
   return deliveries;
+}
+
+export const isPersonal = (channels: Channels, name: string) =>
+  channels.get(splitTargetName(name).channel).setup !== 'instances';
+
+/** Instances are the team's own. Any other channel is that of each person whom `to` names. */
+function routeForTeam(
+  channels: Channels,
+  routing: Routing,
+  names: string[],
+  instanceCode?: string,
+  except: Place[] = [],
+) {
+  const { personal = [], own = [] } = Object.groupBy(names, (name) =>
+    isPersonal(channels, name) ? 'personal' : 'own',
+  );
+  const toPeople = recipientsOf(routing.account, routing.now, routing.alert, routing.to).flatMap((recipient) => {
+    const theirs = except.filter(({ recipientId }) => recipientId === recipient.id);
+    return routeEach(channels, { ...routing, recipient }, personal, undefined, theirs);
+  });
+  return [...toPeople, ...routeEach(channels, routing, own, instanceCode, except)];
+}
+
+/** For a delivery that starts again. Gives nothing if its recipient has left the team. */
+export function routeAgain(channels: Channels, routing: Routing, earlier: Place & { targetId: string | null }) {
+  const { targets, people } = routing.account;
+  const recipient = people?.find(({ id }) => id === earlier.recipientId);
+  if (earlier.recipientId && !recipient) return undefined;
+  const code = targets.find(({ id }) => id === earlier.targetId)?.code ?? earlier.instanceCode;
+  return routeTo({ ...routing, recipient }, channels.get(earlier.channel), code);
 }
 
 /** Of those targets that the account still has. */

@@ -63,7 +63,10 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
     return hashes.map((hash) => owners.get(hash) ?? new ApiError('invalid_token'));
   });
 
-  /** Two round trips: lock and read, then write and commit. A send whose user is locked elsewhere gets no answer. */
+  /**
+   * Two round trips: lock and read, then write and commit.
+   * A send gets no answer if its user is locked elsewhere, or no longer has its token, which may have moved to a team.
+   */
   const commitBatch = (sends: Pending[]) =>
     preparedDb.pipeline(async (tx) => {
       const batch = startBatch(needs, tx, worker);
@@ -89,10 +92,10 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
       function answer({ owner, draft, keepPastRate, keyUse }: Pending) {
         const sender = senders.get(owner.userId);
         if (!sender) return undefined;
-        const token = sender.account.isActive && sender.account.tokens.find(({ hash }) => hash === owner.hash);
-        if (!token) {
+        const token = sender.account.tokens.find(({ hash }) => hash === owner.hash);
+        if (!token || !sender.account.isActive) {
           owners.delete(owner.hash);
-          return new ApiError('invalid_token');
+          return token && new ApiError('invalid_token');
         }
         const earlier = keyUse && answers.find(keyUse);
         if (earlier) return earlier;
@@ -122,6 +125,7 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
   async function commitWhenUnlocked(send: Pending) {
     for (const ms of PAUSES) {
       if (waiting > MAX_WAITING / 2) break;
+      send.owner = owners.get(send.owner.hash) ?? (await findOwner(send.owner.hash));
       await pause(ms);
       const reply = await commit(send);
       if (reply) return reply;

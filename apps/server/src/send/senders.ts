@@ -11,7 +11,11 @@ interface Inbox {
 }
 
 /** A user whose inbox is locked, so that nothing about them changes until the commit. */
-export type Sender = Inbox & { account: Account };
+export type Sender = Inbox & {
+  account: Account;
+  /** Of a team: its members, who are locked with it. */
+  readers?: Sender[];
+};
 
 const locking = (ifHeld: string) =>
   jsonStatement<Inbox>(`
@@ -20,14 +24,38 @@ const locking = (ifHeld: string) =>
 
 const lockInboxes = { wait: locking(''), skip: locking('skip locked') };
 
-/** `ifHeld` says what to do about a user whom another transaction has locked. */
-export async function lockSenders(accounts: Accounts, tx: Connection, userIds: string[], ifHeld: 'wait' | 'skip') {
+async function lockEach(accounts: Accounts, tx: Connection, userIds: string[], ifHeld: 'wait' | 'skip') {
   const inboxes = await lockInboxes[ifHeld](tx, userIds);
   const found = await accounts(tx, inboxes);
   const senders = new Map<string, Sender>();
   for (const inbox of inboxes) {
     const account = found.get(inbox.userId);
     if (account) senders.set(inbox.userId, Object.assign(inbox, { account }));
+  }
+  return senders;
+}
+
+/** `ifHeld` says what to do about a user whom another transaction has locked. A team is skipped if any member is. */
+export async function lockSenders(accounts: Accounts, tx: Connection, userIds: string[], ifHeld: 'wait' | 'skip') {
+  const senders = await lockEach(accounts, tx, userIds, ifHeld);
+  let memberIds: string[] | undefined;
+  for (const { account } of senders.values())
+    if (account.team) (memberIds ??= []).push(...account.team.members.map(({ userId }) => userId));
+  if (!memberIds) return senders;
+
+  const others = await lockEach(
+    accounts,
+    tx,
+    memberIds.filter((id) => !senders.has(id)),
+    ifHeld,
+  );
+  for (const [id, sender] of senders) {
+    const members = sender.account.team?.members.map(({ userId }) => senders.get(userId) ?? others.get(userId));
+    if (members?.every((member) => member !== undefined)) {
+      sender.readers = members.filter(({ account }) => account.isActive);
+      const people = sender.readers.map(({ account }) => account);
+      sender.account = { ...sender.account, people, isActive: sender.account.isActive && people.length > 0 };
+    } else if (members) senders.delete(id);
   }
   return senders;
 }

@@ -1,5 +1,5 @@
 import { statement, type Connection } from '../db/database.ts';
-import { announcing } from '../live/announce.ts';
+import { announcing, announcingToMany } from '../live/announce.ts';
 import type { Plan } from './plan.ts';
 import { isWorthStoring } from './rate.ts';
 import type { Sender } from './senders.ts';
@@ -57,6 +57,22 @@ export function storeMessages(
   });
   return store(tx, now, JSON.stringify(inboxes), JSON.stringify(rows), contents);
 }
+
+export interface MemberEntry {
+  messageId: string;
+  userId: string;
+  teamId: string;
+  seq: number;
+}
+
+/** Takes `MemberEntry`s as JSON. `storeMessages` moves their inboxes on. */
+export const storeMemberEntries = statement(`
+  with entry as (
+    insert into inbox_entries (message_id, user_id, team_id, seq)
+    select * from json_to_recordset($1) as e ("messageId" uuid, "userId" uuid, "teamId" uuid, seq bigint)
+    returning user_id
+  )
+  ${announcingToMany('entry', { type: 'inbox' })}`);
 
 /** An edit of the token must not hold up the batch, and the next minute's send notes it anyway. */
 export const noteTokenUses = statement(`

@@ -189,4 +189,33 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
     'You have as many heartbeats as an account may. Delete one first.',
     '心跳监控数量已达上限，请先删除一个。',
   ],
+
+  not_for_teams: ["That can't be done for a team. Switch to Personal first.", '此操作不适用于团队，请先切换到“个人”。'],
+  not_a_member: [
+    'You are no longer in this team. Ask an admin to invite you.',
+    '你已不在该团队中，请让管理员重新邀请。',
+  ],
+  not_an_admin: ['Only an admin of the team can do that. Ask one of them.', '只有团队管理员可以操作，请联系管理员。'],
+  team_not_found: ['This team is gone, or you are no longer in it.', '团队已不存在，或你已不在其中。'],
+  team_invite_not_found: [
+    'No team has this invite. It may have been replaced, so ask an admin for the current one.',
+    '邀请码无效或已被更换，请向管理员索取最新的邀请码。',
+  ],
+  member_not_found: ['That person is no longer in the team. Choose another.', '对方已不在团队中，请另选一人。'],
+  override_not_found: ['This override has already been removed.', '这次替班已被删除。'],
+  feed_not_found: [
+    "This calendar feed has ended. Copy the new address from the team's page.",
+    '日历订阅已失效，请到团队页面复制新地址。',
+  ],
+  last_admin: [
+    'A team needs an admin. Make someone else one first, or delete the team.',
+    '团队至少要有一名管理员。请先指定另一名管理员，或删除团队。',
+  ],
+  team_full: ['This team is full. Ask an admin to remove someone.', '团队人数已满，请让管理员先移除一名成员。'],
+  too_many_teams: ['You are in as many teams as you may be. Leave one first.', '加入的团队已达上限，请先退出一个。'],
+  too_many_overrides: [
+    'This team has as many overrides as it may. Remove one first.',
+    '替班数量已达上限，请先删除一个。',
+  ],
+  alert_over: ['This alert has been resolved, so there is nothing to hand over.', '告警已恢复，无需转交。'],
 };

@@ -15,6 +15,7 @@ const tones: Record<EventKind, Tone> = {
   ...alertTones,
   fired: 'danger',
   reopened: 'danger',
+  handed_over: 'warning',
   sent: 'accent',
   due: 'neutral',
   fallback: 'warning',

@@ -22,6 +22,7 @@ export const wordings: Record<ReasonCode, Wording> = {
   low_priority: { en: ['inbox only: low priority never rings'], zh: ['仅进入收件箱：低优先级不响铃'] },
   quiet_hours: { en: ['inbox only: quiet hours'], zh: ['仅进入收件箱：免打扰时段'] },
   muted: { en: ['inbox only: muted'], zh: ['仅进入收件箱：已静音'] },
+  maintenance: { en: ['inbox only: the team has muted its source'], zh: ['仅进入收件箱：团队已将该来源静音'] },
   repeat: {
     en: ['inbox only: the same alert rang less than five minutes ago'],
     zh: ['仅进入收件箱：相同告警五分钟内已响过铃'],
@@ -57,6 +58,7 @@ export const wordings: Record<ReasonCode, Wording> = {
     zh: ['服务器在记录结果之前停止了', '消息仍有可能已经送达。'],
   },
   account_closed: { en: ['the account was deleted or disabled while this waited'], zh: ['等待期间账号已注销或被停用'] },
+  left_team: { en: ['its recipient left the team while this waited'], zh: ['等待期间接收人已离开团队'] },
   server_fault: {
     en: ['something went wrong on the server: its log has the details'],
     zh: ['服务器内部出错', '请服务器管理员查看日志。'],

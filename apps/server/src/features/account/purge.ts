@@ -3,6 +3,7 @@ import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import { eraseFilesOf } from '../../files/handles.ts';
 import { currentDate } from '../../outside/clock.ts';
 import { eraseMessages } from '../housekeeping/housekeeping.ts';
+import { closeTeamsOf } from '../teams/leaving.ts';
 import { eraseTopicsOf } from '../topics/erase.ts';
 import { revokeAccess } from './deletion.ts';
 import type { AccountParts } from './parts.ts';
@@ -16,10 +17,10 @@ const eraseMethods = statement(`
   delete from allowances using methods where strpos(key || ':', ':' || subject || ':') > 0`);
 
 // Messages and deliveries have no index by user, which every send would pay for. The inbox leads to nearly all of them.
-const takeEntries = statement<{ messageId: string; fromTopic: boolean }>(`
+const takeEntries = statement<{ messageId: string; fromTopic: boolean; teamId: string | null }>(`
   delete from inbox_entries where user_id = $1 and message_id = any (array (
     select message_id from inbox_entries where user_id = $1 order by seq limit ${BATCH_SIZE}))
-  returning message_id, from_topic`);
+  returning message_id, from_topic, team_id`);
 
 const eraseDeliveriesOfPosts = statement(`
   with erased as (delete from deliveries where user_id = $1 and message_id = any ($2) returning id)
@@ -42,7 +43,7 @@ const idsOf = (rows: { messageId: string }[] = []) => rows.map(({ messageId }) =
 const eraseInboxBatch = (db: Db, userId: string) =>
   withUserLock(db, userId, async (tx) => {
     const entries = await takeEntries(tx, userId);
-    const { own, posts } = Object.groupBy(entries, ({ fromTopic }) => (fromTopic ? 'posts' : 'own'));
+    const { own, posts } = Object.groupBy(entries, ({ fromTopic, teamId }) => teamId ?? (fromTopic ? 'posts' : 'own'));
     await eraseMessages(tx, idsOf(own));
     await eraseDeliveriesOfPosts(tx, userId, idsOf(posts));
     return entries.length;
@@ -69,6 +70,7 @@ async function purge(parts: AccountParts, userId: string) {
   if (!isStillDue) return;
 
   await eraseTopicsOf(parts, userId);
+  await closeTeamsOf(db, userId, currentDate(clock));
   await eraseFilesOf(db, userId);
   await inBatches(() => eraseInboxBatch(db, userId));
   await inBatches(() => eraseStrayMessages(db, userId));

@@ -32,7 +32,11 @@ export const keepingAnOperator = <T>(db: Db, change: (tx: Db) => Promise<T>) =>
   inTransaction(db, async (tx) => {
     await lockOperators(tx);
     const anyOperator = selectOperators(tx).limit(1);
-    const anyAccount = tx.selectFrom('users').select('id').where('status', '=', 'active').limit(1);
+    const anyAccount = tx
+      .selectFrom('users')
+      .select('id')
+      .where((eb) => eb.and({ status: 'active', isTeam: false }))
+      .limit(1);
     const hadOperator = await anyOperator.executeTakeFirst();
     const outcome = await change(tx);
     if (hadOperator && !(await anyOperator.executeTakeFirst()) && (await anyAccount.executeTakeFirst())) {

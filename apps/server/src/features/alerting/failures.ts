@@ -1,5 +1,6 @@
 // What follows a delivery that has failed for good: its fallback, another try of an open alert, and a notice.
 import type { Alert } from '../../alerts/alert.ts';
+import { passOnIfUnheard } from '../../alerts/on-call.ts';
 import { alertWithId, saveAlerts } from '../../alerts/store.ts';
 import { spend } from '../../db/allowances.ts';
 import type { Db } from '../../db/database.ts';
@@ -16,7 +17,7 @@ const STEP_PATIENCE = 7 * DAY;
 async function fallBack({ channels, clock }: BatchNeeds, tx: Db, account: Account, messageId: string, alert?: Alert) {
   const made = await tx
     .selectFrom('deliveries')
-    .select(['channel', 'instanceCode', 'cause', 'status'])
+    .select(['channel', 'instanceCode', 'recipientId', 'cause', 'status'])
     .where('messageId', '=', messageId)
     .execute();
   if (!made.some(({ cause, status }) => cause === 'requested' && status === 'failed')) return [];
@@ -35,18 +36,30 @@ async function fallBack({ channels, clock }: BatchNeeds, tx: Db, account: Accoun
 
 /** A step whose target may come back is tried again. For a target that cannot, the owner's devices ring. */
 function keepPaging(needs: BatchNeeds, account: Account, alert: Alert, failure: Failure) {
-  const { channel, targetId, cause, failingSince, hasLater } = failure;
+  const { channel, targetId, recipientId, cause, failingSince, hasLater } = failure;
   const code = account.targets.find(({ id }) => id === targetId)?.code;
   const isTriedAgain =
     cause === 'escalation' && failingSince && !hasLater && needs.clock.now() - alert.ladderAt < STEP_PATIENCE;
   const names = isTriedAgain ? [code ? `${channel}:${code}` : channel] : [];
-  const rangAt = alert.paged[account.id];
-  const isOwnerTold = cause === 'escalation' ? (rangAt ?? 0) >= Date.parse(failure.createdAt) : Boolean(rangAt);
+  const personIds = recipientId ? [recipientId] : (account.people ?? [account]).map(({ id }) => id);
+  const rangAt = Math.max(0, ...personIds.map((id) => alert.paged[id] ?? 0));
+  const isOwnerTold = cause === 'escalation' ? rangAt >= Date.parse(failure.createdAt) : Boolean(rangAt);
   if (channel !== 'app' && !failingSince && !isOwnerTold) names.push('app');
-  return escalateTo(needs, account, alert, names);
+  return escalateTo(needs, account, alert, [{ channels: names, to: recipientId ?? undefined }]);
 }
 
-async function isNews({ clock }: BatchNeeds, db: Db, { userId, channel, instanceCode, ...failure }: Failure) {
+/** This failure may have been the last hope of a team's step. */
+async function passOn({ clock }: BatchNeeds, tx: Db, alert: Alert, { createdAt }: Failure) {
+  const since = tx
+    .selectFrom('deliveries')
+    .select(['recipientId', 'status', 'note'])
+    .where('alertId', '=', alert.id)
+    .where('createdAt', '>=', new Date(createdAt));
+  passOnIfUnheard(alert, await since.execute(), clock.now());
+}
+
+async function isNews({ clock }: BatchNeeds, db: Db, { channel, instanceCode, ...failure }: Failure) {
+  const userId = failure.recipientId ?? failure.userId;
   const targetId = channel === 'app' ? userId : failure.targetId;
   // A target may fail every other message, and one that is not set up can never be seen to recover.
   const allowance = { key: `notices:${userId}:${channel}:${instanceCode}`, max: 1, periodMs: targetId ? HOUR : DAY };
@@ -70,17 +83,15 @@ async function followUp(needs: BatchNeeds, tx: Db, account: Account, failure: Fa
   const deliveries = await fallBack(needs, tx, account, messageId, alert);
   if (alert?.isTracked && alert.state === 'firing') deliveries.push(...keepPaging(needs, account, alert, failure));
   await addDeliveries(tx, currentTime(needs.clock), deliveries);
+  if (alert && account.team) await passOn(needs, tx, alert, failure);
   if (alert) await saveAlerts(tx, currentTime(needs.clock), [alert]);
 
-  if (!(await isNews(needs, tx, failure))) return;
-  const target = needs.channels.get(channel).name[account.language] + (instanceCode ? ` (${instanceCode})` : '');
-  await sendFromServer(
-    needs,
-    tx,
-    account.id,
-    failureNotice(account.language, target, error, message.priority === 'urgent'),
-    NOTICE,
-  );
+  const recipient = account.people?.find(({ id }) => id === failure.recipientId);
+  if ((failure.recipientId && !recipient) || !(await isNews(needs, tx, failure))) return;
+  // Only a member can put their own channel right.
+  const { id, language } = recipient ?? account;
+  const target = needs.channels.get(channel).name[language] + (instanceCode ? ` (${instanceCode})` : '');
+  await sendFromServer(needs, tx, id, failureNotice(language, target, error, message.priority === 'urgent'), NOTICE);
 }
 
 /** Follows up a locked user's failures. Gives how many there were. */

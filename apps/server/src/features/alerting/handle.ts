@@ -1,21 +1,29 @@
 // What a person, or the token that sent it, can do about an alert.
-import { acknowledge, type Actor } from '../../alerts/alert.ts';
+import { acknowledge, handOver, type Actor } from '../../alerts/alert.ts';
 import { describeAlert } from '../../alerts/describe.ts';
+import { passOnIfUnheard } from '../../alerts/on-call.ts';
+import { holdIfMuted } from '../../alerts/silence.ts';
 import { alertWithId, updateAlerts } from '../../alerts/store.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
+import type { Acting } from '../../http/api.ts';
+import { announceChange } from '../../live/announce.ts';
 import { changeEntries } from '../../live/entries.ts';
 import { currentDate, currentTime } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
 import { resolutionNotice } from '../../send/notices.ts';
-import { namesOfPaged } from '../../send/route.ts';
+import { isPersonal, namesOfPaged } from '../../send/route.ts';
 import { lockActiveSender } from '../../send/senders.ts';
 import { readOccurrences } from '../inbox/changes.ts';
+import { actingFor, personIdOf } from '../teams/acting.ts';
+import { addPages, escalateTo, requestedNamesOf } from './steps.ts';
 
-type Caller = Actor & { userId: string; tokenId?: string };
+type Caller = Actor & Acting & { tokenId?: string };
 
-async function findAlertOf(db: Db, { userId, tokenId }: Caller, messageId: string) {
+async function findAlertOf(db: Db, { userId, tokenId, member }: Caller, messageId: string) {
+  // They may have been removed since the gate let them in.
+  if (member && !(await actingFor(db, member.userId, 'team', userId))) throw new ApiError('message_not_found');
   const { alert, ...message } = await db
     .selectFrom('messages')
     .select(['id', 'count', 'source', 'alertId', alertWithId('messages.alertId').as('alert')])
@@ -36,10 +44,10 @@ export const acknowledgeMessage = (
 ) =>
   withUserLock(db, caller.userId, async (tx) => {
     const { alert, message } = await findAlertOf(tx, caller, messageId);
-    acknowledge(alert, { userId: caller.userId, via: caller.via }, clock.now(), until);
-    await readOccurrences(tx, caller.userId, message, currentDate(clock));
+    acknowledge(alert, { userId: personIdOf(caller), via: caller.via }, clock.now(), until);
+    await readOccurrences(tx, personIdOf(caller), message, currentDate(clock));
     await updateAlerts(tx, currentTime(clock), [alert]);
-    return describeAlert(alert);
+    return describeAlert((await findAlertOf(tx, caller, messageId)).alert);
   });
 
 /** Sends the occurrence that says so, to every target that was paged. */
@@ -58,13 +66,53 @@ export async function resolveMessage(
     const paged = namesOfPaged(alert, account);
     const draft = { ...resolutionNotice(account.language, title), key, channels: paged, fallback: [], resolved: true };
     const token = account.tokens.find(({ id }) => id === sourceId);
-    const origin = { token, sourceId, source: message.source ?? '', isNotice: true, actor: tokenId ? {} : { userId } };
-    const isQuiet = priority === 'low' || paged.length === 0;
+    const origin = {
+      token,
+      sourceId,
+      source: message.source ?? '',
+      isNotice: true,
+      actor: tokenId ? {} : { userId: personIdOf(caller) },
+    };
+    const isQuiet =
+      priority === 'low' ||
+      [account, ...(account.people ?? [])].every((each) => namesOfPaged(alert, each).length === 0);
     const sent = await sendFromServer(needs, tx, userId, { ...draft, priority: isQuiet ? 'low' : 'normal' }, origin);
     if (sent && !tokenId)
-      await changeEntries(tx, { userId, messageIds: [sent.id] }, { readAt: currentDate(needs.clock) });
+      await changeEntries(
+        tx,
+        { userId: personIdOf(caller), messageIds: [sent.id] },
+        { readAt: currentDate(needs.clock) },
+      );
     return (await findAlertOf(tx, caller, messageId)).alert;
   });
   needs.worker.wake();
   return describeAlert(resolved);
+}
+
+/** Pages that member's devices, and each personal channel that the send asked for. */
+export async function handOverMessage(
+  needs: BatchNeeds & Pick<Parts, 'db' | 'worker'>,
+  caller: Caller,
+  messageId: string,
+  { userId: to, note }: { userId: string; note?: string },
+) {
+  const { db, accounts, channels, clock, worker } = needs;
+  const handed = await db.transaction().execute(async (tx) => {
+    const account = (await lockActiveSender(accounts, tx, caller.userId))?.account;
+    const { alert } = await findAlertOf(tx, caller, messageId);
+    if (!account?.people?.some(({ id }) => id === to)) throw new ApiError('member_not_found', { field: 'userId' });
+    if (alert.state === 'resolved') throw new ApiError('alert_over');
+
+    handOver(alert, { userId: personIdOf(caller), toUserId: to, note }, clock.now());
+    holdIfMuted(account, alert, clock.now());
+    const personal = (await requestedNamesOf(tx, alert)).filter((name) => isPersonal(channels, name));
+    const pages = escalateTo(needs, account, alert, [{ channels: ['app', ...personal], to }]);
+    passOnIfUnheard(alert, pages, clock.now());
+    await addPages(tx, currentTime(clock), account, pages);
+    await updateAlerts(tx, currentTime(clock), [alert]);
+    await announceChange(tx, [account.id], 'deliveries');
+    return (await findAlertOf(tx, caller, messageId)).alert;
+  });
+  worker.wake();
+  return describeAlert(handed);
 }

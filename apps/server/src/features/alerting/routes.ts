@@ -1,19 +1,32 @@
-import type { Compilable } from 'kysely';
+import { sql, type Compilable } from 'kysely';
 import * as routes from '@multipush/contract/alerting';
 import { tagKey, tagLimits } from '@multipush/contract/tags';
-import { withUserLock } from '../../db/database.ts';
+import { holdIfMuted } from '../../alerts/silence.ts';
+import { findOpenAlerts, updateAlerts } from '../../alerts/store.ts';
+import { withUserLock, type Db } from '../../db/database.ts';
 import { invalidField, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
-import { currentDate } from '../../outside/clock.ts';
+import { currentDate, currentTime } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
+import { lockActiveSender } from '../../send/senders.ts';
+import { teamIdsOf } from '../teams/acting.ts';
 
-export function addAlerting(api: Api, { db, clock }: Pick<Parts, 'db' | 'clock'>) {
+export function addAlerting(api: Api, { db, clock, accounts }: Pick<Parts, 'db' | 'clock' | 'accounts'>) {
   const sourcesOf = (userId: string) =>
     db
       .selectFrom('sendTokens')
       .select('id')
-      .where('userId', '=', userId)
+      .where((eb) =>
+        eb('userId', '=', userId).or('userId', '=', eb.fn.any(sql<string[]>`array ${teamIdsOf(db, userId)}`)),
+      )
+      .unionAll(
+        db
+          .selectFrom('heartbeats')
+          .innerJoin('teams', 'teams.id', 'userId')
+          .select('heartbeats.id')
+          .where('userId', '=', userId),
+      )
       .unionAll(db.selectFrom('subscriptions').select('topicId as id').where('userId', '=', userId));
 
   const tagMutesOf = (userId: string) =>
@@ -41,9 +54,23 @@ export function addAlerting(api: Api, { db, clock }: Pick<Parts, 'db' | 'clock'>
     return { ...user, mutes, tagMutes: await tagMutesOf(userId) };
   }
 
+  /** A team's alerts that are firing wait for the end of a new mute, and page as soon as one is lifted. */
+  async function followMutes(tx: Db, userId: string) {
+    const account = (await lockActiveSender(accounts, tx, userId))?.account;
+    if (!account?.team) return;
+    const open = await findOpenAlerts(tx, userId, currentTime(clock));
+    for (const alert of open) if (!holdIfMuted(account, alert, clock.now())) alert.heldUntil &&= clock.now();
+    await updateAlerts(
+      tx,
+      currentTime(clock),
+      open.filter(({ heldUntil }) => heldUntil),
+    );
+  }
+
   async function change(userId: string, ...queries: Compilable[]) {
     await withUserLock(db, userId, async (tx) => {
       for (const query of queries) await tx.executeQuery(query);
+      await followMutes(tx, userId);
     });
     await announceChange(db, [userId], 'alerting');
     return describe(userId);

@@ -1,14 +1,17 @@
+import type { Step } from '@multipush/contract/message';
 import { reopen, type Alert } from '../../alerts/alert.ts';
-import { channelsOf, stepsDueBy } from '../../alerts/ladder.ts';
+import { stepsDueBy } from '../../alerts/ladder.ts';
+import { passOnIfUnheard } from '../../alerts/on-call.ts';
+import { holdIfMuted } from '../../alerts/silence.ts';
 import { findDueAlerts, updateAlerts } from '../../alerts/store.ts';
 import { anyOf, type Db } from '../../db/database.ts';
 import type { Account } from '../../delivery/accounts.ts';
-import { targetOf } from '../../delivery/delivery.ts';
+import { targetOf, type NewDelivery } from '../../delivery/delivery.ts';
 import { addDeliveries, restartDeliveries } from '../../delivery/queue.ts';
 import { changeEntries } from '../../live/entries.ts';
 import { currentTime } from '../../outside/clock.ts';
 import type { BatchNeeds } from '../../send/batch.ts';
-import { namesOfPaged, routeAll, routeTo, type Routing } from '../../send/route.ts';
+import { namesOfPaged, routeAgain, routeAll, type Routing } from '../../send/route.ts';
 
 type Needs = Pick<BatchNeeds, 'channels' | 'clock'>;
 
@@ -27,21 +30,52 @@ function routingOf({ clock }: Needs, account: Account, alert: Alert, cause: Rout
   };
 }
 
-export function escalateTo(needs: Needs, account: Account, alert: Alert, names: string[]) {
-  const pages = routeAll(needs.channels, routingOf(needs, account, alert, 'escalation'), names);
+/** A target that several of the steps name is paged once. */
+export function escalateTo(needs: Needs, account: Account, alert: Alert, steps: Pick<Step, 'channels' | 'to'>[]) {
+  const routing = routingOf(needs, account, alert, 'escalation');
+  const pages: NewDelivery[] = [];
+  for (const { channels, to } of steps)
+    pages.push(...routeAll(needs.channels, { ...routing, to }, channels, { except: pages }));
   return pages.map((page) => Object.assign(page, { needsFollowUp: page.status === 'failed' }));
 }
 
-function takeDueSteps(needs: Needs, account: Account, alert: Alert) {
-  const now = needs.clock.now();
-  if (alert.snoozedUntil && alert.snoozedUntil <= now) {
-    reopen(alert, now);
+/** The targets that its latest occurrence asked for. */
+export async function requestedNamesOf(tx: Db, { messageId }: Alert) {
+  const requested = await tx
+    .selectFrom('deliveries as d')
+    .leftJoin('channelInstances as i', 'i.id', 'targetId')
+    .select((eb) => ['channel', eb.fn.coalesce('code', 'instanceCode').as('code')])
+    .distinct()
+    .where((eb) => eb.and({ messageId, cause: 'requested' }))
+    .execute();
+  return requested.map(({ channel, code }) => (code ? `${channel}:${code}` : channel));
+}
+
+async function takeDueSteps(tx: Db, account: Account, alert: Alert, now: number) {
+  const isAwake = alert.snoozedUntil && alert.snoozedUntil <= now;
+  if (isAwake) reopen(alert, now);
+  if (holdIfMuted(account, alert, now)) return [];
+  // Someone else may be on call by now, so a team's alert starts over.
+  if (alert.heldUntil || (isAwake && account.team)) {
+    Object.assign(alert, { heldUntil: null, ladderAt: now, steppedAt: now });
+    if (alert.priority === 'low' && !isAwake) return [];
+    return [{ channels: [...(await requestedNamesOf(tx, alert)), 'app'] }];
+  }
+  if (isAwake) {
     const paged = namesOfPaged(alert, account);
-    return escalateTo(needs, account, alert, paged.length > 0 ? paged : ['app']);
+    return [{ channels: paged.length > 0 ? paged : ['app'] }];
   }
   const due = stepsDueBy(alert, now);
   if (due.length > 0) alert.steppedAt = now;
-  return escalateTo(needs, account, alert, channelsOf(due));
+  return due;
+}
+
+async function takeDuePages(needs: Needs, tx: Db, account: Account, alert: Alert) {
+  const now = needs.clock.now();
+  const steps = await takeDueSteps(tx, account, alert, now);
+  const pages = escalateTo(needs, account, alert, steps);
+  if (account.team && steps.length > 0) passOnIfUnheard(alert, pages, now);
+  return pages;
 }
 
 /** Delivers after all what was silenced as a repeat, though not to a person who has read it since. */
@@ -52,7 +86,7 @@ async function remind(needs: Needs, tx: Db, account: Account, alert: Alert) {
     .innerJoin('inboxEntries as e', (join) =>
       join.onRef('e.messageId', '=', 'd.messageId').onRef('e.userId', '=', 'd.userId'),
     )
-    .select(['id', 'channel', 'instanceCode', 'targetId', 'd.userId', 'cause', 'note', 'readAt'])
+    .select(['id', 'channel', 'instanceCode', 'targetId', 'd.userId', 'recipientId', 'cause', 'note', 'readAt'])
     .where('d.messageId', '=', alert.messageId)
     .where('state', '<>', 'deleted')
     .execute();
@@ -61,22 +95,27 @@ async function remind(needs: Needs, tx: Db, account: Account, alert: Alert) {
     const wasPagedSince = (alert.paged[targetOf(place)] ?? 0) > alert.occurredAt;
     if (note?.code !== 'repeat' || wasPagedSince || (readAt && channel.setup !== 'instances')) return [];
     alert.paged[targetOf(place)] = 0;
-    const code = account.targets.find((target) => target.id === place.targetId)?.code ?? place.instanceCode;
-    return { ...routeTo(routingOf(needs, account, alert, cause), channel, code), id };
+    const again = routeAgain(needs.channels, routingOf(needs, account, alert, cause), place);
+    return again ? { ...again, id } : [];
   });
   await restartDeliveries(tx, currentTime(needs.clock), owed);
 }
 
 /** A message that was deleted without being acknowledged comes back, so that its page has something to open. */
-async function restoreDeleted(tx: Db, messageIds: string[]) {
+export async function addPages(tx: Db, time: string, { id: userId }: Account, pages: NewDelivery[]) {
+  const idsOf = (some: NewDelivery[]) => [...new Set(some.map(({ messageId }) => messageId))];
   const restored = await tx
     .updateTable('messages')
     .set({ deletedAt: null })
-    .where('id', '=', anyOf(messageIds))
+    .where('id', '=', anyOf(idsOf(pages)))
     .where('deletedAt', 'is not', null)
     .returning('id')
     .execute();
-  if (restored.length > 0) await changeEntries(tx, { messageIds: restored.map(({ id }) => id) }, { state: 'listed' });
+  if (restored.length > 0)
+    await changeEntries(tx, { userId, messageIds: restored.map(({ id }) => id) }, { state: 'listed' });
+  for (const [memberId, theirs] of Map.groupBy(pages, ({ recipientId }) => recipientId))
+    if (memberId) await changeEntries(tx, { userId: memberId, messageIds: idsOf(theirs) }, { state: 'listed' });
+  await addDeliveries(tx, time, pages);
 }
 
 /** Does what has come due for a locked user's alerts. Gives how many there were. */
@@ -85,14 +124,9 @@ export async function runDueAlerts(needs: Needs, tx: Db, account: Account) {
   const alerts = await findDueAlerts(tx, account.id, time);
   if (alerts.length === 0) return 0;
 
-  const pages = alerts.flatMap((alert) => takeDueSteps(needs, account, alert));
-  if (account.isActive) {
-    await restoreDeleted(
-      tx,
-      pages.map(({ messageId }) => messageId),
-    );
-    await addDeliveries(tx, time, pages);
-  }
+  const pages = [];
+  for (const alert of alerts) pages.push(...(await takeDuePages(needs, tx, account, alert)));
+  if (account.isActive) await addPages(tx, time, account, pages);
   for (const alert of alerts)
     if (alert.remindAt && alert.remindAt <= needs.clock.now()) await remind(needs, tx, account, alert);
   await updateAlerts(tx, time, alerts);

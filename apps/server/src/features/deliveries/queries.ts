@@ -6,14 +6,21 @@ import { alertWithId } from '../../alerts/store.ts';
 import { anyOf, type Db } from '../../db/database.ts';
 import { describeDelivery } from '../../delivery/describe.ts';
 import { orFail } from '../../http/api-error.ts';
+import type { Acting } from '../../http/api.ts';
 import { pushReportsOf } from '../devices/reports.ts';
 import { describeScheduled } from '../scheduled/queries.ts';
+import { personIdOf } from '../teams/acting.ts';
+import { nameOfMember } from '../teams/names.ts';
+
+const recipient = sql<Delivery['recipient']>`case when recipient_id is not null then json_build_object(
+  'userId', recipient_id, 'name', ${nameOfMember(sql.ref('deliveries.userId'), 'deliveries.recipientId')}) end`;
 
 /** A broadcast's deliveries are its subscribers', and its owner may not learn who they are. */
 export const selectDeliveries = (db: Db) =>
   db
     .selectFrom('deliveries')
     .select(['id', 'channel', 'instanceCode', 'cause', 'status', 'error', 'note', 'attempts', 'updatedAt'])
+    .select(recipient.as('recipient'))
     .where('cause', '<>', 'broadcast')
     .$narrowType<Pick<Delivery, 'cause'>>()
     .orderBy('id');
@@ -38,14 +45,16 @@ export async function withHistory(db: Db, query: ReturnType<typeof selectDeliver
 /** With a `tokenId`, only a message that this token sent is found. */
 export async function describeDeliveries(
   db: Db,
-  { userId, tokenId }: { userId: string; tokenId?: string },
+  { userId, tokenId, member }: Acting & { tokenId?: string },
   messageId: string,
 ) {
   const scheduled = await describeScheduled(db, { userId, tokenId }, messageId);
   if (scheduled) return scheduled;
   const { topicId, fallback, fellBackAt, alert, ...message } = await db
     .selectFrom('messages')
-    .leftJoin('inboxEntries as entry', (join) => join.onRef('messageId', '=', 'id').on('entry.userId', '=', userId))
+    .leftJoin('inboxEntries as entry', (join) =>
+      join.onRef('messageId', '=', 'id').on('entry.userId', '=', personIdOf({ userId, member })),
+    )
     .select(['title', 'priority', 'createdAt', 'topicId', 'readAt', 'fallback', 'fellBackAt'])
     .select(alertWithId('messages.alertId').as('alert'))
     .where((eb) => eb.and({ id: messageId, 'messages.userId': userId, tokenId }))

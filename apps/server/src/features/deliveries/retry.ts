@@ -8,7 +8,7 @@ import { recordResults, restartDeliveries, retryAtOnce, supersedeOvertaken } fro
 import { announceChange } from '../../live/announce.ts';
 import { currentTime } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
-import { routeTo } from '../../send/route.ts';
+import { routeAgain } from '../../send/route.ts';
 import { lockActiveSender } from '../../send/senders.ts';
 
 type Needs = Pick<Parts, 'db' | 'clock' | 'accounts' | 'channels' | 'worker'>;
@@ -28,6 +28,9 @@ const selectRetriable = (db: Db, userId: string) =>
     .where('cause', '<>', 'broadcast')
     .where(sql<boolean>`error ->> 'code' <> 'superseded'`)
     .where('deletedAt', 'is', null)
+    .where(
+      sql<boolean>`(recipient_id is null or recipient_id in (select user_id from team_members where team_id = ${userId}))`,
+    )
     .orderBy('messageId', 'desc')
     .orderBy('d.id', 'desc');
 
@@ -49,7 +52,17 @@ async function retry(needs: Needs, userId: string, choose: (tx: Db) => ReturnTyp
   const retried = await withUserLock(db, userId, async (tx) => {
     const chosen = await choose(tx)
       .select(['d.id', 'd.userId', 'messageId', 'messages.alertId', 'priority', 'tokenId', 'cause', 'loudness'])
-      .select(['channel', 'instanceCode', 'targetId', nextTargetId, 'status', 'error', 'attempts', 'claim'])
+      .select([
+        'channel',
+        'instanceCode',
+        'recipientId',
+        'targetId',
+        nextTargetId,
+        'status',
+        'error',
+        'attempts',
+        'claim',
+      ])
       .limit(limits.retriesAtOnce)
       .forNoKeyUpdate('d')
       .execute();
@@ -68,13 +81,9 @@ async function retry(needs: Needs, userId: string, choose: (tx: Db) => ReturnTyp
       }
       // Ending it first frees whatever waits behind it at its old target.
       if (status === 'queued') await recordResults(tx, now, [{ ...delivery, status: 'failed' }]);
-      const code = account.targets.find((target) => target.id === delivery.nextTargetId)?.code ?? delivery.instanceCode;
       const routing = { account, messageId, priority, cause, sourceId: delivery.tokenId, now: clock.now() };
-      rerouted.push({
-        ...routeTo(routing, channels.get(delivery.channel), code),
-        id,
-        alertId: cause === 'answer' ? null : alertId,
-      });
+      const again = routeAgain(channels, routing, { ...delivery, targetId: delivery.nextTargetId });
+      if (again) rerouted.push({ ...again, id, alertId: cause === 'answer' ? null : alertId });
     }
     await restartDeliveries(tx, now, await supersedeOvertaken(tx, rerouted));
     await announceChange(tx, [userId], 'deliveries');

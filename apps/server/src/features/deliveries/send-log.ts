@@ -19,7 +19,7 @@ async function findSends(db: Db, userId: string, { tokenId, channel, status, bef
     .innerJoin('messages', 'messages.id', 'entry.messageId')
     .select(['id', 'title', 'source as tokenName', 'topicId', 'createdAt'])
     .where((eb) => eb.and({ 'entry.userId': userId, tokenId, isNotice: false }))
-    .where((eb) => eb('fromTopic', '=', false).or('messages.userId', '=', userId))
+    .where('messages.userId', '=', userId)
     .where('state', '<>', 'deleted');
   if (!channel && !status) return scanInbox(db, sends, { userId, below, limit });
 

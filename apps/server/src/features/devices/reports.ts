@@ -8,15 +8,16 @@ import { currentDate } from '../../outside/clock.ts';
 
 // A post is left out, as its owner may not learn who reads it. The phone's clock is believed only within reason.
 // The lock skips a message that is being erased, which would otherwise fail the foreign key.
-const insertReports = statement(`
+const insertReports = statement<{ userId: string }>(`
   insert into push_reports (message_id, device_id, device_name, shown_at)
   select m.id, d.id, d.name, greatest(m.created_at, least(shown."shownAt", $3))
   from jsonb_to_recordset($2) as shown ("messageId" uuid, "shownAt" timestamptz)
   join messages m on m.id = shown."messageId" and m.topic_id is null
-  join devices d on d.id = $1 and d.user_id = m.user_id
+  join devices d on d.id = $1 and (
+    d.user_id = m.user_id or exists (select from team_members where team_id = m.user_id and user_id = d.user_id))
   for key share of m
   on conflict do nothing
-  returning 1`);
+  returning (select user_id from messages where id = message_id)`);
 
 /** A service worker holds no sign-in, and is known by the key that came in its push. */
 export const findWebPushDevice = (db: Db, reportKey: string) =>
@@ -41,7 +42,11 @@ export async function recordShown(
   }
   const messages = JSON.stringify(shown.filter((push) => !isTest(push)));
   const added = await insertReports(db, deviceId, messages, currentDate(clock));
-  if (added.length > 0) await announceChange(db, [userId], 'deliveries');
+  await announceChange(
+    db,
+    added.map((owner) => owner.userId),
+    'deliveries',
+  );
 }
 
 export const pushReportsOf = (db: Db, messageId: string) =>

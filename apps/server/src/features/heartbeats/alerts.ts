@@ -38,7 +38,7 @@ function routingOf(heartbeat: HeartbeatRow, { kind }: News): Partial<Draft> {
   const routing = { key: keyOf(heartbeat), channels, fallback };
   return kind === 'up' || kind === 'deleted'
     ? { ...routing, members: [], resolved: true, priority: priority === 'low' ? 'low' : 'normal' }
-    : { ...routing, members: [kind], priority, escalate: escalate ?? [], mustAcknowledge };
+    : { ...routing, members: [kind], priority, escalate: escalate ?? undefined, mustAcknowledge };
 }
 
 /** Sends what the owners, who must be locked, do not know yet, and sets each `isAlerted`. Tells whether it sent any. */

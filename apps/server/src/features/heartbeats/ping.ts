@@ -12,7 +12,7 @@ import type { BatchNeeds } from '../../send/batch.ts';
 import { fingerprint } from '../../vault.ts';
 import { isPingKey, ownerOfPingKey } from './ping-key.ts';
 import { readCall, readPingQuery } from './read-call.ts';
-import { addHeartbeat, findBySlug, findHeartbeat, saveCall } from './store.ts';
+import { addHeartbeat, findBySlug, findHeartbeat, findMovedBySlug, saveCall } from './store.ts';
 import type { Uptime } from './uptime.ts';
 
 type Needs = BatchNeeds & Pick<Parts, 'db' | 'vault' | 'worker' | 'report'>;
@@ -43,7 +43,7 @@ export function addPings(api: Api, needs: Needs, uptime: Uptime) {
 
   async function bySlug(key: string, slug: string, mayCreate: boolean) {
     const { userId } = await ownerOfPingKey(db, key);
-    const known = await findBySlug(db, userId, slug);
+    const known = (await findBySlug(db, userId, slug)) ?? (await findMovedBySlug(db, userId, slug));
     if (known) return known;
     if (!mayCreate)
       throw new ApiError('heartbeat_not_found', { message: 'no heartbeat has this slug; ?create=1 would make one' });

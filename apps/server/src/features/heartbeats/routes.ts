@@ -5,6 +5,7 @@ import type { Parts } from '../../parts.ts';
 import type { BatchNeeds } from '../../send/batch.ts';
 import { preferencesOf } from '../sign-in/users.ts';
 import { checkTargets } from '../targets/readiness.ts';
+import { maySeeSecrets } from '../teams/acting.ts';
 import { listCalls, outputOf } from './calls.ts';
 import { pingKeyOf } from './ping-key.ts';
 import { checkSchedule } from './schedule.ts';
@@ -39,9 +40,10 @@ export function addHeartbeatRoutes(api: Api, needs: BatchNeeds & Pick<Parts, 'db
     return { ...typed, schedule: checkSchedule(typed.schedule, (await preferencesOf(tx, userId)).timeZone) };
   }
 
-  api.on(routes.listHeartbeats, async ({ userId }) => ({
-    items: (await heartbeatsOf(db, userId).orderBy('id').execute()).map(describe),
-  }));
+  api.on(routes.listHeartbeats, async (caller) => {
+    const items = (await heartbeatsOf(db, caller.userId).orderBy('id').execute()).map(describe);
+    return { items: maySeeSecrets(caller) ? items : items.map((item) => ({ ...item, url: '' })) };
+  });
 
   api.on(routes.createHeartbeat, ({ userId, body, tx }) =>
     withUserLock(tx, userId, async () =>

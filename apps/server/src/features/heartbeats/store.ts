@@ -24,6 +24,14 @@ export const findHeartbeat = (db: Db, userId: string, id: string) =>
 export const findBySlug = (db: Db, userId: string, slug: string) =>
   heartbeatsOf(db, userId).where('slug', '=', slug).executeTakeFirst();
 
+/** One that has moved to a team keeps the address that it had under its first owner's ping key. */
+export const findMovedBySlug = (db: Db, movedFrom: string, slug: string) =>
+  db
+    .selectFrom('heartbeats')
+    .selectAll()
+    .where((eb) => eb.and({ movedFrom, slug }))
+    .executeTakeFirst();
+
 const STATE = ['id', 'state', 'isAlerted', 'runs', 'callCount', 'lastPingAt', 'expectedAt', 'dueAt'] as const;
 
 // The list of ids keeps the planner, which takes any JSON for 100 rows, from reading the whole table.
@@ -65,17 +73,21 @@ async function requireFreeSlug(tx: Db, userId: string, slug?: string | null, id?
   if (holder && holder.id !== id) throw new ApiError('heartbeat_slug_taken', { field: 'slug' });
 }
 
+export async function requireRoom(tx: Db, userId: string, slug?: string | null) {
+  const isFull = await heartbeatsOf(tx, userId)
+    .offset(limits.heartbeatsPerUser - 1)
+    .executeTakeFirst();
+  if (isFull) throw new ApiError('too_many_heartbeats');
+  await requireFreeSlug(tx, userId, slug);
+}
+
 export async function addHeartbeat(
   needs: BatchNeeds & Pick<Parts, 'vault'>,
   tx: Db,
   userId: string,
   typed: NewHeartbeat,
 ) {
-  const isFull = await heartbeatsOf(tx, userId)
-    .offset(limits.heartbeatsPerUser - 1)
-    .executeTakeFirst();
-  if (isFull) throw new ApiError('too_many_heartbeats');
-  await requireFreeSlug(tx, userId, typed.slug);
+  await requireRoom(tx, userId, typed.slug);
 
   const key = randomBytes(16).toString('hex');
   const identity = { id: newId(), userId, keyHash: fingerprint(key), sealedKey: needs.vault.seal(key) };

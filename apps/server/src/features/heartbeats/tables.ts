@@ -20,6 +20,7 @@ export interface HeartbeatTables {
     userId: string;
     name: string;
     slug: string | null;
+    movedFrom: string | null;
     keyHash: string;
     sealedKey: string;
     schedule: Schedule;

@@ -9,6 +9,7 @@ import type { Api } from '../../http/api.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 import { acknowledgeMessage } from '../alerting/handle.ts';
 import { readOccurrences } from '../inbox/changes.ts';
+import { actingFor } from '../teams/acting.ts';
 import type { AlertPanel } from './alert-panel.ts';
 import { gonePage, messagePage } from './page.ts';
 
@@ -34,11 +35,13 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
     return db
       .selectFrom('deliveries as delivery')
       .innerJoin('messages', 'messages.id', 'delivery.messageId')
-      .innerJoin('users', 'users.id', 'delivery.userId')
+      .innerJoin('users', (join) =>
+        join.on((eb) => eb('users.id', '=', eb.fn.coalesce('recipientId', 'delivery.userId'))),
+      )
       .innerJoin('inboxEntries as entry', (join) =>
         join.onRef('entry.messageId', '=', 'messages.id').onRef('entry.userId', '=', 'users.id'),
       )
-      .select(['delivery.userId', 'delivery.messageId', 'language', 'timeZone', 'messages.createdAt'])
+      .select(['users.id as userId', 'delivery.messageId', 'language', 'timeZone', 'messages.createdAt'])
       .select(['title', 'content', 'contentType', 'url', 'params', 'priority', filesOfMessage.as('files')])
       .select(['delivery.id', 'channel', 'messages.count', alertWithId('messages.alertId').as('alert')])
       .select((eb) => eb('channel', '=', CHANNEL_THAT_REPORTS_READS).$castTo<boolean>().as('reportsRead'))
@@ -84,8 +87,10 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
   api.raw(acknowledgeOnPage, async ({ request, reply }) => {
     const found = await findPage(ByPageKey.parse(request.params).key);
     if (!found) return sendGonePage(request, reply);
-    if ((await panelOf(found))?.acknowledgeUrl)
-      await acknowledgeMessage(core, { userId: found.userId, via: found.channel }, found.messageId);
+    if ((await panelOf(found))?.acknowledgeUrl) {
+      const acting = await actingFor(db, found.userId, 'message', found.messageId);
+      await acknowledgeMessage(core, { userId: found.userId, ...acting, via: found.channel }, found.messageId);
+    }
     return reply.redirect(pageUrlOf(core, found.id), 303);
   });
 

@@ -44,10 +44,10 @@ async function removeOlderThan(core: Core, cutoff: Date) {
       await withUserLock(db, userId, async (tx) => {
         await removeOwnMessages(
           { db: tx, clock },
-          userId,
           messages.map(({ id }) => id),
         );
-        await forgetOldRemovals(tx, userId);
+        const members = await tx.selectFrom('teamMembers').select('userId').where('teamId', '=', userId).execute();
+        for (const reader of [{ userId }, ...members]) await forgetOldRemovals(tx, reader.userId);
       });
     }
     return old.length;

@@ -39,7 +39,7 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
     const entry = await findEntry(tx, userId, messageId);
     const readAt = readTime(clock, claimed);
     // It may have been read by marking all, which acknowledges nothing.
-    await noteSeen({ db: tx, clock }, entry, { userId, via: 'read' });
+    if (!entry.teamId) await noteSeen({ db: tx, clock }, entry, { userId, via: 'read' });
     if (entry.readAt && entry.readAt <= readAt) return { readAt: entry.readAt };
     await readOccurrences(tx, userId, entry, readAt);
     return { readAt };
@@ -48,16 +48,31 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
 const removeEntries = (tx: Db, userId: string, messageIds: string[]) =>
   changeEntries(tx, { userId, messageIds }, { state: 'deleted' });
 
-/** Housekeeping erases the messages once their deliveries have ended. The user must be locked. */
-export async function removeOwnMessages({ db: tx, clock }: Needs, userId: string, ids: string[]) {
-  await removeEntries(tx, userId, ids);
+/** A team's leave its members' inboxes too. Housekeeping erases them once their deliveries have ended. */
+export async function removeOwnMessages({ db: tx, clock }: Needs, ids: string[]) {
+  await changeEntries(tx, { messageIds: ids }, { state: 'deleted' });
   await tx
     .updateTable('messages')
     .set({ deletedAt: currentDate(clock) })
     .where('id', '=', anyOf(ids))
     .execute();
   const shortened = await laterRowsOf(tx, ids);
-  if (shortened.length > 0) await changeEntries(tx, { userId, messageIds: shortened });
+  if (shortened.length > 0) await changeEntries(tx, { messageIds: shortened });
+}
+
+/** The message lives on for the team. */
+function removeMembersEntries(db: Db, userId: string, entry: Occurrence) {
+  const left = db
+    .selectFrom('inboxEntries')
+    .select('messageId')
+    .where('userId', '=', userId)
+    .where('state', '<>', 'deleted')
+    .where('messageId', 'in', selectFold(db, entry).where('count', '<=', entry.count));
+  return inBatches(async () => {
+    const ids = (await left.limit(BATCH_SIZE).execute()).map(({ messageId }) => messageId);
+    await withUserLock(db, userId, (tx) => removeEntries(tx, userId, ids));
+    return ids.length;
+  });
 }
 
 /** Takes earlier occurrences with it, but no later one, which a phone that was offline has not seen. */
@@ -65,12 +80,13 @@ export async function removeMessage({ db, clock }: Needs, userId: string, messag
   const entry = await findEntry(db, userId, messageId);
   // A topic's post lives on for its other readers.
   if (entry.fromTopic) return withUserLock(db, userId, (tx) => removeEntries(tx, userId, [messageId]));
+  if (entry.teamId) return removeMembersEntries(db, userId, entry);
 
   await withUserLock(db, userId, (tx) => noteSeen({ db: tx, clock }, entry, { userId, via: 'delete' }));
   const oldest = selectFold(db, entry).where('count', '<=', entry.count).orderBy('count').limit(BATCH_SIZE);
   return inBatches(async () => {
     const ids = (await oldest.execute()).map(({ id }) => id);
-    await withUserLock(db, userId, (tx) => removeOwnMessages({ db: tx, clock }, userId, ids));
+    await withUserLock(db, userId, (tx) => removeOwnMessages({ db: tx, clock }, ids));
     return ids.length;
   });
 }

@@ -6,6 +6,7 @@ import { describeAlert } from '../../alerts/describe.ts';
 import { alertWithId } from '../../alerts/store.ts';
 import type { Db } from '../../db/database.ts';
 import { filesOfMessage } from '../../files/describe.ts';
+import { badgeOfTeam } from '../teams/names.ts';
 
 const excerpt = sql`substr(content, 1, ${sql.lit(EXCERPT_LENGTH)})`;
 
@@ -38,6 +39,7 @@ const selectEntries = (db: Db, userId: string) =>
     .select([readAt.as('readAt'), countLeft, 'contentType', 'question', alertWithId('messages.alertId').as('alert')])
     .select('fileCount as attachmentCount')
     .select(sql<string[]>`coalesce(tags, '{}')`.as('tags'))
+    .select(badgeOfTeam('entry.teamId').as('team'))
     .where('entry.userId', '=', userId);
 
 export const selectOpenings = (db: Db, userId: string) => selectEntries(db, userId).select(opening);

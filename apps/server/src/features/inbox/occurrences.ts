@@ -7,7 +7,7 @@ export const findEntry = (db: Db, userId: string, messageId: string) =>
   db
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'messageId')
-    .select(['id', 'alertId', 'count', 'readAt', 'fromTopic'])
+    .select(['id', 'alertId', 'count', 'readAt', 'fromTopic', 'teamId'])
     .where((eb) => eb.and({ 'entry.userId': userId, messageId }))
     .where('state', '<>', 'deleted')
     .executeTakeFirstOrThrow(orFail('message_not_found'));
@@ -45,6 +45,7 @@ export async function occurrencesOf(
   let fold = selectFold(db, await findEntry(db, userId, messageId));
   if (page.before) fold = fold.where('count', '<', (await findEntry(db, userId, page.before)).count);
   const newestFirst = selectOpenings(db, userId)
+    .where('state', '<>', 'deleted')
     .where('messageId', 'in', fold.orderBy('count', 'desc').limit(page.limit + 1))
     .orderBy('messages.count', 'desc');
   return takePage(newestFirst, page.limit, toItem);

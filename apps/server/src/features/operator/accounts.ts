@@ -10,6 +10,7 @@ import { addressOf, logAct, type Actor } from './log.ts';
 const selectAccounts = (db: Db) =>
   db
     .selectFrom('users')
+    .where('isTeam', '=', false)
     .select(['id', 'isOperator', 'isReviewer', 'createdAt', addressOf('users.id').as('address')])
     .select([
       sql<Account['status']>`case when disabled_at is null then status else 'disabled' end`.as('status'),

@@ -8,6 +8,7 @@ import type { Parts } from '../../parts.ts';
 import { keepingAnOperator, selectOperators } from '../account/roles.ts';
 import { sweepExpired } from '../housekeeping/housekeeping.ts';
 import { createInviteLink } from '../sign-in/links.ts';
+import { lockTeam, requireAdmin } from '../teams/lock.ts';
 import { changeAccount, listAccounts } from './accounts.ts';
 import { describeHealth, sampleHealth } from './health.ts';
 import { listActs, logAct, personOf } from './log.ts';
@@ -15,7 +16,10 @@ import { describeProvider } from './providers.ts';
 import { recoverAccount } from './recovery.ts';
 import { testProvider } from './test-provider.ts';
 
-function addInvites(api: Api, { db, clock, settings }: Pick<Parts, 'db' | 'clock' | 'settings'>) {
+function addInvites(
+  api: Api,
+  { db, clock, settings, accounts }: Pick<Parts, 'db' | 'clock' | 'settings' | 'accounts'>,
+) {
   api.on(routes.listInvites, async () => ({
     items: await db
       .selectFrom('signInLinks')
@@ -27,9 +31,10 @@ function addInvites(api: Api, { db, clock, settings }: Pick<Parts, 'db' | 'clock
       .execute(),
   }));
 
-  api.on(createInvite, async ({ userId, tx }) => {
+  api.on(createInvite, async ({ userId, body: { teamId }, tx }) => {
+    if (teamId) requireAdmin(await lockTeam({ accounts }, tx, teamId), userId);
     await logAct({ db: tx, clock, operatorId: userId }, 'create_invite');
-    return createInviteLink({ db: tx, clock, settings }, userId);
+    return createInviteLink({ db: tx, clock, settings }, userId, teamId);
   });
 
   api.on(routes.revokeInvite, ({ userId, params: { id } }) =>

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import type { Access, Route } from '@multipush/contract/route';
+import { TEAM_HEADER, type Access, type Route } from '@multipush/contract/route';
 import type { Core } from '../../core.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Callers, Gate } from '../../http/api.ts';
@@ -7,6 +7,7 @@ import { bearerToken } from '../../http/body.ts';
 import { receiveBody } from '../../http/receive.ts';
 import { admitKey, bearsKey } from '../api-keys/keys.ts';
 import { readSendFields, tokenOutsideBody } from '../send/fields.ts';
+import { admitForTeam } from '../teams/acting.ts';
 import { findToken, looksLikeSendToken } from '../tokens/tokens.ts';
 import type { Sessions } from './sessions.ts';
 
@@ -54,8 +55,15 @@ export function createGate({ db, clock }: Pick<Core, 'db' | 'clock'>, sessions: 
     userOrTopicToken: either,
   };
 
-  return (request, route) =>
+  const admit: Gate = (request, route) =>
     route.access !== 'public' && bearsKey(request.headers.authorization)
       ? admitKey({ db, clock }, bearerToken(request) ?? '', route.scope)
       : rules[route.access](request, route);
+
+  return (request, route) => {
+    const named = route.access === 'public' ? undefined : request.headers[TEAM_HEADER]?.toString();
+    const admitted = admit(request, route);
+    if (named === undefined && !route.teamFrom) return admitted;
+    return admitted.then((caller) => admitForTeam(db, caller, request, route, named));
+  };
 }

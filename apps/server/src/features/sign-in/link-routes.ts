@@ -6,6 +6,9 @@ import type { Api } from '../../http/api.ts';
 import { requireAddress } from '../../outside/address.ts';
 import type { Parts } from '../../parts.ts';
 import { setRoles } from '../account/roles.ts';
+import { readTeam } from '../teams/describe.ts';
+import { joinTeam } from '../teams/joining.ts';
+import type { TeamNeeds } from '../teams/lock.ts';
 import { findLink, spendLink } from './links.ts';
 import { hashPassword } from './password-hash.ts';
 import { storePassword } from './passwords.ts';
@@ -25,7 +28,7 @@ const requireEnabled = (db: Db, userId: string) =>
     .where('disabledAt', 'is', null)
     .executeTakeFirstOrThrow(orFail('account_disabled'));
 
-export function addLinks(api: Api, parts: Pick<Parts, 'db' | 'clock' | 'vault' | 'sessions' | 'settings'>) {
+export function addLinks(api: Api, parts: TeamNeeds & Pick<Parts, 'sessions'>) {
   const { sessions, settings } = parts;
 
   async function admitByLink(body: ParsedRequestOf<typeof routes.signInWithLink>['body']) {
@@ -43,13 +46,15 @@ export function addLinks(api: Api, parts: Pick<Parts, 'db' | 'clock' | 'vault' |
       }
       if (link.purpose === 'first_account') await setRoles(db, userId, { isOperator: true });
       await storePassword(db, userId, passwordHash);
+      if (link.teamId) await joinTeam({ ...parts, db }, link.teamId, userId);
       return userId;
     });
   }
 
   api.on(routes.describeLink, async ({ body }) => {
-    const { purpose, userId } = await findLink(parts, body.secret);
-    return { purpose, address: await addressOf(parts.db, userId) };
+    const { purpose, userId, teamId } = await findLink(parts, body.secret);
+    const teamName = teamId ? (await readTeam(parts, teamId)).team.name : undefined;
+    return { purpose, address: await addressOf(parts.db, userId), teamName };
   });
 
   api.on(routes.signInWithLink, ({ body, reply }) => sessions.startInBrowser(reply, 'link', () => admitByLink(body)));

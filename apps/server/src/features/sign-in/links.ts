@@ -6,6 +6,7 @@ import { newId } from '../../db/ids.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';
+import type { SignInTables } from './tables.ts';
 
 type Needs = Pick<Core, 'db' | 'clock' | 'settings'>;
 
@@ -14,11 +15,19 @@ const LIFETIMES: Record<LinkPurpose, number> = { first_account: DAY, invite: 7 *
 async function createLink(
   { db, clock, settings }: Needs,
   purpose: LinkPurpose,
-  { userId = null, createdBy = null }: { userId?: string | null; createdBy?: string | null } = {},
+  { userId = null, createdBy = null, teamId }: Partial<Record<'userId' | 'createdBy' | 'teamId', string | null>> = {},
 ) {
   const secret = randomBytes(24).toString('hex');
   const link = { id: newId(), expiresAt: dateIn(clock, LIFETIMES[purpose]) };
-  const row = { ...link, secretHash: fingerprint(secret), purpose, userId, createdBy, createdAt: currentDate(clock) };
+  const row = {
+    ...link,
+    secretHash: fingerprint(secret),
+    purpose,
+    userId,
+    createdBy,
+    teamId,
+    createdAt: currentDate(clock),
+  };
   await db
     .insertInto('signInLinks')
     .values(row)
@@ -31,15 +40,19 @@ async function createLink(
 /** Creates the server's operator, and is good only while there is no account. */
 export const createFirstAccountLink = (needs: Needs) => createLink(needs, 'first_account');
 
-export const createInviteLink = (needs: Needs, createdBy: string) => createLink(needs, 'invite', { createdBy });
+export const createInviteLink = (needs: Needs, createdBy: string, teamId?: string) =>
+  createLink(needs, 'invite', { createdBy, teamId });
 
 /** Opens the account with a new password. It replaces the account's earlier recovery link. */
 export const createRecoveryLink = (needs: Needs, userId: string, createdBy?: string) =>
   createLink(needs, 'recovery', { userId, createdBy });
 
-// An operator who is dismissed or disabled must not keep a way in through the links that they made.
-const selectGoodLink = statement<{ id: string; purpose: LinkPurpose; userId: string | null }>(`
-  select id, purpose, user_id from sign_in_links
+// An operator who is dismissed or disabled must not keep a way in through the links that they made,
+// nor a team's former admin a way into that team.
+const selectGoodLink = statement<Pick<SignInTables['signInLinks'], 'id' | 'purpose' | 'userId' | 'teamId'>>(`
+  select id, purpose, user_id,
+    (select team_id from team_members where team_id = link.team_id and user_id = created_by and role = 'admin')
+  from sign_in_links link
   where secret_hash = $1 and expires_at > $2
     and (purpose <> 'first_account' or not exists (select from users))
     and (created_by is null or created_by in (

@@ -9,6 +9,7 @@ export interface SignInTables {
     purpose: LinkPurpose;
     userId: string | null;
     createdBy: string | null;
+    teamId: string | null;
     createdAt: Date;
     expiresAt: Date;
   };

@@ -2,23 +2,26 @@ import type { ChannelInfo, Target } from '@multipush/contract/channels';
 import type { Reason } from '@multipush/contract/reasons';
 import { reasonNotice } from '@multipush/contract/reasons/word';
 import type { Channel } from '../../channels/registry.ts';
-import type { Db } from '../../db/database.ts';
+import { anyOf, type Db } from '../../db/database.ts';
 import type { Parts } from '../../parts.ts';
 import { instancesOf } from './instances.ts';
 
+/** A team's personal channels are those of its members. */
 async function loadSetup(db: Db, userId: string) {
+  const members = await db.selectFrom('teamMembers').select('userId').where('teamId', '=', userId).execute();
+  const people = anyOf([userId, ...members.map((member) => member.userId)]);
   const [instances, bindings, devices] = await Promise.all([
     instancesOf(db, userId).execute(),
-    db.selectFrom('channelBindings').selectAll().where('userId', '=', userId).execute(),
+    db.selectFrom('channelBindings').selectAll().where('userId', '=', people).execute(),
     db
       .selectFrom('devices')
       .select('id')
-      .where('userId', '=', userId)
+      .where('userId', '=', people)
       .where('pushHash', 'is not', null)
       .where('enabled', '=', true)
       .execute(),
   ]);
-  return { instances, bindings, devices };
+  return { instances, bindings, devices, isTeam: members.length > 0 };
 }
 
 type Setup = Awaited<ReturnType<typeof loadSetup>>;
@@ -26,7 +29,10 @@ type Setup = Awaited<ReturnType<typeof loadSetup>>;
 const counted = (count: number) => ({ count, state: count > 0 ? 'ready' : 'not_set' }) as const;
 const asNotice = (problem?: Reason | null) => (problem ? { text: reasonNotice(problem), needsAction: true } : null);
 
-async function stateOf(channel: Channel, { instances, bindings, devices }: Setup): Promise<Partial<ChannelInfo>> {
+async function stateOf(
+  channel: Channel,
+  { instances, bindings, devices, isTeam }: Setup,
+): Promise<Partial<ChannelInfo>> {
   if (channel.setup === 'devices') return counted(devices.length);
   if (channel.setup === 'instances') {
     const own = instances.filter(({ type }) => type === channel.type);
@@ -37,6 +43,7 @@ async function stateOf(channel: Channel, { instances, bindings, devices }: Setup
     };
   }
   if (!channel.available) return { state: 'unavailable' };
+  if (isTeam) return counted(bindings.filter(({ type }) => type === channel.type).length);
 
   const warning = channel.warning ?? null;
   const binding = bindings.find(({ type }) => type === channel.type);

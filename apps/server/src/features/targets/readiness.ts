@@ -1,8 +1,9 @@
-import { splitTargetName, stepsOf, type Escalation } from '@multipush/contract/message';
+import { isAudience, splitTargetName, stepsOf, type Escalation } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
 import { reasonSentence } from '@multipush/contract/reasons/word';
 import { channelsOf } from '../../alerts/ladder.ts';
 import type { Db } from '../../db/database.ts';
+import { findMember } from '../../delivery/teams.ts';
 import type { Parts } from '../../parts.ts';
 import { findTarget } from '../../send/route.ts';
 import { lockActiveSender } from '../../send/senders.ts';
@@ -21,11 +22,17 @@ export async function checkTargets(
   const account = (await lockActiveSender(accounts, tx, userId))?.account;
   if (!account) return [];
 
-  return [...new Set(names)].flatMap((name) => {
+  const unready = [...new Set(names)].flatMap((name) => {
     const named = splitTargetName(name);
     const channel = channels.get(named.channel);
     const isAvailable = !('available' in channel) || channel.available;
-    const problem = isAvailable ? findTarget(account, channel, named.instanceCode).problem : UNAVAILABLE;
+    const owners = (channel.setup !== 'instances' && account.people) || [account];
+    const problems = owners.map((owner) => findTarget(owner, channel, named.instanceCode).problem);
+    const problem = isAvailable ? problems.every(Boolean) && problems[0] : UNAVAILABLE;
     return problem ? `"${name}" is not ready: ${reasonSentence(problem)}` : [];
   });
+  const strangers = stepsOf(saved.escalate).flatMap(({ to = 'oncall' }) =>
+    isAudience(to) || findMember(account.team, to) ? [] : `"${to}" is no member of the team`,
+  );
+  return [...unready, ...strangers];
 }

@@ -3,6 +3,7 @@ import * as routes from '@multipush/contract/instances';
 import { newWebhookSecret } from '../../channels/webhook.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
+import { maySeeSecrets } from '../teams/acting.ts';
 import { addInstance, describeInstance, describeUses, editInstance, instancesOf, removeInstance } from './instances.ts';
 import { describeChannels, nameTargets } from './overview.ts';
 import { tryInstance } from './test-instance.ts';
@@ -13,8 +14,11 @@ export function addTargets(api: Api, parts: Parts) {
   api.on(listChannels, async ({ userId }) => ({ items: await describeChannels(parts, userId) }));
   api.on(listTargets, async ({ userId }) => ({ items: await nameTargets(parts, userId) }));
 
-  api.on(routes.listInstances, async ({ userId }) => ({
-    items: (await instancesOf(db, userId).execute()).map((instance) => describeInstance(vault, instance)),
+  api.on(routes.listInstances, async (caller) => ({
+    items: (await instancesOf(db, caller.userId).execute()).map((instance) => ({
+      ...describeInstance(vault, instance),
+      ...(!maySeeSecrets(caller) && { url: '', options: {} }),
+    })),
   }));
   api.on(routes.createInstance, async ({ userId, body, tx }) =>
     describeInstance(vault, await addInstance({ ...parts, db: tx }, userId, body)),

@@ -23,6 +23,7 @@ const icons: Record<EventKind, LucideIcon> = {
   ...alertIcons,
   fired: alertIcons.firing,
   reopened: alertIcons.firing,
+  handed_over: alertIcons.acknowledged,
   sent: Send,
   due: statusIcons.queued,
   fallback: CornerDownRight,

@@ -1,0 +1,15 @@
+export const teamErrors = {
+  not_for_teams: [403, 'this route cannot act for a team; leave the Multipush-Team header out'],
+  not_a_member: [403, 'you are not a member of the team that Multipush-Team names'],
+  not_an_admin: [403, 'only an admin of the team may do that'],
+  team_not_found: [404, 'you are in no such team'],
+  team_invite_not_found: [404, 'no team has this invite code'],
+  member_not_found: [404, 'the team has no such member'],
+  override_not_found: [404, 'no such override'],
+  feed_not_found: [404, 'no such calendar feed'],
+  last_admin: [409, 'a team needs an admin: appoint another first, or delete the team'],
+  team_full: [409, 'this team has as many members as it may'],
+  too_many_teams: [409, 'this account is in as many teams as it may'],
+  too_many_overrides: [409, 'this team has as many overrides as it may'],
+  alert_over: [409, 'the alert is resolved'],
+} as const;
