@@ -34,7 +34,15 @@ describe('webhook', () => {
     expect(fake.calls[1].json()).toEqual({
       type: 'message.created',
       timestamp: new Date(world.now() - 10_000).toISOString(),
-      data: { ...message, id: expect.any(String), contentType: 'markdown', priority: 'normal' },
+      data: {
+        ...message,
+        id: expect.any(String),
+        contentType: 'markdown',
+        tags: [],
+        priority: 'normal',
+        key: null,
+        resolved: false,
+      },
     });
     expect(fake.sent).toHaveLength(1);
   });

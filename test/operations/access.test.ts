@@ -22,7 +22,7 @@ const PUBLIC = [
   /^\/api\/web-logins(\/:id\/collect)?$/,
   /^\/api\/callbacks\/(wechat|qq)$/,
   /^\/api\/web-push\/(shown|acknowledge)$/,
-  /^\/(m|f|calendar|ping|api\/push)\/:key/,
+  /^\/(m|f|calendar|ping|api\/push|api\/account\/export)\/:key/,
   /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
   // Its GET and DELETE, which only answer 405.
   /^\/mcp$/,
@@ -30,7 +30,7 @@ const PUBLIC = [
 
 /** And so is opening one to API keys. */
 const SCOPED = {
-  read: /^(GET \/api\/((stats\/)?alerts|teams\/:id\/shifts|messages(\/:id(\/(deliveries|occurrences|timeline))?)?)|POST \/api\/messages\/lookup)$/,
+  read: /^(GET \/api\/((stats\/)?alerts|tags|teams\/:id\/shifts|messages(\/:id(\/(deliveries|occurrences|timeline))?)?)|POST \/api\/messages\/lookup)$/,
   // An instance's uses include the titles of messages.
   manage: /^\w+ \/api\/(tokens|instances|heartbeats)(\/(?!:id\/(uses|move))|$)/,
 };

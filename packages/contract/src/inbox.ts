@@ -4,6 +4,7 @@ import { Attachment } from './attachments.ts';
 import { limits } from './limits.ts';
 import { AlertStatus, ContentType, Priority } from './message.ts';
 import { routesTagged } from './route.ts';
+import { Tag } from './tags.ts';
 import { ById, Id, line, listOf, PageQuery, Timestamp } from './text.ts';
 
 const route = routesTagged('Inbox');
@@ -16,6 +17,7 @@ export const InboxItem = z
     seq: z.int().describe('Orders the inbox: a later arrival has a greater one.'),
     title: z.string(),
     preview: z.string(),
+    match: z.string().optional().describe('With `search`: the matching line of its body, params or file names.'),
     priority: Priority,
     tags: z.array(z.string()),
     count: z
@@ -31,13 +33,14 @@ export const InboxItem = z
     source: z.string().nullable().describe('The name that its token or topic had when it was sent.'),
     createdAt: Timestamp,
     readAt: Timestamp.nullable(),
+    isStarred: z.boolean(),
     alert: AlertStatus.nullable().describe('Set on a send that has a key or an escalation, or must be acknowledged.'),
     question: Question.nullable().describe('Set on a send that has answer buttons or allows a reply.'),
   })
   .meta({ id: 'InboxItem' });
 export type InboxItem = z.infer<typeof InboxItem>;
 
-/** Apart from `readAt`, `alert`, `question`, its buttons' results, `count` and `attachments`, a message never changes. */
+/** Apart from `readAt`, `isStarred`, `alert`, `question`, its buttons' results, `count` and `attachments`, a message never changes. */
 export const Message = InboxItem.extend({
   userId: Id.describe('Whose inbox it is in.'),
   content: z.string(),
@@ -55,11 +58,21 @@ export const KeptMessage = Message.extend({
 export type KeptMessage = z.infer<typeof KeptMessage>;
 
 export const InboxFilter = z.object({
-  filter: z.enum(['all', 'unread', 'topic']).default('all'),
-  search: line(limits.title).optional().describe('Part of a title, in any case.'),
+  filter: z.enum(['all', 'unread', 'topic', 'starred']).default('all'),
+  search: line(limits.title)
+    .optional()
+    .describe('Words that must all be in the title, body, params, tags or file names, in any case.'),
   tokenId: Id.optional(),
+  tag: Tag.optional(),
+  priority: Priority.optional(),
+  since: Timestamp.optional().describe('Leaves out what was sent before this time.'),
+  until: Timestamp.optional().describe('Leaves out what was sent at or after this time.'),
 });
 export type InboxFilter = z.infer<typeof InboxFilter>;
+
+/** Such a filter also finds a send whose row a later one with its key has taken over. */
+export const looksInOccurrences = ({ filter, search, tag, priority, since, until }: InboxFilter) =>
+  filter === 'starred' || [search?.trim(), tag, priority, since, until].some(Boolean);
 
 export const InboxPage = listOf(InboxItem).extend({
   removedIds: z.array(Id).describe('With `after`: the messages that have left the inbox.'),
@@ -76,7 +89,7 @@ export const listMessages = route({
   scope: 'read',
   summary: 'List the inbox, or what has changed in it',
   description:
-    'Gives the newest page, or an older one with `before`. With `after`, it gives every arrival, read and removal since that cursor, oldest change first and unfiltered. A cursor expires when it is very old, or when the server has been restored to a time before it.',
+    'Gives the newest page, or an older one with `before`. A search, tag, priority or time finds the latest matching send of each key. With `after`, it gives every arrival, read and removal since that cursor, oldest change first and unfiltered. A cursor expires when it is very old, or when the server has been restored to a time before it.',
   query: PageQuery.extend({
     ...InboxFilter.shape,
     after: z

@@ -35,10 +35,14 @@ export async function withHistory(db: Db, query: ReturnType<typeof selectDeliver
     .where('deliveryId', '=', anyOf(deliveries.map(({ id }) => id)))
     .orderBy('claim')
     .execute();
+  const byDelivery = Map.groupBy(attempts, ({ deliveryId }) => deliveryId);
   const historyOf = (id: string) =>
-    attempts.flatMap(({ deliveryId, error, ...attempt }) =>
-      deliveryId === id ? { ...attempt, error: error && reasonSentence(error), reason: error } : [],
-    );
+    (byDelivery.get(id) ?? []).map(({ startedAt, durationMs, error }) => ({
+      startedAt,
+      durationMs,
+      error: error && reasonSentence(error),
+      reason: error,
+    }));
   return deliveries.map((delivery) => ({ ...describeDelivery(delivery), history: historyOf(delivery.id) }));
 }
 

@@ -4,7 +4,8 @@ import { statement, withUserLock } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import { dateIn, DAY } from '../../outside/clock.ts';
 import { removeOwnMessages } from '../inbox/changes.ts';
-import { erasePost } from '../topics/erase.ts';
+import { spareStarred } from '../inbox/stars.ts';
+import { expirePost } from '../topics/erase.ts';
 
 /** A device further behind than this loads its inbox afresh anyway. */
 const REMEMBERED_CHANGES = 10_000;
@@ -21,7 +22,8 @@ const selectOld = statement<{ id: string; userId: string }>(`
 const forgetOldRemovals = statement(`
   with horizon as (select seq - ${REMEMBERED_CHANGES} from inboxes where user_id = $1),
   oldest as (
-    select * from inbox_entries where user_id = $1 and seq < (table horizon) order by seq limit ${2 * BATCH_SIZE}
+    select * from inbox_entries where user_id = $1 and seq < (table horizon) and (state = 'deleted' or not is_starred)
+    order by seq limit ${2 * BATCH_SIZE}
   ), forgotten as (
     delete from inbox_entries where user_id = $1 and message_id = any (array (
       select message_id from oldest where state = 'deleted' and changed_seq < (table horizon)))
@@ -41,11 +43,9 @@ async function removeOlderThan(core: Core, cutoff: Date) {
     const old = await selectOld(db, after, cutoff);
     after = old.at(-1)?.id ?? after;
     for (const [userId, messages] of Map.groupBy(old, (message) => message.userId)) {
+      const ids = messages.map(({ id }) => id);
       await withUserLock(db, userId, async (tx) => {
-        await removeOwnMessages(
-          { db: tx, clock },
-          messages.map(({ id }) => id),
-        );
+        await removeOwnMessages({ db: tx, clock }, await spareStarred(tx, ids));
         const members = await tx.selectFrom('teamMembers').select('userId').where('teamId', '=', userId).execute();
         for (const reader of [{ userId }, ...members]) await forgetOldRemovals(tx, reader.userId);
       });
@@ -58,9 +58,11 @@ async function removeOlderThan(core: Core, cutoff: Date) {
     .select('id')
     .where('sendAt', '<', cutoff)
     .where('status', 'not in', ['scheduled', 'sending']);
+  after = NIL;
   await inBatches(async () => {
-    const posts = await oldPosts.limit(BATCH_SIZE).execute();
-    for (const { id } of posts) await erasePost(core, id);
+    const posts = await oldPosts.where('id', '>', after).orderBy('id').limit(BATCH_SIZE).execute();
+    after = posts.at(-1)?.id ?? after;
+    for (const { id } of posts) await expirePost(core, id);
     return posts.length;
   });
 }

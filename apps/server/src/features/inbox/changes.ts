@@ -5,7 +5,7 @@ import { anyOf, withUserLock, type Db } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import { changeEntries } from '../../live/entries.ts';
 import { currentDate, currentTime, type Clock } from '../../outside/clock.ts';
-import { findEntry, laterRowsOf, selectFold, type Occurrence } from './occurrences.ts';
+import { findEntry, laterRowsOf, selectFold, type Entry, type Occurrence } from './occurrences.ts';
 
 type Needs = Pick<Core, 'db' | 'clock'>;
 
@@ -76,10 +76,9 @@ function removeMembersEntries(db: Db, userId: string, entry: Occurrence) {
 }
 
 /** Takes earlier occurrences with it, but no later one, which a phone that was offline has not seen. */
-export async function removeMessage({ db, clock }: Needs, userId: string, messageId: string) {
-  const entry = await findEntry(db, userId, messageId);
+export async function removeEntry({ db, clock }: Needs, userId: string, entry: Entry) {
   // A topic's post lives on for its other readers.
-  if (entry.fromTopic) return withUserLock(db, userId, (tx) => removeEntries(tx, userId, [messageId]));
+  if (entry.fromTopic) return withUserLock(db, userId, (tx) => removeEntries(tx, userId, [entry.id]));
   if (entry.teamId) return removeMembersEntries(db, userId, entry);
 
   await withUserLock(db, userId, (tx) => noteSeen({ db: tx, clock }, entry, { userId, via: 'delete' }));

@@ -1,11 +1,13 @@
 import type { InboxFilter } from '@multipush/contract/inbox';
+import { excerptOfMatch, searchWords } from '@multipush/contract/search';
 import { statement, type Db } from '../../db/database.ts';
 import { pageOf } from '../../db/page.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { cursorAt, positionOf } from './cursor.ts';
-import { selectItems, toItem } from './items.ts';
+import { isRowOf } from './filter.ts';
+import { selectItems, selectOpenings, toItem } from './items.ts';
 import { scanInbox } from './scan.ts';
-import { mentions } from './search.ts';
+import { matchingLine } from './search.ts';
 
 // The stored count includes entries that a pending "mark all read" covers, so meanwhile the later ones are counted.
 const selectInbox = statement<{ seq: number; oldestCursor: number; readUpTo: number; unread: number }>(`
@@ -34,24 +36,30 @@ export async function seqOf(db: Db, userId: string, messageId: string) {
 
 type InboxPage = InboxFilter & { before?: string; limit: number };
 
-export async function inboxPage(db: Db, userId: string, page: InboxPage) {
-  const { filter, search: text, tokenId, before } = page;
+export async function inboxPage(db: Db, userId: string, page: InboxPage, isAbandoned?: () => boolean) {
+  const { filter, tokenId, before } = page;
+  const words = searchWords(page.search);
   const isUnread = filter === 'unread';
   // The cursor is read first: a change made meanwhile is then reported twice rather than never.
   const inbox = await inboxOf(db, userId);
   const below = before ? await seqOf(db, userId, before) : inbox.seq + 1;
 
-  let query = selectItems(db, userId);
+  let query = selectOpenings(db, userId)
+    .$if(words.length > 0, (rows) => rows.select(matchingLine(words).as('line')))
+    .where(isRowOf(page));
   if (isUnread) query = query.where('readAt', 'is', null).where('seq', '>', inbox.readUpTo);
   if (filter === 'topic') query = query.where('fromTopic', '=', true);
   if (tokenId) query = query.where('tokenId', '=', tokenId);
-  if (text) query = query.where(mentions(text));
 
   // Knowing how many are unread saves looking through all the rest for one more.
   const limit = Math.min(page.limit + 1, isUnread ? inbox.unread : Infinity);
   const cursor = await cursorAt(db, userId, inbox.seq);
-  const rows = await scanInbox(db, query, { userId, below, limit });
-  return { ...pageOf(rows, page.limit, toItem), removedIds: [], cursor, unreadCount: inbox.unread };
+  const rows = await scanInbox(db, query, { userId, below, limit, isAbandoned });
+  const found = pageOf(rows, page.limit, ({ line, ...row }) => ({
+    ...toItem(row),
+    match: line ? excerptOfMatch(line, words, row.contentType) : undefined,
+  }));
+  return { ...found, removedIds: [], cursor, unreadCount: inbox.unread };
 }
 
 // An entry stands in the feed once: at its latest change, or else at its arrival.

@@ -20,10 +20,13 @@ export const opening = sql<string>`case
   when length(regexp_replace(${excerpt}, ${MARKUP}, '', 'gi')) >= ${sql.lit(ENOUGH_TEXT)} then ${excerpt}
   else content end`.as('content');
 
-// Occurrences are deleted from the oldest on, so the first one left tells how many have gone.
-const countLeft = sql<number>`case when messages.count = 1 then 1 else messages.count + 1 - (
-  select min(count) from messages as fold
-  where fold.alert_id = messages.alert_id and fold.deleted_at is null) end`.as('count');
+const fold = sql`messages as fold where fold.alert_id = messages.alert_id and fold.deleted_at is null`;
+
+// Occurrences are deleted from the oldest on, so those left are an unbroken run, after any that a star has kept.
+const countLeft = sql<number>`case when messages.count = 1 then 1 else (
+  select messages.count + 1 - run.first + (select count(*) from ${fold} and fold.count < run.first)
+  from (select least(min(fold.count), messages.count) as first from ${fold} and not fold.is_past_retention) as run
+) end`.as('count');
 
 /** Includes a "mark all read" that has yet to be written to the entry. */
 const readAt = sql<Date | null>`coalesce(entry.read_at, (
@@ -38,7 +41,7 @@ const selectEntries = (db: Db, userId: string) =>
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
     .select([readAt.as('readAt'), countLeft, 'contentType', 'question', alertWithId('messages.alertId').as('alert')])
     .select('fileCount as attachmentCount')
-    .select(sql<string[]>`coalesce(tags, '{}')`.as('tags'))
+    .select([sql<string[]>`coalesce(tags, '{}')`.as('tags'), 'isStarred'])
     .select(badgeOfTeam('entry.teamId').as('team'))
     .where('entry.userId', '=', userId);
 

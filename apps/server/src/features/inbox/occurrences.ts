@@ -3,14 +3,18 @@ import { takePage } from '../../db/page.ts';
 import { orFail } from '../../http/api-error.ts';
 import { selectOpenings, toItem } from './items.ts';
 
-export const findEntry = (db: Db, userId: string, messageId: string) =>
+export const selectOwnEntries = (db: Db, userId: string) =>
   db
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'messageId')
     .select(['id', 'alertId', 'count', 'readAt', 'fromTopic', 'teamId'])
-    .where((eb) => eb.and({ 'entry.userId': userId, messageId }))
-    .where('state', '<>', 'deleted')
-    .executeTakeFirstOrThrow(orFail('message_not_found'));
+    .where('entry.userId', '=', userId)
+    .where('state', '<>', 'deleted');
+
+export const findEntry = (db: Db, userId: string, messageId: string) =>
+  selectOwnEntries(db, userId).where('messageId', '=', messageId).executeTakeFirstOrThrow(orFail('message_not_found'));
+
+export type Entry = Awaited<ReturnType<typeof findEntry>>;
 
 export interface Occurrence {
   id: string;

@@ -23,23 +23,27 @@ const lockReaders = statement<{ userId: string }>(`
   where message_id = $1 and e.user_id > $2 and state <> 'deleted'
   order by e.user_id limit ${BATCH_SIZE} for no key update of i`);
 
-const removeEntries = statement(`
+const removeEntries = statement<{ userId: string }>(`
   with inbox as (
     update inboxes i set seq = i.seq + 1, unread = unread - (state = 'listed' and read_at is null)::int
     from unnest($2::uuid[]) as reader (user_id) join inbox_entries e using (user_id)
-    where i.user_id = reader.user_id and message_id = $1 and state <> 'deleted'
+    where i.user_id = reader.user_id and message_id = $1 and state <> 'deleted' and not ($3 and is_starred)
     returning i.user_id, i.seq
   )
   update inbox_entries e set state = 'deleted', changed_seq = inbox.seq
-  from inbox where message_id = $1 and e.user_id = inbox.user_id`);
+  from inbox where message_id = $1 and e.user_id = inbox.user_id
+  returning e.user_id`);
 
-async function removeFromInboxes({ preparedDb }: Needs, postId: string) {
+async function removeFromInboxes({ preparedDb }: Needs, postId: string, { sparesStarred = false } = {}) {
   let after: string = NIL;
   await inBatches(() =>
     preparedDb.transaction().execute(async (tx) => {
       const readers = (await lockReaders(tx, postId, after)).map(({ userId }) => userId);
-      await removeEntries(tx, postId, readers);
-      await announceInbox(tx, readers);
+      const emptied = await removeEntries(tx, postId, readers, sparesStarred);
+      await announceInbox(
+        tx,
+        emptied.map(({ userId }) => userId),
+      );
       after = readers.at(-1) ?? after;
       return readers.length;
     }),
@@ -50,6 +54,13 @@ export async function erasePost(needs: Needs, postId: string) {
   await removeFromInboxes(needs, postId);
   await eraseMessages(needs.db, [postId]);
   await needs.db.deleteFrom('posts').where('id', '=', postId).execute();
+}
+
+/** A post that a reader has starred leaves only the other inboxes. */
+export async function expirePost(needs: Needs, postId: string) {
+  await removeFromInboxes(needs, postId, { sparesStarred: true });
+  const entries = needs.db.selectFrom('inboxEntries').select('userId').where('messageId', '=', postId);
+  if (!(await entries.where('state', '<>', 'deleted').limit(1).executeTakeFirst())) await erasePost(needs, postId);
 }
 
 const dropSubscribers = statement<{ userId: string }>(`
