@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { createInvite } from '@multipush/contract/links';
 import { expect, test } from '@playwright/test';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { startWebPush } from '../fakes/web-push.ts';
 import { createDeployment } from '../world/deployment.ts';
 import { freePort } from '../world/ports.ts';
-import { button, expectAccessible, field, heading, runCopiedCurl } from './console/fixture.ts';
+import { button, expectAccessible, field, heading, railLink, runCopiedCurl } from './console/fixture.ts';
 import { connectPushService } from './push-service.ts';
 
 const PASSWORD = 'correct horse battery';
@@ -63,8 +62,9 @@ test('a fresh install rings a phone in five steps, and a second user needs no sh
   await expect.poll(() => webPush.sent).toHaveLength(2);
   await expect(phone.getByText(webPush.sent[1].message.title).first()).toBeVisible();
 
-  const invite = await desk.request.post(server.url + createInvite.path, { data: {}, headers: { origin: server.url } });
-  const { url: inviteLink } = await invite.json();
+  await railLink(desk, 'Server').click();
+  await button(desk, 'Invite someone').click();
+  const inviteLink = await desk.getByRole('dialog').getByText('/#/link/').innerText();
   const colleague = cleanUp.use(await browser.newPage());
   await createAccount(colleague, inviteLink, 'mei@example.com');
 

@@ -9,7 +9,7 @@ create table api_keys (
   last_used_at timestamptz -- to the minute
 );
 create index on api_keys (user_id);
-create trigger note_change after insert or update of name or delete on api_keys
+create trigger note_change after insert or delete on api_keys
   for each row execute function note_setup_change('keys');
 
 -- It holds no address, so a purged account leaves only a blank.

@@ -28,7 +28,6 @@ export const NewApiKey = z.object({
 export type NewApiKey = z.infer<typeof NewApiKey>;
 
 const all = { path: '/api/keys', access: 'user' } as const;
-const one = { path: '/api/keys/:id', access: 'user', params: ById, errors: ['key_not_found'] } as const;
 
 export const listKeys = route({ ...all, method: 'GET', summary: 'List API keys', reply: listOf(ApiKey) });
 
@@ -42,12 +41,11 @@ export const createKey = route({
   errors: ['too_many_keys'],
 });
 
-export const renameKey = route({
-  ...one,
-  method: 'PATCH',
-  summary: 'Rename an API key',
-  body: NewApiKey.pick({ name: true }),
-  reply: ApiKey,
+export const revokeKey = route({
+  method: 'DELETE',
+  path: '/api/keys/:id',
+  access: 'user',
+  summary: 'Revoke an API key',
+  params: ById,
+  errors: ['key_not_found'],
 });
-
-export const revokeKey = route({ ...one, method: 'DELETE', summary: 'Revoke an API key' });

@@ -101,6 +101,7 @@ export type ProviderId = z.infer<typeof ProviderId>;
 
 export const Provider = z.object({
   id: ProviderId,
+  kind: z.enum(['push', 'mail_and_sms', 'chat', 'sign_in', 'monitoring']),
   isSetUp: z.boolean(),
   missing: z.array(z.string()).describe('The settings that it lacks. One that is set up can do more with them.'),
   testsWith: z.enum(['email', 'phone']).nullable().describe('The kind of address that its test needs.'),

@@ -25,12 +25,10 @@ const pretty = (value: unknown) => JSON.stringify(value, null, 2);
 const quoted = (word: string) => (/^[\w./:@-]+$/.test(word) ? word : `'${word.replaceAll("'", `'\\''`)}'`);
 const command = (...lines: string[]) => lines.join(' \\\n  ');
 
-const curl = ({ url, token }: Connection, ...options: string[]) =>
-  command(
-    `curl ${quoted(addressOf(url, sendMessage.path))}`,
-    `-H ${quoted(`Authorization: Bearer ${token}`)}`,
-    ...options,
-  );
+export const curlTo = (path: string, { url, token }: Connection, ...options: string[]) =>
+  command(`curl ${quoted(addressOf(url, path))}`, `-H ${quoted(`Authorization: Bearer ${token}`)}`, ...options);
+
+const curl = (connection: Connection, ...options: string[]) => curlTo(sendMessage.path, connection, ...options);
 
 /** The command that makes this send from a POSIX shell. */
 export function curlFor(connection: Connection, request: Partial<SendRequest>) {

@@ -14,6 +14,7 @@ import {
   Rocket,
   ScrollText,
   Send,
+  ServerCog,
   ShieldCheck,
 } from 'lucide-react';
 import { lazy, type ReactNode, Suspense } from 'react';
@@ -27,7 +28,7 @@ const WaitingCount = lazy(() => import('../features/review/WaitingCount.tsx'));
 
 export function Rail({ onNavigate }: { onNavigate?: () => void }) {
   const t = useShellWords();
-  const { isReviewer } = useUser();
+  const { isReviewer, isOperator } = useUser();
   const unread = useUnreadCount();
 
   const link = (page: Parameters<typeof t>[0], Icon: LucideIcon, count?: ReactNode) => (
@@ -74,6 +75,7 @@ export function Rail({ onNavigate }: { onNavigate?: () => void }) {
       <div>
         {link('start', Rocket)}
         {link('account', CircleUser)}
+        {isOperator && link('operator', ServerCog)}
       </div>
     </nav>
   );

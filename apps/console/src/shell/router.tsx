@@ -31,6 +31,7 @@ export const router = createHashRouter([
       page('discover/:id?', async () => (await import('../features/topics/DiscoverPage.tsx')).DiscoverPage),
       page('topics/:id?', async () => (await import('../features/topics/MyTopicsPage.tsx')).MyTopicsPage),
       page('review/:tab?', async () => (await import('../features/review/ReviewPage.tsx')).ReviewPage),
+      page('operator/:tab?', async () => (await import('../features/operator/OperatorPage.tsx')).OperatorPage),
       page('account', async () => (await import('../features/account/AccountPage.tsx')).AccountPage),
       page('alerts', async () => (await import('../features/alerting/AlertsPage.tsx')).AlertsPage),
       page('heartbeats/:id?', async () => (await import('../features/alerting/HeartbeatsPage.tsx')).HeartbeatsPage),

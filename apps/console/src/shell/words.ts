@@ -19,6 +19,7 @@ export const useShellWords = defineWords('console-shell', {
     review: 'Review',
     start: 'Get Started',
     account: 'Account',
+    operator: 'Server',
     loadMore: 'Load more',
   },
   zh: {
@@ -38,6 +39,7 @@ export const useShellWords = defineWords('console-shell', {
     review: '审核',
     start: '快速上手',
     account: '账号',
+    operator: '服务器管理',
     loadMore: '加载更多',
   },
 });

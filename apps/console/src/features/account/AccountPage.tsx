@@ -4,6 +4,7 @@ import { privacyPolicy } from '@multipush/client/consent/policy';
 import { useLocalized } from '@multipush/client/i18n/words';
 import { useState } from 'react';
 import { Page } from '../../ui/Page.tsx';
+import { ApiKeys } from '../api-keys/ApiKeys.tsx';
 import { DesktopNotifications } from '../devices/DesktopNotifications.tsx';
 import { PolicyDialog } from '../sign-in/PolicyDialog.tsx';
 import { DeletionDialog } from './DeletionDialog.tsx';
@@ -23,6 +24,7 @@ export function AccountPage() {
       <Methods />
       <Devices />
       <DesktopNotifications />
+      <ApiKeys />
       <Group justify="space-between">
         <Button variant="default" onClick={() => show('policy')}>
           {localized(privacyPolicy.title)}

@@ -1,12 +1,14 @@
 import { useDevices } from '@multipush/client/account/use-devices';
 import { useMethodNames } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
+import { useKeyWords } from '@multipush/client/api-keys/words';
 import { useApi } from '@multipush/client/api/context';
 import { privacyPolicy } from '@multipush/client/consent/policy';
 import { useLocalized } from '@multipush/client/i18n/words';
 import { useSignInWords } from '@multipush/client/sign-in/words';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import KeySquare from 'lucide-react-native/icons/key-square';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -32,6 +34,7 @@ export function AccountScreen() {
   const t = useAccountWords();
   const signInWords = useSignInWords();
   const scannerWords = useScannerWords();
+  const keyWords = useKeyWords();
   const nameOf = useMethodNames();
   const localized = useLocalized();
   const navigation = useAppNavigation();
@@ -76,6 +79,7 @@ export function AccountScreen() {
           subtitle={serverUrl.replace(/^https?:\/\//, '')}
           onPress={() => setChoosingServer(true)}
         />
+        <Row icon={KeySquare} title={keyWords('title')} onPress={() => navigation.navigate('ApiKeys')} />
         <Row icon={ShieldCheck} title={localized(privacyPolicy.title)} onPress={() => navigation.navigate('Privacy')} />
       </Group>
       <Group>

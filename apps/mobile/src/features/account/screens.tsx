@@ -1,5 +1,7 @@
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { Screens, Tab } from '../../navigation/routes.ts';
+import { ApiKeysScreen } from '../api-keys/ApiKeysScreen.tsx';
+import { NewApiKeyScreen } from '../api-keys/NewApiKeyScreen.tsx';
 import { AccountScreen } from './AccountScreen.tsx';
 import { DeleteAccountScreen } from './DeleteAccountScreen.tsx';
 import { DevicesScreen } from './DevicesScreen.tsx';
@@ -7,11 +9,16 @@ import { PrivacyScreen } from './PrivacyScreen.tsx';
 import { ScannerScreen } from './scanner/ScannerScreen.tsx';
 import { SignInMethodsScreen } from './SignInMethodsScreen.tsx';
 
-export type AccountParams = Record<'SignInMethods' | 'Devices' | 'Scanner' | 'Privacy' | 'DeleteAccount', undefined>;
+export type AccountParams = Record<
+  'SignInMethods' | 'Devices' | 'ApiKeys' | 'NewApiKey' | 'Scanner' | 'Privacy' | 'DeleteAccount',
+  undefined
+>;
 
 export const accountScreens: Screens<AccountParams> = {
   SignInMethods: SignInMethodsScreen,
   Devices: DevicesScreen,
+  ApiKeys: ApiKeysScreen,
+  NewApiKey: NewApiKeyScreen,
   Scanner: ScannerScreen,
   Privacy: PrivacyScreen,
   DeleteAccount: DeleteAccountScreen,

@@ -31,17 +31,6 @@ export function addApiKeys(api: Api, { db, clock }: Pick<Core, 'db' | 'clock'>) 
     }),
   );
 
-  api.on(routes.renameKey, ({ userId, params: { id }, body }) =>
-    withUserLock(db, userId, (tx) =>
-      tx
-        .updateTable('apiKeys')
-        .set(body)
-        .where((eb) => eb.and({ id, userId }))
-        .returning(COLUMNS)
-        .executeTakeFirstOrThrow(orFail('key_not_found')),
-    ),
-  );
-
   api.on(routes.revokeKey, async ({ userId, params: { id } }) => {
     await withUserLock(db, userId, (tx) =>
       tx

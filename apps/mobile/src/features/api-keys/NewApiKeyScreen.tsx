@@ -1,0 +1,68 @@
+import { useKeyForm } from '@multipush/client/api-keys/use-keys';
+import { useKeyWords } from '@multipush/client/api-keys/words';
+import { useCommonWords } from '@multipush/client/i18n/common';
+import Copy from 'lucide-react-native/icons/copy';
+import { Button } from '../../ui/Button.tsx';
+import { CodeBlock } from '../../ui/CodeBlock.tsx';
+import { ErrorText } from '../../ui/ErrorText.tsx';
+import { Group } from '../../ui/Group.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { SwitchRow } from '../../ui/SwitchRow.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { FormField } from '../../ui/TextField.tsx';
+import { useCopy } from '../../ui/useCopy.ts';
+import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
+
+export function NewApiKeyScreen() {
+  const t = useKeyWords();
+  const common = useCommonWords();
+  const { form, scopes, scopesError, submit, created } = useKeyForm();
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const leave = useDiscardGuard(isDirty && !created);
+
+  if (created) {
+    return (
+      <Screen title={t('created')}>
+        <Group padded>
+          <Text>{t('shownOnce')}</Text>
+          <Copyable wrap label={t('copyKey')} text={created.key} />
+        </Group>
+        <Group padded title={t('tryIt')}>
+          <Copyable label={t('copyCurl')} text={created.curl} />
+        </Group>
+        {/* Not in the footer, where a second tap on Create key would land on it. */}
+        <Button label={common('done')} onPress={() => leave()} />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <ErrorText>{errors.root?.message}</ErrorText>
+      <Button label={t('create')} busy={isSubmitting} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title={t('newKey')} footer={footer}>
+      <Group padded>
+        <FormField control={form.control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
+      </Group>
+      <Group title={t('scopes')}>
+        {scopes.map(({ label, hint, isChosen, toggle }) => (
+          <SwitchRow key={label} title={label} subtitle={hint} value={isChosen} onChange={toggle} />
+        ))}
+      </Group>
+      <ErrorText>{scopesError}</ErrorText>
+    </Screen>
+  );
+}
+
+function Copyable({ label, text, wrap }: { label: string; text: string; wrap?: boolean }) {
+  const copy = useCopy();
+  return (
+    <CodeBlock wrap={wrap} trailing={<IconButton icon={Copy} label={label} onPress={() => copy(text)} />}>
+      {text}
+    </CodeBlock>
+  );
+}
