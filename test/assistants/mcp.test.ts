@@ -3,6 +3,7 @@ import { Client, StreamableHTTPClientTransport } from '@modelcontextprotocol/cli
 import { describe, expect, onTestFinished } from 'vitest';
 import { acknowledgeAlert } from '@multipush/contract/alerts';
 import { getMessage } from '@multipush/contract/inbox';
+import { answerQuestion } from '@multipush/contract/questions';
 import { SendRequest } from '@multipush/contract/send';
 import { createToken } from '@multipush/contract/tokens';
 import { bearer } from '../world/client.ts';
@@ -33,6 +34,10 @@ describe.for([
       'send_message',
       'get_delivery_status',
       'resolve_alert',
+      'ask_user',
+      'get_answer',
+      'list_scheduled',
+      'cancel_scheduled',
       'list_channels',
     ]);
     const { properties, required = [] } = tools[0].inputSchema;
@@ -40,6 +45,21 @@ describe.for([
     expect(properties.content).toMatchObject({ type: 'string', maxLength: 50_000, description: expect.any(String) });
     expect(required).toEqual([]);
     expect(JSON.stringify(tools)).not.toMatch(/propertyNames|additionalProperties|anyOf|\$schema|\$ref/);
+  });
+
+  test('asks, gets the answer later, and schedules and cancels', async ({ world }) => {
+    const user = await world.signIn();
+    const { call } = await connect(world, user.token);
+    const { id, ...asked } = await call('ask_user', { title: 'Which branch?', actions: [], wait: '0' });
+    expect(asked).toEqual({ state: 'open', answer: null });
+    const answered = call('get_answer', { id });
+    await user.call(answerQuestion, { params: { id }, body: { text: 'main' } });
+    expect(await answered).toMatchObject({ state: 'answered', answer: { action: null, text: 'main' } });
+
+    const later = await call('send_message', { title: 'Stand up', delaySeconds: 60 });
+    expect((await call('list_scheduled')).items).toMatchObject([{ id: later.id, sendAt: later.sendAt }]);
+    expect(await call('cancel_scheduled', { id: later.id })).toEqual({ cancelled: true });
+    expect((await call('list_scheduled')).items).toEqual([]);
   });
 
   test('takes arguments as models write them', async ({ world }) => {

@@ -108,6 +108,24 @@ test('revoking or regenerating a token cancels its sends, and editing it does no
   expect(titlesOf(await user.inbox())).toEqual([updateToken.method]);
 });
 
+test('a send keeps its files while it waits, and frees their room if it never goes out', async ({ world }) => {
+  const user = await world.signIn();
+  async function sendFile(text, query = '') {
+    const body = new FormData();
+    body.set('file', new File([text], 'report.pdf'));
+    return (await user.script.fetch(`/api/send?title=Report&delaySeconds=172800${query}`, { method: 'POST', body }))
+      .body;
+  }
+  await user.call(cancelScheduled, { params: await sendFile('cancelled') });
+  await sendFile('replaced', '&key=report');
+  const params = await sendFile('kept', '&key=report');
+  expect(await world.query('select used::int from file_usage')).toEqual([{ used: 'kept'.length }]);
+
+  for (const time of [{ days: 1 }, { minutes: 1 }, { days: 1 }, { minutes: 1 }]) await pass(world, time);
+  const { attachments } = await user.call(getMessage, { params });
+  expect(await (await fetch(attachments[0].url)).text()).toBe('kept');
+});
+
 test('a time is checked, counts against the rate when it is accepted, and is safe to repeat', async () => {
   const world = await worldWith({ settings: { SEND_RATE_PER_MINUTE: '3' }, startAt: '2030-01-31T00:00:00Z' });
   const user = await world.signIn();

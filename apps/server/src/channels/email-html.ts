@@ -3,7 +3,7 @@ import { escapeHtml, FONTS, toEmailHtml } from '@multipush/render';
 import { palettes } from '@multipush/render/palette';
 import { fileLabelOf } from './file-label.ts';
 import { badgeOf, sentAtOf } from './heading.ts';
-import { bodyOf, linkLabels, type Letter, type LetterFile } from './letter.ts';
+import { bodyOf, linkLabels, paramsOf, type Letter, type LetterFile } from './letter.ts';
 
 const colors = palettes.light;
 
@@ -60,7 +60,8 @@ export function htmlOf(letter: Letter, enclosed: LetterFile[] = []) {
     (letter.isPage ? button(labels.acknowledge, letter.pageUrl(), '0 0 20px') : '') +
     (body.nodes.length > 0 ? toEmailHtml(body) : '') +
     fileList(letter, enclosed) +
-    paramsTable(letter) +
+    paramsTable({ ...letter, params: paramsOf(letter) }) +
+    button(labels.answer, letter.answerUrl ?? null, '20px 0 0') +
     button(labels.open, letter.url, '20px 0 0');
   const rule = main && `margin-bottom:20px;padding-bottom:16px;border-bottom:1px solid ${colors.border};`;
   return `<!doctype html>

@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import type { Action, Question } from '@multipush/contract/actions';
 import type { Attachment } from '@multipush/contract/attachments';
 import type { ContentType, Priority } from '@multipush/contract/message';
 import type { Language } from '@multipush/contract/text';
@@ -30,6 +31,12 @@ export interface Letter {
   alertId?: string | null;
   /** It asks its reader to acknowledge that alert. */
   isPage?: boolean;
+  actions?: Action[] | null;
+  question?: Question | null;
+  /** Where its reader signs in to press its buttons. */
+  answerUrl?: string;
+  /** It tells a webhook how the question was answered. */
+  isAnswer?: boolean;
   createdAt: Date;
   /** The recipient's. */
   language: Language;
@@ -39,12 +46,26 @@ export interface Letter {
 }
 
 export const linkLabels = {
-  en: { full: 'Read the full message', open: 'Open Link', acknowledge: 'Acknowledge' },
-  zh: { full: '查看完整消息', open: '打开链接', acknowledge: '确认告警' },
+  en: { full: 'Read the full message', open: 'Open Link', acknowledge: 'Acknowledge', answer: 'Sign in to answer' },
+  zh: { full: '查看完整消息', open: '打开链接', acknowledge: '确认告警', answer: '登录后回答' },
 };
 
 /** For a page in plain text. The link leads to the button. */
 export const acknowledgeLineOf = ({ language, pageUrl }: Letter) => `${linkLabels[language].acknowledge}: ${pageUrl()}`;
+
+export const needsSignIn = ({ question, actions }: Pick<Letter, 'question' | 'actions'>) =>
+  Boolean(question ?? actions?.some(({ request }) => request));
+
+/** Where there are no buttons, those that open a link or copy a text are listed with the params. */
+export function paramsOf({ params, actions, url }: Pick<Letter, 'params' | 'actions' | 'url'>) {
+  if (!actions) return params;
+  const rows = new Map(Object.entries(params));
+  for (const [index, { label, ...action }] of actions.entries()) {
+    const value = action.copy ?? action.url;
+    if (value && value !== url) rows.set(rows.has(label) ? `${label} (${index + 1})` : label, value);
+  }
+  return Object.fromEntries(rows);
+}
 
 const recentBodies = new LRUCache<string, Body>({ max: 32 });
 
@@ -70,7 +91,8 @@ export function textOf(letter: Letter, { without = [], ...format }: TextFormat) 
     title: without.includes('title') ? undefined : letter.title,
     url: without.includes('url') ? undefined : letter.url,
     body: bodyOf(letter),
-    params: letter.params,
+    params: paramsOf(letter),
+    action: letter.answerUrl ? { label: linkLabels[letter.language].answer, url: letter.answerUrl } : undefined,
     files: letter.files?.map((file) => ({ label: fileLabelOf(file, letter.language), href: file.url })),
   };
   return compose(message, { ...format, fullUrl: letter.pageUrl(), labels: linkLabels[letter.language] });

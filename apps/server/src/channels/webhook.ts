@@ -5,6 +5,7 @@ import type { HttpReply } from '../outside/http/http.ts';
 import { retryAfterMs } from '../outside/http/replies.ts';
 import { delivered, gone, retry } from '../outside/outcome.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
+import type { Letter } from './letter.ts';
 import { signingSecretField, webhookField } from './robot-fields.ts';
 
 const SECRET_PREFIX = 'whsec_';
@@ -19,6 +20,18 @@ function sign(secret: string, id: string, timestamp: string, body: string) {
   const encoded = encodedKeyIn(secret);
   const key = encoded ? Buffer.from(encoded, 'base64') : secret;
   return `v1,${createHmac('sha256', key).update(`${id}.${timestamp}.`).update(body).digest('base64')}`;
+}
+
+function eventOf(letter: Letter) {
+  const { messageId: id, title, content, contentType, url, params, priority, key = null, resolved = false } = letter;
+  const answer = letter.isAnswer && letter.question?.answer;
+  if (answer)
+    return { type: 'message.answered', timestamp: answer.answeredAt, data: { id, title, params, key, answer } };
+  const buttons = { actions: letter.actions ?? undefined, answerUrl: letter.answerUrl };
+  const attachments = letter.files?.map(({ name, type, size, url, state }) => ({ name, type, size, url, state }));
+  const tags = letter.tags ?? [];
+  const data = { id, title, content, contentType, url, params, tags, priority, key, resolved, attachments, ...buttons };
+  return { type: 'message.created', timestamp: letter.createdAt, data };
 }
 
 function failureOf(reply: HttpReply, now: number) {
@@ -59,21 +72,8 @@ export const webhook = ({ http, clock }: AdapterNeeds): InstanceChannel => ({
   ],
 
   async send(target, letter, signal) {
-    const { deliveryId, messageId: id, title, content, contentType, url, params, priority, createdAt } = letter;
-    const data = {
-      id,
-      title,
-      content,
-      contentType,
-      url,
-      params,
-      tags: letter.tags ?? [],
-      priority,
-      key: letter.key ?? null,
-      resolved: letter.resolved ?? false,
-      attachments: letter.files?.map(({ name, type, size, url, state }) => ({ name, type, size, url, state })),
-    };
-    const body = JSON.stringify({ type: 'message.created', timestamp: createdAt, data });
+    const { deliveryId } = letter;
+    const body = JSON.stringify(eventOf(letter));
     const timestamp = String(Math.floor(clock.now() / SECOND));
     const headers = {
       'content-type': 'application/json',

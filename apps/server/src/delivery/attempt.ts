@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Reason } from '@multipush/contract/reasons';
 import type { Adapter, InstanceTarget, Pace } from '../channels/channel.ts';
-import type { Letter, TextFormat } from '../channels/letter.ts';
+import { needsSignIn, type Letter, type TextFormat } from '../channels/letter.ts';
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
@@ -14,7 +14,7 @@ import type { Target } from './accounts.ts';
 import { LOUDNESS, targetOf, type Claim, type Delivery } from './delivery.ts';
 import { gatherDigest, gatherSummary } from './digest.ts';
 import { callPaced } from './pacing.ts';
-import { pageUrlOf } from './page-address.ts';
+import { pageUrlOf, signInUrlOf } from './page-address.ts';
 import { reportProblem } from './problems.ts';
 import { endSummary } from './queue.ts';
 import { isExhausted, type Attempt } from './result.ts';
@@ -107,6 +107,8 @@ export function createAttempter(
       deliveryId,
       alertId,
       isPage,
+      isAnswer: delivery.cause === 'answer',
+      answerUrl: needsSignIn(message) ? signInUrlOf(needs, message.messageId) : undefined,
       language,
       timeZone,
       pageUrl: () => pageUrlOf(needs, deliveryId),

@@ -14,6 +14,10 @@ export function pageUrlOf({ settings, vault }: Pick<Core, 'settings' | 'vault'>,
   return `${settings.PUBLIC_URL}/m/${packedId}${sign(vault, packedId)}`;
 }
 
+/** The message in the console, which asks for a sign-in first. */
+export const signInUrlOf = ({ settings }: Pick<Core, 'settings'>, messageId: string) =>
+  `${settings.PUBLIC_URL}/#/inbox/${messageId}`;
+
 export function deliveryIdIn(vault: Vault, pageKey: string) {
   const packedId = pageKey.slice(0, PART_LENGTH);
   if (!isSameSecret(pageKey, packedId + sign(vault, packedId))) return undefined;

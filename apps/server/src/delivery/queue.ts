@@ -174,7 +174,7 @@ const claim = jsonStatement<Claimed>(
     ) as d) as deliveries,
     (select coalesce(json_agg(m), '[]') from (
       select id as "messageId", title, content, content_type as "contentType", url, coalesce(params, '{}') as params,
-        tags, priority, key, resolved, created_at as "createdAt", coalesce(topic_id, token_id) as "sourceId",
+        tags, priority, key, resolved, actions, question, created_at as "createdAt", coalesce(topic_id, token_id) as "sourceId",
         ${FILES_OF_MESSAGE} as files
       from messages where id = any (array (select "messageId" from claimed))
     ) as m) as messages,

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { LinkedFile } from '@multipush/contract/attachments';
-import { NTFY_TRIGGERS, NtfyActions, NtfyMessage, ntfyRoutes } from '@multipush/contract/dialects/ntfy';
+import { NTFY_TRIGGERS, NtfyMessage, ntfyRoutes } from '@multipush/contract/dialects/ntfy';
 import { limits } from '@multipush/contract/limits';
 import { Priority } from '@multipush/contract/message';
 import { clip, titleOf, type Source } from '@multipush/render';
@@ -14,13 +14,15 @@ import { decodeText, isRecord, parseJson } from '../http/decode.ts';
 import { HOUR, SECOND } from '../outside/clock.ts';
 import type { Parts } from '../parts.ts';
 import type { Upload } from '../send/uploads.ts';
+import { readActions } from './ntfy-actions.ts';
+import { readDelay } from './ntfy-delay.ts';
 import { readUpload } from './ntfy-upload.ts';
 import { unixTime, type Dialect, type Send } from './shared/dialect.ts';
 import { loadEmoji } from './shared/emoji.ts';
 import { notApplied } from './shared/fit.ts';
-import { jsonOrText, LOSSY, pickFields, readHeader, readPath } from './shared/read.ts';
+import { LOSSY, pickFields, readHeader, readPath } from './shared/read.ts';
 
-type Needs = Pick<Parts, 'clock' | 'settings' | 'vault' | 'send' | 'withUpload'>;
+type Needs = Pick<Parts, 'db' | 'clock' | 'settings' | 'vault' | 'send' | 'withUpload'>;
 
 const ALIASES: Record<Exclude<keyof NtfyMessage, 'topic'>, string[]> = {
   title: ['t'],
@@ -51,6 +53,9 @@ const MAX_TAGS = 1000;
 const MAX_EMOJI = 5;
 /** The ntfy command reads no more of a reply than this, and fails on JSON that is cut off. */
 const MAX_REPLY_BYTES = 4096;
+
+const UNREADABLE_DELAY = 40004;
+const CODES: Partial<Record<string, number>> = { send_time_passed: 40005, send_time_too_far: 40006 };
 
 const priorityOf = (level = '') => Priority.options.find((ours) => LEVELS[ours].includes(level.trim().toLowerCase()));
 
@@ -96,20 +101,6 @@ function readCredential(request: FastifyRequest) {
   return password || user || undefined;
 }
 
-/** Actions come as JSON, or as in `view, Open, https://example.com; http, "Yes, restart", url=https://…`. */
-function readActions(actions = '') {
-  const given = jsonOrText(actions.slice(0, limits.content));
-  if (typeof given !== 'string') return NtfyActions.parse(given) ?? [];
-  return (given.match(/(?:"[^"]*"|[^;])+/g) ?? []).map((written) => {
-    const parts = (written.match(/(?:"[^"]*"|[^,])+/g) ?? []).map((part) => part.trim());
-    const [action, label, url] = ['action', 'label', 'url'].map((name, position) => {
-      const value = parts.find((part) => part.startsWith(`${name}=`))?.slice(name.length + 1) ?? parts[position];
-      return value?.replace(/^(["'])(.*)\1$/, '$2');
-    });
-    return { action, label, url };
-  });
-}
-
 /** As in ntfy's apps, a tag that names an emoji goes before the title. */
 async function withEmoji(title: string | undefined, tags: string[] | undefined, body: Source) {
   const emoji = tags
@@ -144,12 +135,14 @@ async function publish(needs: Needs, request: FastifyRequest, send: Send, upload
   const isMarkdown = /^(1|yes|true)$/i.test(options.markdown ?? '') || request.mediaType === 'text/markdown';
   const body: Source = { content, contentType: isMarkdown ? 'markdown' : 'text' };
   const tags = options.tags?.split(',', MAX_TAGS).map((tag) => tag.trim());
-  const actions = readActions(options.actions);
-  const views = actions.filter(({ action }) => action === 'view');
-  const url = click ?? views[0]?.url;
+  const { actions, hasLeftOut } = readActions(options.actions);
+  const url = click ?? actions?.find((action) => action.url)?.url;
+  const later = delay ? await readDelay(needs, delay, token) : undefined;
 
-  const { id, stored } = await send({
+  const { id, sendAt, stored } = await send({
     ...body,
+    ...later,
+    actions,
     token,
     title: await withEmoji(title ?? (content ? undefined : file?.name), tags, body),
     url,
@@ -162,11 +155,10 @@ async function publish(needs: Needs, request: FastifyRequest, send: Send, upload
       topic: topicName,
       tags: tags?.join(', '),
       attachment: link ? undefined : (options.attach ?? (file ? undefined : options.filename)),
-      ...Object.fromEntries(views.filter((view) => view.url !== url).map((view) => [view.label ?? 'link', view.url])),
-      ...notApplied({ delay, email, call, actions: actions.length > views.length }),
+      ...notApplied({ email, call, actions: hasLeftOut }),
     },
   });
-  const time = unixTime(needs.clock);
+  const time = sendAt ? Math.floor(Date.parse(sendAt) / SECOND) : unixTime(needs.clock);
   const receipt = { id, time, expires: time + CACHE_SECONDS, event: 'message', topic: topic ?? '' };
   return replyOf(
     { ...receipt, attachment: file && attachmentOf(needs, file) },
@@ -179,5 +171,11 @@ export const ntfy = (needs: Needs): Dialect => ({
   tokenOf: (request) => readCredential(request) ?? readPath(request).topic,
   streamsBody: (request) => readPath(request).topic !== undefined,
   answer: (request, send) => needs.withUpload((upload) => publish(needs, request, send, upload)),
-  refusal: ({ status, message }) => ({ body: { code: status * 100 + 1, http: status, error: message } }),
+  refusal: ({ status, code, field, message }) => ({
+    body: {
+      code: field === 'delay' ? UNREADABLE_DELAY : (CODES[code] ?? status * 100 + 1),
+      http: status,
+      error: message,
+    },
+  }),
 });

@@ -60,6 +60,8 @@ export const useChannelWords = defineWords('channels', {
     heartbeatUse: 'the heartbeat “{{name}}”',
     alertUse: 'the escalation of “{{name}}”',
     messageUse: 'the fallback of “{{name}}”',
+    questionUse: 'the answer to “{{name}}”',
+    scheduledUse: 'the scheduled send “{{name}}”',
     moreUses: 'and {{more}} more',
     deleted: 'Instance deleted',
 
@@ -145,6 +147,8 @@ export const useChannelWords = defineWords('channels', {
     heartbeatUse: '心跳监控“{{name}}”',
     alertUse: '“{{name}}”的升级通知',
     messageUse: '“{{name}}”的备用渠道',
+    questionUse: '“{{name}}”的回答',
+    scheduledUse: '定时消息“{{name}}”',
     moreUses: '另外 {{more}} 项',
     deleted: '实例已删除',
 

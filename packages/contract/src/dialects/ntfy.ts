@@ -1,8 +1,19 @@
 import { z } from 'zod';
-import { many, Text } from './lenient.ts';
+import { Labels, many, Text } from './lenient.ts';
 import { dialectRoutes } from './routes.ts';
 
-export const NtfyActions = many(z.object({ action: Text, label: Text, url: Text }));
+const NtfyAction = z.object({
+  action: Text,
+  label: Text,
+  url: Text,
+  value: Text,
+  method: Text,
+  headers: Labels,
+  body: Text,
+});
+export type NtfyAction = z.infer<typeof NtfyAction>;
+
+export const NtfyActions = many(NtfyAction);
 
 export const NtfyMessage = z
   .object({
@@ -13,11 +24,11 @@ export const NtfyMessage = z
     tags: Text.describe('A list, or names with commas between them.'),
     click: Text,
     markdown: Text,
-    actions: Text.describe('Those of type `view` become links.'),
+    actions: Text.describe('Up to three buttons of type `view`, `copy` or `http`.'),
     attach: Text.describe('The address of a file, which the server does not fetch.'),
     filename: Text.describe('Names that file, or else the one that is the body.'),
     sequence_id: Text.describe('Messages with the same one share an inbox row.'),
-    delay: Text.describe('Not applied.'),
+    delay: Text.describe('Such as `30m`, `2 days`, `tomorrow, 10am` or a Unix time.'),
     email: Text.describe('Not applied.'),
     call: Text.describe('Not applied.'),
   })

@@ -13,6 +13,8 @@ type Message = {
   body: Body;
   url?: string | null;
   params?: Record<string, string>;
+  /** A link to what the message asks of its reader. */
+  action?: { label: string; url: string };
   files?: { label: string; href: string | null }[];
 };
 
@@ -75,10 +77,14 @@ function shared(body: Body, key: string, write: () => Draft): Draft {
 /** Writes a whole message in one provider's markup. The result is always within the limit. */
 export function compose(message: Message, { flavor, limit, fullUrl, labels, links = true }: ComposeOptions): string {
   const writer: Writer = { syntax: flavors[flavor], links: links ? 'all' : 'none' };
-  const open = writeLink(labels.open, message.url, writer);
+  const { action, url } = message;
+  const open = paragraphs(
+    action ? writeLink(action.label, action.url, writer) : '',
+    writeLink(labels.open, url, writer),
+  );
   const full = writeLink(labels.full, fullUrl, writer);
   const both = paragraphs(open, full);
-  // The full page has the jump link too, so that one gives way first when links would crowd out the text.
+  // The full page has those links too, so they give way first when links would crowd out the text.
   const endings = fits(both, { ...limit, max: limit.max / 2 })
     ? [both]
     : [full, links ? writeText([fullUrl], writer) : ''];

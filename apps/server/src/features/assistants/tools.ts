@@ -1,20 +1,22 @@
-import type { CallToolResult, McpServer } from '@modelcontextprotocol/server';
+import type { McpServer } from '@modelcontextprotocol/server';
 import { z } from 'zod';
-import type { ErrorCode } from '@multipush/contract/errors';
+import { asksQuestion } from '@multipush/contract/actions';
 import { limits } from '@multipush/contract/limits';
 import { Step } from '@multipush/contract/message';
+import { getAnswer } from '@multipush/contract/questions';
 import { Content, IdempotencyKey, sendMessage, SendRequest } from '@multipush/contract/send';
 import { fitsIn, Id } from '@multipush/contract/text';
-import { isOutage } from '../../db/database.ts';
-import { ApiError } from '../../http/api-error.ts';
 import type { Callers } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
 import { resolveMessage } from '../alerting/handle.ts';
 import { describeDeliveries } from '../deliveries/queries.ts';
+import { awaitAnswer } from '../questions/wait.ts';
+import { cancelSend, scheduledBy } from '../scheduled/routes.ts';
 import { awaitFirstResults } from '../send/wait.ts';
 import { nameTargets } from '../targets/overview.ts';
 import { portable, readArguments } from './arguments.ts';
 import { FilesArgument, sendWithFiles } from './files.ts';
+import { resultOf } from './results.ts';
 
 const TOO_LONG = `content too long: shorten it to ${limits.content} characters, or link to the rest with url`;
 
@@ -41,41 +43,30 @@ const SendArguments = z.strictObject({
 
 const MessageArguments = z.object({ id: Id.describe('The id that send_message gave.') });
 
+const wait = getAnswer.query.shape.wait;
+/** A client that hears nothing for much longer may give up on the call. */
+const USUAL_WAIT = 25;
+
+const AskArguments = SendArguments.pick({
+  title: true,
+  content: true,
+  url: true,
+  channels: true,
+  priority: true,
+  actions: true,
+  allowReply: true,
+  answerWithinSeconds: true,
+  idempotencyKey: true,
+}).extend({ wait });
+
+const askInput = portable(z.preprocess(readArguments, AskArguments));
+const answerInput = portable(
+  z.preprocess(readArguments, z.object({ id: Id.describe('The id that ask_user gave.'), wait })),
+);
 const sendInput = portable(z.preprocess(readArguments, SendArguments));
 const messageInput = portable(MessageArguments);
 
-const TRY_AGAIN = 'Try again in a few seconds, with the same idempotencyKey if you gave one.';
-
-const ADVICE: Partial<Record<ErrorCode, string>> = {
-  unknown_channel: 'Call list_channels to see which of them the user has set up.',
-  idempotency_conflict: 'Use a new idempotencyKey for a new message.',
-  message_not_found: 'Only messages sent with this token can be seen.',
-  not_an_alert: 'There is nothing to resolve.',
-  alert_fired_again: 'Use the id of the latest send with its key.',
-  unavailable: TRY_AGAIN,
-  internal_error: TRY_AGAIN,
-};
-
-const textOf = (text: string) => [{ type: 'text' as const, text }];
-
-function explain({ code, message, retryAfter }: ApiError): CallToolResult {
-  const advice = retryAfter ? `Nothing was sent. Try again in ${retryAfter} seconds.` : (ADVICE[code] ?? '');
-  return { isError: true, content: textOf(`${code}: ${message}. ${advice}`.trim()) };
-}
-
 export function addTools(server: McpServer, parts: Parts, caller: Callers['token'] & { token: string }) {
-  /** The SDK would pass on the text of any error that we throw, a database's included. */
-  async function resultOf(work: () => Promise<Record<string, unknown>>): Promise<CallToolResult> {
-    try {
-      const json = JSON.stringify(await work());
-      return { content: textOf(json), structuredContent: JSON.parse(json) };
-    } catch (error) {
-      if (error instanceof ApiError) return explain(error);
-      parts.report(error, 'running an MCP tool');
-      return explain(new ApiError(isOutage(error) ? 'unavailable' : 'internal_error'));
-    }
-  }
-
   server.registerTool(
     'send_message',
     {
@@ -86,12 +77,12 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
       annotations: { destructiveHint: false },
     },
     ({ idempotencyKey, wait, files, ...request }) =>
-      resultOf(async () => {
+      resultOf(parts, async () => {
         const sent = await sendWithFiles(parts, { token: caller.token, request, idempotencyKey }, files);
         const deliveries = wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries;
         const isAlert = request.key || request.escalate || request.mustAcknowledge;
         const story = isAlert ? await describeDeliveries(parts.db, caller, sent.id) : undefined;
-        return { id: sent.id, deliveries, alert: story?.alert, warnings: sent.warnings };
+        return { id: sent.id, deliveries, sendAt: sent.sendAt, alert: story?.alert, warnings: sent.warnings };
       }),
   );
 
@@ -104,7 +95,7 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
       inputSchema: messageInput,
       annotations: { readOnlyHint: true },
     },
-    ({ id }) => resultOf(() => describeDeliveries(parts.db, caller, id)),
+    ({ id }) => resultOf(parts, () => describeDeliveries(parts.db, caller, id)),
   );
 
   server.registerTool(
@@ -116,7 +107,62 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
       inputSchema: messageInput,
       annotations: { destructiveHint: false, idempotentHint: true },
     },
-    ({ id }) => resultOf(async () => ({ alert: await resolveMessage(parts, caller, id) })),
+    ({ id }) => resultOf(parts, async () => ({ alert: await resolveMessage(parts, caller, id) })),
+  );
+
+  server.registerTool(
+    'ask_user',
+    {
+      title: 'Ask the user',
+      description:
+        'Ask the user something that they answer from their phone, and wait a little for the answer. Put the question in the title. Give up to three actions, each an id and a label, or allowReply for a typed reply, or both. While the state is open, call get_answer with the id; never ask again. Only an answer is consent: a question that is open or has expired is not.',
+      inputSchema: askInput,
+      annotations: { destructiveHint: false },
+    },
+    ({ idempotencyKey, wait = USUAL_WAIT, ...asked }) =>
+      resultOf(parts, async () => {
+        const request = {
+          ...asked,
+          contentType: 'markdown',
+          allowReply: asked.allowReply || !asksQuestion(asked),
+        } as const;
+        const { id } = await parts.send({ token: caller.token, request, idempotencyKey });
+        // It has been asked, so an error must not make the model ask again. get_answer will tell what is wrong.
+        const found = await awaitAnswer(parts, caller, id, wait).catch(() => ({ state: 'open', answer: null }));
+        return { id, ...found };
+      }),
+  );
+
+  server.registerTool(
+    'get_answer',
+    {
+      title: 'Get an answer',
+      description:
+        'Wait a little for the answer to a question. `answer.action` is the id of the button that was pressed, and `answer.text` the typed reply. People can take many minutes, so call it again while the state is open or scheduled.',
+      inputSchema: answerInput,
+      annotations: { readOnlyHint: true },
+    },
+    ({ id, wait = USUAL_WAIT }) => resultOf(parts, () => awaitAnswer(parts, caller, id, wait)),
+  );
+
+  server.registerTool(
+    'list_scheduled',
+    {
+      title: 'List scheduled messages',
+      description: 'List the messages that were sent with sendAt or delaySeconds and are still waiting.',
+      annotations: { readOnlyHint: true },
+    },
+    () => resultOf(parts, () => scheduledBy(parts.db, caller)),
+  );
+
+  server.registerTool(
+    'cancel_scheduled',
+    {
+      title: 'Cancel a scheduled message',
+      description: 'Cancel a message that is still waiting for its time.',
+      inputSchema: messageInput,
+    },
+    ({ id }) => resultOf(parts, () => cancelSend(parts.db, caller, id).then(() => ({ cancelled: true }))),
   );
 
   server.registerTool(
@@ -126,6 +172,6 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
       description: "List where the user can be reached. Each `target` can go in send_message's channels.",
       annotations: { readOnlyHint: true },
     },
-    () => resultOf(async () => ({ items: await nameTargets(parts, caller.userId) })),
+    () => resultOf(parts, async () => ({ items: await nameTargets(parts, caller.userId) })),
   );
 }

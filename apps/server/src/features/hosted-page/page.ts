@@ -3,9 +3,10 @@ import type { Attachment } from '@multipush/contract/attachments';
 import type { Language } from '@multipush/contract/text';
 import { bodyScript, escapeHtml, parseBody, toHtml } from '@multipush/render';
 import { badgeOf, sentAtOf } from '../../channels/heading.ts';
-import { linkLabels, type Letter } from '../../channels/letter.ts';
+import { linkLabels, paramsOf, type Letter } from '../../channels/letter.ts';
 import { alertPanel, type AlertPanel } from './alert-panel.ts';
 import { fileList } from './file-list.ts';
+import { questionPanel, type QuestionPanel } from './question-panel.ts';
 import { pageStyles } from './styles.ts';
 
 type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params' | 'files'> & {
@@ -93,8 +94,8 @@ function heading(message: HostedMessage) {
   return `<header><h1>${escapeHtml(message.title)}</h1><p>${facts}</p></header>`;
 }
 
-function paramList({ params }: HostedMessage) {
-  const rows = Object.entries(params ?? {}).map(
+function paramList(message: HostedMessage) {
+  const rows = Object.entries(paramsOf({ ...message, params: message.params ?? {} })).map(
     ([name, value]) => `<dt>${escapeHtml(name)}</dt><dd>${escapeHtml(value)}</dd>`,
   );
   return rows.length > 0 ? `<dl class="params">${rows.join('')}</dl>` : '';
@@ -103,9 +104,10 @@ function paramList({ params }: HostedMessage) {
 const openLink = ({ url, language }: HostedMessage) =>
   url ? `<a class="open" href="${escapeHtml(url)}" rel="noreferrer nofollow">${linkLabels[language].open}</a>` : '';
 
-export function messagePage(message: HostedMessage, panel?: AlertPanel) {
+export function messagePage(message: HostedMessage, panel?: AlertPanel, question?: QuestionPanel) {
   const { language, title, reportsRead } = message;
-  const top = heading(message) + (panel ? alertPanel(panel, language) : '');
+  const top =
+    heading(message) + (panel ? alertPanel(panel, language) : '') + (question ? questionPanel(question, language) : '');
   const main = `<main>${top}${toHtml(parseBody(message))}${fileList(message.files, language)}${paramList(message)}${openLink(message)}</main>`;
   const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
   return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));

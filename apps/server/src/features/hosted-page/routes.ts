@@ -1,9 +1,11 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { stateOfQuestion } from '@multipush/contract/actions';
 import { acknowledgeOnPage, ByPageKey, getHostedPage, reportPageShown } from '@multipush/contract/hosted-page';
 import { alertWithId } from '../../alerts/store.ts';
+import { needsSignIn } from '../../channels/letter.ts';
 import type { Core } from '../../core.ts';
 import { withUserLock } from '../../db/database.ts';
-import { deliveryIdIn, pageUrlOf } from '../../delivery/page-address.ts';
+import { deliveryIdIn, pageUrlOf, signInUrlOf } from '../../delivery/page-address.ts';
 import { describeFiles, filesOfMessage } from '../../files/describe.ts';
 import type { Api } from '../../http/api.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
@@ -12,6 +14,7 @@ import { readOccurrences } from '../inbox/changes.ts';
 import { actingFor } from '../teams/acting.ts';
 import type { AlertPanel } from './alert-panel.ts';
 import { gonePage, messagePage } from './page.ts';
+import type { QuestionPanel } from './question-panel.ts';
 
 const PAGE_LIFETIME = 30 * DAY;
 
@@ -27,7 +30,7 @@ function sendGonePage(request: FastifyRequest, reply: FastifyReply) {
 }
 
 export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock' | 'settings'>) {
-  const { db, vault, clock, settings } = core;
+  const { db, vault, clock } = core;
 
   async function findPage(key: string) {
     const deliveryId = deliveryIdIn(vault, key);
@@ -43,6 +46,7 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
       )
       .select(['users.id as userId', 'delivery.messageId', 'language', 'timeZone', 'messages.createdAt'])
       .select(['title', 'content', 'contentType', 'url', 'params', 'priority', filesOfMessage.as('files')])
+      .select(['actions', 'question'])
       .select(['delivery.id', 'channel', 'messages.count', alertWithId('messages.alertId').as('alert')])
       .select((eb) => eb('channel', '=', CHANNEL_THAT_REPORTS_READS).$castTo<boolean>().as('reportsRead'))
       .where('delivery.id', '=', deliveryId)
@@ -70,17 +74,25 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
   async function panelOf({ id, channel, count, alert }: Found): Promise<AlertPanel | undefined> {
     if (!alert?.isTracked) return undefined;
     if (alert.state !== 'firing') return { state: alert.snoozedUntil ? 'snoozed' : alert.state };
-    const signInUrl = `${settings.PUBLIC_URL}/#/inbox/${alert.messageId}`;
+    const signInUrl = signInUrlOf(core, alert.messageId);
     if (await findLaterFiring(alert.id, count)) return { state: 'firedAgain', signInUrl };
     return CHANNELS_THAT_ACKNOWLEDGE.has(channel)
       ? { state: 'firing', acknowledgeUrl: `${pageUrlOf(core, id)}/acknowledge` }
       : { state: 'firing', signInUrl };
   }
 
+  function questionOf({ question, actions, messageId }: Found): QuestionPanel | undefined {
+    if (!needsSignIn({ question, actions })) return undefined;
+    return {
+      state: question ? stateOfQuestion(question, clock.now()) : 'open',
+      signInUrl: signInUrlOf(core, messageId),
+    };
+  }
+
   api.raw(getHostedPage, async ({ request, reply }) => {
     const found = await findPage(ByPageKey.parse(request.params).key);
     if (!found) return sendGonePage(request, reply);
-    const { headers, html } = messagePage({ ...found, files: describeFiles(core, found.files) }, await panelOf(found));
+    const { headers, html } = messagePage({ ...found, files: describeFiles(core, found.files) }, await panelOf(found), questionOf(found));
     return reply.headers(headers).send(html);
   });
 

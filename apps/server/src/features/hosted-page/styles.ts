@@ -24,7 +24,9 @@ main > header p { margin: 8px 0 0; color: var(--muted); font-size: 13px; font-va
 .open:active { opacity: 0.8; }
 main > .alert { margin-top: 16px; padding: 12px 16px; border-radius: 12px; color: var(--danger); background: var(--dangerTint); }
 main > .alert.acknowledged, main > .alert.snoozed { color: var(--warning); background: var(--warningTint); }
-main > .alert.resolved { color: var(--success); background: var(--successTint); }
+main > .alert.question-open { color: var(--accent); background: var(--accentTint); }
+main > .alert.question-expired { color: var(--muted); background: var(--subtle); }
+main > .alert.resolved, main > .alert.question-answered { color: var(--success); background: var(--successTint); }
 main > .alert p { flex: 1; margin: 0; font-size: 14px; }
 main > .alert b { display: block; font-size: 16px; }
 main > .alert .open { box-sizing: border-box; width: 100%; margin: 12px 0 4px; border: 0; font: inherit; font-weight: 600; cursor: pointer; }

@@ -61,7 +61,7 @@ const PLACES: Place[] = [
     subject: 'deliveries',
   },
   {
-    kind: 'message',
+    kind: 'question',
     table: 'messages',
     shownAs: ['id', 'title'],
     rows: `user_id = given.owner and answer_to is not null and deleted_at is null
@@ -70,7 +70,7 @@ const PLACES: Place[] = [
     subject: 'answers',
   },
   {
-    kind: 'message',
+    kind: 'scheduled',
     table: 'scheduled_sends',
     shownAs: ['id', 'title'],
     rows: 'user_id = given.owner',
