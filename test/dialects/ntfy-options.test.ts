@@ -45,9 +45,9 @@ test('an action that cannot work here costs nothing else, and the reader is told
   expect(await user.latest()).toMatchObject({ actions: [{ copy: '1' }], params: { 'not applied': 'actions' } });
 });
 
-test('any quoted value comes back whole', () => {
+test('any quoted value comes back whole', async () => {
   const text = fc.string({ unit: fc.constantFrom(...'a,;="\' 中'.split('')) });
-  fc.assert(
+  await fc.assert(
     fc.property(text, fc.constantFrom('"', "'"), (middle, quote) => {
       const copy = `<${middle}>`;
       const written = `copy, A, ${quote}${copy.replaceAll(quote, `\\${quote}`)}${quote}`;

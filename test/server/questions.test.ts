@@ -72,7 +72,7 @@ test('a question or an answer that cannot be meant is refused with its cause', a
     [{ actions: [{ id: 'a', label: 'Both', url: 'https://example.com' }] }, 'actions.0'],
     [{ actions, answerTo: 'missing' }, 'answerTo'],
     [{ answerWithinSeconds: 60 }, 'answerWithinSeconds'],
-  ])
+  ] as const)
     expect(refusalOf(await user.script.request(sendMessage, { body: { title: 't', ...fields } }))).toBe(`400 ${field}`);
 
   const { body: sent } = await user.script.fetch('/api/send?title=Go&actions=同意，Not now');
@@ -80,7 +80,7 @@ test('a question or an answer that cannot be meant is refused with its cause', a
     [{}, 'action'],
     [{ action: 'maybe' }, 'action'],
     [{ action: '同意', text: 'but slowly' }, 'text'],
-  ])
+  ] as const)
     expect(refusalOf(await answer(user, sent, body))).toBe(`400 ${field}`);
   expect((await answer(user, sent, { action: 'Not now' })).status).toBe(200);
   const plain = await ask(user, { actions: [{ label: 'Logs', url: 'https://example.com' }] });

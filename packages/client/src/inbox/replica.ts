@@ -47,8 +47,8 @@ export function changesBeyond({ items, floor }: Replica, changes: InboxPage): Ch
     ...changes.items.flatMap(({ id, seq, readAt }) =>
       seq < floor && readAt ? { type: 'read' as const, id, readAt } : [],
     ),
-    ...changes.items.flatMap(({ id, seq, alert }) =>
-      seq < floor && alert ? { type: 'alert' as const, id, alert } : [],
+    ...changes.items.flatMap(({ id, seq, alert, question }) =>
+      seq < floor && (alert ?? question) ? { type: 'state' as const, id, state: { alert, question } } : [],
     ),
     ...changes.removedIds.flatMap((id) => (held.has(id) ? [] : { type: 'delete' as const, id })),
   ];

@@ -9,21 +9,21 @@ export type Write =
   | { type: 'readAll'; upToSeq: number; upToId?: string; readAt: string }
   | { type: 'delete'; id: string };
 
-export type Change = Write | { type: 'alert'; id: string; alert: InboxItem['alert'] };
+export type Change = Write | { type: 'state'; id: string; state: Pick<InboxItem, 'alert' | 'question'> };
 
 /** The rows as they will be once the server has the writes. */
 export function withWrites(items: InboxItem[], writes: Change[]) {
   if (writes.length === 0) return items;
   const deleted = new Set(writes.flatMap((write) => (write.type === 'delete' ? write.id : [])));
   const reads = new Map(writes.flatMap((write) => (write.type === 'read' ? [[write.id, write] as const] : [])));
-  const alerts = new Map(writes.flatMap((write) => (write.type === 'alert' ? [[write.id, write.alert] as const] : [])));
+  const states = new Map(writes.flatMap((write) => (write.type === 'state' ? [[write.id, write.state] as const] : [])));
   const sweeps = writes.filter((write) => write.type === 'readAll');
   return items
     .filter(({ id }) => !deleted.has(id))
     .map((item) => {
       const read = reads.get(item.id) ?? sweeps.find(({ upToSeq }) => item.seq <= upToSeq);
-      const alert = alerts.get(item.id);
-      const row = alert ? { ...item, alert } : item;
+      const state = states.get(item.id);
+      const row = state ? { ...item, ...state } : item;
       return read && !row.readAt ? { ...row, readAt: read.readAt } : row;
     });
 }

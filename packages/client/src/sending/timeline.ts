@@ -70,7 +70,7 @@ export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escala
     const first = escalated.find((delivery) => delivery.createdAt >= escalation.dueAt);
     events.push({ kind: 'escalated', at: first?.createdAt ?? escalation.dueAt, targets });
   }
-  events.push(...escalated.flatMap(eventsOfDelivery));
+  events.push(...[...escalated, ...causedBy('answer')].flatMap(eventsOfDelivery));
   for (const { deviceName, shownAt } of shownOn) events.push({ kind: 'shown', at: shownAt, device: deviceName });
   if (readAt) events.push({ kind: 'read', at: readAt });
   const handledAt = alert?.acknowledgedAt ?? alert?.resolvedAt ?? null;

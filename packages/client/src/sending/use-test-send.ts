@@ -1,5 +1,7 @@
+import { NewActions } from '@multipush/contract/actions';
 import { limits } from '@multipush/contract/limits';
 import { InstanceCode } from '@multipush/contract/message';
+import { scheduleLimits } from '@multipush/contract/scheduled';
 import { sendMessage, type SendRequest, Title } from '@multipush/contract/send';
 import { fitsIn, line, Link, paragraph } from '@multipush/contract/text';
 import { revealToken, type SendToken } from '@multipush/contract/tokens';
@@ -9,9 +11,11 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useApi } from '../api/context.ts';
 import { useAtMostOnce } from '../api/use-at-most-once.ts';
+import { decimalOf } from '../forms/decimal.ts';
 import { changedFields } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { ruleText } from '../i18n/rules.ts';
+import { useTimeText } from '../i18n/time.ts';
 import { useLanguage } from '../i18n/words.ts';
 import { escalationOf, Routing, routingOf } from './routing.ts';
 import { useSendingWords } from './words.ts';
@@ -33,7 +37,25 @@ const paramRows = (repeated: string) =>
       }
     });
 
-const schemaWith = (repeatedParam: string) =>
+const answerButtons = (fault: string) =>
+  z
+    .string()
+    .transform((typed) =>
+      (typed.match(/[^,，\s][^,，]*/g) ?? []).map((label) => ({ id: label.trim(), label: label.trim() })),
+    )
+    .refine((actions) => NewActions.safeParse(actions).success, fault);
+
+const DelayMinutes = z
+  .string()
+  .transform(decimalOf)
+  .pipe(
+    z
+      .number()
+      .min(0)
+      .max(scheduleLimits.days * 24 * 60),
+  );
+
+const schemaWith = (repeatedParam = '', badAnswers = '') =>
   Routing.safeExtend({
     tokenId: z.string(),
     title: unlessBlank(Title),
@@ -42,6 +64,8 @@ const schemaWith = (repeatedParam: string) =>
     url: unlessBlank(Link),
     key: unlessBlank(line(limits.key)),
     params: paramRows(repeatedParam),
+    answers: answerButtons(badAnswers),
+    delayMinutes: DelayMinutes,
   });
 
 /** Leaves out what the token would supply anyway, and spells out an empty list that must override its default. */
@@ -61,6 +85,8 @@ function requestOf(values: z.output<ReturnType<typeof schemaWith>>, token: SendT
     fallback: fallback.length + usual.fallback.length > 0 ? fallback : undefined,
     escalate: escalationOf(values) ?? (usual.steps.length > 0 ? [] : undefined),
     mustAcknowledge: mustAcknowledge === usual.mustAcknowledge ? undefined : mustAcknowledge,
+    actions: values.answers.length > 0 ? values.answers : undefined,
+    delaySeconds: Math.round(values.delayMinutes * 60) || undefined,
   };
 }
 
@@ -70,10 +96,20 @@ export type TestSend = ReturnType<typeof useTestSend>;
 export function useTestSend(tokens: SendToken[], preset: { channels?: string[] } = {}) {
   const t = useSendingWords();
   const language = useLanguage();
+  const time = useTimeText();
   const api = useApi();
   const queryClient = useQueryClient();
-  const blank = { title: '', content: '', instanceCode: '', url: '', key: '', params: [] };
-  const form = useSchemaForm(schemaWith(t('repeatedParam')), {
+  const blank = {
+    title: '',
+    content: '',
+    instanceCode: '',
+    url: '',
+    key: '',
+    params: [],
+    answers: '',
+    delayMinutes: '',
+  };
+  const form = useSchemaForm(schemaWith(t('repeatedParam'), t('badAnswers')), {
     defaultValues: { ...blank, tokenId: tokens[0]?.id, ...routingOf(tokens[0]), ...preset },
   });
   const params = useFieldArray({ control: form.control, name: 'params' });
@@ -126,13 +162,14 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
     ),
     sent: sending.data && {
       id: sending.data.id,
+      schedule: sending.data.sendAt && t('scheduledFor', { time: time.full(sending.data.sendAt) }),
       warning: sending.data.warnings?.map((warning) => ruleText(warning, language)).join('\n'),
     },
     dismiss: sending.reset,
   };
 }
 
-const Draft = schemaWith('');
+const Draft = schemaWith();
 
 /** The request that the form would send now, or nothing while it is blank or one of its fields is at fault. */
 export function useDraftRequest({ form }: TestSend, token: SendToken) {

@@ -3,6 +3,7 @@ import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
 import { useTimeText } from '../i18n/time.ts';
 import { useTokenWords } from './token-words.ts';
+import { useHintWithScheduled } from './use-scheduled.ts';
 
 /** No live event tells of a token's use, which is recorded to the minute. */
 const REFRESH_MS = 60_000;
@@ -27,7 +28,7 @@ export function useRegenerateToken({ id, name }: SendToken) {
   const { mutateAsync, isPending } = useRouteMutation(regenerateToken, { refreshes: ['tokens'] });
   const regenerate = useDestructive({
     title: t('regenerateTitle', { name }),
-    message: t('regenerateHint'),
+    message: useHintWithScheduled(t('regenerateHint'), ({ tokenId }) => tokenId === id),
     confirmLabel: t('regenerate'),
     doneText: t('regenerated'),
     act: () => mutateAsync({ params: { id } }),
@@ -40,7 +41,7 @@ export function useRevokeToken({ id, name }: SendToken, onRevoked: () => unknown
   const { mutateAsync, isPending } = useRouteMutation(revokeToken, { refreshes: ['tokens'] });
   const revoke = useDestructive({
     title: t('revokeTitle', { name }),
-    message: t('revokeHint'),
+    message: useHintWithScheduled(t('revokeHint'), ({ tokenId }) => tokenId === id),
     confirmLabel: t('revoke'),
     doneText: t('revoked'),
     act: () => mutateAsync({ params: { id } }).then(onRevoked),

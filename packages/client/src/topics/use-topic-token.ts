@@ -5,6 +5,7 @@ import { getTopicToken, issueTopicToken, revokeTopicToken } from '@multipush/con
 import { useApi } from '../api/context.ts';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive, useOutcome } from '../forms/actions.ts';
+import { useHintWithScheduled } from '../sending/use-scheduled.ts';
 import { maskedToken } from '../sending/use-tokens.ts';
 import { useServerInfo } from '../server/use-server-info.ts';
 import { useOwnerWords } from './owner-words.ts';
@@ -30,20 +31,21 @@ export function useTopicToken(id: string) {
   });
   const issue = useRouteMutation(issueTopicToken, { refreshes: ['topics'] });
   const revoke = useRouteMutation(revokeTopicToken, { refreshes: ['topics'] });
+  const message = useHintWithScheduled(t('tokenStopsHint'), ({ topicId, tokenId }) => topicId === id && tokenId);
   return {
     query,
     isIssuing: issue.isPending,
     create: () => tell(issue.mutateAsync(request)),
     replace: useDestructive({
       title: t('replaceTokenTitle'),
-      message: t('tokenStopsHint'),
+      message,
       confirmLabel: t('replace'),
       doneText: t('tokenReplaced'),
       act: () => issue.mutateAsync(request),
     }),
     revoke: useDestructive({
       title: t('revokeTokenTitle'),
-      message: t('tokenStopsHint'),
+      message,
       confirmLabel: t('revoke'),
       doneText: t('tokenRevoked'),
       act: () => revoke.mutateAsync(request),

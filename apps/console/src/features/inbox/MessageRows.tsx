@@ -11,6 +11,7 @@ import { channelIcon } from '../../ui/channelIcon.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import rowClasses from '../../ui/Row.module.css';
 import { AlertBadge } from '../alerting/AlertBadge.tsx';
+import { QuestionBadge } from '../questions/QuestionBadge.tsx';
 import classes from './inbox.module.css';
 import { MessageBadges } from './MessageBadges.tsx';
 
@@ -86,6 +87,7 @@ const MessageRow = memo(function MessageRow({ item, href, icon, time, isCurrent 
         )}
         <Group gap={6} mt={2} wrap="nowrap">
           {item.alert?.isTracked && <AlertBadge alert={item.alert} />}
+          {item.question && <QuestionBadge question={item.question} />}
           <MessageBadges item={item} />
         </Group>
       </div>

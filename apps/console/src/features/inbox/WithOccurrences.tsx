@@ -5,7 +5,7 @@ import { useRouteQuery } from '@multipush/client/api/queries';
 import { useStoryTime } from '@multipush/client/sending/use-timeline';
 import { getMessage, type KeptMessage } from '@multipush/contract/inbox';
 import { Layers } from 'lucide-react';
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { Link, useLocation } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
@@ -13,6 +13,15 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { MessageAlert } from '../alerting/AlertCard.tsx';
 import { Letter, LetterContent } from './Letter.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
+
+const MessageButtons = lazy(() => import('../questions/MessageButtons.tsx'));
+
+/** Most messages have none, and so never load the code of a form. */
+function Buttons({ message }: { message: KeptMessage }) {
+  return (
+    <Suspense>{(message.question || message.actions.length > 0) && <MessageButtons message={message} />}</Suspense>
+  );
+}
 
 /** A message, and every send that shares its row. A newer one may arrive while it is being read. */
 export function WithOccurrences({ message }: { message: KeptMessage }) {
@@ -34,6 +43,7 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
         <Banner tone="accent" icon={Layers} text={t('newer', { title: newest.title })} action={showNewest} />
       )}
       <Letter message={message} aboveBody={<MessageAlert message={message} />} />
+      <Buttons message={message} />
       {newest.count > 1 && (
         <Stack component="section" aria-label={t('occurrences')} gap="sm">
           <Title order={3}>{t('occurrenceCount', { count: newest.count })}</Title>
@@ -53,7 +63,9 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
                         </Text>
                       </Group>
                     </Accordion.Control>
-                    <Accordion.Panel>{id === openId && <Occurrence id={id} />}</Accordion.Panel>
+                    <Accordion.Panel>
+                      {id === openId && <Occurrence id={id} hasButtons={id !== message.id} />}
+                    </Accordion.Panel>
                   </Accordion.Item>
                 ))}
               </Accordion>
@@ -66,11 +78,16 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
   );
 }
 
-function Occurrence({ id }: { id: string }) {
+function Occurrence({ id, hasButtons }: { id: string; hasButtons: boolean }) {
   const query = useRouteQuery('inbox', getMessage, { params: { id } }, { staleTime: 'static' });
   return (
     <QueryState query={query}>
-      {(message) => <LetterContent message={{ ...message, content: message.content || message.title }} />}
+      {(message) => (
+        <Stack gap="lg">
+          <LetterContent message={{ ...message, content: message.content || message.title }} />
+          {hasButtons && <Buttons message={message} />}
+        </Stack>
+      )}
     </QueryState>
   );
 }

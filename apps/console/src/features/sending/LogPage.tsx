@@ -12,6 +12,7 @@ import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Split } from '../../ui/Split.tsx';
 import { toast, useOutcome } from '../../ui/toast.tsx';
+import { SCHEDULED, ScheduledLink, ScheduledPane } from './Scheduled.tsx';
 import { SendRow } from './SendRow.tsx';
 import { StoryPane } from './StoryPane.tsx';
 import { useWords } from './words.ts';
@@ -62,6 +63,7 @@ export function LogPage() {
       }
       list={
         <>
+          <ScheduledLink isCurrent={id === SCHEDULED} />
           <QueryState query={log} empty={empty}>
             {(sends) => sends.map((send) => <SendRow key={send.id} send={send} isCurrent={send.id === id} />)}
           </QueryState>
@@ -69,7 +71,9 @@ export function LogPage() {
         </>
       }
     >
-      {id ? (
+      {id === SCHEDULED ? (
+        <ScheduledPane />
+      ) : id ? (
         <StoryPane key={id} id={id} />
       ) : (
         <EmptyState icon={ScrollText} title={own('pick')} hint={own('pickHint')} />

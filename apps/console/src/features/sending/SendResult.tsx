@@ -1,6 +1,7 @@
 import { Anchor } from '@mantine/core';
 import { useSendStory } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { CalendarClock } from 'lucide-react';
 import { Link } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -8,6 +9,20 @@ import { Revealed } from '../../ui/Revealed.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { DeliveryRows } from './DeliveryRows.tsx';
 import { MessageIdRow } from './MessageIdRow.tsx';
+import { SCHEDULED } from './Scheduled.tsx';
+
+export function ScheduledResult({ text }: { text: string }) {
+  const link = (
+    <Anchor component={Link} to={`/log/${SCHEDULED}`} size="sm">
+      {useSendingWords()('viewScheduled')}
+    </Anchor>
+  );
+  return (
+    <Revealed>
+      <Banner tone="accent" icon={CalendarClock} text={text} action={link} />
+    </Revealed>
+  );
+}
 
 export function SendResult({ id, warning }: { id: string; warning?: string }) {
   const t = useSendingWords();

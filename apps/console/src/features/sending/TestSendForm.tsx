@@ -67,6 +67,8 @@ export function TestSendForm({ flow, tokens }: { flow: TestSend; tokens: SendTok
                 autoFocus
                 {...verbatim}
               />
+              <TextField control={control} name="answers" label={t('answers')} description={t('answersHint')} />
+              <TextField control={control} name="delayMinutes" label={t('delay')} inputMode="decimal" />
               <AlertFields />
             </>
           )}

@@ -14,7 +14,7 @@ import { Page } from '../../ui/Page.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Preview } from '../inbox/Preview.tsx';
 import { WithTokens } from '../tokens/WithTokens.tsx';
-import { SendResult } from './SendResult.tsx';
+import { ScheduledResult, SendResult } from './SendResult.tsx';
 import { TestSendForm } from './TestSendForm.tsx';
 import { useWords } from './words.ts';
 
@@ -35,7 +35,8 @@ function Workbench({ tokens }: { tokens: SendToken[] }) {
     <SimpleGrid type="container" cols={{ base: 1, '760px': 2 }} spacing="xl">
       <TestSendForm flow={flow} tokens={tokens} />
       <Stack gap="xl">
-        {flow.sent && <SendResult key={flow.sent.id} {...flow.sent} />}
+        {flow.sent?.schedule && <ScheduledResult key={flow.sent.id} text={flow.sent.schedule} />}
+        {flow.sent && !flow.sent.schedule && <SendResult key={flow.sent.id} {...flow.sent} />}
         <DraftPreview flow={flow} source={token?.name} />
         {token && <Curl flow={flow} token={token} />}
       </Stack>

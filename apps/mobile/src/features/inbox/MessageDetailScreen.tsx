@@ -18,6 +18,7 @@ import { DeletedMessageAlert, MessageAlert } from '../alerting/alerts/AlertCard.
 import { NewerBanner } from '../alerting/folding/NewerBanner.tsx';
 import { Occurrences } from '../alerting/folding/Occurrences.tsx';
 import { useOpenLink } from '../browser/useOpenLink.ts';
+import { MessageButtons } from '../questions/MessageButtons.tsx';
 import { MessageActions } from './MessageActions.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 import { MessageBody } from './MessageBody.tsx';
@@ -71,6 +72,7 @@ function Letter({ message }: { message: KeptMessage }) {
         <MessageBody title={message.title} content={message.content} contentType={message.contentType} />
       )}
       <MessageParams params={message.params} />
+      <MessageButtons message={message} />
       <Occurrences message={message} />
     </>
   );

@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text.tsx';
 import { makeStyles } from '../../ui/theme.ts';
 import { AlertBadge } from '../alerting/alerts/AlertBadge.tsx';
 import { CountBadge } from '../alerting/folding/CountBadge.tsx';
+import { QuestionBadge } from '../questions/QuestionBadge.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 
 const DOT = 8;
@@ -73,8 +74,9 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
             {item.preview}
           </Text>
         )}
-        <Stack row wrap={item.alert?.isTracked} gap="sm" style={styles.details}>
+        <Stack row wrap={item.alert?.isTracked || Boolean(item.question)} gap="sm" style={styles.details}>
           {item.alert?.isTracked && <AlertBadge alert={item.alert} />}
+          {item.question && <QuestionBadge question={item.question} />}
           <CountBadge count={item.count} />
           <MessageBadges item={item} />
           <Stack row wrap grow gap="sm" style={styles.otherIcons}>

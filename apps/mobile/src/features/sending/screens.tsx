@@ -2,6 +2,7 @@ import type { SendToken } from '@multipush/contract/tokens';
 import Send from 'lucide-react-native/icons/send';
 import type { Screens, Tab } from '../../navigation/routes.ts';
 import { DeliveryDetailScreen } from './deliveries/DeliveryDetailScreen.tsx';
+import { ScheduledScreen } from './ScheduledScreen.tsx';
 import { SendStatsScreen } from './stats/SendStatsScreen.tsx';
 import { TestSendScreen } from './test-send/TestSendScreen.tsx';
 import { TokenEditorScreen } from './tokens/TokenEditorScreen.tsx';
@@ -11,6 +12,7 @@ export type SendingParams = {
   Tokens: { tokenId?: string } | undefined;
   TokenEditor: { token?: SendToken };
   TestSend: { channels?: string[] } | undefined;
+  Scheduled: undefined;
   DeliveryDetail: { messageId: string };
 };
 
@@ -18,6 +20,7 @@ export const sendingScreens: Screens<SendingParams> = {
   Tokens: TokensScreen,
   TokenEditor: TokenEditorScreen,
   TestSend: TestSendScreen,
+  Scheduled: ScheduledScreen,
   DeliveryDetail: DeliveryDetailScreen,
 };
 

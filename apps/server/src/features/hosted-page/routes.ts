@@ -92,7 +92,11 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
   api.raw(getHostedPage, async ({ request, reply }) => {
     const found = await findPage(ByPageKey.parse(request.params).key);
     if (!found) return sendGonePage(request, reply);
-    const { headers, html } = messagePage({ ...found, files: describeFiles(core, found.files) }, await panelOf(found), questionOf(found));
+    const { headers, html } = messagePage(
+      { ...found, files: describeFiles(core, found.files) },
+      await panelOf(found),
+      questionOf(found),
+    );
     return reply.headers(headers).send(html);
   });
 

@@ -20,6 +20,7 @@ import { makeStyles } from '../../../ui/theme.ts';
 import { useOpenLink } from '../../browser/useOpenLink.ts';
 import { MessageBody } from '../../inbox/MessageBody.tsx';
 import { MessageParams } from '../../inbox/MessageParams.tsx';
+import { MessageButtons } from '../../questions/MessageButtons.tsx';
 
 interface Props {
   item: InboxItem;
@@ -67,13 +68,15 @@ function Contents({ messageId, kept }: { messageId: string; kept?: Message }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openLink = useOpenLink();
+  const query = useShownMessage(messageId, kept);
   return (
     <Stack gap="md" style={styles.contents}>
-      <QueryState query={useShownMessage(messageId, kept)}>
+      <QueryState query={query}>
         {({ content, contentType, params, url }) => (
           <>
             {content.trim() !== '' && <MessageBody content={content} contentType={contentType} />}
             <MessageParams params={params} />
+            {query.data && <MessageButtons message={query.data} />}
             <Stack row wrap gap="sm">
               {url && <Chip icon={ExternalLink} label={t('openLink')} onPress={() => void openLink(url)} />}
               <Chip

@@ -13,6 +13,7 @@ import { PullToRefresh } from '../../../ui/PullToRefresh';
 import { Loading, QueryState } from '../../../ui/QueryState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
+import { ScheduledShortcut } from '../ScheduledScreen.tsx';
 import { LogHeader } from './LogHeader.tsx';
 import { SendRow } from './SendRow.tsx';
 import { Shortcuts } from './Shortcuts.tsx';
@@ -49,6 +50,7 @@ export function SendStatsScreen() {
               <Stack gap="md" style={{ paddingHorizontal: space.lg }}>
                 <WeekCard stats={week} />
                 <Shortcuts />
+                <ScheduledShortcut subscribed={subscribed} />
                 <LogHeader filter={filter} onChange={setFilter} hasSends={Boolean(log.data?.length)} />
               </Stack>
             }

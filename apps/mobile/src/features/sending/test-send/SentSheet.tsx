@@ -1,5 +1,6 @@
 import { useSendStory } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
@@ -11,6 +12,23 @@ interface Props {
   messageId: string;
   warning?: string;
   onClose: () => void;
+}
+
+export function ScheduledSheet({ text, onClose }: { text: string; onClose: () => void }) {
+  const t = useSendingWords();
+  const navigation = useAppNavigation();
+
+  function viewScheduled() {
+    onClose();
+    navigation.navigate('Scheduled');
+  }
+
+  return (
+    <Sheet padded title={t('scheduled')} onClose={onClose}>
+      <Banner tone="accent" icon={CalendarClock} text={text} />
+      <Button label={t('viewScheduled')} onPress={viewScheduled} />
+    </Sheet>
+  );
 }
 
 export function SentSheet({ messageId, warning, onClose }: Props) {

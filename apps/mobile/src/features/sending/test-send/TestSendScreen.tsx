@@ -19,7 +19,7 @@ import { TargetsField } from '../RoutingFields.tsx';
 import { TokenPicker } from '../TokenPicker.tsx';
 import { MoreFields } from './MoreFields.tsx';
 import { ParamFields } from './ParamFields.tsx';
-import { SentSheet } from './SentSheet.tsx';
+import { ScheduledSheet, SentSheet } from './SentSheet.tsx';
 
 export function TestSendScreen({ route, navigation }: ScreenProps<'TestSend'>) {
   const t = useSendingWords();
@@ -78,7 +78,8 @@ function Composer({ tokens, preset }: { tokens: SendToken[]; preset?: { channels
         </Group>
         <MoreFields form={form} />
       </FormProvider>
-      {sent && <SentSheet messageId={sent.id} warning={sent.warning} onClose={testSend.dismiss} />}
+      {sent?.schedule && <ScheduledSheet text={sent.schedule} onClose={testSend.dismiss} />}
+      {sent && !sent.schedule && <SentSheet messageId={sent.id} warning={sent.warning} onClose={testSend.dismiss} />}
     </Screen>
   );
 }

@@ -1,0 +1,38 @@
+import { defineWords } from '../i18n/words.ts';
+
+export const useQuestionWords = defineWords('questions', {
+  en: {
+    question: 'Question',
+    open: 'Needs an answer',
+    answered: 'Answered',
+    answeredWith: 'Answered: {{label}}',
+    expired: 'Expired',
+    expires: 'Expires at {{time}}',
+    expiredAt: 'Nobody had answered by {{time}}',
+    reply: 'Reply',
+    replyHint: 'Goes with the button that you press, or by itself.',
+    sendReply: 'Send reply',
+    offline: "You're offline. Reconnect to answer.",
+    calls: 'Calls {{host}}',
+    succeeded: '{{host}} answered HTTP {{status}} at {{time}}',
+    refused: 'Failed at {{time}}: {{host}} answered HTTP {{status}}',
+    unreached: "Couldn't call {{host}} at {{time}}. {{reason}}",
+  },
+  zh: {
+    question: '问题',
+    open: '待回答',
+    answered: '已回答',
+    answeredWith: '已回答：{{label}}',
+    expired: '已过期',
+    expires: '{{time}} 过期',
+    expiredAt: '截至 {{time}} 无人回答',
+    reply: '回复',
+    replyHint: '可随所选按钮一起提交，也可单独发送。',
+    sendReply: '发送回复',
+    offline: '当前离线，联网后才能回答。',
+    calls: '将调用 {{host}}',
+    succeeded: '{{time}} 调用成功：{{host}} 返回 HTTP {{status}}',
+    refused: '{{time}} 调用失败：{{host}} 返回 HTTP {{status}}',
+    unreached: '{{time}} 未能调用 {{host}}。{{reason}}',
+  },
+});
