@@ -83,8 +83,9 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
 
   function questionOf({ question, actions, messageId }: Found): QuestionPanel | undefined {
     if (!needsSignIn({ question, actions })) return undefined;
+    const ofRequests = actions?.some(({ result }) => result?.ok) ? 'answered' : 'open';
     return {
-      state: question ? stateOfQuestion(question, clock.now()) : 'open',
+      state: question ? stateOfQuestion(question, clock.now()) : ofRequests,
       signInUrl: signInUrlOf(core, messageId),
     };
   }
