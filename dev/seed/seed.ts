@@ -9,6 +9,7 @@ import { createPerson } from '../../test/world/person.ts';
 import type { StandIns } from '../stand-ins.ts';
 import { connectChannels } from './channels.ts';
 import { seedMessages } from './messages.ts';
+import { seedTeam } from './team.ts';
 import { seedTopics } from './topics.ts';
 
 export const DEMO = 'demo@example.com';
@@ -46,6 +47,7 @@ export async function seed(service: Service, standIns: StandIns) {
   if (isNew) {
     await commands['grant-reviewer']?.run(parts, REVIEWER);
     await seedTopics(people);
+    await seedTeam(people);
     await seedMessages(demo);
   }
   for (const person of Object.values(people)) await person.call(signOut);

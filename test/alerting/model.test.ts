@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { clearQuietHours, setQuietHours } from '@multipush/contract/alerting';
-import { getAlertTimeline } from '@multipush/contract/alerts';
+import { clearQuietHours, mute, setQuietHours, unmute } from '@multipush/contract/alerting';
+import { getAlertTimeline, handOverAlert } from '@multipush/contract/alerts';
+import { markRead } from '@multipush/contract/inbox';
 import { startFcm } from '../fakes/fcm.ts';
+import { acknowledge as acknowledgeAs, NAMES, setUpTeam } from '../teams/scene.ts';
 import { worldWith } from '../world/fixture.ts';
 import { PAGER, setUp, titlesAt, wait } from './scene.ts';
 
@@ -95,6 +97,95 @@ test(
           cause === 'escalation' && status === 'delivered' && !note && Date.parse(createdAt) > model.firedAt,
       );
       expect(new Set(stepsMade.map(({ channel }) => channel)).size).toBe(stepsMade.length);
+      await act.resolve();
+    }
+  },
+);
+
+const TEAM_ACTIONS = [
+  'fire',
+  'resolve',
+  'read',
+  'acknowledge',
+  'hand over',
+  'new shift',
+  'remove',
+  'mute',
+  'pause',
+  'pause',
+];
+
+test(
+  "in any order of events, a team's firing alert has rung someone who is still in it, and a handled or muted one rings nobody",
+  { timeout: 180_000 },
+  async () => {
+    const world = await worldWith({});
+    await world.addServer();
+    const runs = await fc.sample(fc.array(fc.constantFrom(...TEAM_ACTIONS), { minLength: 14, maxLength: 14 }), {
+      seed: 1,
+      numRuns: 8,
+    });
+
+    for (const actions of runs) {
+      const { ana, people, team, fire, rung } = await setUpTeam(world, null);
+      const order = people.toReversed();
+      const nameOf = (person) => NAMES[people.indexOf(person)];
+      const model = { state: 'resolved', isMuted: false, holder: undefined, latest: undefined, rang: new Set() };
+      await team.setRota(order);
+      for (const person of people) await person.call(setQuietHours, { body: { start: '00:00', end: '23:59' } });
+
+      const startFiring = () => Object.assign(model, { state: 'firing', holder: undefined, rang: new Set() });
+      const act = {
+        async fire() {
+          if (model.state === 'resolved') startFiring();
+          model.latest = await fire();
+        },
+        async resolve() {
+          model.latest = await team.send({ title: 'Up', key: 'Down', resolved: true });
+          model.state = 'resolved';
+        },
+        read: () => order[0].call(markRead, { params: model.latest, body: {} }),
+        async acknowledge() {
+          await acknowledgeAs(order[0], model.latest);
+          if (model.state === 'firing') Object.assign(model, { state: 'acknowledged', holder: order[0] });
+        },
+        async 'hand over'() {
+          if (model.state === 'resolved') return;
+          await ana.call(handOverAlert, { params: model.latest, body: { userId: order.at(-1).id } });
+          startFiring();
+        },
+        'new shift': () => order.push(order.shift()) && team.setRota(order),
+        async remove() {
+          const leaver = order.find((person) => person !== ana);
+          if (!leaver) return;
+          await team.remove(order.splice(order.indexOf(leaver), 1)[0]);
+          if (model.state === 'acknowledged' && model.holder === leaver) startFiring();
+        },
+        mute: () =>
+          team.asAdmin.call((model.isMuted = !model.isMuted) ? mute : unmute, {
+            params: { id: team.tokenId },
+            body: {},
+          }),
+        pause: () => wait(world, 301),
+      };
+
+      for (const action of ['fire', ...actions]) {
+        await act[action]();
+        const story = `${action} in ${actions.join()}`;
+        const pushes = (await rung()).map((push) => push.split(': '));
+        const pages = pushes.flatMap(([name, title]) => (title === 'Down' ? name : []));
+        for (const name of pages) model.rang.add(name);
+
+        expect((await team.alertOf(model.latest)).state, story).toBe(model.state);
+        expect(order.map(nameOf), story).toEqual(expect.arrayContaining(pushes.map(([name]) => name)));
+        expect(new Set(pages).size, story).toBe(pages.length);
+        if (model.state !== 'firing' || model.isMuted) expect(pages, story).toEqual([]);
+        else
+          expect(
+            order.some((person) => model.rang.has(nameOf(person))),
+            story,
+          ).toBe(true);
+      }
       await act.resolve();
     }
   },

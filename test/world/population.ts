@@ -48,3 +48,18 @@ export async function seedUsers(
     accessToken: () => passes.sign('access', { deviceId: id, generation: 0 }),
   }));
 }
+
+/** Turns seeded users into teams, whose members are on a weekly rota. */
+export const seedTeams = ({ database }: Deployment, teams: { id: string; memberIds: string[] }[]) =>
+  database.query(
+    `with team as (select * from json_to_recordset($1) as team (id uuid, "memberIds" uuid[])),
+    u as (update users set is_team = true where id in (select id from team)),
+    t as (
+      insert into teams (id, name, invite_hash, sealed_invite, ladder, rota)
+      select id, 'Team', id, '', '[]',
+        jsonb_build_object('userIds', "memberIds", 'shiftDays', 7, 'startsAt', '2020-01-06T09:00', 'timeZone', 'Europe/Berlin')
+      from team)
+    insert into team_members (team_id, user_id, name, role, feed_hash, sealed_feed, joined_at)
+    select id, member, 'Member', 'admin', gen_random_uuid(), '', now() from team, unnest("memberIds") as member`,
+    [JSON.stringify(teams)],
+  );
