@@ -1,4 +1,5 @@
 import type { Deployment } from '../world/deployment.ts';
+import { countFileBreaches, plantFileFaults } from './files.ts';
 import type { Acknowledged } from './senders.ts';
 
 export interface Evidence {
@@ -57,6 +58,7 @@ async function countBreaches(evidence: Evidence) {
     ),
     'deliveries stuck or failed': unfinished as number,
     'messages that never reached their webhook': new Set(entries.map(({ id }) => id)).difference(taken).size,
+    ...(await countFileBreaches(evidence)),
     [OVERTAKEN]: countOvertaken(evidence),
   };
 }
@@ -79,6 +81,7 @@ export async function overlookedFaults(evidence: Evidence) {
   ]);
   await database.query("update inbox_entries set state = 'listed' where message_id = $1", [older!.id]);
   await database.query("update deliveries set status = 'failed' where message_id = $1", [stuck!.id]);
+  await plantFileFaults(evidence);
   clients[0]!.seen = ['no longer listed', 'no longer listed'];
   const arrivals = [...evidence.arrivals.filter(({ id }) => id !== stuck!.id), { id: older!.id, wasTaken: true }];
   return Object.entries(await countBreaches({ ...evidence, arrivals })).flatMap(([promise, count]) =>

@@ -4,6 +4,7 @@ import { createDeployment } from '../world/deployment.ts';
 import { seedUsers } from '../world/population.ts';
 import { check, overlookedFaults, OVERTAKEN } from './checker.ts';
 import { startCluster } from './cluster.ts';
+import { fileOf } from './files.ts';
 import { options } from './options.ts';
 import { startUnreliableReceiver } from './receiver.ts';
 import { sendAll } from './senders.ts';
@@ -52,6 +53,7 @@ async function run() {
     seconds: Math.round((Date.now() - startedAt) / 1000),
     acknowledgedSends: acknowledged.length,
     keyedSends: acknowledged.filter(({ key }) => key).length,
+    sendsWithFiles: acknowledged.filter(({ title }) => fileOf(title)).length,
     unconfirmedSends: unconfirmed.size,
     tokenEdits,
     triesRepeatedAfter: setbacks,

@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { request } from 'undici';
 import { bearer } from '../world/client.ts';
+import { fileOf, formWith } from './files.ts';
 import { chance, choose, options } from './options.ts';
 
 const SENDERS = 96;
@@ -21,12 +22,18 @@ export interface Acknowledged {
   key: string | undefined;
 }
 
-async function call(method: 'POST' | 'PATCH', url: string, headers: Record<string, string>, json: object) {
+async function call(
+  method: 'POST' | 'PATCH',
+  url: string,
+  headers: Record<string, string>,
+  json: object,
+  file?: Buffer,
+) {
   try {
     const { statusCode, body } = await request(url, {
       method,
-      headers: { 'content-type': 'application/json', ...headers },
-      body: JSON.stringify(json),
+      headers: file ? headers : { 'content-type': 'application/json', ...headers },
+      body: file ? formWith(file, json) : JSON.stringify(json),
       signal: AbortSignal.timeout(1500),
     });
     return { status: statusCode, id: ((await body.json()) as { id?: string }).id };
@@ -57,6 +64,7 @@ export async function sendAll(urls: string[], users: User[]) {
         `${choose(urls, `send ${index} try ${tries}`)}/api/send`,
         { ...bearer(user.token), ...(isIdempotent && { 'idempotency-key': title }) },
         { title, key, channels: ['webhook'] },
+        fileOf(title),
       );
       if (id) return void acknowledged.push({ id, userId: user.id, title, key });
       if (!isIdempotent) unconfirmed.add(title);

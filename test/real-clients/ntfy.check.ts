@@ -49,10 +49,10 @@ test('it reads our reply to a file of a thousand lines', async ({ world, user })
 test('--file keeps a picture byte for byte, and --attach links one', async ({ world, user }) => {
   const [file, bytes] = [join(await scratchFolder(), '截图 1.png'), picture(5_000_000)];
   await writeFile(file, bytes);
-  const { attachment } = JSON.parse((await publish(world, user.token, `--file=${file}`)).stdout);
+  const { attachment } = JSON.parse((await publish(world, user.token, `--file=${file}`, '--message=Crash')).stdout);
   expect(await user.latest()).toMatchObject({
-    title: '截图 1.png',
-    attachments: [{ ...attachment, type: 'image/png' }],
+    title: 'Crash',
+    attachments: [{ ...attachment, name: '截图 1.png', type: 'image/png' }],
   });
   expect((await download(attachment)).equals(bytes)).toBe(true);
 

@@ -35,7 +35,10 @@ const finish = statement<Pick<FileHandle, 'state'>>(`
 
 const abandon = statement('delete from files where id = $1');
 const insertPiece = statement('insert into file_pieces (file_id, position, bytes) values ($1, $2, $3)');
-const selectPiece = statement<{ bytes: Buffer }>('select bytes from file_pieces where file_id = $1 and position = $2');
+// Bytes would come as hex, which is half as long again.
+const selectPiece = statement<{ base64: string }>(
+  "select encode(bytes, 'base64') as base64 from file_pieces where file_id = $1 and position = $2",
+);
 
 export type FileStore = ReturnType<typeof createFileStore>;
 
@@ -69,13 +72,19 @@ export function createFileStore({ db, clock, settings }: Pick<Core, 'db' | 'cloc
     }
   }
 
+  // Apart from `read`, which would keep the text alive while it waits for its client.
+  async function readPiece(id: string, position: number) {
+    const [piece] = await selectPiece(db, id, position);
+    if (!piece) throw new ApiError('file_not_found');
+    return Buffer.from(piece.base64, 'base64');
+  }
+
   /** Gives a stored file's bytes, or throws if it is removed meanwhile. `userId` says only whose turn it takes. */
   async function* read(userId: string, { id, size }: { id: string; size: number | null }) {
     for (let position = 0, done = 0; done < (size ?? 0); position++) {
-      const [piece] = await inTurn(userId, () => selectPiece(db, id, position));
-      if (!piece) throw new ApiError('file_not_found');
-      done += piece.bytes.length;
-      yield piece.bytes;
+      const bytes = await inTurn(userId, () => readPiece(id, position));
+      done += bytes.length;
+      yield bytes;
     }
   }
 
