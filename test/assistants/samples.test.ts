@@ -94,6 +94,9 @@ test('the Skill installs from the server, is well formed, and each of its comman
   expect(JSON.parse(await afterSetUp(listTargets)).items[0].target).toBe('app');
   expect(JSON.parse(await afterSetUp(check, { MESSAGE_ID: id })).items).toMatchObject([{ status: 'delivered' }]);
 
+  await afterSetUp(/## Attach files.*?```sh\n(.*?)```/s.exec(skill)[1]);
+  expect(await user.latest()).toMatchObject({ title: 'Test report', attachments: [{ name: 'report.txt', size: 21 }] });
+
   const raised = JSON.parse(await afterSetUp(raise));
   const alert = async () => JSON.parse(await afterSetUp(check, { MESSAGE_ID: raised.id })).alert;
   expect(await alert()).toMatchObject({ state: 'firing', mustAcknowledge: true, nextStep: { channels: ['app'] } });

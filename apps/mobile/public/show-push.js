@@ -12,6 +12,7 @@ function notify(push) {
   const { title, body, messageId, alertId, priority, acknowledge } = push;
   return self.registration.showNotification(title, {
     body,
+    image: push.picture,
     data: push,
     // A message that is pushed twice replaces itself and rings once. Each push of an alert replaces the last, and rings.
     tag: alertId ?? messageId,

@@ -40,6 +40,7 @@ export async function exchange<R extends Route>(
         'Content-Type': route.body ? 'application/json' : false,
         Authorization: bearer && `Bearer ${bearer}`,
       },
+      responseType: route.replyType ? 'text' : undefined,
       timeout: timeoutMs,
       transitional: { clarifyTimeoutError: true },
       signal,

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { Page } from '../../ui/Page.tsx';
 import { ApiKeys } from '../api-keys/ApiKeys.tsx';
 import { DesktopNotifications } from '../devices/DesktopNotifications.tsx';
+import { FilesSection } from '../files/FilesSection.tsx';
 import { PolicyDialog } from '../sign-in/PolicyDialog.tsx';
 import { DeletionDialog } from './DeletionDialog.tsx';
 import { Devices } from './Devices.tsx';
@@ -24,6 +25,7 @@ export function AccountPage() {
       <Methods />
       <Devices />
       <DesktopNotifications />
+      <FilesSection />
       <ApiKeys />
       <Group justify="space-between">
         <Button variant="default" onClick={() => show('policy')}>

@@ -1,6 +1,7 @@
 import { useRouteQuery } from '@multipush/client/api/queries';
 import { useInbox } from '@multipush/client/inbox/context';
 import { getAlerting } from '@multipush/contract/alerting';
+import { firstPictureIn } from '@multipush/contract/attachments';
 import type { InboxItem } from '@multipush/contract/inbox';
 import { isLouder } from '@multipush/contract/message';
 import type { ReplyOf } from '@multipush/contract/route';
@@ -39,10 +40,11 @@ function hasPagedDevices({ alert }: InboxItem, { alert: before }: InboxItem) {
 /** Notifies from the live connection, for a browser that has no push service, such as Chrome in mainland China. */
 export function useTabNotifications(enabled: boolean) {
   const navigate = useNavigate();
-  const { store } = useInbox();
+  const inbox = useInbox();
+  const { store } = inbox;
   const alerting = useRouteQuery('alerting', getAlerting, {}, { enabled }).data;
 
-  const notify = useEffectEvent((item: InboxItem, earlier: InboxItem[] = []) => {
+  const notify = useEffectEvent(async (item: InboxItem, earlier: InboxItem[] = []) => {
     const { alert } = item;
     const last = alert && earlier.find((row) => row.alert?.id === alert.id);
     const isPage = last && hasPagedDevices(item, last);
@@ -51,8 +53,10 @@ export function useTabNotifications(enabled: boolean) {
     const silent = Boolean(last && !isPage && repeats(item, last));
     if (silent && alert?.isTracked && alert.state !== 'firing') return;
 
+    const whole = item.attachmentCount > 0 ? await inbox.message(item.id).catch(() => undefined) : undefined;
     // The tag makes several tabs, and all the occurrences of an alert, show one.
     const options = {
+      image: firstPictureIn(whole?.attachments),
       body: item.preview,
       tag: alert?.id ?? item.id,
       silent,
@@ -70,7 +74,7 @@ export function useTabNotifications(enabled: boolean) {
   useEffect(() => {
     if (!enabled) return;
     return store.subscribe(({ items = [] }, { hasSynced, replica }) => {
-      for (const item of hasSynced ? items : []) notify(item, replica?.items);
+      for (const item of hasSynced ? items : []) void notify(item, replica?.items);
     });
   }, [enabled, store]);
 }

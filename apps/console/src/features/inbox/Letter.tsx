@@ -11,6 +11,7 @@ import { MessageBadges } from './MessageBadges.tsx';
 // The renderer is large: the page draws without it, and it arrives before a message is opened.
 const renderer = import('./MessageBody.tsx');
 const MessageBody = lazy(() => renderer);
+const Attachments = lazy(() => import('../files/Attachments.tsx'));
 
 /** A message, a post or a draft of either, as its reader sees it. It belongs on the `surface` colour. */
 export function Letter({ message, aboveBody }: { message: Partial<Message>; aboveBody?: ReactNode }) {
@@ -47,6 +48,11 @@ export function LetterContent({ message }: { message: Partial<Message> }) {
       {content.trim() && (
         <Suspense fallback={<Loading />}>
           <MessageBody title={message.title} content={content} contentType={contentType} />
+        </Suspense>
+      )}
+      {Boolean(message.attachments?.length) && (
+        <Suspense fallback={<Loading />}>
+          <Attachments message={message} />
         </Suspense>
       )}
       {Object.keys(params).length > 0 && (

@@ -1,18 +1,20 @@
+import { useFileWords } from '@multipush/client/files/words';
 import { priorityTones } from '@multipush/client/inbox/priority';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
-import { ChevronsDown, ChevronsUp, KeyRound, Layers, Rss, Siren } from 'lucide-react';
+import { ChevronsDown, ChevronsUp, KeyRound, Layers, Paperclip, Rss, Siren } from 'lucide-react';
 import { Fact } from '../../ui/Fact.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 
 const priorityIcons = { low: ChevronsDown, high: ChevronsUp, urgent: Siren };
 
 export function MessageBadges({
-  item: { priority = 'normal', count = 1, topicId, source },
+  item: { priority = 'normal', count = 1, attachmentCount = 0, topicId, source },
 }: {
   item: Partial<InboxItem>;
 }) {
   const t = useInboxWords();
+  const fileWords = useFileWords();
   return (
     <>
       {count > 1 && <ToneBadge icon={Layers}>×{count}</ToneBadge>}
@@ -21,6 +23,7 @@ export function MessageBadges({
           {t(priority)}
         </ToneBadge>
       )}
+      {attachmentCount > 0 && <ToneBadge icon={Paperclip}>{fileWords('count', { count: attachmentCount })}</ToneBadge>}
       {topicId && (
         <ToneBadge tone="accent" icon={Rss} mayShrink>
           {source ?? t('topic')}

@@ -25,6 +25,7 @@ import { Group } from '../../ui/Group.tsx';
 import { NotEncrypted } from '../../ui/NotEncrypted.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { FilesRow } from '../files/FilesScreen.tsx';
 import { ServerSheet } from '../sign-in/ServerSheet.tsx';
 import { Identity } from './Identity.tsx';
 import { Preferences, TimeZoneRow } from './Preferences.tsx';
@@ -69,6 +70,7 @@ export function AccountScreen() {
           value={deviceCount?.toString()}
           onPress={() => navigation.navigate('Devices')}
         />
+        <FilesRow />
       </Group>
       <Preferences />
       <Group>

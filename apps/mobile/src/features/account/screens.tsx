@@ -2,6 +2,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import type { Screens, Tab } from '../../navigation/routes.ts';
 import { ApiKeysScreen } from '../api-keys/ApiKeysScreen.tsx';
 import { NewApiKeyScreen } from '../api-keys/NewApiKeyScreen.tsx';
+import { FilesScreen } from '../files/FilesScreen.tsx';
 import { AccountScreen } from './AccountScreen.tsx';
 import { DeleteAccountScreen } from './DeleteAccountScreen.tsx';
 import { DevicesScreen } from './DevicesScreen.tsx';
@@ -10,13 +11,14 @@ import { ScannerScreen } from './scanner/ScannerScreen.tsx';
 import { SignInMethodsScreen } from './SignInMethodsScreen.tsx';
 
 export type AccountParams = Record<
-  'SignInMethods' | 'Devices' | 'ApiKeys' | 'NewApiKey' | 'Scanner' | 'Privacy' | 'DeleteAccount',
+  'SignInMethods' | 'Devices' | 'Files' | 'ApiKeys' | 'NewApiKey' | 'Scanner' | 'Privacy' | 'DeleteAccount',
   undefined
 >;
 
 export const accountScreens: Screens<AccountParams> = {
   SignInMethods: SignInMethodsScreen,
   Devices: DevicesScreen,
+  Files: FilesScreen,
   ApiKeys: ApiKeysScreen,
   NewApiKey: NewApiKeyScreen,
   Scanner: ScannerScreen,

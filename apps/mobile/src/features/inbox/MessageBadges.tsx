@@ -1,9 +1,11 @@
+import { useFileWords } from '@multipush/client/files/words';
 import { priorityTones } from '@multipush/client/inbox/priority';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Rss from 'lucide-react-native/icons/rss';
 import Siren from 'lucide-react-native/icons/siren';
 import { Badge } from '../../ui/Badge.tsx';
@@ -13,14 +15,20 @@ import { Text } from '../../ui/Text.tsx';
 
 const priorityIcons = { low: ChevronsDown, high: ChevronsUp, urgent: Siren };
 
-/** A message's priority, unless it is normal, and its topic or token. They go in a row. */
-export function MessageBadges({ item: { priority, topicId, source } }: { item: InboxItem }) {
+/** A message's priority, unless it is normal, its files, and its topic or token. They go in a row. */
+export function MessageBadges({ item: { priority, topicId, source, attachmentCount } }: { item: InboxItem }) {
   const t = useInboxWords();
+  const fileWords = useFileWords();
   return (
     <>
       {priority !== 'normal' && (
         <Stack>
           <Badge label={t(priority)} tone={priorityTones[priority]} icon={priorityIcons[priority]} />
+        </Stack>
+      )}
+      {attachmentCount > 0 && (
+        <Stack role="img" aria-label={fileWords('count', { count: attachmentCount })}>
+          <Badge label={String(attachmentCount)} icon={Paperclip} />
         </Stack>
       )}
       {topicId ? (

@@ -19,6 +19,7 @@ import { NewerBanner } from '../alerting/folding/NewerBanner.tsx';
 import { Occurrences } from '../alerting/folding/Occurrences.tsx';
 import { useOpenLink } from '../browser/useOpenLink.ts';
 import { MessageButtons } from '../questions/MessageButtons.tsx';
+import { Attachments } from '../files/Attachments.tsx';
 import { MessageActions } from './MessageActions.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 import { MessageBody } from './MessageBody.tsx';
@@ -71,6 +72,7 @@ function Letter({ message }: { message: KeptMessage }) {
       {message.content.trim() !== '' && (
         <MessageBody title={message.title} content={message.content} contentType={message.contentType} />
       )}
+      <Attachments message={message} />
       <MessageParams params={message.params} />
       <MessageButtons message={message} />
       <Occurrences message={message} />

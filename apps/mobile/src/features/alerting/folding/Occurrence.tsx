@@ -18,6 +18,7 @@ import { Stack } from '../../../ui/Stack.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { makeStyles } from '../../../ui/theme.ts';
 import { useOpenLink } from '../../browser/useOpenLink.ts';
+import { Attachments } from '../../files/Attachments.tsx';
 import { MessageBody } from '../../inbox/MessageBody.tsx';
 import { MessageParams } from '../../inbox/MessageParams.tsx';
 import { MessageButtons } from '../../questions/MessageButtons.tsx';
@@ -72,9 +73,10 @@ function Contents({ messageId, kept }: { messageId: string; kept?: Message }) {
   return (
     <Stack gap="md" style={styles.contents}>
       <QueryState query={query}>
-        {({ content, contentType, params, url }) => (
+        {({ content, contentType, attachments, params, url }) => (
           <>
             {content.trim() !== '' && <MessageBody content={content} contentType={contentType} />}
+            <Attachments message={{ id: messageId, attachments }} />
             <MessageParams params={params} />
             {query.data && <MessageButtons message={query.data} />}
             <Stack row wrap gap="sm">

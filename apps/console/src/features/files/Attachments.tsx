@@ -1,0 +1,84 @@
+import { Button, Paper, Stack, UnstyledButton } from '@mantine/core';
+import { useAttachments, useFileLook, useFileText } from '@multipush/client/files/use-attachments';
+import { useFileWords } from '@multipush/client/files/words';
+import type { Attachment } from '@multipush/contract/attachments';
+import type { Message } from '@multipush/contract/inbox';
+import { Download, ExternalLink, Eye } from 'lucide-react';
+import { useState } from 'react';
+import { Link } from 'react-router';
+import { Dialog } from '../../ui/Dialog.tsx';
+import { IconTile } from '../../ui/IconTile.tsx';
+import { PictureViewer } from '../../ui/PictureViewer.tsx';
+import { QueryState } from '../../ui/QueryState.tsx';
+import { Row } from '../../ui/Row.tsx';
+import { openLink } from '../inbox/openLink.ts';
+import classes from './files.module.css';
+import { fileIcons } from './icons.ts';
+
+const download = (name: string, url: string) =>
+  Object.assign(document.createElement('a'), { href: url, download: name }).click();
+
+export default function Attachments({ message }: { message: Partial<Message> }) {
+  return (
+    <Stack role="group" aria-label={useFileWords()('files')} gap="sm">
+      {useAttachments(message).map((file) => (
+        <FileCard key={file.id} file={file} />
+      ))}
+    </Stack>
+  );
+}
+
+function FileCard({ file }: { file: Attachment }) {
+  const t = useFileWords();
+  const { look, tone, detail, onPictureError } = useFileLook(file);
+  const [isViewed, setViewed] = useState(false);
+  const [name, url] = [file.name, file.url ?? ''];
+  const close = () => setViewed(false);
+
+  function actionOf() {
+    if (look === 'text') return { trailing: <Eye size={16} />, onClick: () => setViewed(true) };
+    if (file.state === 'stored') return { trailing: <Download size={16} />, onClick: () => download(name, url) };
+    if (file.state === 'linked') return { trailing: <ExternalLink size={16} />, onClick: () => openLink(url) };
+    const freeRoom = (
+      <Button component={Link} to="/account" variant="light">
+        {t('freeRoom')}
+      </Button>
+    );
+    return { trailing: look === 'no_room' && freeRoom };
+  }
+
+  return (
+    <Paper withBorder radius="md" className={classes.card}>
+      {look === 'picture' && (
+        <UnstyledButton className={classes.stage} aria-label={t('enlarge', { name })} onClick={() => setViewed(true)}>
+          <img src={url} alt={name} loading="lazy" onError={onPictureError} />
+        </UnstyledButton>
+      )}
+      <Row leading={<IconTile icon={fileIcons[look]} tone={tone} />} title={name} subtitle={detail} {...actionOf()} />
+      {isViewed && look === 'picture' && <PictureViewer url={url} alt={name} onClose={close} />}
+      {isViewed && look === 'text' && <TextViewer url={url} name={name} onClose={close} />}
+    </Paper>
+  );
+}
+
+function TextViewer({ name, url, onClose }: { name: string; url: string; onClose: () => void }) {
+  const t = useFileWords();
+  return (
+    <Dialog size={960} title={name} classNames={{ title: classes.name }} onClose={onClose}>
+      <Stack gap="sm">
+        <QueryState query={useFileText(url)} empty={{ icon: fileIcons.text, title: t('emptyText') }}>
+          {(blocks) => (
+            <pre className={classes.text} tabIndex={0}>
+              {blocks.map((block, index) => (
+                <span key={index}>{block}</span>
+              ))}
+            </pre>
+          )}
+        </QueryState>
+        <Button ms="auto" variant="light" leftSection={<Download size={16} />} onClick={() => download(name, url)}>
+          {t('download')}
+        </Button>
+      </Stack>
+    </Dialog>
+  );
+}
