@@ -6,8 +6,9 @@ import { answerQuestion, callRequest, getAnswer } from '@multipush/contract/ques
 import { sendMessage } from '@multipush/contract/send';
 import { createToken } from '@multipush/contract/tokens';
 import { startWire } from '../fakes/wire.ts';
+import { setUpTeam } from '../teams/scene.ts';
 import { bearer, createClient } from '../world/client.ts';
-import { test, worldWith } from '../world/fixture.ts';
+import { test } from '../world/fixture.ts';
 
 const actions = [
   { id: 'yes', label: 'Deploy' },
@@ -60,6 +61,25 @@ test('only a signed-in reader answers, and only they and the token that asked se
     expect((await caller.call(getAnswer, { params })).answer).toMatchObject({ action: 'no', text: '先等等' });
   for (const caller of [stranger, stranger.script, otherToken])
     expect(refusalOf(await caller.request(getAnswer, { params, query: { wait: 5 } }))).toBe('404 message_not_found');
+});
+
+test("any member answers a team's question, and the others see who did", async ({ world }) => {
+  const { ana, bo, cy, team, rungAfter } = await setUpTeam(world);
+  const params = await ask(team, { mustAcknowledge: true, escalate: { afterSeconds: 60, channels: ['app'] } });
+  await team.remove(cy);
+  expect(refusalOf(await answer(cy, params, { action: 'no' }))).toBe('404 message_not_found');
+  await rungAfter({ seconds: 1 });
+  const { cursor } = await ana.inbox();
+
+  const { body } = await answer(bo, params, { action: 'yes' });
+  expect(body.answer).toMatchObject({ userId: bo.id, name: 'Bo' });
+  expect((await ana.inbox({ after: cursor })).items).toMatchObject([{ question: body, alert: { state: 'acknowledged' } }]);
+  expect(await team.script.call(getAnswer, { params })).toMatchObject(body);
+  expect(await rungAfter({ minutes: 2 })).toEqual([]);
+
+  const { id } = await ask(team, { delaySeconds: 60 });
+  await rungAfter({ minutes: 1 });
+  expect((await bo.inbox()).items[0]).toMatchObject({ id, question: { answer: null } });
 });
 
 test('a question or an answer that cannot be meant is refused with its cause', async ({ world }) => {
@@ -177,8 +197,7 @@ test("a robot's message and its page link to sign-in, and never show the answer"
   expect(await page()).not.toMatch(/the-password|Sign in/);
 });
 
-test("a button's request is sealed, is made by the guarded client, and shows its result", async () => {
-  const world = await worldWith({});
+test("a button's request is sealed, is made by the guarded client, and shows its result", async ({ world }) => {
   const user = await world.signIn();
   const door = await world.startFake(() => startWire(() => ({ status: 503, json: { secret: 'in-the-reply' } })));
   const request = { url: `${door.url}/open?key=hidden`, method: 'PUT', headers: { 'X-Key': 'hidden' }, body: '开' };

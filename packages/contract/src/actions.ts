@@ -65,6 +65,7 @@ export const Answer = z
     text: z.string().nullable().describe('The typed reply.'),
     answeredAt: Timestamp,
     userId: Id.describe('Who answered.'),
+    name: z.string().optional().describe("Theirs in the team, for a team's question."),
   })
   .meta({ id: 'Answer' });
 export type Answer = z.infer<typeof Answer>;

@@ -64,7 +64,7 @@ export function useQuestion({ messageId, question, actions }: Asked) {
     state,
     tone,
     heading: chosen ? t('answeredWith', { label: chosen.label }) : label,
-    time: answer ? time.full(answer.answeredAt) : expiry,
+    time: answer ? [answer.name, time.full(answer.answeredAt)].filter(Boolean).join(' · ') : expiry,
     control: form.control,
     replyHint: buttons.length > 0 ? t('replyHint') : undefined,
     choices: allowReply ? [...buttons, choice(t('sendReply'))] : buttons,

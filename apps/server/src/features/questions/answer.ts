@@ -49,8 +49,13 @@ async function tellWebhook({ accounts, channels, clock }: Needs, tx: Db, asked: 
 export async function recordAnswer(needs: Needs, userId: string, messageId: string, given: NewAnswer) {
   const { db, clock, worker } = needs;
   // Only a question's reader may hold up its other readers.
-  const { id } = await findQuestion(db, userId, messageId);
-  const answer = { action: given.action || null, text: given.text || null, answeredAt: currentTime(clock), userId };
+  const { id, ownerId } = await findQuestion(db, userId, messageId);
+  const member = await db
+    .selectFrom('teamMembers')
+    .select('name')
+    .where((eb) => eb.and({ teamId: ownerId, userId }))
+    .executeTakeFirst();
+  const answer = { action: given.action || null, text: given.text || null, answeredAt: currentTime(clock), userId, ...member };
 
   await db.transaction().execute(async (tx) => {
     const readers = await lockReaders(tx, id);
