@@ -4,8 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect } from 'vitest';
+import { deleteMessage } from '@multipush/contract/inbox';
+import { answerQuestion } from '@multipush/contract/questions';
 import { curlFor, samplesFor } from '@multipush/contract/samples';
+import { listScheduled } from '@multipush/contract/scheduled';
 import { test } from '../dialects/reader.ts';
+import { startWire } from '../fakes/wire.ts';
 
 /** Feeds a script to its interpreter, with no proxy or profile of the developer's. */
 async function run([interpreter, ...options]: string[], script: string, env = {}) {
@@ -51,6 +55,28 @@ test("the GitHub Actions step's script sends, with the token only in a secret", 
   });
 });
 
+test('the approval sample goes on after Approve, and after nothing else', async ({ world, user }) => {
+  // Without -e, so that it is the sample that stops.
+  const deploy = (server = world, holder = user) =>
+    run(['sh'], sample('approval', server, holder)).catch(({ code, stdout }) => `exit ${code}${stdout}`);
+  const press = (action) => (params) => user.call(answerQuestion, { params, body: { action } });
+  for (const [respond, outcome] of [
+    [press('Approve'), 'Deploying\n'],
+    [(params) => world.restart().then(() => press('Approve')(params)), 'Deploying\n'],
+    [press('Reject'), 'exit 1'],
+    [() => world.advance({ minutes: 10 }), 'exit 1'],
+    [(params) => user.call(deleteMessage, { params }).then(() => world.advance({ seconds: 30 })), 'exit 1'],
+  ]) {
+    const { cursor: after } = await user.inbox();
+    const running = deploy();
+    await expect.poll(async () => (await user.inbox({ after })).items).toHaveLength(1);
+    await respond(await user.latest());
+    expect(await running).toBe(outcome);
+  }
+  expect(await deploy(world, { token: 'wrong' })).toBe('exit 1');
+  expect(await deploy(await world.startFake(() => startWire(() => ({ status: 502 }))))).toBe('exit 1');
+});
+
 test('curlFor quotes any text, of any size', async ({ world, user }) => {
   for (const content of [`It's "$HOME" \`id\` $(id) !! a\\nb \\ 95% R&D\n@file 告警`, "告'".repeat(25_000)]) {
     const request = { title: "'; exit 1; '", content, params: { "it's": '$1' } };
@@ -84,7 +110,7 @@ test('the Skill installs from the server, is well formed, and each of its comman
   expect(skill).toMatch(
     /^---\nname: multipush\ndescription: ((?!: ).){1,1024}\ncompatibility: ((?!: ).){1,500}\n---\n/,
   );
-  const [send, listTargets, check, raise, resolve] = Array.from(
+  const [send, listTargets, check, raise, resolve, attach, ask, wait, later, cancel] = Array.from(
     skill.matchAll(/```sh\n(.*?)```/gs),
     ([, script]) => script,
   );
@@ -94,7 +120,7 @@ test('the Skill installs from the server, is well formed, and each of its comman
   expect(JSON.parse(await afterSetUp(listTargets)).items[0].target).toBe('app');
   expect(JSON.parse(await afterSetUp(check, { MESSAGE_ID: id })).items).toMatchObject([{ status: 'delivered' }]);
 
-  await afterSetUp(/## Attach files.*?```sh\n(.*?)```/s.exec(skill)[1]);
+  await afterSetUp(attach);
   expect(await user.latest()).toMatchObject({ title: 'Test report', attachments: [{ name: 'report.txt', size: 21 }] });
 
   const raised = JSON.parse(await afterSetUp(raise));
@@ -102,4 +128,10 @@ test('the Skill installs from the server, is well formed, and each of its comman
   expect(await alert()).toMatchObject({ state: 'firing', mustAcknowledge: true, nextStep: { channels: ['app'] } });
   await afterSetUp(resolve);
   expect(await alert()).toMatchObject({ state: 'resolved' });
+
+  const params = JSON.parse(await afterSetUp(ask));
+  const { answer } = await user.call(answerQuestion, { params, body: { action: 'Keep it', text: 'For now' } });
+  expect(JSON.parse(await afterSetUp(wait, { MESSAGE_ID: params.id }))).toEqual({ state: 'answered', answer });
+  await afterSetUp(cancel, { MESSAGE_ID: JSON.parse(await afterSetUp(later)).id });
+  expect((await user.call(listScheduled)).items).toEqual([]);
 });

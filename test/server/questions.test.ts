@@ -73,7 +73,9 @@ test("any member answers a team's question, and the others see who did", async (
 
   const { body } = await answer(bo, params, { action: 'yes' });
   expect(body.answer).toMatchObject({ userId: bo.id, name: 'Bo' });
-  expect((await ana.inbox({ after: cursor })).items).toMatchObject([{ question: body, alert: { state: 'acknowledged' } }]);
+  expect((await ana.inbox({ after: cursor })).items).toMatchObject([
+    { question: body, alert: { state: 'acknowledged' } },
+  ]);
   expect(await team.script.call(getAnswer, { params })).toMatchObject(body);
   expect(await rungAfter({ minutes: 2 })).toEqual([]);
 

@@ -58,6 +58,35 @@ function scriptSamples(connection: Connection): Omit<Sample, 'group'>[] {
       )}`,
     },
     {
+      id: 'approval',
+      label: { en: 'Wait for approval', zh: '等待审批' },
+      hint: {
+        en: 'Put this in a script. It goes on only if you press Approve within ten minutes.',
+        zh: '把它放进脚本。只有你在十分钟内按下 Approve，脚本才会继续。',
+      },
+      code: `api=${quoted(addressOf(connection.url, '/api'))}
+call() {
+  curl -sS --fail-with-body --max-time 40 -H ${quoted(`Authorization: ${bearer}`)} "$@"
+}
+approved() {
+  sent=$(call "$api/send" --data-urlencode "title=$1" \\
+    -d actions=Approve,Reject -d answerWithinSeconds=600) || return 1
+  id=$(printf %s "$sent" | cut -d '"' -f 4)
+  end=$(($(date +%s) + 600))
+  while [ "$(date +%s)" -lt "$end" ]; do
+    case $(call "$api/messages/$id/answer?wait=30") in
+      *'"action":"Approve"'*) return 0 ;;
+      *answered* | *expired* | *not_found* | *invalid_*) break ;;
+      *) sleep 1 ;;
+    esac
+  done
+  return 1
+}
+
+approved 'Deploy to production?' || exit 1
+echo Deploying`,
+    },
+    {
       id: 'python',
       label: named('Python'),
       code: `import json

@@ -55,7 +55,13 @@ export async function recordAnswer(needs: Needs, userId: string, messageId: stri
     .select('name')
     .where((eb) => eb.and({ teamId: ownerId, userId }))
     .executeTakeFirst();
-  const answer = { action: given.action || null, text: given.text || null, answeredAt: currentTime(clock), userId, ...member };
+  const answer = {
+    action: given.action || null,
+    text: given.text || null,
+    answeredAt: currentTime(clock),
+    userId,
+    ...member,
+  };
 
   await db.transaction().execute(async (tx) => {
     const readers = await lockReaders(tx, id);
