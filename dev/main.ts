@@ -67,7 +67,7 @@ Send to the app and a webhook:
 
 ${curlFor({ url, token }, hello)}
 
-Or to all 15 channels:
+Or to all 16 channels:
 
 ${curlFor({ url, token }, everywhere)}
 `);

@@ -10,6 +10,7 @@ import { startNtfy } from '../test/fakes/ntfy.ts';
 import { startQq } from '../test/fakes/qq.ts';
 import { startSlack } from '../test/fakes/slack.ts';
 import { startTelegram } from '../test/fakes/telegram.ts';
+import { startTwilio } from '../test/fakes/twilio.ts';
 import { startWebhook } from '../test/fakes/webhook.ts';
 import { startWeChat } from '../test/fakes/wechat.ts';
 import { startWecom } from '../test/fakes/wecom.ts';
@@ -48,20 +49,22 @@ function localSender(onCode: (code: Received) => void) {
 
 export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 
-/** The other side of all 15 channels. `url` is where they call the server back. */
+/** The other side of all 16 channels. `url` is where they call the server back. */
 export async function startStandIns(url: string, onCode: (code: Received) => void) {
   const world = { url, now: Date.now };
   const [wechat, qq, clawbot] = await Promise.all([startWeChat(world), startQq(world), startClawBot(world)]);
+  const voice = await startTwilio(world);
   const robots = await Promise.all(ROBOTS.map((start) => start(world)));
   return {
     pushes: [] as Received[],
     email: localSender(onCode),
     sms: localSender(onCode),
+    voice,
     wechat,
     qq,
     clawbot,
     robots,
-    close: () => Promise.all([wechat, qq, clawbot, ...robots].map((fake) => fake.close())),
-    settings: { ...wechat.settings, ...qq.settings, ...clawbot.settings },
+    close: () => Promise.all([voice, wechat, qq, clawbot, ...robots].map((fake) => fake.close())),
+    settings: { ...voice.settings, ...wechat.settings, ...qq.settings, ...clawbot.settings },
   };
 }

@@ -8,11 +8,16 @@ export interface Panel {
   actions?: Record<string, () => unknown>;
 }
 
-export function panelsOf({ pushes, email, sms, wechat, qq, clawbot, robots }: StandIns): Panel[] {
+export function panelsOf({ pushes, email, sms, voice, wechat, qq, clawbot, robots }: StandIns): Panel[] {
   const [weChatQr, qqQr, clawBotQr] = [wechat.pending().at(-1), qq.pending().at(-1), clawbot.pending().at(-1)];
   return [
     { channel: 'email', received: email.sent },
     { channel: 'sms', received: sms.sent },
+    {
+      channel: 'voice',
+      received: voice.sent,
+      actions: voice.isListening() ? { 'Press 1': () => voice.press('1') } : {},
+    },
     { channel: 'app', received: pushes, note: 'Sign in to the app to give it a device.' },
     {
       channel: 'wechat',

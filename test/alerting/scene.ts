@@ -38,7 +38,7 @@ export async function setUp(world, signIn = world.signInOnPhone) {
       (await user.inbox({ limit: 200 })).items.filter(({ source }) => source === 'Multipush').map(({ title }) => title),
 
     /** Tells as Alertmanager would that these hosts are firing, or with none that it is over. */
-    async monitor(hosts, { name = 'DiskFull', severity = 'critical' } = {}) {
+    monitor: async (hosts, { name = 'DiskFull', severity = 'critical' } = {}) => {
       const status = hosts.length > 0 ? 'firing' : 'resolved';
       const labels = { alertname: name, severity };
       const alerts = (hosts.length > 0 ? hosts : ['a']).map((instance) => ({

@@ -25,12 +25,13 @@ const escapeBytes = (text: string) =>
     return /[\w.~-]/.test(character) ? character : `%${byte.toString(16).padStart(2, '0').toUpperCase()}`;
   }).join('');
 
-/** Aliyun's SMS service and its verification-code service, behind one gateway. */
+/** Aliyun's SMS, verification-code and voice services, behind one gateway. */
 export async function startAliyunSms({ now }: { now: () => number }) {
   const secret = randomUUID();
   const sent: { to: string; template: string; params: Record<string, string> }[] = [];
   const nonces = new Set<unknown>();
   const admitsCode = rateLimit(now, 1, 60_000);
+  const admitsCall = rateLimit(now, 1, 60_000);
   const admitsNotice = rateLimit(now, 50, 86_400_000);
 
   function checkAtGateway({ method, url, headers, raw }: Call) {
@@ -85,7 +86,22 @@ export async function startAliyunSms({ now }: { now: () => number }) {
     return { json: { Code: 'OK', Message: 'OK', ...(action === 'SendSms' ? receipt : { Model: receipt }) } };
   }
 
-  const wire = await startWire((call) => checkAtGateway(call) ?? send(call));
+  function dial({ url: { searchParams: query } }: Call): Reply {
+    const [to, template] = [query.get('CalledNumber') ?? '', query.get('TtsCode') ?? ''];
+    const params: Record<string, string> = JSON.parse(query.get('TtsParam') ?? '{}');
+    if (!/^1\d{10}$/.test(to)) return refuse('isv.MOBILE_NUMBER_ILLEGAL', '号码格式不合法');
+    if (query.has('CalledShowNumber')) return refuse('isv.DISPLAY_NUMBER_ILLEGAL', '号显不合法');
+    if (template !== 'TTS_NOTICE') return refuse('isv.TTS_TEMPLATE_ILLEGAL', '模板不合法');
+    if (!/^[1-3]$/.test(query.get('PlayTimes') ?? '1')) return refuse('isv.INVALID_PARAMETERS', '参数异常');
+    if (typeof params.title !== 'string' || !params.title) return refuse('isv.TEMPLATE_MISSING_PARAMETERS', '缺少变量');
+    if (LINK.test(params.title)) return refuse('isv.PARAM_NOT_SUPPORT_URL', '不支持URL');
+    if (!admitsCall(to)) return refuse('isv.BUSINESS_LIMIT_CONTROL', '触发分钟级流控Permits:1');
+    return { json: { Code: 'OK', Message: 'OK', CallId: `${sent.push({ to, template, params })}^0` } };
+  }
+
+  const wire = await startWire(
+    (call) => checkAtGateway(call) ?? (call.headers['x-acs-action'] === 'SingleCallByTts' ? dial : send)(call),
+  );
   const settings = {
     ALIYUN_SMS_URL: wire.url,
     ALIYUN_SMS_ACCESS_KEY_ID: KEY_ID,
@@ -95,4 +111,17 @@ export async function startAliyunSms({ now }: { now: () => number }) {
     SMS_NOTICE_TEMPLATE: 'SMS_NOTICE',
   };
   return { ...wire, settings, sent };
+}
+
+/** The same, with the settings for calls too. */
+export async function startAliyunVoice(world: { now: () => number }) {
+  const fake = await startAliyunSms(world);
+  const settings = {
+    ...fake.settings,
+    ALIYUN_VOICE_URL: fake.url,
+    ALIYUN_VOICE_ACCESS_KEY_ID: KEY_ID,
+    ALIYUN_VOICE_ACCESS_KEY_SECRET: fake.settings.ALIYUN_SMS_ACCESS_KEY_SECRET,
+    ALIYUN_VOICE_TEMPLATE: 'TTS_NOTICE',
+  };
+  return { ...fake, settings };
 }

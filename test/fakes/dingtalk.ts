@@ -6,11 +6,18 @@ const MINUTE = 60_000;
 
 const answer = (errcode: number, errmsg: string) => ({ json: { errcode, errmsg } });
 
+/** Someone is alerted only if the right list has them and the text names them too. */
+function mentionsIn(text: string, { atMobiles = [], atUserIds = [], isAtAll = false } = {}) {
+  const isNumber = (handle: string) => /^(1\d{10}|\+\d+-\d+)$/.test(handle);
+  const listed: string[] = [...atMobiles.filter(isNumber), ...atUserIds.filter((id) => !isNumber(id))];
+  return isAtAll ? ['all'] : listed.filter((handle) => text.split(/\s/).includes(`@${handle}`));
+}
+
 /** One custom robot. Change `guards` as its owner would change its security settings. */
 export async function startDingtalk({ now }: { now: () => number }) {
   const key = randomBytes(32).toString('hex');
   const guards = { secret: `SEC${randomBytes(32).toString('hex')}`, keyword: '' };
-  const sent: { to: string; text: string; title: string; msgUuid?: string; mentions: unknown[] }[] = [];
+  const sent: { to: string; text: string; title: string; msgUuid?: string; mentions: string[] }[] = [];
   const admits = rateLimit(now, 20, MINUTE);
   let blockedUntil = 0;
 
@@ -39,7 +46,7 @@ export async function startDingtalk({ now }: { now: () => number }) {
     if (fault) return answer(310000, fault);
 
     const isRepeat = msgUuid && sent.some((earlier) => earlier.msgUuid === msgUuid);
-    if (!isRepeat) sent.push({ to: 'group', text, title, msgUuid, mentions: at ? [at] : [] });
+    if (!isRepeat) sent.push({ to: 'group', text, title, msgUuid, mentions: mentionsIn(text, at) });
     return answer(0, 'ok');
   });
   const instance = { type: 'dingtalk', url: `${wire.url}/robot/send?access_token=${key}`, secret: guards.secret };

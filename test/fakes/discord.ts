@@ -12,6 +12,15 @@ interface Embed {
 
 const refuse = (status: number, code: number, message: string) => ({ status, json: { code, message } });
 
+/** With no `allowed_mentions`, anything that looks like a mention counts as one. */
+function mentionsIn(content: string, text: string, allowed?: Partial<Record<string, string[]>>) {
+  const written = [...(allowed ? content : text).matchAll(/<@([!&]?)(\d+)>|@everyone|@here/g)];
+  return written.flatMap(([mention, mark, id = '']) => {
+    const kind = id ? (mark === '&' ? 'roles' : 'users') : 'everyone';
+    return !allowed || allowed.parse?.includes(kind) || allowed[kind]?.includes(id) ? mention : [];
+  });
+}
+
 export async function startDiscord({ now }: { now: () => number }) {
   const key = randomBytes(51).toString('base64url');
   const sent: { to: string; text: string; mentions: string[]; isSilent: boolean }[] = [];
@@ -40,7 +49,7 @@ export async function startDiscord({ now }: { now: () => number }) {
     if (!text) return refuse(400, 50006, 'Cannot send an empty message');
     if (isTooLong) return refuse(400, 50035, 'Invalid Form Body');
 
-    const mentions = allowed?.parse?.length === 0 ? [] : (text.match(/<@[!&]?\d+>|@everyone|@here/g) ?? []);
+    const mentions = mentionsIn(content, text, allowed);
     for (const name in parts) if (/^files\[\d\]$/.test(name)) files.push({ kind: 'file', ...parts[name] });
     sent.push({ to: searchParams.get('thread_id') ?? '#alerts', text, mentions, isSilent: flags === SILENT });
     return searchParams.get('wait') === 'true' ? { json: { id: String(sent.length), embeds } } : { status: 204 };

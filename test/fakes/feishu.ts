@@ -16,8 +16,9 @@ function readCard({ schema, header, body }: any) {
   return isRefused ? undefined : { title: header.title.content, text };
 }
 
-function readPost({ title, content }: { title: string; content: { text: string }[][] }) {
-  return { title, text: content.map((line) => line.map(({ text }) => text).join('')).join('\n') };
+function readPost({ title, content }: { title: string; content: Record<string, string>[][] }) {
+  const write = ({ tag, text, user_id: id }: Record<string, string>) => (tag === 'at' ? `<at id=${id}></at>` : text);
+  return { title, text: content.map((line) => line.map(write).join('')).join('\n') };
 }
 
 /** One custom bot. Change `guards` as its owner would change its security settings. */

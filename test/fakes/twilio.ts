@@ -1,35 +1,91 @@
-import { randomBytes } from 'node:crypto';
+import { createHmac, randomBytes } from 'node:crypto';
 import { basicLogin, rateLimit, type Reply, startWire } from './wire.ts';
 
 const FROM = '+15005550006';
+const ENTITIES: Record<string, string> = { '&lt;': '<', '&gt;': '>', '&amp;': '&', '&quot;': '"', '&#39;': "'" };
+const SAY = /<Say (voice="Polly\.Joanna" language="en-US"|voice="Polly\.Zhiyu" language="cmn-CN")>([^<]+)<\/Say>/g;
+const GATHER = /^<Gather numDigits="1"(?: (?:finishOnKey|timeout)="\d*")* action="(https?:[^"<]+)">(.*)<\/Gather>$/;
 
 const newSid = (prefix: string) => prefix + randomBytes(16).toString('hex');
 const refuse = (status: number, code: number, message: string): Reply => ({ status, json: { code, message, status } });
+const decode = (xml: string) => xml.replace(/&#?\w+;/g, (entity) => ENTITIES[entity] ?? entity);
 
+/** What is heard, and where a key is reported. Gives nothing for bad XML, or for any verb but these few. */
+function perform(twiml: string) {
+  const verbs = /^<\?xml [^>]*\?><Response>(.+)<\/Response>$/.exec(twiml)?.[1] ?? '';
+  const [, action, speech = verbs] = GATHER.exec(verbs) ?? [];
+  const rest = speech.replace(SAY, '').replaceAll('<Pause length="1"/>', '');
+  if (!speech || rest || /&(?!(lt|gt|amp|quot|#39);)|[\ufffe\uffff]/.test(twiml)) return undefined;
+  const heard = [...speech.matchAll(SAY)].map(([, voice = '', text = '']) =>
+    decode(voice.includes('cmn-CN') ? text : text.replace(/\p{sc=Han}/gu, '')),
+  );
+  return { text: [...new Set(heard)].join('\n'), action: action && decode(action) };
+}
+
+/** Its texts and its calls. A call stays unanswered, as by a machine, until a key is pressed. */
 export async function startTwilio({ now }: { now: () => number }) {
   const [account, token, messagingService] = [newSid('AC'), newSid(''), newSid('MG')];
-  const sent: { to: string; text: string }[] = [];
+  const sent: { to: string; text: string; action?: string }[] = [];
   const admits = rateLimit(now, 100, 1000);
+
+  function text(to: string, form: URLSearchParams) {
+    const body = form.get('Body') ?? '';
+    if (form.get('From') !== FROM && form.get('MessagingServiceSid') !== messagingService) {
+      return refuse(400, 21606, `The 'From' number is not one of account ${account}`);
+    }
+    if (!body) return refuse(400, 21602, 'Message body is required');
+    if (body.length > 1600) return refuse(400, 21617, 'The message body exceeds the 1600 character limit');
+    sent.push({ to, text: body });
+    return { status: 201, json: { sid: newSid('SM'), status: 'queued' } };
+  }
+
+  function dial(to: string, form: URLSearchParams) {
+    const twiml = form.get('Twiml') ?? '';
+    const performance = twiml.length <= 4000 && perform(twiml);
+    if (form.get('From') !== FROM) return refuse(400, 21210, "'From' phone number not verified");
+    if (!performance) return refuse(400, 12100, 'Document parse failure');
+    sent.push({ to, ...performance });
+    return { status: 201, json: { sid: newSid('CA'), status: 'queued' } };
+  }
 
   const wire = await startWire((call) => {
     const isForm = call.headers['content-type'] === 'application/x-www-form-urlencoded';
     const form = new URLSearchParams(isForm ? call.text : '');
-    const [to, text] = [form.get('To') ?? '', form.get('Body') ?? ''];
+    const to = form.get('To') ?? '';
+    const resource = call.url.pathname.replace(`/2010-04-01/Accounts/${account}/`, '');
+    const create = { 'Messages.json': text, 'Calls.json': dial }[resource];
 
     if (basicLogin(call) !== `${account}:${token}`) return refuse(401, 20003, 'Authenticate');
-    if (call.method !== 'POST' || call.url.pathname !== `/2010-04-01/Accounts/${account}/Messages.json`) {
+    if (call.method !== 'POST' || !create) {
       return refuse(404, 20404, `The requested resource ${call.url.pathname} was not found`);
     }
     if (!/^\+\d{8,15}$/.test(to)) return refuse(400, 21211, "Invalid 'To' phone number");
-    if (form.get('From') !== FROM && form.get('MessagingServiceSid') !== messagingService) {
-      return refuse(400, 21606, `The 'From' number is not one of account ${account}`);
-    }
-    if (!text) return refuse(400, 21602, 'Message body is required');
-    if (text.length > 1600) return refuse(400, 21617, 'The message body exceeds the 1600 character limit');
-    if (!admits()) return refuse(429, 20429, 'Too Many Requests');
-    sent.push({ to, text });
-    return { status: 201, json: { sid: newSid('SM'), status: 'queued' } };
+    return admits() ? create(to, form) : refuse(429, 20429, 'Too Many Requests');
   });
+
+  /** Gives what is heard next, or the status with which the server refused. */
+  async function press(Digits: string, { to, action = '' } = sent.at(-1)!, key = token) {
+    const fields = {
+      To: to,
+      From: FROM,
+      Digits,
+      CallSid: newSid('CA'),
+      Called: to,
+      CallerCity: '',
+      AccountSid: account,
+    };
+    const form = new URLSearchParams(fields);
+    const hmac = createHmac('sha1', key).update(action);
+    for (const name of Object.keys(fields).sort()) hmac.update(`${name}${form.get(name)}`);
+    const reply = await fetch(action, {
+      method: 'POST',
+      headers: { 'x-twilio-signature': hmac.digest('base64') },
+      body: form,
+    });
+    const isTwiml = reply.ok && reply.headers.get('content-type')?.startsWith('text/xml');
+    return isTwiml ? perform(await reply.text())?.text : reply.status;
+  }
+
   const settings = { TWILIO_URL: wire.url, TWILIO_ACCOUNT_SID: account, TWILIO_AUTH_TOKEN: token, TWILIO_FROM: FROM };
-  return { ...wire, settings, sent, messagingService };
+  return { ...wire, settings, sent, messagingService, press, isListening: () => Boolean(sent.at(-1)?.action) };
 }

@@ -53,8 +53,10 @@ export async function startWecom({ now }: { now: () => number }) {
     if (sizeOf(text) > most) return wecomRefusal(40058, `${kind}.content exceed max length ${most}`);
 
     const inText = kind === 'markdown_v2' ? [] : (text.match(/<@[^>]+>/g) ?? []);
-    const { mentioned_list: names = [], mentioned_mobile_list: numbers = [] } = body[kind];
-    sent.push({ to: 'group', text, kind, mentions: [...inText, ...names, ...numbers] });
+    const { mentioned_list: names = [], mentioned_mobile_list: numbers = [] } = kind === 'text' ? body.text : {};
+    const isNumber = (handle: string) => /^1\d{10}$/.test(handle);
+    const listed = [...names.filter((name: string) => !isNumber(name)), ...numbers.filter(isNumber)];
+    sent.push({ to: 'group', text, kind, mentions: [...inText, ...listed] });
     return { json: { errcode: 0, errmsg: 'ok' } };
   });
   return { ...wire, sent, files, key, instance: { type: 'wecom', url: `${wire.url}/cgi-bin/webhook/send?key=${key}` } };

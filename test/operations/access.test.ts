@@ -8,6 +8,7 @@ import { startPairing } from '@multipush/contract/pairing';
 import { publishPost } from '@multipush/contract/posts';
 import { createReport } from '@multipush/contract/review';
 import { addOverride } from '@multipush/contract/rota';
+import { createRule } from '@multipush/contract/rules';
 import { signOut } from '@multipush/contract/sign-in';
 import { createTeam } from '@multipush/contract/teams';
 import { createTopic, issueTopicToken, joinTopic, unsubscribe } from '@multipush/contract/topics';
@@ -20,7 +21,7 @@ const PUBLIC = [
   /^\/api\/auth\/(code|verify|cookie|refresh|ended|apple\/nonce)$/,
   /^\/api\/auth\/((password|provider)(\/cookie)?|oidc(\/callback)?|link(\/check)?|pairing(\/collect)?)$/,
   /^\/api\/web-logins(\/:id\/collect)?$/,
-  /^\/api\/callbacks\/(wechat|qq)$/,
+  /^\/api\/callbacks\/(wechat|qq|twilio)$/,
   /^\/api\/web-push\/(shown|acknowledge)$/,
   /^\/(m|f|calendar|ping|api\/push|api\/account\/export)\/:key/,
   /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
@@ -31,8 +32,8 @@ const PUBLIC = [
 /** And so is opening one to API keys. */
 const SCOPED = {
   read: /^(GET \/api\/((stats\/)?alerts|tags|teams\/:id\/shifts|messages(\/:id(\/(deliveries|occurrences|timeline))?)?)|POST \/api\/messages\/lookup)$/,
-  // An instance's uses include the titles of messages.
-  manage: /^\w+ \/api\/(tokens|instances|heartbeats)(\/(?!:id\/(uses|move))|$)/,
+  // An instance's uses and a rule's preview include the titles of messages.
+  manage: /^\w+ \/api\/(tokens|instances|heartbeats|rules)(\/(?!:id\/(uses|move)|preview)|$)/,
 };
 
 const PEOPLE = ['another user', 'an operator'];
@@ -109,6 +110,7 @@ beforeAll(async () => {
     accounts: subscriber.id,
     invites: (await operator.call(createInvite, { body: {} })).id,
     mutes: owner.tokenId,
+    rules: (await owner.call(createRule, { body: { name: OWNED, match: { tag: 'none' }, set: {} } })).id,
     devices: (await owner.call(listDevices)).items[0].id,
     instances: (await owner.addInstance({ url: `https://example.com/${OWNED}`, name: OWNED })).id,
     heartbeats: (
@@ -174,6 +176,7 @@ const ownersRows = async () => {
     'devices',
     'api_keys',
     'heartbeats',
+    'rules',
   ];
   const selects = tables.map((table) => `select t::text from ${table} t where user_id = $1`);
   return world.query(`${selects.join(' union ')} union select t::text from topics t where owner_id = $1 order by 1`, [

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { listProviders, testProvider } from '@multipush/contract/operator';
 import { settingNames } from '@multipush/server/settings/settings';
 import { refusal } from '../account/proofs.ts';
-import { startAliyunSms } from '../fakes/aliyun-sms.ts';
+import { startAliyunVoice } from '../fakes/aliyun-sms.ts';
 import { startApple } from '../fakes/apple.ts';
 import { startClawBot } from '../fakes/clawbot.ts';
 import { startFcm } from '../fakes/fcm.ts';
@@ -17,7 +17,7 @@ import { actsSeenBy, operatorOf } from './scene.ts';
 
 const ADDRESSES = { smtp: 'ops@example.com', aliyun: '138 0013 8000', twilio: '+8613900139000' };
 
-const tryOut = (ops, provider, address = ADDRESSES[provider]) =>
+const tryOut = (ops, provider, address = ADDRESSES[provider.replace('-voice', '')]) =>
   ops.request(testProvider, { params: { provider }, body: { address } });
 
 test('a provider that is not set up names the settings that it lacks, and cannot be tested', async () => {
@@ -35,7 +35,7 @@ test('a provider that is not set up names the settings that it lacks, and cannot
 test('each test makes a real call, and tells good settings from refused ones', async () => {
   const fakes = {
     fcm: startFcm,
-    aliyun: startAliyunSms,
+    aliyun: startAliyunVoice,
     twilio: startTwilio,
     sentry: startSentry,
     wechat: startWeChat,
@@ -55,6 +55,10 @@ test('each test makes a real call, and tells good settings from refused ones', a
     expect.soft((await tryOut(ops, id)).body, id).toEqual({ result: senders.includes(id) ? 'sent' : 'reached' });
   }
   for (const id of senders) expect.soft(world[id].sent, id).toHaveLength(1);
+  for (const id of ['aliyun', 'twilio']) {
+    providers.push(`${id}-voice`);
+    expect.soft([(await tryOut(ops, `${id}-voice`)).body, world[id].sent.length], id).toEqual([{ result: 'sent' }, 2]);
+  }
   expect(await actsSeenBy(ops)).toContain(`${ops.address} test_provider twilio`);
 
   const wrong = 'not-the-right-one';

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createKey } from '@multipush/contract/api-keys';
 import { createHeartbeat, getPingKey } from '@multipush/contract/heartbeats';
+import { createRule } from '@multipush/contract/rules';
 import { getMessage } from '@multipush/contract/inbox';
 import { createInstance } from '@multipush/contract/instances';
 import { addOverride } from '@multipush/contract/rota';
@@ -12,7 +13,7 @@ import { actingFor, formTeam } from './scene.ts';
 const FOR_MEMBERS = [
   /^GET \/api\/(tokens|channels|targets|instances|heartbeats|rules|alerting|alerts|sends|scheduled|files|stats(\/alerts)?)$/,
   /^GET \/api\/(heartbeats\/:id\/(calls|output)|messages\/:id\/(deliveries|timeline)|teams\/:id(\/shifts)?)$/,
-  /^POST \/api\/(messages\/:id\/(acknowledge|snooze|resolve|hand-over)|teams\/:id\/feed)$/,
+  /^POST \/api\/(messages\/:id\/(acknowledge|snooze|resolve|hand-over)|rules\/preview|teams\/:id\/feed)$/,
   // Their own alone, which the routes check themselves.
   /^\w+ \/api\/teams\/:id\/(members\/:userId|handles)$/,
 ];
@@ -52,6 +53,7 @@ beforeAll(async () => {
     deliveries: sent.deliveries.at(-1).id,
     tokens: team.tokenId,
     mutes: team.tokenId,
+    rules: (await team.asAdmin.call(createRule, { body: { match: { tag: 'none' }, set: {} } })).id,
     instances: instance.id,
     heartbeats: heartbeat.id,
   };
@@ -87,7 +89,7 @@ async function* answersTo(caller, isTried = (_route) => true) {
   }
 }
 
-const SET_UP = ['send_tokens', 'channel_instances', 'heartbeats', 'mutes', 'files', 'ping_keys'];
+const SET_UP = ['send_tokens', 'channel_instances', 'heartbeats', 'rules', 'mutes', 'files', 'ping_keys'];
 
 const rowsOf = (tables) =>
   world.query(

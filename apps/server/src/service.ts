@@ -6,6 +6,7 @@ import { addDialects } from './dialects/feature.ts';
 import { addAccount } from './features/account/feature.ts';
 import { addAlerts } from './features/alerting/alert-routes.ts';
 import { createFollowUps } from './features/alerting/follow-ups.ts';
+import { addKeypresses } from './features/alerting/keypress.ts';
 import { addAlerting } from './features/alerting/routes.ts';
 import { addApiKeys } from './features/api-keys/routes.ts';
 import { addAssistants } from './features/assistants/feature.ts';
@@ -23,6 +24,7 @@ import { addOperator } from './features/operator/routes.ts';
 import { addQuestions } from './features/questions/routes.ts';
 import { addScheduled } from './features/scheduled/routes.ts';
 import { createScheduler } from './features/scheduled/scheduler.ts';
+import { addRules } from './features/rules/routes.ts';
 import { addSend } from './features/send/routes.ts';
 import { checkSecretKey } from './features/server/key-check.ts';
 import { addMetrics } from './features/server/metrics-route.ts';
@@ -58,6 +60,7 @@ const features = [
   addTargets,
   addAlerts,
   addAlerting,
+  addRules,
   addTopics,
   addAssistants,
   addDialects,
@@ -67,6 +70,7 @@ const features = [
   addApiKeys,
   addOperator,
   addHostedPage,
+  addKeypresses,
   addServerInfo,
 ];
 

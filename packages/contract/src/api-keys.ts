@@ -7,7 +7,7 @@ const route = routesTagged('API keys');
 
 const Scopes = z
   .array(z.enum(SCOPES, 'must be read or manage'))
-  .describe('`read` reads messages and alerts. `manage` reads and changes tokens, instances and heartbeats.');
+  .describe('`read` reads messages and alerts. `manage` reads and changes tokens, instances, heartbeats and rules.');
 
 export const ApiKey = z
   .object({

@@ -26,7 +26,7 @@ export const startBinding = route({
   ...oneBinding,
   method: 'POST',
   summary: 'Start binding a channel',
-  body: z.object({ address: Address.optional().describe('For email and SMS.') }),
+  body: z.object({ address: Address.optional().describe('For email, SMS and calls.') }),
   reply: BindingProgress,
   errors: ['unknown_channel', 'channel_unavailable', 'binding_failed', ...codeRequestErrors],
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { routesTagged } from './route.ts';
+import { Id } from './text.ts';
 
 const route = routesTagged('Provider callbacks');
 
@@ -58,4 +59,16 @@ export const takeQqEvent = route({
     z.object({ op: z.literal(12), d: z.literal(0) }),
     z.object({ plain_token: z.string(), signature: z.string() }),
   ]),
+});
+
+export const takeTwilioKeypress = route({
+  ...callback,
+  method: 'POST',
+  path: '/api/callbacks/twilio',
+  summary: 'Take a key that was pressed during a call from Twilio',
+  description: "The body is Twilio's form. `Digits=1` acknowledges the alert that the call is about.",
+  query: z.object({ delivery: Id }),
+  headers: z.object({ 'x-twilio-signature': z.string().optional() }),
+  reply: z.string().describe('TwiML.'),
+  replyType: 'text/xml',
 });

@@ -11,6 +11,7 @@ export const ChannelIcon = z.enum([
   'message-circle',
   'message-square-text',
   'messages-square',
+  'phone-call',
   'mail',
   'webhook',
   'zap',
@@ -34,10 +35,17 @@ export const InstanceField = z.object({
   hint: Localized.optional(),
   placeholder: z.string().optional(),
   initial: z.string().optional(),
-  choices: z.array(z.object({ value: z.string(), label: Localized })).optional(),
+  choices: z.array(z.object({ value: z.string(), label: Localized, needsTeam: z.boolean().optional() })).optional(),
+  onlyWith: z
+    .object({ name: z.string(), values: z.array(z.string()) })
+    .optional()
+    .describe('It is used only while that option has one of these values.'),
   canGenerate: z.boolean().optional().describe('POST /api/instances/secret offers a value.'),
 });
 export type InstanceField = z.infer<typeof InstanceField>;
+
+export const isFieldInUse = ({ onlyWith }: InstanceField, options: Partial<Record<string, string>>) =>
+  !onlyWith || onlyWith.values.includes(options[onlyWith.name] ?? '');
 
 export const ChannelInfo = z
   .object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from './limits.ts';
-import { AlertStatus, ChannelType, Priority } from './message.ts';
+import { AlertStatus, ChannelType, Priority, RuleName } from './message.ts';
 import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
 import { ById, Id, listOf, PageQuery, Timestamp } from './text.ts';
@@ -61,6 +61,7 @@ export const SendStory = listOf(DeliveryDetail).extend({
     .array(z.object({ deviceName: z.string(), shownAt: Timestamp }))
     .describe('The devices that have reported showing its notification. Not every platform can report.'),
   alert: AlertStatus.nullable(),
+  rule: RuleName.optional().describe('The rule that routed it, as it was then.'),
   fallback: z.object({ channels: z.array(z.string()), usedAt: Timestamp.nullable() }).nullable(),
   escalation: z
     .object({ channels: z.array(z.string()), dueAt: Timestamp, state: z.enum(['pending', 'sent', 'cancelled']) })

@@ -26,6 +26,7 @@ export type LiveSubject =
   | 'scheduled'
   | 'files'
   | 'keys'
+  | 'rules'
   | 'teams'
   | 'operator';
 

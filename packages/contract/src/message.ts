@@ -98,6 +98,9 @@ export const AlertStatus = z
   .meta({ id: 'Alert' });
 export type AlertStatus = z.infer<typeof AlertStatus>;
 
+export const RuleName = z.object({ id: Id, name: z.string().describe('May be empty.'), position: z.int() });
+export type RuleName = z.infer<typeof RuleName>;
+
 export function splitTargetName(name: string) {
   const [channel = '', instanceCode] = name.split(':');
   return { channel, instanceCode };

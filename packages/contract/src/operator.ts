@@ -89,6 +89,8 @@ export const ProviderId = z.enum([
   'aliyun',
   'tencent',
   'twilio',
+  'aliyun-voice',
+  'twilio-voice',
   'wechat',
   'qq',
   'clawbot',

@@ -6,6 +6,7 @@ export const Silence = z.enum([
   'quiet_hours',
   'muted',
   'maintenance',
+  'by_rule',
   'repeat',
   'over_rate',
   'acknowledged',
@@ -23,6 +24,8 @@ export const ReasonCode = z.enum([
   'links_removed',
   'chat_moved',
   'files_linked',
+  'no_handle',
+  'mention_refused',
 
   // This server's own decisions and faults.
   'not_configured',

@@ -1,6 +1,8 @@
-import { startAliyunSms } from '../../fakes/aliyun-sms.ts';
+import { describe } from 'vitest';
+import { startAliyunSms, startAliyunVoice } from '../../fakes/aliyun-sms.ts';
 import { startClawBot } from '../../fakes/clawbot.ts';
 import { startQq } from '../../fakes/qq.ts';
+import { startTwilio } from '../../fakes/twilio.ts';
 import { startWeChat } from '../../fakes/wechat.ts';
 import { adapterSuite } from '../adapter-suite.ts';
 import { bindAddress, bindByQr, bindClawBot, bindingOf, eventually } from './binding.ts';
@@ -16,17 +18,34 @@ adapterSuite({
   secrets: (fake) => fake.secrets().map((secret) => secret.slice(0, 30)),
 });
 
-adapterSuite({
-  channel: 'sms',
-  world: { fakes: { sms: startAliyunSms } },
-  setUp: (user, fake, world) => bindAddress(bindingOf(world, user, 'sms'), fake, '13800138000'),
-  refuse: (fake) => fake.answerOnce({ json: { Code: 'isv.AMOUNT_NOT_ENOUGH', Message: '账户余额不足' } }),
-  refusal: 'isv.AMOUNT_NOT_ENOUGH 账户余额不足',
-  throttle: (fake) => fake.answerOnce({ json: { Code: 'isv.BUSINESS_LIMIT_CONTROL', Message: '触发分钟级流控' } }),
-  throttledSeconds: 60,
-  secrets: (fake) => [fake.settings.ALIYUN_SMS_ACCESS_KEY_SECRET],
-  longText: 'cut',
-});
+for (const [channel, start] of Object.entries({ sms: startAliyunSms, voice: startAliyunVoice }))
+  adapterSuite({
+    channel,
+    world: { fakes: { [channel]: start } },
+    setUp: (user, fake, world) => bindAddress(bindingOf(world, user, channel), fake, '13800138000'),
+    refuse: (fake) => fake.answerOnce({ json: { Code: 'isv.AMOUNT_NOT_ENOUGH', Message: '账户余额不足' } }),
+    refusal: 'isv.AMOUNT_NOT_ENOUGH 账户余额不足',
+    throttle: (fake) => fake.answerOnce({ json: { Code: 'isv.BUSINESS_LIMIT_CONTROL', Message: '触发分钟级流控' } }),
+    throttledSeconds: 60,
+    secrets: (fake) => [fake.settings.ALIYUN_SMS_ACCESS_KEY_SECRET],
+    longText: 'cut',
+  });
+
+describe('through Twilio', () =>
+  adapterSuite({
+    channel: 'voice',
+    world: { fakes: { voice: startTwilio } },
+    setUp: (user, fake, world) => bindAddress(bindingOf(world, user, 'voice'), fake, '13800138000'),
+    refuse: (fake) =>
+      fake.answerOnce({
+        status: 400,
+        json: { code: 21215, message: `Geo permissions of ${fake.settings.TWILIO_ACCOUNT_SID}` },
+      }),
+    refusal: 'Twilio refused the call (21215',
+    throttle: (fake) => fake.answerOnce({ status: 429, json: { code: 20429, message: 'Too Many Requests' } }),
+    secrets: ({ settings }) => [settings.TWILIO_ACCOUNT_SID, settings.TWILIO_AUTH_TOKEN],
+    longText: 'cut',
+  }));
 
 adapterSuite({
   channel: 'email',

@@ -8,14 +8,15 @@ import { bindAddress, newestCode, newUserOf } from './binding.ts';
 
 test('a channel without its settings is unavailable, and cannot be bound', async ({ world }) => {
   const { items } = await (await world.signIn()).call(listChannels);
-  expect(items.slice(1, 6).map(({ type, state }) => `${type} ${state}`)).toEqual([
+  expect(items.slice(1, 7).map(({ type, state }) => `${type} ${state}`)).toEqual([
     'wechat unavailable',
     'sms unavailable',
+    'voice unavailable',
     'email not_set',
     'qq unavailable',
     'clawbot unavailable',
   ]);
-  for (const channel of ['wechat', 'sms', 'qq', 'clawbot']) {
+  for (const channel of ['wechat', 'sms', 'voice', 'qq', 'clawbot']) {
     expect(await (await newUserOf(world, channel)).tryStart()).toMatchObject({ code: 'channel_unavailable' });
   }
   for (const channel of ['webhook', 'app', 'constructor', '\0']) {

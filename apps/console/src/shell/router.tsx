@@ -34,6 +34,7 @@ export const router = createHashRouter([
       page('operator/:tab?', async () => (await import('../features/operator/OperatorPage.tsx')).OperatorPage),
       page('account', async () => (await import('../features/account/AccountPage.tsx')).AccountPage),
       page('alerts', async () => (await import('../features/alerting/AlertsPage.tsx')).AlertsPage),
+      page('rules', async () => (await import('../features/rules/RulesPage.tsx')).RulesPage),
       page('heartbeats/:id?', async () => (await import('../features/alerting/HeartbeatsPage.tsx')).HeartbeatsPage),
       { path: '*', element: <Navigate to="/" replace /> },
     ],

@@ -12,6 +12,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Terminal from 'lucide-react-native/icons/terminal';
@@ -31,6 +32,7 @@ export const channelIcons: Record<IconName, LucideIcon> = {
   'message-circle': MessageCircle,
   'message-square-text': MessageSquareText,
   'messages-square': MessagesSquare,
+  'phone-call': PhoneCall,
   send: Send,
   smartphone: Smartphone,
   terminal: Terminal,

@@ -1,6 +1,6 @@
 // An alert's states. These functions change the alert that they are given, and store.ts saves it.
 import type { AlertEvent } from '@multipush/contract/alerts';
-import { isLouder, type AlertState, type Priority, type Step } from '@multipush/contract/message';
+import { isLouder, type AlertState, type Priority, type RuleName, type Step } from '@multipush/contract/message';
 import { newId } from '../db/ids.ts';
 import { HOUR } from '../outside/clock.ts';
 import { nextStepTime } from './ladder.ts';
@@ -8,6 +8,9 @@ import { hasNewMember } from './members.ts';
 
 /** A script may never say that its alert is over. One that has been silent this long is taken to have been. */
 export const LAPSE = 2 * HOUR;
+
+/** The rule that routed a message, as it was then. */
+export type AppliedRule = RuleName & { sentPriority: Priority; inboxOnly?: boolean };
 
 /** One send under a key. */
 export interface Occurrence {
@@ -22,6 +25,7 @@ export interface Occurrence {
   members: string[] | null;
   steps: Step[];
   mustAcknowledge: boolean;
+  rule?: AppliedRule | null;
 }
 
 /** Who did something to an alert, and through what. */
@@ -119,11 +123,20 @@ function fire(occurrence: Occurrence, last: Alert | undefined, now: number): Ale
 }
 
 /** Makes this occurrence the alert's latest, and tells how it differs from the one before. */
-function append(alert: Alert, { messageId, title, priority, bodyHash, members }: Occurrence, now: number) {
+function append(alert: Alert, { messageId, title, priority, bodyHash, members, rule }: Occurrence, now: number) {
   const isRetitled = title !== alert.title;
   const isReworded = bodyHash !== (alert.bodyHash ?? bodyHash);
   const isWorse = isLouder(priority, alert.priority) || hasNewMember(members, alert.members);
-  Object.assign(alert, { messageId, title, priority, bodyHash, members, occurredAt: now, count: alert.count + 1 });
+  Object.assign(alert, {
+    messageId,
+    title,
+    priority,
+    bodyHash,
+    members,
+    rule,
+    occurredAt: now,
+    count: alert.count + 1,
+  });
   if (isWorse || isRetitled) endRepeatSilence(alert);
   if (isWorse || isRetitled || isReworded) alert.changedCount = alert.count;
   return { isWorse, isRetitled, isReworded };
@@ -140,6 +153,7 @@ export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, n
     return alert;
   }
 
+  const hasOtherRule = occurrence.rule?.id !== last.rule?.id;
   // A monitor's wording moves with its figures. A script has only its wording to say that something else is wrong.
   const { isWorse, isRetitled, isReworded } = append(last, occurrence, now);
   const isNews = isWorse || (isScripted && (isRetitled || (isReworded && !last.isTaken)));
@@ -149,7 +163,7 @@ export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, n
   } else if (isNews && last.state === 'acknowledged') {
     reopen(last, now);
     if (occurrence.steps.length > 0) last.steps = occurrence.steps;
-  } else if (last.steps.length === 0) {
+  } else if (last.steps.length === 0 || (isWorse && hasOtherRule && occurrence.steps.length > 0)) {
     Object.assign(last, { steps: occurrence.steps, ladderAt: now, steppedAt: now });
   }
   if (isNews || becomesTracked) last.newsCount = last.count;

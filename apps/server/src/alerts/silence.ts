@@ -22,6 +22,7 @@ interface Ring {
   isAllClear: boolean;
   isRepeat?: boolean;
   isPastRate?: boolean;
+  isInboxOnly?: boolean;
   /** Its team has muted its source. */
   isInMaintenance?: boolean;
   /** It goes to the person on call. */
@@ -67,9 +68,12 @@ export function holdIfMuted(owner: Account, alert: Alert, now: number) {
 /** The one policy on what rings. There is no `reader` where there is no device to keep quiet. */
 export function reasonForSilence(ring: Ring, reader: Reader | undefined, now: number): Silence | undefined {
   if (ring.isPastRate) return 'over_rate';
+  if (ring.isInboxOnly) return 'by_rule';
   if (ring.alertState && ring.alertState !== 'firing') return ring.alertState;
   if (ring.isInMaintenance && !ring.isAllClear) return 'maintenance';
   if (ring.isRepeat && !ring.isEscalation && isReadByPeople(ring.channel)) return 'repeat';
+  if (ring.channel === 'voice' && ring.isAllClear) return 'resolved';
+  if (ring.channel === 'voice' && ring.priority === 'low' && !ring.isEscalation) return 'low_priority';
   if (ring.channel !== 'app') return undefined;
 
   if (reader && !ring.isOnDuty && hasMuted(reader, ring, now)) return 'muted';

@@ -26,6 +26,7 @@ const TYPES: Record<Exclude<keyof Alert, 'events' | 'holderName'> | 'dueAt' | 'o
   changedCount: 'int',
   paged: 'jsonb',
   steps: 'jsonb',
+  rule: 'jsonb',
   firedAt: 'time',
   occurredAt: 'time',
   ladderAt: 'time',

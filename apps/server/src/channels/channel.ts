@@ -29,7 +29,7 @@ export interface Adapter<Target> extends ChannelFacts {
   /** An outcome's `afterMs` holds back every call under the first of these. */
   paces?(target: Target): Pace[];
   /** For a channel that takes each file in a call of its own. */
-  callsFor?(this: void, letter: Letter): number;
+  callsFor?(this: void, letter: Letter, target: Target): number;
   send(target: Target, letter: Letter, signal: AbortSignal): Promise<Outcome>;
 }
 
@@ -37,10 +37,23 @@ export interface InstanceTarget {
   url: string;
   secret?: string;
   options: Partial<Record<string, string>>;
+  /** Of a team's instance. With no rota, all of them are on call. */
+  members?: { handle?: string; isOnCall: boolean }[];
+}
+
+/** How a provider names someone who is to be mentioned. */
+export interface HandleFormat {
+  /** It admits nothing that would need escaping. */
+  pattern: RegExp;
+  placeholder: string;
+  hint: Localized;
+  /** It has no way to mention a whole group, so that means each member of the team. */
+  lacksEveryone?: true;
 }
 
 export interface InstanceChannel extends Adapter<InstanceTarget> {
   setup: 'instances';
+  handle?: HandleFormat;
   /** A field left empty takes its `initial` value. `check` says what is wrong with a value, if anything. */
   fields: (InstanceField & { check?(this: void, value: string): string | undefined })[];
 }

@@ -2,8 +2,9 @@ import { createHmac } from 'node:crypto';
 import { z } from 'zod';
 import { MINUTE } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
-import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
-import { textOf, type TextFormat } from './letter.ts';
+import type { AdapterNeeds, HandleFormat, InstanceChannel, InstanceTarget } from './channel.ts';
+import { leavingRoomFor, textOf, type TextFormat } from './letter.ts';
+import { isAnyone, isMobile, withMentions } from './mentions.ts';
 import { keywordField, signingSecretField, webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
 
@@ -55,31 +56,43 @@ function signedUrl({ url, secret }: InstanceTarget, now: number) {
   return signed;
 }
 
-export const dingtalk = (needs: AdapterNeeds): InstanceChannel => ({
-  type: 'dingtalk',
-  setup: 'instances',
-  icon: 'zap',
-  name: { en: 'DingTalk', zh: '钉钉' },
-  description: { en: 'Posts to a DingTalk group through a custom robot.', zh: '通过自定义机器人发送到钉钉群。' },
-  fields: [
-    webhookField('https://oapi.dingtalk.com/robot/send?access_token=…', {
-      en: 'In DingTalk on a computer, open Group Settings > Bot > Add Robot > Custom, and copy its Webhook.',
-      zh: '在电脑版钉钉中打开 群设置 > 机器人 > 添加机器人 > 自定义，复制其 Webhook。',
-    }),
-    signingSecretField({
-      en: "Starts with SEC. Needed if signing is on in the robot's security settings.",
-      zh: '以 SEC 开头。机器人的安全设置勾选了“加签”时必填。',
-    }),
-    keywordField,
-  ],
-  format: () => FORMAT,
-  paces: ({ url }) => [{ key: robotKey('dingtalk', url, /access_token=(\w{16,})/), calls: 20, perMs: MINUTE }],
+const HANDLE: HandleFormat = {
+  pattern: /^(\+\d{1,3}-\d{5,14}|[\w-]{1,64})$/,
+  placeholder: '13800138000',
+  hint: { en: 'The mobile number of a DingTalk account, or its user ID.', zh: '填写钉钉账号的手机号或 UserID。' },
+};
 
-  send(target, letter, signal) {
-    const { keyword = '' } = target.options;
-    const fitted = textOf(letter, FORMAT);
-    const markdown = { title: letter.title, text: fitted.includes(keyword) ? fitted : `${fitted}\n\n${keyword}` };
-    const json = { msgtype: 'markdown', markdown, msgUuid: letter.deliveryId };
-    return callRobot(needs, protocol, target, { url: signedUrl(target, needs.clock.now()), json, signal });
-  },
-});
+export const dingtalk = (needs: AdapterNeeds): InstanceChannel =>
+  withMentions({
+    type: 'dingtalk',
+    setup: 'instances',
+    icon: 'zap',
+    name: { en: 'DingTalk', zh: '钉钉' },
+    description: { en: 'Posts to a DingTalk group through a custom robot.', zh: '通过自定义机器人发送到钉钉群。' },
+    fields: [
+      webhookField('https://oapi.dingtalk.com/robot/send?access_token=…', {
+        en: 'In DingTalk on a computer, open Group Settings > Bot > Add Robot > Custom, and copy its Webhook.',
+        zh: '在电脑版钉钉中打开 群设置 > 机器人 > 添加机器人 > 自定义，复制其 Webhook。',
+      }),
+      signingSecretField({
+        en: "Starts with SEC. Needed if signing is on in the robot's security settings.",
+        zh: '以 SEC 开头。机器人的安全设置勾选了“加签”时必填。',
+      }),
+      keywordField,
+    ],
+    handle: HANDLE,
+    format: () => FORMAT,
+    paces: ({ url }) => [{ key: robotKey('dingtalk', url, /access_token=(\w{16,})/), calls: 20, perMs: MINUTE }],
+
+    send(target, letter, signal, mentions) {
+      const { keyword = '' } = target.options;
+      // It mentions only those who are both listed and written in the text.
+      const listed = Object.groupBy(mentions.handles, (handle) => (isMobile(handle) ? 'atMobiles' : 'atUserIds'));
+      const written = mentions.handles.length > 0 ? `\n\n@${mentions.handles.join(' @')}` : '';
+      const at = isAnyone(mentions) ? { ...listed, isAtAll: mentions.isEveryone } : undefined;
+      const fitted = textOf(letter, leavingRoomFor(written, FORMAT)) + written;
+      const markdown = { title: letter.title, text: fitted.includes(keyword) ? fitted : `${fitted}\n\n${keyword}` };
+      const json = { msgtype: 'markdown', markdown, at, msgUuid: letter.deliveryId };
+      return callRobot(needs, protocol, target, { url: signedUrl(target, needs.clock.now()), json, signal });
+    },
+  });

@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { escapeText } from '@multipush/render';
 import { MINUTE, SECOND } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
-import type { AdapterNeeds, InstanceChannel } from './channel.ts';
-import { textOf, type Letter, type TextFormat } from './letter.ts';
+import type { AdapterNeeds, HandleFormat, InstanceChannel } from './channel.ts';
+import { leavingRoomFor, textOf, type Letter, type TextFormat } from './letter.ts';
+import { withMentions } from './mentions.ts';
 import { keywordField, signingSecretField, webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
 
@@ -42,59 +43,75 @@ function signature(secret: string, now: number) {
   return { timestamp, sign: createHmac('sha256', `${timestamp}\n${secret}`).digest('base64') };
 }
 
-function asCard(title: string, letter: Letter) {
-  const content = textOf(letter, FORMAT);
+function asCard(title: string, letter: Letter, mentioned: string[]) {
+  const mentions = mentioned.map((id) => `<at id=${id}></at>`).join(' ');
+  const text = textOf(letter, leavingRoomFor(mentions, FORMAT));
   const header = { title: { tag: 'plain_text', content: title }, template: HEADER_COLORS[letter.priority] };
-  const elements = content ? [{ tag: 'markdown', content }] : [];
+  const elements = [text, mentions].filter(Boolean).map((content) => ({ tag: 'markdown', content }));
   return { msg_type: 'interactive', card: { schema: '2.0', header, body: { elements } } };
 }
 
-function asPost(rawTitle: string, letter: Letter) {
+function asPost(rawTitle: string, letter: Letter, mentioned: string[]) {
+  const mentions = mentioned.map((id) => ({ tag: 'at', user_id: id }));
   const title = escapeText(rawTitle, 'feishuText');
-  const text = textOf(letter, { ...FORMAT, flavor: 'feishuText' }) || title;
-  return { msg_type: 'post', content: { post: { zh_cn: { title, content: [[{ tag: 'text', text }]] } } } };
+  const text = textOf(letter, { ...leavingRoomFor(JSON.stringify(mentions), FORMAT), flavor: 'feishuText' }) || title;
+  return { msg_type: 'post', content: { post: { zh_cn: { title, content: [[{ tag: 'text', text }, ...mentions]] } } } };
 }
 
-export const feishu = (needs: AdapterNeeds): InstanceChannel => ({
-  type: 'feishu',
-  setup: 'instances',
-  icon: 'bird',
-  name: { en: 'Feishu', zh: '飞书' },
-  description: {
-    en: 'Posts a card to a Feishu or Lark group through a custom bot.',
-    zh: '通过自定义机器人，以卡片形式发送到飞书或 Lark 群。',
+const HANDLE: HandleFormat = {
+  pattern: /^(?!1\d{10}$)[\w-]{1,64}$/,
+  placeholder: 'ou_7d8a6e6df7621556ce0d21922b676706',
+  hint: {
+    en: "An open ID, or the user ID in Feishu's admin console. A phone number or an email address will not do.",
+    zh: '填写 Open ID，或飞书管理后台中的用户 ID，不支持手机号和邮箱。',
   },
-  fields: [
-    webhookField('https://open.feishu.cn/open-apis/bot/v2/hook/…', {
-      en: "In Feishu or Lark on a computer, open the group's Settings > Bots > Add Bot > Custom Bot, and copy its Webhook URL.",
-      zh: '在电脑版飞书中打开 群设置 > 群机器人 > 添加机器人 > 自定义机器人，复制其 Webhook 地址。',
-    }),
-    signingSecretField({
-      en: "Needed if signature verification is on in the bot's security settings.",
-      zh: '机器人的安全设置勾选了“签名校验”时必填。',
-    }),
-    keywordField,
-  ],
-  format: () => FORMAT,
-  paces({ url }) {
-    const key = robotKey('feishu', url, /\/hook\/([\w-]{16,})/);
-    return [
-      { key, calls: 100, perMs: MINUTE },
-      { key, calls: 5, perMs: SECOND },
-    ];
-  },
+};
 
-  async send(target, letter, signal) {
-    const { url, secret, options } = target;
-    const title = letter.title.includes(options.keyword ?? '') ? letter.title : `${letter.title} · ${options.keyword}`;
-    const post = (message: object) => {
-      const json = { ...(secret && signature(secret, needs.clock.now())), ...message };
-      return callRobot(needs, protocol, target, { url, json, signal });
-    };
+export const feishu = (needs: AdapterNeeds): InstanceChannel =>
+  withMentions({
+    type: 'feishu',
+    setup: 'instances',
+    icon: 'bird',
+    name: { en: 'Feishu', zh: '飞书' },
+    description: {
+      en: 'Posts a card to a Feishu or Lark group through a custom bot.',
+      zh: '通过自定义机器人，以卡片形式发送到飞书或 Lark 群。',
+    },
+    fields: [
+      webhookField('https://open.feishu.cn/open-apis/bot/v2/hook/…', {
+        en: "In Feishu or Lark on a computer, open the group's Settings > Bots > Add Bot > Custom Bot, and copy its Webhook URL.",
+        zh: '在电脑版飞书中打开 群设置 > 群机器人 > 添加机器人 > 自定义机器人，复制其 Webhook 地址。',
+      }),
+      signingSecretField({
+        en: "Needed if signature verification is on in the bot's security settings.",
+        zh: '机器人的安全设置勾选了“签名校验”时必填。',
+      }),
+      keywordField,
+    ],
+    handle: HANDLE,
+    format: () => FORMAT,
+    paces({ url }) {
+      const key = robotKey('feishu', url, /\/hook\/([\w-]{16,})/);
+      return [
+        { key, calls: 100, perMs: MINUTE },
+        { key, calls: 5, perMs: SECOND },
+      ];
+    },
 
-    const first = await post(asCard(title, letter));
-    const outcome = first.answer?.code === CARD_REFUSED ? await post(asPost(title, letter)) : first;
-    if (outcome.kind !== 'retry' || !outcome.afterMs) return outcome;
-    return { ...outcome, afterMs: outcome.afterMs + randomInt(MOST_JITTER) };
-  },
-});
+    async send(target, letter, signal, { handles, isEveryone }) {
+      const mentioned = isEveryone ? ['all'] : handles;
+      const { url, secret, options } = target;
+      const title = letter.title.includes(options.keyword ?? '')
+        ? letter.title
+        : `${letter.title} · ${options.keyword}`;
+      const post = (message: object) => {
+        const json = { ...(secret && signature(secret, needs.clock.now())), ...message };
+        return callRobot(needs, protocol, target, { url, json, signal });
+      };
+
+      const first = await post(asCard(title, letter, mentioned));
+      const outcome = first.answer?.code === CARD_REFUSED ? await post(asPost(title, letter, mentioned)) : first;
+      if (outcome.kind !== 'retry' || !outcome.afterMs) return outcome;
+      return { ...outcome, afterMs: outcome.afterMs + randomInt(MOST_JITTER) };
+    },
+  });

@@ -3,7 +3,7 @@ import type { Action, Question } from '@multipush/contract/actions';
 import type { Attachment } from '@multipush/contract/attachments';
 import type { ContentType, Priority } from '@multipush/contract/message';
 import type { Language } from '@multipush/contract/text';
-import { compose, parseBody, type Body, type Flavor, type Limit } from '@multipush/render';
+import { compose, measure, parseBody, type Body, type Flavor, type Limit } from '@multipush/render';
 import { fileLabelOf } from './file-label.ts';
 
 export interface LetterFile extends Attachment {
@@ -84,6 +84,12 @@ export interface TextFormat {
   /** False writes no URL at all. */
   links?: boolean;
 }
+
+/** The same format, less the room for a line that an adapter adds. */
+export const leavingRoomFor = (line: string, { limit: { max, unit }, ...format }: TextFormat): TextFormat => ({
+  ...format,
+  limit: { max: line ? max - measure(line, unit) : max, unit },
+});
 
 /** The letter in a channel's markup, cut to its limit with a link to the hosted page. */
 export function textOf(letter: Letter, { without = [], ...format }: TextFormat) {

@@ -1,7 +1,8 @@
 import { escapeText } from '@multipush/render';
 import { SECOND } from '../outside/clock.ts';
-import type { AdapterNeeds, InstanceChannel } from './channel.ts';
+import type { AdapterNeeds, HandleFormat, InstanceChannel } from './channel.ts';
 import { textOf, type TextFormat } from './letter.ts';
+import { withMentions } from './mentions.ts';
 import { webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
 
@@ -26,31 +27,48 @@ const protocol: Protocol = {
   ],
 };
 
-export const slack = (needs: AdapterNeeds): InstanceChannel => ({
-  type: 'slack',
-  setup: 'instances',
-  icon: 'hash',
-  name: { en: 'Slack', zh: 'Slack' },
-  description: {
-    en: 'Posts to a Slack channel through an incoming webhook.',
-    zh: '通过 Incoming Webhook 发送到 Slack 频道。',
+const HANDLE: HandleFormat = {
+  pattern: /^[UWS][A-Z\d]{8,20}$/,
+  placeholder: 'U012AB3CD',
+  hint: {
+    en: 'In Slack, open the profile > ⋮ > Copy member ID.',
+    zh: '在 Slack 中打开个人档案 > ⋮ > 复制成员 ID。',
   },
-  fields: [
-    webhookField('https://hooks.slack.com/services/…', {
-      en: 'At api.slack.com/apps, create an app, turn on Incoming Webhooks, add one for the channel, and copy its URL.',
-      zh: '在 api.slack.com/apps 创建应用，开启 Incoming Webhooks，为频道添加一个并复制其地址。',
-    }),
-  ],
-  format: () => FORMAT,
-  paces: ({ url }) => [{ key: robotKey('slack', url, /\/services\/(\w+\/\w+\/\w{16,})/), calls: 1, perMs: SECOND }],
+};
 
-  send(target, letter, signal) {
-    const json = {
-      // Notifications show this in place of the blocks.
-      text: escapeText(letter.title, 'slack'),
-      blocks: [{ type: 'section', text: { type: 'mrkdwn', text: textOf(letter, FORMAT), verbatim: true } }],
-      unfurl_links: false,
-    };
-    return callRobot(needs, protocol, target, { url: target.url, json, signal });
-  },
-});
+/** A user group's id starts with S. */
+const mentionOf = (id: string) => (id.startsWith('S') ? `<!subteam^${id}>` : `<@${id}>`);
+
+const section = (text: string) => ({ type: 'section', text: { type: 'mrkdwn', text, verbatim: true } });
+
+export const slack = (needs: AdapterNeeds): InstanceChannel =>
+  withMentions({
+    type: 'slack',
+    setup: 'instances',
+    icon: 'hash',
+    name: { en: 'Slack', zh: 'Slack' },
+    description: {
+      en: 'Posts to a Slack channel through an incoming webhook.',
+      zh: '通过 Incoming Webhook 发送到 Slack 频道。',
+    },
+    fields: [
+      webhookField('https://hooks.slack.com/services/…', {
+        en: 'At api.slack.com/apps, create an app, turn on Incoming Webhooks, add one for the channel, and copy its URL.',
+        zh: '在 api.slack.com/apps 创建应用，开启 Incoming Webhooks，为频道添加一个并复制其地址。',
+      }),
+    ],
+    handle: HANDLE,
+    format: () => FORMAT,
+    paces: ({ url }) => [{ key: robotKey('slack', url, /\/services\/(\w+\/\w+\/\w{16,})/), calls: 1, perMs: SECOND }],
+
+    send(target, letter, signal, { handles, isEveryone }) {
+      const mentions = isEveryone ? '<!channel>' : handles.map(mentionOf).join(' ');
+      const json = {
+        // Notifications show this in place of the blocks.
+        text: `${escapeText(letter.title, 'slack')} ${mentions}`.trimEnd(),
+        blocks: [textOf(letter, FORMAT), mentions].filter(Boolean).map(section),
+        unfurl_links: false,
+      };
+      return callRobot(needs, protocol, target, { url: target.url, json, signal });
+    },
+  });

@@ -3,9 +3,10 @@ import { firstPictureIn, MB } from '@multipush/contract/attachments';
 import { MINUTE, SECOND } from '../outside/clock.ts';
 import { multipart } from '../outside/http/multipart.ts';
 import { readJson } from '../outside/http/replies.ts';
-import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
+import type { AdapterNeeds, HandleFormat, InstanceChannel, InstanceTarget } from './channel.ts';
 import { followedByFiles, linkedFilesOf, storedFilesOf, withFilesOrLinks, type StoredFile } from './files.ts';
-import { textOf, type TextFormat } from './letter.ts';
+import { leavingRoomFor, textOf, type Letter, type TextFormat } from './letter.ts';
+import { withMentions } from './mentions.ts';
 import { callRobot, type Answer, type Protocol } from './robot.ts';
 
 /** Telegram counts the text without its tags, so counting them too errs on the safe side. */
@@ -97,75 +98,94 @@ function endpointOf({ url, secret }: InstanceTarget, method = 'sendMessage') {
   return `${origin}${pathname.replace(/\/(bot(\d+:.*|\/)?)?$/, '')}/bot${tokenIn(secret)}/${method}`;
 }
 
-export const telegram = (needs: AdapterNeeds): InstanceChannel => ({
-  type: 'telegram',
-  setup: 'instances',
-  icon: 'send',
-  name: { en: 'Telegram', zh: 'Telegram' },
-  description: {
-    en: 'Writes to you, a group or a channel through a Telegram bot of your own.',
-    zh: '通过你自己的 Telegram 机器人发送到私聊、群组或频道。',
-  },
-  fields,
-  format: () => FORMAT,
-  paces({ secret, options: { chatId = '' } }) {
-    const bot = `telegram:${tokenIn(secret)}`;
-    const key = `${bot}:${chatId}`;
-    const inGroups = /^[-@]/.test(chatId) ? [{ key, calls: 20, perMs: MINUTE }] : [];
-    return [{ key, calls: 1, perMs: SECOND }, ...inGroups, { key: bot, calls: 30, perMs: SECOND }];
-  },
+const HANDLE: HandleFormat = {
+  pattern: /^(\d{1,20}|[a-z]\w{3,31})$/i,
+  placeholder: '@username',
+  hint: { en: 'A Telegram username, or a numeric user ID.', zh: '填写 Telegram 用户名或数字用户 ID。' },
+  lacksEveryone: true,
+};
 
-  callsFor: (letter) => 1 + storedFilesOf(letter, DOCUMENT_BYTES).length,
+/** Someone with no username can be mentioned only by a link, which plain text cannot hold. */
+function textWithMentions(letter: Letter, handles: string[], flavor: 'telegram' | 'telegramText') {
+  const linkTo = (id: string) => (flavor === 'telegram' ? `<a href="tg://user?id=${id}">${id}</a>` : []);
+  const mentions = handles.flatMap((handle) => (/^\d/.test(handle) ? linkTo(handle) : `@${handle}`)).join(' ');
+  const line = mentions && `\n\n${mentions}`;
+  return textOf(letter, leavingRoomFor(line, { ...FORMAT, flavor })) + line;
+}
 
-  async send(target, letter, signal) {
-    const { chatId, threadId } = target.options;
-    const manner = {
-      message_thread_id: Number(threadId) > GENERAL_TOPIC ? Number(threadId) : undefined,
-      disable_notification: letter.priority === 'low',
-    };
-    const picture = firstPictureIn(linkedFilesOf(letter));
-    const preview = { link_preview_options: picture ? { url: picture } : { is_disabled: true } };
-    const post = (message: object) =>
-      callRobot(needs, protocol, target, {
-        url: endpointOf(target),
-        json: { ...message, ...manner, ...preview },
-        signal,
-      });
+export const telegram = (needs: AdapterNeeds): InstanceChannel =>
+  withMentions({
+    type: 'telegram',
+    setup: 'instances',
+    icon: 'send',
+    name: { en: 'Telegram', zh: 'Telegram' },
+    description: {
+      en: 'Writes to you, a group or a channel through a Telegram bot of your own.',
+      zh: '通过你自己的 Telegram 机器人发送到私聊、群组或频道。',
+    },
+    fields,
+    handle: HANDLE,
+    format: () => FORMAT,
+    paces({ secret, options: { chatId = '' } }) {
+      const bot = `telegram:${tokenIn(secret)}`;
+      const key = `${bot}:${chatId}`;
+      const inGroups = /^[-@]/.test(chatId) ? [{ key, calls: 20, perMs: MINUTE }] : [];
+      return [{ key, calls: 1, perMs: SECOND }, ...inGroups, { key: bot, calls: 30, perMs: SECOND }];
+    },
 
-    const text = textOf(letter, FORMAT);
+    callsFor: (letter) => 1 + storedFilesOf(letter, DOCUMENT_BYTES).length,
 
-    async function postText(chat?: string | number) {
-      const asHtml = await post({ chat_id: chat, text, parse_mode: 'HTML' });
-      if (!MARKUP_REFUSED.test(asHtml.answer?.text ?? '')) return asHtml;
-      return post({ chat_id: chat, text: textOf(letter, { ...FORMAT, flavor: 'telegramText' }) });
-    }
-
-    /** A picture that is too long or too narrow for a photo goes as a document. */
-    async function postFile(file: StoredFile, message: Parameters<typeof multipart>[0]) {
-      const upload = (method: string, part: string) => {
-        const form = multipart({ ...manner, ...message, [part]: file });
-        return callRobot(needs, protocol, target, { url: endpointOf(target, method), ...form, signal });
+    async send(target, letter, signal, { handles }) {
+      const { chatId, threadId } = target.options;
+      const manner = {
+        message_thread_id: Number(threadId) > GENERAL_TOPIC ? Number(threadId) : undefined,
+        disable_notification: letter.priority === 'low' && handles.length === 0,
       };
-      const asPhoto =
-        /^image\/(png|jpeg|webp)$/.test(file.type) && file.size <= PHOTO_BYTES && (await upload('sendPhoto', 'photo'));
-      return asPhoto && asPhoto.kind !== 'rejected' ? asPhoto : upload('sendDocument', 'document');
-    }
+      const picture = firstPictureIn(linkedFilesOf(letter));
+      const preview = { link_preview_options: picture ? { url: picture } : { is_disabled: true } };
+      const post = (message: object) =>
+        callRobot(needs, protocol, target, {
+          url: endpointOf(target),
+          json: { ...message, ...manner, ...preview },
+          signal,
+        });
 
-    async function sendTo(chat?: string | number) {
-      const files = storedFilesOf(letter, DOCUMENT_BYTES);
-      const captioned = files.splice(0, text.length <= CAPTION_LENGTH ? 1 : 0);
-      const first = await withFilesOrLinks(captioned, ([file]) =>
-        file ? postFile(file, { chat_id: chat, caption: text, parse_mode: 'HTML' }) : postText(chat),
-      );
-      return followedByFiles(first, files, (file) => postFile(file, { chat_id: chat, disable_notification: true }));
-    }
+      const text = textWithMentions(letter, handles, 'telegram');
 
-    const outcome = await sendTo(chatId);
-    // A group gets a new id when it becomes a supergroup, as a mere change of its settings can cause.
-    const newChatId = outcome.answer?.newChatId;
-    if (!newChatId) return outcome;
-    const followed = await sendTo(newChatId);
-    const note = { code: 'chat_moved', value: String(newChatId) } as const;
-    return followed.kind === 'delivered' ? { ...followed, note } : followed;
-  },
-});
+      async function postText(chat?: string | number) {
+        const asHtml = await post({ chat_id: chat, text, parse_mode: 'HTML' });
+        if (!MARKUP_REFUSED.test(asHtml.answer?.text ?? '')) return asHtml;
+        return post({ chat_id: chat, text: textWithMentions(letter, handles, 'telegramText') });
+      }
+
+      /** A picture that is too long or too narrow for a photo goes as a document. */
+      async function postFile(file: StoredFile, message: Parameters<typeof multipart>[0]) {
+        const upload = (method: string, part: string) => {
+          const form = multipart({ ...manner, ...message, [part]: file });
+          return callRobot(needs, protocol, target, { url: endpointOf(target, method), ...form, signal });
+        };
+        const asPhoto =
+          /^image\/(png|jpeg|webp)$/.test(file.type) &&
+          file.size <= PHOTO_BYTES &&
+          (await upload('sendPhoto', 'photo'));
+        return asPhoto && asPhoto.kind !== 'rejected' ? asPhoto : upload('sendDocument', 'document');
+      }
+
+      async function sendTo(chat?: string | number) {
+        const files = storedFilesOf(letter, DOCUMENT_BYTES);
+        const captioned = files.splice(0, text.length <= CAPTION_LENGTH ? 1 : 0);
+        const first = await withFilesOrLinks(captioned, ([file]) =>
+          file ? postFile(file, { chat_id: chat, caption: text, parse_mode: 'HTML' }) : postText(chat),
+        );
+        return followedByFiles(first, files, (file) => postFile(file, { chat_id: chat, disable_notification: true }));
+      }
+
+      const outcome = await sendTo(chatId);
+      // A group gets a new id when it becomes a supergroup, as a mere change of its settings can cause.
+      const newChatId = outcome.answer?.newChatId;
+      if (!newChatId) return outcome;
+      const followed = await sendTo(newChatId);
+      const note = { code: 'chat_moved', value: String(newChatId) } as const;
+      return followed.kind === 'delivered' ? { ...followed, note } : followed;
+    },
+  });

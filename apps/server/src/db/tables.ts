@@ -4,7 +4,7 @@ import type { QuietHours } from '@multipush/contract/alerting';
 import type { AlertEvent } from '@multipush/contract/alerts';
 import type { Delivery, DeliveryStatus } from '@multipush/contract/deliveries';
 import type { Platform, PushObstacle, PushProvider } from '@multipush/contract/devices';
-import type { AlertState, ContentType, Escalation, Priority } from '@multipush/contract/message';
+import type { AlertState, ContentType, Escalation, Priority, RuleName } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
 import type { SendReply } from '@multipush/contract/send';
 import type { Language } from '@multipush/contract/text';
@@ -130,6 +130,7 @@ export interface Tables {
     changedCount: number | null;
     resolved: Generated<boolean>;
     fallback: string[] | null;
+    rule: (RuleName & { sentPriority: Priority }) | null;
     fellBackAt: Date | null;
     actions: Json<Action[] | null>;
     sealedRequests: string | null;

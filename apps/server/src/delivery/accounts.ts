@@ -2,8 +2,10 @@ import { LRUCache } from 'lru-cache';
 import type { QuietHours } from '@multipush/contract/alerting';
 import type { Escalation, Priority } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
+import type { Rule } from '@multipush/contract/rules';
 import type { Language } from '@multipush/contract/text';
 import { jsonStatement, type Connection } from '../db/database.ts';
+import { RULES_OF_ACCOUNT } from './rules.ts';
 import { TEAM_OF_ACCOUNT, type Team } from './teams.ts';
 
 export interface Token {
@@ -39,6 +41,7 @@ export interface Account {
   mutes: { sourceId: string; until: string | null }[];
   tagMutes: { tag: string; until: string | null }[];
   tokens: Token[];
+  rules: Rule[];
   targets: Target[];
   /** Those that have registered for push. */
   devices: { id: string; enabled: boolean; sealedPush: string; registeredAt: string }[];
@@ -52,6 +55,7 @@ const listOf = (query: string) => `(select coalesce(json_agg(item), '[]') from (
 const selectAccounts = jsonStatement<Account>(`
   select u.id, i.send_version as version, u.disabled_at is null and u.status = 'active' as "isActive",
     u.language, u.time_zone as "timeZone", u.quiet_hours as "quietHours", ${TEAM_OF_ACCOUNT} as team,
+    ${RULES_OF_ACCOUNT} as rules,
     ${listOf('select source_id as "sourceId", until from mutes where user_id = u.id')} as mutes,
     ${listOf('select tag, until from tag_mutes where user_id = u.id')} as "tagMutes",
     ${listOf(`

@@ -19,7 +19,7 @@ import { reportProblem } from './problems.ts';
 import { endSummary } from './queue.ts';
 import { isExhausted, type Attempt } from './result.ts';
 import { ringDevices } from './ring.ts';
-import { findMember } from './teams.ts';
+import { findMember, handlesOf } from './teams.ts';
 
 export type AttemptNeeds = Pick<Core, 'db' | 'preparedDb' | 'clock' | 'vault' | 'push' | 'settings' | 'report'> & {
   channels: Channels;
@@ -35,7 +35,7 @@ type Answer = Outcome & Pick<Attempt, 'pushedDevices'>;
 interface Endpoint {
   format?: TextFormat;
   paces?: Pace[];
-  callsFor?: Adapter<unknown>['callsFor'];
+  callsFor?(letter: Letter): number | undefined;
   send(letter: Letter, signal: AbortSignal): Promise<Answer>;
 }
 
@@ -68,7 +68,7 @@ export function createAttempter(
   const through = <Address>(adapter: Adapter<Address>, address: Address, userId: string, target: Target): Endpoint => ({
     format: adapter.format?.(address),
     paces: adapter.paces?.(address),
-    callsFor: adapter.callsFor,
+    callsFor: (letter) => adapter.callsFor?.(letter, address),
     async send(letter, signal) {
       const outcome = await adapter.send(address, letter, signal);
       if (outcome.kind === 'gone') await reportProblem(db, userId, target, outcome.reason);
@@ -84,8 +84,10 @@ export function createAttempter(
     const target = claim.account.targets.find(({ id }) => id === targetId);
     if (target?.problem) return target.problem;
     if (channel.setup === 'instances') {
-      if (target?.sealedSettings)
-        return through(channel, vault.open<InstanceTarget>(target.sealedSettings), userId, target);
+      const instance = target?.sealedSettings && vault.open<InstanceTarget>(target.sealedSettings);
+      const { team } = claim.account;
+      if (instance && team && channel.handle) instance.members = handlesOf(team, channel.type, clock.now());
+      if (instance) return through(channel, instance, userId, target);
     } else if (!channel.available) {
       return { code: 'channel_unavailable' };
     } else if (target?.address) {

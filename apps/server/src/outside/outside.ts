@@ -12,6 +12,8 @@ import { connectPush } from './push/connect.ts';
 import type { PushSender } from './push/push-sender.ts';
 import { connectSms } from './sms/connect.ts';
 import type { SmsSender } from './sms/sms-sender.ts';
+import { connectVoice } from './voice/connect.ts';
+import type { VoiceSender } from './voice/voice-sender.ts';
 
 /** All that the service reaches apart from its database. A part without settings is undefined. */
 export interface Outside {
@@ -24,6 +26,7 @@ export interface Outside {
   push: PushSender;
   email: EmailSender | undefined;
   sms: SmsSender | undefined;
+  voice: VoiceSender | undefined;
   monitor: Monitor | undefined;
 }
 
@@ -39,6 +42,7 @@ export async function connectOutside(settings: Settings, clock = systemClock): P
     push: connectPush(settings.push, { http, providerHttp, clock, publicUrl, proxy }),
     email: connectEmail(settings.email, publicUrl),
     sms: connectSms(settings.sms, { providerHttp, clock }),
+    voice: connectVoice(settings.sms, { providerHttp, clock }),
     monitor: await connectMonitor(settings.monitor),
   };
 }

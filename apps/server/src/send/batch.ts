@@ -21,6 +21,7 @@ import { NOTICE, rateNotice } from './notices.ts';
 import { planMessage, priorityOf, type Origin, type Plan } from './plan.ts';
 import { countAgainstRate, lastUseOf } from './rate.ts';
 import { hasTarget } from './route.ts';
+import { applyRules } from './rules.ts';
 import { sendTimeOf, startSchedule, type Schedule } from './schedule.ts';
 import { lockActiveSender, type Sender } from './senders.ts';
 import { noteTokenUses, storeMemberEntries, storeMessages, type MemberEntry } from './store.ts';
@@ -102,8 +103,12 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
     }
   }
 
+  const alertOf = ({ key }: Draft, { sourceId }: Origin) => (key ? knownAlerts.get(sourceId + key) : undefined);
+  const withRules = ({ account }: Sender, draft: Draft, origin: Origin) =>
+    applyRules(draft, origin, account, alertOf(draft, origin), now);
+
   function add(sender: Sender, draft: Draft, origin: Origin): SendReply {
-    const last = draft.key ? knownAlerts.get(origin.sourceId + draft.key) : undefined;
+    const last = alertOf(draft, origin);
     if (last) foldedIds.push(last.messageId);
     if (!last?.isUnread) sender.unread++;
 
@@ -135,7 +140,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
 
   return {
     createdAt,
-    add,
+    add: (sender: Sender, draft: Draft, origin: Origin) => add(sender, withRules(sender, draft, origin), origin),
 
     /** Must follow the locks, and come before adding a draft that has a `key`. */
     async loadAlerts(names: { sourceId: string; key: string }[]) {
@@ -159,8 +164,10 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       if (draft.answerTo && !hasTarget(channels, account, draft.answerTo))
         return invalidField('answerTo', 'must be the code of one of your webhook instances');
 
+      const origin = { token, source: token.name, sourceId: token.id, isPastRate: false };
+      const routed = sendAt ? draft : withRules(sender, draft, origin);
       const limit = settings.SEND_RATE_PER_MINUTE;
-      const isUrgent = priorityOf(draft, token) === 'urgent';
+      const isUrgent = priorityOf(routed, token) === 'urgent';
       const endsAlert =
         draft.resolved === true && (knownAlerts.get(token.id + draft.key)?.state ?? 'resolved') !== 'resolved';
       const excess = countAgainstRate(rateOf(sender, token), limit, now, { keepPastRate, isUrgent, endsAlert });
@@ -176,7 +183,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       const isPastRate = excess !== undefined;
       if (draft.key) openSchedule().replace(token.id, draft.key);
       if (sendAt) return openSchedule().add({ userId, token, draft, sendAt, isPastRate });
-      return add(sender, draft, { token, source: token.name, sourceId: token.id, isPastRate });
+      return add(sender, routed, isPastRate ? { ...origin, isPastRate } : origin);
     },
 
     /** Sends every statement before it returns, so that a commit can follow at once. */

@@ -4,12 +4,21 @@ import { stepsOf } from '@multipush/contract/message';
 import type { SendRequest } from '@multipush/contract/send';
 import { singleLine } from '@multipush/contract/text';
 import { clip, titleOf } from '@multipush/render';
+import type { AppliedRule } from '../alerts/alert.ts';
 import type { Channels } from '../channels/registry.ts';
 import { linkedFile, type FileHandle } from '../files/handles.ts';
 import { ApiError, invalidField } from '../http/api-error.ts';
 
 /** A request that has passed every check that needs no database. */
-export type Draft = SendRequest & { title: string; content: string; members?: string[]; files?: FileHandle[] };
+export type Draft = SendRequest & {
+  title: string;
+  content: string;
+  members?: string[];
+  files?: FileHandle[];
+  rule?: AppliedRule;
+  /** It goes only to the targets that its alert paged. */
+  followsAlert?: true;
+};
 
 /** Requires a title or a content, and takes a missing title from the first line. */
 export function withTitle<Request extends Pick<SendRequest, 'title' | 'content' | 'contentType'>>(request: Request) {

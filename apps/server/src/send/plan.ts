@@ -35,7 +35,8 @@ export const priorityOf = (draft: Draft, token?: Token) => draft.priority ?? tok
 
 /** What the send asks for, or else its token's defaults. Past the rate, it goes no further than the inbox. */
 function wishesOf(draft: Draft, { token, isPastRate }: Origin) {
-  if (isPastRate) return { names: ['app'], steps: [] };
+  if (isPastRate || draft.rule?.inboxOnly) return { names: ['app'], steps: [] };
+  if (draft.followsAlert) return { names: [], steps: [] };
   return {
     names: unlessEmpty(draft.channels ?? token?.defaultChannels) ?? ['app'],
     fallback: unlessEmpty(draft.fallback ?? token?.defaultFallback),
@@ -79,7 +80,7 @@ export function planMessage(
 ) {
   const draft = account.team ? asTeams(given, origin, account.team) : given;
   const { token, source, sourceId = null, isNotice, isPastRate, scheduledId } = origin;
-  const { title, content, contentType, url, key, instanceCode, resolved } = draft;
+  const { title, content, contentType, url, key, instanceCode, resolved, rule } = draft;
   const mustAcknowledge = !resolved && (draft.mustAcknowledge ?? token?.defaultMustAcknowledge ?? false);
   const [messageId, userId] = [scheduledId ?? newId(), account.id];
   const priority = priorityOf(draft, token);
@@ -90,7 +91,7 @@ export function planMessage(
   let alert: Alert | undefined;
   if (sourceId && (key || steps.length > 0 || mustAcknowledge)) {
     const text = { title, priority, bodyHash: bodyHashOf(draft), members: draft.members ?? null };
-    const occurrence = { userId, sourceId, key: key ?? messageId, messageId, steps, mustAcknowledge, ...text };
+    const occurrence = { userId, sourceId, key: key ?? messageId, messageId, steps, mustAcknowledge, rule, ...text };
     alert = resolved ? resolve(last, occurrence, now, origin.actor) : addOccurrence(last, occurrence, now);
   }
 
@@ -106,6 +107,7 @@ export function planMessage(
     isResolution: resolved,
     isNotice,
     isPastRate,
+    isInboxOnly: rule?.inboxOnly,
     to: origin.onlyTo,
   };
   const deliveries = routeAll(channels, routing, [...names, ...paged], { instanceCode });
@@ -119,7 +121,7 @@ export function planMessage(
     passOnIfUnheard(alert, deliveries, now);
 
   // A caller that names its channels is told of those that fail at once. Of any other, nobody would be.
-  const isUnseen = !isNotice && (!token || scheduledId || !draft.channels || alert?.isTracked);
+  const isUnseen = !isNotice && (!token || scheduledId || rule || !draft.channels || alert?.isTracked);
   for (const delivery of deliveries) if (isUnseen && delivery.status === 'failed') delivery.needsFollowUp = true;
 
   const message = {
@@ -143,6 +145,7 @@ export function planMessage(
     changedCount: alert?.changedCount,
     fallback,
     fallsBack,
+    rule,
   };
   return { message, deliveries, alert };
 }

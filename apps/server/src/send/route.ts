@@ -23,6 +23,7 @@ export interface Routing {
   isResolution?: boolean;
   isNotice?: boolean;
   isPastRate?: boolean;
+  isInboxOnly?: boolean;
   /** In a team, whose the personal channels are, as in a step. */
   to?: string;
   /** One of those people. */
@@ -103,6 +104,7 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
     isAllClear,
     isRepeat,
     isPastRate,
+    isInboxOnly: routing.isInboxOnly,
     alertState,
     isInMaintenance: isInMaintenance(account, sourceId, now),
     isOnDuty: recipient && !isNotice && !isResolution && onCallOf(account, now)?.current === recipient.id,

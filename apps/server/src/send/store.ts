@@ -13,14 +13,14 @@ const store = statement(`
     select "userId" as user_id, * from jsonb_to_recordset($3) as m (
       id uuid, "userId" uuid, seq bigint, "tokenId" uuid, "isNotice" boolean, source text, title text, content int[],
       "contentType" text, priority text, "requestedChannels" text[], url text, params text, key text, resolved boolean,
-      "alertId" uuid, count int, "changedCount" int, fallback text[], "fallsBack" boolean, tags text[])
+      "alertId" uuid, count int, "changedCount" int, fallback text[], "fallsBack" boolean, tags text[], rule jsonb)
   ), stored_messages as (
     insert into messages (
       id, user_id, token_id, created_at, is_notice, source, title, content, content_type, priority, requested_channels,
-      url, params, key, resolved, alert_id, count, changed_count, tags, fallback, fell_back_at)
+      url, params, key, resolved, alert_id, count, changed_count, tags, rule, fallback, fell_back_at)
     select id, user_id, "tokenId", $1::timestamptz, "isNotice" is true, source, title,
       convert_from(substring($4::bytea from content[1] for content[2]), 'UTF8'), "contentType", priority, "requestedChannels",
-      url, params::json, key, resolved is true, "alertId", coalesce(count, 1), "changedCount", tags, fallback,
+      url, params::json, key, resolved is true, "alertId", coalesce(count, 1), "changedCount", tags, rule, fallback,
       case when "fallsBack" then $1::timestamptz end
     from message
   ), stored_entries as (

@@ -12,6 +12,8 @@ export const QuotaSettings = z.object({
   SMS_DAILY_TOTAL: count(200),
   SMS_DAILY_CODES: count(100),
   SMS_COUNTRIES: commaList(Country).default(['CN']),
+  VOICE_DAILY_PER_USER: count(20),
+  VOICE_DAILY_TOTAL: count(200),
   FILES_PER_MESSAGE: count(10),
   FILE_MB_PER_MESSAGE: count(20),
   FILE_MB_PER_ACCOUNT: count(1024),

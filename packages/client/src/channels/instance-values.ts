@@ -1,4 +1,4 @@
-import type { ChannelInfo, InstanceField } from '@multipush/contract/channels';
+import { type ChannelInfo, type InstanceField, isFieldInUse } from '@multipush/contract/channels';
 import { type Instance, NewInstance } from '@multipush/contract/instances';
 import { get } from 'react-hook-form';
 import { z } from 'zod';
@@ -31,7 +31,7 @@ export function initialValues({ fields, count }: ChannelInfo, instance?: Instanc
 /** Checks what a channel's fields declare. Its own further rules come back from the server, on the field at fault. */
 export const schemaFor = ({ fields }: ChannelInfo, needsHttp: string) =>
   Values.superRefine((values, context) => {
-    for (const field of fields) {
+    for (const field of fields.filter((each) => isFieldInUse(each, values.options))) {
       const path = pathOf(field);
       const value = String(get(values, path, '')).trim();
       const refuse = (message: string) => context.addIssue({ code: 'custom', path: path.split('.'), message });
@@ -44,7 +44,10 @@ export const schemaFor = ({ fields }: ChannelInfo, needsHttp: string) =>
 export const settingsOf = ({ fields }: ChannelInfo, { url, secret, keepsSecret, options }: InstanceValues) => ({
   url: url.trim() || (fields.find(({ name }) => name === 'url')?.initial ?? ''),
   secret: secret.trim() || (keepsSecret ? undefined : null),
-  options,
+  options: {
+    ...options,
+    ...Object.fromEntries(fields.flatMap((field) => (isFieldInUse(field, options) ? [] : [[field.name, '']]))),
+  },
 });
 
 /** The default can only be moved to an instance, so `false` is never sent. */

@@ -111,13 +111,13 @@ export function useBinding({ type, setup }: ChannelInfo, onBound: () => void) {
   } as const;
 }
 
-export function useUnbind({ type, name }: ChannelInfo) {
+export function useUnbind({ type, name, setup }: ChannelInfo) {
   const t = useChannelWords();
   const channel = useLocalized()(name);
   const { mutateAsync, isPending } = useRouteMutation(removeBinding, { refreshes: ['channels'] });
   const unbind = useDestructive({
     title: t('unbindTitle', { channel }),
-    message: t('unbindHint'),
+    message: t(setup === 'phone' ? 'unbindPhoneHint' : 'unbindHint'),
     confirmLabel: t('unbind'),
     doneText: t('unbound', { channel }),
     act: () => mutateAsync({ params: { channel: type } }),

@@ -1,4 +1,4 @@
-import type { ChannelInfo, InstanceField } from '@multipush/contract/channels';
+import { type ChannelInfo, type InstanceField, isFieldInUse } from '@multipush/contract/channels';
 import {
   createInstance,
   generateSecret,
@@ -32,7 +32,10 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
   const explain = useExplanation();
   const [defaultValues] = useState(initialValues(channel, instance));
   const form = useSchemaForm(schemaFor(channel, t('needsHttp')), { defaultValues });
-  const [secret, keepsSecret] = useWatch({ control: form.control, name: ['secret', 'keepsSecret'] });
+  const [secret, keepsSecret, options] = useWatch({
+    control: form.control,
+    name: ['secret', 'keepsSecret', 'options'],
+  });
   const paths = channel.fields.map(pathOf);
 
   function show(error: unknown) {
@@ -85,7 +88,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     title: t(instance ? 'editInstance' : 'newInstance', { channel: localized(channel.name) }),
     problem: instance?.problem ? faultText('pausedUntilSaved', explain(instance.reason, instance.problem)) : undefined,
     /** Ready to show. Each one's value is at its `path` in the form. */
-    fields: channel.fields.map(describe),
+    fields: channel.fields.filter((field) => isFieldInUse(field, options)).map(describe),
     codeHint: t(instance ? 'codeChangeHint' : 'codeHint'),
     isDefaultFixed,
     defaultHint: t(isDefaultFixed ? whyFixed : 'defaultHint'),

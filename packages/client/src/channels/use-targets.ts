@@ -47,10 +47,10 @@ function useUnready() {
   return { isUnready, warningOf };
 }
 
-/** Gives the function to call once a token's or a heartbeat's routing is saved. */
+/** Gives the function to call once a form's routing is saved. */
 export function useWarnOfUnready() {
   const { warningOf } = useUnready();
-  return ({ channels, fallback, steps }: Routing) => {
+  return ({ channels, fallback, steps }: Pick<Routing, 'channels' | 'fallback' | 'steps'>) => {
     const warning = warningOf([...channels, ...fallback, ...steps.flatMap((step) => step.channels)], 'savedNotReady');
     if (warning) toast(warning, 'warning');
   };

@@ -57,6 +57,7 @@ export const useChannelWords = defineWords('channels', {
     nextDefault: '“{{name}}” becomes the default.',
     movedToDefault: 'These will send there instead: {{uses}}.',
     tokenUse: 'the token “{{name}}”',
+    ruleUse: 'the rule “{{name}}”',
     heartbeatUse: 'the heartbeat “{{name}}”',
     alertUse: 'the escalation of “{{name}}”',
     messageUse: 'the fallback of “{{name}}”',
@@ -90,6 +91,7 @@ export const useChannelWords = defineWords('channels', {
     unbind: 'Unbind',
     unbindTitle: 'Unbind {{channel}}?',
     unbindHint: 'Sends to this channel will fail until you bind it again.',
+    unbindPhoneHint: 'Both texts and calls will fail until you bind a number again.',
     unbound: '{{channel}} is unbound',
   },
   zh: {
@@ -144,6 +146,7 @@ export const useChannelWords = defineWords('channels', {
     nextDefault: '“{{name}}”将成为默认实例。',
     movedToDefault: '以下各项将改发到该实例：{{uses}}。',
     tokenUse: '令牌“{{name}}”',
+    ruleUse: '规则“{{name}}”',
     heartbeatUse: '心跳监控“{{name}}”',
     alertUse: '“{{name}}”的升级通知',
     messageUse: '“{{name}}”的备用渠道',
@@ -176,6 +179,7 @@ export const useChannelWords = defineWords('channels', {
     unbind: '解绑',
     unbindTitle: '解绑“{{channel}}”？',
     unbindHint: '重新绑定之前，发往此渠道的消息都会失败。',
+    unbindPhoneHint: '重新绑定手机号之前，短信和语音电话都会失败。',
     unbound: '“{{channel}}”已解绑',
   },
 });

@@ -183,6 +183,12 @@ export const errorWords: Partial<Record<FailureCode, readonly [en: string, zh: s
   not_an_alert: ['This message is not an alert.', '这条消息不是告警。'],
   alert_fired_again: ['This alert has fired again. Open its latest message.', '该告警已再次触发，请打开最新消息。'],
   source_not_found: ['That token or subscription no longer exists.', '该令牌或订阅已不存在。'],
+  rule_not_found: ['This rule has been deleted.', '该规则已被删除。'],
+  too_many_rules: [
+    'You can have at most 100 rules, with 300 words or phrases among them. Remove some first.',
+    '最多可以有 100 条规则，关键词合计不超过 300 个。请先删除一些。',
+  ],
+  heartbeat_slug_taken: ['Another heartbeat has this slug. Choose another.', '该标识已被其他心跳监控使用，请换一个。'],
   heartbeat_not_found: ['That heartbeat has been deleted.', '该心跳监控已被删除。'],
   call_not_found: ['Newer calls have replaced this one in the history.', '这条记录已被更新的上报覆盖。'],
   too_many_heartbeats: [

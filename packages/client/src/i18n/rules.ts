@@ -18,6 +18,7 @@ const inChinese: [rule: RegExp, zh: string][] = [
   [/must be a time such as/, '请输入时间，例如 22:30'],
   [/must differ from the start/, '不能与开始时间相同'],
   [/must be a time with its offset/, '请选择日期和时间'],
+  [/must look like (.+)/, '格式应如 $1'],
   [/must be one of (.+)/, '只能是以下之一：$1'],
   [/must start with http/, '请以 http:// 或 https:// 开头'],
   [/must not hold a user name/, '地址中不能包含用户名或密码'],

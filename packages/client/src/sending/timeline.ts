@@ -1,5 +1,6 @@
 import type { AlertEvent, getAlertTimeline } from '@multipush/contract/alerts';
 import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
+import type { RuleName } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
 import type { ReplyOf } from '@multipush/contract/route';
 import { type ShownStatus, shownStatusOf } from './status.ts';
@@ -25,6 +26,7 @@ export interface StoryEvent {
   /** Names such as `webhook:db`. */
   targets?: string[];
   device?: string;
+  rule?: RuleName;
   /** How a person did it: `read`, `delete`, `hand` or a channel. */
   via?: string;
   cause?: DeliveryDetail['cause'];
@@ -57,12 +59,15 @@ const momentOf = ({ at }: StoryEvent) => (at ? Date.parse(at) : Number.MAX_SAFE_
 const inOrder = (events: StoryEvent[]) => events.sort((a, b) => momentOf(a) - momentOf(b));
 
 /** Everything that happened to a send, then what is still to come. Within one moment, a cause precedes its effect. */
-export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escalation, alert }: SendStory) {
+export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escalation, alert, rule }: SendStory) {
   const causedBy = (cause: DeliveryDetail['cause']) => items.filter((delivery) => delivery.cause === cause);
   const escalated = causedBy('escalation');
   const targets = escalation?.channels;
 
-  const events: StoryEvent[] = [{ kind: 'sent', at: createdAt }, ...causedBy('requested').flatMap(eventsOfDelivery)];
+  const events: StoryEvent[] = [
+    { kind: 'sent', at: createdAt, rule },
+    ...causedBy('requested').flatMap(eventsOfDelivery),
+  ];
   if (fallback?.usedAt) events.push({ kind: 'fallback', at: fallback.usedAt, targets: fallback.channels });
   events.push(...causedBy('fallback').flatMap(eventsOfDelivery));
   if (escalation?.state === 'pending') events.push({ kind: 'escalationPending', at: escalation.dueAt, targets });

@@ -42,11 +42,12 @@ export function useStoryTime({ createdAt }: Pick<SendStory, 'createdAt'>) {
 export const useAlertStory = (messageId: string) =>
   useRouteQuery('deliveries', getAlertTimeline, { params: { id: messageId } });
 
-const WAYS: Partial<Record<string, 'byRead' | 'byDelete' | 'byNotification' | 'byHand'>> = {
+const WAYS: Partial<Record<string, 'byRead' | 'byDelete' | 'byNotification' | 'byHand' | 'byCall'>> = {
   read: 'byRead',
   delete: 'byDelete',
   app: 'byNotification',
   hand: 'byHand',
+  voice: 'byCall',
 };
 
 /** The story of a send or of an alert in order, ready to show. */
@@ -57,11 +58,12 @@ export function useTimeline(story: SendStory | AlertStory) {
   const isOfSend = 'items' in story;
   const timeText = useStoryTime({ createdAt: isOfSend ? story.createdAt : story.alert.firedAt });
   const events = isOfSend ? timelineOf(story) : alertTimelineOf(story);
-  return events.map(({ kind, at, targets = [], device = '', via, cause, remark, reason, attempt }) => {
+  return events.map(({ kind, at, targets = [], device = '', via, cause, rule, remark, reason, attempt }) => {
     const { text, detail } = explain(reason, remark) ?? {};
     const details = [
       via && t(WAYS[via] ?? 'byLink', { target: targetsText([via]) }),
       cause && cause !== 'requested' && t(cause),
+      rule && t(rule.name ? 'byNamedRule' : 'byNumberedRule', rule),
       attempt && t('attemptTook', attempt),
       text,
       detail,

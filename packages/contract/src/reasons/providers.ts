@@ -5,6 +5,8 @@ import type { Wording } from './wordings.ts';
 /** Any other provider has one name in both languages. */
 export const providerNames: Partial<Record<string, Localized>> = {
   Aliyun: { en: 'Aliyun', zh: '阿里云' },
+  'Aliyun Voice': { en: 'Aliyun', zh: '阿里云' },
+  call: { en: 'call', zh: '语音电话' },
   DingTalk: { en: 'DingTalk', zh: '钉钉' },
   email: { en: 'email', zh: '邮件' },
   Feishu: { en: 'Feishu', zh: '飞书' },
@@ -12,6 +14,7 @@ export const providerNames: Partial<Record<string, Localized>> = {
   SMS: { en: 'SMS', zh: '短信' },
   SMTP: { en: 'The mail server', zh: '邮件服务器' },
   'Tencent Cloud': { en: 'Tencent Cloud', zh: '腾讯云' },
+  'Twilio Voice': { en: 'Twilio', zh: 'Twilio' },
   'Web Push': { en: "The browser's push service", zh: '浏览器的推送服务' },
   Webhook: { en: 'the webhook', zh: '对方' },
   WeChat: { en: 'WeChat', zh: '微信' },
@@ -24,6 +27,14 @@ const smsRefused: Wording = {
     "Check the number. This server's operator can check the sender, template, balance and limits.",
   ],
   zh: ['{provider}拒绝发送这条短信', '请核对手机号，或请服务器管理员检查短信签名、模板、余额和频率限制。'],
+};
+
+const callRefused: Wording = {
+  en: [
+    '{provider} refused the call',
+    "Check the number. This server's operator can check the caller, template, balance and limits.",
+  ],
+  zh: ['{provider}拒绝拨打这通电话', '请核对手机号，或请服务器管理员检查主叫号码、模板、余额和频率限制。'],
 };
 
 const unlistedByOperator: Wording = {
@@ -40,6 +51,13 @@ export const providerWordings: Partial<Record<string, Partial<Record<ReasonCode,
       zh: ['此服务器只能向中国大陆号码发短信', '请绑定 +86 手机号。'],
     },
   },
+  'Aliyun Voice': {
+    refused: callRefused,
+    country_not_allowed: {
+      en: ['This server can call only mainland China numbers'],
+      zh: ['此服务器只能拨打中国大陆号码', '请绑定 +86 手机号。'],
+    },
+  },
   Bark: {
     wrong_credential: {
       en: ["This Bark server wants a login: check this instance's user name and password"],
@@ -52,6 +70,16 @@ export const providerWordings: Partial<Record<string, Partial<Record<ReasonCode,
     too_long: {
       en: ["Bark found the push too large: shorten this instance's address"],
       zh: ['推送超出了 Bark 的大小限制', '请缩短实例的地址。'],
+    },
+  },
+  call: {
+    country_not_allowed: {
+      en: ["this server makes no calls to this number's country: its operator can add it to SMS_COUNTRIES"],
+      zh: ['此服务器不向该国家或地区拨打电话', '服务器管理员可以把它加入 SMS_COUNTRIES。'],
+    },
+    user_quota_spent: {
+      en: ['your daily quota of {value} calls is used up'],
+      zh: ['你今天的语音电话额度（{value}次）已用完', '请等额度恢复后重试，或改用其他渠道。'],
     },
   },
   ClawBot: {
@@ -147,6 +175,7 @@ export const providerWordings: Partial<Record<string, Partial<Record<ReasonCode,
   },
   'Tencent Cloud': { refused: smsRefused },
   Twilio: { refused: smsRefused },
+  'Twilio Voice': { refused: callRefused },
   WeChat: {
     switched_off: {
       en: ["You have turned off this account's messages in WeChat: turn them on in its settings"],

@@ -23,6 +23,7 @@ export const wordings: Record<ReasonCode, Wording> = {
   quiet_hours: { en: ['inbox only: quiet hours'], zh: ['仅进入收件箱：免打扰时段'] },
   muted: { en: ['inbox only: muted'], zh: ['仅进入收件箱：已静音'] },
   maintenance: { en: ['inbox only: the team has muted its source'], zh: ['仅进入收件箱：团队已将该来源静音'] },
+  by_rule: { en: ['inbox only: by a rule'], zh: ['仅进入收件箱：命中规则'] },
   repeat: {
     en: ['inbox only: the same alert rang less than five minutes ago'],
     zh: ['仅进入收件箱：相同告警五分钟内已响过铃'],
@@ -40,6 +41,11 @@ export const wordings: Record<ReasonCode, Wording> = {
     zh: ['已去掉链接后发送', '服务器管理员可以为{provider}机器人登记这些链接。'],
   },
   files_linked: { en: ['a file was not taken, and went as a link'], zh: ['对方未接收文件，已改为发送链接'] },
+  no_handle: {
+    en: ['nobody was mentioned, for want of a handle', "Members enter their own on the team's page."],
+    zh: ['没有可用的群聊账号，未能 @ 任何人', '请成员在团队页面填写自己的群聊账号。'],
+  },
+  mention_refused: { en: ['posted, but its mention was refused'], zh: ['消息已发出，但 @ 提醒被拒绝'] },
   chat_moved: {
     en: ["the group's chat ID is now {value}: update this instance"],
     zh: ['群组的会话 ID 已变为{value}', '请把新 ID 填入实例。'],

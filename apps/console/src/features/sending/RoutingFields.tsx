@@ -39,7 +39,7 @@ export function AlertFields() {
   );
 }
 
-function LadderField() {
+export function LadderField({ emptyHint }: { emptyHint?: string }) {
   const t = useLadderWords();
   const { control, rows, canAdd, add, remove, applyPreset } = useLadder();
   const minutes = { control, inputMode: 'decimal', flex: 1 } as const;
@@ -49,7 +49,7 @@ function LadderField() {
       aria-label={t('escalation')}
       label={t('escalation')}
       labelElement="div"
-      description={t(rows.length > 0 ? 'stepsHint' : 'hint')}
+      description={rows.length > 0 ? t('stepsHint') : (emptyHint ?? t('hint'))}
     >
       <Stack gap="sm">
         {rows.map(({ id }, index) => {
@@ -96,7 +96,7 @@ interface Props {
   description?: string;
 }
 
-function TargetsField({ name, ...wrapper }: Props) {
+export function TargetsField({ name, ...wrapper }: Props) {
   const t = useChannelWords();
   const { field, fieldState } = useController<Routing, Props['name']>({ name });
   const { offered, warning, showAll } = useOfferedTargets(field.value);

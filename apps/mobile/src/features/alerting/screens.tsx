@@ -1,5 +1,8 @@
+import type { ListedRule } from '@multipush/client/rules/use-rules';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
 import type { Screens } from '../../navigation/routes.ts';
+import { RuleEditorScreen } from '../rules/RuleEditorScreen.tsx';
+import { RulesScreen } from '../rules/RulesScreen.tsx';
 import { HeartbeatEditorScreen } from './heartbeats/HeartbeatEditorScreen.tsx';
 import { HeartbeatScreen } from './heartbeats/HeartbeatScreen.tsx';
 import { HeartbeatsScreen } from './heartbeats/HeartbeatsScreen.tsx';
@@ -7,6 +10,8 @@ import { AlertingScreen } from './silence/AlertingScreen.tsx';
 
 export type AlertingParams = {
   Alerting: undefined;
+  Rules: undefined;
+  RuleEditor: { rule?: ListedRule };
   Heartbeats: undefined;
   Heartbeat: { heartbeatId: string };
   HeartbeatEditor: { heartbeat?: Heartbeat };
@@ -14,6 +19,8 @@ export type AlertingParams = {
 
 export const alertingScreens: Screens<AlertingParams> = {
   Alerting: AlertingScreen,
+  Rules: RulesScreen,
+  RuleEditor: RuleEditorScreen,
   Heartbeats: HeartbeatsScreen,
   Heartbeat: HeartbeatScreen,
   HeartbeatEditor: HeartbeatEditorScreen,

@@ -91,12 +91,12 @@ export function SafetyNetFields() {
   );
 }
 
-function LadderField() {
+export function LadderField({ emptyHint }: { emptyHint?: string }) {
   const t = useLadderWords();
   const { control, rows, canAdd, add, remove, applyPreset } = useLadder();
   const minutes = { control, inputMode: 'decimal' } as const;
   return (
-    <Fieldset label={t('escalation')} hint={t(rows.length > 0 ? 'stepsHint' : 'hint')}>
+    <Fieldset label={t('escalation')} hint={rows.length > 0 ? t('stepsHint') : (emptyHint ?? t('hint'))}>
       {rows.map(({ id }, index) => {
         const nth = { number: index + 1 };
         return (

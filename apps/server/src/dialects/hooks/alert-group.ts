@@ -99,6 +99,31 @@ function subjectOf({ groupLabels, commonLabels, alerts = [] }: AlertGroup) {
 const priorityOf = (firing: Alert[]) =>
   SEVERITIES.find(([, words]) => firing.some(({ labels }) => words.test(labels?.severity ?? '')))?.[0];
 
+/** These come first, with the group's own, since a message has room for only so many params. */
+const ROUTING_LABELS = [
+  'alertname',
+  'severity',
+  'team',
+  'env',
+  'environment',
+  'service',
+  'cluster',
+  'namespace',
+  'job',
+];
+
+/** The labels that all these alerts share, for rules to match. Of several severities, the worst stands. */
+function paramsOf({ groupLabels = {}, commonLabels }: AlertGroup, alerts: Alert[]) {
+  const shared = shown(alerts[0]?.labels).filter(([name, value]) =>
+    alerts.every(({ labels }) => labels?.[name] === value),
+  );
+  const severities = alerts.map(({ labels }) => labels?.severity ?? '');
+  const worst = SEVERITIES.map(([, words]) => severities.find((severity) => words.test(severity))).find(Boolean);
+  const all = shown({ ...commonLabels, ...Object.fromEntries(shared), ...(worst && { severity: worst }) });
+  const rankOf = (name: string) => (ROUTING_LABELS.includes(name) || Object.hasOwn(groupLabels, name) ? 0 : 1);
+  return Object.fromEntries(all.sort(([a], [b]) => rankOf(a) - rankOf(b)));
+}
+
 /** For Alertmanager and for Grafana. */
 export const describeAlertGroup: Describe = (payload) => {
   const group = AlertGroup.safeParse(payload).data;
@@ -115,7 +140,7 @@ export const describeAlertGroup: Describe = (payload) => {
     content: contentOf(group, firing, resolved),
     contentType: 'html',
     url: links.find((url) => url?.startsWith('http')),
-    params: Object.fromEntries(shown(group.commonLabels)),
+    params: paramsOf(group, firing.length > 0 ? firing : resolved),
     attachments: picturesAt(...[...firing, ...resolved].slice(0, SHOWN_IN_FULL).map(({ imageURL }) => imageURL)),
     ...(firing.length > 0 ? { priority: priorityOf(firing) } : NO_ALARM),
     key: `alerts:${group.groupKey ?? subject}`,

@@ -35,6 +35,18 @@ async function findAlertOf(db: Db, { userId, tokenId, member }: Caller, messageI
   return { alert, message };
 }
 
+/** A link or a call acknowledges only the firing that it was sent for, whose occurrence has this count. */
+export const findLaterFiring = (db: Db, alertId: string, count: number) =>
+  db
+    .selectFrom('alertEvents as event')
+    .innerJoin('messages', 'messages.id', 'event.messageId')
+    .select('event.id')
+    .where('event.alertId', '=', alertId)
+    .where('kind', 'in', ['fired', 'reopened'])
+    .where('count', '>', count)
+    .limit(1)
+    .executeTakeFirst();
+
 /** With `until`, it is a snooze. Either reads the message too. */
 export const acknowledgeMessage = (
   { db, clock }: Pick<Parts, 'db' | 'clock'>,

@@ -58,7 +58,7 @@ async function takeDueSteps(tx: Db, account: Account, alert: Alert, now: number)
   // Someone else may be on call by now, so a team's alert starts over.
   if (alert.heldUntil || (isAwake && account.team)) {
     Object.assign(alert, { heldUntil: null, ladderAt: now, steppedAt: now });
-    if (alert.priority === 'low' && !isAwake) return [];
+    if ((alert.priority === 'low' || alert.rule?.inboxOnly) && !isAwake) return [];
     return [{ channels: [...(await requestedNamesOf(tx, alert)), 'app'] }];
   }
   if (isAwake) {

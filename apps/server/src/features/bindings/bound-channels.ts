@@ -3,6 +3,7 @@ import { clawbot } from '../../channels/clawbot/channel.ts';
 import { email } from '../../channels/email.ts';
 import { qq } from '../../channels/qq/channel.ts';
 import { sms } from '../../channels/sms.ts';
+import { voice } from '../../channels/voice.ts';
 import { wechat } from '../../channels/wechat/channel.ts';
 import type { Core } from '../../core.ts';
 import { rejected } from '../../outside/outcome.ts';
@@ -25,7 +26,8 @@ async function chargeOnce(core: Core, medium: Medium, userId: string, deliveryId
 const withQuota = (core: Core, medium: Medium, channel: BoundChannel): BoundChannel => ({
   ...channel,
   async send(target, letter, signal) {
-    if (medium === 'SMS' && !isAllowedCountry(core, target.address)) return rejected({ code: 'country_not_allowed' });
+    if (medium !== 'EMAIL' && !isAllowedCountry(core, target.address))
+      return rejected({ code: 'country_not_allowed', provider: medium === 'VOICE' ? 'call' : undefined });
     return (await chargeOnce(core, medium, target.userId, letter.deliveryId)) ?? channel.send(target, letter, signal);
   },
 });
@@ -35,6 +37,7 @@ export function createBoundChannels(core: Core): BoundChannel[] {
   return [
     wechat(providers.wechat, (deliveryId) => countLateFailures(core.db, deliveryId)),
     withQuota(core, 'SMS', sms(core.sms)),
+    withQuota(core, 'VOICE', voice(core.voice, core.settings.PUBLIC_URL)),
     withQuota(core, 'EMAIL', email(core.email)),
     qq(providers.qq),
     clawbot(providers.clawbot, storedSessions(core), core.clock),

@@ -1,14 +1,15 @@
 import type { Core } from '../../core.ts';
+import { withUserLock } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { readAddress, type Address } from '../../outside/address.ts';
 import { checkCode, sendCode } from '../codes/codes.ts';
 import { preferencesOf } from '../sign-in/users.ts';
 import type { Flow } from './flow.ts';
-import { bind, openRequest } from './requests.ts';
+import { bind, openRequest, slotsWith } from './requests.ts';
 
 const WANTED = { email: 'enter a valid email address', phone: 'enter a valid phone number' };
 
-/** Email and SMS: we send a code to the address, and the user types it in. */
+/** Email, SMS and calls: we send a code to the address, and the user types it in. */
 export const flowByAddress = (core: Core, kind: Address['kind']): Flow => ({
   async start(slot, { address: typed = '', ip }) {
     const address = readAddress(typed, core.settings.signIn.PHONE_COUNTRY);
@@ -21,6 +22,8 @@ export const flowByAddress = (core: Core, kind: Address['kind']): Flow => ({
   async enterCode(request, code) {
     const { address: value = '' } = request.details;
     await checkCode(core, { address: { kind, value }, use: 'bind_channel', userId: request.userId }, code);
-    await bind(core, request, value);
+    await withUserLock(core.db, request.userId, async (db) => {
+      for (const slot of slotsWith(request)) await bind({ ...core, db }, slot, value);
+    });
   },
 });

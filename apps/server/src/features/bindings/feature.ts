@@ -20,6 +20,7 @@ export function addBindings(api: Api, parts: Parts) {
   const flows = new Map<string, Flow | undefined>([
     ['wechat', wechat && weChatFlow(parts, wechat)],
     ['sms', flowByAddress(parts, 'phone')],
+    ['voice', flowByAddress(parts, 'phone')],
     ['email', flowByAddress(parts, 'email')],
     ['qq', qq && qqFlow(parts, qq)],
     ['clawbot', clawbot && poller && clawBotFlow(parts, clawbot, poller)],

@@ -15,6 +15,12 @@ export interface Slot {
   type: string;
 }
 
+const BY_PHONE = ['sms', 'voice'];
+
+/** Texts and calls go to one number, so they are bound and unbound together. */
+export const slotsWith = ({ userId, type }: Slot) =>
+  (BY_PHONE.includes(type) ? BY_PHONE : [type]).map((each) => ({ userId, type: each }));
+
 interface Details {
   /** These three are shown to the user. */
   qr?: string;
@@ -93,8 +99,10 @@ export const bind = (needs: Needs, { userId, type }: Slot, target: string, stage
       .executeTakeFirstOrThrow();
   });
 
-export const unbind = (db: Db, slot: Slot) =>
-  withUserLock(db, slot.userId, async (tx) => {
-    await remove(tx, 'bindingRequests', slot);
-    await remove(tx, 'channelBindings', slot);
+export const unbind = (db: Db, named: Slot) =>
+  withUserLock(db, named.userId, async (tx) => {
+    for (const slot of slotsWith(named)) {
+      await remove(tx, 'bindingRequests', slot);
+      await remove(tx, 'channelBindings', slot);
+    }
   });

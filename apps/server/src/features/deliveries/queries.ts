@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Delivery } from '@multipush/contract/deliveries';
+import { RuleName } from '@multipush/contract/message';
 import { reasonSentence } from '@multipush/contract/reasons/word';
 import { describeAlert, describeEscalation } from '../../alerts/describe.ts';
 import { alertWithId } from '../../alerts/store.ts';
@@ -54,12 +55,12 @@ export async function describeDeliveries(
 ) {
   const scheduled = await describeScheduled(db, { userId, tokenId }, messageId);
   if (scheduled) return scheduled;
-  const { topicId, fallback, fellBackAt, alert, ...message } = await db
+  const { topicId, fallback, fellBackAt, alert, rule, ...message } = await db
     .selectFrom('messages')
     .leftJoin('inboxEntries as entry', (join) =>
       join.onRef('messageId', '=', 'id').on('entry.userId', '=', personIdOf({ userId, member })),
     )
-    .select(['title', 'priority', 'createdAt', 'topicId', 'readAt', 'fallback', 'fellBackAt'])
+    .select(['title', 'priority', 'createdAt', 'topicId', 'readAt', 'fallback', 'fellBackAt', 'rule'])
     .select(alertWithId('messages.alertId').as('alert'))
     .where((eb) => eb.and({ id: messageId, 'messages.userId': userId, tokenId }))
     .where('deletedAt', 'is', null)
@@ -67,6 +68,7 @@ export async function describeDeliveries(
   return {
     ...message,
     alert: alert && describeAlert(alert),
+    rule: rule ? RuleName.parse(rule) : undefined,
     escalation: alert && describeEscalation(alert),
     fallback: fallback && { channels: fallback, usedAt: fellBackAt },
     shownOn: await pushReportsOf(db, messageId),

@@ -9,7 +9,7 @@ import { deliveryIdIn, pageUrlOf, signInUrlOf } from '../../delivery/page-addres
 import { describeFiles, filesOfMessage } from '../../files/describe.ts';
 import type { Api } from '../../http/api.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
-import { acknowledgeMessage } from '../alerting/handle.ts';
+import { acknowledgeMessage, findLaterFiring } from '../alerting/handle.ts';
 import { readOccurrences } from '../inbox/changes.ts';
 import { actingFor } from '../teams/acting.ts';
 import type { AlertPanel } from './alert-panel.ts';
@@ -60,22 +60,11 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
 
   type Found = NonNullable<Awaited<ReturnType<typeof findPage>>>;
 
-  const findLaterFiring = (alertId: string, count: number) =>
-    db
-      .selectFrom('alertEvents as event')
-      .innerJoin('messages', 'messages.id', 'event.messageId')
-      .select('event.id')
-      .where('event.alertId', '=', alertId)
-      .where('kind', 'in', ['fired', 'reopened'])
-      .where('count', '>', count)
-      .limit(1)
-      .executeTakeFirst();
-
   async function panelOf({ id, channel, count, alert }: Found): Promise<AlertPanel | undefined> {
     if (!alert?.isTracked) return undefined;
     if (alert.state !== 'firing') return { state: alert.snoozedUntil ? 'snoozed' : alert.state };
     const signInUrl = signInUrlOf(core, alert.messageId);
-    if (await findLaterFiring(alert.id, count)) return { state: 'firedAgain', signInUrl };
+    if (await findLaterFiring(db, alert.id, count)) return { state: 'firedAgain', signInUrl };
     return CHANNELS_THAT_ACKNOWLEDGE.has(channel)
       ? { state: 'firing', acknowledgeUrl: `${pageUrlOf(core, id)}/acknowledge` }
       : { state: 'firing', signInUrl };

@@ -1,4 +1,5 @@
 import type { Provider, ProviderId } from '@multipush/contract/operator';
+import { twilioCallerOf } from '../../outside/sms/settings.ts';
 import type { Settings } from '../../settings/settings.ts';
 
 interface Requirements {
@@ -29,6 +30,16 @@ const REQUIREMENTS: Record<ProviderId, Requirements> = {
     needs: ['TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_FROM'],
     testsWith: 'phone',
   },
+  'aliyun-voice': {
+    kind: 'mail_and_sms',
+    needs: ['ALIYUN_VOICE_ACCESS_KEY_ID', 'ALIYUN_VOICE_ACCESS_KEY_SECRET', 'ALIYUN_VOICE_TEMPLATE'],
+    testsWith: 'phone',
+  },
+  'twilio-voice': {
+    kind: 'mail_and_sms',
+    needs: ['TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_VOICE_FROM'],
+    testsWith: 'phone',
+  },
   wechat: {
     kind: 'chat',
     needs: ['WECHAT_OA_APP_ID', 'WECHAT_OA_SECRET', 'WECHAT_OA_TOKEN', 'WECHAT_OA_TEMPLATE', 'WECHAT_OA_FIELDS'],
@@ -44,6 +55,7 @@ const REQUIREMENTS: Record<ProviderId, Requirements> = {
 /** Gives the names of settings, and never a value. */
 export function describeProvider({ push, email, sms, bindings, account, monitor }: Settings, id: ProviderId): Provider {
   const given: Record<string, unknown> = { ...push, ...email, ...sms, ...bindings, ...account, ...monitor };
+  given.TWILIO_VOICE_FROM = twilioCallerOf(sms);
   const unset = (names: string[]) => names.filter((name) => !given[name]);
   const { kind, needs, wants = [], testsWith = null } = REQUIREMENTS[id];
   const isSetUp = unset(needs).length === 0;

@@ -15,6 +15,8 @@ import type { Outcome } from '../../outside/outcome.ts';
 import { aliyunSms } from '../../outside/sms/aliyun.ts';
 import { tencentSms } from '../../outside/sms/tencent.ts';
 import { twilioSms } from '../../outside/sms/twilio.ts';
+import { aliyunVoice } from '../../outside/voice/aliyun.ts';
+import { twilioVoice } from '../../outside/voice/twilio.ts';
 import { connectSignInProviders } from '../account/parts.ts';
 import { connectProviders } from '../bindings/providers.ts';
 import { sendTestPush } from '../devices/test-push.ts';
@@ -70,6 +72,11 @@ const sms =
     return resultOf(await sender?.send({ to, text: TEXT[language], ...template }, signal));
   };
 
+const voice =
+  (connect: typeof twilioVoice): Test =>
+  async (core, { to, language, signal }) =>
+    resultOf(await connect(core.settings.sms, core)?.send({ to, language, title: TITLE[language] }, signal));
+
 /** Nobody is signing in, so the best answer is that the code is wrong, rather than the settings. */
 const signIn =
   (offerCode: (providers: ReturnType<typeof connectSignInProviders>) => Promise<unknown> | undefined): Test =>
@@ -96,6 +103,8 @@ const tests: Record<ProviderId, Test> = {
   aliyun: sms(aliyunSms),
   tencent: sms(tencentSms),
   twilio: sms(twilioSms),
+  'aliyun-voice': voice(aliyunVoice),
+  'twilio-voice': voice(twilioVoice),
 
   wechat: async (core, { signal }) => resultOf(await connectProviders(core).wechat?.createQr(NO_CODE, MINUTE, signal)),
   qq: async (core, { signal }) => resultOf(await connectProviders(core).qq?.createFriendLink(NO_CODE, signal)),

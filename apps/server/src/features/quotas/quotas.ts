@@ -5,15 +5,19 @@ import { DAY } from '../../outside/clock.ts';
 import { rejected } from '../../outside/outcome.ts';
 
 /** What costs the operator money or reputation. Codes and alerts are counted apart, so neither can starve the other. */
-export type Medium = 'EMAIL' | 'SMS';
+export type Medium = 'EMAIL' | 'SMS' | 'VOICE';
 
-const NAMES = { EMAIL: 'email', SMS: 'SMS' };
+const NAMES = { EMAIL: 'email', SMS: 'SMS', VOICE: 'call' };
 
 export const isAllowedCountry = ({ settings }: Pick<Core, 'settings'>, phone: string) =>
   settings.quotas.SMS_COUNTRIES.some((country) => country === parsePhoneNumberFromString(phone)?.country);
 
 /** Signed-in users together may take half of the day's codes, which keeps the rest for signing in. */
-export function codeQuotas({ settings }: Pick<Core, 'settings'>, medium: Medium, userId: string | undefined) {
+export function codeQuotas(
+  { settings }: Pick<Core, 'settings'>,
+  medium: Exclude<Medium, 'VOICE'>,
+  userId: string | undefined,
+) {
   const max = settings.quotas[`${medium}_DAILY_CODES`];
   const everyones = { key: `codes:${medium}`, max, periodMs: DAY };
   const members = { key: `member-codes:${medium}`, max: Math.ceil(max / 2), periodMs: DAY };

@@ -1,3 +1,4 @@
+import { isFieldInUse } from '@multipush/contract/channels';
 import type { InstanceSettings } from '@multipush/contract/instances';
 import type { InstanceChannel, InstanceTarget } from '../../channels/channel.ts';
 import { invalidField } from '../../http/api-error.ts';
@@ -36,6 +37,11 @@ export function toTarget(
 
   const values: Partial<Record<string, string>> = {};
   for (const field of channel.fields) {
+    if (field.onlyWith && !isFieldInUse(field, values)) {
+      const fault = `needs ${field.onlyWith.name} to be ${field.onlyWith.values.join(' or ')}`;
+      if (typed.options?.[field.name]) throw invalidField(pathOf(field.name), fault);
+      continue;
+    }
     const value = given[field.name] || field.initial;
     const fault = faultIn(field, value);
     if (fault) throw invalidField(pathOf(field.name), fault);

@@ -38,7 +38,10 @@ async function stateOf(
     const own = instances.filter(({ type }) => type === channel.type);
     return {
       ...counted(own.length),
-      fields: channel.fields,
+      fields: channel.fields.map((field) => ({
+        ...field,
+        choices: field.choices?.filter(({ needsTeam }) => isTeam || !needsTeam),
+      })),
       notice: asNotice(own.find(({ problem }) => problem)?.problem),
     };
   }
@@ -66,18 +69,20 @@ export async function describeChannels({ db, channels }: Parts, userId: string) 
 /** Names alone: a send token may see these, and no address. */
 export async function nameTargets({ db, channels }: Parts, userId: string) {
   const { instances, bindings } = await loadSetup(db, userId);
-  return channels.all.flatMap(({ type: channel, name, setup }): Target[] => {
-    if (setup === 'instances') {
-      return instances
-        .filter(({ type }) => type === channel)
-        .map((instance) => ({
-          target: `${channel}:${instance.code}`,
-          channel,
-          name: instance.name,
-          isDefault: instance.isDefault,
-        }));
-    }
-    const isSetUp = setup === 'devices' || bindings.some(({ type }) => type === channel);
-    return isSetUp ? [{ target: channel, channel, name: name.en, isDefault: true }] : [];
-  });
+  return channels.all
+    .filter((channel) => !('available' in channel) || channel.available)
+    .flatMap(({ type: channel, name, setup }): Target[] => {
+      if (setup === 'instances') {
+        return instances
+          .filter(({ type }) => type === channel)
+          .map((instance) => ({
+            target: `${channel}:${instance.code}`,
+            channel,
+            name: instance.name,
+            isDefault: instance.isDefault,
+          }));
+      }
+      const isSetUp = setup === 'devices' || bindings.some(({ type }) => type === channel);
+      return isSetUp ? [{ target: channel, channel, name: name.en, isDefault: true }] : [];
+    });
 }

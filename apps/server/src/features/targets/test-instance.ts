@@ -30,6 +30,8 @@ export async function tryInstance(
   const stored = typed.id ? await findInstance(db, userId, typed.id) : undefined;
   if (stored && stored.type !== typed.type) throw new ApiError('instance_not_found');
   const target = toTarget(channel, typed, stored && vault.open<InstanceTarget>(stored.sealedSettings));
+  // It shows whether the chosen people's handles work, and disturbs nobody else.
+  target.options.mentionFrom = target.options.mention === 'people' ? 'low' : undefined;
 
   const waitMs = await spend(parts, { key: `tests:${userId}`, max: TESTS_PER_MINUTE, periodMs: MINUTE });
   if (waitMs) throw new ApiError('too_many_tests', { waitMs });

@@ -45,6 +45,15 @@ const PLACES: Place[] = [
     subject: 'alerting',
   },
   {
+    kind: 'rule',
+    table: 'rules',
+    shownAs: ['id', "coalesce(nullif(name, ''), '#' || position)"],
+    rows: 'user_id = given.owner',
+    lists: ['channels', 'fallback'],
+    documents: ['escalate'],
+    subject: 'rules',
+  },
+  {
     kind: 'alert',
     table: 'alerts',
     shownAs: ['message_id', 'title'],

@@ -1,7 +1,7 @@
-import type { ColumnType } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 import type { Step } from '@multipush/contract/message';
 import type { Rota } from '../../delivery/rota.ts';
-import type { Member } from '../../delivery/teams.ts';
+import type { Handles, Member } from '../../delivery/teams.ts';
 
 export interface TeamTables {
   teams: {
@@ -14,7 +14,13 @@ export interface TeamTables {
     onCallId: string | null;
     dueAt: Date | null;
   };
-  teamMembers: Member & { teamId: string; feedHash: string; sealedFeed: string; joinedAt: Date };
+  teamMembers: Member & {
+    teamId: string;
+    feedHash: string;
+    sealedFeed: string;
+    joinedAt: Date;
+    handles: Generated<Handles>;
+  };
   overrides: { id: string; teamId: string; userId: string; startsAt: Date; endsAt: Date };
   teamDepartures: { teamId: string; userId: string };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MINUTE } from '../clock.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
 import { isTemporary, quote, readJson, unusableReply } from '../http/replies.ts';
-import { rejected, retry } from '../outcome.ts';
+import { rejected, retry, type Outcome } from '../outcome.ts';
 import type { SmsSettings } from './settings.ts';
 import { signAliyun } from './signatures.ts';
 import { templateSender } from './templates.ts';
@@ -13,7 +13,7 @@ const SERVICES = {
   verification: { url: 'https://dypnsapi.aliyuncs.com', action: 'SendSmsVerifyCode', numberParam: 'PhoneNumber' },
 };
 
-const Receipt = z.object({ BizId: z.string().optional() });
+const Receipt = z.object({ BizId: z.string().optional(), CallId: z.string().optional() });
 const Answer = Receipt.extend({ Code: z.string(), Message: z.string().catch(''), Model: Receipt.nullish() });
 
 const THROTTLED = /^Throttling|BUSINESS_LIMIT_CONTROL$|FREQUENCY_FAIL$/i;
@@ -21,12 +21,46 @@ const THROTTLED = /^Throttling|BUSINESS_LIMIT_CONTROL$|FREQUENCY_FAIL$/i;
 const LONG_LIMIT = /小时级|天级/;
 const VARIABLE_REFUSED = /^isv\.(TEMPLATE_PARAMS_ILLEGAL|UNSUPPORTED_CONTENT|PARAM_NOT_SUPPORT_URL)$/;
 
-export function aliyunSms(settings: SmsSettings, { providerHttp, clock }: ProviderAccess) {
+interface AliyunRequest extends Record<'provider' | 'url' | 'id' | 'secret' | 'action', string> {
+  params: Record<string, string>;
+  /** What a refusal must not repeat. */
+  secrets?: string[];
+}
+
+/** Its services for texts and for calls sign and answer alike. */
+export async function callAliyun(
+  { providerHttp, clock }: ProviderAccess,
+  { provider, url, id, secret, action, params, secrets = [] }: AliyunRequest,
+  signal: AbortSignal,
+): Promise<Outcome> {
+  const { host } = new URL(url);
+  const signed = signAliyun({ id, secret }, { host, action, params, now: clock.now(), nonce: randomUUID() });
+  const headers = { ...signed.headers, accept: 'application/json' };
+  const reply = await providerHttp.request({ url: `${url}/?${signed.query}`, headers, signal });
+  if (reply.kind !== 'answered') return reply;
+
+  const answer = readJson(reply, Answer);
+  if (!answer) return unusableReply(provider, reply, clock.now());
+  const { Code: code, Message: message } = answer;
+  if (code === 'OK')
+    return { kind: 'delivered', providerMessageId: answer.BizId ?? answer.CallId ?? answer.Model?.BizId };
+
+  // The service refuses with HTTP 200. Other statuses come from the gateway, whose words quote the whole request.
+  const said = quote(provider, code, reply.ok ? message : undefined, [id, secret, ...secrets]);
+  if (THROTTLED.test(code)) {
+    return LONG_LIMIT.test(message)
+      ? rejected({ code: 'quota_spent', ...said })
+      : retry({ code: 'throttled', ...said }, MINUTE);
+  }
+  if (code === 'isp.SYSTEM_ERROR' || isTemporary(reply)) return retry({ code: 'provider_busy', ...said });
+  return rejected({ code: VARIABLE_REFUSED.test(code) ? 'content_refused' : 'refused', ...said });
+}
+
+export function aliyunSms(settings: SmsSettings, access: ProviderAccess) {
   const { ALIYUN_SMS_ACCESS_KEY_ID: id, ALIYUN_SMS_ACCESS_KEY_SECRET: secret, ALIYUN_SMS_SERVICE: service } = settings;
   if (!id || !secret) return undefined;
   const { action, numberParam } = SERVICES[service];
   const url = settings.ALIYUN_SMS_URL ?? SERVICES[service].url;
-  const { host } = new URL(url);
 
   return templateSender(settings, async ({ to, signName, templateId, variables, secrets }, signal) => {
     if (service === 'verification' && !to.startsWith('+86')) {
@@ -39,24 +73,6 @@ export function aliyunSms(settings: SmsSettings, { providerHttp, clock }: Provid
       TemplateCode: templateId,
       ...(variables.length > 0 && { TemplateParam: JSON.stringify(Object.fromEntries(variables)) }),
     };
-    const signed = signAliyun({ id, secret }, { host, action, params, now: clock.now(), nonce: randomUUID() });
-    const headers = { ...signed.headers, accept: 'application/json' };
-    const reply = await providerHttp.request({ url: `${url}/?${signed.query}`, headers, signal });
-    if (reply.kind !== 'answered') return reply;
-
-    const answer = readJson(reply, Answer);
-    if (!answer) return unusableReply('Aliyun', reply, clock.now());
-    const { Code: code, Message: message } = answer;
-    if (code === 'OK') return { kind: 'delivered', providerMessageId: answer.BizId ?? answer.Model?.BizId };
-
-    // The service refuses with HTTP 200. Other statuses come from the gateway, whose words quote the whole request.
-    const said = quote('Aliyun', code, reply.ok ? message : undefined, [id, secret, ...secrets]);
-    if (THROTTLED.test(code)) {
-      return LONG_LIMIT.test(message)
-        ? rejected({ code: 'quota_spent', ...said })
-        : retry({ code: 'throttled', ...said }, MINUTE);
-    }
-    if (code === 'isp.SYSTEM_ERROR' || isTemporary(reply)) return retry({ code: 'provider_busy', ...said });
-    return rejected({ code: VARIABLE_REFUSED.test(code) ? 'content_refused' : 'refused', ...said });
+    return callAliyun(access, { provider: 'Aliyun', url, id, secret, action, params, secrets }, signal);
   });
 }

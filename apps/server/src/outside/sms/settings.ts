@@ -26,6 +26,14 @@ export const SmsSettings = z
     ALIYUN_SMS_SERVICE: z.enum(['sms', 'verification'], 'must be sms or verification').default('sms'),
     ALIYUN_SMS_URL: baseUrl.optional(),
 
+    ALIYUN_VOICE_ACCESS_KEY_ID: text,
+    ALIYUN_VOICE_ACCESS_KEY_SECRET: text,
+    ALIYUN_VOICE_TEMPLATE: text,
+    ALIYUN_VOICE_VARIABLE: z.string().default('title'),
+    ALIYUN_VOICE_TITLE_LENGTH: count(20),
+    ALIYUN_VOICE_FROM: text,
+    ALIYUN_VOICE_URL: baseUrl.default('https://dyvmsapi.aliyuncs.com'),
+
     TENCENT_SMS_SECRET_ID: text,
     TENCENT_SMS_SECRET_KEY: text,
     TENCENT_SMS_APP_ID: text,
@@ -35,6 +43,11 @@ export const SmsSettings = z
     TWILIO_ACCOUNT_SID: text,
     TWILIO_AUTH_TOKEN: text,
     TWILIO_FROM: text,
+    TWILIO_VOICE_FROM: z
+      .string()
+      .toLowerCase()
+      .regex(/^(\+\d+|off)$/, 'must be a number such as +15005550006, or off')
+      .optional(),
     TWILIO_URL: baseUrl.default('https://api.twilio.com'),
 
     // Messages show the name in brackets, but the providers want it bare.
@@ -60,6 +73,11 @@ export const SmsSettings = z
     ),
   )
   .superRefine(setTogether(['TWILIO_ACCOUNT_SID', 'TWILIO_AUTH_TOKEN', 'TWILIO_FROM']))
+  .superRefine(setTogether(['ALIYUN_VOICE_ACCESS_KEY_ID', 'ALIYUN_VOICE_ACCESS_KEY_SECRET', 'ALIYUN_VOICE_TEMPLATE']))
+  .refine((settings) => !settings.ALIYUN_VOICE_TEMPLATE || settings.SMS_CODE_TEMPLATE || settings.TWILIO_FROM, {
+    path: ['ALIYUN_VOICE_TEMPLATE'],
+    error: 'needs an SMS provider too, for the code that binds a number',
+  })
   .refine((settings) => !(settings.ALIYUN_SMS_ACCESS_KEY_ID && settings.TENCENT_SMS_SECRET_ID), {
     path: ['TENCENT_SMS_SECRET_ID'],
     error: 'cannot be set beside ALIYUN_SMS_ACCESS_KEY_ID: choose one of the two providers',
@@ -76,3 +94,8 @@ export const SmsSettings = z
     error: "cannot be used with Aliyun's verification service, which sends only codes",
   });
 export type SmsSettings = z.infer<typeof SmsSettings>;
+
+/** The number that Twilio calls from. A messaging service or a sender's name can only text. */
+export function twilioCallerOf({ TWILIO_FROM, TWILIO_VOICE_FROM: from = TWILIO_FROM }: SmsSettings) {
+  return from?.startsWith('+') ? from : undefined;
+}

@@ -1,11 +1,14 @@
 import { type MuteSource, useAlertSettings, useMute } from '@multipush/client/alerting/use-mutes';
 import { useAlertingWords } from '@multipush/client/alerting/words';
+import { useRuleWords } from '@multipush/client/rules/words';
 import type { LucideIcon } from 'lucide-react-native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Rss from 'lucide-react-native/icons/rss';
+import Split from 'lucide-react-native/icons/split';
 import { useState } from 'react';
+import type { ScreenProps } from '../../../navigation/routes.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { QueryState } from '../../../ui/QueryState.tsx';
@@ -19,7 +22,8 @@ const KINDS = [
   { kind: 'topics', icon: Rss },
 ] as const;
 
-export function AlertingScreen() {
+export function AlertingScreen({ navigation }: ScreenProps<'Alerting'>) {
+  const ruleText = useRuleWords();
   const t = useAlertingWords();
   const query = useAlertSettings();
   return (
@@ -29,6 +33,14 @@ export function AlertingScreen() {
           <>
             <Banner tone="accent" icon={Info} text={t('scope')} />
             <QuietHoursGroup saved={quietHours} />
+            <Group>
+              <Row
+                icon={Split}
+                title={ruleText('title')}
+                subtitle={ruleText('about')}
+                onPress={() => navigation.navigate('Rules')}
+              />
+            </Group>
             {KINDS.map(({ kind, icon }) => (
               <Group key={kind} title={t(kind)} footer={sources[kind].length > 0 ? t(`${kind}Hint`) : undefined}>
                 {sources[kind].length === 0 && <Row disabled title={t(`${kind}Empty`)} />}
