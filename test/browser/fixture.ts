@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
-import { builtPages } from '@multipush/server/http/pages';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { Person } from '../world/person.ts';
 import { startWorld, type World, type WorldOptions } from '../world/world.ts';
-import { type Look, openAppAt } from './open-app.ts';
+import { openAppAt, pages, type Look } from './open-app.ts';
 
 export { expect };
 
@@ -24,9 +23,6 @@ interface Fixtures {
   /** Opens Sign-In, with consent already given. */
   openSignIn: (options?: Omit<OpenOptions, 'as'>) => Promise<void>;
 }
-
-/** `APP_DIST=/tmp/app npm run build -w apps/mobile` builds elsewhere, and the same variable tests that build. */
-const pages = { app: process.env.APP_DIST ?? builtPages.app, console: process.env.CONSOLE_DIST ?? builtPages.console };
 
 /** Each test has its own server, and fails on a fault that the server logs or an error that the page leaves uncaught. */
 export const test = base.extend<Fixtures>({

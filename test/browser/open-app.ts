@@ -1,4 +1,11 @@
 import type { Page } from '@playwright/test';
+import { builtPages } from '@multipush/server/http/pages';
+
+/** `APP_DIST=/tmp/app npm run build -w apps/mobile` builds elsewhere, and the same variable tests that build. */
+export const pages = {
+  app: process.env.APP_DIST ?? builtPages.app,
+  console: process.env.CONSOLE_DIST ?? builtPages.console,
+};
 
 export interface Look {
   language?: 'en' | 'zh';

@@ -10,8 +10,9 @@ import {
   TextInput,
   type TextInputProps,
 } from '@mantine/core';
-import type { ChangeEvent } from 'react';
+import { useId, type ChangeEvent } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import { verbatim } from './inputKinds.ts';
 
 /** Ties an input to one value of a form. */
 export interface Bound<Values extends FieldValues, Output> {
@@ -36,6 +37,20 @@ function useInput<Values extends FieldValues, Output, Rest>({
 
 export function TextField<Values extends FieldValues, Output>(props: Bound<Values, Output> & TextInputProps) {
   return <TextInput {...useInput<Values, Output, TextInputProps>(props)} />;
+}
+
+export function TimeZoneField<Values extends FieldValues, Output>(props: Bound<Values, Output> & TextInputProps) {
+  const zones = useId();
+  return (
+    <>
+      <TextField<Values, Output> {...verbatim} {...props} list={zones} />
+      <datalist id={zones}>
+        {[...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])].map((zone) => (
+          <option key={zone}>{zone}</option>
+        ))}
+      </datalist>
+    </>
+  );
 }
 
 export function TextAreaField<Values extends FieldValues, Output>(props: Bound<Values, Output> & TextareaProps) {

@@ -1,4 +1,5 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
+import { useActingTeam } from '@multipush/client/teams/acting';
 import { space } from '@multipush/client/theme';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
@@ -11,6 +12,7 @@ import { Text } from './Text.tsx';
 export function Header({ title, actions }: { title: string; actions?: ReactNode }) {
   const common = useCommonWords();
   const navigation = useNavigation();
+  const team = useActingTeam();
   const { key } = useRoute();
   const isPushed = useNavigationState(({ type, routes }) => type === 'stack' && routes[0]?.key !== key);
   return (
@@ -18,9 +20,16 @@ export function Header({ title, actions }: { title: string; actions?: ReactNode 
       {isPushed && (
         <IconButton icon={ArrowLeft} color="text" label={common('back')} onPress={() => navigation.goBack()} />
       )}
-      <Text role="heading" variant={isPushed ? 'heading' : 'title'} numberOfLines={1} style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.title}>
+        <Text role="heading" variant={isPushed ? 'heading' : 'title'} numberOfLines={1}>
+          {title}
+        </Text>
+        {isPushed && team && (
+          <Text variant="caption" color="accent" numberOfLines={1}>
+            {team.name}
+          </Text>
+        )}
+      </View>
       {actions}
     </View>
   );

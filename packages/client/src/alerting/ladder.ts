@@ -16,7 +16,12 @@ function faultInMinutes(minutes: string, leastSeconds: number) {
 
 /** One step of an escalation, as it is typed. */
 export const StepRow = z
-  .object({ channels: TargetNames.min(1, 'must not be empty'), afterMinutes: z.string(), repeatMinutes: z.string() })
+  .object({
+    channels: TargetNames.min(1, 'must not be empty'),
+    afterMinutes: z.string(),
+    repeatMinutes: z.string(),
+    to: z.string().optional(),
+  })
   .superRefine(({ afterMinutes, repeatMinutes }, context) => {
     const faults = {
       afterMinutes: faultInMinutes(afterMinutes, 1),

@@ -8,6 +8,8 @@ import { useDestructive, useOutcome } from '../forms/actions.ts';
 import { useTimeText } from '../i18n/time.ts';
 import { useInbox } from '../inbox/context.ts';
 import { useTargetsText } from '../sending/use-timeline.ts';
+import { useTeams } from '../teams/acting.ts';
+import { useAudienceName } from '../teams/audiences.ts';
 import { alertTones, shownStateOf } from './alert-state.ts';
 import { useAlertWords } from './alert-words.ts';
 import { useOccurrencePages } from './use-occurrences.ts';
@@ -23,17 +25,34 @@ export function useAlertOf({ id, alert: kept, createdAt }: InboxItem) {
 
 /** An alert's state, its age and what comes next, ready to show. */
 export function useAlertLook(alert: AlertStatus) {
-  const { firedAt, nextStep, snoozedUntil, resolvedAt } = alert;
+  const { firedAt, nextStep, snoozedUntil, resolvedAt, holder, isHeld } = alert;
   const t = useAlertWords();
   const time = useTimeText();
   const targetsText = useTargetsText();
   const state = shownStateOf(alert);
+  const audience = useAudienceName(nextStep?.to);
+  const label = holder && state !== 'resolved' ? t(`${state}With`, { name: holder.name }) : t(state);
   const next =
-    (nextStep && t('nextStep', { target: targetsText(nextStep.channels), time: time.minute(nextStep.dueAt) })) ??
+    (isHeld ? t('held') : undefined) ??
+    (nextStep &&
+      t('nextStep', { target: audience ?? targetsText(nextStep.channels), time: time.minute(nextStep.dueAt) })) ??
     (snoozedUntil && t('ringsAgain', { time: time.minute(snoozedUntil) })) ??
     (resolvedAt && t('ended', { time: time.minute(resolvedAt) }));
   const started = t('started', { time: time.ago(firedAt) });
-  return { state, tone: alertTones[state], label: t(state), age: time.age(firedAt), started, next };
+  return {
+    state,
+    tone: alertTones[state],
+    label,
+    note: state === 'resolved' ? null : holder?.note,
+    age: time.age(firedAt),
+    started,
+    next,
+  };
+}
+
+/** The team of a team's alert, if it has someone else to hand it to. */
+export function useTeamToHandIn(badge: InboxItem['team']) {
+  return useTeams({ enabled: Boolean(badge) }).data?.find(({ id, members }) => id === badge?.id && members.length > 1);
 }
 
 const SNOOZES = [

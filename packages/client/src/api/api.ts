@@ -1,4 +1,4 @@
-import type { ReplyOf, RequestOf, Route } from '@multipush/contract/route';
+import { TEAM_HEADER, type ReplyOf, type RequestOf, type Route } from '@multipush/contract/route';
 import { refreshSession, type Session, type SessionTokens } from '@multipush/contract/sign-in';
 import { ApiError, hasCode } from './api-error.ts';
 import { type CallOptions, exchange, type RequestParts } from './transport.ts';
@@ -29,7 +29,13 @@ export interface ApiOptions {
 
 type FailureListener = (error: ApiError, route: Route) => void;
 
-export type Api = ReturnType<typeof createApi>;
+/** Whether the route needs telling which team to act for. */
+export const takesTeam = ({ team, teamFrom }: Route) => team !== undefined && !teamFrom;
+
+export type Api = ReturnType<typeof createApi> & {
+  /** The team that `call` acts for, where a route can. */
+  teamId?: string;
+};
 
 export function createApi({ serverUrl, tokens, onSignedOut }: ApiOptions) {
   const failureListeners = new Set<FailureListener>();
@@ -84,10 +90,19 @@ export function createApi({ serverUrl, tokens, onSignedOut }: ApiOptions) {
     }
   }
 
+  function callFor(teamId: string | undefined): typeof call {
+    return <R extends Route>(route: R, ...given: RequestAnd<R, CallOptions>) => {
+      if (!teamId || !takesTeam(route)) return call(route, ...given);
+      const [parts, options] = given as [RequestParts?, CallOptions?];
+      const request = { ...parts, headers: { ...parts?.headers, [TEAM_HEADER]: teamId } };
+      return call(route, ...([request, options] as unknown as RequestAnd<R, CallOptions>));
+    };
+  }
+
   function onFailure(listener: FailureListener) {
     failureListeners.add(listener);
     return () => void failureListeners.delete(listener);
   }
 
-  return { serverUrl, call, accessToken, renew, onFailure };
+  return { serverUrl, call, callFor, accessToken, renew, onFailure };
 }

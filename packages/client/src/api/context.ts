@@ -3,7 +3,7 @@ import { createContext, createElement, type ReactNode, use } from 'react';
 import { hasCode } from './api-error.ts';
 import type { Api } from './api.ts';
 
-const ApiContext = createContext<Api | undefined>(undefined);
+export const ApiContext = createContext<Api | undefined>(undefined);
 
 export const createQueryClient = () =>
   new QueryClient({

@@ -8,14 +8,19 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { ApiError } from './api-error.ts';
-import type { Request, RequestAnd } from './api.ts';
+import { takesTeam, type Request, type RequestAnd } from './api.ts';
 import { useApi } from './context.ts';
 import type { CallOptions } from './transport.ts';
 
 /** Starts every query key, so that a live event about the subject refreshes the query. */
 export type Subject = LiveSubject | 'inbox' | 'older-messages' | 'server';
 
-export const queryKeyOf = (subject: Subject, route: Route, request: object = {}) => [subject, route.path, request];
+export const queryKeyOf = (subject: Subject, route: Route, request: object = {}, teamId?: string) => [
+  subject,
+  route.path,
+  request,
+  ...(teamId && takesTeam(route) ? [teamId] : []),
+];
 
 type QueryOptions<R extends Route, Data> = Omit<UseQueryOptions<ReplyOf<R>, Error, Data>, 'queryKey' | 'queryFn'>;
 
@@ -27,7 +32,7 @@ export function useRouteQuery<R extends Route, Data = ReplyOf<R>>(
 ) {
   const api = useApi();
   return useQuery({
-    queryKey: queryKeyOf(subject, route, request),
+    queryKey: queryKeyOf(subject, route, request, api.teamId),
     queryFn: ({ signal }) => api.call(route, ...([request, { signal }] as RequestAnd<R, CallOptions>)),
     ...options,
   });

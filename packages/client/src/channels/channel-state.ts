@@ -1,4 +1,5 @@
 import type { ChannelInfo } from '@multipush/contract/channels';
+import { useActingTeam, useActingWords } from '../teams/acting.ts';
 import type { Tone } from '../theme.ts';
 import { useChannelWords } from './words.ts';
 
@@ -27,10 +28,13 @@ const tones: Record<ShownState, Tone> = {
 /** A channel's badge, and a few words on what it reaches. */
 export function useChannelState({ state, notice, setup, count, boundTo }: ChannelInfo) {
   const t = useChannelWords();
+  const actingWords = useActingWords();
+  const team = useActingTeam();
   const shown: ShownState = notice?.needsAction ? 'needsAction' : state;
 
   function summary() {
     if (setup === 'devices') return count > 0 ? t('devices', { count }) : t('inboxOnly');
+    if (team && setup !== 'instances' && count > 0) return actingWords('members', { count });
     return setup === 'instances' && count > 0 ? t('instances', { count }) : (boundTo ?? undefined);
   }
 

@@ -29,11 +29,11 @@ export function useDeleteMessage(item: InboxItem, onDeleted?: () => void) {
   const t = useInboxWords();
   const common = useCommonWords();
   const inbox = useInbox();
-  const { id, count, topicId } = item;
+  const { id, count, topicId, team } = item;
 
   return async () => {
     const scope = t(count > 1 ? 'deleteFoldHint' : 'deleteHint');
-    const message = topicId ? scope : t('deleteSendHint', { scope });
+    const message = topicId || team ? scope : t('deleteSendHint', { scope });
     const question = { title: t(count > 1 ? 'deleteFoldTitle' : 'deleteTitle', { count }), message };
     if (!(await confirm({ ...question, confirmLabel: common('delete'), destructive: true }))) return;
 
@@ -46,11 +46,12 @@ export function useDeleteMessage(item: InboxItem, onDeleted?: () => void) {
 }
 
 /** What can still be done about a message's token or topic, which may have been revoked, left or reported since. */
-export function useSourceActions({ id, tokenId, topicId, source }: InboxItem) {
+export function useSourceActions({ id, tokenId, topicId, source, team }: InboxItem) {
   const isOnline = useOnline();
   const tokens = useTokens().data;
   const topic = useRouteQuery('topics', getTopicAccess, { params: { id } }, { enabled: topicId !== null }).data;
   if (!isOnline) return {};
+  if (team && tokenId) return { mutable: { id: tokenId, name: source ?? team.name } };
   if (!topicId) return { mutable: tokens?.find((token) => token.id === tokenId) };
   return {
     mutable: topic?.canMute ? { id: topicId, name: source ?? '' } : undefined,

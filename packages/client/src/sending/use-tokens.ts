@@ -2,6 +2,7 @@ import { listTokens, regenerateToken, revealToken, revokeToken, type SendToken }
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
 import { useTimeText } from '../i18n/time.ts';
+import { useMayChange } from '../teams/acting.ts';
 import { useTokenWords } from './token-words.ts';
 import { useHintWithScheduled } from './use-scheduled.ts';
 
@@ -21,7 +22,12 @@ export const maskedToken = ({ last4 }: Pick<SendToken, 'last4'>) => `•••�
 
 /** Fetched ahead of Copy, as Safari writes to the clipboard only in direct answer to a tap. */
 export const useTokenSecret = ({ id }: SendToken) =>
-  useRouteQuery('tokens', revealToken, { params: { id } }, { select: ({ token }) => token, gcTime: 0 });
+  useRouteQuery(
+    'tokens',
+    revealToken,
+    { params: { id } },
+    { select: ({ token }) => token, gcTime: 0, enabled: useMayChange() },
+  );
 
 export function useRegenerateToken({ id, name }: SendToken) {
   const t = useTokenWords();

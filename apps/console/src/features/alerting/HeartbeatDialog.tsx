@@ -3,11 +3,10 @@ import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { SpanUnit } from '@multipush/client/alerting/span';
 import { type HeartbeatValues, ScheduleKind, useHeartbeatForm } from '@multipush/client/alerting/use-heartbeat-form';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
-import { useId } from 'react';
 import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { useUser } from '../../state/session.ts';
-import { SegmentedField, SelectField, TextField } from '../../ui/fields.tsx';
+import { SegmentedField, SelectField, TextField, TimeZoneField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
 import { AlertFields, ChannelsField } from '../sending/RoutingFields.tsx';
@@ -46,7 +45,6 @@ export function HeartbeatDialog({ heartbeat, onClose }: { heartbeat?: Heartbeat;
 function CronFields() {
   const t = useHeartbeatWords();
   const { control } = useFormContext<HeartbeatValues>();
-  const zones = useId();
   return (
     <SimpleGrid cols={{ base: 1, xs: 2 }} spacing="lg">
       <TextField
@@ -57,19 +55,7 @@ function CronFields() {
         description={t('expressionHint')}
         styles={{ input: { fontFamily: 'var(--mantine-font-family-monospace)' } }}
       />
-      <TextField
-        {...verbatim}
-        control={control}
-        name="timeZone"
-        label={t('timeZone')}
-        description={t('timeZoneHint')}
-        list={zones}
-      />
-      <datalist id={zones}>
-        {[...new Set(['UTC', ...Intl.supportedValuesOf('timeZone')])].map((zone) => (
-          <option key={zone}>{zone}</option>
-        ))}
-      </datalist>
+      <TimeZoneField control={control} name="timeZone" label={t('timeZone')} description={t('timeZoneHint')} />
     </SimpleGrid>
   );
 }

@@ -8,6 +8,7 @@ import {
   useUpdateHeartbeat,
 } from '@multipush/client/alerting/use-heartbeats';
 import { useCommonWords } from '@multipush/client/i18n/common';
+import { IfMayChange, useMayChange } from '@multipush/client/teams/acting';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
 import { Pause, Pencil, Play, Trash } from 'lucide-react';
 import { useNavigate } from 'react-router';
@@ -19,6 +20,7 @@ import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
 import { useOutcome } from '../../ui/toast.tsx';
+import { MoveMenu } from '../teams/MoveMenu.tsx';
 import { HeartbeatHistory } from './HeartbeatHistory.tsx';
 import { stateIcons } from './stateIcons.ts';
 
@@ -28,8 +30,9 @@ export function HeartbeatPane({ heartbeat, onEdit }: { heartbeat: Heartbeat; onE
   const navigate = useNavigate();
   const { remove, isPending } = useDeleteHeartbeat(heartbeat, () => navigate('/heartbeats', { replace: true }));
 
-  const actions = (
+  const actions = useMayChange() && (
     <>
+      <MoveMenu kind="heartbeat" source={heartbeat} />
       <IconButton icon={Pencil} label={t('editHeartbeat')} onClick={onEdit} />
       <IconButton icon={Trash} label={common('delete')} loading={isPending} onClick={remove} />
     </>
@@ -38,21 +41,23 @@ export function HeartbeatPane({ heartbeat, onEdit }: { heartbeat: Heartbeat; onE
     <Detail title={heartbeat.name} actions={actions}>
       <Status heartbeat={heartbeat} />
       <HeartbeatHistory heartbeatId={heartbeat.id} />
-      <Section title={t('howToCall')} hint={t('listHint')}>
-        {commandsOf(heartbeat).map((command) => (
-          <Stack key={command.name} gap="xs">
-            <Text size="sm" fw={600}>
-              {t(command.name)}
-            </Text>
-            <CodeBlock code={command.code}>
-              <CopyButton label={t('copyOf', { name: t(command.name) })} text={command.code} />
-            </CodeBlock>
-            <Text size="sm" c="dimmed">
-              {t(`${command.name}Hint`)}
-            </Text>
-          </Stack>
-        ))}
-      </Section>
+      <IfMayChange>
+        <Section title={t('howToCall')} hint={t('listHint')}>
+          {commandsOf(heartbeat).map((command) => (
+            <Stack key={command.name} gap="xs">
+              <Text size="sm" fw={600}>
+                {t(command.name)}
+              </Text>
+              <CodeBlock code={command.code}>
+                <CopyButton label={t('copyOf', { name: t(command.name) })} text={command.code} />
+              </CodeBlock>
+              <Text size="sm" c="dimmed">
+                {t(`${command.name}Hint`)}
+              </Text>
+            </Stack>
+          ))}
+        </Section>
+      </IfMayChange>
     </Detail>
   );
 }
@@ -65,7 +70,7 @@ function Status({ heartbeat }: { heartbeat: Heartbeat }) {
   const facts = useHeartbeatFacts(heartbeat);
   const isPaused = state === 'paused';
 
-  const toggle = (
+  const toggle = useMayChange() && (
     <Button
       variant={isPaused ? 'filled' : 'default'}
       leftSection={isPaused ? <Play size={15} /> : <Pause size={15} />}

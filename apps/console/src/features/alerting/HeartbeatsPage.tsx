@@ -1,6 +1,7 @@
 import { Button, Group } from '@mantine/core';
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { useHeartbeats, useHeartbeatStatus } from '@multipush/client/alerting/use-heartbeats';
+import { useMayChange } from '@multipush/client/teams/acting';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
 import { HeartOff, HeartPulse, Plus, Terminal } from 'lucide-react';
 import { useState } from 'react';
@@ -23,12 +24,13 @@ export function HeartbeatsPage() {
   const { current, isGone } = useCurrent(query.data);
   const [editing, edit] = useState<{ heartbeat?: Heartbeat }>();
   const [showsKey, setShowsKey] = useState(false);
-  const add = (
+  const mayChange = useMayChange();
+  const add = mayChange && (
     <Button variant="light" px="md" leftSection={<Plus size={16} />} onClick={() => edit({})}>
       {t('newHeartbeat')}
     </Button>
   );
-  const fromScript = (
+  const fromScript = mayChange && (
     <Button variant="subtle" px="md" leftSection={<Terminal size={16} />} onClick={() => setShowsKey(true)}>
       {t('fromScript')}
     </Button>

@@ -3,6 +3,7 @@ import { useChannelState } from '@multipush/client/channels/channel-state';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useLocalized } from '@multipush/client/i18n/words';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { chooseTeam, useActingTeam, useActingWords, useMayChange } from '@multipush/client/teams/acting';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import { Send } from 'lucide-react';
 import { Link } from 'react-router';
@@ -18,7 +19,7 @@ export function ChannelPane({ channel }: { channel: ChannelInfo }) {
   const sending = useSendingWords();
   const localized = useLocalized();
   const { type, name, description, state, setup, notice } = channel;
-  const testSend = (
+  const testSend = useMayChange() && (
     <Button component={Link} to={`/send?channel=${type}`} variant="light" leftSection={<Send size={15} />}>
       {sending('testSend')}
     </Button>
@@ -38,8 +39,18 @@ export function ChannelPane({ channel }: { channel: ChannelInfo }) {
 function Setup({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
   const { summary } = useChannelState(channel);
+  const actingWords = useActingWords();
+  const team = useActingTeam();
   if (channel.state === 'unavailable') return <Banner tone="neutral" text={t('unavailableHint')} />;
   if (channel.setup === 'instances') return <Instances channel={channel} />;
+  if (team) {
+    const setUp = (
+      <Button variant="subtle" size="compact-sm" flex="none" onClick={() => chooseTeam()}>
+        {actingWords('setUpMine')}
+      </Button>
+    );
+    return <Banner tone="accent" text={actingWords('membersOwn')} action={setUp} />;
+  }
   if (channel.setup !== 'devices') return <Binding channel={channel} />;
   return (
     <Section flush>

@@ -2,6 +2,7 @@ import { Button, Group, Text } from '@mantine/core';
 import { useDeleteInstance, useInstances, usePausedText } from '@multipush/client/channels/use-instances';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
+import { useMayChange } from '@multipush/client/teams/acting';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import type { Instance } from '@multipush/contract/instances';
 import { Pencil, Plus, Trash } from 'lucide-react';
@@ -19,6 +20,7 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
   const common = useCommonWords();
   const pausedText = usePausedText();
   const query = useInstances(channel.type);
+  const mayChange = useMayChange();
   const [editing, edit] = useState<{ instance?: Instance }>();
 
   const row = (instance: Instance) => (
@@ -36,10 +38,12 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
         </Text>
       }
       trailing={
-        <>
-          <IconButton icon={Pencil} label={`${common('edit')} ${instance.name}`} onClick={() => edit({ instance })} />
-          <DeleteButton instance={instance} />
-        </>
+        mayChange && (
+          <>
+            <IconButton icon={Pencil} label={`${common('edit')} ${instance.name}`} onClick={() => edit({ instance })} />
+            <DeleteButton instance={instance} />
+          </>
+        )
       }
     >
       {instance.problem && (
@@ -56,9 +60,11 @@ export function Instances({ channel }: { channel: ChannelInfo }) {
       title={t('instanceList')}
       hint={t('instancesHint')}
       actions={
-        <Button leftSection={<Plus size={16} />} onClick={() => edit({})}>
-          {t('addInstance')}
-        </Button>
+        mayChange && (
+          <Button leftSection={<Plus size={16} />} onClick={() => edit({})}>
+            {t('addInstance')}
+          </Button>
+        )
       }
     >
       <QueryState query={query} empty={{ icon: channelIcon(channel.icon), title: t('noInstances') }}>

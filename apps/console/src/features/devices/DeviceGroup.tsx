@@ -4,6 +4,7 @@ import type { RingStatus } from '@multipush/client/push/use-ring';
 import { usePushWords } from '@multipush/client/push/words';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
+import { chooseTeam } from '@multipush/client/teams/acting';
 import { Banner } from '../../ui/Banner.tsx';
 import classes from './DeviceGroup.module.css';
 
@@ -31,7 +32,14 @@ function OtherChannels() {
       </Text>
       <Group gap="xs">
         {useOtherChannels().map(({ type, name }) => (
-          <Button key={type} component={Link} to={`/channels/${type}`} size="xs" variant="default">
+          <Button
+            key={type}
+            component={Link}
+            to={`/channels/${type}`}
+            onClick={() => chooseTeam()}
+            size="xs"
+            variant="default"
+          >
             {name}
           </Button>
         ))}

@@ -2,14 +2,14 @@ import { useFileWords } from '@multipush/client/files/words';
 import { priorityTones } from '@multipush/client/inbox/priority';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
-import { ChevronsDown, ChevronsUp, KeyRound, Layers, Paperclip, Rss, Siren } from 'lucide-react';
+import { ChevronsDown, ChevronsUp, KeyRound, Layers, Paperclip, Rss, Siren, Users } from 'lucide-react';
 import { Fact } from '../../ui/Fact.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 
 const priorityIcons = { low: ChevronsDown, high: ChevronsUp, urgent: Siren };
 
 export function MessageBadges({
-  item: { priority = 'normal', count = 1, attachmentCount = 0, topicId, source },
+  item: { priority = 'normal', count = 1, attachmentCount = 0, topicId, team, source },
 }: {
   item: Partial<InboxItem>;
 }) {
@@ -24,6 +24,11 @@ export function MessageBadges({
         </ToneBadge>
       )}
       {attachmentCount > 0 && <ToneBadge icon={Paperclip}>{fileWords('count', { count: attachmentCount })}</ToneBadge>}
+      {team && (
+        <ToneBadge tone="accent" icon={Users} mayShrink>
+          {team.name}
+        </ToneBadge>
+      )}
       {topicId && (
         <ToneBadge tone="accent" icon={Rss} mayShrink>
           {source ?? t('topic')}

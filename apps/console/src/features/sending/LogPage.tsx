@@ -2,6 +2,7 @@ import { Button, Group, NativeSelect } from '@mantine/core';
 import { useLogFacets } from '@multipush/client/sending/use-log-facets';
 import { hasFailures, type LogFilter, useRetryAllFailed, useSendLog } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { useMayChange } from '@multipush/client/teams/acting';
 import { listSends } from '@multipush/contract/deliveries';
 import { RotateCw, ScrollText, SearchX } from 'lucide-react';
 import { useParams, useSearchParams } from 'react-router';
@@ -55,7 +56,7 @@ export function LogPage() {
   return (
     <Split
       title={useShellWords()('log')}
-      actions={hasFailures(filter, log.data) && <RetryAll filter={filter} />}
+      actions={useMayChange() && hasFailures(filter, log.data) && <RetryAll filter={filter} />}
       filters={
         <Group grow wrap="nowrap">
           {facets}

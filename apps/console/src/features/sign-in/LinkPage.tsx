@@ -36,7 +36,11 @@ export default function LinkPage({ secret }: { secret: string }) {
   const link = query.data;
   if (link) {
     return (
-      <Doorway title={t(link.purpose)} hint={t(`${link.purpose}Hint`)} footer={<PolicyLink />}>
+      <Doorway
+        title={t(link.purpose)}
+        hint={link.teamName ? t('teamInviteHint', { name: link.teamName }) : t(`${link.purpose}Hint`)}
+        footer={<PolicyLink />}
+      >
         <LinkForm secret={secret} {...link} />
       </Doorway>
     );

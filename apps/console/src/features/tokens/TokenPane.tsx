@@ -1,12 +1,15 @@
 import { Button, Group } from '@mantine/core';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useDocs } from '@multipush/client/sending/use-docs';
-import { useRegenerateToken, useRevokeToken } from '@multipush/client/sending/use-tokens';
+import { maskedToken, useRegenerateToken, useRevokeToken } from '@multipush/client/sending/use-tokens';
+import { useActingWords, useMayChange } from '@multipush/client/teams/acting';
 import type { SendToken } from '@multipush/contract/tokens';
-import { ExternalLink, Pencil } from 'lucide-react';
+import { ExternalLink, Lock, Pencil } from 'lucide-react';
 import { useNavigate } from 'react-router';
+import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
+import { MoveMenu } from '../teams/MoveMenu.tsx';
 import { Samples } from './Samples.tsx';
 import { TokenSecret } from './TokenSecret.tsx';
 
@@ -16,6 +19,14 @@ export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => v
   const { samples, referenceUrl, openApiUrl } = useDocs(token);
   const regeneration = useRegenerateToken(token);
   const revocation = useRevokeToken(token, () => navigate('/tokens', { replace: true }));
+
+  const actingWords = useActingWords();
+  if (!useMayChange())
+    return (
+      <Detail title={token.name}>
+        <EmptyState icon={Lock} title={maskedToken(token)} hint={actingWords('adminsOnly')} />
+      </Detail>
+    );
 
   const link = (href: string, label: string) => (
     <Button component="a" href={href} target="_blank" variant="default" rightSection={<ExternalLink size={14} />}>
@@ -27,9 +38,12 @@ export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => v
     <Detail
       title={token.name}
       actions={
-        <Button variant="default" px="md" leftSection={<Pencil size={15} />} onClick={onEdit}>
-          {t('editToken')}
-        </Button>
+        <>
+          <MoveMenu kind="token" source={token} />
+          <Button variant="default" px="md" leftSection={<Pencil size={15} />} onClick={onEdit}>
+            {t('editToken')}
+          </Button>
+        </>
       }
     >
       <Section title={t('token')} hint={t('tokenHint')}>

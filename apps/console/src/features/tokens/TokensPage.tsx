@@ -2,6 +2,7 @@ import { Button } from '@mantine/core';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useTokenSummary } from '@multipush/client/sending/use-token-summary';
 import { useLastUseText, useTokens } from '@multipush/client/sending/use-tokens';
+import { useMayChange } from '@multipush/client/teams/acting';
 import type { SendToken } from '@multipush/contract/tokens';
 import { KeyRound, Plus } from 'lucide-react';
 import { useState } from 'react';
@@ -24,9 +25,11 @@ export function TokensPage() {
       <Split
         title={t('title')}
         actions={
-          <Button variant="light" px="md" leftSection={<Plus size={16} />} onClick={() => edit({})}>
-            {t('newToken')}
-          </Button>
+          useMayChange() && (
+            <Button variant="light" px="md" leftSection={<Plus size={16} />} onClick={() => edit({})}>
+              {t('newToken')}
+            </Button>
+          )
         }
         list={
           <QueryState query={query} empty={{ icon: KeyRound, title: t('empty'), hint: t('emptyHint') }}>

@@ -2,6 +2,7 @@ import { useChannel } from '@multipush/client/channels/use-channels';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useLocalized } from '@multipush/client/i18n/words';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { chooseTeam, useActingTeam, useActingWords, useMayChange } from '@multipush/client/teams/acting';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import Send from 'lucide-react-native/icons/send';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes.ts';
@@ -21,7 +22,7 @@ export function ChannelScreen({ route, navigation }: ScreenProps<'Channel'>) {
   const localized = useLocalized();
   const query = useChannel(type);
 
-  const testSend = query.data?.state === 'ready' && (
+  const testSend = useMayChange() && query.data?.state === 'ready' && (
     <IconButton
       icon={Send}
       label={sendingWords('testSend')}
@@ -38,6 +39,17 @@ export function ChannelScreen({ route, navigation }: ScreenProps<'Channel'>) {
 function Setup({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
   const navigation = useAppNavigation();
+  const actingWords = useActingWords();
+  if (useActingTeam() && channel.setup !== 'instances') {
+    return (
+      <>
+        <ChannelCard channel={channel} />
+        <Group footer={actingWords('membersOwn')}>
+          <Row title={actingWords('setUpMine')} onPress={() => chooseTeam()} />
+        </Group>
+      </>
+    );
+  }
   if (channel.setup !== 'instances' && channel.setup !== 'devices') return <BindingFlow channel={channel} />;
   return (
     <>

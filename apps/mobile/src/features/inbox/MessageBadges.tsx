@@ -8,6 +8,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Rss from 'lucide-react-native/icons/rss';
 import Siren from 'lucide-react-native/icons/siren';
+import Users from 'lucide-react-native/icons/users';
 import { Badge } from '../../ui/Badge.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Stack } from '../../ui/Stack.tsx';
@@ -16,7 +17,7 @@ import { Text } from '../../ui/Text.tsx';
 const priorityIcons = { low: ChevronsDown, high: ChevronsUp, urgent: Siren };
 
 /** A message's priority, unless it is normal, its files, and its topic or token. They go in a row. */
-export function MessageBadges({ item: { priority, topicId, source, attachmentCount } }: { item: InboxItem }) {
+export function MessageBadges({ item: { priority, topicId, team, source, attachmentCount } }: { item: InboxItem }) {
   const t = useInboxWords();
   const fileWords = useFileWords();
   return (
@@ -31,6 +32,7 @@ export function MessageBadges({ item: { priority, topicId, source, attachmentCou
           <Badge label={String(attachmentCount)} icon={Paperclip} />
         </Stack>
       )}
+      {team && <Badge label={team.name} tone="accent" icon={Users} />}
       {topicId ? (
         <Badge label={source ?? t('topic')} tone="accent" icon={Rss} />
       ) : (

@@ -1,5 +1,6 @@
 import { useOtherChannels } from '@multipush/client/push/use-other-channels';
 import { usePushWords } from '@multipush/client/push/words';
+import { chooseTeam } from '@multipush/client/teams/acting';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Stack } from '../../ui/Stack.tsx';
@@ -11,6 +12,7 @@ export function OtherChannels({ onChoose }: { onChoose?: () => void }) {
 
   function open(type: string) {
     onChoose?.();
+    chooseTeam();
     navigation.navigate('Channel', { type });
   }
 

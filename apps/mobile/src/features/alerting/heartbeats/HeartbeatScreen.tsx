@@ -1,6 +1,7 @@
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { useDeleteHeartbeat, useHeartbeats } from '@multipush/client/alerting/use-heartbeats';
 import { useCommonWords } from '@multipush/client/i18n/common';
+import { IfMayChange, useMayChange } from '@multipush/client/teams/acting';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -10,6 +11,7 @@ import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { QueryState } from '../../../ui/QueryState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
+import { MoveRow } from '../../teams/MoveRow.tsx';
 import { Commands } from './Commands.tsx';
 import { History } from './History.tsx';
 import { StatusCard } from './StatusCard.tsx';
@@ -18,7 +20,7 @@ export function HeartbeatScreen({ route, navigation }: ScreenProps<'Heartbeat'>)
   const t = useHeartbeatWords();
   const query = useHeartbeats();
   const heartbeat = query.data?.find(({ id }) => id === route.params.heartbeatId);
-  const edit = heartbeat && (
+  const edit = useMayChange() && heartbeat && (
     <IconButton
       icon={Pencil}
       label={t('editHeartbeat')}
@@ -33,8 +35,11 @@ export function HeartbeatScreen({ route, navigation }: ScreenProps<'Heartbeat'>)
             <>
               <StatusCard heartbeat={heartbeat} />
               <History heartbeatId={heartbeat.id} />
-              <Commands heartbeat={heartbeat} />
-              <DeleteButton heartbeat={heartbeat} onDeleted={() => navigation.goBack()} />
+              <IfMayChange>
+                <Commands heartbeat={heartbeat} />
+                <MoveRow kind="heartbeat" source={heartbeat} />
+                <DeleteButton heartbeat={heartbeat} onDeleted={() => navigation.goBack()} />
+              </IfMayChange>
             </>
           ) : (
             <EmptyState icon={HeartOff} tone="neutral" title={t('gone')} />

@@ -1,5 +1,6 @@
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { useHeartbeats, useHeartbeatStatus } from '@multipush/client/alerting/use-heartbeats';
+import { useMayChange } from '@multipush/client/teams/acting';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plus from 'lucide-react-native/icons/plus';
@@ -20,9 +21,11 @@ export function HeartbeatsScreen({ navigation }: ScreenProps<'Heartbeats'>) {
   const t = useHeartbeatWords();
   const query = useHeartbeats();
   const [showsKey, setShowsKey] = useState(false);
-  const add = { label: t('newHeartbeat'), onPress: () => navigation.navigate('HeartbeatEditor', {}) };
+  const add = useMayChange()
+    ? { label: t('newHeartbeat'), onPress: () => navigation.navigate('HeartbeatEditor', {}) }
+    : undefined;
   return (
-    <Screen title={t('title')} actions={<IconButton icon={Plus} {...add} />} onRefresh={query.refetch}>
+    <Screen title={t('title')} actions={add && <IconButton icon={Plus} {...add} />} onRefresh={query.refetch}>
       <QueryState query={query} empty={{ icon: HeartPulse, title: t('empty'), hint: t('emptyHint'), action: add }}>
         {(heartbeats) => (
           <Group footer={t('listHint')}>
@@ -32,7 +35,7 @@ export function HeartbeatsScreen({ navigation }: ScreenProps<'Heartbeats'>) {
           </Group>
         )}
       </QueryState>
-      {query.data && (
+      {query.data && add && (
         <Group>
           <Row icon={Terminal} title={t('fromScript')} onPress={() => setShowsKey(true)} />
         </Group>

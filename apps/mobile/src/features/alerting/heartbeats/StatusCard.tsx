@@ -1,6 +1,7 @@
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { useHeartbeatFacts, useHeartbeatStatus, useUpdateHeartbeat } from '@multipush/client/alerting/use-heartbeats';
 import { useErrorText } from '@multipush/client/i18n/errors';
+import { IfMayChange } from '@multipush/client/teams/acting';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
@@ -52,13 +53,15 @@ export function StatusCard({ heartbeat }: { heartbeat: Heartbeat }) {
         ))}
       </Stack>
       <ErrorText>{update.error && errorText(update.error)}</ErrorText>
-      <Button
-        variant={isPaused ? 'primary' : 'neutral'}
-        icon={isPaused ? Play : Pause}
-        label={t(isPaused ? 'resume' : 'pause')}
-        busy={update.isPending}
-        onPress={() => update.mutate({ params: { id: heartbeat.id }, body: { paused: !isPaused } })}
-      />
+      <IfMayChange>
+        <Button
+          variant={isPaused ? 'primary' : 'neutral'}
+          icon={isPaused ? Play : Pause}
+          label={t(isPaused ? 'resume' : 'pause')}
+          busy={update.isPending}
+          onPress={() => update.mutate({ params: { id: heartbeat.id }, body: { paused: !isPaused } })}
+        />
+      </IfMayChange>
     </Group>
   );
 }

@@ -1,6 +1,8 @@
 import { type MuteSource, useMute } from '@multipush/client/alerting/use-mutes';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useErrorText } from '@multipush/client/i18n/errors';
+import { useActingTeam } from '@multipush/client/teams/acting';
+import { useTeamWords } from '@multipush/client/teams/words';
 import { space } from '@multipush/client/theme';
 import { useMutation } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -17,6 +19,7 @@ import { Text } from '../../../ui/Text.tsx';
 
 export function MuteSheet({ source: { id, name }, onClose }: { source: MuteSource; onClose: () => void }) {
   const t = useAlertingWords();
+  const teamWords = useTeamWords();
   const errorText = useErrorText();
   const { isMuted, status, spans, unmute } = useMute(id);
   const {
@@ -29,7 +32,7 @@ export function MuteSheet({ source: { id, name }, onClose }: { source: MuteSourc
     <Sheet title={t('muteSource', { name })} onClose={onClose}>
       <Stack gap="md" style={{ paddingHorizontal: space.lg, paddingBottom: space.lg }}>
         <Text variant="secondary" color="muted">
-          {t('muteHint')}
+          {useActingTeam() ? teamWords('maintenanceHint') : t('muteHint')}
         </Text>
         {isMuted && <Banner icon={BellOff} text={status} />}
         <ErrorText>{error && errorText(error)}</ErrorText>

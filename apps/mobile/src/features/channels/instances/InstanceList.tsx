@@ -1,5 +1,6 @@
 import { useInstances, usePausedText } from '@multipush/client/channels/use-instances';
 import { useChannelWords } from '@multipush/client/channels/words';
+import { useMayChange } from '@multipush/client/teams/acting';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import Plus from 'lucide-react-native/icons/plus';
 import { useAppNavigation } from '../../../navigation/routes.ts';
@@ -18,7 +19,8 @@ export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo
   const navigation = useAppNavigation();
   const query = useInstances(type);
   const edit = (instanceId?: string) => navigation.navigate('InstanceEditor', { type, instanceId });
-  const add = { label: t('addInstance'), onPress: () => edit() };
+  const mayChange = useMayChange();
+  const add = mayChange ? { label: t('addInstance'), onPress: () => edit() } : undefined;
   const empty = { icon: channelIcons[icon] ?? Plus, title: t('noInstances'), hint: t('instancesHint'), action: add };
 
   return (
@@ -31,7 +33,7 @@ export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo
                 key={id}
                 title={name}
                 trailing={isDefault && <Badge tone="accent" label={t('default')} />}
-                onPress={() => edit(id)}
+                onPress={mayChange ? () => edit(id) : undefined}
               >
                 <Text variant="secondary" color="muted" mono>
                   {code}
@@ -40,7 +42,7 @@ export function InstanceList({ channel: { type, icon } }: { channel: ChannelInfo
               </Row>
             ))}
           </Group>
-          <Button variant="secondary" icon={Plus} {...add} />
+          {add && <Button variant="secondary" icon={Plus} {...add} />}
         </>
       )}
     </QueryState>

@@ -1,6 +1,7 @@
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { useMayChange } from '@multipush/client/teams/acting';
 import { space } from '@multipush/client/theme';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -20,6 +21,7 @@ export function Shortcuts() {
   const tokenWords = useTokenWords();
   const navigation = useAppNavigation();
   const styles = useStyles();
+  const mayChange = useMayChange();
   const shortcuts = [
     { route: 'TestSend', icon: Send, label: t('testSend') },
     { route: 'Channels', icon: Waypoints, label: channelWords('title') },
@@ -30,19 +32,21 @@ export function Shortcuts() {
   return (
     <Group>
       <Stack row align="stretch">
-        {shortcuts.map(({ route, icon, label }) => (
-          <Pressable
-            key={route}
-            role="button"
-            onPress={() => navigation.navigate(route)}
-            style={({ pressed }) => [styles.shortcut, pressed && styles.pressed]}
-          >
-            <IconTile icon={icon} />
-            <Text variant="caption" centered>
-              {label}
-            </Text>
-          </Pressable>
-        ))}
+        {shortcuts
+          .filter(({ route }) => mayChange || route !== 'TestSend')
+          .map(({ route, icon, label }) => (
+            <Pressable
+              key={route}
+              role="button"
+              onPress={() => navigation.navigate(route)}
+              style={({ pressed }) => [styles.shortcut, pressed && styles.pressed]}
+            >
+              <IconTile icon={icon} />
+              <Text variant="caption" centered>
+                {label}
+              </Text>
+            </Pressable>
+          ))}
       </Stack>
     </Group>
   );

@@ -1,12 +1,18 @@
 import { useTokenWords } from '@multipush/client/sending/token-words';
-import { useTokens } from '@multipush/client/sending/use-tokens';
+import { useTokenSummary } from '@multipush/client/sending/use-token-summary';
+import { useLastUseText, useTokens } from '@multipush/client/sending/use-tokens';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
+import { useActingWords, useMayChange } from '@multipush/client/teams/acting';
+import type { SendToken } from '@multipush/contract/tokens';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { Group } from '../../../ui/Group.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { QueryState } from '../../../ui/QueryState.tsx';
+import { Row } from '../../../ui/Row.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
+import { MoveRow } from '../../teams/MoveRow.tsx';
 import { Docs } from './Docs.tsx';
 import { TokenCard } from './TokenCard.tsx';
 
@@ -16,13 +22,16 @@ export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
   const chosenId = route.params?.tokenId;
   const token = query.data?.find(({ id }) => !chosenId || id === chosenId);
   const showOthers = { label: t('showOthers'), onPress: () => navigation.setParams({ tokenId: undefined }) };
-  const add = { label: t('newToken'), onPress: () => navigation.navigate('TokenEditor', {}) };
+  const mayChange = useMayChange();
+  const add = mayChange ? { label: t('newToken'), onPress: () => navigation.navigate('TokenEditor', {}) } : undefined;
 
   return (
-    <Screen title={t('title')} actions={<IconButton icon={Plus} {...add} />}>
+    <Screen title={t('title')} actions={add && <IconButton icon={Plus} {...add} />}>
       <QueryState query={query} empty={{ icon: KeyRound, title: t('empty'), hint: t('emptyHint'), action: add }}>
         {(tokens) =>
-          token ? (
+          !mayChange ? (
+            <TokenList tokens={tokens} />
+          ) : token ? (
             <>
               <TokenCard
                 key={token.id}
@@ -30,6 +39,7 @@ export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
                 token={token}
                 onChoose={(tokenId) => navigation.setParams({ tokenId })}
               />
+              <MoveRow kind="token" source={token} />
               <Docs token={token} />
             </>
           ) : (
@@ -38,5 +48,22 @@ export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
         }
       </QueryState>
     </Screen>
+  );
+}
+
+/** All that a member of a team who is no admin sees. */
+function TokenList({ tokens }: { tokens: SendToken[] }) {
+  return (
+    <Group footer={useActingWords()('adminsOnly')}>
+      {tokens.map((token) => (
+        <TokenRow key={token.id} token={token} />
+      ))}
+    </Group>
+  );
+}
+
+function TokenRow({ token }: { token: SendToken }) {
+  return (
+    <Row icon={KeyRound} title={token.name} subtitle={[...useTokenSummary(token), useLastUseText(token)].join('\n')} />
   );
 }
