@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { create as disposition } from 'content-disposition';
 import { kindOf } from '@multipush/contract/attachments';
 import { downloadFile } from '@multipush/contract/files';
+import { peek } from '../../files/chunks.ts';
 import { fileIdIn } from '../../files/describe.ts';
 import { PIECE_BYTES } from '../../files/store.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
@@ -43,7 +44,9 @@ export function addDownloads(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'cloc
     hold.signal.addEventListener('abort', () => reply.raw.destroy());
     hold.growTo(Math.min(file.size ?? 0, HELD_BYTES));
     try {
-      const pieces = Readable.from(parts.files.read(file.userId, file), { objectMode: false });
+      // A failure of the first read must not be answered under the file's own headers, and so be cached.
+      const { chunks } = await peek(parts.files.read(file.userId, file), 1);
+      const pieces = Readable.from(chunks, { objectMode: false });
       return await reply.headers({ ...headersOf(file), 'content-length': file.size ?? 0 }).send(pieces);
     } finally {
       hold.release();
