@@ -11,6 +11,8 @@ export interface CallOptions {
   timeoutMs?: number;
   /** Sent in place of the sign-in, such as a send token. */
   bearer?: string;
+  /** Sent in place of the JSON body. */
+  form?: FormData;
 }
 
 export interface RequestParts {
@@ -25,7 +27,7 @@ export async function exchange<R extends Route>(
   serverUrl: string,
   route: R,
   { params = {}, query, headers, body }: RequestParts,
-  { signal, timeoutMs = TIMEOUT_MS, bearer }: CallOptions = {},
+  { signal, timeoutMs = TIMEOUT_MS, bearer, form }: CallOptions = {},
 ) {
   try {
     const reply = await axios.request<ReplyOf<R>>({
@@ -33,11 +35,11 @@ export async function exchange<R extends Route>(
       method: route.method,
       url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
       params: query,
-      data: route.body && (body ?? {}),
+      data: form ?? (route.body && (body ?? {})),
       // Outside a browser, axios would label a POST without a body as a form.
       headers: {
         ...headers,
-        'Content-Type': route.body ? 'application/json' : false,
+        'Content-Type': form ? 'multipart/form-data' : route.body ? 'application/json' : false,
         Authorization: bearer && `Bearer ${bearer}`,
       },
       responseType: route.replyType ? 'text' : undefined,

@@ -29,6 +29,7 @@ const inChinese: [rule: RegExp, zh: string][] = [
   [/must be a number/, '请填写数字'],
   [/must be base64 after (\S+)/, '$1 之后须为 base64 编码'],
   [/ignored "instanceCode".*/, '所选渠道都没有实例，已忽略实例编码'],
+  [/"(.+)" was not kept.*/, '账号空间不足，“$1”未保存'],
   [/not valid/, '格式不正确'],
 ];
 

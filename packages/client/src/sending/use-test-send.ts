@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { useApi } from '../api/context.ts';
 import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { decimalOf } from '../forms/decimal.ts';
+import { useChosenFiles } from '../files/use-chosen-files.ts';
 import { changedFields } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { ruleText } from '../i18n/rules.ts';
@@ -132,12 +133,14 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
     if (replacementId) setValue('tokenId', replacementId);
   }, [replacementId, setValue]);
 
+  const files = useChosenFiles();
   const once = useAtMostOnce();
   const sending = useMutation({
     async mutationFn(values: Parameters<typeof requestOf>[0]) {
       const revealed = await api.call(revealToken, { params: { id: values.tokenId } });
       const body = requestOf(values, revealed);
-      return once(body, (headers) => api.call(sendMessage, { headers, body }, { bearer: revealed.token }));
+      const options = { bearer: revealed.token, ...files.uploadWith(body) };
+      return once([body, files.rows], (headers) => api.call(sendMessage, { headers, body }, options));
     },
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['deliveries'] }),
     gcTime: 0,
@@ -147,6 +150,7 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
     form,
     token,
     chooseToken,
+    files,
     /** Row `index` has the fields `params.index.name` and `params.index.value`. */
     paramRows: params.fields,
     canAddParam: params.fields.length < limits.params,

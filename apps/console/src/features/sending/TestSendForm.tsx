@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
 import { Section } from '../../ui/Section.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
+import { FileFields } from '../files/FileFields.tsx';
 import { AlertFields, ChannelsField } from './RoutingFields.tsx';
 
 export function TestSendForm({ flow, tokens }: { flow: TestSend; tokens: SendToken[] }) {
@@ -57,6 +58,7 @@ export function TestSendForm({ flow, tokens }: { flow: TestSend; tokens: SendTok
             />
           </Group>
           <ParamFields flow={flow} />
+          <FileFields files={flow.files} />
           {showsMore && (
             <>
               <TextField

@@ -15,6 +15,7 @@ import { QueryState } from '../../../ui/QueryState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
+import { FileFields } from '../../files/FileFields.tsx';
 import { TargetsField } from '../RoutingFields.tsx';
 import { TokenPicker } from '../TokenPicker.tsx';
 import { MoreFields } from './MoreFields.tsx';
@@ -75,6 +76,7 @@ function Composer({ tokens, preset }: { tokens: SendToken[]; preset?: { channels
         <Group padded>
           <FormField control={control} name="url" label={t('url')} hint={t('urlHint')} inputMode="url" verbatim />
           <ParamFields testSend={testSend} />
+          <FileFields files={testSend.files} />
         </Group>
         <MoreFields form={form} />
       </FormProvider>
