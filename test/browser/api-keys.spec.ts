@@ -18,7 +18,7 @@ test('a key is made once despite a lost reply, shown once, and revoked', async (
   await page.getByRole('switch', { name: 'Manage' }).click();
   await loseNextAnswer(page, listKeys.path);
   await button(page, 'Create key').click();
-  await expect(shown(page, "Can't reach the server")).toBeVisible();
+  await expect(shown(page, 'The server is taking too long')).toBeVisible();
   await button(page, 'Create key').click();
   const script = world.withToken(await shown(page, /^mpk_/).innerText());
   expect((await script.request(listTokens)).status).toBe(200);

@@ -46,7 +46,7 @@ test('an operator invites, recovers, disables and hands over, and the log tells 
 
   await loseNextAnswer(page, '/api/operator/invites');
   await button(page, 'Invite someone').click();
-  await expect(page.getByText("Can't reach the server")).toBeVisible();
+  await expect(page.getByText('The server is taking too long')).toBeVisible();
   await button(page, 'Invite someone').click();
   const invite = await takeLink(page, world);
   expect(await invite()).toMatchObject({ purpose: 'invite' });

@@ -97,7 +97,7 @@ test('the send log filters, tells each attempt, and retries one or all that fail
   await expect(section(page, 'Timeline')).toContainText(/Delivered to Webhook · ops.*Attempt 2/);
 
   await button(page, 'Retry all failed').click();
-  await dialogButton(page, 'Retry all failed').click();
+  await dialogButton(page, 'Retry').click();
   await expect(page.getByText('Retrying 2 deliveries')).toBeVisible();
   await expect(page.getByText('No sends match')).toBeVisible();
   await expect.poll(() => receiver.calls).toHaveLength(4);

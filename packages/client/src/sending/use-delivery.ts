@@ -41,6 +41,7 @@ export function useDelivery(delivery: DeliveryDetail, story: SendStory) {
     icon,
     remark: remark && channel?.state === 'unavailable' && error ? { ...remark, hint: t('unavailableHint') } : remark,
     facts: facts.filter(Boolean).join(' · '),
+    canRetry: status === 'failed' || Boolean(status === 'queued' && error && nextAttemptAt),
     canSetUp: channel !== undefined && hasRemedy(channel),
     retry: () => retry.mutate({ params: { id } }),
     isRetrying: retry.isPending,

@@ -1,7 +1,8 @@
 import { useChannels } from '../channels/use-channels.ts';
 import { useLocalized } from '../i18n/words.ts';
 import { useDeliveryWords } from './delivery-words.ts';
-import type { LogFilter } from './use-sends.ts';
+import { useLogWords } from './log-words.ts';
+import { type LogFilter, PERIODS } from './use-sends.ts';
 import { useTokens } from './use-tokens.ts';
 import { useSendingWords } from './words.ts';
 
@@ -13,20 +14,28 @@ interface Facet {
   options: { value: string; label: string }[];
 }
 
-/** What the send log can be narrowed by. */
-export function useLogFacets(): Facet[] {
+/** What the send log can be narrowed by. Whatever `filter` names is among the options, even if it is gone. */
+export function useLogFacets(filter: LogFilter): Facet[] {
   const t = useSendingWords();
+  const logText = useLogWords();
   const statusText = useDeliveryWords();
   const localized = useLocalized();
-  const tokens = useTokens().data ?? [];
+  const tokens = useTokens().data;
   const channels = useChannels().data ?? [];
-  return [
+  const facets: Facet[] = [
+    { name: 'period', label: logText('period'), options: PERIODS.map((value) => ({ value, label: logText(value) })) },
     { name: 'status', label: t('status'), options: STATUSES.map((value) => ({ value, label: statusText(value) })) },
-    { name: 'tokenId', label: t('token'), options: tokens.map(({ id, name }) => ({ value: id, label: name })) },
+    { name: 'tokenId', label: t('token'), options: (tokens ?? []).map(({ id, name }) => ({ value: id, label: name })) },
     {
       name: 'channel',
       label: t('channel'),
       options: channels.map(({ type, name }) => ({ value: type, label: localized(name) })),
     },
   ];
+  return facets.map((facet) => {
+    const value = filter[facet.name];
+    if (!value || facet.options.some((option) => option.value === value)) return facet;
+    const label = facet.name === 'tokenId' ? (tokens ? logText('revokedToken') : '…') : value;
+    return { ...facet, options: [...facet.options, { value, label }] };
+  });
 }

@@ -2,16 +2,24 @@ import {
   type DeliveryStatus,
   listDeliveries,
   listSends,
-  retryFailedDeliveries,
   type SendFilter,
   type SendSummary,
 } from '@multipush/contract/deliveries';
 import { type InfiniteData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import dayjs from 'dayjs';
 import { useApi } from '../api/context.ts';
-import { queryKeyOf, useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { queryKeyOf, useRouteQuery } from '../api/queries.ts';
 import { shownStatusOf } from './status.ts';
 
-export type LogFilter = SendFilter & { status?: DeliveryStatus };
+export const PERIODS = ['hour', 'day', 'week'] as const;
+
+export type LogFilter = Omit<SendFilter, 'since'> & { status?: DeliveryStatus; period?: (typeof PERIODS)[number] };
+
+export const sendFilterOf = ({ channel, tokenId, period }: LogFilter): SendFilter => ({
+  channel,
+  tokenId,
+  since: period && dayjs().subtract(1, period).toISOString(),
+});
 
 const logKey = (filter: LogFilter) => queryKeyOf('deliveries', listSends, filter);
 
@@ -20,9 +28,15 @@ export function useSendLog(filter: LogFilter = {}, { subscribed = true } = {}) {
   const api = useApi();
   return useInfiniteQuery({
     subscribed,
+    // Sends age out of a period unannounced.
+    refetchInterval: filter.period && 60_000,
     queryKey: logKey(filter),
     queryFn: ({ pageParam, signal }) =>
-      api.call(listSends, { query: { ...filter, before: pageParam || undefined } }, { signal }),
+      api.call(
+        listSends,
+        { query: { ...sendFilterOf(filter), status: filter.status, before: pageParam || undefined } },
+        { signal },
+      ),
     initialPageParam: '',
     getNextPageParam: ({ items, hasMore }) => (hasMore ? items.at(-1)?.id : undefined),
     select: ({ pages }) => pages.flatMap(({ items }) => items),
@@ -51,5 +65,3 @@ export const hasFailures = ({ status = 'failed', channel }: LogFilter, sends: Se
   sends
     .flatMap(({ deliveries }) => deliveries)
     .some((delivery) => shownStatusOf(delivery) === 'failed' && (!channel || delivery.channel === channel));
-
-export const useRetryAllFailed = () => useRouteMutation(retryFailedDeliveries, { refreshes: ['deliveries'] });

@@ -1,6 +1,8 @@
 import { type DailyStat, getStats } from '@multipush/contract/stats';
 import type { Language } from '@multipush/contract/text';
 import { useRouteQuery } from '../api/queries.ts';
+import { useLogWords } from './log-words.ts';
+import { useSendingWords } from './words.ts';
 
 /** Catches midnight on a screen left open. */
 const REFRESH_MS = 60_000;
@@ -27,8 +29,16 @@ export function countText(count: number, language: Language) {
 /** From three digits on, a day's two values no longer fit side by side, and go one above the other. */
 export const isCrowded = ({ sent, failed }: DailyStat) => failed > 0 && Math.max(sent, failed) >= 100;
 
-export const totalOf = (days: DailyStat[], name: 'sent' | 'delivered' | 'failed') =>
-  days.reduce((sum, day) => sum + day[name], 0);
-
 /** In full, such as `1,234,567`. */
 export const totalText = (total: number) => total.toLocaleString('en');
+
+/** One message can make several deliveries, so each total names its unit. */
+export function useTotals(days: DailyStat[]) {
+  const t = useSendingWords();
+  const unitText = useLogWords();
+  return (['sent', 'delivered', 'failed'] as const).map((name) => {
+    const count = days.reduce((sum, day) => sum + day[name], 0);
+    const unit = unitText(name === 'sent' ? 'messages' : 'deliveries', { count });
+    return { name, label: t(name), value: totalText(count), unit, isAlarming: name === 'failed' && count > 0 };
+  });
+}

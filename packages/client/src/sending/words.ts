@@ -23,11 +23,6 @@ export const useSendingWords = defineWords('sending', {
     empty: 'Nothing sent yet',
     emptyHint: 'Each send shows here, with what became of it on every channel.',
     noMatch: 'No sends match',
-    retryAll: 'Retry all failed',
-    retryAllTitle: 'Retry these failed deliveries?',
-    retryAllHint: 'The latest 1,000 that match the filter are sent again.',
-    retried_one: 'Retrying 1 delivery',
-    retried_other: 'Retrying {{count}} deliveries',
     heartbeats: 'Heartbeats',
 
     testSend: 'Test Send',
@@ -88,10 +83,6 @@ export const useSendingWords = defineWords('sending', {
     empty: '还没有发送记录',
     emptyHint: '这里会显示每次发送在各渠道的结果。',
     noMatch: '没有匹配的发送记录',
-    retryAll: '全部重试',
-    retryAllTitle: '重试这些失败的投递？',
-    retryAllHint: '符合筛选条件的最近 1,000 次投递会重新发送。',
-    retried_other: '正在重试 {{count}} 次投递',
     heartbeats: '心跳监控',
 
     testSend: '测试发送',

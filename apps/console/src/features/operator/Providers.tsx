@@ -53,51 +53,53 @@ function ProviderRow({ id, kind, isSetUp, missing, testsWith }: Provider) {
   const testLabel = t('testProvider', { name: t(id) });
 
   return (
-    <Row
-      leading={<IconTile icon={ICONS[kind]} tone={isSetUp ? 'accent' : 'neutral'} />}
-      title={
-        <Group gap="2px 8px">
-          {t(id)}
-          <ToneBadge tone={isSetUp ? 'success' : 'neutral'} icon={isSetUp ? CircleCheck : undefined}>
-            {t(isSetUp ? 'setUp' : 'notSetUp')}
-          </ToneBadge>
-        </Group>
-      }
-      subtitle={
-        missing.length > 0 && (
-          <Group gap={4}>
-            {t(isSetUp ? 'wants' : 'needs')}
-            {missing.map((setting) => (
-              <Code key={setting}>{setting}</Code>
-            ))}
+    <>
+      <Row
+        leading={<IconTile icon={ICONS[kind]} tone={isSetUp ? 'accent' : 'neutral'} />}
+        title={
+          <Group gap="2px 8px">
+            {t(id)}
+            <ToneBadge tone={isSetUp ? 'success' : 'neutral'} icon={isSetUp ? CircleCheck : undefined}>
+              {t(isSetUp ? 'setUp' : 'notSetUp')}
+            </ToneBadge>
           </Group>
-        )
-      }
-      trailing={
-        isSetUp && (
-          <Button
-            variant="light"
-            aria-label={testLabel}
-            loading={isPending}
-            onClick={() => (testsWith ? setAsking(true) : tell(test()))}
-          >
-            {t('test')}
-          </Button>
-        )
-      }
-    >
+        }
+        subtitle={
+          missing.length > 0 && (
+            <Group gap={4}>
+              {t(isSetUp ? 'wants' : 'needs')}
+              {missing.map((setting) => (
+                <Code key={setting}>{setting}</Code>
+              ))}
+            </Group>
+          )
+        }
+        trailing={
+          isSetUp && (
+            <Button
+              variant="light"
+              aria-label={testLabel}
+              loading={isPending}
+              onClick={() => (testsWith ? setAsking(true) : tell(test()))}
+            >
+              {t('test')}
+            </Button>
+          )
+        }
+      >
+        {isAsking && testsWith && (
+          <AddressDialog title={testLabel} kind={testsWith} test={test} onClose={() => setAsking(false)} />
+        )}
+      </Row>
       {outcome && <TestResult {...outcome} />}
-      {isAsking && testsWith && (
-        <AddressDialog title={testLabel} kind={testsWith} test={test} onClose={() => setAsking(false)} />
-      )}
-    </Row>
+    </>
   );
 }
 
 function TestResult({ result, reason, error }: ProviderTest) {
   const t = useProviderWords();
   const { text = t(result), hint, detail } = useExplanation()(reason, error) ?? {};
-  return <Banner tone={TONES[result]} text={[text, hint, detail].filter(Boolean).join('\n')} />;
+  return <Banner flush tone={TONES[result]} text={[text, hint, detail].filter(Boolean).join('\n')} />;
 }
 
 interface AddressProps {

@@ -46,7 +46,7 @@ function DeliveryRow({ story, delivery }: { story: SendStory; delivery: Delivery
           {line}
         </Text>
       ))}
-      {status === 'failed' && <Remedies channel={delivery.channel} {...shown} />}
+      {shown.canRetry && <Remedies channel={delivery.channel} {...shown} />}
     </Row>
   );
 }

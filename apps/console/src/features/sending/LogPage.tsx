@@ -1,24 +1,27 @@
-import { Button, Group, NativeSelect } from '@mantine/core';
+import { Button, NativeSelect, SimpleGrid } from '@mantine/core';
 import { useLogFacets } from '@multipush/client/sending/use-log-facets';
-import { hasFailures, type LogFilter, useRetryAllFailed, useSendLog } from '@multipush/client/sending/use-sends';
+import { useRetryAllFailed } from '@multipush/client/sending/use-retry-all';
+import { hasFailures, type LogFilter, PERIODS, useSendLog } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { useMayChange } from '@multipush/client/teams/acting';
 import { listSends } from '@multipush/contract/deliveries';
 import { RotateCw, ScrollText, SearchX } from 'lucide-react';
 import { useParams, useSearchParams } from 'react-router';
+import { z } from 'zod';
 import { useShellWords } from '../../shell/words.ts';
-import { confirm } from '../../ui/confirm.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Split } from '../../ui/Split.tsx';
-import { toast, useOutcome } from '../../ui/toast.tsx';
 import { SCHEDULED, ScheduledLink, ScheduledPane } from './Scheduled.tsx';
 import { SendRow } from './SendRow.tsx';
 import { StoryPane } from './StoryPane.tsx';
 import { useWords } from './words.ts';
 
-const Filter = listSends.query.omit({ before: true, limit: true }).catch({});
+const Filter = listSends.query
+  .omit({ before: true, limit: true, since: true })
+  .extend({ period: z.enum(PERIODS).optional() })
+  .catch({});
 
 export function LogPage() {
   const t = useSendingWords();
@@ -30,7 +33,7 @@ export function LogPage() {
 
   const narrow = (name: string, value: string) =>
     setSearch(Object.entries({ ...filter, [name]: value }).filter(([, chosen]) => chosen));
-  const facets = useLogFacets().map(({ name, label, options }) => (
+  const facets = useLogFacets(filter).map(({ name, label, options }) => (
     <NativeSelect
       key={name}
       size="xs"
@@ -58,9 +61,9 @@ export function LogPage() {
       title={useShellWords()('log')}
       actions={useMayChange() && hasFailures(filter, log.data) && <RetryAll filter={filter} />}
       filters={
-        <Group grow wrap="nowrap">
+        <SimpleGrid cols={2} spacing="sm">
           {facets}
-        </Group>
+        </SimpleGrid>
       }
       list={
         <>
@@ -83,22 +86,11 @@ export function LogPage() {
   );
 }
 
-function RetryAll({ filter: { channel, tokenId } }: { filter: LogFilter }) {
-  const t = useSendingWords();
-  const tell = useOutcome();
-  const retry = useRetryAllFailed();
-
-  async function retryAll() {
-    if (!(await confirm({ title: t('retryAllTitle'), message: t('retryAllHint'), confirmLabel: t('retryAll') })))
-      return;
-    tell(
-      retry.mutateAsync({ body: { channel, tokenId } }).then(({ retried }) => toast(t('retried', { count: retried }))),
-    );
-  }
-
+function RetryAll({ filter }: { filter: LogFilter }) {
+  const { label, isBusy, retryAll } = useRetryAllFailed(filter);
   return (
-    <Button variant="light" px="md" leftSection={<RotateCw size={15} />} loading={retry.isPending} onClick={retryAll}>
-      {t('retryAll')}
+    <Button variant="light" px="md" leftSection={<RotateCw size={15} />} loading={isBusy} onClick={retryAll}>
+      {label}
     </Button>
   );
 }

@@ -1,10 +1,12 @@
-import { Anchor, Paper, SimpleGrid, Text } from '@mantine/core';
+import { Anchor, SimpleGrid } from '@mantine/core';
+import { useLogWords } from '@multipush/client/sending/log-words';
 import { useSendLog } from '@multipush/client/sending/use-sends';
-import { successRateText, totalOf, totalText, useStats } from '@multipush/client/sending/use-stats';
+import { successRateText, useStats, useTotals } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { Stats } from '@multipush/contract/stats';
 import { ScrollText } from 'lucide-react';
 import { Link } from 'react-router';
+import { Figure } from '../../ui/Figure.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
@@ -45,23 +47,12 @@ export function StatsPage() {
 
 function Totals({ days, successRate }: Stats) {
   const t = useSendingWords();
-  const figure = (label: string, value: string, color?: string) => (
-    <Paper withBorder p={{ base: 'md', sm: 'lg' }} role="group" aria-label={label}>
-      <Text size="sm" c="dimmed">
-        {label}
-      </Text>
-      <Text size="xl" fz={{ base: 'lg', md: 'xl' }} fw={700} c={color} mt="xs">
-        {value}
-      </Text>
-    </Paper>
-  );
-  const failed = totalOf(days, 'failed');
   return (
     <SimpleGrid cols={{ base: 2, xs: 4 }}>
-      {figure(t('successRate'), successRateText(successRate))}
-      {figure(t('sent'), totalText(totalOf(days, 'sent')))}
-      {figure(t('delivered'), totalText(totalOf(days, 'delivered')))}
-      {figure(t('failed'), totalText(failed), failed > 0 ? 'danger' : undefined)}
+      <Figure label={t('successRate')} value={successRateText(successRate)} unit={useLogWords()('ofDeliveries')} />
+      {useTotals(days).map(({ name, ...total }) => (
+        <Figure key={name} {...total} />
+      ))}
     </SimpleGrid>
   );
 }

@@ -43,7 +43,7 @@ export function DeliveryRow({ delivery, story }: { delivery: DeliveryDetail; sto
             {line}
           </Text>
         ))}
-        {status === 'failed' && <Remedies channel={delivery.channel} {...shown} />}
+        {shown.canRetry && <Remedies channel={delivery.channel} {...shown} />}
       </Stack>
     </Stack>
   );

@@ -1,6 +1,6 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { useErrorText } from '@multipush/client/i18n/errors';
-import { type LogFilter, useRetryAllFailed } from '@multipush/client/sending/use-sends';
+import { useRetryAllFailed } from '@multipush/client/sending/use-retry-all';
+import type { LogFilter } from '@multipush/client/sending/use-sends';
 import { useLogFacets } from '@multipush/client/sending/use-log-facets';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { space } from '@multipush/client/theme';
@@ -10,13 +10,11 @@ import { useState } from 'react';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
-import { confirm } from '../../../ui/confirm.tsx';
 import { Fieldset } from '../../../ui/Fieldset.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { toast } from '../../../ui/toast.tsx';
 
 interface Props {
   filter: LogFilter;
@@ -27,7 +25,7 @@ interface Props {
 export function LogHeader({ filter, onChange, hasSends }: Props) {
   const t = useSendingWords();
   const common = useCommonWords();
-  const facets = useLogFacets();
+  const facets = useLogFacets(filter);
   const [isOpen, setOpen] = useState(false);
   const chosen = facets.flatMap(
     ({ name, options }) => options.find(({ value }) => value === filter[name])?.label ?? [],
@@ -75,20 +73,7 @@ export function LogHeader({ filter, onChange, hasSends }: Props) {
   );
 }
 
-function RetryAll({ filter: { channel, tokenId } }: { filter: LogFilter }) {
-  const t = useSendingWords();
-  const common = useCommonWords();
-  const errorText = useErrorText();
-  const retry = useRetryAllFailed();
-
-  async function retryAll() {
-    if (!(await confirm({ title: t('retryAllTitle'), message: t('retryAllHint'), confirmLabel: common('retry') })))
-      return;
-    await retry.mutateAsync({ body: { channel, tokenId } }).then(
-      ({ retried }) => toast(t('retried', { count: retried })),
-      (error) => toast(errorText(error), 'danger'),
-    );
-  }
-
-  return <Button variant="secondary" icon={RotateCw} label={t('retryAll')} busy={retry.isPending} onPress={retryAll} />;
+function RetryAll({ filter }: { filter: LogFilter }) {
+  const { label, isBusy, retryAll } = useRetryAllFailed(filter);
+  return <Button variant="secondary" icon={RotateCw} label={label} busy={isBusy} onPress={retryAll} />;
 }

@@ -1,4 +1,4 @@
-import { successRateText, totalOf, totalText } from '@multipush/client/sending/use-stats';
+import { successRateText, useTotals } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { Stats } from '@multipush/contract/stats';
 import { StyleSheet, View } from 'react-native';
@@ -11,9 +11,11 @@ import { SERIES, WeekChart } from './WeekChart.tsx';
 export function WeekCard({ stats: { days, successRate } }: { stats: Stats }) {
   const t = useSendingWords();
   const colors = useColors();
+  const totals = useTotals(days);
+  const swatches = new Map<string, string>(SERIES.map(({ name, color }) => [name, colors[color]]));
   return (
     <Group padded>
-      <Stack row gap="md" align="flex-start">
+      <Stack row wrap gap="md" align="flex-start">
         <Stack grow>
           <Text variant="secondary" color="muted" strong>
             {t('successRate')}
@@ -26,12 +28,12 @@ export function WeekCard({ stats: { days, successRate } }: { stats: Stats }) {
           <Text variant="secondary" color="muted" strong>
             {t('lastWeek')}
           </Text>
-          {SERIES.map(({ name, color }) => (
+          {totals.map(({ name, label, value, unit }) => (
             <Stack key={name} row gap="sm">
               <Text variant="secondary" tabular>
-                {t(name)} {totalText(totalOf(days, name))}
+                {label} {value} {unit}
               </Text>
-              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+              <View style={[styles.swatch, { backgroundColor: swatches.get(name) }]} />
             </Stack>
           ))}
         </Stack>

@@ -1,0 +1,42 @@
+import { defineWords } from '../i18n/words.ts';
+
+/** The send log's time filter, Retry all failed, and what the totals count. */
+export const useLogWords = defineWords('send-log', {
+  en: {
+    period: 'Time',
+    hour: 'Last hour',
+    day: 'Last 24 hours',
+    week: 'Last 7 days',
+    revokedToken: 'Revoked token',
+    retryAll: 'Retry all failed',
+    retryAllTitle_one: 'Retry 1 failed delivery?',
+    retryAllTitle_other: 'Retry {{count}} failed deliveries?',
+    oldest_one: 'It was sent {{ago}}, on {{when}}.',
+    oldest_other: 'The oldest was sent {{ago}}, on {{when}}. To leave old ones out, filter by time first.',
+    moreFailed: 'Still older failures are not included.',
+    noneFailed: 'No failed delivery is left to retry',
+    retried_one: 'Retrying 1 delivery',
+    retried_other: 'Retrying {{count}} deliveries',
+    messages_one: 'message',
+    messages_other: 'messages',
+    deliveries_one: 'delivery',
+    deliveries_other: 'deliveries',
+    ofDeliveries: 'of finished deliveries',
+  },
+  zh: {
+    period: '时间',
+    hour: '最近 1 小时',
+    day: '最近 24 小时',
+    week: '最近 7 天',
+    revokedToken: '已吊销的令牌',
+    retryAll: '全部重试',
+    retryAllTitle_other: '重试 {{count}} 次失败的投递？',
+    oldest_other: '最早的一条发送于 {{when}}（{{ago}}）。如果不想重发较早的消息，请先按时间筛选。',
+    moreFailed: '更早的失败投递不在其中。',
+    noneFailed: '没有需要重试的投递了',
+    retried_other: '正在重试 {{count}} 次投递',
+    messages_other: '条消息',
+    deliveries_other: '次投递',
+    ofDeliveries: '按已完成的投递计算',
+  },
+});
