@@ -14,6 +14,7 @@ import { addBindings } from './features/bindings/feature.ts';
 import { addDeliveries } from './features/deliveries/routes.ts';
 import { addDevices } from './features/devices/routes.ts';
 import { ensureWebPushKeys } from './features/devices/web-push-keys.ts';
+import { addExport } from './features/export/routes.ts';
 import { addFiles } from './features/files/routes.ts';
 import { addHeartbeats } from './features/heartbeats/feature.ts';
 import { addHostedPage } from './features/hosted-page/routes.ts';
@@ -66,6 +67,7 @@ const features = [
   addDialects,
   addSignIn,
   addAccount,
+  addExport,
   addDevices,
   addApiKeys,
   addOperator,

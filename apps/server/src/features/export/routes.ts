@@ -1,0 +1,52 @@
+import { downloadExport, startExport } from '@multipush/contract/export';
+import { ApiError, orFail } from '../../http/api-error.ts';
+import type { Api } from '../../http/api.ts';
+import { createBodyBudget } from '../../http/body-budget.ts';
+import { currentDate, dateIn, MINUTE } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import { isSameSecret } from '../../vault.ts';
+import { archiveOf } from './archive.ts';
+import { contentsOf } from './contents.ts';
+
+const LINK_LIFE = 5 * MINUTE;
+/** Each holds a few megabytes. One more cuts off the oldest, so that stalled downloads lock nobody out. */
+const AT_ONCE = { total: 8, perUser: 2, perStranger: 0 };
+
+/** A browser saves a download straight to disk only from a link, which can carry no header. */
+export function addExport(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'clock' | 'settings' | 'files' | 'report'>) {
+  const { db, vault, clock, settings, report } = parts;
+  const downloads = createBodyBudget(AT_ONCE);
+  const keyOf = (deviceId: string, end: string) => [deviceId, end, vault.digest('export', deviceId, end)].join('.');
+
+  async function ownerOf(key: string) {
+    const [deviceId = '', end = ''] = key.split('.');
+    if (!isSameSecret(key, keyOf(deviceId, end)) || Number(end) <= clock.now()) throw new ApiError('link_expired');
+    const { userId } = await db
+      .selectFrom('devices')
+      .innerJoin('users', 'users.id', 'userId')
+      .select('userId')
+      .where((eb) => eb.and({ 'devices.id': deviceId, status: 'active', disabledAt: null }))
+      .executeTakeFirstOrThrow(orFail('link_expired'));
+    return userId;
+  }
+
+  api.on(startExport, ({ deviceId }) => {
+    const expiresAt = dateIn(clock, LINK_LIFE);
+    const key = keyOf(deviceId, String(expiresAt.getTime()));
+    return { url: settings.PUBLIC_URL + downloadExport.path.replace(':key', key), expiresAt };
+  });
+
+  api.raw(downloadExport, async ({ request, reply }) => {
+    const userId = await ownerOf(downloadExport.params.parse(request.params).key);
+    const madeAt = currentDate(clock);
+    const folder = `multipush-${madeAt.toISOString().slice(0, 10)}`;
+    const onFault = (error: unknown) => report(error, 'exporting an account');
+    const archive = await archiveOf(contentsOf(parts, userId), { folder, madeAt, onFault });
+
+    const place = downloads.hold({ id: userId, isStranger: false });
+    place.signal.addEventListener('abort', () => reply.raw.destroy());
+    place.growTo(1);
+    const headers = { 'content-disposition': `attachment; filename="${folder}.tar.gz"`, 'cache-control': 'no-store' };
+    return reply.type(downloadExport.replyType).headers(headers).send(archive.once('close', place.release));
+  });
+}
