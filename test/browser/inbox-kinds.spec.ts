@@ -140,8 +140,8 @@ test.describe('offline after a restart', () => {
     await button(page, 'Back').click();
     await button(page, 'Clear search').click();
 
-    await button(page, 'Filter by token').click();
-    await page.getByRole('radio', { name: 'Default' }).click();
+    await button(page, 'Filters').click();
+    await page.getByRole('checkbox', { name: 'Default' }).click();
     await expectTitles(page, ['Last', 'Disk full']);
     await row(page, 'Disk full').click();
     const earlier = page.getByRole('listitem').last();

@@ -54,9 +54,9 @@ test('the list narrows by unread, topic, token and title, in Chinese too', async
   await expectTitles(page, ['Disk 95% full']);
   await button(page, 'Clear search').click();
 
-  await button(page, 'Filter by token').click();
+  await button(page, 'Filters').click();
   await expectAccessible(page);
-  await show(page, 'CI');
+  await page.getByRole('checkbox', { name: 'CI' }).click();
   await expectTitles(page, ['Build failed']);
   await button(page, 'Show all').click();
   await expect(rows(page)).toHaveCount(3);

@@ -56,6 +56,12 @@ async function openSqliteCache(): Promise<InboxCache> {
       }),
     idsWithoutBody: () =>
       select('select json_quote(id) as json from items where id not in (select id from bodies) order by seq desc'),
+    idsWithText: (text) =>
+      select(
+        `select json_quote(id) as json from items join bodies using (id)
+         where instr(lower(bodies.json), ?) order by seq desc`,
+        text,
+      ),
     saveBodies: (messages) =>
       inTurn(() =>
         run(

@@ -5,12 +5,13 @@ import type { AlertStatus } from '@multipush/contract/message';
 import { useStore } from 'zustand';
 import { useRouteQuery } from '../api/queries.ts';
 import { useInbox } from '../inbox/context.ts';
+import { isSpecific } from '../inbox/filter.ts';
 
 /** More would push the messages out of sight. */
 export const ALERTS_ON_TOP = 3;
 
 /** Not above the answer to a narrower question, where they would pass for part of it. */
-export const showsOpenAlerts = ({ filter, search, tokenId }: InboxFilter) => filter !== 'topic' && !search && !tokenId;
+export const showsOpenAlerts = (asked: InboxFilter) => ['all', 'unread'].includes(asked.filter) && !isSpecific(asked);
 
 export type ListedAlert = AlertStatus & { title: string };
 

@@ -21,6 +21,8 @@ export interface InboxCache {
   commit(change: { head: InboxHead; changed: InboxItem[]; removedIds: string[] }): Promise<void>;
   /** Newest first. */
   idsWithoutBody(): Promise<string[]>;
+  /** Newest first: those whose bodies, as JSON with its ASCII in lower case, hold this text. */
+  idsWithText(text: string): Promise<string[]>;
   /** Skips any message whose row has gone. */
   saveBodies(messages: KeptMessage[]): Promise<void>;
   readBody(id: string): Promise<KeptMessage | undefined>;

@@ -1,4 +1,4 @@
-import { getMessage, type InboxItem, listMessages } from '@multipush/contract/inbox';
+import { getMessage, type InboxFilter, type InboxItem, listMessages } from '@multipush/contract/inbox';
 import { limits } from '@multipush/contract/limits';
 import { createStore } from 'zustand/vanilla';
 import { hasCode } from '../api/api-error.ts';
@@ -18,6 +18,7 @@ import {
   withChanges,
   withOlderPage,
 } from './replica.ts';
+import { searchBodies } from './search.ts';
 import { type Change, sendWrite, type Write } from './writes.ts';
 
 export interface InboxState extends Kept {
@@ -182,6 +183,21 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
     void sync();
   }
 
+  async function enqueueInParts(ids: string[], writeOf: (ids: string[]) => Write) {
+    const size = limits.largestPage;
+    const parts = Array.from({ length: Math.ceil(ids.length / size) }, (_, at) =>
+      ids.slice(at * size, (at + 1) * size),
+    );
+    await Promise.all(parts.map((part) => enqueue(writeOf(part))));
+  }
+
+  /** It replaces any that waits for the same message, since an outbox keeps no order. */
+  function setStar(id: string, isStarred: boolean) {
+    outbox?.remove(userId, { type: 'star', id, isStarred: !isStarred });
+    update({ pending: store.getState().pending.filter((write) => write.type !== 'star' || write.id !== id) });
+    return enqueue({ type: 'star', id, isStarred });
+  }
+
   const now = () => new Date().toISOString();
 
   return {
@@ -200,6 +216,10 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
     markAllRead: (newest: InboxItem) =>
       enqueue({ type: 'readAll', upToSeq: newest.seq, upToId: newest.id, readAt: now() }),
     remove: (id: string) => enqueue({ type: 'delete', id }),
+    markSeveralRead: (all: string[]) => enqueueInParts(all, (ids) => ({ type: 'readSeveral', ids, readAt: now() })),
+    removeSeveral: (all: string[]) => enqueueInParts(all, (ids) => ({ type: 'deleteSeveral', ids })),
+    setStar,
+    searchBodies: (asked: InboxFilter, stop: AbortSignal) => loaded.then(() => searchBodies(cache, asked, stop)),
     close() {
       lifetime.abort();
       clearTimeout(retryTimer);

@@ -15,6 +15,10 @@ export function createMemoryCache(): InboxCache {
       for (const item of change.changed) rows.set(item.id, { ...rows.get(item.id), item });
     },
     idsWithoutBody: async () => newestFirst().flatMap(({ item, body }) => (body ? [] : item.id)),
+    idsWithText: async (text) =>
+      newestFirst().flatMap(({ item, body }) =>
+        body && JSON.stringify(body).toLowerCase().includes(text) ? item.id : [],
+      ),
     async saveBodies(messages) {
       for (const body of messages) {
         const row = rows.get(body.id);

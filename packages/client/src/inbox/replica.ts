@@ -50,6 +50,7 @@ export function changesBeyond({ items, floor }: Replica, changes: InboxPage): Ch
     ...changes.items.flatMap(({ id, seq, alert, question }) =>
       seq < floor && (alert ?? question) ? { type: 'state' as const, id, state: { alert, question } } : [],
     ),
+    ...changes.items.flatMap(({ id, seq, isStarred }) => (seq < floor ? { type: 'star' as const, id, isStarred } : [])),
     ...changes.removedIds.flatMap((id) => (held.has(id) ? [] : { type: 'delete' as const, id })),
   ];
 }

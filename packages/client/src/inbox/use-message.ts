@@ -38,9 +38,9 @@ export function useOpenedMessage(id: string) {
   const { data, error, refetch } = useShownMessage(id);
   const occurrences = useOccurrencePages(id);
   const gone = [error, occurrences.error].find((failure) => hasCode(failure, 'message_not_found', 'invalid_request'));
-  const count = occurrences.data?.find((item) => item.id === id)?.count;
+  const fresh = occurrences.data?.find((item) => item.id === id) ?? data;
   return {
-    data: data && !gone ? { ...data, count: count ?? data.count } : undefined,
+    data: data && fresh && !gone ? { ...data, count: fresh.count, isStarred: fresh.isStarred } : undefined,
     error: gone ?? error,
     isGone: Boolean(gone),
     refetch,

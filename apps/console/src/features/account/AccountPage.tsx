@@ -1,4 +1,5 @@
 import { Button, Group } from '@mantine/core';
+import { useExport } from '@multipush/client/account/use-export';
 import { useAccountWords } from '@multipush/client/account/words';
 import { privacyPolicy } from '@multipush/client/consent/policy';
 import { useLocalized } from '@multipush/client/i18n/words';
@@ -14,9 +15,12 @@ import { Methods } from './Methods.tsx';
 import { Profile } from './Profile.tsx';
 import { SignOutButton } from './SignOutButton.tsx';
 
+const download = (href: string) => Object.assign(document.createElement('a'), { href, download: '' }).click();
+
 export function AccountPage() {
   const t = useAccountWords();
   const localized = useLocalized();
+  const exporting = useExport(download);
   const [dialog, show] = useState<'policy' | 'deletion'>();
   const close = () => show(undefined);
   return (
@@ -30,6 +34,9 @@ export function AccountPage() {
       <Group justify="space-between">
         <Button variant="default" onClick={() => show('policy')}>
           {localized(privacyPolicy.title)}
+        </Button>
+        <Button variant="default" me="auto" onClick={exporting.start}>
+          {exporting.label}
         </Button>
         <Button variant="light" color="danger" onClick={() => show('deletion')}>
           {t('deleteAccount')}

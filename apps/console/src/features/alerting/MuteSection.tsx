@@ -1,13 +1,13 @@
 import { Text } from '@mantine/core';
 import { type MuteSource, useMute } from '@multipush/client/alerting/use-mutes';
 import { useAlertingWords } from '@multipush/client/alerting/words';
-import { KeyRound, type LucideIcon, Rss } from 'lucide-react';
+import { KeyRound, type LucideIcon, Rss, Tag } from 'lucide-react';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { MuteMenu } from './MuteMenu.tsx';
 
-const icons = { tokens: KeyRound, topics: Rss };
+const icons = { tokens: KeyRound, topics: Rss, tags: Tag };
 
 export function MuteSection({ kind, sources }: { kind: keyof typeof icons; sources: MuteSource[] }) {
   const t = useAlertingWords();

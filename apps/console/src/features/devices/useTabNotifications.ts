@@ -5,14 +5,17 @@ import { firstPictureIn } from '@multipush/contract/attachments';
 import type { InboxItem } from '@multipush/contract/inbox';
 import { isLouder } from '@multipush/contract/message';
 import type { ReplyOf } from '@multipush/contract/route';
+import { hasTag } from '@multipush/contract/tags';
 import { useEffect, useEffectEvent } from 'react';
 import { useNavigate } from 'react-router';
 
 type Alerting = ReplyOf<typeof getAlerting>;
 
-function isMuted({ topicId, tokenId }: InboxItem, { mutes }: Alerting) {
-  const mute = mutes.find(({ sourceId }) => sourceId === (topicId ?? tokenId));
-  return mute && (!mute.until || Date.parse(mute.until) > Date.now());
+function isMuted({ topicId, tokenId, tags }: InboxItem, { mutes, tagMutes }: Alerting) {
+  return [
+    ...mutes.filter(({ sourceId }) => sourceId === (topicId ?? tokenId)),
+    ...tagMutes.filter(({ tag }) => hasTag(tags, tag)),
+  ].some(({ until }) => !until || Date.parse(until) > Date.now());
 }
 
 function isInQuietHours({ quietHours, timeZone }: Alerting) {

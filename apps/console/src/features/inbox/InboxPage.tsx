@@ -1,10 +1,12 @@
 import { Button, Text } from '@mantine/core';
 import { showsOpenAlerts } from '@multipush/client/alerting/use-open-alerts';
 import { useUnreadCount } from '@multipush/client/inbox/context';
+import { useFindingWords } from '@multipush/client/inbox/finding-words';
 import { useMarkAllRead } from '@multipush/client/inbox/use-actions';
 import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
+import { useSeveral } from '@multipush/client/inbox/use-several';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import { CheckCheck, CloudOff, Inbox, MailOpen, Rss, SearchX } from 'lucide-react';
+import { CheckCheck, CloudOff, Inbox, MailOpen, Rss, SearchX, SquareCheck, Star } from 'lucide-react';
 import { Link } from 'react-router';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -16,6 +18,7 @@ import { InboxFilters } from './InboxFilters.tsx';
 import { KeyHints, KeyList } from './KeyHints.tsx';
 import { MessagePane } from './MessagePane.tsx';
 import { MessageRows } from './MessageRows.tsx';
+import { SelectionActions } from './SelectionActions.tsx';
 import { useShortcuts } from './shortcuts.ts';
 import { useFilter } from './useFilter.ts';
 import { useScrollPlace } from './useScrollPlace.ts';
@@ -28,24 +31,49 @@ const emptyLooks = {
   noMatchHere: { icon: CloudOff },
   noUnread: { icon: CheckCheck, tone: 'success' },
   noTopic: { icon: Rss },
+  noStarred: { icon: Star },
 } as const;
 
 export function InboxPage() {
   const t = useInboxWords();
   const own = useWords();
+  const finding = useFindingWords();
   const count = useUnreadCount();
   const readAll = useMarkAllRead(t('markAllRead'));
   const [filter, setFilter] = useFilter();
   const list = useInboxList(filter);
   const { id, rows, open, openOlder, openNewer, openNeighbour } = useSelection(list, filter);
   const { ref, firstInSight } = useScrollPlace({ ...list, data: rows });
+  const several = useSeveral(rows);
 
   function openFirst() {
     const first = firstInSight();
     if (first) open(first.id);
   }
 
-  useShortcuts({ older: id ? openOlder : openFirst, newer: openNewer, close: () => id && open(), readAll });
+  async function removeSeveral() {
+    if ((await several.remove()) && id && several.ids.includes(id)) open();
+  }
+
+  useShortcuts({
+    older: id ? openOlder : openFirst,
+    newer: openNewer,
+    close: several.ticked ? several.stop : () => id && open(),
+    select: () => (id ? several.toggle(id) : several.start()),
+    remove: several.ticked && removeSeveral,
+    readAll,
+  });
+
+  const actions = several.ticked ? (
+    <SelectionActions several={several} onDelete={removeSeveral} />
+  ) : (
+    <>
+      {Boolean(rows?.length) && (
+        <IconButton icon={SquareCheck} label={finding('selectSeveral')} onClick={several.start} />
+      )}
+      {count > 0 && <IconButton icon={CheckCheck} label={t('markAllRead')} onClick={readAll} />}
+    </>
+  );
 
   const { whyEmpty, error, hasMore, isLoadingMore, loadMore } = list;
   const firstStep = whyEmpty === 'empty' && (
@@ -59,8 +87,8 @@ export function InboxPage() {
       {/* Above both panes, so that an outage shows wherever the reader has scrolled. */}
       {rows && <FailureBanner query={list} />}
       <Split
-        title={t('title')}
-        actions={count > 0 && <IconButton icon={CheckCheck} label={t('markAllRead')} onClick={readAll} />}
+        title={several.ticked ? several.title : t('title')}
+        actions={actions}
         filters={
           <>
             <InboxFilters value={filter} onChange={setFilter} />
@@ -69,7 +97,11 @@ export function InboxPage() {
         }
         list={
           <>
-            {rows ? <MessageRows ref={ref} items={rows} currentId={id} /> : <Awaiting query={list} />}
+            {rows ? (
+              <MessageRows ref={ref} items={rows} currentId={id} search={filter.search} several={several} />
+            ) : (
+              <Awaiting query={list} />
+            )}
             {rows?.length === 0 && !isLoadingMore && (
               <EmptyState
                 {...emptyLooks[whyEmpty]}
@@ -94,7 +126,7 @@ export function InboxPage() {
         footer={<KeyHints />}
       >
         {id ? (
-          <MessagePane key={id} id={id} onDeleted={openNeighbour} />
+          <MessagePane key={id} id={id} isSelecting={Boolean(several.ticked)} onDeleted={openNeighbour} />
         ) : (
           <EmptyState icon={MailOpen} title={own(rows?.length ? 'pick' : 'keys')} action={<KeyList />} />
         )}

@@ -1,4 +1,4 @@
-import { Button, Divider, Group, Paper, Stack, Table, Text, Title } from '@mantine/core';
+import { Badge, Button, Divider, Group, Paper, Stack, Table, Text, Title } from '@mantine/core';
 import { isLongTitle } from '@multipush/client/inbox/title';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Message } from '@multipush/contract/inbox';
@@ -15,7 +15,7 @@ const Attachments = lazy(() => import('../files/Attachments.tsx'));
 
 /** A message, a post or a draft of either, as its reader sees it. It belongs on the `surface` colour. */
 export function Letter({ message, aboveBody }: { message: Partial<Message>; aboveBody?: ReactNode }) {
-  const { title, createdAt } = message;
+  const { id, title, createdAt, tags } = message;
   return (
     <Stack component="article" gap="lg">
       <Stack gap="sm">
@@ -26,6 +26,17 @@ export function Letter({ message, aboveBody }: { message: Partial<Message>; abov
         )}
         <Group>
           <MessageBadges item={message} />
+          {tags?.map((tag) => (
+            <Badge
+              key={tag}
+              component="a"
+              href={id && `#/inbox?tag=${encodeURIComponent(tag)}`}
+              color="neutral"
+              style={{ cursor: 'revert' }}
+            >
+              #{tag}
+            </Badge>
+          ))}
           {createdAt && (
             <Group ms="auto">
               <Time at={createdAt} as="full" />

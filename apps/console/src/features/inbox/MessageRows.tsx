@@ -2,14 +2,18 @@ import { Group, Text } from '@mantine/core';
 import { useTargetLook } from '@multipush/client/channels/use-targets';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { priorityTones } from '@multipush/client/inbox/priority';
+import { splitAtWords } from '@multipush/client/inbox/search';
+import type { Several } from '@multipush/client/inbox/use-several';
+import { tagLabels } from '@multipush/client/inbox/use-tags';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
-import { type LucideIcon, Rss } from 'lucide-react';
-import { memo, type Ref } from 'react';
+import { type LucideIcon, Rss, Square, SquareCheck, Star } from 'lucide-react';
+import { type ComponentProps, memo, type Ref, type SyntheticEvent } from 'react';
 import { useLocation } from 'react-router';
 import { channelIcon } from '../../ui/channelIcon.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import rowClasses from '../../ui/Row.module.css';
+import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { AlertBadge } from '../alerting/AlertBadge.tsx';
 import { QuestionBadge } from '../questions/QuestionBadge.tsx';
 import classes from './inbox.module.css';
@@ -18,11 +22,13 @@ import { MessageBadges } from './MessageBadges.tsx';
 interface ListProps {
   items: InboxItem[];
   currentId?: string;
+  search?: string;
+  several: Several;
   ref: Ref<HTMLDivElement>;
 }
 
-export function MessageRows({ items, currentId, ref }: ListProps) {
-  const { search } = useLocation();
+export function MessageRows({ items, currentId, search, several, ref }: ListProps) {
+  const location = useLocation();
   const time = useTimeText();
   const lookOf = useTargetLook();
   // Nearly every message goes to the app, so any other channel says more.
@@ -35,10 +41,13 @@ export function MessageRows({ items, currentId, ref }: ListProps) {
         <MessageRow
           key={item.id}
           item={item}
-          href={`#/inbox/${item.id}${search}`}
+          href={`#/inbox/${item.id}${location.search}`}
           icon={iconOf(item)}
           time={time.short(item.createdAt)}
           isCurrent={item.id === currentId}
+          search={search}
+          isSelected={several.ticked?.has(item.id)}
+          onToggle={several.toggle}
         />
       ))}
     </div>
@@ -51,7 +60,29 @@ interface Props {
   icon: LucideIcon;
   time: string;
   isCurrent: boolean;
+  search?: string;
+  /** Given, it makes the row a checkbox. */
+  isSelected?: boolean;
+  onToggle: (id: string) => void;
 }
+
+/** The row stays the same element, so that the list keeps its place. */
+function asCheckbox(isChecked: boolean, toggle: () => void): ComponentProps<'a'> {
+  function press(event: SyntheticEvent) {
+    event.preventDefault();
+    event.stopPropagation();
+    toggle();
+  }
+  return {
+    role: 'checkbox',
+    'aria-checked': isChecked,
+    onClick: press,
+    onKeyDown: (event) => event.key === ' ' && press(event),
+  };
+}
+
+const marked = (text: string, search?: string) =>
+  splitAtWords(text, search).map((part, index) => (index % 2 ? <mark key={index}>{part}</mark> : part));
 
 function reveal(row: HTMLElement | null) {
   row?.scrollIntoView({ block: 'nearest' });
@@ -59,8 +90,20 @@ function reveal(row: HTMLElement | null) {
 }
 
 // A plain anchor, because every router link draws again on every navigation.
-const MessageRow = memo(function MessageRow({ item, href, icon, time, isCurrent }: Props) {
+const MessageRow = memo(function MessageRow({
+  item,
+  href,
+  icon,
+  time,
+  isCurrent,
+  search,
+  isSelected,
+  onToggle,
+}: Props) {
   const t = useInboxWords();
+  const tags = tagLabels(item.tags);
+  const line = item.match ?? item.preview;
+  const Tick = isSelected ? SquareCheck : Square;
   return (
     <a
       ref={isCurrent ? reveal : undefined}
@@ -68,27 +111,38 @@ const MessageRow = memo(function MessageRow({ item, href, icon, time, isCurrent 
       className={`${rowClasses.row} ${classes.row}`}
       aria-current={isCurrent || undefined}
       data-testid="message"
+      {...(isSelected !== undefined && asCheckbox(isSelected, () => onToggle(item.id)))}
     >
       {!item.readAt && <span role="img" aria-label={t('unread')} className={classes.dot} />}
-      <IconTile icon={icon} tone={priorityTones[item.priority]} />
+      {isSelected === undefined ? (
+        <IconTile icon={icon} tone={priorityTones[item.priority]} />
+      ) : (
+        <Tick className={classes.tick} />
+      )}
       <div className={rowClasses.words}>
         <Group wrap="nowrap" align="baseline">
           <Text fz={14} lh="20px" fw={item.readAt ? 400 : 600} flex={1} truncate>
-            {item.title}
+            {marked(item.title, search)}
           </Text>
+          {item.isStarred && <Star role="img" aria-label={t('starred')} size={12} className={classes.starred} />}
           <Text component="time" dateTime={item.createdAt} size="xs" c="dimmed">
             {time}
           </Text>
         </Group>
-        {item.preview && item.preview !== item.title && (
+        {line && line !== item.title && (
           <Text size="sm" c="dimmed" truncate>
-            {item.preview}
+            {marked(line, search)}
           </Text>
         )}
-        <Group gap={6} mt={2} wrap="nowrap">
+        <Group gap={6} mt={2} wrap={tags.length > 0 ? 'wrap' : 'nowrap'}>
           {item.alert?.isTracked && <AlertBadge alert={item.alert} />}
           {item.question && <QuestionBadge question={item.question} />}
           <MessageBadges item={item} />
+          {tags.map((tag) => (
+            <ToneBadge key={tag} mayShrink>
+              {tag}
+            </ToneBadge>
+          ))}
         </Group>
       </div>
     </a>

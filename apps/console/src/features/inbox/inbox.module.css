@@ -10,6 +10,30 @@
   &[aria-current] {
     outline: none;
   }
+  &[aria-checked='true'] {
+    background: var(--ground);
+  }
+  & mark {
+    border-radius: 2px;
+    background: var(--accentTint);
+    color: var(--accent);
+    font-weight: 600;
+  }
+}
+.tick {
+  flex: none;
+  width: 36px;
+  height: 36px;
+  padding: 8px;
+  color: var(--muted);
+  [aria-checked='true'] > & {
+    color: var(--accent);
+  }
+}
+.starred,
+.starred svg {
+  color: var(--accent);
+  fill: currentColor;
 }
 .dot {
   position: absolute;

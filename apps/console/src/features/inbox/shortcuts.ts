@@ -7,6 +7,8 @@ export const shortcuts = [
   { action: 'pageDown', keys: ['Space', 'PageDown'], caps: ['Space'] },
   { action: 'pageUp', keys: ['Shift+Space', 'PageUp'], caps: ['⇧ Space'] },
   { action: 'link', keys: ['o'], caps: ['O'] },
+  { action: 'star', keys: ['s'], caps: ['S'] },
+  { action: 'select', keys: ['x'], caps: ['X'] },
   { action: 'remove', keys: ['#', 'Delete', 'Backspace'], caps: ['#', 'Del'] },
   { action: 'close', keys: ['Escape'], caps: ['Esc'] },
   { action: 'search', keys: ['/'], caps: ['/'] },

@@ -3,16 +3,12 @@ import { useState } from 'react';
 import { useLocation, useNavigate } from 'react-router';
 
 function filterOf(query: string): InboxFilter {
-  const { filter, search, tokenId } = Object.fromEntries(new URLSearchParams(query));
-  return { filter: 'all', ...InboxFilter.safeParse({ filter, search, tokenId }).data };
+  return { filter: 'all', ...InboxFilter.safeParse(Object.fromEntries(new URLSearchParams(query))).data };
 }
 
-function queryOf({ filter, search, tokenId }: InboxFilter) {
-  const params = new URLSearchParams({
-    ...(filter !== 'all' && { filter }),
-    ...(search && { search }),
-    ...(tokenId && { tokenId }),
-  });
+function queryOf({ filter, ...others }: InboxFilter) {
+  const params = new URLSearchParams(filter === 'all' ? {} : { filter });
+  for (const [name, value] of Object.entries(others)) if (value) params.set(name, value);
   return params.size > 0 ? `?${params.toString()}` : '';
 }
 

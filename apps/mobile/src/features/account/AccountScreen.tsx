@@ -1,4 +1,5 @@
 import { useDevices } from '@multipush/client/account/use-devices';
+import { useExport } from '@multipush/client/account/use-export';
 import { useMethodNames } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useKeyWords } from '@multipush/client/api-keys/words';
@@ -7,6 +8,7 @@ import { privacyPolicy } from '@multipush/client/consent/policy';
 import { useLocalized } from '@multipush/client/i18n/words';
 import { useSignInWords } from '@multipush/client/sign-in/words';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import KeySquare from 'lucide-react-native/icons/key-square';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -16,6 +18,7 @@ import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { signOut } from '../../state/session.ts';
 import { useUser } from '../../state/user.ts';
@@ -42,6 +45,7 @@ export function AccountScreen() {
   const { serverUrl } = useApi();
   const { methods } = useUser();
   const deviceCount = useDevices().data?.length;
+  const exporting = useExport((url) => Linking.openURL(url));
   const [isChoosingServer, setChoosingServer] = useState(false);
 
   async function askToSignOut() {
@@ -82,6 +86,7 @@ export function AccountScreen() {
           onPress={() => setChoosingServer(true)}
         />
         <Row icon={KeySquare} title={keyWords('title')} onPress={() => navigation.navigate('ApiKeys')} />
+        <Row icon={Download} title={exporting.label} onPress={exporting.start} />
         <Row icon={ShieldCheck} title={localized(privacyPolicy.title)} onPress={() => navigation.navigate('Privacy')} />
       </Group>
       <Group>

@@ -1,20 +1,21 @@
 import { showsOpenAlerts } from '@multipush/client/alerting/use-open-alerts';
 import { useUnreadCount } from '@multipush/client/inbox/context';
+import { useFindingWords } from '@multipush/client/inbox/finding-words';
 import { useMarkAllRead } from '@multipush/client/inbox/use-actions';
 import { type InboxList, useInboxList } from '@multipush/client/inbox/use-inbox-list';
-import { useTokenChoices } from '@multipush/client/inbox/use-token-choices';
+import { useSeveral } from '@multipush/client/inbox/use-several';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { space } from '@multipush/client/theme';
 import type { InboxFilter } from '@multipush/contract/inbox';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Inbox from 'lucide-react-native/icons/inbox';
-import ListFilter from 'lucide-react-native/icons/list-filter';
 import Rss from 'lucide-react-native/icons/rss';
 import SearchX from 'lucide-react-native/icons/search-x';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import type { EmptyStateProps } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -25,54 +26,65 @@ import { Stack } from '../../ui/Stack.tsx';
 import { WhileShown } from '../../ui/WhileShown.tsx';
 import { OpenAlerts } from '../alerting/alerts/OpenAlerts.tsx';
 import { PushBanner } from '../notifications/PushBanner.tsx';
+import { FilterBanner, FilterButton } from './Filters.tsx';
 import { MessageList } from './MessageList.tsx';
-import { TokenFilter } from './TokenFilter.tsx';
+import { SelectionActions, SelectionControls } from './SelectionActions.tsx';
 
-const FILTERS = ['all', 'unread', 'topic'] as const;
+const FILTERS = ['all', 'unread', 'topic', 'starred'] as const;
 
 export function InboxScreen() {
   const t = useInboxWords();
-  const [filter, setFilter] = useState<InboxFilter['filter']>('all');
-  const [search, setSearch] = useState('');
-  const [tokenId, setTokenId] = useState<string>();
-  const tokens = useTokenChoices(tokenId);
-  const token = tokens.find(({ id }) => id === tokenId);
-  const shown = { filter, search, tokenId };
+  const finding = useFindingWords();
+  const [shown, show] = useState<InboxFilter>({ filter: 'all' });
   const list = useInboxList(shown);
+  const several = useSeveral(list.data);
   const empty = useEmptyState(list);
   const header = showsOpenAlerts(shown) ? <OpenAlerts /> : undefined;
 
-  const actions = (
+  const actions = several.ticked ? (
+    <SelectionControls several={several} />
+  ) : (
     <>
-      <TokenFilter tokens={tokens} chosenId={tokenId} onChoose={setTokenId} />
+      <FilterButton value={shown} onChange={show} />
+      <IconButton
+        icon={SquareCheck}
+        label={finding('selectSeveral')}
+        disabled={!list.data?.length}
+        onPress={several.start}
+      />
       <MarkAllRead />
     </>
   );
   return (
-    <Screen title={t('title')} actions={actions} scroll={false}>
+    <Screen
+      title={several.ticked ? several.title : t('title')}
+      actions={actions}
+      footer={several.ticked && <SelectionActions several={several} />}
+      scroll={false}
+    >
       <Stack gap="sm" style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
-        <SearchField label={t('search')} value={search} onChange={setSearch} />
+        <SearchField label={t('search')} value={shown.search ?? ''} onChange={(search) => show({ ...shown, search })} />
         <Segmented
           label={t('show')}
           options={FILTERS.map((value) => ({ value, label: t(value) }))}
-          value={filter}
-          onChange={setFilter}
+          value={shown.filter}
+          onChange={(filter) => show({ ...shown, filter })}
         />
       </Stack>
       <PushBanner />
-      {token && (
-        <Banner
-          flush
-          tone="neutral"
-          icon={ListFilter}
-          text={t('onlyToken', { name: token.name })}
-          action={{ label: t('showAll'), onPress: () => setTokenId(undefined) }}
-        />
-      )}
+      <FilterBanner value={shown} onChange={show} />
       <QueryState flush query={list}>
         {(items) => (
           <WhileShown>
-            <MessageList key={JSON.stringify(shown)} {...list} items={items} header={header} empty={empty} />
+            <MessageList
+              key={JSON.stringify(shown)}
+              {...list}
+              items={items}
+              search={shown.search}
+              several={several}
+              header={header}
+              empty={empty}
+            />
           </WhileShown>
         )}
       </QueryState>
@@ -93,6 +105,7 @@ const emptyLooks = {
   noMatchHere: { icon: CloudOff, tone: 'neutral' },
   noUnread: { icon: CheckCheck, tone: 'success' },
   noTopic: { icon: Rss },
+  noStarred: { icon: Star },
 } as const;
 
 function useEmptyState({ whyEmpty }: InboxList): EmptyStateProps {

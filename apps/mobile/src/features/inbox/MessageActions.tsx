@@ -1,3 +1,5 @@
+import { type MuteSource, tagSource } from '@multipush/client/alerting/use-mutes';
+import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useSourceActions } from '@multipush/client/inbox/use-actions';
 import { useInboxWords } from '@multipush/client/inbox/words';
@@ -8,23 +10,33 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Rss from 'lucide-react-native/icons/rss';
 import Send from 'lucide-react-native/icons/send';
+import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Menu } from '../../ui/Sheet.tsx';
 import { useCopy } from '../../ui/useCopy.ts';
 import { MuteButton } from '../alerting/silence/MuteButton.tsx';
+import { MuteSheet } from '../alerting/silence/MuteSheet.tsx';
 import { useDeleteItem } from './useDeleteItem.ts';
 
 export function MessageActions({ message }: { message: Message }) {
   const { id: messageId, topicId, title } = message;
+  // An earlier version cached messages without them.
+  const tags = message.tags ?? [];
   const t = useInboxWords();
   const common = useCommonWords();
+  const alerting = useAlertingWords();
   const navigation = useAppNavigation();
   const copy = useCopy();
   const remove = useDeleteItem(message, () => navigation.goBack());
   const { mutable, reportable, viewableTopicId } = useSourceActions(message);
   const [isOpen, setOpen] = useState(false);
+  const [muting, setMuting] = useState<MuteSource>();
+
+  const tagMutes = tags
+    .map(tagSource)
+    .map((tag) => ({ title: alerting('muteSource', { name: tag.name }), icon: Tag, onPress: () => setMuting(tag) }));
 
   const origin = topicId
     ? viewableTopicId !== undefined && {
@@ -42,7 +54,8 @@ export function MessageActions({ message }: { message: Message }) {
       {mutable && <MuteButton source={mutable} />}
       <IconButton icon={Copy} label={t('copyMessage')} onPress={() => copy(toText(parseBody(message)) || title)} />
       <IconButton icon={Ellipsis} label={common('more')} onPress={() => setOpen(true)} />
-      {isOpen && <Menu title={title} items={[origin, remove]} onClose={() => setOpen(false)} />}
+      {isOpen && <Menu title={title} items={[origin, ...tagMutes, remove]} onClose={() => setOpen(false)} />}
+      {muting && <MuteSheet source={muting} onClose={() => setMuting(undefined)} />}
     </>
   );
 }

@@ -2,11 +2,13 @@ import { useErrorText } from '@multipush/client/i18n/errors';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { isLongTitle } from '@multipush/client/inbox/title';
 import { useOpenedMessage } from '@multipush/client/inbox/use-message';
+import { tagLabels } from '@multipush/client/inbox/use-tags';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { KeptMessage } from '@multipush/contract/inbox';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Divider } from '../../ui/Divider.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -24,6 +26,7 @@ import { MessageActions } from './MessageActions.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 import { MessageBody } from './MessageBody.tsx';
 import { MessageParams } from './MessageParams.tsx';
+import { StarButton } from './Star.tsx';
 
 export function MessageDetailScreen({ route }: ScreenProps<'MessageDetail'>) {
   const t = useInboxWords();
@@ -57,11 +60,23 @@ function Letter({ message }: { message: KeptMessage }) {
     <>
       <NewerBanner message={message} />
       <Stack gap="sm">
-        <Text role="heading" aria-level={2} variant={isLongTitle(message.title) ? 'heading' : 'title'} selectable>
-          {message.title}
-        </Text>
+        <Stack row gap="xs">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={isLongTitle(message.title) ? 'heading' : 'title'}
+            selectable
+            style={{ flex: 1 }}
+          >
+            {message.title}
+          </Text>
+          <StarButton message={message} />
+        </Stack>
         <Stack row wrap gap="sm">
           <MessageBadges item={message} />
+          {tagLabels(message.tags, Infinity).map((tag) => (
+            <Badge key={tag} label={tag} />
+          ))}
           <Text variant="caption" color="muted" tabular style={{ marginStart: 'auto' }}>
             {time.full(message.createdAt)}
           </Text>

@@ -1,4 +1,7 @@
 import { useInbox } from '@multipush/client/inbox/context';
+import { useFindingWords } from '@multipush/client/inbox/finding-words';
+import type { Several } from '@multipush/client/inbox/use-several';
+import { useStar } from '@multipush/client/inbox/use-star';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { space } from '@multipush/client/theme';
@@ -6,6 +9,8 @@ import type { InboxItem } from '@multipush/contract/inbox';
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
@@ -24,6 +29,8 @@ const NEAR_TOP = 40;
 
 interface Props {
   items: InboxItem[];
+  search?: string;
+  several: Several;
   header?: ReactElement;
   empty: EmptyStateProps;
   isLoadingMore: boolean;
@@ -32,7 +39,8 @@ interface Props {
   refetch: () => Promise<unknown>;
 }
 
-export function MessageList({ items, header, empty, isLoadingMore, isCutShort, loadMore, refetch }: Props) {
+export function MessageList(props: Props) {
+  const { items, search, several, header, empty, isLoadingMore, isCutShort, loadMore, refetch } = props;
   const navigation = useAppNavigation();
   const colors = useColors();
   const time = useTimeText();
@@ -66,8 +74,14 @@ export function MessageList({ items, header, empty, isLoadingMore, isCutShort, l
                 item={item}
                 icons={iconsOf(item)}
                 time={time.short(item.createdAt)}
-                onPress={() => navigation.navigate('MessageDetail', { messageId: item.id })}
-                onHold={() => setHeld(item)}
+                search={search}
+                isSelected={several.ticked?.has(item.id)}
+                onPress={() =>
+                  several.ticked
+                    ? several.toggle(item.id)
+                    : navigation.navigate('MessageDetail', { messageId: item.id })
+                }
+                onHold={() => (several.ticked ? several.toggle(item.id) : setHeld(item))}
               />
             )
           }
@@ -82,7 +96,7 @@ export function MessageList({ items, header, empty, isLoadingMore, isCutShort, l
           onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < NEAR_TOP)}
         />
       )}
-      {held && <RowMenu item={held} onClose={() => setHeld(undefined)} />}
+      {held && <RowMenu item={held} onSelect={() => several.toggle(held.id)} onClose={() => setHeld(undefined)} />}
     </View>
   );
 }
@@ -97,10 +111,13 @@ function CutShort() {
   );
 }
 
-function RowMenu({ item, onClose }: { item: InboxItem; onClose: () => void }) {
+function RowMenu({ item, onSelect, onClose }: { item: InboxItem; onSelect: () => void; onClose: () => void }) {
   const t = useInboxWords();
   const inbox = useInbox();
   const remove = useDeleteItem(item);
   const markRead = { title: t('markRead'), icon: Check, onPress: () => inbox.markRead(item.id) };
-  return <Menu title={item.title} items={[!item.readAt && markRead, remove]} onClose={onClose} />;
+  const { label, toggle } = useStar(item);
+  const star = { title: label, icon: Star, onPress: toggle };
+  const select = { title: useFindingWords()('select'), icon: SquareCheck, onPress: onSelect };
+  return <Menu title={item.title} items={[!item.readAt && markRead, star, select, remove]} onClose={onClose} />;
 }

@@ -1,12 +1,17 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { priorityTones } from '@multipush/client/inbox/priority';
+import { splitAtWords } from '@multipush/client/inbox/search';
+import { tagLabels } from '@multipush/client/inbox/use-tags';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { size, space } from '@multipush/client/theme';
 import type { ChannelIcon as IconName } from '@multipush/contract/channels';
 import type { InboxItem } from '@multipush/contract/inbox';
 import Rss from 'lucide-react-native/icons/rss';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useRef } from 'react';
-import { type GestureResponderEvent, Pressable, View } from 'react-native';
+import { type GestureResponderEvent, Pressable, Text as NativeText, View } from 'react-native';
+import { Badge } from '../../ui/Badge.tsx';
 import { ChannelIcon, channelIcons } from '../../ui/ChannelIcon.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -17,6 +22,7 @@ import { AlertBadge } from '../alerting/alerts/AlertBadge.tsx';
 import { CountBadge } from '../alerting/folding/CountBadge.tsx';
 import { QuestionBadge } from '../questions/QuestionBadge.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
+import { StarMark } from './Star.tsx';
 
 const DOT = 8;
 const SMALL_ICON = 13;
@@ -25,15 +31,29 @@ interface Props {
   item: InboxItem;
   icons: IconName[];
   time: string;
+  search?: string;
+  /** Given, it makes the row a checkbox. */
+  isSelected?: boolean;
   onPress: () => void;
   onHold: () => void;
 }
 
-export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPress, onHold }: Props) {
+export function MessageRow({
+  item,
+  icons: [mainIcon, ...otherIcons],
+  time,
+  search,
+  isSelected,
+  onPress,
+  onHold,
+}: Props) {
   const t = useInboxWords();
   const common = useCommonWords();
   const styles = useStyles();
   const tone = priorityTones[item.priority];
+  const tile = item.topicId ? <IconTile icon={Rss} tone={tone} /> : <ChannelIcon name={mainIcon} tone={tone} />;
+  const tags = tagLabels(item.tags);
+  const line = item.match ?? item.preview;
   const isHeld = useRef(false);
 
   function hold() {
@@ -48,7 +68,8 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
 
   return (
     <Pressable
-      role="button"
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
       testID="message"
       onPress={onPress}
       onLongPress={hold}
@@ -56,29 +77,44 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
       onTouchEnd={lift}
       accessibilityActions={[{ name: 'longpress', label: common('more') }]}
       onAccessibilityAction={onHold}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, isSelected && styles.selected, pressed && styles.pressed]}
     >
       {!item.readAt && <View role="img" aria-label={t('unread')} style={styles.dot} />}
-      {item.topicId ? <IconTile icon={Rss} tone={tone} /> : <ChannelIcon name={mainIcon} tone={tone} />}
+      {isSelected === undefined ? (
+        tile
+      ) : (
+        <View style={styles.tick}>
+          <Icon icon={isSelected ? SquareCheck : Square} color={isSelected ? 'accent' : 'muted'} size={24} />
+        </View>
+      )}
       <View style={styles.words}>
         <Stack row gap="sm" align="baseline">
           <Text strong={!item.readAt} numberOfLines={2} style={styles.title}>
-            {item.title}
+            <Marked text={item.title} search={search} />
           </Text>
+          {item.isStarred && <StarMark />}
           <Text variant="caption" color="muted" tabular>
             {time}
           </Text>
         </Stack>
-        {item.preview !== '' && item.preview !== item.title && (
+        {line !== '' && line !== item.title && (
           <Text variant="secondary" color="muted" numberOfLines={2}>
-            {item.preview}
+            <Marked text={line} search={search} />
           </Text>
         )}
-        <Stack row wrap={item.alert?.isTracked || Boolean(item.question)} gap="sm" style={styles.details}>
+        <Stack
+          row
+          wrap={item.alert?.isTracked || Boolean(item.question) || tags.length > 0}
+          gap="sm"
+          style={styles.details}
+        >
           {item.alert?.isTracked && <AlertBadge alert={item.alert} />}
           {item.question && <QuestionBadge question={item.question} />}
           <CountBadge count={item.count} />
           <MessageBadges item={item} />
+          {tags.map((tag) => (
+            <Badge key={tag} label={tag} />
+          ))}
           <Stack row wrap grow gap="sm" style={styles.otherIcons}>
             {otherIcons.map((name, index) => (
               <Icon key={index} icon={channelIcons[name] ?? channelIcons.bell} size={SMALL_ICON} />
@@ -87,6 +123,19 @@ export function MessageRow({ item, icons: [mainIcon, ...otherIcons], time, onPre
         </Stack>
       </View>
     </Pressable>
+  );
+}
+
+function Marked({ text, search }: { text: string; search?: string }) {
+  const styles = useStyles();
+  return splitAtWords(text, search).map((part, index) =>
+    index % 2 ? (
+      <NativeText key={index} style={styles.match}>
+        {part}
+      </NativeText>
+    ) : (
+      part
+    ),
   );
 }
 
@@ -99,6 +148,9 @@ const useStyles = makeStyles((colors) => ({
     userSelect: 'none',
   },
   pressed: { backgroundColor: colors.subtle },
+  selected: { backgroundColor: colors.ground },
+  tick: { width: size.tile, height: size.tile, alignItems: 'center', justifyContent: 'center' },
+  match: { color: colors.accent, backgroundColor: colors.accentTint, fontWeight: '600' },
   dot: {
     position: 'absolute',
     start: (space.lg - DOT) / 2,
