@@ -17,7 +17,7 @@ export function AlertsPage() {
   return (
     <Page title={t('title')}>
       <QueryState query={useAlertSettings()}>
-        {({ quietHours, tokens, topics }) => (
+        {({ quietHours, tokens, topics, tags }) => (
           <>
             <Banner tone="accent" text={t('scope')} />
             <QuietHoursSection saved={quietHours} />
@@ -32,6 +32,7 @@ export function AlertsPage() {
             </Section>
             <MuteSection kind="tokens" sources={tokens} />
             <MuteSection kind="topics" sources={topics} />
+            <MuteSection kind="tags" sources={tags} />
           </>
         )}
       </QueryState>

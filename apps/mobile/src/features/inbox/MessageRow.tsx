@@ -115,11 +115,13 @@ export function MessageRow({
           {tags.map((tag) => (
             <Badge key={tag} label={tag} />
           ))}
-          <Stack row wrap grow gap="sm" style={styles.otherIcons}>
-            {otherIcons.map((name, index) => (
-              <Icon key={index} icon={channelIcons[name] ?? channelIcons.bell} size={SMALL_ICON} />
-            ))}
-          </Stack>
+          {otherIcons.length > 0 && (
+            <Stack row wrap grow gap="sm" style={styles.otherIcons}>
+              {otherIcons.map((name, index) => (
+                <Icon key={index} icon={channelIcons[name] ?? channelIcons.bell} size={SMALL_ICON} />
+              ))}
+            </Stack>
+          )}
         </Stack>
       </View>
     </Pressable>

@@ -1,4 +1,5 @@
 import { statement, type Db } from '../../db/database.ts';
+import { rulesOf } from '../rules/store.ts';
 
 const selectAccount = statement(
   'select id, language, time_zone, quiet_hours, consent_at, created_at from users where id = $1',
@@ -21,12 +22,16 @@ const LISTS = {
   tagMutes: 'select tag, until from tag_mutes where user_id = $1',
   topics: `select id, name, description, category, schedule_note, visibility, status, subscriber_count, created_at
     from topics where owner_id = $1 and deleted_at is null`,
+  teams: 'select id, teams.name, role, joined_at from team_members join teams on id = team_id where user_id = $1',
   subscriptions: `select topic_id, name, subscriptions.created_at
     from subscriptions join topics on id = topic_id where user_id = $1`,
 };
 
 export async function setupOf(db: Db, userId: string) {
-  const setup: Record<string, unknown> = { account: (await selectAccount(db, userId))[0] };
+  const setup: Record<string, unknown> = {
+    account: (await selectAccount(db, userId))[0],
+    rules: (await rulesOf(db, userId)).items,
+  };
   for (const [name, select] of Object.entries(LISTS)) setup[name] = await statement(`${select} order by 1`)(db, userId);
   return setup;
 }
