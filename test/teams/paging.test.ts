@@ -15,7 +15,7 @@ import { answerQuestion, getAnswer } from '@multipush/contract/questions';
 import { getAlertStats } from '@multipush/contract/rota';
 import { getStats } from '@multipush/contract/stats';
 import { updateTeam } from '@multipush/contract/teams';
-import { createInstance } from '@multipush/contract/instances';
+import { createInstance, listInstances, updateInstance } from '@multipush/contract/instances';
 import { titlesAt } from '../alerting/scene.ts';
 import { pageLinkIn } from '../channels/adapter-suite.ts';
 import { bindAddress, bindingOf } from '../channels/bound/binding.ts';
@@ -152,6 +152,17 @@ test('quiet hours and mutes silence a member only while off call', async () => {
   await team.send({ title: 'Slower', priority: 'high' });
   await ana.send({ title: 'Her own' });
   expect(await rung()).toEqual(['Ana: Slower']);
+});
+
+test("a team's ladder follows a webhook to its new code", async ({ world }) => {
+  const { ana, team, fire, rungAfter } = await setUpTeam(world);
+  const webhook = await addWebhook(world, team);
+  await ana.call(updateTeam, { params: team, body: { ladder: { afterSeconds: 60, channels: ['webhook:ops'] } } });
+  const [instance] = (await team.asAdmin.call(listInstances)).items;
+  await team.asAdmin.call(updateInstance, { params: instance, body: { code: 'pager' } });
+  await fire();
+  await rungAfter({ minutes: 1 });
+  expect(titlesAt(webhook)).toEqual(['Down']);
 });
 
 test('a maintenance window delivers nothing, and what is still firing at its end pages', async ({ world }) => {

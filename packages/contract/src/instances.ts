@@ -85,7 +85,7 @@ export const updateInstance = route({
 });
 
 export const InstanceUse = z.object({
-  kind: z.enum(['token', 'heartbeat', 'rule', 'alert', 'message', 'question', 'scheduled']),
+  kind: z.enum(['token', 'heartbeat', 'rule', 'team', 'alert', 'message', 'question', 'scheduled']),
   id: Id.describe('For an alert, that of its latest message.'),
   name: z.string(),
   byCode: z.boolean().describe("False if it reaches the instance only as its type's default."),

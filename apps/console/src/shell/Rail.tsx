@@ -16,6 +16,7 @@ import {
   Send,
   ServerCog,
   ShieldCheck,
+  Users,
 } from 'lucide-react';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { NavLink } from 'react-router';
@@ -50,6 +51,7 @@ export function Rail({ onNavigate }: { onNavigate?: () => void }) {
         {link('inbox', Inbox, <Count value={unread} />)}
         {link('alerts', BellRing)}
         {link('heartbeats', HeartPulse)}
+        {link('teams', Users)}
       </div>
       <div>
         {heading(t('sendGroup'))}

@@ -9,6 +9,8 @@ import { useNotificationTaps } from '../features/notifications/useNotificationTa
 import { useNotificationTray } from '../features/notifications/useNotificationTray.ts';
 import { useShownReports } from '../features/notifications/useShownReports.ts';
 import { sendingScreens } from '../features/sending/screens.tsx';
+import { allInChosenTeam } from '../features/teams/Switcher.tsx';
+import { teamsScreens } from '../features/teams/screens.tsx';
 import { topicsScreens } from '../features/topics/screens.tsx';
 import { usePlatform } from '../platform/platform.ts';
 import { Navigation } from './Navigation.tsx';
@@ -18,8 +20,8 @@ const screens = {
   Tabs,
   ...inboxScreens,
   ...browserScreens,
-  ...sendingScreens,
-  ...channelsScreens,
+  ...allInChosenTeam({ ...sendingScreens, ...channelsScreens }),
+  ...teamsScreens,
   ...topicsScreens,
   ...accountScreens,
   ...alertingScreens,

@@ -9,6 +9,7 @@ import type { BrowserParams } from '../features/browser/screens.tsx';
 import type { ChannelsParams } from '../features/channels/screens.tsx';
 import type { InboxParams } from '../features/inbox/screens.tsx';
 import type { SendingParams } from '../features/sending/screens.tsx';
+import type { TeamsParams } from '../features/teams/screens.tsx';
 import type { TopicsParams } from '../features/topics/screens.tsx';
 
 type TabParams = Record<'Inbox' | 'Send' | 'Topics' | 'Account', undefined>;
@@ -18,6 +19,7 @@ type FeatureParams = InboxParams &
   SendingParams &
   ChannelsParams &
   TopicsParams &
+  TeamsParams &
   AccountParams &
   AlertingParams;
 

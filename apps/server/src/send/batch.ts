@@ -94,10 +94,10 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
     }
   }
 
-  function share(readers: Sender[], message: Plan['message'], { onlyTo }: Origin, replacesUnread = false) {
+  function share(readers: Sender[], message: Plan['message'], { onlyTo }: Origin) {
     for (const reader of readers) {
       if (onlyTo && reader.userId !== onlyTo) continue;
-      if (!replacesUnread) reader.unread++;
+      reader.unread++;
       senders.add(reader);
       memberEntries.push({ messageId: message.id, userId: reader.userId, teamId: message.userId, seq: ++reader.seq });
     }
@@ -121,12 +121,13 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
     senders.add(sender);
     messages.push(Object.assign(message, { seq: ++sender.seq }));
     deliveries.push(...plan.deliveries);
-    if (sender.readers) share(sender.readers, message, origin, last?.isUnread);
+    if (sender.readers) share(sender.readers, message, origin);
     const hasActions = draft.actions?.length || draft.allowReply;
     if (hasActions) withActions.push({ id: message.id, draft });
     if (draft.files?.length) files.push({ userId: sender.userId, messageId: message.id, files: draft.files });
     // A message with files or buttons is claimed from the database, which alone knows what has become of each.
-    else if (!hasActions) claimIfRoom(sender, plan, origin.sourceId ?? null);
+    // So is a team's repeat, as it alone knows whose badge that moves.
+    else if (!hasActions && !(last && sender.readers)) claimIfRoom(sender, plan, origin.sourceId ?? null);
     return { id: message.id, deliveries: plan.deliveries.map((each) => describe(each, sender.account)) };
   }
 

@@ -4,8 +4,8 @@ import type { Routing } from '../sending/routing.ts';
 import { useActingTeam } from '../teams/acting.ts';
 import { RING_THEN_TEXT, rowAfter, stepRowsOf } from './ladder.ts';
 
-/** Edits the `steps` of the form that it is in, which may be the ladder of a team itself. */
-export function useLadder(isTeams = false) {
+/** Edits the `steps` of the form that it is in. */
+export function useLadder() {
   const team = useActingTeam();
   const { control, getValues } = useFormContext<Routing>();
   const { fields: rows, append, remove, replace } = useFieldArray({ control, name: 'steps' });
@@ -13,10 +13,9 @@ export function useLadder(isTeams = false) {
     control,
     rows,
     team,
-    hint: rows.length > 0 ? 'stepsHint' : team && !isTeams ? 'teamHint' : 'hint',
     canAdd: rows.length < limits.escalationSteps,
     add: () => append({ ...rowAfter(getValues('steps').at(-1)), to: team && 'oncall' }, { shouldFocus: false }),
     remove: (index: number) => remove(index),
     applyPreset: () => replace(stepRowsOf(RING_THEN_TEXT)),
-  } as const;
+  };
 }

@@ -13,7 +13,7 @@ export const ALERTS_ON_TOP = 3;
 /** Not above the answer to a narrower question, where they would pass for part of it. */
 export const showsOpenAlerts = (asked: InboxFilter) => ['all', 'unread'].includes(asked.filter) && !isSpecific(asked);
 
-export type ListedAlert = AlertStatus & { title: string };
+export type ListedAlert = AlertStatus & Pick<InboxItem, 'title' | 'team'>;
 
 function firingAmong(rows: InboxItem[], limit: number) {
   const firing = rows.flatMap(({ alert, title }) =>

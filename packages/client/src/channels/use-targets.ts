@@ -1,3 +1,4 @@
+import type { Delivery } from '@multipush/contract/deliveries';
 import { splitTargetName } from '@multipush/contract/message';
 import { useState } from 'react';
 import { toast } from '../forms/toast.ts';
@@ -8,7 +9,7 @@ import { useInstances } from './use-instances.ts';
 import { useChannelWords } from './words.ts';
 
 /** A delivery, or a name such as `webhook:db`. */
-export type TargetLike = string | { channel: string; instanceCode?: string | null };
+export type TargetLike = string | { channel: string; instanceCode?: string | null; recipient?: Delivery['recipient'] };
 
 /** Gives a target's label, such as `Webhook · db`, and its channel's icon. */
 export function useTargetLook() {
@@ -18,7 +19,8 @@ export function useTargetLook() {
     const { channel: type, instanceCode } = typeof target === 'string' ? splitTargetName(target) : target;
     const channel = channels?.find((candidate) => candidate.type === type);
     const name = channel ? localized(channel.name) : type;
-    return { label: instanceCode ? `${name} · ${instanceCode}` : name, icon: channel?.icon, channel };
+    const which = instanceCode ?? (typeof target === 'string' ? undefined : target.recipient?.name);
+    return { label: which ? `${name} · ${which}` : name, icon: channel?.icon, channel };
   };
 }
 

@@ -16,6 +16,8 @@ const inChinese: [rule: RegExp, zh: string][] = [
   [/must be a channel/, '请填写渠道（如 app）或“渠道:编码”（如 webhook:db）'],
   [/must be a time zone/, '请填写时区，例如 Asia/Shanghai'],
   [/must be a time such as/, '请输入时间，例如 22:30'],
+  [/must be after the start/, '必须晚于开始时间'],
+  [/must not have passed/, '不能是过去的时间'],
   [/must differ from the start/, '不能与开始时间相同'],
   [/must be a time with its offset/, '请选择日期和时间'],
   [/must look like (.+)/, '格式应如 $1'],

@@ -3,6 +3,7 @@ import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
 import type { RuleName } from '@multipush/contract/message';
 import type { Reason } from '@multipush/contract/reasons';
 import type { ReplyOf } from '@multipush/contract/route';
+import type { TargetLike } from '../channels/use-targets.ts';
 import { type ShownStatus, shownStatusOf } from './status.ts';
 
 export type AlertStory = ReplyOf<typeof getAlertTimeline>;
@@ -23,8 +24,9 @@ export interface StoryEvent {
   kind: EventKind;
   /** Null where the server does not record it. */
   at: string | null;
-  /** Names such as `webhook:db`. */
-  targets?: string[];
+  targets?: TargetLike[];
+  /** In a team: who did it, and whom they handed it to. */
+  people?: string[];
   device?: string;
   rule?: RuleName;
   /** How a person did it: `read`, `delete`, `hand` or a channel. */
@@ -39,7 +41,7 @@ export interface StoryEvent {
 function eventsOfDelivery(delivery: DeliveryDetail): StoryEvent[] {
   const { channel, instanceCode, history, attempts, nextAttemptAt, updatedAt, error, note, reason } = delivery;
   const status = shownStatusOf(delivery);
-  const targets = [instanceCode ? `${channel}:${instanceCode}` : channel];
+  const targets = [delivery.recipient ? delivery : instanceCode ? `${channel}:${instanceCode}` : channel];
   const events = history.map((attempt, index): StoryEvent => ({
     kind: attempt.error === null ? 'delivered' : 'failed',
     at: attempt.startedAt,
@@ -87,9 +89,13 @@ export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escala
 /** The same for the latest firing of an alert, across all its occurrences. */
 export function alertTimelineOf({ alert: { firedAt, nextStep }, events, deliveries }: AlertStory) {
   const isOfFiring = ({ createdAt }: { createdAt: string }) => createdAt >= firedAt;
-  const changes = events
-    .filter(isOfFiring)
-    .map(({ kind, createdAt, userId, via }) => ({ kind, at: createdAt, via: via ?? (userId ? 'hand' : undefined) }));
+  const changes = events.filter(isOfFiring).map(({ kind, createdAt, userId, via, name, toName, note }) => ({
+    kind,
+    at: createdAt,
+    via: via ?? (userId && !name ? 'hand' : undefined),
+    people: [name, toName].filter((each) => each !== null),
+    remark: note,
+  }));
   const tries = deliveries
     .filter(isOfFiring)
     .flatMap((delivery) => eventsOfDelivery(delivery).map((event) => ({ ...event, cause: delivery.cause })));

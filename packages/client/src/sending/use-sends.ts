@@ -21,7 +21,7 @@ export const sendFilterOf = ({ channel, tokenId, period }: LogFilter): SendFilte
   since: period && dayjs().subtract(1, period).toISOString(),
 });
 
-const logKey = (filter: LogFilter) => queryKeyOf('deliveries', listSends, filter);
+const logKey = (filter: LogFilter, teamId?: string) => queryKeyOf('deliveries', listSends, filter, teamId);
 
 /** `data` is every send loaded so far, newest first. */
 export function useSendLog(filter: LogFilter = {}, { subscribed = true } = {}) {
@@ -30,7 +30,7 @@ export function useSendLog(filter: LogFilter = {}, { subscribed = true } = {}) {
     subscribed,
     // Sends age out of a period unannounced.
     refetchInterval: filter.period && 60_000,
-    queryKey: logKey(filter),
+    queryKey: logKey(filter, api.teamId),
     queryFn: ({ pageParam, signal }) =>
       api.call(
         listSends,
@@ -46,8 +46,9 @@ export function useSendLog(filter: LogFilter = {}, { subscribed = true } = {}) {
 /** Each change reloads every page that is held, so a list calls this when its reader is back at the top. */
 export function useDropOlderSends(filter: LogFilter) {
   const queryClient = useQueryClient();
+  const { teamId } = useApi();
   return () => {
-    const queryKey = logKey(filter);
+    const queryKey = logKey(filter, teamId);
     const log = queryClient.getQueryData<InfiniteData<unknown>>(queryKey);
     if (!log || log.pages.length === 1) return;
     queryClient.setQueryData(queryKey, { pages: log.pages.slice(0, 1), pageParams: log.pageParams.slice(0, 1) });

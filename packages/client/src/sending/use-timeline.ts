@@ -58,9 +58,10 @@ export function useTimeline(story: SendStory | AlertStory) {
   const isOfSend = 'items' in story;
   const timeText = useStoryTime({ createdAt: isOfSend ? story.createdAt : story.alert.firedAt });
   const events = isOfSend ? timelineOf(story) : alertTimelineOf(story);
-  return events.map(({ kind, at, targets = [], device = '', via, cause, rule, remark, reason, attempt }) => {
+  return events.map(({ kind, at, targets = [], device = '', people, via, cause, rule, remark, reason, attempt }) => {
     const { text, detail } = explain(reason, remark) ?? {};
     const details = [
+      people?.join(' → '),
       via && t(WAYS[via] ?? 'byLink', { target: targetsText([via]) }),
       cause && cause !== 'requested' && t(cause),
       rule && t(rule.name ? 'byNamedRule' : 'byNumberedRule', rule),

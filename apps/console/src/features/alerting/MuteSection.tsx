@@ -2,6 +2,7 @@ import { Text } from '@mantine/core';
 import { type MuteSource, useMute } from '@multipush/client/alerting/use-mutes';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { KeyRound, type LucideIcon, Rss, Tag } from 'lucide-react';
+import { useMayChange } from '@multipush/client/teams/acting';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
@@ -29,14 +30,14 @@ export function MuteSection({ kind, sources }: { kind: keyof typeof icons; sourc
   );
 }
 
-function SourceRow({ source, icon }: { source: MuteSource; icon: LucideIcon }) {
+export function SourceRow({ source, icon }: { source: MuteSource; icon: LucideIcon }) {
   const { isMuted, status } = useMute(source.id);
   return (
     <Row
       leading={<IconTile icon={icon} tone={isMuted ? 'warning' : 'accent'} />}
       title={source.name}
       subtitle={status}
-      trailing={<MuteMenu source={source} />}
+      trailing={useMayChange() && <MuteMenu source={source} />}
     />
   );
 }

@@ -8,6 +8,7 @@ import type { ReplyOf } from '@multipush/contract/route';
 import { hasTag } from '@multipush/contract/tags';
 import { useEffect, useEffectEvent } from 'react';
 import { useNavigate } from 'react-router';
+import { useIsPaged } from '../teams/useIsPaged.ts';
 
 type Alerting = ReplyOf<typeof getAlerting>;
 
@@ -46,16 +47,10 @@ export function useTabNotifications(enabled: boolean) {
   const inbox = useInbox();
   const { store } = inbox;
   const alerting = useRouteQuery('alerting', getAlerting, {}, { enabled }).data;
+  const isPaged = useIsPaged();
 
-  const notify = useEffectEvent(async (item: InboxItem, earlier: InboxItem[] = []) => {
+  async function show(item: InboxItem, silent = false) {
     const { alert } = item;
-    const last = alert && earlier.find((row) => row.alert?.id === alert.id);
-    const isPage = last && hasPagedDevices(item, last);
-    const hasArrived = item.seq > (earlier[0]?.seq ?? 0) && isForDevices(item, alerting);
-    if (!(isPage || hasArrived) || (alerting && isMuted(item, alerting))) return;
-    const silent = Boolean(last && !isPage && repeats(item, last));
-    if (silent && alert?.isTracked && alert.state !== 'firing') return;
-
     const whole = item.attachmentCount > 0 ? await inbox.message(item.id).catch(() => undefined) : undefined;
     // The tag makes several tabs, and all the occurrences of an alert, show one.
     const options = {
@@ -72,6 +67,24 @@ export function useTabNotifications(enabled: boolean) {
       window.focus();
       void navigate(`/inbox/${item.id}`);
     });
+  }
+
+  const notify = useEffectEvent(async (item: InboxItem, earlier: InboxItem[] = []) => {
+    const { alert } = item;
+    const last = alert && earlier.find((row) => row.alert?.id === alert.id);
+    const isNew = item.seq > (earlier[0]?.seq ?? 0);
+    if (item.team) {
+      const hasMoved = alert?.state === 'firing' && last && JSON.stringify(alert) !== JSON.stringify(last.alert);
+      // If the server cannot be asked, a needless notification is better than a missed page.
+      if ((isNew || hasMoved) && (await isPaged(item.id).catch(() => true))) await show(item);
+      return;
+    }
+    const isPage = last && hasPagedDevices(item, last);
+    const hasArrived = isNew && isForDevices(item, alerting);
+    if (!(isPage || hasArrived) || (alerting && isMuted(item, alerting))) return;
+    const silent = Boolean(last && !isPage && repeats(item, last));
+    if (silent && alert?.isTracked && alert.state !== 'firing') return;
+    await show(item, silent);
   });
 
   useEffect(() => {

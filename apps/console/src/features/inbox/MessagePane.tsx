@@ -4,6 +4,7 @@ import { useDeleteMessage, useSourceActions } from '@multipush/client/inbox/use-
 import { useOpenedMessage } from '@multipush/client/inbox/use-message';
 import { useStar } from '@multipush/client/inbox/use-star';
 import { useInboxWords } from '@multipush/client/inbox/words';
+import { chooseTeam } from '@multipush/client/teams/acting';
 import type { Message } from '@multipush/contract/inbox';
 import { MailX, Rss, ScrollText, Star, Trash } from 'lucide-react';
 import { useRef } from 'react';
@@ -61,6 +62,11 @@ function Actions({ message, isSelecting, onDeleted }: Context & { message: Messa
   const star = useStar(message);
   useShortcuts({ remove: isSelecting ? undefined : remove, star: star.toggle, link: () => url && openLink(url) });
 
+  function openInLog() {
+    chooseTeam(message.team?.id);
+    return navigate(`/log/${id}`);
+  }
+
   return (
     <>
       <IconButton
@@ -76,7 +82,7 @@ function Actions({ message, isSelecting, onDeleted }: Context & { message: Messa
           <IconButton icon={Rss} label={t('viewTopic')} onClick={() => navigate(`/discover/${topicId}`)} />
         )
       ) : (
-        <IconButton icon={ScrollText} label={t('deliveries')} onClick={() => navigate(`/log/${id}`)} />
+        <IconButton icon={ScrollText} label={t('deliveries')} onClick={openInLog} />
       )}
       <CopyButton label={t('copyMessage')} text={`${title}\n\n${content}`.trim()} />
       <IconButton icon={Trash} label={common('delete')} onClick={remove} />

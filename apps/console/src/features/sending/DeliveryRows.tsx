@@ -3,6 +3,7 @@ import { useCommonWords } from '@multipush/client/i18n/common';
 import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
 import { statusTones } from '@multipush/client/sending/status';
 import { type ShownDelivery, useDelivery } from '@multipush/client/sending/use-delivery';
+import { IfMayChange } from '@multipush/client/teams/acting';
 import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
 import { RotateCw } from 'lucide-react';
 import { Link } from 'react-router';
@@ -46,7 +47,7 @@ function DeliveryRow({ story, delivery }: { story: SendStory; delivery: Delivery
           {line}
         </Text>
       ))}
-      {shown.canRetry && <Remedies channel={delivery.channel} {...shown} />}
+      <IfMayChange>{shown.canRetry && <Remedies channel={delivery.channel} {...shown} />}</IfMayChange>
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Chip, Group, Input, Paper, Stack, Text } from '@mantine/core';
+import { Button, Chip, Group, Input, NativeSelect, Paper, Stack, Text } from '@mantine/core';
 import { useLadderWords } from '@multipush/client/alerting/ladder-words';
 import { useLadder } from '@multipush/client/alerting/use-ladder';
 import { useOfferedTargets } from '@multipush/client/channels/use-targets';
@@ -7,6 +7,8 @@ import type { Routing } from '@multipush/client/sending/routing';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { Plus, TriangleAlert, X } from 'lucide-react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useAudienceOptions, useAudienceWords } from '@multipush/client/teams/audiences';
+import type { Team } from '@multipush/contract/teams';
 import { SwitchField, TextField } from '../../ui/fields.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { PriorityField } from '../../ui/PriorityField.tsx';
@@ -41,7 +43,7 @@ export function AlertFields() {
 
 export function LadderField({ emptyHint }: { emptyHint?: string }) {
   const t = useLadderWords();
-  const { control, rows, canAdd, add, remove, applyPreset } = useLadder();
+  const { control, rows, canAdd, add, remove, applyPreset, team } = useLadder();
   const minutes = { control, inputMode: 'decimal', flex: 1 } as const;
   return (
     <Input.Wrapper
@@ -49,7 +51,7 @@ export function LadderField({ emptyHint }: { emptyHint?: string }) {
       aria-label={t('escalation')}
       label={t('escalation')}
       labelElement="div"
-      description={rows.length > 0 ? t('stepsHint') : (emptyHint ?? t('hint'))}
+      description={rows.length > 0 ? t('stepsHint') : (emptyHint ?? t(team ? 'teamHint' : 'hint'))}
     >
       <Stack gap="sm">
         {rows.map(({ id }, index) => {
@@ -71,12 +73,13 @@ export function LadderField({ emptyHint }: { emptyHint?: string }) {
                   placeholder={t('once')}
                 />
               </Group>
+              {team && <AudienceField team={team} index={index} />}
               <TargetsField name={`steps.${index}.channels`} label={t('sendTo')} />
             </Paper>
           );
         })}
         <Group gap={6}>
-          {rows.length === 0 && (
+          {rows.length === 0 && !team && (
             <Button size="xs" variant="light" className={classes.preset} onClick={applyPreset}>
               {t('preset')}
             </Button>
@@ -87,6 +90,21 @@ export function LadderField({ emptyHint }: { emptyHint?: string }) {
         </Group>
       </Stack>
     </Input.Wrapper>
+  );
+}
+
+function AudienceField({ team, index }: { team: Team; index: number }) {
+  const { value = 'oncall', onChange } = useController<Routing, `steps.${number}.to`>({
+    name: `steps.${index}.to`,
+  }).field;
+  return (
+    <NativeSelect
+      mb="md"
+      label={useAudienceWords()('who')}
+      data={useAudienceOptions(team, value)}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
 

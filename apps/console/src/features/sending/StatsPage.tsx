@@ -3,6 +3,7 @@ import { useLogWords } from '@multipush/client/sending/log-words';
 import { useSendLog } from '@multipush/client/sending/use-sends';
 import { successRateText, useStats, useTotals } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { useActingTeam } from '@multipush/client/teams/acting';
 import type { Stats } from '@multipush/contract/stats';
 import { ScrollText } from 'lucide-react';
 import { Link } from 'react-router';
@@ -10,6 +11,7 @@ import { Figure } from '../../ui/Figure.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { AlertStats } from '../teams/AlertStats.tsx';
 import { SendRow } from './SendRow.tsx';
 import { WeekChart } from './WeekChart.tsx';
 
@@ -18,6 +20,7 @@ const RECENT_SENDS = 8;
 export function StatsPage() {
   const t = useSendingWords();
   const log = useSendLog();
+  const team = useActingTeam();
   return (
     <Page title={t('title')}>
       <QueryState query={useStats()}>
@@ -25,6 +28,7 @@ export function StatsPage() {
           <>
             <Totals {...stats} />
             <WeekChart days={stats.days} />
+            {team && <AlertStats />}
             <Section
               flush
               title={t('recent')}

@@ -17,8 +17,10 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Linking } from 'react-native';
+import { useActingWords } from '@multipush/client/teams/acting';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { signOut } from '../../state/session.ts';
 import { useUser } from '../../state/user.ts';
@@ -62,6 +64,7 @@ export function AccountScreen() {
       </Group>
       <Group>
         <Row icon={BellRing} title={t('alerts')} onPress={() => navigation.navigate('Alerting')} />
+        <Row icon={Users} title={useActingWords()('teams')} onPress={() => navigation.navigate('Teams')} />
         <Row
           icon={KeyRound}
           title={t('methods')}

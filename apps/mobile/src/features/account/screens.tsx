@@ -3,6 +3,7 @@ import type { Screens, Tab } from '../../navigation/routes.ts';
 import { ApiKeysScreen } from '../api-keys/ApiKeysScreen.tsx';
 import { NewApiKeyScreen } from '../api-keys/NewApiKeyScreen.tsx';
 import { FilesScreen } from '../files/FilesScreen.tsx';
+import { inChosenTeam } from '../teams/Switcher.tsx';
 import { AccountScreen } from './AccountScreen.tsx';
 import { DeleteAccountScreen } from './DeleteAccountScreen.tsx';
 import { DevicesScreen } from './DevicesScreen.tsx';
@@ -18,7 +19,7 @@ export type AccountParams = Record<
 export const accountScreens: Screens<AccountParams> = {
   SignInMethods: SignInMethodsScreen,
   Devices: DevicesScreen,
-  Files: FilesScreen,
+  Files: inChosenTeam(FilesScreen),
   ApiKeys: ApiKeysScreen,
   NewApiKey: NewApiKeyScreen,
   Scanner: ScannerScreen,

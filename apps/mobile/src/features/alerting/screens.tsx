@@ -3,6 +3,7 @@ import type { Heartbeat } from '@multipush/contract/heartbeats';
 import type { Screens } from '../../navigation/routes.ts';
 import { RuleEditorScreen } from '../rules/RuleEditorScreen.tsx';
 import { RulesScreen } from '../rules/RulesScreen.tsx';
+import { inChosenTeam } from '../teams/Switcher.tsx';
 import { HeartbeatEditorScreen } from './heartbeats/HeartbeatEditorScreen.tsx';
 import { HeartbeatScreen } from './heartbeats/HeartbeatScreen.tsx';
 import { HeartbeatsScreen } from './heartbeats/HeartbeatsScreen.tsx';
@@ -19,9 +20,9 @@ export type AlertingParams = {
 
 export const alertingScreens: Screens<AlertingParams> = {
   Alerting: AlertingScreen,
-  Rules: RulesScreen,
-  RuleEditor: RuleEditorScreen,
-  Heartbeats: HeartbeatsScreen,
-  Heartbeat: HeartbeatScreen,
-  HeartbeatEditor: HeartbeatEditorScreen,
+  Rules: inChosenTeam(RulesScreen),
+  RuleEditor: inChosenTeam(RuleEditorScreen),
+  Heartbeats: inChosenTeam(HeartbeatsScreen),
+  Heartbeat: inChosenTeam(HeartbeatScreen),
+  HeartbeatEditor: inChosenTeam(HeartbeatEditorScreen),
 };

@@ -1,5 +1,6 @@
 import { useOldFiles, useRoom, useStoredFile } from '@multipush/client/files/use-room';
 import { useFileWords } from '@multipush/client/files/words';
+import { chooseTeam, useActingTeam } from '@multipush/client/teams/acting';
 import { radius, space } from '@multipush/client/theme';
 import { kindOf } from '@multipush/contract/attachments';
 import type { StoredFile } from '@multipush/contract/files';
@@ -23,13 +24,17 @@ import { fileIcons } from './icons.ts';
 
 /** The row of Account that leads here. */
 export function FilesRow() {
+  const team = useActingTeam();
   const navigation = useAppNavigation();
   return (
     <Row
       icon={Paperclip}
       title={useFileWords()('files')}
       value={useRoom().data?.used}
-      onPress={() => navigation.navigate('Files')}
+      onPress={() => {
+        chooseTeam(team?.id);
+        navigation.navigate('Files');
+      }}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useChannelWords } from '@multipush/client/channels/words';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Routing } from '@multipush/client/sending/routing';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { useAudienceOptions, useAudienceWords } from '@multipush/client/teams/audiences';
 import { space } from '@multipush/client/theme';
 import { Priority } from '@multipush/contract/message';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -12,9 +13,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import type { Team } from '@multipush/contract/teams';
 import { Button } from '../../ui/Button.tsx';
 import { channelIcons } from '../../ui/ChannelIcon.tsx';
 import { Chip } from '../../ui/Chip.tsx';
+import { Choice } from '../../ui/ChoiceField.tsx';
 import { Divider } from '../../ui/Divider.tsx';
 import { Fieldset } from '../../ui/Fieldset.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -93,10 +96,13 @@ export function SafetyNetFields() {
 
 export function LadderField({ emptyHint }: { emptyHint?: string }) {
   const t = useLadderWords();
-  const { control, rows, canAdd, add, remove, applyPreset } = useLadder();
+  const { control, rows, canAdd, add, remove, applyPreset, team } = useLadder();
   const minutes = { control, inputMode: 'decimal' } as const;
   return (
-    <Fieldset label={t('escalation')} hint={rows.length > 0 ? t('stepsHint') : (emptyHint ?? t('hint'))}>
+    <Fieldset
+      label={t('escalation')}
+      hint={rows.length > 0 ? t('stepsHint') : (emptyHint ?? t(team ? 'teamHint' : 'hint'))}
+    >
       {rows.map(({ id }, index) => {
         const nth = { number: index + 1 };
         return (
@@ -120,14 +126,29 @@ export function LadderField({ emptyHint }: { emptyHint?: string }) {
                   />
                 </Stack>
               </Stack>
+              {team && <AudienceField team={team} index={index} />}
               <TargetsField name={`steps.${index}.channels`} label={t('sendTo')} />
             </Stack>
           </Stack>
         );
       })}
-      {rows.length === 0 && <Button variant="secondary" label={t('preset')} onPress={applyPreset} />}
+      {rows.length === 0 && !team && <Button variant="secondary" label={t('preset')} onPress={applyPreset} />}
       {canAdd && <Button variant="neutral" icon={Plus} label={t('add')} onPress={add} />}
     </Fieldset>
+  );
+}
+
+function AudienceField({ team, index }: { team: Team; index: number }) {
+  const { value = 'oncall', onChange } = useController<Routing, `steps.${number}.to`>({
+    name: `steps.${index}.to`,
+  }).field;
+  return (
+    <Choice
+      label={useAudienceWords()('who')}
+      options={useAudienceOptions(team, value)}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
 

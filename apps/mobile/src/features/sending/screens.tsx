@@ -1,6 +1,7 @@
 import type { SendToken } from '@multipush/contract/tokens';
 import Send from 'lucide-react-native/icons/send';
 import type { Screens, Tab } from '../../navigation/routes.ts';
+import { inChosenTeam } from '../teams/Switcher.tsx';
 import { DeliveryDetailScreen } from './deliveries/DeliveryDetailScreen.tsx';
 import { ScheduledScreen } from './ScheduledScreen.tsx';
 import { SendStatsScreen } from './stats/SendStatsScreen.tsx';
@@ -24,4 +25,4 @@ export const sendingScreens: Screens<SendingParams> = {
   DeliveryDetail: DeliveryDetailScreen,
 };
 
-export const sendingTab: Tab = { label: { en: 'Send', zh: '发送' }, icon: Send, Screen: SendStatsScreen };
+export const sendingTab: Tab = { label: { en: 'Send', zh: '发送' }, icon: Send, Screen: inChosenTeam(SendStatsScreen) };

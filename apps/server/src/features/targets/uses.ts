@@ -54,6 +54,14 @@ const PLACES: Place[] = [
     subject: 'rules',
   },
   {
+    kind: 'team',
+    table: 'teams',
+    shownAs: ['id', 'name'],
+    rows: 'id = given.owner',
+    documents: ['ladder'],
+    subject: 'teams',
+  },
+  {
     kind: 'alert',
     table: 'alerts',
     shownAs: ['message_id', 'title'],

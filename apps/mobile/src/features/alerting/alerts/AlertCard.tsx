@@ -1,5 +1,5 @@
 import { useAlertWords } from '@multipush/client/alerting/alert-words';
-import { useAlertActions, useAlertLook, useAlertOf } from '@multipush/client/alerting/use-alert';
+import { useAlertActions, useAlertLook, useAlertOf, useTeamToHandIn } from '@multipush/client/alerting/use-alert';
 import { useOpenAlerts } from '@multipush/client/alerting/use-open-alerts';
 import { useAlertStory } from '@multipush/client/sending/use-timeline';
 import { radius, space } from '@multipush/client/theme';
@@ -17,27 +17,29 @@ import { Stack } from '../../../ui/Stack.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { makeStyles } from '../../../ui/theme.ts';
 import { Timeline } from '../../sending/deliveries/Timeline.tsx';
+import { HandOverSheet } from '../../teams/HandOverSheet.tsx';
 import { alertIcons } from './AlertBadge.tsx';
 
 export function MessageAlert({ message }: { message: InboxItem }) {
   const alert = useAlertOf(message);
-  return alert && <AlertCard alert={alert} messageId={message.id} />;
+  return alert && <AlertCard alert={alert} messageId={message.id} team={message.team} />;
 }
 
 /** An alert that must be acknowledged outlives the deletion of its message. */
 export function DeletedMessageAlert({ messageId }: { messageId: string }) {
   const alert = useOpenAlerts().items.find((open) => open.messageId === messageId);
-  return alert && <AlertCard alert={alert} messageId={messageId} />;
+  return alert && <AlertCard alert={alert} messageId={messageId} team={alert.team} />;
 }
 
 interface Props {
   alert: AlertStatus;
   messageId: string;
+  team: InboxItem['team'];
 }
 
-function AlertCard({ alert, messageId }: Props) {
+function AlertCard({ alert, messageId, team }: Props) {
   const t = useAlertWords();
-  const { state, tone, label, started, next } = useAlertLook(alert);
+  const { state, tone, label, note, started, next } = useAlertLook(alert);
   const [showsTimeline, setShowsTimeline] = useState(false);
   const styles = useStyles();
   return (
@@ -56,14 +58,17 @@ function AlertCard({ alert, messageId }: Props) {
         </Stack>
         <IconButton icon={ScrollText} label={t('timeline')} onPress={() => setShowsTimeline(true)} />
       </Stack>
-      {state !== 'resolved' && <Actions alert={alert} messageId={messageId} />}
+      {note ? <Text selectable>{note}</Text> : null}
+      {state !== 'resolved' && <Actions alert={alert} messageId={messageId} team={team} />}
       {showsTimeline && <TimelineSheet messageId={messageId} onClose={() => setShowsTimeline(false)} />}
     </Stack>
   );
 }
 
-function Actions({ alert, messageId }: Props) {
+function Actions({ alert, messageId, team: badge }: Props) {
   const t = useAlertWords();
+  const team = useTeamToHandIn(badge);
+  const [isHanding, setHanding] = useState(false);
   const { isOffline, acknowledge, snoozes, resolve, ...progress } = useAlertActions(messageId);
   const [isChoosing, setChoosing] = useState(false);
   const lesser = { grow: true, variant: 'secondary', disabled: isOffline } as const;
@@ -76,6 +81,10 @@ function Actions({ alert, messageId }: Props) {
         <Button {...lesser} label={t('snooze')} busy={progress.isSnoozing} onPress={() => setChoosing(true)} />
         <Button {...lesser} label={t('resolve')} busy={progress.isResolving} onPress={resolve} />
       </Stack>
+      {team && (
+        <Button variant="secondary" label={t('handOver')} disabled={isOffline} onPress={() => setHanding(true)} />
+      )}
+      {team && isHanding && <HandOverSheet team={team} messageId={messageId} onClose={() => setHanding(false)} />}
       {isOffline && (
         <Text variant="secondary" color="warning">
           {t('offline')}

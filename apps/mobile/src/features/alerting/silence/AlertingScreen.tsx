@@ -8,6 +8,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Rss from 'lucide-react-native/icons/rss';
 import Split from 'lucide-react-native/icons/split';
 import { useState } from 'react';
+import { chooseTeam, useMayChange } from '@multipush/client/teams/acting';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Group } from '../../../ui/Group.tsx';
@@ -38,7 +39,10 @@ export function AlertingScreen({ navigation }: ScreenProps<'Alerting'>) {
                 icon={Split}
                 title={ruleText('title')}
                 subtitle={ruleText('about')}
-                onPress={() => navigation.navigate('Rules')}
+                onPress={() => {
+                  chooseTeam();
+                  navigation.navigate('Rules');
+                }}
               />
             </Group>
             {KINDS.map(({ kind, icon }) => (
@@ -56,7 +60,7 @@ export function AlertingScreen({ navigation }: ScreenProps<'Alerting'>) {
   );
 }
 
-function SourceRow({ source, icon }: { source: MuteSource; icon: LucideIcon }) {
+export function SourceRow({ source, icon }: { source: MuteSource; icon: LucideIcon }) {
   const { isMuted, status } = useMute(source.id);
   const [isOpen, setOpen] = useState(false);
   return (
@@ -66,7 +70,7 @@ function SourceRow({ source, icon }: { source: MuteSource; icon: LucideIcon }) {
         tone={isMuted ? 'warning' : 'accent'}
         title={source.name}
         subtitle={status}
-        onPress={() => setOpen(true)}
+        onPress={useMayChange() ? () => setOpen(true) : undefined}
       />
       {isOpen && <MuteSheet source={source} onClose={() => setOpen(false)} />}
     </>

@@ -2,6 +2,7 @@ import { useCommonWords } from '@multipush/client/i18n/common';
 import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
 import { statusTones } from '@multipush/client/sending/status';
 import { type ShownDelivery, useDelivery } from '@multipush/client/sending/use-delivery';
+import { IfMayChange } from '@multipush/client/teams/acting';
 import { space } from '@multipush/client/theme';
 import type { DeliveryDetail, SendStory } from '@multipush/contract/deliveries';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -43,7 +44,7 @@ export function DeliveryRow({ delivery, story }: { delivery: DeliveryDetail; sto
             {line}
           </Text>
         ))}
-        {shown.canRetry && <Remedies channel={delivery.channel} {...shown} />}
+        <IfMayChange>{shown.canRetry && <Remedies channel={delivery.channel} {...shown} />}</IfMayChange>
       </Stack>
     </Stack>
   );

@@ -3,6 +3,7 @@ import { useRetryAllFailed } from '@multipush/client/sending/use-retry-all';
 import type { LogFilter } from '@multipush/client/sending/use-sends';
 import { useLogFacets } from '@multipush/client/sending/use-log-facets';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { useMayChange } from '@multipush/client/teams/acting';
 import { space } from '@multipush/client/theme';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -26,6 +27,7 @@ export function LogHeader({ filter, onChange, hasSends }: Props) {
   const t = useSendingWords();
   const common = useCommonWords();
   const facets = useLogFacets(filter);
+  const mayChange = useMayChange();
   const [isOpen, setOpen] = useState(false);
   const chosen = facets.flatMap(
     ({ name, options }) => options.find(({ value }) => value === filter[name])?.label ?? [],
@@ -47,7 +49,7 @@ export function LogHeader({ filter, onChange, hasSends }: Props) {
             text={chosen.join(' · ')}
             action={{ label: t('showAll'), onPress: () => onChange({}) }}
           />
-          {filter.status === 'failed' && hasSends && <RetryAll filter={filter} />}
+          {mayChange && filter.status === 'failed' && hasSends && <RetryAll filter={filter} />}
         </Stack>
       )}
       {isOpen && (

@@ -1,6 +1,7 @@
 import { type LogFilter, useDropOlderSends, useSendLog } from '@multipush/client/sending/use-sends';
 import { useStats } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
+import { useActingTeam } from '@multipush/client/teams/acting';
 import { space } from '@multipush/client/theme';
 import type { SendSummary } from '@multipush/contract/deliveries';
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
@@ -13,6 +14,8 @@ import { PullToRefresh } from '../../../ui/PullToRefresh';
 import { Loading, QueryState } from '../../../ui/QueryState.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
+import { AlertStats } from '../../teams/AlertStats.tsx';
+import { Switcher } from '../../teams/Switcher.tsx';
 import { ScheduledShortcut } from '../ScheduledScreen.tsx';
 import { LogHeader } from './LogHeader.tsx';
 import { SendRow } from './SendRow.tsx';
@@ -28,6 +31,7 @@ export function SendStatsScreen() {
   const stats = useStats({ subscribed });
   const log = useSendLog(filter, { subscribed });
   const dropOlderSends = useDropOlderSends(filter);
+  const team = useActingTeam();
   const list = useRef<FlatList<SendSummary>>(null);
   useScrollToTop(list);
 
@@ -38,6 +42,7 @@ export function SendStatsScreen() {
 
   return (
     <Screen title={t('title')} scroll={false}>
+      <Switcher />
       <QueryState flush query={{ data: stats.data, error: stats.error ?? log.error, refetch }}>
         {(week) => (
           <FlatList
@@ -51,6 +56,7 @@ export function SendStatsScreen() {
                 <WeekCard stats={week} />
                 <Shortcuts />
                 <ScheduledShortcut subscribed={subscribed} />
+                {team && <AlertStats />}
                 <LogHeader filter={filter} onChange={setFilter} hasSends={Boolean(log.data?.length)} />
               </Stack>
             }

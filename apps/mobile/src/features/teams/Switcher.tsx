@@ -1,0 +1,43 @@
+import { ActingFor, chooseTeam, useActingWords, useSwitcher } from '@multipush/client/teams/acting';
+import { space } from '@multipush/client/theme';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+import type { ComponentType } from 'react';
+import { Chip } from '../../ui/Chip.tsx';
+import { ChipRow } from '../../ui/ChipRow.tsx';
+
+/** Draws nothing for someone with no team. */
+export function Switcher() {
+  const t = useActingWords();
+  const { team, hasTeams, options } = useSwitcher();
+  if (!hasTeams) return null;
+  return (
+    <ChipRow label={t('switcher')} style={{ paddingBottom: space.md }}>
+      {options.map(({ value, label }) => (
+        <Chip
+          key={value}
+          role="radio"
+          label={label}
+          icon={value ? Users : UserRound}
+          selected={value === (team?.id ?? '')}
+          onPress={() => chooseTeam(value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+/** Makes a screen show the things of whichever the switcher has chosen. */
+export const inChosenTeam = <Props extends object>(Screen: ComponentType<Props>) =>
+  function InChosenTeam(props: Props) {
+    return (
+      <ActingFor team={useSwitcher().team}>
+        <Screen {...props} />
+      </ActingFor>
+    );
+  };
+
+export const allInChosenTeam = (screens: object) =>
+  Object.fromEntries(
+    Object.entries(screens).map(([name, Screen]: [string, ComponentType]) => [name, inChosenTeam(Screen)]),
+  );
