@@ -123,7 +123,12 @@ function fire(occurrence: Occurrence, last: Alert | undefined, now: number): Ale
 }
 
 /** Makes this occurrence the alert's latest, and tells how it differs from the one before. */
-function append(alert: Alert, { messageId, title, priority, bodyHash, members, rule }: Occurrence, now: number) {
+function append(
+  alert: Alert,
+  { messageId, title, priority, bodyHash, members, rule }: Occurrence,
+  now: number,
+  isQuestion = false,
+) {
   const isRetitled = title !== alert.title;
   const isReworded = bodyHash !== (alert.bodyHash ?? bodyHash);
   const isWorse = isLouder(priority, alert.priority) || hasNewMember(members, alert.members);
@@ -137,15 +142,16 @@ function append(alert: Alert, { messageId, title, priority, bodyHash, members, r
     occurredAt: now,
     count: alert.count + 1,
   });
-  if (isWorse || isRetitled) endRepeatSilence(alert);
-  if (isWorse || isRetitled || isReworded) alert.changedCount = alert.count;
+  if (isQuestion || isWorse || isRetitled) endRepeatSilence(alert);
+  if (isQuestion || isWorse || isRetitled || isReworded) alert.changedCount = alert.count;
   return { isWorse, isRetitled, isReworded };
 }
 
 const hasLapsed = (alert: Alert, now: number) =>
   now - alert.occurredAt > LAPSE && !nextStepTime(alert) && !alert.snoozedUntil && !alert.heldUntil;
 
-export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, now: number) {
+/** A question is never a mere repeat, since each has a sender waiting for its own answer. */
+export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, now: number, isQuestion = false) {
   const isScripted = occurrence.members === null;
   if (!last || last.state === 'resolved' || (isScripted && hasLapsed(last, now))) {
     const alert = fire(occurrence, last, now);
@@ -155,8 +161,8 @@ export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, n
 
   const hasOtherRule = occurrence.rule?.id !== last.rule?.id;
   // A monitor's wording moves with its figures. A script has only its wording to say that something else is wrong.
-  const { isWorse, isRetitled, isReworded } = append(last, occurrence, now);
-  const isNews = isWorse || (isScripted && (isRetitled || (isReworded && !last.isTaken)));
+  const { isWorse, isRetitled, isReworded } = append(last, occurrence, now, isQuestion);
+  const isNews = isQuestion || isWorse || (isScripted && (isRetitled || (isReworded && !last.isTaken)));
   const becomesTracked = !last.isTracked && needsHandling(occurrence);
   if (becomesTracked) {
     note(Object.assign(last, firing(now), { isTracked: true, firedAt: now, steps: occurrence.steps }), 'fired');

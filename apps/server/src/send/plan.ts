@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { asksQuestion } from '@multipush/contract/actions';
 import { stepsOf } from '@multipush/contract/message';
 import { addOccurrence, needsHandling, resolve, type Actor, type Alert } from '../alerts/alert.ts';
 import { passOnIfUnheard } from '../alerts/on-call.ts';
@@ -92,7 +93,9 @@ export function planMessage(
   if (sourceId && (key || steps.length > 0 || mustAcknowledge)) {
     const text = { title, priority, bodyHash: bodyHashOf(draft), members: draft.members ?? null };
     const occurrence = { userId, sourceId, key: key ?? messageId, messageId, steps, mustAcknowledge, rule, ...text };
-    alert = resolved ? resolve(last, occurrence, now, origin.actor) : addOccurrence(last, occurrence, now);
+    alert = resolved
+      ? resolve(last, occurrence, now, origin.actor)
+      : addOccurrence(last, occurrence, now, asksQuestion(draft));
   }
 
   const routing: Routing = {
