@@ -28,8 +28,9 @@ function countOvertaken({ acknowledged, arrivals }: Evidence) {
 
 async function countBreaches(evidence: Evidence) {
   const { database, acknowledged, unconfirmed, clients, arrivals } = evidence;
+  const waiting = await database.query('select id from scheduled_sends');
   const entries = await database.query(
-    'select id, e.user_id as "userId", e.state, title, key from inbox_entries e join messages on id = message_id',
+    'select id, e.user_id as "userId", e.state, title, key, created_at as "createdAt" from inbox_entries e join messages on id = message_id',
   );
   const [{ unfinished }] = await database.query(
     "select count(*)::int as unfinished from deliveries where status <> 'delivered'",
@@ -38,6 +39,7 @@ async function countBreaches(evidence: Evidence) {
   const promised = new Set(acknowledged.map(({ id, userId }) => id + userId));
   const stored = new Set(entries.map(({ id, userId }) => id + userId));
   const unpromised = entries.filter(({ id, userId }) => !promised.has(id + userId)).map(({ title }) => title);
+  const times = new Map(acknowledged.map(({ id, sendAt }) => [id, sendAt ? Date.parse(sendAt) : 0]));
   const listed = entries.filter(({ state }) => state === 'listed');
   const listedKeys = listed.flatMap(({ key }) => key ?? []);
   const listedByUser = Map.groupBy(listed, ({ userId }) => userId);
@@ -50,13 +52,14 @@ async function countBreaches(evidence: Evidence) {
   return {
     'acknowledged sends lost': promised.difference(stored).size,
     'inbox entries doubled': unpromised.length - unconfirmed.intersection(new Set(unpromised)).size,
+    'delayed sends that went out early': entries.filter(({ id, createdAt }) => createdAt < (times.get(id) ?? 0)).length,
     'keys with more than one inbox row': listedKeys.length - new Set(listedKeys).size,
     'entries that a client missed': overClients(({ seen }, inbox) => inbox.difference(new Set(seen)).size),
     'entries that a client got twice': overClients(({ seen }) => seen.length - new Set(seen).size),
     'folded entries that a client kept': overClients(
       ({ seen, removed }, inbox) => new Set(seen).difference(removed).difference(inbox).size,
     ),
-    'deliveries stuck or failed': unfinished as number,
+    'sends or deliveries stuck or failed': waiting.length + (unfinished as number),
     'messages that never reached their webhook': new Set(entries.map(({ id }) => id)).difference(taken).size,
     ...(await countFileBreaches(evidence)),
     [OVERTAKEN]: countOvertaken(evidence),
@@ -82,6 +85,8 @@ export async function overlookedFaults(evidence: Evidence) {
   await database.query("update inbox_entries set state = 'listed' where message_id = $1", [older!.id]);
   await database.query("update deliveries set status = 'failed' where message_id = $1", [stuck!.id]);
   await plantFileFaults(evidence);
+  const early = acknowledged.findLast(({ sendAt }) => sendAt);
+  await database.query("update messages set created_at = 'epoch' where id = $1", [early!.id]);
   clients[0]!.seen = ['no longer listed', 'no longer listed'];
   const arrivals = [...evidence.arrivals.filter(({ id }) => id !== stuck!.id), { id: older!.id, wasTaken: true }];
   return Object.entries(await countBreaches({ ...evidence, arrivals })).flatMap(([promise, count]) =>

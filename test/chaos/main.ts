@@ -54,6 +54,7 @@ async function run() {
     acknowledgedSends: acknowledged.length,
     keyedSends: acknowledged.filter(({ key }) => key).length,
     sendsWithFiles: acknowledged.filter(({ title }) => fileOf(title)).length,
+    delayedSends: acknowledged.filter(({ sendAt }) => sendAt).length,
     unconfirmedSends: unconfirmed.size,
     tokenEdits,
     triesRepeatedAfter: setbacks,

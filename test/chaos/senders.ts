@@ -6,7 +6,7 @@ import { chance, choose, options } from './options.ts';
 
 const SENDERS = 96;
 const MAX_TRIES = 200;
-const SHARES = { idempotent: 0.3, keyed: 0.3 };
+const SHARES = { idempotent: 0.3, keyed: 0.3, delayed: 0.15 };
 const EDIT_INTERVAL_MS = 50;
 
 interface User {
@@ -20,6 +20,7 @@ export interface Acknowledged {
   userId: string;
   title: string;
   key: string | undefined;
+  sendAt: string | undefined;
 }
 
 async function call(
@@ -36,7 +37,7 @@ async function call(
       body: file ? formWith(file, json) : JSON.stringify(json),
       signal: AbortSignal.timeout(1500),
     });
-    return { status: statusCode, id: ((await body.json()) as { id?: string }).id };
+    return { status: statusCode, ...((await body.json()) as { id?: string; sendAt?: string }) };
   } catch {
     return { status: 'no answer' };
   }
@@ -56,17 +57,20 @@ export async function sendAll(urls: string[], users: User[]) {
   async function send(index: number, sender: number) {
     const isIdempotent = chance(`idempotent ${index}`) < SHARES.idempotent;
     const key = chance(`keyed ${index}`) < SHARES.keyed ? `sender-${sender}` : undefined;
+    // Under a key, the next send would replace it.
+    const isDelayed = !key && chance(`delayed ${index}`) < SHARES.delayed;
+    const delaySeconds = isDelayed ? choose([1, 3, 8], `delay ${index}`) : undefined;
     const user = users[(key ? sender : index) % users.length]!;
     for (let tries = 0; tries < MAX_TRIES; tries++) {
       const title = isIdempotent ? `Send ${index}` : `Send ${index}, try ${tries}`;
-      const { status, id } = await call(
+      const { status, id, sendAt } = await call(
         'POST',
         `${choose(urls, `send ${index} try ${tries}`)}/api/send`,
         { ...bearer(user.token), ...(isIdempotent && { 'idempotency-key': title }) },
-        { title, key, channels: ['webhook'] },
+        { title, key, delaySeconds, channels: ['webhook'] },
         fileOf(title),
       );
-      if (id) return void acknowledged.push({ id, userId: user.id, title, key });
+      if (id) return void acknowledged.push({ id, userId: user.id, title, key, sendAt });
       if (!isIdempotent) unconfirmed.add(title);
       noteSetback(status);
       await pause(20);
