@@ -55,10 +55,10 @@ export async function describeHealth({ db, clock }: Needs, span: HealthSpan): Pr
   const { count, hours } = SPANS[span];
   const step = hours * HOUR;
   const start = new Date((Math.floor(clock.now() / step) - count + 1) * step);
-  const [{ queued = 0, databaseBytes = 0 } = {}] = await measure(db);
+  const [current] = await measure(db);
   return {
-    queued,
-    databaseBytes,
+    queued: current?.queued ?? 0,
+    databaseBytes: current?.databaseBytes ?? 0,
     longestWaitSeconds: await longestWait(db, currentTime(clock)),
     periods: await selectPeriods(db, start, currentDate(clock), `${hours} hours`),
     failures: await selectFailures(db, start),
