@@ -33,6 +33,7 @@ interface TokenOwner {
 }
 
 interface Pending {
+  token: string;
   owner: TokenOwner;
   draft: Draft;
   keepPastRate?: boolean;
@@ -54,13 +55,19 @@ const selectOwners = jsonStatement<TokenOwner>(
 
 export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metrics'>, worker: Worker) {
   const { preparedDb, accounts, channels, metrics } = needs;
-  // These may have been revoked since. A commit checks each under its owner's lock.
+  // By token, which may have been revoked since. A commit checks each under its owner's lock.
   const owners = new LRUCache<string, TokenOwner>({ maxSize: 50_000, sizeCalculation: () => 1 });
   let waiting = 0;
 
-  const findOwner = createBatcher<string, TokenOwner>(async (hashes) => {
-    for (const owner of await selectOwners(preparedDb, hashes)) owners.set(owner.hash, owner);
-    return hashes.map((hash) => owners.get(hash) ?? new ApiError('invalid_token'));
+  const findOwner = createBatcher<string, TokenOwner>(async (tokens) => {
+    const found = await selectOwners(preparedDb, tokens.map(fingerprint));
+    return tokens.map((token) => {
+      const tokenHash = fingerprint(token);
+      const owner = found.find(({ hash }) => hash === tokenHash);
+      // A copy, as a string that was cut from a request would keep all of it alive.
+      if (owner) owners.set(structuredClone(token), owner);
+      return owner ?? new ApiError('invalid_token');
+    });
   });
 
   /**
@@ -89,12 +96,12 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
       ]);
 
       let accepted = 0;
-      function answer({ owner, draft, keepPastRate, keyUse }: Pending) {
+      function answer({ token: presented, owner, draft, keepPastRate, keyUse }: Pending) {
         const sender = senders.get(owner.userId);
         if (!sender) return undefined;
         const token = sender.account.tokens.find(({ hash }) => hash === owner.hash);
         if (!token || !sender.account.isActive) {
-          owners.delete(owner.hash);
+          owners.delete(presented);
           return token && new ApiError('invalid_token');
         }
         const earlier = keyUse && answers.find(keyUse);
@@ -125,37 +132,31 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
   async function commitWhenUnlocked(send: Pending) {
     for (const ms of PAUSES) {
       if (waiting > MAX_WAITING / 2) break;
-      send.owner = owners.get(send.owner.hash) ?? (await findOwner(send.owner.hash));
+      send.owner = owners.get(send.token) ?? (await findOwner(send.token));
       await pause(ms);
       const reply = await commit(send);
       if (reply) return reply;
     }
     // A user who has been erased looks the same.
-    owners.delete(send.owner.hash);
-    await findOwner(send.owner.hash);
+    owners.delete(send.token);
+    await findOwner(send.token);
     throw new ApiError('unavailable', { waitMs: SECOND });
   }
 
   /** Every way in ends here. It resolves once the message is committed, or throws an ApiError having stored nothing. */
-  async function send({
-    token,
-    request,
-    idempotencyKey: key,
-    keepPastRate,
-    members,
-    files,
-  }: SendOrder): Promise<SendReply> {
+  async function send(order: SendOrder): Promise<SendReply> {
+    const { request, idempotencyKey: key, keepPastRate, members, files } = order;
     if (waiting >= MAX_WAITING) throw new ApiError('unavailable', { waitMs: SECOND });
-    const hash = fingerprint(token.trim());
+    const token = order.token.trim();
     const draft = toDraft(channels, request, files);
     if (members) Object.assign(draft, { members, resolved: members.length === 0 });
 
     const places = 1 + Math.floor(draft.content.length / CHARACTERS_PER_PLACE);
     waiting += places;
     try {
-      const owner = owners.get(hash) ?? (await findOwner(hash));
+      const owner = owners.get(token) ?? (await findOwner(token));
       const keyUse = key ? { tokenId: owner.tokenId, key, fingerprint: fingerprintOf(request, files) } : undefined;
-      const pending = { owner, draft, keepPastRate, keyUse };
+      const pending = { token, owner, draft, keepPastRate, keyUse };
       return (await commit(pending)) ?? (await commitWhenUnlocked(pending));
     } finally {
       waiting -= places;
@@ -164,8 +165,7 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
 
   /** Whose token this is, or throws `invalid_token`. A remembered token costs no query, and may since have been revoked. */
   async function ownerOf(token: string) {
-    const hash = fingerprint(token.trim());
-    return (owners.get(hash) ?? (await findOwner(hash))).userId;
+    return (owners.get(token.trim()) ?? (await findOwner(token.trim()))).userId;
   }
 
   return Object.assign(send, { ownerOf });
