@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Reason } from '@multipush/contract/reasons';
 import type { Core } from '../core.ts';
 import { createBatcher } from '../db/batcher.ts';
@@ -11,6 +12,7 @@ import { createSlots, type Call } from './slots.ts';
 
 /** Finds retries that have come due, and what another process has no room for. */
 const POLL_INTERVAL = SECOND / 2;
+const RESULTS_GATHER = 10;
 
 type Needs = AttemptNeeds & Pick<Core, 'background' | 'metrics'> & { accounts: Accounts };
 
@@ -27,6 +29,8 @@ export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now:
       tx.commitWith(recordResults(tx, currentTime(clock), batch.flat())),
     );
     if (isMoreDue) poll.wake();
+    // In a rush, the next results do better to gather than to pay for a commit each.
+    else if (batch.length > 1) await pause(RESULTS_GATHER);
     return batch;
   });
 
@@ -40,8 +44,10 @@ export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now:
     });
     const results = [delivery, ...(attempted.alongside ?? [])].map((each) => resultOf(each, attempted, clock.now()));
     for (const { attempt, channel, status } of results) if (attempt) metrics.attempts.inc({ channel, status });
-    await record(results);
     if (mayBeAwaited) poll.wake();
+    await record(results);
+    // What waits for a pace is claimed only once its target has no call under way.
+    if (wasQueued) poll.wake();
   }
 
   let lastTarget: string | undefined;
