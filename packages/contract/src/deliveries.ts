@@ -94,7 +94,7 @@ export const listDeliveries = route({
   team: 'member',
   teamFrom: 'message',
   summary: 'See what became of a message',
-  description: 'A send token sees only the messages that it sent.',
+  description: 'A send token sees only the messages that it sent. Of its escalations, the latest 100 are listed.',
   params: ById,
   reply: SendStory,
   errors: ['message_not_found'],
@@ -106,6 +106,7 @@ export const listSends = route({
   access: 'user',
   team: 'member',
   summary: 'List sends, newest first',
+  description: "Of each one's escalations, the latest 10 are listed.",
   query: PageQuery.extend({ ...SendFilter.shape, status: DeliveryStatus.optional() }),
   reply: listOf(SendSummary).extend({ hasMore: z.boolean() }),
 });

@@ -61,7 +61,8 @@ async function borrow(pool: pg.Pool, isPrepared: boolean) {
   let isSuspect = false;
   return {
     query: (text: string, values?: readonly unknown[]) =>
-      client.query(isPrepared && values ? { name: statementNames.memo(text), text } : text, values as unknown[])
+      client
+        .query(isPrepared && values ? { name: statementNames.memo(text), text } : text, values as unknown[])
         .catch((error: unknown) => {
           isSuspect ||= isOutage(error);
           throw error;

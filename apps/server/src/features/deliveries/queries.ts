@@ -26,6 +26,14 @@ export const selectDeliveries = (db: Db) =>
     .$narrowType<Pick<Delivery, 'cause'>>()
     .orderBy('id');
 
+/** A step that repeats makes a delivery each time, so only the latest of a message's escalations are listed. */
+export const selectDeliveriesOf = (db: Db, messageIds: string[], escalations: number) =>
+  selectDeliveries(db).where(sql<boolean>`id = any (array (
+    select id from (
+      select id, cause, row_number() over (partition by message_id, cause order by id desc) as age
+      from deliveries where message_id = any (${messageIds})
+    ) as made where cause <> 'escalation' or age <= ${escalations}))`);
+
 const nextAttemptAt = sql<Date | null>`case when waits_for in ('retry', 'pace') then due_at end`.as('nextAttemptAt');
 
 export async function withHistory(db: Db, query: ReturnType<typeof selectDeliveries>) {
@@ -72,6 +80,6 @@ export async function describeDeliveries(
     escalation: alert && describeEscalation(alert),
     fallback: fallback && { channels: fallback, usedAt: fellBackAt },
     shownOn: await pushReportsOf(db, messageId),
-    items: topicId ? [] : await withHistory(db, selectDeliveries(db).where('messageId', '=', messageId)),
+    items: topicId ? [] : await withHistory(db, selectDeliveriesOf(db, [messageId], 100)),
   };
 }

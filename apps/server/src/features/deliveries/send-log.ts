@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { MAX } from 'uuid';
 import type { DeliveryStatus, SendFilter } from '@multipush/contract/deliveries';
-import { anyOf, type Db } from '../../db/database.ts';
+import { type Db } from '../../db/database.ts';
 import { pageOf } from '../../db/page.ts';
 import { firstMatches, walkingIndexes } from '../../db/walk.ts';
 import { describeDelivery } from '../../delivery/describe.ts';
 import { inboxOf, seqOf } from '../inbox/feed.ts';
 import { scanInbox } from '../inbox/scan.ts';
-import { selectDeliveries } from './queries.ts';
+import { selectDeliveriesOf } from './queries.ts';
 
 type SendPage = SendFilter & { status?: DeliveryStatus; before?: string; limit: number };
 
@@ -45,7 +45,7 @@ export async function sendLog(db: Db, userId: string, page: SendPage) {
   // As a condition of the scan, `since` would have it read the whole account in search of a full page.
   const sends = found.filter(({ createdAt }) => createdAt >= new Date(page.since ?? 0));
   const ids = sends.filter(({ topicId }) => !topicId).map(({ id }) => id);
-  const deliveries = await selectDeliveries(db).select('messageId').where('messageId', '=', anyOf(ids)).execute();
+  const deliveries = await selectDeliveriesOf(db, ids, 10).select('messageId').execute();
   const deliveriesOf = (id: string) =>
     deliveries.flatMap(({ messageId, ...delivery }) => (messageId === id ? describeDelivery(delivery) : []));
   return pageOf(sends, page.limit, (send) => ({ ...send, deliveries: deliveriesOf(send.id) }));
