@@ -9,6 +9,7 @@ import { createSessions } from './features/sign-in/sessions.ts';
 import { createFanOut } from './features/topics/fan-out.ts';
 import { createFileStore } from './files/store.ts';
 import { createHub } from './live/hub.ts';
+import { createRefusalLog } from './send/refusals.ts';
 import { createSend } from './send/send.ts';
 import { createUploads } from './send/uploads.ts';
 
@@ -25,10 +26,12 @@ export function createParts(core: Core) {
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
   const worker = createWorker(shared, silenceOfClaim);
+  const send = createSend(shared, worker);
   return {
     ...shared,
     worker,
-    send: createSend(shared, worker),
+    send,
+    noteRefusal: createRefusalLog(core, send.ownerOf, stopping.signal),
     withUpload: createUploads(shared, worker),
     hub: createHub(),
     fanOut: createFanOut({ ...core, worker }),

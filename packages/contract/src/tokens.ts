@@ -74,6 +74,26 @@ export const revealToken = route({
   reply: RevealedToken,
 });
 
+export const Refusal = z.object({
+  at: Timestamp.describe('When it last happened.'),
+  wayIn: z.string().meta({ description: "A method and a route's pattern, or `SMTP`.", example: 'POST /api/send' }),
+  code: z.string().meta({ example: 'invalid_json' }),
+  message: z.string().describe("The error's, less anything that it quoted from the request."),
+  field: z.string().optional(),
+  count: z.int().describe('Of the requests refused there for this cause.'),
+});
+export type Refusal = z.infer<typeof Refusal>;
+
+export const listRefusals = route({
+  ...oneToken,
+  method: 'GET',
+  path: '/api/tokens/:id/refusals',
+  team: 'member',
+  summary: "See why a token's requests were refused",
+  description: 'The last five causes within a week, newest first. No body is kept.',
+  reply: listOf(Refusal),
+});
+
 export const updateToken = route({
   ...oneToken,
   method: 'PATCH',

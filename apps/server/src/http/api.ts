@@ -4,6 +4,7 @@ import type { Db } from '../db/database.ts';
 import { parseInput } from './api-error.ts';
 import { readJsonOnly } from './body.ts';
 import { createOnce, type CreationNeeds } from './create-once.ts';
+import { keepTokenInBody } from './presented-token.ts';
 import { receiveBody, releaseBody } from './receive.ts';
 import { repliesWithWarnings, warnOfUnknownFields } from './warnings.ts';
 
@@ -88,6 +89,9 @@ export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds
           const caller = await gate(request, route);
           if (!leavesBodyUnread) await receiveBody(request, caller.userId);
           return await handle({ ...caller, request, reply } as Exchange<R>);
+        } catch (error) {
+          if (route.access === 'sender') keepTokenInBody(request);
+          throw error;
         } finally {
           releaseBody(request);
         }

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import Fastify, { type FastifyReply, type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { limits } from '@multipush/contract/limits';
 import type { Core } from '../core.ts';
 import { basePathOf } from '../settings/environment.ts';
@@ -15,7 +15,7 @@ import { leaveBodiesUnread } from './receive.ts';
 // Bark's clients put the whole text in the path, at nine bytes a Chinese character.
 const MAX_URL_AND_HEADERS = 64 * 1024;
 
-export function createApp({ settings, log, report }: Core) {
+export function createApp({ settings, log, report, noteRefusal }: Core & Pick<FastifyInstance, 'noteRefusal'>) {
   const basePath = basePathOf(settings.PUBLIC_URL);
   const idPrefix = randomBytes(4).toString('hex');
   let requestCount = 0;
@@ -49,6 +49,7 @@ export function createApp({ settings, log, report }: Core) {
   });
 
   leaveBodiesUnread(app);
+  app.decorate('noteRefusal', noteRefusal).decorateRequest('tokenInBody');
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) =>
     request.url === basePath ? reply.redirect(`${basePath}/`) : answerError(new ApiError('not_found'), request, reply),

@@ -5,6 +5,13 @@ import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
 import { SECOND } from '../outside/clock.ts';
 import { ApiError } from './api-error.ts';
+import { presentedToken, wayInOf } from './presented-token.ts';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    noteRefusal: (token: string, wayIn: string, refusal: ApiError) => void;
+  }
+}
 
 /** Says what any error means to the caller, and reports those that are our fault. */
 export function toApiError(error: unknown, request: FastifyRequest, report: Core['report']) {
@@ -19,8 +26,11 @@ export function toApiError(error: unknown, request: FastifyRequest, report: Core
   return new ApiError('internal_error', { message: `something went wrong on the server (request ${request.id})` });
 }
 
-/** Sets the status and headers of a refusal, whatever its body is to be. */
-export function refuse(reply: FastifyReply, { status, retryAfter }: ApiError) {
+/** Sets the status and headers of a refusal, whatever its body is to be, and notes it for its token's owner. */
+export function refuse(reply: FastifyReply, refusal: ApiError) {
+  const { status, retryAfter } = refusal;
+  const token = presentedToken(reply.request);
+  if (token) reply.server.noteRefusal(token, wayInOf(reply.request), refusal);
   if (retryAfter) reply.header('retry-after', retryAfter);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   return reply.code(status).header('x-request-id', reply.request.id);

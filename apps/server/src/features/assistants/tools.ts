@@ -14,7 +14,7 @@ import { awaitAnswer } from '../questions/wait.ts';
 import { cancelSend, scheduledBy } from '../scheduled/routes.ts';
 import { awaitFirstResults } from '../send/wait.ts';
 import { nameTargets } from '../targets/overview.ts';
-import { portable, readArguments } from './arguments.ts';
+import { portable, readArguments, reportingFaults } from './arguments.ts';
 import { FilesArgument, sendWithFiles } from './files.ts';
 import { resultOf } from './results.ts';
 
@@ -67,18 +67,27 @@ const sendInput = portable(z.preprocess(readArguments, SendArguments));
 const messageInput = portable(MessageArguments);
 
 export function addTools(server: McpServer, parts: Parts, caller: Callers['token'] & { token: string }) {
+  // A tool's error goes out under HTTP 200, so nothing else notes it.
+  const note = (error: unknown) => parts.noteRefusal(caller.token, 'POST /mcp', error);
+  function noteAndThrow(error: unknown): never {
+    note(error);
+    throw error;
+  }
+
   server.registerTool(
     'send_message',
     {
       title: 'Send a message',
       description:
         "Notify the user. Give a title, a content or both; the title is what a lock screen shows, so put the outcome there. Leave channels out to use the user's defaults. A result means that the message is in their inbox, so don't send it again, even if a delivery is queued or has failed.",
-      inputSchema: sendInput,
+      inputSchema: reportingFaults(sendInput, note),
       annotations: { destructiveHint: false },
     },
     ({ idempotencyKey, wait, files, ...request }) =>
       resultOf(parts, async () => {
-        const sent = await sendWithFiles(parts, { token: caller.token, request, idempotencyKey }, files);
+        const sent = await sendWithFiles(parts, { token: caller.token, request, idempotencyKey }, files).catch(
+          noteAndThrow,
+        );
         const deliveries = wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries;
         const isAlert = request.key || request.escalate || request.mustAcknowledge;
         const story = isAlert ? await describeDeliveries(parts.db, caller, sent.id) : undefined;
@@ -116,7 +125,7 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
       title: 'Ask the user',
       description:
         'Ask the user something that they answer from their phone, and wait a little for the answer. Put the question in the title. Give up to three actions, each an id and a label, or allowReply for a typed reply, or both. While the state is open, call get_answer with the id; never ask again. Only an answer is consent: a question that is open or has expired is not.',
-      inputSchema: askInput,
+      inputSchema: reportingFaults(askInput, note),
       annotations: { destructiveHint: false },
     },
     ({ idempotencyKey, wait = USUAL_WAIT, ...asked }) =>
@@ -126,7 +135,7 @@ export function addTools(server: McpServer, parts: Parts, caller: Callers['token
           contentType: 'markdown',
           allowReply: asked.allowReply || !asksQuestion(asked),
         } as const;
-        const { id } = await parts.send({ token: caller.token, request, idempotencyKey });
+        const { id } = await parts.send({ token: caller.token, request, idempotencyKey }).catch(noteAndThrow);
         // It has been asked, so an error must not make the model ask again. get_answer will tell what is wrong.
         const found = await awaitAnswer(parts, caller, id, wait).catch(() => ({ state: 'open', answer: null }));
         return { id, ...found };

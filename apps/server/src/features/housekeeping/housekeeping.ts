@@ -50,7 +50,7 @@ const forgetCounts = statement(`
 
 export function scheduleHousekeeping(core: Core) {
   const { db, clock, jobs } = core;
-  sweepExpired(core, 'limits', ['codes', 'allowances', 'idempotencyKeys', 'creations', 'paces']);
+  sweepExpired(core, 'limits', ['codes', 'allowances', 'idempotencyKeys', 'creations', 'paces', 'tokenRefusals']);
 
   jobs.every('43 * * * *', 'forget-old-counts', () =>
     inBatches(async () => (await forgetCounts(db, dateIn(clock, -COUNTS_KEPT))).length),

@@ -48,6 +48,7 @@ async function readParts(request: FastifyRequest, body: Chunks, upload: Upload, 
       pairs.push(fieldOf(part, bytes, { charset: charsetIn(contentType) }));
       const token = !userId && tokenIn(Object.fromEntries(pairs));
       if (!token) continue;
+      request.tokenInBody = token;
       userId = await ownerOf(token);
       for (const [earlier, kept] of filesBeforeToken) await upload.add(userId, earlier, [kept]);
     } else if (userId) {

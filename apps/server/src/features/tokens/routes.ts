@@ -6,6 +6,7 @@ import type { Tables } from '../../db/tables.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
+import { recentRefusals } from '../../send/refusals.ts';
 import { checkTargets } from '../targets/readiness.ts';
 import { addToken, asColumns, mintToken, TOKEN_COLUMNS } from './tokens.ts';
 
@@ -47,6 +48,16 @@ export function addTokens(api: Api, needs: Pick<Parts, 'db' | 'clock' | 'vault' 
       .where(ownedBy(userId, params.id))
       .executeTakeFirstOrThrow(orFail('token_not_found'));
     return { ...token, token: vault.open(sealedToken) };
+  });
+
+  api.on(routes.listRefusals, async ({ userId, params }) => {
+    const { items } = await db
+      .selectFrom('sendTokens')
+      .where(ownedBy(userId, params.id))
+      .leftJoin('tokenRefusals', 'tokenId', 'id')
+      .select('items')
+      .executeTakeFirstOrThrow(orFail('token_not_found'));
+    return { items: recentRefusals(items ?? [], clock.now()) };
   });
 
   api.on(routes.updateToken, ({ userId, params, body }) =>

@@ -3,6 +3,7 @@ import type { NewToken } from '@multipush/contract/tokens';
 import type { Core } from '../../core.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
+import { sendTokenIn } from '../../http/presented-token.ts';
 import { currentDate } from '../../outside/clock.ts';
 import { fingerprint, type Vault } from '../../vault.ts';
 
@@ -22,7 +23,7 @@ export const TOKEN_COLUMNS = [
 /** An access token is a JWT, which has dots. */
 export const looksLikeSendToken = (text: string) => !text.includes('.');
 
-export const holdsSendToken = (text: string) => /mp_[\da-f]{32}/.test(text);
+export const holdsSendToken = (text: string) => sendTokenIn(text) !== undefined;
 
 /** A double click selects it whole, and it is a valid ntfy topic and path segment. */
 export function mintToken(vault: Vault) {
