@@ -67,7 +67,7 @@ Send to the app and a webhook:
 
 ${curlFor({ url, token }, hello)}
 
-Or to all 16 channels:
+Or to all 22 channels:
 
 ${curlFor({ url, token }, everywhere)}
 `);

@@ -1,37 +1,17 @@
 import type { EmailSender } from '@multipush/server/outside/email/email-sender';
 import { delivered } from '@multipush/server/outside/outcome';
 import type { SmsSender } from '@multipush/server/outside/sms/sms-sender';
-import { startBark } from '../test/fakes/bark.ts';
 import { startClawBot } from '../test/fakes/clawbot.ts';
-import { startDingtalk } from '../test/fakes/dingtalk.ts';
-import { startDiscord } from '../test/fakes/discord.ts';
-import { startFeishu } from '../test/fakes/feishu.ts';
-import { startNtfy } from '../test/fakes/ntfy.ts';
+import { instanceFakes } from '../test/fakes/instances.ts';
 import { startQq } from '../test/fakes/qq.ts';
-import { startSlack } from '../test/fakes/slack.ts';
-import { startTelegram } from '../test/fakes/telegram.ts';
 import { startTwilio } from '../test/fakes/twilio.ts';
-import { startWebhook } from '../test/fakes/webhook.ts';
 import { startWeChat } from '../test/fakes/wechat.ts';
-import { startWecom } from '../test/fakes/wecom.ts';
 
 export interface Received {
   to: string;
   text: string;
   html?: string;
 }
-
-const ROBOTS = [
-  startWebhook,
-  startDingtalk,
-  startFeishu,
-  startWecom,
-  startTelegram,
-  startSlack,
-  startDiscord,
-  startBark,
-  startNtfy,
-];
 
 /** Keeps what it is given, and passes on each code. */
 function localSender(onCode: (code: Received) => void) {
@@ -49,12 +29,12 @@ function localSender(onCode: (code: Received) => void) {
 
 export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 
-/** The other side of all 16 channels. `url` is where they call the server back. */
+/** The other side of all 22 channels. `url` is where they call the server back. */
 export async function startStandIns(url: string, onCode: (code: Received) => void) {
   const world = { url, now: Date.now };
   const [wechat, qq, clawbot] = await Promise.all([startWeChat(world), startQq(world), startClawBot(world)]);
   const voice = await startTwilio(world);
-  const robots = await Promise.all(ROBOTS.map((start) => start(world)));
+  const robots = await Promise.all(Object.values(instanceFakes).map((start) => start(world)));
   return {
     pushes: [] as Received[],
     email: localSender(onCode),

@@ -5,7 +5,7 @@ import { deleteMessage } from '@multipush/contract/inbox';
 import { chromiumPath } from '../browser/chromium.ts';
 import { test } from '../world/fixture.ts';
 import { pageLinkIn } from './adapter-suite.ts';
-import { instanceFakes } from './instances.ts';
+import { instanceFakes } from '../fakes/instances.ts';
 
 /** Sends a message that WeCom must cut, and gives the link that the robot got. */
 async function hostPage(world, { content = '', ...message } = {}, arrival = {}) {

@@ -1,8 +1,14 @@
+import { googleChatRefusal } from '../fakes/google-chat.ts';
+import { gotifyRefusal } from '../fakes/gotify.ts';
+import { instanceFakes } from '../fakes/instances.ts';
+import { matrixRefusal } from '../fakes/matrix.ts';
+import { mattermostRefusal } from '../fakes/mattermost.ts';
+import { teamsRefusal } from '../fakes/microsoft-teams.ts';
 import { ntfyRefusal } from '../fakes/ntfy.ts';
+import { pushoverRefusal } from '../fakes/pushover.ts';
 import { telegramRefusal } from '../fakes/telegram.ts';
 import { wecomRefusal } from '../fakes/wecom.ts';
 import { adapterSuite } from './adapter-suite.ts';
-import { instanceFakes } from './instances.ts';
 
 const tooManyRequests = { status: 429, headers: { 'retry-after': '120' } };
 
@@ -37,6 +43,30 @@ const providers = {
   discord: {
     refusal: ['50035', (message) => ({ status: 400, json: { code: 50035, message } })],
     throttle: [41, { status: 429, json: { message: 'You are being rate limited.', retry_after: 40.25 } }],
+  },
+  teams: {
+    refusal: ['InvalidRequestContent', (text) => teamsRefusal(400, 'InvalidRequestContent', text)],
+    throttle: [120, { ...teamsRefusal(429, 'WorkflowRequestsThrottled'), ...tooManyRequests }],
+  },
+  googlechat: {
+    refusal: ['INVALID_ARGUMENT', (text) => googleChatRefusal(400, 'INVALID_ARGUMENT', text)],
+    throttle: [10, googleChatRefusal(429, 'RESOURCE_EXHAUSTED', 'Resource has been exhausted.')],
+  },
+  matrix: {
+    refusal: ['M_BAD_JSON', (text) => matrixRefusal(400, 'M_BAD_JSON', text)],
+    throttle: [45, matrixRefusal(429, 'M_LIMIT_EXCEEDED', 'Too Many Requests', { retry_after_ms: 45_000 })],
+  },
+  mattermost: {
+    refusal: ['decode.app_error', (text) => mattermostRefusal(400, 'decode', text)],
+    throttle: [120, { ...tooManyRequests, text: 'limit exceeded' }],
+  },
+  pushover: {
+    refusal: ['400', (text) => pushoverRefusal('message', text)],
+    throttle: [120, tooManyRequests],
+  },
+  gotify: {
+    refusal: ['400', (text) => gotifyRefusal(400, text)],
+    throttle: [120, tooManyRequests],
   },
   bark: {
     refusal: ['400', (message) => ({ status: 400, json: { code: 400, message } })],

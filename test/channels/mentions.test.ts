@@ -2,10 +2,11 @@ import { expect } from 'vitest';
 import { listChannels } from '@multipush/contract/channels';
 import { listHandles, updateHandles } from '@multipush/contract/handles';
 import { createInstance, testInstance, updateInstance } from '@multipush/contract/instances';
+import { instanceFakes } from '../fakes/instances.ts';
 import { wecomRefusal } from '../fakes/wecom.ts';
 import { setUpTeam } from '../teams/scene.ts';
 import { test } from '../world/fixture.ts';
-import { instanceFakes, withInstance } from './instances.ts';
+import { withInstance } from './instances.ts';
 
 const ID = '80351110224678912';
 const IN_TEXT = `@all @everyone @13900139000 <@U999999999> <!here> <at id=all></at> <@${ID}9> @someone_else`;

@@ -320,3 +320,47 @@ test('settings that cannot work are refused when saved, by the name of the field
     expect(refusal).toMatchObject({ status: 400, body: { field } });
   }
 });
+
+test('Teams, Matrix, Pushover and Gotify each carry the priority in their own way', async ({ world }) => {
+  const carried = async (type, read) => (await atEachPriority(world, type)).map(read);
+  expect(await carried('teams', ({ color }) => color)).toEqual(['Default', 'Default', 'Warning', 'Attention']);
+  expect(await carried('matrix', ({ msgtype }) => msgtype)).toEqual(['m.notice', 'm.text', 'm.text', 'm.text']);
+  expect(await carried('pushover', ({ push }) => push.priority)).toEqual([-1, 0, 1, 1]);
+  expect(await carried('gotify', ({ priority }) => priority)).toEqual([2, 5, 8, 10]);
+});
+
+test("a server's address works with what people paste after it", async ({ world }) => {
+  for (const [type, tail] of [
+    ['gotify', '/#/applications'],
+    ['gotify', '/message?token=APP_TOKEN'],
+    ['matrix', '/_matrix/client/v3/'],
+    ['pushover', '/1/messages.json'],
+  ]) {
+    const { deliver } = await withInstance(world, type, ({ instance }) => ({ url: instance.url + tail }));
+    expect(await deliver(), tail).toMatchObject(DELIVERED);
+  }
+});
+
+test("Matrix gets HTML with its lines apart, under one transaction id, and takes only a room's ID", async ({ world }) => {
+  const { fake, user, deliver, wait } = await withInstance(world, 'matrix');
+  fake.answerOnce({ status: 502 });
+  const { id } = await deliver({ content: 'a < b\n**c**\n\n```\nd\ne\n```' });
+  await wait(10);
+  expect(fake.calls.map(({ url }) => url.pathname.split('/').at(-1))).toEqual([id, id]);
+  expect(fake.sent).toMatchObject([{ formatted: '<b>Disk full</b><br><br>a &lt; b<br><b>c</b><br><br><pre>d\ne</pre>' }]);
+
+  const byAlias = user.addInstance({ ...fake.instance, code: 'alias', options: { roomId: '#ops:example.org' } });
+  await expect(byAlias).rejects.toThrow("must be the room's ID");
+});
+
+test('Pushover has not delivered what it accepts for a user with no device', async ({ world }) => {
+  const { fake, deliver } = await withInstance(world, 'pushover');
+  fake.answerOnce({ json: { status: 1, info: 'no active devices to send to' } });
+  expect(await deliver()).toMatchObject(failedWith(/no active device/));
+});
+
+test('Mattermost keeps an @ in code, in a mail address and in where a link leads', async ({ world }) => {
+  const { fake, deliver } = await withInstance(world, 'mattermost');
+  await deliver({ content: '`npm i @types/node` ops@example.com https://example.com/@all' });
+  expect(fake.sent[0].text).toContain('`npm i @types/node` ops@example.com [https://example.com/＠all](https://example.com/@all)');
+});

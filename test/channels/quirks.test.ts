@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
 import { testInstance } from '@multipush/contract/instances';
+import { instanceFakes } from '../fakes/instances.ts';
 import { test } from '../world/fixture.ts';
-import { instanceFakes, withInstance } from './instances.ts';
+import { withInstance } from './instances.ts';
 
 test("Telegram's General topic, DingTalk's code as text and Feishu's internal error are understood", async ({
   world,

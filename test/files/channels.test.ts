@@ -57,6 +57,12 @@ test.for<[string, unknown[]]>([
   ['slack', []],
   ['dingtalk', []],
   ['feishu', []],
+  ['teams', []],
+  ['googlechat', []],
+  ['matrix', []],
+  ['mattermost', []],
+  ['pushover', []],
+  ['gotify', []],
 ])('%s gets the message once, with a link to each file, and those files that it can take', async ([type, taken]) => {
   const { user, fake } = await withInstance(world, type);
   expect(await (await deliver(user, type))()).toMatchObject({ status: 'delivered', note: null });

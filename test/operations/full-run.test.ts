@@ -24,7 +24,7 @@ async function dump(database) {
   );
 }
 
-test('in the dev set-up one send is delivered on all 16 channels, and no secret is left in the log or the database', async () => {
+test('in the dev set-up one send is delivered on all 22 channels, and no secret is left in the log or the database', async () => {
   const database = await createScratchDatabase();
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
@@ -57,7 +57,7 @@ test('in the dev set-up one send is delivered on all 16 channels, and no secret 
     query: { wait: 30 },
     body: { content: BODY, channels },
   });
-  expect(deliveries.map(({ status, note }) => note ?? status)).toEqual(Array(16).fill('delivered'));
+  expect(deliveries.map(({ status, note }) => note ?? status)).toEqual(Array(22).fill('delivered'));
 
   const secrets = [
     demo.token,

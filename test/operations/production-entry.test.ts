@@ -26,7 +26,7 @@ async function forThisTest(starting) {
   return fake;
 }
 
-test('the production entry delivers on all 16 channels, and its metrics count each attempt', async () => {
+test('the production entry delivers on all 22 channels, and its metrics count each attempt', async () => {
   const PORT = String(await freePort());
   const url = `http://127.0.0.1:${PORT}`;
   const clock = { now: Date.now };
@@ -50,7 +50,7 @@ test('the production entry delivers on all 16 channels, and its metrics count ea
   await deployment.start({ PORT });
   const channels = dev.parts.channels.all.map(({ type }) => type);
   const { deliveries } = await user.script.call(sendMessage, { query: { wait: 30 }, body: { title: 'Hi', channels } });
-  expect(deliveries.map(({ status, note, error }) => error ?? note ?? status)).toEqual(Array(16).fill('delivered'));
+  expect(deliveries.map(({ status, note, error }) => error ?? note ?? status)).toEqual(Array(22).fill('delivered'));
   expect((await createClient(url, () => bearer(METRICS_TOKEN)).call(getMetrics)).split('\n')).toEqual(
     expect.arrayContaining(
       channels.map((type) => `multipush_delivery_attempts_total{channel="${type}",status="delivered"} 1`),

@@ -1,6 +1,6 @@
 import { testInstance, updateInstance } from '@multipush/contract/instances';
 import { expect } from 'vitest';
-import { instanceFakes } from '../channels/instances.ts';
+import { instanceFakes } from '../fakes/instances.ts';
 import { startWire } from '../fakes/wire.ts';
 import { test } from '../world/fixture.ts';
 

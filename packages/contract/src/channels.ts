@@ -24,6 +24,12 @@ export const ChannelIcon = z.enum([
   'dog',
   'bell',
   'terminal',
+  'users',
+  'message-square-more',
+  'brackets',
+  'gauge',
+  'bell-ring',
+  'radio-tower',
 ]);
 export type ChannelIcon = z.infer<typeof ChannelIcon>;
 

@@ -1,23 +1,29 @@
 import type { ChannelIcon } from '@multipush/contract/channels';
 import {
   Bell,
+  BellRing,
   Bird,
   Bot,
+  Brackets,
   Building,
   Dog,
   Gamepad,
+  Gauge,
   Hash,
-  type LucideIcon,
   Mail,
   MessageCircle,
+  MessageSquareMore,
   MessageSquareText,
   MessagesSquare,
   PhoneCall,
+  RadioTower,
   Send,
   Smartphone,
   Terminal,
+  Users,
   Webhook,
   Zap,
+  type LucideIcon,
 } from 'lucide-react';
 
 const icons: Record<ChannelIcon, LucideIcon> = {
@@ -38,6 +44,12 @@ const icons: Record<ChannelIcon, LucideIcon> = {
   dog: Dog,
   bell: Bell,
   terminal: Terminal,
+  users: Users,
+  'message-square-more': MessageSquareMore,
+  brackets: Brackets,
+  gauge: Gauge,
+  'bell-ring': BellRing,
+  'radio-tower': RadioTower,
 };
 
 export const channelIcon = (name: ChannelIcon = 'bell') => icons[name];

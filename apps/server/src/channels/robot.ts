@@ -44,6 +44,12 @@ export const common = {
 export const robotKey = (type: string, url: string, credential: RegExp) =>
   `${type}:${credential.exec(url)?.[1] ?? url}`;
 
+/** A server's address, without the `route` that people paste along with it. */
+export function serverAt(address: string, route: RegExp) {
+  const { origin, pathname } = new URL(address);
+  return origin + pathname.replace(/\/$/, '').replace(route, '');
+}
+
 function secretsOf({ url, secret = '' }: InstanceTarget) {
   const { pathname, searchParams } = new URL(url);
   return [secret, ...([pathname, ...searchParams.values(), secret].join(' ').match(/[\w-]{10,}/g) ?? [])];

@@ -108,10 +108,36 @@ export const providerWordings: Partial<Record<string, Partial<Record<ReasonCode,
       zh: ['Discord 论坛频道需要指定帖子', '请在地址末尾加上 ?thread_id= 和帖子 ID。'],
     },
   },
+  Matrix: {
+    not_permitted: {
+      en: ['Matrix does not let this account write there: check the room ID, and that it has joined the room'],
+      zh: ['该 Matrix 账号不能在此房间发言', '请核对房间 ID，并确认该账号已加入房间。'],
+    },
+  },
+  'Microsoft Teams': {
+    not_permitted: {
+      en: ['This Teams workflow wants a sign-in: let anyone trigger it, and paste its whole address again'],
+      zh: ['该 Teams 工作流要求登录', '请把触发者设为“任何人”，再重新粘贴完整地址。'],
+    },
+    switched_off: {
+      en: ['This Teams workflow is turned off or suspended: turn it on in the Workflows app'],
+      zh: ['该 Teams 工作流已关闭或被暂停', '请在“工作流”应用中重新开启。'],
+    },
+  },
   ntfy: {
     not_permitted: {
       en: ['ntfy protects this topic: give an access token that may write to it'],
       zh: ['该 ntfy 主题受到保护', '请填写有写入权限的访问令牌。'],
+    },
+  },
+  Pushover: {
+    unknown_recipient: {
+      en: ['Pushover does not know this user key: copy it again from your dashboard'],
+      zh: ['Pushover 不认识这个用户密钥', '请从 pushover.net 首页重新复制。'],
+    },
+    unknown_device: {
+      en: ['Pushover has no active device for this user: sign in to its app'],
+      zh: ['该 Pushover 用户没有可用的设备', '请在 Pushover 应用中登录。'],
     },
   },
   QQ: {

@@ -4,8 +4,12 @@ import { markdown } from './common-mark.ts';
 import { dingtalk } from './dingtalk.ts';
 import { discord } from './discord.ts';
 import { feishu, feishuText } from './feishu.ts';
+import { googleChat } from './google-chat.ts';
+import { matrix, matrixText } from './matrix.ts';
+import { mattermost } from './mattermost.ts';
 import { qq, qqText } from './qq.ts';
 import { slack } from './slack.ts';
+import { teams } from './teams.ts';
 import { telegram, telegramText } from './telegram.ts';
 import { wecom, wecomLegacy, wecomText } from './wecom.ts';
 
@@ -24,6 +28,11 @@ export const flavors = {
   telegramText,
   slack,
   discord,
+  teams,
+  googleChat,
+  matrix,
+  matrixText,
+  mattermost,
   qq,
   qqText,
   clawbot,

@@ -1,0 +1,17 @@
+import type { Syntax } from '../text/syntax.ts';
+import { unescapable, widen } from './common-mark.ts';
+
+const { escape, indent, bold, italic, needsSpace, link, bullet } = unescapable;
+
+/** The Markdown of an Adaptive Card's TextBlock. A mention takes an entity beside the text, so text alone makes none. */
+export const teams: Syntax = {
+  escape,
+  indent,
+  bold,
+  italic,
+  needsSpace,
+  link,
+  bullet,
+  lineBreak: '\n\n',
+  defuse: widen(/\{(?=\{(?:DATE|TIME)\()/g),
+};
