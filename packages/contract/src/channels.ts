@@ -35,7 +35,7 @@ export type ChannelIcon = z.infer<typeof ChannelIcon>;
 
 export const InstanceField = z.object({
   name: z.string().describe('`url`, `secret`, or a key of `options`.'),
-  kind: z.enum(['url', 'secret', 'text', 'choice']),
+  kind: z.enum(['url', 'secret', 'text', 'lines', 'choice']),
   label: Localized,
   required: z.boolean(),
   hint: Localized.optional(),
@@ -46,6 +46,7 @@ export const InstanceField = z.object({
     .object({ name: z.string(), values: z.array(z.string()) })
     .optional()
     .describe('It is used only while that option has one of these values.'),
+  isAdvanced: z.boolean().optional().describe('An editor folds it away until it is used.'),
   canGenerate: z.boolean().optional().describe('POST /api/instances/secret offers a value.'),
 });
 export type InstanceField = z.infer<typeof InstanceField>;

@@ -51,11 +51,22 @@ export interface HandleFormat {
   lacksEveryone?: true;
 }
 
+interface FieldRules {
+  /** Says what is wrong with a value, if anything. */
+  check?(this: void, value: string): string | undefined;
+  /** For an option that holds secrets: what its owner is shown of it. */
+  conceal?(this: void, stored: string): string;
+  /** Puts back the secrets that an edit left concealed. */
+  restore?(this: void, typed: string, stored?: string): string;
+}
+
 export interface InstanceChannel extends Adapter<InstanceTarget> {
   setup: 'instances';
   handle?: HandleFormat;
-  /** A field left empty takes its `initial` value. `check` says what is wrong with a value, if anything. */
-  fields: (InstanceField & { check?(this: void, value: string): string | undefined })[];
+  /** A field left empty takes its `initial` value. */
+  fields: (InstanceField & FieldRules)[];
+  /** Throws an ApiError if the fields do not go together. */
+  check?(target: InstanceTarget): unknown;
 }
 
 export interface BindingTarget {

@@ -11,7 +11,7 @@ import { ntfy } from './ntfy.ts';
 import { pushover } from './pushover.ts';
 import { slack } from './slack.ts';
 import { telegram } from './telegram.ts';
-import { webhook } from './webhook.ts';
+import { webhook } from './webhook/channel.ts';
 import { wecom } from './wecom.ts';
 
 /** In the order in which the app lists them. */

@@ -9,8 +9,7 @@ import type { Tables } from '../../db/tables.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { currentDate } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
-import type { Vault } from '../../vault.ts';
-import { toTarget } from './instance-settings.ts';
+import { shownOptions, toTarget } from './instance-settings.ts';
 import { listUses, renameUses } from './uses.ts';
 
 type InstanceRow = Selectable<Tables['channelInstances']>;
@@ -22,15 +21,15 @@ export const instancesOf = (db: Db, userId: string) =>
 export const findInstance = (db: Db, userId: string, id: string) =>
   instancesOf(db, userId).where('id', '=', id).executeTakeFirstOrThrow(orFail('instance_not_found'));
 
-export function describeInstance(vault: Vault, { sealedSettings, userId: _owner, problem, ...instance }: InstanceRow) {
-  const { url, secret, options } = vault.open<InstanceTarget & { options: Record<string, string> }>(sealedSettings);
+export function describeInstance({ vault, channels }: Pick<Needs, 'vault' | 'channels'>, { sealedSettings, userId: _owner, problem, ...instance }: InstanceRow) {
+  const target = vault.open<InstanceTarget>(sealedSettings);
   return {
     ...instance,
     problem: problem && reasonSentence(problem),
     reason: problem,
-    url,
-    hasSecret: secret !== undefined,
-    options,
+    url: target.url,
+    hasSecret: target.secret !== undefined,
+    options: shownOptions(channels.withInstances(instance.type), target),
   };
 }
 
