@@ -70,7 +70,8 @@ test('Test reaches each type with unsaved settings, and says what is wrong with 
     teams: 'Microsoft Teams does not know this webhook: paste its address again (AuthorizationFailed)',
     googlechat: 'Google Chat does not know this webhook: paste its address again (PERMISSION_DENIED)',
     matrix: "Matrix refused the access token: check this instance's token (M_UNKNOWN_TOKEN)",
-    mattermost: 'Mattermost does not know this webhook: paste its address again (web.incoming_webhook.general.app_error)',
+    mattermost:
+      'Mattermost does not know this webhook: paste its address again (web.incoming_webhook.general.app_error)',
     pushover: "Pushover refused the access token: check this instance's token (400)",
     gotify: "Gotify refused the access token: check this instance's token (401)",
     bark: 'Bark does not know this device: open the app and copy its address again (400)',
@@ -81,7 +82,8 @@ test('Test reaches each type with unsaved settings, and says what is wrong with 
 
 test('mentions show as text and alert nobody', async ({ world }) => {
   const { toAll } = await withEveryRobot(world);
-  const calls = '<at user_id="all">x</at> <at id=all></at> <!channel> @everyone <@all> <@123> @oncall <users/all> @room';
+  const calls =
+    '<at user_id="all">x</at> <at id=all></at> <!channel> @everyone <@all> <@123> @oncall <users/all> @room';
   for (const contentType of ['markdown', 'text']) {
     const content = `${calls}\n\n\`${calls}\`\n\n\`\`\`\n${calls}\n\`\`\`\n\n[x](tg://user?id=1) &lt;@all&gt;`;
     for (const { name, text, mentions = [] } of await toAll({

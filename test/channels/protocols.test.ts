@@ -341,13 +341,17 @@ test("a server's address works with what people paste after it", async ({ world 
   }
 });
 
-test("Matrix gets HTML with its lines apart, under one transaction id, and takes only a room's ID", async ({ world }) => {
+test("Matrix gets HTML with its lines apart, under one transaction id, and takes only a room's ID", async ({
+  world,
+}) => {
   const { fake, user, deliver, wait } = await withInstance(world, 'matrix');
   fake.answerOnce({ status: 502 });
   const { id } = await deliver({ content: 'a < b\n**c**\n\n```\nd\ne\n```' });
   await wait(10);
   expect(fake.calls.map(({ url }) => url.pathname.split('/').at(-1))).toEqual([id, id]);
-  expect(fake.sent).toMatchObject([{ formatted: '<b>Disk full</b><br><br>a &lt; b<br><b>c</b><br><br><pre>d\ne</pre>' }]);
+  expect(fake.sent).toMatchObject([
+    { formatted: '<b>Disk full</b><br><br>a &lt; b<br><b>c</b><br><br><pre>d\ne</pre>' },
+  ]);
 
   const byAlias = user.addInstance({ ...fake.instance, code: 'alias', options: { roomId: '#ops:example.org' } });
   await expect(byAlias).rejects.toThrow("must be the room's ID");
@@ -362,5 +366,7 @@ test('Pushover has not delivered what it accepts for a user with no device', asy
 test('Mattermost keeps an @ in code, in a mail address and in where a link leads', async ({ world }) => {
   const { fake, deliver } = await withInstance(world, 'mattermost');
   await deliver({ content: '`npm i @types/node` ops@example.com https://example.com/@all' });
-  expect(fake.sent[0].text).toContain('`npm i @types/node` ops@example.com [https://example.com/＠all](https://example.com/@all)');
+  expect(fake.sent[0].text).toContain(
+    '`npm i @types/node` ops@example.com [https://example.com/＠all](https://example.com/@all)',
+  );
 });

@@ -55,14 +55,19 @@ test('a webhook gets its own method and body, encoded for their type', async ({ 
 test('headers are sent, kept through edits, and never shown again', async ({ world }) => {
   const { user, instance, edit, deliver } = await withReceiver(world);
   const { secret } = await user.call(routes.generateSecret);
-  const saved = await edit({ secret, options: { headers: ` Authorization: ${KEY}\r\n\r\nX-Old: 1`, body: 't={{id}}' } });
+  const saved = await edit({
+    secret,
+    options: { headers: ` Authorization: ${KEY}\r\n\r\nX-Old: 1`, body: 't={{id}}' },
+  });
   expect(saved.options.headers).toBe('Authorization: ••••••••\nX-Old: ••••••••');
 
   await edit({ name: 'Renamed' });
   await edit({ options: { headers: 'X-New: 2\nauthorization: ••••••••' } });
   const { headers, text } = await deliver();
   expect([headers.authorization, headers['x-old'], headers['x-new']]).toEqual([KEY, undefined, '2']);
-  expect(headers['webhook-signature']).toBe(new Webhook(secret).sign(headers['webhook-id'], new Date(world.now()), text));
+  expect(headers['webhook-signature']).toBe(
+    new Webhook(secret).sign(headers['webhook-id'], new Date(world.now()), text),
+  );
 
   const body = { id: instance.id, url: instance.url, options: { method: 'PUT', body: '{"t": {{title}}}' } };
   const { request } = await user.call(routes.previewWebhook, { body });
@@ -98,7 +103,22 @@ test('options that could make no request are refused with their cause', async ({
 });
 
 plainTest("no message changes a request's shape", async () => {
-  const signs = ['"', '\\', '{{title}}', '{{', '}', ',"admin":true', '&a=', '%', '+', '#', '\r\n', '$&', '\u2028', '👩‍💻'];
+  const signs = [
+    '"',
+    '\\',
+    '{{title}}',
+    '{{',
+    '}',
+    ',"admin":true',
+    '&a=',
+    '%',
+    '+',
+    '#',
+    '\r\n',
+    '$&',
+    '\u2028',
+    '👩‍💻',
+  ];
   const text = fc.string({ unit: fc.oneof(fc.constantFrom(...signs), fc.string({ unit: 'binary', maxLength: 2 })) });
   const url = 'https://example.com/hook?a=1';
   const fields = 't=[{{title}}]&c={{content}}&payload={"h":"{{params.host}}"}';

@@ -8,9 +8,7 @@ export const mattermostRefusal = (status: number, cause: string, message: string
 });
 
 const withoutSlackTags = (text: string) =>
-  text
-    .replace(/<!(channel|here|all)>|<@(\w+)>/g, '@$1$2')
-    .replace(/<([^\n<|>]+)\|([^|\n>]+)>/g, '[$2]($1)');
+  text.replace(/<!(channel|here|all)>|<@(\w+)>/g, '@$1$2').replace(/<([^\n<|>]+)\|([^|\n>]+)>/g, '[$2]($1)');
 
 /** The words outside code and links' addresses that start with @. */
 function mentionsIn(post: string) {

@@ -4,7 +4,7 @@ import { limits } from './limits.ts';
 import { ChannelType, InstanceCode } from './message.ts';
 import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
-import { ById, Id, line, listOf, Name, requiredLine, Timestamp } from './text.ts';
+import { ById, Id, line, listOf, Name, paragraph, requiredLine, Timestamp } from './text.ts';
 import { withWarnings } from './warnings.ts';
 
 const route = routesTagged('Channels');
@@ -17,7 +17,7 @@ export const Instance = z
     name: z.string(),
     url: z.string().describe('Empty, like `options`, for a member of a team who is no admin.'),
     hasSecret: z.boolean(),
-    options: z.record(z.string(), z.string()),
+    options: z.record(z.string(), z.string()).describe("The values of a webhook's headers are hidden."),
     isDefault: z.boolean(),
     problem: z.string().nullable().describe('Why it is no longer called. Saving it or a manual retry clears this.'),
     reason: Reason.nullable().meta({ description: 'What `problem` is worded from.', example: null }),
@@ -30,7 +30,7 @@ export const InstanceSettings = z.object({
   url: requiredLine(limits.url).meta({ example: 'https://example.com/hooks/alerts' }),
   secret: line(1024).nullish().describe('When editing: absent keeps the stored one, null or empty removes it.'),
   options: z
-    .record(z.string(), z.union([line(200), z.number().transform(String)]))
+    .record(z.string(), z.union([paragraph(8000), z.number().transform(String)]))
     .optional()
     .meta({
       description: "The type's own fields. When editing, an absent one is kept and an empty one removed.",
@@ -130,6 +130,18 @@ export const testInstance = route({
   body: InstanceSettings.extend({ type: ChannelType, id: Id.optional().describe('Whose stored secret to use.') }),
   reply: z.object({ ok: z.boolean(), error: z.string().nullable(), reason: Reason.optional() }),
   errors: ['unknown_channel', 'instance_not_found', 'too_many_tests'],
+});
+
+export const previewWebhook = route({
+  method: 'POST',
+  path: '/api/instances/preview',
+  access: 'user',
+  scope: 'manage',
+  team: 'admin',
+  summary: "See the request that a webhook's test would make, without making it",
+  body: testInstance.body.omit({ type: true }),
+  reply: z.object({ request: z.string() }),
+  errors: ['instance_not_found'],
 });
 
 export const generateSecret = route({

@@ -21,7 +21,11 @@ const protocol: Protocol = {
   },
   refusals: [
     { codes: ['NOT_FOUND', 'UNAUTHENTICATED'], ...common.unknownWebhook },
-    { codes: ['INVALID_ARGUMENT', 'PERMISSION_DENIED'], text: /API key|(valid|malformed) token/i, ...common.unknownWebhook },
+    {
+      codes: ['INVALID_ARGUMENT', 'PERMISSION_DENIED'],
+      text: /API key|(valid|malformed) token/i,
+      ...common.unknownWebhook,
+    },
     { codes: ['PERMISSION_DENIED'], kind: 'rejected', reason: 'not_permitted' },
   ],
 };
@@ -31,7 +35,10 @@ export const googleChat = (needs: AdapterNeeds): InstanceChannel => ({
   setup: 'instances',
   icon: 'message-square-more',
   name: { en: 'Google Chat', zh: 'Google Chat' },
-  description: { en: 'Posts to a Google Chat space through a webhook.', zh: '通过 Webhook 发送到 Google Chat 聊天室。' },
+  description: {
+    en: 'Posts to a Google Chat space through a webhook.',
+    zh: '通过 Webhook 发送到 Google Chat 聊天室。',
+  },
   fields: [
     webhookField('https://chat.googleapis.com/v1/spaces/…', {
       en: "In a browser, open the space's menu > Apps & integrations > Add webhooks, and copy its whole link.",

@@ -15,4 +15,20 @@ import { webhook } from './webhook/channel.ts';
 import { wecom } from './wecom.ts';
 
 /** In the order in which the app lists them. */
-export const instanceChannels = [webhook, dingtalk, feishu, wecom, telegram, slack, discord, microsoftTeams, googleChat, matrix, mattermost, bark, ntfy, pushover, gotify];
+export const instanceChannels = [
+  webhook,
+  dingtalk,
+  feishu,
+  wecom,
+  telegram,
+  slack,
+  discord,
+  microsoftTeams,
+  googleChat,
+  matrix,
+  mattermost,
+  bark,
+  ntfy,
+  pushover,
+  gotify,
+];

@@ -25,7 +25,8 @@ const protocol: Protocol = {
   ],
 };
 
-const withBreaks = (html: string) => html.replace(/<pre>[^<]*<\/pre>|\n/g, (match) => (match === '\n' ? '<br>' : match));
+const withBreaks = (html: string) =>
+  html.replace(/<pre>[^<]*<\/pre>|\n/g, (match) => (match === '\n' ? '<br>' : match));
 
 export const matrix = (needs: AdapterNeeds): InstanceChannel => ({
   type: 'matrix',

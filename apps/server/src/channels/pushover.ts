@@ -74,7 +74,10 @@ export const pushover = (needs: AdapterNeeds): InstanceChannel => ({
       kind: 'text',
       required: false,
       label: { en: 'Device', zh: '设备' },
-      hint: { en: 'Its name in Pushover. Leave it empty for all of them.', zh: '设备在 Pushover 中的名称，留空则推送到全部设备。' },
+      hint: {
+        en: 'Its name in Pushover. Leave it empty for all of them.',
+        zh: '设备在 Pushover 中的名称，留空则推送到全部设备。',
+      },
     },
     {
       name: 'url',
@@ -92,7 +95,15 @@ export const pushover = (needs: AdapterNeeds): InstanceChannel => ({
   send(target, letter, signal) {
     const { user, device } = target.options;
     const { title, body: message } = titleAndBody(letter.title, textOf(letter, FORMAT));
-    const json = { token: target.secret, user, device, title, message, url: tapLinkOf(letter), ...LOUDNESS[letter.priority] };
+    const json = {
+      token: target.secret,
+      user,
+      device,
+      title,
+      message,
+      url: tapLinkOf(letter),
+      ...LOUDNESS[letter.priority],
+    };
     const url = `${serverAt(target.url, /\/1(\/messages\.json)?$/)}/1/messages.json`;
     return callRobot(needs, protocol, target, { url, json, signal });
   },

@@ -1,20 +1,24 @@
 import type { ChannelInfo } from '@multipush/contract/channels';
 import { useActingTeam, useActingWords } from '../teams/acting.ts';
+import { matchesSearch } from '../forms/search.ts';
 import type { Tone } from '../theme.ts';
 import { useChannelWords } from './words.ts';
 
-const GROUPS = ['personal', 'withInstances', 'unavailableGroup'] as const;
+const GROUPS = ['inUse', 'personal', 'withInstances', 'unavailableGroup'] as const;
 
 function groupOf({ state, setup }: ChannelInfo): (typeof GROUPS)[number] {
   if (state === 'unavailable') return 'unavailableGroup';
+  if (state === 'ready' || setup === 'devices') return 'inUse';
   return setup === 'instances' ? 'withInstances' : 'personal';
 }
 
 /** Each group's `name` is a key of the channel words. */
-export const groupChannels = (channels: ChannelInfo[]) =>
-  GROUPS.map((name) => ({ name, channels: channels.filter((channel) => groupOf(channel) === name) })).filter(
+export function groupChannels(channels: ChannelInfo[], search: string) {
+  const found = channels.filter(({ type, name }) => matchesSearch(search, [type, name.en, name.zh]));
+  return GROUPS.map((name) => ({ name, channels: found.filter((channel) => groupOf(channel) === name) })).filter(
     (group) => group.channels.length > 0,
   );
+}
 
 export type ShownState = ChannelInfo['state'] | 'needsAction';
 

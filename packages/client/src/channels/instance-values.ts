@@ -41,7 +41,10 @@ export const schemaFor = ({ fields }: ChannelInfo, needsHttp: string) =>
     }
   });
 
-export const settingsOf = ({ fields }: ChannelInfo, { url, secret, keepsSecret, options }: InstanceValues) => ({
+export const settingsOf = (
+  { fields }: ChannelInfo,
+  { url, secret, keepsSecret, options }: Omit<InstanceValues, 'name' | 'code' | 'isDefault'>,
+) => ({
   url: url.trim() || (fields.find(({ name }) => name === 'url')?.initial ?? ''),
   secret: secret.trim() || (keepsSecret ? undefined : null),
   options: {

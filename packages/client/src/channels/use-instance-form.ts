@@ -32,10 +32,15 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
   const explain = useExplanation();
   const [defaultValues] = useState(initialValues(channel, instance));
   const form = useSchemaForm(schemaFor(channel, t('needsHttp')), { defaultValues });
-  const [secret, keepsSecret, options] = useWatch({
+  const [url, secret, keepsSecret, options] = useWatch({
     control: form.control,
-    name: ['secret', 'keepsSecret', 'options'],
+    name: ['url', 'secret', 'keepsSecret', 'options'],
   });
+  const draft = { ...settingsOf(channel, { url, secret, keepsSecret, options }), id: instance?.id };
+  // Once open it stays open, so that no choice or error is ever out of sight.
+  const [showsAdvanced, setShowsAdvanced] = useState(
+    channel.fields.some(({ isAdvanced, name, initial = '' }) => isAdvanced && defaultValues.options[name] !== initial),
+  );
   const paths = channel.fields.map(pathOf);
 
   function show(error: unknown) {
@@ -79,6 +84,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     return [t(kind, { reason: text }), hint, detail].filter(Boolean).join('\n');
   }
 
+  const fields = channel.fields.filter((field) => isFieldInUse(field, options)).map(describe);
   // A type always has a default, so the switch can only move it here, never away.
   const isDefaultFixed = instance?.isDefault ?? channel.count === 0;
   const whyFixed = instance ? 'staysDefault' : 'firstIsDefault';
@@ -88,7 +94,14 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     title: t(instance ? 'editInstance' : 'newInstance', { channel: localized(channel.name) }),
     problem: instance?.problem ? faultText('pausedUntilSaved', explain(instance.reason, instance.problem)) : undefined,
     /** Ready to show. Each one's value is at its `path` in the form. */
-    fields: channel.fields.filter((field) => isFieldInUse(field, options)).map(describe),
+    fields: fields.filter(({ isAdvanced }) => !isAdvanced),
+    advanced: {
+      fields: fields.filter(({ isAdvanced }) => isAdvanced),
+      isOpen: showsAdvanced,
+      open: () => setShowsAdvanced(true),
+    },
+    /** The settings as they are typed now. */
+    draft,
     codeHint: t(instance ? 'codeChangeHint' : 'codeHint'),
     isDefaultFixed,
     defaultHint: t(isDefaultFixed ? whyFixed : 'defaultHint'),
@@ -108,7 +121,7 @@ export function useInstanceForm(channel: ChannelInfo, instance?: Instance) {
     test: async () => {
       form.clearErrors('root');
       if (!(await form.trigger(paths, { shouldFocus: true }))) return;
-      test.mutate({ body: { ...settingsOf(channel, form.getValues()), type: channel.type, id: instance?.id } });
+      test.mutate({ body: { ...draft, type: channel.type } });
     },
 
     /** Makes the submit handler. */

@@ -3,11 +3,14 @@ import { useChannels } from '@multipush/client/channels/use-channels';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useLocalized } from '@multipush/client/i18n/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
+import { SearchX } from 'lucide-react';
+import { useState } from 'react';
 import { useParams } from 'react-router';
 import { channelIcon } from '../../ui/channelIcon.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row, RowHeading } from '../../ui/Row.tsx';
+import { SearchInput } from '../../ui/SearchInput.tsx';
 import { Split } from '../../ui/Split.tsx';
 import { ChannelBadge } from './ChannelBadge.tsx';
 import { ChannelPane } from './ChannelPane.tsx';
@@ -17,10 +20,12 @@ export function ChannelsPage() {
   const query = useChannels();
   const { id } = useParams();
   const current = query.data?.find(({ type }) => type === id) ?? query.data?.[0];
+  const [search, setSearch] = useState('');
+  const found = { ...query, data: query.data && groupChannels(query.data, search) };
   const list = (
-    <QueryState query={query}>
-      {(all) =>
-        groupChannels(all).map(({ name, channels }) => (
+    <QueryState query={found} empty={{ icon: SearchX, title: t('noMatch'), hint: t('noMatchHint') }}>
+      {(groups) =>
+        groups.map(({ name, channels }) => (
           <section key={name}>
             <RowHeading>{t(name)}</RowHeading>
             {channels.map((channel) => (
@@ -32,7 +37,11 @@ export function ChannelsPage() {
     </QueryState>
   );
   return (
-    <Split title={t('title')} list={list}>
+    <Split
+      title={t('title')}
+      filters={<SearchInput label={t('search')} value={search} onChange={setSearch} />}
+      list={list}
+    >
       {current && <ChannelPane key={current.type} channel={current} />}
     </Split>
   );

@@ -37,7 +37,10 @@ const writeHeaders = (headers: Header[]) => headers.map(({ name, value }) => `${
 /** Only Content-Type keeps its value, as it says how the body is encoded. */
 export const concealHeaders = (lines: string) =>
   writeHeaders(
-    Array.from(parseHeaders(lines), ([key, { name, value }]) => ({ name, value: key === 'content-type' ? value : HIDDEN })),
+    Array.from(parseHeaders(lines), ([key, { name, value }]) => ({
+      name,
+      value: key === 'content-type' ? value : HIDDEN,
+    })),
   );
 
 /** A line that is still as `concealHeaders` showed it keeps its stored value. */

@@ -75,7 +75,8 @@ function parseForm(template: string): Fill {
     // Some services take JSON in a field, as in payload={"text":"…"}.
     return { name, fill: /^\[?\s*\{\s*"/.test(value) ? parseJson(value) : parseText(value) };
   });
-  return (letter) => new URLSearchParams(fields.map(({ name, fill }): [string, string] => [name, fill(letter)])).toString();
+  return (letter) =>
+    new URLSearchParams(fields.map(({ name, fill }): [string, string] => [name, fill(letter)])).toString();
 }
 
 function typeOf(template: string) {

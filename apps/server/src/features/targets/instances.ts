@@ -21,7 +21,10 @@ export const instancesOf = (db: Db, userId: string) =>
 export const findInstance = (db: Db, userId: string, id: string) =>
   instancesOf(db, userId).where('id', '=', id).executeTakeFirstOrThrow(orFail('instance_not_found'));
 
-export function describeInstance({ vault, channels }: Pick<Needs, 'vault' | 'channels'>, { sealedSettings, userId: _owner, problem, ...instance }: InstanceRow) {
+export function describeInstance(
+  { vault, channels }: Pick<Needs, 'vault' | 'channels'>,
+  { sealedSettings, userId: _owner, problem, ...instance }: InstanceRow,
+) {
   const target = vault.open<InstanceTarget>(sealedSettings);
   return {
     ...instance,

@@ -22,7 +22,11 @@ const TEST_MESSAGE = {
 
 type Typed = InstanceSettings & { type: string; id?: string };
 
-async function readSettings({ db, vault, channels }: Pick<Parts, 'db' | 'vault' | 'channels'>, userId: string, typed: Typed) {
+async function readSettings(
+  { db, vault, channels }: Pick<Parts, 'db' | 'vault' | 'channels'>,
+  userId: string,
+  typed: Typed,
+) {
   const channel = channels.withInstances(typed.type);
   const stored = typed.id ? await findInstance(db, userId, typed.id) : undefined;
   if (stored && stored.type !== typed.type) throw new ApiError('instance_not_found');
@@ -30,7 +34,10 @@ async function readSettings({ db, vault, channels }: Pick<Parts, 'db' | 'vault' 
   return { channel, target };
 }
 
-async function testLetter({ db, clock, settings }: Pick<Parts, 'db' | 'clock' | 'settings'>, userId: string): Promise<Letter> {
+async function testLetter(
+  { db, clock, settings }: Pick<Parts, 'db' | 'clock' | 'settings'>,
+  userId: string,
+): Promise<Letter> {
   const preferences = await preferencesOf(db, userId);
   return {
     ...TEST_MESSAGE[preferences.language],
@@ -57,11 +64,7 @@ export async function previewWebhook(
 }
 
 /** One attempt, outside the inbox and the stats but inside the robot's pace. */
-export async function tryInstance(
-  parts: Parts,
-  userId: string,
-  typed: Typed,
-) {
+export async function tryInstance(parts: Parts, userId: string, typed: Typed) {
   const { channel, target } = await readSettings(parts, userId, typed);
   // It shows whether the chosen people's handles work, and disturbs nobody else.
   target.options.mentionFrom = target.options.mention === 'people' ? 'low' : undefined;

@@ -21,6 +21,7 @@ import { SwitchRow } from '../../../ui/SwitchRow.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { toast } from '../../../ui/toast.tsx';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
+import { CustomRequest } from './CustomRequest.tsx';
 import { SettingField } from './SettingField.tsx';
 
 export function InstanceEditorScreen({ route }: ScreenProps<'InstanceEditor'>) {
@@ -81,6 +82,7 @@ function Editor({ channel, opened }: { channel: ChannelInfo; opened?: Instance }
           <SettingField key={field.name} field={field} editor={editor} />
         ))}
       </Group>
+      <CustomRequest editor={editor} />
       <Group>
         <SwitchRow
           title={t('default')}

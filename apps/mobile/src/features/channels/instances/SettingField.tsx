@@ -5,12 +5,15 @@ import Dices from 'lucide-react-native/icons/dices';
 import X from 'lucide-react-native/icons/x';
 import { useController } from 'react-hook-form';
 import { Button } from '../../../ui/Button.tsx';
+import { Chip } from '../../../ui/Chip.tsx';
 import { Fieldset } from '../../../ui/Fieldset.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Segmented } from '../../../ui/Segmented.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { useCopy } from '../../../ui/useCopy.ts';
+
+const MOST_SEGMENTS = 4;
 
 interface Props {
   field: InstanceEditor['fields'][number];
@@ -26,7 +29,21 @@ function ChoiceSetting({ field: { path, label, hint, choices = [] }, editor }: P
   const { value, onChange } = field;
   return (
     <Fieldset label={label} hint={hint} error={fieldState.error?.message}>
-      <Segmented label={label} options={choices} value={value} onChange={onChange} />
+      {choices.length <= MOST_SEGMENTS ? (
+        <Segmented label={label} options={choices} value={value} onChange={onChange} />
+      ) : (
+        <Stack row gap="sm" role="radiogroup" aria-label={label} style={{ flexWrap: 'wrap', rowGap: 0 }}>
+          {choices.map((choice) => (
+            <Chip
+              key={choice.value}
+              role="radio"
+              label={choice.label}
+              selected={choice.value === value}
+              onPress={() => onChange(choice.value)}
+            />
+          ))}
+        </Stack>
+      )}
     </Fieldset>
   );
 }
@@ -51,7 +68,8 @@ function TypedSetting({ field, editor: { form, generateSecret, removeSecret } }:
         inputMode={kind === 'url' ? 'url' : 'text'}
         autoComplete="off"
         verbatim
-        mono={kind === 'secret'}
+        mono={kind === 'secret' || kind === 'lines'}
+        multiline={kind === 'lines'}
         trailing={trailing}
       />
       {canGenerate && <Button variant="secondary" icon={Dices} label={t('generateSecret')} onPress={generateSecret} />}
