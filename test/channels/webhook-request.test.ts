@@ -45,7 +45,7 @@ test('a webhook gets its own method and body, encoded for their type', async ({ 
       ['DELETE', '?a=1', 'text/plain', `[normal] ${MESSAGE.title}`],
     ],
     [{}, ['POST', '?a=1', 'application/json', expect.stringMatching(/^\{"type":"message.created"/)]],
-  ]) {
+  ] as const) {
     await edit({ options: { method: '', headers: '', body: '', ...options } });
     const { method, url, headers, text } = await deliver();
     expect.soft([method, url.search, headers['content-type'], text]).toEqual(expected);

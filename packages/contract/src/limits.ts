@@ -6,7 +6,7 @@ export const limits = {
   params: 20,
   paramName: 64,
   paramValue: 1000,
-  targetsPerSend: 20,
+  targetsPerSend: 30,
   key: 200,
   escalationSeconds: 86_400,
   escalationSteps: 10,
