@@ -14,12 +14,14 @@ const inAnyCase = (word: string) =>
     return `[${forms.filter((form) => form.length === letter.length).join('')}]`;
   });
 
-/** Folds only as much as the words need: `ilike` takes three times as long as folding ASCII, and six times as none. */
+/** Folds only as much as the words need, and skips ahead with `strpos`: `ilike` takes several times as long. */
 function has(quantity: 'all' | 'any', words: string[], text: RawBuilder<unknown>) {
-  const of = sql.raw(quantity);
-  if (CASED_BEYOND_ASCII.test(words.join(''))) return sql`${text} ~ ${of} (${words.map(inAnyCase)})`;
+  if (CASED_BEYOND_ASCII.test(words.join(''))) return sql`${text} ~ ${sql.raw(quantity)} (${words.map(inAnyCase)})`;
   const folded = /[a-z]/i.test(words.join('')) ? sql`lower(${text} collate "C")` : text;
-  return sql`${folded} like ${of} (${words.map((word) => containing(word.toLowerCase()))})`;
+  const tests = words.map((word) => sql`strpos(folded, ${word.toLowerCase()}) > 0`);
+  // The offset has it folded once for all the words.
+  return sql`(select ${sql.join(tests, quantity === 'all' ? sql` and ` : sql` or `)}
+    from (select ${folded} as folded offset 0) as once)`;
 }
 
 const fileNames = (row: MessageRow) => String.raw`case when ${row}.file_count > 0 then (
