@@ -7,6 +7,7 @@ import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Rss from 'lucide-react-native/icons/rss';
 import Split from 'lucide-react-native/icons/split';
+import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { chooseTeam, useMayChange } from '@multipush/client/teams/acting';
 import type { ScreenProps } from '../../../navigation/routes.ts';
@@ -21,6 +22,7 @@ import { QuietHoursGroup } from './QuietHoursGroup.tsx';
 const KINDS = [
   { kind: 'tokens', icon: KeyRound },
   { kind: 'topics', icon: Rss },
+  { kind: 'tags', icon: Tag },
 ] as const;
 
 export function AlertingScreen({ navigation }: ScreenProps<'Alerting'>) {
