@@ -1,5 +1,7 @@
+import { listHandles } from '@multipush/contract/handles';
 import { listRules, replaceRules } from '@multipush/contract/rules';
 import { startSlack } from '../fakes/slack.ts';
+import { formTeam } from '../teams/scene.ts';
 import { button, dialogButton, expect, expectAccessible, openTab, test } from './fixture.ts';
 import { chip, field, openChannel, openSend, rowOf, shown } from './sending-page.ts';
 
@@ -64,4 +66,31 @@ test('an instance asks whom to mention only once it is to mention people', async
   await page.getByRole('radio', { name: 'All', exact: true }).click();
   await button(page, 'Save').click();
   await expect(shown(page, /^Saved$/)).toBeVisible();
+});
+
+test("a member enters their handle, and sees the team's rules but cannot change them", async ({
+  page,
+  world,
+  openApp,
+}) => {
+  const member = await world.signIn();
+  const team = await formTeam(world, [await world.signIn(), member]);
+  await team.asAdmin.call(replaceRules, { body: { items: [{ name: 'Staging', match: {}, set: {} }] } });
+  await openApp({ as: member });
+  await openTab(page, 'Account');
+  await rowOf(page, 'Teams').click();
+  await rowOf(page, 'Platform').click();
+  await rowOf(page, 'Your chat handles').click();
+  await field(page, 'Slack').fill('<@U012AB3CD>');
+  await field(page, 'Discord').fill('bo');
+  await button(page, 'Save').click();
+  await expect(field(page, 'Discord')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'Discord').clear();
+  await button(page, 'Save').click();
+  await rowOf(page, 'Rules').click();
+  await expect(shown(page, 'Staging')).toBeVisible();
+  await expect(button(page, 'New rule').or(rowOf(page, 'Staging'))).toHaveCount(0);
+  expect((await member.call(listHandles, { params: team })).items.filter(({ handle }) => handle)).toMatchObject([
+    { handle: 'U012AB3CD' },
+  ]);
 });

@@ -63,7 +63,7 @@ test('each test makes a real call, and tells good settings from refused ones', a
 
   const wrong = 'not-the-right-one';
   const secrets = ['ALIYUN_SMS_ACCESS_KEY_SECRET', 'TWILIO_AUTH_TOKEN', 'WECHAT_OA_SECRET', 'QQ_BOT_SECRET'];
-  secrets.push('OIDC_CLIENT_SECRET', 'APPLE_TEAM_ID', 'WECHAT_SIGN_IN_SECRET');
+  secrets.push('ALIYUN_VOICE_ACCESS_KEY_SECRET', 'OIDC_CLIENT_SECRET', 'APPLE_TEAM_ID', 'WECHAT_SIGN_IN_SECRET');
   const settings = Object.fromEntries(secrets.map((name) => [name, wrong]));
   settings.SENTRY_DSN = world.environment.SENTRY_DSN.replace(/\w+@/, 'wrong@');
   settings.SMTP_URL = world.environment.SMTP_URL.replace(/\/\/(.*@)?/, `//ops:${wrong}@`);

@@ -20,7 +20,7 @@ const AUDIENCES = {
 const PRIORITIES: Record<Priority, Localized> = {
   low: { en: 'Low', zh: '低' },
   normal: { en: 'Normal', zh: '普通' },
-  high: { en: 'High', zh: '高' },
+  high: { en: 'High', zh: '重要' },
   urgent: { en: 'Urgent', zh: '紧急' },
 };
 
@@ -54,6 +54,10 @@ function mentionFields(format: HandleFormat): InstanceChannel['fields'] {
       kind: 'choice',
       required: true,
       label: { en: 'Mention', zh: '@ 提醒' },
+      hint: {
+        en: 'Whom the robot alerts by name. Text in a message mentions nobody.',
+        zh: '机器人要 @ 的对象。消息内容中的 @ 不会提醒任何人。',
+      },
       initial: 'nobody',
       choices: choicesOf(AUDIENCES),
     },
@@ -73,6 +77,7 @@ function mentionFields(format: HandleFormat): InstanceChannel['fields'] {
       required: true,
       onlyWith: { name: 'mention', values: ['people', 'oncall', 'everyone'] },
       label: { en: 'From this priority up', zh: '提醒的最低优先级' },
+      hint: { en: 'A message that resolves an alert never mentions.', zh: '告警恢复的消息不会 @ 任何人。' },
       initial: 'high',
       choices: choicesOf(PRIORITIES),
     },

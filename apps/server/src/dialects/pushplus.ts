@@ -61,6 +61,7 @@ export function pushPlus({ db, clock, channels }: Pick<Parts, 'db' | 'clock' | '
   /** Gives nothing for a channel or a code that cannot exist here. */
   async function targetFor(token: string, name: string, option = '') {
     const channel = channels.all.find(({ type }) => type === (OUR_NAMES.get(name) ?? name));
+    if (channel && 'available' in channel && !channel.available) return undefined;
     if (channel?.setup !== 'instances' || !option.trim()) return channel?.type;
     const code = InstanceCode.safeParse(option).data;
     return code && `${name === 'webhook' ? await typeOfWebhook(token, code) : channel.type}:${code}`;

@@ -10,12 +10,14 @@ export const useHandleWords = defineWords('handles', {
     title: 'Your chat handles',
     about: "So that the team's robots can mention you when you are on call.",
     missing: 'Not entered for {{channels}}',
+    example: 'Such as {{placeholder}}',
     comma: ', ',
   },
   zh: {
     title: '我的群聊账号',
     about: '填写后，值班时团队的群机器人可以 @ 你。',
     missing: '尚未填写：{{channels}}',
+    example: '例如 {{placeholder}}',
     comma: '、',
   },
 });
@@ -36,6 +38,7 @@ export function useHandlesSummary(teamId: string) {
 }
 
 export function useHandlesForm(id: string, items: ChatHandle[]) {
+  const t = useHandleWords();
   const localized = useLocalized();
   const [defaultValues] = useState({ handles: Object.fromEntries(items.map(({ type, handle }) => [type, handle])) });
   const form = useSchemaForm(updateHandles.body, { defaultValues });
@@ -46,7 +49,7 @@ export function useHandlesForm(id: string, items: ChatHandle[]) {
       name: `handles.${type}` as const,
       label: localized(name),
       hint: localized(hint),
-      placeholder,
+      placeholder: t('example', { placeholder }),
     })),
     /** Makes the submit handler. */
     save: (onSaved: () => void) =>

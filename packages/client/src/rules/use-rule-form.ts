@@ -7,7 +7,7 @@ import { useWarnOfUnready } from '../channels/use-targets.ts';
 import { useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useInboxWords } from '../inbox/words.ts';
-import { useSources } from './use-rules.ts';
+import { useSourceChoices } from './use-rules.ts';
 import { Action, bodyOf, compatible, Condition, RuleValues, valuesOf } from './values.ts';
 import { useRuleWords } from './words.ts';
 
@@ -42,7 +42,11 @@ export function useRuleForm(rule?: Rule) {
   const lines = (name: 'tag' | 'words' | 'params', placeholder: string) =>
     ({ name: `match.${name}`, label: t(`${name}Label`), hint: t(`${name}Hint`), placeholder }) as const;
   const fields: Record<Condition, ConditionField> = {
-    sourceId: { name: 'match.sourceId', label: t('sourceIdLabel'), options: useSources(defaultValues.match.sourceId) },
+    sourceId: {
+      name: 'match.sourceId',
+      label: t('sourceIdLabel'),
+      options: useSourceChoices(defaultValues.match.sourceId),
+    },
     priority: { name: 'match.priority', label: t('priorityLabel'), options: optionsOf(Priority.options, priorityText) },
     tag: lines('tag', 'prod'),
     words: lines('words', 'timeout'),

@@ -1,13 +1,12 @@
 import { type RuleName, stepsOf } from '@multipush/contract/message';
 import { alternativesOf, deleteRule, listRules, type Rule, updateRule } from '@multipush/contract/rules';
-import { useHeartbeats } from '../alerting/use-heartbeats.ts';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive, useOutcome } from '../forms/actions.ts';
 import { useCommonWords } from '../i18n/common.ts';
 import { useInboxWords } from '../inbox/words.ts';
 import { useTokenWords } from '../sending/token-words.ts';
 import { useTargetsText } from '../sending/use-timeline.ts';
-import { useTokens } from '../sending/use-tokens.ts';
+import { useSources } from '../teams/use-sources.ts';
 import { useRuleWords } from './words.ts';
 
 export type ListedRule = Rule & { position: number; isLast: boolean };
@@ -23,12 +22,12 @@ export function useRuleLabel() {
 }
 
 /** The tokens and heartbeats. One that is `chosen` stays on offer after it is deleted, to be unticked. */
-export function useSources(chosen: string[]) {
+export function useSourceChoices(chosen: string[]) {
   const t = useRuleWords();
-  const [tokens, heartbeats] = [useTokens().data, useHeartbeats().data];
-  const known = [...(tokens ?? []), ...(heartbeats ?? [])].map(({ id, name }) => ({ value: id, label: name }));
+  const sources = useSources().data;
+  const known = (sources ?? []).map(({ id, name }) => ({ value: id, label: name }));
   const unknown = chosen.filter((id) => !known.some(({ value }) => value === id));
-  return [...known, ...unknown.map((value) => ({ value, label: tokens && heartbeats ? t('goneSource') : '…' }))];
+  return [...known, ...unknown.map((value) => ({ value, label: sources ? t('goneSource') : '…' }))];
 }
 
 /** A rule in two lines, such as `CI · severity=info` and `Inbox only`. */
@@ -38,14 +37,14 @@ export function useRuleSummary({ match, set }: Rule) {
   const priorityText = useInboxWords();
   const targetsText = useTargetsText();
   const sourceIds = alternativesOf(match.sourceId);
-  const sources = useSources(sourceIds).filter(({ value }) => sourceIds.includes(value));
+  const sources = useSourceChoices(sourceIds).filter(({ value }) => sourceIds.includes(value));
   const anyOf = (texts: string[]) => texts.join(t('or'));
   const priorities = (given: typeof match.priority) =>
     given && tokenText('withPriority', { priority: anyOf(alternativesOf(given).map((each) => priorityText(each))) });
   const escalatesTo = [...new Set(stepsOf(set.escalate).flatMap(({ channels }) => channels))];
 
   const conditions = [
-    anyOf(sources.map(({ label }) => label)),
+    match.sourceId && t('from', { source: anyOf(sources.map(({ label }) => label)) }),
     priorities(match.priority),
     anyOf(alternativesOf(match.tag).map((tag) => `#${tag}`)),
     anyOf(alternativesOf(match.words).map((text) => t('quoted', { text }))),

@@ -61,6 +61,7 @@ export const useRuleWords = defineWords('rules', {
     inboxOnly: 'Inbox only',
 
     everyMessage: 'Every message',
+    from: 'From {{source}}',
     unchanged: 'As sent',
     or: ' or ',
     quoted: '“{{text}}”',
@@ -135,6 +136,7 @@ export const useRuleWords = defineWords('rules', {
     inboxOnly: '仅进入收件箱',
 
     everyMessage: '所有消息',
+    from: '来源：{{source}}',
     unchanged: '保持不变',
     or: ' 或 ',
     quoted: '“{{text}}”',

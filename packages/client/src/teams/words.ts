@@ -27,7 +27,8 @@ export const useTeamWords = defineWords('teams', {
     cannotRing: "Can't be rung",
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}}?',
-    removeHint: "They lose the team's messages and their shifts, and the invite code is replaced.",
+    removeHint:
+      "They lose the team's messages and their shifts, and the invite code is replaced. Your own rules will no longer apply to it.",
     removed: '{{name}} was removed',
     leave: 'Leave team',
     leaveTitle: 'Leave {{name}}?',
@@ -100,7 +101,7 @@ export const useTeamWords = defineWords('teams', {
     cannotRing: '无法响铃',
     remove: '移出团队',
     removeTitle: '将 {{name}} 移出团队？',
-    removeHint: '对方将失去团队的消息和班次，邀请码也会更换。',
+    removeHint: '对方将失去团队的消息和班次，邀请码也会更换。你的个人规则将不再对它生效。',
     removed: '已移出 {{name}}',
     leave: '退出团队',
     leaveTitle: '退出“{{name}}”？',

@@ -8,6 +8,7 @@ import {
   useRuleSummary,
 } from '@multipush/client/rules/use-rules';
 import { useRuleWords } from '@multipush/client/rules/words';
+import { useMayChange } from '@multipush/client/teams/acting';
 import { ArrowDown, ArrowUp, Pencil, Plus, Split } from 'lucide-react';
 import { useState } from 'react';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -20,7 +21,7 @@ import { RuleDialog } from './RuleDialog.tsx';
 export function RulesPage() {
   const t = useRuleWords();
   const [editing, edit] = useState<{ rule?: ListedRule }>();
-  const add = (
+  const add = useMayChange() && (
     <Button variant="light" px="md" leftSection={<Plus size={16} />} onClick={() => edit({})}>
       {t('newRule')}
     </Button>
@@ -46,7 +47,7 @@ function RuleRow({ rule, onEdit }: { rule: ListedRule; onEdit: () => void }) {
   const label = useRuleLabel()(rule);
   const { conditions, actions } = useRuleSummary(rule);
   const { up, down } = useMoveRule(rule);
-  const buttons = (
+  const buttons = useMayChange() && (
     <>
       <IconButton icon={ArrowUp} label={up.label} disabled={up.disabled} bg="none" onClick={up.move} />
       <IconButton icon={ArrowDown} label={down.label} disabled={down.disabled} bg="none" onClick={down.move} />

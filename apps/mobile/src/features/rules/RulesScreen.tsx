@@ -7,6 +7,7 @@ import {
   useRuleSummary,
 } from '@multipush/client/rules/use-rules';
 import { useRuleWords } from '@multipush/client/rules/words';
+import { useMayChange } from '@multipush/client/teams/acting';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
@@ -28,6 +29,7 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
   const common = useCommonWords();
   const query = useRules();
   const [isReordering, setReordering] = useState(false);
+  const mayChange = useMayChange();
   const add = { label: t('newRule'), onPress: () => navigation.navigate('RuleEditor', {}) };
 
   const actions = isReordering ? (
@@ -39,8 +41,11 @@ export function RulesScreen({ navigation }: ScreenProps<'Rules'>) {
     </>
   );
   return (
-    <Screen title={t('title')} actions={actions} onRefresh={query.refetch}>
-      <QueryState query={query} empty={{ icon: Split, title: t('empty'), hint: t('emptyHint'), action: add }}>
+    <Screen title={t('title')} actions={mayChange && actions} onRefresh={query.refetch}>
+      <QueryState
+        query={query}
+        empty={{ icon: Split, title: t('empty'), hint: t('emptyHint'), action: mayChange ? add : undefined }}
+      >
         {(rules) => (
           <Group footer={t('listHint')}>
             {rules.map((rule) => (
@@ -65,7 +70,7 @@ function RuleRow({ rule, isReordering }: { rule: ListedRule; isReordering: boole
   );
   const control = isReordering ? { trailing: arrows } : { onPress: () => navigation.navigate('RuleEditor', { rule }) };
   return (
-    <Row title={useRuleLabel()(rule)} subtitle={conditions} {...control}>
+    <Row title={useRuleLabel()(rule)} subtitle={conditions} {...(useMayChange() && control)}>
       <Text variant="secondary">→ {actions}</Text>
     </Row>
   );

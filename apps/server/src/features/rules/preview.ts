@@ -1,6 +1,9 @@
+import type { InferResult } from 'kysely';
 import type { RuleMatch } from '@multipush/contract/rules';
 import type { Db } from '../../db/database.ts';
 import { createMatcher } from '../../send/match.ts';
+import { inboxOf } from '../inbox/feed.ts';
+import { scanInbox } from '../inbox/scan.ts';
 import { rulesOf } from './store.ts';
 
 const MOST_MESSAGES = 200;
@@ -9,22 +12,40 @@ const PAGE_SIZE = 20;
 
 /** Those that rules apply to, newest first. */
 async function* recentMessages(db: Db, userId: string, needsContent: boolean) {
-  const latest = db
-    .selectFrom('messages as m')
+  const sends = db
+    .selectFrom('inboxEntries as entry')
+    .innerJoin('messages as m', 'm.id', 'entry.messageId')
     .leftJoin('alerts', 'alerts.id', 'm.alertId')
-    .select(['m.id', 'm.title', 'contentType', 'params', 'm.tags', 'm.priority', 'm.rule', 'source', 'm.createdAt'])
+    .select([
+      'seq',
+      'm.id',
+      'm.title',
+      'contentType',
+      'params',
+      'm.tags',
+      'm.priority',
+      'm.rule',
+      'source',
+      'm.createdAt',
+    ])
     .select((eb) => eb.fn.coalesce('tokenId', 'alerts.sourceId').as('sourceId'))
     .$if(needsContent, (query) => query.select('content'))
-    .where((eb) => eb.and({ 'm.userId': userId, isNotice: false, resolved: false, topicId: null, deletedAt: null }))
-    .orderBy('m.id', 'desc')
-    .limit(PAGE_SIZE);
+    .where((eb) =>
+      eb.and({
+        'entry.userId': userId,
+        'm.userId': userId,
+        isNotice: false,
+        resolved: false,
+        topicId: null,
+        deletedAt: null,
+      }),
+    );
 
-  for (let read = 0, query = latest; read < MOST_MESSAGES; read += PAGE_SIZE) {
-    const page = await query.execute();
+  let below: number | undefined = (await inboxOf(db, userId)).seq + 1;
+  for (let read = 0; below && read < MOST_MESSAGES; read += PAGE_SIZE) {
+    const page: InferResult<typeof sends> = await scanInbox(db, sends, { userId, below, limit: PAGE_SIZE });
     yield* page;
-    const last = page[PAGE_SIZE - 1];
-    if (!last) return;
-    query = latest.where('m.id', '<', last.id);
+    below = page[PAGE_SIZE - 1]?.seq;
   }
 }
 
