@@ -30,6 +30,13 @@ const MEANINGFUL = [
   'view, a, b',
   'https://example.com/',
   'tools/call',
+  'trigger',
+  'acknowledge',
+  'resolve',
+  'image',
+  'plain_text',
+  'dingtalk://?url=',
+  'Labels:\n - __proto__ = a\n',
 ];
 
 const text = fc.oneof(fc.constantFrom(...AWKWARD, ...MEANINGFUL), fc.string({ unit: 'binary' }));
@@ -91,7 +98,16 @@ test('no body gives any way in a 500', { timeout: 180_000 }, async () => {
   const routes = world.routes.filter(
     ({ access, path, method }) => access === 'sender' || (path === '/mcp' && method === 'POST'),
   );
-  expect(routes.map(({ path }) => path)).toEqual(expect.arrayContaining(['/api/send', '/mcp', '/slack/:token']));
+  expect(routes.map(({ path }) => path)).toEqual(
+    expect.arrayContaining([
+      '/api/send',
+      '/mcp',
+      '/',
+      '/slack/:token',
+      '/pagerduty/v2/enqueue',
+      '/dingtalk/robot/send',
+    ]),
+  );
 
   for (const route of routes) {
     const path = route.path.replace(':token', user.token).replaceAll(':', '');

@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { expect, onTestFinished, vi } from 'vitest';
+import { acknowledgeAlert } from '@multipush/contract/alerts';
 import { updateToken } from '@multipush/contract/tokens';
 import { wait } from '../alerting/scene.ts';
 import { chromiumArgs, lightChromiumPath } from '../browser/chromium.ts';
@@ -104,12 +105,63 @@ test('an alert fires, escalates, is acknowledged in Chromium from its mail, and 
   expect(world.smtp.sent.slice(1).map(({ subject }) => subject)).toEqual([firing, resolved]);
 });
 
+const succeeds = (metrics, integration: string, times: number) =>
+  eventually(async () => {
+    expect(await metrics()).toContain(`notification_requests_total{integration="${integration}"} ${times}`);
+    expect(await metrics()).toContain(`notification_requests_failed_total{integration="${integration}"} 0`);
+  });
+
+test.for([
+  { name: 'pagerduty', config: (url, token) => ({ url: `${url}/pagerduty/v2/enqueue`, routing_key: token }) },
+  { name: 'opsgenie', config: (url, token) => ({ api_url: `${url}/opsgenie/`, api_key: token, update_alerts: true }) },
+])('its $name receiver opens, reopens and resolves one alert', async ({ name, config }, { world, user }) => {
+  const { report, metrics } = await startAlertmanager({ [`${name}_configs`]: [config(world.url, user.token)] });
+
+  await report(alert('db-1'));
+  await succeeds(metrics, name, 1);
+  const firing = await user.latest();
+  expect(firing).toMatchObject({
+    title: 'DiskFull (db-1 critical)',
+    text: expect.stringContaining('db-1 is at 97%'),
+    priority: 'urgent',
+    params: { severity: 'critical', instance: 'db-1' },
+    alert: { state: 'firing' },
+  });
+
+  await user.call(acknowledgeAlert, { params: firing });
+  await report(alert('db-2'));
+  await succeeds(metrics, name, 2);
+  expect((await user.latest()).alert.state).toBe('firing');
+
+  await report(alert('db-1', new Date()), alert('db-2', new Date()));
+  await succeeds(metrics, name, 3);
+  expect((await user.inbox()).items).toMatchObject([
+    { title: 'Resolved: DiskFull (critical)', alert: { state: 'resolved' } },
+  ]);
+});
+
+test('its Discord receiver tells of a firing, and then of its end', async ({ world, user }) => {
+  const { report, metrics } = await startAlertmanager({
+    discord_configs: [{ webhook_url: `${world.url}/discord/api/webhooks/1/${user.token}` }],
+  });
+  await expectFiringThenResolved('discord', user, { report, metrics });
+});
+
+async function expectFiringThenResolved(integration: string, user, { report, metrics }) {
+  const text = expect.stringContaining('db-1 is at 97%');
+  await report(alert('db-1'));
+  await succeeds(metrics, integration, 1);
+  expect(await user.latest()).toMatchObject({ title: '[FIRING:1] DiskFull (db-1 critical)', text });
+  await report(alert('db-1', new Date()));
+  await succeeds(metrics, integration, 2);
+  expect(await user.latest()).toMatchObject({ title: '[RESOLVED] DiskFull (db-1 critical)', text });
+}
+
 test('its Slack receiver sends too, and counts our reply as a success', async ({ world, user }) => {
   const { report, metrics } = await startAlertmanager({
     slack_configs: [{ api_url: `${world.url}/slack/${user.token}` }],
   });
   await report(alert('db-1'));
-  await eventually(async () => expect(await metrics()).toContain('notification_requests_total{integration="slack"} 1'));
-  expect(await metrics()).toContain('notification_requests_failed_total{integration="slack"} 0');
+  await succeeds(metrics, 'slack', 1);
   expect((await user.latest()).title).toBe('[FIRING:1] DiskFull (db-1 critical)');
 });

@@ -83,7 +83,7 @@ const headersOf = ({ headers = NONE, team, teamFrom }: Route) =>
 
 function describeOperation(declared: Route): ZodOpenApiOperationObject {
   const { method, path, tag, summary, description, params, query, body, reply } = declared;
-  const { alsoTakes = [], replyType = 'application/json' } = declared;
+  const { alsoTakes = [], replyType = 'application/json', replyStatus = 200 } = declared;
   return {
     operationId: `${method.toLowerCase()}${path.replace(/^\/api/, '')}`.replace(/\W+(\w?)/g, (_, initial: string) =>
       initial.toUpperCase(),
@@ -103,7 +103,7 @@ function describeOperation(declared: Route): ZodOpenApiOperationObject {
     },
     responses: {
       ...(reply
-        ? { 200: { description: 'OK', content: { [replyType]: { schema: reply } } } }
+        ? { [replyStatus]: { description: 'OK', content: { [replyType]: { schema: reply } } } }
         : !declared.refusal && { 204: { description: 'Done' } }),
       ...errorResponses(declared),
     },

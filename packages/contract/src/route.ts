@@ -48,6 +48,8 @@ export interface Route {
   alsoTakes?: readonly string[];
   /** Without one, the route answers 204. */
   reply?: z.ZodType;
+  /** For a dialect whose service does not answer 200. */
+  replyStatus?: number;
   /** The reply's media type, where it is not JSON. */
   replyType?: string;
   /** Those that follow from `access` and from validation need no listing. */

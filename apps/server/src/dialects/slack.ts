@@ -1,14 +1,9 @@
 import { SlackMessage, slackRoutes, type SlackAttachment, type SlackElement } from '@multipush/contract/dialects/slack';
-import { ApiError } from '../http/api-error.ts';
-import { isRecord } from '../http/decode.ts';
 import type { Dialect } from './shared/dialect.ts';
 import { loadEmoji } from './shared/emoji.ts';
 import { asLines, bold, inRow, link, plain } from './shared/html.ts';
-import { readPayload } from './shared/read.ts';
+import { readObject } from './shared/read.ts';
 import { mrkdwnToHtml, unescapeSlack } from './slack-markup.ts';
-
-/** Slack itself stops at 100 attachments and 50 blocks. */
-const MAX_VALUES = 20_000;
 
 const WORDS: Partial<Record<string, string>> = { invalid_json: 'invalid_payload', empty_message: 'no_text' };
 
@@ -58,9 +53,7 @@ export const slack = (): Dialect => ({
   keepsRequest: true,
 
   async answer(request, send) {
-    const payload = await readPayload(request, MAX_VALUES);
-    if (!isRecord(payload)) throw new ApiError('invalid_json');
-    const { text, mrkdwn, blocks = [], attachments = [] } = SlackMessage.parse(payload);
+    const { text, mrkdwn, blocks = [], attachments = [] } = SlackMessage.parse(await readObject(request));
 
     const everyBlock = [blocks, ...attachments.map((attachment) => attachment.blocks ?? [])].flat();
     const header = everyBlock.find(({ type }) => type === 'header');

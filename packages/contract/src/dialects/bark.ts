@@ -33,6 +33,7 @@ const shared = {
 const paths = ['', '/:body', '/:title/:body', '/:title/:subtitle/:body'].map((text) => `/bark/:token${text}`);
 
 export const barkRoutes = [
-  ...dialectRoutes(['POST'], ['/bark/push'], shared),
+  // Apprise cannot be given a path.
+  ...dialectRoutes(['POST'], ['/bark/push', '/push'], shared),
   ...dialectRoutes(['GET', 'POST'], paths, shared),
 ];

@@ -60,5 +60,7 @@ export const ntfyRoutes = [
     alsoTakes: ['text/plain'],
   }),
   ...dialectRoutes(['POST', 'PUT'], ['/ntfy'], { ...shared, body: NtfyMessage }),
+  // Apprise cannot be given a path.
+  ...dialectRoutes(['POST'], ['/'], { ...shared, body: NtfyMessage }),
   ...dialectRoutes(['GET'], triggers, { ...shared, body: NtfyMessage.omit({ topic: true }) }),
 ];

@@ -1,10 +1,10 @@
 import { AlertGroup, type Alert } from '@multipush/contract/dialects/hooks';
-import type { Priority } from '@multipush/contract/message';
 import { memberOf } from '../../alerts/members.ts';
 import type { Describe } from '../shared/dialect.ts';
 import { picturesAt } from '../shared/files.ts';
 import { SHORTENED } from '../shared/fit.ts';
 import { bold, fact, inRow, link, list, paragraph, plain } from '../shared/html.ts';
+import { worstOf } from '../shared/severity.ts';
 import { ownMessage, ownTitle, seriesOf } from './grafana.ts';
 import { describeJson } from './json.ts';
 import { NO_ALARM } from './no-alarm.ts';
@@ -13,12 +13,6 @@ type Labels = Alert['labels'];
 
 const SHOWN_IN_FULL = 10;
 const SHOWN_AT_ALL = 200;
-
-/** Any other severity leaves the priority to the token. */
-const SEVERITIES: [Priority, RegExp][] = [
-  ['urgent', /^(critical|crit|fatal|emergency|disaster|page)$/i],
-  ['high', /^(error|high|major)$/i],
-];
 
 const isFiring = ({ status }: Alert) => status !== 'resolved';
 
@@ -96,8 +90,7 @@ function subjectOf({ groupLabels, commonLabels, alerts = [] }: AlertGroup) {
   return where ? `${what} (${where})` : what;
 }
 
-const priorityOf = (firing: Alert[]) =>
-  SEVERITIES.find(([, words]) => firing.some(({ labels }) => words.test(labels?.severity ?? '')))?.[0];
+const worstIn = (alerts: Alert[]) => worstOf(alerts.map(({ labels }) => labels?.severity));
 
 /** These come first, with the group's own, since a message has room for only so many params. */
 const ROUTING_LABELS = [
@@ -117,8 +110,7 @@ function paramsOf({ groupLabels = {}, commonLabels }: AlertGroup, alerts: Alert[
   const shared = shown(alerts[0]?.labels).filter(([name, value]) =>
     alerts.every(({ labels }) => labels?.[name] === value),
   );
-  const severities = alerts.map(({ labels }) => labels?.severity ?? '');
-  const worst = SEVERITIES.map(([, words]) => severities.find((severity) => words.test(severity))).find(Boolean);
+  const worst = worstIn(alerts)?.severity;
   const all = shown({ ...commonLabels, ...Object.fromEntries(shared), ...(worst && { severity: worst }) });
   const rankOf = (name: string) => (ROUTING_LABELS.includes(name) || Object.hasOwn(groupLabels, name) ? 0 : 1);
   return Object.fromEntries(all.sort(([a], [b]) => rankOf(a) - rankOf(b)));
@@ -142,7 +134,7 @@ export const describeAlertGroup: Describe = (payload) => {
     url: links.find((url) => url?.startsWith('http')),
     params: paramsOf(group, firing.length > 0 ? firing : resolved),
     attachments: picturesAt(...[...firing, ...resolved].slice(0, SHOWN_IN_FULL).map(({ imageURL }) => imageURL)),
-    ...(firing.length > 0 ? { priority: priorityOf(firing) } : NO_ALARM),
+    ...(firing.length > 0 ? { priority: worstIn(firing)?.priority } : NO_ALARM),
     key: `alerts:${group.groupKey ?? subject}`,
     members: firing.map(({ fingerprint, labels = {}, startsAt = '' }) =>
       memberOf(fingerprint ?? JSON.stringify(labels), Date.parse(startsAt)),

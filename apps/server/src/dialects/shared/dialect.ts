@@ -39,7 +39,7 @@ export interface Dialect {
   streamsBody?(request: FastifyRequest): boolean;
   /** Its messages are composed from the request's body, so it is that which a shortened one keeps. */
   keepsRequest?: boolean;
-  /** Reads the request, sends it, and gives the reply's body. */
+  /** Reads the request, sends it, and gives the reply's body. With none, the reply is a 204. */
   answer(request: FastifyRequest, send: Send): Promise<unknown>;
   /** Without this, a refusal is in our own words. */
   refusal?(error: ApiError): { status?: number; body: unknown };
@@ -54,7 +54,7 @@ export function serveDialect(api: Api, parts: Pick<Parts, 'send' | 'withUpload' 
       return parts.send({ ...order, files: upload.files });
     });
 
-  async function answer({ request }: { request: FastifyRequest }) {
+  async function answer(request: FastifyRequest) {
     const pathToken = readPath(request).token;
     const earlyToken = pathToken ?? dialect.tokenOf?.(request) ?? bearerToken(request);
     const userId = earlyToken && (await parts.send.ownerOf(earlyToken));
@@ -89,5 +89,15 @@ export function serveDialect(api: Api, parts: Pick<Parts, 'send' | 'withUpload' 
   }
 
   const options = { bodyLimit: DIALECT_REQUEST_BYTES, leavesBodyUnread: true, errorHandler } as const;
-  for (const route of dialect.routes) api.raw(route, answer, options);
+  for (const route of dialect.routes) {
+    api.raw(
+      route,
+      async ({ request, reply }) => {
+        const body = await answer(request);
+        reply.code(body === undefined ? 204 : (route.replyStatus ?? 200));
+        return body;
+      },
+      options,
+    );
+  }
 }

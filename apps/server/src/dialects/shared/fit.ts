@@ -56,6 +56,8 @@ function fitTags(given: (string | undefined)[]) {
   return distinctTags(tags.flatMap((tag) => (tag && Tag.safeParse(tag).data) || [])).slice(0, tagLimits.perMessage);
 }
 
+export const fitKey = (key: string) => (fitsIn(key, limits.key) && key === singleLine(key) ? key : fingerprint(key));
+
 /** Makes a valid request of anything. A title, link or param that does not fit its field moves to the body. */
 export function fit({ title = '', content = '', url, params: givenParams, tags, key, ...rest }: Incoming): SendRequest {
   const wholeTitle = singleLine(shorten(title, 'text'));
@@ -73,7 +75,7 @@ export function fit({ title = '', content = '', url, params: givenParams, tags, 
     url: link,
     params,
     tags: tags && fitTags(tags),
-    key: key && (fitsIn(key, limits.key) && key === singleLine(key) ? key : fingerprint(key)),
+    key: key && fitKey(key),
   };
 }
 

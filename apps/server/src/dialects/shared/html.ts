@@ -23,6 +23,8 @@ export const plain = (text = '') =>
     .map((part, index) => (index % 2 ? link(part, part) : escapeHtml(part).replace(/\r?\n/g, '<br>')))
     .join('');
 
+export const linkOrText = (label?: string, url?: string) => link(label ?? url ?? '', url) || plain(label);
+
 const within = (tag: string) => (html: string) => html && `<${tag}>${html}</${tag}>`;
 
 export const bold = within('b');

@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { DIALECT_JSON_VALUES } from '@multipush/contract/dialects/lenient';
+import { ApiError } from '../../http/api-error.ts';
 import { readBody, readQuery, type Reading } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
 import { decodeUrlPart } from '../../http/forms.ts';
@@ -36,6 +37,9 @@ export function readPathAsForm({ url, routeOptions }: FastifyRequest) {
 
 export const readHeader = ({ headers }: FastifyRequest, name: string) => headers[name]?.toString() || undefined;
 
+export const readParameter = (request: FastifyRequest, name: string) =>
+  readQuery(request, LOSSY)[name]?.toString() || undefined;
+
 async function unwrapBody(
   request: FastifyRequest,
   { maxJsonValues, mendForm = keepAmpersands }: Reading,
@@ -56,6 +60,16 @@ async function unwrapBody(
 /** A webhook's JSON, however it is labelled or wrapped in a form. */
 export const readPayload = (request: FastifyRequest, maxJsonValues = DIALECT_JSON_VALUES) =>
   unwrapBody(request, { maxJsonValues });
+
+/** Far more than any of these services takes: Slack, the most generous, stops at 100 attachments and 50 blocks. */
+const VALUES_PER_MESSAGE = 20_000;
+
+/** The same, for a service that takes one message as an object. */
+export async function readObject(request: FastifyRequest) {
+  const payload = await readPayload(request, VALUES_PER_MESSAGE);
+  if (!isRecord(payload)) throw new ApiError('invalid_json', { message: 'the body must be a JSON object' });
+  return payload;
+}
 
 /** Picks a schema's fields from several sources, under names in any case. A later source wins. */
 export function pickFields<Schema extends z.ZodObject>(schema: Schema, ...sources: Record<string, unknown>[]) {

@@ -47,7 +47,7 @@ export const findLaterFiring = (db: Db, alertId: string, count: number) =>
     .limit(1)
     .executeTakeFirst();
 
-/** With `until`, it is a snooze. Either reads the message too. */
+/** With `until`, it is a snooze. From a person, either reads the message too. */
 export const acknowledgeMessage = (
   { db, clock }: Pick<Parts, 'db' | 'clock'>,
   caller: Caller,
@@ -56,8 +56,9 @@ export const acknowledgeMessage = (
 ) =>
   withUserLock(db, caller.userId, async (tx) => {
     const { alert, message } = await findAlertOf(tx, caller, messageId);
-    acknowledge(alert, { userId: personIdOf(caller), via: caller.via }, clock.now(), until);
-    await readOccurrences(tx, personIdOf(caller), message, currentDate(clock));
+    const personId = caller.tokenId ? undefined : personIdOf(caller);
+    acknowledge(alert, { userId: personId, via: caller.via }, clock.now(), until);
+    if (personId) await readOccurrences(tx, personId, message, currentDate(clock));
     await updateAlerts(tx, currentTime(clock), [alert]);
     return describeAlert((await findAlertOf(tx, caller, messageId)).alert);
   });
