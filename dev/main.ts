@@ -13,7 +13,13 @@ import { startStandIns } from './stand-ins.ts';
 // This entry does not read .env, which may name a production database that must not be seeded.
 const host = process.env.HOST || '127.0.0.1';
 const firstPort = Number(process.env.PORT) || 8080;
-const ports = { server: firstPort, app: firstPort + 1, console: firstPort + 2, standIns: firstPort + 3 };
+const ports = {
+  server: firstPort,
+  app: firstPort + 1,
+  console: firstPort + 2,
+  standIns: firstPort + 3,
+  mail: firstPort + 4,
+};
 const pages = { app: `${import.meta.dirname}/pages/app`, console: `${import.meta.dirname}/pages/console` };
 
 function addressOf(port: number) {
@@ -28,12 +34,17 @@ await runEntry(async () => {
   for (const port of Object.values(ports)) {
     if (await isPortFree(port, host)) continue;
     throw new StartupError(
-      `Port ${port} is taken: stop what is using it, or set PORT to the first of four free ports.`,
+      `Port ${port} is taken: stop what is using it, or set PORT to the first of five free ports.`,
     );
   }
 
   const url = addressOf(ports.server);
-  const environment = { ...process.env, PUBLIC_URL: url, DATABASE_URL: await prepareDatabase() };
+  const environment = {
+    ...process.env,
+    PUBLIC_URL: url,
+    MAIL_IN_PORT: String(ports.mail),
+    DATABASE_URL: await prepareDatabase(),
+  };
   let isSeeded = false;
   const standIns = await startStandIns(url, ({ to, text }) => isSeeded && console.log(`To ${to}: ${text}`));
   const service = await createDevService(environment, standIns, { pages });
@@ -60,6 +71,7 @@ Multipush is running. Ctrl-C stops it all.
   Console    ${addressOf(ports.console)}
   Stand-ins  ${addressOf(ports.standIns)}
   API        ${url}/docs
+  Mail in    ${addressOf(ports.mail).replace('http', 'smtp')}
 
 Sign in as ${DEMO}, the operator, or as ${REVIEWER}. Codes are printed here.
 

@@ -8,7 +8,7 @@ import { runEntry } from './settings/startup-error.ts';
 await runEntry(async () => {
   if (cluster.isPrimary) for (const slip of slipsInEnvFile(settingNames)) createLog('warn', process.stdout).warn(slip);
   const settings = readSettings(loadEnvironment());
-  if (cluster.isPrimary && settings.PROCESSES > 1) return runProcesses(settings.PROCESSES);
+  if (cluster.isPrimary && settings.PROCESSES > 1) return runProcesses(settings);
   // A process that only starts others has no need to load the service.
   const { startProduction } = await import('./production.ts');
   await startProduction(settings, { isFirst: (cluster.worker?.id ?? 1) === 1 });

@@ -1,8 +1,9 @@
 import cluster from 'node:cluster';
 import { once } from 'node:events';
+import type { Settings } from './settings/settings.ts';
 
 /** Runs this entry point as several identical processes on one port, and replaces any that dies after it has started. */
-export function runProcesses(count: number) {
+export function runProcesses({ PROCESSES: count, mailIn }: Settings) {
   let isStopping = false;
 
   function stop() {
@@ -18,6 +19,7 @@ export function runProcesses(count: number) {
       stop();
     });
     await once(child, 'listening');
+    if (mailIn.MAIL_IN_PORT) await once(child, 'listening');
     hasStarted = true;
   }
 

@@ -3,6 +3,7 @@ import { closeCore, createCore } from './core.ts';
 import { listen } from './db/listen.ts';
 import { migrate } from './db/migrate.ts';
 import { addDialects } from './dialects/feature.ts';
+import { createMailIn } from './dialects/mail/feature.ts';
 import { addAccount } from './features/account/feature.ts';
 import { addAlerts } from './features/alerting/alert-routes.ts';
 import { createFollowUps } from './features/alerting/follow-ups.ts';
@@ -88,6 +89,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   for (const addFeature of features) addFeature(api, parts);
   const polls = [addTeams(api, parts), createScheduler(parts), createFollowUps(parts), worker];
   const running: Record<'start' | 'stop', () => void | Promise<void>>[] = [
+    createMailIn(parts),
     addBindings(api, parts),
     addHeartbeats(api, parts),
     ...polls,

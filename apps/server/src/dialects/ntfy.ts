@@ -11,16 +11,17 @@ import { cleanName } from '../files/identify.ts';
 import { ApiError } from '../http/api-error.ts';
 import { readQuery, readText } from '../http/body.ts';
 import { decodeText, isRecord, parseJson } from '../http/decode.ts';
+import { declaredLength, openBody } from '../http/receive.ts';
 import { HOUR, SECOND } from '../outside/clock.ts';
 import type { Parts } from '../parts.ts';
 import type { Upload } from '../send/uploads.ts';
 import { readActions } from './ntfy-actions.ts';
 import { readDelay } from './ntfy-delay.ts';
-import { readUpload } from './ntfy-upload.ts';
 import { unixTime, type Dialect, type Send } from './shared/dialect.ts';
 import { loadEmoji } from './shared/emoji.ts';
 import { notApplied } from './shared/fit.ts';
 import { LOSSY, pickFields, readHeader, readPath } from './shared/read.ts';
+import { TEXT_START_BYTES, textOrFile } from './shared/text-or-file.ts';
 
 type Needs = Pick<Parts, 'db' | 'clock' | 'settings' | 'vault' | 'send' | 'withUpload'>;
 
@@ -89,7 +90,10 @@ async function readMessage({ send }: Needs, request: FastifyRequest, upload: Upl
     return pickFields(NtfyMessage, options, json);
   }
   const userId = await send.ownerOf(readCredential(request) ?? topic);
-  const body = await readUpload(request, upload, userId, options.attach ? undefined : options.filename);
+  upload.expect(declaredLength(request) ?? 0);
+  const label = { name: options.attach ? undefined : options.filename, type: request.headers['content-type'] };
+  const opened = await openBody(request, userId, TEXT_START_BYTES);
+  const body = await textOrFile(opened, label, (...file) => upload.add(userId, ...file));
   return NtfyMessage.parse({ ...options, topic, message: [options.message, body].filter(Boolean).join('\n\n') });
 }
 

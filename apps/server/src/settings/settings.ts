@@ -9,6 +9,7 @@ import { MonitorSettings } from '../outside/monitor.ts';
 import { PushSettings } from '../outside/push/settings.ts';
 import { SmsSettings } from '../outside/sms/settings.ts';
 import { ClawBotSettings } from './clawbot.ts';
+import { MailInSettings } from './mail-in.ts';
 import { QqSettings } from './qq.ts';
 import { QuotaSettings } from './quotas.ts';
 import { SignInSettings } from './sign-in.ts';
@@ -69,6 +70,7 @@ const Groups = z.object({
   quotas: QuotaSettings,
   bindings: WeChatSettings.and(QqSettings).and(ClawBotSettings),
   email: EmailSettings,
+  mailIn: MailInSettings,
   sms: SmsSettings,
   push: PushSettings,
   monitor: MonitorSettings,

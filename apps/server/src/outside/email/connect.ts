@@ -1,7 +1,7 @@
 import { domainToASCII } from 'node:url';
 import { delivered, rejected } from '../outcome.ts';
 import { isPublicDomain } from '../public-domain.ts';
-import type { EmailSender } from './email-sender.ts';
+import { type EmailSender, OUR_MARK } from './email-sender.ts';
 import { type EmailSettings, isMailbox } from './settings.ts';
 import { smtpFailure } from './smtp-failure.ts';
 
@@ -31,7 +31,7 @@ export function connectEmail(
     async send({ kind, to, subject, text, html, id, attachments: files = [] }, signal) {
       if (!isMailbox(to)) return rejected({ code: 'invalid_address', provider: 'SMTP' });
       // Auto-Submitted keeps out-of-office replies away.
-      const headers = { 'Auto-Submitted': 'auto-generated' };
+      const headers = { 'Auto-Submitted': 'auto-generated', [OUR_MARK.name]: OUR_MARK.value };
       // Without it, an attached mail would go unencoded, with its line ends changed.
       const attachments = files.map((file) => ({ ...file, contentTransferEncoding: 'base64' as const }));
       try {

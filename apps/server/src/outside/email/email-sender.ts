@@ -1,6 +1,9 @@
 import type { Readable } from 'node:stream';
 import type { Outcome } from '../outcome.ts';
 
+/** A header on all our mail, by which the mail port knows one that has come back. */
+export const OUR_MARK = { name: 'X-Loop', value: 'Multipush' };
+
 export interface Email {
   /** Codes never queue behind notices. */
   kind: 'code' | 'notice';
