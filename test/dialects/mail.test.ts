@@ -193,7 +193,16 @@ test('no mail is a fault of the server', async () => {
   const { user, port } = await worldWithMail({ SEND_RATE_PER_MINUTE: '100000' });
   const line = fc.oneof(
     fc.constantFrom(
-      '', '', '--x', '--x--', '=ZZ=', '<a', '\0', 'Subject: =?x?Q?=00=FF?=', 'From: \xff', 'Message-ID: \0',
+      '',
+      '',
+      '--x',
+      '--x--',
+      '=ZZ=',
+      '<a',
+      '\0',
+      'Subject: =?x?Q?=00=FF?=',
+      'From: \xff',
+      'Message-ID: \0',
       ...[
         'multipart/mixed; boundary=x',
         'multipart/alternative',

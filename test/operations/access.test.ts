@@ -25,13 +25,14 @@ const PUBLIC = [
   /^\/api\/web-push\/(shown|acknowledge)$/,
   /^\/(m|f|calendar|ping|api\/push|api\/account\/export)\/:key/,
   /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
+  /^\/ntfy\/v1\/account(\/token)?$/,
   // Its GET and DELETE, which only answer 405.
   /^\/mcp$/,
 ];
 
 /** And so is opening one to API keys. */
 const SCOPED = {
-  read: /^(GET \/api\/((stats\/)?alerts|tags|teams\/:id\/shifts|messages(\/:id(\/(deliveries|occurrences|timeline))?)?)|POST \/api\/messages\/lookup)$/,
+  read: /^(GET \/ntfy\/:topic\/(json|sse|raw|ws|auth)|GET \/api\/((stats\/)?alerts|tags|teams\/:id\/shifts|messages(\/:id(\/(deliveries|occurrences|timeline))?)?)|POST \/api\/messages\/lookup)$/,
   // An instance's uses and a rule's preview include the titles of messages.
   manage: /^\w+ \/api\/(tokens|instances|heartbeats|rules)(\/(?!:id\/(uses|move)|preview)|$)/,
 };
@@ -44,6 +45,7 @@ const ADMITTED = {
   reviewer: ['an operator'],
   operator: ['an operator'],
   token: ['a send token'],
+  key: [],
   sender: ['a send token'],
   userOrToken: [...PEOPLE, 'a send token'],
   userOrTopicToken: [...PEOPLE, 'a topic token'],
@@ -161,7 +163,10 @@ function aimedAtOwner({ path, method }) {
     userId: owner.id,
   };
   if (namesOwnersThing) body.teamId = idsByParent.teams;
-  return { namesOwnersThing, input: { params, body: method === 'GET' ? undefined : body } };
+  return {
+    namesOwnersThing,
+    input: { params, query: path.startsWith('/ntfy') ? { poll: 1 } : {}, body: method === 'GET' ? undefined : body },
+  };
 }
 
 const ownersRows = async () => {
@@ -229,6 +234,8 @@ test.for([
     } else if (route.access === 'sender') {
       // Other services' dialects refuse in their own ways, some with a 200.
       expect.soft(await world.query('select count(*) from messages'), call).toEqual(stored);
+    } else if (route.access === 'key') {
+      expect.soft(status, call).toBe(name in KEYS || name.endsWith('token') ? 403 : 401);
     } else {
       expect.soft(status, call).toBe(name in KEYS || (name === 'another user' && route.access !== 'token') ? 403 : 401);
     }

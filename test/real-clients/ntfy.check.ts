@@ -1,8 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { devNull } from 'node:os';
 import { join } from 'node:path';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { callRequest } from '@multipush/contract/questions';
+import { createKey } from '@multipush/contract/api-keys';
 import { test } from '../dialects/reader.ts';
 import { download, picture } from '../files/samples.ts';
 import { program, scratchFolder } from './programs.ts';
@@ -85,6 +86,29 @@ test('--actions gives buttons that work', async ({ world, user }) => {
   expect(message.actions).toMatchObject([{ label: '日志', url: 'https://example.com/logs' }, { copy: '1234' }, {}]);
   await user.call(callRequest, { params: message, body: { index: 2 } });
   expect(door.calls).toMatchObject([{ method: 'POST', text: '{"a": 1, "b": 2}' }]);
+});
+
+test('ntfy subscribe polls, follows live, and is refused a send token', async ({ world, user }) => {
+  const { key } = await user.call(createKey, { body: { name: 'Desk', scopes: ['read'] } });
+  const subscribe = (topic: string, ...options: string[]) =>
+    ntfy('subscribe', `--config=${devNull}`, ...options, `${world.url}/ntfy/${topic}`);
+  const titlesIn = (output: string) => output.match(/.+\n/g)?.map((line) => JSON.parse(line).title);
+  const poll = async (topic, ...options) => titlesIn((await subscribe(topic, '--poll', ...options)).stdout);
+
+  const first = await user.send({ title: 'Long', content: '磁'.repeat(50_000) });
+  await user.send({ title: 'Deployed', content: 'v2', tags: ['deploys'] });
+  expect(await poll('inbox', `--token=${key}`)).toEqual(['Long', 'Deployed']);
+  expect(await poll('deploys', `--user=me:${key}`)).toEqual(['Deployed']);
+  await expect(poll('inbox', `--token=${user.token}`)).rejects.toThrow('a send token cannot read');
+
+  const following = subscribe('inbox', `--token=${key}`, `--since=${first.id}`);
+  following.catch(() => {});
+  onTestFinished(() => void following.child.kill());
+  let output = '';
+  following.child.stdout.on('data', (text) => (output += text));
+  await expect.poll(() => titlesIn(output), { timeout: 20_000 }).toEqual(['Deployed']);
+  await user.send({ title: '磁盘告警', content: '95%' });
+  await expect.poll(() => titlesIn(output), { timeout: 20_000 }).toEqual(['Deployed', '磁盘告警']);
 });
 
 test('it fails with our reason when the token is wrong', async ({ world }) => {

@@ -24,7 +24,7 @@ export function createClient(
     return {
       status,
       headers,
-      body: await (headers.get('content-type')?.includes('json') ? response.json() : response.text()),
+      body: await (headers.get('content-type')?.match(/[/+]json/) ? response.json() : response.text()),
     };
   }
 

@@ -22,6 +22,7 @@ export function createParts(core: Core) {
     channels: createChannels(core, createBoundChannels(core)),
     accounts: createAccounts(),
     files: createFileStore(core),
+    hub: createHub(),
   };
   const stopping = new AbortController();
   setMaxListeners(0, stopping.signal);
@@ -33,7 +34,6 @@ export function createParts(core: Core) {
     send,
     noteRefusal: createRefusalLog(core, send.ownerOf, stopping.signal),
     withUpload: createUploads(shared, worker),
-    hub: createHub(),
     fanOut: createFanOut({ ...core, worker }),
     /** Ends the requests that only wait, which would hold up a stop. */
     stopping,

@@ -9,11 +9,15 @@ const Scopes = z
   .array(z.enum(SCOPES, 'must be read or manage'))
   .describe('`read` reads messages and alerts. `manage` reads and changes tokens, instances, heartbeats and rules.');
 
+const IsPhone = z.boolean().describe("It counts as a device while ntfy's app is subscribed with it.");
+
 export const ApiKey = z
   .object({
     id: Id,
     name: z.string(),
     scopes: Scopes,
+    isPhone: IsPhone,
+    isConnected: z.boolean().describe('As a phone.'),
     last4: z.string(),
     createdAt: Timestamp,
     lastUsedAt: Timestamp.nullable().describe('To the minute.'),
@@ -24,6 +28,7 @@ export type ApiKey = z.infer<typeof ApiKey>;
 export const NewApiKey = z.object({
   name: Name.meta({ example: 'Status board' }),
   scopes: Scopes.min(1, 'must not be empty'),
+  isPhone: IsPhone.optional(),
 });
 export type NewApiKey = z.infer<typeof NewApiKey>;
 

@@ -29,6 +29,7 @@ const RULES: Record<Access, { schemes: string[]; errors: ErrorCode[] }> = {
   operator: { schemes: ['accessToken'], errors: ['not_signed_in', 'forbidden'] },
   token: { schemes: ['sendToken'], errors: ['invalid_token'] },
   sender: { schemes: ['sendToken'], errors: ['invalid_token'] },
+  key: { schemes: [], errors: [] },
   userOrToken: { schemes: ['sendToken', 'accessToken'], errors: ['invalid_token', 'not_signed_in'] },
   userOrTopicToken: { schemes: ['topicToken', 'accessToken'], errors: ['invalid_token', 'not_signed_in'] },
 };

@@ -11,9 +11,10 @@ import type { ErrorCode } from './errors.ts';
  * - `userOrToken`: either of them
  * - `userOrTopicToken`: a signed-in person, or a token that posts to one topic
  * - `sender`: a send token that is checked in the commit of the send itself
+ * - `key`: an API key alone, which may also come as a Basic password or in `auth`, as from ntfy's clients
  */
 export type Access =
-  'public' | 'user' | 'reviewer' | 'operator' | 'token' | 'userOrToken' | 'userOrTopicToken' | 'sender';
+  'public' | 'user' | 'reviewer' | 'operator' | 'token' | 'userOrToken' | 'userOrTopicToken' | 'sender' | 'key';
 
 export const SCOPES = ['read', 'manage'] as const;
 export type Scope = (typeof SCOPES)[number];

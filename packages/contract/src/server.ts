@@ -8,6 +8,7 @@ const route = routesTagged('Server');
 export const ServerInfo = z.object({
   product: z.literal('multipush'),
   publicUrl: z.string().describe('Without a trailing slash.'),
+  mailInPort: z.int().nullable().describe('Where it takes mail, if it does.'),
   signInMethods: z.array(SignInMethod).describe("Those with settings. A password or an operator's code needs none."),
   oidcName: z.string().nullable().describe('What people call the OpenID provider, if the operator has said.'),
   pushProviders: z.array(PushProvider),

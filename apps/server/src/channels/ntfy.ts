@@ -11,7 +11,7 @@ import { tapLinkOf, titleAndBody } from './notification.ts';
 import { formatField } from './robot-fields.ts';
 import { callRobot, common, type Protocol } from './robot.ts';
 
-const PRIORITIES = { low: 2, normal: 3, high: 4, urgent: 5 };
+export const NTFY_PRIORITIES = { low: 2, normal: 3, high: 4, urgent: 5 };
 
 /** What its server takes unless it is set otherwise. */
 const FILE_BYTES = 15 * MB;
@@ -80,7 +80,7 @@ function publisher(needs: AdapterNeeds): InstanceChannel['send'] {
     const { title, body: message } = titleAndBody(letter.title, textOf(letter, format));
     // A title that stands in for the body is plain text.
     const markdown = format.flavor === 'markdown' && title !== undefined;
-    const fields = { title, message, markdown, priority: PRIORITIES[letter.priority], click: tapLinkOf(letter) };
+    const fields = { title, message, markdown, priority: NTFY_PRIORITIES[letter.priority], click: tapLinkOf(letter) };
     const headers = target.secret ? { authorization: `Bearer ${target.secret}` } : undefined;
     const linked = letter.files?.find(({ url }) => url && url.length <= LONGEST_FILE_URL);
     const json = { topic, ...fields, attach: linked?.url, filename: linked?.name };

@@ -5,6 +5,7 @@ import type { Reason } from '@multipush/contract/reasons';
 import type { Rule } from '@multipush/contract/rules';
 import type { Language } from '@multipush/contract/text';
 import { jsonStatement, type Connection } from '../db/database.ts';
+import { PHONES_OF_ACCOUNT, type Phone } from './phones.ts';
 import { RULES_OF_ACCOUNT } from './rules.ts';
 import { TEAM_OF_ACCOUNT, type Team } from './teams.ts';
 
@@ -45,6 +46,7 @@ export interface Account {
   targets: Target[];
   /** Those that have registered for push. */
   devices: { id: string; enabled: boolean; sealedPush: string; registeredAt: string }[];
+  phones: Phone[];
   team: Team | null;
   /** Of a team that is locked: the accounts of its members, less those that are closed. */
   people?: Account[];
@@ -70,7 +72,8 @@ const selectAccounts = jsonStatement<Account>(`
       select id, type, null, true, problem, null, target from channel_bindings where user_id = u.id`)} as targets,
     ${listOf(`
       select id, enabled, sealed_push as "sealedPush", push_registered_at as "registeredAt"
-      from devices where user_id = u.id and push_hash is not null`)} as devices
+      from devices where user_id = u.id and push_hash is not null`)} as devices,
+    ${listOf(PHONES_OF_ACCOUNT)} as phones
   from unnest($1::uuid[]) as wanted (id)
   join users u using (id)
   join inboxes i on i.user_id = wanted.id`);

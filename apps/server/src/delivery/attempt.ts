@@ -7,6 +7,7 @@ import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
 import { describeFiles } from '../files/describe.ts';
 import type { FileStore } from '../files/store.ts';
+import type { Hub } from '../live/hub.ts';
 import { oneAtATime } from '../one-at-a-time.ts';
 import { currentTime } from '../outside/clock.ts';
 import { delivered, type Outcome } from '../outside/outcome.ts';
@@ -24,6 +25,7 @@ import { findMember, handlesOf } from './teams.ts';
 export type AttemptNeeds = Pick<Core, 'db' | 'preparedDb' | 'clock' | 'vault' | 'push' | 'settings' | 'report'> & {
   channels: Channels;
   files: FileStore;
+  hub: Hub;
 };
 
 /** `alongside` are the other deliveries that went in the same digest, and share its outcome. */

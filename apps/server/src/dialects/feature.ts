@@ -11,6 +11,7 @@ import { describeAlertGroup } from './hooks/alert-group.ts';
 import { describeForgeEvent } from './hooks/github.ts';
 import { describeJson } from './hooks/json.ts';
 import { describeKumaNotice } from './hooks/uptime-kuma.ts';
+import { addNtfyReading } from './ntfy-reading/feature.ts';
 import { ntfy } from './ntfy.ts';
 import { opsgenie } from './opsgenie.ts';
 import { pagerDuty } from './pagerduty.ts';
@@ -46,5 +47,6 @@ export function addDialects(api: Api, parts: Parts) {
     ...opsgenie(parts),
   ];
   for (const dialect of dialects) serveDialect(api, parts, dialect);
+  addNtfyReading(api, parts);
   addProbes(api, parts);
 }

@@ -10,6 +10,7 @@ import { linkedFile, type FileHandle } from '../files/handles.ts';
 import { cleanName } from '../files/identify.ts';
 import { ApiError } from '../http/api-error.ts';
 import { readQuery, readText } from '../http/body.ts';
+import { readCredential } from '../http/credential.ts';
 import { decodeText, isRecord, parseJson } from '../http/decode.ts';
 import { declaredLength, openBody } from '../http/receive.ts';
 import { HOUR, SECOND } from '../outside/clock.ts';
@@ -55,7 +56,7 @@ const MAX_EMOJI = 5;
 /** The ntfy command reads no more of a reply than this, and fails on JSON that is cut off. */
 const MAX_REPLY_BYTES = 4096;
 
-const UNREADABLE_DELAY = 40004;
+const CODES_BY_FIELD: Partial<Record<string, number>> = { delay: 40004, priority: 40007, since: 40008, topic: 40009 };
 const CODES: Partial<Record<string, number>> = { send_time_passed: 40005, send_time_too_far: 40006 };
 
 const priorityOf = (level = '') => Priority.options.find((ours) => LEVELS[ours].includes(level.trim().toLowerCase()));
@@ -95,14 +96,6 @@ async function readMessage({ send }: Needs, request: FastifyRequest, upload: Upl
   const opened = await openBody(request, userId, TEXT_START_BYTES);
   const body = await textOrFile(opened, label, (...file) => upload.add(userId, ...file));
   return NtfyMessage.parse({ ...options, topic, message: [options.message, body].filter(Boolean).join('\n\n') });
-}
-
-function readCredential(request: FastifyRequest) {
-  const inQuery = Buffer.from(readQuery(request, LOSSY).auth?.toString() ?? '', 'base64').toString();
-  const [scheme = '', value = ''] = (request.headers.authorization ?? inQuery).trim().split(/\s+/);
-  if (scheme.toLowerCase() !== 'basic') return value || undefined;
-  const [user, password] = Buffer.from(value, 'base64').toString().split(':');
-  return password || user || undefined;
 }
 
 /** As in ntfy's apps, a tag that names an emoji goes before the title. */
@@ -170,16 +163,16 @@ async function publish(needs: Needs, request: FastifyRequest, send: Send, upload
   );
 }
 
+export const ntfyErrorOf = ({ status, code, field = '', message }: ApiError) => ({
+  code: CODES_BY_FIELD[field] ?? CODES[code] ?? status * 100 + 1,
+  http: status,
+  error: message,
+});
+
 export const ntfy = (needs: Needs): Dialect => ({
   routes: ntfyRoutes,
   tokenOf: (request) => readCredential(request) ?? readPath(request).topic,
   streamsBody: (request) => readPath(request).topic !== undefined,
   answer: (request, send) => needs.withUpload((upload) => publish(needs, request, send, upload)),
-  refusal: ({ status, code, field, message }) => ({
-    body: {
-      code: field === 'delay' ? UNREADABLE_DELAY : (CODES[code] ?? status * 100 + 1),
-      http: status,
-      error: message,
-    },
-  }),
+  refusal: (error) => ({ body: ntfyErrorOf(error) }),
 });

@@ -33,6 +33,7 @@ export interface Callers extends Record<Access, object> {
   reviewer: SignedIn;
   operator: SignedIn;
   token: { userId: string; tokenId: string };
+  key: { userId: string; keyId: string; isPhone: boolean };
   userOrToken: { userId: string; tokenId?: string };
   userOrTopicToken: { userId: string; tokenId?: string; topicId?: string };
 }

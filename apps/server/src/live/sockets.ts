@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { LIVE_PATH, LIVE_PULSE_SECONDS, LIVE_UNAUTHORIZED, type LiveHello } from '@multipush/contract/live';
 import { ApiError, parseInput } from '../http/api-error.ts';
 import { parseJson } from '../http/decode.ts';
+import { routeUpgrade } from '../http/upgrade.ts';
 import { SECOND } from '../outside/clock.ts';
 import type { Parts } from '../parts.ts';
 import { watchTeams } from './teams.ts';
@@ -84,7 +85,9 @@ export function serveLiveConnections(
   }
 
   server.on('upgrade', (request, socket, head) => {
-    if (request.url?.split('?')[0]?.endsWith(LIVE_PATH)) sockets.handleUpgrade(request, socket, head, greet);
+    const path = request.url?.split('?')[0];
+    if (path?.endsWith(LIVE_PATH)) sockets.handleUpgrade(request, socket, head, greet);
+    else if (request.method === 'GET' && path?.endsWith('/ws')) routeUpgrade(server, request);
     else socket.destroy();
   });
 

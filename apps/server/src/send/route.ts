@@ -7,6 +7,7 @@ import type { Channel, Channels } from '../channels/registry.ts';
 import { newId } from '../db/ids.ts';
 import type { Account } from '../delivery/accounts.ts';
 import { LOUDNESS, targetOf, type NewDelivery } from '../delivery/delivery.ts';
+import { getsMessage } from '../delivery/phones.ts';
 
 /** A message that is to be delivered, and why. */
 export interface Routing {
@@ -94,7 +95,9 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
   const isRepeat = pagedAt ? isHandled || now - pagedAt < REPEAT_SILENCE : false;
   const isAllClear = isResolution && pagedAt !== undefined;
   const alertState = isPage ? alert.state : undefined;
-  const canRing = reader.devices.some(({ enabled }) => enabled);
+  const canRing =
+    reader.devices.some(({ enabled }) => enabled) ||
+    (reader.phones.length > 0 && (isEscalation || reader.phones.some((phone) => getsMessage(phone, routing.tags))));
   const ring = {
     channel: channel.type,
     priority,

@@ -35,6 +35,11 @@ export const NtfyMessage = z
   .meta({ example: { topic: 'backups', title: 'Backup failed', message: 'No space left on device' } });
 export type NtfyMessage = z.infer<typeof NtfyMessage>;
 
+export const NTFY_REFUSAL = {
+  description: "In ntfy's words",
+  schema: z.object({ code: z.int(), http: z.int(), error: z.string() }),
+};
+
 const shared = {
   summary: 'Send as to ntfy',
   description:
@@ -47,7 +52,7 @@ const shared = {
     topic: z.string(),
     message: z.string(),
   }),
-  refusal: { description: "In ntfy's words", schema: z.object({ code: z.int(), http: z.int(), error: z.string() }) },
+  refusal: NTFY_REFUSAL,
 };
 
 export const NTFY_TRIGGERS = ['publish', 'send', 'trigger'];

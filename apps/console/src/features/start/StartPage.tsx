@@ -1,6 +1,8 @@
 import { Button, Group, Loader, Stack, Text, ThemeIcon, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useDevices } from '@multipush/client/account/use-devices';
+import { usePhoneKeyWords } from '@multipush/client/api-keys/phone-words';
+import { useKeys } from '@multipush/client/api-keys/use-keys';
 import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
 import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
@@ -18,6 +20,7 @@ import { Page } from '../../ui/Page.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
+import { KeyDialog } from '../api-keys/KeyDialog.tsx';
 import { RingMyPhone, runsApp } from '../devices/RingMyPhone.tsx';
 import { DeliveryRows } from '../sending/DeliveryRows.tsx';
 import { Samples } from '../tokens/Samples.tsx';
@@ -91,9 +94,12 @@ function Steps({ token }: { token: SendToken }) {
 function PhoneStep() {
   const t = useWords();
   const hasPhone = useDevices().data?.some(runsApp);
+  const phoneText = usePhoneKeyWords();
+  const hasNtfyApp = useKeys().data?.some(({ isConnected }) => isConnected);
   const [wantsAnother, another] = useDisclosure();
+  const [wantsNtfyApp, ntfyApp] = useDisclosure();
   return (
-    <Step number={1} title={t('app')} isDone={hasPhone}>
+    <Step number={1} title={t('app')} isDone={hasPhone || hasNtfyApp}>
       {(hasPhone === false || wantsAnother) && <PairPhone onPaired={another.close} />}
       <RingMyPhone />
       {hasPhone && !wantsAnother && (
@@ -101,6 +107,10 @@ function PhoneStep() {
           {t('pairAnother')}
         </Button>
       )}
+      <Button variant="subtle" me="auto" onClick={ntfyApp.open}>
+        {phoneText('offer')}
+      </Button>
+      {wantsNtfyApp && <KeyDialog isPhone onClose={ntfyApp.close} />}
     </Step>
   );
 }

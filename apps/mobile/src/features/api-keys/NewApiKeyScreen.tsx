@@ -1,4 +1,5 @@
-import { useKeyForm } from '@multipush/client/api-keys/use-keys';
+import { usePhoneKeyWords } from '@multipush/client/api-keys/phone-words';
+import { useKeyForm, usePhoneState } from '@multipush/client/api-keys/use-keys';
 import { useKeyWords } from '@multipush/client/api-keys/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import Copy from 'lucide-react-native/icons/copy';
@@ -17,7 +18,7 @@ import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 export function NewApiKeyScreen() {
   const t = useKeyWords();
   const common = useCommonWords();
-  const { form, scopes, scopesError, submit, created } = useKeyForm();
+  const { form, choices, scopesError, submit, created } = useKeyForm();
   const { isDirty, isSubmitting, errors } = form.formState;
   const leave = useDiscardGuard(isDirty && !created);
 
@@ -28,9 +29,13 @@ export function NewApiKeyScreen() {
           <Text>{t('shownOnce')}</Text>
           <Copyable wrap label={t('copyKey')} text={created.key} />
         </Group>
-        <Group padded title={t('tryIt')}>
-          <Copyable label={t('copyCurl')} text={created.curl} />
-        </Group>
+        {created.ntfyUrl ? (
+          <PhoneSetUp keyId={created.id} url={created.ntfyUrl} />
+        ) : (
+          <Group padded title={t('tryIt')}>
+            <Copyable label={t('copyCurl')} text={created.curl} />
+          </Group>
+        )}
         {/* Not in the footer, where a second tap on Create key would land on it. */}
         <Button label={common('done')} onPress={() => leave()} />
       </Screen>
@@ -49,12 +54,22 @@ export function NewApiKeyScreen() {
         <FormField control={form.control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
       </Group>
       <Group title={t('scopes')}>
-        {scopes.map(({ label, hint, isChosen, toggle }) => (
+        {choices.map(({ label, hint, isChosen, toggle }) => (
           <SwitchRow key={label} title={label} subtitle={hint} value={isChosen} onChange={toggle} />
         ))}
       </Group>
       <ErrorText>{scopesError}</ErrorText>
     </Screen>
+  );
+}
+
+function PhoneSetUp({ keyId, url }: { keyId: string; url: string }) {
+  const t = usePhoneKeyWords();
+  return (
+    <Group padded title={t('setUp')} footer={usePhoneState(keyId).label}>
+      <Text>{t('steps')}</Text>
+      <Copyable wrap label={t('copyServer')} text={url} />
+    </Group>
   );
 }
 

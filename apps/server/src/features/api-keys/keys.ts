@@ -20,13 +20,13 @@ const selectGoodKeys = (db: Db) =>
   db
     .selectFrom('apiKeys')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['apiKeys.id', 'userId', 'scopes', 'lastUsedAt'])
+    .select(['apiKeys.id', 'userId', 'scopes', 'isPhone', 'lastUsedAt'])
     .where('status', '=', 'active')
     .where('disabledAt', 'is', null);
 
 /** Says whose key this is, or throws. Without a `scope`, no key is admitted. */
 export async function admitKey({ db, clock }: Pick<Core, 'db' | 'clock'>, key: string, scope: Scope | undefined) {
-  const { id, userId, scopes, lastUsedAt } = await selectGoodKeys(db)
+  const { id, userId, scopes, isPhone, lastUsedAt } = await selectGoodKeys(db)
     .where('keyHash', '=', fingerprint(key))
     .executeTakeFirstOrThrow(orFail('invalid_key'));
 
@@ -40,7 +40,7 @@ export async function admitKey({ db, clock }: Pick<Core, 'db' | 'clock'>, key: s
   }
   if (!scope) throw new ApiError('out_of_scope', { message: 'no API key may do this; sign in, or use a send token' });
   if (!scopes.includes(scope)) throw new ApiError('out_of_scope', { message: `this key lacks the scope "${scope}"` });
-  return { userId, keyId: id };
+  return { userId, keyId: id, isPhone };
 }
 
 /** A stream that a key opened asks this on the live events `ready` and `changed: keys`. */

@@ -7,6 +7,7 @@ declare module '../../db/tables.ts' {
       userId: string;
       name: string;
       scopes: Scope[];
+      isPhone: boolean;
       keyHash: string;
       last4: string;
       createdAt: Date;

@@ -16,6 +16,7 @@ export function addServerInfo(api: Api, parts: Parts) {
   api.on(routes.getServerInfo, async () => ({
     product: 'multipush' as const,
     publicUrl: settings.PUBLIC_URL,
+    mailInPort: settings.mailIn.MAIL_IN_PORT ?? null,
     signInMethods: [...codeMethods, ...providerMethods(settings)],
     oidcName: settings.account.OIDC_NAME ?? null,
     pushProviders: push.providers,

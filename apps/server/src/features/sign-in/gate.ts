@@ -4,11 +4,12 @@ import type { Core } from '../../core.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Callers, Gate } from '../../http/api.ts';
 import { bearerToken } from '../../http/body.ts';
+import { readCredential } from '../../http/credential.ts';
 import { receiveBody } from '../../http/receive.ts';
 import { admitKey, bearsKey } from '../api-keys/keys.ts';
 import { readSendFields, tokenOutsideBody } from '../send/fields.ts';
 import { admitForTeam } from '../teams/acting.ts';
-import { findToken, looksLikeSendToken } from '../tokens/tokens.ts';
+import { findToken, holdsSendToken, looksLikeSendToken } from '../tokens/tokens.ts';
 import type { Sessions } from './sessions.ts';
 
 async function tokenInBody(request: FastifyRequest) {
@@ -40,6 +41,12 @@ export function createGate({ db, clock }: Pick<Core, 'db' | 'clock'>, sessions: 
     return { userId: found.userId, tokenId: found.id, topicId: found.topicId ?? undefined };
   }
 
+  async function key(request: FastifyRequest, { scope }: Route) {
+    const credential = readCredential(request) ?? '';
+    if (!holdsSendToken(credential)) return admitKey({ db, clock }, credential, scope);
+    throw new ApiError('out_of_scope', { message: 'a send token cannot read; use an API key' });
+  }
+
   const either = async (request: FastifyRequest, route: Route) =>
     ((await sendTokenOf(request, route)) ? token : user)(request, route);
   const anyone = async () => ({});
@@ -51,6 +58,7 @@ export function createGate({ db, clock }: Pick<Core, 'db' | 'clock'>, sessions: 
     reviewer: user,
     operator: user,
     token,
+    key,
     userOrToken: either,
     userOrTopicToken: either,
   };

@@ -27,6 +27,7 @@ export async function readTeam(needs: Needs, teamId: string) {
 const canRing = (person: Account | undefined, usedChannels: string[]) =>
   person !== undefined &&
   (person.devices.some(({ enabled }) => enabled) ||
+    person.phones.length > 0 ||
     person.targets.some(({ type, address, problem }) => address && !problem && usedChannels.includes(type)));
 
 /** As this member sees it. */
