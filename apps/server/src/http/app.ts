@@ -12,10 +12,12 @@ import { refuse, refuseUnparsedRequest, toApiError } from './errors.ts';
 import { mendPath } from './path.ts';
 import { leaveBodiesUnread } from './receive.ts';
 
+type Needs = Pick<Core, 'settings' | 'log' | 'report'> & Pick<FastifyInstance, 'noteRefusal'>;
+
 // Bark's clients put the whole text in the path, at nine bytes a Chinese character.
 const MAX_URL_AND_HEADERS = 64 * 1024;
 
-export function createApp({ settings, log, report, noteRefusal }: Core & Pick<FastifyInstance, 'noteRefusal'>) {
+export function createApp({ settings, log, report, noteRefusal }: Needs) {
   const basePath = basePathOf(settings.PUBLIC_URL);
   const idPrefix = randomBytes(4).toString('hex');
   let requestCount = 0;

@@ -6,11 +6,13 @@ import { dateIn, DAY, HOUR, MINUTE } from '../../outside/clock.ts';
 import type { Apple } from '../../outside/identity/apple.ts';
 import { sweepExpired } from '../housekeeping/housekeeping.ts';
 
+type Needs = Pick<Core, 'db' | 'clock' | 'vault' | 'jobs' | 'log'>;
+
 const GIVE_UP_AFTER = 7 * DAY;
 const waitAfter = (failures: number) => Math.min(2 ** failures * MINUTE, 6 * HOUR);
 
 /** Gives the function that has Apple forget a user's sign-in once `tx` commits, however long Apple is away. */
-export function createAppleRevoker(core: Core, apple: Apple | undefined) {
+export function createAppleRevoker(core: Needs, apple: Apple | undefined) {
   const { db, clock, jobs, vault, log } = core;
   const queue = jobs.queue<{ id: string; failures: number }>('apple-revocations');
   sweepExpired(core, 'apple-revocations', ['appleRevocations']);

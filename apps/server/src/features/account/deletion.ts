@@ -13,7 +13,7 @@ import { keepingAnOperator } from './roles.ts';
 const CANCEL_WINDOW = 7 * DAY;
 
 /** Ends every token, key and device, and the sign-in at Apple. The caller holds the user's lock. */
-export async function revokeAccess({ revokeApple }: AccountParts, tx: Db, userId: string) {
+export async function revokeAccess({ revokeApple }: Pick<AccountParts, 'revokeApple'>, tx: Db, userId: string) {
   await tx.deleteFrom('sendTokens').where('userId', '=', userId).execute();
   await tx.deleteFrom('devices').where('userId', '=', userId).execute();
   await revokeKeysOf(tx, userId);
@@ -21,7 +21,11 @@ export async function revokeAccess({ revokeApple }: AccountParts, tx: Db, userId
 }
 
 /** `identity` is what the user proved, unless that was their password. */
-export const startDeletion = (parts: AccountParts, userId: string, identity?: ProvenIdentity) =>
+export const startDeletion = (
+  parts: Pick<AccountParts, 'db' | 'clock' | 'revokeApple'>,
+  userId: string,
+  identity?: ProvenIdentity,
+) =>
   keepingAnOperator(parts.db, (db) =>
     withUserLock(db, userId, async (tx) => {
       if (identity && !(await isMethodOf(tx, userId, identity))) {
@@ -35,7 +39,7 @@ export const startDeletion = (parts: AccountParts, userId: string, identity?: Pr
     }),
   );
 
-export const cancelDeletion = (parts: AccountParts, userId: string) =>
+export const cancelDeletion = (parts: Pick<AccountParts, 'db' | 'clock' | 'vault'>, userId: string) =>
   withUserLock(parts.db, userId, async (tx) => {
     const { purgeAt, methods, language } = await describeUser(tx, userId);
     if (!purgeAt) return;

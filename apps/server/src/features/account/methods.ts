@@ -6,6 +6,8 @@ import { describeUser, findUserBy, insertMethod, lockIdentity, type Identity } f
 import type { AccountParts } from './parts.ts';
 import type { ProvenIdentity } from './proofs.ts';
 
+type Needs = Pick<AccountParts, 'db' | 'revokeApple'>;
+
 export const isMethodOf = async (db: Db, userId: string, identity: Identity) =>
   (await findUserBy(db, identity))?.id === userId;
 
@@ -19,7 +21,7 @@ export async function keepSecret(db: Db, { kind, value, sealedSecret }: ProvenId
     .execute();
 }
 
-async function dropMethod({ revokeApple }: AccountParts, tx: Db, userId: string, kind: SignInMethod) {
+async function dropMethod({ revokeApple }: Needs, tx: Db, userId: string, kind: SignInMethod) {
   if (kind === 'apple') await revokeApple(tx, userId);
   await tx
     .deleteFrom('signInMethods')
@@ -29,7 +31,7 @@ async function dropMethod({ revokeApple }: AccountParts, tx: Db, userId: string,
 }
 
 /** Replaces the user's method of the same kind, which also confirms an address that was only typed. */
-export const addMethod = (parts: AccountParts, userId: string, identity: ProvenIdentity) =>
+export const addMethod = (parts: Needs, userId: string, identity: ProvenIdentity) =>
   withUserLock(parts.db, userId, async (tx) => {
     await lockIdentity(tx, identity.value);
     const holder = await findUserBy(tx, identity);
@@ -39,7 +41,7 @@ export const addMethod = (parts: AccountParts, userId: string, identity: ProvenI
     await insertMethod(tx, { userId, kind, subject, sealedSecret }, 'method_taken');
   });
 
-export const removeMethod = (parts: AccountParts, userId: string, kind: SignInMethod) =>
+export const removeMethod = (parts: Needs, userId: string, kind: SignInMethod) =>
   withUserLock(parts.db, userId, async (tx) => {
     const { methods } = await describeUser(tx, userId);
     if (!methods.includes(kind)) throw new ApiError('method_not_found');

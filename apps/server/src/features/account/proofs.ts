@@ -12,6 +12,8 @@ import { spendNonce } from './apple-nonces.ts';
 import { checkOidcProof } from './oidc.ts';
 import type { AccountParts } from './parts.ts';
 
+type Needs = Pick<AccountParts, 'db' | 'clock' | 'vault' | 'settings' | 'providers'>;
+
 /** Each attempt is a call that the provider counts against this server. */
 const ATTEMPTS_PER_NETWORK_A_MINUTE = 60;
 
@@ -22,11 +24,7 @@ export interface ProvenIdentity extends Identity {
   email?: Identity;
 }
 
-export async function checkProviderProof(
-  parts: AccountParts,
-  proof: ProviderProof,
-  ip: string,
-): Promise<ProvenIdentity> {
+export async function checkProviderProof(parts: Needs, proof: ProviderProof, ip: string): Promise<ProvenIdentity> {
   const { apple, wechat } = parts.providers;
   const key = `proofs-from:${networkOf(ip)}`;
   const waitMs = await spend(parts, { key, max: ATTEMPTS_PER_NETWORK_A_MINUTE, periodMs: MINUTE });
@@ -45,7 +43,7 @@ export async function checkProviderProof(
 
 /** Spends a signed-in user's proof. An operator's code does for any use, as a server may have no mail or SMS. */
 export async function checkProof(
-  parts: AccountParts,
+  parts: Needs,
   proof: Proof,
   { userId, use, ip }: { userId: string; use: CodeUse; ip: string },
 ): Promise<ProvenIdentity> {

@@ -8,6 +8,8 @@ import { eraseTopicsOf } from '../topics/erase.ts';
 import { revokeAccess } from './deletion.ts';
 import type { AccountParts } from './parts.ts';
 
+type Needs = Pick<AccountParts, 'db' | 'preparedDb' | 'clock' | 'jobs' | 'report' | 'revokeApple'>;
+
 const eraseMethods = statement(`
   with methods as (delete from sign_in_methods where user_id = $1 returning subject),
   erased_codes as (delete from codes where address in (select subject from methods) or purpose like '%:' || $1),
@@ -59,7 +61,7 @@ const selectDue = ({ db, clock }: Pick<AccountParts, 'db' | 'clock'>) =>
   db.selectFrom('users').select('id').where('purgeAt', '<=', currentDate(clock));
 
 /** The user's row goes last, so a purge that is cut short is taken up again. */
-async function purge(parts: AccountParts, userId: string) {
+async function purge(parts: Needs, userId: string) {
   const { db, clock } = parts;
   const isStillDue = await withUserLock(db, userId, async (tx) => {
     if (!(await selectDue({ db: tx, clock }).where('id', '=', userId).executeTakeFirst())) return false;
@@ -77,7 +79,7 @@ async function purge(parts: AccountParts, userId: string) {
   await withUserLock(db, userId, (tx) => eraseUser(tx, userId));
 }
 
-export function schedulePurges(parts: AccountParts) {
+export function schedulePurges(parts: Needs) {
   parts.jobs.every('* * * * *', 'purge-accounts', async () => {
     for (const { id } of await selectDue(parts).orderBy('purgeAt').execute()) {
       await purge(parts, id).catch((error) => parts.report(error, 'purging an account'));

@@ -18,7 +18,12 @@ import { admitByProvider } from './oidc.ts';
 import type { AccountParts } from './parts.ts';
 import { checkProof, checkProviderProof } from './proofs.ts';
 
-export function addProviderSignIn(api: Api, parts: AccountParts) {
+type Needs = Pick<AccountParts, 'db' | 'clock' | 'vault' | 'settings' | 'email' | 'sms' | 'revokeApple' | 'providers'>;
+
+export function addProviderSignIn(
+  api: Api,
+  parts: Pick<AccountParts, 'db' | 'clock' | 'vault' | 'settings' | 'providers' | 'sessions'>,
+) {
   const { db, providers, sessions } = parts;
 
   api.on(createAppleNonce, () => {
@@ -42,7 +47,7 @@ export function addProviderSignIn(api: Api, parts: AccountParts) {
   );
 }
 
-export function addAccountRoutes(api: Api, parts: AccountParts) {
+export function addAccountRoutes(api: Api, parts: Needs) {
   const { db, settings } = parts;
 
   api.on(routes.requestAccountCode, async ({ userId, body, request }) => {

@@ -12,8 +12,11 @@ import { storedSessions } from './clawbot/sessions.ts';
 import { connectProviders } from './providers.ts';
 import { countLateFailures } from './wechat-failures.ts';
 
+type QuotaNeeds = Pick<Core, 'db' | 'clock' | 'settings'>;
+type Needs = QuotaNeeds & Pick<Core, 'vault' | 'sms' | 'voice' | 'email' | 'providerHttp'>;
+
 /** Automatic retries are free, or a provider's outage would use up a day's quota on nothing. */
-async function chargeOnce(core: Core, medium: Medium, userId: string, deliveryId: string) {
+async function chargeOnce(core: QuotaNeeds, medium: Medium, userId: string, deliveryId: string) {
   const isRetry = await core.db
     .selectFrom('deliveries')
     .select('id')
@@ -23,7 +26,7 @@ async function chargeOnce(core: Core, medium: Medium, userId: string, deliveryId
   return isRetry ? undefined : spendOnAlert(core, medium, userId);
 }
 
-const withQuota = (core: Core, medium: Medium, channel: BoundChannel): BoundChannel => ({
+const withQuota = (core: QuotaNeeds, medium: Medium, channel: BoundChannel): BoundChannel => ({
   ...channel,
   async send(target, letter, signal) {
     if (medium !== 'EMAIL' && !isAllowedCountry(core, target.address))
@@ -32,7 +35,7 @@ const withQuota = (core: Core, medium: Medium, channel: BoundChannel): BoundChan
   },
 });
 
-export function createBoundChannels(core: Core): BoundChannel[] {
+export function createBoundChannels(core: Needs): BoundChannel[] {
   const providers = connectProviders(core);
   return [
     wechat(providers.wechat, (deliveryId) => countLateFailures(core.db, deliveryId)),

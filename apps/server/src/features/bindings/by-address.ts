@@ -1,8 +1,7 @@
-import type { Core } from '../../core.ts';
 import { withUserLock } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { readAddress, type Address } from '../../outside/address.ts';
-import { checkCode, sendCode } from '../codes/codes.ts';
+import { checkCode, sendCode, type CodeNeeds } from '../codes/codes.ts';
 import { preferencesOf } from '../sign-in/users.ts';
 import type { Flow } from './flow.ts';
 import { bind, openRequest, slotsWith } from './requests.ts';
@@ -10,7 +9,7 @@ import { bind, openRequest, slotsWith } from './requests.ts';
 const WANTED = { email: 'enter a valid email address', phone: 'enter a valid phone number' };
 
 /** Email, SMS and calls: we send a code to the address, and the user types it in. */
-export const flowByAddress = (core: Core, kind: Address['kind']): Flow => ({
+export const flowByAddress = (core: CodeNeeds, kind: Address['kind']): Flow => ({
   async start(slot, { address: typed = '', ip }) {
     const address = readAddress(typed, core.settings.signIn.PHONE_COUNTRY);
     if (address?.kind !== kind) throw new ApiError('invalid_address', { field: 'address', message: WANTED[kind] });

@@ -4,6 +4,8 @@ import { ApiError } from '../../http/api-error.ts';
 import { dateIn, DAY, MINUTE, SECOND, type Clock } from '../../outside/clock.ts';
 import { fingerprint } from '../../vault.ts';
 
+type Needs = Pick<Core, 'db' | 'clock'>;
+
 const ALLOWED_SKEW = 5 * MINUTE;
 
 export const refusedCallback = (why: string) =>
@@ -16,7 +18,7 @@ export function requireFresh(clock: Clock, timestamp: string) {
 }
 
 /** Ties a signature that does not cover its content to the first content that it came with. */
-export async function requireFirstContent({ db, clock }: Core, signature: string, content: string) {
+export async function requireFirstContent({ db, clock }: Needs, signature: string, content: string) {
   const key = fingerprint(`signature:${signature}`);
   const contentHash = fingerprint(content);
   const expiresAt = dateIn(clock, 2 * ALLOWED_SKEW);
@@ -30,7 +32,7 @@ export async function requireFirstContent({ db, clock }: Core, signature: string
 }
 
 /** Providers repeat events. One counts as seen only if its work commits, so a repeat makes up for a failure. */
-export const handleOnce = ({ db, clock }: Core, event: string, work: (tx: Db) => Promise<unknown>) =>
+export const handleOnce = ({ db, clock }: Needs, event: string, work: (tx: Db) => Promise<unknown>) =>
   db.transaction().execute(async (tx) => {
     const isNew = await tx
       .insertInto('seenCallbacks')

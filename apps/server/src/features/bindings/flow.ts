@@ -20,7 +20,7 @@ export interface Flow {
 
 /** Gets a QR code from a provider. These come out of the operator's quota, so each user's are limited. */
 export async function askProvider<Value>(
-  core: Core,
+  core: Pick<Core, 'db' | 'clock'>,
   { userId }: Slot,
   call: (signal: AbortSignal) => Promise<Answered<Value> | Failure>,
 ) {

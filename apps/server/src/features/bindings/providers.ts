@@ -7,7 +7,9 @@ import { officialAccountIn } from '../../settings/wechat.ts';
 import type { Core } from '../../core.ts';
 import { currentDate } from '../../outside/clock.ts';
 
-function accessFor({ db, clock, vault, providerHttp }: Core, account: { url: string; appId: string; secret: string }) {
+type Needs = Pick<Core, 'db' | 'clock' | 'vault' | 'settings' | 'providerHttp'>;
+
+function accessFor({ db, clock, vault, providerHttp }: Needs, account: { url: string; appId: string; secret: string }) {
   const key = vault.digest('provider', account.url, account.appId, account.secret);
   const tokens: TokenAccess['tokens'] = {
     async load() {
@@ -33,7 +35,7 @@ function accessFor({ db, clock, vault, providerHttp }: Core, account: { url: str
 }
 
 /** A provider without settings is undefined. */
-export function connectProviders(core: Core) {
+export function connectProviders(core: Needs) {
   const { bindings: settings } = core.settings;
   const [account, bot] = [officialAccountIn(settings), qqBotIn(settings)];
   return {

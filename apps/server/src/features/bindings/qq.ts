@@ -10,8 +10,10 @@ import { applyContact, newBindingCode } from './contacts.ts';
 import { askProvider, type Flow } from './flow.ts';
 import { openRequest } from './requests.ts';
 
+type Needs = Pick<Core, 'db' | 'clock' | 'vault'>;
+
 /** The code comes back with a new friend who scanned it, or in a message to the bot. */
-export const qqFlow = (core: Core, qq: QqApi): Flow => ({
+export const qqFlow = (core: Needs, qq: QqApi): Flow => ({
   async start(slot) {
     const { code, codeDigest } = newBindingCode(core.vault, slot.type);
     const qr = await askProvider(core, slot, (signal) => qq.createFriendLink(code, signal));
@@ -19,7 +21,7 @@ export const qqFlow = (core: Core, qq: QqApi): Flow => ({
   },
 });
 
-export function addQqCallback(api: Api, core: Core, qq: QqApi | undefined) {
+export function addQqCallback(api: Api, core: Needs, qq: QqApi | undefined) {
   const signer = qq && qqSigner(qq.bot.secret);
 
   api.on(takeQqEvent, async ({ headers, body, request }) => {

@@ -13,7 +13,7 @@ import { openRequest, REQUEST_LIFETIME } from './requests.ts';
 import { createLateFailures } from './wechat-failures.ts';
 
 /** The code travels inside a QR code, and comes back with the follow or the scan. */
-export const weChatFlow = (core: Core, wechat: WeChatApi): Flow => ({
+export const weChatFlow = (core: Pick<Core, 'db' | 'clock' | 'vault'>, wechat: WeChatApi): Flow => ({
   async start(slot) {
     const { code, codeDigest } = newBindingCode(core.vault, slot.type);
     const { url: qr } = await askProvider(core, slot, (signal) => wechat.createQr(code, REQUEST_LIFETIME, signal));
@@ -21,7 +21,11 @@ export const weChatFlow = (core: Core, wechat: WeChatApi): Flow => ({
   },
 });
 
-export function addWeChatCallbacks(api: Api, parts: Parts, wechat: WeChatApi | undefined) {
+export function addWeChatCallbacks(
+  api: Api,
+  parts: Pick<Parts, 'db' | 'clock' | 'vault' | 'jobs'>,
+  wechat: WeChatApi | undefined,
+) {
   const recordLateFailure = wechat && createLateFailures(parts);
 
   function requireSigned(query: WeChatSigned) {

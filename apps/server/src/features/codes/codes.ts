@@ -14,6 +14,8 @@ import { refuseIfLocked } from './guesses.ts';
 import { CODE_MINUTES, issueCode, redeemCode, withdrawCode } from './store.ts';
 import { wordCode, type CodeUse } from './wording.ts';
 
+export type CodeNeeds = Pick<Core, 'db' | 'clock' | 'vault' | 'settings' | 'email' | 'sms'>;
+
 /** A code asked for by a signed-in user is good for that user alone. */
 interface CodeScope {
   address: Address;
@@ -54,7 +56,7 @@ const spendAll = ({ db, clock }: Pick<Core, 'db' | 'clock'>, allowances: Allowan
 const refund = statement('update allowances set used = used - 1 where key = $1');
 
 /** Applies every rule that does not depend on whose address it is, and stores a new code. */
-async function prepareCode(core: Core, request: CodeRequest) {
+async function prepareCode(core: CodeNeeds, request: CodeRequest) {
   const { address, ip, userId } = request;
   if (!canSendCodesTo(core, address.kind)) throw new ApiError('method_unavailable', { field: 'address' });
   if (address.kind === 'phone' && !isAllowedCountry(core, address.value)) {
@@ -69,7 +71,7 @@ async function prepareCode(core: Core, request: CodeRequest) {
   });
 }
 
-async function deliverCode(core: Core, { address, use, language, userId }: CodeRequest, code: string) {
+async function deliverCode(core: CodeNeeds, { address, use, language, userId }: CodeRequest, code: string) {
   await spendAll(core, codeQuotas(core, address.kind === 'email' ? 'EMAIL' : 'SMS', userId));
 
   const message = { kind: 'code', to: address.value, ...wordCode(code, use, language) } as const;
@@ -85,7 +87,7 @@ async function deliverCode(core: Core, { address, use, language, userId }: CodeR
 
 const CODE_SENT = { resendIn: limits.codeResendSeconds };
 
-export async function sendCode(core: Core, request: CodeRequest) {
+export async function sendCode(core: CodeNeeds, request: CodeRequest) {
   const code = await prepareCode(core, request);
   try {
     await deliverCode(core, request, code);
@@ -98,7 +100,11 @@ export async function sendCode(core: Core, request: CodeRequest) {
 }
 
 /** Sends only if `isWanted`, and after answering, so that neither the answer nor its timing tells which. */
-export async function sendCodeDiscreetly(core: Core, request: CodeRequest, isWanted: () => Promise<boolean>) {
+export async function sendCodeDiscreetly(
+  core: CodeNeeds & Pick<Core, 'background'>,
+  request: CodeRequest,
+  isWanted: () => Promise<boolean>,
+) {
   const code = await prepareCode(core, request);
   const deliverIfWanted = async () => (await isWanted()) && deliverCode(core, request, code);
   core.background.run('sending a code', deliverIfWanted());
@@ -106,5 +112,5 @@ export async function sendCodeDiscreetly(core: Core, request: CodeRequest, isWan
 }
 
 /** Spends the code, or throws. */
-export const checkCode = (core: Core, scope: Required<CodeScope>, code: string) =>
+export const checkCode = (core: Pick<Core, 'db' | 'clock' | 'vault'>, scope: Required<CodeScope>, code: string) =>
   redeemCode(core, { address: scope.address.value, guesser: scope.userId, purpose: purposeOf(scope), code });

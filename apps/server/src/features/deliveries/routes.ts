@@ -7,7 +7,9 @@ import { describeDeliveries, selectDeliveries } from './queries.ts';
 import { listFailed, retryFailed, retryOne } from './retry.ts';
 import { sendLog } from './send-log.ts';
 
-export function addDeliveries(api: Api, parts: Parts) {
+type Needs = Pick<Parts, 'db' | 'clock' | 'worker' | 'channels' | 'accounts'>;
+
+export function addDeliveries(api: Api, parts: Needs) {
   const { db } = parts;
 
   api.on(routes.listDeliveries, ({ params, ...caller }) => describeDeliveries(db, caller, params.id));

@@ -5,10 +5,12 @@ import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import type { Tables } from '../../db/tables.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 
+type Needs = Pick<Core, 'db' | 'clock' | 'jobs'>;
+
 type ExpiringTable = { [Name in keyof Tables]: Tables[Name] extends { expiresAt: Date } ? Name : never }[keyof Tables];
 
 /** Clears rows of these tables once their `expires_at` has passed. */
-export function sweepExpired({ db, clock, jobs }: Core, name: string, tables: ExpiringTable[]) {
+export function sweepExpired({ db, clock, jobs }: Needs, name: string, tables: ExpiringTable[]) {
   jobs.every('*/10 * * * *', `sweep-${name}`, async () => {
     for (const table of tables.map((tableName) => sql.table(tableName))) {
       await inBatches(async () => {
@@ -48,7 +50,7 @@ const forgetCounts = statement(`
   delete from send_counts where ctid = any (array (select ctid from send_counts where quarter < $1 limit ${BATCH_SIZE}))
   returning 1`);
 
-export function scheduleHousekeeping(core: Core) {
+export function scheduleHousekeeping(core: Needs) {
   const { db, clock, jobs } = core;
   sweepExpired(core, 'limits', ['codes', 'allowances', 'idempotencyKeys', 'creations', 'paces', 'tokenRefusals']);
 

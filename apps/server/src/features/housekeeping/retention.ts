@@ -7,6 +7,8 @@ import { removeOwnMessages } from '../inbox/changes.ts';
 import { spareStarred } from '../inbox/stars.ts';
 import { expirePost } from '../topics/erase.ts';
 
+type Needs = Pick<Core, 'db' | 'preparedDb' | 'clock' | 'settings' | 'jobs'>;
+
 /** A device further behind than this loads its inbox afresh anyway. */
 const REMEMBERED_CHANGES = 10_000;
 
@@ -36,7 +38,7 @@ const forgetOldRemovals = statement(`
   update inboxes set oldest_cursor = greatest(oldest_cursor, (select max(changed_seq) from forgotten))
   where user_id = $1`);
 
-async function removeOlderThan(core: Core, cutoff: Date) {
+async function removeOlderThan(core: Pick<Core, 'db' | 'preparedDb' | 'clock'>, cutoff: Date) {
   const { db, clock } = core;
   let after: string = NIL;
   await inBatches(async () => {
@@ -67,7 +69,7 @@ async function removeOlderThan(core: Core, cutoff: Date) {
   });
 }
 
-export function scheduleRetention(core: Core) {
+export function scheduleRetention(core: Needs) {
   const { RETENTION_DAYS: days } = core.settings;
   core.jobs.every(
     '17 * * * *',

@@ -25,6 +25,8 @@ import { preferencesOf } from '../sign-in/users.ts';
 import { logAct } from './log.ts';
 import { describeProvider } from './providers.ts';
 
+type Needs = Pick<Core, 'db' | 'clock' | 'vault' | 'settings' | 'log' | 'providerHttp' | 'push' | 'email' | 'monitor'>;
+
 const TESTS_PER_MINUTE = 20;
 /** Stands where a provider expects a code. It opens and binds nothing. */
 const NO_CODE = 'multipush-test';
@@ -39,7 +41,7 @@ interface Call {
   signal: AbortSignal;
 }
 
-type Test = (core: Core, call: Call) => Promise<ProviderTest>;
+type Test = (core: Needs, call: Call) => Promise<ProviderTest>;
 
 const failed = (reason: Reason): ProviderTest => ({ result: 'failed', error: reasonSentence(reason), reason });
 
@@ -118,7 +120,7 @@ const tests: Record<ProviderId, Test> = {
   sentry: async ({ monitor }, { signal }) => resultOf(await monitor?.sendTest(signal)),
 };
 
-export async function testProvider(core: Core, operatorId: string, provider: ProviderId, typedAddress = '') {
+export async function testProvider(core: Needs, operatorId: string, provider: ProviderId, typedAddress = '') {
   const { db, clock, settings } = core;
   const { isSetUp, testsWith } = describeProvider(settings, provider);
   if (!isSetUp) throw new ApiError('method_unavailable');

@@ -25,7 +25,7 @@ export function codeQuotas(
 }
 
 /** Gives nothing, or the failure that names the quota that is used up. */
-export async function spendOnAlert(core: Core, medium: Medium, userId: string) {
+export async function spendOnAlert(core: Pick<Core, 'db' | 'clock' | 'settings'>, medium: Medium, userId: string) {
   const perUser = core.settings.quotas[`${medium}_DAILY_PER_USER`];
   if (await spend(core, { key: `alerts:${medium}:${userId}`, max: perUser, periodMs: DAY })) {
     return rejected({ code: 'user_quota_spent', provider: NAMES[medium], value: String(perUser) });

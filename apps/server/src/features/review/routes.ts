@@ -12,7 +12,7 @@ const isPublicOrReported = (eb: OnPosts) =>
   // The offset keeps PostgreSQL from reading every report ahead of time.
   eb.or([isPublic(eb), eb.exists(eb.selectFrom('reports').whereRef('messageId', '=', 'posts.id').offset(0))]);
 
-export function addReview(api: Api, core: Core) {
+export function addReview(api: Api, core: Pick<Core, 'db' | 'clock'>) {
   const { db } = core;
 
   api.on(routes.createReport, ({ userId, body }) => addReport(core, userId, body));

@@ -12,6 +12,8 @@ import { readSendFields, tokenOutsideBody } from './fields.ts';
 import { readUpload } from './upload.ts';
 import { awaitFirstResults } from './wait.ts';
 
+type Needs = Pick<Parts, 'db' | 'clock' | 'send' | 'withUpload' | 'report' | 'hub'>;
+
 const CompiledRequest = z.compile(SendRequest, { strict: true });
 
 function warnOf([stray]: [string, unknown]) {
@@ -61,7 +63,7 @@ async function sendFields(
   return { sent, wait, warnings };
 }
 
-export function addSend(api: Api, parts: Parts) {
+export function addSend(api: Api, parts: Needs) {
   async function answer({ request }: { request: FastifyRequest }) {
     const { sent, wait, warnings } = await accept(parts, request);
     releaseBody(request);

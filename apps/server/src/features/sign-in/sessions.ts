@@ -32,7 +32,7 @@ const selectSession = statement<
 
 export type Sessions = ReturnType<typeof createSessions>;
 
-export function createSessions(core: Core) {
+export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'settings' | 'push'>) {
   const { db, clock, settings } = core;
   const passes = createPasses(core);
 

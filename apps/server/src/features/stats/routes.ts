@@ -6,7 +6,7 @@ import { preferencesOf } from '../sign-in/users.ts';
 
 const DAYS = 7;
 
-export function addStats(api: Api, { db, clock }: Core) {
+export function addStats(api: Api, { db, clock }: Pick<Core, 'db' | 'clock'>) {
   api.on(getStats, async ({ userId, query }) => {
     const timeZone = query.timeZone ?? (await preferencesOf(db, userId)).timeZone;
     const quarters = await db

@@ -6,6 +6,8 @@ import { anyOf, type Db } from '../../db/database.ts';
 import type { Parts } from '../../parts.ts';
 import { instancesOf } from './instances.ts';
 
+type Needs = Pick<Parts, 'db' | 'channels'>;
+
 /** A team's personal channels are those of its members. */
 async function loadSetup(db: Db, userId: string) {
   const members = await db.selectFrom('teamMembers').select('userId').where('teamId', '=', userId).execute();
@@ -56,7 +58,7 @@ async function stateOf(
   return { ...counted(1), warning, notice, boundTo: channel.setup === 'guided' ? null : address };
 }
 
-export async function describeChannels({ db, channels }: Parts, userId: string) {
+export async function describeChannels({ db, channels }: Needs, userId: string) {
   const setup = await loadSetup(db, userId);
   const describe = async (channel: Channel): Promise<ChannelInfo> => {
     const { type, name, description, icon } = channel;
@@ -67,7 +69,7 @@ export async function describeChannels({ db, channels }: Parts, userId: string) 
 }
 
 /** Names alone: a send token may see these, and no address. */
-export async function nameTargets({ db, channels }: Parts, userId: string) {
+export async function nameTargets({ db, channels }: Needs, userId: string) {
   const { instances, bindings } = await loadSetup(db, userId);
   return channels.all
     .filter((channel) => !('available' in channel) || channel.available)

@@ -8,7 +8,9 @@ import { addInstance, describeInstance, describeUses, editInstance, instancesOf,
 import { describeChannels, nameTargets } from './overview.ts';
 import { previewWebhook, tryInstance } from './test-instance.ts';
 
-export function addTargets(api: Api, parts: Parts) {
+type Needs = Pick<Parts, 'db' | 'preparedDb' | 'clock' | 'vault' | 'settings' | 'channels'>;
+
+export function addTargets(api: Api, parts: Needs) {
   const { db } = parts;
 
   api.on(listChannels, async ({ userId }) => ({ items: await describeChannels(parts, userId) }));

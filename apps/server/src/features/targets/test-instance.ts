@@ -13,6 +13,8 @@ import { preferencesOf } from '../sign-in/users.ts';
 import { toTarget } from './instance-settings.ts';
 import { findInstance } from './instances.ts';
 
+type Needs = Pick<Parts, 'db' | 'preparedDb' | 'clock' | 'vault' | 'settings' | 'channels'>;
+
 const TESTS_PER_MINUTE = 20;
 
 const TEST_MESSAGE = {
@@ -64,7 +66,7 @@ export async function previewWebhook(
 }
 
 /** One attempt, outside the inbox and the stats but inside the robot's pace. */
-export async function tryInstance(parts: Parts, userId: string, typed: Typed) {
+export async function tryInstance(parts: Needs, userId: string, typed: Typed) {
   const { channel, target } = await readSettings(parts, userId, typed);
   // It shows whether the chosen people's handles work, and disturbs nobody else.
   target.options.mentionFrom = target.options.mention === 'people' ? 'low' : undefined;

@@ -124,7 +124,7 @@ async function closeTopic(tx: Db, clock: Clock, topic: TopicRow) {
 }
 
 /** Gives the function by which an owner deletes a topic: it is gone at once, and erased by a job. */
-export function createTopicRemover(core: Core) {
+export function createTopicRemover(core: Pick<Core, 'db' | 'preparedDb' | 'clock' | 'jobs'>) {
   const queue = core.jobs.queue<{ topicId: string }>('erase-topic', { expireInSeconds: 600 });
   queue.work(async ({ topicId }) => {
     const report = await core.db

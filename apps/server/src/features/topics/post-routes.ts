@@ -8,7 +8,7 @@ import { createPublisher } from './publish.ts';
 import { cancelScheduledPost } from './stop.ts';
 import { describeTopic } from './topics.ts';
 
-export function addPostRoutes(api: Api, parts: Parts) {
+export function addPostRoutes(api: Api, parts: Pick<Parts, 'db' | 'clock' | 'vault' | 'fanOut'>) {
   const { db } = parts;
   const publish = createPublisher(parts, parts.fanOut);
 

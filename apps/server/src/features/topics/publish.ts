@@ -46,7 +46,7 @@ async function findEarlier(tx: Db, clock: Clock, { topicId, post, idempotencyKey
 }
 
 /** Gives the function that commits a post and, unless it waits, the job that takes it to its readers. */
-export function createPublisher({ db, clock }: Core, fanOut: FanOut) {
+export function createPublisher({ db, clock }: Pick<Core, 'db' | 'clock'>, fanOut: FanOut) {
   async function store(tx: Db, topic: TopicRow, { post, tokenId, idempotencyKey }: Order) {
     const { id: topicId, ownerId } = topic;
     const { sendAt, delaySeconds, params, ...message } = withTitle(post);

@@ -9,6 +9,8 @@ import { inviteHashOf } from './invite-code.ts';
 import type { TopicTables } from './tables.ts';
 import { isVisibleTo, lockTopic } from './topics.ts';
 
+type Needs = Pick<Core, 'db' | 'clock'>;
+
 export const subscribedTopicIds = (db: Db, userId: string) =>
   db.selectFrom('subscriptions').select('topicId').where('userId', '=', userId);
 
@@ -32,7 +34,7 @@ function addSubscription(tx: Db, subscription: TopicTables['subscriptions']) {
   });
 }
 
-export const subscribeTo = ({ db, clock }: Core, userId: string, topicId: string) =>
+export const subscribeTo = ({ db, clock }: Needs, userId: string, topicId: string) =>
   db.transaction().execute(async (tx) => {
     const { revision } = await lockTopic(tx)
       .where('id', '=', topicId)
@@ -42,7 +44,7 @@ export const subscribeTo = ({ db, clock }: Core, userId: string, topicId: string
   });
 
 /** Gives the topic's id. */
-export async function joinByInvite(core: Core, userId: string, inviteCode: string) {
+export async function joinByInvite(core: Needs, userId: string, inviteCode: string) {
   // Counted first, so that guesses made at once cannot outrun the cap, and given back if it was right.
   const key = `invite-guesses:${userId}`;
   const waitMs = await spend(core, { key, max: topicLimits.inviteGuessesPerHour, periodMs: HOUR });

@@ -7,7 +7,9 @@ import { createTopicRemover } from './erase.ts';
 import { joinByInvite, leaveTopic, subscribedTopicIds, subscribeTo } from './subscriptions.ts';
 import { describeTopic, isListed, mentions, seenBy, selectTopics } from './topics.ts';
 
-export function addTopicRoutes(api: Api, core: Core) {
+type Needs = Pick<Core, 'db' | 'preparedDb' | 'clock' | 'vault' | 'jobs'>;
+
+export function addTopicRoutes(api: Api, core: Needs) {
   const { db, vault } = core;
   const removeTopic = createTopicRemover(core);
 

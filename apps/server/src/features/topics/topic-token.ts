@@ -11,7 +11,7 @@ export async function revokeTokenOf(tx: Db, { id, ownerId }: TopicRow) {
   await withUserLock(tx, ownerId, () => tx.deleteFrom('sendTokens').where('topicId', '=', id).execute());
 }
 
-export function addTopicToken(api: Api, { db, clock, vault }: Core) {
+export function addTopicToken(api: Api, { db, clock, vault }: Pick<Core, 'db' | 'clock' | 'vault'>) {
   api.on(getTopicToken, async ({ userId, params }) => {
     const { sealedToken } = await existingTopics(db)
       .leftJoin('sendTokens', 'topicId', 'topics.id')

@@ -12,6 +12,8 @@ import { fingerprint } from '../../vault.ts';
 import { sweepExpired } from '../housekeeping/housekeeping.ts';
 import { describeBrowser, requireOwnOrigin } from '../sign-in/cookie.ts';
 
+type Needs = Pick<Parts, 'db' | 'clock' | 'settings' | 'sessions' | 'jobs'>;
+
 const LIFETIME = 120 * SECOND;
 /** A confirmation in the code's last moment must still reach a browser that polls. */
 const TIME_TO_COLLECT = 15 * SECOND;
@@ -20,7 +22,7 @@ const TIME_TO_CONFIRM_AGAIN = 10 * MINUTE;
 /** An open login page renews its code every two minutes, so this serves 240 of them behind one address. */
 const STARTS_PER_NETWORK_A_MINUTE = 120;
 
-export function addWebLogin(api: Api, parts: Parts) {
+export function addWebLogin(api: Api, parts: Needs) {
   const { db, clock, sessions, settings } = parts;
   sweepExpired(parts, 'web-logins', ['webLoginSessions']);
 

@@ -7,7 +7,11 @@ import type { Poll, Round } from './poller.ts';
 import { findSession } from './sessions.ts';
 
 /** Waits for the user to write to their bot, which lets it send again. What they write is not kept. */
-export async function listenOnce(core: Core, api: ClawBotApi, poll: Poll): Promise<Round> {
+export async function listenOnce(
+  core: Pick<Core, 'db' | 'clock' | 'vault'>,
+  api: ClawBotApi,
+  poll: Poll,
+): Promise<Round> {
   const { vault, clock } = core;
   const { userId } = poll;
   const session = await findSession(core, userId);

@@ -10,10 +10,12 @@ import type { Poll, Poller, Round } from './poller.ts';
 import { addPoll, endPoll } from './polls.ts';
 import { findSession, startSession } from './sessions.ts';
 
+type Needs = Pick<Core, 'db' | 'clock' | 'vault' | 'settings' | 'log'>;
+
 const QR_LIFETIME = 5 * MINUTE;
 
 /** The user scans a QR code and may have to type pairing digits. A poll follows each, and rests in between. */
-export const clawBotFlow = (core: Core, api: ClawBotApi, poller: Poller): Flow => ({
+export const clawBotFlow = (core: Needs, api: ClawBotApi, poller: Poller): Flow => ({
   async start(slot) {
     const baseUrl = core.settings.bindings.CLAWBOT_URL;
     const session = await findSession(core, slot.userId);
@@ -52,7 +54,7 @@ async function finish(poll: Poll, lastWork?: (tx: Db) => Promise<unknown>): Prom
 }
 
 async function follow(
-  core: Core,
+  core: Needs,
   poll: Poll,
   request: BindingRequest,
   login: Login,
@@ -103,7 +105,7 @@ async function follow(
 }
 
 /** Waits for the next step of a QR code's sign-in. */
-export async function watchLoginOnce(core: Core, api: ClawBotApi, poll: Poll): Promise<Round> {
+export async function watchLoginOnce(core: Needs, api: ClawBotApi, poll: Poll): Promise<Round> {
   const request = await findRequest(core, { userId: poll.userId, type: 'clawbot' });
   // An expired request has no details.
   if (request?.id !== poll.requestId || !request.details.login) return finish(poll);

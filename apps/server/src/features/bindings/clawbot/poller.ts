@@ -49,7 +49,10 @@ export type Poller = ReturnType<typeof createPoller>;
  * Keeps up this process's share of the long polls. One lease covers them all, and none holds a database connection.
  * They never finish, so they are not background work, which stopping waits for.
  */
-export function createPoller({ db, clock, log, report }: Core, pollOnce: (poll: Poll) => Promise<Round>) {
+export function createPoller(
+  { db, clock, log, report }: Pick<Core, 'db' | 'clock' | 'log' | 'report'>,
+  pollOnce: (poll: Poll) => Promise<Round>,
+) {
   const pollerId = newId();
   const stoppers = new Map<string, AbortController>();
   const loops = new Set<Promise<void>>();
