@@ -20,6 +20,13 @@ type Needs = BatchNeeds & Pick<Parts, 'db' | 'vault' | 'worker' | 'report'>;
 /** Healthchecks gives these to a check that a call creates. */
 const FIRST_SETTINGS = { schedule: { periodSeconds: 86_400 }, graceSeconds: 3600 };
 
+const LINK_PREVIEWERS =
+  /Slackbot|Discordbot|TelegramBot|DingTalkBot|Mattermost-Bot|SkypeUriPreview|MicrosoftPreview|facebookexternalhit|^WhatsApp\/|^Synapse \(bot/i;
+
+/** A ping's URL that is pasted into a chat must not pass for its job. */
+const isLinkPreview = ({ method, headers }: FastifyRequest) =>
+  (method === 'GET' || method === 'HEAD') && LINK_PREVIEWERS.test(headers['user-agent'] ?? '');
+
 const SlugPath = PingPath.partial({ result: true });
 const KeyPath = SlugPath.partial({ slug: true });
 
@@ -57,6 +64,7 @@ export function addPings(api: Api, needs: Needs, uptime: Uptime) {
   }
 
   async function take(request: FastifyRequest) {
+    if (isLinkPreview(request)) return { isNew: false };
     const { key, slug, result } = readPath(request.params);
     const { create = '', ...query } = readPingQuery(request);
     const found = await (slug ? bySlug(key, slug, /^(1|true|yes)$/i.test(create)) : byKey(key));
@@ -93,7 +101,7 @@ export function addPings(api: Api, needs: Needs, uptime: Uptime) {
     void refuse(reply, refusal).send({ ok: false, msg: refusal.message });
   }
 
-  // `curl -I` and `wget --spider` call with HEAD. A link preview would call with GET anyway.
+  // `curl -I` and `wget --spider` call with HEAD.
   const options = { exposeHeadRoute: true, leavesBodyUnread: true, bodyLimit: limits.requestBytes } as const;
   for (const route of pingRoutes) api.raw(route, answer, options);
   for (const route of kumaPushRoutes)
