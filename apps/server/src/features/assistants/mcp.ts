@@ -9,6 +9,7 @@ import {
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { callMcp } from '@multipush/contract/assistants';
+import manifest from '../../../package.json' with { type: 'json' };
 import { ApiError } from '../../http/api-error.ts';
 import type { Callers } from '../../http/api.ts';
 import { readText } from '../../http/body.ts';
@@ -44,7 +45,7 @@ export function createMcp(parts: Parts) {
 
   function createServer({ authInfo }: { authInfo?: AuthInfo }) {
     const capabilities = { tools: { listChanged: false } };
-    const server = new McpServer({ name: 'multipush', version: '1' }, { instructions, capabilities });
+    const server = new McpServer({ name: 'multipush', version: manifest.version }, { instructions, capabilities });
     addTools(server, parts, Caller.parse(authInfo?.extra));
     return server;
   }
