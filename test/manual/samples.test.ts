@@ -129,7 +129,11 @@ test("each address to paste takes its tool's request", async ({ world, post }) =
 // These need root, a proxy or Docker, so they are compared rather than run.
 bare('deploying has the same samples in both languages, our start command and every admin command', () => {
   const pages = inBothLanguages('deploying');
-  const [english, chinese] = pages.map((page) => samplesOf(page).join('').replace(/\s*# .*/g, ''));
+  const [english, chinese] = pages.map((page) =>
+    samplesOf(page)
+      .join('')
+      .replace(/\s*# .*/g, ''),
+  );
   expect(chinese).toBe(english);
   expect(english).toContain(`ExecStart=/usr/bin/env ${manifest.scripts.start}\n`);
   const named = codeSpansOf(proseOf(pages[0])).map((code) => code.replace(' ADDRESS', ''));

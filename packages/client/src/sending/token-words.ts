@@ -9,11 +9,13 @@ export const useTokenWords = defineWords('tokens', {
     hide: 'Hide token',
     regenerate: 'Regenerate',
     regenerateTitle: 'Regenerate “{{name}}”?',
-    regenerateHint: 'The old token stops working at once, and sends that it has scheduled are cancelled. Every script that uses it needs the new one.',
+    regenerateHint:
+      'The old token stops working at once, and sends that it has scheduled are cancelled. Every script that uses it needs the new one.',
     regenerated: 'Token regenerated',
     revoke: 'Revoke',
     revokeTitle: 'Revoke “{{name}}”?',
-    revokeHint: 'It stops working at once, and sends that it has scheduled are cancelled. The messages it sent stay in your inbox.',
+    revokeHint:
+      'It stops working at once, and sends that it has scheduled are cancelled. The messages it sent stay in your inbox.',
     revoked: 'Token revoked',
     gone: 'This token has been revoked',
     showOthers: 'Show my tokens',
