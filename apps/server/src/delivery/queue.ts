@@ -141,16 +141,17 @@ const FIELDS = `
   pushed_devices as "pushedDevices", is_page as "isPage", recipient_id as "recipientId"`;
 
 // A push that has reached some devices stays delivered, and one that waits for a summary stays failed. Summaries count
-// no attempts, so one whose result has been lost is claimed for the last time.
+// no attempts, so one whose result has been lost is claimed for the last time. One that a digest takes from behind
+// another goes on waiting for it, so that their line is still in order if the digest's result is lost.
 const claiming = (ids: string) => `
   update deliveries d set
     claim = claim + 1,
     is_outdated = case waits_for when 'earlier' then ${HAS_LATER} else is_outdated end,
     attempts = attempts + (status <> 'failed')::int,
     status = case status when 'queued' then 'sending' else status end,
-    due_at = case when status <> 'failed' or waits_for <> 'result' then ${LEASE_END} end,
+    due_at = case when waits_for <> 'earlier' and (status <> 'failed' or waits_for <> 'result') then ${LEASE_END} end,
     updated_at = case status when 'failed' then updated_at else ${NOW} end,
-    waits_for = 'result'
+    waits_for = case waits_for when 'earlier' then waits_for else 'result' end
   where id = any (${ids})
   returning ${FIELDS}`;
 
@@ -220,16 +221,20 @@ export type Listed = Pick<Delivery, 'id' | 'loudness'> & { title: string };
 export const lockBacklog = (tx: Connection, first: Delivery, limit: number) =>
   selectBacklog(tx, targetOf(first), first.loudness === LOUDNESS.urgent, first.claim > 1 ? first.alertId : null, limit);
 
+/** Any other is left to its own attempt, which silences it. */
+const MAY_RING = "(not is_page or (select state = 'firing' from alerts where alerts.id = alert_id))";
+
 const selectBacklog = jsonStatement<Listed>(
   `select id, loudness, (select title from messages where id = message_id)
   from (table paced union all table behind) as backlog limit $4`,
   `paced as materialized (
     select id, loudness, message_id, alert_id from deliveries
-    where ${TARGET} = $1 and waits_for = 'pace' and (loudness = ${LOUDNESS.urgent}) = $2
+    where ${TARGET} = $1 and waits_for = 'pace' and (loudness = ${LOUDNESS.urgent}) = $2 and ${MAY_RING}
     order by id limit $4 for no key update skip locked
   ), behind as (
     select line.* from (select $3::uuid union select alert_id from paced) as alert (id), lateral (
-      select id, loudness, message_id, alert_id from ${lineOf('alert.id', '$1')} and waits_for = 'earlier'
+      select id, loudness, message_id, alert_id
+      from ${lineOf('alert.id', '$1')} and waits_for = 'earlier' and ${MAY_RING}
       order by position limit $4 for no key update
     ) as line
   )`,
@@ -254,6 +259,12 @@ export async function gatherMissed(db: Connection, delivery: Delivery, limit: nu
   await joinSummary(db, targetOf(delivery));
   return selectMissed(db, targetOf(delivery), delivery.id, limit);
 }
+
+/** For targets whose summary has lost the delivery that carried it: another of those that they missed takes it on. */
+export const resumeSummaries = statement(`
+  update deliveries set due_at = ${NOW} where id = any (array (
+    select (select id from deliveries where ${missedAt('target')} order by id desc limit 1)
+    from unnest($2::uuid[]) as target))`);
 
 /** The target can be reached again, so what waits to be retried there need wait no longer. */
 export const endSummary = statement(`

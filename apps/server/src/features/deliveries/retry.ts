@@ -3,8 +3,15 @@ import type { SendFilter } from '@multipush/contract/deliveries';
 import { limits } from '@multipush/contract/limits';
 import { anyOf, withUserLock, type Db } from '../../db/database.ts';
 import { takePage } from '../../db/page.ts';
+import { targetOf } from '../../delivery/delivery.ts';
 import { setProblem } from '../../delivery/problems.ts';
-import { recordResults, restartDeliveries, retryAtOnce, supersedeOvertaken } from '../../delivery/queue.ts';
+import {
+  recordResults,
+  restartDeliveries,
+  resumeSummaries,
+  retryAtOnce,
+  supersedeOvertaken,
+} from '../../delivery/queue.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentTime } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
@@ -19,6 +26,8 @@ const nextTargetId = sql<string | null>`coalesce((
   where d.follows_default and i.user_id = d.user_id and i.type = d.channel and i.is_default and not exists (
     select from deliveries where message_id = d.message_id and cause = d.cause and target_id = i.id)
 ), d.target_id)`.as('nextTargetId');
+
+const carriesSummary = sql<boolean>`status = 'failed' and due_at is not null`.as('carriesSummary');
 
 const selectRetriable = (db: Db, userId: string) =>
   db
@@ -52,17 +61,8 @@ async function retry(needs: Needs, userId: string, choose: (tx: Db) => ReturnTyp
   const retried = await withUserLock(db, userId, async (tx) => {
     const chosen = await choose(tx)
       .select(['d.id', 'd.userId', 'messageId', 'messages.alertId', 'priority', 'tokenId', 'cause', 'loudness'])
-      .select([
-        'channel',
-        'instanceCode',
-        'recipientId',
-        'targetId',
-        nextTargetId,
-        'status',
-        'error',
-        'attempts',
-        'claim',
-      ])
+      .select(['channel', 'instanceCode', 'recipientId', 'targetId', nextTargetId])
+      .select(['status', 'error', 'attempts', 'claim', carriesSummary])
       .limit(limits.retriesAtOnce)
       .forNoKeyUpdate('d')
       .execute();
@@ -86,6 +86,8 @@ async function retry(needs: Needs, userId: string, choose: (tx: Db) => ReturnTyp
       if (again) rerouted.push({ ...again, id, alertId: cause === 'answer' ? null : alertId });
     }
     await restartDeliveries(tx, now, await supersedeOvertaken(tx, rerouted));
+    const carriers = chosen.filter((delivery) => delivery.carriesSummary);
+    await resumeSummaries(tx, now, carriers.map(targetOf));
     await announceChange(tx, [userId], 'deliveries');
     return chosen.length;
   });
