@@ -231,3 +231,14 @@ test("a button's request is sealed, is made by the guarded client, and shows its
   expect(refusalOf(await press())).toBe('429 too_many_presses');
   expect(door.calls).toHaveLength(1);
 });
+
+test('a question stops paging when it expires, unless its key names an alert that goes on', async ({ world }) => {
+  const { team, rung, rungAfter } = await setUpTeam(world);
+  const asked = await ask(team, { priority: 'urgent', answerWithinSeconds: 400 });
+  await ask(team, { title: 'Fail over?', key: 'db', priority: 'urgent', answerWithinSeconds: 400 });
+  await rung();
+  expect((await rungAfter({ minutes: 5 })).sort()).toEqual(['Ana: Deploy 2.4?', 'Ana: Fail over?']);
+  expect(await rungAfter({ seconds: 100 })).toEqual([]);
+  expect(await team.alertOf(asked)).toMatchObject({ state: 'resolved', nextStep: null });
+  expect(await rungAfter({ seconds: 200 })).toEqual(['Bo: Fail over?']);
+});

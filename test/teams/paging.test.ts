@@ -262,3 +262,25 @@ test('teams that share members, and those members, can all send at once on two p
     expect([items.length, new Set(items.map(({ seq }) => seq)).size, unreadCount]).toEqual([30, 30, 30]);
   }
 });
+
+test('repeats whose webhook fails do not hurry the ladder past the person who was rung', async ({ world }) => {
+  const { fire, rung, rungAfter } = await setUpTeam(world);
+  const channels = ['app', 'webhook:gone'];
+  await fire('Down', { channels });
+  expect(await rung()).toContain('Ana: Down');
+  for (const content of ['', '', 'Still so']) {
+    expect(await rungAfter({ minutes: 1 })).toEqual([]);
+    await fire('Down', { channels, content });
+    expect(await rung()).toEqual([]);
+  }
+});
+
+test('a changed body rings after five minutes only for the members who have not seen it', async ({ world }) => {
+  const { ana, bo, team, rung, rungAfter } = await setUpTeam(world, null);
+  await team.send({ title: 'Backup', content: 'Running', key: 'backup' });
+  await rung();
+  const changed = await team.send({ title: 'Backup', content: 'Failed', key: 'backup' });
+  await ana.call(markRead, { params: changed, body: {} });
+  await bo.call(deleteMessage, { params: changed });
+  expect(await rungAfter({ minutes: 5 })).toEqual(['Cy: Backup']);
+});

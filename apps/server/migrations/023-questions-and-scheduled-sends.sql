@@ -5,6 +5,8 @@ alter table messages
   add answer_to text[]; -- the webhook that has yet to be told the answer
 create index on messages (user_id) where answer_to is not null;
 
+alter table alerts add ends_at timestamptz; -- when its question expires, if it has no key and so is only that question
+
 -- A send that waits for its time. The transaction that sends it deletes its row.
 create table scheduled_sends (
   id uuid primary key, -- that of its message

@@ -59,6 +59,7 @@ export interface Alert extends Occurrence {
   handedTo: string | null;
   handoverNote: string | null;
   heldUntil: number | null;
+  endsAt?: number | null;
   /** Of the member who has it. It is only read. */
   holderName?: string | null;
   /** Not yet saved. */
@@ -177,6 +178,11 @@ export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, n
   return last;
 }
 
+function end(alert: Alert, now: number, actor?: Actor) {
+  Object.assign(alert, { state: 'resolved', resolvedAt: now, snoozedUntil: null, heldUntil: null });
+  note(alert, 'resolved', actor);
+}
+
 /** For the occurrence that says that it is over. */
 export function resolve(last: Alert | undefined, occurrence: Occurrence, now: number, actor?: Actor) {
   const alert = last ?? fire({ ...occurrence, steps: [] }, undefined, now);
@@ -184,15 +190,15 @@ export function resolve(last: Alert | undefined, occurrence: Occurrence, now: nu
   if (alert.state === 'resolved') return alert;
 
   endRepeatSilence(alert);
-  const ended = {
-    state: 'resolved',
-    resolvedAt: now,
-    snoozedUntil: null,
-    heldUntil: null,
-    changedCount: alert.count,
-  } as const;
-  note(Object.assign(alert, ended), 'resolved', actor);
+  alert.changedCount = alert.count;
+  end(alert, now, actor);
   return alert;
+}
+
+/** Nobody is paged for a question that can no longer be answered. */
+export function expire(alert: Alert, now: number) {
+  alert.endsAt = null;
+  if (alert.state !== 'resolved') end(alert, now);
 }
 
 /** With `until`, it fires again then unless it is over. Of two acknowledgements, the first stands. */

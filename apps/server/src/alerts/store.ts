@@ -39,6 +39,7 @@ const TYPES: Record<Exclude<keyof Alert, 'events' | 'holderName'> | 'dueAt' | 'o
   handedTo: 'uuid',
   handoverNote: 'text',
   heldUntil: 'time',
+  endsAt: 'time',
   dueAt: 'time',
   openUntil: 'time',
 };
@@ -97,9 +98,10 @@ function openUntilOf({ isTracked, state, members, snoozedUntil, occurredAt, ackn
   return state === 'firing' || members || snoozedUntil ? 'infinity' : Math.max(occurredAt, acknowledgedAt ?? 0) + LAPSE;
 }
 
+const earliest = (...times: (number | null | undefined)[]) => Math.min(...times.map((time) => time ?? Infinity));
+
 const dueTimeOf = (alert: Alert) =>
-  alert.heldUntil ??
-  Math.min(nextStepTime(alert) ?? Infinity, alert.snoozedUntil ?? Infinity, alert.remindAt ?? Infinity);
+  earliest(alert.endsAt, alert.heldUntil ?? earliest(nextStepTime(alert), alert.snoozedUntil, alert.remindAt));
 
 export function saveAlerts(tx: Connection, now: string, alerts: Alert[]) {
   // JSON writes Infinity as null.

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { asksQuestion } from '@multipush/contract/actions';
-import { stepsOf } from '@multipush/contract/message';
+import { stepsOf, type Step } from '@multipush/contract/message';
 import { addOccurrence, needsHandling, resolve, type Actor, type Alert } from '../alerts/alert.ts';
 import { passOnIfUnheard } from '../alerts/on-call.ts';
 import { holdIfMuted, REPEAT_SILENCE } from '../alerts/silence.ts';
@@ -9,6 +9,7 @@ import { newId } from '../db/ids.ts';
 import type { Account, Token } from '../delivery/accounts.ts';
 import { targetOf, type NewDelivery } from '../delivery/delivery.ts';
 import type { Team } from '../delivery/teams.ts';
+import { SECOND } from '../outside/clock.ts';
 import type { Draft } from './draft.ts';
 import { namesOfPaged, reachesNobody, routeAll, type Routing } from './route.ts';
 
@@ -26,6 +27,14 @@ export interface Origin {
   actor?: Actor;
   /** The one member of a team whom it is for. */
   onlyTo?: string;
+}
+
+interface Circumstances {
+  account: Account;
+  channels: Channels;
+  /** The alert that its key names, if there is one. */
+  last?: Alert;
+  now: number;
 }
 
 export type Plan = ReturnType<typeof planMessage>;
@@ -73,30 +82,49 @@ function planReminder(alert: Alert, deliveries: NewDelivery[]) {
     : null;
 }
 
-/** Gives a message with its deliveries, ready to be stored. `last` is the alert that its key names, if there is one. */
-export function planMessage(
-  given: Draft,
+/** The alert that a message opens, joins or resolves. A plain one has none. */
+function planAlert(
+  draft: Draft,
   origin: Origin,
-  { account, channels, last, now }: { account: Account; channels: Channels; last?: Alert; now: number },
+  { account, last, now }: Circumstances,
+  messageId: string,
+  steps: Step[],
 ) {
+  const { token, sourceId, actor } = origin;
+  const { title, key, resolved, rule, members = null, answerWithinSeconds } = draft;
+  const mustAcknowledge = !resolved && (draft.mustAcknowledge ?? token?.defaultMustAcknowledge ?? false);
+  if (!sourceId || !(key || steps.length > 0 || mustAcknowledge)) return undefined;
+
+  const text = { title, priority: priorityOf(draft, token), bodyHash: bodyHashOf(draft), members };
+  const occurrence = {
+    userId: account.id,
+    sourceId,
+    key: key ?? messageId,
+    messageId,
+    steps,
+    mustAcknowledge,
+    rule,
+    ...text,
+  };
+  if (resolved) return resolve(last, occurrence, now, actor);
+
+  const alert = addOccurrence(last, occurrence, now, asksQuestion(draft));
+  if (answerWithinSeconds && !key) alert.endsAt = now + answerWithinSeconds * SECOND;
+  return alert;
+}
+
+/** Gives a message with its deliveries, ready to be stored. */
+export function planMessage(given: Draft, origin: Origin, circumstances: Circumstances) {
+  const { account, channels, last, now } = circumstances;
   const draft = account.team ? asTeams(given, origin, account.team) : given;
   const { token, source, sourceId = null, isNotice, isPastRate, scheduledId } = origin;
   const { title, content, contentType, url, key, instanceCode, resolved, rule } = draft;
-  const mustAcknowledge = !resolved && (draft.mustAcknowledge ?? token?.defaultMustAcknowledge ?? false);
   const [messageId, userId] = [scheduledId ?? newId(), account.id];
   const priority = priorityOf(draft, token);
   const { names, fallback, steps } = wishesOf(draft, origin);
   const ended = resolved && last?.state !== 'resolved' ? last : undefined;
   const paged = ended ? namesOfPaged(ended, account) : [];
-
-  let alert: Alert | undefined;
-  if (sourceId && (key || steps.length > 0 || mustAcknowledge)) {
-    const text = { title, priority, bodyHash: bodyHashOf(draft), members: draft.members ?? null };
-    const occurrence = { userId, sourceId, key: key ?? messageId, messageId, steps, mustAcknowledge, rule, ...text };
-    alert = resolved
-      ? resolve(last, occurrence, now, origin.actor)
-      : addOccurrence(last, occurrence, now, asksQuestion(draft));
-  }
+  const alert = planAlert(draft, origin, circumstances, messageId, steps);
 
   const routing: Routing = {
     account,

@@ -48,14 +48,20 @@ function keepPaging(needs: BatchNeeds, account: Account, alert: Alert, failure: 
   return escalateTo(needs, account, alert, [{ channels: names, to: recipientId ?? undefined }]);
 }
 
-/** This failure may have been the last hope of a team's step. */
-async function passOn({ clock }: BatchNeeds, tx: Db, alert: Alert, { createdAt }: Failure) {
-  const since = tx
-    .selectFrom('deliveries')
-    .select(['recipientId', 'status', 'note'])
-    .where('alertId', '=', alert.id)
-    .where('createdAt', '>=', new Date(createdAt));
-  passOnIfUnheard(alert, await since.execute(), clock.now());
+/** The pages that a failure stands or falls with. A repeat takes nothing from those whom the alert's news reached. */
+async function pagesAround(tx: Db, { id: alertId, newsCount }: Alert, failure: Failure) {
+  const pages = tx.selectFrom('deliveries').select(['recipientId', 'status', 'note']);
+  const since = (time: Date) => pages.where('alertId', '=', alertId).where('createdAt', '>=', time);
+  const latestNews = tx
+    .selectFrom('messages')
+    .select(['id', 'createdAt'])
+    .where((eb) => eb.and({ alertId, count: newsCount, deletedAt: null }));
+  const news = failure.cause !== 'escalation' && (await latestNews.executeTakeFirst());
+  if (!news) return since(new Date(failure.createdAt)).execute();
+  // One that was silenced as a repeat is not among its alert's deliveries.
+  return since(news.createdAt)
+    .unionAll(pages.where('messageId', '=', news.id))
+    .execute();
 }
 
 async function isNews({ clock }: BatchNeeds, db: Db, { channel, instanceCode, ...failure }: Failure) {
@@ -83,7 +89,8 @@ async function followUp(needs: BatchNeeds, tx: Db, account: Account, failure: Fa
   const deliveries = await fallBack(needs, tx, account, messageId, alert);
   if (alert?.isTracked && alert.state === 'firing') deliveries.push(...keepPaging(needs, account, alert, failure));
   await addDeliveries(tx, currentTime(needs.clock), deliveries);
-  if (alert && account.team) await passOn(needs, tx, alert, failure);
+  if (alert?.state === 'firing' && account.team)
+    passOnIfUnheard(alert, await pagesAround(tx, alert, failure), needs.clock.now());
   if (alert) await saveAlerts(tx, currentTime(needs.clock), [alert]);
 
   const recipient = account.people?.find(({ id }) => id === failure.recipientId);

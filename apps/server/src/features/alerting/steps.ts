@@ -1,5 +1,5 @@
 import type { Step } from '@multipush/contract/message';
-import { reopen, type Alert } from '../../alerts/alert.ts';
+import { expire, reopen, type Alert } from '../../alerts/alert.ts';
 import { stepsDueBy } from '../../alerts/ladder.ts';
 import { passOnIfUnheard } from '../../alerts/on-call.ts';
 import { holdIfMuted } from '../../alerts/silence.ts';
@@ -52,6 +52,7 @@ export async function requestedNamesOf(tx: Db, { messageId }: Alert) {
 }
 
 async function takeDueSteps(tx: Db, account: Account, alert: Alert, now: number) {
+  if (alert.endsAt && alert.endsAt <= now) expire(alert, now);
   const isAwake = alert.snoozedUntil && alert.snoozedUntil <= now;
   if (isAwake) reopen(alert, now);
   if (holdIfMuted(account, alert, now)) return [];
@@ -84,7 +85,9 @@ async function remind(needs: Needs, tx: Db, account: Account, alert: Alert) {
   const silenced = await tx
     .selectFrom('deliveries as d')
     .innerJoin('inboxEntries as e', (join) =>
-      join.onRef('e.messageId', '=', 'd.messageId').onRef('e.userId', '=', 'd.userId'),
+      join
+        .onRef('e.messageId', '=', 'd.messageId')
+        .on((eb) => eb('e.userId', '=', eb.fn.coalesce('recipientId', 'd.userId'))),
     )
     .select(['id', 'channel', 'instanceCode', 'targetId', 'd.userId', 'recipientId', 'cause', 'note', 'readAt'])
     .where('d.messageId', '=', alert.messageId)

@@ -17,11 +17,11 @@ interface Notice {
 
 const LISTED_ALERTS = 20;
 
-/** Someone with no device to ring is told through the channels that they have bound. */
+/** Someone with no device to ring is told through the channels that they have bound, short of a phone call. */
 const channelsFor = ({ devices, targets }: Account) =>
   devices.some(({ enabled }) => enabled)
     ? ['app']
-    : targets.filter(({ address, problem }) => address && !problem).map(({ type }) => type);
+    : targets.filter(({ type, address, problem }) => address && !problem && type !== 'voice').map(({ type }) => type);
 
 /** Sends each of these members a message of the team's that no other member sees, worded for them. */
 export async function tellMembers(
