@@ -48,8 +48,9 @@ export function createScheduler(
 
   const releaseFor = (userId: string) =>
     preparedDb.transaction().execute(async (tx) => {
-      const account = (await lockSenders(accounts, tx, [userId], 'wait')).get(userId)?.account;
-      return (account?.isActive ? await releaseSends(tx, account) : 0) + (await fanOut.releaseDue(tx, userId));
+      const account = (await lockSenders(accounts, tx, [userId], 'skip')).get(userId)?.account;
+      if (!account) return 0;
+      return (account.isActive ? await releaseSends(tx, account) : 0) + (await fanOut.releaseDue(tx, userId));
     });
 
   return background.poll('releasing scheduled sends', SECOND, async () => {

@@ -3,7 +3,7 @@ import type { Step } from '@multipush/contract/message';
 import { teamLimits } from '@multipush/contract/rota';
 import type { TeamRole } from '@multipush/contract/route';
 import { findOpenAlerts } from '../../alerts/store.ts';
-import { statement, withUserLock, type Db } from '../../db/database.ts';
+import { inTransaction, statement, withUserLock, type Db } from '../../db/database.ts';
 import { newId } from '../../db/ids.ts';
 import { findMember } from '../../delivery/teams.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
@@ -17,7 +17,7 @@ import { inviteHashOf, newInvite } from '../topics/invite-code.ts';
 import { teamIdsOf } from './acting.ts';
 import { newFeed } from './feed.ts';
 import { clearInbox } from './leaving.ts';
-import { lockTeam, withTeam, type TeamAccount, type TeamNeeds } from './lock.ts';
+import { lockTeam, lockWithNewcomer, type TeamAccount, type TeamNeeds } from './lock.ts';
 
 const FIRST_LADDER: Step[] = [
   { afterSeconds: 300, channels: ['app'], to: 'oncall' },
@@ -104,7 +104,9 @@ export async function joinTeam(
   { inviteCode, memberName }: { inviteCode?: string; memberName?: string } = {},
 ) {
   await clearInbox(needs.db, teamId, userId);
-  await withTeam(needs, teamId, async (tx, account) => {
+  await inTransaction(needs.db, async (tx) => {
+    await lockWithNewcomer(tx, teamId, userId);
+    const account = await lockTeam(needs, tx, teamId);
     // A removal may have replaced the code while we waited for the lock.
     if (inviteCode) await findByInvite(tx, inviteCode);
     if (!account.isActive) throw new ApiError('team_invite_not_found');

@@ -1,4 +1,4 @@
-import { inTransaction, type Db } from '../../db/database.ts';
+import { inTransaction, statement, type Db } from '../../db/database.ts';
 import type { Account } from '../../delivery/accounts.ts';
 import { findMember, type Team } from '../../delivery/teams.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -21,6 +21,11 @@ export const withTeam = <T>(
   teamId: string,
   work: (tx: Db, account: TeamAccount) => Promise<T>,
 ) => inTransaction(needs.db, async (tx) => work(tx, await lockTeam(needs, tx, teamId)));
+
+/** A newcomer is locked in their place among the members, as any other team that has both would lock them. */
+export const lockWithNewcomer = statement(`
+  select from inboxes where user_id = any (array (select user_id from team_members where team_id = $1) || array[$1, $2]::uuid[])
+  order by user_id <> $1, user_id for no key update`);
 
 export function requireMember({ team }: Pick<Account, 'team'>, userId: string, field?: string) {
   const member = findMember(team, userId);
