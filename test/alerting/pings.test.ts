@@ -6,6 +6,7 @@ import {
   listHeartbeats,
   regeneratePingKey,
 } from '@multipush/contract/heartbeats';
+import { getMessages } from '@multipush/contract/inbox';
 import { passMinutesUntil } from '../account/proofs.ts';
 import { test, worldWith } from '../world/fixture.ts';
 import { wait } from './scene.ts';
@@ -148,4 +149,14 @@ test("Uptime Kuma's push URL is answered as Kuma answers it", async ({ world }) 
     status: 404,
     body: { ok: false, msg: 'no such heartbeat' },
   });
+});
+
+test("a heartbeat's earlier messages go to the offline cache with its latest", async ({ world }) => {
+  const { user, ping } = await watch(world);
+  await ping('/fail');
+  const [failed] = (await user.inbox()).items;
+  await ping();
+  const ids = (await user.inbox()).items.map(({ id }) => id);
+  const { items } = await user.call(getMessages, { body: { ids, withEarlier: true } });
+  expect(items).toMatchObject([{ earlier: [{ id: failed.id }] }]);
 });

@@ -13,7 +13,7 @@ const selectEarlier = statement<{ id: string; earlierIds: string[] }>(`
     select id from (
       select id, sum(octet_length(content) + coalesce(octet_length(params::text), 0)) over (order by count desc) as bytes
       from messages
-      where token_id = later.token_id and key = later.key and deleted_at is null and count < later.count
+      where alert_id = later.alert_id and deleted_at is null and count < later.count
       order by count desc limit ${EARLIER_MESSAGES}
     ) as earlier
     where bytes <= ${EARLIER_BYTES}
