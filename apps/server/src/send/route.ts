@@ -93,7 +93,8 @@ export function routeTo(routing: Routing, channel: Channel, code?: string | null
   const pagedAt = alert?.paged[targetOf(delivery)];
   const isHandled = alert?.isTracked && alert.state !== 'firing';
   const isRepeat = pagedAt ? isHandled || now - pagedAt < REPEAT_SILENCE : false;
-  const isAllClear = isResolution && pagedAt !== undefined;
+  // A script may go on saying that all is well, but only the occurrence that ended the alert is awaited.
+  const isAllClear = isResolution && pagedAt !== undefined && alert?.resolvedAt === alert?.occurredAt;
   const alertState = isPage ? alert.state : undefined;
   const canRing =
     reader.devices.some(({ enabled }) => enabled) ||
