@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { retryDelivery } from '@multipush/contract/deliveries';
+import { bindAddress, newUserOf } from '../channels/bound/binding.ts';
 import { startFcm } from '../fakes/fcm.ts';
 import { worldWith } from '../world/fixture.ts';
 import { PAGER, setUp, titlesAt, wait } from './scene.ts';
@@ -28,4 +30,32 @@ test('after 13 minutes without a network, an open step gets through, and people 
   expect([listsAt(world.fcm), listsAt(robot), titlesAt(pager), ops.calls]).toEqual([both, both, ['Site down'], []]);
   expect(Object.values(await user.statuses(plain.id))).toEqual(['failed', 'failed', 'failed']);
   expect((await user.deliveries(alert.id))[0]).toMatchObject({ status: 'failed', attempts: 4, nextAttemptAt: null });
+});
+
+test("an outage spends none of a channel's quota, however often steps and summaries are tried", async () => {
+  const world = await worldWith({ settings: { EMAIL_DAILY_PER_USER: '3' } });
+  const email = await newUserOf(world, 'email');
+  await bindAddress(email, world.smtp, 'ops@example.com');
+  world.smtp.misbehave('reset');
+  await email.user.send({ title: 'Site down', escalate: { afterSeconds: 60, channels: ['email'] } });
+  await wait(world, 60, 10, 60, 300, 60, 60, 60);
+  world.smtp.misbehave(undefined);
+  await wait(world, 60);
+  expect(await email.deliver()).toMatchObject({ status: 'delivered' });
+  expect(world.smtp.sent.slice(1)).toHaveLength(3);
+});
+
+test('retrying any one of the deliveries that a target missed leaves it the list of the others', async () => {
+  const world = await worldWith({});
+  const { user, robot } = await setUp(world);
+  robot.misbehave('reset');
+  for (const title of ['One', 'Two', 'Three']) await user.send({ title, channels: ['wecom'] });
+  await wait(world, 10, 60, 300, 60);
+  robot.misbehave(undefined);
+
+  const [carrier] = await world.query('select id from deliveries where due_at is not null');
+  await user.call(retryDelivery, { params: carrier });
+  await wait(world, 60, 60);
+  expect(robot.sent.filter(({ text }) => text.includes('2 messages could not be delivered'))).toHaveLength(1);
+  expect(robot.sent).toHaveLength(2);
 });

@@ -21,3 +21,6 @@ export async function spend({ db, clock }: { db: Db; clock: Clock }, { key, max,
   const [count] = await countUse(db, key, currentDate(clock), dateIn(clock, periodMs));
   return count && count.used > max ? count.expiresAt.getTime() - clock.now() : 0;
 }
+
+/** Gives one use back to each of the allowances with these keys. */
+export const refund = statement('update allowances set used = used - 1 where key = any ($1) and used > 0');

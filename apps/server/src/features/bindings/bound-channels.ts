@@ -7,7 +7,7 @@ import { voice } from '../../channels/voice.ts';
 import { wechat } from '../../channels/wechat/channel.ts';
 import type { Core } from '../../core.ts';
 import { rejected } from '../../outside/outcome.ts';
-import { isAllowedCountry, spendOnAlert, type Medium } from '../quotas/quotas.ts';
+import { callWithinQuota, isAllowedCountry, type Medium } from '../quotas/quotas.ts';
 import { storedSessions } from './clawbot/sessions.ts';
 import { connectProviders } from './providers.ts';
 import { countLateFailures } from './wechat-failures.ts';
@@ -15,23 +15,12 @@ import { countLateFailures } from './wechat-failures.ts';
 type QuotaNeeds = Pick<Core, 'db' | 'clock' | 'settings'>;
 type Needs = QuotaNeeds & Pick<Core, 'vault' | 'sms' | 'voice' | 'email' | 'providerHttp'>;
 
-/** Automatic retries are free, or a provider's outage would use up a day's quota on nothing. */
-async function chargeOnce(core: QuotaNeeds, medium: Medium, userId: string, deliveryId: string) {
-  const isRetry = await core.db
-    .selectFrom('deliveries')
-    .select('id')
-    .where('id', '=', deliveryId)
-    .where('attempts', '>', 1)
-    .executeTakeFirst();
-  return isRetry ? undefined : spendOnAlert(core, medium, userId);
-}
-
 const withQuota = (core: QuotaNeeds, medium: Medium, channel: BoundChannel): BoundChannel => ({
   ...channel,
   async send(target, letter, signal) {
     if (medium !== 'EMAIL' && !isAllowedCountry(core, target.address))
       return rejected({ code: 'country_not_allowed', provider: medium === 'VOICE' ? 'call' : undefined });
-    return (await chargeOnce(core, medium, target.userId, letter.deliveryId)) ?? channel.send(target, letter, signal);
+    return callWithinQuota(core, medium, target.userId, () => channel.send(target, letter, signal));
   },
 });
 

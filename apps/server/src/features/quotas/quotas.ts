@@ -1,8 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Core } from '../../core.ts';
-import { spend } from '../../db/allowances.ts';
+import { refund, spend } from '../../db/allowances.ts';
 import { DAY } from '../../outside/clock.ts';
-import { rejected } from '../../outside/outcome.ts';
+import { rejected, type Outcome } from '../../outside/outcome.ts';
 
 /** What costs the operator money or reputation. Codes and alerts are counted apart, so neither can starve the other. */
 export type Medium = 'EMAIL' | 'SMS' | 'VOICE';
@@ -24,15 +24,23 @@ export function codeQuotas(
   return userId ? [members, everyones] : [everyones];
 }
 
-/** Gives nothing, or the failure that names the quota that is used up. */
-export async function spendOnAlert(core: Pick<Core, 'db' | 'clock' | 'settings'>, medium: Medium, userId: string) {
+/** A call that is to be tried again is free, or a provider's outage would use up a day's quota on nothing. */
+export async function callWithinQuota(
+  core: Pick<Core, 'db' | 'clock' | 'settings'>,
+  medium: Medium,
+  userId: string,
+  call: () => Promise<Outcome>,
+) {
+  const [own, everyones] = [`alerts:${medium}:${userId}`, `alerts:${medium}`];
   const perUser = core.settings.quotas[`${medium}_DAILY_PER_USER`];
-  if (await spend(core, { key: `alerts:${medium}:${userId}`, max: perUser, periodMs: DAY })) {
+  if (await spend(core, { key: own, max: perUser, periodMs: DAY })) {
     return rejected({ code: 'user_quota_spent', provider: NAMES[medium], value: String(perUser) });
   }
   const total = core.settings.quotas[`${medium}_DAILY_TOTAL`];
-  if (await spend(core, { key: `alerts:${medium}`, max: total, periodMs: DAY })) {
+  if (await spend(core, { key: everyones, max: total, periodMs: DAY })) {
     return rejected({ code: 'server_quota_spent', provider: NAMES[medium], setting: `${medium}_DAILY_TOTAL` });
   }
-  return undefined;
+  const outcome = await call();
+  if (outcome.kind === 'retry') await refund(core.db, [own, everyones]);
+  return outcome;
 }
