@@ -7,7 +7,7 @@ const inChinese: [rule: RegExp, zh: string][] = [
   [/must be at most (\d+)/, '不能大于 $1'],
   [/must be at least (\d+) characters/, '至少 $1 个字符'],
   [/must be at least (\d+)/, '不能小于 $1'],
-  [/must have at most (\d+)/, '最多 $1 项'],
+  [/(?:must have at most |array to have <=)(\d+)/, '最多 $1 项'],
   [/must be (\d+) digits/, '请输入 $1 位数字'],
   [/must be an email address/, '请输入邮箱地址'],
   [/must be a phone number/, '请输入手机号'],
@@ -21,7 +21,7 @@ const inChinese: [rule: RegExp, zh: string][] = [
   [/must differ from the start/, '不能与开始时间相同'],
   [/must be a time with its offset/, '请选择日期和时间'],
   [/must look like (.+)/, '格式应如 $1'],
-  [/must be one of (.+)/, '只能是以下之一：$1'],
+  [/(?:must be|expected) one of (.+)/, '只能是以下之一：$1'],
   [/must start with http/, '请以 http:// 或 https:// 开头'],
   [/must not hold a user name/, '地址中不能包含用户名或密码'],
   [/must end with the topic/, '地址须以主题结尾，例如 https://ntfy.sh/my-topic'],
@@ -46,7 +46,7 @@ const inChinese: [rule: RegExp, zh: string][] = [
   [/must be base64 after (\S+)/, '$1 之后须为 base64 编码'],
   [/ignored "instanceCode".*/, '所选渠道都没有实例，已忽略实例编码'],
   [/"(.+)" was not kept.*/, '账号空间不足，“$1”未保存'],
-  [/not valid/, '格式不正确'],
+  [/not valid|Invalid input/, '格式不正确'],
 ];
 
 export function ruleText(rule: string, language: Language) {

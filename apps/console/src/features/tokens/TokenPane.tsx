@@ -10,6 +10,8 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
 import { MoveMenu } from '../teams/MoveMenu.tsx';
+import { ConnectTool } from './ConnectTool.tsx';
+import { Refusals } from './Refusals.tsx';
 import { Samples } from './Samples.tsx';
 import { TokenSecret } from './TokenSecret.tsx';
 
@@ -57,6 +59,8 @@ export function TokenPane({ token, onEdit }: { token: SendToken; onEdit: () => v
           </Button>
         </Group>
       </Section>
+      <Refusals token={token} />
+      <ConnectTool token={token} />
       {(['script', 'assistant'] as const).map((group) => (
         <Section key={group} title={t(group)}>
           <Samples samples={samples.filter((sample) => sample.group === group)} />

@@ -6,12 +6,14 @@ import { DeliveryDetailScreen } from './deliveries/DeliveryDetailScreen.tsx';
 import { ScheduledScreen } from './ScheduledScreen.tsx';
 import { SendStatsScreen } from './stats/SendStatsScreen.tsx';
 import { TestSendScreen } from './test-send/TestSendScreen.tsx';
+import { ConnectToolScreen } from './tokens/ConnectToolScreen.tsx';
 import { TokenEditorScreen } from './tokens/TokenEditorScreen.tsx';
 import { TokensScreen } from './tokens/TokensScreen.tsx';
 
 export type SendingParams = {
   Tokens: { tokenId?: string } | undefined;
   TokenEditor: { token?: SendToken };
+  ConnectTool: { tokenId: string; toolId?: string };
   TestSend: { channels?: string[] } | undefined;
   Scheduled: undefined;
   DeliveryDetail: { messageId: string };
@@ -20,6 +22,7 @@ export type SendingParams = {
 export const sendingScreens: Screens<SendingParams> = {
   Tokens: TokensScreen,
   TokenEditor: TokenEditorScreen,
+  ConnectTool: ConnectToolScreen,
   TestSend: TestSendScreen,
   Scheduled: ScheduledScreen,
   DeliveryDetail: DeliveryDetailScreen,

@@ -32,7 +32,7 @@ function ChoiceSetting({ field: { path, label, hint, choices = [] }, editor }: P
       {choices.length <= MOST_SEGMENTS ? (
         <Segmented label={label} options={choices} value={value} onChange={onChange} />
       ) : (
-        <Stack row gap="sm" role="radiogroup" aria-label={label} style={{ flexWrap: 'wrap', rowGap: 0 }}>
+        <Stack row wrap gap="sm" role="radiogroup" aria-label={label}>
           {choices.map((choice) => (
             <Chip
               key={choice.value}

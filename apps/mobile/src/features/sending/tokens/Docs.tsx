@@ -2,12 +2,15 @@ import { useLocalized } from '@multipush/client/i18n/words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { type ShownSample, useDocs } from '@multipush/client/sending/use-docs';
 import { space } from '@multipush/client/theme';
+import { useToolWords } from '@multipush/client/tools/words';
 import type { SendToken } from '@multipush/contract/tokens';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Braces from 'lucide-react-native/icons/braces';
 import Copy from 'lucide-react-native/icons/copy';
+import Plug from 'lucide-react-native/icons/plug';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
 import { ChipRow } from '../../../ui/ChipRow.tsx';
@@ -23,11 +26,21 @@ const GROUPS = ['script', 'assistant'] as const;
 
 export function Docs({ token }: { token: SendToken }) {
   const t = useTokenWords();
+  const toolWords = useToolWords();
+  const navigation = useAppNavigation();
   const openLink = useOpenLink();
   const copy = useCopy();
   const { samples, referenceUrl, openApiUrl } = useDocs(token);
   return (
     <>
+      <Group>
+        <Row
+          icon={Plug}
+          title={toolWords('title')}
+          subtitle={toolWords('examples')}
+          onPress={() => navigation.navigate('ConnectTool', { tokenId: token.id })}
+        />
+      </Group>
       {GROUPS.map((name) => (
         <Samples key={name} title={t(name)} samples={samples.filter(({ group }) => group === name)} />
       ))}

@@ -14,6 +14,7 @@ import { Row } from '../../../ui/Row.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { MoveRow } from '../../teams/MoveRow.tsx';
 import { Docs } from './Docs.tsx';
+import { Refusals } from './Refusals.tsx';
 import { TokenCard } from './TokenCard.tsx';
 
 export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
@@ -40,6 +41,7 @@ export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
                 onChoose={(tokenId) => navigation.setParams({ tokenId })}
               />
               <MoveRow kind="token" source={token} />
+              <Refusals token={token} />
               <Docs token={token} />
             </>
           ) : (
