@@ -136,7 +136,6 @@ export const previewWebhook = route({
   method: 'POST',
   path: '/api/instances/preview',
   access: 'user',
-  scope: 'manage',
   team: 'admin',
   summary: "See the request that a webhook's test would make, without making it",
   body: testInstance.body.omit({ type: true }),
