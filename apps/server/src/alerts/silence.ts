@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { AlertState, Priority } from '@multipush/contract/message';
 import type { Silence } from '@multipush/contract/reasons';
-import { hasTag } from '@multipush/contract/tags';
+import { hasMuted, isInForce, isInQuietHours, wallClockIn, type Reader } from '@multipush/contract/silence';
 import { isReadByPeople } from '../channels/channel.ts';
 import type { Account } from '../delivery/accounts.ts';
 import type { Claim } from '../delivery/delivery.ts';
@@ -31,26 +31,8 @@ interface Ring {
   alertState?: AlertState | null;
 }
 
-type Reader = Pick<Account, 'mutes' | 'tagMutes' | 'quietHours' | 'timeZone'>;
-
-const wallClocks = new LRUCache<string, Intl.DateTimeFormat>({
-  max: 100,
-  memoMethod: (timeZone) => new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' }),
-});
-
-/** Goes by the clock on the reader's wall, so a daylight-saving change needs no care. */
-function isInQuietHours({ quietHours, timeZone }: Reader, now: number) {
-  if (!quietHours) return false;
-  const { start, end } = quietHours;
-  const time = wallClocks.memo(timeZone).format(now);
-  return start < end ? time >= start && time < end : time >= start || time < end;
-}
-
-const isInForce = ({ until }: { until: string | null }, now: number) => !until || Date.parse(until) > now;
-
-const hasMuted = ({ mutes, tagMutes }: Reader, { sourceId, tags }: Ring, now: number) =>
-  mutes.some((mute) => mute.sourceId === sourceId && isInForce(mute, now)) ||
-  (tags && tagMutes.some((mute) => hasTag(tags, mute.tag) && isInForce(mute, now)));
+const wallClocks = new LRUCache<string, Intl.DateTimeFormat>({ max: 100, memoMethod: wallClockIn });
+const keptClockIn = (timeZone: string) => wallClocks.memo(timeZone);
 
 const teamMuteOf = ({ team, mutes }: Account, sourceId: string | null, now: number) =>
   team ? mutes.find((mute) => mute.sourceId === sourceId && isInForce(mute, now)) : undefined;
@@ -79,7 +61,8 @@ export function reasonForSilence(ring: Ring, reader: Reader | undefined, now: nu
   if (reader && !ring.isOnDuty && hasMuted(reader, ring, now)) return 'muted';
   if (ring.isEscalation || ring.isAllClear) return undefined;
   if (ring.priority === 'low') return 'low_priority';
-  if (reader && !ring.isOnDuty && ring.priority !== 'urgent' && isInQuietHours(reader, now)) return 'quiet_hours';
+  if (reader && !ring.isOnDuty && ring.priority !== 'urgent' && isInQuietHours(reader, now, keptClockIn))
+    return 'quiet_hours';
   return undefined;
 }
 

@@ -4,31 +4,17 @@ import { getAlerting } from '@multipush/contract/alerting';
 import { firstPictureIn } from '@multipush/contract/attachments';
 import type { InboxItem } from '@multipush/contract/inbox';
 import { isLouder } from '@multipush/contract/message';
-import type { ReplyOf } from '@multipush/contract/route';
-import { hasTag } from '@multipush/contract/tags';
+import { hasMuted, isInQuietHours, type Reader } from '@multipush/contract/silence';
 import { useEffect, useEffectEvent } from 'react';
 import { useNavigate } from 'react-router';
 import { useIsPaged } from '../teams/useIsPaged.ts';
 
-type Alerting = ReplyOf<typeof getAlerting>;
+const isMuted = ({ topicId, tokenId, tags }: InboxItem, alerting: Reader) =>
+  hasMuted(alerting, { sourceId: topicId ?? tokenId, tags }, Date.now());
 
-function isMuted({ topicId, tokenId, tags }: InboxItem, { mutes, tagMutes }: Alerting) {
-  return [
-    ...mutes.filter(({ sourceId }) => sourceId === (topicId ?? tokenId)),
-    ...tagMutes.filter(({ tag }) => hasTag(tags, tag)),
-  ].some(({ until }) => !until || Date.parse(until) > Date.now());
-}
-
-function isInQuietHours({ quietHours, timeZone }: Alerting) {
-  if (!quietHours) return false;
-  const { start, end } = quietHours;
-  const now = new Date().toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
-  return start < end ? now >= start && now < end : now >= start || now < end;
-}
-
-function isForDevices({ priority, requestedChannels, readAt }: InboxItem, alerting: Alerting | undefined) {
+function isForDevices({ priority, requestedChannels, readAt }: InboxItem, alerting: Reader | undefined) {
   if (readAt || priority === 'low' || !requestedChannels.includes('app')) return false;
-  return priority === 'urgent' || !alerting || !isInQuietHours(alerting);
+  return priority === 'urgent' || !alerting || !isInQuietHours(alerting, Date.now());
 }
 
 const repeats = (item: InboxItem, last: InboxItem) =>
