@@ -1,6 +1,7 @@
 import { createInvite } from '@multipush/contract/links';
 import * as routes from '@multipush/contract/teams';
 import type { Member, Team } from '@multipush/contract/teams';
+import { useState } from 'react';
 import { useRouteMutation } from '../api/queries.ts';
 import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { useDestructive, useOutcome } from '../forms/actions.ts';
@@ -27,6 +28,21 @@ export function useNewcomerInvite({ id: teamId }: Team) {
   const { mutateAsync, data, isPending } = useRouteMutation(createInvite, { refreshes: ['operator'] });
   const body = { teamId };
   return { url: data?.url, isPending, create: () => tell(once(body, (headers) => mutateAsync({ headers, body }))) };
+}
+
+/** The members as this user sees them, and the one whose form is open. */
+export function useMembers({ members, role }: Team, userId: string) {
+  const t = useTeamWords();
+  const [editedId, setEditedId] = useState<string>();
+  return {
+    rows: members.map((member) => ({
+      ...member,
+      title: member.userId === userId ? t('you', { name: member.name }) : member.name,
+      edit: role === 'admin' || member.userId === userId ? () => setEditedId(member.userId) : undefined,
+    })),
+    edited: members.find((member) => member.userId === editedId),
+    stopEditing: () => setEditedId(undefined),
+  };
 }
 
 export function useRemoveMember({ id }: Team, { userId, name }: Member, onRemoved: () => unknown) {

@@ -1,11 +1,10 @@
 import { Button, Group } from '@mantine/core';
-import { useRemoveMember } from '@multipush/client/teams/use-team';
+import { useMembers, useRemoveMember } from '@multipush/client/teams/use-team';
 import { useMemberForm } from '@multipush/client/teams/use-team-forms';
 import { useTeamWords } from '@multipush/client/teams/words';
 import { TEAM_ROLES } from '@multipush/contract/route';
 import type { Member, Team } from '@multipush/contract/teams';
 import { BellOff, Pencil, UserRound } from 'lucide-react';
-import { useState } from 'react';
 import { useUser } from '../../state/session.ts';
 import { SegmentedField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
@@ -17,18 +16,16 @@ import { ToneBadge } from '../../ui/ToneBadge.tsx';
 
 export function Members({ team }: { team: Team }) {
   const t = useTeamWords();
-  const user = useUser();
-  const [editedId, edit] = useState<string>();
-  const edited = team.members.find(({ userId }) => userId === editedId);
+  const { rows, edited, stopEditing } = useMembers(team, useUser().id);
   return (
     <Section flush title={t('members')}>
-      {team.members.map(({ userId, name, address, role, canRing }) => (
+      {rows.map(({ userId, name, title, address, role, canRing, edit }) => (
         <Row
           key={userId}
           leading={<IconTile icon={UserRound} />}
           title={
             <Group gap="2px 8px">
-              {userId === user.id ? t('you', { name }) : name}
+              {title}
               {role === 'admin' && <ToneBadge tone="accent">{t('admin')}</ToneBadge>}
               {!canRing && (
                 <ToneBadge tone="warning" icon={BellOff}>
@@ -38,14 +35,10 @@ export function Members({ team }: { team: Team }) {
             </Group>
           }
           subtitle={address}
-          trailing={
-            (team.role === 'admin' || userId === user.id) && (
-              <IconButton icon={Pencil} label={t('editMember', { name })} onClick={() => edit(userId)} />
-            )
-          }
+          trailing={edit && <IconButton icon={Pencil} label={t('editMember', { name })} onClick={edit} />}
         />
       ))}
-      {edited && <MemberDialog team={team} member={edited} onClose={() => edit(undefined)} />}
+      {edited && <MemberDialog team={team} member={edited} onClose={stopEditing} />}
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { useRemoveMember } from '@multipush/client/teams/use-team';
+import { useMembers, useRemoveMember } from '@multipush/client/teams/use-team';
 import { useMemberForm } from '@multipush/client/teams/use-team-forms';
 import { useTeamWords } from '@multipush/client/teams/words';
 import { space } from '@multipush/client/theme';
@@ -6,7 +6,6 @@ import { TEAM_ROLES } from '@multipush/contract/route';
 import type { Member, Team } from '@multipush/contract/teams';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState } from 'react';
 import { useUser } from '../../state/user.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
@@ -19,19 +18,17 @@ import { FormField } from '../../ui/TextField.tsx';
 
 export function Members({ team }: { team: Team }) {
   const t = useTeamWords();
-  const user = useUser();
-  const [editedId, edit] = useState<string>();
-  const edited = team.members.find(({ userId }) => userId === editedId);
+  const { rows, edited, stopEditing } = useMembers(team, useUser().id);
   return (
     <>
       <Group title={t('members')}>
-        {team.members.map(({ userId, name, address, role, canRing }) => (
+        {rows.map(({ userId, title, address, role, canRing, edit }) => (
           <Row
             key={userId}
             icon={UserRound}
-            title={userId === user.id ? t('you', { name }) : name}
+            title={title}
             subtitle={[role === 'admin' && t('admin'), address].filter(Boolean).join(' · ')}
-            onPress={team.role === 'admin' || userId === user.id ? () => edit(userId) : undefined}
+            onPress={edit}
           >
             {!canRing && (
               <Stack row style={{ marginTop: space.xs }}>
@@ -41,7 +38,7 @@ export function Members({ team }: { team: Team }) {
           </Row>
         ))}
       </Group>
-      {edited && <MemberSheet team={team} member={edited} onClose={() => edit(undefined)} />}
+      {edited && <MemberSheet team={team} member={edited} onClose={stopEditing} />}
     </>
   );
 }
