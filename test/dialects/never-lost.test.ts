@@ -115,6 +115,28 @@ test('JSON with too many values is refused, with the limit', async ({ user, post
   });
 });
 
+const withKeys = (length: number) => Object.fromEntries(Array.from({ length }, (_, n) => [`key${n}`, 1]));
+
+test('a group larger than any real one is refused, while the largest real one arrives', async ({ user, post }) => {
+  const send = (length: number, alertAt) =>
+    post(`/hooks/alertmanager/${user.token}`, { alerts: Array.from({ length }, (_, n) => alertAt(n)) });
+  const message = 'a group may have at most 15000 alerts, each with 1000 labels or annotations';
+  expect(await send(70_000, () => ({}))).toMatchObject({ status: 413, body: { message } });
+  expect(await send(1, () => ({ labels: withKeys(1001) }))).toMatchObject({ status: 413, body: { message } });
+
+  const times = { startsAt: '2026-03-01T11:40:00Z', endsAt: '0001-01-01T00:00:00Z' };
+  const barest = { status: 'firing', labels: { alertname: 'Down' }, annotations: {}, ...times, generatorURL: '' };
+  await send(14_999, (n) => ({ ...barest, fingerprint: String(n) }));
+  expect((await user.latest()).text).toMatch(/^14999 firing/);
+});
+
+test('the title of very wide JSON is found even at its end', async ({ user, post }) => {
+  await post(`/hooks/json/${user.token}`, { ...withKeys(90_000), Title: 'Inventory' });
+  const { title, text } = await user.latest();
+  expect(title).toBe('Inventory');
+  expect(text).toMatch(/key299: 1\s+\[Shortened to the first 300 values\]$/);
+});
+
 test('no token reaches a log or a refusal', async ({ world, user, post }) => {
   const wrong = `mp_${'5'.repeat(32)}`;
   const refusals = [];

@@ -6,6 +6,7 @@ import { SHORTENED } from '../shared/fit.ts';
 import { bold, fact, inRow, link, list, paragraph, plain } from '../shared/html.ts';
 import { worstOf } from '../shared/severity.ts';
 import { ownMessage, ownTitle, seriesOf } from './grafana.ts';
+import { checkGroupSize } from './group-size.ts';
 import { describeJson } from './json.ts';
 import { NO_ALARM } from './no-alarm.ts';
 
@@ -118,6 +119,7 @@ function paramsOf({ groupLabels = {}, commonLabels }: AlertGroup, alerts: Alert[
 
 /** For Alertmanager and for Grafana. */
 export const describeAlertGroup: Describe = (payload) => {
+  checkGroupSize(payload);
   const group = AlertGroup.safeParse(payload).data;
   if (!group?.alerts?.length) return describeJson(payload);
 

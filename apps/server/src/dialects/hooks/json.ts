@@ -14,12 +14,12 @@ const LINK_NAMES = ['html_url', 'web_url', 'url', 'link', 'ruleurl'];
 const MAX_FIELDS = 300;
 const LONGEST_KEY = { max: 80, unit: 'characters' } as const;
 
-function* leavesOf(value: unknown, path: string): Generator<[path: string, text: string]> {
+function* leavesOf(value: unknown, path: string, keys?: string[]): Generator<[path: string, text: string]> {
   if (value == null || value === '') return;
   if (typeof value !== 'object') return yield [path, typeof value === 'string' ? value : JSON.stringify(value)];
   if (Array.isArray(value) && value.every((item) => typeof item !== 'object'))
     return yield* leavesOf(value.join(', '), path);
-  for (const key of Array.isArray(value) ? value.keys() : Object.keys(value)) {
+  for (const key of keys ?? (Array.isArray(value) ? value.keys() : Object.keys(value))) {
     yield* leavesOf(Reflect.get(value, key), (path && `${path}.`) + clip(String(key), LONGEST_KEY));
   }
 }
@@ -36,10 +36,10 @@ function nearEitherEnd(leaves: [path: string, text: string][]) {
   });
 }
 
-/** Any JSON as HTML, one value a line, as in `order.total: 42`. */
-export function listFields(value: unknown) {
+/** Any JSON as HTML, one value a line, as in `order.total: 42`. With `keys`, only those of an object. */
+export function listFields(value: unknown, keys?: string[]) {
   if (typeof value === 'string') return paragraph(plain(value));
-  const leaves = leavesOf(value, '')
+  const leaves = leavesOf(value, '', keys)
     .take(MAX_FIELDS + 1)
     .toArray();
   const lines = nearEitherEnd(leaves.slice(0, MAX_FIELDS)).map(
@@ -49,8 +49,9 @@ export function listFields(value: unknown) {
 }
 
 function withOutcome(kind: string | undefined, payload: unknown) {
+  if (!kind) return undefined;
   const outcome = inWords(outcomeIn(payload));
-  return kind && !kind.toLowerCase().includes(outcome) ? `${kind} ${outcome}` : kind;
+  return kind.toLowerCase().includes(outcome) ? kind : `${kind} ${outcome}`;
 }
 
 /** Lifts out the fields that usually hold a title, a text and a link, and lists all the others. */
@@ -58,19 +59,23 @@ export function describeJson(payload: unknown): Incoming {
   if (typeof payload === 'string') return { content: payload, contentType: 'text' };
   if (!isRecord(payload)) return { content: listFields(payload), contentType: 'html' };
 
-  const others = { ...payload };
-  const keys = new Map(Object.keys(payload).map((key) => [key.toLowerCase(), key]));
-  function lift(names: string[], shape = /\S/) {
-    for (const key of names.flatMap((name) => keys.get(name) ?? [])) {
-      const value = others[key];
+  // A very wide object is slow to copy, so this works on its keys.
+  const keys = Object.keys(payload);
+  const inLowerCase = keys.map((key) => key.toLowerCase());
+  const lifted: string[] = [];
+  const lift = (names: string[], shape = /\S/) => {
+    for (const key of names.flatMap((name) => keys[inLowerCase.lastIndexOf(name)] ?? [])) {
+      const value = payload[key];
       if (typeof value !== 'string' || !shape.test(value)) continue;
-      delete others[key];
+      lifted.push(key);
       return value;
     }
-  }
+  };
 
   const title = lift(TITLE_NAMES) ?? withOutcome(lift(KIND_NAMES), payload);
   const [text, url] = [lift(TEXT_NAMES), lift(LINK_NAMES, /^https?:\/\/\S/)];
   const story = tellGitLabEvent(payload) ?? { title, url };
-  return { ...story, content: story.content ?? paragraph(plain(text)) + listFields(others), contentType: 'html' };
+  const others = keys.filter((key) => !lifted.includes(key));
+  const content = story.content ?? paragraph(plain(text)) + listFields(payload, others);
+  return { ...story, content, contentType: 'html' };
 }
