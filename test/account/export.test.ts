@@ -34,9 +34,9 @@ const linesUnder = (files, folder) =>
     .flatMap((path) => String(files[path]).trim().split('\n'))
     .map((line) => JSON.parse(line));
 
-function sendFile(user, name, bytes) {
+function sendFile(user, name, bytes, fields = {}) {
   const body = new FormData();
-  body.set('title', name);
+  for (const [field, value] of Object.entries({ title: name, ...fields })) body.set(field, value);
   body.set('file', new Blob([bytes]), name);
   return user.script.fetch('/api/send', { method: 'POST', body });
 }
@@ -87,6 +87,26 @@ test("the archive holds an account's messages, files, results and set-up, and no
   const stored = await world.query('select token_hash, sealed_token from send_tokens');
   const secrets = [user.token, key, inviteCode, beat.url.split('/').at(-1), 'hook-key', 'signing-secret'];
   const unwanted = [...secrets, ...stored.flatMap(Object.values), 'Of a stranger', 'Was deleted'];
+  expect(unwanted.filter((text) => Object.values(files).some((file) => file.includes(text)))).toEqual([]);
+});
+
+test('sends and posts that wait are there with their files, and without secrets', async ({ world }) => {
+  const [user, stranger] = [await someone(world), await world.signIn()];
+  const later = { delaySeconds: 3600 };
+  await stranger.send({ title: 'Of a stranger', ...later });
+  const request = { url: 'https://ci.example.com/hook-key', headers: { authorization: 'header-key' } };
+  const typed = { title: 'Renew', content: '证书', tags: ['tls'], channels: ['app'] };
+  const send = await user.send({ ...typed, ...later, token: user.token, actions: [{ label: 'Run', request }] });
+  const bytes = randomBytes(1000);
+  const { body: upload } = await sendFile(user, 'plan.bin', bytes, later);
+  const post = await user.post(await user.create({ visibility: 'private' }), { content: 'Tonight', ...later });
+
+  const files = await filesIn(await open(user));
+  const exported = ({ id }) => JSON.parse(files[`scheduled/${id}.json`]);
+  expect(exported(send)).toMatchObject({ ...typed, sendAt: send.sendAt, actions: [{ label: 'Run' }] });
+  expect(files[exported(upload).attachments[0].path].equals(bytes)).toBe(true);
+  expect(exported(post)).toMatchObject({ content: 'Tonight', sendAt: send.sendAt });
+  const unwanted = [user.token, 'hook-key', 'header-key', 'Of a stranger'];
   expect(unwanted.filter((text) => Object.values(files).some((file) => file.includes(text)))).toEqual([]);
 });
 

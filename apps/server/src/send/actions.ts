@@ -4,7 +4,7 @@ import { SECOND } from '../outside/clock.ts';
 import type { Vault } from '../vault.ts';
 import type { Draft } from './draft.ts';
 
-const withoutSecrets = ({ request, ...action }: NewAction): Action => ({
+export const withoutSecrets = ({ request, ...action }: NewAction): Action => ({
   ...action,
   request: request && { method: request.method, host: new URL(request.url).host },
 });

@@ -3,16 +3,20 @@ import { describeAlert } from '../../alerts/describe.ts';
 import { anyOf, statement, type Db } from '../../db/database.ts';
 import { walkingIndexes } from '../../db/walk.ts';
 import { peek } from '../../files/chunks.ts';
-import type { FileRow } from '../../files/describe.ts';
+import type { FileHandle } from '../../files/handles.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Parts } from '../../parts.ts';
+import { withoutSecrets } from '../../send/actions.ts';
 import { selectDeliveries, withHistory } from '../deliveries/queries.ts';
 import { inboxOf } from '../inbox/feed.ts';
 import { selectMessages } from '../inbox/items.ts';
+import { draftOf, findScheduled } from '../scheduled/queries.ts';
+import { scheduledBy } from '../scheduled/routes.ts';
 import type { ArchiveEntry } from './archive.ts';
 import { setupOf } from './setup.ts';
 
-type Needs = Pick<Parts, 'db' | 'files'>;
+type Needs = Pick<Parts, 'db' | 'vault' | 'files'>;
+type NamedFile = Pick<FileHandle, 'id' | 'name' | 'size' | 'state'>;
 
 const ROWS_PER_PART = 500;
 const BYTES_PER_PART = 1_000_000;
@@ -32,6 +36,8 @@ function textEntry(path: string, text: string): ArchiveEntry {
   return { path, size: bytes.length, bytes: [bytes] };
 }
 
+const jsonEntry = (path: string, value: object) => textEntry(path, JSON.stringify(value, null, 2));
+
 /** An entry's size goes before it, so a long list is written in numbered parts. Gives the function that makes the next. */
 function numberedParts(folder: string) {
   let number = 0;
@@ -49,27 +55,33 @@ const portableName = (name: string) =>
     .join('');
 
 /** Gives nothing for a file that is not stored, or has been removed since it was listed. */
-async function fileEntry({ files }: Needs, userId: string, path: string, file: FileRow) {
-  if (file.state !== 'stored') return undefined;
+async function fileEntry({ files }: Needs, userId: string, path: string, { id, size, state }: NamedFile) {
+  if (!id || state !== 'stored') return undefined;
   try {
-    return { path, size: file.size ?? 0, bytes: (await peek(files.read(userId, file), 1)).chunks };
+    return { path, size: size ?? 0, bytes: (await peek(files.read(userId, { id, size }), 1)).chunks };
   } catch (error) {
     if (error instanceof ApiError) return undefined;
     throw error;
   }
 }
 
-/** Yields the files of these messages, and returns the messages with the paths that their files got. */
+/** Yields one message's files, and returns them with the paths that they got. */
+async function* filesOf(needs: Needs, userId: string, messageId: string, files?: NamedFile[] | null) {
+  const attachments = [];
+  for (const [index, file] of files?.entries() ?? []) {
+    const entry = await fileEntry(needs, userId, `files/${messageId}/${index + 1}-${portableName(file.name)}`, file);
+    if (entry) yield entry;
+    attachments.push({ ...file, path: entry?.path ?? null });
+  }
+  return attachments;
+}
+
+/** Yields the files of these messages, and returns the messages. */
 async function* filesAndMessages(needs: Needs, userId: string, ids: string[]) {
   const part = selectMessages(needs.db, userId).where('messageId', '=', anyOf(ids));
   const messages = [];
   for (const { files, alert, params, ...message } of (await part.execute()).sort((a, b) => a.seq - b.seq)) {
-    const attachments = [];
-    for (const [index, file] of files?.entries() ?? []) {
-      const entry = await fileEntry(needs, userId, `files/${message.id}/${index + 1}-${portableName(file.name)}`, file);
-      if (entry) yield entry;
-      attachments.push({ ...file, path: entry?.path ?? null });
-    }
+    const attachments = yield* filesOf(needs, userId, message.id, files);
     messages.push({ ...message, params: params ?? {}, alert: alert && describeAlert(alert), attachments });
   }
   return messages;
@@ -84,14 +96,33 @@ async function* resultsOf(db: Db, userId: string, messageIds: string[]) {
   }
 }
 
-/** Covers the messages that had arrived when it began. */
+const selectPost = statement<object>('select content, content_type, priority, url, params from messages where id = $1');
+
+async function* waitingSends(needs: Needs, userId: string) {
+  const { db, vault } = needs;
+  for (const listed of (await scheduledBy(db, { userId })).items) {
+    const path = `scheduled/${listed.id}.json`;
+    if (listed.topicId) {
+      yield jsonEntry(path, { ...(await selectPost(db, listed.id))[0], ...listed });
+      continue;
+    }
+    const row = await findScheduled(db, { userId }, listed.id);
+    if (!row) continue;
+    const { files, actions, ...draft } = draftOf(vault, row);
+    const attachments = yield* filesOf(needs, userId, listed.id, files);
+    yield jsonEntry(path, { ...draft, ...listed, actions: actions?.map(withoutSecrets), attachments });
+  }
+}
+
 export async function* contentsOf(needs: Needs, userId: string): AsyncGenerator<ArchiveEntry> {
   const { db } = needs;
   const [messagePart, deliveryPart] = [numberedParts('messages'), numberedParts('deliveries')];
+  yield jsonEntry('setup.json', await setupOf(db, userId));
+  // These come before the messages are counted, so that one which goes out meanwhile is found among those.
+  yield* waitingSends(needs, userId);
+
   const { seq: last } = await inboxOf(db, userId);
   const partAfter = (seq = 0) => walkingIndexes(db, (tx) => selectPart(tx, userId, seq, last));
-
-  yield textEntry('setup.json', JSON.stringify(await setupOf(db, userId), null, 2));
   for (let part = await partAfter(); part.length > 0; part = await partAfter(part.at(-1)?.seq)) {
     const messages = yield* filesAndMessages(
       needs,

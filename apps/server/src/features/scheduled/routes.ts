@@ -2,12 +2,12 @@ import { cancelScheduled, listScheduled, type ScheduledSend } from '@multipush/c
 import type { Core } from '../../core.ts';
 import { statement, withUserLock, type Db } from '../../db/database.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
-import type { Api, Callers, Unsent } from '../../http/api.ts';
+import type { Api, Callers } from '../../http/api.ts';
 import { cancelScheduledPost } from '../topics/stop.ts';
 
 type Caller = Callers['userOrToken'];
 
-const selectScheduled = statement<Unsent<ScheduledSend>>(`
+const selectScheduled = statement<Omit<ScheduledSend, 'sendAt'> & { sendAt: Date }>(`
   select id, title, send_at, key, source, token_id, topic_id from (
     select s.id, title, send_at, key, name as source, token_id, null::uuid as topic_id, position
     from scheduled_sends s join send_tokens t on t.id = token_id where s.user_id = $1
