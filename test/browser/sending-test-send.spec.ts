@@ -26,6 +26,7 @@ test('Test Send sends every field, and shows the message ID', async ({ page, wor
   await rowOf(page, 'More').click();
   await page.getByRole('radio', { name: 'High' }).click();
   await field(page, 'Folding key').fill('disk/db-1');
+  await field(page, 'Tags').fill(' prod，数据库, PROD,');
   await chip(page, 'Fallback', 'Webhook').click();
   await button(page, 'Add step').click();
   await chip(page, 'Step 1', 'Webhook').click();
@@ -36,6 +37,7 @@ test('Test Send sends every field, and shows the message ID', async ({ page, wor
   await expectAccessible(page);
   const message = await ops.call(getMessage, { params: { id } });
   expect(message).toMatchObject({ title: 'Disk full', content: '**db-1** is at 91%', priority: 'high' });
+  expect(message.tags).toEqual(['prod', '数据库']);
   expect([message.url, message.params]).toEqual(['https://example.com/hosts/db-1', { host: 'db-1' }]);
   expect(await ops.call(listDeliveries, { params: { id } })).toMatchObject({
     fallback: { channels: ['webhook'] },

@@ -40,7 +40,13 @@ test('the first message needs no terminal, and the inbox is home from then on', 
 
 test('a test send is previewed, and its curl sends the same message', async ({ page, openConsole }) => {
   const ops = await openConsole('/send');
-  const typed = { title: "It's 磁盘 $HOME", content: '**db-1** is `full`', params: { host: 'db-1' }, priority: 'high' };
+  const typed = {
+    title: "It's 磁盘 $HOME",
+    content: '**db-1** is `full`',
+    params: { host: 'db-1' },
+    priority: 'high',
+    tags: ['prod', 'db'],
+  };
   await expect(section(page, 'The same send with curl')).toContainText('once there is a message');
   await field(page, 'Title').fill(typed.title);
   await field(page, 'Body').fill(typed.content);
@@ -48,6 +54,7 @@ test('a test send is previewed, and its curl sends the same message', async ({ p
   await field(page, 'Key 1').fill('host');
   await field(page, 'Value 1').fill('db-1');
   await button(page, 'More').click();
+  await field(page, 'Tags').fill('prod, db');
   await choose(page, 'High');
   await expect(body(page).locator('strong')).toHaveText('db-1');
 

@@ -3,6 +3,7 @@ import { limits } from '@multipush/contract/limits';
 import { InstanceCode } from '@multipush/contract/message';
 import { scheduleLimits } from '@multipush/contract/scheduled';
 import { sendMessage, type SendRequest, Title } from '@multipush/contract/send';
+import { tagLimits, Tags } from '@multipush/contract/tags';
 import { fitsIn, line, Link, paragraph } from '@multipush/contract/text';
 import { revealToken, type SendToken } from '@multipush/contract/tokens';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
@@ -38,12 +39,18 @@ const paramRows = (repeated: string) =>
       }
     });
 
+const betweenCommas = (typed: string) => typed.split(/[,，]/).flatMap((part) => part.trim() || []);
+
+const tagList = (fault: string) =>
+  z
+    .string()
+    .transform(betweenCommas)
+    .refine((tags) => Tags.safeParse(tags).success, fault);
+
 const answerButtons = (fault: string) =>
   z
     .string()
-    .transform((typed) =>
-      (typed.match(/[^,，\s][^,，]*/g) ?? []).map((label) => ({ id: label.trim(), label: label.trim() })),
-    )
+    .transform((typed) => betweenCommas(typed).map((label) => ({ id: label, label })))
     .refine((actions) => NewActions.safeParse(actions).success, fault);
 
 const DelayMinutes = z
@@ -56,7 +63,7 @@ const DelayMinutes = z
       .max(scheduleLimits.days * 24 * 60),
   );
 
-const schemaWith = (repeatedParam = '', badAnswers = '') =>
+const schemaWith = (repeatedParam = '', badAnswers = '', badTags = '') =>
   Routing.safeExtend({
     tokenId: z.string(),
     title: unlessBlank(Title),
@@ -65,6 +72,7 @@ const schemaWith = (repeatedParam = '', badAnswers = '') =>
     url: unlessBlank(Link),
     key: unlessBlank(line(limits.key)),
     params: paramRows(repeatedParam),
+    tags: tagList(badTags),
     answers: answerButtons(badAnswers),
     delayMinutes: DelayMinutes,
   });
@@ -83,6 +91,7 @@ function requestOf(values: z.output<ReturnType<typeof schemaWith>>, token: SendT
     params: params.length > 0 ? Object.fromEntries(params) : undefined,
     priority: priority === usual.priority ? undefined : priority,
     key,
+    tags: values.tags.length > 0 ? values.tags : undefined,
     fallback: fallback.length + usual.fallback.length > 0 ? fallback : undefined,
     escalate: escalationOf(values) ?? (usual.steps.length > 0 ? [] : undefined),
     mustAcknowledge: mustAcknowledge === usual.mustAcknowledge ? undefined : mustAcknowledge,
@@ -107,10 +116,11 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
     url: '',
     key: '',
     params: [],
+    tags: '',
     answers: '',
     delayMinutes: '',
   };
-  const form = useSchemaForm(schemaWith(t('repeatedParam'), t('badAnswers')), {
+  const form = useSchemaForm(schemaWith(t('repeatedParam'), t('badAnswers'), t('badTags', tagLimits)), {
     defaultValues: { ...blank, tokenId: tokens[0]?.id, ...routingOf(tokens[0]), ...preset },
   });
   const params = useFieldArray({ control: form.control, name: 'params' });

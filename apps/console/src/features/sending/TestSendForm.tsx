@@ -69,6 +69,7 @@ export function TestSendForm({ flow, tokens }: { flow: TestSend; tokens: SendTok
                 autoFocus
                 {...verbatim}
               />
+              <TextField control={control} name="tags" label={t('tags')} description={t('tagsHint')} {...verbatim} />
               <TextField control={control} name="answers" label={t('answers')} description={t('answersHint')} />
               <TextField control={control} name="delayMinutes" label={t('delay')} inputMode="decimal" />
               <AlertFields />

@@ -32,6 +32,7 @@ export function MoreFields({ form }: Pick<TestSend, 'form'>) {
     <Group padded>
       <PriorityField />
       <FormField control={form.control} name="key" label={t('key')} hint={t('keyHint')} mono />
+      <FormField control={form.control} name="tags" label={t('tags')} hint={t('tagsHint')} verbatim />
       <FormField control={form.control} name="answers" label={t('answers')} hint={t('answersHint')} />
       <FormField control={form.control} name="delayMinutes" label={t('delay')} inputMode="decimal" />
       <SafetyNetFields />
