@@ -250,3 +250,19 @@ test("past a hook's rate and in quiet hours, a critical alert still rings, and i
   await wait(world);
   expect(rung()).toContain('Token “Default” is sending too fast');
 });
+
+test('an alert that gets worse after its last step has run escalates again, where a repeat does not', async ({
+  world,
+}) => {
+  const { pager, preset, monitor } = await setUp(world);
+  await preset({ defaultEscalate: { afterSeconds: 60, channels: PAGER } });
+  for (const [hosts, pages] of [
+    [['a'], 1],
+    [['a'], 1],
+    [['a', 'b'], 2],
+  ] as const) {
+    await monitor(hosts);
+    await wait(world, 60, 3600);
+    expect(pager.calls).toHaveLength(pages);
+  }
+});

@@ -234,3 +234,20 @@ test("a team's messages go by its rules, which its admins set, and not by a memb
   for (const title of ['Staging', 'Down']) await fire(title);
   expect(await rungAfter({ minutes: 1 })).toEqual(['Ana: Down']);
 });
+
+test("a rule's hours do not make news of an acknowledged alert's exact repeat", async () => {
+  const world = await worldWith({ startAt: '2027-03-03T21:30:00Z' });
+  const { user, monitor, acknowledge, open, rung } = await setUp(world, () => world.signInOnPhone({ timeZone: 'UTC' }));
+  await setRules(user, { match: { hours: { start: '22:00', end: '07:00' } }, set: { priority: 'urgent' } });
+  const warn = (name) => monitor(['a'], { name, severity: 'warning' });
+  await acknowledge(await warn('Known'));
+  await warn('Unseen');
+  await wait(world, 3600);
+  for (const name of ['Known', 'Unseen']) await warn(name);
+  await wait(world);
+  expect(await open()).toEqual([
+    expect.stringMatching(/Unseen.*: firing/),
+    expect.stringMatching(/Known.*: acknowledged/),
+  ]);
+  expect(rung().slice(2)).toEqual([expect.stringContaining('Unseen')]);
+});

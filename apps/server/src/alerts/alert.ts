@@ -123,6 +123,8 @@ function fire(occurrence: Occurrence, last: Alert | undefined, now: number): Ale
   };
 }
 
+const sentPriorityOf = ({ rule, priority }: Pick<Occurrence, 'rule' | 'priority'>) => rule?.sentPriority ?? priority;
+
 /** Makes this occurrence the alert's latest, and tells how it differs from the one before. */
 function append(
   alert: Alert,
@@ -132,7 +134,10 @@ function append(
 ) {
   const isRetitled = title !== alert.title;
   const isReworded = bodyHash !== (alert.bodyHash ?? bodyHash);
-  const isWorse = isLouder(priority, alert.priority) || hasNewMember(members, alert.members);
+  // A rule's hours may raise an exact repeat, which is no news to whoever has the alert.
+  const isExactRepeat = !isRetitled && !isReworded && sentPriorityOf({ rule, priority }) === sentPriorityOf(alert);
+  const isRaised = isLouder(priority, alert.priority) && !(isExactRepeat && alert.state === 'acknowledged');
+  const isWorse = isRaised || hasNewMember(members, alert.members);
   Object.assign(alert, {
     messageId,
     title,
@@ -160,7 +165,7 @@ export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, n
     return alert;
   }
 
-  const hasOtherRule = occurrence.rule?.id !== last.rule?.id;
+  const needsNewLadder = occurrence.steps.length > 0 && (occurrence.rule?.id !== last.rule?.id || !nextStepTime(last));
   // A monitor's wording moves with its figures. A script has only its wording to say that something else is wrong.
   const { isWorse, isRetitled, isReworded } = append(last, occurrence, now, isQuestion);
   const isNews = isQuestion || isWorse || (isScripted && (isRetitled || (isReworded && !last.isTaken)));
@@ -170,7 +175,7 @@ export function addOccurrence(last: Alert | undefined, occurrence: Occurrence, n
   } else if (isNews && last.state === 'acknowledged') {
     reopen(last, now);
     if (occurrence.steps.length > 0) last.steps = occurrence.steps;
-  } else if (last.steps.length === 0 || (isWorse && hasOtherRule && occurrence.steps.length > 0)) {
+  } else if (last.steps.length === 0 || (isWorse && needsNewLadder)) {
     Object.assign(last, { steps: occurrence.steps, ladderAt: now, steppedAt: now });
   }
   if (isNews || becomesTracked) last.newsCount = last.count;
