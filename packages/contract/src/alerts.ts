@@ -10,7 +10,7 @@ import { ById, Id, line, listOf, PageQuery, Timestamp } from './text.ts';
 
 const route = routesTagged('Alerts');
 
-export const OpenAlert = AlertStatus.extend({
+const OpenAlert = AlertStatus.extend({
   key: z.string(),
   title: z.string(),
   priority: Priority,
@@ -18,7 +18,6 @@ export const OpenAlert = AlertStatus.extend({
   team: TeamBadge.nullable(),
   count: z.int().describe('Of its occurrences since it fired.'),
 });
-export type OpenAlert = z.infer<typeof OpenAlert>;
 
 export const AlertEvent = z.object({
   kind: z.enum(['fired', 'reopened', 'acknowledged', 'snoozed', 'handed_over', 'resolved']),

@@ -18,7 +18,7 @@ export interface WeChat {
   shareLink(link: { url: string; title: string }): Promise<void>;
 }
 
-export interface Oidc {
+interface Oidc {
   client: OidcClient;
   /** Gives the provider's answer, or nothing if the user declined or this page has left for the provider. */
   authorize(started: { url: string; flow: string }, intent: OidcIntent): Promise<string | void>;

@@ -18,7 +18,7 @@ export interface Storage {
   onChangeElsewhere?(key: string, listener: () => void): void;
 }
 
-export interface ShownNotification {
+interface ShownNotification {
   messageId: unknown;
   /** In milliseconds. */
   shownAt: number;

@@ -6,7 +6,7 @@ import type { DeliveryCause, DeliveryWait } from '../db/tables.ts';
 import type { FileRow } from '../files/describe.ts';
 import type { Account } from './accounts.ts';
 
-export type Content = Omit<Letter, 'deliveryId' | 'language' | 'timeZone' | 'pageUrl' | 'files'>;
+type Content = Omit<Letter, 'deliveryId' | 'language' | 'timeZone' | 'pageUrl' | 'files'>;
 
 export const LOUDNESS: Record<Priority, number> = { low: 0, normal: 1, high: 2, urgent: 3 };
 

@@ -9,7 +9,7 @@ export interface Opened {
   chunks: Chunks;
 }
 
-export async function* joined(...sources: Chunks[]): AsyncGenerator<Buffer, undefined> {
+async function* joined(...sources: Chunks[]): AsyncGenerator<Buffer, undefined> {
   for (const source of sources) yield* source;
 }
 

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 import type { Attachment } from '@multipush/contract/attachments';
 
-export interface FileTables {
+interface FileTables {
   files: {
     id: string;
     userId: string;

@@ -14,7 +14,7 @@ export interface SignedIn {
 }
 
 /** On a route with a scope: a signed-in device, or else an API key. */
-export interface UserOrKey {
+interface UserOrKey {
   userId: string;
   deviceId?: string;
   keyId?: string;

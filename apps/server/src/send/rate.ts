@@ -6,7 +6,7 @@ export type RateWindow = [at: number, sends: number][];
 const MAX_RUNS = 60;
 
 /** Gives 0 if the window holds fewer than `limit` sends, or else the milliseconds until it will. */
-export function waitForRoom(window: RateWindow, limit: number, now: number) {
+function waitForRoom(window: RateWindow, limit: number, now: number) {
   let sendsSince = 0;
   const blocking = window.findLast(([, sends]) => (sendsSince += sends) >= limit);
   return blocking ? Math.max(0, blocking[0] + MINUTE - now) : 0;
@@ -16,7 +16,7 @@ export function waitForRoom(window: RateWindow, limit: number, now: number) {
  * Below a limit of 120, each send is a run and the count is exact. A higher limit has longer runs, to keep the window
  * small: it then never admits too many, and refuses at most a sixtieth of the limit too early.
  */
-export function countSend(window: RateWindow, limit: number, now: number): RateWindow {
+function countSend(window: RateWindow, limit: number, now: number): RateWindow {
   const recent = window.filter(([at]) => at > now - MINUTE);
   const [at, sends] = recent.at(-1) ?? [now, Infinity];
   // Another process's clock may be ahead of ours.

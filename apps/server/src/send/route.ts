@@ -48,7 +48,7 @@ export function hasTarget(channels: Channels, account: Account, name: string) {
 }
 
 /** A delivery with nothing to call is settled from the start. */
-export function routeTo(routing: Routing, channel: Channel, code?: string | null): NewDelivery {
+function routeTo(routing: Routing, channel: Channel, code?: string | null): NewDelivery {
   const {
     account,
     messageId,

@@ -10,7 +10,7 @@ import { useServerInfo } from '../server/use-server-info.ts';
 import { CodeEntry } from '../sign-in/code-entry.ts';
 import { useSignInWords } from '../sign-in/words.ts';
 
-export type AddressKind = 'email' | 'phone';
+type AddressKind = 'email' | 'phone';
 
 export interface CodeProofOptions {
   purpose: RequestOf<typeof requestAccountCode>['body']['purpose'];

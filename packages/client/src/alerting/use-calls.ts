@@ -30,7 +30,7 @@ function useDurationText() {
   };
 }
 
-export type CallHistory = ReturnType<typeof useCallHistory>;
+type CallHistory = ReturnType<typeof useCallHistory>;
 export type ShownCall = CallHistory['rows'][number];
 export type DurationChart = NonNullable<CallHistory['chart']>;
 

@@ -10,7 +10,7 @@ import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { nameIn } from './use-rota.ts';
 
 /** As a date and time field holds it, with no zone. */
-export const WALL_TIME = 'YYYY-MM-DDTHH:mm';
+const WALL_TIME = 'YYYY-MM-DDTHH:mm';
 
 const WallTime = z.iso.datetime({ local: true });
 const RotaValues = NewRota.extend({

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 
-export interface AccountTables {
+interface AccountTables {
   webLoginSessions: {
     id: string;
     secretHash: string;

@@ -1,7 +1,7 @@
 import type { Generated } from 'kysely';
 import type { Stage } from './stages.ts';
 
-export interface BindingTables {
+interface BindingTables {
   bindingRequests: {
     id: string;
     userId: string;

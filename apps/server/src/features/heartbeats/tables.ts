@@ -4,7 +4,7 @@ import type { Escalation, Priority } from '@multipush/contract/message';
 
 export type HeartbeatRow = Selectable<HeartbeatTables['heartbeats']>;
 
-export interface Run {
+interface Run {
   id: string | null;
   startedAt: number;
   /** It can still raise an alert. Any other is kept only so that its end can be timed. */
@@ -14,7 +14,7 @@ export interface Run {
 /** What a job tells us in one request. */
 export type Call = Pick<HeartbeatCall, 'kind' | 'exitStatus' | 'runId' | 'durationMs'> & { output: string };
 
-export interface HeartbeatTables {
+interface HeartbeatTables {
   heartbeats: {
     id: string;
     userId: string;

@@ -12,7 +12,7 @@ import { MAX_FIELDS } from '../../http/forms.ts';
 type FieldName = keyof SendRequest | 'token' | 'wait';
 type Reader = (value: unknown, name: string) => unknown;
 
-export const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value, null, 2));
+const asText = (value: unknown) => (typeof value === 'string' ? value : JSON.stringify(value, null, 2));
 
 const isUnset = (value: unknown) => value == null || value === '';
 

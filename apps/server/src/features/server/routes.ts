@@ -8,7 +8,10 @@ import { storedWebPushKeys } from '../devices/web-push-keys.ts';
 
 const OK = { status: 'ok' } as const;
 
-export function addServerInfo(api: Api, parts: Parts) {
+export function addServerInfo(
+  api: Api,
+  parts: Pick<Parts, 'db' | 'preparedDb' | 'vault' | 'settings' | 'push' | 'email' | 'sms'>,
+) {
   const { preparedDb, settings, push } = parts;
   const codeMethods = (['email', 'phone'] as const).filter((kind) => canSendCodesTo(parts, kind));
   let webPushKey = settings.push.WEB_PUSH_PUBLIC_KEY;

@@ -50,7 +50,7 @@ async function removeFromInboxes({ preparedDb }: Needs, postId: string, { spares
   );
 }
 
-export async function erasePost(needs: Needs, postId: string) {
+async function erasePost(needs: Needs, postId: string) {
   await removeFromInboxes(needs, postId);
   await eraseMessages(needs.db, [postId]);
   await needs.db.deleteFrom('posts').where('id', '=', postId).execute();

@@ -10,7 +10,7 @@ import type { TopicRow } from './tables.ts';
 const { postsPerHour, scheduledPosts, schedulingsPerHour } = topicLimits;
 
 /** The first time from `wanted` on at which one more post overfills no hour, given the other posts' times. */
-export function nextRoom(taken: number[], wanted: number) {
+function nextRoom(taken: number[], wanted: number) {
   function hasRoom(time: number) {
     const near = [time, ...taken.filter((other) => Math.abs(other - time) < HOUR)].sort((a, b) => a - b);
     return near.every((first, index) => (near[index + postsPerHour] ?? Infinity) - first >= HOUR);

@@ -6,7 +6,7 @@ import { CallError } from './network-reason.ts';
 import { isInDomain } from './proxy.ts';
 
 /** Where to connect: to the first of `hosts` that answers, and through `proxy` if there is one. */
-export interface Route {
+interface Route {
   hosts: string[];
   proxy?: URL;
 }

@@ -31,7 +31,7 @@ export interface PushPayload {
   acknowledge?: { label: string; failed: string };
 }
 
-export interface PushOptions {
+interface PushOptions {
   priority: Priority;
   /** The reader's unread count. */
   badge: number;

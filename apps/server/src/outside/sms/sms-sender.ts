@@ -1,7 +1,7 @@
 import type { Outcome } from '../outcome.ts';
 
 /** Mainland providers fill approved templates, so they take `params`. Those that take free text use `text`. */
-export type Sms = { to: string; text: string } & (
+type Sms = { to: string; text: string } & (
   { kind: 'code'; params: { code: string; minutes: string } } | { kind: 'notice'; params: { title: string } }
 );
 
