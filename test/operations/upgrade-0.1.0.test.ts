@@ -88,7 +88,7 @@ test('a database of version 0.1.0 opens whole, and what was waiting in it is del
   ]);
   expect(found.map(titlesOf)).toEqual([
     ['磁盘告警 Disk'],
-    ['Build 300', 'Build 30'],
+    ['Build 300', 'Build 230', 'Build 130', 'Build 30'],
     ['Waiting', 'A post', 'Failed'],
     ['Failed'],
     ['Waiting', '磁盘告警 Disk'],
