@@ -1,19 +1,13 @@
 import { describe, expect } from 'vitest';
-import { setQuietHours } from '@multipush/contract/alerting';
 import { acknowledgeAlert, getAlertTimeline, resolveAlert, snoozeAlert } from '@multipush/contract/alerts';
 import { deleteMessage, markAllRead } from '@multipush/contract/inbox';
 import { sendMessage } from '@multipush/contract/send';
 import { createToken } from '@multipush/contract/tokens';
 import { test } from '../world/fixture.ts';
-import { PAGER, setUp, titlesAt, wait } from './scene.ts';
+import { beQuiet, PAGER, setUp, titlesAt, wait } from './scene.ts';
 
 const escalate = { afterSeconds: 60, channels: PAGER };
 const down = { title: 'Site down', key: 'site', escalate };
-
-function beQuiet(world, user) {
-  const timeIn = (hours) => new Date(world.now() + hours * 3_600_000).toISOString().slice(11, 16);
-  return user.call(setQuietHours, { body: { start: timeIn(-1), end: timeIn(6) } });
-}
 
 describe('an alert', () => {
   test('fires, is acknowledged and is resolved, and whoever was paged hears so', async ({ world }) => {

@@ -3,7 +3,7 @@ import { retryDelivery } from '@multipush/contract/deliveries';
 import { bindAddress, newUserOf } from '../channels/bound/binding.ts';
 import { startFcm } from '../fakes/fcm.ts';
 import { worldWith } from '../world/fixture.ts';
-import { PAGER, setUp, titlesAt, wait } from './scene.ts';
+import { beQuiet, PAGER, setUp, titlesAt, wait } from './scene.ts';
 
 test('after 13 minutes without a network, an open step gets through, and people get one list of what they missed', async () => {
   const world = await worldWith({ fakes: { fcm: startFcm } });
@@ -58,4 +58,20 @@ test('retrying any one of the deliveries that a target missed leaves it the list
   await wait(world, 60, 60);
   expect(robot.sent.filter(({ text }) => text.includes('2 messages could not be delivered'))).toHaveLength(1);
   expect(robot.sent).toHaveLength(2);
+});
+
+test('a list with nothing urgent in it waits for the end of quiet hours', async () => {
+  const world = await worldWith({ fakes: { fcm: startFcm } });
+  const device = { name: 'Pixel 9', platform: 'android', push: { provider: 'fcm', token: world.fcm.register() } };
+  const user = await world.signIn({ device });
+  world.fcm.misbehave('error');
+  await user.send({ title: 'Backup done' });
+  await wait(world, 10, 60, 300);
+  await beQuiet(world, user);
+  world.fcm.misbehave(undefined);
+
+  await wait(world, 60, 3600);
+  expect(world.fcm.sent).toEqual([]);
+  await wait(world, 6 * 3600);
+  expect(world.fcm.sent).toMatchObject([{ data: { title: '1 message could not be delivered here' } }]);
 });

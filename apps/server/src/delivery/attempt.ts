@@ -10,7 +10,7 @@ import type { FileStore } from '../files/store.ts';
 import type { Hub } from '../live/hub.ts';
 import { oneAtATime } from '../one-at-a-time.ts';
 import { currentTime } from '../outside/clock.ts';
-import { delivered, type Outcome } from '../outside/outcome.ts';
+import { delivered, retry, type Outcome } from '../outside/outcome.ts';
 import type { Target } from './accounts.ts';
 import { LOUDNESS, targetOf, type Claim, type Delivery } from './delivery.ts';
 import { gatherDigest, gatherSummary } from './digest.ts';
@@ -60,6 +60,14 @@ function filesOf(needs: AttemptNeeds, { userId, attempts, error }: Delivery, row
 
 const refused = (reason: Reason): Attempted => ({ outcome: { kind: 'rejected', reason } });
 
+/** A summary rings as its loudest message would, and otherwise waits until it may. */
+const asSummary = (claim: Claim, summary: Letter): Claim => ({
+  ...claim,
+  delivery: { ...claim.delivery, cause: 'requested' },
+  message: { ...claim.message, priority: summary.priority, sourceId: null, tags: undefined, resolved: false },
+  alertState: null,
+});
+
 export function createAttempter(
   needs: AttemptNeeds,
   reasonForSilence: (claim: Claim, now: number) => Reason | undefined,
@@ -99,7 +107,8 @@ export function createAttempter(
     return { code: 'not_configured' };
   }
 
-  async function call({ delivery, message, account }: Claim, endpoint: Endpoint): Promise<Attempted> {
+  async function call(claim: Claim, endpoint: Endpoint): Promise<Attempted> {
+    const { delivery, message, account } = claim;
     const { id: deliveryId, userId, alertId, isPage } = delivery;
     const { language, timeZone } = account;
     // Providers deliver a low priority without a sound, and an escalation rings.
@@ -122,6 +131,8 @@ export function createAttempter(
 
     async function sendSummary(signal: AbortSignal) {
       const summary = await gatherSummary(needs, delivery, own, endpoint.format);
+      const silence = summary && reasonForSilence(asSummary(claim, summary), clock.now());
+      if (silence) return retry(silence);
       const outcome = summary ? await endpoint.send(summary, signal) : delivered;
       if (outcome.kind === 'delivered') await endSummary(preparedDb, currentTime(clock), targetOf(delivery));
       return outcome;
