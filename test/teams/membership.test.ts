@@ -169,3 +169,18 @@ test('retention reaches members, and a team ends when it is deleted or its only 
   for (const each of [team, alone]) await waitForPurge(world, each.id);
   expect(await world.query('select title from messages')).toEqual([{ title: 'The team Platform was deleted' }]);
 });
+
+test("a file's address stops working for a member who leaves, and for nobody else", async ({ world }) => {
+  const [ana, bo] = [await world.signIn(), await world.signIn()];
+  const team = await formTeam(world, [ana, bo]);
+  const body = new FormData();
+  body.set('file', new Blob(['df -h']), 'disk.txt');
+  const sent = (await team.script.fetch('/api/send?title=Disk', { method: 'POST', body })).body;
+  const urlFor = async (person) => (await person.call(getMessage, { params: sent })).attachments[0].url;
+  const urls = [await urlFor(ana), await urlFor(bo)];
+  const statuses = () => Promise.all(urls.map(async (url) => (await fetch(url)).status));
+
+  expect(await statuses()).toEqual([200, 200]);
+  await team.remove(bo);
+  expect(await statuses()).toEqual([200, 404]);
+});

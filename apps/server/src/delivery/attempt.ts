@@ -47,11 +47,15 @@ const LONG_CONTENT = 5000;
 /** As long as a hosted page lasts. */
 const FILE_LINK_DAYS = 30;
 
-function filesOf(needs: AttemptNeeds, { userId, attempts, error }: Delivery, rows: Claim['message']['files']) {
+function filesOf(
+  needs: AttemptNeeds,
+  { userId, recipientId, attempts, error }: Delivery,
+  rows: Claim['message']['files'],
+) {
   if (!rows) return undefined;
   // The files may be why it is failing, and must not cost the message.
   const goesAsLink = attempts > 2 || error?.code === 'timeout';
-  return describeFiles(needs, rows, FILE_LINK_DAYS).map((file) => ({
+  return describeFiles(needs, rows, { days: FILE_LINK_DAYS, memberId: recipientId }).map((file) => ({
     ...file,
     goesAsLink,
     read: () => needs.files.read(userId, file),

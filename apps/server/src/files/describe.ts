@@ -19,32 +19,42 @@ export const FILES_OF_MESSAGE = `case when messages.file_count > 0 then (
 
 export const filesOfMessage = sql.raw<FileRow[] | null>(FILES_OF_MESSAGE);
 
-/** A file's id, the last day of the address in base 36, and their signature. */
-const KEY = /^([\w-]{22})([a-z\d]{4})([a-zA-Z\d]{22})(?:\.[a-z\d]+)?$/;
+/** A file's id, the last day of the address in base 36, perhaps a member's id, and their signature. */
+const KEY = /^([\w-]{22})([a-z\d]{4})([\w-]{22})?([a-zA-Z\d]{22})(?:\.[a-z\d]+)?$/;
+
+const pack = (id: string) => Buffer.from(parse(id)).toString('base64url');
+const unpack = (packed: string) => stringify(Buffer.from(packed, 'base64url'));
+
+interface Validity {
+  /** It lasts at least this many. */
+  days?: number;
+  /** Of a team's file: it lasts only while this reader is in the team. */
+  memberId?: string | null;
+}
 
 /** A chat app may take a final `-` or `_` for punctuation and leave it out of the link. */
 const sign = (vault: Vault, text: string) => vault.digest('file', text).replace(/[-_]/g, '').slice(0, 22);
 
-/** It lasts at least this many days. It stays the same all day, so that caches can keep a picture. */
+/** It stays the same all day, so that caches can keep a picture. */
 export function fileUrlOf(
   { settings, vault, clock }: AddressNeeds,
   { id, name }: Pick<FileRow, 'id' | 'name'>,
-  days = 1,
+  { days = 1, memberId }: Validity = {},
 ) {
   const lastDay = (Math.floor(clock.now() / DAY) + days).toString(36).padStart(4, '0');
-  const signed = Buffer.from(parse(id)).toString('base64url') + lastDay;
+  const signed = pack(id) + lastDay + (memberId ? pack(memberId) : '');
   // Some apps know a picture only by the end of its address.
   const extension = /\.[a-z\d]{1,8}$/.exec(name.toLowerCase())?.[0] ?? '';
   return `${settings.PUBLIC_URL}/f/${signed}${sign(vault, signed)}${extension}`;
 }
 
 /** Gives nothing for a key that is forged or has expired. */
-export function fileIdIn({ vault, clock }: Omit<AddressNeeds, 'settings'>, key: string) {
-  const [, packedId = '', lastDay = '', signature = ''] = KEY.exec(key) ?? [];
-  if (!isSameSecret(signature, sign(vault, packedId + lastDay))) return undefined;
+export function readFileKey({ vault, clock }: Omit<AddressNeeds, 'settings'>, key: string) {
+  const [, packedId = '', lastDay = '', member = '', signature = ''] = KEY.exec(key) ?? [];
+  if (!isSameSecret(signature, sign(vault, packedId + lastDay + member))) return undefined;
   if (Math.floor(clock.now() / DAY) > Number.parseInt(lastDay, 36)) return undefined;
-  return stringify(Buffer.from(packedId, 'base64url'));
+  return { id: unpack(packedId), memberId: member ? unpack(member) : undefined };
 }
 
-export const describeFiles = (needs: AddressNeeds, files: FileRow[] | null, days?: number): Attachment[] =>
-  files?.map((file) => (file.state === 'stored' ? { ...file, url: fileUrlOf(needs, file, days) } : file)) ?? [];
+export const describeFiles = (needs: AddressNeeds, files: FileRow[] | null, validity?: Validity): Attachment[] =>
+  files?.map((file) => (file.state === 'stored' ? { ...file, url: fileUrlOf(needs, file, validity) } : file)) ?? [];

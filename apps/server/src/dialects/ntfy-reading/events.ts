@@ -15,7 +15,9 @@ export const viewAction = (id: string, label: string, url: string) =>
   ({ id, action: 'view', label, url, clear: false }) as const;
 
 function attachmentOf(needs: AddressNeeds, arrival: Arrival) {
-  const files = describeFiles(needs, arrival.files).filter(({ url }) => url);
+  const files = describeFiles(needs, arrival.files, { memberId: arrival.team && arrival.userId }).filter(
+    ({ url }) => url,
+  );
   const file = files.find(({ url }) => url === firstPictureIn(files)) ?? files[0];
   return file?.url ? { name: file.name, url: file.url, type: file.type, size: file.size ?? undefined } : undefined;
 }

@@ -3,7 +3,7 @@ import { create as disposition } from 'content-disposition';
 import { kindOf } from '@multipush/contract/attachments';
 import { downloadFile } from '@multipush/contract/files';
 import { peek } from '../../files/chunks.ts';
-import { fileIdIn } from '../../files/describe.ts';
+import { readFileKey } from '../../files/describe.ts';
 import { PIECE_BYTES } from '../../files/store.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
@@ -30,13 +30,22 @@ export function addDownloads(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'cloc
   const budget = createBodyBudget();
 
   api.raw(downloadFile, async ({ request, reply }) => {
-    const id = fileIdIn(parts, downloadFile.params.parse(request.params).key);
-    if (!id) throw new ApiError('file_not_found');
+    const key = readFileKey(parts, downloadFile.params.parse(request.params).key);
+    if (!key) throw new ApiError('file_not_found');
+    const { id, memberId } = key;
     const file = await parts.db
       .selectFrom('files')
       .innerJoin('users', 'users.id', 'userId')
       .select(['files.id', 'userId', 'files.name', 'files.type', 'size'])
       .where((eb) => eb.and({ 'files.id': id, state: 'stored', status: 'active', disabledAt: null }))
+      .$if(memberId !== undefined, (files) =>
+        files.where('userId', 'in', (eb) =>
+          eb
+            .selectFrom('teamMembers as member')
+            .select('teamId')
+            .where((member) => member.and({ 'member.userId': memberId })),
+        ),
+      )
       .executeTakeFirstOrThrow(orFail('file_not_found'));
 
     // Clients that have stopped reading are cut off to make room for others.

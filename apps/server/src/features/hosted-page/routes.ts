@@ -45,7 +45,16 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
         join.onRef('entry.messageId', '=', 'messages.id').onRef('entry.userId', '=', 'users.id'),
       )
       .select(['users.id as userId', 'delivery.messageId', 'language', 'timeZone', 'messages.createdAt'])
-      .select(['title', 'content', 'contentType', 'url', 'params', 'priority', filesOfMessage.as('files')])
+      .select([
+        'recipientId',
+        'title',
+        'content',
+        'contentType',
+        'url',
+        'params',
+        'priority',
+        filesOfMessage.as('files'),
+      ])
       .select(['actions', 'question'])
       .select(['delivery.id', 'channel', 'messages.count', alertWithId('messages.alertId').as('alert')])
       .select((eb) => eb('channel', '=', CHANNEL_THAT_REPORTS_READS).$castTo<boolean>().as('reportsRead'))
@@ -83,7 +92,7 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
     const found = await findPage(ByPageKey.parse(request.params).key);
     if (!found) return sendGonePage(request, reply);
     const { headers, html } = messagePage(
-      { ...found, files: describeFiles(core, found.files) },
+      { ...found, files: describeFiles(core, found.files, { memberId: found.recipientId }) },
       await panelOf(found),
       questionOf(found),
     );

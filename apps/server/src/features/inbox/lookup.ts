@@ -22,7 +22,10 @@ const selectEarlier = statement<{ id: string; earlierIds: string[] }>(`
 
 export async function findMessages(needs: Needs, userId: string, ids: string[]) {
   const rows = await selectMessages(needs.db, userId).where('messageId', '=', anyOf(ids)).execute();
-  return rows.map(({ files, ...row }) => ({ ...toMessage(row), attachments: describeFiles(needs, files) }));
+  return rows.map(({ files, ...row }) => ({
+    ...toMessage(row),
+    attachments: describeFiles(needs, files, { memberId: row.team && userId }),
+  }));
 }
 
 /** Gives a folded message the latest of the occurrences before it. */
