@@ -64,10 +64,12 @@ test(
         },
         read: () => handle(read),
         acknowledge: () => handle(acknowledge),
-        quiet: () =>
-          (model.isQuiet = !model.isQuiet)
+        quiet() {
+          model.isQuiet = !model.isQuiet;
+          return model.isQuiet
             ? user.call(setQuietHours, { body: { start: '00:00', end: '23:59' } })
-            : user.call(clearQuietHours),
+            : user.call(clearQuietHours);
+        },
         outage: () => setOutage(!model.isOut),
         restart: () => world.restart(),
         pause: () => settle(45, 45),
@@ -161,11 +163,13 @@ test(
           await team.remove(order.splice(order.indexOf(leaver), 1)[0]);
           if (model.state === 'acknowledged' && model.holder === leaver) startFiring();
         },
-        mute: () =>
-          team.asAdmin.call((model.isMuted = !model.isMuted) ? mute : unmute, {
+        mute() {
+          model.isMuted = !model.isMuted;
+          return team.asAdmin.call(model.isMuted ? mute : unmute, {
             params: { id: team.tokenId },
             body: {},
-          }),
+          });
+        },
         pause: () => wait(world, 301),
       };
 

@@ -32,7 +32,7 @@ export async function connectUptimeKuma(page: Page, world, user) {
 export async function findWebhook(page: Page, role: 'button' | 'link') {
   const rows = page.getByRole(role, { name: /^(App push|Gotify|Webhook|Matrix)/ });
   const search = page.getByRole('searchbox', { name: 'Search channels' });
-  await expect(rows).toHaveText([/App push/, /Gotify/, /Webhook/, /Matrix/]);
+  await expect(rows).toHaveText([/Gotify/, /App push/, /Webhook/, /Matrix/]);
   await search.fill('pager');
   await expect(shown(page, 'No such channel')).toBeVisible();
   await search.fill('Web hook');

@@ -30,18 +30,23 @@ async function countBreaches(evidence: Evidence) {
   const { database, acknowledged, unconfirmed, clients, arrivals } = evidence;
   const waiting = await database.query('select id from scheduled_sends');
   const entries = await database.query(
-    'select id, e.user_id as "userId", e.state, title, key, created_at as "createdAt" from inbox_entries e join messages on id = message_id',
+    'select id, e.user_id as "userId", e.team_id as "teamId", e.state, title, key, created_at as "createdAt" from inbox_entries e join messages on id = message_id',
   );
   const [{ unfinished }] = await database.query(
     "select count(*)::int as unfinished from deliveries where status <> 'delivered'",
   );
+  const [{ unshared }] = await database.query(`
+    select count(*)::int as unshared from messages m join team_members t on t.team_id = m.user_id
+    where not exists (select from inbox_entries where message_id = m.id and user_id = t.user_id)`);
   const taken = new Set(arrivals.flatMap(({ id, wasTaken }) => (wasTaken ? id : [])));
   const promised = new Set(acknowledged.map(({ id, userId }) => id + userId));
   const stored = new Set(entries.map(({ id, userId }) => id + userId));
-  const unpromised = entries.filter(({ id, userId }) => !promised.has(id + userId)).map(({ title }) => title);
+  const unpromised = entries
+    .filter(({ id, userId, teamId }) => !teamId && !promised.has(id + userId))
+    .map(({ title }) => title);
   const times = new Map(acknowledged.map(({ id, sendAt }) => [id, sendAt ? Date.parse(sendAt) : 0]));
   const listed = entries.filter(({ state }) => state === 'listed');
-  const listedKeys = listed.flatMap(({ key }) => key ?? []);
+  const listedKeys = listed.flatMap(({ key, userId }) => (key ? key + userId : []));
   const listedByUser = Map.groupBy(listed, ({ userId }) => userId);
   const overClients = (count: (client: Evidence['clients'][number], inbox: Set<string>) => number) =>
     clients.reduce(
@@ -53,6 +58,7 @@ async function countBreaches(evidence: Evidence) {
     'acknowledged sends lost': promised.difference(stored).size,
     'inbox entries doubled': unpromised.length - unconfirmed.intersection(new Set(unpromised)).size,
     'delayed sends that went out early': entries.filter(({ id, createdAt }) => createdAt < (times.get(id) ?? 0)).length,
+    "teams' messages that a member lacks": unshared as number,
     'keys with more than one inbox row': listedKeys.length - new Set(listedKeys).size,
     'entries that a client missed': overClients(({ seen }, inbox) => inbox.difference(new Set(seen)).size),
     'entries that a client got twice': overClients(({ seen }) => seen.length - new Set(seen).size),
@@ -87,6 +93,9 @@ export async function overlookedFaults(evidence: Evidence) {
   await plantFileFaults(evidence);
   const early = acknowledged.findLast(({ sendAt }) => sendAt);
   await database.query("update messages set created_at = 'epoch' where id = $1", [early!.id]);
+  await database.query(
+    'delete from inbox_entries where ctid = (select ctid from inbox_entries where team_id is not null limit 1)',
+  );
   clients[0]!.seen = ['no longer listed', 'no longer listed'];
   const arrivals = [...evidence.arrivals.filter(({ id }) => id !== stuck!.id), { id: older!.id, wasTaken: true }];
   return Object.entries(await countBreaches({ ...evidence, arrivals })).flatMap(([promise, count]) =>

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { MINUTE } from '@multipush/server/outside/clock';
 import { createDeployment } from '../world/deployment.ts';
-import { seedUsers } from '../world/population.ts';
+import { seedTeams, seedUsers } from '../world/population.ts';
 import { check, overlookedFaults, OVERTAKEN } from './checker.ts';
 import { startCluster } from './cluster.ts';
 import { fileOf } from './files.ts';
@@ -12,6 +12,7 @@ import { startSyncingClient } from './syncing-client.ts';
 
 const USERS = 200;
 const SYNCING_CLIENTS = 20;
+const TEAMS = 10;
 const TIME_TO_SETTLE = 5 * MINUTE;
 
 async function run() {
@@ -20,6 +21,11 @@ async function run() {
   await using deployment = await createDeployment({ SEND_RATE_PER_MINUTE: '100000' });
   const cluster = await startCluster(deployment);
   const users = await seedUsers(deployment, { users: USERS, webhooks: [receiver.url] });
+  // The teams overlap, and their members are the users whose clients sync.
+  const teams = users
+    .slice(SYNCING_CLIENTS, SYNCING_CLIENTS + TEAMS)
+    .map(({ id }, index) => ({ id, memberIds: users.slice(index, index + 5).map((member) => member.id) }));
+  await seedTeams(deployment, teams);
   const clients = users
     .slice(0, SYNCING_CLIENTS)
     .map((user, index) => startSyncingClient(cluster.urls, user, `client ${index}`));
@@ -55,6 +61,7 @@ async function run() {
     keyedSends: acknowledged.filter(({ key }) => key).length,
     sendsWithFiles: acknowledged.filter(({ title }) => fileOf(title)).length,
     delayedSends: acknowledged.filter(({ sendAt }) => sendAt).length,
+    teamSends: acknowledged.filter(({ userId }) => teams.some(({ id }) => id === userId)).length,
     unconfirmedSends: unconfirmed.size,
     tokenEdits,
     triesRepeatedAfter: setbacks,

@@ -1,14 +1,17 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { acknowledgeAlert } from '@multipush/contract/alerts';
 import { updateToken } from '@multipush/contract/tokens';
 import { wait } from '../alerting/scene.ts';
 import { chromiumArgs, lightChromiumPath } from '../browser/chromium.ts';
+import { openAppAt, pages } from '../browser/open-app.ts';
 import { bindAddress, bindingOf } from '../channels/bound/binding.ts';
 import { worldWithMail } from '../dialects/mail.ts';
 import { test } from '../dialects/reader.ts';
+import { setUpTeam } from '../teams/scene.ts';
+import { worldWith } from '../world/fixture.ts';
 import { freePort } from '../world/ports.ts';
 import { program, scratchFolder } from './programs.ts';
 
@@ -171,6 +174,39 @@ async function expectFiringThenResolved(integration: string, user, { report, met
   await succeeds(metrics, integration, 2);
   expect(await user.latest()).toMatchObject({ title: '[RESOLVED] DiskFull (db-1 critical)', text });
 }
+
+it('in a team of three, the one on call rings and then the next, who acknowledges in Chromium for all to see', async () => {
+  const world = await worldWith({ pages, startAt: new Date().toISOString() });
+  const { people, team, rung, rungAfter } = await setUpTeam(world);
+  const { report } = await startAlertmanager({
+    webhook_configs: [{ url: `${world.url}/hooks/alertmanager/${team.token}` }],
+  });
+  await using browser = await chromium.launch({ executablePath: lightChromiumPath, args: chromiumArgs });
+  const phones = [];
+  for (const { address } of people) {
+    phones.push(await browser.newPage());
+    await openAppAt(phones.at(-1), world.url, {}, (await world.signIn({ address })).session);
+  }
+  const allSee = (text) =>
+    Promise.all(phones.map((phone) => phone.getByText(text).filter({ visible: true }).first().waitFor()));
+  const [firing, resolved] = ['Firing: DiskFull (db-1)', 'Resolved: DiskFull (db-1)'];
+
+  await report(alert('db-1'));
+  await allSee(firing);
+  expect(await rung()).toEqual([`Ana: ${firing}`]);
+  await phones[0].getByTestId('message').filter({ hasText: firing }).click();
+  expect(await rungAfter({ minutes: 5 })).toEqual([`Ana: ${firing}`]);
+  expect(await rungAfter({ minutes: 5 })).toEqual([`Bo: ${firing}`]);
+
+  await phones[1].getByTestId('message').filter({ hasText: firing }).click();
+  await phones[1].getByRole('button', { name: 'Acknowledge' }).click();
+  await allSee('Acknowledged by Bo');
+  expect(await rungAfter({ minutes: 10 })).toEqual([]);
+
+  await report(alert('db-1', new Date()));
+  await allSee(/^Resolved/);
+  expect(await rung()).toEqual([`Ana: ${resolved}`, `Bo: ${resolved}`]);
+}, 120_000);
 
 test('its Slack receiver sends too, and counts our reply as a success', async ({ world, user }) => {
   const { report, metrics } = await startAlertmanager({

@@ -12,7 +12,7 @@ import { actingFor, formTeam } from './scene.ts';
 /** Opening a route to a team's members is a decision that must also be written here. */
 const FOR_MEMBERS = [
   /^GET \/api\/(tokens|channels|targets|instances|heartbeats|rules|alerting|alerts|sends|scheduled|files|stats(\/alerts)?)$/,
-  /^GET \/api\/(heartbeats\/:id\/(calls|output)|messages\/:id\/(deliveries|timeline)|teams\/:id(\/shifts)?)$/,
+  /^GET \/api\/(tokens\/:id\/refusals|heartbeats\/:id\/(calls|output)|messages\/:id\/(deliveries|timeline)|teams\/:id(\/shifts)?)$/,
   /^POST \/api\/(messages\/:id\/(acknowledge|snooze|resolve|hand-over)|rules\/preview|teams\/:id\/feed)$/,
   // Their own alone, which the routes check themselves.
   /^\w+ \/api\/teams\/:id\/(members\/:userId|handles)$/,
@@ -82,9 +82,17 @@ afterAll(async () => {
 async function* answersTo(caller, isTried = (_route) => true) {
   for (const route of world.routes.filter((each) => each.access !== 'public' && each !== signOut && isTried(each))) {
     const named = [...route.path.matchAll(/([\w-]*)\/:(\w+)/g)];
-    const params = Object.fromEntries(named.map(([, parent, name]) => [name, idsByParent[parent] ?? team.id]));
+    const params = Object.fromEntries(
+      named.map(([, parent, name]) => [name, idsByParent[parent] ?? (parent === 'ntfy' ? 'inbox' : team.id)]),
+    );
     const aimed = { ...BODY, ids: [idsByParent.messages], teamId: team.id, userId: idsByParent.members };
-    const { status, body } = await caller.request(route, { params, body: route.method === 'GET' ? undefined : aimed });
+    // A subscription would never end.
+    const query = route.path.startsWith('/ntfy') ? { poll: 1 } : {};
+    const { status, body } = await caller.request(route, {
+      params,
+      query,
+      body: route.method === 'GET' ? undefined : aimed,
+    });
     yield { route, call: `${route.method} ${route.path}`, status, text: JSON.stringify(body) };
   }
 }

@@ -11,7 +11,9 @@ function nextStepOf(alert: Alert) {
   const time = nextStepTime(alert);
   if (!time || alert.heldUntil) return null;
   const steps = stepsDueBy(alert, time);
-  return { dueAt: iso(time), channels: channelsOf(steps), to: steps.at(-1)?.to };
+  const { to } = steps.at(-1) ?? {};
+  const standIn = (to ?? 'oncall') === 'oncall' && alert.handedTo;
+  return { dueAt: iso(time), channels: channelsOf(steps), to: standIn || to };
 }
 
 function holderOf({ acknowledgedBy, handedTo, holderName: name, handoverNote: note }: Alert) {

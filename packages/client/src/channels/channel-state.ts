@@ -1,21 +1,23 @@
 import type { ChannelInfo } from '@multipush/contract/channels';
-import { useActingTeam, useActingWords } from '../teams/acting.ts';
+import type { Team } from '@multipush/contract/teams';
 import { matchesSearch } from '../forms/search.ts';
+import { useActingTeam, useActingWords } from '../teams/acting.ts';
 import type { Tone } from '../theme.ts';
 import { useChannelWords } from './words.ts';
 
-const GROUPS = ['inUse', 'personal', 'withInstances', 'unavailableGroup'] as const;
+const GROUPS = ['inUse', 'personal', 'toMembers', 'withInstances', 'unavailableGroup'] as const;
 
-function groupOf({ state, setup }: ChannelInfo): (typeof GROUPS)[number] {
+function groupOf({ state, setup }: ChannelInfo, team?: Team): (typeof GROUPS)[number] {
   if (state === 'unavailable') return 'unavailableGroup';
-  if (state === 'ready' || setup === 'devices') return 'inUse';
-  return setup === 'instances' ? 'withInstances' : 'personal';
+  if (state === 'ready') return 'inUse';
+  if (setup === 'instances') return 'withInstances';
+  return team ? 'toMembers' : 'personal';
 }
 
 /** Each group's `name` is a key of the channel words. */
-export function groupChannels(channels: ChannelInfo[], search: string) {
+export function groupChannels(channels: ChannelInfo[], search: string, team?: Team) {
   const found = channels.filter(({ type, name }) => matchesSearch(search, [type, name.en, name.zh]));
-  return GROUPS.map((name) => ({ name, channels: found.filter((channel) => groupOf(channel) === name) })).filter(
+  return GROUPS.map((name) => ({ name, channels: found.filter((channel) => groupOf(channel, team) === name) })).filter(
     (group) => group.channels.length > 0,
   );
 }

@@ -23,9 +23,11 @@ export function useAlertStats() {
         { label: t('toAcknowledge'), value: spanText(timeToAcknowledge) },
         { label: t('toResolve'), value: spanText(timeToResolve) },
       ],
-      weeks: weeks.map(({ date, alerts }) => {
-        const label = dayjs(date).format('M/D');
-        return { label, alerts, share: alerts / most, description: t('weekOf', { date: label, alerts }) };
+      weeks: weeks.map(({ date, alerts }, index) => {
+        const day = dayjs(date).format('M/D');
+        // A narrow screen has room for every other date.
+        const label = index % 2 ? day : '\u00a0';
+        return { date, label, alerts, share: alerts / most, description: t('weekOf', { date: day, alerts }) };
       }),
       noisiest,
     };

@@ -35,7 +35,7 @@ function valuesOf({ rota, members }: Team) {
   };
 }
 
-export function useRotaForm(team: Team, onSaved: () => void) {
+export function useRotaForm(team: Team) {
   const form = useSchemaForm(RotaValues, { defaultValues: valuesOf(team) });
   const { mutateAsync } = useRouteMutation(setRota, { refreshes: ['teams'] });
   const { value, onChange } = useController({ control: form.control, name: 'userIds' }).field;
@@ -54,10 +54,11 @@ export function useRotaForm(team: Team, onSaved: () => void) {
     others: team.members
       .filter(({ userId }) => !userIds.includes(userId))
       .map(({ userId, name }) => ({ userId, name, putOn: () => onChange([...userIds, userId]) })),
-    save: form.submit(async (values) => {
-      if (isChanged) await mutateAsync({ params: { id: team.id }, body: { ...values, userIds } });
-      onSaved();
-    }),
+    save: (onSaved: () => void) =>
+      form.submit(async (values) => {
+        if (isChanged) await mutateAsync({ params: { id: team.id }, body: { ...values, userIds } });
+        onSaved();
+      }),
   };
 }
 

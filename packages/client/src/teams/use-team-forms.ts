@@ -44,14 +44,15 @@ export function useMemberForm({ id }: Team, { userId, name, role }: Member, onSa
   };
 }
 
-export function useTeamLadderForm({ id, ladder }: Team, onSaved: () => void) {
+export function useTeamLadderForm({ id, ladder }: Team) {
   const form = useSchemaForm(LadderValues, { defaultValues: { steps: stepRowsOf(ladder) } });
   const { mutateAsync } = useRouteMutation(routes.updateTeam, { refreshes: ['teams'] });
   const { isDirty } = form.formState;
-  const save = form.submit(async ({ steps }) => {
-    if (isDirty) await mutateAsync({ params: { id }, body: { ladder: steps.map(stepOfRow) } });
-    onSaved();
-  });
+  const save = (onSaved: () => void) =>
+    form.submit(async ({ steps }) => {
+      if (isDirty) await mutateAsync({ params: { id }, body: { ladder: steps.map(stepOfRow) } });
+      onSaved();
+    });
   return { form, save };
 }
 

@@ -2,6 +2,7 @@ import { groupChannels, useChannelState } from '@multipush/client/channels/chann
 import { useChannels } from '@multipush/client/channels/use-channels';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useLocalized } from '@multipush/client/i18n/words';
+import { useActingTeam } from '@multipush/client/teams/acting';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import { SearchX } from 'lucide-react';
 import { useState } from 'react';
@@ -18,10 +19,11 @@ import { ChannelPane } from './ChannelPane.tsx';
 export function ChannelsPage() {
   const t = useChannelWords();
   const query = useChannels();
+  const team = useActingTeam();
   const { id } = useParams();
   const current = query.data?.find(({ type }) => type === id) ?? query.data?.[0];
   const [search, setSearch] = useState('');
-  const found = { ...query, data: query.data && groupChannels(query.data, search) };
+  const found = { ...query, data: query.data && groupChannels(query.data, search, team) };
   const list = (
     <QueryState query={found} empty={{ icon: SearchX, title: t('noMatch'), hint: t('noMatchHint') }}>
       {(groups) =>

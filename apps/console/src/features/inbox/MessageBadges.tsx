@@ -26,7 +26,7 @@ export function MessageBadges({
       {attachmentCount > 0 && <ToneBadge icon={Paperclip}>{fileWords('count', { count: attachmentCount })}</ToneBadge>}
       {team && (
         <ToneBadge tone="accent" icon={Users} mayShrink>
-          {team.name}
+          {[team.name, source].filter(Boolean).join(' · ')}
         </ToneBadge>
       )}
       {topicId && (
@@ -34,7 +34,7 @@ export function MessageBadges({
           {source ?? t('topic')}
         </ToneBadge>
       )}
-      {!topicId && source && <Fact icon={KeyRound} text={source} />}
+      {!topicId && !team && source && <Fact icon={KeyRound} text={source} />}
     </>
   );
 }

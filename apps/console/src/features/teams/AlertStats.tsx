@@ -28,8 +28,8 @@ export function AlertStats() {
               ))}
             </SimpleGrid>
             <Group grow align="end" gap={4} wrap="nowrap">
-              {weeks.map(({ label, alerts, share, description }) => (
-                <Stack key={label} role="img" aria-label={description} align="center" gap={4}>
+              {weeks.map(({ date, label, alerts, share, description }) => (
+                <Stack key={date} role="img" aria-label={description} align="center" gap={4}>
                   <Text size="xs" fw={600}>
                     {alerts}
                   </Text>

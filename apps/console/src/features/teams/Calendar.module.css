@@ -36,7 +36,7 @@
   justify-content: space-between;
   column-gap: 4px;
   margin-top: 2px;
-  padding: 2px min(6px, 6%);
+  padding: 2px 6px;
   border-radius: 6px;
   background: var(--subtle);
   color: var(--text);
@@ -50,5 +50,16 @@
     box-shadow: inset 0 0 0 1px var(--accent);
     color: var(--accent);
     font-weight: 600;
+  }
+}
+@container (max-width: 480px) {
+  .calendar :is(th, td) {
+    padding-inline: 1px;
+    text-align: center;
+  }
+  .shift {
+    justify-content: center;
+    padding-inline: 0;
+    font-size: 10px;
   }
 }

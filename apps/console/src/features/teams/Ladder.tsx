@@ -30,9 +30,9 @@ export function Ladder({ team }: { team: Team }) {
 
 function LadderDialog({ team, onClose }: { team: Team; onClose: () => void }) {
   const t = useTeamWords();
-  const { form, save } = useTeamLadderForm(team, onClose);
+  const { form, save } = useTeamLadderForm(team);
   return (
-    <FormDialog title={t('editLadder')} form={form} onSubmit={save} onClose={onClose}>
+    <FormDialog title={t('editLadder')} form={form} onSubmit={save(onClose)} onClose={onClose}>
       <FormProvider {...form}>
         <LadderField emptyHint={t('ladderHint')} />
       </FormProvider>

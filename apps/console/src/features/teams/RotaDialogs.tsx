@@ -15,10 +15,10 @@ interface Props {
 
 export function RotaDialog({ team, onClose }: Props) {
   const t = useRotaWords();
-  const { form, order, others, save } = useRotaForm(team, onClose);
+  const { form, order, others, save } = useRotaForm(team);
   const { control } = form;
   return (
-    <FormDialog title={t(team.rota ? 'editRota' : 'setUpRota')} form={form} onSubmit={save} onClose={onClose}>
+    <FormDialog title={t(team.rota ? 'editRota' : 'setUpRota')} form={form} onSubmit={save(onClose)} onClose={onClose}>
       <Input.Wrapper label={t('order')} labelElement="div" description={t('orderHint')}>
         {order.map(({ name, moveUp, takeOff }, index) => (
           <Paper key={index} withBorder radius="md" ps="md" mb={4}>

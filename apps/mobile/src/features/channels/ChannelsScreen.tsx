@@ -3,6 +3,7 @@ import { useChannels } from '@multipush/client/channels/use-channels';
 import { useChannelWords } from '@multipush/client/channels/words';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
+import { useActingTeam } from '@multipush/client/teams/acting';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Group } from '../../ui/Group.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -13,8 +14,9 @@ import { ChannelRow } from './ChannelRow.tsx';
 export function ChannelsScreen({ navigation }: ScreenProps<'Channels'>) {
   const t = useChannelWords();
   const query = useChannels();
+  const team = useActingTeam();
   const [search, setSearch] = useState('');
-  const found = { ...query, data: query.data && groupChannels(query.data, search) };
+  const found = { ...query, data: query.data && groupChannels(query.data, search, team) };
   return (
     <Screen title={t('title')} onRefresh={query.refetch}>
       <SearchField label={t('search')} value={search} onChange={setSearch} />

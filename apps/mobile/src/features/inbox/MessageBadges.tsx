@@ -32,10 +32,11 @@ export function MessageBadges({ item: { priority, topicId, team, source, attachm
           <Badge label={String(attachmentCount)} icon={Paperclip} />
         </Stack>
       )}
-      {team && <Badge label={team.name} tone="accent" icon={Users} />}
+      {team && <Badge label={[team.name, source].filter(Boolean).join(' · ')} tone="accent" icon={Users} />}
       {topicId ? (
         <Badge label={source ?? t('topic')} tone="accent" icon={Rss} />
       ) : (
+        !team &&
         source !== null && (
           <Stack row gap="xs" style={{ flexShrink: 1 }}>
             <Icon icon={KeyRound} size={12} />

@@ -40,8 +40,8 @@ export function AlertStats() {
               ))}
             </Stack>
             <Stack row align="flex-end" style={{ marginHorizontal: -space.md }}>
-              {weeks.map(({ label, alerts, share, description }) => (
-                <Stack key={label} grow role="img" accessible aria-label={description} align="center" gap="xs">
+              {weeks.map(({ date, label, alerts, share, description }) => (
+                <Stack key={date} grow role="img" accessible aria-label={description} align="center" gap="xs">
                   <Text variant="caption" strong tabular>
                     {alerts}
                   </Text>

@@ -3,9 +3,11 @@ import { useRotaWords } from '@multipush/client/teams/rota-words';
 import { type CalendarDay, useCalendar, useSpanText } from '@multipush/client/teams/use-rota';
 import { radius, space } from '@multipush/client/theme';
 import type { Team } from '@multipush/contract/teams';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 import { useUser } from '../../state/user.ts';
+import { Icon } from '../../ui/Icon.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
@@ -25,10 +27,15 @@ export function Calendar({ team }: { team: Team }) {
         <>
           <Pressable
             role="button"
-            aria-label={t('calendar')}
             onPress={() => setShowsList(true)}
             style={({ pressed }) => [styles.calendar, pressed && styles.pressed]}
           >
+            <View style={styles.heading}>
+              <Text variant="secondary" color="muted" strong>
+                {t('calendar')}
+              </Text>
+              <Icon icon={ChevronRight} size={16} />
+            </View>
             <View style={styles.week}>
               {weeks[0]?.map(({ date }) => (
                 <Text key={date} variant="caption" color="muted" centered numberOfLines={1} style={styles.weekday}>
@@ -74,6 +81,7 @@ function Day({ label, isToday, longest }: CalendarDay) {
 const useStyles = makeStyles((colors) => ({
   calendar: { padding: space.sm, gap: 2 },
   pressed: { opacity: 0.7 },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: space.sm },
   week: { flexDirection: 'row', gap: 2 },
   weekday: { flex: 1, paddingVertical: space.xs },
   day: { flex: 1, paddingVertical: space.xs, borderRadius: radius.badge, borderWidth: 1, borderColor: 'transparent' },

@@ -12,11 +12,11 @@ import { LadderField } from '../sending/RoutingFields.tsx';
 export function LadderEditorScreen({ route }: ScreenProps<'LadderEditor'>) {
   const { team } = route.params;
   const t = useTeamWords();
-  const { form, save } = useTeamLadderForm(team, () => leave());
+  const { form, save } = useTeamLadderForm(team);
   const leave = useDiscardGuard(form.formState.isDirty);
   return (
     <ActingFor team={team}>
-      <Screen title={t('editLadder')} footer={<Submit form={form} onSubmit={save} />}>
+      <Screen title={t('editLadder')} footer={<Submit form={form} onSubmit={save(leave)} />}>
         <Group padded>
           <FormProvider {...form}>
             <LadderField emptyHint={t('ladderHint')} />

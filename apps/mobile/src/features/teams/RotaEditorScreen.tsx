@@ -20,11 +20,14 @@ import { WallTimeField } from './WallTimeField.tsx';
 export function RotaEditorScreen({ route: { params } }: ScreenProps<'RotaEditor'>) {
   const t = useRotaWords();
   const team = useTeams().data?.find(({ id }) => id === params.team.id) ?? params.team;
-  const { form, order, others, save } = useRotaForm(team, () => leave());
+  const { form, order, others, save } = useRotaForm(team);
   const leave = useDiscardGuard(form.formState.isDirty);
   const { control } = form;
   return (
-    <Screen title={t(params.team.rota ? 'editRota' : 'setUpRota')} footer={<Submit form={form} onSubmit={save} />}>
+    <Screen
+      title={t(params.team.rota ? 'editRota' : 'setUpRota')}
+      footer={<Submit form={form} onSubmit={save(leave)} />}
+    >
       <Group title={t('order')} footer={t('orderHint')}>
         {order.map(({ name, moveUp, takeOff }, index) => (
           <Stack key={index} row style={{ padding: space.xs, paddingStart: space.lg }}>
