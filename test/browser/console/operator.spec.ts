@@ -93,7 +93,7 @@ test("providers are tested, and health counts everyone's failures without their 
   await expect(section(page, 'Push')).toContainText('None of your devices');
   await button(page, 'Test Email (SMTP)').click();
   await dialogButton(page, 'Send test').click();
-  await expect(section(page, 'Email and SMS')).toContainText('It accepted the test');
+  await expect(section(page, 'Email, SMS and calls')).toContainText('It accepted the test');
   expect(world.smtp.sent).toMatchObject([{ to: [OPS] }]);
   await expectAccessible(page);
 
