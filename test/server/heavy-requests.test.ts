@@ -134,7 +134,7 @@ test.for([
   ['6,000 keys', '/mcp?token=TOKEN', () => keys(6000), {}, /at most 5000 values/],
   ['201 fields', '/api/send', () => keys(201), {}, /at most 200 fields/],
   ['endless depth', '/hooks/json/TOKEN', () => '{"a":'.repeat(500_000), AS_CURL, /at most 64 levels/],
-  ['200,000 channels', '/api/send?token=TOKEN', () => `title=a&channels=${'app,'.repeat(200_000)}`, AS_CURL, /<=20/],
+  ['200,000 channels', '/api/send?token=TOKEN', () => `title=a&channels=${'app,'.repeat(200_000)}`, AS_CURL, /<=30/],
   ['a million fields', '/gotify/message', () => 'a=1&'.repeat(1_000_000), AS_CURL, /at most 200 fields/],
   [
     '100,000 parts',

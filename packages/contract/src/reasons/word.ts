@@ -28,7 +28,9 @@ export function wordReason(reason: Reason, language: Language): Explanation {
   const name = providerNames[provider]?.[language] ?? provider;
   const parameters: Record<string, string> = { provider: name, setting, value };
   function fill(template: string) {
-    const filled = template.replace(/\{(\w+)\}/g, (_, key: string) => parameters[key] ?? '');
+    const filled = template.includes('{')
+      ? template.replace(/\{(\w+)\}/g, (_, key: string) => parameters[key] ?? '')
+      : template;
     return language === 'zh' && code !== 'legacy' ? spaced(filled) : filled;
   }
 
