@@ -20,8 +20,9 @@ export function measure(text: string, unit: Limit['unit']): number {
   }
 }
 
-/** No unit packs more than two UTF-16 units into one, so a far longer text need not be measured. */
-export const fits = (text: string, { max, unit }: Limit) => text.length <= 2 * max && measure(text, unit) <= max;
+/** A UTF-16 unit is from half to six of any other, so a far shorter or longer text need not be measured. */
+export const fits = (text: string, { max, unit }: Limit) =>
+  6 * text.length <= max || (text.length <= 2 * max && measure(text, unit) <= max);
 
 /** Nothing joins two ASCII or Chinese characters, so most cuts need no segmenting. */
 const NEVER_JOINED = /^[ -~\u4e00-\u9fff]{2}$/;
@@ -54,6 +55,9 @@ export function clip(text: string, limit: Limit): string {
   if (!fits(ELLIPSIS, limit)) return '';
   // Half a surrogate pair would measure more than the whole pair in JSON.
   const start = (length: number) => text.slice(0, length).replace(/[\ud800-\udbff]$/, '');
-  const length = largest(Math.min(text.length, 2 * limit.max), (n) => fits(start(n) + ELLIPSIS, limit));
+  const isOneUnitEach = limit.unit === 'characters' && !/[\ud800-\udbff]/.test(text.slice(0, limit.max));
+  const length = isOneUnitEach
+    ? limit.max - 1
+    : largest(Math.min(text.length, 2 * limit.max), (n) => fits(start(n) + ELLIPSIS, limit));
   return graphemePrefix(text, length).trimEnd() + ELLIPSIS;
 }

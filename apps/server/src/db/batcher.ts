@@ -3,6 +3,7 @@ import { isOutage } from './database.ts';
 
 interface Waiting<Item, Result> {
   item: Item;
+  key: unknown;
   resolve(result: Result): void;
   reject(error: unknown): void;
 }
@@ -23,7 +24,8 @@ export function createBatcher<Item, Result>(
   keyOf?: (item: Item) => unknown,
 ) {
   let queue: Waiting<Item, Result>[] = [];
-  const underway = new Set<Waiting<Item, Result>[]>();
+  let underway = 0;
+  const busyKeys = new Set<unknown>();
 
   async function settle(batch: Waiting<Item, Result>[]) {
     try {
@@ -41,21 +43,24 @@ export function createBatcher<Item, Result>(
   }
 
   function takeBatch() {
-    if (underway.size === 0) return queue.splice(0, MAX_SIZE);
-    if (!keyOf || underway.size === MAX_UNDERWAY || queue.length < WORTH_OVERLAPPING) return [];
+    if (underway === 0) return queue.splice(0, MAX_SIZE);
+    if (!keyOf || underway === MAX_UNDERWAY || queue.length < WORTH_OVERLAPPING) return [];
 
-    const busyKeys = new Set([...underway].flat().map(({ item }) => keyOf(item)));
-    const free = new Set(queue.filter(({ item }) => !busyKeys.has(keyOf(item))).slice(0, MAX_SIZE));
-    if (free.size < WORTH_OVERLAPPING) return [];
-    queue = queue.filter((waiting) => !free.has(waiting));
-    return [...free];
+    const free: typeof queue = [];
+    const rest: typeof queue = [];
+    for (const waiting of queue) (free.length < MAX_SIZE && !busyKeys.has(waiting.key) ? free : rest).push(waiting);
+    if (free.length < WORTH_OVERLAPPING) return [];
+    queue = rest;
+    return free;
   }
 
   async function runBatches() {
     for (let batch = takeBatch(); batch.length > 0; batch = takeBatch()) {
-      underway.add(batch);
+      underway++;
+      for (const { key } of batch) busyKeys.add(key);
       await settle(batch);
-      underway.delete(batch);
+      for (const { key } of batch) busyKeys.delete(key);
+      underway--;
     }
   }
 
@@ -63,7 +68,7 @@ export function createBatcher<Item, Result>(
 
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
-      queue.push({ item, resolve, reject });
+      queue.push({ item, key: keyOf?.(item), resolve, reject });
       // The database can start on these while the rest of this turn's items are on their way here.
       if (keyOf && queue.length % WORTH_OVERLAPPING === 0) void runBatches();
       runAtEndOfTurn();

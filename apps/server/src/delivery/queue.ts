@@ -59,9 +59,10 @@ const ENTERING = `
     ) as place (waits_for)
   )`;
 
-const insert = jsonStatement<{ id: string }>(
-  `select id from entering where "waitsFor" = 'result' and waits_for = 'earlier'`,
-  `${ENTERING}, stored as (
+const inserting = (alongside = 'also as (select)') =>
+  jsonStatement<{ id: string }>(
+    `select id from (select count(*) from also) as done left join entering on "waitsFor" = 'result' and waits_for = 'earlier'`,
+    `${alongside}, ${ENTERING}, stored as (
     insert into deliveries (
       id, message_id, user_id, target_id, alert_id, channel, instance_code, cause, status, error, note, loudness,
       waits_for, due_at, position, attempts, claim, is_notice, is_page, is_outdated, needs_follow_up, follows_default,
@@ -79,7 +80,7 @@ const insert = jsonStatement<{ id: string }>(
     on conflict (user_id, quarter, settled_later) do update set
       sent = c.sent + excluded.sent, delivered = c.delivered + excluded.delivered, failed = c.failed + excluded.failed
   )`,
-);
+  );
 
 const restart = statement(`
   with ${ENTERING}
@@ -90,8 +91,8 @@ const restart = statement(`
     needs_follow_up = "needsFollowUp" is true, failing_since = null, updated_at = ${NOW}
   from entering n where d.id = n.id`);
 
-function enter(write: typeof insert) {
-  return (tx: Connection, now: string, deliveries: NewDelivery[]) => {
+function enter(write: ReturnType<typeof inserting>) {
+  return (tx: Connection, now: string, deliveries: NewDelivery[], ...parameters: unknown[]) => {
     const lastInLine = new Map<string, NewDelivery>();
     for (const delivery of deliveries) {
       if (!delivery.alertId || !delivery.waitsFor) continue;
@@ -101,7 +102,7 @@ function enter(write: typeof insert) {
     }
     return Promise.all([
       lastInLine.size > 0 && hurryLines(tx, now, JSON.stringify([...lastInLine.values()].sort(byLine))),
-      deliveries.length > 0 ? write(tx, now, JSON.stringify(deliveries)) : [],
+      deliveries.length + parameters.length > 0 ? write(tx, now, JSON.stringify(deliveries), ...parameters) : [],
     ]).then(([, behind]) => {
       const ids = new Set(behind.map(({ id }) => id));
       if (ids.size > 0) for (const delivery of deliveries) if (ids.has(delivery.id)) delivery.waitsFor = 'earlier';
@@ -110,7 +111,10 @@ function enter(write: typeof insert) {
 }
 
 /** Their owners must be locked. One that was to be stored as claimed may come to wait for an earlier one instead. */
-export const addDeliveries = enter(insert);
+export const addDeliveries = enter(inserting());
+
+/** The same in one statement with other queries, of which the last is named `also`. Their parameters start at $3. */
+export const addDeliveriesWith = (queries: string) => enter(inserting(queries));
 
 /** The same, for deliveries that have ended and are to start again. */
 export const restartDeliveries = enter(restart);

@@ -8,7 +8,6 @@ import type { Connection, Db } from '../db/database.ts';
 import type { Account, Accounts, Token } from '../delivery/accounts.ts';
 import type { Claim, NewDelivery } from '../delivery/delivery.ts';
 import { describeDelivery } from '../delivery/describe.ts';
-import { addDeliveries } from '../delivery/queue.ts';
 import { findMember } from '../delivery/teams.ts';
 import type { Worker } from '../delivery/worker.ts';
 import { attachFiles, type Attaching } from '../files/handles.ts';
@@ -190,8 +189,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
     /** Sends every statement before it returns, so that a commit can follow at once. */
     store: () =>
       Promise.all([
-        addDeliveries(tx, time, deliveries),
-        senders.size > 0 && storeMessages(tx, time, [...senders], messages),
+        senders.size > 0 && storeMessages(tx, time, [...senders], messages, deliveries),
         files.length > 0 && attachFiles(tx, files),
         withActions.length > 0 && storeActions(vault, tx, now, withActions),
         schedule?.store(),

@@ -1,16 +1,18 @@
 import { statement, type Connection } from '../db/database.ts';
+import type { NewDelivery } from '../delivery/delivery.ts';
+import { addDeliveriesWith } from '../delivery/queue.ts';
 import { announcing, announcingToMany } from '../live/announce.ts';
 import type { Plan } from './plan.ts';
 import { isWorthStoring } from './rate.ts';
 import type { Sender } from './senders.ts';
 
-const store = statement(`
-  with inbox as (
+const store = addDeliveriesWith(`
+  inbox as (
     update inboxes i set seq = s.seq, unread = unread + (s.seq - i.seq), send_rates = s.rates
-    from jsonb_to_recordset($2) as s ("userId" uuid, seq bigint, rates text)
+    from jsonb_to_recordset($3) as s ("userId" uuid, seq bigint, rates text)
     where user_id = "userId"
   ), message as materialized (
-    select "userId" as user_id, * from jsonb_to_recordset($3) as m (
+    select "userId" as user_id, * from jsonb_to_recordset($4) as m (
       id uuid, "userId" uuid, seq bigint, "tokenId" uuid, "isNotice" boolean, source text, title text, content int[],
       "contentType" text, priority text, "requestedChannels" text[], url text, params text, key text, resolved boolean,
       "alertId" uuid, count int, "changedCount" int, fallback text[], "fallsBack" boolean, tags text[], rule jsonb)
@@ -19,21 +21,21 @@ const store = statement(`
       id, user_id, token_id, created_at, is_notice, source, title, content, content_type, priority, requested_channels,
       url, params, key, resolved, alert_id, count, changed_count, tags, rule, fallback, fell_back_at)
     select id, user_id, "tokenId", $1::timestamptz, "isNotice" is true, source, title,
-      convert_from(substring($4::bytea from content[1] for content[2]), 'UTF8'), "contentType", priority, "requestedChannels",
+      convert_from(substring($5::bytea from content[1] for content[2]), 'UTF8'), "contentType", priority, "requestedChannels",
       url, params::json, key, resolved is true, "alertId", coalesce(count, 1), "changedCount", tags, rule, fallback,
       case when "fallsBack" then $1::timestamptz end
     from message
   ), stored_entries as (
     insert into inbox_entries (message_id, user_id, seq) select id, user_id, seq from message
-  )
-  ${announcing('message', { type: 'inbox' })}`);
+  ), also as materialized (${announcing('message', { type: 'inbox' })})`);
 
-/** Stores many senders' messages in one statement. */
+/** Stores many senders' messages, with their deliveries, in one statement. */
 export function storeMessages(
   tx: Connection,
   now: string,
   senders: Sender[],
   messages: (Plan['message'] & { seq: number })[],
+  deliveries: NewDelivery[],
 ) {
   const time = Date.parse(now);
   const inboxes = senders.map(({ userId, seq, rates }) => ({
@@ -55,7 +57,7 @@ export function storeMessages(
       params: message.params && JSON.stringify(message.params),
     };
   });
-  return store(tx, now, JSON.stringify(inboxes), JSON.stringify(rows), contents);
+  return store(tx, now, deliveries, JSON.stringify(inboxes), JSON.stringify(rows), contents);
 }
 
 export interface MemberEntry {
