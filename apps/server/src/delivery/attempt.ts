@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { Reason } from '@multipush/contract/reasons';
-import type { Adapter, InstanceTarget, Pace } from '../channels/channel.ts';
+import { isReadByPeople, type Adapter, type InstanceTarget, type Pace } from '../channels/channel.ts';
 import { needsSignIn, type Letter, type TextFormat } from '../channels/letter.ts';
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
@@ -43,6 +43,7 @@ interface Endpoint {
 
 /** A longer body can take milliseconds to render. */
 const LONG_CONTENT = 5000;
+const REST_MS = 4;
 
 /** As long as a hosted page lasts. */
 const FILE_LINK_DAYS = 30;
@@ -143,10 +144,13 @@ export function createAttempter(
     }
 
     async function send(signal: AbortSignal) {
-      const digest = endpoint.format && (await gatherDigest(needs, delivery, own, endpoint.format));
+      const { format } = endpoint;
+      const digest = format && (await inUsersTurn(userId, () => gatherDigest(needs, delivery, own, format)));
       alongside = digest?.deliveries;
-      // A user gets one long rendering a turn of the event loop, so that everyone else's work goes on between them.
-      if (digest || own.content.length > LONG_CONTENT) await inUsersTurn(userId, () => nextTurn());
+      // A user's long renderings go one at a time, and everyone else's work goes on between them.
+      const isLong =
+        own.content.length > LONG_CONTENT && isReadByPeople(delivery.channel) && delivery.channel !== 'app';
+      if (digest || isLong) await inUsersTurn(userId, () => pause(REST_MS));
       const outcome = await endpoint.send(digest?.letter ?? own, signal);
       return digest && outcome.kind === 'delivered' ? { ...outcome, note: { code: 'in_digest' } as const } : outcome;
     }

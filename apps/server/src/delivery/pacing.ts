@@ -1,6 +1,7 @@
 import type { Pace } from '../channels/channel.ts';
 import type { Core } from '../core.ts';
 import { jsonStatement, statement } from '../db/database.ts';
+import { oneAtATime } from '../one-at-a-time.ts';
 import { dateIn, SECOND, withDeadline } from '../outside/clock.ts';
 import type { Outcome } from '../outside/outcome.ts';
 import { fingerprint } from '../vault.ts';
@@ -77,6 +78,9 @@ const countCall = ({ preparedDb, clock }: Needs, paces: Pace[], caller: Caller) 
     return waitMs;
   });
 
+/** So that one user's many targets take one connection between them. */
+const inUsersTurn = oneAtATime();
+
 /** Makes one outside call under a deadline, if the provider's limits leave room for it. */
 export async function callPaced<Answer extends Outcome>(
   needs: Needs,
@@ -86,7 +90,7 @@ export async function callPaced<Answer extends Outcome>(
   timeout?: number,
 ) {
   const [mainPace] = paces;
-  const afterMs = mainPace && (await countCall(needs, paces, caller));
+  const afterMs = mainPace && (await inUsersTurn(caller.userId, () => countCall(needs, paces, caller)));
   if (afterMs) return { kind: 'paced', afterMs } as const;
 
   const outcome = await withDeadline(needs.clock, call, timeout);

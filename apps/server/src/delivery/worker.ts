@@ -12,7 +12,7 @@ import { createSlots, type Call } from './slots.ts';
 
 /** Finds retries that have come due, and what another process has no room for. */
 const POLL_INTERVAL = SECOND / 2;
-const RESULTS_GATHER_MS = 30;
+const GATHER = { ms: 30, until: 100 };
 
 type Needs = AttemptNeeds & Pick<Core, 'background' | 'metrics'> & { accounts: Accounts };
 
@@ -30,7 +30,7 @@ export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now:
     );
     if (isMoreDue) poll.wake();
     // In a rush, the next results do better to gather than to pay for a commit each.
-    else if (batch.length > 1) await pause(RESULTS_GATHER_MS);
+    else if (batch.length > 1 && batch.length < GATHER.until) await pause(GATHER.ms);
     return batch;
   });
 
