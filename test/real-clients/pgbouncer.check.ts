@@ -31,7 +31,10 @@ async function startPgBouncer(databaseUrl, mode) {
     join(folder, 'pgbouncer.ini'),
   );
   const ended = running.catch(() => {});
-  onTestFinished(async () => void (running.child.kill('SIGKILL') && (await ended)));
+  onTestFinished(async () => {
+    running.child.kill('SIGKILL');
+    await ended;
+  });
 
   url.host = `127.0.0.1:${port}`;
   await expect.poll(() => query(url.href, 'select')).toHaveLength(1);

@@ -10,7 +10,7 @@ test('tags arrive however a script or another tool writes them', async ({ world 
   const authorization = `Bearer ${token}`;
   const kuma = { heartbeat: { status: 0 }, monitor: { tags: [{ name: 'env', value: 'prod' }, { name: 'web' }] } };
   const many = Array.from({ length: 30 }, (_, index) => `t${index}`);
-  const cases = [
+  const cases: [string, RequestInit, string[]][] = [
     [`/api/send?token=${token}&title=t`, {}, []],
     [`/api/send?token=${token}&title=t&tags=Prod, 数据库，prod;db &tags=eu`, {}, ['Prod', '数据库', 'db', 'eu']],
     ['/api/send', { headers: json, body: JSON.stringify({ token, title: 't', tags: [' a ', 7] }) }, ['a', '7']],

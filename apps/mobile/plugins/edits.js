@@ -1,5 +1,5 @@
 const { readFileSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
+const path = require('node:path');
 const { CodeGenerator, withDangerousMod } = require('expo/config-plugins');
 
 /** Puts `lines` before the first line that matches `anchor`, in place of those of an earlier prebuild. */
@@ -11,7 +11,7 @@ const withKeptPackages = (config, tag, packages) =>
   withDangerousMod(config, [
     'android',
     (mod) => {
-      const file = join(mod.modRequest.platformProjectRoot, 'app/proguard-rules.pro');
+      const file = path.join(mod.modRequest.platformProjectRoot, 'app/proguard-rules.pro');
       const rules = packages.flatMap((name) => [`-keep class ${name}.** { *; }`, `-dontwarn ${name}.**`]);
       writeFileSync(file, insert(readFileSync(file, 'utf8'), { tag, anchor: /^/, comment: '#' }, rules));
       return mod;

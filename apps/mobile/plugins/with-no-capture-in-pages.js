@@ -1,5 +1,5 @@
 const { readFileSync, rmSync, writeFileSync } = require('node:fs');
-const { dirname, join } = require('node:path');
+const path = require('node:path');
 const { withAppBuildGradle, withDangerousMod } = require('expo/config-plugins');
 const { insert, withText } = require('./edits.js');
 
@@ -8,10 +8,10 @@ const METHOD = /(public void onPermissionRequest\(final PermissionRequest reques
 const REFUSAL = 'request.deny(); // Multipush: pages get no camera or microphone';
 
 function patchLibrary(mod) {
-  const library = dirname(
+  const library = path.dirname(
     require.resolve('react-native-webview/package.json', { paths: [mod.modRequest.projectRoot] }),
   );
-  const file = join(library, 'android', SOURCE);
+  const file = path.join(library, 'android', SOURCE);
   const source = readFileSync(file, 'utf8');
   if (!METHOD.test(source)) throw new Error(`${file} has changed: see how it now answers onPermissionRequest`);
   // A package manager may share the file with other projects through a hard link.

@@ -57,7 +57,8 @@ export async function* partsOf(body: Chunks, contentType: string | undefined): A
   const parts: { stream: Readable; headers?: Headers }[] = [];
   const isWellFormed = Promise.withResolvers<boolean>();
   // A part is emptied after every slice, so with this much room the parser never pauses.
-  const parser = orMalformed(() => new Dicer({ boundary, maxHeaderPairs: 20, ...{ partHwm: 4 * SLICE_BYTES } }))
+  const options = { boundary, maxHeaderPairs: 20, partHwm: 4 * SLICE_BYTES };
+  const parser = orMalformed(() => new Dicer(options))
     .on('part', (stream) => {
       const part: (typeof parts)[number] = { stream };
       stream.on('header', (headers) => (part.headers = headers)).on('error', () => {});
