@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import { listAlerts } from '@multipush/contract/alerts';
+import { listFiles } from '@multipush/contract/files';
 import { createHeartbeat, getPingKey, listHeartbeats } from '@multipush/contract/heartbeats';
 import { getMessage } from '@multipush/contract/inbox';
 import { createInvite, describeLink } from '@multipush/contract/links';
@@ -124,6 +125,7 @@ test("a token and a heartbeat move to a team with their addresses, and outlive t
   });
   const [file] = (await cy.call(getMessage, { params: theirs.body })).attachments;
   expect(await (await fetch(file.url)).text()).toBe('df -h');
+  expect([(await ana.call(listFiles)).used, (await team.asAdmin.call(listFiles)).used]).toEqual([0, 5]);
   expect((await fetch(`${(await ana.call(getPingKey)).url}/backup?create=1`)).status).toBe(200);
   expect((await team.asAdmin.call(listHeartbeats)).items).toMatchObject([{ url: job.url, state: 'up' }]);
   expect((await ana.call(listAlerts)).total).toBe(2);

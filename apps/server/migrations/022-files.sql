@@ -33,15 +33,17 @@ create table file_usage (
 
 create function count_file_usage() returns trigger language plpgsql as $$
 begin
-  update file_usage set used = used + case new.state when 'stored' then new.size else -old.size end
-  where user_id = old.user_id;
+  update file_usage set used = used - old.size where user_id = old.user_id and old.state = 'stored';
+  insert into file_usage select new.user_id, new.size where new.state = 'stored'
+  on conflict (user_id) do update set used = file_usage.used + excluded.used;
   perform pg_notify('live', json_build_object(
     'userIds', array[old.user_id], 'event', json_build_object('type', 'changed', 'subject', 'files'))::text);
   return null;
 end $$;
 
-create trigger count_change after update of state on files
-  for each row when ((old.state = 'stored') <> (new.state = 'stored')) execute function count_file_usage();
+create trigger count_change after update of state, user_id on files
+  for each row when ((old.state = 'stored') <> (new.state = 'stored') or old.user_id <> new.user_id)
+  execute function count_file_usage();
 create trigger count_erasure after delete on files
   for each row when (old.state = 'stored') execute function count_file_usage();
 

@@ -40,13 +40,15 @@ export function warningsOf(files: FileHandle[]) {
 const idsOf = (files: FileHandle[]) => files.flatMap(({ id }) => id ?? []);
 
 // A stored file whose row has been swept is still named by its message.
+// Its token may have moved to a team since the upload began, so it takes its message's owner.
 const attach = statement(`
   with attached as (
     insert into files (id, user_id, message_id, position, name, type, size, url, state)
     select id, "userId", "messageId", position, name, type, size, url, case state when 'stored' then 'removed' else state end
     from json_to_recordset($1) as file (
       id uuid, "userId" uuid, "messageId" uuid, position int, name text, type text, size bigint, url text, state text)
-    on conflict (id) do update set message_id = excluded.message_id, position = excluded.position, erase_at = null
+    on conflict (id) do update
+      set user_id = excluded.user_id, message_id = excluded.message_id, position = excluded.position, erase_at = null
       where files.message_id is null
     returning user_id, message_id
   ), counted as (
