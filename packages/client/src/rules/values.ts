@@ -65,7 +65,8 @@ export const RuleValues = Routing.omit({ mustAcknowledge: true })
   });
 export type RuleValues = z.infer<typeof RuleValues>;
 
-export const valuesOf = ({ name = '', match = {}, set = {} }: Partial<Rule> = {}): RuleValues => ({
+// Hermes cannot parse `set = {}` in a pattern.
+export const valuesOf = ({ name = '', match = {}, set: given = {} }: Partial<Rule> = {}): RuleValues => ({
   name,
   conditions: Condition.options.filter((condition) => match[condition]),
   match: {
@@ -79,11 +80,11 @@ export const valuesOf = ({ name = '', match = {}, set = {} }: Partial<Rule> = {}
     days: alternativesOf(match.days),
     hours: match.hours ?? { start: '09:00', end: '18:00' },
   },
-  actions: Action.options.filter((action) => set[action]),
-  channels: set.channels ?? [],
-  priority: set.priority ?? 'normal',
-  fallback: set.fallback ?? [],
-  steps: stepRowsOf(set.escalate),
+  actions: Action.options.filter((action) => given[action]),
+  channels: given.channels ?? [],
+  priority: given.priority ?? 'normal',
+  fallback: given.fallback ?? [],
+  steps: stepRowsOf(given.escalate),
 });
 
 export const bodyOf = ({ name, actions, channels, priority, fallback, steps, ...typed }: RuleValues): NewRule => ({
