@@ -5,7 +5,7 @@ import { startWebPush } from '../fakes/web-push.ts';
 import { createDeployment } from '../world/deployment.ts';
 import { freePort } from '../world/ports.ts';
 import { button, expectAccessible, field, heading, railLink, runCopiedCurl } from './console/fixture.ts';
-import { connectPushService } from './push-service.ts';
+import { allowWhenAsked, connectPushService } from './push-service.ts';
 
 const PASSWORD = 'correct horse battery';
 const DESK = { viewport: { width: 1280, height: 800 }, permissions: ['clipboard-read', 'clipboard-write'] };
@@ -51,8 +51,7 @@ test('a fresh install rings a phone in five steps, and a second user needs no sh
   await expectAccessible(desk);
   await button(desk, 'Confirm').click();
 
-  await expect(button(phone, 'Turn on')).toBeVisible();
-  await phone.context().grantPermissions(['notifications']);
+  await allowWhenAsked(phone);
   await button(phone, 'Turn on').click();
   await expect.poll(() => webPush.sent).toHaveLength(1);
   await pushService.deliver();
