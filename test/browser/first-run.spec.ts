@@ -5,7 +5,7 @@ import { startWebPush } from '../fakes/web-push.ts';
 import { createDeployment } from '../world/deployment.ts';
 import { freePort } from '../world/ports.ts';
 import { button, expectAccessible, field, heading, railLink, runCopiedCurl } from './console/fixture.ts';
-import { allowWhenAsked, connectPushService } from './push-service.ts';
+import { connectPushService } from './push-service.ts';
 
 const PASSWORD = 'correct horse battery';
 const DESK = { viewport: { width: 1280, height: 800 }, permissions: ['clipboard-read', 'clipboard-write'] };
@@ -17,6 +17,16 @@ async function addressIn(qrCode) {
   const wasmBinary = await readFile(new URL(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm')));
   await prepareZXingModule({ overrides: { wasmBinary }, fireImmediately: true });
   return (await readBarcodes(await qrCode.screenshot()))[0].text;
+}
+
+/** Answers the browser's prompt. A permission that came sooner could take away the button that asks for it. */
+async function allowWhenAsked(page: Page) {
+  await page.exposeFunction('allowNotifications', () => page.context().grantPermissions(['notifications']));
+  await page.evaluate(`{
+    const ask = Notification.requestPermission.bind(Notification);
+    Notification.requestPermission = () => allowNotifications().then(() => ask());
+    undefined;
+  }`);
 }
 
 async function createAccount(page, link, address) {

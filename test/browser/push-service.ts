@@ -55,13 +55,3 @@ export async function connectPushService(page: Page, webPush: any, folder = 'app
       ),
   };
 }
-
-/** Answers the browser's prompt. A permission that came sooner could take away the button that asks for it. */
-export async function allowWhenAsked(page: Page) {
-  await page.exposeFunction('allowNotifications', () => page.context().grantPermissions(['notifications']));
-  await page.evaluate(`{
-    const ask = Notification.requestPermission.bind(Notification);
-    Notification.requestPermission = () => allowNotifications().then(() => ask());
-    undefined;
-  }`);
-}
