@@ -14,7 +14,7 @@ import type { ColumnType, Generated } from 'kysely';
 type Json<Value> = ColumnType<Value, string | Extract<Value, null>, string | Extract<Value, null>>;
 
 export type DeliveryCause = Delivery['cause'] | 'broadcast';
-export type DeliveryWait = 'slot' | 'result' | 'retry' | 'pace' | 'earlier' | 'summary';
+export type DeliveryWait = 'slot' | 'result' | 'report' | 'retry' | 'pace' | 'earlier' | 'summary';
 
 /** The migrations explain the columns. A feature adds its own tables in its tables.ts. */
 export interface Tables {

@@ -283,7 +283,7 @@ const record = statement(`
     update deliveries d set
       status = r.status, attempts = r.attempts, error = r.error, note = r.note, waits_for = r."waitsFor",
       due_at = case when r."waitsFor" = 'retry' and is_outdated and r."isOutdated" is not true then ${NOW} else r."dueAt" end,
-      position = case when r."waitsFor" in ('retry', 'pace') and alert_id is not null then coalesce(position, 0) end,
+      position = case when r."waitsFor" in ('retry', 'pace', 'report') and alert_id is not null then coalesce(position, 0) end,
       failing_since = r."failingSince", needs_follow_up = needs_follow_up or r."needsFollowUp" is true,
       provider_message_id = r."providerMessageId", pushed_devices = r."pushedDevices",
       updated_at = case d.status when 'failed' then updated_at else ${NOW} end

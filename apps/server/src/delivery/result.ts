@@ -72,6 +72,10 @@ export function resultOf(delivery: Delivery, attempted: Attempt, now: number): R
 
   const { outcome, startedAt, pushedDevices = delivery.pushedDevices } = attempted;
   const result: Result = { ...delivery, pushedDevices, waitsFor: undefined };
+  if (outcome.kind === 'delivered' && outcome.awaitsReport) {
+    const { note, providerMessageId } = outcome;
+    return { ...result, status: 'sending', waitsFor: 'report', note, providerMessageId };
+  }
   if (outcome.kind === 'paced' || startedAt === undefined) {
     result.attempts--;
   } else {

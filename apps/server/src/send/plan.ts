@@ -67,7 +67,7 @@ function asTeams(draft: Draft, { token, sourceId }: Origin, { ladder }: Team): D
 function clearMembers(channels: Channels, routing: Routing, alert: Alert, deliveries: NewDelivery[]) {
   for (const person of routing.account.people ?? [])
     deliveries.push(
-      ...routeAll(channels, { ...routing, to: person.id }, namesOfPaged(alert, person), { except: deliveries }),
+      ...routeAll(channels, { ...routing, recipient: person }, namesOfPaged(alert, person), { except: deliveries }),
     );
 }
 

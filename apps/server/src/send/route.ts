@@ -138,7 +138,8 @@ export function routeAll(
   names: string[],
   { instanceCode, except = [] }: Choices = {},
 ): NewDelivery[] {
-  return (routing.account.team ? routeForTeam : routeEach)(channels, routing, names, instanceCode, except);
+  const route = routing.account.team && !routing.recipient ? routeForTeam : routeEach;
+  return route(channels, routing, names, instanceCode, except);
 }
 
 function routeEach(channels: Channels, routing: Routing, names: string[], instanceCode?: string, except: Place[] = []) {
