@@ -55,18 +55,26 @@ function createPool(url: string, log: Logger, config: pg.PoolConfig, session: Re
 
 const statementNames = new LRUCache<string, string>({ max: 500, memoMethod: (text) => hash('sha1', text) });
 
+const IN_FAILED_TRANSACTION = '25P02';
+
 /** A connection that has met an outage is closed, as it may be to a server that has since become a standby. */
 async function borrow(pool: pg.Pool, isPrepared: boolean) {
   const client = await pool.connect();
   let isSuspect = false;
+  let cause: unknown;
+
+  function fail(error: unknown): never {
+    // Statements sent behind a failed one fail too, and any of them may be the first that the caller hears of.
+    if (!cause || !(error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION)) cause = error;
+    isSuspect ||= isOutage(cause);
+    throw cause;
+  }
+
   return {
     query: (text: string, values?: readonly unknown[]) =>
       client
         .query(isPrepared && values ? { name: statementNames.memo(text), text } : text, values as unknown[])
-        .catch((error: unknown) => {
-          isSuspect ||= isOutage(error);
-          throw error;
-        }),
+        .catch(fail),
     release: () => client.release(isSuspect),
     /** What is sent before the next tick goes in one write, which wakes the database once. */
     gatherWrites() {
