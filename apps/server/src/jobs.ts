@@ -39,6 +39,7 @@ export function createJobs(url: string, clock: Clock, report: (error: unknown, d
     clock,
     superviseIntervalSeconds: 10,
     monitorIntervalSeconds: 5,
+    registerInstance: false,
     openTelemetry: { enabled: false },
   });
   boss.on('error', (error) => report(error, 'running the job queue'));

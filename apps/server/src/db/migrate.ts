@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import type { Logger } from 'pino';
@@ -44,11 +45,18 @@ async function checkSessionsAreKept(db: Db) {
   );
 }
 
+/** The migrator reads the whole catalogue twice before it finds that there is nothing to do. */
+async function isUpToDate(db: Db) {
+  const applied = await sql<{ name: string }>`select name from kysely_migration`.execute(db).catch(() => undefined);
+  return isDeepStrictEqual(new Set(applied?.rows.map(({ name }) => name)), new Set(await readdir(folder)));
+}
+
 /** Safe to run from several processes at once: the migrator holds a lock. */
 export async function migrate(url: string, log: Logger) {
   await using db = openDatabase(url, log, { max: 2, query_timeout: undefined, pipeline: false });
   await checkReachable(db, url);
   await checkSessionsAreKept(db);
+  if (await isUpToDate(db)) return;
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
   if (error) throw error;
 }
