@@ -14,6 +14,8 @@ const READ_BY_SERVER = [
   'node_modules/swagger-ui-dist/swagger-ui-bundle.js',
 ];
 
+const LARGEST_LIBRARIES = ['fastify', 'pg-boss', 'undici'];
+
 await rm('dist', { recursive: true, force: true });
 await build({
   input: ['apps/server/src/main.ts', 'apps/server/src/admin.ts'],
@@ -22,6 +24,8 @@ await build({
   output: {
     dir: 'dist/apps/server/src',
     sourcemap: true,
+    // A process never gives back the memory in which it parsed its largest file.
+    codeSplitting: { groups: LARGEST_LIBRARIES.map((name) => ({ name, test: `node_modules.${name}[\\\\/]` })) },
     // The maps keep the comments, with the libraries' licences.
     comments: false,
     // Names and lines stay, for stack traces. Node keeps the text in memory, at half the size if it is ASCII.
