@@ -65,10 +65,10 @@ function asTeams(draft: Draft, { token, sourceId }: Origin, { ladder }: Team): D
 
 /** Adds an all-clear for each member who was paged, on the channels that paged them. */
 function clearMembers(channels: Channels, routing: Routing, alert: Alert, deliveries: NewDelivery[]) {
-  for (const person of routing.account.people ?? [])
-    deliveries.push(
-      ...routeAll(channels, { ...routing, recipient: person }, namesOfPaged(alert, person), { except: deliveries }),
-    );
+  for (const recipient of routing.account.people ?? []) {
+    const except = deliveries.filter(({ recipientId }) => recipientId === recipient.id);
+    deliveries.push(...routeAll(channels, { ...routing, recipient }, namesOfPaged(alert, recipient), { except }));
+  }
 }
 
 const bodyHashOf = ({ content, url, params }: Draft) => hash('sha1', content + JSON.stringify([url, params]), 'base64');

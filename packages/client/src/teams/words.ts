@@ -27,8 +27,7 @@ export const useTeamWords = defineWords('teams', {
     cannotRing: "Can't be rung",
     remove: 'Remove from team',
     removeTitle: 'Remove {{name}}?',
-    removeHint:
-      "They lose the team's messages and their shifts, and the invite code is replaced. Your own rules will no longer apply to it.",
+    removeHint: "They lose the team's messages and their shifts, and the invite code is replaced.",
     removed: '{{name}} was removed',
     leave: 'Leave team',
     leaveTitle: 'Leave {{name}}?',
@@ -57,7 +56,7 @@ export const useTeamWords = defineWords('teams', {
     move: 'Move to a team',
     moveTitle: 'Move {{name}} to {{team}}?',
     moveHint:
-      "It keeps its address, and from now on alerts the team through the team's channels. Its past messages stay yours. It can't be moved back.",
+      "It keeps its address, and from now on alerts the team through the team's channels and rules. Its open alerts go with it, and its past messages stay yours. It can't be moved back.",
     moveVerb: 'Move',
     moved: 'Moved to {{team}}',
     movedUnready: 'Moved to {{team}}, which lacks some of its channels. Check them there.',
@@ -101,7 +100,7 @@ export const useTeamWords = defineWords('teams', {
     cannotRing: '无法响铃',
     remove: '移出团队',
     removeTitle: '将 {{name}} 移出团队？',
-    removeHint: '对方将失去团队的消息和班次，邀请码也会更换。你的个人规则将不再对它生效。',
+    removeHint: '对方将失去团队的消息和班次，邀请码也会更换。',
     removed: '已移出 {{name}}',
     leave: '退出团队',
     leaveTitle: '退出“{{name}}”？',
@@ -129,7 +128,8 @@ export const useTeamWords = defineWords('teams', {
     maintenanceHint: '静音期间该来源不会投递任何消息；结束时仍在告警的会立即通知。',
     move: '转给团队',
     moveTitle: '将“{{name}}”转给“{{team}}”？',
-    moveHint: '地址保持不变，此后通过团队的渠道通知团队。已有的消息仍归你所有。转出后无法转回。',
+    moveHint:
+      '地址保持不变，此后按团队的渠道和规则通知团队。未结束的告警会一并转给团队，已有的消息仍归你所有。转出后无法转回。',
     moveVerb: '转给团队',
     moved: '已转给“{{team}}”',
     movedUnready: '已转给“{{team}}”，但团队缺少它用到的部分渠道，请前往检查。',

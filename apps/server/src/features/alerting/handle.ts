@@ -4,7 +4,7 @@ import { describeAlert } from '../../alerts/describe.ts';
 import { passOnIfUnheard } from '../../alerts/on-call.ts';
 import { holdIfMuted } from '../../alerts/silence.ts';
 import { alertWithId, updateAlerts } from '../../alerts/store.ts';
-import { withUserLock, type Db } from '../../db/database.ts';
+import { statement, withUserLock, type Db } from '../../db/database.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Acting } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
@@ -21,13 +21,21 @@ import { addPages, escalateTo, requestedNamesOf } from './steps.ts';
 
 type Caller = Actor & Acting & { tokenId?: string };
 
+/** A token that has moved to a team may name a message from before. The team's latest of that alert stands for it. */
+const selectSuccessor = statement<{ id: string }>(`
+  select moved.message_id as id from messages sent
+  join alerts former on former.id = sent.alert_id and sent.count >= former.fired_count
+  join alerts moved on (moved.source_id, moved.key, moved.fired_at) = (sent.token_id, former.key, former.fired_at)
+  where sent.id = $1 and sent.token_id = $2 and moved.id <> former.id`);
+
 async function findAlertOf(db: Db, { userId, tokenId, member }: Caller, messageId: string) {
   // They may have been removed since the gate let them in.
   if (member && !(await actingFor(db, member.userId, 'team', userId))) throw new ApiError('message_not_found');
+  const [successor] = tokenId ? await selectSuccessor(db, messageId, tokenId) : [];
   const { alert, ...message } = await db
     .selectFrom('messages')
     .select(['id', 'count', 'source', 'alertId', alertWithId('messages.alertId').as('alert')])
-    .where((eb) => eb.and({ id: messageId, userId, tokenId }))
+    .where((eb) => eb.and({ id: successor?.id ?? messageId, userId, tokenId }))
     .executeTakeFirstOrThrow(orFail('message_not_found'));
   if (!alert) throw new ApiError('not_an_alert');
   // What the person saw was an earlier firing.
