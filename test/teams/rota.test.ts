@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import pg from 'pg';
 import { expect } from 'vitest';
 import { setQuietHours } from '@multipush/contract/alerting';
 import { addOverride, clearRota, listShifts, removeOverride, setRota } from '@multipush/contract/rota';
@@ -123,4 +124,14 @@ test('a member with no device is told of their shift by text, and is not called'
   const { items } = await sms.user.inbox();
   expect(items).toMatchObject([{ title: ON_CALL }]);
   expect(await sms.user.statuses(items[0].id)).toEqual({ sms: 'delivered' });
+});
+
+test("a team that is locked delays no other team's handover", async ({ world }) => {
+  const [held, other] = [await setUpTeam(world), await setUpTeam(world)];
+  const holder = new pg.Client(world.environment.DATABASE_URL);
+  await holder.connect();
+  await holder.query(`begin; select from inboxes where user_id = '${held.cy.id}' for update`);
+  const rung = await other.rungAfter({ days: 1 }).finally(() => holder.end());
+  expect([rung, await held.rungAfter({ seconds: 1 })]).toEqual([[`Bo: ${ON_CALL}`], [`Bo: ${ON_CALL}`]]);
+  expect(world.logs.filter((line) => line.includes('keeping a team up'))).toEqual([]);
 });

@@ -12,7 +12,7 @@ import { currentDate, currentTime } from '../../outside/clock.ts';
 import { sendFromServer } from '../../send/batch.ts';
 import { NOTICE } from '../../send/notices.ts';
 import { newInvite } from '../topics/invite-code.ts';
-import { withTeam, type TeamAccount, type TeamNeeds } from './lock.ts';
+import { lockTeam, type TeamAccount, type TeamNeeds } from './lock.ts';
 import { deletionNotice, departureNotice, tellMembers } from './notices.ts';
 import { noteShift } from './shifts.ts';
 
@@ -25,6 +25,16 @@ export function requireAnotherAdmin({ team }: TeamAccount, userId: string) {
 const endMemberships = statement(`
   with ended as (delete from team_members where team_id = $1 and user_id = any ($2) returning team_id, user_id)
   insert into team_departures table ended on conflict do nothing`);
+
+const selectDeparture = statement<{ clearedTo: number | null }>(`
+  select cleared_to from team_departures where team_id = $1 and user_id = $2
+    and not exists (select from team_members where team_id = $1 and user_id = $2)`);
+const noteCleared = statement('update team_departures set cleared_to = $3 where team_id = $1 and user_id = $2');
+const finishDeparture = statement('delete from team_departures where team_id = $1 and user_id = $2 returning user_id');
+
+const selectEntries = statement<{ messageId: string; seq: number }>(`
+  select message_id, seq from inbox_entries
+  where user_id = $2 and seq < $3 and team_id = $1 and state <> 'deleted' order by seq desc limit ${BATCH_SIZE}`);
 
 /** What they had taken, been handed or been paged for while on call pages afresh. */
 async function passOnAlerts({ clock }: TeamNeeds, tx: Db, { id, team }: TeamAccount, userId: string) {
@@ -70,41 +80,32 @@ export async function takeOut(needs: TeamNeeds, tx: Db, account: TeamAccount, le
 }
 
 /** A team's only member stays in it, so that it is there if their account reopens. Meanwhile it sends nothing. */
-export const takeOutClosed = (needs: TeamNeeds, teamId: string, userId: string) =>
-  withTeam(needs, teamId, async (tx, account) => {
-    const member = findMember(account.team, userId);
-    const departure = tx.deleteFrom('teamDepartures').where((eb) => eb.and({ teamId, userId }));
-    const isDeparting = member && (await departure.returning('userId').executeTakeFirst());
-    if (isDeparting && account.team.members.length > 1) await takeOut(needs, tx, account, member);
-  });
+export async function takeOutClosed(needs: TeamNeeds, tx: Db, teamId: string, userId: string) {
+  const account = await lockTeam(needs, tx, teamId);
+  const member = findMember(account.team, userId);
+  const isDeparting = member && (await finishDeparture(tx, teamId, userId)).length > 0;
+  if (isDeparting && account.team.members.length > 1) await takeOut(needs, tx, account, member);
+}
 
-const HAS_LEFT = `team_departures where team_id = $1 and user_id = $2
-  and not exists (select from team_members where team_id = $1 and user_id = $2)`;
-const selectDeparture = statement(`select from ${HAS_LEFT}`);
-const finishDeparture = statement(`delete from ${HAS_LEFT}`);
+/** Takes the newest of the team's messages out of a former member's locked inbox. Gives how many. */
+export async function clearSomeOfInbox(tx: Db, teamId: string, userId: string) {
+  const [departure] = await selectDeparture(tx, teamId, userId);
+  if (!departure) return 0;
 
-const selectEntries = statement<{ messageId: string; seq: number }>(`
-  select message_id, seq from inbox_entries
-  where user_id = $2 and seq < $3 and team_id = $1 and state <> 'deleted' order by seq desc limit ${BATCH_SIZE}`);
+  const entries = await selectEntries(tx, teamId, userId, departure.clearedTo ?? Number.MAX_SAFE_INTEGER);
+  await changeEntries(tx, { userId, messageIds: entries.map(({ messageId }) => messageId) }, { state: 'deleted' });
+  if (entries.length === BATCH_SIZE) {
+    await noteCleared(tx, teamId, userId, entries.at(-1)?.seq);
+  } else {
+    await finishDeparture(tx, teamId, userId);
+    await announceChange(tx, [userId], 'alerts');
+  }
+  return entries.length;
+}
 
-/** Takes the team's messages out of a former member's inbox, the newest first. */
 export async function clearInbox(db: Db, teamId: string, userId: string) {
-  const hasLeft = async (tx: Db) => (await selectDeparture(tx, teamId, userId)).length > 0;
-  if (!(await hasLeft(db))) return;
-
-  let below = Number.MAX_SAFE_INTEGER;
-  await inBatches(async () => {
-    const entries = await selectEntries(db, teamId, userId, below);
-    const messageIds = entries.map(({ messageId }) => messageId);
-    below = entries.at(-1)?.seq ?? 0;
-    return withUserLock(db, userId, async (tx) => {
-      if (!(await hasLeft(tx))) return 0;
-      await changeEntries(tx, { userId, messageIds }, { state: 'deleted' });
-      return entries.length;
-    });
-  });
-  await finishDeparture(db, teamId, userId);
-  await announceChange(db, [userId], 'alerts');
+  if ((await selectDeparture(db, teamId, userId)).length > 0)
+    await inBatches(() => withUserLock(db, userId, (tx) => clearSomeOfInbox(tx, teamId, userId)));
 }
 
 /** The purge of accounts then erases it. */

@@ -22,7 +22,7 @@ export interface TeamTables {
     handles: Generated<Handles>;
   };
   overrides: { id: string; teamId: string; userId: string; startsAt: Date; endsAt: Date };
-  teamDepartures: { teamId: string; userId: string };
+  teamDepartures: { teamId: string; userId: string; clearedTo: number | null };
 }
 
 declare module '../../db/tables.ts' {

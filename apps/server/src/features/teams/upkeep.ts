@@ -1,8 +1,8 @@
 import { statement } from '../../db/database.ts';
 import { currentTime, SECOND } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
-import { clearInbox, takeOutClosed } from './leaving.ts';
-import type { TeamNeeds } from './lock.ts';
+import { clearSomeOfInbox, takeOutClosed } from './leaving.ts';
+import { unlessLocked, type TeamNeeds } from './lock.ts';
 import { noteShift } from './shifts.ts';
 
 interface Due {
@@ -17,21 +17,26 @@ const selectDue = statement<Due>(`
   union all
   select id, null, false from teams where due_at <= $1`);
 
-/** Starts shifts, and sees departures through: those of closed accounts, and any that a restart cut short. */
+/**
+ * Starts shifts, and sees departures through: those of closed accounts, and any that a restart cut short. A round takes
+ * one short step for each, and passes over whoever is locked, so that no team holds up another.
+ */
 export function createUpkeep(needs: TeamNeeds & Pick<Parts, 'preparedDb' | 'background' | 'worker' | 'report'>) {
-  const { db, preparedDb, clock, background, worker, report } = needs;
+  const { preparedDb, clock, background, worker, report } = needs;
 
-  async function settle({ teamId, userId, isMember }: Due) {
-    if (!userId) return db.transaction().execute((tx) => noteShift(needs, tx, teamId));
-    if (isMember) await takeOutClosed(needs, teamId, userId);
-    await clearInbox(db, teamId, userId);
+  function takeStep({ teamId, userId, isMember }: Due) {
+    if (!userId) return unlessLocked(needs, teamId, (tx) => noteShift(needs, tx, teamId));
+    if (isMember) return unlessLocked(needs, teamId, (tx) => takeOutClosed(needs, tx, teamId, userId));
+    return unlessLocked(needs, userId, (tx) => clearSomeOfInbox(tx, teamId, userId));
   }
 
   return background.poll('keeping teams up', SECOND, async () => {
+    let didWork = false;
     for (const due of await selectDue(preparedDb, currentTime(clock))) {
-      await settle(due).catch((error) => report(error, 'keeping a team up'));
+      if (!(await takeStep(due).catch((error) => report(error, 'keeping a team up')))) continue;
+      didWork = true;
       worker.wake();
     }
-    return false;
+    return didWork;
   });
 }
