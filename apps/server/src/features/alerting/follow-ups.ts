@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { statement } from '../../db/database.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentTime, SECOND } from '../../outside/clock.ts';
@@ -6,6 +7,9 @@ import type { BatchNeeds } from '../../send/batch.ts';
 import { lockSenders } from '../../send/senders.ts';
 import { followUpFailures } from './failures.ts';
 import { runDueAlerts } from './steps.ts';
+
+/** Longer than a send waits between tries for its user's lock, which one round after another would keep from it. */
+const REST_MS = 80;
 
 const selectUsersWithWork = statement<{ userId: string }>(
   'select user_id from alerts where due_at <= $1 union select user_id from deliveries where needs_follow_up',
@@ -31,12 +35,14 @@ export function createFollowUps(
     });
 
   return background.poll('following up alerts', SECOND, async () => {
+    const start = performance.now();
     let didWork = false;
     for (const { userId } of await selectUsersWithWork(preparedDb, currentTime(clock))) {
       if (!(await workFor(userId).catch((error) => report(error, 'following up an alert')))) continue;
       didWork = true;
       worker.wake();
     }
+    if (didWork) await pause(Math.min(REST_MS, (performance.now() - start) / 4));
     return didWork;
   });
 }

@@ -1,18 +1,23 @@
 import { sql, type Compilable } from 'kysely';
 import * as routes from '@multipush/contract/alerting';
 import { tagKey, tagLimits } from '@multipush/contract/tags';
-import { holdIfMuted } from '../../alerts/silence.ts';
-import { findOpenAlerts, updateAlerts } from '../../alerts/store.ts';
-import { withUserLock, type Db } from '../../db/database.ts';
+import { statement, withUserLock, type Db } from '../../db/database.ts';
 import { invalidField, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate, currentTime } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
+import type { BatchNeeds } from '../../send/batch.ts';
 import { lockActiveSender } from '../../send/senders.ts';
 import { teamIdsOf } from '../teams/acting.ts';
+import { runDueAlerts } from './steps.ts';
 
-export function addAlerting(api: Api, { db, clock, accounts }: Pick<Parts, 'db' | 'clock' | 'accounts'>) {
+const makeFiringDue = statement(
+  "update alerts set due_at = $1 where user_id = $2 and open_until > $1 and source_id = $3 and state = 'firing'",
+);
+
+export function addAlerting(api: Api, needs: BatchNeeds & Pick<Parts, 'db'>) {
+  const { db, clock, accounts } = needs;
   const sourcesOf = (userId: string) =>
     db
       .selectFrom('sendTokens')
@@ -54,36 +59,30 @@ export function addAlerting(api: Api, { db, clock, accounts }: Pick<Parts, 'db' 
     return { ...user, mutes, tagMutes: await tagMutesOf(userId) };
   }
 
-  /** A team's alerts that are firing wait for the end of a new mute, and page as soon as one is lifted. */
-  async function followMutes(tx: Db, userId: string) {
+  /** A team's firing alerts wait for the end of a new mute, and page once it is lifted. The poll does all but the first. */
+  async function followMute(tx: Db, userId: string, sourceId: string) {
     const account = (await lockActiveSender(accounts, tx, userId))?.account;
     if (!account?.team) return;
-    const open = await findOpenAlerts(tx, userId, currentTime(clock));
-    for (const alert of open) if (!holdIfMuted(account, alert, clock.now())) alert.heldUntil &&= clock.now();
-    await updateAlerts(
-      tx,
-      currentTime(clock),
-      open.filter(({ heldUntil }) => heldUntil),
-    );
+    await makeFiringDue(tx, currentTime(clock), userId, sourceId);
+    await runDueAlerts(needs, tx, account);
   }
 
-  async function change(userId: string, ...queries: Compilable[]) {
+  async function change(userId: string, queries: Compilable[], mutedId?: string) {
     await withUserLock(db, userId, async (tx) => {
       for (const query of queries) await tx.executeQuery(query);
-      await followMutes(tx, userId);
+      if (mutedId) await followMute(tx, userId, mutedId);
     });
     await announceChange(db, [userId], 'alerting');
     return describe(userId);
   }
 
   const setQuietHours = (userId: string, quietHours: string | null) =>
-    change(
-      userId,
+    change(userId, [
       db
         .updateTable('users')
         .set({ quietHours, lastQuietHours: quietHours ?? undefined })
         .where('id', '=', userId),
-    );
+    ]);
 
   api.on(routes.getAlerting, ({ userId }) => describe(userId));
   api.on(routes.setQuietHours, ({ userId, body }) => setQuietHours(userId, JSON.stringify(body)));
@@ -100,14 +99,11 @@ export function addAlerting(api: Api, { db, clock, accounts }: Pick<Parts, 'db' 
       .insertInto('mutes')
       .values({ userId, sourceId, until })
       .onConflict((conflict) => conflict.columns(['userId', 'sourceId']).doUpdateSet({ until }));
-    return change(userId, upsert);
+    return change(userId, [upsert], sourceId);
   });
 
   api.on(routes.unmute, ({ userId, params }) =>
-    change(
-      userId,
-      db.deleteFrom('mutes').where((eb) => eb.and({ userId, sourceId: params.id })),
-    ),
+    change(userId, [db.deleteFrom('mutes').where((eb) => eb.and({ userId, sourceId: params.id }))], params.id),
   );
 
   api.on(routes.muteTag, async ({ userId, body }) => {
@@ -123,13 +119,10 @@ export function addAlerting(api: Api, { db, clock, accounts }: Pick<Parts, 'db' 
       .insertInto('tagMutes')
       .values({ userId, tag, until })
       .onConflict((conflict) => conflict.columns(['userId', 'tag']).doUpdateSet({ until }));
-    return change(userId, lapsed, upsert);
+    return change(userId, [lapsed, upsert]);
   });
 
   api.on(routes.unmuteTag, ({ userId, query }) =>
-    change(
-      userId,
-      db.deleteFrom('tagMutes').where((eb) => eb.and({ userId, tag: tagKey(query.tag) })),
-    ),
+    change(userId, [db.deleteFrom('tagMutes').where((eb) => eb.and({ userId, tag: tagKey(query.tag) }))]),
   );
 }
