@@ -16,7 +16,11 @@ export function panelsOf({ pushes, email, sms, voice, wechat, qq, clawbot, robot
     {
       channel: 'voice',
       received: voice.sent,
-      actions: voice.isListening() ? { 'Press 1': () => voice.press('1') } : {},
+      actions: {
+        ...(voice.isListening() && { 'Press 1': () => voice.press('1') }),
+        'Stop answering': () => voice.endCallsAs('no-answer'),
+        'Answer again': () => voice.endCallsAs('human'),
+      },
     },
     { channel: 'app', received: pushes, note: 'Sign in to the app to give it a device.' },
     {

@@ -14,6 +14,9 @@ export const LINK = /:\/\/|\w\.[a-z]{2}|\d+(\.\d+){3}|[【】]/i;
 
 const SYMBOL_OR_MOBILE = /[\p{S}#&]|1[3-9]\d{9}/u;
 
+const CALL_STATES: Record<string, string> = { 200000: '用户听完语音', 200003: '用户收到呼叫但未接听', 200010: '关机' };
+const dayInChina = (time: number) => Math.floor((time / 3_600_000 + 8) / 24);
+
 const refuse = (Code: string, Message: string, status = 200): Reply => ({
   status,
   json: { Code, Message, RequestId: randomUUID() },
@@ -29,6 +32,8 @@ const escapeBytes = (text: string) =>
 export async function startAliyunSms({ now }: { now: () => number }) {
   const secret = randomUUID();
   const sent: { to: string; template: string; params: Record<string, string> }[] = [];
+  const placed = new Map<string, { day: number; state?: string }>();
+  let callState: string | undefined = '200000';
   const nonces = new Set<unknown>();
   const admitsCode = rateLimit(now, 1, 60_000);
   const admitsCall = rateLimit(now, 1, 60_000);
@@ -96,11 +101,24 @@ export async function startAliyunSms({ now }: { now: () => number }) {
     if (typeof params.title !== 'string' || !params.title) return refuse('isv.TEMPLATE_MISSING_PARAMETERS', '缺少变量');
     if (LINK.test(params.title)) return refuse('isv.PARAM_NOT_SUPPORT_URL', '不支持URL');
     if (!admitsCall(to)) return refuse('isv.BUSINESS_LIMIT_CONTROL', '触发分钟级流控Permits:1');
-    return { json: { Code: 'OK', Message: 'OK', CallId: `${sent.push({ to, template, params })}^0` } };
+    const CallId = `${sent.push({ to, template, params })}^0`;
+    placed.set(CallId, { day: dayInChina(now()), state: callState });
+    return { json: { Code: 'OK', Message: 'OK', CallId } };
   }
 
+  /** There is no record of a call that has not ended, or under another product or day. */
+  function findCall({ url: { searchParams: query } }: Call): Reply {
+    const missing = ['CallId', 'ProdId', 'QueryDate'].find((name) => !query.has(name));
+    if (missing) return refuse(`Missing${missing}`, `${missing} is mandatory for this action.`, 400);
+    const { day, state } = placed.get(query.get('CallId')!) ?? {};
+    const isFound = query.get('ProdId') === '11000000300006' && day === dayInChina(Number(query.get('QueryDate')));
+    const record = isFound && state && { state, stateDesc: CALL_STATES[state], duration: state === '200000' ? 12 : 0 };
+    return { json: { Code: 'OK', Message: 'OK', ...(record && { Data: JSON.stringify(record) }) } };
+  }
+
+  const actions = { SingleCallByTts: dial, QueryCallDetailByCallId: findCall };
   const wire = await startWire(
-    (call) => checkAtGateway(call) ?? (call.headers['x-acs-action'] === 'SingleCallByTts' ? dial : send)(call),
+    (call) => checkAtGateway(call) ?? (actions[call.headers['x-acs-action'] as keyof typeof actions] ?? send)(call),
   );
   const settings = {
     ALIYUN_SMS_URL: wire.url,
@@ -110,7 +128,7 @@ export async function startAliyunSms({ now }: { now: () => number }) {
     SMS_CODE_TEMPLATE: 'SMS_CODE',
     SMS_NOTICE_TEMPLATE: 'SMS_NOTICE',
   };
-  return { ...wire, settings, sent };
+  return { ...wire, settings, sent, endCallsAs: (state?: string) => void (callState = state) };
 }
 
 /** The same, with the settings for calls too. */

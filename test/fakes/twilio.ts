@@ -22,10 +22,14 @@ function perform(twiml: string) {
   return { text: [...new Set(heard)].join('\n'), action: action && decode(action) };
 }
 
-/** Its texts and its calls. A call stays unanswered, as by a machine, until a key is pressed. */
+type CallEnding = 'human' | 'machine_start' | 'ringing' | 'no-answer' | 'busy' | 'failed';
+
+/** Its texts and its calls. A person takes each call at once, unless `endCallsAs` says otherwise. */
 export async function startTwilio({ now }: { now: () => number }) {
   const [account, token, messagingService] = [newSid('AC'), newSid(''), newSid('MG')];
-  const sent: { to: string; text: string; action?: string }[] = [];
+  const sent: { to: string; text: string; action?: string; sid?: string }[] = [];
+  const placed = new Map<string, { detectsMachines: boolean; ending: CallEnding }>();
+  let ending: CallEnding = 'human';
   const admits = rateLimit(now, 100, 1000);
 
   function text(to: string, form: URLSearchParams) {
@@ -44,8 +48,28 @@ export async function startTwilio({ now }: { now: () => number }) {
     const performance = twiml.length <= 4000 && perform(twiml);
     if (form.get('From') !== FROM) return refuse(400, 21210, "'From' phone number not verified");
     if (!performance) return refuse(400, 12100, 'Document parse failure');
-    sent.push({ to, ...performance });
-    return { status: 201, json: { sid: newSid('CA'), status: 'queued' } };
+    const isWithin = (name: string, least: number, most: number) =>
+      !form.has(name) || (Number(form.get(name)) >= least && Number(form.get(name)) <= most);
+    if (!isWithin('MachineDetectionTimeout', 3, 59) || !isWithin('MachineDetectionSilenceTimeout', 2000, 10_000))
+      return refuse(400, 20001, 'A machine detection parameter is out of range');
+    const sid = newSid('CA');
+    sent.push({ to, sid, ...performance });
+    placed.set(sid, { ending, detectsMachines: form.get('MachineDetection') === 'Enable' });
+    return { status: 201, json: { sid, status: 'queued' } };
+  }
+
+  /** Voicemail completes a call as a person does, and is told from one only if that was asked for. */
+  function recordOf(sid: string) {
+    const call = placed.get(sid)!;
+    const isTaken = call.ending === 'human' || call.ending === 'machine_start';
+    const answerer = isTaken && call.detectsMachines ? call.ending : null;
+    return { json: { sid, status: isTaken ? 'completed' : call.ending, answered_by: answerer } };
+  }
+
+  /** Applies to those that are ringing, and to later ones. */
+  function endCallsAs(next: CallEnding) {
+    ending = next;
+    for (const call of placed.values()) if (call.ending === 'ringing') call.ending = next;
   }
 
   const wire = await startWire((call) => {
@@ -56,6 +80,8 @@ export async function startTwilio({ now }: { now: () => number }) {
     const create = { 'Messages.json': text, 'Calls.json': dial }[resource];
 
     if (basicLogin(call) !== `${account}:${token}`) return refuse(401, 20003, 'Authenticate');
+    const sid = /^Calls\/(\w+)\.json$/.exec(resource)?.[1] ?? '';
+    if (call.method === 'GET' && placed.has(sid)) return recordOf(sid);
     if (call.method !== 'POST' || !create) {
       return refuse(404, 20404, `The requested resource ${call.url.pathname} was not found`);
     }
@@ -64,12 +90,12 @@ export async function startTwilio({ now }: { now: () => number }) {
   });
 
   /** Gives what is heard next, or the status with which the server refused. */
-  async function press(Digits: string, { to, action = '' } = sent.at(-1)!, key = token) {
+  async function press(Digits: string, { to, action = '', sid = '' } = sent.at(-1)!, key = token) {
     const fields = {
       To: to,
       From: FROM,
       Digits,
-      CallSid: newSid('CA'),
+      CallSid: sid,
       Called: to,
       CallerCity: '',
       AccountSid: account,
@@ -87,5 +113,13 @@ export async function startTwilio({ now }: { now: () => number }) {
   }
 
   const settings = { TWILIO_URL: wire.url, TWILIO_ACCOUNT_SID: account, TWILIO_AUTH_TOKEN: token, TWILIO_FROM: FROM };
-  return { ...wire, settings, sent, messagingService, press, isListening: () => Boolean(sent.at(-1)?.action) };
+  return {
+    ...wire,
+    settings,
+    sent,
+    messagingService,
+    press,
+    endCallsAs,
+    isListening: () => Boolean(sent.at(-1)?.action),
+  };
 }

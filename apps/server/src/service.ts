@@ -6,6 +6,7 @@ import { addDialects } from './dialects/feature.ts';
 import { createMailIn } from './dialects/mail/feature.ts';
 import { addAccount } from './features/account/feature.ts';
 import { addAlerts } from './features/alerting/alert-routes.ts';
+import { createCallChecks } from './features/alerting/calls.ts';
 import { createFollowUps } from './features/alerting/follow-ups.ts';
 import { addKeypresses } from './features/alerting/keypress.ts';
 import { addAlerting } from './features/alerting/routes.ts';
@@ -87,7 +88,7 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   const app = createApp(parts);
   const api = createApi(app, createGate(parts, sessions), parts);
   for (const addFeature of features) addFeature(api, parts);
-  const polls = [addTeams(api, parts), createScheduler(parts), createFollowUps(parts), worker];
+  const polls = [addTeams(api, parts), createScheduler(parts), createFollowUps(parts), createCallChecks(parts), worker];
   const running: Record<'start' | 'stop', () => void | Promise<void>>[] = [
     createMailIn(parts),
     addBindings(api, parts),

@@ -90,6 +90,13 @@ export const ReasonCode = z.enum([
   'setting_refused',
   'account_restricted',
 
+  // How a call ended.
+  'call_unanswered',
+  'call_busy',
+  'call_voicemail',
+  'call_failed',
+  'call_unreported',
+
   /** A sentence from before there were codes, kept whole in `value`. */
   'legacy',
 ]);

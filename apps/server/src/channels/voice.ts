@@ -23,9 +23,8 @@ export const voice = (sender: VoiceSender | undefined, publicUrl: string): Bound
 
   async send({ address: to }, { title, language, isPage, deliveryId }, signal) {
     if (!sender) return rejected({ code: 'channel_unavailable' });
-    return sender.send(
-      { to, title, language, keypressUrl: isPage ? keypressUrlOf(publicUrl, deliveryId) : undefined },
-      signal,
-    );
+    const keypressUrl = isPage ? keypressUrlOf(publicUrl, deliveryId) : undefined;
+    const outcome = await sender.send({ to, title, language, keypressUrl }, signal);
+    return outcome.kind === 'delivered' && outcome.providerMessageId ? { ...outcome, awaitsReport: true } : outcome;
   },
 });

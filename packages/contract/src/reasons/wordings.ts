@@ -16,6 +16,10 @@ const CHECK_TLS = {
   en: 'Check that the address serves TLS with a valid certificate and its full chain.',
   zh: '请检查对方的证书是否有效、证书链是否完整。',
 };
+const LET_CALLS_RING = {
+  en: 'Make the caller a contact that may always ring.',
+  zh: '请把来电号码加入通讯录，并确认它不会被拦截或静音。',
+};
 
 export const wordings: Record<ReasonCode, Wording> = {
   no_push_device: { en: ['inbox only: no device is registered for push'], zh: ['仅进入收件箱：没有设备开启推送'] },
@@ -250,6 +254,27 @@ export const wordings: Record<ReasonCode, Wording> = {
       "{provider} does not let this server's account send: its operator must check the account's status and permissions",
     ],
     zh: ['此服务器的{provider}账号无法发送', '请服务器管理员检查该账号的状态和权限。'],
+  },
+
+  call_unanswered: {
+    en: ['Nobody answered the call from {provider}', LET_CALLS_RING.en],
+    zh: ['{provider}的来电无人接听', LET_CALLS_RING.zh],
+  },
+  call_busy: {
+    en: ['The call from {provider} met a busy line, or was declined', LET_CALLS_RING.en],
+    zh: ['{provider}的来电遇到占线或被拒接', LET_CALLS_RING.zh],
+  },
+  call_voicemail: {
+    en: ['An answering machine took the call from {provider}', LET_CALLS_RING.en],
+    zh: ['{provider}的来电转入了语音信箱', LET_CALLS_RING.zh],
+  },
+  call_failed: {
+    en: ['{provider} could not connect the call', 'Check the number, and that the phone is on and in service.'],
+    zh: ['{provider}未能接通电话', '请核对手机号，并确认手机已开机、未停机。'],
+  },
+  call_unreported: {
+    en: ['The call was placed, but its provider did not say how it ended', 'It may have been answered all the same.'],
+    zh: ['电话已拨出，但服务商没有给出通话结果', '电话仍有可能已被接听。'],
   },
 
   legacy: { en: ['{value}'], zh: ['{value}'] },

@@ -7,13 +7,15 @@ import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { readText } from '../../http/body.ts';
 import { dateIn, HOUR } from '../../outside/clock.ts';
+import { delivered } from '../../outside/outcome.ts';
 import { isSignedByTwilio } from '../../outside/voice/twilio.ts';
 import { askAgainScript, endingScript, type CallEnding } from '../../outside/voice/twiml.ts';
 import { refusedCallback } from '../bindings/callbacks.ts';
 import { actingFor } from '../teams/acting.ts';
+import { endCall } from './calls.ts';
 import { acknowledgeMessage, findLaterFiring } from './handle.ts';
 
-type Needs = Pick<Core, 'db' | 'clock' | 'settings'>;
+type Needs = Pick<Core, 'db' | 'clock' | 'settings' | 'metrics'>;
 
 /** The signature covers no time, so a callback counts only for as long as its call could be queued or under way. */
 const CALL_LIFETIME = HOUR;
@@ -51,6 +53,8 @@ export function addKeypresses(api: Api, needs: Needs) {
     const [url, form] = [keypressUrlOf(publicUrl, delivery), new URLSearchParams(readText(request))];
     if (!isSignedByTwilio(sms.TWILIO_AUTH_TOKEN, url, form, signature)) throw refusedCallback('its signature is wrong');
 
+    // Only a person presses a key, whoever Twilio took them for.
+    await endCall(needs, form.get('CallSid') ?? '', delivered);
     const call = await findCall(needs, delivery);
     const language = call?.language ?? 'en';
     const script =

@@ -1,6 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import type { Core } from '../../core.ts';
 import { refund, spend } from '../../db/allowances.ts';
+import type { Db } from '../../db/database.ts';
 import { DAY } from '../../outside/clock.ts';
 import { rejected, type Outcome } from '../../outside/outcome.ts';
 
@@ -24,6 +25,10 @@ export function codeQuotas(
   return userId ? [members, everyones] : [everyones];
 }
 
+const quotaKeysOf = (medium: Medium, userId: string) => [`alerts:${medium}:${userId}`, `alerts:${medium}`] as const;
+
+export const refundQuota = (db: Db, medium: Medium, userId: string) => refund(db, quotaKeysOf(medium, userId));
+
 /** A call that is to be tried again is free, or a provider's outage would use up a day's quota on nothing. */
 export async function callWithinQuota(
   core: Pick<Core, 'db' | 'clock' | 'settings'>,
@@ -31,7 +36,7 @@ export async function callWithinQuota(
   userId: string,
   call: () => Promise<Outcome>,
 ) {
-  const [own, everyones] = [`alerts:${medium}:${userId}`, `alerts:${medium}`];
+  const [own, everyones] = quotaKeysOf(medium, userId);
   const perUser = core.settings.quotas[`${medium}_DAILY_PER_USER`];
   if (await spend(core, { key: own, max: perUser, periodMs: DAY })) {
     return rejected({ code: 'user_quota_spent', provider: NAMES[medium], value: String(perUser) });
@@ -41,6 +46,6 @@ export async function callWithinQuota(
     return rejected({ code: 'server_quota_spent', provider: NAMES[medium], setting: `${medium}_DAILY_TOTAL` });
   }
   const outcome = await call();
-  if (outcome.kind === 'retry') await refund(core.db, [own, everyones]);
+  if (outcome.kind === 'retry') await refundQuota(core.db, medium, userId);
   return outcome;
 }

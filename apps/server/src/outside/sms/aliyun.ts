@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MINUTE } from '../clock.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
 import { isTemporary, quote, readJson, unusableReply } from '../http/replies.ts';
-import { rejected, retry, type Outcome } from '../outcome.ts';
+import { rejected, retry, type Failure, type Outcome } from '../outcome.ts';
 import type { SmsSettings } from './settings.ts';
 import { signAliyun } from './signatures.ts';
 import { templateSender } from './templates.ts';
@@ -14,7 +14,12 @@ const SERVICES = {
 };
 
 const Receipt = z.object({ BizId: z.string().optional(), CallId: z.string().optional() });
-const Answer = Receipt.extend({ Code: z.string(), Message: z.string().catch(''), Model: Receipt.nullish() });
+const Answer = Receipt.extend({
+  Code: z.string(),
+  Message: z.string().catch(''),
+  Model: Receipt.nullish(),
+  Data: z.string().catch(''),
+});
 
 const THROTTLED = /^Throttling|BUSINESS_LIMIT_CONTROL$|FREQUENCY_FAIL$/i;
 /** One code covers the limits of a minute, an hour and a day. The last two outlast our retries. */
@@ -28,11 +33,11 @@ interface AliyunRequest extends Record<'provider' | 'url' | 'id' | 'secret' | 'a
 }
 
 /** Its services for texts and for calls sign and answer alike. */
-export async function callAliyun(
+export async function askAliyun(
   { providerHttp, clock }: ProviderAccess,
   { provider, url, id, secret, action, params, secrets = [] }: AliyunRequest,
   signal: AbortSignal,
-): Promise<Outcome> {
+): Promise<z.infer<typeof Answer> | Failure> {
   const { host } = new URL(url);
   const signed = signAliyun({ id, secret }, { host, action, params, now: clock.now(), nonce: randomUUID() });
   const headers = { ...signed.headers, accept: 'application/json' };
@@ -42,8 +47,7 @@ export async function callAliyun(
   const answer = readJson(reply, Answer);
   if (!answer) return unusableReply(provider, reply, clock.now());
   const { Code: code, Message: message } = answer;
-  if (code === 'OK')
-    return { kind: 'delivered', providerMessageId: answer.BizId ?? answer.CallId ?? answer.Model?.BizId };
+  if (code === 'OK') return answer;
 
   // The service refuses with HTTP 200. Other statuses come from the gateway, whose words quote the whole request.
   const said = quote(provider, code, reply.ok ? message : undefined, [id, secret, ...secrets]);
@@ -54,6 +58,12 @@ export async function callAliyun(
   }
   if (code === 'isp.SYSTEM_ERROR' || isTemporary(reply)) return retry({ code: 'provider_busy', ...said });
   return rejected({ code: VARIABLE_REFUSED.test(code) ? 'content_refused' : 'refused', ...said });
+}
+
+export async function callAliyun(...request: Parameters<typeof askAliyun>): Promise<Outcome> {
+  const answer = await askAliyun(...request);
+  if ('kind' in answer) return answer;
+  return { kind: 'delivered', providerMessageId: answer.BizId ?? answer.CallId ?? answer.Model?.BizId };
 }
 
 export function aliyunSms(settings: SmsSettings, access: ProviderAccess) {
