@@ -63,10 +63,13 @@ export const alertWithId = (column: string) => sql<Alert | null>`(
 
 export const findAlerts = jsonStatement<Alert>(`select ${FIELDS} from alerts a where id = any ($1)`);
 
-export const findAlertsByKey = jsonStatement<Alert & { isUnread: boolean }>(`
-  select ${FIELDS},
-    (select state = 'listed' and read_at is null from inbox_entries where message_id = a.message_id and user_id = a.user_id)
-      as "isUnread"
+/** With those whose inbox counts its latest occurrence as unread. */
+export type ListedAlert = Alert & { unreadBy: string[] };
+
+export const findAlertsByKey = jsonStatement<ListedAlert>(`
+  select ${COLUMNS},
+    array (select user_id from inbox_entries where message_id = a.message_id and state = 'listed' and read_at is null)
+      as "unreadBy"
   from unnest($1::uuid[], $2::text[]) as wanted (source_id, key) join alerts a using (source_id, key)`);
 
 export const findDueAlerts = jsonStatement<Alert>(

@@ -29,7 +29,7 @@ const change = statement(`
 
 interface Change {
   readAt?: Date;
-  state?: 'listed' | 'folded' | 'deleted';
+  state?: 'listed' | 'deleted';
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { Delivery } from '@multipush/contract/deliveries';
 import type { SendReply } from '@multipush/contract/send';
 import type { Alert } from '../alerts/alert.ts';
-import { findAlertsByKey, saveAlerts } from '../alerts/store.ts';
+import { findAlertsByKey, saveAlerts, type ListedAlert } from '../alerts/store.ts';
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
 import type { Connection, Db } from '../db/database.ts';
@@ -12,7 +12,6 @@ import { findMember } from '../delivery/teams.ts';
 import type { Worker } from '../delivery/worker.ts';
 import { attachFiles, type Attaching } from '../files/handles.ts';
 import { ApiError, invalidField } from '../http/api-error.ts';
-import { changeEntries } from '../live/entries.ts';
 import { MINUTE } from '../outside/clock.ts';
 import { storeActions } from './actions.ts';
 import type { Draft } from './draft.ts';
@@ -23,7 +22,7 @@ import { hasTarget } from './route.ts';
 import { applyRules } from './rules.ts';
 import { sendTimeOf, startSchedule, type Schedule } from './schedule.ts';
 import { lockActiveSender, type Sender } from './senders.ts';
-import { noteTokenUses, storeMemberEntries, storeMessages, type MemberEntry } from './store.ts';
+import { foldEntries, noteTokenUses, storeMemberEntries, storeMessages, type EntryChange } from './store.ts';
 
 export type BatchNeeds = Pick<Core, 'settings' | 'clock' | 'vault'> & { channels: Channels; accounts: Accounts };
 
@@ -34,13 +33,13 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
   const createdAt = new Date(now);
   const time = createdAt.toISOString();
   const senders = new Set<Sender>();
-  const knownAlerts = new Map<string, Alert & { isUnread?: boolean }>();
+  const knownAlerts = new Map<string, ListedAlert>();
   const changedAlerts = new Map<string, Alert>();
   const messages: Parameters<typeof storeMessages>[3] = [];
   const deliveries: NewDelivery[] = [];
   const claims = new Map<NewDelivery, Claim>();
-  const foldedIds: string[] = [];
-  const memberEntries: MemberEntry[] = [];
+  const memberEntries: EntryChange[] = [];
+  const foldedEntries: EntryChange[] = [];
   const usedTokenIds: string[] = [];
   const withActions: Parameters<typeof storeActions>[3] = [];
   const files: Attaching[] = [];
@@ -93,13 +92,23 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
     }
   }
 
-  function share(readers: Sender[], message: Plan['message'], { onlyTo }: Origin) {
-    for (const reader of readers) {
-      if (onlyTo && reader.userId !== onlyTo) continue;
-      reader.unread++;
-      senders.add(reader);
-      memberEntries.push({ messageId: message.id, userId: reader.userId, teamId: message.userId, seq: ++reader.seq });
-    }
+  /** Lists a message in its sender's inbox and its readers', in place of the last occurrence. Gives whose they are. */
+  function list(
+    sender: Sender,
+    message: Plan['message'],
+    { onlyTo }: Origin,
+    last?: Pick<ListedAlert, 'messageId' | 'unreadBy'>,
+  ) {
+    const readers = sender.readers?.filter(({ userId }) => userId === (onlyTo ?? userId)) ?? [];
+    return [sender, ...readers].map((inbox) => {
+      const { userId } = inbox;
+      senders.add(inbox);
+      if (inbox === sender) messages.push(Object.assign(message, { seq: ++inbox.seq }));
+      else memberEntries.push({ messageId: message.id, userId, teamId: sender.userId, seq: ++inbox.seq });
+      if (last) foldedEntries.push({ messageId: last.messageId, userId, seq: ++inbox.seq });
+      if (!last?.unreadBy.includes(userId)) inbox.unread++;
+      return userId;
+    });
   }
 
   const alertOf = ({ key }: Draft, { sourceId }: Origin) => (key ? knownAlerts.get(sourceId + key) : undefined);
@@ -108,25 +117,21 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
 
   function add(sender: Sender, draft: Draft, origin: Origin): SendReply {
     const last = alertOf(draft, origin);
-    if (last) foldedIds.push(last.messageId);
-    if (!last?.isUnread) sender.unread++;
-
+    // Planning makes the alert this message's.
+    const replaced = last && { messageId: last.messageId, unreadBy: last.unreadBy };
     const plan = planMessage(draft, origin, { account: sender.account, channels, last, now });
     const { message, alert } = plan;
+    const unreadBy = list(sender, message, origin, replaced);
     if (alert) {
-      knownAlerts.set(alert.sourceId + alert.key, Object.assign(alert, { isUnread: true }));
+      knownAlerts.set(alert.sourceId + alert.key, Object.assign(alert, { unreadBy }));
       changedAlerts.set(alert.id, alert);
     }
-    senders.add(sender);
-    messages.push(Object.assign(message, { seq: ++sender.seq }));
     deliveries.push(...plan.deliveries);
-    if (sender.readers) share(sender.readers, message, origin);
     const hasActions = draft.actions?.length || draft.allowReply;
     if (hasActions) withActions.push({ id: message.id, draft });
     if (draft.files?.length) files.push({ userId: sender.userId, messageId: message.id, files: draft.files });
     // A message with files or buttons is claimed from the database, which alone knows what has become of each.
-    // So is a team's repeat, as it alone knows whose badge that moves.
-    else if (!hasActions && !(last && sender.readers)) claimIfRoom(sender, plan, origin.sourceId ?? null);
+    else if (!hasActions) claimIfRoom(sender, plan, origin.sourceId ?? null);
     return { id: message.id, deliveries: plan.deliveries.map((each) => describe(each, sender.account)) };
   }
 
@@ -194,7 +199,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
         withActions.length > 0 && storeActions(vault, tx, now, withActions),
         schedule?.store(),
         memberEntries.length > 0 && storeMemberEntries(tx, JSON.stringify(memberEntries)),
-        foldedIds.length > 0 && changeEntries(tx, { messageIds: foldedIds }, { state: 'folded' }),
+        foldedEntries.length > 0 && foldEntries(tx, JSON.stringify(foldedEntries)),
         changedAlerts.size > 0 && saveAlerts(tx, time, [...changedAlerts.values()]),
         usedTokenIds.length > 0 && noteTokenUses(tx, time, usedTokenIds),
       ]),

@@ -8,8 +8,8 @@ import type { Sender } from './senders.ts';
 
 const store = addDeliveriesWith(`
   inbox as (
-    update inboxes i set seq = s.seq, unread = unread + (s.seq - i.seq), send_rates = s.rates
-    from jsonb_to_recordset($3) as s ("userId" uuid, seq bigint, rates text)
+    update inboxes i set seq = s.seq, unread = s.unread, send_rates = s.rates
+    from jsonb_to_recordset($3) as s ("userId" uuid, seq bigint, unread int, rates text)
     where user_id = "userId"
   ), message as materialized (
     select "userId" as user_id, * from jsonb_to_recordset($4) as m (
@@ -38,9 +38,10 @@ export function storeMessages(
   deliveries: NewDelivery[],
 ) {
   const time = Date.parse(now);
-  const inboxes = senders.map(({ userId, seq, rates }) => ({
+  const inboxes = senders.map(({ userId, seq, unread, rates }) => ({
     userId,
     seq,
+    unread,
     rates: JSON.stringify(rates.filter(({ rate }) => isWorthStoring(rate, time))),
   }));
 
@@ -60,14 +61,19 @@ export function storeMessages(
   return store(tx, now, deliveries, JSON.stringify(inboxes), JSON.stringify(rows), contents);
 }
 
-export interface MemberEntry {
+/** The next two statements take these as JSON. `storeMessages` moves their inboxes on to `seq`. */
+export interface EntryChange {
   messageId: string;
   userId: string;
-  teamId: string;
+  teamId?: string;
   seq: number;
 }
 
-/** Takes `MemberEntry`s as JSON. `storeMessages` moves their inboxes on. */
+export const foldEntries = statement(`
+  update inbox_entries set state = 'folded', changed_seq = e.seq
+  from jsonb_to_recordset($1) as e ("messageId" uuid, "userId" uuid, seq bigint)
+  where message_id = "messageId" and user_id = "userId" and state <> 'deleted'`);
+
 export const storeMemberEntries = statement(`
   with entry as (
     insert into inbox_entries (message_id, user_id, team_id, seq)
