@@ -42,7 +42,7 @@ export async function findPostgres() {
 /** Under a test runner it starts as a copy of the run's template, and elsewhere empty. */
 export async function createScratchDatabase(template = process.env.TEST_TEMPLATE ?? 'template1') {
   const server = await findPostgres();
-  const name = `multipush_scratch_${randomBytes(6).toString('hex')}`;
+  const name = `${process.env.TEST_TEMPLATE ?? 'multipush_scratch'}_${randomBytes(6).toString('hex')}`;
   await query(server, `create database ${name} template ${template}`);
   const url = withDatabase(server, name);
   return {

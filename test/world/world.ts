@@ -14,8 +14,8 @@ import { readSettings, type Environment } from '@multipush/server/settings/setti
 import { localPush, type LocalPush } from '../../dev/local-push.ts';
 import { startSmtp } from '../fakes/smtp.ts';
 import { startWire } from '../fakes/wire.ts';
+import { borrowDatabase } from './borrowed-database.ts';
 import { bearer, createClient } from './client.ts';
-import { createScratchDatabase } from './database.ts';
 import { createPerson } from './person.ts';
 import { freePort } from './ports.ts';
 
@@ -63,9 +63,7 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
       await fake.close();
     });
 
-  const database = await createScratchDatabase();
-  // The server runs some of pg-boss's statements on its own connections, which must see the test clock too.
-  await database.query(`alter database ${database.name} set pgboss.test_clock = 'on'`);
+  const database = await borrowDatabase();
   const smtp = await startFake(startSmtp);
   const fakes: Record<string, Fake> = {};
   for (const [name, start] of Object.entries<StartFake>(options.fakes ?? {})) fakes[name] = await startFake(start);
@@ -179,7 +177,7 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
       // Fakes go first, which ends any call that one of them is holding.
       await cleanUp.disposeAsync();
       await stopServices();
-      await database.drop();
+      await database.giveBack();
     },
   };
 }
