@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { keepAmpersands } from '@multipush/server/dialects/shared/ampersands';
+import { parseForm } from '@multipush/server/http/forms';
+import { splitForm } from '@multipush/server/http/split-form';
 import { startWorld } from '../world/world.ts';
 import { AS_CURL, posterTo, readerIn } from './reader.ts';
 
@@ -42,18 +43,58 @@ test.for([
   expect(await stored(path, body)).toMatchObject(message);
 });
 
-test('a form that was escaped is left as it is, whatever its fields', async () => {
-  const pairs = fc.array(
-    fc.tuple(fc.constantFrom('desp', 'channel', 'unknown'), fc.string({ unit: 'grapheme-ascii' })),
-  );
-  const isUntouched = fc.property(pairs, (fields) => {
-    const form = new URLSearchParams(fields).toString();
-    expect([keepAmpersands(form), keepAmpersands(form, { texts: ['desp'], others: ['channel'] })]).toEqual([
-      form,
-      form,
-    ]);
+const TYPED = [
+  'Q&A=done',
+  'a&b=c',
+  'see https://a.cn/?a=1&page=2&id=7&title=x now',
+  'GET /find?q=a%20b%26c&channel=%E4%B8%AD took 3 s',
+  'https://a.cn/d?var=a%26b+c&flag&from=now-1h',
+  'C++ build failed at 10:00+08:00',
+  '订单+1',
+  '1+1=2',
+  "100%dead, 50%50, LIKE '%ab%'",
+  'nohup ./run.sh &',
+];
+
+test.for([
+  ['/api/send?token=TOKEN', 'content'],
+  ['/serverchan/TOKEN.send', 'desp'],
+  ['/pushplus/send/TOKEN', 'content'],
+  ['/gotify/message?token=TOKEN', 'message'],
+  ['/bark/TOKEN', 'body'],
+] as const)('a text that was never encoded arrives as typed: %s', async ([path, field]) => {
+  for (const content of TYPED)
+    expect(await stored(path, `title=CI&${field}=${content}`)).toMatchObject({ title: 'CI', content });
+});
+
+test.for(['/api/send?token=TOKEN&content=', '/serverchan/TOKEN.send?desp=', '/ntfy/TOKEN/publish?m='])(
+  'so does one in a query, of which a client escapes only the spaces: %s',
+  async (path) => {
+    const content = 'C++ Q&A=done, see https://a.cn/?a=1&p=2&size=9';
+    expect(await stored(`${path}${content}&title=CI`)).toMatchObject({ title: 'CI', content, priority: 'normal' });
+  },
+);
+
+test('what was escaped by hand in a typed text is still read', async () => {
+  const { content } = await stored('/serverchan/TOKEN.send', 'desp=%23 R%26D 95%25%0Ahttps://a.cn/%2F%0A满 %E2%9C%85');
+  expect(content).toBe('# R&D 95%\nhttps://a.cn/%2F\n满 ✅');
+});
+
+test('a field that the service lacks is shown, unless it may be a secret', async () => {
+  const { content, params } = await stored('/serverchan/TOKEN.send', 'desp=cats&dogs=5&sendkey=s3cret&noip=1');
+  expect([content, params]).toEqual(['cats', { dogs: '5' }]);
+  expect((await stored('/gotify/message?token=TOKEN&title=Load', 'load=5 on db-1')).content).toBe('load=5 on db-1');
+});
+
+test('a form that was encoded is read exactly, whatever its fields', async () => {
+  const names = { isText: (name) => name === 'desp', isKnown: (name) => name !== 'unknown' };
+  const value = fc.oneof(fc.string({ unit: 'grapheme-ascii' }), fc.webUrl({ withQueryParameters: true }));
+  const isExact = fc.property(fc.record({ desp: value, unknown: value, channel: value }), (fields) => {
+    const byComponent = Object.entries(fields).map(([name, text]) => `${name}=${encodeURIComponent(text)}`);
+    for (const form of [new URLSearchParams(fields).toString(), byComponent.join('&')])
+      expect(parseForm(form, {}, (whole) => splitForm(whole, names))).toEqual(fields);
   });
-  await fc.assert(isUntouched, { seed: 1 });
+  await fc.assert(isExact, { seed: 1 });
 });
 
 test.for([

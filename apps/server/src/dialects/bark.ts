@@ -8,9 +8,8 @@ import type { Incoming } from './shared/fit.ts';
 import { fieldReader, pickFields, readPath, readPathAsForm } from './shared/read.ts';
 
 const read = fieldReader(BarkMessage, {
-  content: 'body',
-  texts: ['title', 'subtitle', 'markdown', 'url', 'group', 'copy', 'image'],
-  ignored: [
+  texts: ['body', 'title', 'subtitle', 'markdown', 'url', 'group', 'copy', 'image'],
+  others: [
     'sound',
     'icon',
     'badge',
@@ -22,6 +21,7 @@ const read = fieldReader(BarkMessage, {
     'action',
     'category',
     'iv',
+    'ttl',
   ],
 });
 
@@ -54,7 +54,8 @@ export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
   tokenOf: (request) => read.inQuery(request).device_key,
 
   async answer(request, send) {
-    const fields = pickFields(BarkMessage, ...(await read.sources(request)), readPathAsForm(request));
+    const { sources, unknown } = await read.all(request);
+    const fields = pickFields(BarkMessage, ...sources, readPathAsForm(request));
     const { title, subtitle, markdown, body, url, level, id, group, copy, image } = fields;
     if (fields.ciphertext) throw invalidField('ciphertext', 'cannot be read here; turn encryption off in the sender');
 
@@ -65,7 +66,7 @@ export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
       contentType: markdown ? 'markdown' : 'text',
       url,
       tags: [group],
-      params: { group, copy, image: attachments ? undefined : image },
+      params: { group, copy, image: attachments ? undefined : image, ...unknown },
       attachments,
       priority: LEVELS.get(level?.toLowerCase()),
       key: id && `bark:${id}`,

@@ -22,7 +22,7 @@ const isMultipart = ({ mediaType }: FastifyRequest) => mediaType === 'multipart/
 async function readFields({ send: { ownerOf } }: Needs, request: FastifyRequest, upload: Upload) {
   if (!isMultipart(request)) return readObject(request);
   const body = await readUpload(request, upload, { userId: await ownerOf(readPath(request).token ?? ''), ownerOf });
-  return body.kind === 'form' ? body.fields : {};
+  return body?.kind === 'form' ? body.fields : {};
 }
 
 const writeEmbed = ({ author, title, url, description, fields = [], footer }: DiscordEmbed, isHeading: boolean) =>

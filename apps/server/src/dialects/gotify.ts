@@ -7,7 +7,7 @@ import type { Dialect } from './shared/dialect.ts';
 import { picturesAt } from './shared/files.ts';
 import { fieldReader, pickFields, readHeader } from './shared/read.ts';
 
-const read = fieldReader(GotifyMessage, { content: 'message', texts: ['title'], ignored: ['id', 'appid', 'date'] });
+const read = fieldReader(GotifyMessage, { texts: ['message', 'title'], others: ['id', 'appid', 'date'] });
 
 /** Gotify's own app is silent up to 3, but 0 and 1 are what most tools send unless they are told otherwise. */
 function priorityOf(level: number): Priority | undefined {
@@ -25,7 +25,8 @@ export const gotify = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
   tokenOf: (request) => read.inQuery(request).token ?? readHeader(request, 'x-gotify-key'),
 
   async answer(request, send) {
-    const fields = pickFields(GotifyMessage, ...(await read.sources(request)));
+    const { sources, unknown } = await read.all(request);
+    const fields = pickFields(GotifyMessage, ...sources);
     const { 'client::display': display, 'client::notification': notification } = fields.extras ?? {};
     const priority = Math.trunc(fields.priority ?? 0);
     const attachments = picturesAt(notification?.bigImageUrl);
@@ -35,7 +36,7 @@ export const gotify = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
       content: fields.message,
       contentType: display?.contentType === 'text/markdown' ? 'markdown' : 'text',
       url: notification?.click?.url,
-      params: { image: attachments ? undefined : notification?.bigImageUrl },
+      params: { image: attachments ? undefined : notification?.bigImageUrl, ...unknown },
       attachments,
       priority: priorityOf(priority),
     });

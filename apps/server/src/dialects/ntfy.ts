@@ -21,7 +21,7 @@ import { readDelay } from './ntfy-delay.ts';
 import { unixTime, type Dialect, type Send } from './shared/dialect.ts';
 import { loadEmoji } from './shared/emoji.ts';
 import { notApplied } from './shared/fit.ts';
-import { LOSSY, pickFields, readHeader, readPath } from './shared/read.ts';
+import { formReader, LOSSY, pickFields, readHeader, readPath } from './shared/read.ts';
 import { TEXT_START_BYTES, textOrFile } from './shared/text-or-file.ts';
 
 type Needs = Pick<Parts, 'db' | 'clock' | 'settings' | 'vault' | 'send' | 'withUpload'>;
@@ -41,6 +41,23 @@ const ALIASES: Record<Exclude<keyof NtfyMessage, 'topic'>, string[]> = {
   email: ['e-mail', 'mail', 'e'],
   call: [],
 };
+
+const namesOf = (...options: (keyof typeof ALIASES)[]) => options.flatMap((option) => [option, ...ALIASES[option]]);
+
+const { reading, unknownIn } = formReader({
+  texts: namesOf('title', 'message', 'click', 'attach', 'actions'),
+  others: [
+    ...Object.entries(ALIASES).flat(2),
+    'auth',
+    'icon',
+    'cache',
+    'firebase',
+    'unifiedpush',
+    'up',
+    'template',
+    'tpl',
+  ],
+});
 
 const LEVELS: Record<Priority, string[]> = {
   low: ['1', 'min', '2', 'low'],
@@ -68,7 +85,7 @@ async function decodeHeader(value: string) {
 }
 
 async function readOptions(request: FastifyRequest) {
-  const query = readQuery(request, LOSSY);
+  const query = readQuery(request, reading);
   const options: Record<string, string | undefined> = {};
   for (const [option, aliases] of Object.entries(ALIASES)) {
     const names = [option, ...aliases];
@@ -152,6 +169,7 @@ async function publish(needs: Needs, request: FastifyRequest, send: Send, upload
       topic: topicName,
       tags: tags?.join(', '),
       attachment: link ? undefined : (options.attach ?? (file ? undefined : options.filename)),
+      ...unknownIn(readQuery(request, reading)),
       ...notApplied({ email, call, actions: hasLeftOut }),
     },
   });

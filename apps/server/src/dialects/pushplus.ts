@@ -10,9 +10,9 @@ import type { Parts } from '../parts.ts';
 import { listFields } from './hooks/json.ts';
 import type { Dialect } from './shared/dialect.ts';
 import { notApplied, type Incoming } from './shared/fit.ts';
-import { fieldReader, jsonOrText, pickFields, readPath } from './shared/read.ts';
+import { fieldReader, jsonOrText, pickFields, readPath, readPayload } from './shared/read.ts';
 
-const read = fieldReader(PushPlusMessage, { content: 'content', texts: ['title'], ignored: ['pre'] });
+const read = fieldReader(PushPlusMessage, { texts: ['content', 'title'], others: ['pre'] });
 
 const OUR_NAMES = new Map([
   ['mail', 'email'],
@@ -25,16 +25,13 @@ const CODES: Partial<Record<string, number>> = { invalid_token: 903, rate_limite
 const MARKUP = /<\/[a-z]|<(br|hr|img|p)\b|&#?\w{1,32};/i;
 
 async function readMessage(request: FastifyRequest) {
-  const [query, body] = await read.sources(request);
-  const inUrl = pickFields(PushPlusMessage, query, readPath(request));
+  const { sources, unknown } = await read.all(request);
+  const inUrl = pickFields(PushPlusMessage, sources[0], readPath(request));
   // This is how another service's webhook is pointed at PushPlus.
   const isBodyContent = inUrl.template === 'json' && inUrl.token && !inUrl.content;
-  return pickFields(
-    PushPlusMessage,
-    query,
-    isBodyContent ? { content: JSON.stringify(body) } : body,
-    readPath(request),
-  );
+  return isBodyContent
+    ? { message: { ...inUrl, content: JSON.stringify(await readPayload(request)) } }
+    : { message: pickFields(PushPlusMessage, ...sources, readPath(request)), unknown };
 }
 
 function bodyOf({ content = '', template = 'html' }: PushPlusMessage): Incoming {
@@ -78,7 +75,7 @@ export function pushPlus({ db, clock, channels }: Pick<Parts, 'db' | 'clock' | '
     tokenOf: (request) => read.inQuery(request).token,
 
     async answer(request, send) {
-      const message = await readMessage(request);
+      const { message, unknown } = await readMessage(request);
       const { token = bearerToken(request) ?? '', title, timestamp, topic, to, callbackUrl } = message;
       if (timestamp && timestamp < clock.now()) throw invalidField('timestamp', 'has passed; it is in milliseconds');
 
@@ -88,7 +85,7 @@ export function pushPlus({ db, clock, channels }: Pick<Parts, 'db' | 'clock' | '
         token,
         title,
         channels: targets.length > 0 ? targets.map((target) => target ?? 'app') : undefined,
-        params: notApplied({ topic, to, callbackUrl, channel: targets.includes(undefined) }),
+        params: { ...unknown, ...notApplied({ topic, to, callbackUrl, channel: targets.includes(undefined) }) },
       });
       const results = deliveries.map(({ channel, error }) => ({
         shortCode: id,

@@ -8,9 +8,8 @@ const BAD_KEY = 40001;
 const SHORT_LENGTH = 64;
 
 const read = fieldReader(ServerChanMessage, {
-  content: 'desp',
-  texts: ['title', 'text', 'short', 'tags'],
-  ignored: ['channel', 'openid', 'noip', 'encoded'],
+  texts: ['desp', 'title', 'text', 'short', 'tags'],
+  others: ['channel', 'openid', 'noip', 'encoded'],
 });
 
 /** Clients differ in which of the three numbers they test. */
@@ -25,14 +24,15 @@ export const serverChan = (): Dialect => ({
   routes: serverChanRoutes,
 
   async answer(request, send) {
-    const { title, text, desp, short, tags } = pickFields(ServerChanMessage, ...(await read.sources(request)));
+    const { sources, unknown } = await read.all(request);
+    const { title, text, desp, short, tags } = pickFields(ServerChanMessage, ...sources);
     const { id } = await send({
       title: title ?? text,
       // `short` is the preview, and ours is the start of the body.
       content: short && !desp?.includes(short.slice(0, SHORT_LENGTH)) ? `${short}\n\n${desp ?? ''}` : desp,
       contentType: 'markdown',
       tags: tags?.split('|', tagLimits.perMessage),
-      params: { tags: tags?.replaceAll('|', ', ') },
+      params: { tags: tags?.replaceAll('|', ', '), ...unknown },
     });
     return replyOf(0, '', { pushid: id, readkey: '', error: 'SUCCESS' });
   },

@@ -7,8 +7,8 @@ export type Body = { kind: 'json'; value: unknown } | { kind: 'form'; fields: Fi
 
 export interface Reading extends Pick<Decoding, 'isLossy'> {
   maxJsonValues?: number;
-  /** Is given a form or a query before it is split and unescaped. */
-  mendForm?: (form: string) => string;
+  /** Splits a form or a query into its fields, where not every & ends one. */
+  split?: (form: string) => string[];
 }
 
 /** Far more than any route of our own API takes. */
@@ -27,8 +27,8 @@ const decodingOf = ({ headers }: FastifyRequest, { isLossy }: Reading): Decoding
 export const readText = (request: FastifyRequest, reading: Reading = {}) =>
   decodeText(bodyBytes(request), decodingOf(request, reading));
 
-const readFields = (form: string, { isLossy, mendForm }: Reading, charset?: string) =>
-  parseForm(mendForm?.(form) ?? form, { charset, isLossy });
+const readFields = (form: string, { isLossy, split }: Reading, charset?: string) =>
+  parseForm(form, { charset, isLossy }, split);
 
 /** Unlike `request.query`, this keeps a stray % among real escapes, and treats bad bytes as a body's. */
 export function readQuery({ url }: FastifyRequest, reading: Reading = {}): Fields {

@@ -1,9 +1,13 @@
 import { z } from 'zod';
 import type { Route } from '@multipush/contract/route';
+import { decodeUrlPart } from './forms.ts';
 
 export const MAX_WARNINGS = 10;
 
 export const unknownField = (name: string) => `ignored the unknown field "${name.slice(0, 100)}"`;
+
+export const bareAmpersand = (following: string) =>
+  `took "${decodeUrlPart(following.slice(0, 100), { isLossy: true })}" for more of the text before its &, not for a field; --data-urlencode leaves no doubt`;
 
 export const repliesWithWarnings = ({ reply }: Route) => reply instanceof z.ZodObject && 'warnings' in reply.shape;
 

@@ -10,6 +10,7 @@ const TITLE_NAMES = ['title', 'subject', 'summary'];
 const KIND_NAMES = ['event', 'event_name', 'event_type', 'object_kind', 'name'];
 const TEXT_NAMES = ['message', 'content', 'text', 'body', 'description', 'msg'];
 const LINK_NAMES = ['html_url', 'web_url', 'url', 'link', 'ruleurl'];
+export const LIFTED_NAMES = [...TITLE_NAMES, ...TEXT_NAMES, ...LINK_NAMES];
 
 const MAX_FIELDS = 300;
 const LONGEST_KEY = { max: 80, unit: 'characters' } as const;

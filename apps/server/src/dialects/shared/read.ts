@@ -1,11 +1,13 @@
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { DIALECT_JSON_VALUES } from '@multipush/contract/dialects/lenient';
+import { holdsSendToken } from '../../features/tokens/tokens.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { readBody, readQuery, type Reading } from '../../http/body.ts';
+import { readBody, readQuery, readText, type Body } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
-import { decodeUrlPart } from '../../http/forms.ts';
-import { keepAmpersands } from './ampersands.ts';
+import { decodeUrlPart, type Fields } from '../../http/forms.ts';
+import { splitForm, type FormNames } from '../../http/split-form.ts';
+import { LIFTED_NAMES } from '../hooks/json.ts';
 
 /** These senders cannot adapt, so a bad byte costs them a character and not the alert. */
 export const LOSSY = { isLossy: true };
@@ -40,15 +42,14 @@ export const readHeader = ({ headers }: FastifyRequest, name: string) => headers
 export const readParameter = (request: FastifyRequest, name: string) =>
   readQuery(request, LOSSY)[name]?.toString() || undefined;
 
-async function unwrapBody(
-  request: FastifyRequest,
-  { maxJsonValues, mendForm = keepAmpersands }: Reading,
-): Promise<unknown> {
-  const body = await readBody(request, {
-    ...LOSSY,
-    maxJsonValues,
-    mendForm: (form) => (BARE_JSON_FIELD.test(form) ? form.replaceAll('&', '%26') : mendForm(form)),
-  });
+const readingOf = (names: FormNames) => ({
+  ...LOSSY,
+  split: (form: string) => (BARE_JSON_FIELD.test(form) ? [form] : splitForm(form, names)),
+});
+
+const ANY_FIELDS = readingOf({ isText: () => true, isKnown: (name) => LIFTED_NAMES.includes(name), takesAny: true });
+
+function unwrap(body: Body, maxJsonValues?: number): unknown {
   if (body.kind === 'json') return body.value;
   if (body.kind === 'text') return jsonOrText(body.text, maxJsonValues);
   const { payload, data, ...others } = body.fields;
@@ -58,15 +59,16 @@ async function unwrapBody(
 }
 
 /** A webhook's JSON, however it is labelled or wrapped in a form. */
-export const readPayload = (request: FastifyRequest, maxJsonValues = DIALECT_JSON_VALUES) =>
-  unwrapBody(request, { maxJsonValues });
+export const readPayload = async (request: FastifyRequest, maxJsonValues = DIALECT_JSON_VALUES, reading = ANY_FIELDS) =>
+  unwrap(await readBody(request, { ...reading, maxJsonValues }), maxJsonValues);
 
 /** Far more than any of these services takes: Slack, the most generous, stops at 100 attachments and 50 blocks. */
 const VALUES_PER_MESSAGE = 20_000;
+const ONE_TEXT = readingOf({ isText: (name) => LIFTED_NAMES.includes(name), isKnown: () => false });
 
 /** The same, for a service that takes one message as an object. */
 export async function readObject(request: FastifyRequest) {
-  const payload = await readPayload(request, VALUES_PER_MESSAGE);
+  const payload = await readPayload(request, VALUES_PER_MESSAGE, ONE_TEXT);
   if (!isRecord(payload)) throw new ApiError('invalid_json', { message: 'the body must be a JSON object' });
   return payload;
 }
@@ -84,29 +86,66 @@ export function pickFields<Schema extends z.ZodObject>(schema: Schema, ...source
   return schema.parse(picked);
 }
 
+/** A service's fields, in lower case. */
 interface FieldRoles {
-  /** The field that a body without fields is the value of. */
-  content: string;
-  /** The other fields that hold text or a link. */
+  /** Those that hold text or a link. */
   texts: string[];
-  /** The service's fields that the schema leaves out, in lower case. */
-  ignored?: string[];
+  others: string[];
 }
 
-/** Reads the requests of a service that takes its fields in the query, in a form or as JSON. */
-export function fieldReader<Schema extends z.ZodObject>(schema: Schema, { content, texts, ignored = [] }: FieldRoles) {
-  const others = [...Object.keys(schema.shape).map((name) => name.toLowerCase()), ...ignored];
-  const names = { texts: [content, ...texts], others };
-  const reading = { ...LOSSY, mendForm: (form: string) => keepAmpersands(form, names) };
+/** In a link's query, these are likelier the link's than the service's. */
+const COMMON_IN_LINKS = /^(?:id|appid|openid|sid|channel|date|action|category|file|\w)$/;
+/** Credentials, and what only defeats caches. */
+const NOT_FOR_READERS = /token|key|secret|sign|pass|auth|nonce|^(?:.|ts|timestamp)$/i;
 
-  async function fieldsInBody(request: FastifyRequest) {
-    const payload = await unwrapBody(request, reading);
-    return isRecord(payload) ? payload : { [content]: payload };
+/** How to read a service's forms and queries, so that no part of a text is lost. */
+export function formReader({ texts, others }: FieldRoles) {
+  const known = new Set([...texts, ...others]);
+  return {
+    reading: readingOf({
+      isText: (name) => texts.includes(name),
+      isKnown: (name, isInQuery) => known.has(name) && !(isInQuery && COMMON_IN_LINKS.test(name)),
+    }),
+    /** The fields that the service lacks, as params. One may be the rest of a text, and its sender reads no warning. */
+    unknownIn: (fields: Fields) =>
+      Object.fromEntries(
+        Object.entries(fields)
+          .map(([name, value]) => [name, value.toString()] as const)
+          .filter(
+            ([name, value]) => !(known.has(name.toLowerCase()) || NOT_FOR_READERS.test(name) || holdsSendToken(value)),
+          ),
+      ),
+  };
+}
+
+/**
+ * Reads the requests of a service that takes its fields in the query, in a form or as JSON. A body without fields is
+ * the value of the first of `texts`, and `others` need only name what the schema leaves out.
+ */
+export function fieldReader<Schema extends z.ZodObject>(schema: Schema, { texts, others }: FieldRoles) {
+  const names = [...Object.keys(schema.shape).map((name) => name.toLowerCase()), ...others];
+  const { reading, unknownIn } = formReader({ texts, others: names });
+  const [content = ''] = texts;
+
+  async function readFieldsOrText(request: FastifyRequest): Promise<Body> {
+    const body = await readBody(request, reading);
+    const isForm = body.kind === 'form' && unwrap(body) === body.fields;
+    // `curl -d 'load=5 on db-1'` only looks like a form.
+    const isText = isForm && !Object.keys(body.fields).some((name) => names.includes(name.toLowerCase()));
+    return isText ? { kind: 'text', text: readText(request, LOSSY) } : body;
   }
 
   return {
     inQuery: (request: FastifyRequest) => pickFields(schema, readQuery(request, reading)),
-    /** The query's fields, then the body's. */
-    sources: async (request: FastifyRequest) => [readQuery(request, reading), await fieldsInBody(request)] as const,
+
+    async all(request: FastifyRequest) {
+      const [query, body] = [readQuery(request, reading), await readFieldsOrText(request)];
+      const payload = unwrap(body);
+      return {
+        /** The query's fields, then the body's. */
+        sources: [query, isRecord(payload) ? payload : { [content]: payload }] as const,
+        unknown: unknownIn(body.kind === 'form' && payload === body.fields ? { ...query, ...body.fields } : query),
+      };
+    },
   };
 }

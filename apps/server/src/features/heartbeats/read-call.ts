@@ -5,11 +5,14 @@ import { printable } from '@multipush/contract/text';
 import { ApiError, parseInput } from '../../http/api-error.ts';
 import { readQuery, readText } from '../../http/body.ts';
 import { receiveBody } from '../../http/receive.ts';
+import { splitForm, type FormNames } from '../../http/split-form.ts';
 import type { Call } from './tables.ts';
+
+const NAMES: FormNames = { isText: (name) => name === 'msg', isKnown: (name) => name in PingQuery.shape };
 
 /** Of a name given twice the last counts, as scripts append to the URL that Uptime Kuma shows. */
 export function readPingQuery(request: FastifyRequest) {
-  const fields = Object.entries(readQuery(request, { isLossy: true }));
+  const fields = Object.entries(readQuery(request, { isLossy: true, split: (query) => splitForm(query, NAMES) }));
   const last = fields.map(([name, values]) => [name.toLowerCase(), [values].flat().at(-1)]);
   return parseInput(PingQuery, Object.fromEntries(last));
 }

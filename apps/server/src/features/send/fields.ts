@@ -7,7 +7,8 @@ import { tagLimits } from '@multipush/contract/tags';
 import { ApiError, invalidField } from '../../http/api-error.ts';
 import { bearerToken, readBody, readQuery, readText, type Body } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
-import { MAX_FIELDS } from '../../http/forms.ts';
+import { decodeUrlPart, MAX_FIELDS } from '../../http/forms.ts';
+import { splitForm, type FormNames } from '../../http/split-form.ts';
 
 type FieldName = keyof SendRequest | 'token' | 'wait';
 type Reader = (value: unknown, name: string) => unknown;
@@ -145,6 +146,12 @@ const has = (given: object, name: FieldName) => keysOf(given)?.some((key) => nam
 export const isOurField = (given: string) => nameFor(given) !== undefined || isAlias(given);
 const isAllOurs = (given: object) => keysOf(given)?.every(isOurField);
 
+const FORM_NAMES: FormNames = {
+  isText: (given) =>
+    isAlias(given) || ['title', 'content', 'url', 'params', 'attachments'].includes(nameFor(given) ?? ''),
+  isKnown: (given) => given === 'filename' || isOurField(decodeUrlPart(given, { isLossy: true })),
+};
+
 /** `fetch` labels a JSON string as plain text. */
 function sendWrittenAsJson(text: string) {
   try {
@@ -186,9 +193,11 @@ export const tokenOutsideBody = (request: FastifyRequest) => bearerToken(request
 export async function readSendFields(request: FastifyRequest, body?: Body) {
   const fields: Partial<Record<FieldName, unknown>> = {};
   const strays: [name: string, value: unknown][] = [];
-  const query = readQuery(request);
+  const rejoined: string[] = [];
+  const reading = { split: (form: string) => splitForm(form, FORM_NAMES, (piece) => rejoined.push(piece)) };
+  const query = readQuery(request, reading);
 
-  for (const part of [query, givenIn(body ?? (await readBody(request)), request, query)]) {
+  for (const part of [query, givenIn(body ?? (await readBody(request, reading)), request, query)]) {
     for (const given in part) {
       const value = part[given];
       const name = nameFor(given);
@@ -204,7 +213,7 @@ export async function readSendFields(request: FastifyRequest, body?: Body) {
     const [alias] = index < 0 ? [] : strays.splice(index, 1);
     if (alias) fields[name] = single(alias[1], alias[0]);
   }
-  return { fields, strays };
+  return { fields, strays, rejoined };
 }
 
 function merged(name: string, earlier: unknown, later: unknown) {

@@ -6,7 +6,7 @@ import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { isJson, type Body } from '../../http/body.ts';
 import { receiveBody, releaseBody } from '../../http/receive.ts';
-import { MAX_WARNINGS, unknownField } from '../../http/warnings.ts';
+import { bareAmpersand, MAX_WARNINGS, unknownField } from '../../http/warnings.ts';
 import type { Parts } from '../../parts.ts';
 import { readSendFields, tokenOutsideBody } from './fields.ts';
 import { readUpload } from './upload.ts';
@@ -15,11 +15,6 @@ import { awaitFirstResults } from './wait.ts';
 type Needs = Pick<Parts, 'db' | 'clock' | 'send' | 'withUpload' | 'report' | 'hub'>;
 
 const CompiledRequest = z.compile(SendRequest, { strict: true });
-
-function warnOf([stray]: [string, unknown]) {
-  const advice = /\s/.test(stray) ? '; if it is text that followed an &, send it with --data-urlencode' : '';
-  return unknownField(stray) + advice;
-}
 
 async function accept({ send, withUpload }: Pick<Parts, 'send' | 'withUpload'>, request: FastifyRequest) {
   const earlyToken = tokenOutsideBody(request);
@@ -41,12 +36,14 @@ async function sendFields(
   body?: Body,
   files?: FileHandle[],
 ) {
-  const { fields, strays } = await readSendFields(request, body);
+  const { fields, strays, rejoined } = await readSendFields(request, body);
   const token = earlyToken ?? fields.token;
   if (typeof token !== 'string') throw new ApiError('invalid_token');
   if (!earlyToken) await send.ownerOf(token);
 
-  const warnings = (files ? strays.filter(([name]) => name !== 'filename') : strays).slice(0, MAX_WARNINGS).map(warnOf);
+  const warnings = (files ? strays.filter(([name]) => name !== 'filename') : strays)
+    .slice(0, MAX_WARNINGS)
+    .map(([name]) => unknownField(name));
   if (warnings.length > 0 && (fields.title ?? fields.content ?? fields.attachments ?? files) === undefined) {
     throw new ApiError('empty_message', { message: `give a title or a content; ${warnings.join('; ')}` });
   }
@@ -56,6 +53,7 @@ async function sendFields(
     : undefined;
 
   const sent = await send({ token, request: parseInput(CompiledRequest, fields), idempotencyKey, files });
+  if (rejoined[0]) warnings.push(bareAmpersand(rejoined[0]));
   if (sent.warnings) warnings.push(...sent.warnings);
   if (fields.instanceCode && !sent.sendAt && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
     warnings.push('ignored "instanceCode", as none of the channels has instances');

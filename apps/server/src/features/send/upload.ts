@@ -3,7 +3,7 @@ import { limits } from '@multipush/contract/limits';
 import { peek, type Chunks, type Opened } from '../../files/chunks.ts';
 import { isOnlyAFile, OPENING_BYTES, type FileLabel } from '../../files/identify.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { readBody, readQuery, type Body } from '../../http/body.ts';
+import { readQuery, type Body } from '../../http/body.ts';
 import { charsetIn } from '../../http/decode.ts';
 import { fieldOf, toFields } from '../../http/forms.ts';
 import { partsOf } from '../../http/multipart.ts';
@@ -63,8 +63,8 @@ async function readParts(request: FastifyRequest, body: Chunks, upload: Upload, 
   return toFields(pairs);
 }
 
-/** Reads the body of a send that is not JSON. Its files go to `upload` as they arrive, and the rest is given back. */
-export async function readUpload(request: FastifyRequest, upload: Upload, sender: Sender): Promise<Body> {
+/** Reads the body of a send that is not JSON. Its files go to `upload` as they arrive, and its other parts are given back. */
+export async function readUpload(request: FastifyRequest, upload: Upload, sender: Sender): Promise<Body | undefined> {
   const isMultipart = request.mediaType === 'multipart/form-data';
   upload.expect((declaredLength(request) ?? 0) - (isMultipart ? limits.requestBytes : 0));
   const { opening, chunks } = await openBody(request, sender.userId, isMultipart ? 1 : OPENING_BYTES);
@@ -76,5 +76,5 @@ export async function readUpload(request: FastifyRequest, upload: Upload, sender
     return { kind: 'form', fields: {} };
   }
   await receiveBody(request, sender.userId, chunks);
-  return readBody(request);
+  return undefined;
 }
