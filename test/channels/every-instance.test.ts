@@ -99,6 +99,18 @@ test('mentions show as text and alert nobody', async ({ world }) => {
   }
 });
 
+test('a robot with no escape gets a command as it was typed', async ({ world }) => {
+  const { toAll } = await withEveryRobot(world);
+  const among = async (types: RegExp, content: string) =>
+    (await toAll({ content })).filter(({ name }) => types.test(name));
+
+  const command = String.raw`find /srv/__old__ -name *log* -exec rm {} \; <list`;
+  for (const { name, text } of await among(/dingtalk|wecom|slack|teams|googlechat/, command))
+    expect(text.replaceAll('`', '').replace('&lt;', '<'), name).toContain(command);
+  for (const { name, text } of await among(/dingtalk|wecom|slack|teams/, 'kill `pidof app`'))
+    expect(text, name).toContain('kill `pidof app`');
+});
+
 test('lines stay apart, and angle brackets stay visible', async ({ world }) => {
   const { toAll } = await withEveryRobot(world);
   for (const { name, text } of await toAll({ content: 'cpu ok\ndisk ok\ndb down' })) {
@@ -106,7 +118,10 @@ test('lines stay apart, and angle brackets stay visible', async ({ world }) => {
     expect(text, name).toMatch(new RegExp(['cpu ok', 'disk ok', 'db down'].join(lineBreak)));
   }
   for (const { name, text } of await toAll({ content: 'load<5 in <module> List<String> done' })) {
-    const shown = text.replace(/&lt;|&#60;|\\<|＜/g, '<').replaceAll('&gt;', '>');
+    const shown = text
+      .replace(/&lt;|&#60;|\\</g, '<')
+      .replaceAll('&gt;', '>')
+      .replaceAll('`', '');
     expect(shown, name).toContain('load<5 in <module> List<String> done');
   }
 });

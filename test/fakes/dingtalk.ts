@@ -17,7 +17,7 @@ function mentionsIn(text: string, { atMobiles = [], atUserIds = [], isAtAll = fa
 export async function startDingtalk({ now }: { now: () => number }) {
   const key = randomBytes(32).toString('hex');
   const guards = { secret: `SEC${randomBytes(32).toString('hex')}`, keyword: '' };
-  const sent: { to: string; text: string; title: string; msgUuid?: string; mentions: string[] }[] = [];
+  const sent: { to: string; kind: string; text: string; title?: string; msgUuid?: string; mentions: string[] }[] = [];
   const admits = rateLimit(now, 20, MINUTE);
   let blockedUntil = 0;
 
@@ -39,14 +39,16 @@ export async function startDingtalk({ now }: { now: () => number }) {
     const body = jsonIn(call);
     if (!body) return answer(43004, '无效的HTTP HEADER Content-Type');
     if (sizeOf(call.text) > 20_000) return answer(460101, 'message too long, exceed 20000 bytes');
-    if (body.msgtype !== 'markdown') return answer(400105, '不支持的消息类型');
-    const { markdown: { title, text } = {}, msgUuid, at } = body;
-    if (!title || !text) return answer(40035, '缺少参数 markdown');
+    const { msgtype: kind, msgUuid, at } = body;
+    if (kind !== 'markdown' && kind !== 'text') return answer(400105, '不支持的消息类型');
+    const [title, text] =
+      kind === 'text' ? [undefined, body.text?.content] : [body.markdown?.title, body.markdown?.text];
+    if (!text || (kind === 'markdown' && !title)) return answer(40035, `缺少参数 ${kind}`);
     const fault = securityFault(call.url.searchParams, text);
     if (fault) return answer(310000, fault);
 
     const isRepeat = msgUuid && sent.some((earlier) => earlier.msgUuid === msgUuid);
-    if (!isRepeat) sent.push({ to: 'group', text, title, msgUuid, mentions: mentionsIn(text, at) });
+    if (!isRepeat) sent.push({ to: 'group', kind, text, title, msgUuid, mentions: mentionsIn(text, at) });
     return answer(0, 'ok');
   });
   const instance = { type: 'dingtalk', url: `${wire.url}/robot/send?access_token=${key}`, secret: guards.secret };

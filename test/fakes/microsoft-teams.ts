@@ -10,7 +10,17 @@ export const teamsRefusal = (status: number, code: string, message = code) => ({
   json: { error: { code, message } },
 });
 
-const isTextBlock = ({ type, text, wrap }: Record<string, unknown>) => type === 'TextBlock' && text && wrap === true;
+const runsOf = (block: any): any[] => (block.type === 'RichTextBlock' ? block.inlines : [block]);
+
+const isValid = (block: any) =>
+  block.type === 'TextBlock'
+    ? block.text && block.wrap === true
+    : block.type === 'RichTextBlock' && runsOf(block).every(({ type, text }) => type === 'TextRun' && text);
+
+const textIn = (block: unknown) =>
+  runsOf(block)
+    .map(({ text }) => text)
+    .join('');
 
 /** A workflow that posts each card to a channel. As with the real one, a run that fails has already answered 202. */
 export async function startMicrosoftTeams({ now }: { now: () => number }) {
@@ -28,9 +38,9 @@ export async function startMicrosoftTeams({ now }: { now: () => number }) {
     const fits = Math.max(call.raw.length, 2 * call.text.length) <= CARD_BYTES;
     for (const { contentType, content: card } of attachments) {
       const isCard = contentType === 'application/vnd.microsoft.card.adaptive' && card.type === 'AdaptiveCard';
-      if (!(fits && isCard && Number(card.version) <= 1.5 && card.body.every(isTextBlock) && mayPost())) continue;
-      const text = card.body.map((block: { text: string }) => block.text).join('\n\n');
-      sent.push({ to: 'channel', text, color: card.body[0].color, mentions: card.msteams?.entities ?? [] });
+      if (!(fits && isCard && Number(card.version) <= 1.5 && card.body.every(isValid) && mayPost())) continue;
+      const text = card.body.map(textIn).join('\n\n');
+      sent.push({ to: 'channel', text, color: runsOf(card.body[0])[0].color, mentions: card.msteams?.entities ?? [] });
     }
     return { status: 202 };
   });

@@ -1,4 +1,5 @@
 export { escapeHtml } from './escape-html.ts';
+export { isWidened } from './flavors/common-mark.ts';
 export type { Flavor } from './flavors/index.ts';
 export { frameScriptHash, type Picture, readFrameMessage, toDocument, toPictureDocument } from './html/document.ts';
 export { bodyScript } from './html/scripts.ts';

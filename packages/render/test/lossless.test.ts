@@ -62,6 +62,19 @@ describe('data keeps every character, in every output', () => {
     '# nightly\n* 2 * * 1-5 run\n*/5 * * * * poll',
     '/var/log/*/*.log **/dist/** src/**/*.ts',
     `find . -name *cache* -o -name '*tmp*'`,
+    '*cache*',
+    'Get-Process *sql* | Stop-Process, 排除 *备份* 目录',
+    'ignored: *bak, temp* and user_*_cache or order_*_lock',
+    'Subject contains *invoice overdue*',
+    '***ERROR*** column _id_ is missing',
+    'kill `cat /run/app.pid`',
+    '- 3.2% since yesterday',
+    '* - nofile 65535\n* - nproc 4096',
+    '---\nkind: Pod\nenv:\n- name: A\n  value: b\n- name: C',
+    '/**\n * Doc\n * @param x\n */',
+    '2027. 1. 9. 서버 점검',
+    '<Error><Code>AccessDenied</Code><title>No</title></Error>',
+    'the title is now <title>Hacked</title>',
     'SELECT COUNT(*), MAX(*)',
     'select `id`, t.* from `shop`.`orders` t /* slow */',
     'LISTEN *:80 *:*',
@@ -106,7 +119,9 @@ describe('data keeps every character, in every output', () => {
   const inTurn = (...parts) => fc.tuple(...parts).map((values) => values.join(''));
   const stars = fc.integer({ min: 1, max: 8 }).map((count) => '*'.repeat(count));
 
-  const name = of('logs 张三 .ssh _old __pycache__ app_v2 $tmp #1 (x86) [id] ~bak * ** *.log app-* *.* {a,b} tmp_');
+  const name = of(
+    'logs 张三 .ssh _old __pycache__ app_v2 $tmp #1 (x86) [id] ~bak * ** *.log app-* *.* *log* {a,b} tmp_',
+  );
   const path = fc.oneof(
     inTurn(of('/ ./ ~/ **/'), joined(name, '/')),
     inTurn(of('C:\\ \\\\nas\\ .\\ App\\'), joined(name, '\\')),
@@ -126,7 +141,8 @@ describe('data keeps every character, in every output', () => {
     fc.constantFrom('', ' /opt/backup.sh >/dev/null 2>&1'),
   );
   const status = fc.integer({ min: 100, max: 599 }).map((code) => `${code}. Failed`);
-  const line = fc.oneof(joined(path, ' '), joined(masked, ' 和 '), joined(masked, '，'), sql, cron, status);
+  const globs = joined(of('*log* *缓存* *.bak tmp* _id_ du and'), ' ');
+  const line = fc.oneof(globs, joined(path, ' '), joined(masked, ' 和 '), joined(masked, '，'), sql, cron, status);
 
   test('generated paths, globs, cron lines, SQL and masked numbers', async () => {
     await fc.assert(fc.property(joined(line, '\n', 1, 3), expectWhole), seeded);
@@ -172,7 +188,9 @@ test.each([
   ['[**a**](https://example.com) *see [b](https://example.com)*', '<strong>a</strong></a> <em>see <a'],
   [String.raw`\*not italic\*`, '<p>*not italic*</p>'],
   ['* a\n* * * * * run', '<ul><li>a<br>* * * * * run</li></ul>'],
-  ['- * * * * * run', '<ul><li>* * * * * run</li></ul>'],
+  ['- a\n- * * * * * run', '<li>* * * * * run</li></ul>'],
+  ['do *not* restart, it is *quite stuck*', 'do <em>not</em> restart, it is <em>quite stuck</em>'],
+  ['the *primary* is down', 'the *<em>primary</em>* is down'],
   ['1. a\n1. b', '<ol><li>a</li><li>b</li></ol>'],
   ['# Disk\n> full\n\n---', '<h1>Disk</h1><blockquote><p>full</p></blockquote><hr>'],
   ['## Disk\n+ a &amp; b\n\n***\nUse\n===', '<ul><li>a &amp; b</li></ul><hr><h1>Use</h1>'],
@@ -182,3 +200,12 @@ test.each([
 ])('real markup goes on working: %j', (content, html) => {
   expect(toHtml(markdown(content))).toContain(html);
 });
+
+test.each(['wecom', 'wecomLegacy', 'slack', 'googleChat', 'clawbot'])(
+  '%s, which has no escape, gets as code each word that it would change',
+  (flavor) => {
+    expect(write(flavor, markdown('find / -name *log* -o -name __init__.py'))).toBe(
+      'find / -name `*log*` -o -name `__init__.py`',
+    );
+  },
+);

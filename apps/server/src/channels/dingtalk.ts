@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MINUTE } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, HandleFormat, InstanceChannel, InstanceTarget } from './channel.ts';
-import { leavingRoomFor, textOf, type TextFormat } from './letter.ts';
+import { leavingRoomFor, markupOrPlain, type TextFormat } from './letter.ts';
 import { isAnyone, isMobile, withMentions } from './mentions.ts';
 import { keywordField, signingSecretField, webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
@@ -90,9 +90,13 @@ export const dingtalk = (needs: AdapterNeeds): InstanceChannel =>
       const listed = Object.groupBy(mentions.handles, (handle) => (isMobile(handle) ? 'atMobiles' : 'atUserIds'));
       const written = mentions.handles.length > 0 ? `\n\n@${mentions.handles.join(' @')}` : '';
       const at = isAnyone(mentions) ? { ...listed, isAtAll: mentions.isEveryone } : undefined;
-      const fitted = textOf(letter, leavingRoomFor(written, FORMAT)) + written;
-      const markdown = { title: letter.title, text: fitted.includes(keyword) ? fitted : `${fitted}\n\n${keyword}` };
-      const json = { msgtype: 'markdown', markdown, at, msgUuid: letter.deliveryId };
+      const { text: body, isPlain } = markupOrPlain(letter, leavingRoomFor(written, FORMAT), 'text');
+      const fitted = body + written;
+      const text = fitted.includes(keyword) ? fitted : `${fitted}\n\n${keyword}`;
+      const message = isPlain
+        ? { msgtype: 'text', text: { content: text } }
+        : { msgtype: 'markdown', markdown: { title: letter.title, text } };
+      const json = { ...message, at, msgUuid: letter.deliveryId };
       return callRobot(needs, protocol, target, { url: signedUrl(target, needs.clock.now()), json, signal });
     },
   });

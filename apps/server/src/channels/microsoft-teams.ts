@@ -1,14 +1,14 @@
 import { z } from 'zod';
-import { escapeText } from '@multipush/render';
+import { escapeText, isWidened } from '@multipush/render';
 import { MINUTE, SECOND } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
-import { textOf, type Letter, type TextFormat } from './letter.ts';
+import { markupOrPlain, type Letter, type TextFormat } from './letter.ts';
 import { webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
 
 /** A card may take 28 KB. This fits even as UTF-16, as a larger one would fail after the workflow had accepted it. */
-const FORMAT: TextFormat = { flavor: 'teams', limit: { max: 12_000, unit: 'jsonBytes' }, without: ['title'] };
+const FORMAT: TextFormat = { flavor: 'teams', limit: { max: 11_500, unit: 'jsonBytes' }, without: ['title'] };
 const TITLE_COLORS = { low: 'Default', normal: 'Default', high: 'Warning', urgent: 'Attention' };
 
 const Refused = z.object({ error: z.object({ code: z.string(), message: z.string().optional() }) });
@@ -28,14 +28,36 @@ const protocol: Protocol = {
   ],
 };
 
+/** Each repeats its address, so only as many are links as leave room in the card. Ours come last. */
+const LINKS = { count: 3, length: 400 };
+
+/** Unlike a TextBlock, this reads no Markdown, and so finds no links either. */
+function exactBlock(whole: string, look = {}) {
+  const urls = [...whole.matchAll(/https?:\/\/[!-~]+/g)].filter(([url]) => url.length <= LINKS.length);
+  const runs = [];
+  let done = 0;
+  for (const { 0: url, index } of urls.slice(-LINKS.count)) {
+    runs.push({ text: whole.slice(done, index) }, { text: url, selectAction: { type: 'Action.OpenUrl', url } });
+    done = index + url.length;
+  }
+  const inlines = [...runs, { text: whole.slice(done) }].filter(({ text }) => text);
+  return { type: 'RichTextBlock', inlines: inlines.map((run) => ({ type: 'TextRun', ...look, ...run })) };
+}
+
+const textBlock = (text: string, look = {}) => ({ type: 'TextBlock', wrap: true, ...look, text });
+
 function cardOf(letter: Letter) {
   const heading = { size: 'Medium', weight: 'Bolder', color: TITLE_COLORS[letter.priority] };
-  const blocks = [{ ...heading, text: escapeText(letter.title, 'teams') }, { text: textOf(letter, FORMAT) }];
+  const [title, exactTitle] = [escapeText(letter.title, 'teams'), escapeText(letter.title, 'teamsText')];
+  const { text, isPlain } = markupOrPlain(letter, FORMAT, 'teamsText');
   return {
     type: 'AdaptiveCard',
     version: '1.4',
     msteams: { width: 'Full' },
-    body: blocks.filter(({ text }) => text).map((block) => ({ type: 'TextBlock', wrap: true, ...block })),
+    body: [
+      isWidened(title, exactTitle) ? exactBlock(exactTitle, heading) : textBlock(title, heading),
+      ...(text ? [isPlain ? exactBlock(text) : textBlock(text)] : []),
+    ],
   };
 }
 

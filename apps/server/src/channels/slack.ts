@@ -1,7 +1,7 @@
 import { escapeText } from '@multipush/render';
 import { SECOND } from '../outside/clock.ts';
 import type { AdapterNeeds, HandleFormat, InstanceChannel } from './channel.ts';
-import { textOf, type TextFormat } from './letter.ts';
+import { markupOrPlain, type TextFormat } from './letter.ts';
 import { withMentions } from './mentions.ts';
 import { webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
@@ -63,10 +63,12 @@ export const slack = (needs: AdapterNeeds): InstanceChannel =>
 
     send(target, letter, signal, { handles, isEveryone }) {
       const mentions = isEveryone ? '<!channel>' : handles.map(mentionOf).join(' ');
+      const { text, isPlain } = markupOrPlain(letter, FORMAT, 'slackText');
       const json = {
-        // Notifications show this in place of the blocks.
-        text: `${escapeText(letter.title, 'slack')} ${mentions}`.trimEnd(),
-        blocks: [textOf(letter, FORMAT), mentions].filter(Boolean).map(section),
+        // Where there are blocks, only notifications show this.
+        text: `${isPlain ? text : escapeText(letter.title, 'slackText')} ${mentions}`.trimEnd(),
+        mrkdwn: false,
+        blocks: isPlain ? undefined : [text, mentions].filter(Boolean).map(section),
         unfurl_links: false,
       };
       return callRobot(needs, protocol, target, { url: target.url, json, signal });

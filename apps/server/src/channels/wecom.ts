@@ -9,7 +9,7 @@ import { readJson } from '../outside/http/replies.ts';
 import type { Outcome } from '../outside/outcome.ts';
 import type { AdapterNeeds, HandleFormat, InstanceChannel, InstanceTarget } from './channel.ts';
 import { followedByFiles, storedFilesOf, type StoredFile } from './files.ts';
-import { textOf, type Letter, type TextFormat } from './letter.ts';
+import { markupOrPlain, textOf, type Letter, type TextFormat } from './letter.ts';
 import { isAnyone, isMobile, withMentions, type Mentions } from './mentions.ts';
 import { formatField, webhookField } from './robot-fields.ts';
 import { callRobot, common, robotKey, type Answer, type Protocol } from './robot.ts';
@@ -49,11 +49,16 @@ const protocol: Protocol<Answer & { mediaId?: string }> = {
   ],
 };
 
-const messageTypeOf = ({ options }: InstanceTarget) => MessageType.parse(options.format);
+const chosenTypeOf = ({ options }: InstanceTarget) => MessageType.parse(options.format);
+
+function messageTypeOf(target: InstanceTarget, letter: Letter) {
+  const chosen = chosenTypeOf(target);
+  return markupOrPlain(letter, FORMATS[chosen], 'wecomText').isPlain ? 'text' : chosen;
+}
 
 /** Only plain text can mention everyone or a number, and the newer Markdown nobody at all. */
-const mentionsApart = (target: InstanceTarget, mentions: Mentions) =>
-  isAnyone(mentions) && messageTypeOf(target) !== 'text';
+const mentionsApart = (target: InstanceTarget, letter: Letter, mentions: Mentions) =>
+  isAnyone(mentions) && messageTypeOf(target, letter) !== 'text';
 
 const listsOf = ({ handles, isEveryone }: Mentions) =>
   Object.groupBy(isEveryone ? ['@all'] : handles, (handle) =>
@@ -66,9 +71,9 @@ async function sendText(
   letter: Letter,
   mentions: Mentions,
 ): Promise<Outcome> {
-  const msgtype = messageTypeOf(target);
+  const msgtype = messageTypeOf(target, letter);
   const content = textOf(letter, FORMATS[msgtype]);
-  if (!mentionsApart(target, mentions)) return post({ msgtype, [msgtype]: { content, ...listsOf(mentions) } });
+  if (!mentionsApart(target, letter, mentions)) return post({ msgtype, [msgtype]: { content, ...listsOf(mentions) } });
 
   const message = await post({ msgtype, [msgtype]: { content } });
   if (message.kind !== 'delivered') return message;
@@ -131,10 +136,10 @@ export const wecom = (needs: AdapterNeeds): InstanceChannel =>
       ),
     ],
     handle: HANDLE,
-    format: (target) => FORMATS[messageTypeOf(target)],
+    format: (target) => FORMATS[chosenTypeOf(target)],
     paces: ({ url }) => [{ key: robotKey('wecom', url, /key=([\w-]{16,})/), calls: 20, perMs: MINUTE }],
     callsFor: (letter, target, mentions) =>
-      (mentionsApart(target, mentions) ? 2 : 1) + storedFilesOf(letter, FILE_BYTES).length,
+      (mentionsApart(target, letter, mentions) ? 2 : 1) + storedFilesOf(letter, FILE_BYTES).length,
 
     async send(target, letter, signal, mentions) {
       const post = (json: object) => callRobot(needs, protocol, target, { url: target.url, json, signal });

@@ -2,7 +2,14 @@ import type { Place, Syntax, Wrap } from '../text/syntax.ts';
 
 /** Characters at the places where Markdown would act on them. `a_b`, `2 * 3` and `[ok]` are not among them. */
 const ACTIVE = new RegExp(
-  [/\\(?=[!-/:-@[-`{-~]|$)/, /[*_`~]+/, /[(:](?<=\].)/, /<(?=[a-zA-Z/!?]|$)/, /&(?=#?\w{1,32};)/, /#(?<= #)(?=#*$)/]
+  [
+    /\\(?=[!-/:-@[-`{-~]|$)/,
+    /[*_`~]+/,
+    /\((?<=\].)|:(?<=\].)(?= *\S*(?: +[("'].*)? *$)/,
+    /<(?=[a-zA-Z/!?]|$)/,
+    /&(?=#?\w{1,32};)/,
+    /#(?<= #)(?=#*$)/,
+  ]
     .map(({ source }) => source)
     .join('|'),
   'gm',
@@ -42,6 +49,12 @@ export function escapeWith(protect: Wrap, protectListMarker?: Wrap) {
 /** The full-width twin of an ASCII sign. It reads the same, and no provider takes it for markup. */
 export const fullWidth: Wrap = (sign) => String.fromCharCode(sign.charCodeAt(0) + 0xfee0);
 
+/** Not the brackets and colons that Chinese is full of, unless they follow a `]`. */
+const countTwins = (text: string) => text.match(/[＊＿｀～＼＜＞＆＃＝｜－＠｛［］]|\][（：]/g)?.length ?? 0;
+
+/** Whether `written` has full-width twins in place of signs that `exact` has. */
+export const isWidened = (written: string, exact = '') => countTwins(written) > countTwins(exact);
+
 export const widen =
   (signs: RegExp): Wrap =>
   (text) =>
@@ -78,10 +91,13 @@ export const commonMark = {
   rule: '---',
 } satisfies Syntax;
 
+const percentEncode = escapeWith((sign) => `%${sign.charCodeAt(0).toString(16).toUpperCase()}`);
+
 /** For providers that document no way to escape, where a backslash might simply show. */
 export const unescapable = {
   ...commonMark,
   escape: escapeWith(fullWidth, (marker) => commonMark.indent + marker),
+  address: (url) => commonMark.link(percentEncode(url, { isAlone: false, startsLine: false }), url),
 } satisfies Syntax;
 
 export const markdown: Syntax = { ...commonMark, address: (url) => `<${url}>` };

@@ -8,8 +8,8 @@ import { googleChat } from './google-chat.ts';
 import { matrix, matrixText } from './matrix.ts';
 import { mattermost } from './mattermost.ts';
 import { qq, qqText } from './qq.ts';
-import { slack } from './slack.ts';
-import { teams } from './teams.ts';
+import { slack, slackText } from './slack.ts';
+import { teams, teamsText } from './teams.ts';
 import { telegram, telegramText } from './telegram.ts';
 import { wecom, wecomLegacy, wecomText } from './wecom.ts';
 
@@ -27,8 +27,10 @@ export const flavors = {
   telegram,
   telegramText,
   slack,
+  slackText,
   discord,
   teams,
+  teamsText,
   googleChat,
   matrix,
   matrixText,

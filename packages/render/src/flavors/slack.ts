@@ -23,3 +23,6 @@ export const slack: Syntax = {
   code: (code) => between('`')(escapeAngles(widen(/`/g)(code))),
   codeBlock: (code) => fixedFence(escapeAngles(code)),
 };
+
+/** With `mrkdwn` off, Slack still reads its angle brackets. */
+export const slackText: Syntax = { escape: escapeAngles, defuse: slack.defuse };

@@ -1,7 +1,10 @@
 import type { Syntax } from '../text/syntax.ts';
 import { unescapable, widen } from './common-mark.ts';
 
-const { escape, indent, bold, italic, needsSpace, link, bullet } = unescapable;
+const { escape, indent, bold, italic, needsSpace, link, address, bullet } = unescapable;
+
+/** A TextRun, which still fills in dates. */
+export const teamsText: Syntax = { defuse: widen(/\{(?=\{(?:DATE|TIME)\()/g) };
 
 /** The Markdown of an Adaptive Card's TextBlock. A mention takes an entity beside the text, so text alone makes none. */
 export const teams: Syntax = {
@@ -11,7 +14,8 @@ export const teams: Syntax = {
   italic,
   needsSpace,
   link,
+  address,
   bullet,
   lineBreak: '\n\n',
-  defuse: widen(/\{(?=\{(?:DATE|TIME)\()/g),
+  ...teamsText,
 };

@@ -6,7 +6,7 @@ export const wecomText: Syntax = { defuse: widen(/<(?=@)/g) };
 /** The `markdown_v2` message type. */
 export const wecom: Syntax = { ...unescapable, ...wecomText, tables: Infinity };
 
-const { escape, bold, link, code, headings } = unescapable;
+const { escape, bold, link, address, code, headings } = unescapable;
 
 /** The older `markdown` message type. */
-export const wecomLegacy: Syntax = { ...wecomText, escape, bold, link, code, headings };
+export const wecomLegacy: Syntax = { ...wecomText, escape, bold, link, address, code, headings };

@@ -15,14 +15,15 @@ const MAX_CONTAINERS_IN_A_LINE = 4;
 const ONLY_SIGNS = /^([-*_=+])(?:\s|\1)*$/;
 const SCHEDULE = /^\*\s+(?:\*[\s/]|(?:[\d*,/?-]+\s+){2})/;
 
-function isRule(signs: string, { above, survey }: Surroundings) {
+function isRule(signs: string, { above, below, survey }: Surroundings) {
+  if (!survey.isMarkedUp && /^[a-z]\w*:(?: |$)/.test(below)) return false;
   if (/^-{3,}$/.test(signs) && /^\s*(?:#|$)/.test(above)) return true;
   return survey.isMarkedUp && /^(?:([-*_])(?: ?\1){2}|={3,})$/.test(signs);
 }
 
 function isComment(text: string, { above, below }: Surroundings) {
   if (above.trim() || below.startsWith('#')) return true;
-  return /^# [a-z\d*/]/.test(text) && (/^[^-\s]/.test(below) || /^# of | [-/*]\S/.test(text));
+  return /^# [a-z\d*/]/.test(text) && (/^[^-\s]/.test(below) || /^# of | [-/*]\S|^# [a-z]+ [a-z]+ \S/.test(text));
 }
 
 function isQuote(text: string, { above, below, survey }: Surroundings) {
@@ -31,13 +32,13 @@ function isQuote(text: string, { above, below, survey }: Surroundings) {
 }
 
 function isData(text: string, around: Surroundings): boolean {
-  const { isMarkedUp, hasTildeFence } = around.survey;
+  const { isMarkedUp, hasList, hasTildeFence } = around.survey;
   if (ONLY_SIGNS.test(text)) return !isRule(text, around);
   switch (text.charAt(0)) {
     case '*':
-      return SCHEDULE.test(text);
+      return !hasList || SCHEDULE.test(text) || text.startsWith('* - ');
     case '-':
-      return text.startsWith('- - ');
+      return !hasList || text.startsWith('- - ');
     case '+':
       return !isMarkedUp;
     case '>':
@@ -47,7 +48,7 @@ function isData(text: string, around: Surroundings): boolean {
     case '~':
       return !hasTildeFence || !/^~~~\w*$/.test(text);
     default:
-      return /^\d+[.)]$/.test(text);
+      return /^\d+[.)](?:$| \d+[.)](?: |$))/.test(text);
   }
 }
 

@@ -1,6 +1,7 @@
 // CommonMark pairs nearly any two asterisks, which eats those of `138****1234`, `*/*.log` and `COUNT(*), MAX(*)`.
 // Here only two equal runs make a pair, and only where they stand as a writer would put them.
 import type { StateInline, Token } from 'markdown-it';
+import { surveyOf } from './survey.ts';
 
 /** Where a run may open and close. Each pattern is tried at the run's first sign. */
 type Placing = { opens: RegExp; closes: RegExp };
@@ -54,13 +55,20 @@ const REPEATED_PLACES = [
 
 /** What a pair holds when it is a glob, a masked number or a name in code. */
 const CONTENT_OF_DATA: Record<string, RegExp> = {
-  '*': /(?:[/\\]|\w\.[a-z])[\w-]{0,99}$|^\d{3,}(?:$| .*\d{3}$)/,
+  '*': /(?:[/\\]|\w\.[a-z])[\w-]{0,99}$|^\d{3,}(?:$| .*\d{3}$)|^_.*_$/,
   '***': /^\d+(?:$| .*\d$)/,
   _: /^\w[a-z\d]*_\w*$|[/\\][\w.-]*$/i,
   __: /^\w+$/,
 };
 
-type Run = { signs: string; start: number; tokens: Token[] };
+/** What may as well be a glob, two globs, a name or a banner: `*log*`, `*bak, temp*`, `_id_`, `***ERROR***`. */
+const DOUBTFUL_CONTENT = /^[^\s,，:：!！]+(?:(?:, ?|，| and | or | [和或] )\S+)?$/;
+const STRESSED_WORD =
+  /^(?:not|never|very|really|must|only|now|immediately|important|please|emphasis|italics?|不要|必须|立即|务必|重要|注意|斜体|强调)$/i;
+const AFTER_MATCHING = /(?<=(?:grep|glob|pattern|match(?:es|ing)?|exclude|contains|like|匹配|排除|包含)[:：*]{0,3} )/iy;
+
+/** `written` shows the run's signs, and `tokens` are kept free for its tags. */
+type Run = { signs: string; start: number; written: Token; tokens: Token[] };
 
 function isAt(pattern: RegExp, text: string, position: number) {
   pattern.lastIndex = position;
@@ -73,6 +81,14 @@ function isData(text: string, { signs, start }: Run, end: number): boolean {
   if (content.includes('\n') && (signs !== '**' || text[start - 1]?.trim())) return true;
   if (isAt(AFTER_SURNAME, text, start) && /[\s,，。；、]/.test(content)) return true;
   return [MASK, ...REPEATED_PLACES].some((place) => isAt(place, text, start) && isAt(place, text, end));
+}
+
+/** Such a pair is shown both ways: emphasised, and between its signs. */
+function isDoubtful(state: StateInline, { signs, start }: Run): boolean {
+  const content = state.src.slice(start + signs.length, state.pos);
+  if (signs.length === 2 || (signs.length === 3 && !/^[A-Z]+$/.test(content))) return false;
+  if (isAt(AFTER_MATCHING, state.src, start)) return true;
+  return !surveyOf(state).isMarkedUp && DOUBTFUL_CONTENT.test(content) && !STRESSED_WORD.test(content);
 }
 
 /** The latest open run of each kind. The parser gives each link's label its own `delimiters`, so no pair crosses one. */
@@ -88,10 +104,13 @@ function close(state: StateInline, open: Run[], signs: string): boolean {
 
   const tags = MARKERS[signs]?.tags ?? [];
   run.tokens.forEach((token, depth) => {
-    Object.assign(token, { type: 'emphasis', tag: tags[depth], nesting: 1, content: '' });
+    Object.assign(token, { type: 'emphasis', tag: tags[depth], nesting: 1 });
     // A nesting given to `push` would end the scope of the label around it.
     state.push('emphasis', tags.at(-1 - depth) ?? '', 0).nesting = -1;
   });
+  const isInBold = open.some((outer) => outer.signs === '**') && state.src.startsWith('***', state.pos);
+  if (!isInBold && isDoubtful(state, run)) state.pending += signs;
+  else run.written.content = '';
   state.pos += signs.length;
   return true;
 }
@@ -111,10 +130,9 @@ export function emphasis(state: StateInline, silent: boolean): boolean {
     if (close(state, open, inner && outer + inner === signs ? inner : signs)) return true;
   }
   if (marker && isAt(marker.opens, src, start)) {
-    const tokens = marker.tags.map((_, depth) =>
-      Object.assign(state.push('text', '', 0), { content: depth ? '' : signs }),
-    );
-    openRuns.set(delimiters, [...open.filter((run) => run.signs !== signs), { signs, start, tokens }]);
+    const written = Object.assign(state.push('text', '', 0), { content: signs });
+    const tokens = marker.tags.map(() => state.push('text', '', 0));
+    openRuns.set(delimiters, [...open.filter((run) => run.signs !== signs), { signs, start, written, tokens }]);
   } else state.pending += signs;
   state.pos += signs.length;
   return true;

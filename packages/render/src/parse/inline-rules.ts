@@ -23,9 +23,11 @@ const lastLabelEnd = perParagraph((text) => text.lastIndexOf('](', text.lastInde
 const SQL_NAME =
   /\b(?:select (?:[^`\n]{0,200}[,(.] ?)?`\w+`(?:[,)]| as | from)|select [^]{1,200}?\sfrom `|(?:insert into|delete from|(?:alter|create|drop) table) `|update `\w+` set)|\w`\.`\w/i;
 
-const quotesSqlNames = perParagraph((text) => SQL_NAME.test(text));
+const SHELL_COMMAND = /^(?:[$#] )?(?:sudo )?(?:cd|cp|echo|export|kill|mkdir|mv|mysqldump|rm|tar) /m;
 
-const CODE_SPAN = /``|(?<![a-z\d=])`[^`\n]+`(?![a-z\d])/iy;
+const hasOwnBackticks = perParagraph((text) => SQL_NAME.test(text) || SHELL_COMMAND.test(text));
+
+const CODE_SPAN = /``|(?<![a-z\d=]|\w[-_./])`[^`\n]+`(?![a-z\d])/iy;
 const EMPTY_CALL = /!?\[[^[\]]*\]\(\s*\)/y;
 const SPACE_ENTITY = /&(?:nb|em|en)sp;/y;
 
@@ -38,7 +40,7 @@ function isPlainSign(state: StateInline): boolean {
     case '!':
       return matchAt(EMPTY_CALL, state) !== undefined;
     case '`':
-      return !matchAt(CODE_SPAN, state) || quotesSqlNames(state);
+      return !matchAt(CODE_SPAN, state) || hasOwnBackticks(state);
     case '<':
       return tagAt(src, pos, surveyOf(state)) === undefined;
     case '&':

@@ -1,12 +1,14 @@
 import type { Env } from 'markdown-it';
 import { words } from '../tree.ts';
-import { closedTags, type MarkupTest, markupTest } from './tags.ts';
+import { closedTags, droppedTags, isKnown, type MarkupTest, markupTest } from './tags.ts';
 
 /** What only the whole of a Markdown body can tell, however little of it is parsed. */
 export type Survey = {
   /** Whether the sender plainly wrote Markdown or HTML. If not, doubtful signs are text. */
   isMarkedUp: boolean;
   isMarkup: MarkupTest;
+  /** Whether a `-` or `*` that starts a line is a bullet. */
+  hasList: boolean;
   hasTildeFence: boolean;
 };
 
@@ -16,18 +18,29 @@ const CODE = /```[^]*?```|`[^`\n]*`/g;
 
 /** A lesser heading, a fence, a table's second line, a bold word or a link. Logs have none of these. */
 const PLAINLY_MARKDOWN =
-  /^(?:#{2,6} [^#\n]*$|```|\|? ?:?-+:? ?\|[ |:-]*$)|\*\*(?<!\S..)\p{L}[^*\n]*\*\*|\]\(https?:|<br ?\/?>/mu;
+  /^(?:#{2,6} [^#\n]*$|```|\|? ?:?-+:? ?\|[ |:-]*$)|\*\*(?<!\S..)(?:[\d.]+ ?)?[\p{L}%][^*\n]*\*\*|\]\(https?:|<br ?\/?>/mu;
 
 const breakTags = words('br hr');
 const optionalEnds = words('body col colgroup dd dt head html li p rp rt tbody td tfoot th thead tr wbr');
 
 const LOOK = /\b(?:align|class|color|href|src|style)\s*=/i;
 
+/** XML's own `<Code>` or `<title>` is not HTML's. */
+function withoutXml(text: string) {
+  const end = [...text.matchAll(/<\/([a-z][\w:-]*)>/gi)].findLast(([, name = '']) => !isKnown(name.toLowerCase()));
+  const start = end ? text.indexOf(`<${end[1]}`) : -1;
+  return end && start >= 0 && start < end.index ? text.slice(0, start) + text.slice(end.index) : text;
+}
+
+/** Alone in a text, as in `the title is now <title>Hacked</title>`, such an element is what the text is about. */
+const isQuoted = (name: string) => droppedTags.has(name) && name !== 'script' && name !== 'style';
+
 /** Stricter than in HTML: `cmp <a> <b>`, `missing </div>` and `<Table name=users>` are text. */
 function tagsOf(source: string) {
-  const prose = source.includes('</') ? source.replace(CODE, '') : '';
+  const prose = source.includes('</') ? withoutXml(source.replace(CODE, '')) : '';
   const closed = closedTags(prose);
   const paired = new Set([...closed].filter((name) => new RegExp(`<${name}[\\s>]`, 'i').test(prose)));
+  if ([...paired].every(isQuoted)) paired.clear();
   const isHtml = markupTest(paired);
   const isMarkup: MarkupTest = (written, attributes) => {
     const name = written.toLowerCase();
@@ -38,11 +51,17 @@ function tagsOf(source: string) {
   return { isMarkup, hasHtml: paired.size > 0 };
 }
 
+const TWO_ITEMS = /^[ \t>]*(?:[-*+]|\d+\.)\s[^]*?^[ \t>]*(?:[-*+]|\d+\.)\s|^[-*] \[[x ]\] /im;
+/** A comment in code, or a map in YAML. */
+const OWN_BULLETS = /\/\*\*?\n +\* |^ *- [\w-]+: .*\n +[\w-]+:/m;
+
 export function survey(source: string): Survey {
   const { isMarkup, hasHtml } = tagsOf(source);
+  const isMarkedUp = hasHtml || PLAINLY_MARKDOWN.test(source);
   return {
     isMarkup,
-    isMarkedUp: hasHtml || PLAINLY_MARKDOWN.test(source),
+    isMarkedUp,
+    hasList: isMarkedUp || (TWO_ITEMS.test(source) && !OWN_BULLETS.test(source)),
     hasTildeFence: source.includes('~~~') && (source.match(/^[ >]*~~~\w*$/gm)?.length ?? 1) % 2 === 0,
   };
 }

@@ -38,7 +38,8 @@ const TAG = /<(\/?)([a-z][a-z\d:-]*)((?:[\s/][^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"
 
 export type MarkupTest = (name: string, attributes: string) => boolean;
 
-const isKnown = (name: string) => keptTag(name) !== undefined || droppedTags.has(name) || unwrappedTags.has(name);
+export const isKnown = (name: string) =>
+  keptTag(name) !== undefined || droppedTags.has(name) || unwrappedTags.has(name);
 
 /** The elements that have an end tag somewhere in `source`. */
 export function closedTags(source: string): Set<string> {

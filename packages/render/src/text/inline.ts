@@ -1,3 +1,4 @@
+import { isWidened } from '../flavors/common-mark.ts';
 import { sealUrl } from '../parse/urls.ts';
 import type { Node } from '../tree.ts';
 import { PLAIN, type Run, runsOf, type Writer } from './runs.ts';
@@ -21,10 +22,21 @@ function groupsBy(runs: Run[], layer: (typeof layers)[number]) {
   return groups;
 }
 
+/** Where a provider has no escape, a word whose signs would change goes as code, so that it can still be copied. */
+function withChangedWordsAsCode(text: string, escaped: string, code: Wrap): string {
+  if (escaped === text || text.includes('`') || !isWidened(escaped, text)) return escaped;
+  const words = text.split(/([ \t\n]+)/);
+  return escaped
+    .split(/([ \t\n]+)/)
+    .map((written, index) => (isWidened(written, words[index] ?? written) ? code(words[index] ?? '') : written))
+    .join('');
+}
+
 function writeRun({ text, format, startsLine }: Run, syntax: Syntax, isAlone: boolean): string {
   if (format.code && !format.src && syntax.code) return wrapLines(text, syntax.code);
   const escaped = syntax.escape?.(text, { isAlone, startsLine }) ?? text;
-  return format.src && syntax.image ? syntax.image(escaped, sealUrl(format.src)) : escaped;
+  if (format.src && syntax.image) return syntax.image(escaped, sealUrl(format.src));
+  return syntax.code && !format.href ? withChangedWordsAsCode(text, escaped, syntax.code) : escaped;
 }
 
 function writeRuns(runs: Run[], syntax: Syntax, depth = 0): string {
@@ -38,8 +50,8 @@ function writeRuns(runs: Run[], syntax: Syntax, depth = 0): string {
     const text = group.map((run) => run.text).join('');
     if (layer === 'href') {
       const url = sealUrl(String(value));
-      if (text === value && syntax.address) return syntax.address(url);
-      const link = wrapLines(inner, (label) => syntax.link?.(label, url) ?? label);
+      const address = text === value && syntax.address?.(url);
+      const link = address || wrapLines(inner, (label) => syntax.link?.(label, url) ?? label);
       // Right after an exclamation mark, a Markdown link is an image.
       return link.startsWith('[') && groups[index - 1]?.runs.at(-1)?.text.endsWith('!') ? ` ${link}` : link;
     }

@@ -79,7 +79,9 @@ export function runsOf(nodes: Node[], { syntax, links }: Writer, startsLine: boo
       else {
         // A change of format inside a link would split it, and each part would repeat the address.
         const mark = format.href ? undefined : markOf(node);
-        visit(node.children, mark && syntax[mark] ? { ...format, [mark]: true } : format);
+        // Where the text shows its own marker, the provider's would run into it.
+        const isMarked = mark && mark !== 'code' && /[*_]/.test(runs.at(-1)?.text.at(-1) ?? '');
+        visit(node.children, mark && syntax[mark] && !isMarked ? { ...format, [mark]: true } : format);
       }
     }
   }

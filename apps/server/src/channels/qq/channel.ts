@@ -1,7 +1,7 @@
 import { DAY, MINUTE, SECOND } from '../../outside/clock.ts';
 import { rejected } from '../../outside/outcome.ts';
 import type { BoundChannel, Pace } from '../channel.ts';
-import { textOf, type TextFormat } from '../letter.ts';
+import { markupOrPlain, textOf, type TextFormat } from '../letter.ts';
 import type { QqApi } from './api.ts';
 import type { QqBot } from '../../settings/qq.ts';
 
@@ -37,7 +37,7 @@ export const qq = (api: QqApi | undefined): BoundChannel => ({
 
   async send({ address }, letter, signal) {
     if (!api) return rejected({ code: 'channel_unavailable' });
-    const parts = { markdown: true, links: true };
+    const parts = { markdown: !markupOrPlain(letter, FORMAT, 'qqText').isPlain, links: true };
     for (;;) {
       const { markdown, links } = parts;
       const content = textOf(letter, { ...FORMAT, flavor: markdown ? 'qq' : 'qqText', links });
