@@ -1,24 +1,22 @@
 import { isUtf8 } from 'node:buffer';
 import type { MimeNode } from '@zone-eu/mailsplit';
 import { decodeWords } from 'postal-mime';
-import type { SMTPServerDataStream } from 'smtp-server';
 import { limits } from '@multipush/contract/limits';
 import { fitsIn } from '@multipush/contract/text';
 import { holdsSendToken } from '../../features/tokens/tokens.ts';
 import { peek, type Chunks } from '../../files/chunks.ts';
 import type { FileLabel } from '../../files/identify.ts';
-import { ApiError } from '../../http/api-error.ts';
 import { decodeText } from '../../http/decode.ts';
-import { OUR_MARK } from '../../outside/email/email-sender.ts';
 import type { Parts } from '../../parts.ts';
 import type { Upload } from '../../send/uploads.ts';
 import { fingerprint } from '../../vault.ts';
 import { fit, type Incoming } from '../shared/fit.ts';
 import { paragraph, plain } from '../shared/html.ts';
 import { TEXT_START_BYTES, textOrFile } from '../shared/text-or-file.ts';
-import { partsOf } from './parts.ts';
+import { isOurs, takeBack } from './own-mail.ts';
+import type { MailParts } from './parts.ts';
 
-export type MessageNeeds = Pick<Parts, 'settings' | 'send' | 'withUpload'>;
+export type MessageNeeds = Pick<Parts, 'db' | 'clock' | 'settings' | 'send' | 'withUpload'>;
 
 interface Section {
   text: string;
@@ -28,13 +26,6 @@ interface Section {
 }
 
 const MAX_SECTIONS = 10;
-const MARKED = new RegExp(`^${OUR_MARK.name}: *${OUR_MARK.value}`, 'im');
-
-/** It is also asked of an enclosed mail, which is how a bounce brings ours back. */
-function refuseIfOurs(headers: Buffer) {
-  if (!MARKED.test(headers.toString('latin1'))) return;
-  throw new ApiError('invalid_request', { message: 'Multipush sent this mail, and taking it would make a loop' });
-}
 
 const isAlternative = ({ parentNode: parent }: MimeNode): boolean =>
   parent && (parent.multipart === 'alternative' || isAlternative(parent));
@@ -42,8 +33,9 @@ const isAlternative = ({ parentNode: parent }: MimeNode): boolean =>
 /** cron calls whatever a job prints ASCII, which UTF-8 includes. */
 const charsetOf = ({ charset }: MimeNode) => (charset && !/ascii|ansi_x3/i.test(charset) ? charset : undefined);
 
-async function readMail(mail: SMTPServerDataStream, upload: Upload, userId: string, maxFiles: number) {
+async function readMail(parts: MailParts, upload: Upload, userId: string, maxFiles: number) {
   let root: MimeNode | undefined;
+  let report: string | undefined;
   const sections: Section[] = [];
   const notKept: string[] = [];
 
@@ -53,15 +45,19 @@ async function readMail(mail: SMTPServerDataStream, upload: Upload, userId: stri
     for await (const _ of chunks);
   }
 
-  for await (const { node, chunks } of partsOf(mail)) {
+  for await (const { node, chunks } of parts) {
     root ??= node;
-    refuseIfOurs(node.getHeaders());
+    const headers = node.getHeaders().toString('latin1');
+    if (isOurs(headers)) return { ours: headers };
     if (node.multipart) continue;
 
     const [type, charset] = [node.contentType || 'text/plain', charsetOf(node)];
     const label = { name: node.filename || undefined, type: charset ? `${type}; charset=${charset}` : type };
     const opened = await peek(chunks, TEXT_START_BYTES);
-    if (/^message\/|rfc822/.test(type)) refuseIfOurs(opened.opening);
+    // A bounce encloses its report, and then the mail that it is about.
+    const enclosed = /^message\/|rfc822/.test(type) ? opened.opening.toString('latin1') : '';
+    if (isOurs(enclosed)) return { ours: enclosed, report };
+    if (type.endsWith('delivery-status')) report = enclosed;
 
     const isBody = /^text(\/plain|\/html)?$/.test(type) && !label.name && node.disposition !== 'attachment';
     if (isBody && sections.length < MAX_SECTIONS) {
@@ -89,9 +85,11 @@ function bodyOf(sections: Section[]): Pick<Incoming, 'content' | 'contentType'> 
     : { content: shown.map(({ text }) => text.replaceAll('\r\n', '\n')).join('\n\n'), contentType: 'text' };
 }
 
-async function receive({ settings, send }: MessageNeeds, token: string, mail: SMTPServerDataStream, upload: Upload) {
-  const userId = await send.ownerOf(token);
-  const { headers, sections, notKept } = await readMail(mail, upload, userId, settings.quotas.FILES_PER_MESSAGE);
+async function receive(needs: MessageNeeds, token: string, parts: MailParts, upload: Upload) {
+  const { settings, send } = needs;
+  const mail = await readMail(parts, upload, await send.ownerOf(token), settings.quotas.FILES_PER_MESSAGE);
+  if (mail.ours !== undefined) return takeBack(needs, mail.ours, mail.report);
+  const { headers, sections, notKept } = mail;
   const files = upload.files.length > 0 ? upload.files : undefined;
 
   function header(name: string) {
@@ -114,6 +112,6 @@ async function receive({ settings, send }: MessageNeeds, token: string, mail: SM
   return send({ token, request, files, idempotencyKey, keepPastRate: true });
 }
 
-/** Resolves once the message is committed. What is left of a refused mail is discarded as it arrives. */
-export const sendMail = (needs: MessageNeeds, token: string, mail: SMTPServerDataStream) =>
-  needs.withUpload((upload) => receive(needs, token, mail, upload)).finally(() => mail.unpipe().resume());
+/** Resolves once the message is committed. */
+export const sendMail = (needs: MessageNeeds, token: string, parts: MailParts) =>
+  needs.withUpload((upload) => receive(needs, token, parts, upload));

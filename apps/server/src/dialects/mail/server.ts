@@ -8,7 +8,7 @@ import { networkOf } from '../../http/network.ts';
 import { HOUR, MINUTE, SECOND, type Clock } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { StartupError } from '../../settings/startup-error.ts';
-import { answerCommands, type CommandNeeds } from './commands.ts';
+import { answerCommands, isExposed, refusal, type CommandNeeds } from './commands.ts';
 
 export type MailNeeds = CommandNeeds & Pick<Parts, 'clock' | 'log'>;
 
@@ -16,6 +16,7 @@ const CONNECTIONS = 500;
 const CONNECTIONS_PER_NETWORK = 50;
 const LONGEST_SILENCE = MINUTE;
 const LONGEST_CONNECTION = 10 * MINUTE;
+const NO_CERTIFICATE = 'your token would cross the network in clear: set MAIL_IN_TLS_CERT or MAIL_IN_TRUSTED_CIDRS';
 /** Base64 with its line breaks. */
 const ENCODING_GROWTH = 1.37;
 
@@ -71,9 +72,10 @@ export async function serveMail(needs: MailNeeds, port: number) {
     closeTimeout: 5 * SECOND,
     disableReverseLookup: true,
     lenientAddressParsing: true,
-    onConnect({ remoteAddress }, done) {
-      if (connections.countFrom(networkOf(remoteAddress)) <= CONNECTIONS_PER_NETWORK) return done();
-      done(Object.assign(new Error('too many connections from your address'), { responseCode: 421 }));
+    onConnect(session, done) {
+      if (!certificate && isExposed(needs, session)) return done(refusal(554, NO_CERTIFICATE));
+      const isOneTooMany = connections.countFrom(networkOf(session.remoteAddress)) > CONNECTIONS_PER_NETWORK;
+      done(isOneTooMany ? refusal(421, 'too many connections from your address') : null);
     },
   });
   const connections = boundConnections(smtp.server, clock);

@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import ipaddr from 'ipaddr.js';
+import { z } from 'zod';
 
 type Address = ipaddr.IPv4 | ipaddr.IPv6;
 type Range = [Address, number];
@@ -31,6 +32,7 @@ function isPublic(address: Address) {
 
 /** Only the usual notation: the library alone would take `010.0.0.0/8`, and read it as 8.0.0.0/8. */
 export const isCidr = (text: string) => isIP(text.replace(/\/\d+$/, '')) !== 0 && ipaddr.isValidCIDR(text);
+export const Cidr = z.string().refine(isCidr, 'must list ranges such as 192.168.1.0/24');
 
 /** Gives a test of whether an IP address may be called: it is public, or inside a range that the operator allows. */
 export function addressGuard(allowCidrs: string[]) {
