@@ -1,11 +1,22 @@
 import type { FastifyRequest } from 'fastify';
 import { OpsgenieAlert, opsgenieRoutes } from '@multipush/contract/dialects/opsgenie';
 import type { Priority } from '@multipush/contract/message';
+import { printable, singleLine } from '@multipush/contract/text';
 import { newId } from '../db/ids.ts';
+import { NO_ALARM } from './hooks/no-alarm.ts';
 import type { Dialect } from './shared/dialect.ts';
-import { notApplied } from './shared/fit.ts';
-import { findOwnAlert, handleByKey, readFiring, withoutCount, type PagingNeeds } from './shared/paging.ts';
+import { notApplied, type Incoming } from './shared/fit.ts';
+import {
+  findOwnAlert,
+  handleByKey,
+  readFiring,
+  reviseByKey,
+  withoutCount,
+  type PagingNeeds,
+  type Revision,
+} from './shared/paging.ts';
 import { readObject, readParameter, readPath } from './shared/read.ts';
+import { paragraphs } from './shared/robot.ts';
 import { worstOf } from './shared/severity.ts';
 
 const PRIORITIES = new Map<string, Priority>([
@@ -31,7 +42,7 @@ function describe({ message, description, note, priority, tags, details, entity,
   const url = source?.startsWith('http') ? source : undefined;
   return {
     title: withoutCount(message),
-    content: [description?.trim(), note].filter(Boolean).join('\n\n'),
+    content: paragraphs(description?.trim(), note),
     contentType: 'text' as const,
     url,
     tags: tags?.split(','),
@@ -51,12 +62,35 @@ const operation = (routes: Dialect['routes'], answer: Dialect['answer']): Dialec
   }),
 });
 
+/** Gives nothing for what the alert says already: Alertmanager follows each create with the same text as updates. */
+function updateOf({ message, description, priority, note }: OpsgenieAlert, latest: Incoming) {
+  const { content = '' } = latest;
+  const says = (text: string) => `\n\n${content}\n\n`.includes(`\n\n${printable(text).trim()}\n\n`);
+  const title = singleLine(withoutCount(message));
+  const newPriority = priority && (PRIORITIES.get(priority.toUpperCase()) ?? 'normal');
+  if (title && title !== latest.title && !says(title)) return { title };
+  if (description && !says(description)) return { content: description.trim() };
+  if (newPriority && newPriority !== latest.priority) return { priority: newPriority };
+  if (note && !says(note)) return { content: paragraphs(content, note) };
+}
+
 export function opsgenie(needs: PagingNeeds) {
-  const handle = (act: 'acknowledge' | 'resolve') => async (request: FastifyRequest) => {
-    const { alias = '' } = readPath(request);
-    await handleByKey(needs, act, tokenOf(request), keyOf(alias));
-    return receiptFor(alias);
-  };
+  /** An operation on the alert that the path names. */
+  const onAlert = (routes: Dialect['routes'], act?: 'acknowledge' | 'resolve') =>
+    operation(routes, async (request, send) => {
+      const { alias = '' } = readPath(request);
+      const [token, key] = [tokenOf(request), keyOf(alias)];
+      const given = OpsgenieAlert.parse(await readObject(request));
+      const revise = (change: Revision) => reviseByKey(needs.db, send, token, key, change);
+
+      if (act === 'resolve' && given.note) {
+        await revise(({ title }) => ({ ...NO_ALARM, title: `Resolved: ${title}`, content: given.note, members: [] }));
+      } else {
+        if (act) await handleByKey(needs, act, token, key);
+        await revise((latest) => updateOf(act ? { note: given.note } : given, latest));
+      }
+      return receiptFor(alias);
+    });
 
   return [
     operation(opsgenieRoutes.create, async (request, send) => {
@@ -64,9 +98,9 @@ export function opsgenie(needs: PagingNeeds) {
       await send({ ...describe(alert), key: keyOf(alias) });
       return receiptFor(alias);
     }),
-    operation(opsgenieRoutes.acknowledge, handle('acknowledge')),
-    operation(opsgenieRoutes.close, handle('resolve')),
-    operation(opsgenieRoutes.update, async (request) => receiptFor(readPath(request).alias)),
+    onAlert(opsgenieRoutes.acknowledge, 'acknowledge'),
+    onAlert(opsgenieRoutes.close, 'resolve'),
+    onAlert(opsgenieRoutes.update),
     operation(opsgenieRoutes.status, async (request) => {
       const { request: requestId = '' } = readPath(request);
       const alias = Buffer.from(requestId, 'base64url').toString();

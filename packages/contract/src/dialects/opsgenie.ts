@@ -26,7 +26,12 @@ const shared = {
   body: z.object({}),
   refusal: { description: "In Opsgenie's words", schema: Receipt.extend({ message: z.string() }) },
 };
-const accepted = { ...shared, reply: Receipt.extend({ result: z.string() }), replyStatus: 202 };
+const accepted = {
+  ...shared,
+  body: z.object({ note: Text }),
+  reply: Receipt.extend({ result: z.string() }),
+  replyStatus: 202,
+};
 
 export const opsgenieRoutes = {
   create: dialectRoutes(['POST'], [ALERTS], {
@@ -42,11 +47,11 @@ export const opsgenieRoutes = {
     ...accepted,
     summary: 'Close an alert as with Opsgenie',
   }),
-  update: dialectRoutes(['PUT'], [`${ALERTS}/:alias/message`, `${ALERTS}/:alias/description`], {
-    ...accepted,
-    summary: "Follow a create, as Alertmanager's update_alerts does",
-    description: 'It changes nothing, since the create before it has already brought the new text.',
-  }),
+  update: dialectRoutes(
+    ['PUT', 'POST'],
+    ['message', 'description', 'priority', 'notes'].map((field) => `${ALERTS}/:alias/${field}`),
+    { ...accepted, summary: 'Change an open alert, or add a note, as with Opsgenie', body: OpsgenieAlert },
+  ),
   status: dialectRoutes(['GET'], [`${ALERTS}/requests/:request`], {
     ...shared,
     summary: "Get a request's status as with Opsgenie",

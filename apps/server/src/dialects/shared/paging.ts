@@ -3,7 +3,8 @@ import { memberOf } from '../../alerts/members.ts';
 import { findAlertsByKey } from '../../alerts/store.ts';
 import type { Db } from '../../db/database.ts';
 import { acknowledgeMessage, resolveMessage } from '../../features/alerting/handle.ts';
-import { fitKey } from './fit.ts';
+import type { Send } from './dialect.ts';
+import { fitKey, type Incoming } from './fit.ts';
 import { worstOf } from './severity.ts';
 import { checkToken } from './token.ts';
 
@@ -22,6 +23,31 @@ export async function findOwnAlert(db: Db, token: string | undefined, key: strin
 export async function handleByKey(needs: PagingNeeds, act: keyof typeof ACTS, token: string | undefined, key: string) {
   const { caller, alert } = await findOwnAlert(needs.db, token, key);
   if (alert && alert.state !== 'resolved') await ACTS[act](needs, caller, alert.messageId);
+}
+
+/** What is to change in an alert's latest message, if anything. */
+export type Revision = (latest: Incoming) => Partial<Parameters<Send>[0]> | undefined;
+
+/** Repeats an open alert's latest message with a change. */
+export async function reviseByKey(db: Db, send: Send, token: string | undefined, key: string, revise: Revision) {
+  const { alert } = await findOwnAlert(db, token, key);
+  if (!alert || alert.state === 'resolved') return;
+  const message = await db
+    .selectFrom('messages')
+    .select(['content', 'contentType', 'url', 'params', 'tags'])
+    .where('id', '=', alert.messageId)
+    .executeTakeFirst();
+  const latest = {
+    title: alert.title,
+    priority: alert.rule?.sentPriority ?? alert.priority,
+    content: message?.content,
+    contentType: message?.contentType ?? 'text',
+    url: message?.url ?? undefined,
+    params: message?.params ?? undefined,
+    tags: message?.tags ?? undefined,
+  };
+  const change = revise(latest);
+  if (change) await send({ ...latest, members: alert.members ?? undefined, key, ...change });
 }
 
 function labelsIn(block: string): Partial<Record<string, string>> {
