@@ -109,10 +109,15 @@ test('a database of version 0.3.0 opens whole, and what its users held still wor
   });
 
   for (const user of [ops, editor]) {
-    for (const [path, body] of Object.entries(answers[user.address])) {
+    const { '/api/stats': _stats, ...others } = answers[user.address];
+    for (const [path, body] of Object.entries(others)) {
       expect.soft(await user.fetch(path), path).toMatchObject({ status: 200, body });
     }
   }
+  // That version counted the silenced as delivered.
+  const { days, silenced } = (await ops.fetch('/api/stats')).body;
+  days.at(-1).delivered += silenced;
+  expect(days).toEqual(answers[ops.address]['/api/stats'].days);
   expect(ops.token).toBe(held.sendToken);
   expect(titlesOf(await ops.inbox({ search: 'build' }))).toEqual(['Build 100', 'Build 99']);
   const changes = await ops.inbox({ after: held.cursor });

@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
-import { retryDelivery, retryFailedDeliveries } from '@multipush/contract/deliveries';
+import { listSends, retryDelivery, retryFailedDeliveries } from '@multipush/contract/deliveries';
+import { Silence } from '@multipush/contract/reasons';
+import { getStats } from '@multipush/contract/stats';
 import { sendMessage } from '@multipush/contract/send';
 import { PAGER, setUp, titlesAt, wait } from '../alerting/scene.ts';
 import { bearer, createClient } from '../world/client.ts';
@@ -35,7 +37,9 @@ test('if that fails, a webhook gets both later and in order, and other keys do n
   expect(titlesAt(ops).slice(4)).toEqual(['other', 'down', 'up']);
 });
 
-test('elsewhere the older is superseded, with no notice, fallback or Retry', async ({ world }) => {
+test('elsewhere the older is superseded, with no notice, fallback or Retry, and is no failure in Stats', async ({
+  world,
+}) => {
   const { user, robot, pager, notices } = await setUp(world);
   const fields = { key: 'site', channels: ['wecom'], fallback: PAGER };
   for (const _ of ['first', 'hurried']) robot.answerOnce({ status: 500 });
@@ -49,6 +53,16 @@ test('elsewhere the older is superseded, with no notice, fallback or Retry', asy
   expect((await user.request(retryDelivery, { params: superseded })).status).toBe(409);
   expect(await user.call(retryFailedDeliveries, { body: {} })).toEqual({ retried: 0 });
   expect([robot.sent, pager.calls, await notices()]).toMatchObject([[{ text: expect.stringContaining('up') }], [], []]);
+
+  await user.send({ title: 'up', ...fields, channels: ['app'], priority: 'low' });
+  const { days, ...week } = await user.call(getStats);
+  expect(week).toEqual({ successRate: 1, silenced: 1, superseded: 1 });
+  expect(days.reduce((sum, day) => sum + day.delivered + day.failed, 0)).toBe(1);
+  expect((await user.call(listSends, { query: { status: 'failed' } })).items).toEqual([]);
+  const codes = `unnest('{${Silence.options.join()}}'::text[]) as code`;
+  expect(
+    await world.query(`select code from ${codes} where not is_silenced('delivered', jsonb_build_object('code', code))`),
+  ).toEqual([]);
 });
 
 test('neither a Retry nor a fallback brings an older message after a newer', async ({ world }) => {

@@ -14,6 +14,10 @@ export type DailyStat = z.infer<typeof DailyStat>;
 
 export const Stats = z.object({
   days: z.array(DailyStat).describe('Seven days, oldest first.'),
+  silenced: z
+    .int()
+    .describe('Deliveries in those days that were kept from ringing. They are not counted as delivered.'),
+  superseded: z.int().describe('Those that gave way to a newer message. They are not counted as failed.'),
   successRate: z.number().nullable().describe('Delivered ÷ (delivered + failed), or null without either.'),
 });
 export type Stats = z.infer<typeof Stats>;

@@ -202,5 +202,7 @@ export interface Tables {
     sent: number;
     delivered: number;
     failed: number;
+    silenced: Generated<number>;
+    superseded: Generated<number>;
   };
 }

@@ -73,12 +73,14 @@ const inserting = (alongside = 'also as (select)') =>
       "recipientId", ${NOW}, ${NOW}
     from entering
   ), counted as (
-    insert into send_counts as c (user_id, quarter, sent, delivered, failed)
+    insert into send_counts as c (user_id, quarter, sent, delivered, failed, silenced, superseded)
     select "userId", quarter_of(${NOW}), count(distinct "messageId") filter (where cause = 'requested'),
-      count(*) filter (where status = 'delivered'), count(*) filter (where status = 'failed')
+      count(*) filter (where status = 'delivered'), count(*) filter (where status = 'failed'),
+      count(*) filter (where is_silenced(status, note)), count(*) filter (where is_superseded(status, error))
     from entering where "isNotice" is not true and cause <> 'broadcast' group by 1
     on conflict (user_id, quarter, settled_later) do update set
-      sent = c.sent + excluded.sent, delivered = c.delivered + excluded.delivered, failed = c.failed + excluded.failed
+      sent = c.sent + excluded.sent, delivered = c.delivered + excluded.delivered, failed = c.failed + excluded.failed,
+      silenced = c.silenced + excluded.silenced, superseded = c.superseded + excluded.superseded
   )`,
   );
 

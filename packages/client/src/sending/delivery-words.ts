@@ -32,6 +32,9 @@ export const useDeliveryWords = defineWords('deliveries', {
     retryTarget: 'Retry {{target}}',
     failedAgain: 'It failed again. Mend the cause, then retry.',
     unavailableHint: "Only the server's operator can turn this channel on.",
+    relayed_email: 'The mail relay took it. It can still bounce, or land in spam.',
+    relayed_sms: 'The SMS provider took it. The carrier can still drop it.',
+    relayed_teams: 'The workflow took it. If no card appears, see its run history.',
     setUp: 'Set up',
     setUpTarget: 'Set up {{target}}',
 
@@ -96,6 +99,9 @@ export const useDeliveryWords = defineWords('deliveries', {
     retryTarget: '重试{{target}}',
     failedAgain: '仍然失败，请先排除原因再重试。',
     unavailableHint: '该渠道需由服务器管理员开通。',
+    relayed_email: '邮件服务器已接收，之后仍可能被退信或进入垃圾箱。',
+    relayed_sms: '短信服务商已接收，之后仍可能被运营商拦截。',
+    relayed_teams: '工作流已接收。如果没有出现卡片，请查看其运行记录。',
     setUp: '去设置',
     setUpTarget: '去设置{{target}}',
 

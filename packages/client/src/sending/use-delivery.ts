@@ -12,6 +12,9 @@ import { useStoryTime } from './use-timeline.ts';
 const hasRemedy = ({ state, setup, notice }: ChannelInfo) =>
   state === 'not_set' || setup === 'instances' || Boolean(notice?.needsAction);
 
+/** These accept a message before they pass it on. */
+const RELAYS = ['email', 'sms', 'teams'] as const;
+
 export type ShownDelivery = ReturnType<typeof useDelivery>;
 
 /** One row of Delivery Detail, ready to show. */
@@ -25,7 +28,8 @@ export function useDelivery(delivery: DeliveryDetail, story: SendStory) {
   const { label, icon, channel } = useTargetLook()(delivery);
   const retry = useRouteMutation(retryDelivery, { refreshes: ['deliveries'] });
 
-  const remark = explain(delivery.reason, error ?? note);
+  const relay = RELAYS.find((type) => type === delivery.channel && status === 'delivered');
+  const remark = explain(delivery.reason, error ?? note ?? (relay ? t(`relayed_${relay}`) : null));
   const facts = [
     timeText(updatedAt),
     cause !== 'requested' && t(cause),

@@ -1,4 +1,4 @@
-import { type DailyStat, getStats } from '@multipush/contract/stats';
+import { type DailyStat, getStats, type Stats } from '@multipush/contract/stats';
 import type { Language } from '@multipush/contract/text';
 import { useRouteQuery } from '../api/queries.ts';
 import { useLogWords } from './log-words.ts';
@@ -41,4 +41,13 @@ export function useTotals(days: DailyStat[]) {
     const unit = unitText(name === 'sent' ? 'messages' : 'deliveries', { count });
     return { name, label: t(name), value: totalText(count), unit, isAlarming: name === 'failed' && count > 0 };
   });
+}
+
+/** Such as `Counted as neither delivered nor failed: 3 silenced`, or nothing. */
+export function useUncountedText(stats: Stats) {
+  const t = useLogWords();
+  const kinds = (['silenced', 'superseded'] as const)
+    .filter((name) => stats[name] > 0)
+    .map((name) => t(name, { total: totalText(stats[name]) }));
+  return kinds.length > 0 ? t('notCounted', { kinds: kinds.join(t('comma')) }) : undefined;
 }

@@ -1,7 +1,7 @@
-import { Anchor, SimpleGrid } from '@mantine/core';
+import { Anchor, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useLogWords } from '@multipush/client/sending/log-words';
 import { useSendLog } from '@multipush/client/sending/use-sends';
-import { successRateText, useStats, useTotals } from '@multipush/client/sending/use-stats';
+import { successRateText, useStats, useTotals, useUncountedText } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { useActingTeam } from '@multipush/client/teams/acting';
 import type { Stats } from '@multipush/contract/stats';
@@ -49,14 +49,23 @@ export function StatsPage() {
   );
 }
 
-function Totals({ days, successRate }: Stats) {
+function Totals(stats: Stats) {
+  const { days, successRate } = stats;
+  const uncounted = useUncountedText(stats);
   const t = useSendingWords();
   return (
-    <SimpleGrid cols={{ base: 2, xs: 4 }}>
-      <Figure label={t('successRate')} value={successRateText(successRate)} unit={useLogWords()('ofDeliveries')} />
-      {useTotals(days).map(({ name, ...total }) => (
-        <Figure key={name} {...total} />
-      ))}
-    </SimpleGrid>
+    <Stack gap="xs">
+      <SimpleGrid cols={{ base: 2, xs: 4 }}>
+        <Figure label={t('successRate')} value={successRateText(successRate)} unit={useLogWords()('ofDeliveries')} />
+        {useTotals(days).map(({ name, ...total }) => (
+          <Figure key={name} {...total} />
+        ))}
+      </SimpleGrid>
+      {uncounted && (
+        <Text size="sm" c="dimmed">
+          {uncounted}
+        </Text>
+      )}
+    </Stack>
   );
 }

@@ -11,6 +11,8 @@ import { selectDeliveriesOf } from './queries.ts';
 
 type SendPage = SendFilter & { status?: DeliveryStatus; before?: string; limit: number };
 
+const countsInStats = sql<boolean>`(is_silenced(status, note) or is_superseded(status, error)) is not true`;
+
 /** Every send is in its sender's inbox, whose order and scan therefore serve this log too. */
 async function findSends(db: Db, userId: string, { tokenId, channel, status, before, limit }: SendPage) {
   const below = before ? await seqOf(db, userId, before) : (await inboxOf(db, userId)).seq + 1;
@@ -27,7 +29,8 @@ async function findSends(db: Db, userId: string, { tokenId, channel, status, bef
   const deliveries = db
     .selectFrom('deliveries')
     .select('messageId')
-    .where((eb) => eb.and({ userId, channel, status }));
+    .where((eb) => eb.and({ userId, channel, status }))
+    .$if(status !== undefined, (query) => query.where(countsInStats));
   // Failures have an index of their own, in the order of message ids, which follow time.
   if (status === 'failed') {
     const failed = deliveries

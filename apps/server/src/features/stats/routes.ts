@@ -1,4 +1,4 @@
-import { getStats, type DailyStat } from '@multipush/contract/stats';
+import { getStats } from '@multipush/contract/stats';
 import type { Core } from '../../core.ts';
 import type { Api } from '../../http/api.ts';
 import { dateIn, DAY } from '../../outside/clock.ts';
@@ -11,7 +11,7 @@ export function addStats(api: Api, { db, clock }: Pick<Core, 'db' | 'clock'>) {
     const timeZone = query.timeZone ?? (await preferencesOf(db, userId)).timeZone;
     const quarters = await db
       .selectFrom('sendCounts')
-      .select(['quarter', 'sent', 'delivered', 'failed'])
+      .select(['quarter', 'sent', 'delivered', 'failed', 'silenced', 'superseded'])
       .where('userId', '=', userId)
       .where('quarter', '>', dateIn(clock, -(DAYS + 1) * DAY))
       .execute();
@@ -20,17 +20,35 @@ export function addStats(api: Api, { db, clock }: Pick<Core, 'db' | 'clock'>) {
     const calendar = new Intl.DateTimeFormat('sv', { timeZone });
     const byDate = Map.groupBy(quarters, ({ quarter }) => calendar.format(quarter));
     const today = Date.parse(calendar.format(clock.now()));
-    const days = Array.from({ length: DAYS }, (_, index) => {
-      const date = new Date(today - (DAYS - 1 - index) * DAY).toISOString().slice(0, 10);
-      return { date, ...addUp(byDate.get(date) ?? []) };
+    const dates = Array.from({ length: DAYS }, (_, index) =>
+      new Date(today - (DAYS - 1 - index) * DAY).toISOString().slice(0, 10),
+    );
+    const days = dates.map((date) => {
+      const { sent, delivered, failed } = addUp(byDate.get(date) ?? []);
+      return { date, sent, delivered, failed };
     });
 
-    const { delivered, failed } = addUp(days);
-    return { days, successRate: delivered + failed > 0 ? delivered / (delivered + failed) : null };
+    const { delivered, failed, silenced, superseded } = addUp(dates.flatMap((date) => byDate.get(date) ?? []));
+    return {
+      days,
+      silenced,
+      superseded,
+      successRate: delivered + failed > 0 ? delivered / (delivered + failed) : null,
+    };
   });
 }
 
-function addUp(counts: Omit<DailyStat, 'date'>[]) {
-  const total = (name: 'sent' | 'delivered' | 'failed') => counts.reduce((sum, count) => sum + count[name], 0);
-  return { sent: total('sent'), delivered: total('delivered'), failed: total('failed') };
+type Counts = Record<'sent' | 'delivered' | 'failed' | 'silenced' | 'superseded', number>;
+
+/** As stored, the silenced are among the delivered, and the superseded among the failed. */
+function addUp(counts: Counts[]): Counts {
+  const total = (name: keyof Counts) => counts.reduce((sum, count) => sum + count[name], 0);
+  const [silenced, superseded] = [total('silenced'), total('superseded')];
+  return {
+    sent: total('sent'),
+    delivered: total('delivered') - silenced,
+    failed: total('failed') - superseded,
+    silenced,
+    superseded,
+  };
 }

@@ -1,4 +1,4 @@
-import { successRateText, useTotals } from '@multipush/client/sending/use-stats';
+import { successRateText, useTotals, useUncountedText } from '@multipush/client/sending/use-stats';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { Stats } from '@multipush/contract/stats';
 import { StyleSheet, View } from 'react-native';
@@ -8,10 +8,12 @@ import { Text } from '../../../ui/Text.tsx';
 import { useColors } from '../../../ui/theme.ts';
 import { SERIES, WeekChart } from './WeekChart.tsx';
 
-export function WeekCard({ stats: { days, successRate } }: { stats: Stats }) {
+export function WeekCard({ stats }: { stats: Stats }) {
+  const { days, successRate } = stats;
   const t = useSendingWords();
   const colors = useColors();
   const totals = useTotals(days);
+  const uncounted = useUncountedText(stats);
   const swatches = new Map<string, string>(SERIES.map(({ name, color }) => [name, colors[color]]));
   return (
     <Group padded>
@@ -39,6 +41,11 @@ export function WeekCard({ stats: { days, successRate } }: { stats: Stats }) {
         </Stack>
       </Stack>
       <WeekChart days={days} />
+      {uncounted && (
+        <Text variant="caption" color="muted">
+          {uncounted}
+        </Text>
+      )}
     </Group>
   );
 }
