@@ -5,6 +5,7 @@ import { useRouteQuery } from '../api/queries.ts';
 import { type TargetLike, useTargetLook } from '../channels/use-targets.ts';
 import { useExplanation } from '../i18n/reasons.ts';
 import { useTimeText } from '../i18n/time.ts';
+import { useAudienceName } from '../teams/audiences.ts';
 import type { Tone } from '../theme.ts';
 import { useDeliveryWords } from './delivery-words.ts';
 import { statusTones } from './status.ts';
@@ -55,12 +56,14 @@ export function useTimeline(story: SendStory | AlertStory) {
   const t = useDeliveryWords();
   const explain = useExplanation();
   const targetsText = useTargetsText();
+  const audience = useAudienceName(story.alert?.nextStep?.to);
   const isOfSend = 'items' in story;
   const timeText = useStoryTime({ createdAt: isOfSend ? story.createdAt : story.alert.firedAt });
   const events = isOfSend ? timelineOf(story) : alertTimelineOf(story);
   return events.map(({ kind, at, targets = [], device = '', people, via, cause, rule, remark, reason, attempt }) => {
     const { text, detail } = explain(reason, remark) ?? {};
     const details = [
+      kind === 'escalationPending' && audience,
       people?.join(' → '),
       via && t(WAYS[via] ?? 'byLink', { target: targetsText([via]) }),
       cause && cause !== 'requested' && t(cause),
