@@ -163,6 +163,10 @@ describe('any JSON', () => {
       [{ name: 'nightly', build: { phase: 'COMPLETED', status: 'FAILURE' } }, 'nightly failed'],
       [{ event: 'backup.failed', status: 'failed' }, 'backup.failed'],
       [{ event: 'order', address: { state: 'OK' } }, 'order'],
+      [{ name: 'Shop', previous_state: 'DOWN', current_state: 'UP' }, 'Shop up'],
+      [{ host: 'db-1', job: 'backup', ok: false }, 'backup failed'],
+      [{ id: 'evt_1', type: 'invoice.payment_failed' }, 'invoice.payment_failed'],
+      [{ incident: { id: 7, summary: 'CPU is high' } }, 'CPU is high'],
     ]) {
       await post(`/hooks/json/${user.token}`, body);
       expect((await user.latest()).title).toBe(title);
@@ -183,7 +187,7 @@ describe('any JSON', () => {
   test('a list, a form and plain text are messages too', async ({ user, post }) => {
     for (const [body, title] of [
       [[{ job: 'backup' }], '0.job: backup'],
-      [new URLSearchParams({ data: 'x', job: 'sync' }), 'data: x'],
+      [new URLSearchParams({ data: 'x', job: 'sync' }), 'sync'],
       ['[ERROR] timeout', '[ERROR] timeout'],
     ]) {
       await post(`/hooks/json/${user.token}`, body);

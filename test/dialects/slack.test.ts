@@ -27,6 +27,7 @@ test("Slack's markup is read, and everything else stays text", async ({ user, po
   for (const [text, html] of [
     ['*bold _both_* ~gone~ 2 * 3 * 4 a_b_c', '<b>bold <i>both</i></b> <s>gone</s> 2 * 3 * 4 a_b_c'],
     ['<https://example.com/?a=1&amp;b=2|R&amp;D>', '<a href="https://example.com/?a=1&amp;b=2">R&amp;D</a>'],
+    ['(*^▽^*) ~/a~ user_*_a b_*_c', '(*^▽^*) ~/a~ user_*_a b_*_c'],
     ['&lt;b&gt; <script> &amp;lt; <!here>', '&lt;b&gt; &lt;script&gt; &amp;lt; @here'],
     [':warning: at 10:100:5 `:x: *a*`', '⚠️ at 10:100:5 <code>:x: *a*</code>'],
     ['&quot;a&quot; &#x27;b&#39; &#43;1 &amp;quot; &x;', '&quot;a&quot; &#39;b&#39; +1 &amp;quot; &amp;x;'],

@@ -5,7 +5,7 @@ import { bold, link, plain } from './shared/html.ts';
 // Markers stand around whole words, so those of `张*三`, `/*/*.log` and `COUNT(*)` are text. So is one after U+034F,
 // which is how senders such as Healthchecks escape it.
 const EMPHASIS =
-  /(?<![\p{L}\p{N}/\\.=]|\u034f)(?<marker>\*\*?|_|~~?)(?<!\*{3}|(?<=\*)\k<marker>|__)(?<inner>(?![\s*),.])(?:(?!\k<marker>).){1,2000})(?<![\s(/\\]|\u034f)\k<marker>(?!\k<marker>|\.?[a-zA-Z\d/\\@])/u;
+  /(?<![\p{L}\p{N}/\\.=%]|\w_|\u034f)(?!~\/|(?<=["'])\*["'])(?<marker>\*\*?|_|~~?)(?<!\*{3}|(?<=\*)\k<marker>|__)(?<inner>(?![\s*),.])(?:(?!\k<marker>).){1,2000})(?<![\s(/\\]|\u034f)\k<marker>(?!\k<marker>|\.?[a-zA-Z\d/\\@])/u;
 
 const MARKUP = new RegExp(
   [
@@ -39,7 +39,7 @@ function writeMarkup({ 0: written, groups = {} }: RegExpExecArray) {
   }
   if (heading) return bold(mrkdwnToHtml(heading.replace(/^[# ]+ /, '')));
   if (words && address) return link(unescapeSlack(words), unescapeSlack(address));
-  const tag = /[^ -/:-@]/.test(inner) && TAGS[marker.charAt(0)];
+  const tag = /[\p{L}\p{N}\p{Extended_Pictographic}]/u.test(inner) && TAGS[marker.charAt(0)];
   return tag ? `<${tag}>${mrkdwnToHtml(inner)}</${tag}>` : plain(unescapeSlack(written));
 }
 

@@ -8,6 +8,8 @@ import { inWords, outcomeIn } from './outcome.ts';
 
 const TITLE_NAMES = ['title', 'subject', 'summary'];
 const KIND_NAMES = ['event', 'event_name', 'event_type', 'object_kind', 'name'];
+/** Vaguer than a text's first line, but they tell more than an id does. */
+const LAST_RESORTS = [/\.(?:title|subject|summary)$/i, /^(?:type|job|task|service|\w+_name)$/i];
 const TEXT_NAMES = ['message', 'content', 'text', 'body', 'description', 'msg'];
 const LINK_NAMES = ['html_url', 'web_url', 'url', 'link', 'ruleurl'];
 export const LIFTED_NAMES = [...TITLE_NAMES, ...TEXT_NAMES, ...LINK_NAMES];
@@ -55,6 +57,11 @@ function withOutcome(kind: string | undefined, payload: unknown) {
   return kind.toLowerCase().includes(outcome) ? kind : `${kind} ${outcome}`;
 }
 
+function anyNameIn(payload: unknown, keys: string[]) {
+  const leaves = leavesOf(payload, '', keys).take(MAX_FIELDS).toArray();
+  return LAST_RESORTS.map((name) => leaves.find(([path]) => name.test(path))?.[1]).find(Boolean);
+}
+
 /** Lifts out the fields that usually hold a title, a text and a link, and lists all the others. */
 export function describeJson(payload: unknown): Incoming {
   if (typeof payload === 'string') return { content: payload, contentType: 'text' };
@@ -73,8 +80,9 @@ export function describeJson(payload: unknown): Incoming {
     }
   };
 
-  const title = lift(TITLE_NAMES) ?? withOutcome(lift(KIND_NAMES), payload);
   const [text, url] = [lift(TEXT_NAMES), lift(LINK_NAMES, /^https?:\/\/\S/)];
+  const title =
+    lift(TITLE_NAMES) ?? withOutcome(lift(KIND_NAMES) ?? (text ? undefined : anyNameIn(payload, keys)), payload);
   const story = tellGitLabEvent(payload) ?? { title, url };
   const others = keys.filter((key) => !lifted.includes(key));
   const content = story.content ?? paragraph(plain(text)) + listFields(payload, others);

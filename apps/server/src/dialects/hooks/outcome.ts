@@ -40,9 +40,11 @@ const UNDER_WAY =
 export const runAt = (state = '', key?: string): Story =>
   UNDER_WAY.test(state) ? { key, ...NO_ALARM, priority: 'low' } : { key };
 
-const OUTCOME_NAME = /^(?:\w{1,20}_)?(?:conclusion|outcome|result|status|state)$/i;
-const BAD = /^(?:fail(?:ed|ure)?|error(?:ed)?|broken|unstable|aborted|cancell?ed|timed_out|timeout|down)$/i;
-const GOOD = /^(?:success(?:ful)?|succeeded|passed|built|up)$/i;
+const OUTCOME_NAME = /^(?!prev|old|from)(?:\w{1,20}_)?(?:conclusion|outcome|result|status|state)$/i;
+const BAD =
+  /^(?:fail(?:ed|ure)?|error(?:ed)?|broken|unstable|aborted|cancell?ed|timed_out|timeout|down|失败|异常|超时)$/i;
+const GOOD = /^(?:success(?:ful)?|succeeded|passed|built|up|成功)$/i;
+const SUCCESS_FLAG = /^(?:is_?)?(?:ok|success(?:ful)?|passed)$/i;
 
 const MAX_SEARCHED_FIELDS = 100;
 
@@ -54,7 +56,10 @@ function fieldsOf(value: unknown): [string, unknown][] {
 }
 
 function worstAmong(fields: [string, unknown][]) {
-  const told = fields.flatMap(([name, value]) => (typeof value === 'string' && OUTCOME_NAME.test(name) ? value : []));
+  const told = fields.flatMap(([name, value]) => {
+    if (value === false && SUCCESS_FLAG.test(name)) return 'failed';
+    return typeof value === 'string' && OUTCOME_NAME.test(name) ? value : [];
+  });
   return (told.find((word) => BAD.test(word)) ?? told.find((word) => GOOD.test(word)))?.toLowerCase();
 }
 
