@@ -27,6 +27,7 @@ const blockedPermissions = [
 
 const plugins: NonNullable<ExpoConfig['plugins']> = [
   './plugins/with-firebase-off-until-consent.js',
+  './plugins/with-ml-kit-off-until-scan.js',
   './plugins/with-no-capture-in-pages.js',
   './plugins/with-plain-http.js',
   ['./plugins/with-wechat-sdk.js', { isLinked: Boolean(WECHAT_APP_ID) }],
@@ -34,7 +35,7 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
   [
     'expo-camera',
     {
-      cameraPermission: 'Multipush uses the camera to scan the QR code that signs you in to the web console.',
+      cameraPermission: 'Multipush uses the camera to scan the QR codes that sign in this phone and the web console.',
       microphonePermission: false,
       recordAudioAndroid: false,
     },
@@ -57,7 +58,7 @@ const config: ExpoConfig = {
     'zh-Hans': {
       ios: {
         NSLocalNetworkUsageDescription: 'Multipush 需要访问本地网络，以连接其中的服务器并打开消息里的链接。',
-        NSCameraUsageDescription: 'Multipush 需要使用相机扫描二维码，以登录网页控制台。',
+        NSCameraUsageDescription: 'Multipush 需要使用相机扫描二维码，以登录本机或网页控制台。',
       },
     },
   },

@@ -12,6 +12,13 @@ import { AppState, Linking, Platform } from 'react-native';
 import { account } from '../src/platform/native/account.ts';
 
 jest.mock('@react-native-ml-kit/barcode-scanning', () => ({ scan: jest.fn(async () => []) }));
+const mockStartMlKit = jest.fn();
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const requireOptionalNativeModule = (name) =>
+    name === 'MlKitStarter' ? { start: () => mockStartMlKit() } : expo.requireOptionalNativeModule(name);
+  return { ...expo, requireOptionalNativeModule };
+});
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), close: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { wechat: { appId: 'wx0123456789abcdef' } } } }));
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ delete: jest.fn() })) }));
@@ -184,12 +191,14 @@ test('a link is shared to a WeChat chat, and a missing WeChat is known to be so'
   expect(await account.wechat.isAvailable()).toBe(false);
 });
 
-test('ML Kit reads a login code from a picture, which is then deleted', async () => {
+test('ML Kit starts only for a scan, and reads a login code from a picture, which is then deleted', async () => {
   const code = { value: `multipush://web-login/${LOGIN_ID}` };
   BarcodeScanning.scan.mockRejectedValueOnce(new Error('blurred')).mockResolvedValueOnce([code, code]);
   const requests = await openAccount();
+  expect(mockStartMlKit).not.toHaveBeenCalled();
   await press('QR Scanner');
   await screen.findByText('Sign in to web console on Chrome/macOS?');
+  expect(mockStartMlKit.mock.invocationCallOrder[0]).toBeLessThan(BarcodeScanning.scan.mock.invocationCallOrder[0]);
   await press('Confirm');
   await screen.findByText('Signed in on Chrome/macOS');
 

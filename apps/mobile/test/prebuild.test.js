@@ -72,6 +72,13 @@ describe('the default build', () => {
     },
   );
 
+  test('keeps ML Kit from starting with the process, and links the module that starts it for a scan', () => {
+    expect(build.manifest).toMatch(
+      /<provider android:name="com\.google\.mlkit\.common\.internal\.MlKitInitProvider"[^>]* tools:node="remove"/,
+    );
+    expect(build.modules.android).toContain('ml-kit-starter');
+  });
+
   test('asks Android for the camera, the network and vibration alone, and stays out of backups', () => {
     const asked = [
       ...build.manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g),

@@ -1,4 +1,5 @@
 import BarcodeScanning from '@react-native-ml-kit/barcode-scanning';
+import { requireOptionalNativeModule } from 'expo';
 import { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -9,8 +10,12 @@ import { isCameraAllowed } from '../camera-permission.ts';
 const PAUSE_MS = 250;
 const MAX_FAILURES_IN_A_ROW = 8;
 
+/** Only Android has it: there, prebuild keeps ML Kit from starting by itself, as it would before consent. */
+const mlKitStarter = requireOptionalNativeModule<{ start: () => Promise<void> }>('MlKitStarter');
+
 /** This ML Kit library reads only still pictures. */
 async function readPicture(camera: CameraView) {
+  await mlKitStarter?.start();
   const { uri } = await camera.takePictureAsync({ quality: 0.4, shutterSound: false });
   try {
     return await BarcodeScanning.scan(uri);
