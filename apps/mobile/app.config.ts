@@ -29,6 +29,7 @@ const plugins: NonNullable<ExpoConfig['plugins']> = [
   './plugins/with-firebase-off-until-consent.js',
   './plugins/with-ml-kit-off-until-scan.js',
   './plugins/with-no-capture-in-pages.js',
+  './plugins/with-notification-pictures.js',
   './plugins/with-plain-http.js',
   ['./plugins/with-wechat-sdk.js', { isLinked: Boolean(WECHAT_APP_ID) }],
   ['expo-notifications', { icon: './public/mark.png', color: ACCENT, defaultChannel: 'normal' }],

@@ -48,6 +48,9 @@ function prebuild(settings) {
       rootGradle: read('android/build.gradle'),
       keepRules: read('android/app/proguard-rules.pro'),
       podfile: read('ios/Podfile'),
+      xcode: read('ios/Multipush.xcodeproj/project.pbxproj'),
+      extension: read('ios/NotificationService/NotificationService-Info.plist'),
+      receiver: read('android/app/src/main/java/multipush/NotificationPictures.kt'),
       chromeClient: read(CHROME_CLIENT),
       modules: {
         android: [...linked('android'), ...expoModules('android', 'android/settings.gradle')],
@@ -113,6 +116,16 @@ describe('the default build', () => {
     expect(build.modules[platform]).toEqual(expect.arrayContaining(needed));
     expect(build.modules[platform]).not.toContain('expo-native-wechat');
     expect(build.podfile + build.rootGradle).not.toMatch(/WechatOpenSDK|tencent/);
+  });
+
+  test('has the code that puts a picture in a notification, on both systems', () => {
+    expect(build.xcode).toContain('"com.example.multipush.NotificationService"');
+    expect(build.xcode).toMatch(/NotificationService\.swift"? in Sources \*\/,[^]*\.appex in Copy Files \*\/,/);
+    expect(build.extension).toContain('com.apple.usernotifications.service');
+    expect(build.manifest).toContain(
+      '<receiver android:name="multipush.NotificationPictures" android:exported="false">',
+    );
+    expect(build.receiver).toMatch(/^package multipush\n[^]*class NotificationPictures /);
   });
 
   test('has nothing of JPush', () => {
