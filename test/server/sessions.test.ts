@@ -66,7 +66,9 @@ test('a live connection takes no send token', async ({ world }) => {
   await expect(openLive(world.url, token)).rejects.toThrow(String(LIVE_UNAUTHORIZED));
 });
 
-test("the console's cookie works only from the server's own pages", async ({ world }) => {
+test("the console's cookie works only from the server's own pages, and lasts 30 days from its last use", async ({
+  world,
+}) => {
   const address = 'ops@example.com';
   const body = { address, code: await world.admin('sign-in-code', address), consentAt: new Date().toISOString() };
   const elsewhere = { origin: 'https://other.example.com' };
@@ -75,9 +77,16 @@ test("the console's cookie works only from the server's own pages", async ({ wor
   const own = { origin: world.url };
   const setCookie = (await world.anyone.request(signInToConsole, { body, headers: own })).headers.get('set-cookie');
   expect(setCookie).toMatch(/HttpOnly; SameSite=Strict/);
-  const browser = createClient(world.url, () => ({ cookie: setCookie.split(';')[0] }));
+  const [first] = setCookie.split(';');
+  let cookie = first;
+  const browser = createClient(world.url, () => ({ cookie }));
   const create = async (headers) => (await browser.request(createToken, { body: { name: 'CI' }, headers })).status;
   expect([await create(own), await create(elsewhere), await create({})]).toEqual([200, 403, 403]);
+
+  await world.advance({ days: 20 });
+  [cookie] = (await browser.request(getAccount)).headers.get('set-cookie').split(';');
+  await world.advance({ days: 20 });
+  expect([await create(own), await create({ ...own, cookie: first })]).toEqual([200, 401]);
 
   await browser.request(signOut, { headers: own });
   expect((await browser.request(getAccount)).status).toBe(401);

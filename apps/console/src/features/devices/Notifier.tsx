@@ -1,13 +1,19 @@
+import { useRouteQuery } from '@multipush/client/api/queries';
 import { usePush } from '@multipush/client/push/use-push';
+import { getAccount } from '@multipush/contract/account';
 import { Id } from '@multipush/contract/text';
 import { useEffect } from 'react';
 import { useNavigate } from 'react-router';
 import { receiver } from './receiver.ts';
 import { useTabNotifications } from './useTabNotifications.ts';
 
-/** Mounted while desktop notifications are on: keeps this browser registered, and opens what is clicked. */
+/** Fetching the account renews the cookie, which a tab that nobody looks at would otherwise outlast. */
+const HOURLY = { refetchInterval: 3_600_000, refetchIntervalInBackground: true };
+
+/** Mounted while desktop notifications are on: keeps this browser signed in and registered, and opens what is clicked. */
 export default function Notifier() {
   const navigate = useNavigate();
+  useRouteQuery('account', getAccount, {}, HOURLY);
   useTabNotifications(usePush(receiver).obstacle === 'no_service');
 
   useEffect(() => {

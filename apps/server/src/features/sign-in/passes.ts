@@ -29,7 +29,7 @@ export function createPasses({ vault, clock }: Pick<Core, 'vault' | 'clock'>) {
         .setExpirationTime(dateIn(clock, LIFETIMES[kind]))
         .sign(await key),
 
-    async read(kind: PassKind, token = ''): Promise<Pass> {
+    async read(kind: PassKind, token = ''): Promise<Pass & { exp?: number }> {
       try {
         const expected = { algorithms: ['HS256'], audience: kind, currentDate: currentDate(clock) };
         return (await jwtVerify<Pass>(token, await key, expected)).payload;

@@ -1,6 +1,7 @@
 import { getAccount, updateAccount } from '@multipush/contract/account';
 import * as routes from '@multipush/contract/sign-in';
 import type { Api } from '../../http/api.ts';
+import { bearerToken } from '../../http/body.ts';
 import { networkOf } from '../../http/network.ts';
 import { announceChange } from '../../live/announce.ts';
 import type { Parts } from '../../parts.ts';
@@ -51,14 +52,17 @@ export function addSignIn(api: Api, parts: Parts) {
   api.on(routes.signOut, async ({ userId, deviceId, request, reply }) => {
     await deleteDevice(db, userId, deviceId);
     // The app at /app shares the console's origin, and signing out of one leaves the other.
-    if (!request.headers.authorization) setCookie(reply, settings.PUBLIC_URL, '');
+    if (!bearerToken(request)) setCookie(reply, settings.PUBLIC_URL, '');
   });
 
   api.on(routes.explainSignOut, ({ body: { refreshToken }, request }) =>
     sessions.explainEnd(refreshToken ? 'refresh' : 'cookie', refreshToken ?? readCookie(request.headers)),
   );
 
-  api.on(getAccount, ({ userId }) => describeUser(db, userId));
+  api.on(getAccount, async ({ userId, request, reply }) => {
+    if (!bearerToken(request)) await sessions.renewCookie(reply, userId);
+    return describeUser(db, userId);
+  });
 
   api.on(updateAccount, async ({ userId, body }) => {
     if (Object.keys(body).length > 0) {

@@ -9,10 +9,10 @@ import { statement } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Unsent } from '../../http/api.ts';
-import { currentDate, MINUTE } from '../../outside/clock.ts';
+import { currentDate, DAY, MINUTE, SECOND } from '../../outside/clock.ts';
 import { addDevice, deleteDevice } from '../devices/devices.ts';
 import { describeBrowser, readCookie, requireOwnOrigin, setCookie } from './cookie.ts';
-import { createPasses, type Pass } from './passes.ts';
+import { createPasses, LIFETIMES, type Pass } from './passes.ts';
 import { describeUser } from './users.ts';
 
 /** Two tabs may refresh with the same token this far apart. */
@@ -94,6 +94,13 @@ export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'sett
       const deviceId = await register(userId, by, { name: describeBrowser(headers), platform: 'web' });
       setCookie(reply, settings.PUBLIC_URL, await passes.sign('cookie', { deviceId, generation: 0, userId }));
       return { user: await describeUser(db, userId) };
+    },
+
+    /** Once a day, so that a console in use is never signed out, which would also stop its notifications. */
+    async renewCookie(reply: FastifyReply, userId: string) {
+      const { deviceId, generation, exp = 0 } = await passes.read('cookie', readCookie(reply.request.headers));
+      if (exp * SECOND - clock.now() > LIFETIMES.cookie - DAY) return;
+      setCookie(reply, settings.PUBLIC_URL, await passes.sign('cookie', { deviceId, generation, userId }));
     },
 
     async explainEnd(kind: 'refresh' | 'cookie', token?: string): Promise<Unsent<ReplyOf<typeof explainSignOut>>> {
