@@ -1,5 +1,6 @@
 import { type Device, listDevices, removeDevice } from '@multipush/contract/devices';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
+import { useDestructive } from '../forms/actions.ts';
 import { useTimeText } from '../i18n/time.ts';
 import { useAccountWords } from './words.ts';
 
@@ -11,7 +12,18 @@ const currentFirst = ({ items }: { items: Device[] }) =>
 
 export const useDevices = () => useRouteQuery('devices', listDevices, {}, { select: currentFirst });
 
-export const useRemoveDevice = () => useRouteMutation(removeDevice, { refreshes: ['devices'] });
+export function useRemoveDevice({ id, name }: Device) {
+  const t = useAccountWords();
+  const { mutateAsync, isPending } = useRouteMutation(removeDevice, { refreshes: ['devices'] });
+  const remove = useDestructive({
+    title: t('removeTitle', { name }),
+    message: t('removeHint'),
+    confirmLabel: t('remove'),
+    doneText: t('deviceRemoved'),
+    act: () => mutateAsync({ params: { id } }),
+  });
+  return { remove, isRemoving: isPending };
+}
 
 export function useLastSeenText({ isCurrent, lastSeenAt }: Device) {
   const t = useAccountWords();

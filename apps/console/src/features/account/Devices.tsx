@@ -5,12 +5,10 @@ import { canRing, useRing } from '@multipush/client/push/use-ring';
 import { usePushWords } from '@multipush/client/push/words';
 import type { Device } from '@multipush/contract/devices';
 import { BellOff, BellRing, Globe, Smartphone } from 'lucide-react';
-import { confirm } from '../../ui/confirm.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { DeviceGroup } from '../devices/DeviceGroup.tsx';
 
@@ -26,23 +24,12 @@ export function Devices() {
 }
 
 function DeviceRow({ device }: { device: Device }) {
-  const { id, name, platform, pushProvider, enabled, isCurrent } = device;
+  const { name, platform, pushProvider, enabled, isCurrent } = device;
   const t = useAccountWords();
   const lastSeen = useLastSeenText(device);
-  const tell = useOutcome();
-  const removal = useRemoveDevice();
+  const { remove, isRemoving } = useRemoveDevice(device);
   const pushText = usePushWords();
   const { ring, isRinging, status } = useRing(device);
-
-  async function remove() {
-    const question = {
-      title: t('removeTitle', { name }),
-      message: t('removeHint'),
-      confirmLabel: t('remove'),
-      destructive: true,
-    };
-    if (await confirm(question)) tell(removal.mutateAsync({ params: { id } }), t('deviceRemoved'));
-  }
 
   return (
     // What stops this browser is told under Desktop notifications.
@@ -63,7 +50,7 @@ function DeviceRow({ device }: { device: Device }) {
                 variant="subtle"
                 px="xs"
                 aria-label={t('removeDevice', { name })}
-                loading={removal.isPending}
+                loading={isRemoving}
                 onClick={remove}
               >
                 {t('remove')}

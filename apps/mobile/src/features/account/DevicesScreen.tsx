@@ -1,6 +1,5 @@
 import { useDevices, useLastSeenText, useRemoveDevice } from '@multipush/client/account/use-devices';
 import { useAccountWords } from '@multipush/client/account/words';
-import { useDestructive } from '@multipush/client/forms/actions';
 import { space } from '@multipush/client/theme';
 import type { Device } from '@multipush/contract/devices';
 import Bell from 'lucide-react-native/icons/bell';
@@ -40,17 +39,10 @@ export function DevicesScreen() {
 }
 
 function DeviceRow({ device }: { device: Device }) {
-  const { id, name, platform, pushProvider, enabled, isCurrent } = device;
+  const { name, platform, pushProvider, enabled, isCurrent } = device;
   const t = useAccountWords();
   const lastSeen = useLastSeenText(device);
-  const removal = useRemoveDevice();
-  const remove = useDestructive({
-    title: t('removeTitle', { name }),
-    message: t('removeHint'),
-    confirmLabel: t('remove'),
-    doneText: t('deviceRemoved'),
-    act: () => removal.mutateAsync({ params: { id } }),
-  });
+  const { remove, isRemoving } = useRemoveDevice(device);
 
   return (
     <Row
@@ -64,7 +56,7 @@ function DeviceRow({ device }: { device: Device }) {
               variant="plain"
               label={t('remove')}
               aria-label={t('removeDevice', { name })}
-              busy={removal.isPending}
+              busy={isRemoving}
               onPress={remove}
             />
           </Stack>
