@@ -25,11 +25,14 @@ test('a new address replaces the old one, which then opens another account', asy
   expect((await world.signIn({ address: ops.address })).id).not.toBe(ops.id);
 });
 
-test('a code is good only for the user who asked for it', async ({ world }) => {
+test('a code is good only for the user who asked for it, who may send it again after a lost answer', async ({
+  world,
+}) => {
   const [ops, other] = [await world.signIn(), await world.signIn()];
   const proof = await codeProof(world, ops, 'add_method', 'new@example.com');
   expect(await addMethod(other, proof)).toMatchObject(refusal('wrong_code'));
   expect(await addMethod(ops, proof)).toMatchObject({ status: 200 });
+  expect(await addMethod(ops, proof)).toMatchObject({ status: 200, body: { email: 'new@example.com' } });
 });
 
 test("another account's method is refused, and both accounts keep what they had", async () => {
@@ -63,6 +66,15 @@ test('one method is kept, even when all are removed at once', async () => {
   const answers = await Promise.all(['email', 'phone', 'wechat'].map((method) => remove(ops, method)));
   expect(answers.map(({ body }) => body.code).filter(Boolean)).toEqual(['last_method']);
   expect((await ops.call(getAccount)).methods).toHaveLength(1);
+});
+
+test('the last method that works is kept, though an address is left to which no code can be sent', async () => {
+  const world = await worldWithProviders();
+  const ops = await world.signIn();
+  await addMethod(ops, world.wechat.authorize('wechat-ops'));
+  await world.restart({ settings: { SMTP_URL: undefined, MAIL_FROM: undefined } });
+  expect(await remove(ops, 'wechat')).toMatchObject(refusal('last_method'));
+  expect(await remove(ops, 'email')).toMatchObject({ body: { methods: ['wechat'] } });
 });
 
 test('replacing or removing Apple revokes the token that Apple last gave for it', async () => {

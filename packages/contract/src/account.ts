@@ -67,6 +67,23 @@ export const User = z
   .meta({ id: 'User' });
 export type User = z.infer<typeof User>;
 
+export const isProvider = (method: SignInMethod) => method !== 'email' && method !== 'phone';
+
+type WaysIn = Pick<User, 'methods' | 'unconfirmedMethods' | 'hasPassword'>;
+
+const canSignIn = ({ methods, unconfirmedMethods, hasPassword }: WaysIn, offered: SignInMethod[]) =>
+  methods.some(
+    (method) =>
+      (hasPassword && !isProvider(method)) || (offered.includes(method) && !unconfirmedMethods.includes(method)),
+  );
+
+/** An account keeps one method, and never loses its last way to sign in with the methods that its server offers. */
+export function mayRemove(removed: SignInMethod | 'password', user: WaysIn, offered: SignInMethod[]) {
+  const methods = user.methods.filter((method) => method !== removed);
+  const rest = { ...user, methods, hasPassword: user.hasPassword && removed !== 'password' };
+  return methods.length > 0 && (canSignIn(rest, offered) || !canSignIn(user, offered));
+}
+
 export const getAccount = route({
   method: 'GET',
   path: '/api/account',

@@ -1,4 +1,11 @@
-import { type OwnerProof, Password, requestDeletion, SignInMethod, type User } from '@multipush/contract/account';
+import {
+  isProvider,
+  type OwnerProof,
+  Password,
+  requestDeletion,
+  SignInMethod,
+  type User,
+} from '@multipush/contract/account';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useRouteMutation } from '../api/queries.ts';
@@ -9,7 +16,7 @@ import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useTimeText } from '../i18n/time.ts';
 import { useOidcReturn } from '../sign-in/oidc-redirect.ts';
 import { PROVIDER_TIMEOUT_MS } from './use-account.ts';
-import { isProvider, type Provider, useLinkMethod, useMethodNames } from './use-methods.ts';
+import { type Provider, useLinkMethod, useMethodNames } from './use-methods.ts';
 import { useAccountWords } from './words.ts';
 
 export type ProofKind = SignInMethod | 'password';

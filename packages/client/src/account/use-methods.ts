@@ -1,5 +1,12 @@
 import * as routes from '@multipush/contract/account';
-import { type Proof, type ProviderProof, SignInMethod, type User } from '@multipush/contract/account';
+import {
+  isProvider,
+  mayRemove,
+  type Proof,
+  type ProviderProof,
+  SignInMethod,
+  type User,
+} from '@multipush/contract/account';
 import { useRouteMutation } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
 import { toast } from '../forms/toast.ts';
@@ -8,8 +15,6 @@ import { PROVIDER_TIMEOUT_MS } from './use-account.ts';
 import { useAccountWords } from './words.ts';
 
 export type Provider = ProviderProof['method'];
-
-export const isProvider = (method: SignInMethod) => method !== 'email' && method !== 'phone';
 
 export function useMethodNames() {
   const t = useAccountWords();
@@ -46,16 +51,23 @@ export function useLinkMethod(method: SignInMethod) {
   return (proof: Proof) => mutateAsync({ body: { proof } });
 }
 
+// An account that version 0.3.0 stored on the phone has no such list.
+const unconfirmedOf = ({ unconfirmedMethods = [] }: Partial<User>) => unconfirmedMethods;
+
+export function useMayRemove(removed: SignInMethod | 'password', user: User) {
+  const offered = useServerInfo().data?.signInMethods;
+  return offered !== undefined && mayRemove(removed, { ...user, unconfirmedMethods: unconfirmedOf(user) }, offered);
+}
+
 /** One row of the sign-in methods: its words, and what can be done with it. */
 export function useMethod(user: User, method: SignInMethod) {
   const t = useAccountWords();
   const named = { method: useMethodNames()(method) };
   const removal = useRouteMutation(routes.removeSignInMethod, { refreshes: ['account'] });
-  // An account that version 0.3.0 stored on the phone has no such list.
-  const { unconfirmedMethods = [] } = user as Partial<User>;
+  const isRemovable = useMayRemove(method, user);
   const isLinked = user.methods.includes(method);
   const address = isProvider(method) ? null : user[method];
-  const unconfirmed = unconfirmedMethods.includes(method) && address ? address : undefined;
+  const unconfirmed = unconfirmedOf(user).includes(method) && address ? address : undefined;
   const verb = unconfirmed ? 'confirm' : isLinked ? 'change' : 'link';
 
   return {
@@ -68,7 +80,7 @@ export function useMethod(user: User, method: SignInMethod) {
     linkLabel: t(verb),
     linkTitle: t(`${verb}Method`, named),
     link: useLinkMethod(method),
-    mayUnlink: isLinked && user.methods.length > 1 && !removal.isPending,
+    mayUnlink: isLinked && isRemovable && !removal.isPending,
     unlinkTitle: t('unlinkMethod', named),
     unlink: useDestructive({
       title: t('unlinkTitle', named),

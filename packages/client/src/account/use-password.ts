@@ -6,7 +6,7 @@ import { useRouteMutation } from '../api/queries.ts';
 import { useDestructive } from '../forms/actions.ts';
 import { toast } from '../forms/toast.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
-import { useServerInfo } from '../server/use-server-info.ts';
+import { useMayRemove } from './use-methods.ts';
 import { useAccountWords } from './words.ts';
 
 const Entry = z.object({ currentPassword: z.string(), password: NewPassword });
@@ -38,9 +38,9 @@ export function usePasswordForm(onSaved: () => void) {
 }
 
 /** Gives nothing unless the account has a password, and a method that works without it. */
-export function useRemovePassword({ hasPassword, methods, unconfirmedMethods }: User) {
+export function useRemovePassword(user: User) {
   const t = useAccountWords();
-  const offered = useServerInfo().data?.signInMethods ?? [];
+  const isRemovable = useMayRemove('password', user);
   const removal = useRouteMutation(removePassword, { refreshes: ['account'] });
   const remove = useDestructive({
     title: t('removePasswordTitle'),
@@ -49,7 +49,5 @@ export function useRemovePassword({ hasPassword, methods, unconfirmedMethods }: 
     doneText: t('passwordRemoved'),
     act: () => removal.mutateAsync(),
   });
-  const mayRemove =
-    hasPassword && methods.some((method) => offered.includes(method) && !unconfirmedMethods.includes(method));
-  return mayRemove ? remove : undefined;
+  return user.hasPassword && isRemovable ? remove : undefined;
 }

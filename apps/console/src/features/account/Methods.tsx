@@ -1,9 +1,9 @@
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useAccountOidcReturn } from '@multipush/client/account/use-deletion';
-import { isProvider, useMethod, useShownMethods } from '@multipush/client/account/use-methods';
+import { useMethod, useShownMethods } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
-import type { SignInMethod } from '@multipush/contract/account';
+import { isProvider, type SignInMethod } from '@multipush/contract/account';
 import { Apple, Building2, Mail, MessageCircle, Phone } from 'lucide-react';
 import { changeUser, useUser } from '../../state/session.ts';
 import { IconTile } from '../../ui/IconTile.tsx';

@@ -1,7 +1,8 @@
 import { type ProofKind, useDeletion, usePasswordProof, useProofChoice } from '@multipush/client/account/use-deletion';
-import { isProvider, useMethodNames } from '@multipush/client/account/use-methods';
+import { useMethodNames } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useErrorText } from '@multipush/client/i18n/errors';
+import { isProvider } from '@multipush/contract/account';
 import Ban from 'lucide-react-native/icons/ban';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';

@@ -1,8 +1,8 @@
-import { isProvider, useMethod, useShownMethods } from '@multipush/client/account/use-methods';
+import { useMethod, useShownMethods } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
 import { space } from '@multipush/client/theme';
-import type { SignInMethod } from '@multipush/contract/account';
+import { isProvider, type SignInMethod } from '@multipush/contract/account';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';

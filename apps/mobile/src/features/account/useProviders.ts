@@ -1,9 +1,9 @@
 import { PROVIDER_TIMEOUT_MS } from '@multipush/client/account/use-account';
-import { isProvider, type Provider } from '@multipush/client/account/use-methods';
+import type { Provider } from '@multipush/client/account/use-methods';
 import { useApi } from '@multipush/client/api/context';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
 import type { OidcIntent } from '@multipush/client/sign-in/oidc-redirect';
-import type { ProviderProof } from '@multipush/contract/account';
+import { isProvider, type ProviderProof } from '@multipush/contract/account';
 import { createAppleNonce, startOidc } from '@multipush/contract/sign-in';
 import { useMutation, useQueries } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/platform.ts';

@@ -1,12 +1,13 @@
-import type { SignInMethod } from '@multipush/contract/account';
+import { mayRemove, type SignInMethod } from '@multipush/contract/account';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
+import { offeredMethods } from '../sign-in/offered.ts';
 import { describeUser, findUserBy, insertMethod, lockIdentity, type Identity } from '../sign-in/users.ts';
 import type { AccountParts } from './parts.ts';
 import type { ProvenIdentity } from './proofs.ts';
 
-type Needs = Pick<AccountParts, 'db' | 'revokeApple'>;
+type Needs = Pick<AccountParts, 'db' | 'settings' | 'email' | 'sms' | 'revokeApple'>;
 
 export const isMethodOf = async (db: Db, userId: string, identity: Identity) =>
   (await findUserBy(db, identity))?.id === userId;
@@ -43,8 +44,8 @@ export const addMethod = (parts: Needs, userId: string, identity: ProvenIdentity
 
 export const removeMethod = (parts: Needs, userId: string, kind: SignInMethod) =>
   withUserLock(parts.db, userId, async (tx) => {
-    const { methods } = await describeUser(tx, userId);
-    if (!methods.includes(kind)) throw new ApiError('method_not_found');
-    if (methods.length === 1) throw new ApiError('last_method');
+    const user = await describeUser(tx, userId);
+    if (!user.methods.includes(kind)) throw new ApiError('method_not_found');
+    if (!mayRemove(kind, user, offeredMethods(parts))) throw new ApiError('last_method');
     await dropMethod(parts, tx, userId, kind);
   });

@@ -10,7 +10,7 @@ import type { Api } from '../../http/api.ts';
 import { requireAddress } from '../../outside/address.ts';
 import { sendCode } from '../codes/codes.ts';
 import { checkOwnPassword } from '../sign-in/passwords.ts';
-import { describeUser, preferencesOf } from '../sign-in/users.ts';
+import { describeUser, findUserBy, preferencesOf } from '../sign-in/users.ts';
 import { issueNonce } from './apple-nonces.ts';
 import { cancelDeletion, startDeletion } from './deletion.ts';
 import { addMethod, isMethodOf, keepSecret, removeMethod } from './methods.ts';
@@ -59,8 +59,13 @@ export function addAccountRoutes(api: Api, parts: Needs) {
     return sendCode(parts, { address, use: body.purpose, userId, language, ip: request.ip });
   });
 
-  api.on(routes.addSignInMethod, async ({ userId, body, request: { ip } }) => {
-    await addMethod(parts, userId, await checkProof(parts, body.proof, { userId, use: 'add_method', ip }));
+  api.on(routes.addSignInMethod, async ({ userId, body: { proof }, request: { ip } }) => {
+    // A try whose answer was lost has spent the code, which must not then be called wrong.
+    if (proof.method === 'code') {
+      const holder = await findUserBy(db, requireAddress(proof.address, settings.signIn.PHONE_COUNTRY));
+      if (holder?.id === userId && holder.isConfirmed) return describeUser(db, userId);
+    }
+    await addMethod(parts, userId, await checkProof(parts, proof, { userId, use: 'add_method', ip }));
     return describeUser(db, userId);
   });
 

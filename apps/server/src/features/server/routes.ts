@@ -2,8 +2,7 @@ import { sql } from 'kysely';
 import * as routes from '@multipush/contract/server';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
-import { providerMethods } from '../account/feature.ts';
-import { canSendCodesTo } from '../codes/codes.ts';
+import { offeredMethods } from '../sign-in/offered.ts';
 import { storedWebPushKeys } from '../devices/web-push-keys.ts';
 
 const OK = { status: 'ok' } as const;
@@ -13,14 +12,13 @@ export function addServerInfo(
   parts: Pick<Parts, 'db' | 'preparedDb' | 'vault' | 'settings' | 'push' | 'email' | 'sms'>,
 ) {
   const { preparedDb, settings, push } = parts;
-  const codeMethods = (['email', 'phone'] as const).filter((kind) => canSendCodesTo(parts, kind));
   let webPushKey = settings.push.WEB_PUSH_PUBLIC_KEY;
 
   api.on(routes.getServerInfo, async () => ({
     product: 'multipush' as const,
     publicUrl: settings.PUBLIC_URL,
     mailInPort: settings.mailIn.MAIL_IN_PORT ?? null,
-    signInMethods: [...codeMethods, ...providerMethods(settings)],
+    signInMethods: offeredMethods(parts),
     oidcName: settings.account.OIDC_NAME ?? null,
     pushProviders: push.providers,
     webPushKey: (webPushKey ??= (await storedWebPushKeys(parts)).publicKey),

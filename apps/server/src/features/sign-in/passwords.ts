@@ -1,4 +1,4 @@
-import { removePassword, setPassword } from '@multipush/contract/account';
+import { mayRemove, removePassword, setPassword } from '@multipush/contract/account';
 import { signInToConsoleWithPassword, signInWithPassword } from '@multipush/contract/sign-in';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
@@ -8,8 +8,8 @@ import { announceChange } from '../../live/announce.ts';
 import { requireAddress } from '../../outside/address.ts';
 import { dateIn, MINUTE } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
-import { canSendCodesTo } from '../codes/codes.ts';
 import { tryGuess, unlock } from '../codes/guesses.ts';
+import { offeredMethods } from './offered.ts';
 import { hashPassword, matchesHash } from './password-hash.ts';
 import { describeUser, findUserBy } from './users.ts';
 
@@ -79,10 +79,8 @@ export function addPasswords(api: Api, parts: Pick<Parts, 'db' | 'clock' | 'sess
 
   api.on(removePassword, ({ userId }) =>
     withUserLock(db, userId, async (tx) => {
-      const { methods, unconfirmedMethods } = await describeUser(tx, userId);
-      const worksAlone = (kind: (typeof methods)[number]) =>
-        (kind !== 'email' && kind !== 'phone') || (canSendCodesTo(parts, kind) && !unconfirmedMethods.includes(kind));
-      if (!methods.some(worksAlone)) throw new ApiError('last_method');
+      if (!mayRemove('password', await describeUser(tx, userId), offeredMethods(parts)))
+        throw new ApiError('last_method');
       return storePassword(tx, userId, null);
     }),
   );
