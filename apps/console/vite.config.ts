@@ -17,6 +17,8 @@ const POLICY = [
 const chunks = [
   // Browsers keep these across upgrades. Zod's setting goes with it, to run before any schema is made.
   { name: 'libraries', test: /node_modules.(react-dom|react-router|axios|zod)|without-eval/ },
+  // All that Sign-In and the shell need, and nothing that only the pages do.
+  { name: 'start', tags: ['$initial' as const] },
   // One request in place of dozens of small ones.
   { name: 'shared', minShareCount: 4 },
 ];

@@ -8,11 +8,11 @@ import { browserOutbox } from '@multipush/client/inbox/outbox';
 import { getAccount } from '@multipush/contract/account';
 import { lazy, Suspense, useEffect, useState } from 'react';
 import { useMatch } from 'react-router';
+import SignInPage from '../features/sign-in/SignInPage.tsx';
 import { serverUrl, UserContext, useSession } from '../state/session.ts';
 import { Awaiting } from '../ui/QueryState.tsx';
 import { Shell } from './Shell.tsx';
 
-const SignInPage = lazy(() => import('../features/sign-in/SignInPage.tsx'));
 const LinkPage = lazy(() => import('../features/sign-in/LinkPage.tsx'));
 const DeletionPendingPage = lazy(() => import('../features/account/DeletionPendingPage.tsx'));
 
