@@ -17,7 +17,7 @@ try {
   writeFileSync(`${staging}/index.html`, page);
   // The scanner and crash reports are loaded on use, and are of no use offline.
   const loadedOnUse = globSync('_expo/**/*.js', { cwd: staging }).filter(
-    (file) => !page.includes(file) && !file.includes('worker'),
+    (file) => !page.includes(file) && !/worker|SignedIn/.test(file),
   );
   await generateSW({
     swDest: `${staging}/service-worker.js`,

@@ -10,8 +10,7 @@ import { type Platform, usePlatform } from '../platform/platform.ts';
 import { restore } from '../state/keep.ts';
 import { forgetSession, SESSION_KEY, startSession, useSession } from '../state/session.ts';
 import { useSettings } from '../state/settings.ts';
-import { SignedIn } from './SignedIn.tsx';
-import { SignedOut } from './SignedOut.tsx';
+import { Gate } from './Gate';
 
 export function Connected() {
   const platform = usePlatform();
@@ -51,7 +50,7 @@ function ToServer({ serverUrl }: { serverUrl: string }) {
 function Monitored() {
   useMonitoring();
   const user = useSession(({ session }) => session?.user);
-  return user ? <SignedIn user={user} /> : <SignedOut />;
+  return <Gate user={user} />;
 }
 
 function apiOf(serverUrl: string, { exclusively, secrets }: Platform) {

@@ -34,7 +34,7 @@ export function QueryState<Data>({ query, empty, isEmpty = isEmptyList, flush, c
   );
 }
 
-function Awaiting({ query }: { query: Attempt }) {
+export function Awaiting({ query }: { query: Attempt }) {
   const setback = useSetback(query);
   if (!setback) return <Loading />;
   const { kind, tone, title, hint, retry } = setback;
