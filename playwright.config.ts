@@ -8,7 +8,12 @@ const ownBuild = APP_DIST ?? CONSOLE_DIST;
 const withNotifications = globSync('test/**/*.spec.ts').filter((file) =>
   readFileSync(file).includes("'notifications'"),
 );
-const launching = (executablePath?: string) => ({ launchOptions: { executablePath, args: chromiumArgs } });
+// A test's page is gone before optimising its code, or collecting its garbage often, would pay.
+const SHORT_LIVED =
+  '--js-flags=--no-turbofan --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering --min-semi-space-size=32 --single-threaded-gc';
+const launching = (executablePath?: string) => ({
+  launchOptions: { executablePath, args: [...chromiumArgs, SHORT_LIVED] },
+});
 
 export default defineConfig({
   testDir: 'test',
