@@ -14,7 +14,7 @@ import { deleteMessage, markRead } from '@multipush/contract/inbox';
 import { answerQuestion, getAnswer } from '@multipush/contract/questions';
 import { getAlertStats } from '@multipush/contract/rota';
 import { getStats } from '@multipush/contract/stats';
-import { updateTeam } from '@multipush/contract/teams';
+import { joinTeam, updateTeam } from '@multipush/contract/teams';
 import { createInstance, listInstances, updateInstance } from '@multipush/contract/instances';
 import { titlesAt } from '../alerting/scene.ts';
 import { pageLinkIn } from '../channels/adapter-suite.ts';
@@ -283,4 +283,25 @@ test('a changed body rings after five minutes only for the members who have not 
   await ana.call(markRead, { params: changed, body: {} });
   await bo.call(deleteMessage, { params: changed });
   expect(await rungAfter({ minutes: 5 })).toEqual(['Cy: Backup']);
+});
+
+test('a channel that is not set up rings only the one on call in its place, and nobody at low priority', async ({
+  world,
+}) => {
+  const { fire, rungAfter } = await setUpTeam(world);
+  await fire('Info', { priority: 'low', mustAcknowledge: true, channels: ['dingtalk'] });
+  expect(await rungAfter({ minutes: 30 })).toEqual([expect.stringMatching(/^Ana: .*DingTalk/)]);
+  await fire('Down', { channels: ['dingtalk'], escalate: [] });
+  expect(await rungAfter({ minutes: 30 })).toEqual(['Ana: Down']);
+});
+
+test('everyone is rung as a last resort, but not again because the alert is handed over', async ({ world }) => {
+  const { bo, cy, team, fire, rungAfter } = await setUpTeam(world);
+  const dee = await world.signIn();
+  await dee.call(joinTeam, { body: team });
+  await team.setRota([dee]);
+  const params = await fire('Down', { escalate: [] });
+  expect(await rungAfter({ seconds: 1 })).toEqual(['Ana: Down', 'Bo: Down', 'Cy: Down']);
+  await bo.call(handOverAlert, { params, body: { userId: cy.id } });
+  expect(await rungAfter({ minutes: 1 })).toEqual(['Cy: Down']);
 });

@@ -77,7 +77,7 @@ test('a call is delivered only once a person takes it, and otherwise is retried 
   const pager = await world.startReceiver();
   await user.addInstance({ code: 'pager', url: pager.url });
   twilio.endCallsAs('ringing');
-  const delivery = await voice.send({ ...ALERT, fallback: PAGER });
+  const delivery = await voice.send({ ...ALERT, fallback: PAGER, escalate: { afterSeconds: 30, channels: ['voice'] } });
   await world.restart();
   await voice.wait(60);
   expect(await delivery()).toMatchObject({ status: 'sending', history: [] });

@@ -39,6 +39,8 @@ export interface Actor {
 /** The migration explains the fields. Times are in milliseconds. */
 export interface Alert extends Occurrence {
   id: string;
+  /** A last resort is added when the others have reached nobody, and lasts until the ladder starts again. */
+  steps: (Step & { isLastResort?: true })[];
   state: AlertState;
   isTracked: boolean;
   isTaken: boolean;
@@ -86,8 +88,12 @@ const firing = (now: number) =>
     heldUntil: null,
   }) as const;
 
-/** Its ladder starts again. */
+export function restartLadder(alert: Alert, now: number) {
+  Object.assign(alert, { ladderAt: now, steppedAt: now, steps: alert.steps.filter((step) => !step.isLastResort) });
+}
+
 export function reopen(alert: Alert, now: number) {
+  restartLadder(alert, now);
   note(Object.assign(alert, firing(now)), 'reopened');
 }
 
@@ -221,6 +227,7 @@ export function acknowledge(alert: Alert, actor: Actor, now: number, until?: num
 
 /** It fires again, for the member who is to take it. */
 export function handOver(alert: Alert, handover: Actor & { toUserId: string }, now: number) {
+  restartLadder(alert, now);
   Object.assign(alert, firing(now), {
     isTracked: true,
     handedTo: handover.toUserId,

@@ -23,10 +23,17 @@ interface Page {
   recipientId?: string | null;
   status: string;
   note: Reason | null;
+  needsFollowUp?: boolean;
 }
 
 const isUnheard = ({ status, note }: Page) =>
   status === 'failed' || note?.code === 'no_push_device' || note?.code === 'muted';
+
+/** A failure's follow-up first tries the devices of whoever it was for, and then asks this again. */
+function needsLastResort({ steps, priority }: Alert, pages: Page[]) {
+  if (pages.some(({ needsFollowUp }) => needsFollowUp) || (priority === 'low' && steps.length === 0)) return false;
+  return !steps.some(({ to, channels }) => to === 'everyone' && channels.includes('app'));
+}
 
 /**
  * If these pages of a team's alert can reach nobody, brings its next step forward to now, and the later ones by as
@@ -40,8 +47,8 @@ export function passOnIfUnheard(alert: Alert, pages: Page[], now: number) {
   const stepped = (alert.steppedAt - alert.ladderAt) / SECOND;
   let next = alert.steps.find(({ afterSeconds }) => afterSeconds > stepped);
   if (!next) {
-    if (alert.steps.some(({ to, channels }) => to === 'everyone' && channels.includes('app'))) return;
-    next = { afterSeconds: Math.floor(stepped) + 1, channels: ['app'], to: 'everyone' };
+    if (!needsLastResort(alert, pages)) return;
+    next = { afterSeconds: Math.floor(stepped) + 1, channels: ['app'], to: 'everyone', isLastResort: true };
     alert.steps = [...alert.steps, next];
   }
   const earlier = Math.max(0, alert.ladderAt + next.afterSeconds * SECOND - now);

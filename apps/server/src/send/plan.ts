@@ -147,13 +147,14 @@ export function planMessage(given: Draft, origin: Origin, circumstances: Circums
   const fallsBack = fallback && deliveries.some(reachesNobody);
   if (fallsBack)
     deliveries.push(...routeAll(channels, { ...routing, cause: 'fallback' }, fallback, { except: deliveries }));
-  if (alert) planReminder(alert, deliveries);
-  if (alert && account.team && !holdIfMuted(account, alert, now) && alert.newsCount === alert.count && !isPastRate)
-    passOnIfUnheard(alert, deliveries, now);
 
   // A caller that names its channels is told of those that fail at once. Of any other, nobody would be.
   const isUnseen = !isNotice && (!token || scheduledId || rule || !draft.channels || alert?.isTracked);
   for (const delivery of deliveries) if (isUnseen && delivery.status === 'failed') delivery.needsFollowUp = true;
+
+  if (alert) planReminder(alert, deliveries);
+  if (alert && account.team && !holdIfMuted(account, alert, now) && alert.newsCount === alert.count && !isPastRate)
+    passOnIfUnheard(alert, deliveries, now);
 
   const message = {
     id: messageId,

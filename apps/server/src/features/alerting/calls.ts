@@ -1,8 +1,8 @@
 // A call's attempt ends when its provider says how the call did. We ask, so that no provider has to reach this server.
 import type { Reason } from '@multipush/contract/reasons';
 import type { Core } from '../../core.ts';
-import { jsonStatement, statement } from '../../db/database.ts';
-import type { Delivery } from '../../delivery/delivery.ts';
+import { jsonStatement, statement, type Db } from '../../db/database.ts';
+import type { Delivery, NewDelivery } from '../../delivery/delivery.ts';
 import { recordResults } from '../../delivery/queue.ts';
 import { resultOf } from '../../delivery/result.ts';
 import { currentTime, MINUTE, SECOND, withDeadline } from '../../outside/clock.ts';
@@ -23,12 +23,25 @@ const selectPlaced = statement<{ id: string; placedAt: Date }>(
   "select provider_message_id as id, min(updated_at) as placed_at from deliveries where waits_for = 'report' group by 1",
 );
 
+const selectOngoing = statement<Pick<Delivery, 'alertId' | 'targetId'>>(
+  "select alert_id, target_id from deliveries where waits_for = 'report' and updated_at > $1",
+);
+
 // A digest is one call for several.
 const lockDeliveries = jsonStatement<Ringing>(`
   select id, message_id as "messageId", user_id as "userId", recipient_id as "recipientId", target_id as "targetId",
     alert_id as "alertId", channel, cause, status, error, note, loudness, attempts, claim, is_outdated as "isOutdated",
     failing_since as "failingSince", updated_at as "placedAt"
   from deliveries where provider_message_id = $1 and waits_for = 'report' order by alert_id, id for no key update`);
+
+/** A step may repeat sooner than a call ends, and its calls must not pile up behind one about the same alert. */
+export async function exceptOngoingCalls(tx: Db, time: string, pages: NewDelivery[]) {
+  if (!pages.some(({ channel }) => channel === 'voice')) return pages;
+  const ongoing = await selectOngoing(tx, new Date(Date.parse(time) - PATIENCE));
+  return pages.filter(
+    (page) => !ongoing.some((call) => call.alertId === page.alertId && call.targetId === page.targetId),
+  );
+}
 
 function resultOfCall({ note, placedAt, ...delivery }: Ringing, ending: Outcome, now: number) {
   const after = (outcome: Outcome) => resultOf(delivery, { outcome, startedAt: Date.parse(placedAt) }, now);

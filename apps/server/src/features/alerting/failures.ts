@@ -44,7 +44,8 @@ function keepPaging(needs: BatchNeeds, account: Account, alert: Alert, failure: 
   const personIds = recipientId ? [recipientId] : (account.people ?? [account]).map(({ id }) => id);
   const rangAt = Math.max(0, ...personIds.map((id) => alert.paged[id] ?? 0));
   const isOwnerTold = cause === 'escalation' ? rangAt >= Date.parse(failure.createdAt) : Boolean(rangAt);
-  if (channel !== 'app' && !failingSince && !isOwnerTold) names.push('app');
+  const mayRing = cause === 'escalation' || alert.priority !== 'low';
+  if (channel !== 'app' && !failingSince && !isOwnerTold && mayRing) names.push('app');
   return escalateTo(needs, account, alert, [{ channels: names, to: recipientId ?? undefined }]);
 }
 

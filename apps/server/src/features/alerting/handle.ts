@@ -13,7 +13,7 @@ import { currentDate, currentTime } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
 import { resolutionNotice } from '../../send/notices.ts';
-import { isPersonal, namesOfPaged } from '../../send/route.ts';
+import { hasTarget, isPersonal, namesOfPaged } from '../../send/route.ts';
 import { lockActiveSender } from '../../send/senders.ts';
 import { readOccurrences } from '../inbox/changes.ts';
 import { actingFor, personIdOf } from '../teams/acting.ts';
@@ -110,7 +110,7 @@ export async function resolveMessage(
   return describeAlert(resolved);
 }
 
-/** Pages that member's devices, and each personal channel that the send asked for. */
+/** Pages that member's devices, and each channel of theirs that the send asked for. */
 export async function handOverMessage(
   needs: BatchNeeds & Pick<Parts, 'db' | 'worker'>,
   caller: Caller,
@@ -121,16 +121,20 @@ export async function handOverMessage(
   const handed = await db.transaction().execute(async (tx) => {
     const account = (await lockActiveSender(accounts, tx, caller.userId))?.account;
     const { alert } = await findAlertOf(tx, caller, messageId);
-    if (!account?.people?.some(({ id }) => id === to)) throw new ApiError('member_not_found', { field: 'userId' });
+    const taker = account?.people?.find(({ id }) => id === to);
+    if (!account || !taker) throw new ApiError('member_not_found', { field: 'userId' });
     if (alert.state === 'resolved') throw new ApiError('alert_over');
 
     handOver(alert, { userId: personIdOf(caller), toUserId: to, note }, clock.now());
     holdIfMuted(account, alert, clock.now());
-    const personal = (await requestedNamesOf(tx, alert)).filter((name) => isPersonal(channels, name));
+    const personal = (await requestedNamesOf(tx, alert)).filter(
+      (name) => isPersonal(channels, name) && hasTarget(channels, taker, name),
+    );
     const pages = escalateTo(needs, account, alert, [{ channels: ['app', ...personal], to }]);
     passOnIfUnheard(alert, pages, clock.now());
-    await addPages(tx, currentTime(clock), account, pages);
-    await updateAlerts(tx, currentTime(clock), [alert]);
+    const time = currentTime(clock);
+    await addPages(tx, time, account, pages);
+    await updateAlerts(tx, time, [alert]);
     await announceChange(tx, [account.id], 'deliveries');
     return (await findAlertOf(tx, caller, messageId)).alert;
   });

@@ -1,5 +1,5 @@
 import type { Step } from '@multipush/contract/message';
-import { expire, reopen, type Alert } from '../../alerts/alert.ts';
+import { expire, reopen, restartLadder, type Alert } from '../../alerts/alert.ts';
 import { stepsDueBy } from '../../alerts/ladder.ts';
 import { passOnIfUnheard } from '../../alerts/on-call.ts';
 import { holdIfMuted } from '../../alerts/silence.ts';
@@ -12,6 +12,7 @@ import { changeEntries } from '../../live/entries.ts';
 import { currentTime } from '../../outside/clock.ts';
 import type { BatchNeeds } from '../../send/batch.ts';
 import { namesOfPaged, routeAgain, routeAll, type Routing } from '../../send/route.ts';
+import { exceptOngoingCalls } from './calls.ts';
 
 type Needs = Pick<BatchNeeds, 'channels' | 'clock'>;
 
@@ -58,7 +59,8 @@ async function takeDueSteps(tx: Db, account: Account, alert: Alert, now: number)
   if (holdIfMuted(account, alert, now)) return [];
   // Someone else may be on call by now, so a team's alert starts over.
   if (alert.heldUntil || (isAwake && account.team)) {
-    Object.assign(alert, { heldUntil: null, ladderAt: now, steppedAt: now });
+    alert.heldUntil = null;
+    restartLadder(alert, now);
     if ((alert.priority === 'low' || alert.rule?.inboxOnly) && !isAwake) return [];
     return [{ channels: [...(await requestedNamesOf(tx, alert)), 'app'] }];
   }
@@ -118,7 +120,7 @@ export async function addPages(tx: Db, time: string, { id: userId }: Account, pa
     await changeEntries(tx, { userId, messageIds: restored.map(({ id }) => id) }, { state: 'listed' });
   for (const [memberId, theirs] of Map.groupBy(pages, ({ recipientId }) => recipientId))
     if (memberId) await changeEntries(tx, { userId: memberId, messageIds: idsOf(theirs) }, { state: 'listed' });
-  await addDeliveries(tx, time, pages);
+  await addDeliveries(tx, time, await exceptOngoingCalls(tx, time, pages));
 }
 
 /** Does what has come due for a locked user's alerts. Gives how many there were. */

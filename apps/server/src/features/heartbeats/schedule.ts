@@ -30,6 +30,7 @@ function faultInCron(cron: string, timeZone: string) {
   // The parser would take a sixth field for seconds, and fill in missing ones.
   if (!/^(@\w+|\S+( \S+){4})$/.test(cron)) return 'must have five fields, such as 0 3 * * *';
   if (/(^|[ ,])H/.test(cron)) return 'H stands for a value that only Jenkins knows: write that value instead';
+  if (cron === '@reboot') return 'names no time at which a call is due';
   try {
     nextCronTime(cron, 0, timeZone);
     return undefined;

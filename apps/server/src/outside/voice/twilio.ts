@@ -4,7 +4,7 @@ import type { ReasonCode } from '@multipush/contract/reasons';
 import { isSameSecret } from '../../vault.ts';
 import { basicAuth } from '../http/basic-auth.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
-import { quote, readJson, unusableReply } from '../http/replies.ts';
+import { readJson, unusableReply } from '../http/replies.ts';
 import { delivered, retry } from '../outcome.ts';
 import { twilioCallerOf, type SmsSettings } from '../sms/settings.ts';
 import { connectTwilio } from '../sms/twilio.ts';
@@ -32,7 +32,7 @@ const MISSES: Partial<Record<string, ReasonCode>> = {
 
 function reportOf({ status, answered_by: answerer }: z.infer<typeof CallRecord>): CallReport {
   const code = MISSES[status];
-  if (code) return { kind: 'ended', outcome: retry({ code, ...quote(provider, status) }) };
+  if (code) return { kind: 'ended', outcome: retry({ code, provider }) };
   if (status !== 'completed') return { kind: 'under_way' };
   const isMachine = /^(machine|fax)/.test(answerer);
   return { kind: 'ended', outcome: isMachine ? retry({ code: 'call_voicemail', provider }) : delivered };
