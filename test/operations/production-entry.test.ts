@@ -96,7 +96,7 @@ test('PROCESSES=2 serves one port, within ten connections each, replaces a proce
   const server = await deployment.start();
   const children = async () =>
     (await promisify(execFile)('pgrep', ['-P', String(server.pid)])).stdout.trim().split('\n');
-  await expect.poll(children).toHaveLength(2);
+  expect(await children()).toHaveLength(2);
   const user = await deployment.signIn(server.url);
   await Promise.all(Array.from({ length: 50 }, () => [user.send({ title: 'Hi' }), user.inbox()]).flat());
   const connections = await deployment.database.query(

@@ -11,5 +11,5 @@ await runEntry(async () => {
   if (cluster.isPrimary && settings.PROCESSES > 1) return runProcesses(settings);
   // A process that only starts others has no need to load the service.
   const { startProduction } = await import('./production.ts');
-  await startProduction(settings, { isFirst: (cluster.worker?.id ?? 1) === 1 });
+  await startProduction(settings, { isLast: (cluster.worker?.id ?? 1) === settings.PROCESSES });
 });

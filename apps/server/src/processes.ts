@@ -23,9 +23,11 @@ export function runProcesses({ PROCESSES: count, mailIn }: Settings) {
     hasStarted = true;
   }
 
+  // One at a time, so that a fault of the set-up is told once, and all are listening when the last says so.
+  async function forkInTurn() {
+    for (let started = 0; started < count && !isStopping; started++) await fork();
+  }
+
   process.on('SIGINT', stop).on('SIGTERM', stop);
-  // The first goes alone, so that a fault of the set-up is told once.
-  void fork().then(() => {
-    for (let started = 1; started < count && !isStopping; started++) void fork();
-  });
+  void forkInTurn();
 }
