@@ -4,7 +4,7 @@ import { Stack } from '@multipush/mobile/src/ui/Stack.tsx';
 import { Text } from '@multipush/mobile/src/ui/Text.tsx';
 import { makeStyles } from '@multipush/mobile/src/ui/theme.ts';
 import { useEffect } from 'react';
-import { Pressable } from 'react-native';
+import { Image, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hidePush, tapPush, useShownPush } from './local-notifications.ts';
 
@@ -39,6 +39,7 @@ export function NotificationBanner() {
           {push.body}
         </Text>
       </Stack>
+      {push.picture && <Image source={{ uri: push.picture }} style={styles.picture} />}
     </Pressable>
   );
 }
@@ -60,4 +61,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },
+  picture: { width: 38, height: 38, borderRadius: 6 },
 }));

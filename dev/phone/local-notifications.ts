@@ -6,6 +6,7 @@ interface Push {
   title: string;
   body: string;
   messageId: string;
+  picture?: string;
 }
 
 const token = `local-${Math.random().toString(36).slice(2)}`;

@@ -1,9 +1,20 @@
 import { generateKeyPairSync, randomBytes, randomUUID } from 'node:crypto';
+import { z } from 'zod';
 import { type Call, openJwt, rateLimit, type Reply, startWire } from './wire.ts';
 
 const KEY_ID = 'FAKEKEY123';
 const TEAM_ID = 'FAKETEAM12';
 const BUNDLE_ID = 'com.example.multipush';
+
+/** APNs passes on any other key or value, and the phone then ignores it. Here that is refused, so that a test notices. */
+const Aps = z.strictObject({
+  alert: z.strictObject({ title: z.string(), body: z.string() }),
+  badge: z.int().min(0),
+  category: z.string().optional(),
+  sound: z.string().optional(),
+  'interruption-level': z.enum(['passive', 'active', 'time-sensitive']),
+  'mutable-content': z.literal(1).optional(),
+});
 
 const refuse = (status: number, reason: string): Reply => ({ status, json: { reason } });
 
@@ -37,7 +48,7 @@ export async function startApns({ now }: { now: () => number }) {
     if (!/^\d{1,10}$/.test(String(headers['apns-expiration']))) return refuse(400, 'BadExpirationDate');
     if (String(headers['apns-collapse-id']).length > 64) return refuse(400, 'BadCollapseId');
     if (raw.length > 4096) return refuse(413, 'PayloadTooLarge');
-    if (!json().aps) return refuse(400, 'PayloadEmpty');
+    if (!Aps.safeParse(json().aps).success) return refuse(400, 'PayloadEmpty');
 
     const device = devices.get(token);
     if (!device) return refuse(400, 'BadDeviceToken');

@@ -14,7 +14,7 @@ const Body = z.strictObject({
       style: z.literal(3).optional(),
       big_pic_path: z
         .url()
-        .regex(/\.(png|jpe?g)$/i)
+        .regex(/\.(png|jpg)$/)
         .optional(),
       extras: z.record(z.string(), z.string()),
       intent: z.strictObject({ url: z.url() }),

@@ -75,7 +75,7 @@ test("Bark's notification and JPush's show the picture", async () => {
   const { user, fake } = await withInstance(world, 'bark');
   const device = { name: 'Phone', platform: 'android', push: { provider: 'jpush', token: world.jpush.register() } };
   await world.signIn({ address: user.address, device });
-  await deliver(user, 'bark,app');
+  await deliver(user, 'bark,app', { snapshot: FILES['截图.png'] });
   const pictures = [fake.sent[0].push.image, world.jpush.sent[0].notification.android.big_pic_path];
   expect(await digestsAt(pictures)).toEqual([SHOT, SHOT]);
 });

@@ -57,6 +57,13 @@ test('any text fits a payload, cut between graphemes and only when it must be', 
   await fc.assert(property, { seed: 1 });
 });
 
+test("a picture's address reaches the app's native code whole, beside the longest text", async () => {
+  const [apns, fcm, picture] = [await open('apns'), await open('fcm'), `https://example.com/${'a'.repeat(970)}.png`];
+  for (const { send } of [apns, fcm]) await send({ picture, body: '满'.repeat(5000) });
+  expect(apns.fake.sent[0].payload).toMatchObject({ aps: { 'mutable-content': 1 }, picture });
+  expect(JSON.parse(fcm.fake.sent[0].data.body)).toEqual({ messageId: MESSAGE_ID, picture });
+});
+
 describe('APNs', () => {
   test('carries the badge and the message id, and rings for all but low priority', async () => {
     const sent = await sendAtEachPriority('apns');

@@ -71,8 +71,13 @@ export async function pushRig(provider, start, changes = {}, allowCidrs = ['127.
     body = '93% used',
     priority = 'normal',
     signal = patient(),
+    picture,
     ...rest
   } = {}) =>
-    sender.send({ ...device, ...rest }, { title, body, messageId: MESSAGE_ID }, { priority, badge: 3, signal });
+    sender.send(
+      { ...device, ...rest },
+      { title, body, picture, messageId: MESSAGE_ID },
+      { priority, badge: 3, signal },
+    );
   return { ...rig, sender, token, send };
 }

@@ -35,17 +35,23 @@ interface Validity {
 /** A chat app may take a final `-` or `_` for punctuation and leave it out of the link. */
 const sign = (vault: Vault, text: string) => vault.digest('file', text).replace(/[-_]/g, '').slice(0, 22);
 
+type Named = Pick<FileRow, 'id' | 'name'> & { type?: string };
+
+/** Some apps know a picture only by the end of its address, whatever its sender called it. */
+function extensionOf({ name, type = '' }: Named) {
+  const ofPicture = /^image\/(png|jpeg|gif|webp)$/.exec(type)?.[1]?.replace('jpeg', 'jpg');
+  return ofPicture ? `.${ofPicture}` : (/\.[a-z\d]{1,8}$/.exec(name.toLowerCase())?.[0] ?? '');
+}
+
 /** It stays the same all day, so that caches can keep a picture. */
 export function fileUrlOf(
   { settings, vault, clock }: AddressNeeds,
-  { id, name }: Pick<FileRow, 'id' | 'name'>,
+  file: Named,
   { days = 1, memberId }: Validity = {},
 ) {
   const lastDay = (Math.floor(clock.now() / DAY) + days).toString(36).padStart(4, '0');
-  const signed = pack(id) + lastDay + (memberId ? pack(memberId) : '');
-  // Some apps know a picture only by the end of its address.
-  const extension = /\.[a-z\d]{1,8}$/.exec(name.toLowerCase())?.[0] ?? '';
-  return `${settings.PUBLIC_URL}/f/${signed}${sign(vault, signed)}${extension}`;
+  const signed = pack(file.id) + lastDay + (memberId ? pack(memberId) : '');
+  return `${settings.PUBLIC_URL}/f/${signed}${sign(vault, signed)}${extensionOf(file)}`;
 }
 
 /** Gives nothing for a key that is forged or has expired. */

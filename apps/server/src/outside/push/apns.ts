@@ -45,7 +45,7 @@ export function apns(settings: PushSettings, clock: Clock, proxy?: ProxySettings
       const token = await tokens.get(signal);
       if (token.kind !== 'token') return token;
       const level = LEVELS[priority];
-      const { messageId, alertId } = payload;
+      const { messageId, alertId, picture } = payload;
       const category = payload.acknowledge && ALERT_CATEGORY;
       const headers = {
         authorization: `bearer ${token.value}`,
@@ -56,7 +56,16 @@ export function apns(settings: PushSettings, clock: Clock, proxy?: ProxySettings
         'apns-collapse-id': alertId ?? messageId,
       };
       const notification = fitPayload(payload, MAX_BYTES, (alert) => ({
-        aps: { alert, badge, category, sound: level.sound, 'interruption-level': level.interruption },
+        aps: {
+          alert,
+          badge,
+          category,
+          sound: level.sound,
+          'interruption-level': level.interruption,
+          // It has iOS run the app's extension, which fetches the picture.
+          'mutable-content': picture ? 1 : undefined,
+        },
+        picture,
         // expo-notifications hands the app this object and nothing else.
         body: { messageId, alertId },
       }));

@@ -43,12 +43,12 @@ export function fcm(settings: PushSettings, access: ProviderAccess): ProviderSen
 
   return {
     async send(device, payload, { priority, badge, signal }) {
-      const { messageId, alertId } = payload;
+      const { messageId, alertId, picture } = payload;
       // expo-notifications draws these fields itself. With a `notification` block, a tap can lose its data.
       const data = fitPayload(payload, MAX_BYTES, ({ title, body }) => ({
         title,
         message: body,
-        body: JSON.stringify({ messageId, alertId }),
+        body: JSON.stringify({ messageId, alertId, picture }),
         channelId: androidChannels[priority],
         categoryId: payload.acknowledge && ALERT_CATEGORY,
         tag: alertId ?? messageId,

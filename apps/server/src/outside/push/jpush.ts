@@ -13,7 +13,7 @@ const NO_SUCH_DEVICE = 1011;
 /** The default class is marketing, which phone makers ration and silence. */
 const SYSTEM_MESSAGE = 1;
 const BIG_PICTURE = 3;
-const SHOWN_PICTURE = /\.(png|jpe?g)$/i;
+const SHOWN_PICTURE = /\.(png|jpg)$/;
 const LEVELS = { low: -1, normal: 1, high: 2, urgent: 2 };
 
 const Accepted = z.object({ msg_id: z.union([z.string(), z.number()]) });
