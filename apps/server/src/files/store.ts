@@ -35,10 +35,14 @@ const finish = statement<Pick<FileHandle, 'state'>>(`
 
 const abandon = statement('delete from files where id = $1');
 const insertPiece = statement('insert into file_pieces (file_id, position, bytes) values ($1, $2, $3)');
+
+/** `pg` copies a long row several times as it arrives, so a piece comes as short ones. A multiple of 3 has no padding. */
+const ROW_BYTES = 3 * 11 * 1024;
 // Bytes would come as hex, which is half as long again.
-const selectPiece = statement<{ base64: string }>(
-  "select encode(bytes, 'base64') as base64 from file_pieces where file_id = $1 and position = $2",
-);
+const selectPiece = statement<{ base64: string }>(`
+  select encode(substring(bytes from start for ${ROW_BYTES}), 'base64') as base64
+  from file_pieces, generate_series(1, length(bytes), ${ROW_BYTES}) as start
+  where file_id = $1 and position = $2 order by start`);
 
 export type FileStore = ReturnType<typeof createFileStore>;
 
@@ -73,16 +77,17 @@ export function createFileStore({ db, clock, settings }: Pick<Core, 'db' | 'cloc
   }
 
   // Apart from `read`, which would keep the text alive while it waits for its client.
-  async function readPiece(id: string, position: number) {
-    const [piece] = await selectPiece(db, id, position);
-    if (!piece) throw new ApiError('file_not_found');
-    return Buffer.from(piece.base64, 'base64');
+  async function readPiece(userId: string, id: string, position: number) {
+    // Emptied, since the queue of turns holds on to what it has given until the next full collection.
+    const rows = (await inTurn(userId, () => selectPiece(db, id, position))).splice(0);
+    if (rows.length === 0) throw new ApiError('file_not_found');
+    return Buffer.from(rows.map(({ base64 }) => base64).join(''), 'base64');
   }
 
   /** Gives a stored file's bytes, or throws if it is removed meanwhile. `userId` says only whose turn it takes. */
   async function* read(userId: string, { id, size }: { id: string; size: number | null }) {
     for (let position = 0, done = 0; done < (size ?? 0); position++) {
-      const bytes = await inTurn(userId, () => readPiece(id, position));
+      const bytes = await readPiece(userId, id, position);
       done += bytes.length;
       yield bytes;
     }
