@@ -51,11 +51,17 @@ const shownText = (row: MessageRow) => String.raw`concat_ws(E'\n',
   (select string_agg(key || ': ' || value, E'\n') from json_each_text(${row}.params)),
   ${fileNames(row)})`;
 
+/** Parts that a matching text has as it is stored. Most of a word such as Störung can be sought the quick way. */
+function piecesOf(words: string[]) {
+  const pieces = words.flatMap((word) => word.split(ESCAPED));
+  const plain = pieces.flatMap((piece) => piece.split(CASED_BEYOND_ASCII));
+  return plain.some(({ length }) => length >= 3) ? plain.sort((a, b) => b.length - a.length) : pieces;
+}
+
 /** Whether a message has all these words. Only one whose stored text has them is read closely. */
 export function mentions(row: MessageRow, words: string[]) {
-  const pieces = words.flatMap((word) => word.split(ESCAPED));
   const whole = sql.raw(`concat_ws(' ', ${heading(row)}, ${shownText(row)})`);
-  return sql<boolean>`case when ${has('all', pieces, storedText(row))} then ${has('all', words, whole)} end`;
+  return sql<boolean>`case when ${has('all', piecesOf(words), storedText(row))} then ${has('all', words, whole)} end`;
 }
 
 /** The first line with all the words, or else with the longest, or else with any. */
