@@ -8,8 +8,10 @@ export const startExport = route({
   method: 'POST',
   path: '/api/account/export',
   access: 'user',
+  team: 'admin',
   summary: 'Get a link to an archive of the account',
-  description: 'The link works for five minutes, unless this device signs out first.',
+  description:
+    'The link works for five minutes, unless this device signs out first, or its user stops being an admin of the team.',
   reply: z.object({ url: z.string(), expiresAt: Timestamp }),
 });
 

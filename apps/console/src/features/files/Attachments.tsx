@@ -12,11 +12,9 @@ import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { openLink } from '../inbox/openLink.ts';
+import { download } from './download.ts';
 import classes from './files.module.css';
 import { fileIcons } from './icons.ts';
-
-const download = (name: string, url: string) =>
-  Object.assign(document.createElement('a'), { href: url, download: name }).click();
 
 export default function Attachments({ message }: { message: Partial<Message> }) {
   return (
@@ -37,7 +35,7 @@ function FileCard({ file }: { file: Attachment }) {
 
   function actionOf() {
     if (look === 'text') return { trailing: <Eye size={16} />, onClick: () => setViewed(true) };
-    if (file.state === 'stored') return { trailing: <Download size={16} />, onClick: () => download(name, url) };
+    if (file.state === 'stored') return { trailing: <Download size={16} />, onClick: () => download(url, name) };
     if (file.state === 'linked') return { trailing: <ExternalLink size={16} />, onClick: () => openLink(url) };
     const freeRoom = (
       <Button component={Link} to="/account" variant="light">
@@ -75,7 +73,7 @@ function TextViewer({ name, url, onClose }: { name: string; url: string; onClose
             </pre>
           )}
         </QueryState>
-        <Button ms="auto" variant="light" leftSection={<Download size={16} />} onClick={() => download(name, url)}>
+        <Button ms="auto" variant="light" leftSection={<Download size={16} />} onClick={() => download(url, name)}>
           {t('download')}
         </Button>
       </Stack>

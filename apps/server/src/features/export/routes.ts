@@ -16,28 +16,35 @@ const AT_ONCE = { total: 8, perUser: 2, perStranger: 0 };
 export function addExport(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'clock' | 'settings' | 'files' | 'report'>) {
   const { db, vault, clock, settings, report } = parts;
   const downloads = createBodyBudget(AT_ONCE);
-  const keyOf = (deviceId: string, end: string) => [deviceId, end, vault.digest('export', deviceId, end)].join('.');
+  const keyOf = (...claims: string[]) => [...claims, vault.digest('export', ...claims)].join('.');
 
-  async function ownerOf(key: string) {
-    const [deviceId = '', end = ''] = key.split('.');
-    if (!isSameSecret(key, keyOf(deviceId, end)) || Number(end) <= clock.now()) throw new ApiError('link_expired');
-    const { userId } = await db
+  /** The device's own account, or a team of which its user is still an admin. */
+  async function accountOf(key: string) {
+    const [deviceId = '', accountId = '', end = ''] = key.split('.');
+    if (!isSameSecret(key, keyOf(deviceId, accountId, end)) || Number(end) <= clock.now())
+      throw new ApiError('link_expired');
+    const admins = db
+      .selectFrom('teamMembers')
+      .select('userId')
+      .where((eb) => eb.and({ teamId: accountId, role: 'admin' }));
+    await db
       .selectFrom('devices')
       .innerJoin('users', 'users.id', 'userId')
       .select('userId')
       .where((eb) => eb.and({ 'devices.id': deviceId, status: 'active', disabledAt: null }))
+      .where((eb) => eb('userId', '=', accountId).or('userId', 'in', admins))
       .executeTakeFirstOrThrow(orFail('link_expired'));
-    return userId;
+    return accountId;
   }
 
-  api.on(startExport, ({ deviceId }) => {
+  api.on(startExport, ({ deviceId, userId }) => {
     const expiresAt = dateIn(clock, LINK_LIFE);
-    const key = keyOf(deviceId, String(expiresAt.getTime()));
+    const key = keyOf(deviceId, userId, String(expiresAt.getTime()));
     return { url: settings.PUBLIC_URL + downloadExport.path.replace(':key', key), expiresAt };
   });
 
   api.raw(downloadExport, async ({ request, reply }) => {
-    const userId = await ownerOf(downloadExport.params.parse(request.params).key);
+    const userId = await accountOf(downloadExport.params.parse(request.params).key);
     const madeAt = currentDate(clock);
     const folder = `multipush-${madeAt.toISOString().slice(0, 10)}`;
     const onFault = (error: unknown) => report(error, 'exporting an account');
