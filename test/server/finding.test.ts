@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
 import { deleteSeveral, listTags, markSeveralRead, starMessage, unstarMessage } from '@multipush/contract/finding';
-import { getMessage, listOccurrences } from '@multipush/contract/inbox';
+import { deleteMessage, getMessage, listOccurrences } from '@multipush/contract/inbox';
 import { passMinutesUntil } from '../account/proofs.ts';
+import { formTeam } from '../teams/scene.ts';
 import { someone } from '../topics/scene.ts';
 import { test, worldWith } from '../world/fixture.ts';
 
@@ -88,6 +89,31 @@ test('reading several acknowledges no alert, and deleting several takes only wha
   expect(await stranger.inbox()).toMatchObject({ items: [{ readAt: null }] });
 });
 
+test.for(['own', "team's"])(
+  'a reader who deletes their %s row keeps its starred occurrences',
+  async (whose, { world }) => {
+    const [user, colleague] = [await world.signIn(), await world.signIn()];
+    const sender = whose === 'own' ? user : await formTeam(world, [colleague, user]);
+    const sent = [];
+    for (const title of '1234567') sent.push(await sender.send({ title, key: 'k' }));
+    const rowsOf = async (reader) =>
+      (await reader.inbox()).items.flatMap(({ title, count, alert }) => (alert ? `${title}×${count}` : []));
+
+    for (const params of [sent[0], sent[2], sent[4]]) await user.call(starMessage, { params });
+    expect(await user.call(getMessage, { params: sent[4] })).toMatchObject({ count: 5, starredBefore: 2 });
+    await user.call(deleteMessage, { params: sent[4] });
+    expect(await rowsOf(user)).toEqual(['7×2', '3×1', '1×1']);
+    expect((await user.call(listOccurrences, { params: sent[6] })).items).toMatchObject([
+      { title: '7' },
+      { title: '6' },
+    ]);
+
+    await user.call(deleteSeveral, { body: { ids: [sent[6].id, sent[2].id] } });
+    expect(await rowsOf(user)).toEqual(['1×1']);
+    expect(await rowsOf(colleague)).toEqual(whose === 'own' ? [] : ['7×7']);
+  },
+);
+
 test('a star reaches other devices, and keeps a message, an occurrence or a post past retention', async () => {
   const world = await worldWith({ settings: { RETENTION_DAYS: '30' }, startAt: '2026-03-01T12:20:00Z' });
   const [user, owner] = [await someone(world), await someone(world)];
@@ -101,7 +127,11 @@ test('a star reaches other devices, and keeps a message, an occurrence or a post
 
   const { cursor } = await user.inbox();
   for (const params of [post, plain, first]) await user.call(starMessage, { params });
-  expect((await user.inbox({ after: cursor })).items.map(({ isStarred }) => isStarred)).toEqual([true, true]);
+  expect((await user.inbox({ after: cursor })).items).toMatchObject([
+    { isStarred: true },
+    { isStarred: true },
+    { title: 'Second', starredBefore: 1 },
+  ]);
 
   await world.advance({ days: 20 });
   const third = await user.send({ title: 'Third', key: 'k' });
@@ -110,13 +140,10 @@ test('a star reaches other devices, and keeps a message, an occurrence or a post
     world,
     async () => (await owner.inboxTitles()).length === 0 && !(await user.inboxTitles()).includes('Unstarred'),
   );
-  expect(await user.inboxTitles()).toEqual(['Third', 'Plain', 'Post']);
+  expect(await user.inboxTitles()).toEqual(['Third', 'First', 'Plain', 'Post']);
   expect(await titlesIn(user, { filter: 'starred' })).toEqual(['First', 'Plain', 'Post']);
   expect(await user.statuses(plain.id)).toEqual({ app: 'delivered' });
-  expect((await user.call(listOccurrences, { params: third })).items).toMatchObject([
-    { title: 'Third', count: 2 },
-    { title: 'First', count: 1 },
-  ]);
+  expect((await user.call(listOccurrences, { params: third })).items).toMatchObject([{ title: 'Third', count: 1 }]);
 
   for (const params of [post, plain, first]) await user.call(unstarMessage, { params });
   await world.advance({ days: 1 });

@@ -34,13 +34,14 @@ export const InboxItem = z
     createdAt: Timestamp,
     readAt: Timestamp.nullable(),
     isStarred: z.boolean(),
+    starredBefore: z.int().describe('How many of the earlier sends in `count` are starred.'),
     alert: AlertStatus.nullable().describe('Set on a send that has a key or an escalation, or must be acknowledged.'),
     question: Question.nullable().describe('Set on a send that has answer buttons or allows a reply.'),
   })
   .meta({ id: 'InboxItem' });
 export type InboxItem = z.infer<typeof InboxItem>;
 
-/** Apart from `readAt`, `isStarred`, `alert`, `question`, its buttons' results, `count` and `attachments`, a message never changes. */
+/** Apart from `readAt`, stars, `alert`, `question`, its buttons' results, `count` and `attachments`, a message never changes. */
 export const Message = InboxItem.extend({
   userId: Id.describe('Whose inbox it is in.'),
   content: z.string(),
@@ -51,6 +52,10 @@ export const Message = InboxItem.extend({
   attachments: z.array(Attachment),
 }).meta({ id: 'Message' });
 export type Message = z.infer<typeof Message>;
+
+/** A post or a mail may be a stranger's, and the hosts of its pictures would learn the reader's IP address. */
+export const mayBeAStrangers = ({ topicId, contentType, params }: Partial<Message>) =>
+  Boolean(topicId) || (contentType === 'html' && params?.from !== undefined);
 
 export const KeptMessage = Message.extend({
   earlier: z.array(Message).optional().describe('With `withEarlier`: the last few sends with its `key`, newest first.'),
@@ -172,5 +177,5 @@ export const deleteMessage = route({
   method: 'DELETE',
   summary: 'Delete a message',
   description:
-    'Earlier sends with its `key` go with it, but no later one. They leave the send log too, while stats go on counting them. Deliveries that are under way still finish.',
+    'Earlier sends with its `key` go with it unless they are starred, and later ones stay. They leave the send log too, while stats go on counting them. Deliveries that are under way still finish.',
 });

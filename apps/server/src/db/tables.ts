@@ -137,7 +137,6 @@ export interface Tables {
     question: Json<Question | null>;
     answerTo: string[] | null;
     tags: string[] | null;
-    isPastRetention: Generated<boolean>;
     fileCount: Generated<number>;
   };
   alerts: {
@@ -164,6 +163,7 @@ export interface Tables {
     readAt: Date | null;
     fromTopic: Generated<boolean>;
     isStarred: Generated<boolean>;
+    isSpared: Generated<boolean>;
     teamId: string | null;
     state: Generated<'listed' | 'folded' | 'deleted'>;
   };

@@ -24,15 +24,20 @@ const hasBeenRepeated = ({ id, tokenId, seq, count }: InboxItem, rows: InboxItem
   !rows.some((row) => row.id === id) &&
   rows.some((row) => row.tokenId === tokenId && row.seq > seq && row.count > count);
 
+/** How many messages go with a row. One that an earlier version cached has no `starredBefore`. */
+export const deletedWith = ({ count, starredBefore }: InboxItem) => count - (starredBefore ?? 0);
+
 /** Asks first, naming all that goes with the message, and then says what went. */
 export function useDeleteMessage(item: InboxItem, onDeleted?: () => void) {
   const t = useInboxWords();
   const common = useCommonWords();
   const inbox = useInbox();
-  const { id, count, topicId, team } = item;
+  const { id, topicId, team } = item;
+  const count = deletedWith(item);
 
   return async () => {
-    const scope = t(count > 1 ? 'deleteFoldHint' : 'deleteHint');
+    const hint = t(count > 1 ? 'deleteFoldHint' : 'deleteHint');
+    const scope = count < item.count ? t('starredStay', { hint, count: item.count - count }) : hint;
     const message = topicId || team ? scope : t('deleteSendHint', { scope });
     const question = { title: t(count > 1 ? 'deleteFoldTitle' : 'deleteTitle', { count }), message };
     if (!(await confirm({ ...question, confirmLabel: common('delete'), destructive: true }))) return;

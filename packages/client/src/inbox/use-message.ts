@@ -40,7 +40,10 @@ export function useOpenedMessage(id: string) {
   const gone = [error, occurrences.error].find((failure) => hasCode(failure, 'message_not_found', 'invalid_request'));
   const fresh = occurrences.data?.find((item) => item.id === id) ?? data;
   return {
-    data: data && fresh && !gone ? { ...data, count: fresh.count, isStarred: fresh.isStarred } : undefined,
+    data:
+      data && fresh && !gone
+        ? { ...data, count: fresh.count, isStarred: fresh.isStarred, starredBefore: fresh.starredBefore }
+        : undefined,
     error: gone ?? error,
     isGone: Boolean(gone),
     refetch,

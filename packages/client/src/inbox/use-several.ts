@@ -5,9 +5,23 @@ import { toast } from '../forms/toast.ts';
 import { useCommonWords } from '../i18n/common.ts';
 import { useInbox } from './context.ts';
 import { useFindingWords } from './finding-words.ts';
+import { deletedWith } from './use-actions.ts';
 import { useInboxWords } from './words.ts';
 
 export type Several = ReturnType<typeof useSeveral>;
+
+/** The Starred list may show several occurrences of one row, and the newest of them counts those that have no star. */
+function tally(newestFirst: InboxItem[]) {
+  const folds = new Set<string | undefined>();
+  let [count, staying] = [0, 0];
+  for (const row of newestFirst) {
+    const isCounted = folds.has(row.alert?.id);
+    count += isCounted ? 1 : deletedWith(row);
+    staying += isCounted ? -1 : row.count - deletedWith(row);
+    if (row.starredBefore > 0) folds.add(row.alert?.id);
+  }
+  return { count, staying };
+}
 
 /** Selects among `rows`. One that leaves the list, as when a repeat takes its place, is no longer acted on. */
 export function useSeveral(rows: InboxItem[] = []) {
@@ -38,9 +52,10 @@ export function useSeveral(rows: InboxItem[] = []) {
 
   /** Says whether they were deleted. */
   async function remove() {
-    const count = selected.reduce((sum, row) => sum + row.count, 0);
+    const { count, staying } = tally(selected);
     const starred = selected.filter(({ isStarred }) => isStarred).length;
-    const scope = t(count > ids.length ? 'deleteFoldsHint' : 'deleteHint', { count });
+    const going = t(count > ids.length ? 'deleteFoldsHint' : 'deleteHint', { count });
+    const scope = staying > 0 ? inboxWords('starredStay', { hint: going, count: staying }) : going;
     const hint = selected.every(({ topicId }) => topicId) ? scope : inboxWords('deleteSendHint', { scope });
     const message = starred > 0 ? t('someStarred', { count: starred, hint }) : hint;
     const question = { title: t('deleteTitle', { count }), message, confirmLabel: common('delete'), destructive: true };

@@ -6,6 +6,7 @@ import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import { changeEntries } from '../../live/entries.ts';
 import { currentDate, currentTime, type Clock } from '../../outside/clock.ts';
 import { findEntry, laterRowsOf, selectFold, type Entry, type Occurrence } from './occurrences.ts';
+import { spareStarred } from './stars.ts';
 
 type Needs = Pick<Core, 'db' | 'clock'>;
 
@@ -19,7 +20,7 @@ export async function readOccurrences(tx: Db, userId: string, message: Occurrenc
     .selectFrom('inboxEntries')
     .select('messageId')
     .where((eb) => eb.and({ userId, readAt: null }))
-    .where('messageId', 'in', selectFold(tx, message).where('changedCount', '<=', message.count));
+    .where('messageId', 'in', selectFold(tx, userId, message).where('changedCount', '<=', message.count));
   const others = message.alertId ? await unread.where('messageId', '<>', message.id).execute() : [];
   await changeEntries(
     tx,
@@ -45,8 +46,10 @@ export const readMessage = ({ db, clock }: Needs, userId: string, messageId: str
     return { readAt };
   });
 
-const removeEntries = (tx: Db, userId: string, messageIds: string[]) =>
-  changeEntries(tx, { userId, messageIds }, { state: 'deleted' });
+async function removeEntries(tx: Db, userId: string, messageIds: string[]) {
+  await changeEntries(tx, { userId, messageIds }, { state: 'deleted' });
+  await changeEntries(tx, { userId, messageIds: await laterRowsOf(tx, messageIds) });
+}
 
 /** A team's leave its members' inboxes too. Housekeeping erases them once their deliveries have ended. */
 export async function removeOwnMessages({ db: tx, clock }: Needs, ids: string[]) {
@@ -60,32 +63,22 @@ export async function removeOwnMessages({ db: tx, clock }: Needs, ids: string[])
   if (shortened.length > 0) await changeEntries(tx, { messageIds: shortened });
 }
 
-/** The message lives on for the team. */
-function removeMembersEntries(db: Db, userId: string, entry: Occurrence) {
-  const left = db
-    .selectFrom('inboxEntries')
-    .select('messageId')
-    .where('userId', '=', userId)
-    .where('state', '<>', 'deleted')
-    .where('messageId', 'in', selectFold(db, entry).where('count', '<=', entry.count));
-  return inBatches(async () => {
-    const ids = (await left.limit(BATCH_SIZE).execute()).map(({ messageId }) => messageId);
-    await withUserLock(db, userId, (tx) => removeEntries(tx, userId, ids));
-    return ids.length;
-  });
-}
-
-/** Takes earlier occurrences with it, but no later one, which a phone that was offline has not seen. */
+/** Takes the earlier occurrences that have no star, but no later one, which a phone that was offline has not seen. */
 export async function removeEntry({ db, clock }: Needs, userId: string, entry: Entry) {
-  // A topic's post lives on for its other readers.
-  if (entry.fromTopic) return withUserLock(db, userId, (tx) => removeEntries(tx, userId, [entry.id]));
-  if (entry.teamId) return removeMembersEntries(db, userId, entry);
+  // A post, or a team's message, lives on for its other readers.
+  const isShared = entry.fromTopic || entry.teamId !== null;
+  const remove = (tx: Db, ids: string[]) =>
+    isShared ? removeEntries(tx, userId, ids) : removeOwnMessages({ db: tx, clock }, ids);
 
-  await withUserLock(db, userId, (tx) => noteSeen({ db: tx, clock }, entry, { userId, via: 'delete' }));
-  const oldest = selectFold(db, entry).where('count', '<=', entry.count).orderBy('count').limit(BATCH_SIZE);
+  if (!isShared) await withUserLock(db, userId, (tx) => noteSeen({ db: tx, clock }, entry, { userId, via: 'delete' }));
+  const oldest = selectFold(db, userId, entry).select('count').where('count', '<=', entry.count).orderBy('count');
+  let after = 0;
   return inBatches(async () => {
-    const ids = (await oldest.execute()).map(({ id }) => id);
-    await withUserLock(db, userId, (tx) => removeOwnMessages({ db: tx, clock }, ids));
+    const batch = await oldest.where('count', '>', after).limit(BATCH_SIZE).execute();
+    after = batch.at(-1)?.count ?? after;
+    const ids = batch.map(({ id }) => id);
+    const { earlier = [], named = [] } = Object.groupBy(ids, (id) => (id === entry.id ? 'named' : 'earlier'));
+    await withUserLock(db, userId, async (tx) => remove(tx, [...(await spareStarred(tx, earlier, userId)), ...named]));
     return ids.length;
   });
 }

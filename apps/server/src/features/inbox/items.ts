@@ -20,13 +20,16 @@ export const opening = sql<string>`case
   when length(regexp_replace(${excerpt}, ${MARKUP}, '', 'gi')) >= ${sql.lit(ENOUGH_TEXT)} then ${excerpt}
   else content end`.as('content');
 
-const fold = sql`messages as fold where fold.alert_id = messages.alert_id and fold.deleted_at is null`;
+const isAlone = sql`messages.count = 1 or entry.is_spared`;
 
-// Occurrences are deleted from the oldest on, so those left are an unbroken run, after any that a star has kept.
-const countLeft = sql<number>`case when messages.count = 1 then 1 else (
-  select messages.count + 1 - run.first + (select count(*) from ${fold} and fold.count < run.first)
-  from (select least(min(fold.count), messages.count) as first from ${fold} and not fold.is_past_retention) as run
-) end`.as('count');
+const countLeft = sql<number>`case when ${isAlone} then 1
+  else occurrences_left(entry.user_id, messages.alert_id, messages.count) end`.as('count');
+
+const starredBefore = sql<number>`case when ${isAlone} then 0 else (
+  select count(*) from inbox_entries as earlier
+  where earlier.user_id = entry.user_id and earlier.is_starred and earlier.seq < entry.seq and earlier.state = 'folded'
+    and (select alert_id from messages as sent where sent.id = earlier.message_id) = messages.alert_id
+) end`.as('starredBefore');
 
 /** Includes a "mark all read" that has yet to be written to the entry. */
 const readAt = sql<Date | null>`coalesce(entry.read_at, (
@@ -41,7 +44,7 @@ const selectEntries = (db: Db, userId: string) =>
     .select(['id', 'seq', 'title', 'priority', 'requestedChannels', 'tokenId', 'topicId', 'source', 'createdAt'])
     .select([readAt.as('readAt'), countLeft, 'contentType', 'question', alertWithId('messages.alertId').as('alert')])
     .select('fileCount as attachmentCount')
-    .select([sql<string[]>`coalesce(tags, '{}')`.as('tags'), 'isStarred'])
+    .select([sql<string[]>`coalesce(tags, '{}')`.as('tags'), 'isStarred', starredBefore])
     .select(badgeOfTeam('entry.teamId').as('team'))
     .where('entry.userId', '=', userId);
 

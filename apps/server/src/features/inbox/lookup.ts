@@ -39,6 +39,9 @@ export async function findMessagesWithEarlier(needs: Needs, userId: string, ids:
   const byId = new Map(earlier.map((message) => [message.id, message]));
   return messages.map((message) => ({
     ...message,
-    earlier: folds.get(message.id)?.flatMap((id) => byId.get(id) ?? []),
+    earlier: folds
+      .get(message.id)
+      ?.slice(0, message.count - 1)
+      .flatMap((id) => byId.get(id) ?? []),
   }));
 }

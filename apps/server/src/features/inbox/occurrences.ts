@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { statement, type Db } from '../../db/database.ts';
 import { takePage } from '../../db/page.ts';
 import { orFail } from '../../http/api-error.ts';
@@ -7,7 +8,8 @@ export const selectOwnEntries = (db: Db, userId: string) =>
   db
     .selectFrom('inboxEntries as entry')
     .innerJoin('messages', 'messages.id', 'messageId')
-    .select(['id', 'alertId', 'count', 'readAt', 'fromTopic', 'teamId'])
+    .select(['id', 'count', 'readAt', 'fromTopic', 'teamId'])
+    .select(sql<string | null>`case when not is_spared then alert_id end`.as('alertId'))
     .where('entry.userId', '=', userId)
     .where('state', '<>', 'deleted');
 
@@ -22,11 +24,14 @@ export interface Occurrence {
   count: number;
 }
 
-/** The ids of the messages that share this one's inbox row, its own included. */
-export function selectFold(db: Db, { id, alertId }: Occurrence) {
+/** The ids of the messages that share this one's row in an inbox, its own included. */
+export function selectFold(db: Db, userId: string, { id, alertId, count }: Occurrence) {
   const messages = db.selectFrom('messages').select('id');
   if (!alertId) return messages.where('id', '=', id);
-  return messages.where('alertId', '=', alertId).where('deletedAt', 'is', null);
+  return messages
+    .where('alertId', '=', alertId)
+    .where('deletedAt', 'is', null)
+    .where('count', '>', sql<number>`(select ${count} - occurrences_left(${userId}, ${alertId}, ${count}))`);
 }
 
 const selectLatestOfKeys = statement<{ id: string }>(`
@@ -36,9 +41,8 @@ const selectLatestOfKeys = statement<{ id: string }>(`
     order by count desc limit 1
   ) as latest`);
 
-/** The ids of the inbox rows that counted these deleted messages among their occurrences. */
-export const laterRowsOf = async (db: Db, deletedIds: string[]) =>
-  (await selectLatestOfKeys(db, deletedIds)).map(({ id }) => id);
+/** The ids of the inbox rows that count these messages among their occurrences, or did. */
+export const laterRowsOf = async (db: Db, ids: string[]) => (await selectLatestOfKeys(db, ids)).map(({ id }) => id);
 
 export async function occurrencesOf(
   db: Db,
@@ -46,7 +50,7 @@ export async function occurrencesOf(
   messageId: string,
   page: { before?: string; limit: number },
 ) {
-  let fold = selectFold(db, await findEntry(db, userId, messageId));
+  let fold = selectFold(db, userId, await findEntry(db, userId, messageId));
   if (page.before) fold = fold.where('count', '<', (await findEntry(db, userId, page.before)).count);
   const newestFirst = selectOpenings(db, userId)
     .where('state', '<>', 'deleted')
