@@ -1,7 +1,7 @@
 import { Badge, Button, Divider, Group, Paper, Stack, Table, Text, Title } from '@mantine/core';
 import { isLongTitle } from '@multipush/client/inbox/title';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import type { Message } from '@multipush/contract/inbox';
+import { mayBeAStrangers, type Message } from '@multipush/contract/inbox';
 import { ExternalLink } from 'lucide-react';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { Loading } from '../../ui/QueryState.tsx';
@@ -58,7 +58,12 @@ export function LetterContent({ message }: { message: Partial<Message> }) {
     <Stack gap="lg">
       {content.trim() && (
         <Suspense fallback={<Loading />}>
-          <MessageBody title={message.title} content={content} contentType={contentType} />
+          <MessageBody
+            title={message.title}
+            content={content}
+            contentType={contentType}
+            isOwn={!message.id || !mayBeAStrangers(message)}
+          />
         </Suspense>
       )}
       {Boolean(message.attachments?.length) && (

@@ -1,9 +1,12 @@
-import { useFrameLook } from '@multipush/client/inbox/frame-look';
+import { Button } from '@mantine/core';
+import { type BodyProps, useDocument } from '@multipush/client/inbox/use-document';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
-import { parseBody, type Picture, type Source, toDocument } from '@multipush/render';
-import { useMemo, useState } from 'react';
+import type { Picture } from '@multipush/render';
+import { ImageOff } from 'lucide-react';
+import { useState } from 'react';
 import { useScheme } from '../../state/settings.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { SealedFrame } from '../../ui/SealedFrame.tsx';
 import { openLink } from './openLink.ts';
@@ -13,18 +16,26 @@ const pressOnPage = (key: string) =>
   document.activeElement?.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
 
 /** A sender's Markdown or HTML. */
-export default function MessageBody({ title, content, contentType }: Source) {
+export default function MessageBody(body: BodyProps) {
   const t = useInboxWords();
-  const look = useFrameLook(useScheme());
+  const { html, held } = useDocument(body, useScheme());
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
-  const html = useMemo(
-    () => toDocument(parseBody({ title, content, contentType }), look),
-    [title, content, contentType, look],
-  );
 
   return (
     <>
+      {held && (
+        <Banner
+          tone="neutral"
+          icon={ImageOff}
+          text={held.text}
+          action={
+            <Button variant="subtle" size="compact-sm" onClick={held.show}>
+              {held.label}
+            </Button>
+          }
+        />
+      )}
       <SealedFrame
         html={html}
         label={t('body')}

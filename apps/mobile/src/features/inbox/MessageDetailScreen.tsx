@@ -4,7 +4,7 @@ import { isLongTitle } from '@multipush/client/inbox/title';
 import { useOpenedMessage } from '@multipush/client/inbox/use-message';
 import { tagLabels } from '@multipush/client/inbox/use-tags';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import type { KeptMessage } from '@multipush/contract/inbox';
+import { type KeptMessage, mayBeAStrangers } from '@multipush/contract/inbox';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -85,7 +85,12 @@ function Letter({ message }: { message: KeptMessage }) {
       <MessageAlert message={message} />
       <Divider inset="none" />
       {message.content.trim() !== '' && (
-        <MessageBody title={message.title} content={message.content} contentType={message.contentType} />
+        <MessageBody
+          title={message.title}
+          content={message.content}
+          contentType={message.contentType}
+          isOwn={!mayBeAStrangers(message)}
+        />
       )}
       <Attachments message={message} />
       <MessageParams params={message.params} />

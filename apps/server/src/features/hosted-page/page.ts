@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import type { Attachment } from '@multipush/contract/attachments';
+import { mayBeAStrangers } from '@multipush/contract/inbox';
 import type { Language } from '@multipush/contract/text';
-import { bodyScript, escapeHtml, parseBody, toHtml } from '@multipush/render';
+import { bodyScript, escapeHtml, holdPictures, parseBody, toHtml } from '@multipush/render';
 import { badgeOf, sentAtOf } from '../../channels/heading.ts';
 import { linkLabels, paramsOf, type Letter } from '../../channels/letter.ts';
 import { alertPanel, type AlertPanel } from './alert-panel.ts';
@@ -94,6 +95,12 @@ function heading(message: HostedMessage) {
   return `<header><h1>${escapeHtml(message.title)}</h1><p>${facts}</p></header>`;
 }
 
+function bodyOf(message: HostedMessage) {
+  const body = parseBody(message);
+  const isHeld = mayBeAStrangers({ contentType: message.contentType, params: message.params ?? {} });
+  return toHtml(isHeld ? holdPictures(body, () => false).body : body);
+}
+
 function paramList(message: HostedMessage) {
   const rows = Object.entries(paramsOf({ ...message, params: message.params ?? {} })).map(
     ([name, value]) => `<dt>${escapeHtml(name)}</dt><dd>${escapeHtml(value)}</dd>`,
@@ -108,7 +115,7 @@ export function messagePage(message: HostedMessage, panel?: AlertPanel, question
   const { language, title, reportsRead } = message;
   const top =
     heading(message) + (panel ? alertPanel(panel, language) : '') + (question ? questionPanel(question, language) : '');
-  const main = `<main>${top}${toHtml(parseBody(message))}${fileList(message.files, language)}${paramList(message)}${openLink(message)}</main>`;
+  const main = `<main>${top}${bodyOf(message)}${fileList(message.files, language)}${paramList(message)}${openLink(message)}</main>`;
   const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
   return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));
 }
