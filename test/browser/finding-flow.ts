@@ -37,6 +37,7 @@ export async function searchEverywhere(page) {
 export const expectMuted = (ops, tag) =>
   expect.poll(async () => (await ops.call(getAlerting)).tagMutes).toEqual([{ tag, until: null }]);
 
+/** "Disk almost full" must have been starred. */
 export async function readAndDeleteSeveral(page, ops) {
   const select = async (...titles) => {
     await button(page, 'Select messages').click();
@@ -51,10 +52,10 @@ export async function readAndDeleteSeveral(page, ops) {
 
   await select('Backup done', 'Disk is fine');
   await button(page, 'Delete').click();
-  await expect(page.getByText('Delete these 3 messages?')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(/Delete these 2 messages\?.*The starred occurrence keeps/);
   await dialogButton(page, 'Delete').click();
-  await expectTitles(page, ['Deploy finished', '新订单']);
-  await expect.poll(async () => (await ops.inbox()).items.length).toBe(2);
+  await expectTitles(page, ['Deploy finished', 'Disk almost full', '新订单']);
+  await expect.poll(async () => (await ops.inbox()).items.length).toBe(3);
 }
 
 export async function exportAccount(page) {
