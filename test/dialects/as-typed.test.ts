@@ -46,7 +46,7 @@ test.for([
 const TYPED = [
   'Q&A=done',
   'a&b=c',
-  'see https://a.cn/?a=1&page=2&id=7&title=x now',
+  'see https://a.cn/?a=1&page=2&id=7&token=abc&title=x now',
   'GET /find?q=a%20b%26c&channel=%E4%B8%AD took 3 s',
   'https://a.cn/d?var=a%26b+c&flag&from=now-1h',
   'C++ build failed at 10:00+08:00',

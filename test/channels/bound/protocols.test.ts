@@ -21,7 +21,7 @@ test('ClawBot keeps the underscores that WeChat would take for italics', () => {
         labels: { full: '', open: '' },
       },
     );
-  expect(written('report_final_v2.pdf')).toBe('report＿final＿v2.pdf');
+  expect(written('report_final_v2.pdf')).toBe('`report_final_v2.pdf`');
   expect(written('db_1 is down')).toBe('db_1 is down');
   expect(written('https://example.com/a_b_c')).toBe('[https://example.com/a_b_c](https://example.com/a_b_c)');
 });

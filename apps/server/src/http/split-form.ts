@@ -12,6 +12,7 @@ const MAX_PIECES = 2000;
 const NAME = /^[\w.%[\]-]+(?==)/;
 /** As programs name their fields, and as the `A` of `Q&A` is not. A lone letter with a long number only defeats caches. */
 const LIKE_A_FIELD = /^(?:[a-z][\w.%[-]|_|[A-Z](?:[a-z]|\w*_)|[a-z]=[\d.]{10,}$)/;
+const FOREIGN_TOKEN = /^token=(?!mp_)/i;
 
 /** As `https://example.com/?a=1` or `GET /find?q=1` does. An encoder would have escaped the `=`. */
 function endsInQuery(text: string, startsInQuery: boolean) {
@@ -34,7 +35,7 @@ export function splitForm(form: string, names: FormNames, onRejoined?: (piece: s
     if (!text) return false;
     if (!piece) return text.hasSpace || (next !== '' && !NAME.test(next));
     if (!name) return text.hasSpace || !names.isKnown(piece, true);
-    if (text.isInQuery) return !names.isKnown(name, true) || seen.has(name);
+    if (text.isInQuery) return !names.isKnown(name, true) || seen.has(name) || FOREIGN_TOKEN.test(piece);
     if (names.takesAny || LIKE_A_FIELD.test(piece)) return false;
     return /^[A-Z]=/.test(piece) || !names.isKnown(name, false);
   }
