@@ -102,3 +102,12 @@ export function parseTemplate(template: string, type = typeOf(template)) {
     throw fault(`may hold {{content}} and {{text}} ${MOST_WHOLE_TEXTS} times in all`);
   return { type, fill: parseAs(type, template) };
 }
+
+/** A value for each param that a template names, so that a test shows where it lands. */
+export const sampleParamsFor = (template = '') =>
+  Object.fromEntries(
+    Array.from(template.matchAll(/\{\{\s*params\.([^{}]+)\}\}/g), ([, name = '']) => [
+      name.trim(),
+      `sample-${name.trim()}`,
+    ]),
+  );

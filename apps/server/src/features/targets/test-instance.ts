@@ -2,6 +2,7 @@ import type { InstanceSettings } from '@multipush/contract/instances';
 import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { InstanceTarget } from '../../channels/channel.ts';
 import type { Letter } from '../../channels/letter.ts';
+import { sampleParamsFor } from '../../channels/webhook/template.ts';
 import { previewRequest } from '../../channels/webhook/request.ts';
 import { spend } from '../../db/allowances.ts';
 import { newId } from '../../db/ids.ts';
@@ -39,6 +40,7 @@ async function readSettings(
 async function testLetter(
   { db, clock, settings }: Pick<Parts, 'db' | 'clock' | 'settings'>,
   userId: string,
+  { options }: InstanceTarget,
 ): Promise<Letter> {
   const preferences = await preferencesOf(db, userId);
   return {
@@ -48,7 +50,7 @@ async function testLetter(
     messageId: newId(),
     contentType: 'markdown',
     url: null,
-    params: {},
+    params: sampleParamsFor(options.body),
     priority: 'normal',
     createdAt: currentDate(clock),
     pageUrl: () => settings.PUBLIC_URL,
@@ -62,7 +64,7 @@ export async function previewWebhook(
   typed: Omit<Typed, 'type'>,
 ) {
   const { target } = await readSettings(needs, userId, { ...typed, type: 'webhook' });
-  return { request: previewRequest(target, await testLetter(needs, userId), needs.clock.now()) };
+  return { request: previewRequest(target, await testLetter(needs, userId, target), needs.clock.now()) };
 }
 
 /** One attempt, outside the inbox and the stats but inside the robot's pace. */
@@ -74,7 +76,7 @@ export async function tryInstance(parts: Needs, userId: string, typed: Typed) {
   const waitMs = await spend(parts, { key: `tests:${userId}`, max: TESTS_PER_MINUTE, periodMs: MINUTE });
   if (waitMs) throw new ApiError('too_many_tests', { waitMs });
 
-  const letter = await testLetter(parts, userId);
+  const letter = await testLetter(parts, userId, target);
   const send = (signal: AbortSignal) => channel.send(target, letter, signal);
   const outcome = await callPaced(parts, channel.paces?.(target) ?? [], { userId, isUrgent: false }, send);
   if (outcome.kind === 'paced') throw new ApiError('too_many_tests', { waitMs: outcome.afterMs });
