@@ -60,6 +60,8 @@ test('an operator invites, recovers, disables and hands over, and the log tells 
 
   await page.getByRole('searchbox').fill('mei');
   await expect(button(page, `Manage ${OPS}`)).toBeHidden();
+  await page.reload();
+  await expect(page.getByRole('searchbox')).toHaveValue('mei');
   await manage(page, MEI, 'Make recovery link');
   expect(await (await takeLink(page, world))()).toEqual({ purpose: 'recovery', address: MEI });
   await manage(page, MEI, 'Disable');

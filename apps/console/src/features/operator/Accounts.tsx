@@ -7,7 +7,7 @@ import { usePages } from '@multipush/client/topics/use-pages';
 import { type Account, listAccounts } from '@multipush/contract/operator';
 import { keepPreviousData } from '@tanstack/react-query';
 import { Ban, SearchX, Trash, UserRound } from 'lucide-react';
-import { useState } from 'react';
+import { z } from 'zod';
 import { useUser } from '../../state/session.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
@@ -16,19 +16,22 @@ import { Row } from '../../ui/Row.tsx';
 import { SearchInput } from '../../ui/SearchInput.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
+import { useAddressFilter } from '../../ui/useAddressFilter.ts';
 import { AccountMenu } from './AccountMenu.tsx';
 import { Invites } from './Invites.tsx';
 import { polled } from './polled.ts';
 import { useNameOf, useWords } from './words.ts';
 
+const Filter = z.object({ search: z.string() }).partial();
+
 export function Accounts() {
   const t = useWords();
-  const [search, setSearch] = useState('');
+  const [{ search = '' }, narrow] = useAddressFilter(Filter);
   const query = { search: useDebounced(search.trim()) };
   const accounts = usePages('operator', listAccounts, { query }, { ...polled, placeholderData: keepPreviousData });
   const finder = (
     <Group flex="0 1 260px">
-      <SearchInput label={t('search')} value={search} onChange={setSearch} />
+      <SearchInput label={t('search')} value={search} onChange={(typed) => narrow({ search: typed })} />
     </Group>
   );
   return (

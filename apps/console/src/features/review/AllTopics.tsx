@@ -5,18 +5,20 @@ import { useReviewTopics, versionOf } from '@multipush/client/review/use-review'
 import { useTopicWords } from '@multipush/client/topics/words';
 import { TopicStatus } from '@multipush/contract/topics';
 import { SearchX } from 'lucide-react';
-import { useState } from 'react';
+import { z } from 'zod';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { SearchInput } from '../../ui/SearchInput.tsx';
+import { useAddressFilter } from '../../ui/useAddressFilter.ts';
 import { HeldList } from './HeldList.tsx';
 import { TopicCard } from './TopicCard.tsx';
+
+const Filter = z.object({ search: z.string(), status: TopicStatus }).partial();
 
 export function AllTopics() {
   const t = useReviewWords();
   const topicText = useTopicWords();
-  const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<TopicStatus>();
+  const [{ search = '', status }, narrow] = useAddressFilter(Filter);
   const filter = { status, search: useDebounced(search.trim()) };
   const query = useReviewTopics(filter);
   const listKey = JSON.stringify([filter, query.isPlaceholderData]);
@@ -24,7 +26,7 @@ export function AllTopics() {
   return (
     <>
       <Group wrap="nowrap">
-        <SearchInput label={topicText('search')} value={search} onChange={setSearch} />
+        <SearchInput label={topicText('search')} value={search} onChange={(typed) => narrow({ search: typed })} />
         <NativeSelect
           maw="40%"
           aria-label={t('status')}
@@ -32,7 +34,8 @@ export function AllTopics() {
             { value: '', label: t('anyStatus') },
             ...TopicStatus.options.map((value) => ({ value, label: topicText(value) })),
           ]}
-          onChange={({ target }) => setStatus(TopicStatus.safeParse(target.value).data)}
+          value={status ?? ''}
+          onChange={({ target }) => narrow({ status: TopicStatus.safeParse(target.value).data })}
         />
       </Group>
       <QueryState query={query}>

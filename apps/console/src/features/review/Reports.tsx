@@ -7,6 +7,7 @@ import { useDecisions, useReports, useResolveReport } from '@multipush/client/re
 import { ReportStatus, resolveReport, type ReviewReport } from '@multipush/contract/review';
 import { Flag, Trash } from 'lucide-react';
 import { useState } from 'react';
+import { z } from 'zod';
 import { TextAreaField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
@@ -14,6 +15,7 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Time } from '../../ui/Time.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
+import { useAddressFilter } from '../../ui/useAddressFilter.ts';
 import { ReviewPostDialog } from '../topics/PostDialog.tsx';
 import { PostRow } from '../topics/PostRow.tsx';
 import { TopicBadge } from '../topics/TopicBadge.tsx';
@@ -22,9 +24,11 @@ import { HeldList } from './HeldList.tsx';
 import { Outcome } from './Outcome.tsx';
 import { ReasonDialog } from './ReasonDialog.tsx';
 
+const Filter = z.object({ status: ReportStatus }).partial();
+
 export function Reports() {
   const t = useReviewWords();
-  const [status, setStatus] = useState<ReportStatus>('open');
+  const [{ status = 'open' }, narrow] = useAddressFilter(Filter);
   const query = useReports(status);
   const empty = { icon: Flag, title: t('noReports'), hint: t('noReportsHint') };
   return (
@@ -34,7 +38,7 @@ export function Reports() {
         aria-label={t('status')}
         data={ReportStatus.options.map((value) => ({ value, label: t(value) }))}
         value={status}
-        onChange={setStatus}
+        onChange={(chosen) => narrow({ status: chosen })}
       />
       <QueryState query={query}>
         {(items) => (

@@ -4,22 +4,22 @@ import { useDiscover, useSubscribedTopics } from '@multipush/client/topics/use-t
 import { useTopicWords } from '@multipush/client/topics/words';
 import { type DiscoverFilter, TopicCategory } from '@multipush/contract/topics';
 import { Compass, Rss, SearchX, Ticket } from 'lucide-react';
-import { useState } from 'react';
+import { z } from 'zod';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { SearchInput } from '../../ui/SearchInput.tsx';
 import { Split } from '../../ui/Split.tsx';
+import { useAddressFilter } from '../../ui/useAddressFilter.ts';
 import { JoinDialog } from './JoinDialog.tsx';
 import { TopicPane } from './TopicPane.tsx';
 import { TopicRows } from './TopicRows.tsx';
 
 const VIEWS = ['all', 'subscribed'] as const;
+const Filter = z.object({ view: z.enum(VIEWS), search: z.string(), category: TopicCategory }).partial();
 
 export function DiscoverPage() {
   const t = useTopicWords();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('all');
-  const [search, setSearch] = useState('');
-  const [category, setCategory] = useState<TopicCategory>();
+  const [{ view = 'all', search = '', category }, narrow] = useAddressFilter(Filter);
   const [isJoining, joining] = useDisclosure();
 
   const filters = (
@@ -28,11 +28,11 @@ export function DiscoverPage() {
         aria-label={t('show')}
         data={VIEWS.map((value) => ({ value, label: t(value) }))}
         value={view}
-        onChange={setView}
+        onChange={(chosen) => narrow({ view: chosen })}
       />
       {view === 'all' && (
         <Group wrap="nowrap">
-          <SearchInput label={t('search')} value={search} onChange={setSearch} />
+          <SearchInput label={t('search')} value={search} onChange={(typed) => narrow({ search: typed })} />
           <NativeSelect
             w={116}
             aria-label={t('category')}
@@ -41,7 +41,7 @@ export function DiscoverPage() {
               ...TopicCategory.options.map((value) => ({ value, label: t(value) })),
             ]}
             value={category ?? ''}
-            onChange={({ target }) => setCategory(TopicCategory.safeParse(target.value).data)}
+            onChange={({ target }) => narrow({ category: TopicCategory.safeParse(target.value).data })}
           />
         </Group>
       )}

@@ -2,12 +2,16 @@ import { Button, type ButtonProps } from '@mantine/core';
 import { useSubscription } from '@multipush/client/topics/use-topics';
 import { useTopicWords } from '@multipush/client/topics/words';
 import type { Topic } from '@multipush/contract/topics';
-import { useNavigate, useParams } from 'react-router';
+import { useLocation, useNavigate, useParams } from 'react-router';
 
 function useToggle(topic: Topic) {
   const navigate = useNavigate();
+  const { search } = useLocation();
   const isOpen = useParams().id === topic.id;
-  const { isSubscribed, toggle } = useSubscription(topic, () => isOpen && navigate('/discover', { replace: true }));
+  const { isSubscribed, toggle } = useSubscription(
+    topic,
+    () => isOpen && navigate({ pathname: '/discover', search }, { replace: true }),
+  );
   return { isSubscribed, onClick: toggle };
 }
 

@@ -2,7 +2,7 @@ import { Box, Group, Text } from '@mantine/core';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { isListed, type Topic } from '@multipush/contract/topics';
 import { CalendarClock, Users } from 'lucide-react';
-import { useParams } from 'react-router';
+import { useLocation, useParams } from 'react-router';
 import { Fact } from '../../ui/Fact.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
@@ -21,11 +21,12 @@ export const TopicRows = ({ topics, page }: { topics: Topic[]; page: Page }) =>
 function TopicRow({ topic, page }: { topic: Topic; page: Page }) {
   const t = useTopicWords();
   const isCurrent = useParams().id === topic.id;
+  const { search } = useLocation();
   const hasToggle = page === 'discover';
   return (
     <Box pos="relative" style={{ borderBottom: 'var(--hairline)' }}>
       <Row
-        to={`/${page}/${topic.id}`}
+        to={{ pathname: `/${page}/${topic.id}`, search }}
         isCurrent={isCurrent}
         leading={<IconTile icon={categoryIcons[topic.category]} />}
         title={topic.name}
