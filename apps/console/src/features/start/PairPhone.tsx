@@ -40,6 +40,15 @@ function Code({ code }: { code: string }) {
   const isLoopback = /^(localhost|127\.[\d.]+|\[::1\])$/.test(new URL(publicUrl).hostname);
   return (
     <Flex direction={{ base: 'column', sm: 'row' }} align="center" gap="xl">
+      {/* A phone that has opened an invite cannot scan its own screen. */}
+      <Stack hiddenFrom="xs" gap="xs" w="100%">
+        <Button component="a" href={url} target="_blank" px="xs">
+          {t('openHere')}
+        </Button>
+        <Text size="sm" c="dimmed">
+          {t('openHereHint')}
+        </Text>
+      </Stack>
       <QrCode value={url} label={t('pairingQr')} />
       <Stack flex={1} gap="md" miw={0} align="start">
         {isLoopback ? <Banner text={t('unreachable', { url: publicUrl })} /> : <Text>{t('scanHint')}</Text>}
@@ -51,7 +60,7 @@ function Code({ code }: { code: string }) {
             {groupDigits(code)}
           </Text>
         </Stack>
-        <Anchor href={url} target="_blank" size="sm" py="xs">
+        <Anchor visibleFrom="xs" href={url} target="_blank" size="sm" py="xs">
           {t('openHere')}
         </Anchor>
       </Stack>

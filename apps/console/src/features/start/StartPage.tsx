@@ -4,6 +4,7 @@ import { useDevices } from '@multipush/client/account/use-devices';
 import { usePhoneKeyWords } from '@multipush/client/api-keys/phone-words';
 import { useKeys } from '@multipush/client/api-keys/use-keys';
 import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
+import { canRing } from '@multipush/client/push/use-ring';
 import { useDeliveryWords } from '@multipush/client/sending/delivery-words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useDocs } from '@multipush/client/sending/use-docs';
@@ -93,23 +94,27 @@ function Steps({ token }: { token: SendToken }) {
 
 function PhoneStep() {
   const t = useWords();
-  const hasPhone = useDevices().data?.some(runsApp);
+  const phones = useDevices().data?.filter(runsApp);
+  const hasPhone = phones && phones.length > 0;
   const phoneText = usePhoneKeyWords();
   const hasNtfyApp = useKeys().data?.some(({ isConnected }) => isConnected);
   const [wantsAnother, another] = useDisclosure();
   const [wantsNtfyApp, ntfyApp] = useDisclosure();
   return (
-    <Step number={1} title={t('app')} isDone={hasPhone || hasNtfyApp}>
+    <Step number={1} title={t('app')} isDone={phones?.some(canRing) || hasNtfyApp}>
       {(hasPhone === false || wantsAnother) && <PairPhone onPaired={another.close} />}
       <RingMyPhone />
-      {hasPhone && !wantsAnother && (
-        <Button variant="subtle" me="auto" onClick={another.open}>
-          {t('pairAnother')}
+      <Group gap={0}>
+        {' '}
+        {hasPhone && !wantsAnother && (
+          <Button variant="subtle" onClick={another.open}>
+            {t('pairAnother')}
+          </Button>
+        )}
+        <Button variant="subtle" onClick={ntfyApp.open}>
+          {phoneText('offer')}
         </Button>
-      )}
-      <Button variant="subtle" me="auto" onClick={ntfyApp.open}>
-        {phoneText('offer')}
-      </Button>
+      </Group>
       {wantsNtfyApp && <KeyDialog isPhone onClose={ntfyApp.close} />}
     </Step>
   );

@@ -30,7 +30,7 @@ export function PairScreen({ openedCode = '', onClose }: { openedCode?: string; 
   const errorText = useErrorText();
   const { serverUrl } = useApi();
   const { mustInstallToRing } = usePlatform();
-  const { claim, isClaiming, awaited, error } = usePairing();
+  const { claim, retry, isClaiming, awaited, error } = usePairing();
   const form = useSchemaForm(Entry, { defaultValues: { code: openedCode } });
   const submit = form.submit(({ code }) => claim({ serverUrl, code }));
   // The code is good once, so it is left for the installed app.
@@ -42,7 +42,9 @@ export function PairScreen({ openedCode = '', onClose }: { openedCode?: string; 
 
   if (isAdvising) return <InstallFirst code={openedCode} onStay={() => setAdvising(false)} />;
   const footer = <Button variant="neutral" label={common('cancel')} onPress={onClose} />;
-  const failure = error && <Banner tone="danger" text={errorText(error)} />;
+  const failure = error && (
+    <Banner tone="danger" text={errorText(error)} action={retry && { label: common('retry'), onPress: retry }} />
+  );
 
   if (awaited) {
     const host = awaited.api.serverUrl.replace('https://', '');

@@ -1,5 +1,5 @@
 import { createApi } from '@multipush/client/api/api';
-import { hasCode } from '@multipush/client/api/api-error';
+import { hasCode, isUnreachable } from '@multipush/client/api/api-error';
 import { claimPairing, collectPairing } from '@multipush/contract/pairing';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/platform.ts';
@@ -40,6 +40,8 @@ export function usePairing() {
 
   return {
     claim: claiming.mutate,
+    /** The scanner reports a code only once, so a claim that got no answer is made again from here. */
+    retry: claiming.isError && isUnreachable(claiming.error) ? () => claiming.mutate(claiming.variables) : undefined,
     isClaiming: claiming.isPending,
     /** Set while the console has yet to answer. */
     awaited: hasCode(error, 'pairing_expired') ? undefined : claimed,
