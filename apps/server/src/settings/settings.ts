@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { EmailSettings } from '../outside/email/settings.ts';
-import { isCidr } from '../outside/http/address-guard.ts';
+import { Cidr } from '../outside/http/address-guard.ts';
 import { ProxySettings } from '../outside/http/proxy.ts';
 import { AppleSettings } from '../outside/identity/apple.ts';
 import { OidcSettings } from '../outside/identity/oidc.ts';
@@ -19,7 +19,6 @@ import { WeChatSettings } from './wechat.ts';
 
 export type Environment = Record<string, string | undefined>;
 
-const Cidr = z.string().refine(isCidr, 'must list ranges such as 192.168.1.0/24');
 const PRIVATE_NETWORKS = 'loopback,linklocal,uniquelocal';
 
 const TrustedProxies = z

@@ -1,5 +1,4 @@
 import { SimpleGrid, Stack } from '@mantine/core';
-import { useTimeText } from '@multipush/client/i18n/time';
 import { usePostWords } from '@multipush/client/topics/post-words';
 import { useComposer } from '@multipush/client/topics/use-composer';
 import { PostPriority } from '@multipush/contract/posts';
@@ -9,7 +8,6 @@ import { TextAreaField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
 import { PriorityField } from '../../ui/PriorityField.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { Preview } from '../inbox/Preview.tsx';
 import { SendTimeInput } from './SendTimeInput.tsx';
 
@@ -21,15 +19,11 @@ export function ComposerDialog({
   onClose: () => void;
 }) {
   const t = usePostWords();
-  const time = useTimeText();
   const { form, publish } = useComposer(id);
   const { control } = form;
   const draft = useWatch({ control });
   const sendAt = useController({ control, name: 'sendAt' });
-  const submit = publish((post) => {
-    toast(post.status === 'scheduled' ? t('scheduledFor', { time: time.full(post.sendAt) }) : t('onItsWay'));
-    onClose();
-  });
+  const submit = publish(onClose);
 
   return (
     <FormDialog

@@ -1,6 +1,6 @@
 import { useAccountLanguage, useUpdateAccount } from '@multipush/client/account/use-account';
 import { useAccountWords } from '@multipush/client/account/words';
-import { useErrorText } from '@multipush/client/i18n/errors';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { languageNames, languageOf } from '@multipush/client/i18n/words';
 import { Language, TimeZone } from '@multipush/contract/text';
 import { useCalendars, useLocales } from 'expo-localization';
@@ -14,7 +14,6 @@ import { Row } from '../../ui/Row.tsx';
 import { Segmented } from '../../ui/Segmented.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { toast } from '../../ui/toast.tsx';
 
 const THEMES = ['system', 'light', 'dark'] as const;
 
@@ -67,11 +66,11 @@ function Choice<Value extends string>(props: ComponentProps<typeof Segmented<Val
 /** The account's zone, with an offer of this device's where they differ. */
 export function TimeZoneRow() {
   const t = useAccountWords();
-  const errorText = useErrorText();
+  const tell = useOutcome();
   const saved = useUser().timeZone;
   const timeZone = useDeviceTimeZone() ?? saved;
   const update = useUpdateAccount();
-  const adopt = () => update.mutate({ body: { timeZone } }, { onError: (error) => toast(errorText(error), 'danger') });
+  const adopt = () => tell(update.mutateAsync({ body: { timeZone } }));
   const differs = timeZone !== saved;
   return (
     <Row icon={Clock} title={t('timeZone')} subtitle={saved} chevron={false} onPress={differs ? adopt : undefined}>

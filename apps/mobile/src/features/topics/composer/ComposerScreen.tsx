@@ -1,4 +1,3 @@
-import { useTimeText } from '@multipush/client/i18n/time';
 import { usePostWords } from '@multipush/client/topics/post-words';
 import { useComposer } from '@multipush/client/topics/use-composer';
 import { useTopic } from '@multipush/client/topics/use-topics';
@@ -18,7 +17,6 @@ import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { Segmented } from '../../../ui/Segmented.tsx';
-import { toast } from '../../../ui/toast.tsx';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
 import { Found } from '../Found.tsx';
 import { PostView } from '../PostView.tsx';
@@ -37,7 +35,6 @@ export function ComposerScreen({ route }: ScreenProps<'BroadcastComposer'>) {
 
 function Composer({ topic }: { topic: Topic }) {
   const t = usePostWords();
-  const time = useTimeText();
   const { form, publish } = useComposer(topic.id);
   const { control, formState } = form;
   const { root: failure, ...fieldErrors } = formState.errors;
@@ -47,10 +44,7 @@ function Composer({ topic }: { topic: Topic }) {
   // A fault must be seen, and the preview shows no fields.
   if (mode === 'preview' && Object.keys(fieldErrors).length > 0) setMode('write');
 
-  const send = publish(({ status, sendAt }) => {
-    toast(status === 'scheduled' ? t('scheduledFor', { time: time.full(sendAt) }) : t('onItsWay'));
-    leave();
-  });
+  const send = publish(() => leave());
 
   const footer = (
     <>
