@@ -28,6 +28,16 @@ export function TimeChart({ periods, series, format, hint }: Props) {
     );
   }
 
+  if (most === 0) {
+    return (
+      <Section title={t(series)} hint={hint}>
+        <Text size="sm" c="dimmed">
+          {t(periods.every((period) => period[series] === null) ? 'notMeasuredYet' : 'noneInSpan')}
+        </Text>
+      </Section>
+    );
+  }
+
   const peak = (
     <Text size="sm" c="dimmed">
       {t('peak', { value: format(most) })}

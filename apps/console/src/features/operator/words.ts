@@ -93,6 +93,8 @@ export const useWords = defineWords('console-operator', {
     peak: 'Peak {{value}}',
     now: 'Now',
     notMeasured: 'not measured',
+    notMeasuredYet: 'Not measured yet',
+    noneInSpan: 'None in this period',
   },
   zh: {
     accounts: '账号',
@@ -182,6 +184,8 @@ export const useWords = defineWords('console-operator', {
     peak: '峰值 {{value}}',
     now: '现在',
     notMeasured: '未采样',
+    notMeasuredYet: '尚未采样',
+    noneInSpan: '这段时间内没有',
   },
 });
 

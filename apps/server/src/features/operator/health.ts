@@ -31,7 +31,8 @@ const selectPeriods = statement<Unsent<HealthPeriod>>(`
   select starts_at, coalesce(delivered, 0) as delivered, coalesce(failed, 0) as failed, queued, database_bytes
   from generate_series($1::timestamptz, $2, $3::interval) as starts_at
   left join (
-    select date_bin($3, quarter, $1) as starts_at, sum(delivered) as delivered, sum(failed) as failed
+    select date_bin($3, quarter, $1) as starts_at,
+      sum(delivered - silenced) as delivered, sum(failed - superseded) as failed
     from send_counts where quarter >= $1 group by 1
   ) as counts using (starts_at)
   left join (
@@ -43,10 +44,12 @@ const selectPeriods = statement<Unsent<HealthPeriod>>(`
 // Failures are indexed by user and not by time. Each user's count says how far back to read.
 const selectFailures = statement<Health['failures'][number]>(`
   select channel, count(*) from (
-    select user_id, sum(failed) as failed from send_counts where quarter >= $1 group by 1 having sum(failed) > 0
+    select user_id, sum(failed - superseded) as failed from send_counts
+    where quarter >= $1 group by 1 having sum(failed - superseded) > 0
   ) as counted, lateral (
     select channel from deliveries
     where user_id = counted.user_id and status = 'failed' and created_at >= $1 and cause <> 'broadcast' and not is_notice
+      and is_superseded(status, error) is not true
     order by message_id desc limit counted.failed
   ) as failure
   group by 1 order by 2 desc, 1`);
