@@ -24,15 +24,15 @@ export const privacyPolicy: Policy = {
     {
       heading: { en: 'What the server keeps', zh: '服务器保存什么' },
       text: {
-        en: 'The email address, phone number, or Apple, WeChat or single sign-on identifier that you sign in with, and a hash of your password; your language, time zone and time of consent; each device’s name, push token and last use, and why it cannot ring; your messages, when a device showed them, when you read them and how their deliveries went; and your tokens, channels, alert settings, topics, subscriptions and reports. Messages stay until you delete them, unless the operator has set a time limit. Your IP address is used to limit abuse. Send tokens and channel secrets are stored encrypted.',
-        zh: '你用于登录的邮箱、手机号、Apple、微信或单点登录标识，以及密码的哈希值；语言、时区和同意时间；每台设备的名称、推送标识、最近使用时间及无法推送的原因；你的消息及其通知显示时间、阅读时间和投递结果；以及你的令牌、渠道、告警设置、主题、订阅和举报。消息会保留到你删除为止，除非运营者设置了保留期限。IP 地址用于防止滥用。发送令牌和渠道密钥均加密保存。',
+        en: 'The email address, phone number, or Apple, WeChat or single sign-on identifier that you sign in with, and a hash of your password; your language, time zone and time of consent; each device’s name, push token and last use, and why it cannot ring; your messages and their files, when a device showed them, when you read, acknowledged or answered them, and how their deliveries went; and your tokens, API keys, channels, heartbeats, alert settings, teams, topics, subscriptions and reports. Messages stay until you delete them, unless the operator has set a time limit. Your IP address is used to limit abuse. Send tokens and channel secrets are stored encrypted.',
+        zh: '你用于登录的邮箱、手机号、Apple、微信或单点登录标识，以及密码的哈希值；语言、时区和同意时间；每台设备的名称、推送标识、最近使用时间及无法推送的原因；你的消息及其附件、通知显示时间、阅读、确认或回答的时间和投递结果；以及你的令牌、API 密钥、渠道、心跳监控、告警设置、团队、主题、订阅和举报。消息会保留到你删除为止，除非运营者设置了保留期限。IP 地址用于防止滥用。发送令牌和渠道密钥均加密保存。',
       },
     },
     {
       heading: { en: 'Who else receives it', zh: '还有谁会收到' },
       text: {
-        en: 'A message goes to the channels that its sender names, such as WeChat, email or a webhook. One that is too long for a channel comes with a link to the whole text, which anyone who has the link can open for 30 days. A notification’s title and first lines pass through Apple, Google, JPush or your browser’s push service. Reviewers see public topics and whatever is reported, with the owner’s email address or phone number. Images and links in a message load from their own sites, which see your IP address.',
-        zh: '消息会发往发送者指定的渠道，例如微信、邮件或 Webhook。超出渠道长度的消息会附带全文链接，持有链接的人在 30 天内均可打开。通知的标题和开头几行会经过 Apple、Google、极光推送或浏览器的推送服务。审核人员可以看到公开主题和被举报的内容，以及创建者的邮箱或手机号。消息中的图片和链接从各自的网站加载，这些网站能看到你的 IP 地址。',
+        en: 'A message goes to the channels that its sender names, such as WeChat, email or a webhook. One that is too long for a channel comes with a link to the whole text, which anyone who has the link can open for 30 days. A notification’s title and first lines pass through Apple, Google, JPush or your browser’s push service. In a team, the other members see who you are, when you are on call and what you do about its messages. Reviewers see public topics and whatever is reported, with the owner’s email address or phone number. Images and links in a message load from their own sites, which see your IP address.',
+        zh: '消息会发往发送者指定的渠道，例如微信、邮件或 Webhook。超出渠道长度的消息会附带全文链接，持有链接的人在 30 天内均可打开。通知的标题和开头几行会经过 Apple、Google、极光推送或浏览器的推送服务。在团队中，其他成员可以看到你的身份、值班时间以及你对团队消息的处理。审核人员可以看到公开主题和被举报的内容，以及创建者的邮箱或手机号。消息中的图片和链接从各自的网站加载，这些网站能看到你的 IP 地址。',
       },
     },
     {
