@@ -33,7 +33,13 @@ export function TopicDialog({ topic, onClose }: { topic?: Topic; onClose: () => 
       onClose={onClose}
     >
       <TextField control={control} name="name" label={t('name')} data-autofocus />
-      <TextAreaField control={control} name="description" label={t('description')} description={t('descriptionHint')} />
+      <TextAreaField
+        control={control}
+        name="description"
+        label={t('description')}
+        description={t('descriptionHint')}
+        rows={4}
+      />
       <SelectField
         control={control}
         name="category"

@@ -11,7 +11,7 @@ export function CodeProofForm({ submitLabel, ...options }: CodeProofOptions & { 
   const t = useSignInWords();
   const { kind, address, purpose } = options;
   const flow = useCodeProof(options);
-  const { control, formState, setFocus } = flow.form;
+  const { control, formState, getValues, setFocus } = flow.form;
 
   return (
     <>
@@ -34,7 +34,7 @@ export function CodeProofForm({ submitLabel, ...options }: CodeProofOptions & { 
           name="code"
           label={t('code')}
           hint={flow.codeHint}
-          autoFocus={flow.canSendCodes}
+          autoFocus={flow.canSendCodes && getValues('address') !== ''}
           enterKeyHint="done"
           onSubmitEditing={flow.submit}
         />

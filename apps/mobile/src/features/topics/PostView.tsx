@@ -1,5 +1,6 @@
 import { useTimeText } from '@multipush/client/i18n/time';
 import { priorityTones } from '@multipush/client/inbox/priority';
+import { isLongTitle } from '@multipush/client/inbox/title';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Post } from '@multipush/contract/posts';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
@@ -24,7 +25,7 @@ export function PostView({ title, content, contentType, url, priority, source, s
   return (
     <Stack gap="lg">
       <Stack gap="sm">
-        <Text role="heading" aria-level={2} variant="title" selectable>
+        <Text role="heading" aria-level={2} variant={isLongTitle(title) ? 'heading' : 'title'} selectable>
           {title}
         </Text>
         <Stack row wrap gap="sm">
