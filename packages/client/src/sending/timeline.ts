@@ -87,7 +87,7 @@ export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escala
 }
 
 /** The same for the latest firing of an alert, across all its occurrences. */
-export function alertTimelineOf({ alert: { firedAt, nextStep }, events, deliveries }: AlertStory) {
+export function alertTimelineOf({ alert: { state, firedAt, nextStep }, events, deliveries }: AlertStory) {
   const isOfFiring = ({ createdAt }: { createdAt: string }) => createdAt >= firedAt;
   const changes = events.filter(isOfFiring).map(({ kind, createdAt, userId, via, name, toName, note }) => ({
     kind,
@@ -98,7 +98,9 @@ export function alertTimelineOf({ alert: { firedAt, nextStep }, events, deliveri
   }));
   const tries = deliveries
     .filter(isOfFiring)
-    .flatMap((delivery) => eventsOfDelivery(delivery).map((event) => ({ ...event, cause: delivery.cause })));
+    .flatMap((delivery) => eventsOfDelivery(delivery).map((event) => ({ ...event, cause: delivery.cause })))
+    // Once the alert is handled, its pages are not tried again.
+    .filter(({ kind, cause }) => state === 'firing' || kind !== 'due' || cause !== 'escalation');
   const next: StoryEvent[] = nextStep
     ? [{ kind: 'escalationPending', at: nextStep.dueAt, targets: nextStep.channels }]
     : [];

@@ -21,7 +21,8 @@ export function useLogFacets(filter: LogFilter): Facet[] {
   const statusText = useDeliveryWords();
   const localized = useLocalized();
   const tokens = useTokens().data;
-  const channels = useChannels().data ?? [];
+  const all = useChannels().data ?? [];
+  const channels = [...all.filter(({ state }) => state === 'ready'), ...all.filter(({ state }) => state !== 'ready')];
   const facets: Facet[] = [
     { name: 'period', label: logText('period'), options: PERIODS.map((value) => ({ value, label: logText(value) })) },
     { name: 'status', label: t('status'), options: STATUSES.map((value) => ({ value, label: statusText(value) })) },

@@ -1,12 +1,14 @@
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useTokenForm } from '@multipush/client/sending/use-token-form';
-import { useRevokeToken } from '@multipush/client/sending/use-tokens';
+import { useRevokeToken, useTokens } from '@multipush/client/sending/use-tokens';
 import { useSendingWords } from '@multipush/client/sending/words';
 import type { SendToken } from '@multipush/contract/tokens';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { FormProvider } from 'react-hook-form';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { Button } from '../../../ui/Button.tsx';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
@@ -22,7 +24,17 @@ export function TokenEditorScreen({ route, navigation }: ScreenProps<'TokenEdito
   const common = useCommonWords();
   const editor = useTokenForm(token);
   const { control, formState } = editor.form;
-  const leave = useDiscardGuard(formState.isDirty);
+  const tokens = useTokens().data;
+  const isGone = token && tokens?.every(({ id }) => id !== token.id);
+  const leave = useDiscardGuard(formState.isDirty && !isGone);
+
+  if (isGone) {
+    return (
+      <Screen title={t('editToken')}>
+        <EmptyState icon={KeyRound} tone="neutral" title={t('gone')} />
+      </Screen>
+    );
+  }
 
   const save = editor.save(({ id }) => {
     leave(() => navigation.popTo('Tokens', { tokenId: id }));

@@ -40,9 +40,9 @@ export function TokensScreen({ route, navigation }: ScreenProps<'Tokens'>) {
                 token={token}
                 onChoose={(tokenId) => navigation.setParams({ tokenId })}
               />
-              <MoveRow kind="token" source={token} />
               <Refusals token={token} />
               <Docs token={token} />
+              <MoveRow kind="token" source={token} />
             </>
           ) : (
             <EmptyState icon={KeyRound} tone="neutral" title={t('gone')} action={showOthers} />
