@@ -1,4 +1,5 @@
 import { createHeartbeat } from '@multipush/contract/heartbeats';
+import { setRota } from '@multipush/contract/rota';
 import { joinTeam, listTeams, updateMember } from '@multipush/contract/teams';
 import { listTokens } from '@multipush/contract/tokens';
 import { acknowledge, actingFor } from '../teams/scene.ts';
@@ -33,6 +34,14 @@ export async function runTeam(page, world, ana, ui) {
   await expect(shown(/nothing that can ring: Cy/)).toBeVisible();
   await expectAccessible(page);
 
+  await button(page, 'Edit rota').click();
+  await field('Days in a shift').fill('4');
+  const reordered = { ...(await teamNow()).rota, userIds: [ana.id, bo.id, cy.id] };
+  await ana.call(setRota, { params: team, body: reordered });
+  await expect(page.getByText(/Next: Bo/)).toBeAttached();
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await teamNow()).rota).toEqual({ ...reordered, shiftDays: 4 });
+
   await button(page, 'Add override').click();
   await ui.choose(page, 'On call instead', 'Bo');
   await field('From').fill(`${new Date(world.now() - 86_400_000).toISOString().slice(0, 10)}T00:00`);
@@ -44,7 +53,9 @@ export async function runTeam(page, world, ana, ui) {
 
   await button(page, 'Edit escalation').click();
   await ui.choose(page.getByRole('group', { name: 'Step 1' }), 'Who', 'Bo');
+  for (const chip of ['Others', 'Email']) await page.getByRole('group', { name: 'Step 3' }).getByText(chip).click();
   await button(page, 'Save').click();
+  await expect(shown(/^Saved.*Email/)).toBeVisible();
   await expect.poll(async () => (await teamNow()).ladder.map(({ to }) => to)).toEqual([bo.id, 'next', 'everyone']);
 
   await ui.openTokens();

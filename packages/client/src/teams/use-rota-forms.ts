@@ -1,11 +1,13 @@
 import { addOverride, NewOverride, NewRota, setRota } from '@multipush/contract/rota';
 import type { Team } from '@multipush/contract/teams';
 import dayjs from 'dayjs';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { useRouteMutation } from '../api/queries.ts';
 import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { decimalOf } from '../forms/decimal.ts';
+import { changedFields } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { nameIn } from './use-rota.ts';
 
@@ -17,6 +19,7 @@ const RotaValues = NewRota.extend({
   shiftDays: z.string().transform(decimalOf).pipe(NewRota.shape.shiftDays),
   startsAt: WallTime,
 });
+type RotaValues = z.input<typeof RotaValues>;
 
 const DeviceTime = WallTime.transform((typed) => dayjs(typed).toISOString());
 const OverrideValues = NewOverride.extend({ startsAt: DeviceTime, endsAt: DeviceTime }).refine(
@@ -25,7 +28,7 @@ const OverrideValues = NewOverride.extend({ startsAt: DeviceTime, endsAt: Device
 );
 
 /** A new rota has everyone, a week each, from the last nine o'clock in the morning. */
-function valuesOf({ rota, members }: Team) {
+function valuesOf({ rota, members }: Team): RotaValues {
   if (rota) return { ...rota, shiftDays: String(rota.shiftDays), startsAt: rota.startsAt.slice(0, WALL_TIME.length) };
   return {
     userIds: members.map(({ userId }) => userId),
@@ -35,8 +38,17 @@ function valuesOf({ rota, members }: Team) {
   };
 }
 
+/** The rota as it now is, with only what was edited here. An order means nothing apart from the start that it counts from. */
+function withEdits(team: Team, opened: RotaValues, typed: RotaValues) {
+  const edits = changedFields(opened, typed);
+  const order = (edits.userIds ?? edits.startsAt) && { userIds: typed.userIds, startsAt: typed.startsAt };
+  const rota = RotaValues.parse(team.rota ? { ...valuesOf(team), ...edits, ...order } : typed);
+  return { ...rota, userIds: rota.userIds.filter((id) => nameIn(team, id)) };
+}
+
 export function useRotaForm(team: Team) {
-  const form = useSchemaForm(RotaValues, { defaultValues: valuesOf(team) });
+  const [opened] = useState(valuesOf(team));
+  const form = useSchemaForm(RotaValues, { defaultValues: opened });
   const { mutateAsync } = useRouteMutation(setRota, { refreshes: ['teams'] });
   const { value, onChange } = useController({ control: form.control, name: 'userIds' }).field;
   // Someone may leave while the form is open.
@@ -55,8 +67,8 @@ export function useRotaForm(team: Team) {
       .filter(({ userId }) => !userIds.includes(userId))
       .map(({ userId, name }) => ({ userId, name, putOn: () => onChange([...userIds, userId]) })),
     save: (onSaved: () => void) =>
-      form.submit(async (values) => {
-        if (isChanged) await mutateAsync({ params: { id: team.id }, body: { ...values, userIds } });
+      form.submit(async () => {
+        if (isChanged) await mutateAsync({ params: { id: team.id }, body: withEdits(team, opened, form.getValues()) });
         onSaved();
       }),
   };

@@ -6,11 +6,12 @@ import { line } from '@multipush/contract/text';
 import { useState } from 'react';
 import { stepOfRow, stepRowsOf } from '../alerting/ladder.ts';
 import { useRouteMutation } from '../api/queries.ts';
+import { useWarnOfUnready } from '../channels/use-targets.ts';
 import { changedFields, useEditor } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useInbox } from '../inbox/context.ts';
 import { Routing } from '../sending/routing.ts';
-import { memberOptions } from './audiences.ts';
+import { useTeamWords } from './words.ts';
 
 const memberName = line(limits.name).transform((typed) => typed || undefined);
 const TeamValues = routes.NewTeam.extend({ memberName });
@@ -47,19 +48,29 @@ export function useMemberForm({ id }: Team, { userId, name, role }: Member, onSa
 export function useTeamLadderForm({ id, ladder }: Team) {
   const form = useSchemaForm(LadderValues, { defaultValues: { steps: stepRowsOf(ladder) } });
   const { mutateAsync } = useRouteMutation(routes.updateTeam, { refreshes: ['teams'] });
+  const warnOfUnready = useWarnOfUnready();
   const { isDirty } = form.formState;
   const save = (onSaved: () => void) =>
     form.submit(async ({ steps }) => {
       if (isDirty) await mutateAsync({ params: { id }, body: { ladder: steps.map(stepOfRow) } });
       onSaved();
+      warnOfUnready({ channels: [], fallback: [], steps });
     });
   return { form, save };
 }
 
 export function useHandOverForm(team: Team, userId: string, messageId: string, onDone: () => void) {
   const inbox = useInbox();
-  const options = memberOptions(team).filter(({ value }) => value !== userId);
-  const form = useSchemaForm(handOverAlert.body, { defaultValues: { userId: options[0]?.value, note: '' } });
+  const t = useTeamWords();
+  const others = team.members.filter((member) => member.userId !== userId);
+  const options = others.map(({ userId: value, name, canRing }) => ({
+    value,
+    label: canRing ? name : t('unreachable', { name }),
+  }));
+  const likeliest = [team.onCall?.userId, team.onCall?.nextUserId].find((id) => id && id !== userId);
+  const form = useSchemaForm(handOverAlert.body, {
+    defaultValues: { userId: likeliest ?? others[0]?.userId, note: '' },
+  });
   const { mutateAsync } = useRouteMutation(handOverAlert, {
     refreshes: ['alerts', 'inbox'],
     onSuccess: () => inbox.sync(),

@@ -1,6 +1,7 @@
 import { ActingFor } from '@multipush/client/teams/acting';
 import { useTeamLadderForm } from '@multipush/client/teams/use-team-forms';
 import { useTeamWords } from '@multipush/client/teams/words';
+import type { Team } from '@multipush/contract/teams';
 import { FormProvider } from 'react-hook-form';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Submit } from '../../ui/FormSheet.tsx';
@@ -9,20 +10,23 @@ import { Screen } from '../../ui/Screen.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 import { LadderField } from '../sending/RoutingFields.tsx';
 
-export function LadderEditorScreen({ route }: ScreenProps<'LadderEditor'>) {
-  const { team } = route.params;
+export const LadderEditorScreen = ({ route: { params } }: ScreenProps<'LadderEditor'>) => (
+  <ActingFor team={params.team}>
+    <LadderEditor team={params.team} />
+  </ActingFor>
+);
+
+function LadderEditor({ team }: { team: Team }) {
   const t = useTeamWords();
   const { form, save } = useTeamLadderForm(team);
   const leave = useDiscardGuard(form.formState.isDirty);
   return (
-    <ActingFor team={team}>
-      <Screen title={t('editLadder')} footer={<Submit form={form} onSubmit={save(leave)} />}>
-        <Group padded>
-          <FormProvider {...form}>
-            <LadderField emptyHint={t('ladderHint')} />
-          </FormProvider>
-        </Group>
-      </Screen>
-    </ActingFor>
+    <Screen title={t('editLadder')} footer={<Submit form={form} onSubmit={save(leave)} />}>
+      <Group padded>
+        <FormProvider {...form}>
+          <LadderField emptyHint={t('ladderHint')} />
+        </FormProvider>
+      </Group>
+    </Screen>
   );
 }
