@@ -1,7 +1,7 @@
 import type { Heartbeat, Schedule } from '@multipush/contract/heartbeats';
 
 const JOB = '/path/to/job';
-const CURL = 'curl -fsS -m 10 --retry 3 -o /dev/null';
+const CURL = 'curl -fsS -m 10 --retry 5 -o /dev/null';
 
 const step = (count: number) => (count < 2 ? '*' : `*/${Math.floor(count)}`);
 
