@@ -16,8 +16,8 @@ export const showsOpenAlerts = (asked: InboxFilter) => ['all', 'unread'].include
 export type ListedAlert = AlertStatus & Pick<InboxItem, 'title' | 'team'>;
 
 function firingAmong(rows: InboxItem[], limit: number) {
-  const firing = rows.flatMap(({ alert, title }) =>
-    alert?.isTracked && alert.state === 'firing' ? { ...alert, title } : [],
+  const firing = rows.flatMap(({ alert, title, team }) =>
+    alert?.isTracked && alert.state === 'firing' ? { ...alert, title, team } : [],
   );
   return { items: firing.slice(0, limit), total: firing.length, firing: firing.length };
 }

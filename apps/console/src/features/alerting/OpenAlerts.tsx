@@ -80,7 +80,11 @@ function AlertRow({ alert, onOpen }: { alert: ListedAlert; onOpen?: () => void }
           </Text>
         </Group>
       }
-      subtitle={next ? `${label} · ${next}` : label}
+      subtitle={
+        <Text span inherit lineClamp={2}>
+          {[alert.team?.name, label, next].filter(Boolean).join(' · ')}
+        </Text>
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import { Button, Group } from '@mantine/core';
+import { useExport } from '@multipush/client/account/use-export';
 import { useRuleWords } from '@multipush/client/rules/words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { chooseTeam, IfMayChange } from '@multipush/client/teams/acting';
@@ -18,6 +19,7 @@ import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
 import { SourceRow } from '../alerting/MuteSection.tsx';
 import { ChatHandles } from '../channels/ChatHandles.tsx';
+import { download } from '../files/download.ts';
 import { FilesSection } from '../files/FilesSection.tsx';
 import { Invite } from './Invite.tsx';
 import { Ladder } from './Ladder.tsx';
@@ -31,6 +33,7 @@ export function TeamPane({ team }: { team: Team }) {
   const navigate = useNavigate();
   const exits = useExits(team, useUser().id, () => navigate('/teams', { replace: true }));
   const [isRenaming, setRenaming] = useState(false);
+  const exporting = useExport(download);
 
   function open(page: string) {
     chooseTeam(team.id);
@@ -39,19 +42,20 @@ export function TeamPane({ team }: { team: Team }) {
 
   const actions = (
     <IfMayChange>
-      <Button variant="default" px="md" leftSection={<KeyRound size={15} />} onClick={() => open('/tokens')}>
-        {useTokenWords()('title')}
-      </Button>
       <IconButton icon={Pencil} label={t('rename')} onClick={() => setRenaming(true)} />
     </IfMayChange>
   );
   return (
     <Detail title={team.name} actions={actions}>
       <OnCall team={team} />
-      <Members team={team} />
-      <Invite team={team} />
-      <Ladder team={team} />
       <Section flush>
+        <Row
+          leading={<IconTile icon={KeyRound} />}
+          title={useTokenWords()('title')}
+          subtitle={t('tokensHint')}
+          trailing={<ChevronRight size={16} />}
+          onClick={() => open('/tokens')}
+        />
         <Row
           leading={<IconTile icon={Split} />}
           title={ruleWords('title')}
@@ -61,12 +65,20 @@ export function TeamPane({ team }: { team: Team }) {
         />
         <ChatHandles teamId={team.id} />
       </Section>
+      <Members team={team} />
+      <Invite team={team} />
+      <Ladder team={team} />
       <Maintenance />
       <IfMayChange>
         <FilesSection />
       </IfMayChange>
       {team.rota && <Feed team={team} />}
       <Group>
+        <IfMayChange>
+          <Button variant="default" me="auto" onClick={exporting.start}>
+            {exporting.label}
+          </Button>
+        </IfMayChange>
         {exits.map(({ label, act, isPending }) => (
           <Button key={label} variant="light" color="danger" loading={isPending} onClick={act}>
             {label}

@@ -15,6 +15,7 @@ import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { FormField } from '../../ui/TextField.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
+import { TimeZoneField } from '../alerting/TimeZoneField.tsx';
 import { WallTimeField } from './WallTimeField.tsx';
 
 export function RotaEditorScreen({ route: { params } }: ScreenProps<'RotaEditor'>) {
@@ -49,7 +50,7 @@ export function RotaEditorScreen({ route: { params } }: ScreenProps<'RotaEditor'
       <Group padded>
         <WallTimeField control={control} name="startsAt" label={t('firstShift')} hint={t('firstShiftHint')} />
         <FormField control={control} name="shiftDays" inputMode="numeric" label={t('shiftDays')} />
-        <FormField verbatim control={control} name="timeZone" label={t('timeZone')} />
+        <TimeZoneField control={control} name="timeZone" label={t('timeZone')} />
       </Group>
     </Screen>
   );

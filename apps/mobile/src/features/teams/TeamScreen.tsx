@@ -1,3 +1,4 @@
+import { useExport } from '@multipush/client/account/use-export';
 import { useRuleWords } from '@multipush/client/rules/words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { ActingFor, chooseTeam, useActingWords, useTeams } from '@multipush/client/teams/acting';
@@ -5,12 +6,14 @@ import { useSources } from '@multipush/client/teams/use-sources';
 import { useExits, useLadderLines } from '@multipush/client/teams/use-team';
 import { useTeamWords } from '@multipush/client/teams/words';
 import type { Team } from '@multipush/contract/teams';
+import Download from 'lucide-react-native/icons/download';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Split from 'lucide-react-native/icons/split';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { Linking } from 'react-native';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes.ts';
 import { useUser } from '../../state/user.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -62,6 +65,7 @@ function Sections({ team }: { team: Team }) {
   const tokenWords = useTokenWords();
   const navigation = useAppNavigation();
   const exits = useExits(team, useUser().id, () => navigation.goBack());
+  const exporting = useExport((url) => Linking.openURL(url));
 
   function open(screen: 'Tokens' | 'Rules') {
     chooseTeam(team.id);
@@ -76,6 +80,7 @@ function Sections({ team }: { team: Team }) {
         <Row icon={Split} title={ruleWords('title')} onPress={() => open('Rules')} />
         <ChatHandles teamId={team.id} />
         {team.role === 'admin' && <FilesRow />}
+        {team.role === 'admin' && <Row icon={Download} title={exporting.label} onPress={exporting.start} />}
       </Group>
       <Members team={team} />
       <Invite team={team} />

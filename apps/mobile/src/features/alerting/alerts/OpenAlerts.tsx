@@ -76,7 +76,7 @@ function AlertRow({ alert, onOpen }: { alert: ListedAlert; onOpen?: () => void }
           </Text>
         </Stack>
         <Text variant="secondary" color="muted" tabular numberOfLines={2}>
-          {next ? `${label} · ${next}` : label}
+          {[alert.team?.name, label, next].filter(Boolean).join(' · ')}
         </Text>
       </Stack>
     </Pressable>

@@ -2,7 +2,7 @@ import { priorityTones } from '@multipush/client/inbox/priority';
 import { useShownMessage } from '@multipush/client/inbox/use-message';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { space } from '@multipush/client/theme';
-import type { InboxItem, Message } from '@multipush/contract/inbox';
+import { type InboxItem, mayBeAStrangers, type Message } from '@multipush/contract/inbox';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -21,6 +21,7 @@ import { useOpenLink } from '../../browser/useOpenLink.ts';
 import { Attachments } from '../../files/Attachments.tsx';
 import { MessageBody } from '../../inbox/MessageBody.tsx';
 import { MessageParams } from '../../inbox/MessageParams.tsx';
+import { StarMark } from '../../inbox/Star.tsx';
 import { MessageButtons } from '../../questions/MessageButtons.tsx';
 
 interface Props {
@@ -31,7 +32,7 @@ interface Props {
 }
 
 /** One send of a folded message, which opens in place. */
-export function Occurrence({ item: { id, title, preview, priority, count }, kept, time }: Props) {
+export function Occurrence({ item: { id, title, preview, priority, count, isStarred }, kept, time }: Props) {
   const t = useInboxWords();
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
@@ -49,6 +50,7 @@ export function Occurrence({ item: { id, title, preview, priority, count }, kept
               {`#${count} · ${time}`}
             </Text>
             {priority !== 'normal' && <Badge label={t(priority)} tone={priorityTones[priority]} />}
+            {isStarred && <StarMark />}
           </Stack>
           <Text numberOfLines={isOpen ? undefined : 1}>{title}</Text>
           {!isOpen && preview !== '' && preview !== title && (
@@ -75,7 +77,13 @@ function Contents({ messageId, kept }: { messageId: string; kept?: Message }) {
       <QueryState query={query}>
         {({ content, contentType, attachments, params, url }) => (
           <>
-            {content.trim() !== '' && <MessageBody content={content} contentType={contentType} />}
+            {content.trim() !== '' && (
+              <MessageBody
+                content={content}
+                contentType={contentType}
+                isOwn={!mayBeAStrangers({ contentType, params })}
+              />
+            )}
             <Attachments message={{ id: messageId, attachments }} />
             <MessageParams params={params} />
             {query.data && <MessageButtons message={query.data} />}

@@ -2,12 +2,11 @@ import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { SpanUnit } from '@multipush/client/alerting/span';
 import { type HeartbeatValues, ScheduleKind } from '@multipush/client/alerting/use-heartbeat-form';
 import { useController, useFormContext } from 'react-hook-form';
-import { useUser } from '../../../state/user.ts';
-import { Chip } from '../../../ui/Chip.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Segmented } from '../../../ui/Segmented.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
+import { TimeZoneField } from '../TimeZoneField.tsx';
 
 export function ScheduleFields() {
   const t = useHeartbeatWords();
@@ -25,19 +24,10 @@ export function ScheduleFields() {
 function CronFields() {
   const t = useHeartbeatWords();
   const { control } = useFormContext<HeartbeatValues>();
-  const { value, onChange } = useController({ control, name: 'timeZone' }).field;
-  const likelyZones = [...new Set([useUser().timeZone, 'UTC'])];
   return (
     <>
       <FormField mono control={control} name="cron" label={t('expression')} hint={t('expressionHint')} />
-      <Stack gap="sm">
-        <FormField verbatim control={control} name="timeZone" label={t('timeZone')} hint={t('timeZoneHint')} />
-        <Stack role="radiogroup" aria-label={t('timeZone')} row wrap gap="sm">
-          {likelyZones.map((zone) => (
-            <Chip key={zone} role="radio" label={zone} selected={zone === value} onPress={() => onChange(zone)} />
-          ))}
-        </Stack>
-      </Stack>
+      <TimeZoneField control={control} name="timeZone" label={t('timeZone')} hint={t('timeZoneHint')} />
     </>
   );
 }
