@@ -46,6 +46,9 @@ test('the files of a multipart send come back in order, byte for byte, and none 
     'logo.svg': '<svg xmlns="http://www.w3.org/2000/svg" onload="alert(1)"/>',
     'run.js': 'alert(1)',
     'empty.txt': '',
+    'gbk.log': Buffer.from('b4c5c5ccd2d1c2fa', 'hex'),
+    'powershell.log': Buffer.from('\ufeff磁盘已满', 'utf16le'),
+    'latin.log': Buffer.from('Störung', 'latin1'),
     '../../\u202egpj.exe': noise(256 * 1024),
   };
   const attachments = await attachmentsOf(user, (await sendFiles(user, files, { title: 'Crash' })).body);
@@ -75,9 +78,12 @@ test('the files of a multipart send come back in order, byte for byte, and none 
     ['logo.svg', 'image/svg+xml', ...asDownload],
     ['run.js', 'text/javascript', ...asText],
     ['empty.txt', 'text/plain', ...asText],
+    ['gbk.log', 'text/plain', 'text/plain; charset=gbk', 'inline'],
+    ['powershell.log', 'text/plain', 'text/plain; charset=utf-16le', 'inline'],
+    ['latin.log', 'text/plain', ...asText],
     ['gpj.exe', 'application/octet-stream', ...asDownload],
   ]);
-  expect((await user.inbox()).items[0]).toMatchObject({ title: 'Crash', attachmentCount: 7 });
+  expect((await user.inbox()).items[0]).toMatchObject({ title: 'Crash', attachmentCount: 10 });
 });
 
 const withField = (form: FormData, name: string, value) => (form.append(name, value), form);

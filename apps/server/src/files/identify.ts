@@ -1,5 +1,5 @@
 import { extname } from 'node:path';
-import { getBOMEncoding } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { lookup } from 'mrmime';
 import { FILE_NAME_LENGTH, kindOf } from '@multipush/contract/attachments';
 import { singleLine } from '@multipush/contract/text';
@@ -51,6 +51,24 @@ function isBinary(opening: Buffer, { name, type }: FileLabel) {
   const controls = start.match(NOT_IN_TEXT)?.length ?? 0;
   const unreadable = controls + start.split('\ufffd').length - 1;
   return (name !== undefined || controls > 0) && unreadable > Math.max(2, start.length / 10);
+}
+
+function startsAs(encoding: string, opening: Buffer) {
+  try {
+    new TextDecoder(encoding, { fatal: true }).decode(opening, { stream: true });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Latin-1 may be valid GBK too, but has no such run. */
+const TWO_HANZI = /(?:[\xb0-\xf7][\xa1-\xfe]){2}/;
+
+/** PowerShell writes its logs in UTF-16, and Chinese Windows in GBK. */
+export function charsetOfText(opening: Buffer) {
+  const isGbk = !startsAs('utf-8', opening) && TWO_HANZI.test(opening.toString('latin1')) && startsAs('gbk', opening);
+  return getBOMEncoding(opening) ?? (isGbk ? 'gbk' : 'utf-8');
 }
 
 /** Whether these bytes could not be read as the body of a message. */

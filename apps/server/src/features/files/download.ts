@@ -4,6 +4,7 @@ import { kindOf } from '@multipush/contract/attachments';
 import { downloadFile } from '@multipush/contract/files';
 import { peek } from '../../files/chunks.ts';
 import { readFileKey } from '../../files/describe.ts';
+import { charsetOfText } from '../../files/identify.ts';
 import { PIECE_BYTES } from '../../files/store.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
@@ -12,12 +13,14 @@ import type { Parts } from '../../parts.ts';
 
 /** One piece is in the socket while the next waits. */
 const HELD_BYTES = 2 * PIECE_BYTES;
+const SNIFFED_BYTES = 64 * 1024;
 
 /** No file may run as a page or a script of ours, whatever it holds or was labelled. */
-function headersOf({ name, type }: { name: string; type: string }) {
+function headersOf({ name, type }: { name: string; type: string }, opening: Buffer) {
   const kind = kindOf(type);
+  const binaryType = kind === 'picture' ? type : 'application/octet-stream';
   return {
-    'content-type': { picture: type, text: 'text/plain; charset=utf-8', download: 'application/octet-stream' }[kind],
+    'content-type': kind === 'text' ? `text/plain; charset=${charsetOfText(opening)}` : binaryType,
     'content-disposition': disposition(name, { type: kind === 'download' ? 'attachment' : 'inline' }),
     'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; sandbox",
     'x-content-type-options': 'nosniff',
@@ -54,9 +57,9 @@ export function addDownloads(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'cloc
     hold.growTo(Math.min(file.size ?? 0, HELD_BYTES));
     try {
       // A failure of the first read must not be answered under the file's own headers, and so be cached.
-      const { chunks } = await peek(parts.files.read(file.userId, file), 1);
+      const { opening, chunks } = await peek(parts.files.read(file.userId, file), SNIFFED_BYTES);
       const pieces = Readable.from(chunks, { objectMode: false });
-      return await reply.headers({ ...headersOf(file), 'content-length': file.size ?? 0 }).send(pieces);
+      return await reply.headers({ ...headersOf(file, opening), 'content-length': file.size ?? 0 }).send(pieces);
     } finally {
       hold.release();
     }
