@@ -72,7 +72,7 @@ function FileRow({ file }: { file: StoredFile }) {
   const t = useFileWords();
   const { detail, remove, isRemoving } = useStoredFile(file);
   const message = (
-    <Anchor component={Link} to={`/inbox/${messageId}`} inherit underline="always">
+    <Anchor component={Link} to={`/inbox/${messageId}`} inherit underline="always" lineClamp={1} w="fit-content">
       {title}
     </Anchor>
   );
@@ -82,7 +82,8 @@ function FileRow({ file }: { file: StoredFile }) {
       title={name}
       subtitle={
         <>
-          {detail} · {message}
+          {detail}
+          {message}
         </>
       }
       trailing={<IconButton icon={Trash} label={t('deleteFile', { name })} loading={isRemoving} onClick={remove} />}

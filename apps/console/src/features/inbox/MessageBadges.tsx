@@ -2,11 +2,16 @@ import { useFileWords } from '@multipush/client/files/words';
 import { priorityTones } from '@multipush/client/inbox/priority';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
-import { ChevronsDown, ChevronsUp, KeyRound, Layers, Paperclip, Rss, Siren, Users } from 'lucide-react';
+import { ChevronsDown, ChevronsUp, KeyRound, Layers, Paperclip, Rss, Siren, Star, Users } from 'lucide-react';
 import { Fact } from '../../ui/Fact.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
+import classes from './inbox.module.css';
 
 const priorityIcons = { low: ChevronsDown, high: ChevronsUp, urgent: Siren };
+
+export function StarMark() {
+  return <Star role="img" aria-label={useInboxWords()('starred')} size={12} className={classes.starred} />;
+}
 
 export function MessageBadges({
   item: { priority = 'normal', count = 1, attachmentCount = 0, topicId, team, source },

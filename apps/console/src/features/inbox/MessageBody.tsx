@@ -26,7 +26,7 @@ export default function MessageBody(body: BodyProps) {
     <>
       {held && (
         <Banner
-          tone="neutral"
+          tone="accent"
           icon={ImageOff}
           text={held.text}
           action={

@@ -7,7 +7,7 @@ import type { Several } from '@multipush/client/inbox/use-several';
 import { tagLabels } from '@multipush/client/inbox/use-tags';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { InboxItem } from '@multipush/contract/inbox';
-import { type LucideIcon, Rss, Square, SquareCheck, Star } from 'lucide-react';
+import { type LucideIcon, Rss, Square, SquareCheck } from 'lucide-react';
 import { type ComponentProps, memo, type Ref, type SyntheticEvent } from 'react';
 import { useLocation } from 'react-router';
 import { channelIcon } from '../../ui/channelIcon.ts';
@@ -17,7 +17,7 @@ import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { AlertBadge } from '../alerting/AlertBadge.tsx';
 import { QuestionBadge } from '../questions/QuestionBadge.tsx';
 import classes from './inbox.module.css';
-import { MessageBadges } from './MessageBadges.tsx';
+import { MessageBadges, StarMark } from './MessageBadges.tsx';
 
 interface ListProps {
   items: InboxItem[];
@@ -124,7 +124,7 @@ const MessageRow = memo(function MessageRow({
           <Text fz={14} lh="20px" fw={item.readAt ? 400 : 600} flex={1} truncate>
             {marked(item.title, search)}
           </Text>
-          {item.isStarred && <Star role="img" aria-label={t('starred')} size={12} className={classes.starred} />}
+          {item.isStarred && <StarMark />}
           <Text component="time" dateTime={item.createdAt} size="xs" c="dimmed">
             {time}
           </Text>

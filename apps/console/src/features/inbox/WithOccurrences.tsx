@@ -12,7 +12,7 @@ import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { MessageAlert } from '../alerting/AlertCard.tsx';
 import { Letter, LetterContent } from './Letter.tsx';
-import { MessageBadges } from './MessageBadges.tsx';
+import { MessageBadges, StarMark } from './MessageBadges.tsx';
 
 const MessageButtons = lazy(() => import('../questions/MessageButtons.tsx'));
 
@@ -50,13 +50,19 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
           <QueryState query={query}>
             {(items) => (
               <Accordion variant="contained" value={openId} onChange={open} transitionDuration={0}>
-                {items.map(({ id, title, priority, createdAt }) => (
+                {items.map(({ id, title, preview, priority, isStarred, createdAt }) => (
                   <Accordion.Item key={id} value={id} bg="var(--surface)">
                     <Accordion.Control>
                       <Group component="span" wrap="nowrap" pe="sm">
                         <Text span size="sm" flex={1} truncate>
                           {title}
+                          {preview !== title && (
+                            <Text span inherit c="dimmed" ms="sm">
+                              {preview}
+                            </Text>
+                          )}
                         </Text>
+                        {isStarred && <StarMark />}
                         <MessageBadges item={{ priority }} />
                         <Text component="time" size="xs" c="dimmed">
                           {timeText(createdAt)}

@@ -30,7 +30,7 @@ export function MessageBody(body: BodyProps) {
   return (
     <>
       {held && (
-        <Banner tone="neutral" icon={ImageOff} text={held.text} action={{ label: held.label, onPress: held.show }} />
+        <Banner tone="accent" icon={ImageOff} text={held.text} action={{ label: held.label, onPress: held.show }} />
       )}
       <BodyFrame html={html} label={t('body')} height={height} onMessage={receive} />
       {picture && <PictureViewer url={picture.url} alt={picture.alt} onClose={() => setPicture(undefined)} />}
