@@ -3,6 +3,7 @@ import { useCommonWords } from '@multipush/client/i18n/common';
 import type { ReactNode, SyntheticEvent } from 'react';
 import { Banner } from './Banner.tsx';
 import { Dialog } from './Dialog.tsx';
+import classes from './layout.module.css';
 import { useDiscardGuard } from './useDiscardGuard.ts';
 
 interface Props {
@@ -37,18 +38,21 @@ export function FormDialog({
       <form noValidate onSubmit={onSubmit}>
         <Stack gap="lg">
           {children}
-          <Banner tone="danger" text={form.formState.errors.root?.message} />
-          <Group>
-            {otherActions}
-            <Group ms="auto">
-              <Button variant="default" onClick={close}>
-                {common('cancel')}
-              </Button>
-              <Button type="submit" color={destructive ? 'danger' : 'accent'} loading={form.formState.isSubmitting}>
-                {submitLabel ?? common('save')}
-              </Button>
+          <Stack className={classes.footer} gap="sm">
+            {' '}
+            <Banner tone="danger" text={form.formState.errors.root?.message} />
+            <Group>
+              {otherActions}
+              <Group ms="auto">
+                <Button variant="default" onClick={close}>
+                  {common('cancel')}
+                </Button>
+                <Button type="submit" color={destructive ? 'danger' : 'accent'} loading={form.formState.isSubmitting}>
+                  {submitLabel ?? common('save')}
+                </Button>
+              </Group>
             </Group>
-          </Group>
+          </Stack>
         </Stack>
       </form>
     </Dialog>

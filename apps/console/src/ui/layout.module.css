@@ -18,6 +18,19 @@
     background: var(--surface);
   }
 }
+/* A long dialog's buttons and error stay in sight, unless a keyboard leaves little room. */
+.footer {
+  margin: calc(-1 * var(--mantine-spacing-lg));
+  margin-top: 0;
+  padding: var(--mantine-spacing-md) var(--mantine-spacing-lg);
+  border-top: var(--hairline);
+  background: var(--mantine-color-body);
+  @media (height >= 480px) {
+    position: sticky;
+    bottom: 0;
+    z-index: 3;
+  }
+}
 .split {
   display: flex;
   flex: 1;

@@ -37,8 +37,24 @@ a:focus-visible,
   font-size: var(--mantine-font-size-xs);
   line-height: var(--mantine-line-height-xs);
 }
+.mantine-Button-root {
+  height: auto;
+  min-height: var(--button-height);
+}
+/* A label that does not fit wraps between words. */
+.mantine-Button-label {
+  padding-block: 3px;
+  line-height: 1.15;
+  overflow-wrap: break-word;
+  white-space: normal;
+  word-break: keep-all;
+}
 .mantine-Button-section[data-position='left'] {
   margin-inline-end: 6px;
+}
+/* A field that gets the focus comes clear of the header and footer. */
+.mantine-Modal-content {
+  scroll-padding-block: 96px;
 }
 .mantine-Modal-title {
   font-size: var(--mantine-font-size-lg);
