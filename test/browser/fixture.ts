@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import type axe from 'axe-core';
 import type { Person } from '../world/person.ts';
 import { startWorld, type World, type WorldOptions } from '../world/world.ts';
 import { openAppAt, pages, type Look } from './open-app.ts';
@@ -57,15 +58,23 @@ export const test = base.extend<Fixtures>({
 });
 
 const axeSource = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
+const WCAG: axe.RunOptions = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  resultTypes: ['violations'],
+};
+
+/** The builder reaches into frames, but loads axe afresh at least twice a scan, which takes longer than scanning. */
+async function scan(page: Page) {
+  if (page.frames().length > 1) return new AxeBuilder({ page, axeSource }).options(WCAG).analyze();
+  if (await page.evaluate('!window.axe')) await page.evaluate(axeSource);
+  return page.evaluate<Pick<axe.AxeResults, 'violations'>>(
+    `axe.run(${JSON.stringify(WCAG)}).then(({ violations }) => ({ violations }))`,
+  );
+}
 
 /** Scans what the page shows now against WCAG 2.2 AA. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page, axeSource })
-    // The other mode opens a second page for each scan, which only frames need.
-    .setLegacyMode(page.frames().length === 1)
-    .options({ resultTypes: ['violations'] })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+  const { violations } = await scan(page);
   expect(
     violations.flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary }))),
   ).toEqual([]);
