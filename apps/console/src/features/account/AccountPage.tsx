@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { Page } from '../../ui/Page.tsx';
 import { ApiKeys } from '../api-keys/ApiKeys.tsx';
 import { DesktopNotifications } from '../devices/DesktopNotifications.tsx';
+import { download } from '../files/download.ts';
 import { FilesSection } from '../files/FilesSection.tsx';
 import { PolicyDialog } from '../sign-in/PolicyDialog.tsx';
 import { DeletionDialog } from './DeletionDialog.tsx';
@@ -14,8 +15,6 @@ import { Devices } from './Devices.tsx';
 import { Methods } from './Methods.tsx';
 import { Profile } from './Profile.tsx';
 import { SignOutButton } from './SignOutButton.tsx';
-
-const download = (href: string) => Object.assign(document.createElement('a'), { href, download: '' }).click();
 
 export function AccountPage() {
   const t = useAccountWords();

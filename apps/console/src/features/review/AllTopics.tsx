@@ -18,7 +18,8 @@ const Filter = z.object({ search: z.string(), status: TopicStatus }).partial();
 export function AllTopics() {
   const t = useReviewWords();
   const topicText = useTopicWords();
-  const [{ search = '', status }, narrow] = useAddressFilter(Filter);
+  const [asked, narrow] = useAddressFilter(Filter);
+  const { search = '', status } = asked;
   const filter = { status, search: useDebounced(search.trim()) };
   const query = useReviewTopics(filter);
   const listKey = JSON.stringify([filter, query.isPlaceholderData]);
@@ -26,7 +27,11 @@ export function AllTopics() {
   return (
     <>
       <Group wrap="nowrap">
-        <SearchInput label={topicText('search')} value={search} onChange={(typed) => narrow({ search: typed })} />
+        <SearchInput
+          label={topicText('search')}
+          value={search}
+          onChange={(typed) => narrow({ ...asked, search: typed })}
+        />
         <NativeSelect
           maw="40%"
           aria-label={t('status')}
@@ -35,7 +40,7 @@ export function AllTopics() {
             ...TopicStatus.options.map((value) => ({ value, label: topicText(value) })),
           ]}
           value={status ?? ''}
-          onChange={({ target }) => narrow({ status: TopicStatus.safeParse(target.value).data })}
+          onChange={({ target }) => narrow({ ...asked, status: TopicStatus.safeParse(target.value).data })}
         />
       </Group>
       <QueryState query={query}>

@@ -19,7 +19,8 @@ const Filter = z.object({ view: z.enum(VIEWS), search: z.string(), category: Top
 
 export function DiscoverPage() {
   const t = useTopicWords();
-  const [{ view = 'all', search = '', category }, narrow] = useAddressFilter(Filter);
+  const [asked, narrow] = useAddressFilter(Filter);
+  const { view = 'all', search = '', category } = asked;
   const [isJoining, joining] = useDisclosure();
 
   const filters = (
@@ -28,11 +29,11 @@ export function DiscoverPage() {
         aria-label={t('show')}
         data={VIEWS.map((value) => ({ value, label: t(value) }))}
         value={view}
-        onChange={(chosen) => narrow({ view: chosen })}
+        onChange={(chosen) => narrow({ ...asked, view: chosen })}
       />
       {view === 'all' && (
         <Group wrap="nowrap">
-          <SearchInput label={t('search')} value={search} onChange={(typed) => narrow({ search: typed })} />
+          <SearchInput label={t('search')} value={search} onChange={(typed) => narrow({ ...asked, search: typed })} />
           <NativeSelect
             w={116}
             aria-label={t('category')}
@@ -41,7 +42,7 @@ export function DiscoverPage() {
               ...TopicCategory.options.map((value) => ({ value, label: t(value) })),
             ]}
             value={category ?? ''}
-            onChange={({ target }) => narrow({ category: TopicCategory.safeParse(target.value).data })}
+            onChange={({ target }) => narrow({ ...asked, category: TopicCategory.safeParse(target.value).data })}
           />
         </Group>
       )}
