@@ -63,6 +63,10 @@ test('a post may come as a form, as text or as unlabelled JSON, and ignored fiel
     undefined,
     [expect.stringContaining('"channels"'), expect.stringContaining('"tags"')],
   ]);
+
+  const picture = '--b\r\nContent-Disposition: form-data; name="file"; filename="a.png"\r\n\r\n\x89PNG\xff\r\n--b--';
+  const { message } = await curl(Buffer.from(picture, 'latin1'), 'multipart/form-data; boundary=b');
+  expect(message).toContain('a post cannot carry');
 });
 
 test('a send time means the same however `date` printed it and curl sent it', async ({ world }) => {

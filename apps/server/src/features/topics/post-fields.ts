@@ -1,13 +1,25 @@
 import type { FastifyRequest } from 'fastify';
 import { NewPost } from '@multipush/contract/posts';
-import { parseInput } from '../../http/api-error.ts';
-import { readSendFields } from '../send/fields.ts';
+import { ApiError, invalidField, parseInput } from '../../http/api-error.ts';
+import { bodyBytes } from '../../http/body.ts';
+import { partsOf } from '../../http/multipart.ts';
+import { isOurField, readSendFields } from '../send/fields.ts';
 
 const MAX_WARNINGS = 10;
 
+/** A picture fails as text that is not UTF-8, which would not tell its sender what is wrong. */
+async function blameFile(request: FastifyRequest, error: unknown): Promise<never> {
+  if (error instanceof ApiError && error.code === 'invalid_encoding' && request.mediaType === 'multipart/form-data') {
+    for await (const { name, filename } of partsOf([bodyBytes(request)], request.headers['content-type'])) {
+      if (filename && !isOurField(name)) throw invalidField(name, 'is a file, which a post cannot carry: link to it');
+    }
+  }
+  throw error;
+}
+
 /** Reads a post as leniently as a send, and names what it had to ignore. */
 export async function readPost(request: FastifyRequest) {
-  const { fields, strays } = await readSendFields(request);
+  const { fields, strays } = await readSendFields(request).catch((error: unknown) => blameFile(request, error));
   const warnings = [...Object.keys(fields), ...strays.map(([name]) => name)]
     .filter((name) => name !== 'token' && !Object.hasOwn(NewPost.shape, name))
     .slice(0, MAX_WARNINGS)
