@@ -43,7 +43,7 @@ export const useTeamWords = defineWords('teams', {
     replaceInvite: 'Replace invite code',
     replaceInviteHint: 'The old code and link stop working. Members stay.',
     replace: 'Replace',
-    inviteNewcomer: 'Invite someone with no account',
+    inviteNewcomer: 'Invite a new user',
     newcomerHint: 'This link creates one account in the team, within 7 days. It is not shown again.',
     tokensHint: 'Give a token to your monitor, and its alerts reach this team.',
     ladder: 'Escalation',

@@ -1,4 +1,4 @@
-import { Box, Group, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Box, Group, Stack, Text } from '@mantine/core';
 import { useAlertStats } from '@multipush/client/teams/use-alert-stats';
 import { useTeamWords } from '@multipush/client/teams/words';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -15,9 +15,9 @@ export function AlertStats() {
       {({ figures, weeks, noisiest }) => (
         <>
           <Section title={t('alertStats')} hint={t('mediansHint')}>
-            <SimpleGrid cols={3}>
+            <Group gap="sm">
               {figures.map(({ label, value }) => (
-                <Stack key={label} role="group" aria-label={label} gap={0} justify="space-between">
+                <Stack key={label} role="group" aria-label={label} gap={0} flex="auto">
                   <Text size="sm" c="dimmed">
                     {label}
                   </Text>
@@ -26,7 +26,7 @@ export function AlertStats() {
                   </Text>
                 </Stack>
               ))}
-            </SimpleGrid>
+            </Group>
             <Group grow align="end" gap={4} wrap="nowrap">
               {weeks.map(({ date, label, alerts, share, description }) => (
                 <Stack key={date} role="img" aria-label={description} align="center" gap={4}>
