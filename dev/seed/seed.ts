@@ -1,4 +1,5 @@
 import { cancelDeletion } from '@multipush/contract/account';
+import type { NewDevice } from '@multipush/contract/devices';
 import { signInWithCode, signOut } from '@multipush/contract/sign-in';
 import { createToken } from '@multipush/contract/tokens';
 import { commands } from '@multipush/server/admin/commands';
@@ -15,6 +16,12 @@ import { seedTopics } from './topics.ts';
 export const DEMO = 'demo@example.com';
 export const REVIEWER = 'reviewer@example.com';
 const EDITOR = 'editor@example.com';
+/** So that the demo's messages have rung somewhere. */
+const PHONE: NewDevice = {
+  name: 'Pixel 9',
+  platform: 'android',
+  push: { provider: 'fcm', token: 'demo', environment: 'production' },
+};
 
 export const signInOf = async ({ parts }: Service, address: string) => ({
   address,
@@ -33,10 +40,13 @@ export async function seed(service: Service, standIns: StandIns) {
     .where('subject', '=', DEMO)
     .executeTakeFirst());
 
-  const signIn = async (address: string) =>
-    createPerson(url, await createClient(url).call(signInWithCode, { body: await signInOf(service, address) }));
+  const signIn = async (address: string, device?: NewDevice) =>
+    createPerson(
+      url,
+      await createClient(url).call(signInWithCode, { body: { ...(await signInOf(service, address)), device } }),
+    );
 
-  const people = { demo: await signIn(DEMO), editor: await signIn(EDITOR), reviewer: await signIn(REVIEWER) };
+  const people = { demo: await signIn(DEMO, PHONE), editor: await signIn(EDITOR), reviewer: await signIn(REVIEWER) };
   const { demo } = people;
   // Trying out account deletion, or revoking every token, must not break the next start.
   if (demo.session.user.status === 'deleting') await demo.call(cancelDeletion);
