@@ -40,6 +40,7 @@ a:focus-visible,
 .mantine-Button-root {
   height: auto;
   min-height: var(--button-height);
+  align-content: center;
 }
 /* A label that does not fit wraps between words. */
 .mantine-Button-label {
