@@ -1,19 +1,13 @@
-import { Counter, Registry } from 'prom-client';
-
+/** What this process has done since it started. */
 export function createMetrics() {
-  const registry = new Registry();
+  const attempts: Record<string, Record<string, number>> = {};
   return {
-    registry,
-    sends: new Counter({
-      registers: [registry],
-      name: 'multipush_sends_accepted_total',
-      help: 'Sends that this process has accepted.',
-    }),
-    attempts: new Counter({
-      registers: [registry],
-      name: 'multipush_delivery_attempts_total',
-      help: 'Attempts that this process has made, by the status in which each left its delivery.',
-      labelNames: ['channel', 'status'],
-    }),
+    sends: 0,
+    /** By channel, and then by the status in which each left its delivery. */
+    attempts,
+    countAttempt({ channel, status }: { channel: string; status: string }) {
+      const byStatus = (attempts[channel] ??= {});
+      byStatus[status] = (byStatus[status] ?? 0) + 1;
+    },
   };
 }

@@ -43,7 +43,7 @@ export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now:
       slots.release(delivery);
     });
     const results = [delivery, ...(attempted.alongside ?? [])].map((each) => resultOf(each, attempted, clock.now()));
-    for (const { attempt, channel, status } of results) if (attempt) metrics.attempts.inc({ channel, status });
+    for (const result of results) if (result.attempt) metrics.countAttempt(result);
     if (mayBeAwaited) poll.wake();
     await record(results);
     // What waits for a pace is claimed only once its target has no call under way.

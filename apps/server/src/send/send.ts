@@ -119,7 +119,7 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
         const replies = sends.map(answer);
         await tx.commitWith(Promise.all([batch.store(), answers.save()]));
         isCommitted = true;
-        metrics.sends.inc(accepted);
+        metrics.sends += accepted;
         return replies;
       } finally {
         batch.finish(isCommitted);

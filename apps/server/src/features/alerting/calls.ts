@@ -62,7 +62,7 @@ export const endCall = ({ db, clock, metrics }: Pick<Core, 'db' | 'clock' | 'met
     await recordResults(tx, currentTime(clock), results);
     if (ending.kind !== 'delivered' && UNCONNECTED.has(ending.reason.code))
       await refundQuota(tx, 'VOICE', first.recipientId ?? first.userId);
-    for (const { channel, status } of results) metrics.attempts.inc({ channel, status });
+    for (const result of results) metrics.countAttempt(result);
   });
 
 function endingOf(report: CallReport, { placedAt }: PlacedCall, now: number) {
