@@ -1,10 +1,12 @@
 import { expect } from 'vitest';
 import { listAlerts, resolveAlert } from '@multipush/contract/alerts';
+import { listDeliveries } from '@multipush/contract/deliveries';
 import { listFiles } from '@multipush/contract/files';
 import { createHeartbeat, getPingKey, listHeartbeats } from '@multipush/contract/heartbeats';
 import { getMessage } from '@multipush/contract/inbox';
 import { createInvite, describeLink } from '@multipush/contract/links';
 import { listAccounts } from '@multipush/contract/operator';
+import { answerQuestion, getAnswer } from '@multipush/contract/questions';
 import { sendMessage } from '@multipush/contract/send';
 import * as routes from '@multipush/contract/teams';
 import { listTokens } from '@multipush/contract/tokens';
@@ -153,6 +155,7 @@ test('open alerts move with their source, and their end reaches whoever was page
   await ana.send({ title: 'Disk', key: 'disk', channels: ['app', 'webhook'], escalate });
   const taken = await ana.send({ title: 'Taken', escalate });
   await acknowledge(ana, taken);
+  const asked = await ana.send({ title: 'Deploy?', allowReply: true });
   await rung();
 
   await ana.call(routes.moveToken, { params: { id: ana.tokenId }, body: { teamId: team.id } });
@@ -170,6 +173,10 @@ test('open alerts move with their source, and their end reaches whoever was page
   await ana.script.call(resolveAlert, { params: taken });
   await fetch(job.url);
   expect([await openTo(ana), await openTo(cy)]).toEqual([[], []]);
+
+  await ana.call(answerQuestion, { params: asked, body: { text: 'Go' } });
+  expect((await ana.script.call(getAnswer, { params: asked })).answer.text).toBe('Go');
+  expect((await ana.script.call(listDeliveries, { params: asked })).items).toHaveLength(1);
 });
 
 test("an operator's invite admits into a team of theirs, and teams are not listed as people", async ({ world }) => {

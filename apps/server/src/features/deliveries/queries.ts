@@ -55,7 +55,7 @@ export async function withHistory(db: Db, query: ReturnType<typeof selectDeliver
   return deliveries.map((delivery) => ({ ...describeDelivery(delivery), history: historyOf(delivery.id) }));
 }
 
-/** With a `tokenId`, only a message that this token sent is found. */
+/** With a `tokenId`, only a message that this token sent is found, even from before it moved to a team. */
 export async function describeDeliveries(
   db: Db,
   { userId, tokenId, member }: Acting & { tokenId?: string },
@@ -70,7 +70,7 @@ export async function describeDeliveries(
     )
     .select(['title', 'priority', 'createdAt', 'topicId', 'readAt', 'fallback', 'fellBackAt', 'rule'])
     .select(alertWithId('messages.alertId').as('alert'))
-    .where((eb) => eb.and({ id: messageId, 'messages.userId': userId, tokenId }))
+    .where((eb) => eb.and(tokenId ? { id: messageId, tokenId } : { id: messageId, 'messages.userId': userId }))
     .where('deletedAt', 'is', null)
     .executeTakeFirstOrThrow(orFail('message_not_found'));
   return {

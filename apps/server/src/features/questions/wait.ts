@@ -15,7 +15,7 @@ async function findQuestion({ db, vault }: Needs, { userId, tokenId }: Caller, i
   if (scheduled && !asksQuestion(draftOf(vault, scheduled))) throw new ApiError('not_a_question');
   if (scheduled) return undefined;
 
-  const sent = db.selectFrom('messages').where((eb) => eb.and({ id, userId, tokenId }));
+  const sent = db.selectFrom('messages').where((eb) => eb.and({ id, tokenId }));
   const { question, deletedAt } = await (tokenId ? sent : messageInInbox(db, userId, id))
     .select(['question', 'deletedAt'])
     .executeTakeFirstOrThrow(orFail('message_not_found'));
