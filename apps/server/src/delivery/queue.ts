@@ -19,7 +19,7 @@ const IS_DUE = `due_at <= ${NOW} and cause <> 'broadcast'`;
 
 /** The unfinished deliveries of one alert to one target, of which only the first has a due time. */
 const lineOf = (alertId: string, target: string) =>
-  `deliveries where alert_id = ${alertId} and ${TARGET} = ${target} and position is not null`;
+  `deliveries where coalesce(alert_id, id) = ${alertId} and ${TARGET} = ${target} and position is not null`;
 const HAS_LATER = `exists (select from ${lineOf('d.alert_id', 'coalesce(d.target_id, d.user_id)')} and position > d.position)`;
 
 type InLine = Pick<Delivery, 'alertId' | 'targetId' | 'userId'>;
