@@ -42,8 +42,8 @@ test('however batches overlap, the items of one key run once each, in order, and
       if (endsBatch !== null) underway.splice(endsBatch, 1)[0]?.end();
       await nextTurn();
     }
-    while (underway.length > 0) {
-      underway.pop().end();
+    while (underway.length > 0 || ran.length < given.length) {
+      underway.pop()?.end();
       await nextTurn();
     }
 

@@ -1,4 +1,4 @@
-import { perTurn } from '../per-turn.ts';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isOutage } from './database.ts';
 
 interface Waiting<Item, Result> {
@@ -10,8 +10,10 @@ interface Waiting<Item, Result> {
 
 /** Few enough for one live notice to name all their users. */
 const MAX_SIZE = 128;
-/** Each batch has a cost of its own, so one that is smaller than this does better to wait and grow. */
-const WORTH_OVERLAPPING = 20;
+/** Each batch has a cost of its own, so a smaller one does better to wait for those under way, and grow. */
+export const WORTH_A_BATCH = 20;
+/** With none under way, a batch still grows for as long as items keep coming, up to this. */
+const GROWTH = { size: 30, ms: 10 };
 const MAX_UNDERWAY = 3;
 
 /**
@@ -25,7 +27,10 @@ export function createBatcher<Item, Result>(
 ) {
   let queue: Waiting<Item, Result>[] = [];
   let underway = 0;
+  let isGrowing = false;
   const busyKeys = new Set<unknown>();
+
+  const enough = () => (underway > 0 ? WORTH_A_BATCH : GROWTH.size);
 
   async function settle(batch: Waiting<Item, Result>[]) {
     try {
@@ -44,33 +49,46 @@ export function createBatcher<Item, Result>(
 
   function takeBatch() {
     if (underway === 0) return queue.splice(0, MAX_SIZE);
-    if (!keyOf || underway === MAX_UNDERWAY || queue.length < WORTH_OVERLAPPING) return [];
+    if (!keyOf || underway === MAX_UNDERWAY || queue.length < WORTH_A_BATCH) return [];
 
     const free: typeof queue = [];
     const rest: typeof queue = [];
     for (const waiting of queue) (free.length < MAX_SIZE && !busyKeys.has(waiting.key) ? free : rest).push(waiting);
-    if (free.length < WORTH_OVERLAPPING) return [];
+    if (free.length < WORTH_A_BATCH) return [];
     queue = rest;
     return free;
   }
 
-  async function runBatches() {
-    for (let batch = takeBatch(); batch.length > 0; batch = takeBatch()) {
-      underway++;
-      for (const { key } of batch) busyKeys.add(key);
-      await settle(batch);
-      for (const { key } of batch) busyKeys.delete(key);
-      underway--;
-    }
+  async function runBatch(batch: typeof queue) {
+    underway++;
+    for (const { key } of batch) busyKeys.add(key);
+    await settle(batch);
+    for (const { key } of batch) busyKeys.delete(key);
+    underway--;
+    if (!isGrowing) void startOnceGrown();
   }
 
-  const runAtEndOfTurn = perTurn<void>(() => void runBatches());
+  function start() {
+    for (let batch = takeBatch(); batch.length > 0; batch = takeBatch()) void runBatch(batch);
+  }
+
+  async function startOnceGrown() {
+    isGrowing = true;
+    const end = performance.now() + GROWTH.ms;
+    // A request that has arrived takes two turns of the event loop to get here.
+    for (let calmTurns = 0; calmTurns < 2 && queue.length < enough() && performance.now() < end;) {
+      const size = queue.length;
+      await nextTurn();
+      calmTurns = queue.length > size ? 0 : calmTurns + 1;
+    }
+    isGrowing = false;
+    start();
+  }
 
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
       queue.push({ item, key: keyOf?.(item), resolve, reject });
-      // The database can start on these while the rest of this turn's items are on their way here.
-      if (keyOf && queue.length % WORTH_OVERLAPPING === 0) void runBatches();
-      runAtEndOfTurn();
+      if (queue.length % enough() === 0) start();
+      else if (!isGrowing) void startOnceGrown();
     });
 }

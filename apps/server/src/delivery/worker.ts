@@ -1,4 +1,4 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 import type { Reason } from '@multipush/contract/reasons';
 import type { Core } from '../core.ts';
 import { createBatcher } from '../db/batcher.ts';
@@ -95,6 +95,10 @@ export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now:
       return hasRoom;
     },
     release: slots.release,
-    deliver: (claim: Claim) => background.run('delivering', deliver(claim, false)),
+    /** Their senders are answered first. */
+    deliver(claims: Claim[]) {
+      const startAll = () => claims.forEach((claim) => background.run('delivering', deliver(claim, false)));
+      if (claims.length > 0) background.run('delivering', nextTurn().then(startAll));
+    },
   };
 }

@@ -4,11 +4,11 @@ import { limits } from '@multipush/contract/limits';
 import type { Core } from '../core.ts';
 import { basePathOf } from '../settings/environment.ts';
 import { MINUTE } from '../outside/clock.ts';
-import { perTurn } from '../per-turn.ts';
 import { ApiError } from './api-error.ts';
 import { answerBrowsers } from './browsers.ts';
 import { drainOnClose } from './drain.ts';
 import { refuse, refuseUnparsedRequest, toApiError } from './errors.ts';
+import { inGroups } from './in-groups.ts';
 import { mendPath } from './path.ts';
 import { leaveBodiesUnread } from './receive.ts';
 
@@ -58,9 +58,7 @@ export function createApp({ settings, log, report, noteRefusal }: Needs) {
   );
 
   app.addHook('onRequest', answerBrowsers);
-  // Requests that arrive together then take each step together, while its code is in the processor's cache.
-  const joinOthers = perTurn<() => void>((held) => held.forEach((goOn) => goOn()));
-  app.addHook('onRequest', (_request, _reply, goOn) => joinOthers(goOn));
+  app.addHook('onRequest', inGroups());
   drainOnClose(app);
 
   if (log.isLevelEnabled('debug')) {

@@ -206,10 +206,12 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
 
     /** Hands the worker its claims, or gives their slots back. */
     finish(isCommitted: boolean) {
+      const stored = [];
       for (const [{ waitsFor }, claim] of claims) {
-        if (isCommitted && waitsFor === 'result') worker?.deliver(claim);
+        if (isCommitted && waitsFor === 'result') stored.push(claim);
         else worker?.release(claim.delivery);
       }
+      worker?.deliver(stored);
       if (deliveries.some(({ waitsFor }) => waitsFor && waitsFor !== 'result')) worker?.wake();
     },
   };
