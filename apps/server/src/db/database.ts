@@ -55,10 +55,6 @@ function createPool(url: string, log: Logger, config: pg.PoolConfig, session: Re
 
 const statementNames = new LRUCache<string, string>({ max: 500, memoMethod: (text) => hash('sha1', text) });
 
-/** pg holds on to a result until the next full collection, so a download's pieces would pile up. A script gives a list. */
-const takeRows = (result: pg.QueryResult) =>
-  Array.isArray(result) ? result : { ...result, rows: result.rows.splice(0) };
-
 const IN_FAILED_TRANSACTION = '25P02';
 
 /** A connection that has met an outage is closed, as it may be to a server that has since become a standby. */
@@ -75,11 +71,17 @@ async function borrow(pool: pg.Pool, isPrepared: boolean) {
   }
 
   return {
-    query: (text: string, values?: readonly unknown[]) =>
-      client
-        .query(isPrepared && values ? { name: statementNames.memo(text), text } : text, values as unknown[])
-        .then(takeRows)
-        .catch(fail),
+    query(text: string, values?: readonly unknown[]) {
+      const sent = values?.slice();
+      return client
+        .query(isPrepared && sent ? { name: statementNames.memo(text), text } : text, sent)
+        .then((result) => {
+          // pg holds on to a query until the next full collection, so its values and rows would pile up.
+          sent?.splice(0);
+          // A migration's several statements give a list.
+          return Array.isArray(result) ? result : { ...result, rows: result.rows.splice(0) };
+        }, fail);
+    },
     release: () => client.release(isSuspect),
     /** What is sent before the next tick goes in one write, which wakes the database once. */
     gatherWrites() {

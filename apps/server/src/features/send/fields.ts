@@ -33,11 +33,10 @@ const word: Reader = (value, name) => trimmed(value, name)?.toLowerCase();
 const list = (value: unknown) =>
   [unpacked(value)]
     .flat()
-    .values()
-    .flatMap((item) => asText(item ?? '').matchAll(/[^,，;\s][^,，;]*/g))
-    .map(([name]) => name)
-    .take(Math.max(limits.targetsPerSend, tagLimits.perMessage) + 1)
-    .toArray();
+    .map((item) => `,${asText(item ?? '')}`)
+    .join('')
+    .split(/[,，;][,，;\s]*/, Math.max(limits.targetsPerSend, tagLimits.perMessage) + 2)
+    .filter(Boolean);
 
 const map: Reader = (value) => {
   const record = unpacked(value);

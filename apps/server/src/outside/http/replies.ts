@@ -8,11 +8,13 @@ import type { HttpReply } from './http.ts';
 
 const LONGEST_WAIT = HOUR;
 const LONGEST_PROVIDER_TEXT = 200;
+const LARGE_INTEGER = /(?<!["\d])\d{16}/;
 
 /** The body, if it is JSON of this shape. An integer that a number cannot hold exactly is given as a string. */
 export function readJson<Schema extends z.ZodType>(reply: Pick<HttpReply, 'text'>, schema: Schema) {
   try {
-    return schema.safeParse(JSON.parse(reply.text, keepLargeIntegers)).data;
+    return schema.safeParse(JSON.parse(reply.text, LARGE_INTEGER.test(reply.text) ? keepLargeIntegers : undefined))
+      .data;
   } catch {
     return undefined;
   }
