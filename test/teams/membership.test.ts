@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { expect } from 'vitest';
 import { listAlerts, resolveAlert } from '@multipush/contract/alerts';
 import { listDeliveries } from '@multipush/contract/deliveries';
@@ -140,6 +141,19 @@ test("a token and a heartbeat move to a team with their addresses, and outlive t
   await ana.send({ title: 'Still sending' });
   expect((await fetch(job.url)).status).toBe(200);
   expect(await titlesOf(cy)).toEqual(['Still sending', 'Later', 'Theirs']);
+});
+
+test('the only admin is not erased before their team has another', async ({ world }) => {
+  const { ana, bo, team } = await setUpTeam(world, null);
+  const holder = new pg.Client(world.environment.DATABASE_URL);
+  await holder.connect();
+  await holder.query(`begin; select from inboxes where user_id = '${bo.id}' for update`);
+  await closeAccount(world, ana);
+  await world.advance({ days: 7 });
+  let minutes = 0;
+  await passMinutesUntil(world, () => ++minutes > 5).finally(() => holder.end());
+  await waitForPurge(world, ana.id);
+  expect((await team.seenBy(bo)).role).toBe('admin');
 });
 
 test('open alerts move with their source, and their end reaches whoever was paged before', async ({ world }) => {

@@ -5,6 +5,7 @@ import { signInWithCode } from '@multipush/contract/sign-in';
 import { commands } from '@multipush/server/admin/commands';
 import { statement } from '@multipush/server/db/database';
 import { selectUsersWithDueSends } from '@multipush/server/features/scheduled/scheduler';
+import { selectDueUpkeep } from '@multipush/server/features/teams/upkeep';
 import type { BuiltPages } from '@multipush/server/http/pages';
 import { createLog } from '@multipush/server/log';
 import { DAY, HOUR, MINUTE, SECOND } from '@multipush/server/outside/clock';
@@ -108,12 +109,17 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
     const dueQueues = () => selectDueQueues(all[0]!.db, new Date(now()));
     const isDue = async (select: typeof selectUsersWithDueSends) =>
       (await select(all[0]!.db, new Date(now()))).length > 0;
+    function run(polls: Service['polls']) {
+      for (const poll of polls) poll.wake();
+      return Promise.all(all.map(({ background }) => background.finish()));
+    }
     let due = await dueQueues();
     // A delivery that fails leads to a follow-up, and that to other deliveries.
     do {
       await Promise.all(all.flatMap(({ jobs }) => due.map(({ name }) => jobs.boss.drain(name))));
-      for (const { polls } of services) for (const poll of polls) poll.wake();
-      await Promise.all(all.map(({ background }) => background.finish()));
+      await run(services.flatMap(({ polls }) => polls));
+      // A poll passes over a team that another has locked.
+      if (await isDue(selectDueUpkeep)) for (const poll of services[0]!.polls) await run([poll]);
       due = await dueQueues();
     } while (due.length > 0 || (await isDue(selectDueFollowUps)) || (await isDue(selectUsersWithDueSends)));
   }

@@ -57,8 +57,13 @@ async function eraseStrayMessages(db: Db, userId: string) {
   return strays.length;
 }
 
+/** Their teams must first have passed on their role and their shifts. */
 const selectDue = ({ db, clock }: Pick<AccountParts, 'db' | 'clock'>) =>
-  db.selectFrom('users').select('id').where('purgeAt', '<=', currentDate(clock));
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('purgeAt', '<=', currentDate(clock))
+    .where('id', 'not in', db.selectFrom('teamDepartures').select('userId'));
 
 /** The user's row goes last, so a purge that is cut short is taken up again. */
 async function purge(parts: Needs, userId: string) {

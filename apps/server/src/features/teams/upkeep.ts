@@ -12,7 +12,7 @@ interface Due {
   isMember: boolean;
 }
 
-const selectDue = statement<Due>(`
+export const selectDueUpkeep = statement<Due>(`
   select team_id, user_id, role is not null as is_member from team_departures left join team_members using (team_id, user_id)
   union all
   select id, null, false from teams where due_at <= $1`);
@@ -32,7 +32,7 @@ export function createUpkeep(needs: TeamNeeds & Pick<Parts, 'preparedDb' | 'back
 
   return background.poll('keeping teams up', SECOND, async () => {
     let didWork = false;
-    for (const due of await selectDue(preparedDb, currentTime(clock))) {
+    for (const due of await selectDueUpkeep(preparedDb, currentTime(clock))) {
       if (!(await takeStep(due).catch((error) => report(error, 'keeping a team up')))) continue;
       didWork = true;
       worker.wake();
