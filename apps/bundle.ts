@@ -24,6 +24,8 @@ await build({
   output: {
     dir: 'dist/apps/server/src',
     sourcemap: true,
+    // Node checks on each use of a top-level const that it has been set.
+    topLevelVar: true,
     // A process never gives back the memory in which it parsed its largest file.
     codeSplitting: { groups: LARGEST_LIBRARIES.map((name) => ({ name, test: `node_modules.${name}[\\\\/]` })) },
     // The maps keep the comments, with the libraries' licences.

@@ -7,15 +7,16 @@ export const fitsIn = (value: string, characters: number) =>
 
 // oxlint-disable no-control-regex
 /** Any but tab, line feed and carriage return. */
-const controlCharacter = /[\x00-\x08\x0b\x0c\x0e-\x1f\x7f]/;
+const CONTROLS = String.raw`\x00-\x08\x0b\x0c\x0e-\x1f\x7f`;
 /** For colour, cursor and title. */
 const terminalSequence = /\x1b(?:\[[0-?]*[ -/]*[@-~]|\][^\x07\x1b]*(?:\x07|\x1b\\)|[()][0-9A-B])/;
 // oxlint-enable no-control-regex
-const terminalNoise = new RegExp(`${terminalSequence.source}|${controlCharacter.source}`, 'g');
+const terminalNoise = new RegExp(`${terminalSequence.source}|[${CONTROLS}]`, 'g');
+const withoutControls = new RegExp(`^[^${CONTROLS}]*$`);
 
 /** Text as a person would see it in a terminal, which is also text that PostgreSQL can store. */
 export const printable = (value: string) =>
-  (controlCharacter.test(value) ? value.replace(terminalNoise, '') : value).toWellFormed();
+  (withoutControls.test(value) ? value : value.replace(terminalNoise, '')).toWellFormed();
 
 export const singleLine = (value: string) => printable(value).replace(/\s+/g, ' ').trim();
 
