@@ -107,7 +107,7 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
   async function deliverDue() {
     const all = services.map(({ parts }) => parts);
     const dueQueues = () => selectDueQueues(all[0]!.db, new Date(now()));
-    const isDue = async (select: typeof selectUsersWithDueSends) =>
+    const isDue = async (select: ReturnType<typeof statement<object>>) =>
       (await select(all[0]!.db, new Date(now()))).length > 0;
     function run(polls: Service['polls']) {
       for (const poll of polls) poll.wake();
