@@ -27,6 +27,10 @@ a:focus-visible,
   text-transform: none;
   cursor: inherit;
 }
+.mantine-Input-input:placeholder-shown {
+  text-overflow: ellipsis;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 4px;
   font-weight: 600;

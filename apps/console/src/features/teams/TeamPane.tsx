@@ -79,11 +79,13 @@ export function TeamPane({ team }: { team: Team }) {
             {exporting.label}
           </Button>
         </IfMayChange>
-        {exits.map(({ label, act, isPending }) => (
-          <Button key={label} variant="light" color="danger" loading={isPending} onClick={act}>
-            {label}
-          </Button>
-        ))}
+        <Group>
+          {exits.map(({ label, act, isPending }) => (
+            <Button key={label} variant="light" color="danger" loading={isPending} onClick={act}>
+              {label}
+            </Button>
+          ))}
+        </Group>
       </Group>
       {isRenaming && <TeamDialog team={team} onClose={() => setRenaming(false)} />}
     </Detail>
