@@ -14,6 +14,7 @@ export const clawbot: Syntax = {
   escape,
   italic: undefined,
   image: undefined,
+  lacksPlainText: true,
   headings: 4,
   tables: Infinity,
 };

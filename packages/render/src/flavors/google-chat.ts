@@ -13,4 +13,5 @@ export const googleChat: Syntax = {
   address: (url) => `<${url}|${url}>`,
   code: (code) => between('`')(widen(/`/g)(code)),
   codeBlock: fixedFence,
+  lacksPlainText: true,
 };

@@ -1,4 +1,5 @@
-import { type Element, element, holdsBlock, isElement, isHeading, type Node, rowsOf } from '../tree.ts';
+import { isWidened } from '../flavors/common-mark.ts';
+import { type Element, element, holdsBlock, isElement, isHeading, type Node, rowsOf, textOf } from '../tree.ts';
 import { writeLine, writeLines, writeParagraph } from './inline.ts';
 import type { Writer } from './runs.ts';
 import { headingsOf, tableAsLines, writePipeTable } from './tables.ts';
@@ -45,6 +46,14 @@ function writeCode({ children }: Element, context: Context): string {
   return code && (context.syntax.codeBlock?.(code) ?? writeParagraph([code], context));
 }
 
+/** Inline code cannot hold a backtick. Where a provider has no escape either, only a block of code keeps the signs. */
+function writeExactParagraph(paragraph: Element, context: Context): string {
+  const written = writeParagraph(paragraph.children, context);
+  if (!context.syntax.lacksPlainText) return written;
+  const text = textOf(paragraph);
+  return text.includes('`') && isWidened(written, text) ? writeCode(paragraph, context) : written;
+}
+
 function tableBlocks(table: Element, context: Context): Block[] {
   const rows = rowsOf(table);
   const isGrid = headingsOf(rows) !== undefined;
@@ -61,7 +70,7 @@ function elementBlocks(node: Element, context: Context): Block[] {
   if (isHeading(node.tag)) return [{ text: writeHeading(node, context) }];
   switch (node.tag) {
     case 'p':
-      return [{ text: writeParagraph(node.children, context) }];
+      return [{ text: writeExactParagraph(node, context) }];
     case 'ul':
     case 'ol':
       return [{ text: writeList(node, context), kind: 'list' }];

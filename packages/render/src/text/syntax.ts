@@ -32,6 +32,8 @@ export type Syntax = {
   address?: Wrap;
   code?: Wrap;
   codeBlock?: Wrap;
+  /** The provider has no plain type of message, to fall back on where this markup would change a sign. */
+  lacksPlainText?: true;
 
   /** Headings down to this level are written with `#`, and the rest in bold. */
   headings?: number;
