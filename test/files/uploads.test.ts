@@ -108,6 +108,7 @@ test.for<[string, string, (token: string) => unknown[]]>([
   ],
   ['curl --data-binary', 'attachment.png', (token) => [`/api/send?token=${token}`, shot, AS_CURL]],
   ['curl -T', '图.png', (token) => [`/api/send?token=${token}&filename=图.png`, shot, {}, 'PUT']],
+  ['curl -T to a path that ends in a slash', '图.png', (token) => [`/api/send/图.png?token=${token}`, shot, {}, 'PUT']],
   ['curl -T to ntfy', 'attachment.png', (token) => [`/ntfy/${token}`, shot, {}, 'PUT']],
   ["ntfy's Filename", 'door.png', (token) => [`/ntfy/${token}`, shot, { Filename: 'C:\\cam\\door.png' }]],
   [

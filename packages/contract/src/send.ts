@@ -138,6 +138,14 @@ export const sendByPut = route({
   description: 'The same as the POST, for `curl -T FILE`.',
 });
 
+export const sendFile = route({
+  ...sendByPut,
+  path: `${sendMessage.path}/:filename`,
+  summary: 'Send a file with PUT',
+  description: 'For `curl -T FILE URL/api/send/`, which adds the name. The body is attached under it.',
+  params: z.object({ filename: z.string() }),
+});
+
 export const sendByQuery = route({
   method: 'GET',
   path: sendMessage.path,

@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { sendByPut, sendByQuery, sendMessage, SendRequest } from '@multipush/contract/send';
+import { sendByPut, sendByQuery, sendFile, sendMessage, SendRequest } from '@multipush/contract/send';
 import type { FileHandle } from '../../files/handles.ts';
 import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
@@ -69,5 +69,6 @@ export function addSend(api: Api, parts: Needs) {
     return { id: sent.id, deliveries, sendAt: sent.sendAt, warnings: warnings.length > 0 ? warnings : undefined };
   }
 
-  for (const route of [sendMessage, sendByPut, sendByQuery]) api.raw(route, answer, { leavesBodyUnread: true });
+  for (const route of [sendMessage, sendByPut, sendFile, sendByQuery])
+    api.raw(route, answer, { leavesBodyUnread: true });
 }

@@ -70,7 +70,8 @@ export async function readUpload(request: FastifyRequest, upload: Upload, sender
   const { opening, chunks } = await openBody(request, sender.userId, isMultipart ? 1 : OPENING_BYTES);
   if (isMultipart) return { kind: 'form', fields: await readParts(request, chunks, upload, sender) };
 
-  const label = { name: readQuery(request).filename?.toString() || undefined, type: request.headers['content-type'] };
+  const { filename } = request.params as { filename?: string };
+  const label = { name: readQuery(request).filename?.toString() || filename, type: request.headers['content-type'] };
   if (sender.userId && opening.length > 0 && (label.name || isOnlyAFile(opening, label))) {
     await upload.add(sender.userId, label, chunks);
     return { kind: 'form', fields: {} };
