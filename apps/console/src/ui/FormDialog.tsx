@@ -39,7 +39,6 @@ export function FormDialog({
         <Stack gap="lg">
           {children}
           <Stack className={classes.footer} gap="sm">
-            {' '}
             <Banner tone="danger" text={form.formState.errors.root?.message} />
             <Group>
               {otherActions}

@@ -105,7 +105,6 @@ function PhoneStep() {
       {(hasPhone === false || wantsAnother) && <PairPhone onPaired={another.close} />}
       <RingMyPhone />
       <Group gap={0}>
-        {' '}
         {hasPhone && !wantsAnother && (
           <Button variant="subtle" onClick={another.open}>
             {t('pairAnother')}
