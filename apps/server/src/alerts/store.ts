@@ -27,21 +27,21 @@ const TYPES: Record<Exclude<keyof Alert, 'events' | 'holderName'> | 'dueAt' | 'o
   paged: 'jsonb',
   steps: 'jsonb',
   rule: 'jsonb',
-  firedAt: 'time',
-  occurredAt: 'time',
-  ladderAt: 'time',
-  steppedAt: 'time',
-  remindAt: 'time',
-  snoozedUntil: 'time',
-  acknowledgedAt: 'time',
+  firedAt: 'timestamptz',
+  occurredAt: 'timestamptz',
+  ladderAt: 'timestamptz',
+  steppedAt: 'timestamptz',
+  remindAt: 'timestamptz',
+  snoozedUntil: 'timestamptz',
+  acknowledgedAt: 'timestamptz',
   acknowledgedBy: 'uuid',
-  resolvedAt: 'time',
+  resolvedAt: 'timestamptz',
   handedTo: 'uuid',
   handoverNote: 'text',
-  heldUntil: 'time',
-  endsAt: 'time',
-  dueAt: 'time',
-  openUntil: 'time',
+  heldUntil: 'timestamptz',
+  endsAt: 'timestamptz',
+  dueAt: 'timestamptz',
+  openUntil: 'timestamptz',
 };
 
 const each = (write: (field: string, column: string, type: string) => string) =>
@@ -50,7 +50,7 @@ const each = (write: (field: string, column: string, type: string) => string) =>
     .join(', ');
 
 const COLUMNS = each((field, column, type) =>
-  type === 'time' ? `round(date_part('epoch', a.${column}) * 1000) as ${field}` : `a.${column} as ${field}`,
+  type === 'timestamptz' ? `round(date_part('epoch', a.${column}) * 1000) as ${field}` : `a.${column} as ${field}`,
 );
 
 const FIELDS = `${COLUMNS},
@@ -70,7 +70,7 @@ export const findAlertsByKey = jsonStatement<ListedAlert>(`
   select ${COLUMNS},
     array (select user_id from inbox_entries where message_id = a.message_id and state = 'listed' and read_at is null)
       as "unreadBy"
-  from unnest($1::uuid[], $2::text[]) as wanted (source_id, key) join alerts a using (source_id, key)`);
+  from rows($1) as wanted ("sourceId" uuid, key text) join alerts a on source_id = "sourceId" and a.key = wanted.key`);
 
 export const findDueAlerts = jsonStatement<Alert>(
   `select ${FIELDS} from alerts a where user_id = $1 and due_at <= $2 order by due_at limit 100`,
@@ -82,11 +82,11 @@ export const findOpenAlerts = jsonStatement<Alert>(
 
 const save = statement(`
   with alert as materialized (
-    select * from jsonb_to_recordset($2) as alert (
-      ${each((field, _column, type) => `${field} ${type === 'time' ? 'float' : type}`)}, events jsonb)
+    select * from rows($2) as alert (
+      ${each((field, _column, type) => `${field} ${type}`)}, events jsonb)
   ), saved as (
     insert into alerts (${each((_field, column) => column)})
-    select ${each((field, _column, type) => (type === 'time' ? `to_timestamp(${field} / 1000)` : field))} from alert
+    select ${each((field) => field)} from alert
     on conflict (id) do update set ${each((_field, column) => `${column} = excluded.${column}`)}
   ), noted as (
     insert into alert_events (alert_id, created_at, message_id, kind, user_id, via, to_user_id, note)
@@ -101,15 +101,17 @@ function openUntilOf({ isTracked, state, members, snoozedUntil, occurredAt, ackn
   return state === 'firing' || members || snoozedUntil ? 'infinity' : Math.max(occurredAt, acknowledgedAt ?? 0) + LAPSE;
 }
 
-const earliest = (...times: (number | null | undefined)[]) => Math.min(...times.map((time) => time ?? Infinity));
+function earliest(...times: (number | null | undefined)[]) {
+  const first = Math.min(...times.map((time) => time ?? Infinity));
+  return Number.isFinite(first) ? first : null;
+}
 
 const dueTimeOf = (alert: Alert) =>
   earliest(alert.endsAt, alert.heldUntil ?? earliest(nextStepTime(alert), alert.snoozedUntil, alert.remindAt));
 
 export function saveAlerts(tx: Connection, now: string, alerts: Alert[]) {
-  // JSON writes Infinity as null.
   const rows = alerts.map((alert) => Object.assign(alert, { dueAt: dueTimeOf(alert), openUntil: openUntilOf(alert) }));
-  return save(tx, now, JSON.stringify(rows));
+  return save(tx, now, rows);
 }
 
 /** For a change that brings no new message: the inbox rows that show these alerts are reported again. */

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../outside/clock.ts';
+import { expandRows } from './rows.ts';
 import type { Tables } from './tables.ts';
 
 /** The pool, or a transaction on it. */
@@ -155,9 +156,10 @@ export function openPreparedDatabase(url: string, log: Logger, max = 4) {
 
 /** A statement written as plain SQL. Its columns come back in camel case, except in a pipeline. */
 export function statement<Row = never>(text: string) {
-  const compiled = CompiledQuery.raw(text);
-  return async (db: Connection, ...parameters: unknown[]) =>
-    (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
+  const expanded = expandRows(text);
+  const compiled = CompiledQuery.raw(expanded.sql);
+  return async (db: Connection, ...given: unknown[]) =>
+    (await db.executeQuery<Row>({ ...compiled, parameters: expanded.encode(given) })).rows;
 }
 
 /** Its rows travel as one JSON value, which Node reads much faster than columns. Names stay as written, and times are text. */

@@ -53,7 +53,7 @@ const lockPaces = jsonStatement<{ key: string; calls: Calls; heldUntil: string |
 );
 
 const saveCalls = statement(
-  'update paces set calls = new.calls from json_to_recordset($1) as new (key text, calls json) where paces.key = new.key',
+  'update paces set calls = new.calls from rows($1) as new (key text, calls json) where paces.key = new.key',
 );
 
 const hold = statement(
@@ -74,7 +74,7 @@ const countCall = ({ preparedDb, clock }: Needs, paces: Pace[], caller: Caller) 
       return { key, roomAt, calls: [...recent, ...made] };
     });
     const waitMs = Math.max(0, ...windows.map(({ roomAt }) => roomAt - now));
-    await tx.commitWith(waitMs === 0 && saveCalls(tx, JSON.stringify(windows)));
+    await tx.commitWith(waitMs === 0 && saveCalls(tx, windows));
     return waitMs;
   });
 

@@ -34,7 +34,7 @@ const hurryLines = statement(`
     is_outdated = true,
     loudness = greatest(d.loudness, n.loudness),
     due_at = case when waits_for = 'pace' or waits_for = 'retry' and not is_outdated then ${NOW} else due_at end
-  from jsonb_to_recordset($2) as n ("alertId" uuid, "targetId" uuid, "userId" uuid, loudness int), lateral (
+  from rows($2) as n ("alertId" uuid, "targetId" uuid, "userId" uuid, loudness int), lateral (
     select id from ${lineOf('n."alertId"', 'coalesce(n."targetId", n."userId")')}
     order by position limit 1 for no key update
   ) as first
@@ -46,7 +46,7 @@ const ENTERING = `
       case waits_for when 'slot' then ${NOW} when 'result' then ${LEASE_END} end as due_at,
       case when waits_for is not null and "alertId" is not null then nextval('delivery_positions') end as position,
       (waits_for is not distinct from 'result')::int as claims
-    from jsonb_to_recordset($2) as n (
+    from rows($2) as n (
       id uuid, "messageId" uuid, "userId" uuid, "targetId" uuid, "alertId" uuid, channel text, "instanceCode" text,
       cause text, status text, error jsonb, note jsonb, loudness int, "waitsFor" text, "isNotice" boolean,
       "isPage" boolean, "isOutdated" boolean, "needsFollowUp" boolean, "followsDefault" boolean, "recipientId" uuid
@@ -103,8 +103,8 @@ function enter(write: ReturnType<typeof inserting>) {
       lastInLine.set(lineName(delivery), delivery);
     }
     return Promise.all([
-      lastInLine.size > 0 && hurryLines(tx, now, JSON.stringify([...lastInLine.values()].sort(byLine))),
-      deliveries.length + parameters.length > 0 ? write(tx, now, JSON.stringify(deliveries), ...parameters) : [],
+      lastInLine.size > 0 && hurryLines(tx, now, [...lastInLine.values()].sort(byLine)),
+      deliveries.length + parameters.length > 0 ? write(tx, now, deliveries, ...parameters) : [],
     ]).then(([, behind]) => {
       const ids = new Set(behind.map(({ id }) => id));
       if (ids.size > 0) for (const delivery of deliveries) if (ids.has(delivery.id)) delivery.waitsFor = 'earlier';
@@ -126,7 +126,7 @@ export const retryAtOnce = statement(`
   update deliveries set waits_for = 'slot', due_at = ${NOW}, attempts = 0, updated_at = ${NOW} where id = $2`);
 
 const selectOvertaken = jsonStatement<{ id: string }>(`
-  select id from json_to_recordset($1) as n (id uuid, "messageId" uuid, "alertId" uuid, "targetId" uuid, "userId" uuid)
+  select id from rows($1) as n (id uuid, "messageId" uuid, "alertId" uuid, "targetId" uuid, "userId" uuid)
   where exists (
     select from deliveries later
     where alert_id = "alertId" and later.id > "messageId" and message_id > "messageId"
@@ -134,7 +134,7 @@ const selectOvertaken = jsonStatement<{ id: string }>(`
 
 /** For deliveries that start late: ends those whose target already has, or is about to get, a newer message. */
 export async function supersedeOvertaken(tx: Connection, deliveries: NewDelivery[]) {
-  const overtaken = new Set((await selectOvertaken(tx, JSON.stringify(deliveries))).map(({ id }) => id));
+  const overtaken = new Set((await selectOvertaken(tx, deliveries)).map(({ id }) => id));
   const superseded = { status: 'failed', error: { code: 'superseded' }, waitsFor: undefined } as const;
   return deliveries.map((each): NewDelivery =>
     each.waitsFor && overtaken.has(each.id) ? { ...each, ...superseded } : each,
@@ -289,7 +289,7 @@ const record = statement(`
       failing_since = r."failingSince", needs_follow_up = needs_follow_up or r."needsFollowUp" is true,
       provider_message_id = r."providerMessageId", pushed_devices = r."pushedDevices",
       updated_at = case d.status when 'failed' then updated_at else ${NOW} end
-    from jsonb_to_recordset($2) as r (
+    from rows($2) as r (
       id uuid, claim int, status text, attempts int, error jsonb, note jsonb, "waitsFor" text, "dueAt" timestamptz,
       "isOutdated" boolean, "failingSince" timestamptz, "needsFollowUp" boolean, "providerMessageId" text,
       "pushedDevices" uuid[], attempt jsonb)
@@ -309,7 +309,7 @@ const advanceLines = statement(`
   update deliveries d set
     waits_for = 'slot', due_at = ${NOW}, loudness = greatest(d.loudness, r.loudness), failing_since = r."failingSince",
     is_outdated = ${HAS_LATER}
-  from jsonb_to_recordset($2) as r ("alertId" uuid, "targetId" uuid, "userId" uuid, loudness int, "failingSince" timestamptz),
+  from rows($2) as r ("alertId" uuid, "targetId" uuid, "userId" uuid, loudness int, "failingSince" timestamptz),
     lateral (select id from ${lineOf('r."alertId"', 'coalesce(r."targetId", r."userId")')} order by position limit 1) as first
   where d.id = first.id and waits_for = 'earlier'
   returning 1`);
@@ -317,8 +317,8 @@ const advanceLines = statement(`
 /** Tells whether a delivery that waited behind one of these is now due. */
 export function recordResults(tx: Connection, now: string, results: Result[]) {
   const inLine = results.some(({ alertId }) => alertId);
-  const json = JSON.stringify(inLine ? results.toSorted(byLine) : results);
-  return Promise.all([record(tx, now, json), inLine ? advanceLines(tx, now, json) : []]).then(
+  const rows = inLine ? results.toSorted(byLine) : results;
+  return Promise.all([record(tx, now, rows), inLine ? advanceLines(tx, now, rows) : []]).then(
     ([, advanced]) => advanced.length > 0,
   );
 }

@@ -45,7 +45,7 @@ const attach = statement(`
   with attached as (
     insert into files (id, user_id, message_id, position, name, type, size, url, state)
     select id, "userId", "messageId", position, name, type, size, url, case state when 'stored' then 'removed' else state end
-    from json_to_recordset($1) as file (
+    from rows($1) as file (
       id uuid, "userId" uuid, "messageId" uuid, position int, name text, type text, size bigint, url text, state text)
     on conflict (id) do update
       set user_id = excluded.user_id, message_id = excluded.message_id, position = excluded.position, erase_at = null
@@ -62,7 +62,7 @@ export function attachFiles(tx: Connection, messages: Attaching[]) {
   const rows = messages.flatMap(({ files, ...message }) =>
     files.map((file, position) => ({ ...file, ...message, position, id: file.id ?? newId() })),
   );
-  return attach(tx, JSON.stringify(rows));
+  return attach(tx, rows);
 }
 
 const hold = statement('update files set is_held = true, erase_at = $2 where id = any ($1) and message_id is null');

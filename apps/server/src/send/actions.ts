@@ -18,7 +18,7 @@ const questionOf = ({ allowReply = false, answerWithinSeconds }: Draft, now: num
 const store = statement(`
   update messages m set
     actions = given.actions, sealed_requests = "sealedRequests", question = given.question, answer_to = "answerTo"
-  from jsonb_to_recordset($1) as given (id uuid, actions jsonb, "sealedRequests" text, question jsonb, "answerTo" text[])
+  from rows($1) as given (id uuid, actions jsonb, "sealedRequests" text, question jsonb, "answerTo" text[])
   where m.id = given.id`);
 
 /** Gives messages their buttons and questions. Must follow the statement that stores them, in the same transaction. */
@@ -33,5 +33,5 @@ export function storeActions(vault: Vault, tx: Connection, now: number, messages
       answerTo: draft.answerTo && [draft.answerTo],
     };
   });
-  return store(tx, JSON.stringify(rows));
+  return store(tx, rows);
 }

@@ -150,12 +150,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
     /** Must follow the locks, and come before adding a draft that has a `key`. */
     async loadAlerts(names: { sourceId: string; key: string }[]) {
       if (names.length === 0) return;
-      const found = await findAlertsByKey(
-        tx,
-        names.map(({ sourceId }) => sourceId),
-        names.map(({ key }) => key),
-      );
-      for (const alert of found) knownAlerts.set(alert.sourceId + alert.key, alert);
+      for (const alert of await findAlertsByKey(tx, names)) knownAlerts.set(alert.sourceId + alert.key, alert);
     },
 
     /** Likewise, for a draft of these users' that has a time. */
@@ -198,8 +193,8 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
         files.length > 0 && attachFiles(tx, files),
         withActions.length > 0 && storeActions(vault, tx, now, withActions),
         schedule?.store(),
-        memberEntries.length > 0 && storeMemberEntries(tx, JSON.stringify(memberEntries)),
-        foldedEntries.length > 0 && foldEntries(tx, JSON.stringify(foldedEntries)),
+        memberEntries.length > 0 && storeMemberEntries(tx, memberEntries),
+        foldedEntries.length > 0 && foldEntries(tx, foldedEntries),
         changedAlerts.size > 0 && saveAlerts(tx, time, [...changedAlerts.values()]),
         usedTokenIds.length > 0 && noteTokenUses(tx, time, usedTokenIds),
       ]),

@@ -13,13 +13,13 @@ export interface KeyUse {
 type Answered = KeyUse & { reply: SendReply };
 
 const selectAnswers = jsonStatement<Answered>(`
-  select token_id as "tokenId", key, fingerprint, reply
-  from unnest($1::uuid[], $2::text[]) as wanted (token_id, key) join idempotency_keys using (token_id, key)
-  where expires_at > $3`);
+  select wanted.*, fingerprint, reply
+  from rows($1) as wanted ("tokenId" uuid, key text) join idempotency_keys k on token_id = "tokenId" and k.key = wanted.key
+  where expires_at > $2`);
 
 const insertAnswers = statement(`
   insert into idempotency_keys (token_id, key, fingerprint, reply, expires_at)
-  select *, $2 from json_to_recordset($1) as answer ("tokenId" uuid, key text, fingerprint text, reply json)
+  select *, $2 from rows($1) as answer ("tokenId" uuid, key text, fingerprint text, reply json)
   on conflict (token_id, key) do update set
     fingerprint = excluded.fingerprint, reply = excluded.reply, expires_at = excluded.expires_at`);
 
@@ -27,15 +27,7 @@ const nameOf = ({ tokenId, key }: KeyUse) => tokenId + key;
 
 /** What these keys have been answered before, and within this batch. Their owners must be locked. */
 export async function loadAnswers(tx: Connection, uses: KeyUse[], now: Date) {
-  const stored =
-    uses.length > 0
-      ? await selectAnswers(
-          tx,
-          uses.map(({ tokenId }) => tokenId),
-          uses.map(({ key }) => key),
-          now,
-        )
-      : [];
+  const stored = uses.length > 0 ? await selectAnswers(tx, uses, now) : [];
   const answers = new Map(stored.map((answer) => [nameOf(answer), answer]));
   const added: Answered[] = [];
 
@@ -52,8 +44,6 @@ export async function loadAnswers(tx: Connection, uses: KeyUse[], now: Date) {
       added.push(answer);
     },
 
-    async save() {
-      if (added.length > 0) await insertAnswers(tx, JSON.stringify(added), new Date(now.getTime() + DAY));
-    },
+    save: () => added.length > 0 && insertAnswers(tx, added, new Date(now.getTime() + DAY)),
   };
 }

@@ -32,13 +32,13 @@ export const selectWaiting = jsonStatement<{ userId: string; name: string }>(`
   where owner_id = any ($1) and p.status = 'scheduled'`);
 
 const deleteReplaced = statement(`
-  delete from scheduled_sends s using json_to_recordset($1) as newer ("tokenId" uuid, key text)
+  delete from scheduled_sends s using rows($1) as newer ("tokenId" uuid, key text)
   where token_id = "tokenId" and s.key = newer.key`);
 
 const insert = statement(`
   insert into scheduled_sends (
     id, user_id, token_id, send_at, is_past_rate, key, title, file_ids, targets, sealed_actions, draft, created_at)
-  select *, $2 from json_to_recordset($1) as send (
+  select *, $2 from rows($1) as send (
     id uuid, "userId" uuid, "tokenId" uuid, "sendAt" timestamptz, "isPastRate" boolean, key text, title text,
     "fileIds" uuid[], targets json, "sealedActions" text, draft json)`);
 
@@ -112,8 +112,8 @@ export function startSchedule({ vault, channels }: { vault: Vault; channels: Cha
 
     store: () =>
       Promise.all([
-        replaced.length > 0 && deleteReplaced(tx, JSON.stringify(replaced)),
-        added.size > 0 && insert(tx, JSON.stringify([...added.values()].map(toRow)), new Date(now)),
+        replaced.length > 0 && deleteReplaced(tx, replaced),
+        added.size > 0 && insert(tx, [...added.values()].map(toRow), new Date(now)),
         ...added.values().flatMap(({ draft, sendAt }) => (draft.files ? [holdFiles(tx, draft.files, sendAt)] : [])),
       ]),
   };

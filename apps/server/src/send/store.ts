@@ -9,20 +9,20 @@ import type { Sender } from './senders.ts';
 const store = addDeliveriesWith(`
   inbox as (
     update inboxes i set seq = s.seq, unread = s.unread, send_rates = s.rates
-    from jsonb_to_recordset($3) as s ("userId" uuid, seq bigint, unread int, rates text)
+    from rows($3) as s ("userId" uuid, seq bigint, unread int, rates text)
     where user_id = "userId"
   ), message as materialized (
-    select "userId" as user_id, * from jsonb_to_recordset($4) as m (
-      id uuid, "userId" uuid, seq bigint, "tokenId" uuid, "isNotice" boolean, source text, title text, content int[],
-      "contentType" text, priority text, "requestedChannels" text[], url text, params text, key text, resolved boolean,
+    select "userId" as user_id, * from rows($4) as m (
+      id uuid, "userId" uuid, seq bigint, "tokenId" uuid, "isNotice" boolean, source text, title text, content text,
+      "contentType" text, priority text, "requestedChannels" text[], url text, params json, key text, resolved boolean,
       "alertId" uuid, count int, "changedCount" int, fallback text[], "fallsBack" boolean, tags text[], rule jsonb)
   ), stored_messages as (
     insert into messages (
       id, user_id, token_id, created_at, is_notice, source, title, content, content_type, priority, requested_channels,
       url, params, key, resolved, alert_id, count, changed_count, tags, rule, fallback, fell_back_at)
     select id, user_id, "tokenId", $1::timestamptz, "isNotice" is true, source, title,
-      convert_from(substring($5::bytea from content[1] for content[2]), 'UTF8'), "contentType", priority, "requestedChannels",
-      url, params::json, key, resolved is true, "alertId", coalesce(count, 1), "changedCount", tags, rule, fallback,
+      content, "contentType", priority, "requestedChannels",
+      url, params, key, resolved is true, "alertId", coalesce(count, 1), "changedCount", tags, rule, fallback,
       case when "fallsBack" then $1::timestamptz end
     from message
   ), stored_entries as (
@@ -44,24 +44,10 @@ export function storeMessages(
     unread,
     rates: JSON.stringify(rates.filter(({ rate }) => isWorthStoring(rate, time))),
   }));
-
-  // Contents travel beside the JSON, end to end, so that neither side has to escape them.
-  const contents = Buffer.allocUnsafe(messages.reduce((size, { content }) => size + Buffer.byteLength(content), 0));
-  let offset = 0;
-  const rows = messages.map((message) => {
-    const length = contents.write(message.content, offset);
-    offset += length;
-    // Params go as text, since jsonb would reorder their keys.
-    return {
-      ...message,
-      content: [offset - length + 1, length],
-      params: message.params && JSON.stringify(message.params),
-    };
-  });
-  return store(tx, now, deliveries, JSON.stringify(inboxes), JSON.stringify(rows), contents);
+  return store(tx, now, deliveries, inboxes, messages);
 }
 
-/** The next two statements take these as JSON. `storeMessages` moves their inboxes on to `seq`. */
+/** The next two statements take lists of these. `storeMessages` moves their inboxes on to `seq`. */
 export interface EntryChange {
   messageId: string;
   userId: string;
@@ -71,13 +57,13 @@ export interface EntryChange {
 
 export const foldEntries = statement(`
   update inbox_entries set state = 'folded', changed_seq = e.seq
-  from jsonb_to_recordset($1) as e ("messageId" uuid, "userId" uuid, seq bigint)
+  from rows($1) as e ("messageId" uuid, "userId" uuid, seq bigint)
   where message_id = "messageId" and user_id = "userId" and state <> 'deleted'`);
 
 export const storeMemberEntries = statement(`
   with entry as (
     insert into inbox_entries (message_id, user_id, team_id, seq)
-    select * from json_to_recordset($1) as e ("messageId" uuid, "userId" uuid, "teamId" uuid, seq bigint)
+    select * from rows($1) as e ("messageId" uuid, "userId" uuid, "teamId" uuid, seq bigint)
     returning user_id
   )
   ${announcingToMany('entry', { type: 'inbox' })}`);

@@ -15,7 +15,7 @@ const MAX_MEMBERS = 1000;
 
 export async function findOwnAlert(db: Db, token: string | undefined, key: string) {
   const caller = await checkToken(db, token);
-  const [alert] = await findAlertsByKey(db, [caller.tokenId], [fitKey(key)]);
+  const [alert] = await findAlertsByKey(db, [{ sourceId: caller.tokenId, key: fitKey(key) }]);
   return { caller, alert };
 }
 

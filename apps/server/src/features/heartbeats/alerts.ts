@@ -12,11 +12,11 @@ import type { HeartbeatRow } from './tables.ts';
 import { wordNews } from './wording.ts';
 
 const keyOf = ({ id }: HeartbeatRow) => `heartbeat:${id}`;
+const alertNameOf = (heartbeat: HeartbeatRow) => ({ sourceId: heartbeat.id, key: keyOf(heartbeat) });
 
 /** By their heartbeats' ids. */
 export async function openAlertsOf(tx: Db, heartbeats: HeartbeatRow[]) {
-  const ids = heartbeats.map(({ id }) => id);
-  const open = (await findAlertsByKey(tx, ids, heartbeats.map(keyOf))).filter(({ state }) => state !== 'resolved');
+  const open = (await findAlertsByKey(tx, heartbeats.map(alertNameOf))).filter(({ state }) => state !== 'resolved');
   return new Map(open.map((alert) => [alert.sourceId, alert]));
 }
 
@@ -48,7 +48,7 @@ export async function sendNews(needs: BatchNeeds, tx: Db, told: { heartbeat: Hea
   const senders = await lockSenders(needs.accounts, tx, userIds, 'wait');
   const open = await openAlertsOf(tx, heartbeats);
   const batch = startBatch(needs, tx);
-  await batch.loadAlerts(heartbeats.map((heartbeat) => ({ sourceId: heartbeat.id, key: keyOf(heartbeat) })));
+  await batch.loadAlerts(heartbeats.map(alertNameOf));
 
   let hasSent = false;
   for (const { heartbeat, news } of told) {
