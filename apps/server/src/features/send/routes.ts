@@ -16,19 +16,6 @@ type Needs = Pick<Parts, 'db' | 'clock' | 'send' | 'withUpload' | 'report' | 'hu
 
 const CompiledRequest = z.compile(SendRequest, { strict: true });
 
-async function accept({ send, withUpload }: Pick<Parts, 'send' | 'withUpload'>, request: FastifyRequest) {
-  const earlyToken = tokenOutsideBody(request);
-  const userId = earlyToken && (await send.ownerOf(earlyToken));
-  if (isJson(request)) {
-    await receiveBody(request, userId);
-    return sendFields(send, request, earlyToken);
-  }
-  return withUpload(async (upload) => {
-    const body = await readUpload(request, upload, { userId, ownerOf: send.ownerOf });
-    return sendFields(send, request, earlyToken, body, upload.files.length > 0 ? upload.files : undefined);
-  });
-}
-
 async function sendFields(
   send: Parts['send'],
   request: FastifyRequest,
@@ -62,8 +49,22 @@ async function sendFields(
 }
 
 export function addSend(api: Api, parts: Needs) {
+  const { send, withUpload } = parts;
+
+  const sendUpload = (request: FastifyRequest, earlyToken?: string, userId?: string) =>
+    withUpload(async (upload) => {
+      const body = await readUpload(request, upload, { userId, ownerOf: send.ownerOf });
+      return sendFields(send, request, earlyToken, body, upload.files.length > 0 ? upload.files : undefined);
+    });
+
   async function answer({ request }: { request: FastifyRequest }) {
-    const { sent, wait, warnings } = await accept(parts, request);
+    const earlyToken = tokenOutsideBody(request);
+    const userId = earlyToken && (await send.ownerOf(earlyToken));
+    const mayHaveFiles = !isJson(request);
+    if (!mayHaveFiles) await receiveBody(request, userId);
+    const { sent, wait, warnings } = await (mayHaveFiles
+      ? sendUpload(request, earlyToken, userId)
+      : sendFields(send, request, earlyToken));
     releaseBody(request);
     const deliveries = wait ? await awaitFirstResults(parts, sent, wait) : sent.deliveries;
     return { id: sent.id, deliveries, sendAt: sent.sendAt, warnings: warnings.length > 0 ? warnings : undefined };
