@@ -124,7 +124,8 @@ export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'sett
         .updateTable('devices')
         .set({ generation: generation + 1, refreshedAt: currentDate(clock) })
         .where('id', '=', deviceId)
-        .where('generation', '=', generation)
+        // A database that was restored from a backup is behind the tokens that it gave out.
+        .where('generation', '<=', generation)
         .execute();
       const session = await sessionOf(deviceId);
 
