@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { getAlertTimeline } from '@multipush/contract/alerts';
+import { getAlertTimeline, handOverAlert } from '@multipush/contract/alerts';
 import { isSignedByTwilio } from '@multipush/server/outside/voice/twilio';
 import { PAGER, titlesAt, wait } from '../../alerting/scene.ts';
 import { startAliyunVoice } from '../../fakes/aliyun-sms.ts';
@@ -148,6 +148,22 @@ test("a team's call goes to whoever is on call, by Aliyun on the mainland, and t
   await wait(world, 5, 70, 5, 70, 5, 300, 5);
   expect((await ana.deliveries(third.id))[0].error).toBe('Aliyun could not connect the call (200010 关机)');
   expect(await rung()).toContain('Ana: Third');
+});
+
+test.for(['no-answer', 'ringing'])('a handover ends the redials of a call that is at %s', async (state) => {
+  const world = await worldWith({ fakes: { twilio: startTwilio } });
+  const { ana, bo, cy, fire, rung } = await setUpTeam(world);
+  await bindAddress(bindingOf(world, ana, 'voice'), world.twilio, '13800138000');
+  world.twilio.sent.length = 0;
+  world.twilio.endCallsAs(state);
+  const params = await fire('Down', { channels: ['voice'], fallback: ['sms'], escalate: [] });
+  await wait(world, 5);
+
+  await bo.call(handOverAlert, { params, body: { userId: cy.id } });
+  world.twilio.endCallsAs('no-answer');
+  await wait(world, 5, 10, 5, 70, 5, 300, 5);
+  expect([world.twilio.sent.length, await rung()]).toEqual([1, ['Cy: Down']]);
+  expect(await ana.deliveries(params.id)).toMatchObject([{ errorCode: 'superseded' }, { status: 'delivered' }]);
 });
 
 test("the signature in Twilio's own example is accepted, with the port written or not", () => {

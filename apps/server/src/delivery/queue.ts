@@ -331,6 +331,21 @@ export const stopBroadcasts = statement(`
   where id = any (array (
     select id from deliveries where message_id = any ($1) and waits_for is not null order by id for no key update))`);
 
+/** For an alert that is handed over: ends what waits to go to any other member, and outdates their attempts under way. */
+export const supersedeOthersPages = statement(`
+  with line as materialized (
+    select id, recipient_id, status = 'sending' or waits_for = 'result' as is_underway from deliveries
+    where coalesce(alert_id, id) = $2 and position is not null order by ${TARGET}, position for no key update
+  ), outdated as (
+    update deliveries set is_outdated = true
+    where id = any (array (select id from line where recipient_id <> $3 and is_underway))
+  )
+  update deliveries set
+    status = case status when 'delivered' then status else 'failed' end,
+    error = case when status <> 'delivered' then '{"code": "superseded"}'::jsonb end,
+    waits_for = null, due_at = null, position = null, updated_at = ${NOW}
+  where id = any (array (select id from line where recipient_id <> $3 and not is_underway))`);
+
 /** For a member who has left: what waits to go to them in a digest or a summary is attempted alone, and so refused. */
 export const ungather = statement(`
   update deliveries set waits_for = case waits_for when 'pace' then 'slot' end, due_at = case waits_for when 'pace' then due_at end

@@ -62,7 +62,10 @@ export const wordings: Record<ReasonCode, Wording> = {
     en: ['no reachable device', 'Open the app on a device, and allow notifications.'],
     zh: ['没有可送达的设备', '请在设备上打开应用，并允许通知。'],
   },
-  superseded: { en: ['a newer message with the same key was sent in its place'], zh: ['已由 key 相同的较新消息取代'] },
+  superseded: {
+    en: ['a newer message with the same key, or a handover, took its place'],
+    zh: ['已由 key 相同的较新消息取代，或告警已转交他人'],
+  },
   interrupted: {
     en: ['the server stopped before it could record the result', 'The message may have arrived all the same.'],
     zh: ['服务器在记录结果之前停止了', '消息仍有可能已经送达。'],

@@ -5,6 +5,7 @@ import { passOnIfUnheard } from '../../alerts/on-call.ts';
 import { holdIfMuted } from '../../alerts/silence.ts';
 import { alertWithId, updateAlerts } from '../../alerts/store.ts';
 import { statement, withUserLock, type Db } from '../../db/database.ts';
+import { supersedeOthersPages } from '../../delivery/queue.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Acting } from '../../http/api.ts';
 import { announceChange } from '../../live/announce.ts';
@@ -133,6 +134,7 @@ export async function handOverMessage(
     const pages = escalateTo(needs, account, alert, [{ channels: ['app', ...personal], to }]);
     passOnIfUnheard(alert, pages, clock.now());
     const time = currentTime(clock);
+    await supersedeOthersPages(tx, time, alert.id, to);
     await addPages(tx, time, account, pages);
     await updateAlerts(tx, time, [alert]);
     await announceChange(tx, [account.id], 'deliveries');
