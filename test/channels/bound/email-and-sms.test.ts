@@ -165,3 +165,15 @@ test('automatic retries spend no quota', async () => {
   await email.wait(10);
   expect(await delivery()).toMatchObject({ status: 'delivered', attempts: 2 });
 });
+
+test("what the server's quota refuses spends none of the user's", async () => {
+  const world = await worldWith({ settings: { EMAIL_DAILY_PER_USER: '1', EMAIL_DAILY_TOTAL: '1' } });
+  const [early, late] = [await newUserOf(world, 'email'), await newUserOf(world, 'email')];
+  await bindAddress(early, world.smtp, 'early@example.com');
+  await bindAddress(late, world.smtp, 'late@example.com');
+  await early.deliver();
+  await world.advance({ hours: 23 });
+  expect(await late.deliver()).toMatchObject({ errorCode: 'server_quota_spent' });
+  await world.advance({ hours: 1 });
+  expect(await late.deliver()).toMatchObject({ status: 'delivered' });
+});

@@ -29,7 +29,7 @@ const quotaKeysOf = (medium: Medium, userId: string) => [`alerts:${medium}:${use
 
 export const refundQuota = (db: Db, medium: Medium, userId: string) => refund(db, quotaKeysOf(medium, userId));
 
-/** A call that is to be tried again is free, or a provider's outage would use up a day's quota on nothing. */
+/** A call that is refused here or is to be tried again is free, or an outage would use up a day's quota on nothing. */
 export async function callWithinQuota(
   core: Pick<Core, 'db' | 'clock' | 'settings'>,
   medium: Medium,
@@ -39,10 +39,12 @@ export async function callWithinQuota(
   const [own, everyones] = quotaKeysOf(medium, userId);
   const perUser = core.settings.quotas[`${medium}_DAILY_PER_USER`];
   if (await spend(core, { key: own, max: perUser, periodMs: DAY })) {
+    await refund(core.db, [own]);
     return rejected({ code: 'user_quota_spent', provider: NAMES[medium], value: String(perUser) });
   }
   const total = core.settings.quotas[`${medium}_DAILY_TOTAL`];
   if (await spend(core, { key: everyones, max: total, periodMs: DAY })) {
+    await refundQuota(core.db, medium, userId);
     return rejected({ code: 'server_quota_spent', provider: NAMES[medium], setting: `${medium}_DAILY_TOTAL` });
   }
   const outcome = await call();
