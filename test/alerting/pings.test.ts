@@ -160,3 +160,11 @@ test("a heartbeat's earlier messages go to the offline cache with its latest", a
   const { items } = await user.call(getMessages, { body: { ids, withEarlier: true } });
   expect(items).toMatchObject([{ earlier: [{ id: failed.id }] }]);
 });
+
+test('a job that starts and succeeds as often as it may can still report a failure', async ({ world }) => {
+  const { ping, told } = await watch(world);
+  const statuses = new Set();
+  for (let run = 0; run < 60; run++) statuses.add(await ping('/start')).add(await ping());
+  expect([...statuses, await ping(), await ping('?status=down')]).toEqual([200, 429, 200]);
+  expect(await told()).toEqual(['Backup failed']);
+});

@@ -11,7 +11,7 @@ import type { Parts } from '../../parts.ts';
 import type { BatchNeeds } from '../../send/batch.ts';
 import { fingerprint } from '../../vault.ts';
 import { isPingKey, ownerOfPingKey } from './ping-key.ts';
-import { readCall, readPingQuery } from './read-call.ts';
+import { outcomeOf, readCall, readPingQuery } from './read-call.ts';
 import { addHeartbeat, findBySlug, findHeartbeat, findMovedBySlug, saveCall } from './store.ts';
 import type { Uptime } from './uptime.ts';
 
@@ -70,8 +70,8 @@ export function addPings(api: Api, needs: Needs, uptime: Uptime) {
     const found = await (slug ? bySlug(key, slug, /^(1|true|yes)$/i.test(create)) : byKey(key));
     const { id, userId } = found;
 
-    // A job that logs too much must still be able to say how it ended.
-    const allowance = `${result === 'log' ? 'logs' : 'pings'}:${userId}:${id}`;
+    // Each kind is counted apart, so that a job which calls too often can still say that it has failed.
+    const allowance = `pings:${outcomeOf(result, query.status).kind}:${userId}:${id}`;
     const waitMs = await spend(needs, { key: allowance, max: settings.SEND_RATE_PER_MINUTE, periodMs: MINUTE });
     if (waitMs) throw new ApiError('rate_limited', { waitMs, message: 'too many calls to this heartbeat' });
 

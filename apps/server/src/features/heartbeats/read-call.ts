@@ -36,7 +36,7 @@ function tailOf(log: string) {
 }
 
 /** It is a failure if either the path or the query says so. */
-function outcomeOf(result = '', status = ''): Pick<Call, 'kind' | 'exitStatus'> {
+export function outcomeOf(result = '', status = ''): Pick<Call, 'kind' | 'exitStatus'> {
   if (result === 'start' || result === 'log') return { kind: result, exitStatus: null };
   const failure = [result, status].find((word) => !/^(up|ok|success|0*)$/.test(word));
   const said = failure ?? (result || status);
