@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { retryDelivery } from '@multipush/contract/deliveries';
-import { bindAddress, newUserOf } from '../channels/bound/binding.ts';
+import { bindAddress, bindingOf, newUserOf } from '../channels/bound/binding.ts';
 import { startFcm } from '../fakes/fcm.ts';
 import { worldWith } from '../world/fixture.ts';
 import { beQuiet, PAGER, setUp, titlesAt, wait } from './scene.ts';
@@ -74,4 +74,16 @@ test('a list with nothing urgent in it waits for the end of quiet hours', async 
   expect(world.fcm.sent).toEqual([]);
   await wait(world, 6 * 3600);
   expect(world.fcm.sent).toMatchObject([{ data: { title: '1 message could not be delivered here' } }]);
+});
+
+test('someone whose only phone has lost its push is told so by mail, once', async () => {
+  const world = await worldWith({ fakes: { fcm: startFcm } });
+  const device = { name: 'Pixel 9', platform: 'android', push: { provider: 'fcm', token: 'uninstalled' } };
+  const user = await world.signIn({ device });
+  await bindAddress(bindingOf(world, user, 'email'), world.smtp, 'ops@example.com');
+  for (const title of ['Site down', 'Disk full']) {
+    await user.send({ title });
+    await wait(world);
+  }
+  expect(world.smtp.sent.slice(1)).toMatchObject([{ text: expect.stringContaining('no reachable device') }]);
 });

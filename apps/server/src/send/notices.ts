@@ -3,9 +3,14 @@ import type { Reason } from '@multipush/contract/reasons';
 import { reasonNotice } from '@multipush/contract/reasons/word';
 import type { Language } from '@multipush/contract/text';
 import { clip } from '@multipush/render';
+import type { Account } from '../delivery/accounts.ts';
 import type { Draft } from './draft.ts';
 
 export const NOTICE = { source: 'Multipush', isNotice: true };
+
+/** For someone whose devices cannot ring: the channels that they have bound, short of a phone call. */
+export const boundChannelsOf = ({ targets }: Account) =>
+  targets.filter(({ type, address, problem }) => address && !problem && type !== 'voice').map(({ type }) => type);
 
 /** One about an urgent message passes quiet hours, as that would have. */
 const notice = (isUrgent: boolean, words: { title: string; content: string }): Draft => ({

@@ -8,7 +8,7 @@ import type { Account } from '../../delivery/accounts.ts';
 import { addDeliveries, supersedeOvertaken, takeFailures, type Failure } from '../../delivery/queue.ts';
 import { currentTime, DAY, HOUR } from '../../outside/clock.ts';
 import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
-import { failureNotice, NOTICE } from '../../send/notices.ts';
+import { boundChannelsOf, failureNotice, NOTICE } from '../../send/notices.ts';
 import { routeAll } from '../../send/route.ts';
 import { escalateTo } from './steps.ts';
 
@@ -97,9 +97,11 @@ async function followUp(needs: BatchNeeds, tx: Db, account: Account, failure: Fa
   const recipient = account.people?.find(({ id }) => id === failure.recipientId);
   if ((failure.recipientId && !recipient) || !(await isNews(needs, tx, failure))) return;
   // Only a member can put their own channel right.
-  const { id, language } = recipient ?? account;
-  const target = needs.channels.get(channel).name[language] + (instanceCode ? ` (${instanceCode})` : '');
-  await sendFromServer(needs, tx, id, failureNotice(language, target, error, message.priority === 'urgent'), NOTICE);
+  const owner = recipient ?? account;
+  const target = needs.channels.get(channel).name[owner.language] + (instanceCode ? ` (${instanceCode})` : '');
+  const notice = failureNotice(owner.language, target, error, message.priority === 'urgent');
+  const channels = ['app', ...(channel === 'app' ? boundChannelsOf(owner) : [])];
+  await sendFromServer(needs, tx, owner.id, { ...notice, channels }, NOTICE);
 }
 
 /** Follows up a locked user's failures. Gives how many there were. */

@@ -6,7 +6,7 @@ import type { Alert } from '../../alerts/alert.ts';
 import type { Db } from '../../db/database.ts';
 import type { Account } from '../../delivery/accounts.ts';
 import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
-import { NOTICE } from '../../send/notices.ts';
+import { boundChannelsOf, NOTICE } from '../../send/notices.ts';
 import type { TeamAccount } from './lock.ts';
 
 interface Notice {
@@ -17,11 +17,8 @@ interface Notice {
 
 const LISTED_ALERTS = 20;
 
-/** Someone with no device to ring is told through the channels that they have bound, short of a phone call. */
-const channelsFor = ({ devices, targets }: Account) =>
-  devices.some(({ enabled }) => enabled)
-    ? ['app']
-    : targets.filter(({ type, address, problem }) => address && !problem && type !== 'voice').map(({ type }) => type);
+const channelsFor = (person: Account) =>
+  person.devices.some(({ enabled }) => enabled) ? ['app'] : boundChannelsOf(person);
 
 /** Sends each of these members a message of the team's that no other member sees, worded for them. */
 export async function tellMembers(
