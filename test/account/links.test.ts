@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
-import { removePassword } from '@multipush/contract/account';
+import { getAccount, removePassword } from '@multipush/contract/account';
 import { describeLink } from '@multipush/contract/links';
 import { requestSignInCode, signInWithCode } from '@multipush/contract/sign-in';
 import { createFirstAccountLink, createRecoveryLink } from '@multipush/server/features/sign-in/links';
 import { worldWith } from '../world/fixture.ts';
+import { createPerson } from '../world/person.ts';
 import { addMethod, codeProof, consentAt, inviteFrom, refusal, tryPassword, useLink } from './proofs.ts';
 
 const closedWorld = () => worldWith({ settings: { SIGN_UP: 'closed' } });
@@ -60,6 +61,23 @@ test('an address that was only typed signs in by a mailed code once its account 
   expect((await byMailedCode()).body.user.id).toBe(mei.id);
   expect(await mei.call(removePassword)).toMatchObject({ hasPassword: false });
   expect((await tryPassword(world, address)).status).toBe(401);
+});
+
+test('whoever proves an address takes it from an account that only typed it, which is told and can be recovered', async () => {
+  const world = await closedWorld();
+  const [ops, owner, address] = [await world.signIn(), await world.signIn(), 'mei@example.com'];
+  await useLink(world, await inviteFrom(world, ops), { address });
+  const invitee = await createPerson(world.url, (await tryPassword(world, address)).body, world.now);
+  const proof = await codeProof(world, owner, 'add_method', address);
+  await addMethod(owner, { ...proof, code: proof.code === '000000' ? '000001' : '000000' });
+  expect((await invitee.call(getAccount)).email).toBe(address);
+
+  expect((await addMethod(owner, proof)).body).toMatchObject({ id: owner.id, email: address });
+  expect((await tryPassword(world, address)).status).toBe(401);
+  expect((await invitee.inbox()).items).toMatchObject([{ title: 'An address was removed from your account' }]);
+  const link = await createRecoveryLink(world.parts, invitee.id);
+  await useLink(world, link, { address: 'mai@example.com' });
+  expect((await tryPassword(world, 'mai@example.com')).body.user.id).toBe(invitee.id);
 });
 
 test('the newest recovery link opens its own account once, through a lock, and lifts the lock', async () => {

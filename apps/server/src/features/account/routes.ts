@@ -17,8 +17,9 @@ import { addMethod, isMethodOf, keepSecret, removeMethod } from './methods.ts';
 import { admitByProvider } from './oidc.ts';
 import type { AccountParts } from './parts.ts';
 import { checkProof, checkProviderProof } from './proofs.ts';
+import { releaseTypedAddress, type ReleaseNeeds } from './typed-address.ts';
 
-type Needs = Pick<AccountParts, 'db' | 'clock' | 'vault' | 'settings' | 'email' | 'sms' | 'revokeApple' | 'providers'>;
+type Needs = ReleaseNeeds & Pick<AccountParts, 'email' | 'sms' | 'revokeApple' | 'providers'>;
 
 export function addProviderSignIn(
   api: Api,
@@ -65,7 +66,9 @@ export function addAccountRoutes(api: Api, parts: Needs) {
       const holder = await findUserBy(db, requireAddress(proof.address, settings.signIn.PHONE_COUNTRY));
       if (holder?.id === userId && holder.isConfirmed) return describeUser(db, userId);
     }
-    await addMethod(parts, userId, await checkProof(parts, proof, { userId, use: 'add_method', ip }));
+    const identity = await checkProof(parts, proof, { userId, use: 'add_method', ip });
+    await releaseTypedAddress(parts, userId, identity);
+    await addMethod(parts, userId, identity);
     return describeUser(db, userId);
   });
 
