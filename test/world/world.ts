@@ -4,6 +4,7 @@ import type { RequestOf } from '@multipush/contract/route';
 import { signInWithCode } from '@multipush/contract/sign-in';
 import { commands } from '@multipush/server/admin/commands';
 import { statement } from '@multipush/server/db/database';
+import { selectDueFollowUps } from '@multipush/server/features/alerting/follow-ups';
 import { selectUsersWithDueSends } from '@multipush/server/features/scheduled/scheduler';
 import { selectDueUpkeep } from '@multipush/server/features/teams/upkeep';
 import type { BuiltPages } from '@multipush/server/http/pages';
@@ -40,9 +41,6 @@ type Arrival = Partial<Omit<RequestOf<typeof signInWithCode>['body'], 'code'>>;
 
 const selectDueQueues = statement<{ name: string }>(
   "select distinct name from pgboss.job where state <= 'active' and start_after <= $1 and name not like '%pgboss%'",
-);
-const selectDueFollowUps = statement(
-  'select from alerts where due_at <= $1 union all select from deliveries where needs_follow_up',
 );
 
 export type World = Awaited<ReturnType<typeof startWorld>>;

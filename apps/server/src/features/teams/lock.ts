@@ -22,18 +22,6 @@ export const withTeam = <T>(
   work: (tx: Db, account: TeamAccount) => Promise<T>,
 ) => inTransaction(needs.db, async (tx) => work(tx, await lockTeam(needs, tx, teamId)));
 
-/** Does `work` under the lock of this team or person, and tells whether that was free. */
-export const unlessLocked = (
-  { db, accounts }: Pick<Parts, 'db' | 'accounts'>,
-  accountId: string,
-  work: (tx: Db) => Promise<unknown>,
-) =>
-  db.transaction().execute(async (tx) => {
-    const isFree = (await lockSenders(accounts, tx, [accountId], 'skip')).has(accountId);
-    if (isFree) await work(tx);
-    return isFree;
-  });
-
 /** A newcomer is locked in their place among the members, as any other team that has both would lock them. */
 export const lockWithNewcomer = statement(`
   select from inboxes where user_id = any (array (select user_id from team_members where team_id = $1) || array[$1, $2]::uuid[])

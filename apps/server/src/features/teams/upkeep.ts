@@ -1,42 +1,33 @@
 import { statement } from '../../db/database.ts';
-import { currentTime, SECOND } from '../../outside/clock.ts';
-import type { Parts } from '../../parts.ts';
+import { pollDueWork, type DueWorkNeeds } from '../housekeeping/due-work.ts';
 import { clearSomeOfInbox, takeOutClosed } from './leaving.ts';
-import { unlessLocked, type TeamNeeds } from './lock.ts';
+import type { TeamNeeds } from './lock.ts';
 import { noteShift } from './shifts.ts';
 
 interface Due {
+  /** The team's, or the departing person's once they are out of it. */
+  accountId: string;
   teamId: string;
-  /** Who is departing, or else it is time for a handover. */
+  /** Who is departing, or else a shift starts. */
   userId: string | null;
-  isMember: boolean;
 }
 
 export const selectDueUpkeep = statement<Due>(`
-  select team_id, user_id, role is not null as is_member from team_departures left join team_members using (team_id, user_id)
+  select case when role is null then user_id else team_id end as account_id, team_id, user_id
+  from team_departures left join team_members using (team_id, user_id)
   union all
-  select id, null, false from teams where due_at <= $1`);
+  select id, id, null from teams where due_at <= $1`);
 
-/**
- * Starts shifts, and sees departures through: those of closed accounts, and any that a restart cut short. A round takes
- * one short step for each, and passes over whoever is locked, so that no team holds up another.
- */
-export function createUpkeep(needs: TeamNeeds & Pick<Parts, 'preparedDb' | 'background' | 'worker' | 'report'>) {
-  const { preparedDb, clock, background, worker, report } = needs;
-
-  function takeStep({ teamId, userId, isMember }: Due) {
-    if (!userId) return unlessLocked(needs, teamId, (tx) => noteShift(needs, tx, teamId));
-    if (isMember) return unlessLocked(needs, teamId, (tx) => takeOutClosed(needs, tx, teamId, userId));
-    return unlessLocked(needs, userId, (tx) => clearSomeOfInbox(tx, teamId, userId));
-  }
-
-  return background.poll('keeping teams up', SECOND, async () => {
-    let didWork = false;
-    for (const due of await selectDueUpkeep(preparedDb, currentTime(clock))) {
-      if (!(await takeStep(due).catch((error) => report(error, 'keeping a team up')))) continue;
-      didWork = true;
-      worker.wake();
-    }
-    return didWork;
+/** Starts shifts, and sees departures through: those of closed accounts, and any that a restart cut short. */
+export const createUpkeep = (needs: TeamNeeds & DueWorkNeeds) =>
+  pollDueWork(needs, {
+    doing: "updating teams' shifts and members",
+    db: needs.db,
+    selectDue: selectDueUpkeep,
+    async work(tx, { team }, { teamId, userId }) {
+      if (!userId) await noteShift(needs, tx, teamId);
+      else if (team) await takeOutClosed(needs, tx, teamId, userId);
+      else await clearSomeOfInbox(tx, teamId, userId);
+      return true;
+    },
   });
-}
