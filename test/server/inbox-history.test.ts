@@ -1,4 +1,3 @@
-import pg from 'pg';
 import { expect } from 'vitest';
 import {
   deleteMessage,
@@ -9,6 +8,7 @@ import {
   markRead,
 } from '@multipush/contract/inbox';
 import { test } from '../world/fixture.ts';
+import { holdLocks } from '../world/locks.ts';
 import { backUpInboxes, fillInbox } from '../world/inbox.ts';
 
 const catchUp = async (user, after) => (await user.request(listMessages, { query: { after } })).body;
@@ -88,9 +88,7 @@ test('marking a long inbox read shows at once and keeps earlier reads, and the f
   let page = await user.inbox();
 
   // The job that writes the older entries is held up at the oldest, and no reader can tell.
-  const holder = new pg.Client(world.environment.DATABASE_URL);
-  await holder.connect();
-  await holder.query('begin; select from inbox_entries where seq = 1 for update');
+  const holder = await holdLocks(world.environment.DATABASE_URL, 'select from inbox_entries where seq = 1 for update');
   await user.call(markAllRead, { body: { upToId: ids.at(-2) } });
   expect(await user.inbox({ filter: 'unread', before: ids.at(-1) })).toMatchObject({ items: [], unreadCount: 1 });
   const { items: oldest } = await user.inbox({ before: ids[1] });

@@ -1,4 +1,3 @@
-import pg from 'pg';
 import { expect } from 'vitest';
 import { listAlerts, resolveAlert } from '@multipush/contract/alerts';
 import { listDeliveries } from '@multipush/contract/deliveries';
@@ -15,6 +14,7 @@ import { deleteAccount, operatorProof, passMinutesUntil, useLink, waitForPurge }
 import { titlesAt } from '../alerting/scene.ts';
 import { bindAddress, bindingOf } from '../channels/bound/binding.ts';
 import { test, worldWith } from '../world/fixture.ts';
+import { holdInbox } from '../world/locks.ts';
 import { acknowledge, formTeam, setUpTeam } from './scene.ts';
 
 const closeAccount = async (world, person) => deleteAccount(person, await operatorProof(world, person.address));
@@ -145,9 +145,7 @@ test("a token and a heartbeat move to a team with their addresses, and outlive t
 
 test('the only admin is not erased before their team has another', async ({ world }) => {
   const { ana, bo, team } = await setUpTeam(world, null);
-  const holder = new pg.Client(world.environment.DATABASE_URL);
-  await holder.connect();
-  await holder.query(`begin; select from inboxes where user_id = '${bo.id}' for update`);
+  const holder = await holdInbox(world, bo);
   await closeAccount(world, ana);
   await world.advance({ days: 7 });
   let minutes = 0;

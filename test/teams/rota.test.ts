@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-import pg from 'pg';
 import { expect } from 'vitest';
 import { setQuietHours } from '@multipush/contract/alerting';
 import { addOverride, clearRota, listShifts, removeOverride, setRota } from '@multipush/contract/rota';
@@ -9,6 +8,7 @@ import { DAY, HOUR } from '@multipush/server/outside/clock';
 import { bindAddress, newUserOf } from '../channels/bound/binding.ts';
 import { startTwilio } from '../fakes/twilio.ts';
 import { test, worldWith } from '../world/fixture.ts';
+import { holdInbox } from '../world/locks.ts';
 import { formTeam, setUpTeam } from './scene.ts';
 
 const ON_CALL = 'You are on call for Platform';
@@ -128,9 +128,7 @@ test('a member with no device is told of their shift by text, and is not called'
 
 test("a team that is locked delays no other team's handover", async ({ world }) => {
   const [held, other] = [await setUpTeam(world), await setUpTeam(world)];
-  const holder = new pg.Client(world.environment.DATABASE_URL);
-  await holder.connect();
-  await holder.query(`begin; select from inboxes where user_id = '${held.cy.id}' for update`);
+  const holder = await holdInbox(world, held.cy);
   const rung = await other.rungAfter({ days: 1 }).finally(() => holder.end());
   expect([rung, await held.rungAfter({ seconds: 1 })]).toEqual([[`Bo: ${ON_CALL}`], [`Bo: ${ON_CALL}`]]);
   expect(world.logs.filter((line) => line.includes('The database was away'))).toEqual([]);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { expect, test } from 'vitest';
 import { enterBindingCode } from '@multipush/contract/bindings';
 import { startClawBot } from '../../fakes/clawbot.ts';
 import { bearer, createClient } from '../../world/client.ts';
 import { worldWith } from '../../world/fixture.ts';
+import { holdLocks } from '../../world/locks.ts';
 import { bindClawBot, eventually, newUserOf } from './binding.ts';
 
 async function setUp() {
@@ -71,9 +71,7 @@ test("a dead process's poll is taken over when its lease ends, and not before", 
 test('a process that cannot renew its lease hangs up, and resumes when it can', async () => {
   const { world, cursors, bind } = await setUp();
   await bind();
-  const blocker = new pg.Client(world.environment.DATABASE_URL);
-  await blocker.connect();
-  await blocker.query('begin; lock table pollers');
+  const blocker = await holdLocks(world.environment.DATABASE_URL, 'lock table pollers');
   await world.advance({ seconds: 26 });
   await blocker.end();
   await eventually(cursors).toEqual([0, 1, 1]);

@@ -1,0 +1,20 @@
+import pg from 'pg';
+import { onTestFinished } from 'vitest';
+
+/** A connection of the test's own, which ends with it. */
+export async function connectTo(databaseUrl: string) {
+  const client = new pg.Client(databaseUrl).on('error', () => {});
+  await client.connect();
+  onTestFinished(() => client.end());
+  return client;
+}
+
+/** Keeps the locks that `statement` takes until the connection that it gives is ended. */
+export async function holdLocks(databaseUrl: string, statement: string) {
+  const holder = await connectTo(databaseUrl);
+  await holder.query(`begin; ${statement}`);
+  return holder;
+}
+
+export const holdInbox = (world, { id }) =>
+  holdLocks(world.environment.DATABASE_URL, `select from inboxes where user_id = '${id}' for update`);
