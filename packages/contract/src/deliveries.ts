@@ -3,7 +3,7 @@ import { limits } from './limits.ts';
 import { AlertStatus, ChannelType, Priority, RuleName } from './message.ts';
 import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
-import { ById, Id, listOf, PageQuery, Timestamp } from './text.ts';
+import { ById, Id, listOf, pageOf, PageQuery, Timestamp } from './text.ts';
 
 const route = routesTagged('Deliveries');
 
@@ -108,7 +108,7 @@ export const listSends = route({
   summary: 'List sends, newest first',
   description: "Of each one's escalations, the latest 10 are listed.",
   query: PageQuery.extend({ ...SendFilter.shape, status: DeliveryStatus.optional() }),
-  reply: listOf(SendSummary).extend({ hasMore: z.boolean() }),
+  reply: pageOf(SendSummary),
 });
 
 export const retryDelivery = route({

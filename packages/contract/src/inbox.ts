@@ -5,7 +5,7 @@ import { limits } from './limits.ts';
 import { AlertStatus, ContentType, Priority } from './message.ts';
 import { routesTagged } from './route.ts';
 import { Tag } from './tags.ts';
-import { ById, Id, line, listOf, PageQuery, Timestamp } from './text.ts';
+import { ById, Id, line, listOf, pageOf, PageQuery, Timestamp } from './text.ts';
 
 const route = routesTagged('Inbox');
 
@@ -134,7 +134,7 @@ export const listOccurrences = route({
   scope: 'read',
   summary: "List the sends that share this message's row, newest first",
   query: PageQuery,
-  reply: listOf(InboxItem).extend({ hasMore: z.boolean() }),
+  reply: pageOf(InboxItem),
 });
 
 export const getTopicAccess = route({

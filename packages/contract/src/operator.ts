@@ -4,7 +4,7 @@ import { idempotent } from './idempotency.ts';
 import { NewLink } from './links.ts';
 import { Reason } from './reasons.ts';
 import { routesTagged } from './route.ts';
-import { ById, Id, line, listOf, PageQuery, Timestamp } from './text.ts';
+import { ById, Id, line, listOf, pageOf, PageQuery, Timestamp } from './text.ts';
 
 const route = routesTagged('Operator');
 const get = { method: 'GET', access: 'operator' } as const;
@@ -50,7 +50,7 @@ export const listAccounts = route({
   path: '/api/operator/accounts',
   summary: 'List accounts, newest first',
   query: PageQuery.extend({ search: line(254).optional().describe('Part of an address or of an id.') }),
-  reply: listOf(Account).extend({ hasMore: z.boolean() }),
+  reply: pageOf(Account),
 });
 
 export const AccountChange = z
@@ -195,5 +195,5 @@ export const listActs = route({
   path: '/api/operator/log',
   summary: "List a year of operators' acts, newest first",
   query: PageQuery,
-  reply: listOf(Act).extend({ hasMore: z.boolean() }),
+  reply: pageOf(Act),
 });

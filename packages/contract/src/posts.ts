@@ -3,8 +3,8 @@ import { Message } from './inbox.ts';
 import { Priority } from './message.ts';
 import { routesTagged } from './route.ts';
 import { sendMessage, SendReply, SendRequest } from './send.ts';
-import { ById, Id, PageQuery, Timestamp } from './text.ts';
-import { oneTopic, pageOf } from './topics.ts';
+import { ById, Id, pageOf, PageQuery, Timestamp } from './text.ts';
+import { oneTopic } from './topics.ts';
 
 const route = routesTagged('Broadcasts');
 

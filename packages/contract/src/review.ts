@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { Post, PostSummary } from './posts.ts';
 import { routesTagged } from './route.ts';
-import { ById, Id, listOf, PageQuery, paragraph, Timestamp } from './text.ts';
-import { pageOf, Topic, topicLimits, TopicSearch, TopicStatus, TopicText } from './topics.ts';
+import { ById, Id, listOf, pageOf, PageQuery, paragraph, Timestamp } from './text.ts';
+import { Topic, topicLimits, TopicSearch, TopicStatus, TopicText } from './topics.ts';
 
 const route = routesTagged('Review');
 

@@ -64,6 +64,7 @@ function isTimeZone(timeZone: string) {
 }
 
 export const listOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item) });
+export const pageOf = <Item extends z.ZodType>(item: Item) => listOf(item).extend({ hasMore: z.boolean() });
 
 export const PageQuery = z.object({
   before: Id.optional().describe('Gives the page of items older than this one.'),

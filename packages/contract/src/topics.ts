@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idempotent } from './idempotency.ts';
 import { routesTagged } from './route.ts';
-import { ById, Id, line, listOf, PageQuery, paragraph, requiredLine, Timestamp, visibleLine } from './text.ts';
+import { ById, Id, line, listOf, pageOf, PageQuery, paragraph, requiredLine, Timestamp, visibleLine } from './text.ts';
 
 const route = routesTagged('Topics');
 
@@ -75,8 +75,6 @@ export const TopicSearch = line(topicLimits.description).optional().describe('Pa
 
 export const DiscoverFilter = z.object({ category: TopicCategory.optional(), search: TopicSearch });
 export type DiscoverFilter = z.infer<typeof DiscoverFilter>;
-
-export const pageOf = <Item extends z.ZodType>(item: Item) => listOf(item).extend({ hasMore: z.boolean() });
 
 export const discoverTopics = route({
   method: 'GET',

@@ -3,8 +3,8 @@ import { limits } from '@multipush/contract/limits';
 import { reasonSentence } from '@multipush/contract/reasons/word';
 import type { Language } from '@multipush/contract/text';
 import type { Core } from '../../core.ts';
-import { spend, type Allowance } from '../../db/allowances.ts';
-import { inTransaction, statement } from '../../db/database.ts';
+import { refund, spend, type Allowance } from '../../db/allowances.ts';
+import { inTransaction } from '../../db/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { networkOf } from '../../http/network.ts';
 import { DAY, HOUR, withDeadline } from '../../outside/clock.ts';
@@ -53,8 +53,6 @@ const spendAll = ({ db, clock }: Pick<Core, 'db' | 'clock'>, allowances: Allowan
     }
   });
 
-const refund = statement('update allowances set used = used - 1 where key = $1');
-
 /** Applies every rule that does not depend on whose address it is, and stores a new code. */
 async function prepareCode(core: CodeNeeds, request: CodeRequest) {
   const { address, ip, userId } = request;
@@ -93,7 +91,7 @@ export async function sendCode(core: CodeNeeds, request: CodeRequest) {
     await deliverCode(core, request, code);
   } catch (error) {
     await withdrawCode(core, request.address.value, purposeOf(request));
-    for (const { key } of addressAllowances(request)) await refund(core.db, key);
+    for (const { key } of addressAllowances(request)) await refund(core.db, [key]);
     throw error;
   }
   return CODE_SENT;

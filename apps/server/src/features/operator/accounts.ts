@@ -5,7 +5,8 @@ import { inTransaction, type Db } from '../../db/database.ts';
 import { takePage } from '../../db/page.ts';
 import { orFail } from '../../http/api-error.ts';
 import { setDisabled, setRoles } from '../account/roles.ts';
-import { addressOf, logAct, type Actor } from './log.ts';
+import { addressOf } from '../sign-in/users.ts';
+import { logAct, type Actor } from './log.ts';
 
 const selectAccounts = (db: Db) =>
   db

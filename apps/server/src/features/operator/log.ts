@@ -8,15 +8,12 @@ import { takePage } from '../../db/page.ts';
 import { announceChange } from '../../live/announce.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 import { selectOperators } from '../account/roles.ts';
+import { addressOf } from '../sign-in/users.ts';
 
 const KEPT = 365 * DAY;
 
 /** An operator, or with a null id the admin commands. */
 export type Actor = Pick<Core, 'db' | 'clock'> & { operatorId: string | null };
-
-export const addressOf = (column: string) => sql<string | null>`(
-  select subject from sign_in_methods m
-  where m.user_id = ${sql.ref(column)} and kind in ('email', 'phone') order by kind limit 1)`;
 
 export const personOf = (column: string) => sql<Person | null>`
   case when ${sql.ref(column)} is not null

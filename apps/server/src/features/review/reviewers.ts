@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import { announceChange } from '../../live/announce.ts';
+import { addressOf } from '../sign-in/users.ts';
 
 /** Refreshes every open back office. */
 export async function tellReviewers(db: Db) {
@@ -14,6 +15,4 @@ export async function tellReviewers(db: Db) {
 }
 
 /** How reviewers know the account whose id is in this column: by its email address, its phone number or that id. */
-export const accountName = (column: string) => sql<string>`coalesce(
-  (select subject from sign_in_methods where user_id = ${sql.ref(column)} and kind in ('email', 'phone') order by kind limit 1),
-  ${sql.ref(column)}::text)`;
+export const accountName = (column: string) => sql<string>`coalesce(${addressOf(column)}, ${sql.ref(column)}::text)`;

@@ -15,7 +15,7 @@ import { storePassword } from './passwords.ts';
 import { createAccount, describeUser, insertMethod } from './users.ts';
 
 /** A password is used with an address, which a new account lacks, as may one that signs in through a provider. */
-async function addressOf(db: Db, userId: string | null) {
+async function findAddress(db: Db, userId: string | null) {
   const user = userId ? await describeUser(db, userId) : undefined;
   return user?.email ?? user?.phone ?? null;
 }
@@ -41,7 +41,7 @@ export function addLinks(api: Api, parts: TeamNeeds & Pick<Parts, 'sessions'>) {
       const link = await spendLink({ ...parts, db }, body.secret);
       const userId = link.userId ?? (await createAccount({ ...parts, db }, body));
       await requireEnabled(db, userId);
-      if (!(await addressOf(db, userId))) {
+      if (!(await findAddress(db, userId))) {
         await insertMethod(db, { userId, kind, subject, isConfirmed: false }, 'address_taken');
       }
       if (link.purpose === 'first_account') await setRoles(db, userId, { isOperator: true });
@@ -54,7 +54,7 @@ export function addLinks(api: Api, parts: TeamNeeds & Pick<Parts, 'sessions'>) {
   api.on(routes.describeLink, async ({ body }) => {
     const { purpose, userId, teamId } = await findLink(parts, body.secret);
     const teamName = teamId ? (await readTeam(parts, teamId)).team.name : undefined;
-    return { purpose, address: await addressOf(parts.db, userId), teamName };
+    return { purpose, address: await findAddress(parts.db, userId), teamName };
   });
 
   api.on(routes.signInWithLink, ({ body, reply }) => sessions.startInBrowser(reply, 'link', () => admitByLink(body)));

@@ -27,6 +27,11 @@ export const findUserBy = (db: Db, { kind, value }: Identity) =>
     .where('subject', '=', value)
     .executeTakeFirst();
 
+/** The email address, or else the phone number, of the account whose id is in this column. */
+export const addressOf = (column: string) => sql<string | null>`(
+  select subject from sign_in_methods m
+  where m.user_id = ${sql.ref(column)} and kind in ('email', 'phone') order by kind limit 1)`;
+
 export const lockIdentity = statement('select pg_advisory_xact_lock(hashtextextended($1, 0))');
 
 type Needs = Pick<Core, 'db' | 'clock' | 'vault'>;
@@ -34,15 +39,15 @@ type Needs = Pick<Core, 'db' | 'clock' | 'vault'>;
 export const maySignUp = ({ signIn: { isOpen, invited } }: Core['settings'], address = '') =>
   isOpen || invited.has(address) || invited.has(address.replace(/.*@/, ''));
 
-/** The caller adds its first sign-in method in the same transaction. */
-export async function createAccount(needs: Needs, arrival: Arrival) {
+/** The caller adds its first sign-in method, or a team's first member, in the same transaction. */
+export async function createAccount(needs: Needs, arrival: Arrival, { isTeam = false } = {}) {
   const { db, clock } = needs;
   const userId = newId();
   const { language = 'en', timeZone = 'UTC' } = arrival;
   const consentAt = new Date(Math.min(Date.parse(arrival.consentAt), clock.now()));
   await db
     .insertInto('users')
-    .values({ id: userId, language, timeZone, consentAt, createdAt: currentDate(clock) })
+    .values({ id: userId, isTeam, language, timeZone, consentAt, createdAt: currentDate(clock) })
     .execute();
   await db.insertInto('inboxes').values({ userId }).execute();
   await addToken(needs, userId, { name: FIRST_TOKEN_NAME[language] });

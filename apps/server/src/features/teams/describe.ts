@@ -7,7 +7,7 @@ import { rotaFrom, whoIsOnCall } from '../../delivery/rota.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Unsent } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
-import { addressOf } from '../operator/log.ts';
+import { addressOf } from '../sign-in/users.ts';
 import { describeRota, describeShift, endOfDuty, zonedTime } from './shifts.ts';
 
 type Needs = Pick<Parts, 'db' | 'accounts'>;

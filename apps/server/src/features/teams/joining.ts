@@ -4,15 +4,12 @@ import { teamLimits } from '@multipush/contract/rota';
 import type { TeamRole } from '@multipush/contract/route';
 import { findOpenAlerts } from '../../alerts/store.ts';
 import { inTransaction, statement, withUserLock, type Db } from '../../db/database.ts';
-import { newId } from '../../db/ids.ts';
 import { findMember } from '../../delivery/teams.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
 import { changeEntries } from '../../live/entries.ts';
 import { currentDate, currentTime } from '../../outside/clock.ts';
-import { addressOf } from '../operator/log.ts';
-import { FIRST_TOKEN_NAME, preferencesOf } from '../sign-in/users.ts';
-import { addToken } from '../tokens/tokens.ts';
+import { addressOf, createAccount, preferencesOf } from '../sign-in/users.ts';
 import { inviteHashOf, newInvite } from '../topics/invite-code.ts';
 import { teamIdsOf } from './acting.ts';
 import { newFeed } from './feed.ts';
@@ -69,19 +66,12 @@ const addMember = (needs: TeamNeeds, tx: Db, account: TeamAccount, userId: strin
 
 /** Gives the team's id. */
 export async function createTeam(needs: TeamNeeds, tx: Db, userId: string, name: string, memberName?: string) {
-  const id = newId();
-  const now = currentDate(needs.clock);
-  const preferences = await preferencesOf(tx, userId);
-  await tx
-    .insertInto('users')
-    .values({ id, isTeam: true, ...preferences, consentAt: now, createdAt: now })
-    .execute();
-  await tx.insertInto('inboxes').values({ userId: id }).execute();
+  const founding = { ...(await preferencesOf(tx, userId)), consentAt: currentTime(needs.clock) };
+  const id = await createAccount({ ...needs, db: tx }, founding, { isTeam: true });
   await tx
     .insertInto('teams')
     .values({ id, name, ...newInvite(needs.vault), ladder: JSON.stringify(FIRST_LADDER) })
     .execute();
-  await addToken({ ...needs, db: tx }, id, { name: FIRST_TOKEN_NAME[preferences.language] });
   await addMember(needs, tx, await lockTeam(needs, tx, id), userId, 'admin', memberName);
   return id;
 }

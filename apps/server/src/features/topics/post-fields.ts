@@ -3,9 +3,8 @@ import { NewPost } from '@multipush/contract/posts';
 import { ApiError, invalidField, parseInput } from '../../http/api-error.ts';
 import { bodyBytes } from '../../http/body.ts';
 import { partsOf } from '../../http/multipart.ts';
+import { MAX_WARNINGS } from '../../http/warnings.ts';
 import { isOurField, readSendFields } from '../send/fields.ts';
-
-const MAX_WARNINGS = 10;
 
 /** A picture fails as text that is not UTF-8, which would not tell its sender what is wrong. */
 async function blameFile(request: FastifyRequest, error: unknown): Promise<never> {

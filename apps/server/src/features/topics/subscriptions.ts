@@ -1,6 +1,6 @@
 import { topicLimits } from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
-import { spend } from '../../db/allowances.ts';
+import { refund, spend } from '../../db/allowances.ts';
 import { withUserLock, type Db } from '../../db/database.ts';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import { announceChange } from '../../live/announce.ts';
@@ -56,11 +56,7 @@ export async function joinByInvite(core: Needs, userId: string, inviteCode: stri
       .executeTakeFirstOrThrow(orFail('invite_not_found'));
     if (status === 'suspended') throw new ApiError('topic_suspended');
     await addSubscription(tx, { userId, topicId, sinceRevision: 0, createdAt: currentDate(core.clock) });
-    await tx
-      .updateTable('allowances')
-      .set((eb) => ({ used: eb('used', '-', 1) }))
-      .where('key', '=', key)
-      .execute();
+    await refund(tx, [key]);
     return topicId;
   });
 }
