@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 const FENCED = /^```(\w*)\n(.*?)^```$/gms;
 
-export const read = (page: string) => readFileSync(page, 'utf8');
+const read = (page: string) => readFileSync(page, 'utf8');
 
 export const proseOf = (page: string) => read(page).replace(FENCED, '');
 

@@ -2,7 +2,7 @@ import { PgBoss, type JobInsert, type Queue, type WorkOptions } from 'pg-boss';
 import { statement, type Db } from './db/database.ts';
 import { dateIn, DAY, MINUTE, SECOND, type Clock } from './outside/clock.ts';
 
-export type NewJob<Data> = Omit<JobInsert, 'data' | 'startAfter'> & { data: Data; startAfter?: Date };
+type NewJob<Data> = Omit<JobInsert, 'data' | 'startAfter'> & { data: Data; startAfter?: Date };
 
 /** Work that has not ended after this long is taken to have died with its process. */
 const JOB_EXPIRY = 30 * SECOND;

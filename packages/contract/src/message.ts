@@ -37,7 +37,7 @@ export const TargetNames = z.array(TargetName).max(limits.targetsPerSend);
 const seconds = (least: number) => z.coerce.number<number>().int().min(least).max(limits.escalationSeconds);
 
 export const AUDIENCES = ['oncall', 'next', 'everyone'] as const;
-export type Audience = (typeof AUDIENCES)[number];
+type Audience = (typeof AUDIENCES)[number];
 export const isAudience = (to: string): to is Audience => AUDIENCES.some((each) => each === to);
 
 export const Step = z.object({

@@ -20,12 +20,11 @@ const TIMELINE_LENGTH = 200;
 const isStillWanted = sql<boolean>`(state = 'firing' or snoozed_until is not null
   or (select deleted_at is null from messages where id = alerts.message_id))`;
 
-async function listOpen(db: Db, { userId, tokenId }: { userId: string; tokenId?: string }, now: Date, limit: number) {
+async function listOpen(db: Db, userId: string, now: Date, limit: number) {
   const teams = await teamIdsOf(db, userId).execute();
   const open = db
     .selectFrom('alerts')
     .where('alerts.userId', '=', anyOf([userId, ...teams.map(({ teamId }) => teamId)]))
-    .where((eb) => eb.and({ sourceId: tokenId }))
     .where('openUntil', '>', now)
     .where(isStillWanted);
   const { total, firing } = await open
@@ -80,7 +79,7 @@ async function timelineOf(db: Db, userId: string, messageId: string) {
 
 export function addAlerts(api: Api, needs: BatchNeeds & Pick<Parts, 'db' | 'worker'>) {
   const { db, clock } = needs;
-  api.on(routes.listAlerts, ({ userId, query }) => listOpen(db, { userId }, currentDate(clock), query.limit));
+  api.on(routes.listAlerts, ({ userId, query }) => listOpen(db, userId, currentDate(clock), query.limit));
   api.on(routes.getAlertTimeline, ({ userId, params }) => timelineOf(db, userId, params.id));
   api.on(routes.acknowledgeAlert, ({ userId, member, params }) =>
     acknowledgeMessage(needs, { userId, member }, params.id),

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { MAX } from 'uuid';
 import type { DeliveryStatus, SendFilter } from '@multipush/contract/deliveries';
-import { type Db } from '../../db/database.ts';
+import type { Db } from '../../db/database.ts';
 import { pageOf } from '../../db/page.ts';
 import { firstMatches, walkingIndexes } from '../../db/walk.ts';
 import { describeDelivery } from '../../delivery/describe.ts';

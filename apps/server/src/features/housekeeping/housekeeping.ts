@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Core } from '../../core.ts';
-import { statement, type Db } from '../../db/database.ts';
+import { statement } from '../../db/database.ts';
 import { BATCH_SIZE, inBatches } from '../../db/in-batches.ts';
 import type { Tables } from '../../db/tables.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
@@ -24,16 +24,14 @@ export function sweepExpired({ db, clock, jobs }: Needs, name: string, tables: E
   });
 }
 
-const erase = statement(`
+/** Erases messages with their deliveries and attempts. Their inbox entries are the caller's to deal with. */
+export const eraseMessages = statement(`
   with erased_deliveries as (delete from deliveries where message_id = any ($1) returning id),
   erased_attempts as (delete from delivery_attempts where delivery_id in (select id from erased_deliveries)),
   erased_events as (delete from alert_events where message_id = any ($1)),
   erased_alerts as (
     delete from alerts where id = any (array (select alert_id from messages where id = any ($1))) and message_id = any ($1))
   delete from messages where id = any ($1)`);
-
-/** Erases messages with their deliveries and attempts. Their inbox entries are the caller's to deal with. */
-export const eraseMessages = (db: Db, messageIds: string[]) => erase(db, messageIds);
 
 // An answer is kept for a day, for a sender that has yet to fetch it.
 const selectErasable = statement<{ id: string }>(`

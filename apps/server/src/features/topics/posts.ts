@@ -9,7 +9,7 @@ import { isListed, isReportedBy, subscriptionOf } from './topics.ts';
 export type OnPosts = ExpressionBuilder<Tables, 'topics' | 'posts'>;
 type Rule = typeof isPublic;
 
-export interface PostPage {
+interface PostPage {
   topicId: string;
   before?: string;
   limit: number;

@@ -1,4 +1,4 @@
-import { type Db } from '../../db/database.ts';
+import type { Db } from '../../db/database.ts';
 import { stopBroadcasts } from '../../delivery/queue.ts';
 import { announceChange } from '../../live/announce.ts';
 import { dateIn, DAY, type Clock } from '../../outside/clock.ts';
