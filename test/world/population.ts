@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createPasses } from '@multipush/server/features/sign-in/passes';
+import { createSessionTokens } from '@multipush/server/features/sign-in/session-tokens';
 import { mintToken } from '@multipush/server/features/tokens/tokens';
 import { systemClock } from '@multipush/server/outside/clock';
 import { createVault } from '@multipush/server/vault';
@@ -19,7 +19,7 @@ export async function seedUsers(
   { users, webhooks = [], pushDevices }: Population,
 ) {
   const vault = createVault(environment.SECRET_KEY);
-  const passes = createPasses({ vault, clock: systemClock });
+  const sessionTokens = createSessionTokens({ vault, clock: systemClock });
   const people = Array.from({ length: users }, () => ({ id: randomUUID(), ...mintToken(vault) }));
 
   await database.query(
@@ -45,7 +45,7 @@ export async function seedUsers(
   return people.map(({ id, token }) => ({
     id,
     token,
-    accessToken: () => passes.sign('access', { deviceId: id, generation: 0 }),
+    accessToken: () => sessionTokens.sign('access', { deviceId: id, generation: 0 }),
   }));
 }
 

@@ -9,7 +9,7 @@ import { addAlerts } from './features/alerting/alert-routes.ts';
 import { createCallChecks } from './features/alerting/calls.ts';
 import { createFollowUps } from './features/alerting/follow-ups.ts';
 import { addKeypresses } from './features/alerting/keypress.ts';
-import { addAlerting } from './features/alerting/routes.ts';
+import { addMutesAndQuietHours } from './features/alerting/mute-routes.ts';
 import { addApiKeys } from './features/api-keys/routes.ts';
 import { addAssistants } from './features/assistants/feature.ts';
 import { addBindings } from './features/bindings/feature.ts';
@@ -62,7 +62,7 @@ const features = [
   addTokens,
   addTargets,
   addAlerts,
-  addAlerting,
+  addMutesAndQuietHours,
   addRules,
   addTopics,
   addAssistants,

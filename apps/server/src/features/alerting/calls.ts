@@ -13,7 +13,7 @@ import { refundQuota } from '../quotas/quotas.ts';
 
 const CHECK_INTERVAL = 5 * SECOND;
 /** Longer than a call can ring and last, and its record take to appear. */
-const PATIENCE = 5 * MINUTE;
+const REPORT_TIMEOUT = 5 * MINUTE;
 /** Providers charge nothing for these. */
 const UNCONNECTED = new Set<Reason['code']>(['call_unanswered', 'call_busy', 'call_failed']);
 
@@ -37,7 +37,7 @@ const lockDeliveries = jsonStatement<Ringing>(`
 /** A step may repeat sooner than a call ends, and its calls must not pile up behind one about the same alert. */
 export async function exceptOngoingCalls(tx: Db, time: string, pages: NewDelivery[]) {
   if (!pages.some(({ channel }) => channel === 'voice')) return pages;
-  const ongoing = await selectOngoing(tx, new Date(Date.parse(time) - PATIENCE));
+  const ongoing = await selectOngoing(tx, new Date(Date.parse(time) - REPORT_TIMEOUT));
   return pages.filter(
     (page) => !ongoing.some((call) => call.alertId === page.alertId && call.targetId === page.targetId),
   );
@@ -68,7 +68,7 @@ export const endCall = ({ db, clock, metrics }: Pick<Core, 'db' | 'clock' | 'met
 function endingOf(report: CallReport, { placedAt }: PlacedCall, now: number) {
   if (report.kind === 'ended') return report.outcome;
   const mayCome = report.kind === 'under_way' || report.kind === 'retry';
-  if (mayCome && now - placedAt < PATIENCE) return undefined;
+  if (mayCome && now - placedAt < REPORT_TIMEOUT) return undefined;
   return rejected({ code: 'call_unreported', cause: 'reason' in report ? report.reason : undefined });
 }
 

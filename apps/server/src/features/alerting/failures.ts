@@ -12,7 +12,7 @@ import { boundChannelsOf, failureNotice, NOTICE } from '../../send/notices.ts';
 import { routeAll } from '../../send/route.ts';
 import { escalateTo } from './steps.ts';
 
-const STEP_PATIENCE = 7 * DAY;
+const STEP_RETRY_SPAN = 7 * DAY;
 
 async function fallBack({ channels, clock }: BatchNeeds, tx: Db, account: Account, messageId: string, alert?: Alert) {
   const made = await tx
@@ -39,7 +39,7 @@ function keepPaging(needs: BatchNeeds, account: Account, alert: Alert, failure: 
   const { channel, targetId, recipientId, cause, failingSince, hasLater } = failure;
   const code = account.targets.find(({ id }) => id === targetId)?.code;
   const isTriedAgain =
-    cause === 'escalation' && failingSince && !hasLater && needs.clock.now() - alert.ladderAt < STEP_PATIENCE;
+    cause === 'escalation' && failingSince && !hasLater && needs.clock.now() - alert.ladderAt < STEP_RETRY_SPAN;
   const names = isTriedAgain ? [code ? `${channel}:${code}` : channel] : [];
   const personIds = recipientId ? [recipientId] : (account.people ?? [account]).map(({ id }) => id);
   const rangAt = Math.max(0, ...personIds.map((id) => alert.paged[id] ?? 0));

@@ -10,7 +10,7 @@ import { createPoller } from './clawbot/poller.ts';
 import type { Flow } from './flow.ts';
 import { connectProviders } from './providers.ts';
 import { addQqCallback, qqFlow } from './qq.ts';
-import { findRequest, progressOf, unbind, type Slot } from './requests.ts';
+import { findRequest, progressOf, unbind, type BindingKey } from './requests.ts';
 import { addWeChatCallbacks, weChatFlow } from './wechat.ts';
 
 export function addBindings(api: Api, parts: Parts) {
@@ -26,12 +26,12 @@ export function addBindings(api: Api, parts: Parts) {
     ['clawbot', clawbot && poller && clawBotFlow(parts, clawbot, poller)],
   ]);
 
-  async function requireRequest(slot: Slot) {
-    const request = flows.has(slot.type) && (await findRequest(parts, slot));
+  async function requireRequest(binding: BindingKey) {
+    const request = flows.has(binding.type) && (await findRequest(parts, binding));
     if (!request) throw new ApiError('binding_not_found');
     return request;
   }
-  const progressIn = async (slot: Slot) => progressOf(await requireRequest(slot));
+  const progressIn = async (binding: BindingKey) => progressOf(await requireRequest(binding));
 
   api.on(startBinding, async ({ userId, params: { channel: type }, body, request }) => {
     const channel = parts.channels.get(type);

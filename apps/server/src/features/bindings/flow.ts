@@ -5,7 +5,7 @@ import { spend } from '../../db/allowances.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { HOUR, SECOND, withDeadline } from '../../outside/clock.ts';
 import type { Failure } from '../../outside/outcome.ts';
-import type { BindingRequest, Slot } from './requests.ts';
+import type { BindingRequest, BindingKey } from './requests.ts';
 
 const STARTS_PER_HOUR = 30;
 /** The app gives up on a request after ten seconds. */
@@ -14,14 +14,14 @@ const START_TIMEOUT = 8 * SECOND;
 /** One channel's way of binding. */
 export interface Flow {
   /** Opens the request. */
-  start(slot: Slot, given: { address?: string; ip: string }): Promise<unknown>;
+  start(binding: BindingKey, given: { address?: string; ip: string }): Promise<unknown>;
   enterCode?(request: BindingRequest, code: string): Promise<unknown>;
 }
 
 /** Gets a QR code from a provider. These come out of the operator's quota, so each user's are limited. */
 export async function askProvider<Value>(
   core: Pick<Core, 'db' | 'clock'>,
-  { userId }: Slot,
+  { userId }: BindingKey,
   call: (signal: AbortSignal) => Promise<Answered<Value> | Failure>,
 ) {
   const waitMs = await spend(core, { key: `bindings:${userId}`, max: STARTS_PER_HOUR, periodMs: HOUR });

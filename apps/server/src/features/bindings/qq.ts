@@ -14,10 +14,14 @@ type Needs = Pick<Core, 'db' | 'clock' | 'vault'>;
 
 /** The code comes back with a new friend who scanned it, or in a message to the bot. */
 export const qqFlow = (core: Needs, qq: QqApi): Flow => ({
-  async start(slot) {
-    const { code, codeDigest } = newBindingCode(core.vault, slot.type);
-    const qr = await askProvider(core, slot, (signal) => qq.createFriendLink(code, signal));
-    await openRequest(core, slot, { stage: qr ? 'qq_scan_or_write' : 'qq_write', details: { qr, code }, codeDigest });
+  async start(binding) {
+    const { code, codeDigest } = newBindingCode(core.vault, binding.type);
+    const qr = await askProvider(core, binding, (signal) => qq.createFriendLink(code, signal));
+    await openRequest(core, binding, {
+      stage: qr ? 'qq_scan_or_write' : 'qq_write',
+      details: { qr, code },
+      codeDigest,
+    });
   },
 });
 

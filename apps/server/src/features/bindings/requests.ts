@@ -10,7 +10,7 @@ import { stages, type Stage } from './stages.ts';
 export const REQUEST_LIFETIME = CODE_MINUTES * MINUTE;
 
 /** A user has at most one binding of each type, and one request for it. */
-export interface Slot {
+export interface BindingKey {
   userId: string;
   type: string;
 }
@@ -18,7 +18,7 @@ export interface Slot {
 const BY_PHONE = ['sms', 'voice'];
 
 /** Texts and calls go to one number, so they are bound and unbound together. */
-export const slotsWith = ({ userId, type }: Slot) =>
+export const keysBoundWith = ({ userId, type }: BindingKey) =>
   (BY_PHONE.includes(type) ? BY_PHONE : [type]).map((each) => ({ userId, type: each }));
 
 interface Details {
@@ -46,11 +46,11 @@ const toColumns = ({ clock, vault }: Needs, step: Step) => ({
   expiresAt: dateIn(clock, step.lifetimeMs ?? REQUEST_LIFETIME),
 });
 
-const remove = (db: Db, table: 'bindingRequests' | 'channelBindings', { userId, type }: Slot) =>
+const remove = (db: Db, table: 'bindingRequests' | 'channelBindings', { userId, type }: BindingKey) =>
   db.deleteFrom(table).where('userId', '=', userId).where('type', '=', type).execute();
 
 /** Replaces any earlier request, whose code stops working. Gives the new one's id. */
-export const openRequest = (needs: Needs, { userId, type }: Slot, step: Step) =>
+export const openRequest = (needs: Needs, { userId, type }: BindingKey, step: Step) =>
   withUserLock(needs.db, userId, async (tx) => {
     const id = newId();
     await remove(tx, 'bindingRequests', { userId, type });
@@ -61,7 +61,7 @@ export const openRequest = (needs: Needs, { userId, type }: Slot, step: Step) =>
     return id;
   });
 
-export async function findRequest({ db, clock, vault }: Needs, { userId, type }: Slot) {
+export async function findRequest({ db, clock, vault }: Needs, { userId, type }: BindingKey) {
   const request = await db
     .selectFrom('bindingRequests')
     .selectAll()
@@ -73,7 +73,7 @@ export async function findRequest({ db, clock, vault }: Needs, { userId, type }:
   return { id: request.id, userId, type, stage, details: hasExpired ? {} : vault.open<Details>(request.sealedDetails) };
 }
 
-export const moveRequest = (needs: Needs, { userId, type }: Slot, step: Step, from?: Stage) =>
+export const moveRequest = (needs: Needs, { userId, type }: BindingKey, step: Step, from?: Stage) =>
   needs.db
     .updateTable('bindingRequests')
     .set(toColumns(needs, step))
@@ -88,7 +88,7 @@ export const progressOf = ({ stage, details }: BindingRequest): BindingProgress 
 });
 
 /** Binds a verified address. An earlier binding keeps its id, so deliveries that are waiting follow it. */
-export const bind = (needs: Needs, { userId, type }: Slot, target: string, stage: Stage = 'done') =>
+export const bind = (needs: Needs, { userId, type }: BindingKey, target: string, stage: Stage = 'done') =>
   withUserLock(needs.db, userId, async (db) => {
     await moveRequest({ ...needs, db }, { userId, type }, { stage });
     return db
@@ -99,10 +99,10 @@ export const bind = (needs: Needs, { userId, type }: Slot, target: string, stage
       .executeTakeFirstOrThrow();
   });
 
-export const unbind = (db: Db, named: Slot) =>
+export const unbind = (db: Db, named: BindingKey) =>
   withUserLock(db, named.userId, async (tx) => {
-    for (const slot of slotsWith(named)) {
-      await remove(tx, 'bindingRequests', slot);
-      await remove(tx, 'channelBindings', slot);
+    for (const binding of keysBoundWith(named)) {
+      await remove(tx, 'bindingRequests', binding);
+      await remove(tx, 'channelBindings', binding);
     }
   });

@@ -6,14 +6,14 @@ import { dateIn, SECOND } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 
 /** A report can overtake the reply that tells us its id. One still unmatched after these is of another system's message. */
-const HOLDS = [SECOND, 5 * SECOND, 60 * SECOND];
+const MATCH_DELAYS = [SECOND, 5 * SECOND, 60 * SECOND];
 
 /** Gives the function that takes WeChat's report that a message which it had accepted did not arrive. */
 export function createLateFailures(parts: Pick<Parts, 'db' | 'clock' | 'jobs'>) {
   const held = parts.jobs.queue<{ failure: LateFailure; holds: number }>('wechat-failures');
 
   async function record(tx: Db, failure: LateFailure, holds = 0) {
-    const wait = HOLDS[holds];
+    const wait = MATCH_DELAYS[holds];
     const { providerMessageId, outcome } = failure;
     if ((await overturn(parts.clock, tx, { channel: 'wechat', providerMessageId }, outcome)) || !wait) return;
     await held.add(tx, [{ data: { failure, holds: holds + 1 }, startAfter: dateIn(parts.clock, wait) }]);

@@ -14,10 +14,10 @@ import { createLateFailures } from './wechat-failures.ts';
 
 /** The code travels inside a QR code, and comes back with the follow or the scan. */
 export const weChatFlow = (core: Pick<Core, 'db' | 'clock' | 'vault'>, wechat: WeChatApi): Flow => ({
-  async start(slot) {
-    const { code, codeDigest } = newBindingCode(core.vault, slot.type);
-    const { url: qr } = await askProvider(core, slot, (signal) => wechat.createQr(code, REQUEST_LIFETIME, signal));
-    await openRequest(core, slot, { stage: 'wechat_follow', details: { qr }, codeDigest });
+  async start(binding) {
+    const { code, codeDigest } = newBindingCode(core.vault, binding.type);
+    const { url: qr } = await askProvider(core, binding, (signal) => wechat.createQr(code, REQUEST_LIFETIME, signal));
+    await openRequest(core, binding, { stage: 'wechat_follow', details: { qr }, codeDigest });
   },
 });
 

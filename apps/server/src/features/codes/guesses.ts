@@ -54,7 +54,7 @@ const countFailure = ({ db, clock }: Needs, guess: Guess) =>
     return locks;
   });
 
-async function forgive({ db }: Needs, guess: Guess) {
+async function uncountFailure({ db }: Needs, guess: Guess) {
   const [own, ...shared] = countersOf(guess);
   await db.deleteFrom('wrongGuesses').where('key', '=', own.key).execute();
   for (const { key } of shared) {
@@ -82,7 +82,7 @@ export async function tryGuess<Found>(
   const locks = await countFailure(needs, guess);
   const found = await check();
   if (!found) throw new ApiError(refusal.code, { field: refusal.field, waitMs: locks ? LOCK_TIME : undefined });
-  await forgive(needs, guess);
+  await uncountFailure(needs, guess);
   return found;
 }
 

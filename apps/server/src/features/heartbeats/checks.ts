@@ -4,7 +4,7 @@ import type { Parts } from '../../parts.ts';
 import type { BatchNeeds } from '../../send/batch.ts';
 import { lockSenders } from '../../send/senders.ts';
 import { openAlertsOf } from './alerts.ts';
-import { check, exposedSince } from './states.ts';
+import { check, earliestCallTime } from './states.ts';
 import { saveStates } from './store.ts';
 import { outagesSince, type Uptime } from './uptime.ts';
 
@@ -26,7 +26,7 @@ export function createChecks(needs: BatchNeeds & Pick<Parts, 'preparedDb' | 'bac
       .selectAll()
       .where('id', '=', anyOf(due.flatMap(({ id, userId }) => (locked.has(userId) ? id : []))))
       .execute();
-    const outages = await outagesSince(tx, Math.min(now, ...heartbeats.map(exposedSince)));
+    const outages = await outagesSince(tx, Math.min(now, ...heartbeats.map(earliestCallTime)));
     const open = await openAlertsOf(tx, heartbeats);
     const changes = heartbeats.map((heartbeat) => ({
       heartbeat,

@@ -79,14 +79,14 @@ function stopWaiting(heartbeat: HeartbeatRow, start: number, after: number) {
 }
 
 /** The earliest time at which an outage of ours could have lost the call that it waits for. */
-export const exposedSince = (heartbeat: HeartbeatRow) =>
+export const earliestCallTime = (heartbeat: HeartbeatRow) =>
   Math.min(
     (heartbeat.expectedAt?.getTime() ?? Infinity) - earlinessOf(heartbeat.schedule, heartbeat.graceSeconds),
     watchedRunOf(heartbeat)?.startedAt ?? Infinity,
   );
 
 /** The outage that may have lost the call, if the next one will soon tell us how the job is. */
-function excuseFor({ schedule }: HeartbeatRow, start: number, outages: Outage[], now: number) {
+function outageToWaitOut({ schedule }: HeartbeatRow, start: number, outages: Outage[], now: number) {
   const nextAfter = (time: number) => nextCall(schedule, start, time)?.getTime() ?? Infinity;
   const outage = outages.findLast(({ beganAt }) => beganAt < nextAfter(start));
   return outage && nextAfter(outage.endedAt) - now <= HOUR ? outage : undefined;
@@ -102,7 +102,7 @@ export function check(
   const start = graceStartOf(heartbeat);
   const startedAt = watchedRunOf(heartbeat)?.startedAt;
   const heardAt = startedAt ?? heartbeat.lastPingAt?.getTime() ?? 0;
-  const outages = allOutages.filter(({ endedAt }) => endedAt > Math.max(exposedSince(heartbeat), heardAt));
+  const outages = allOutages.filter(({ endedAt }) => endedAt > Math.max(earliestCallTime(heartbeat), heardAt));
 
   // The grace time stands still while we are away.
   const deadline = start + heartbeat.graceSeconds * SECOND + timeAway(outages, start);
@@ -112,11 +112,11 @@ export function check(
     return undefined;
   }
 
-  const excuse = excuseFor(heartbeat, start, outages, now);
+  const outage = outageToWaitOut(heartbeat, start, outages, now);
   // One that stays down is checked now and then, in case a person has resolved its alert too soon.
-  stopWaiting(heartbeat, start, excuse?.endedAt ?? now + HOUR);
+  stopWaiting(heartbeat, start, outage?.endedAt ?? now + HOUR);
   planCheck(heartbeat, now);
-  if (excuse || (isDown(heartbeat.state) && hasOpenAlert)) return undefined;
+  if (outage || (isDown(heartbeat.state) && hasOpenAlert)) return undefined;
 
   heartbeat.state = startedAt ? 'stuck' : 'silent';
   return { kind: heartbeat.state, startedAt, awayMs: timeAway(outages) };

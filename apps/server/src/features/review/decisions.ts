@@ -6,7 +6,7 @@ import { announceChange } from '../../live/announce.ts';
 import { stopPosts } from '../topics/stop.ts';
 import type { TopicRow, TopicTables } from '../topics/tables.ts';
 import { lockTopic, textOf } from '../topics/topics.ts';
-import { logAct } from './log.ts';
+import { logReview } from './log.ts';
 import { concernsReviewers, selectReviewTopics, toReviewTopic } from './topics.ts';
 
 type Decision =
@@ -65,7 +65,7 @@ export const decide = (
     await tx.updateTable('topics').set(effectOf(topic, decision)).where('id', '=', topicId).execute();
     if (action === 'suspend') await stopPosts(tx, clock, topicId);
     const judged = ('revision' in decision && topic.edit) || topic;
-    await logAct(tx, clock, { reviewerId, topicId, topicName: judged.name, ownerId: topic.ownerId, action, note });
+    await logReview(tx, clock, { reviewerId, topicId, topicName: judged.name, ownerId: topic.ownerId, action, note });
     await announceChange(tx, [topic.ownerId], 'topics');
     return toReviewTopic(await selectReviewTopics(tx).where('id', '=', topicId).executeTakeFirstOrThrow());
   });

@@ -15,7 +15,7 @@ interface Act {
   note?: string;
 }
 
-export async function logAct(tx: Db, clock: Clock, act: Act) {
+export async function logReview(tx: Db, clock: Clock, act: Act) {
   await tx
     .insertInto('reviewLog')
     .values({ id: newId(), ...act, note: act.note || null, createdAt: currentDate(clock) })

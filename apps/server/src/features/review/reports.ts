@@ -11,7 +11,7 @@ import { currentDate, DAY } from '../../outside/clock.ts';
 import { toItem } from '../inbox/items.ts';
 import { isReadableBy, selectSummaries } from '../topics/posts.ts';
 import { existingTopics, isVisibleTo, textOf } from '../topics/topics.ts';
-import { logAct } from './log.ts';
+import { logReview } from './log.ts';
 import { tellReviewers } from './reviewers.ts';
 import { selectReviewTopics, toReviewTopic } from './topics.ts';
 
@@ -85,5 +85,5 @@ export const resolveReport = (
       .whereRef('topics.id', '=', 'topicId')
       .returning(['topicId', 'ownerId', 'reportedText'])
       .executeTakeFirstOrThrow(orFail('report_not_found'));
-    await logAct(tx, clock, { reviewerId, ...topic, topicName: reportedText.name, action: 'resolve', note });
+    await logReview(tx, clock, { reviewerId, ...topic, topicName: reportedText.name, action: 'resolve', note });
   });

@@ -4,7 +4,7 @@ import { parseCookie, stringifySetCookie } from 'cookie';
 import type { FastifyReply } from 'fastify';
 import { ApiError } from '../../http/api-error.ts';
 import { SECOND } from '../../outside/clock.ts';
-import { LIFETIMES } from './passes.ts';
+import { LIFETIMES } from './session-tokens.ts';
 
 const COOKIE_NAME = 'multipush';
 

@@ -12,7 +12,7 @@ import type { Unsent } from '../../http/api.ts';
 import { currentDate, DAY, MINUTE, SECOND } from '../../outside/clock.ts';
 import { addDevice, deleteDevice } from '../devices/devices.ts';
 import { describeBrowser, readCookie, requireOwnOrigin, setCookie } from './cookie.ts';
-import { createPasses, LIFETIMES, type Pass } from './passes.ts';
+import { createSessionTokens, LIFETIMES, type Claims } from './session-tokens.ts';
 import { describeUser } from './users.ts';
 
 /** Two tabs may refresh with the same token this far apart. */
@@ -34,7 +34,7 @@ export type Sessions = ReturnType<typeof createSessions>;
 
 export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'settings' | 'push'>) {
   const { db, clock, settings } = core;
-  const passes = createPasses(core);
+  const sessionTokens = createSessionTokens(core);
 
   const isAlive = async (deviceId: string) => (await selectSession(db, deviceId)).length > 0;
 
@@ -44,7 +44,7 @@ export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'sett
     return session;
   }
 
-  async function open({ deviceId, generation }: Pass) {
+  async function open({ deviceId, generation }: Claims) {
     const session = await sessionOf(deviceId);
     if (generation > session.seenGeneration || clock.now() - session.lastSeenAt.getTime() > MINUTE) {
       const seenGeneration = sql<number>`greatest(seen_generation, ${generation})`;
@@ -58,9 +58,9 @@ export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'sett
     return { userId, deviceId, status, isReviewer, isOperator };
   }
 
-  const issue = async (userId: string, pass: Pass) => ({
-    accessToken: await passes.sign('access', pass),
-    refreshToken: await passes.sign('refresh', { ...pass, userId }),
+  const issue = async (userId: string, claims: Claims) => ({
+    accessToken: await sessionTokens.sign('access', claims),
+    refreshToken: await sessionTokens.sign('refresh', { ...claims, userId }),
     user: await describeUser(db, userId),
   });
 
@@ -92,26 +92,26 @@ export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'sett
       requireOwnOrigin(headers, settings.PUBLIC_URL);
       const userId = await admit();
       const deviceId = await register(userId, by, { name: describeBrowser(headers), platform: 'web' });
-      setCookie(reply, settings.PUBLIC_URL, await passes.sign('cookie', { deviceId, generation: 0, userId }));
+      setCookie(reply, settings.PUBLIC_URL, await sessionTokens.sign('cookie', { deviceId, generation: 0, userId }));
       return { user: await describeUser(db, userId) };
     },
 
     /** Once a day, so that a console in use is never signed out, which would also stop its notifications. */
     async renewCookie(reply: FastifyReply, userId: string) {
-      const { deviceId, generation, exp = 0 } = await passes.read('cookie', readCookie(reply.request.headers));
+      const { deviceId, generation, exp = 0 } = await sessionTokens.read('cookie', readCookie(reply.request.headers));
       if (exp * SECOND - clock.now() > LIFETIMES.cookie - DAY) return;
-      setCookie(reply, settings.PUBLIC_URL, await passes.sign('cookie', { deviceId, generation, userId }));
+      setCookie(reply, settings.PUBLIC_URL, await sessionTokens.sign('cookie', { deviceId, generation, userId }));
     },
 
     async explainEnd(kind: 'refresh' | 'cookie', token?: string): Promise<Unsent<ReplyOf<typeof explainSignOut>>> {
-      const pass = await passes.read(kind, token).catch(() => undefined);
-      if (!pass) return { reason: token ? 'expired' : null };
-      if (await isAlive(pass.deviceId)) return { reason: null };
-      if (!pass.userId) return { reason: 'removed' };
+      const claims = await sessionTokens.read(kind, token).catch(() => undefined);
+      if (!claims) return { reason: token ? 'expired' : null };
+      if (await isAlive(claims.deviceId)) return { reason: null };
+      if (!claims.userId) return { reason: 'removed' };
       const user = await db
         .selectFrom('users')
         .select(['disabledAt', 'purgeAt'])
-        .where('id', '=', pass.userId)
+        .where('id', '=', claims.userId)
         .executeTakeFirst();
       if (!user) return { reason: 'deleted' };
       if (user.disabledAt) return { reason: 'disabled' };
@@ -119,7 +119,7 @@ export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'sett
     },
 
     async refresh(refreshToken: string) {
-      const { deviceId, generation } = await passes.read('refresh', refreshToken);
+      const { deviceId, generation } = await sessionTokens.read('refresh', refreshToken);
       await db
         .updateTable('devices')
         .set({ generation: generation + 1, refreshedAt: currentDate(clock) })
@@ -139,13 +139,13 @@ export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'sett
       throw new ApiError('not_signed_in');
     },
 
-    byToken: async (accessToken: string) => open(await passes.read('access', accessToken)),
+    byToken: async (accessToken: string) => open(await sessionTokens.read('access', accessToken)),
 
     async byCookie({ headers, method }: { headers: IncomingHttpHeaders; method?: string }) {
-      const pass = await passes.read('cookie', readCookie(headers));
+      const claims = await sessionTokens.read('cookie', readCookie(headers));
       // Browsers name no origin on a page's own GET.
       if (method !== 'GET' || headers.origin) requireOwnOrigin(headers, settings.PUBLIC_URL);
-      return open(pass);
+      return open(claims);
     },
 
     isAlive,

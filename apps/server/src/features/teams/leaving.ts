@@ -54,7 +54,7 @@ async function passOnAlerts({ clock }: TeamNeeds, tx: Db, { id, team }: TeamAcco
 export async function takeOut(needs: TeamNeeds, tx: Db, account: TeamAccount, leaver: Member) {
   const { id: teamId, team } = account;
   const others = team.members.filter((each) => each !== leaver);
-  const heir = others.some(isAdmin) ? undefined : others[0];
+  const newAdmin = others.some(isAdmin) ? undefined : others[0];
   const rota = team.rota && rotaWithout(team.rota, leaver.userId, needs.clock.now());
 
   await endMemberships(tx, teamId, [leaver.userId]);
@@ -63,18 +63,18 @@ export async function takeOut(needs: TeamNeeds, tx: Db, account: TeamAccount, le
     .set({ rota, ...newInvite(needs.vault) })
     .where('id', '=', teamId)
     .execute();
-  if (heir) {
+  if (newAdmin) {
     await tx
       .updateTable('teamMembers')
       .set({ role: 'admin' })
-      .where((eb) => eb.and({ teamId, userId: heir.userId }))
+      .where((eb) => eb.and({ teamId, userId: newAdmin.userId }))
       .execute();
   }
   await ungather(tx, teamId, leaver.userId);
   await passOnAlerts(needs, tx, account, leaver.userId);
 
-  const facts = { team: team.name, name: leaver.name, wasAdmin: isAdmin(leaver), heir: heir?.name };
-  const adminIds = others.filter((each) => isAdmin(each) || each === heir).map(({ userId }) => userId);
+  const facts = { team: team.name, name: leaver.name, wasAdmin: isAdmin(leaver), newAdmin: newAdmin?.name };
+  const adminIds = others.filter((each) => isAdmin(each) || each === newAdmin).map(({ userId }) => userId);
   await tellMembers(needs, tx, account, adminIds, ({ language }) => departureNotice(language, facts));
   await noteShift(needs, tx, teamId);
 }

@@ -70,14 +70,14 @@ export function shiftNotice({ language, timeZone }: Account, team: string, until
 
 export function departureNotice(
   language: Language,
-  { team, name, wasAdmin, heir }: { team: string; name: string; wasAdmin: boolean; heir?: string },
+  { team, name, wasAdmin, newAdmin }: { team: string; name: string; wasAdmin: boolean; newAdmin?: string },
 ): Notice {
   const { title, lines } = {
     en: {
       title: `${name} is no longer in ${team}`,
       lines: [
         'They get nothing more from the team, and are off its rota. The invite code has been replaced.',
-        heir && `${heir} is now an admin.`,
+        newAdmin && `${newAdmin} is now an admin.`,
         wasAdmin && "As an admin, they could see the team's tokens and robots. Replace any that they may have kept.",
       ],
     },
@@ -85,7 +85,7 @@ export function departureNotice(
       title: `${name} 已不在“${team}”中`,
       lines: [
         '对方不会再收到团队的消息，也已从值班表中移除。邀请码已更换。',
-        heir && `${heir} 现在是管理员。`,
+        newAdmin && `${newAdmin} 现在是管理员。`,
         wasAdmin && '对方曾是管理员，能看到团队的令牌和机器人地址，如有必要请更换。',
       ],
     },

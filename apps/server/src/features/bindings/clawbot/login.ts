@@ -16,16 +16,16 @@ const QR_LIFETIME = 5 * MINUTE;
 
 /** The user scans a QR code and may have to type pairing digits. A poll follows each, and rests in between. */
 export const clawBotFlow = (core: Needs, api: ClawBotApi, poller: Poller): Flow => ({
-  async start(slot) {
+  async start(binding) {
     const baseUrl = core.settings.bindings.CLAWBOT_URL;
-    const session = await findSession(core, slot.userId);
+    const session = await findSession(core, binding.userId);
     const ownTokens = session && !session.problem ? [session.bot.token] : [];
-    const created = await askProvider(core, slot, (signal) => api.createQr(baseUrl, ownTokens, signal));
+    const created = await askProvider(core, binding, (signal) => api.createQr(baseUrl, ownTokens, signal));
 
     const details = { qr: created.qrcode_img_content, login: { baseUrl, qrId: created.qrcode } };
-    await withUserLock(core.db, slot.userId, async (db) => {
+    await withUserLock(core.db, binding.userId, async (db) => {
       const step: Step = { stage: 'clawbot_scan', details, lifetimeMs: QR_LIFETIME };
-      await addPoll(db, slot.userId, { requestId: await openRequest({ ...core, db }, slot, step) });
+      await addPoll(db, binding.userId, { requestId: await openRequest({ ...core, db }, binding, step) });
     });
     await poller.refresh();
   },

@@ -60,7 +60,7 @@ export function createPoller(
   let lapse: unknown;
   let refreshed = Promise.resolve();
 
-  function blameOurselves(error: unknown) {
+  function reportOwnFault(error: unknown) {
     report(error, 'polling ClawBot');
     return retry({ code: 'server_fault' });
   }
@@ -69,7 +69,7 @@ export function createPoller(
     let failures = 0;
     while (!poll.signal.aborted) {
       const startedAt = clock.now();
-      const round = await pollOnce(poll).catch(blameOurselves);
+      const round = await pollOnce(poll).catch(reportOwnFault);
       if (round.kind === 'ended') await refresh();
       if (poll.signal.aborted) return;
 

@@ -16,7 +16,7 @@ const makeFiringDue = statement(
   "update alerts set due_at = $1 where user_id = $2 and open_until > $1 and source_id = $3 and state = 'firing'",
 );
 
-export function addAlerting(api: Api, needs: BatchNeeds & Pick<Parts, 'db'>) {
+export function addMutesAndQuietHours(api: Api, needs: BatchNeeds & Pick<Parts, 'db'>) {
   const { db, clock, accounts } = needs;
   const sourcesOf = (userId: string) =>
     db
