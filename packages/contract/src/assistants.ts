@@ -11,7 +11,7 @@ export const callMcp = route({
   access: 'token',
   summary: 'Call the MCP service',
   description:
-    'Stateless Streamable HTTP, with the tools `send_message`, `get_delivery_status`, `resolve_alert` and `list_channels`. Use an MCP client.',
+    'Stateless Streamable HTTP. Use an MCP client, which lists the tools for sending, asking and following up.',
   body: JsonRpc.extend({ method: z.string() }),
   reply: JsonRpc,
 });
