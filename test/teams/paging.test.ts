@@ -22,6 +22,7 @@ import { bindAddress, bindingOf } from '../channels/bound/binding.ts';
 import { startFcm } from '../fakes/fcm.ts';
 import { bearer, createClient } from '../world/client.ts';
 import { test, worldWith } from '../world/fixture.ts';
+import { holdLocks, lockWaits } from '../world/locks.ts';
 import { acknowledge, formTeam, setUpTeam } from './scene.ts';
 
 const ALL_DAY = { body: { start: '00:00', end: '23:59' } };
@@ -261,6 +262,22 @@ test('teams that share members, and those members, can all send at once on two p
     const { items, unreadCount } = await person.inbox();
     expect([items.length, new Set(items.map(({ seq }) => seq)).size, unreadCount]).toEqual([30, 30, 30]);
   }
+});
+
+test('a member who reads one occurrence just as the next is sent has one unread', async ({ world }) => {
+  const { ana, team, fire, rung } = await setUpTeam(world, null);
+  const first = await fire();
+  await rung();
+
+  // The send halts as it reads the team's account, after locking the team and before locking its members.
+  await world.query('select outdate_account($1)', [team.id]);
+  const holder = await holdLocks(world.environment.DATABASE_URL, 'lock table tag_mutes');
+  const second = fire();
+  await expect.poll(() => lockWaits(world.query)).toBe(1);
+  await ana.call(markRead, { params: first, body: {} });
+  await holder.end();
+  const { id } = await second;
+  expect(await ana.inbox({ filter: 'unread' })).toMatchObject({ items: [{ id }], unreadCount: 1 });
 });
 
 test('repeats whose webhook fails do not hurry the ladder past the person who was rung', async ({ world }) => {

@@ -3,7 +3,7 @@ import { READERS_PER_BATCH } from '@multipush/server/features/topics/batches';
 import { startFcm } from '../fakes/fcm.ts';
 import { createDeployment } from '../world/deployment.ts';
 import { test, worldWith } from '../world/fixture.ts';
-import { holdLocks } from '../world/locks.ts';
+import { holdLocks, lockWaits } from '../world/locks.ts';
 import { addCrowd, setScene, withTopics } from './scene.ts';
 
 const CROWD = 4.5 * READERS_PER_BATCH;
@@ -17,9 +17,6 @@ const holdSecondBatch = (url) =>
     where user_id = (select user_id from subscriptions order by user_id offset ${1.5 * READERS_PER_BATCH} limit 1)
     for update`,
   );
-
-const lockWaits = async (query) =>
-  (await query(`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`)).length;
 
 /** How many subscribers' inboxes are in each state. */
 const inboxStates = (query) =>

@@ -18,3 +18,7 @@ export async function holdLocks(databaseUrl: string, statement: string) {
 
 export const holdInbox = (world, { id }) =>
   holdLocks(world.environment.DATABASE_URL, `select from inboxes where user_id = '${id}' for update`);
+
+/** How many statements are waiting for a lock. */
+export const lockWaits = async (query) =>
+  (await query(`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`)).length;

@@ -49,6 +49,9 @@ const PAUSES = [1, 1, 2, 2, 4, 4, 8, 16, 32, ...Array<number>(60).fill(64)];
 const fingerprintOf = (request: SendRequest, files: FileHandle[] = []) =>
   fingerprint(JSON.stringify(request) + files.map(({ name, digest }) => `${digest}${name}`).join('/'));
 
+const alertNamesOf = (sends: Pending[]) =>
+  sends.flatMap(({ owner, draft: { key } }) => (key ? { sourceId: owner.tokenId, key } : []));
+
 const selectOwners = jsonStatement<TokenOwner>(
   'select token_hash as hash, id as "tokenId", user_id as "userId" from send_tokens where token_hash = any ($1) and topic_id is null',
 );
@@ -89,11 +92,14 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
           sends.flatMap(({ keyUse }) => keyUse ?? []),
           batch.createdAt,
         ),
-        batch.loadAlerts(sends.flatMap(({ owner, draft: { key } }) => (key ? { sourceId: owner.tokenId, key } : []))),
+        batch.loadAlerts(alertNamesOf(sends)),
         batch.loadSchedule(
           sends.filter(({ draft }) => draft.sendAt || draft.delaySeconds).map(({ owner }) => owner.userId),
         ),
       ]);
+
+      // A team's members were locked only after that, and one of them may have read its alert in between.
+      await batch.loadAlerts(alertNamesOf(sends.filter(({ owner }) => senders.get(owner.userId)?.readers)));
 
       let accepted = 0;
       function answer({ token: presented, owner, draft, keepPastRate, keyUse }: Pending) {
