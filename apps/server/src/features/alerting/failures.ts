@@ -8,11 +8,11 @@ import type { Account } from '../../delivery/accounts.ts';
 import { addDeliveries, supersedeOvertaken, takeFailures, type Failure } from '../../delivery/queue.ts';
 import { currentTime, DAY, HOUR } from '../../outside/clock.ts';
 import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
-import { failureNotice, NOTICE } from '../../send/notices.ts';
+import { boundChannelsOf, failureNotice, NOTICE } from '../../send/notices.ts';
 import { routeAll } from '../../send/route.ts';
 import { escalateTo } from './steps.ts';
 
-const STEP_PATIENCE = 7 * DAY;
+const STEP_RETRY_SPAN = 7 * DAY;
 
 async function fallBack({ channels, clock }: BatchNeeds, tx: Db, account: Account, messageId: string, alert?: Alert) {
   const made = await tx
@@ -39,7 +39,7 @@ function keepPaging(needs: BatchNeeds, account: Account, alert: Alert, failure: 
   const { channel, targetId, recipientId, cause, failingSince, hasLater } = failure;
   const code = account.targets.find(({ id }) => id === targetId)?.code;
   const isTriedAgain =
-    cause === 'escalation' && failingSince && !hasLater && needs.clock.now() - alert.ladderAt < STEP_PATIENCE;
+    cause === 'escalation' && failingSince && !hasLater && needs.clock.now() - alert.ladderAt < STEP_RETRY_SPAN;
   const names = isTriedAgain ? [code ? `${channel}:${code}` : channel] : [];
   const personIds = recipientId ? [recipientId] : (account.people ?? [account]).map(({ id }) => id);
   const rangAt = Math.max(0, ...personIds.map((id) => alert.paged[id] ?? 0));
@@ -97,9 +97,11 @@ async function followUp(needs: BatchNeeds, tx: Db, account: Account, failure: Fa
   const recipient = account.people?.find(({ id }) => id === failure.recipientId);
   if ((failure.recipientId && !recipient) || !(await isNews(needs, tx, failure))) return;
   // Only a member can put their own channel right.
-  const { id, language } = recipient ?? account;
-  const target = needs.channels.get(channel).name[language] + (instanceCode ? ` (${instanceCode})` : '');
-  await sendFromServer(needs, tx, id, failureNotice(language, target, error, message.priority === 'urgent'), NOTICE);
+  const owner = recipient ?? account;
+  const target = needs.channels.get(channel).name[owner.language] + (instanceCode ? ` (${instanceCode})` : '');
+  const notice = failureNotice(owner.language, target, error, message.priority === 'urgent');
+  const channels = ['app', ...(channel === 'app' ? boundChannelsOf(owner) : [])];
+  await sendFromServer(needs, tx, owner.id, { ...notice, channels }, NOTICE);
 }
 
 /** Follows up a locked user's failures. Gives how many there were. */
