@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SECOND } from '../outside/clock.ts';
+import { RoundTrip } from './round-trip.ts';
 import { expandRows } from './rows.ts';
 import type { Tables } from './tables.ts';
 
@@ -42,8 +43,6 @@ function createPool(url: string, log: Logger, config: pg.PoolConfig, session: Re
     connectionTimeoutMillis: 5 * SECOND,
     query_timeout: 20 * SECOND,
     keepAlive: true,
-    // In this mode a timeout also closes the connection, where otherwise it would go back to the pool still hung.
-    pipeline: true,
     types,
     async onConnect(client) {
       // A connection in use reports its loss through its query; unheard, the same event would end the process.
@@ -56,22 +55,21 @@ function createPool(url: string, log: Logger, config: pg.PoolConfig, session: Re
 
 const statementNames = new LRUCache<string, string>({ max: 500, memoMethod: (text) => hash('sha1', text) });
 
-const IN_FAILED_TRANSACTION = '25P02';
-
 /** A connection that has met an outage is closed, as it may be to a server that has since become a standby. */
 async function borrow(pool: pg.Pool, isPrepared: boolean) {
   const client = await pool.connect();
   let isSuspect = false;
-  let cause: unknown;
 
   function fail(error: unknown): never {
-    // Statements sent behind a failed one fail too, and any of them may be the first that the caller hears of.
-    if (!cause || !(error instanceof pg.DatabaseError && error.code === IN_FAILED_TRANSACTION)) cause = error;
-    isSuspect ||= isOutage(cause);
-    throw cause;
+    isSuspect ||= isOutage(error);
+    // After a timeout, a rollback would wait behind the query that hangs.
+    if (isSuspect && !(error instanceof pg.DatabaseError)) void client.end();
+    throw error;
   }
 
   return {
+    client,
+    fail,
     query(text: string, values?: readonly unknown[]) {
       const sent = values?.slice();
       return client
@@ -84,13 +82,6 @@ async function borrow(pool: pg.Pool, isPrepared: boolean) {
         }, fail);
     },
     release: () => client.release(isSuspect),
-    /** What is sent before the next tick goes in one write, which wakes the database once. */
-    gatherWrites() {
-      const { stream } = client.connection;
-      if (stream.writableCorked) return;
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-    },
   };
 }
 
@@ -103,7 +94,7 @@ function queryBuilder(pool: pg.Pool, isPrepared: boolean): Db {
 export const openDatabase = (url: string, log: Logger, config: pg.PoolConfig = { max: 4 }) =>
   queryBuilder(createPool(url, log, config), false);
 
-/** A transaction that sends each statement without waiting for the one before. */
+/** A transaction in which the statements of one tick share a round trip. Only a `jsonStatement` gives rows in it. */
 export interface Pipeline extends Connection {
   /** Sends the commit straight after the statements that `work` has sent. */
   commitWith<T>(work: T): Promise<Awaited<T>>;
@@ -132,20 +123,30 @@ export function openPreparedDatabase(url: string, log: Logger, max = 4) {
   /** `work` must end by committing. */
   async function pipeline<T>(work: (tx: Pipeline) => Promise<T>) {
     const connection = await borrow(pool, true);
-    function query(text: string, values?: readonly unknown[]) {
-      connection.gatherWrites();
-      return connection.query(text, values);
+    let next: RoundTrip | undefined;
+
+    function sendNext() {
+      if (next) connection.client.query(next);
+      next = undefined;
     }
+
+    function query(text: string, values?: readonly unknown[]) {
+      if (!next) process.nextTick(sendNext);
+      return (next ??= new RoundTrip()).add(text, values);
+    }
+
     try {
-      const begun = query('begin');
-      const done = work({
-        executeQuery: ({ sql: text, parameters }) => query(text, parameters),
+      // If it fails, so does the first statement.
+      query('begin').catch(() => {});
+      return await work({
+        executeQuery: ({ sql: text, parameters }) =>
+          query(text, parameters).then((json) => ({ rows: json ? [{ rows: JSON.parse(json) } as never] : [] })),
         commitWith: (sent) => Promise.all([sent, query('commit')]).then(([result]) => result),
       });
-      return (await Promise.all([done, begun]))[0];
     } catch (error) {
-      if (!isOutage(error)) await query('rollback');
-      throw error;
+      sendNext();
+      if (!isOutage(error)) await connection.query('rollback');
+      return connection.fail(error);
     } finally {
       connection.release();
     }
@@ -154,12 +155,13 @@ export function openPreparedDatabase(url: string, log: Logger, max = 4) {
   return Object.assign(queryBuilder(pool, true), { pipeline });
 }
 
-/** A statement written as plain SQL. Its columns come back in camel case, except in a pipeline. */
+/** A statement written as plain SQL. Its columns come back in camel case. */
 export function statement<Row = never>(text: string) {
   const expanded = expandRows(text);
   const compiled = CompiledQuery.raw(expanded.sql);
-  return async (db: Connection, ...given: unknown[]) =>
-    (await db.executeQuery<Row>({ ...compiled, parameters: expanded.encode(given) })).rows;
+  // Not async, so that a value which cannot be encoded throws before a pipeline's commit is sent.
+  return (db: Connection, ...given: unknown[]) =>
+    db.executeQuery<Row>({ ...compiled, parameters: expanded.encode(given) }).then(({ rows }) => rows);
 }
 
 /** Its rows travel as one JSON value, which Node reads much faster than columns. Names stay as written, and times are text. */
@@ -167,7 +169,7 @@ export function jsonStatement<Row>(select: string, withQueries?: string) {
   const run = statement<{ rows: Row[] | null }>(
     `${withQueries ? `with ${withQueries}` : ''} select json_agg(found) as rows from (${select}) as found`,
   );
-  return async (db: Connection, ...parameters: unknown[]) => (await run(db, ...parameters))[0]?.rows ?? [];
+  return (db: Connection, ...parameters: unknown[]) => run(db, ...parameters).then(([found]) => found?.rows ?? []);
 }
 
 /** Unlike `in`, this is one parameter, and may be empty. */

@@ -305,14 +305,17 @@ const record = statement(`
   )
   ${announcing("recorded where cause <> 'broadcast'", { type: 'changed', subject: 'deliveries' })}`);
 
-const advanceLines = statement(`
+const advanceLines = jsonStatement(
+  'table advanced',
+  `advanced as (
   update deliveries d set
     waits_for = 'slot', due_at = ${NOW}, loudness = greatest(d.loudness, r.loudness), failing_since = r."failingSince",
     is_outdated = ${HAS_LATER}
   from rows($2) as r ("alertId" uuid, "targetId" uuid, "userId" uuid, loudness int, "failingSince" timestamptz),
     lateral (select id from ${lineOf('r."alertId"', 'coalesce(r."targetId", r."userId")')} order by position limit 1) as first
   where d.id = first.id and waits_for = 'earlier'
-  returning 1`);
+  returning d.id)`,
+);
 
 /** Tells whether a delivery that waited behind one of these is now due. */
 export function recordResults(tx: Connection, now: string, results: Result[]) {
