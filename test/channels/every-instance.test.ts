@@ -94,7 +94,7 @@ test('mentions show as text and alert nobody', async ({ world }) => {
       params: { calls },
     })) {
       expect(mentions, name).toEqual([]);
-      expect(text, name).toMatch(/at user_id="all".*!channel.*everyone.*[@＠]all/);
+      expect(text, name).toMatch(/at user_id="all".*!channel.*everyone.*@\p{Cf}?all/u);
     }
   }
 });
@@ -107,7 +107,7 @@ test('a robot with no escape gets a command as it was typed', async ({ world }) 
   const command = String.raw`find /srv/__old__ -name *log* -exec rm {} \; <list`;
   for (const { name, text } of await among(/dingtalk|wecom|slack|teams|googlechat/, command))
     expect(text.replaceAll('`', '').replace('&lt;', '<'), name).toContain(command);
-  for (const { name, text } of await among(/dingtalk|wecom|slack|teams/, 'kill `pidof app`'))
+  for (const { name, text } of await among(/dingtalk|wecom|slack|teams|googlechat/, 'kill `pidof app`'))
     expect(text, name).toContain('kill `pidof app`');
 });
 

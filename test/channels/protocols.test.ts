@@ -220,7 +220,7 @@ describe('Telegram', () => {
     const { fake, deliver } = await withInstance(world, 'telegram');
     fake.answerOnce(telegramRefusal(400, "Bad Request: can't parse entities: Unexpected end tag"));
     expect(await deliver({ content: '**a < b** @oncall' })).toMatchObject(DELIVERED);
-    expect(fake.sent).toMatchObject([{ text: 'Disk full\n\na < b ＠oncall', mentions: [] }]);
+    expect(fake.sent).toMatchObject([{ text: 'Disk full\n\na < b @\u200boncall', mentions: [] }]);
   });
 
   test('follows a group to its new id, and says so', async ({ world }) => {
@@ -367,6 +367,6 @@ test('Mattermost keeps an @ in code, in a mail address and in where a link leads
   const { fake, deliver } = await withInstance(world, 'mattermost');
   await deliver({ content: '`npm i @types/node` ops@example.com https://example.com/@all' });
   expect(fake.sent[0].text).toContain(
-    '`npm i @types/node` ops@example.com [https://example.com/＠all](https://example.com/@all)',
+    '`npm i @types/node` ops@example.com [`https://example.com/@all`](https://example.com/@all)',
   );
 });

@@ -1,5 +1,4 @@
 export { escapeHtml } from './escape-html.ts';
-export { isWidened } from './flavors/common-mark.ts';
 export type { Flavor } from './flavors/index.ts';
 export { holdPictures } from './held-pictures.ts';
 export { frameScriptHash, type Picture, readFrameMessage, toDocument, toPictureDocument } from './html/document.ts';
@@ -11,5 +10,6 @@ export { clip, type Limit, measure } from './limit.ts';
 export { decodeEntities, literalMarkdown } from './parse/markdown.ts';
 export { parseBody } from './parse/parse-body.ts';
 export { compose, escapeText, toText } from './text/compose.ts';
+export { isFlagged, isFlagged as isWidened } from './text/signs.ts';
 export { EXCERPT_LENGTH, preview, titleOf } from './text/summary.ts';
 export type { Body, Source } from './tree.ts';

@@ -129,7 +129,7 @@ describe('sending', () => {
     Object.assign(fake.policy, { allowsMarkdown: false, allowsLinks: false });
     const delivery = await qq.deliver({ content: '**db1** @everyone [graph](https://example.com/a)' });
     expect(delivery).toMatchObject({ status: 'delivered', attempts: 1, noteCode: 'links_removed' });
-    expect(fake.sent).toMatchObject([{ text: 'Disk full\n\ndb1 ＠everyone graph', mentions: false }]);
+    expect(fake.sent).toMatchObject([{ text: 'Disk full\n\ndb1 @\u200beveryone graph', mentions: false }]);
   });
 
   test('mentions nobody', async () => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { escapeText, isWidened } from '@multipush/render';
+import { escapeText, isFlagged } from '@multipush/render';
 import { MINUTE, SECOND } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
@@ -55,7 +55,7 @@ function cardOf(letter: Letter) {
     version: '1.4',
     msteams: { width: 'Full' },
     body: [
-      isWidened(title, exactTitle) ? exactBlock(exactTitle, heading) : textBlock(title, heading),
+      isFlagged(title, exactTitle) ? exactBlock(exactTitle, heading) : textBlock(title, heading),
       ...(text ? [isPlain ? exactBlock(text) : textBlock(text)] : []),
     ],
   };

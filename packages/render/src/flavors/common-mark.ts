@@ -1,3 +1,4 @@
+import { flag } from '../text/signs.ts';
 import type { Place, Syntax, Wrap } from '../text/syntax.ts';
 
 /** Characters at the places where Markdown would act on them. `a_b`, `2 * 3` and `[ok]` are not among them. */
@@ -22,6 +23,7 @@ const BLOCK_SIGN = /^( {0,3})(>|#(?=#{0,5}(?: |$))|=(?=[= ]*$)|(?=[ |:]*-)[-|:](
 const LIST_MARKER = /^( {0,3}\d{1,9}(?=[.)])| {0,3}(?=[-+]))(.)(?=\s|$)/gm;
 
 const WORD = /[\p{L}\p{N}]/u;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Whether a run of emphasis or code markers at `offset` can do nothing. */
 function isInert(markers: string, offset: number, text: string, isAlone: boolean): boolean {
@@ -34,7 +36,7 @@ function isInert(markers: string, offset: number, text: string, isAlone: boolean
 }
 
 /** An escape that applies `protect` to a character only where Markdown would act on it. */
-export function escapeWith(protect: Wrap, protectListMarker?: Wrap) {
+function escapeWith(protect: Wrap, protectListMarker?: Wrap) {
   return (text: string, { isAlone, startsLine }: Place) => {
     const escaped = text.replace(ACTIVE, (match, offset: number) =>
       isInert(match, offset, text, isAlone) ? match : match.replace(/./g, protect),
@@ -46,20 +48,6 @@ export function escapeWith(protect: Wrap, protectListMarker?: Wrap) {
   };
 }
 
-/** The full-width twin of an ASCII sign. It reads the same, and no provider takes it for markup. */
-export const fullWidth: Wrap = (sign) => String.fromCharCode(sign.charCodeAt(0) + 0xfee0);
-
-/** Not the brackets and colons that Chinese is full of, unless they follow a `]`. */
-const countTwins = (text: string) => text.match(/[＊＿｀～＼＜＞＆＃＝｜－＠｛［］]|\][（：]/g)?.length ?? 0;
-
-/** Whether `written` has full-width twins in place of signs that `exact` has. */
-export const isWidened = (written: string, exact = '') => countTwins(written) > countTwins(exact);
-
-export const widen =
-  (signs: RegExp): Wrap =>
-  (text) =>
-    text.replace(signs, fullWidth);
-
 export const between =
   (marker: string): Wrap =>
   (text) =>
@@ -68,36 +56,38 @@ export const between =
 const backticksAround = (code: string, least: number) =>
   '`'.repeat((code.match(/`+/g) ?? []).reduce((most, { length }) => Math.max(most, length + 1), least));
 
+export const fenced: Wrap = (code) => between(backticksAround(code, 3))(`\n${code}\n`);
+
 /** For providers that end a block at any three backticks, however long its fence. */
-export const fixedFence: Wrap = (code) => `\`\`\`\n${code.replace(/`(?=``)|(?<=``)`/g, fullWidth)}\n\`\`\``;
+export const fixedFence = (code: string) => (code.includes('```') ? undefined : fenced(code));
 
-/** A bracket without its partner would end the label early. */
-const balanced: Wrap = (label) =>
-  label.replace(/\[[^[\]]*\]|[[\]]/g, (match) => (match.length > 1 ? match : fullWidth(match)));
+/** CommonMark, with a provider's own way to keep a sign from being markup. */
+export function commonMarkWith(protect: Wrap, protectListMarker?: Wrap) {
+  function link(label: string, url: string) {
+    // A bracket without its partner would end the label early.
+    const balanced = label.replace(/\[[^[\]]*\]|[[\]]/g, (match) => (match.length > 1 ? match : protect(match)));
+    return `[${balanced}](${url.replaceAll('(', '%28').replaceAll(')', '%29')})`;
+  }
+  return {
+    escape: escapeWith(protect, protectListMarker),
+    lineBreak: '  \n',
+    indent: NO_BREAK_SPACE,
+    bold: between('**'),
+    italic: between('*'),
+    needsSpace: (edge) => !WORD.test(edge),
+    link,
+    image: (label, url) => `!${link(label, url)}`,
+    code: (code) => between(backticksAround(code, 1))(code.includes('`') ? ` ${code} ` : code),
+    codeBlock: fenced,
+    headings: 6,
+    bullet: '-',
+    rule: '---',
+  } satisfies Syntax;
+}
 
-export const commonMark = {
-  escape: escapeWith((sign) => `\\${sign}`),
-  lineBreak: '  \n',
-  indent: '\u00a0',
-  bold: between('**'),
-  italic: between('*'),
-  needsSpace: (edge) => !WORD.test(edge),
-  link: (label, url) => `[${balanced(label)}](${url})`,
-  image: (label, url) => `![${balanced(label)}](${url})`,
-  code: (code) => between(backticksAround(code, 1))(code.includes('`') ? ` ${code} ` : code),
-  codeBlock: (code) => between(backticksAround(code, 3))(`\n${code}\n`),
-  headings: 6,
-  bullet: '-',
-  rule: '---',
-} satisfies Syntax;
+export const backslashed: Wrap = (sign) => `\\${sign}`;
 
-const percentEncode = escapeWith((sign) => `%${sign.charCodeAt(0).toString(16).toUpperCase()}`);
+export const markdown = { ...commonMarkWith(backslashed), address: (url) => `<${url}>` } satisfies Syntax;
 
 /** For providers that document no way to escape, where a backslash might simply show. */
-export const unescapable = {
-  ...commonMark,
-  escape: escapeWith(fullWidth, (marker) => commonMark.indent + marker),
-  address: (url) => commonMark.link(percentEncode(url, { isAlone: false, startsLine: false }), url),
-} satisfies Syntax;
-
-export const markdown: Syntax = { ...commonMark, address: (url) => `<${url}>` };
+export const unescapable = commonMarkWith(flag, (marker) => NO_BREAK_SPACE + marker);

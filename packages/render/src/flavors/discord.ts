@@ -1,11 +1,18 @@
 import type { Syntax } from '../text/syntax.ts';
-import { between, commonMark, fixedFence, markdown, widen } from './common-mark.ts';
+import { backslashed, between, fixedFence, markdown } from './common-mark.ts';
+import { EMOJI_IN_WORD } from './slack.ts';
 
+/** Text in an embed mentions nobody, so nothing needs to be defused. */
 export const discord: Syntax = {
   ...markdown,
-  // Text between two pairs of bars would be hidden as a spoiler, and two underscores underline even inside a word.
-  escape: (text, place) => commonMark.escape(text, place).replace(/(?<!\\)([|_])\1/g, '\\$1\\$1'),
-  defuse: widen(/<(?=@)|@(?=everyone|here)/g),
+  escape: (text, place) =>
+    markdown
+      .escape(text, place)
+      // Text between two pairs of bars would be hidden as a spoiler, and two underscores underline even inside a word.
+      .replace(/(?<!\\)([|_])\1/g, '\\$1\\$1')
+      // An id would be shown as a name.
+      .replace(/<(?=[@#])/g, backslashed)
+      .replace(EMOJI_IN_WORD, backslashed),
   lineBreak: undefined,
   needsSpace: undefined,
   strike: between('~~'),

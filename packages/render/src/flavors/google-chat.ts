@@ -1,17 +1,21 @@
+import { breakingUp, flagging } from '../text/signs.ts';
 import type { Syntax } from '../text/syntax.ts';
-import { between, fixedFence, widen } from './common-mark.ts';
-import { disarmMarkup, slack } from './slack.ts';
+import { fenced } from './common-mark.ts';
+import { codeSpan, flagMarkup, slack } from './slack.ts';
 
-const disarmLinks = widen(/<(?=[a-z]+:|[^\s<>|]*\||$)/gi);
+const flagLinksAndBullets = flagging(/<(?=[a-z]+:|[^\s<>|]*\||(?![^]))|^ *[-*](?= )/gim);
+const flagAngles = flagging(/[<>]/g);
+
+/** It has no plain type of message, so a block of code has to take whatever it is given. */
+const breakUpFences = breakingUp(/`(?=``)/g);
 
 /** Slack's markers, but with no entities: an angle bracket is text unless it opens a link or a mention. */
 export const googleChat: Syntax = {
   ...slack,
-  escape: (text, place) => disarmLinks(disarmMarkup(text, place)),
-  defuse: widen(/<(?=users\/)/gi),
-  link: (label, url) => `<${url}|${widen(/[<>]/g)(label)}>`,
+  escape: (text, place) => flagMarkup(flagLinksAndBullets(text), place),
+  defuse: breakingUp(/<(?=users\/)/gi),
+  link: (label, url) => `<${url}|${flagAngles(label)}>`,
   address: (url) => `<${url}|${url}>`,
-  code: (code) => between('`')(widen(/`/g)(code)),
-  codeBlock: fixedFence,
-  lacksPlainText: true,
+  code: codeSpan,
+  codeBlock: (code) => fenced(breakUpFences(code)),
 };

@@ -1,7 +1,8 @@
+import { breakingUp } from '../text/signs.ts';
 import type { Syntax } from '../text/syntax.ts';
-import { between, unescapable, widen } from './common-mark.ts';
+import { between, unescapable } from './common-mark.ts';
 
-export const qqText: Syntax = { defuse: widen(/<(?=@|qqbot-)|@(?=everyone)/gi) };
+export const qqText: Syntax = { defuse: breakingUp(/<(?=@|qqbot-)|@(?=everyone)/gi) };
 
 /** QQ lists no code or tables, and shows an image only when told its size. */
 export const qq: Syntax = {

@@ -1,10 +1,11 @@
+import { breakingUp } from '../text/signs.ts';
 import type { Syntax } from '../text/syntax.ts';
-import { unescapable, widen } from './common-mark.ts';
+import { unescapable } from './common-mark.ts';
 
-const { escape, indent, bold, italic, needsSpace, link, address, bullet } = unescapable;
+const { escape, indent, bold, italic, needsSpace, link, bullet } = unescapable;
 
 /** A TextRun, which still fills in dates. */
-export const teamsText: Syntax = { defuse: widen(/\{(?=\{(?:DATE|TIME)\()/g) };
+export const teamsText: Syntax = { defuse: breakingUp(/\{(?=\{(?:DATE|TIME)\()/g) };
 
 /** The Markdown of an Adaptive Card's TextBlock. A mention takes an entity beside the text, so text alone makes none. */
 export const teams: Syntax = {
@@ -14,7 +15,6 @@ export const teams: Syntax = {
   italic,
   needsSpace,
   link,
-  address,
   bullet,
   lineBreak: '\n\n',
   ...teamsText,

@@ -1,6 +1,6 @@
 import { escapeAngles } from '../escape-html.ts';
+import { breakingUp } from '../text/signs.ts';
 import type { Syntax, Wrap } from '../text/syntax.ts';
-import { fullWidth } from './common-mark.ts';
 
 const tag =
   (name: string): Wrap =>
@@ -14,7 +14,7 @@ const replaceMentions = (text: string, replace: Wrap) =>
   );
 
 export const telegramText: Syntax = {
-  defuse: (text) => replaceMentions(text, (name) => name.replace(/@(?=\w)/g, fullWidth)),
+  defuse: (text) => replaceMentions(text, breakingUp(/@(?=\w)/g)),
 };
 
 /** Telegram's HTML parse mode, in which a name inside `<code>` alerts nobody. */

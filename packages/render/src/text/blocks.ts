@@ -1,7 +1,7 @@
-import { isWidened } from '../flavors/common-mark.ts';
-import { type Element, element, holdsBlock, isElement, isHeading, type Node, rowsOf, textOf } from '../tree.ts';
+import { type Element, element, holdsBlock, isElement, isHeading, type Node, rowsOf } from '../tree.ts';
 import { writeLine, writeLines, writeParagraph } from './inline.ts';
 import type { Writer } from './runs.ts';
+import { isFlagged } from './signs.ts';
 import { headingsOf, tableAsLines, writePipeTable } from './tables.ts';
 
 type Context = Writer & { isQuoted: boolean; listDepth: number; written: { tables: number } };
@@ -46,14 +46,6 @@ function writeCode({ children }: Element, context: Context): string {
   return code && (context.syntax.codeBlock?.(code) ?? writeParagraph([code], context));
 }
 
-/** Inline code cannot hold a backtick. Where a provider has no escape either, only a block of code keeps the signs. */
-function writeExactParagraph(paragraph: Element, context: Context): string {
-  const written = writeParagraph(paragraph.children, context);
-  if (!context.syntax.lacksPlainText) return written;
-  const text = textOf(paragraph);
-  return text.includes('`') && isWidened(written, text) ? writeCode(paragraph, context) : written;
-}
-
 function tableBlocks(table: Element, context: Context): Block[] {
   const rows = rowsOf(table);
   const isGrid = headingsOf(rows) !== undefined;
@@ -70,7 +62,7 @@ function elementBlocks(node: Element, context: Context): Block[] {
   if (isHeading(node.tag)) return [{ text: writeHeading(node, context) }];
   switch (node.tag) {
     case 'p':
-      return [{ text: writeExactParagraph(node, context) }];
+      return [{ text: writeParagraph(node.children, context) }];
     case 'ul':
     case 'ol':
       return [{ text: writeList(node, context), kind: 'list' }];
@@ -90,17 +82,29 @@ function elementBlocks(node: Element, context: Context): Block[] {
   }
 }
 
+/** A block, or the inline nodes between two. */
+type Piece = Element | Node[];
+
+function pieceBlocks(piece: Piece, context: Context): Block[] {
+  const { syntax, links, listDepth, isQuoted } = context;
+  const blocks: Block[] = Array.isArray(piece)
+    ? [{ text: writeParagraph(piece, context), kind: 'line' }]
+    : elementBlocks(piece, context);
+  // Few providers take a block of code inside a list or a quote, so there the flag is left for the whole of that.
+  if (!syntax.codeBlock || listDepth > 0 || isQuoted || !blocks.some(({ text }) => isFlagged(text))) return blocks;
+  const code = syntax.codeBlock(writeText([piece].flat(), { syntax: {}, links }));
+  return code ? [{ text: code }] : blocks;
+}
+
 function blocksOf(nodes: Node[], context: Context): Block[] {
-  const pieces: (Element | Node[])[] = [];
+  const pieces: Piece[] = [];
   for (const node of nodes) {
     const last = pieces.at(-1);
     if (isElement(node) && holdsBlock(node)) pieces.push(node);
     else if (Array.isArray(last)) last.push(node);
     else pieces.push([node]);
   }
-  return pieces.flatMap<Block>((piece) =>
-    Array.isArray(piece) ? { text: writeParagraph(piece, context), kind: 'line' } : elementBlocks(piece, context),
-  );
+  return pieces.flatMap((piece) => pieceBlocks(piece, context));
 }
 
 function writeBlocks(nodes: Node[], context: Context): string {

@@ -1,7 +1,7 @@
-import { isWidened } from '../flavors/common-mark.ts';
 import { sealUrl } from '../parse/urls.ts';
 import type { Node } from '../tree.ts';
 import { PLAIN, type Run, runsOf, type Writer } from './runs.ts';
+import { isFlagged } from './signs.ts';
 import type { Syntax, Wrap } from './syntax.ts';
 
 /** Outermost first. */
@@ -22,21 +22,23 @@ function groupsBy(runs: Run[], layer: (typeof layers)[number]) {
   return groups;
 }
 
-/** Where a provider has no escape, a word whose signs would change goes as code, so that it can still be copied. */
-function withChangedWordsAsCode(text: string, escaped: string, code: Wrap): string {
-  if (escaped === text || text.includes('`') || !isWidened(escaped, text)) return escaped;
-  const words = text.split(/([ \t\n]+)/);
+const BETWEEN_WORDS = /([ \t\n]+)/;
+
+function withFlaggedWordsAsCode(text: string, escaped: string, { code }: Syntax): string {
+  // A backtick of the text's own would pair with ours.
+  if (!code || !isFlagged(escaped) || text.includes('`')) return escaped;
+  const words = text.split(BETWEEN_WORDS);
   return escaped
-    .split(/([ \t\n]+)/)
-    .map((written, index) => (isWidened(written, words[index] ?? written) ? code(words[index] ?? '') : written))
+    .split(BETWEEN_WORDS)
+    .map((written, index) => (isFlagged(written) && code(words[index] ?? '')) || written)
     .join('');
 }
 
 function writeRun({ text, format, startsLine }: Run, syntax: Syntax, isAlone: boolean): string {
-  if (format.code && !format.src && syntax.code) return wrapLines(text, syntax.code);
-  const escaped = syntax.escape?.(text, { isAlone, startsLine }) ?? text;
-  if (format.src && syntax.image) return syntax.image(escaped, sealUrl(format.src));
-  return syntax.code && !format.href ? withChangedWordsAsCode(text, escaped, syntax.code) : escaped;
+  const escape = (raw: string) =>
+    withFlaggedWordsAsCode(raw, syntax.escape?.(raw, { isAlone, startsLine }) ?? raw, syntax);
+  if (format.src && syntax.image) return syntax.image(escape(text), sealUrl(format.src));
+  return format.code ? wrapLines(text, (line) => syntax.code?.(line) ?? escape(line)) : escape(text);
 }
 
 function writeRuns(runs: Run[], syntax: Syntax, depth = 0): string {
@@ -50,7 +52,7 @@ function writeRuns(runs: Run[], syntax: Syntax, depth = 0): string {
     const text = group.map((run) => run.text).join('');
     if (layer === 'href') {
       const url = sealUrl(String(value));
-      const address = text === value && syntax.address?.(url);
+      const address = text === url && syntax.address?.(url);
       const link = address || wrapLines(inner, (label) => syntax.link?.(label, url) ?? label);
       // Right after an exclamation mark, a Markdown link is an image.
       return link.startsWith('[') && groups[index - 1]?.runs.at(-1)?.text.endsWith('!') ? ` ${link}` : link;

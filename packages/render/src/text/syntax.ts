@@ -9,7 +9,7 @@ export type Place = {
 
 /** How one provider writes each construct. Whatever it leaves out is written as plain text. */
 export type Syntax = {
-  /** Keeps text from being read as markup. */
+  /** Keeps text from being read as markup, or flags the signs for which it cannot. */
   escape?: (text: string, place: Place) => string;
   /** Disarms mentions in the finished message, where no later step can put one back together. */
   defuse?: Wrap;
@@ -28,12 +28,10 @@ export type Syntax = {
   image?: (label: string, url: string) => string;
   quote?: Wrap;
 
-  // These take raw text.
+  // These take raw text. Code that they cannot hold, they leave to be written as ordinary text.
   address?: Wrap;
-  code?: Wrap;
-  codeBlock?: Wrap;
-  /** The provider has no plain type of message, to fall back on where this markup would change a sign. */
-  lacksPlainText?: true;
+  code?: (code: string) => string | undefined;
+  codeBlock?: (code: string) => string | undefined;
 
   /** Headings down to this level are written with `#`, and the rest in bold. */
   headings?: number;
