@@ -143,7 +143,9 @@ describe('fitting', () => {
     }
   });
 
-  test.each(Object.entries(giants).slice(1, 5))(
+  const unbroken = { 'line of Chinese': '磁盘告警'.repeat(10_000), 'line of JSON': '{"a":[1,2]},'.repeat(4000) };
+
+  test.each([...Object.entries(giants).slice(1, 5), ...Object.entries(unbroken)])(
     'a small channel leaves most of a giant %s unparsed',
     (_name, content) => {
       const body = markdown(content);
@@ -176,6 +178,11 @@ describe('fitting', () => {
       }),
       { ...seeded, numRuns: 80 },
     );
+  });
+
+  test('a long address in a line without spaces is parsed to its end', () => {
+    const body = markdown(`${'磁'.repeat(20)}![图](data:image/png;base64,${'A'.repeat(5000)})${'告'.repeat(5000)}`);
+    expect(write('text', body, { max: 500 })).toMatch(/^磁+图告+…/);
   });
 
   test('targets that share a body each get their own title, params and links', () => {

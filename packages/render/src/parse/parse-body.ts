@@ -46,16 +46,24 @@ export function startBelow(title: string | undefined, text: string): number {
   return line && words?.trim() === title && !line.includes('://') ? line.length : 0;
 }
 
-/** The end of a line or, in a very long one, of an element or a word. */
-const PAUSE = /.{0,500}\n|[^]*?(?:<\/\w+>|\s(?!")|$)/y;
+/** The end of a line or, in a very long one, of an element or a word, if there is one near. */
+const PAUSE = /.{0,500}\n|.{0,500}?(?:<\/\w+>|\s(?!"))|/y;
+
+// Either can be long, and is text until its end is read.
+const TAG = /<[a-z][^<>]*>/iy;
+const LINK_ADDRESS = /\]\(\w+:[^\s，。]*/y;
+
+function endOf(pattern: RegExp, start: number, text: string): number {
+  pattern.lastIndex = start;
+  return start >= 0 && pattern.test(text) ? pattern.lastIndex : start;
+}
 
 /** The first place from `position` on where parsing can stop and leave what came before unchanged. */
 function stopAfter(position: number, text: string): number {
-  PAUSE.lastIndex = position;
-  let stop = PAUSE.test(text) ? PAUSE.lastIndex : text.length;
-  const tagStart = text.lastIndexOf('<', stop - 1);
+  const pause = endOf(PAUSE, position, text);
+  const [tagStart, addressStart] = [text.lastIndexOf('<', pause - 1), text.lastIndexOf('](', pause - 1)];
+  let stop = Math.max(pause, endOf(TAG, tagStart, text), endOf(LINK_ADDRESS, addressStart, text));
   if (tagStart < 0) return stop;
-  stop = Math.max(stop, tagStart + (/^<[a-z][^<>]*>/i.exec(text.slice(tagStart))?.[0].length ?? 0));
   for (const { 0: verbatim, index } of text.matchAll(VERBATIM)) {
     if (index >= stop) break;
     stop = Math.max(stop, index + verbatim.length);
