@@ -88,6 +88,17 @@ describe('data keeps every character, in every output', () => {
     "cannot open `a' or `b', now=`date`",
     'handlers[0]() ![]()',
     'down!https://example.com/a',
+    'https://example.com/~a/~b https://example.com/app?_g=(time:(from:now-1h))&_a=(q:x)',
+    'blocked: q=<script>alert(1)</script> and <img src=x onerror=alert(1)>',
+    'resolved to <input class="name">, under <div class="overlay"> and <link href="a.css">',
+    '> shop@1.0.0 build\n> tsc -p .',
+    '>       assert 1 == 2\nE       assert 1 == 2',
+    '2a3\n> Added line',
+    '#5 [2/3] RUN make\n------\n > [2/3] RUN make:\n------',
+    '  # aws_instance.web will be destroyed\n  - resource "aws_instance" "web" {\n      - ami = "a" -> null\n    }',
+    'ports:\n  - 80:80\n  - 443:443',
+    'CONSTRAINT `fk_a` FOREIGN KEY (`a_id`) REFERENCES `a` (`id`)',
+    'for f in `ls *.log`; do gzip $f; done',
   ])('%j', expectWhole);
 
   const joined = (part, separator, minLength = 1, maxLength = 4) =>

@@ -90,4 +90,4 @@ export const backslashed: Wrap = (sign) => `\\${sign}`;
 export const markdown = { ...commonMarkWith(backslashed), address: (url) => `<${url}>` } satisfies Syntax;
 
 /** For providers that document no way to escape, where a backslash might simply show. */
-export const unescapable = commonMarkWith(flag, (marker) => NO_BREAK_SPACE + marker);
+export const unescapable = commonMarkWith(flag, (marker) => marker.replace(/\S/, `${NO_BREAK_SPACE}$&`));

@@ -15,7 +15,7 @@ export const googleChat: Syntax = {
   escape: (text, place) => flagMarkup(flagLinksAndBullets(text), place),
   defuse: breakingUp(/<(?=users\/)/gi),
   link: (label, url) => `<${url}|${flagAngles(label)}>`,
-  address: (url) => `<${url}|${url}>`,
+  address: undefined,
   code: codeSpan,
   codeBlock: (code) => fenced(breakUpFences(code)),
 };

@@ -6,7 +6,7 @@ import type { Survey } from './survey.ts';
 /** A control character, so no body has one of its own. */
 const MARK = '\x01';
 
-type Surroundings = { above: string; below: string; survey: Survey };
+type Surroundings = { above: string; below: string; isIndented: boolean; survey: Survey };
 
 const BLOCK_SIGN = /^\s*(?:[-+*_=>#~]|\d+[.)](?:\s|$))/;
 const CONTAINER = /^(?:>\s*|(?:[-+*]|\d+[.)])\s+)/;
@@ -17,16 +17,17 @@ const SCHEDULE = /^\*\s+(?:\*[\s/]|(?:[\d*,/?-]+\s+){2})/;
 
 function isRule(signs: string, { above, below, survey }: Surroundings) {
   if (!survey.isMarkedUp && /^[a-z]\w*:(?: |$)/.test(below)) return false;
-  if (/^-{3,}$/.test(signs) && /^\s*(?:#|$)/.test(above)) return true;
+  if (/^-{3,}$/.test(signs) && /^\s*(?:#+ |$)/.test(above)) return true;
   return survey.isMarkedUp && /^(?:([-*_])(?: ?\1){2}|={3,})$/.test(signs);
 }
 
-function isComment(text: string, { above, below }: Surroundings) {
-  if (above.trim() || below.startsWith('#')) return true;
+function isComment(text: string, { above, below, isIndented }: Surroundings) {
+  if (isIndented || above.trim() || below.startsWith('#')) return true;
   return /^# [a-z\d*/]/.test(text) && (/^[^-\s]/.test(below) || /^# of | [-/*]\S|^# [a-z]+ [a-z]+ \S/.test(text));
 }
 
 function isQuote(text: string, { above, below, survey }: Surroundings) {
+  if (!survey.hasQuote) return false;
   if (text === '>') return /^\s*>/.test(above) || /^\s*>/.test(below);
   return survey.isMarkedUp ? !/^>(?:>>|[=\d])/.test(text) : /^>(?: +[^\d\s]| \d\. |[^ -~])/.test(text);
 }
@@ -78,7 +79,8 @@ function markSection(text: string, survey: Survey): string {
     .map((line, index, lines) => {
       if (!BLOCK_SIGN.test(line)) return line;
       isInDiff ??= isDiff(text);
-      return markLine(line, isInDiff, { above: lines[index - 1] ?? '', below: lines[index + 1] ?? '', survey });
+      const [above = '', below = ''] = [lines[index - 1], lines[index + 1]];
+      return markLine(line, isInDiff, { above, below, isIndented: line.startsWith(' '), survey });
     })
     .join('\n');
 }

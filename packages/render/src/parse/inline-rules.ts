@@ -21,9 +21,10 @@ function perParagraph<Value>(find: (text: string) => Value) {
 const lastLabelEnd = perParagraph((text) => text.lastIndexOf('](', text.lastIndexOf(')')));
 
 const SQL_NAME =
-  /\b(?:select (?:[^`\n]{0,200}[,(.] ?)?`\w+`(?:[,)]| as | from)|select [^]{1,200}?\sfrom `|(?:insert into|delete from|(?:alter|create|drop) table) `|update `\w+` set)|\w`\.`\w/i;
+  /\b(?:select (?:[^`\n]{0,200}[,(.] ?)?`\w+`(?:[,)]| as | from)|select [^]{1,200}?\sfrom `|(?:insert into|delete from|(?:alter|create|drop) table|(?:foreign|primary|unique) key) \(?`|update `\w+` set)|\w`\.`\w/i;
 
-const SHELL_COMMAND = /^(?:[$#] )?(?:sudo )?(?:cd|cp|echo|export|kill|mkdir|mv|mysqldump|rm|tar) /m;
+const SHELL_COMMAND =
+  /^(?:[$#] )?(?:sudo )?(?:cat|cd|chmod|chown|cp|curl|docker|echo|export|find|for \w+ in|git|grep|if \[+|kill|kubectl|ls|mkdir|mv|mysqldump|pg_dump|rm|rsync|scp|ssh|tar) |\bCMD \(/m;
 
 const hasOwnBackticks = perParagraph((text) => SQL_NAME.test(text) || SHELL_COMMAND.test(text));
 

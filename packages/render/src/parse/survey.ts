@@ -1,6 +1,6 @@
 import type { Env } from 'markdown-it';
 import { words } from '../tree.ts';
-import { closedTags, droppedTags, isKnown, type MarkupTest, markupTest } from './tags.ts';
+import { closedTags, droppedTags, isKnown, keptTag, type MarkupTest, markupTest } from './tags.ts';
 
 /** What only the whole of a Markdown body can tell, however little of it is parsed. */
 export type Survey = {
@@ -9,6 +9,8 @@ export type Survey = {
   isMarkup: MarkupTest;
   /** Whether a `-` or `*` that starts a line is a bullet. */
   hasList: boolean;
+  /** Whether a `>` that starts a line may be a quote. */
+  hasQuote: boolean;
   hasTildeFence: boolean;
 };
 
@@ -23,7 +25,8 @@ const PLAINLY_MARKDOWN =
 const breakTags = words('br hr');
 const optionalEnds = words('body col colgroup dd dt head html li p rp rt tbody td tfoot th thead tr wbr');
 
-const LOOK = /\b(?:align|class|color|href|src|style)\s*=/i;
+/** An attribute that does something here, as those of `<input class="name">` and `<img src=x>` in a log do not. */
+const EFFECT = /\b(?:(?:align|color|style)\s*=|(?:href|src)\s*=\s*["']?(?:https?|data|mailto|tel):)/i;
 
 /** XML's own `<Code>` or `<title>` is not HTML's. */
 function withoutXml(text: string) {
@@ -33,35 +36,45 @@ function withoutXml(text: string) {
 }
 
 /** Alone in a text, as in `the title is now <title>Hacked</title>`, such an element is what the text is about. */
-const isQuoted = (name: string) => droppedTags.has(name) && name !== 'script' && name !== 'style';
+function isQuoted(name: string, text: string) {
+  if (name !== 'script' && name !== 'style') return droppedTags.has(name);
+  // These two also come with Markdown, so they count only as a value, as in a logged `?q=<script>`.
+  return new RegExp(`[="']<${name}`, 'i').test(text);
+}
 
 /** Stricter than in HTML: `cmp <a> <b>`, `missing </div>` and `<Table name=users>` are text. */
-function tagsOf(source: string) {
+function tagsOf(source: string, isMarkdown: boolean) {
   const prose = source.includes('</') ? withoutXml(source.replace(CODE, '')) : '';
   const closed = closedTags(prose);
   const paired = new Set([...closed].filter((name) => new RegExp(`<${name}[\\s>]`, 'i').test(prose)));
-  if ([...paired].every(isQuoted)) paired.clear();
+  if ([...paired].every((name) => isQuoted(name, prose))) paired.clear();
   const isHtml = markupTest(paired);
   const isMarkup: MarkupTest = (written, attributes) => {
     const name = written.toLowerCase();
     if (paired.has(name)) return true;
     const isAmongHtml = paired.size > 0 && (optionalEnds.has(name) || attributes.includes('='));
-    return (isAmongHtml || breakTags.has(name) || LOOK.test(attributes)) && isHtml(written, attributes);
+    const showsSomething = breakTags.has(name) || (keptTag(name) !== undefined && EFFECT.test(attributes));
+    return (isAmongHtml || showsSomething || (isMarkdown && name === 'img')) && isHtml(written, attributes);
   };
   return { isMarkup, hasHtml: paired.size > 0 };
 }
 
 const TWO_ITEMS = /^[ \t>]*(?:[-*+]|\d+\.)\s[^]*?^[ \t>]*(?:[-*+]|\d+\.)\s|^[-*] \[[x ]\] /im;
-/** A comment in code, or a map in YAML. */
-const OWN_BULLETS = /\/\*\*?\n +\* |^ *- [\w-]+: .*\n +[\w-]+:/m;
+/** A comment in code, a map or a list in YAML, or what a plan removes. */
+const OWN_BULLETS = /\/\*\*?\n +\* |^ *(?:- [\w-]+: .*\n +[\w-]+:|[a-z]\w*:\n +- |- .*\{$)/m;
+
+/** A sentence that is set apart, or stands under a heading. A program's `>` is followed by neither that nor Chinese. */
+const WRITTEN_QUOTE = /^(?:(?<!.\n)> [A-Z][a-z ]|# .*\n+> |> ?[^\n -~]|> \d\. )/m;
 
 export function survey(source: string): Survey {
-  const { isMarkup, hasHtml } = tagsOf(source);
-  const isMarkedUp = hasHtml || PLAINLY_MARKDOWN.test(source);
+  const isMarkdown = PLAINLY_MARKDOWN.test(source);
+  const { isMarkup, hasHtml } = tagsOf(source, isMarkdown);
+  const isMarkedUp = isMarkdown || hasHtml;
   return {
     isMarkup,
     isMarkedUp,
     hasList: isMarkedUp || (TWO_ITEMS.test(source) && !OWN_BULLETS.test(source)),
+    hasQuote: isMarkedUp || WRITTEN_QUOTE.test(source),
     hasTildeFence: source.includes('~~~') && (source.match(/^[ >]*~~~\w*$/gm)?.length ?? 1) % 2 === 0,
   };
 }
