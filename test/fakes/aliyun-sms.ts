@@ -12,7 +12,8 @@ const TEMPLATES: Record<string, { action: string; variables: string[] }> = {
 /** What mainland providers refuse in a template's variable. */
 export const LINK = /:\/\/|\w\.[a-z]{2}|\d+(\.\d+){3}|[【】]/i;
 
-const SYMBOL_OR_MOBILE = /[\p{S}#&]|1[3-9]\d{9}/u;
+const SYMBOL_OR_MOBILE = /[\p{Sm}\p{Sc}#&]|1[3-9]\d{9}/u;
+const BLOCKED_LATER = /[\p{Extended_Pictographic}〖〗²•①★]/u;
 
 const CALL_STATES: Record<string, string> = { 200000: '用户听完语音', 200003: '用户收到呼叫但未接听', 200010: '关机' };
 const dayInChina = (time: number) => Math.floor((time / 3_600_000 + 8) / 24);
@@ -87,7 +88,8 @@ export async function startAliyunSms({ now }: { now: () => number }) {
     if (params.code && !admitsCode(to)) return refuse('isv.BUSINESS_LIMIT_CONTROL', '触发分钟级流控Permits:1');
     if (!params.code && !admitsNotice(to)) return refuse('isv.BUSINESS_LIMIT_CONTROL', '触发天级流控Permits:50');
 
-    const receipt = { BizId: `${sent.push({ to, template, params })}^0` };
+    if (!values.some((value) => BLOCKED_LATER.test(value))) sent.push({ to, template, params });
+    const receipt = { BizId: `${sent.length}^0` };
     return { json: { Code: 'OK', Message: 'OK', ...(action === 'SendSms' ? receipt : { Model: receipt }) } };
   }
 

@@ -112,6 +112,14 @@ describe('an SMS', () => {
     expect(await (await newUserOf(world, 'sms')).info()).toMatchObject({ state: 'unavailable' });
   });
 
+  test('through Aliyun goes without the symbols for which it would be accepted and then blocked', async () => {
+    const world = await worldWith({ fakes: { sms: startAliyunSms } });
+    const sms = await newUserOf(world, 'sms');
+    await bindAddress(sms, world.sms, '138 0013 8000');
+    await sms.deliver({ title: '⚠️ 磁盘已满 • db1 🔥' });
+    expect(world.sms.sent.at(-1).params).toEqual({ title: '磁盘已满 db1' });
+  });
+
   test('as free text says the start once and links the rest, while its country is allowed', async () => {
     const world = await worldWith({ fakes: { sms: startTwilio }, settings: { SMS_COUNTRIES: 'US' } });
     const sms = await newUserOf(world, 'sms');

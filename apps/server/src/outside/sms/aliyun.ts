@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { singleLine } from '@multipush/contract/text';
 import { MINUTE } from '../clock.ts';
 import type { ProviderAccess } from '../http/provider-http.ts';
 import { isTemporary, quote, readJson, unusableReply } from '../http/replies.ts';
@@ -25,6 +26,10 @@ const THROTTLED = /^Throttling|BUSINESS_LIMIT_CONTROL$|FREQUENCY_FAIL$/i;
 /** One code covers the limits of a minute, an hour and a day. The last two outlast our retries. */
 const LONG_LIMIT = /小时级|天级/;
 const VARIABLE_REFUSED = /^isv\.(TEMPLATE_PARAMS_ILLEGAL|UNSUPPORTED_CONTENT|PARAM_NOT_SUPPORT_URL)$/;
+/** Aliyun blocks a text with an emoji or a rare symbol, and may say so only in a receipt, after it has answered OK. */
+const RARE_SYMBOLS = /[\p{So}\p{No}\p{Cf}\p{Me}\p{Emoji_Modifier}\p{Variation_Selector}•·〖〗]/gu;
+
+const withoutRareSymbols = (text: string) => singleLine(text.replace(RARE_SYMBOLS, ' ')) || '-';
 
 interface AliyunRequest extends Record<'provider' | 'url' | 'id' | 'secret' | 'action', string> {
   params: Record<string, string>;
@@ -76,12 +81,13 @@ export function aliyunSms(settings: SmsSettings, access: ProviderAccess) {
     if (service === 'verification' && !to.startsWith('+86')) {
       return rejected({ code: 'country_not_allowed', provider: 'Aliyun' });
     }
+    const values = Object.fromEntries(variables.map(([name, text]) => [name, withoutRareSymbols(text)]));
     const params = {
       // +1 keeps its plus: without it, the number would be some stranger's mainland mobile.
       [numberParam]: to.replace(/^\+(?!1)(86)?/, ''),
       SignName: signName,
       TemplateCode: templateId,
-      ...(variables.length > 0 && { TemplateParam: JSON.stringify(Object.fromEntries(variables)) }),
+      ...(variables.length > 0 && { TemplateParam: JSON.stringify(values) }),
     };
     return callAliyun(access, { provider: 'Aliyun', url, id, secret, action, params, secrets }, signal);
   });
