@@ -50,7 +50,12 @@ const TYPED = [
   'GET /find?q=a%20b%26c&channel=%E4%B8%AD took 3 s',
   'https://a.cn/d?var=a%26b+c&flag&from=now-1h',
   'C++ build failed at 10:00+08:00',
+  'C++',
+  'libstdc++.so.6',
+  '+8613800138000',
+  '+5%',
   '订单+1',
+  'https://a.cn/d?from=now-1h&to=now&timestamp=1700000000',
   '1+1=2',
   "100%dead, 50%50, LIKE '%ab%'",
   'nohup ./run.sh &',
@@ -84,6 +89,18 @@ test('a field that the service lacks is shown, unless it may be a secret', async
   const { content, params } = await stored('/serverchan/TOKEN.send', 'desp=cats&dogs=5&sendkey=s3cret&noip=1');
   expect([content, params]).toEqual(['cats', { dogs: '5' }]);
   expect((await stored('/gotify/message?token=TOKEN&title=Load', 'load=5 on db-1')).content).toBe('load=5 on db-1');
+});
+
+test('a field that may as well be more of a link is both applied and shown', async () => {
+  const link = 'https://a.cn/logs?q=db';
+  const typed = await stored('/bark/TOKEN', `body=See ${link}&level=critical&volume=3`);
+  expect(typed).toMatchObject({
+    content: `See ${link}`,
+    priority: 'urgent',
+    params: { level: 'critical', volume: '3' },
+  });
+  const encoded = await stored('/bark/TOKEN', `body=${encodeURIComponent(link)}&level=critical`);
+  expect(encoded.params).toEqual({});
 });
 
 test('a form that was encoded is read exactly, whatever its fields', async () => {

@@ -46,7 +46,7 @@ const CASES = {
     [{ msgtype: 'text', text: { content: '备份失败', mentioned_list: ['@all'] } }, { title: '备份失败' }],
     [
       { msgtype: 'markdown', markdown: { content: 'Errors: <font color="warning">132</font>' } },
-      { title: 'Errors: 132', content: 'Errors: <font color="orangered">132</font>' },
+      { title: 'Errors: 132', content: 'Errors: <font color="warning">132</font>' },
     ],
     [{ msgtype: 'markdown_v2', markdown_v2: { content: '# Disk\nFull' } }, { title: 'Disk' }],
     [

@@ -40,6 +40,7 @@ test("Slack's markup is read, and everything else stays text", async ({ user, po
       '**a** ~~b~~ *_c_* [d](https://example.com)',
       '<b>a</b> <s>b</s> <b><i>c</i></b> <a href="https://example.com">d</a>',
     ],
+    ["in `run': no `id' in `shop`.`t`", 'in `run&#39;: no `id&#39; in `shop`.`t`'],
     ['```\na < b\n```', '<pre>a &lt; b</pre>'],
   ]) {
     await post(`/slack/${user.token}`, { text });

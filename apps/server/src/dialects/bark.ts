@@ -54,7 +54,7 @@ export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
   tokenOf: (request) => read.inQuery(request).device_key,
 
   async answer(request, send) {
-    const { sources, unknown } = await read.all(request);
+    const { sources, strays } = await read.all(request);
     const fields = pickFields(BarkMessage, ...sources, readPathAsForm(request));
     const { title, subtitle, markdown, body, url, level, id, group, copy, image } = fields;
     if (fields.ciphertext) throw invalidField('ciphertext', 'cannot be read here; turn encryption off in the sender');
@@ -66,7 +66,7 @@ export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
       contentType: markdown ? 'markdown' : 'text',
       url,
       tags: [group],
-      params: { group, copy, image: attachments ? undefined : image, ...unknown },
+      params: { group, copy, image: attachments ? undefined : image, ...strays },
       attachments,
       priority: LEVELS.get(level?.toLowerCase()),
       key: id && `bark:${id}`,

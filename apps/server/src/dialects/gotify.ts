@@ -25,7 +25,7 @@ export const gotify = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
   tokenOf: (request) => read.inQuery(request).token ?? readHeader(request, 'x-gotify-key'),
 
   async answer(request, send) {
-    const { sources, unknown } = await read.all(request);
+    const { sources, strays } = await read.all(request);
     const fields = pickFields(GotifyMessage, ...sources);
     const { 'client::display': display, 'client::notification': notification } = fields.extras ?? {};
     const priority = Math.trunc(fields.priority ?? 0);
@@ -36,7 +36,7 @@ export const gotify = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
       content: fields.message,
       contentType: display?.contentType === 'text/markdown' ? 'markdown' : 'text',
       url: notification?.click?.url,
-      params: { image: attachments ? undefined : notification?.bigImageUrl, ...unknown },
+      params: { image: attachments ? undefined : notification?.bigImageUrl, ...strays },
       attachments,
       priority: priorityOf(priority),
     });

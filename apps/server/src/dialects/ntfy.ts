@@ -12,6 +12,7 @@ import { ApiError } from '../http/api-error.ts';
 import { readQuery, readText } from '../http/body.ts';
 import { readCredential } from '../http/credential.ts';
 import { decodeText, isRecord, parseJson } from '../http/decode.ts';
+import type { Fields } from '../http/forms.ts';
 import { declaredLength, openBody } from '../http/receive.ts';
 import { HOUR, SECOND } from '../outside/clock.ts';
 import type { Parts } from '../parts.ts';
@@ -44,7 +45,7 @@ const ALIASES: Record<Exclude<keyof NtfyMessage, 'topic'>, string[]> = {
 
 const namesOf = (...options: (keyof typeof ALIASES)[]) => options.flatMap((option) => [option, ...ALIASES[option]]);
 
-const { reading, unknownIn } = formReader({
+const ROLES = {
   texts: namesOf('title', 'message', 'click', 'attach', 'actions'),
   others: [
     ...Object.entries(ALIASES).flat(2),
@@ -57,7 +58,7 @@ const { reading, unknownIn } = formReader({
     'template',
     'tpl',
   ],
-});
+};
 
 const LEVELS: Record<Priority, string[]> = {
   low: ['1', 'min', '2', 'low'],
@@ -84,8 +85,7 @@ async function decodeHeader(value: string) {
   return text.includes('=?') ? (await import('postal-mime')).decodeWords(text) : text;
 }
 
-async function readOptions(request: FastifyRequest) {
-  const query = readQuery(request, reading);
+async function readOptions(request: FastifyRequest, query: Fields) {
   const options: Record<string, string | undefined> = {};
   for (const [option, aliases] of Object.entries(ALIASES)) {
     const names = [option, ...aliases];
@@ -98,9 +98,14 @@ async function readOptions(request: FastifyRequest) {
   return options;
 }
 
-async function readMessage({ send }: Needs, request: FastifyRequest, upload: Upload): Promise<NtfyMessage> {
+async function readMessage(
+  { send }: Needs,
+  request: FastifyRequest,
+  query: Fields,
+  upload: Upload,
+): Promise<NtfyMessage> {
   const { topic, sequence } = readPath(request);
-  const options = await readOptions(request);
+  const options = await readOptions(request, query);
   if (sequence && !NTFY_TRIGGERS.includes(sequence)) options.sequence_id = sequence;
   if (!topic) {
     const json = parseJson(readText(request, LOSSY));
@@ -138,7 +143,10 @@ function replyOf(receipt: object, echo: { message?: string; [option: string]: un
 }
 
 async function publish(needs: Needs, request: FastifyRequest, send: Send, upload: Upload) {
-  const { topic, title, message, click, delay, email, call, ...options } = await readMessage(needs, request, upload);
+  const { reading, straysIn } = formReader(ROLES);
+  const query = readQuery(request, reading);
+  const options = await readMessage(needs, request, query, upload);
+  const { topic, title, message, click, delay, email, call } = options;
   const link = options.attach
     ? LinkedFile.safeParse({ url: options.attach, name: cleanName(options.filename) }).data
     : undefined;
@@ -169,7 +177,7 @@ async function publish(needs: Needs, request: FastifyRequest, send: Send, upload
       topic: topicName,
       tags: tags?.join(', '),
       attachment: link ? undefined : (options.attach ?? (file ? undefined : options.filename)),
-      ...unknownIn(readQuery(request, reading)),
+      ...straysIn(query),
       ...notApplied({ email, call, actions: hasLeftOut }),
     },
   });

@@ -25,13 +25,13 @@ const CODES: Partial<Record<string, number>> = { invalid_token: 903, rate_limite
 const MARKUP = /<\/[a-z]|<(br|hr|img|p)\b|&#?\w{1,32};/i;
 
 async function readMessage(request: FastifyRequest) {
-  const { sources, unknown } = await read.all(request);
+  const { sources, strays } = await read.all(request);
   const inUrl = pickFields(PushPlusMessage, sources[0], readPath(request));
   // This is how another service's webhook is pointed at PushPlus.
   const isBodyContent = inUrl.template === 'json' && inUrl.token && !inUrl.content;
   return isBodyContent
     ? { message: { ...inUrl, content: JSON.stringify(await readPayload(request)) } }
-    : { message: pickFields(PushPlusMessage, ...sources, readPath(request)), unknown };
+    : { message: pickFields(PushPlusMessage, ...sources, readPath(request)), strays };
 }
 
 function bodyOf({ content = '', template = 'html' }: PushPlusMessage): Incoming {
@@ -75,7 +75,7 @@ export function pushPlus({ db, clock, channels }: Pick<Parts, 'db' | 'clock' | '
     tokenOf: (request) => read.inQuery(request).token,
 
     async answer(request, send) {
-      const { message, unknown } = await readMessage(request);
+      const { message, strays } = await readMessage(request);
       const { token = bearerToken(request) ?? '', title, timestamp, topic, to, callbackUrl } = message;
       if (timestamp && timestamp < clock.now()) throw invalidField('timestamp', 'has passed; it is in milliseconds');
 
@@ -85,7 +85,7 @@ export function pushPlus({ db, clock, channels }: Pick<Parts, 'db' | 'clock' | '
         token,
         title,
         channels: targets.length > 0 ? targets.map((target) => target ?? 'app') : undefined,
-        params: { ...unknown, ...notApplied({ topic, to, callbackUrl, channel: targets.includes(undefined) }) },
+        params: { ...strays, ...notApplied({ topic, to, callbackUrl, channel: targets.includes(undefined) }) },
       });
       const results = deliveries.map(({ channel, error }) => ({
         shortCode: id,

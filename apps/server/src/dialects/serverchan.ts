@@ -24,7 +24,7 @@ export const serverChan = (): Dialect => ({
   routes: serverChanRoutes,
 
   async answer(request, send) {
-    const { sources, unknown } = await read.all(request);
+    const { sources, strays } = await read.all(request);
     const { title, text, desp, short, tags } = pickFields(ServerChanMessage, ...sources);
     const { id } = await send({
       title: title ?? text,
@@ -32,7 +32,7 @@ export const serverChan = (): Dialect => ({
       content: short && !desp?.includes(short.slice(0, SHORT_LENGTH)) ? `${short}\n\n${desp ?? ''}` : desp,
       contentType: 'markdown',
       tags: tags?.split('|', tagLimits.perMessage),
-      params: { tags: tags?.replaceAll('|', ', '), ...unknown },
+      params: { tags: tags?.replaceAll('|', ', '), ...strays },
     });
     return replyOf(0, '', { pushid: id, readkey: '', error: 'SUCCESS' });
   },

@@ -10,8 +10,8 @@ const EMPHASIS =
 const MARKUP = new RegExp(
   [
     /```(?<block>[^]+?)```\n?/,
-    /`(?<code>[^`\n]+)`/,
-    /<(?<target>(?:https?:|mailto:|[@#!])[^<>|\s]+)(?:\|(?<label>[^<>]*))?>/,
+    /(?<![\w=]|\w`\.)`(?<code>[^`\n]+)`(?![a-zA-Z\d]|\.`)/,
+    /<(?<target>(?:https?:|mailto:|[@#!](?=\w))[^<>|\s]+)(?:\|(?<label>[^<>]*))?>/,
     // Mattermost's headings and links. Further down, a single # is likelier a comment.
     /(?:(?<=^|\n)#{2,6}|^#(?! of )) +(?<heading>[^\n]*[^\s#])(?=[ \r]*(?:\n|$))/,
     /\[(?<words>[^[\]\n]+)\]\((?<address>https?:\/\/[^\s()]+)\)/,

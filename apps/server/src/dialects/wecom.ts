@@ -9,13 +9,6 @@ import { asLines, bold, fact, inRow, linkOrText, paragraph, plain } from './shar
 import { readObject, readParameter } from './shared/read.ts';
 import { chooseType, ERRCODE_OK, errcodeRefusal } from './shared/robot.ts';
 
-const COLORS: Record<string, string> = { info: 'green', comment: 'gray', warning: 'orangered' };
-
-const asMarkdown = (content?: string): Incoming => ({
-  content: content?.replace(/(?<=<font color=["']?)(info|comment|warning)\b/g, (name) => COLORS[name] ?? name),
-  contentType: 'markdown',
-});
-
 function fromCard(card: WeComMessage['template_card'] = {}): Incoming {
   const { vertical_content_list: sections = [], horizontal_content_list: facts = [], jump_list: links = [] } = card;
   return {
@@ -36,8 +29,8 @@ function typesOf(message: WeComMessage): Record<string, Incoming> {
   const { articles = [] } = message.news ?? {};
   return {
     text: { content: message.text?.content, contentType: 'text' },
-    markdown: asMarkdown(message.markdown?.content),
-    markdown_v2: asMarkdown(message.markdown_v2?.content),
+    markdown: { content: message.markdown?.content, contentType: 'markdown' },
+    markdown_v2: { content: message.markdown_v2?.content, contentType: 'markdown' },
     news: {
       title: articles[0]?.title,
       content: articles

@@ -14,6 +14,8 @@ const hexAt = (text: string, index: number) => HEX_VALUES[text.charCodeAt(index)
 
 /** No encoder leaves a space, a byte beyond ASCII or a link's query as it is. */
 const TYPED = /[\t-\r ]\S|[\x80-\xff]|^https?:\/\/(?!.*%(?:20|[89a-f])).*=/i;
+/** An encoder could have written `C++` or `+8613800138000` too, but only for one word that is padded with spaces. */
+const OWN_PLUSES = /^(?:[a-z][a-z\d/-]{0,30}\+\+(?:[.-][\w.-]+)?|\+(?:\d{8,15}|[\d.]+%))$/i;
 /** People escape white space, signs and whole characters. The `%50` of "50%50" would be a letter. */
 const ESCAPED_BY_HAND =
   /%(?:0[9ad]|2[\da-f]|3[a-f]|[46]0|5[b-f]|7[b-e]|(?:c[23]|e[\da-f]%[89ab][\da-f]|f0%9f%[89ab][\da-f])%[89ab][\da-f])/iy;
@@ -31,7 +33,7 @@ function endOfEscapes(text: string, at: number, byte: number, isInAddress: boole
  */
 export function decodeUrlPart(part: string, decoding?: Decoding) {
   const [isTyped, hasSpace] = [TYPED.test(part), part.includes(' ')];
-  const plus = isTyped || /%20|=/.test(part) ? PLUS : SPACE;
+  const plus = isTyped || /%20|=/.test(part) || OWN_PLUSES.test(part) ? PLUS : SPACE;
   const bytes = Buffer.allocUnsafe(part.length);
   let [length, escapesEnd, isInAddress] = [0, isTyped ? 0 : part.length, false];
   for (let at = 0; at < part.length; at++) {

@@ -3,10 +3,10 @@ import type { z } from 'zod';
 import { DIALECT_JSON_VALUES } from '@multipush/contract/dialects/lenient';
 import { holdsSendToken } from '../../features/tokens/tokens.ts';
 import { ApiError } from '../../http/api-error.ts';
-import { readBody, readQuery, readText, type Body } from '../../http/body.ts';
+import { readBody, readQuery, readText, type Body, type Reading } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
 import { decodeUrlPart, type Fields } from '../../http/forms.ts';
-import { splitForm, type FormNames } from '../../http/split-form.ts';
+import { namesAfterLinks, splitForm, type FormNames } from '../../http/split-form.ts';
 import { LIFTED_NAMES } from '../hooks/json.ts';
 
 /** These senders cannot adapt, so a bad byte costs them a character and not the alert. */
@@ -42,9 +42,13 @@ export const readHeader = ({ headers }: FastifyRequest, name: string) => headers
 export const readParameter = (request: FastifyRequest, name: string) =>
   readQuery(request, LOSSY)[name]?.toString() || undefined;
 
-const readingOf = (names: FormNames) => ({
+const readingOf = (names: FormNames, onSplit?: (fields: string[]) => void) => ({
   ...LOSSY,
-  split: (form: string) => (BARE_JSON_FIELD.test(form) ? [form] : splitForm(form, names)),
+  split(this: void, form: string) {
+    const fields = BARE_JSON_FIELD.test(form) ? [form] : splitForm(form, names);
+    onSplit?.(fields);
+    return fields;
+  },
 });
 
 const ANY_FIELDS = readingOf({ isText: () => true, isKnown: (name) => LIFTED_NAMES.includes(name), takesAny: true });
@@ -94,26 +98,26 @@ interface FieldRoles {
 }
 
 /** In a link's query, these are likelier the link's than the service's. */
-const COMMON_IN_LINKS = /^(?:id|appid|openid|sid|channel|date|action|category|file|\w)$/;
+const COMMON_IN_LINKS = /^(?:id|appid|openid|sid|channel|date|action|category|file|to|timestamp|\w)$/;
 /** Credentials, and what only defeats caches. */
 const NOT_FOR_READERS = /token|key|secret|sign|pass|auth|nonce|^(?:.|ts|timestamp)$/i;
 
-/** How to read a service's forms and queries, so that no part of a text is lost. */
+/** How to read the form and the query of one request to a service, so that no part of a text is lost. */
 export function formReader({ texts, others }: FieldRoles) {
-  const known = new Set([...texts, ...others]);
+  const isText = (name: string) => texts.includes(name);
+  const isKnown = (name: string, isInQuery = false) =>
+    (isText(name) || others.includes(name)) && !(isInQuery && COMMON_IN_LINKS.test(name));
+  const names = { isText, isKnown };
+  const afterLinks: string[] = [];
+  const mayBeText = (name: string) => !(afterLinks.includes(name) ? isText : isKnown)(name.toLowerCase());
   return {
-    reading: readingOf({
-      isText: (name) => texts.includes(name),
-      isKnown: (name, isInQuery) => known.has(name) && !(isInQuery && COMMON_IN_LINKS.test(name)),
-    }),
-    /** The fields that the service lacks, as params. One may be the rest of a text, and its sender reads no warning. */
-    unknownIn: (fields: Fields) =>
+    reading: readingOf(names, (fields) => afterLinks.push(...namesAfterLinks(fields, names))),
+    /** The fields that may be the rest of a text, as params, since their sender reads no warning. */
+    straysIn: (fields: Fields) =>
       Object.fromEntries(
         Object.entries(fields)
           .map(([name, value]) => [name, value.toString()] as const)
-          .filter(
-            ([name, value]) => !(known.has(name.toLowerCase()) || NOT_FOR_READERS.test(name) || holdsSendToken(value)),
-          ),
+          .filter(([name, value]) => mayBeText(name) && !NOT_FOR_READERS.test(name) && !holdsSendToken(value)),
       ),
   };
 }
@@ -124,10 +128,10 @@ export function formReader({ texts, others }: FieldRoles) {
  */
 export function fieldReader<Schema extends z.ZodObject>(schema: Schema, { texts, others }: FieldRoles) {
   const names = [...Object.keys(schema.shape).map((name) => name.toLowerCase()), ...others];
-  const { reading, unknownIn } = formReader({ texts, others: names });
+  const roles = { texts, others: names };
   const [content = ''] = texts;
 
-  async function readFieldsOrText(request: FastifyRequest): Promise<Body> {
+  async function readFieldsOrText(request: FastifyRequest, reading: Reading): Promise<Body> {
     const body = await readBody(request, reading);
     const isForm = body.kind === 'form' && unwrap(body) === body.fields;
     // `curl -d 'load=5 on db-1'` only looks like a form.
@@ -136,15 +140,16 @@ export function fieldReader<Schema extends z.ZodObject>(schema: Schema, { texts,
   }
 
   return {
-    inQuery: (request: FastifyRequest) => pickFields(schema, readQuery(request, reading)),
+    inQuery: (request: FastifyRequest) => pickFields(schema, readQuery(request, formReader(roles).reading)),
 
     async all(request: FastifyRequest) {
-      const [query, body] = [readQuery(request, reading), await readFieldsOrText(request)];
+      const { reading, straysIn } = formReader(roles);
+      const [query, body] = [readQuery(request, reading), await readFieldsOrText(request, reading)];
       const payload = unwrap(body);
       return {
         /** The query's fields, then the body's. */
         sources: [query, isRecord(payload) ? payload : { [content]: payload }] as const,
-        unknown: unknownIn(body.kind === 'form' && payload === body.fields ? { ...query, ...body.fields } : query),
+        strays: straysIn(body.kind === 'form' && payload === body.fields ? { ...query, ...body.fields } : query),
       };
     },
   };
