@@ -19,15 +19,18 @@ export const flagMarkup = (text: string, { isAlone, startsLine }: Place) =>
 export const EMOJI_IN_WORD = /(?<=\w|\d:):(?=(?:[a-z]\w{0,40}|100|1234):)/g;
 const flagEmoji = flagging(EMOJI_IN_WORD);
 
+/** The text's own marker, as in `2*3`, could end ours early. */
+const marked = (marker: string) => (text: string) => (text.includes(marker) ? text : between(marker)(text));
+
 export const codeSpan = (code: string) => (code.includes('`') ? undefined : between('`')(code));
 
 /** Slack's mrkdwn. Escaping disarms `<!channel>`; the bare forms act only where Slack is left to find them. */
 export const slack: Syntax = {
   escape: (text, place) => escapeAngles(flagEmoji(flagMarkup(text, place))),
   defuse: breakingUp(/(?<![\w/])@(?=(?:channel|everyone|here)\b)/g),
-  bold: between('*'),
-  italic: between('_'),
-  strike: between('~'),
+  bold: marked('*'),
+  italic: marked('_'),
+  strike: marked('~'),
   needsSpace: () => true,
   link: (label, url) => `<${escapeAngles(url)}|${label}>`,
   address: (url) => `<${escapeAngles(url)}>`,

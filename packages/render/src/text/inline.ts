@@ -35,8 +35,9 @@ function withFlaggedWordsAsCode(text: string, escaped: string, { code }: Syntax)
 }
 
 function writeRun({ text, format, startsLine }: Run, syntax: Syntax, isAlone: boolean): string {
-  const escape = (raw: string) =>
-    withFlaggedWordsAsCode(raw, syntax.escape?.(raw, { isAlone, startsLine }) ?? raw, syntax);
+  // Code that goes as text has no marker before it, and so may start a line.
+  const place = { isAlone, startsLine: format.code ?? startsLine };
+  const escape = (raw: string) => withFlaggedWordsAsCode(raw, syntax.escape?.(raw, place) ?? raw, syntax);
   if (format.src && syntax.image) return syntax.image(escape(text), sealUrl(format.src));
   return format.code ? wrapLines(text, (line) => syntax.code?.(line) ?? escape(line)) : escape(text);
 }
