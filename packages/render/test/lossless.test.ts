@@ -184,7 +184,7 @@ test.each([
   ['## Disk\n+ a &amp; b\n\n***\nUse\n===', '<ul><li>a &amp; b</li></ul><hr><h1>Use</h1>'],
   ['- a\n```diff\n- b\n+ c\n```', '<ul><li>a</li></ul><pre tabindex="0"><code>- b\n+ c\n</code></pre>'],
   ['~~~\n* * * * *\n~~~', '<code>* * * * *\n</code>'],
-  ['<font color="info">ok</font>', '#008000'],
+  ['<font color="info">ok</font>', 'color:#007a00'],
   ['运行`df -h`查看', '运行<code>df -h</code>查看'],
 ])('real markup goes on working: %j', (content, expected) => {
   expect(toHtml(markdown(content))).toContain(expected);

@@ -50,19 +50,14 @@ const formatOf = ({ options }: InstanceTarget): TextFormat => ({
   without: ['title', 'url'],
 });
 
+const asEncodedWord = (text: string) => `=?UTF-8?B?${Buffer.from(text).toString('base64')}?=`;
+
 /** With a file for the body, the fields go in headers, encoded as in mail. */
-function uploadOf(file: StoredFile, fields: Record<string, string | number | boolean | undefined>) {
-  const headers = Object.entries({ ...fields, filename: file.name }).flatMap(([name, value]) =>
-    value
-      ? [
-          [
-            `x-${name}`,
-            typeof value === 'string' ? `=?UTF-8?B?${Buffer.from(value).toString('base64')}?=` : String(value),
-          ],
-        ]
-      : [],
-  );
-  return { headers: { ...Object.fromEntries(headers), 'content-length': String(file.size) }, body: file.read() };
+function headersFor(file: StoredFile, fields: Record<string, string | number | boolean | undefined>) {
+  const headers: Record<string, string> = { 'content-length': String(file.size) };
+  for (const [name, value] of Object.entries({ ...fields, filename: file.name }))
+    if (value) headers[`x-${name}`] = typeof value === 'string' ? asEncodedWord(value) : String(value);
+  return headers;
 }
 
 /** ntfy.sh bans an address that goes on publishing past its daily quota, so that refusal is repeated here for a while. */
@@ -89,14 +84,9 @@ function publisher(needs: AdapterNeeds): InstanceChannel['send'] {
 
     const outcome = await withFilesOrLinks(uploads, ([file]) => {
       if (!file) return callRobot(needs, protocol, target, { url: server, headers, json, signal });
-      const upload = uploadOf(file, fields);
       const url = server.replace(/\?|$/, `${topic}$&`);
-      return callRobot(needs, protocol, target, {
-        url,
-        headers: { ...headers, ...upload.headers },
-        body: upload.body,
-        signal,
-      });
+      const upload = { headers: { ...headers, ...headersFor(file, fields) }, body: file.read() };
+      return callRobot(needs, protocol, target, { url, ...upload, signal });
     });
 
     if (outcome.kind === 'rejected' && outcome.reason.code === 'quota_spent') {

@@ -5,7 +5,7 @@ import type { Incoming } from './fit.ts';
 
 export const ERRCODE_OK = { errcode: 0, errmsg: 'ok' };
 
-export type RobotCodes = Record<'wrongToken' | 'tooFast' | 'invalid', number>;
+type RobotCodes = Record<'wrongToken' | 'tooFast' | 'invalid', number>;
 
 /**
  * The real robots refuse under HTTP 200. We keep our status beside their code, since a sender that reads only the
