@@ -103,6 +103,14 @@ test('a field that may as well be more of a link is both applied and shown', asy
   expect(encoded.params).toEqual({});
 });
 
+test.for([
+  ['/serverchan/TOKEN.send', 'title=CI&text=Build failed', { title: 'CI', text: 'Build failed' }],
+  ['/gotify/message?token=TOKEN', '{"title":"CI","body":"Build failed"}', { params: { body: 'Build failed' } }],
+  ['/pushplus/send/TOKEN', 'content=<b>db1</b> is down\ndb2 is up', { text: 'db1 is down\ndb2 is up' }],
+] as const)('a text under another name, or with one tag in it, is kept whole: %s %s', async ([path, body, message]) => {
+  expect(await stored(path, body)).toMatchObject(message);
+});
+
 test('a form that was encoded is read exactly, whatever its fields', async () => {
   const names = { isText: (name) => name === 'desp', isKnown: (name) => name !== 'unknown' };
   const value = fc.oneof(fc.string({ unit: 'grapheme-ascii' }), fc.webUrl({ withQueryParameters: true }));

@@ -165,6 +165,11 @@ describe('any JSON', () => {
       [{ event: 'order', address: { state: 'OK' } }, 'order'],
       [{ name: 'Shop', previous_state: 'DOWN', current_state: 'UP' }, 'Shop up'],
       [{ host: 'db-1', job: 'backup', ok: false }, 'backup failed'],
+      [{ jobName: 'etl', buildStatus: 'FAILED' }, 'etl failed'],
+      [{ AlarmName: 'cpu', OldStateValue: 'UP', NewStateValue: 'ALARM' }, 'cpu alarm'],
+      [{ job: 'etl', exit_code: 2 }, 'etl failed'],
+      [{ job: 'sync', exit_code: 0 }, 'sync'],
+      [{ event: 'job.done', data: { job: { status: 'failed' } } }, 'job.done failed'],
       [{ id: 'evt_1', type: 'invoice.payment_failed' }, 'invoice.payment_failed'],
       [{ incident: { id: 7, summary: 'CPU is high' } }, 'CPU is high'],
     ]) {

@@ -23,6 +23,7 @@ const CODES: Partial<Record<string, number>> = { invalid_token: 903, rate_limite
 
 /** `html` is the default template, so most of what comes under it is plain text whose lines must stay apart. */
 const MARKUP = /<\/[a-z]|<(br|hr|img|p)\b|&#?\w{1,32};/i;
+const OWN_LINES = /<(?:br|p|div|pre|li|tr|h\d|style|script)\b|<[a-z][^<>\n]*\n/i;
 
 async function readMessage(request: FastifyRequest) {
   const { sources, strays } = await read.all(request);
@@ -41,7 +42,8 @@ function bodyOf({ content = '', template = 'html' }: PushPlusMessage): Incoming 
     case 'txt':
       return { content, contentType: 'text' };
     case 'html':
-      return { content, contentType: MARKUP.test(content) ? 'html' : 'text' };
+      if (!MARKUP.test(content)) return { content, contentType: 'text' };
+      return { content: OWN_LINES.test(content) ? content : content.replace(/\r?\n/g, '<br>'), contentType: 'html' };
     default:
       return { content: listFields(jsonOrText(content)), contentType: 'html' };
   }

@@ -25,7 +25,14 @@ export const serverChan = (): Dialect => ({
 
   async answer(request, send) {
     const { sources, strays } = await read.all(request);
-    const { title, text, desp, short, tags } = pickFields(ServerChanMessage, ...sources);
+    // `text` is the title's older name, so beside a title it can only be meant as the body.
+    const {
+      title,
+      text,
+      desp = title && text !== title ? text : undefined,
+      short,
+      tags,
+    } = pickFields(ServerChanMessage, ...sources);
     const { id } = await send({
       title: title ?? text,
       // `short` is the preview, and ours is the start of the body.

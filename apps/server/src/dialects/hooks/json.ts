@@ -4,7 +4,7 @@ import { isRecord } from '../../http/decode.ts';
 import { SHORTENED, type Incoming } from '../shared/fit.ts';
 import { bold, list, paragraph, plain } from '../shared/html.ts';
 import { tellGitLabEvent } from './gitlab.ts';
-import { inWords, outcomeIn } from './outcome.ts';
+import { inSnakeCase, inWords, outcomeIn } from './outcome.ts';
 
 const TITLE_NAMES = ['title', 'subject', 'summary'];
 const KIND_NAMES = ['event', 'event_name', 'event_type', 'object_kind', 'name'];
@@ -59,7 +59,7 @@ function withOutcome(kind: string | undefined, payload: unknown) {
 
 function anyNameIn(payload: unknown, keys: string[]) {
   const leaves = leavesOf(payload, '', keys).take(MAX_FIELDS).toArray();
-  return LAST_RESORTS.map((name) => leaves.find(([path]) => name.test(path))?.[1]).find(Boolean);
+  return LAST_RESORTS.map((name) => leaves.find(([path]) => name.test(inSnakeCase(path)))?.[1]).find(Boolean);
 }
 
 /** Lifts out the fields that usually hold a title, a text and a link, and lists all the others. */

@@ -40,31 +40,45 @@ const UNDER_WAY =
 export const runAt = (state = '', key?: string): Story =>
   UNDER_WAY.test(state) ? { key, ...NO_ALARM, priority: 'low' } : { key };
 
-const OUTCOME_NAME = /^(?!prev|old|from)(?:\w{1,20}_)?(?:conclusion|outcome|result|status|state)$/i;
+const OUTCOME_NAME = /^(?!prev|old|from)(?:\w{1,20}_)?(?:conclusion|outcome|result|status|state)(?:_value)?$/i;
 const BAD =
-  /^(?:fail(?:ed|ure)?|error(?:ed)?|broken|unstable|aborted|cancell?ed|timed_out|timeout|down|失败|异常|超时)$/i;
-const GOOD = /^(?:success(?:ful)?|succeeded|passed|built|up|成功)$/i;
+  /^(?:fail(?:ed|ure)?|error(?:ed)?|broken|unstable|unhealthy|aborted|cancell?ed|timed_out|timeout|down|offline|alarm|critical|fatal|失败|异常|超时)$/i;
+const GOOD = /^(?:success(?:ful)?|succeeded|passed|built|healthy|up|resolved|recovered|成功)$/i;
 const SUCCESS_FLAG = /^(?:is_?)?(?:ok|success(?:ful)?|passed)$/i;
+const EXIT_CODE = /^(?:exit|return)_?(?:code|status)$/i;
 
 const MAX_SEARCHED_FIELDS = 100;
+const SEARCHED_LEVELS = 3;
+
+export const inSnakeCase = (name: string) => name.replace(/(?<=[a-z])(?=[A-Z])/g, '_');
 
 function fieldsOf(value: unknown): [string, unknown][] {
   if (!isRecord(value)) return [];
   return Object.keys(value)
     .slice(0, MAX_SEARCHED_FIELDS)
-    .map((name) => [name, value[name]]);
+    .map((name) => [inSnakeCase(name), value[name]]);
 }
 
 function worstAmong(fields: [string, unknown][]) {
   const told = fields.flatMap(([name, value]) => {
-    if (value === false && SUCCESS_FLAG.test(name)) return 'failed';
+    if (typeof value === 'object') return [];
+    if (SUCCESS_FLAG.test(name) && (value === false || value === 'false')) return 'failed';
+    if (EXIT_CODE.test(name) && Number(value)) return 'failed';
     return typeof value === 'string' && OUTCOME_NAME.test(name) ? value : [];
   });
   return (told.find((word) => BAD.test(word)) ?? told.find((word) => GOOD.test(word)))?.toLowerCase();
 }
 
-/** How an event of unknown shape ended, if a field at its top or just below says so. */
+/** How an event of unknown shape ended, by the fields nearest to its top that say so. */
 export function outcomeIn(payload: unknown): string | undefined {
-  const fields = fieldsOf(payload);
-  return worstAmong(fields) ?? worstAmong(fields.flatMap(([, value]) => fieldsOf(value)));
+  let values = [payload];
+  for (let level = 0; level < SEARCHED_LEVELS; level++) {
+    const fields = values.flatMap(fieldsOf);
+    const outcome = worstAmong(fields);
+    if (outcome) return outcome;
+    values = fields
+      .map(([, value]) => value)
+      .filter(isRecord)
+      .slice(0, MAX_SEARCHED_FIELDS);
+  }
 }

@@ -122,6 +122,14 @@ export function formReader({ texts, others }: FieldRoles) {
   };
 }
 
+/** No field of JSON is the rest of another, but one may hold the text under some other service's name. */
+const textsIn = (payload: unknown): Fields =>
+  Object.fromEntries(
+    LIFTED_NAMES.flatMap((name) =>
+      isRecord(payload) && typeof payload[name] === 'string' ? [[name, payload[name]]] : [],
+    ),
+  );
+
 /**
  * Reads the requests of a service that takes its fields in the query, in a form or as JSON. A body without fields is
  * the value of the first of `texts`, and `others` need only name what the schema leaves out.
@@ -146,10 +154,11 @@ export function fieldReader<Schema extends z.ZodObject>(schema: Schema, { texts,
       const { reading, straysIn } = formReader(roles);
       const [query, body] = [readQuery(request, reading), await readFieldsOrText(request, reading)];
       const payload = unwrap(body);
+      const inBody = body.kind === 'form' && payload === body.fields ? body.fields : textsIn(payload);
       return {
         /** The query's fields, then the body's. */
         sources: [query, isRecord(payload) ? payload : { [content]: payload }] as const,
-        strays: straysIn(body.kind === 'form' && payload === body.fields ? { ...query, ...body.fields } : query),
+        strays: straysIn({ ...query, ...inBody }),
       };
     },
   };
