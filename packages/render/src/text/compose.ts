@@ -7,6 +7,7 @@ import { writeText } from './blocks.ts';
 import { cut } from './cut.ts';
 import { type Draft, fill } from './fill.ts';
 import type { Writer } from './runs.ts';
+import type { Syntax } from './syntax.ts';
 
 type Message = {
   title?: string;
@@ -99,7 +100,7 @@ export function compose(message: Message, { flavor, limit, fullUrl, labels, link
 
 /** Makes text safe for a field that the provider reads in this flavor. */
 export function escapeText(text: string, flavor: Flavor): string {
-  const { escape, defuse } = flavors[flavor];
+  const { escape, defuse }: Syntax = flavors[flavor];
   const escaped = escape?.(text, { isAlone: true, startsLine: true }) ?? text;
   return defuse?.(escaped) ?? escaped;
 }
