@@ -223,7 +223,8 @@ describe.each([
     'a] b[0',
     'sort <in | uniq >out',
     'COUNT(*)',
-    '2*3',
+    '>2*3',
+    '#',
     '@everyone <@all> <!channel> <users/all> {{DATE(x)}}',
     '00:ab:cd:100:2f',
   ])('%j keeps every character', (text) => {

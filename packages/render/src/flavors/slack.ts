@@ -10,10 +10,10 @@ const flagPairs = flagging(/(?<![a-z\d])([*_~`])(?= ?\1|\S.*?\1)/gi);
 const flagMarkers = flagging(/`|(?<![a-z\d ])[*_~]|(?<= )[*_~](?! )|(?<! )[*_~](?![a-z\d])/gi);
 
 /** At the start of a line, even `&gt;` makes a quote. */
-const flagQuotes = (text: string, startsLine: boolean) => flagging(startsLine ? /^>/gm : /(?<=\n)>/g)(text);
+const flagQuotes = flagging(/^>/gm);
 
-export const flagMarkup = (text: string, { isAlone, startsLine }: Place) =>
-  flagQuotes(isAlone ? flagPairs(text) : flagMarkers(text), startsLine);
+export const flagMarkup = (text: string, { isAlone }: Place) =>
+  flagQuotes(isAlone ? flagPairs(text) : flagMarkers(text));
 
 /** The colon that would make an emoji of a part of `00:ab:cd:12` or `cache:lock:7`. */
 export const EMOJI_IN_WORD = /(?<=\w|\d:):(?=(?:[a-z]\w{0,40}|100|1234):)/g;
