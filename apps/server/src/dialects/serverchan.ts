@@ -24,15 +24,22 @@ export const serverChan = (): Dialect => ({
   routes: serverChanRoutes,
 
   async answer(request, send) {
-    const { sources, unknown } = await read.all(request);
-    const { title, text, desp, short, tags } = pickFields(ServerChanMessage, ...sources);
+    const { sources, strays } = await read.all(request);
+    // `text` is the title's older name, so beside a title it can only be meant as the body.
+    const {
+      title,
+      text,
+      desp = title && text !== title ? text : undefined,
+      short,
+      tags,
+    } = pickFields(ServerChanMessage, ...sources);
     const { id } = await send({
       title: title ?? text,
       // `short` is the preview, and ours is the start of the body.
       content: short && !desp?.includes(short.slice(0, SHORT_LENGTH)) ? `${short}\n\n${desp ?? ''}` : desp,
       contentType: 'markdown',
       tags: tags?.split('|', tagLimits.perMessage),
-      params: { tags: tags?.replaceAll('|', ', '), ...unknown },
+      params: { tags: tags?.replaceAll('|', ', '), ...strays },
     });
     return replyOf(0, '', { pushid: id, readkey: '', error: 'SUCCESS' });
   },
