@@ -111,6 +111,41 @@ test.for([
   expect(await stored(path, body)).toMatchObject(message);
 });
 
+test.for([
+  [
+    'content=see https://a.cn/?a=1&key=abc',
+    { content: 'see https://a.cn/?a=1', alert: { state: 'firing' } },
+    /"key".*link/,
+  ],
+  ['content=see https://a.cn/?a=1&priority=5', { content: 'see https://a.cn/?a=1&priority=5' }, /"priority=5"/],
+  [
+    'content=https://a.cn/?a=1&url=%2F&priority=high',
+    { content: 'https://a.cn/?a=1&url=%2F', priority: 'high' },
+    /"priority"/,
+  ],
+  ['title=Grade&content=A+', { text: 'A' }, /\+ in "content"/],
+  ['title=Disk&url=https://a.cn/b&key=disk', { url: 'https://a.cn/b', alert: { state: 'firing' } }, /^$/],
+] as const)('what may be meant two ways arrives, with a warning: %s', async ([form, message, warning]) => {
+  const { body } = await curl('/api/send?token=TOKEN', form);
+  expect(body.warnings?.join() ?? '').toMatch(warning);
+  expect(await user.latest()).toMatchObject(message);
+});
+
+test.for([
+  ['/slack/TOKEN', { text: 'Disks', blocks: [{ type: 'table', rows: [[{ text: 'db1' }, { text: '91%' }]] }] }],
+  [
+    '/feishu/open-apis/bot/v2/hook/TOKEN',
+    {
+      card: {
+        header: { title: { content: 'Disks' } },
+        elements: [{ tag: 'table', rows: [{ host: 'db1', used: '91%' }] }],
+      },
+    },
+  ],
+] as const)("a table's cells arrive: %s", async ([path, payload]) => {
+  expect((await stored(path, JSON.stringify(payload))).text).toMatch(/db1.*91%/s);
+});
+
 test('a form that was encoded is read exactly, whatever its fields', async () => {
   const names = { isText: (name) => name === 'desp', isKnown: (name) => name !== 'unknown' };
   const value = fc.oneof(fc.string({ unit: 'grapheme-ascii' }), fc.webUrl({ withQueryParameters: true }));

@@ -10,6 +10,6 @@ export { clip, type Limit, measure } from './limit.ts';
 export { decodeEntities, literalMarkdown } from './parse/markdown.ts';
 export { parseBody } from './parse/parse-body.ts';
 export { compose, escapeText, toText } from './text/compose.ts';
-export { isFlagged, isFlagged as isWidened } from './text/signs.ts';
+export { isFlagged } from './text/signs.ts';
 export { EXCERPT_LENGTH, preview, titleOf } from './text/summary.ts';
 export type { Body, Source } from './tree.ts';

@@ -3,7 +3,7 @@ import type { Action, Question } from '@multipush/contract/actions';
 import type { Attachment } from '@multipush/contract/attachments';
 import type { ContentType, Priority } from '@multipush/contract/message';
 import type { Language } from '@multipush/contract/text';
-import { compose, isWidened, measure, parseBody, type Body, type Flavor, type Limit } from '@multipush/render';
+import { compose, isFlagged, measure, parseBody, type Body, type Flavor, type Limit } from '@multipush/render';
 import { fileLabelOf } from './file-label.ts';
 
 export interface LetterFile extends Attachment {
@@ -107,7 +107,7 @@ export function textOf(letter: Letter, { without = [], ...format }: TextFormat) 
 /** For a provider with no escape. Losing the formatting is harmless, and changing a sign of the text is not. */
 export function markupOrPlain(letter: Letter, format: TextFormat, plainFlavor: Flavor) {
   const markup = textOf(letter, format);
-  const plain = isWidened(markup) ? textOf(letter, { ...format, flavor: plainFlavor }) : markup;
-  const isPlain = isWidened(markup, plain);
+  const plain = isFlagged(markup) ? textOf(letter, { ...format, flavor: plainFlavor }) : markup;
+  const isPlain = isFlagged(markup, plain);
   return { text: isPlain ? plain : markup, isPlain };
 }

@@ -1,5 +1,6 @@
 import { FeishuMessage, feishuRoutes, type FeishuElement } from '@multipush/contract/dialects/feishu';
 import { literalMarkdown } from '@multipush/render';
+import { listFields } from './hooks/json.ts';
 import type { Dialect } from './shared/dialect.ts';
 import type { Incoming } from './shared/fit.ts';
 import { asLines, linkOrText } from './shared/html.ts';
@@ -21,6 +22,7 @@ function writeElement(element: FeishuElement = {}): string {
   const label = typeof text === 'string' ? { content: text } : text;
   const url = element.url ?? element.multi_url?.url ?? element.behaviors?.[0]?.default_url;
   if (url) return linkOrText(label?.content, url);
+  if (element.rows) return listFields(element.rows);
   const inner = [label, ...fields, ...elements, ...columns, ...actions, extra].filter(Boolean).map(writeElement);
   return paragraphs(tag === 'plain_text' ? literalMarkdown(content) : withNames(content), ...inner);
 }

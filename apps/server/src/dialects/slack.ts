@@ -21,6 +21,8 @@ function writeElement(element: SlackElement | undefined): string {
   if (typeof text === 'string')
     return type === 'mrkdwn' || type === 'markdown' ? mrkdwnToHtml(text) : plain(wordsOf(text));
 
+  if (element.rows?.length) return asLines(element.rows.map((cells = []) => inRow(cells.map(writeElement))));
+
   const inner = elements.map(writeElement);
   if (type === 'actions' || type === 'context') return inRow(inner);
   if (/^rich_text_(?!list)/.test(type)) return inner.join('');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { many, maybe, Text } from './lenient.ts';
+import { many, maybe, rowsOf, Text } from './lenient.ts';
 import { dialectRoutes } from './routes.ts';
 
 /** Anything in a card or a post. We read them all alike, so that a kind we don't know still gives up its words. */
@@ -17,6 +17,7 @@ export interface FeishuElement {
   elements?: FeishuElement[];
   columns?: FeishuElement[];
   actions?: FeishuElement[];
+  rows?: unknown;
 }
 
 const FeishuElement: z.ZodType<FeishuElement> = z
@@ -35,12 +36,13 @@ const FeishuElement: z.ZodType<FeishuElement> = z
       elements: many(FeishuElement),
       columns: many(FeishuElement),
       actions: many(FeishuElement),
+      rows: z.unknown().optional(),
     }),
   )
   .meta({ id: 'FeishuElement' });
 
 const Elements = many(FeishuElement);
-const Lines = z.preprocess((value) => (Array.isArray(value) ? value : []), z.array(Elements)).optional();
+const Lines = rowsOf(FeishuElement);
 const byLanguage = <Part extends z.ZodType>(part: Part) => maybe(z.record(z.string(), part));
 const Heading = maybe(z.object({ content: Text, i18n: byLanguage(Text) }));
 

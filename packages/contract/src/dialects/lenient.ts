@@ -31,4 +31,7 @@ export const maybe = <Part extends z.ZodType>(part: Part) =>
 export const many = <Item extends z.ZodType>(item: Item) =>
   z.preprocess((value) => (Array.isArray(value) ? value.filter(isObject) : []), z.array(item)).optional();
 
+export const rowsOf = <Item extends z.ZodType>(item: Item) =>
+  z.preprocess((value) => (Array.isArray(value) ? value : []), z.array(many(item))).optional();
+
 export const Labels = maybe(z.record(z.string(), Text));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { many, maybe, Text } from './lenient.ts';
+import { many, maybe, rowsOf, Text } from './lenient.ts';
 import { dialectRoutes } from './routes.ts';
 
 /** A block, or anything inside one. We read them all alike, so that a kind we don't know still gives up its words. */
@@ -12,6 +12,7 @@ export interface SlackElement {
   accessory?: SlackElement;
   fields?: SlackElement[];
   elements?: SlackElement[];
+  rows?: (SlackElement[] | undefined)[];
 }
 
 const SlackElement: z.ZodType<SlackElement> = z
@@ -25,6 +26,7 @@ const SlackElement: z.ZodType<SlackElement> = z
       accessory: maybe(SlackElement),
       fields: many(SlackElement),
       elements: many(SlackElement),
+      rows: rowsOf(SlackElement),
     }),
   )
   .meta({ id: 'SlackElement' });

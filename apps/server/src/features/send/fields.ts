@@ -2,13 +2,14 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { limits } from '@multipush/contract/limits';
 import type { ContentType } from '@multipush/contract/message';
-import type { SendRequest } from '@multipush/contract/send';
+import { sendMessage, SendRequest } from '@multipush/contract/send';
 import { tagLimits } from '@multipush/contract/tags';
 import { ApiError, invalidField } from '../../http/api-error.ts';
 import { bearerToken, readBody, readQuery, readText, type Body } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
 import { decodeUrlPart, MAX_FIELDS } from '../../http/forms.ts';
-import { splitForm, type FormNames } from '../../http/split-form.ts';
+import type { FormNames } from '../../http/split-form.ts';
+import { splitWithWarnings } from '../../http/warnings.ts';
 
 type FieldName = keyof SendRequest | 'token' | 'wait';
 type Reader = (value: unknown, name: string) => unknown;
@@ -145,7 +146,20 @@ const has = (given: object, name: FieldName) => keysOf(given)?.some((key) => nam
 export const isOurField = (given: string) => nameFor(given) !== undefined || isAlias(given);
 const isAllOurs = (given: object) => keysOf(given)?.every(isOurField);
 
+const schemas: Partial<Record<FieldName, z.ZodType>> = { ...SendRequest.shape, wait: sendMessage.query.shape.wait };
+
+function accepts(given: string, encoded: string) {
+  const name = names.get(spellingOf(given));
+  try {
+    if (name) schemas[name]?.parse(readField(name, decodeUrlPart(encoded, { isLossy: true })));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const FORM_NAMES: FormNames = {
+  accepts,
   isText: (given) =>
     isAlias(given) || ['title', 'content', 'url', 'params', 'attachments'].includes(nameFor(given) ?? ''),
   isKnown: (given) => given === 'filename' || isOurField(decodeUrlPart(given, { isLossy: true })),
@@ -192,8 +206,8 @@ export const tokenOutsideBody = (request: FastifyRequest) => bearerToken(request
 export async function readSendFields(request: FastifyRequest, body?: Body) {
   const fields: Partial<Record<FieldName, unknown>> = {};
   const strays: [name: string, value: unknown][] = [];
-  const rejoined: string[] = [];
-  const reading = { split: (form: string) => splitForm(form, FORM_NAMES, (piece) => rejoined.push(piece)) };
+  const doubts: string[] = [];
+  const reading = { split: (form: string) => splitWithWarnings(form, FORM_NAMES, doubts) };
   const query = readQuery(request, reading);
 
   for (const part of [query, givenIn(body ?? (await readBody(request, reading)), request, query)]) {
@@ -212,7 +226,7 @@ export async function readSendFields(request: FastifyRequest, body?: Body) {
     const [alias] = index < 0 ? [] : strays.splice(index, 1);
     if (alias) fields[name] = single(alias[1], alias[0]);
   }
-  return { fields, strays, rejoined };
+  return { fields, strays, doubts };
 }
 
 function merged(name: string, earlier: unknown, later: unknown) {

@@ -6,7 +6,7 @@ import { ApiError, parseInput } from '../../http/api-error.ts';
 import type { Api } from '../../http/api.ts';
 import { isJson, type Body } from '../../http/body.ts';
 import { receiveBody, releaseBody } from '../../http/receive.ts';
-import { bareAmpersand, MAX_WARNINGS, unknownField } from '../../http/warnings.ts';
+import { MAX_WARNINGS, unknownField } from '../../http/warnings.ts';
 import type { Parts } from '../../parts.ts';
 import { readSendFields, tokenOutsideBody } from './fields.ts';
 import { readUpload } from './upload.ts';
@@ -23,7 +23,7 @@ async function sendFields(
   body?: Body,
   files?: FileHandle[],
 ) {
-  const { fields, strays, rejoined } = await readSendFields(request, body);
+  const { fields, strays, doubts } = await readSendFields(request, body);
   const token = earlyToken ?? fields.token;
   if (typeof token !== 'string') throw new ApiError('invalid_token');
   if (!earlyToken) await send.ownerOf(token);
@@ -40,8 +40,7 @@ async function sendFields(
     : undefined;
 
   const sent = await send({ token, request: parseInput(CompiledRequest, fields), idempotencyKey, files });
-  if (rejoined[0]) warnings.push(bareAmpersand(rejoined[0]));
-  if (sent.warnings) warnings.push(...sent.warnings);
+  warnings.push(...doubts, ...(sent.warnings ?? []));
   if (fields.instanceCode && !sent.sendAt && !sent.deliveries.some(({ instanceCode }) => instanceCode)) {
     warnings.push('ignored "instanceCode", as none of the channels has instances');
   }
