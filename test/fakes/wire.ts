@@ -27,7 +27,7 @@ export interface Reply {
   status?: number;
   headers?: Record<string, string>;
   json?: unknown;
-  text?: string;
+  text?: string | Buffer;
 }
 
 export type Misbehaviour = 'hang' | 'reset' | 'garbage' | 'endless' | 'error';

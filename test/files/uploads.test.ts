@@ -149,7 +149,9 @@ test.for<[string, (token: string) => unknown[]]>([
   expect(attachments).toMatchObject([
     { url: GRAPH, type: expect.stringMatching(/^image/), size: null, state: 'linked' },
   ]);
-  expect(JSON.stringify(world.pushes.at(-1))).toMatch(new RegExp(`${id}.*"picture":"https://example.com/render`));
+  expect(JSON.stringify(world.pushes.at(-1))).toMatch(
+    new RegExp(`${id}.*"picture":"${world.url}/p/.+${encodeURIComponent(GRAPH)}"`),
+  );
   await user.fetch(`/api/messages/${id}`, { method: 'DELETE' });
 });
 

@@ -23,7 +23,7 @@ const PUBLIC = [
   /^\/api\/web-logins(\/:id\/collect)?$/,
   /^\/api\/callbacks\/(wechat|qq|twilio)$/,
   /^\/api\/web-push\/(shown|acknowledge)$/,
-  /^\/(m|f|calendar|ping|api\/push|api\/account\/export)\/:key/,
+  /^\/(m|f|p|calendar|ping|api\/push|api\/account\/export)\/:key/,
   /^\/(gotify\/(version|health)|ntfy\/v1\/health|bark\/(ping|healthz|info))$/,
   /^\/ntfy\/v1\/account(\/token)?$/,
   // Its GET and DELETE, which only answer 405.

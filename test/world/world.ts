@@ -9,6 +9,7 @@ import { selectDueUpkeep } from '@multipush/server/features/teams/upkeep';
 import type { BuiltPages } from '@multipush/server/http/pages';
 import { createLog } from '@multipush/server/log';
 import { DAY, HOUR, MINUTE, SECOND } from '@multipush/server/outside/clock';
+import { createGuardedHttp } from '@multipush/server/outside/http/guarded-http';
 import { connectOutside } from '@multipush/server/outside/outside';
 import { createService, type Service } from '@multipush/server/service';
 import { readSettings, type Environment } from '@multipush/server/settings/settings';
@@ -34,6 +35,8 @@ export interface WorldOptions<Fakes> {
   fakes?: Fakes;
   pages?: BuiltPages;
   startAt?: string;
+  /** Stands in for DNS, for the addresses that users give. */
+  hosts?: Record<string, string>;
 }
 
 type Arrival = Partial<Omit<RequestOf<typeof signInWithCode>['body'], 'code'>>;
@@ -93,7 +96,11 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
     );
     const hasProvider = Object.keys(environment).some((name) => /^(APNS|FCM|WEB_PUSH|JPUSH)_/.test(name));
     const push = hasProvider ? outside.push : local;
-    const service: Service = createService(settings, { ...outside, log, push }, options.pages);
+    const resolve = async (name: string) => [options.hosts?.[name] ?? []].flat();
+    const http = options.hosts
+      ? createGuardedHttp({ allowCidrs: settings.OUTBOUND_ALLOW_CIDRS, resolve })
+      : outside.http;
+    const service: Service = createService(settings, { ...outside, log, push, http }, options.pages);
     await service.start();
     services.push(service);
     return `http://127.0.0.1:${at}`;

@@ -31,6 +31,7 @@ const signedIn = {
   },
   answers: {
     'GET /api/server': {
+      publicUrl: 'https://push.example.com',
       signInMethods: ['email'],
       pushProviders: ['apns', 'fcm'],
       trustedDomains: ['example.com'],

@@ -1,6 +1,6 @@
+import { isOnOwnNetwork, isTrusted } from '@multipush/contract/hosts';
 import { expect, test } from 'vitest';
 import { serverUrlOf } from '../src/server/server-address.ts';
-import { isTrusted } from '../src/server/trusted-domains.ts';
 
 test.for([
   [' Push.Example.com ', 'https://push.example.com'],
@@ -26,4 +26,13 @@ test.for([
   ['about:blank', false],
 ] as const)('with example.com on the allowlist, %s is trusted: %s', ([url, expected]) => {
   expect(isTrusted(url, ['example.com'])).toBe(expected);
+});
+
+test("a host is on one's own network only if no stranger can own it", () => {
+  const own =
+    'grafana:3000 localhost nas.local pi.home.arpa 10.0.0.7 127.0.0.1 172.31.0.1 192.168.1.2 100.101.1.2 [::1] [fd7a::1]';
+  const others =
+    'example.com example。com nas.local.example.com 10.0.0.7.example.com 172.32.0.1 100.128.0.1 010.0.0.1 3405803777 0xcb007101 [2001:db8::1] [fd::1] nas@example.com';
+  const found = `${own} ${others}`.split(' ').filter((host) => isOnOwnNetwork(`http://${host}/a.png`));
+  expect(found.join(' ')).toBe(own);
 });

@@ -4,9 +4,12 @@ import { type Body, element, type Element, isElement, type Node } from './tree.t
 /** A tracking pixel or a spacer, which nobody misses. */
 const isSpeck = ({ attributes: { width = '', height = '' } }: Element) => parseInt(width) <= 2 || parseInt(height) <= 2;
 
-/** Puts a link in place of each picture that may not be fetched, and tells whose hosts those are. */
-export function holdPictures(body: Body, mayFetch: (url: URL) => boolean) {
-  const hosts = new Set<string>();
+/**
+ * Has each picture fetched from where `addressOf` says, and puts a link in place of one that it gives no address.
+ * `held` lists those that are not fetched from their own hosts.
+ */
+export function holdPictures(body: Body, addressOf: (url: string) => string | undefined) {
+  const held = new Set<string>();
 
   function hold(node: Node, isInLink: boolean): Node[] {
     if (!isElement(node)) return [node];
@@ -17,14 +20,16 @@ export function holdPictures(body: Body, mayFetch: (url: URL) => boolean) {
     const { src = '', alt } = attributes;
     if (!isWebUrl(src)) return [node];
     if (!URL.canParse(src)) return alt ? [alt] : [];
-    const url = new URL(src);
-    if (mayFetch(url)) return [{ ...node, attributes: { ...attributes, src: url.href } }];
+    const { href, hostname } = new URL(src);
+    const address = addressOf(href);
+    if (address === href) return [{ ...node, attributes: { ...attributes, src: href } }];
     if (isSpeck(node)) return [];
-    hosts.add(url.hostname);
-    const [label, look] = [[alt || url.hostname], { class: 'mp-broken' }];
-    return [isInLink ? element('span', label, look) : element('a', label, { ...look, href: src })];
+    held.add(href);
+    if (address) return [{ ...node, attributes: { ...attributes, src: address, 'data-original': href } }];
+    const [label, look] = [[alt || hostname], { class: 'mp-broken' }];
+    return [isInLink ? element('span', label, look) : element('a', label, { ...look, href })];
   }
 
   const nodes = body.nodes.flatMap((node) => hold(node, false));
-  return { body: { nodes, opening: () => ({ nodes, isWhole: true }) } satisfies Body, hosts: [...hosts] };
+  return { body: { nodes, opening: () => ({ nodes, isWhole: true }) } satisfies Body, held: [...held] };
 }

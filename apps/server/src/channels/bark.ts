@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { firstPictureIn } from '@multipush/contract/attachments';
 import { MINUTE } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
+import { notificationPictureOf } from './files.ts';
 import { textOf, type Letter, type TextFormat } from './letter.ts';
 import { tapLinkOf, titleAndBody } from './notification.ts';
 import { callRobot, type Protocol } from './robot.ts';
@@ -100,7 +100,7 @@ export const bark = (needs: AdapterNeeds): InstanceChannel => ({
     return callRobot(needs, protocol, target, {
       url,
       headers,
-      json: withText({ ...parameters, ...fields, image: firstPictureIn(letter.files) }, letter),
+      json: withText({ ...parameters, ...fields, image: notificationPictureOf(letter) }, letter),
       signal,
     });
   },

@@ -1,3 +1,4 @@
+import { firstPictureIn } from '@multipush/contract/attachments';
 import type { Outcome } from '../outside/outcome.ts';
 import { isPublicDomain } from '../outside/public-domain.ts';
 import type { Letter, LetterFile } from './letter.ts';
@@ -14,6 +15,10 @@ export const storedFilesOf = ({ files = [] }: Letter, mostEach: number) =>
 /** Those that a provider could fetch. It may refuse a whole message for an address such as http://grafana:3000. */
 export const linkedFilesOf = ({ files }: Letter) =>
   files?.filter(({ state, url }) => state === 'linked' && isPublicDomain(URL.parse(url ?? '')?.hostname ?? ''));
+
+/** For a notification, whose picture the phone itself fetches. */
+export const notificationPictureOf = ({ files }: Letter) =>
+  firstPictureIn(files?.map((file) => ({ ...file, url: file.pictureUrl })));
 
 /** Those that fit in this many bytes together. */
 export function storedFilesWithin(letter: Letter, most: number) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { firstPictureIn } from '@multipush/contract/attachments';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, InstanceChannel } from './channel.ts';
+import { notificationPictureOf } from './files.ts';
 import { textOf, type TextFormat } from './letter.ts';
 import { tapLinkOf, titleAndBody } from './notification.ts';
 import { callRobot, serverAt, type Protocol } from './robot.ts';
@@ -58,7 +58,7 @@ export const gotify = (needs: AdapterNeeds): InstanceChannel => ({
     const extras = {
       // A title that stands in for the body is plain text.
       'client::display': { contentType: title ? 'text/markdown' : 'text/plain' },
-      'client::notification': { click: link && { url: link }, bigImageUrl: firstPictureIn(letter.files) },
+      'client::notification': { click: link && { url: link }, bigImageUrl: notificationPictureOf(letter) },
     };
     return callRobot(needs, protocol, target, {
       url: `${serverAt(target.url, /\/message$/)}/message`,

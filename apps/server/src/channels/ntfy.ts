@@ -83,7 +83,7 @@ function publisher(needs: AdapterNeeds): InstanceChannel['send'] {
     const fields = { title, message, markdown, priority: NTFY_PRIORITIES[letter.priority], click: tapLinkOf(letter) };
     const headers = target.secret ? { authorization: `Bearer ${target.secret}` } : undefined;
     const linked = letter.files?.find(({ url }) => url && url.length <= LONGEST_FILE_URL);
-    const json = { topic, ...fields, attach: linked?.url, filename: linked?.name };
+    const json = { topic, ...fields, attach: linked?.pictureUrl ?? linked?.url, filename: linked?.name };
     // A message has one file. In a header, ntfy would take the \n of C:\new for a line break.
     const uploads = message.includes('\\n') ? [] : storedFilesOf(letter, FILE_BYTES).slice(0, 1);
 

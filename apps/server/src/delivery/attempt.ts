@@ -6,6 +6,7 @@ import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
 import { describeFiles } from '../files/describe.ts';
+import { pictureUrlOf } from '../files/picture-address.ts';
 import type { FileStore } from '../files/store.ts';
 import type { Hub } from '../live/hub.ts';
 import { oneAtATime } from '../one-at-a-time.ts';
@@ -59,6 +60,7 @@ function filesOf(
   return describeFiles(needs, rows, { days: FILE_LINK_DAYS, memberId: recipientId }).map((file) => ({
     ...file,
     goesAsLink,
+    pictureUrl: pictureUrlOf(needs, userId, file, FILE_LINK_DAYS),
     read: () => needs.files.read(userId, file),
   }));
 }

@@ -1,6 +1,6 @@
-import { firstPictureIn } from '@multipush/contract/attachments';
 import type { PushRegistration } from '@multipush/contract/devices';
 import { preview } from '@multipush/render';
+import { notificationPictureOf } from '../channels/files.ts';
 import { linkLabels, type Letter } from '../channels/letter.ts';
 import type { Core } from '../core.ts';
 import { delivered, rejected } from '../outside/outcome.ts';
@@ -39,7 +39,7 @@ export async function ringDevices(
     title: letter.title,
     body: preview(letter, NOTIFICATION_LENGTH),
     messageId,
-    picture: firstPictureIn(letter.files),
+    picture: notificationPictureOf(letter),
     alertId: letter.alertId ?? undefined,
     acknowledge: letter.isPage ? BUTTON_WORDS[letter.language] : undefined,
   };

@@ -78,15 +78,18 @@ export const isOnlyAFile = (opening: Buffer, label: FileLabel) =>
     typeByName(label.name ?? '') === 'text/html' ||
     isBinary(opening, label));
 
+export async function typeByBytes(opening: Buffer) {
+  const { fileTypeFromBuffer } = await import('file-type');
+  // It throws if a format's header runs on past the opening.
+  return fileTypeFromBuffer(opening.subarray(0, OPENING_BYTES)).catch(() => undefined);
+}
+
 /** A file's name and media type. A picture is known by its bytes, and anything else first by its label. */
 export async function identify(opening: Buffer, label: FileLabel) {
   const name = cleanName(label.name);
   const claimed = claimedType({ ...label, name });
   if (!isBinary(opening, { ...label, name })) return { name: name || 'attachment.txt', type: claimed ?? 'text/plain' };
 
-  const { fileTypeFromBuffer } = await import('file-type');
-  // It throws if a format's header runs on past the opening.
-  const found = await fileTypeFromBuffer(opening.subarray(0, OPENING_BYTES)).catch(() => undefined);
-  const { mime = UNKNOWN_TYPE, ext = 'bin' } = found ?? {};
+  const { mime = UNKNOWN_TYPE, ext = 'bin' } = (await typeByBytes(opening)) ?? {};
   return { name: name || `attachment.${ext}`, type: kindOf(mime) === 'picture' ? mime : (claimed ?? mime) };
 }

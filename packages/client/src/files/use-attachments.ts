@@ -3,15 +3,18 @@ import { downloadFile } from '@multipush/contract/files';
 import { getMessage, type Message } from '@multipush/contract/inbox';
 import { printable } from '@multipush/contract/text';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf, useRouteQuery } from '../api/queries.ts';
+import { type Pictures, usePictures } from './use-pictures.ts';
 import { useFileWords } from './words.ts';
 
 /** The cached message's addresses may have expired, and its files been deleted, so they are asked for again. */
 export function useAttachments({ id = '', attachments = [] }: Partial<Message>) {
   const { data } = useRouteQuery('files', getMessage, { params: { id } }, { enabled: attachments.length > 0 });
-  return data?.attachments ?? attachments;
+  const pictures = usePictures({ isOwn: true });
+  const files = data?.attachments ?? attachments;
+  const linked = files.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture');
+  return { files, pictures, offer: pictures.offerOf(linked.flatMap(({ url }) => url ?? [])) };
 }
 
 const TONES = { stored: 'accent', linked: 'accent', no_room: 'warning', removed: 'neutral' } as const;
@@ -19,20 +22,20 @@ const TONES = { stored: 'accent', linked: 'accent', no_room: 'warning', removed:
 export type FileLook = ReturnType<typeof useFileLook>['look'];
 
 /** How one file is shown. A picture that does not load is offered like any other file. */
-export function useFileLook({ type, size, state, url }: Attachment) {
+export function useFileLook({ type, size, state, url }: Attachment, { addressOf, failed, noteFailure }: Pictures) {
   const t = useFileWords();
-  const [failedUrl, setFailedUrl] = useState<string | null>();
-  const hasFailed = url === failedUrl;
+  const pictureUrl = (url && state === 'linked' ? addressOf(url) : url) ?? '';
+  const hasFailed = failed.includes(pictureUrl);
 
   function lookOf() {
     if (state === 'no_room' || state === 'removed') return { look: state, detail: t(state) };
-    const kind = hasFailed ? 'download' : kindOf(type);
+    const kind = hasFailed || !pictureUrl ? 'download' : kindOf(type);
     const fact = state === 'linked' ? URL.canParse(url ?? '') && new URL(url ?? '').host : formatSize(size ?? 0);
     const detail = [hasFailed && t('pictureFailed'), fact].filter(Boolean).join(' · ');
     return { look: state === 'linked' && kind !== 'picture' ? 'link' : kind, detail } as const;
   }
 
-  return { ...lookOf(), tone: TONES[state], onPictureError: () => setFailedUrl(url) };
+  return { ...lookOf(), tone: TONES[state], pictureUrl, onPictureError: () => noteFailure(pictureUrl) };
 }
 
 const TEXT_TIMEOUT_MS = 300_000;

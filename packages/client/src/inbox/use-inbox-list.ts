@@ -13,6 +13,7 @@ import { useStore } from 'zustand';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf } from '../api/queries.ts';
 import { useOnline } from '../api/use-online.ts';
+import { usePictureProxy } from '../files/use-pictures.ts';
 import { useDebounced } from '../forms/use-debounced.ts';
 import { createRefresher } from '../live/refresher.ts';
 import { useInbox } from './context.ts';
@@ -88,6 +89,8 @@ export function useInboxList(shown: InboxFilter) {
   const { items, replica, pending, settled, error } = useStore(inbox.store);
   const [hasReachedEnd, setReachedEnd] = useState(false);
   const floor = replica?.floor ?? 0;
+  // Asked for ahead, or the first body with a picture would be drawn twice.
+  usePictureProxy();
 
   const asked = { ...shown, search: fitted(useDebounced(shown.search?.trim() ?? '')) };
   const isTyping = asked.search !== fitted(shown.search);

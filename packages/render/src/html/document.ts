@@ -21,6 +21,7 @@ export type Picture = { url: string; alt: string };
 type FrameMessage =
   | { type: 'height'; height: number }
   | { type: 'link'; url: string }
+  | { type: 'failed'; url: string }
   | ({ type: 'picture' } & Picture)
   | { type: 'key'; key: string }
   | { type: 'close' };
@@ -35,6 +36,7 @@ function page(html: string, { scheme, colors, fontScale = 1, imageFailedLabel }:
 <html><head>
 <meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
+<meta http-equiv="X-DNS-Prefetch-Control" content="off">
 <meta name="viewport" content="width=device-width,initial-scale=1">
 <meta name="referrer" content="no-referrer">
 <style>
@@ -77,6 +79,7 @@ export function readFrameMessage(data: unknown): FrameMessage | null {
   if (type === 'link' && typeof url === 'string' && isLinkUrl(url)) return { type, url };
   if (type === 'picture' && typeof url === 'string' && isImageUrl(url) && typeof alt === 'string')
     return { type, url, alt };
+  if (type === 'failed' && typeof url === 'string') return { type, url };
   if (type === 'key' && typeof key === 'string') return { type, key };
   return type === 'close' ? { type } : null;
 }

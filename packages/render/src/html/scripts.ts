@@ -1,15 +1,21 @@
 // These run in the page, and are strings because Hermes keeps no source for Function.prototype.toString.
 import { pictureScript } from './picture.ts';
 
-/** Swaps a failed image for a placeholder, labelled by its alt text and the nearest `data-image-failed`. */
+/**
+ * Swaps a failed image for a placeholder, labelled by its alt text and the nearest `data-image-failed`, and calls
+ * `onFailed`. If the server was to fetch the image, the placeholder links to its own address.
+ */
 const placeholders = `const swap = (image) => {
     if (!(image instanceof HTMLImageElement) || !image.closest('.mp-body')) return;
     const labelled = image.closest('[data-image-failed]');
-    const box = document.createElement('span');
+    const href = !image.closest('a') && image.dataset.original;
+    const box = document.createElement(href ? 'a' : 'span');
+    if (href) Object.assign(box, { href, target: '_blank', rel: 'noreferrer' });
     box.className = 'mp-broken';
     box.innerHTML = '<svg viewBox="0 0 24 24" aria-hidden="true"><rect x="3" y="4" width="18" height="16" rx="3"/><circle cx="9" cy="10" r="1.5"/><path d="m6 20 9-8 6 5"/></svg>';
     box.append([labelled && labelled.dataset.imageFailed, image.alt].filter(Boolean).join(' · '));
     image.replaceWith(box);
+    onFailed(image);
   };
   addEventListener('error', (event) => swap(event.target), true);
   for (const image of [...document.images]) if (image.complete && image.currentSrc && !image.naturalWidth) swap(image);`;
@@ -28,6 +34,7 @@ const imagePresses = `for (const image of document.querySelectorAll('.mp-body im
 
 /** For a page that holds a body itself. `data-close` on its `<body>` labels the button of an enlarged picture. */
 export const bodyScript = `(() => {
+  const onFailed = () => {};
   ${placeholders}
   ${pictureScript}
   const enlarge = ({ src, alt }) => {
@@ -57,6 +64,7 @@ export const frameScript = `(() => {
   ${pictureScript}
   const stage = document.querySelector('.mp-stage');
   if (stage) showPicture(stage, () => post({ type: 'close' }));
+  const onFailed = (image) => post({ type: 'failed', url: image.getAttribute('src') });
   ${placeholders}
   const enlarge = ({ src, alt }) => post({ type: 'picture', url: src, alt });
   ${imagePresses}

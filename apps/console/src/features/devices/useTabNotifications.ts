@@ -1,4 +1,5 @@
 import { useRouteQuery } from '@multipush/client/api/queries';
+import { usePictures } from '@multipush/client/files/use-pictures';
 import { useInbox } from '@multipush/client/inbox/context';
 import { getAlerting } from '@multipush/contract/alerting';
 import { firstPictureIn } from '@multipush/contract/attachments';
@@ -34,13 +35,15 @@ export function useTabNotifications(enabled: boolean) {
   const { store } = inbox;
   const alerting = useRouteQuery('alerting', getAlerting, {}, { enabled }).data;
   const isPaged = useIsPaged();
+  const { addressOf } = usePictures({ isOwn: true });
 
   async function show(item: InboxItem, silent = false) {
     const { alert } = item;
     const whole = item.attachmentCount > 0 ? await inbox.message(item.id).catch(() => undefined) : undefined;
+    const picture = firstPictureIn(whole?.attachments);
     // The tag makes several tabs, and all the occurrences of an alert, show one.
     const options = {
-      image: firstPictureIn(whole?.attachments),
+      image: picture && addressOf(picture),
       body: item.preview,
       tag: alert?.id ?? item.id,
       silent,

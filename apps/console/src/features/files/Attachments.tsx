@@ -1,5 +1,6 @@
 import { Button, Paper, Stack, UnstyledButton } from '@mantine/core';
 import { useAttachments, useFileLook, useFileText } from '@multipush/client/files/use-attachments';
+import type { Pictures } from '@multipush/client/files/use-pictures';
 import { useFileWords } from '@multipush/client/files/words';
 import type { Attachment } from '@multipush/contract/attachments';
 import type { Message } from '@multipush/contract/inbox';
@@ -14,21 +15,24 @@ import { Row } from '../../ui/Row.tsx';
 import { openLink } from '../inbox/openLink.ts';
 import { download } from './download.ts';
 import classes from './files.module.css';
+import { HeldPictures } from './HeldPictures.tsx';
 import { fileIcons } from './icons.ts';
 
 export default function Attachments({ message }: { message: Partial<Message> }) {
+  const { files, pictures, offer } = useAttachments(message);
   return (
     <Stack role="group" aria-label={useFileWords()('files')} gap="sm">
-      {useAttachments(message).map((file) => (
-        <FileCard key={file.id} file={file} />
+      <HeldPictures offer={offer} />
+      {files.map((file) => (
+        <FileCard key={file.id} file={file} pictures={pictures} />
       ))}
     </Stack>
   );
 }
 
-function FileCard({ file }: { file: Attachment }) {
+function FileCard({ file, pictures }: { file: Attachment; pictures: Pictures }) {
   const t = useFileWords();
-  const { look, tone, detail, onPictureError } = useFileLook(file);
+  const { look, tone, detail, pictureUrl, onPictureError } = useFileLook(file, pictures);
   const [isViewed, setViewed] = useState(false);
   const [name, url] = [file.name, file.url ?? ''];
   const close = () => setViewed(false);
@@ -49,11 +53,11 @@ function FileCard({ file }: { file: Attachment }) {
     <Paper withBorder radius="md" className={classes.card}>
       {look === 'picture' && (
         <UnstyledButton className={classes.stage} aria-label={t('enlarge', { name })} onClick={() => setViewed(true)}>
-          <img src={url} alt={name} loading="lazy" onError={onPictureError} />
+          <img src={pictureUrl} alt={name} loading="lazy" onError={onPictureError} />
         </UnstyledButton>
       )}
       <Row leading={<IconTile icon={fileIcons[look]} tone={tone} />} title={name} subtitle={detail} {...actionOf()} />
-      {isViewed && look === 'picture' && <PictureViewer url={url} alt={name} onClose={close} />}
+      {isViewed && look === 'picture' && <PictureViewer url={pictureUrl} alt={name} onClose={close} />}
       {isViewed && look === 'text' && <TextViewer url={url} name={name} onClose={close} />}
     </Paper>
   );

@@ -1,14 +1,12 @@
-import { Button } from '@mantine/core';
 import { type BodyProps, useDocument } from '@multipush/client/inbox/use-document';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
 import type { Picture } from '@multipush/render';
-import { ImageOff } from 'lucide-react';
 import { useState } from 'react';
 import { useScheme } from '../../state/settings.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { SealedFrame } from '../../ui/SealedFrame.tsx';
+import { HeldPictures } from '../files/HeldPictures.tsx';
 import { openLink } from './openLink.ts';
 
 /** A frame that has the focus gets every key, and the page's shortcuts would hear none. */
@@ -18,24 +16,13 @@ const pressOnPage = (key: string) =>
 /** A sender's Markdown or HTML. */
 export default function MessageBody(body: BodyProps) {
   const t = useInboxWords();
-  const { html, held } = useDocument(body, useScheme());
+  const { html, offer, noteFailure } = useDocument(body, useScheme());
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
 
   return (
     <>
-      {held && (
-        <Banner
-          tone="accent"
-          icon={ImageOff}
-          text={held.text}
-          action={
-            <Button variant="subtle" size="compact-sm" onClick={held.show}>
-              {held.label}
-            </Button>
-          }
-        />
-      )}
+      <HeldPictures offer={offer} />
       <SealedFrame
         html={html}
         label={t('body')}
@@ -44,6 +31,7 @@ export default function MessageBody(body: BodyProps) {
           if (told.type === 'height') setHeight(told.height);
           if (told.type === 'link') openLink(told.url);
           if (told.type === 'picture') setPicture(told);
+          if (told.type === 'failed') noteFailure(told.url);
           if (told.type === 'key') pressOnPage(told.key);
         }}
       />

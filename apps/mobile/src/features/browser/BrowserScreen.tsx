@@ -1,8 +1,8 @@
 import { useOnline } from '@multipush/client/api/use-online';
 import { useCommonWords } from '@multipush/client/i18n/common';
-import { isTrusted } from '@multipush/client/server/trusted-domains';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
 import { space } from '@multipush/client/theme';
+import { isTrusted } from '@multipush/contract/hosts';
 import { useFocusEffect } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';

@@ -1,4 +1,5 @@
 import { useAttachments, useFileLook } from '@multipush/client/files/use-attachments';
+import type { Pictures } from '@multipush/client/files/use-pictures';
 import { useFileWords } from '@multipush/client/files/words';
 import { radius, space } from '@multipush/client/theme';
 import type { Attachment } from '@multipush/contract/attachments';
@@ -13,6 +14,7 @@ import { Row } from '../../ui/Row.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { makeStyles } from '../../ui/theme.ts';
 import { useOpenLink } from '../browser/useOpenLink.ts';
+import { HeldPictures } from './HeldPictures.tsx';
 import { fileIcons } from './icons.ts';
 import { TextViewer } from './TextViewer.tsx';
 
@@ -20,22 +22,23 @@ const TALLEST_PICTURE = 360;
 
 export function Attachments({ message }: { message: Partial<Message> }) {
   const t = useFileWords();
-  const files = useAttachments(message);
+  const { files, pictures, offer } = useAttachments(message);
   if (files.length === 0) return null;
   return (
     <Stack role="group" aria-label={t('files')} gap="sm">
+      <HeldPictures offer={offer} />
       {files.map((file) => (
-        <FileCard key={file.id} file={file} />
+        <FileCard key={file.id} file={file} pictures={pictures} />
       ))}
     </Stack>
   );
 }
 
-function FileCard({ file }: { file: Attachment }) {
+function FileCard({ file, pictures }: { file: Attachment; pictures: Pictures }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openLink = useOpenLink();
-  const { look, tone, detail, onPictureError } = useFileLook(file);
+  const { look, tone, detail, pictureUrl, onPictureError } = useFileLook(file, pictures);
   const [isViewed, setViewed] = useState(false);
   const [name, url] = [file.name, file.url ?? ''];
   const isDownload = file.state === 'stored' && look !== 'text';
@@ -49,7 +52,9 @@ function FileCard({ file }: { file: Attachment }) {
 
   return (
     <View style={styles.card}>
-      {look === 'picture' && <Picture name={name} url={url} onPress={() => setViewed(true)} onError={onPictureError} />}
+      {look === 'picture' && (
+        <Picture name={name} url={pictureUrl} onPress={() => setViewed(true)} onError={onPictureError} />
+      )}
       <Row
         icon={fileIcons[look]}
         tone={tone}
@@ -59,7 +64,7 @@ function FileCard({ file }: { file: Attachment }) {
         chevron={!isDownload && look !== 'removed'}
         onPress={look === 'removed' ? undefined : open}
       />
-      {isViewed && look === 'picture' && <PictureViewer url={url} alt={name} onClose={close} />}
+      {isViewed && look === 'picture' && <PictureViewer url={pictureUrl} alt={name} onClose={close} />}
       {isViewed && look === 'text' && <TextViewer url={url} name={name} onClose={close} />}
     </View>
   );

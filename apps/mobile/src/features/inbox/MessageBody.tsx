@@ -2,20 +2,19 @@ import { type BodyProps, useDocument } from '@multipush/client/inbox/use-documen
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
 import { type Picture, readFrameMessage } from '@multipush/render';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePlatform } from '../../platform/platform.ts';
-import { Banner } from '../../ui/Banner.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { useScheme } from '../../ui/theme.ts';
 import { useOpenLink } from '../browser/useOpenLink.ts';
+import { HeldPictures } from '../files/HeldPictures.tsx';
 
 /** A sender's Markdown or HTML, sealed in a frame of its own. It belongs on the `surface` colour. */
 export function MessageBody(body: BodyProps) {
   const t = useInboxWords();
   const { BodyFrame } = usePlatform();
-  const { html, held } = useDocument(body, useScheme(), useWindowDimensions().fontScale);
+  const { html, offer, noteFailure } = useDocument(body, useScheme(), useWindowDimensions().fontScale);
   const openLink = useOpenLink();
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
@@ -25,13 +24,12 @@ export function MessageBody(body: BodyProps) {
     if (message?.type === 'height') setHeight(message.height);
     if (message?.type === 'link') void openLink(message.url);
     if (message?.type === 'picture') setPicture(message);
+    if (message?.type === 'failed') noteFailure(message.url);
   }
 
   return (
     <>
-      {held && (
-        <Banner tone="accent" icon={ImageOff} text={held.text} action={{ label: held.label, onPress: held.show }} />
-      )}
+      <HeldPictures offer={offer} />
       <BodyFrame html={html} label={t('body')} height={height} onMessage={receive} />
       {picture && <PictureViewer url={picture.url} alt={picture.alt} onClose={() => setPicture(undefined)} />}
     </>

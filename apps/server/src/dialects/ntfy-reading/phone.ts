@@ -5,6 +5,7 @@ import { NTFY_PRIORITIES } from '../../channels/ntfy.ts';
 import type { Account } from '../../delivery/accounts.ts';
 import { signInUrlOf } from '../../delivery/page-address.ts';
 import type { AddressNeeds } from '../../files/describe.ts';
+import { pictureUrlOf } from '../../files/picture-address.ts';
 import { eventOf, viewAction, type MessageEvent } from './events.ts';
 import type { Arrival } from './feed.ts';
 
@@ -36,13 +37,14 @@ export function eventForPhone(
   { language }: Account,
   rings: boolean,
 ): MessageEvent {
-  const { priority = 0, actions = [], ...event } = eventOf(needs, arrival);
+  const { priority = 0, actions = [], attachment, ...event } = eventOf(needs, arrival);
   const url = signInUrlOf(needs, arrival.id);
   const isPage = arrival.alert?.isTracked && arrival.alert.state === 'firing';
   const label = isPage ? 'acknowledge' : needsSignIn(arrival) && 'answer';
   return {
     ...event,
     priority: rings ? Math.max(priority, NTFY_PRIORITIES.normal) : NTFY_PRIORITIES.low,
+    attachment: attachment && { ...attachment, url: pictureUrlOf(needs, arrival.userId, attachment) ?? attachment.url },
     click: event.click ?? url,
     actions: label ? [viewAction(label, linkLabels[language][label], url), ...actions].slice(0, MAX_ACTIONS) : actions,
   };

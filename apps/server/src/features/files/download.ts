@@ -16,16 +16,20 @@ const HELD_BYTES = 2 * PIECE_BYTES;
 const SNIFFED_BYTES = 64 * 1024;
 
 /** No file may run as a page or a script of ours, whatever it holds or was labelled. */
+export const INERT_HEADERS = {
+  'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; sandbox",
+  'x-content-type-options': 'nosniff',
+  'x-robots-tag': 'noindex',
+};
+
 function headersOf({ name, type }: { name: string; type: string }, opening: Buffer) {
   const kind = kindOf(type);
   const binaryType = kind === 'picture' ? type : 'application/octet-stream';
   return {
+    ...INERT_HEADERS,
     'content-type': kind === 'text' ? `text/plain; charset=${charsetOfText(opening)}` : binaryType,
     'content-disposition': disposition(name, { type: kind === 'download' ? 'attachment' : 'inline' }),
-    'content-security-policy': "default-src 'none'; style-src 'unsafe-inline'; sandbox",
-    'x-content-type-options': 'nosniff',
     'cache-control': 'private, max-age=86400, immutable',
-    'x-robots-tag': 'noindex',
   };
 }
 

@@ -8,8 +8,11 @@ import type { Api } from '../../http/api.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { addDownloads } from './download.ts';
+import { addPictureProxy } from './picture-proxy.ts';
 
-export function addFiles(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'clock' | 'files' | 'settings' | 'jobs'>) {
+type Needs = Pick<Parts, 'db' | 'vault' | 'clock' | 'files' | 'settings' | 'jobs' | 'http'>;
+
+export function addFiles(api: Api, parts: Needs) {
   const { db, clock, jobs } = parts;
 
   const storedFiles = (userId: string) =>
@@ -21,6 +24,7 @@ export function addFiles(api: Api, parts: Pick<Parts, 'db' | 'vault' | 'clock' |
   const remove = () => db.updateTable('files').set({ state: 'removed', eraseAt: currentDate(clock) });
 
   addDownloads(api, parts);
+  addPictureProxy(api, parts);
   jobs.every('* * * * *', 'sweep-files', () => sweepFiles(db, currentDate(clock)));
 
   api.on(listFiles, async ({ userId, query }) => {

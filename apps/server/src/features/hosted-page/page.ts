@@ -14,6 +14,8 @@ type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params' | 'files'>
   files: Attachment[];
   params: Letter['params'] | null;
   reportsRead: boolean;
+  /** Where the page gets a picture that the message names. */
+  addressOf: (url: string) => string;
 };
 
 const WORDS = {
@@ -70,6 +72,7 @@ function page(language: Language, title: string, main: string, scripts: string[]
     'cache-control': 'no-store',
     'referrer-policy': 'no-referrer',
     'x-content-type-options': 'nosniff',
+    'x-dns-prefetch-control': 'off',
     'x-robots-tag': 'noindex, nofollow',
   };
   const html = `<!doctype html>
@@ -96,9 +99,8 @@ function heading(message: HostedMessage) {
 }
 
 function bodyOf(message: HostedMessage) {
-  const body = parseBody(message);
   const isHeld = mayBeAStrangers({ contentType: message.contentType, params: message.params ?? {} });
-  return toHtml(isHeld ? holdPictures(body, () => false).body : body);
+  return toHtml(holdPictures(parseBody(message), isHeld ? () => undefined : message.addressOf).body);
 }
 
 function paramList(message: HostedMessage) {
@@ -115,7 +117,7 @@ export function messagePage(message: HostedMessage, panel?: AlertPanel, question
   const { language, title, reportsRead } = message;
   const top =
     heading(message) + (panel ? alertPanel(panel, language) : '') + (question ? questionPanel(question, language) : '');
-  const main = `<main>${top}${bodyOf(message)}${fileList(message.files, language)}${paramList(message)}${openLink(message)}</main>`;
+  const main = `<main>${top}${bodyOf(message)}${fileList(message.files, language, message.addressOf)}${paramList(message)}${openLink(message)}</main>`;
   const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
   return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));
 }

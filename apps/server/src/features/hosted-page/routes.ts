@@ -7,6 +7,7 @@ import type { Core } from '../../core.ts';
 import { withUserLock } from '../../db/database.ts';
 import { deliveryIdIn, pageUrlOf, signInUrlOf } from '../../delivery/page-address.ts';
 import { describeFiles, filesOfMessage } from '../../files/describe.ts';
+import { pictureAddressOf } from '../../files/picture-address.ts';
 import type { Api } from '../../http/api.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 import { acknowledgeMessage, findLaterFiring } from '../alerting/handle.ts';
@@ -91,11 +92,9 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
   api.raw(getHostedPage, async ({ request, reply }) => {
     const found = await findPage(ByPageKey.parse(request.params).key);
     if (!found) return sendGonePage(request, reply);
-    const { headers, html } = messagePage(
-      { ...found, files: describeFiles(core, found.files, { memberId: found.recipientId }) },
-      await panelOf(found),
-      questionOf(found),
-    );
+    const files = describeFiles(core, found.files, { memberId: found.recipientId });
+    const addressOf = (url: string) => pictureAddressOf(core, found.userId, url);
+    const { headers, html } = messagePage({ ...found, files, addressOf }, await panelOf(found), questionOf(found));
     return reply.headers(headers).send(html);
   });
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import * as routes from '@multipush/contract/server';
+import { trustedDomainsOf } from '../../files/picture-address.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
 import { offeredMethods } from '../sign-in/offered.ts';
@@ -22,7 +23,7 @@ export function addServerInfo(
     oidcName: settings.account.OIDC_NAME ?? null,
     pushProviders: push.providers,
     webPushKey: (webPushKey ??= (await storedWebPushKeys(parts)).publicKey),
-    trustedDomains: [new URL(settings.PUBLIC_URL).hostname, ...settings.TRUSTED_DOMAINS],
+    trustedDomains: trustedDomainsOf(settings),
     sentryDsn: settings.monitor.SENTRY_APP_DSN ?? settings.monitor.SENTRY_DSN ?? null,
   }));
 

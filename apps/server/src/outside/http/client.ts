@@ -16,9 +16,9 @@ export function createClient(connect: Connector, maxReplyBytes: number): Http {
     const headers: Record<string, string | undefined> = { 'user-agent': 'Multipush', 'content-type': type };
     for (const [name, value] of Object.entries(request.headers ?? {})) headers[name.toLowerCase()] = value;
 
-    const { method = 'POST', signal } = request;
+    const { method = 'POST', signal, takeBody } = request;
     const path = url.pathname + url.search;
-    return await exchange(agent, { origin: url.origin, path, method, headers, body }, signal, maxReplyBytes);
+    return await exchange(agent, { origin: url.origin, path, method, headers, body }, signal, maxReplyBytes, takeBody);
   }
 
   return {

@@ -26,6 +26,7 @@ export const exchange = (
   request: Dispatcher.DispatchOptions,
   signal: AbortSignal,
   maxBytes: number,
+  takeBody?: (chunk: Buffer) => boolean,
 ) =>
   new Promise<HttpReply>((resolve, reject) => {
     let call: Dispatcher.DispatchController | undefined;
@@ -54,7 +55,7 @@ export const exchange = (
         if (status >= 200) reply = startReply(status, headers, maxBytes);
       },
       onResponseData(controller, chunk) {
-        if (!reply?.add(chunk)) controller.abort(new Error('The rest of the reply is not wanted'));
+        if (!(takeBody ?? reply?.add)?.(chunk)) controller.abort(new Error('The rest of the reply is not wanted'));
       },
       onResponseEnd: () => end(),
       onResponseError: (_controller, error) => end(error),

@@ -10,6 +10,8 @@ export interface HttpRequest {
   /** Sent as it is; URLSearchParams are labelled as a form. */
   body?: string | Uint8Array | URLSearchParams | AsyncIterable<Buffer>;
   signal: AbortSignal;
+  /** Is given the reply's body in place of `text`, and tells whether it wants more. */
+  takeBody?: (chunk: Buffer) => boolean;
 }
 
 export interface HttpReply {
