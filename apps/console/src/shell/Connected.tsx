@@ -1,4 +1,5 @@
 import { Center } from '@mantine/core';
+import { UserContext } from '@multipush/client/account/user';
 import { createApi } from '@multipush/client/api/api';
 import { ApiProvider, createQueryClient } from '@multipush/client/api/context';
 import { useRouteQuery } from '@multipush/client/api/queries';
@@ -9,7 +10,7 @@ import { getAccount } from '@multipush/contract/account';
 import { lazy, Suspense, useEffect, useState } from 'react';
 import { useMatch } from 'react-router';
 import SignInPage from '../features/sign-in/SignInPage.tsx';
-import { serverUrl, UserContext, useSession } from '../state/session.ts';
+import { serverUrl, useSession } from '../state/session.ts';
 import { Awaiting } from '../ui/QueryState.tsx';
 import { Shell } from './Shell.tsx';
 

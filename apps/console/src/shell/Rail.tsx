@@ -1,4 +1,5 @@
 import { Text } from '@mantine/core';
+import { useUser } from '@multipush/client/account/user';
 import { useUnreadCount } from '@multipush/client/inbox/context';
 import {
   BellRing,
@@ -20,7 +21,6 @@ import {
 } from 'lucide-react';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { NavLink } from 'react-router';
-import { useUser } from '../state/session.ts';
 import { Count } from '../ui/Count.tsx';
 import classes from './Shell.module.css';
 import { useShellWords } from './words.ts';

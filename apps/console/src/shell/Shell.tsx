@@ -1,11 +1,11 @@
 import { Burger, Drawer, Progress } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useUser } from '@multipush/client/account/user';
 import { useOnline } from '@multipush/client/api/use-online';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { WifiOff } from 'lucide-react';
 import { lazy, Suspense } from 'react';
 import { Outlet, useNavigation } from 'react-router';
-import { useUser } from '../state/session.ts';
 import { useSettings } from '../state/settings.ts';
 import { Banner } from '../ui/Banner.tsx';
 import { Logo } from '../ui/Logo.tsx';

@@ -1,5 +1,4 @@
 import type { User } from '@multipush/contract/account';
-import { createContext, use } from 'react';
 import { create } from 'zustand';
 
 /** The folder of this page, so that the console works under any path that a proxy gives it. */
@@ -19,11 +18,3 @@ export function changeUser(user: User | null) {
 
 /** For the answer of a route that has set the cookie. */
 export const enter = ({ user }: { user: User }) => changeUser(user);
-
-export const UserContext = createContext<User | undefined>(undefined);
-
-export function useUser() {
-  const user = use(UserContext);
-  if (!user) throw new Error('useUser needs a signed-in page above it');
-  return user;
-}

@@ -1,12 +1,9 @@
 import { useColorScheme } from '@mantine/hooks';
-import type { Scheme } from '@multipush/client/theme';
-import type { Language } from '@multipush/contract/text';
+import type { Appearance } from '@multipush/client/account/use-appearance';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-interface Settings {
-  theme: Scheme | 'system';
-  language: Language | 'system';
+interface Settings extends Appearance {
   consentAt?: string;
   /** Who turned desktop notifications on in this browser. */
   notifiedUserId?: string;

@@ -1,7 +1,6 @@
-import { Group, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import type { Tone } from '@multipush/client/theme';
 import { CircleAlert, CircleCheck, Info, type LucideIcon, TriangleAlert } from 'lucide-react';
-import type { ReactNode } from 'react';
 
 const icons = { neutral: Info, accent: Info, success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 
@@ -10,7 +9,7 @@ interface Props {
   text: string | null | undefined;
   tone?: Tone;
   icon?: LucideIcon;
-  action?: ReactNode;
+  action?: { label: string; onPress: () => unknown };
   flush?: boolean;
 }
 
@@ -30,7 +29,11 @@ export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], actio
       <Text size="sm" flex={1} style={{ whiteSpace: 'pre-line' }}>
         {text}
       </Text>
-      {action}
+      {action && (
+        <Button variant="subtle" color={tone} size="compact-sm" flex="none" onClick={() => action.onPress()}>
+          {action.label}
+        </Button>
+      )}
     </Group>
   );
 }

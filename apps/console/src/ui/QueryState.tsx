@@ -30,13 +30,7 @@ export function QueryState<Data>({ query, empty, children }: Props<Data>) {
 /** Being offline is said once, by the shell. */
 export function FailureBanner({ query }: { query: Attempt }) {
   const { summary, retry } = useSetback(query) ?? {};
-  if (!retry) return null;
-  const action = (
-    <Button variant="subtle" color="warning" size="compact-sm" onClick={retry.onPress}>
-      {retry.label}
-    </Button>
-  );
-  return <Banner flush icon={icons.failed} text={summary} action={action} />;
+  return retry && <Banner flush icon={icons.failed} text={summary} action={retry} />;
 }
 
 export function Awaiting({ query }: { query: Attempt }) {

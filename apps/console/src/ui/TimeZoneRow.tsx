@@ -1,8 +1,8 @@
 import { Button } from '@mantine/core';
 import { useUpdateAccount } from '@multipush/client/account/use-account';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { Clock } from 'lucide-react';
-import { useUser } from '../state/session.ts';
 import { IconTile } from './IconTile.tsx';
 import { Row } from './Row.tsx';
 import { useOutcome } from './toast.tsx';

@@ -1,4 +1,5 @@
 import { useAccountOidcReturn } from '@multipush/client/account/use-deletion';
+import { UserContext } from '@multipush/client/account/user';
 import { useRouteQuery } from '@multipush/client/api/queries';
 import { InboxProvider } from '@multipush/client/inbox/context';
 import { getAccount, type User } from '@multipush/contract/account';
@@ -9,7 +10,6 @@ import { MainNavigation } from '../navigation/MainNavigation.tsx';
 import { Navigation } from '../navigation/Navigation.tsx';
 import { usePlatform } from '../platform/platform.ts';
 import { forgetSession, setUser } from '../state/session.ts';
-import { UserContext } from '../state/user.ts';
 import { toast } from '../ui/toast.tsx';
 
 export function SignedIn({ user }: { user: User }) {

@@ -1,16 +1,13 @@
-import type { Scheme } from '@multipush/client/theme';
+import type { Appearance } from '@multipush/client/account/use-appearance';
 import type { ChannelIcon } from '@multipush/contract/channels';
-import type { Language } from '@multipush/contract/text';
 import { create } from 'zustand';
 
-export interface Settings {
+interface Settings extends Appearance {
   consentAt?: string;
   /** Without one, the platform's default applies. `useApi().serverUrl` is the one in use. */
   serverUrl?: string;
   /** The app asks unprompted only once. */
   hasAskedForPush?: boolean;
-  theme: Scheme | 'system';
-  language: Language | 'system';
   /** The server's icon for each channel, remembered so that the inbox looks the same offline. */
   channelIcons: Record<string, ChannelIcon>;
 }

@@ -36,7 +36,6 @@ const tellsNobody = (url: string, { publicUrl, trustedDomains }: ServerInfo) =>
   hostOf(url) === hostOf(publicUrl) ? url.startsWith(`${publicUrl}/f/`) : isTrusted(url, trustedDomains);
 
 export type Pictures = ReturnType<typeof usePictures>;
-export type PictureOffer = ReturnType<Pictures['offerOf']>;
 
 /**
  * Where this device gets the pictures that a message names by address. The server fetches those of the reader's own
@@ -76,8 +75,7 @@ export function usePictures({ isOwn }: { isOwn?: boolean }) {
       if (!host) return undefined;
       return {
         text: t(isOwn ? 'notFetched' : 'held', { hosts: others.length > 0 ? t('andOthers', { host }) : host }),
-        label: t('show'),
-        accept: () => useAllowed.setState({ hosts: [...allowed, host, ...others] }),
+        action: { label: t('show'), onPress: () => useAllowed.setState({ hosts: [...allowed, host, ...others] }) },
       };
     },
   };

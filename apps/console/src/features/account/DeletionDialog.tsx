@@ -1,10 +1,11 @@
 import { Paper, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useDeletion, usePasswordProof, useProofChoice } from '@multipush/client/account/use-deletion';
 import { useMethodNames } from '@multipush/client/account/use-methods';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import type { OwnerProof } from '@multipush/contract/account';
 import type { ReactNode } from 'react';
-import { changeUser, useUser } from '../../state/session.ts';
+import { changeUser } from '../../state/session.ts';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { PasswordField } from '../../ui/PasswordField.tsx';

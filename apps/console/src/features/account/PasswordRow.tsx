@@ -1,9 +1,9 @@
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { usePasswordForm, useRemovePassword } from '@multipush/client/account/use-password';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { LockKeyhole } from 'lucide-react';
-import { useUser } from '../../state/session.ts';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { PasswordField } from '../../ui/PasswordField.tsx';

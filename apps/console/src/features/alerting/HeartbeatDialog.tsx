@@ -1,11 +1,11 @@
 import { Divider, SimpleGrid, Title } from '@mantine/core';
+import { useUser } from '@multipush/client/account/user';
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { SpanUnit } from '@multipush/client/alerting/span';
 import { type HeartbeatValues, ScheduleKind, useHeartbeatForm } from '@multipush/client/alerting/use-heartbeat-form';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
 import { FormProvider, useFormContext, useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
-import { useUser } from '../../state/session.ts';
 import { SegmentedField, SelectField, TextField, TimeZoneField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';

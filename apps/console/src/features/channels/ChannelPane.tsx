@@ -44,11 +44,7 @@ function Setup({ channel }: { channel: ChannelInfo }) {
   if (channel.state === 'unavailable') return <Banner tone="neutral" text={t('unavailableHint')} />;
   if (channel.setup === 'instances') return <Instances channel={channel} />;
   if (team) {
-    const setUp = (
-      <Button variant="subtle" size="compact-sm" flex="none" onClick={() => chooseTeam()}>
-        {actingWords('setUpMine')}
-      </Button>
-    );
+    const setUp = { label: actingWords('setUpMine'), onPress: () => chooseTeam() };
     return <Banner tone="accent" text={actingWords('membersOwn')} action={setUp} />;
   }
   if (channel.setup !== 'devices') return <Binding channel={channel} />;

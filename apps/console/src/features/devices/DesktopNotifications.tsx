@@ -1,9 +1,9 @@
 import { Switch } from '@mantine/core';
+import { useUser } from '@multipush/client/account/user';
 import { useRouteMutation } from '@multipush/client/api/queries';
 import { usePush } from '@multipush/client/push/use-push';
 import { usePushWords } from '@multipush/client/push/words';
 import { unregisterPush } from '@multipush/contract/devices';
-import { useUser } from '../../state/session.ts';
 import { changeSettings, useSettings } from '../../state/settings.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Section } from '../../ui/Section.tsx';

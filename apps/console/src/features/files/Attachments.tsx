@@ -4,9 +4,10 @@ import type { Pictures } from '@multipush/client/files/use-pictures';
 import { useFileWords } from '@multipush/client/files/words';
 import type { Attachment } from '@multipush/contract/attachments';
 import type { Message } from '@multipush/contract/inbox';
-import { Download, ExternalLink, Eye } from 'lucide-react';
+import { Download, ExternalLink, Eye, ImageOff } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
+import { Banner } from '../../ui/Banner.tsx';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
@@ -15,14 +16,13 @@ import { Row } from '../../ui/Row.tsx';
 import { openLink } from '../inbox/openLink.ts';
 import { download } from './download.ts';
 import classes from './files.module.css';
-import { HeldPictures } from './HeldPictures.tsx';
 import { fileIcons } from './icons.ts';
 
 export default function Attachments({ message }: { message: Partial<Message> }) {
   const { files, pictures, offer } = useAttachments(message);
   return (
     <Stack role="group" aria-label={useFileWords()('files')} gap="sm">
-      <HeldPictures offer={offer} />
+      {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       {files.map((file) => (
         <FileCard key={file.id} file={file} pictures={pictures} />
       ))}

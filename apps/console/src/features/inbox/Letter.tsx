@@ -1,7 +1,7 @@
 import { Badge, Button, Divider, Group, Paper, Stack, Table, Text, Title } from '@mantine/core';
-import { isLongTitle } from '@multipush/client/inbox/title';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { mayBeAStrangers, type Message } from '@multipush/contract/inbox';
+import { isLongTitle } from '@multipush/contract/title';
 import { ExternalLink } from 'lucide-react';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { Loading } from '../../ui/QueryState.tsx';

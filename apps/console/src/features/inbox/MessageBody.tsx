@@ -2,11 +2,12 @@ import { type BodyProps, useDocument } from '@multipush/client/inbox/use-documen
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
 import type { Picture } from '@multipush/render';
+import { ImageOff } from 'lucide-react';
 import { useState } from 'react';
 import { useScheme } from '../../state/settings.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { SealedFrame } from '../../ui/SealedFrame.tsx';
-import { HeldPictures } from '../files/HeldPictures.tsx';
 import { openLink } from './openLink.ts';
 
 /** A frame that has the focus gets every key, and the page's shortcuts would hear none. */
@@ -22,7 +23,7 @@ export default function MessageBody(body: BodyProps) {
 
   return (
     <>
-      <HeldPictures offer={offer} />
+      {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       <SealedFrame
         html={html}
         label={t('body')}

@@ -1,4 +1,4 @@
-import { Accordion, Button, Group, Stack, Text, Title } from '@mantine/core';
+import { Accordion, Group, Stack, Text, Title } from '@mantine/core';
 import { useOccurrences } from '@multipush/client/alerting/use-occurrences';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useRouteQuery } from '@multipush/client/api/queries';
@@ -6,7 +6,7 @@ import { useStoryTime } from '@multipush/client/sending/use-timeline';
 import { getMessage, type KeptMessage } from '@multipush/contract/inbox';
 import { Layers } from 'lucide-react';
 import { lazy, Suspense, useState } from 'react';
-import { Link, useLocation } from 'react-router';
+import { useLocation, useNavigate } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
@@ -28,14 +28,11 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
   const t = useAlertingWords();
   const timeText = useStoryTime(message);
   const query = useOccurrences(message);
+  const navigate = useNavigate();
   const { search } = useLocation();
   const [openId, open] = useState<string | null>(null);
   const newest = query.data?.[0] ?? message;
-  const showNewest = (
-    <Button component={Link} to={`/inbox/${newest.id}${search}`} variant="subtle" size="compact-sm">
-      {t('showNewest')}
-    </Button>
-  );
+  const showNewest = { label: t('showNewest'), onPress: () => navigate(`/inbox/${newest.id}${search}`) };
 
   return (
     <>

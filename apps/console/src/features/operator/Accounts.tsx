@@ -1,5 +1,6 @@
 import { Group } from '@mantine/core';
 import { useMethodNames } from '@multipush/client/account/use-methods';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useDebounced } from '@multipush/client/forms/use-debounced';
 import { useTimeText } from '@multipush/client/i18n/time';
@@ -8,7 +9,6 @@ import { type Account, listAccounts } from '@multipush/contract/operator';
 import { keepPreviousData } from '@tanstack/react-query';
 import { Ban, SearchX, Trash, UserRound } from 'lucide-react';
 import { z } from 'zod';
-import { useUser } from '../../state/session.ts';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';

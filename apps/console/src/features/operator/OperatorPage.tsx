@@ -1,6 +1,6 @@
+import { useUser } from '@multipush/client/account/user';
 import { Navigate } from 'react-router';
 import { useShellWords } from '../../shell/words.ts';
-import { useUser } from '../../state/session.ts';
 import { TabbedPage } from '../../ui/TabbedPage.tsx';
 import { Accounts } from './Accounts.tsx';
 import { ActLog } from './ActLog.tsx';

@@ -1,11 +1,11 @@
 import { Button, Code, Group, Text } from '@mantine/core';
+import { useUser } from '@multipush/client/account/user';
 import { useRouteMutation, useRouteQuery } from '@multipush/client/api/queries';
 import { useSchemaForm } from '@multipush/client/forms/use-schema-form';
 import { useExplanation } from '@multipush/client/i18n/reasons';
 import { listProviders, type Provider, type ProviderTest, testProvider } from '@multipush/contract/operator';
 import { BellRing, Bug, CircleCheck, LogIn, Mail, MessageCircle } from 'lucide-react';
 import { useState } from 'react';
-import { useUser } from '../../state/session.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';

@@ -1,7 +1,7 @@
+import { useUser } from '@multipush/client/account/user';
 import { useReviewWords } from '@multipush/client/review/words';
 import { useReviewQueue } from '@multipush/client/review/use-review';
 import { Navigate } from 'react-router';
-import { useUser } from '../../state/session.ts';
 import { TabbedPage } from '../../ui/TabbedPage.tsx';
 import { AllTopics } from './AllTopics.tsx';
 import { DecisionLog } from './DecisionLog.tsx';

@@ -1,8 +1,8 @@
+import { useUser } from '@multipush/client/account/user';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { useRotaWords } from '@multipush/client/teams/rota-words';
 import { type CalendarDay, useCalendar } from '@multipush/client/teams/use-rota';
 import type { Team } from '@multipush/contract/teams';
-import { useUser } from '../../state/session.ts';
 import { QueryState } from '../../ui/QueryState.tsx';
 import classes from './Calendar.module.css';
 

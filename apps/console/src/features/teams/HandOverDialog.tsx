@@ -1,7 +1,7 @@
+import { useUser } from '@multipush/client/account/user';
 import { useHandOverForm } from '@multipush/client/teams/use-team-forms';
 import { useTeamWords } from '@multipush/client/teams/words';
 import type { Team } from '@multipush/contract/teams';
-import { useUser } from '../../state/session.ts';
 import { SelectField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 

@@ -1,9 +1,9 @@
 import { Button, Group, Stack, Text } from '@mantine/core';
+import { useUser } from '@multipush/client/account/user';
 import { useNewcomerInvite, useReplaceInvite } from '@multipush/client/teams/use-team';
 import { useTeamWords } from '@multipush/client/teams/words';
 import type { Team } from '@multipush/contract/teams';
 import { RefreshCw, UserRoundPlus } from 'lucide-react';
-import { useUser } from '../../state/session.ts';
 import { CodeBlock } from '../../ui/CodeBlock.tsx';
 import { CopyButton } from '../../ui/CopyButton.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';

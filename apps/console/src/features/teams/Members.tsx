@@ -1,11 +1,11 @@
 import { Button, Group } from '@mantine/core';
+import { useUser } from '@multipush/client/account/user';
 import { useMembers, useRemoveMember } from '@multipush/client/teams/use-team';
 import { useMemberForm } from '@multipush/client/teams/use-team-forms';
 import { useTeamWords } from '@multipush/client/teams/words';
 import { TEAM_ROLES } from '@multipush/contract/route';
 import type { Member, Team } from '@multipush/contract/teams';
 import { BellOff, Pencil, UserRound } from 'lucide-react';
-import { useUser } from '../../state/session.ts';
 import { SegmentedField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';

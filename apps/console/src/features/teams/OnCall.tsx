@@ -1,4 +1,5 @@
 import { Button, Group } from '@mantine/core';
+import { useUser } from '@multipush/client/account/user';
 import { IfMayChange } from '@multipush/client/teams/acting';
 import { useRotaWords } from '@multipush/client/teams/rota-words';
 import { useOnCall, useOverride, useReplaceFeed } from '@multipush/client/teams/use-rota';
@@ -6,7 +7,6 @@ import type { Override } from '@multipush/contract/rota';
 import type { Team } from '@multipush/contract/teams';
 import { ArrowLeftRight, BellRing, RefreshCw, Trash, Users } from 'lucide-react';
 import { useState } from 'react';
-import { useUser } from '../../state/session.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { CodeBlock } from '../../ui/CodeBlock.tsx';
 import { CopyButton } from '../../ui/CopyButton.tsx';

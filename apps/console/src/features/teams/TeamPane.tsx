@@ -1,5 +1,6 @@
 import { Button, Group } from '@mantine/core';
 import { useExport } from '@multipush/client/account/use-export';
+import { useUser } from '@multipush/client/account/user';
 import { useRuleWords } from '@multipush/client/rules/words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { chooseTeam, IfMayChange } from '@multipush/client/teams/acting';
@@ -10,7 +11,6 @@ import type { Team } from '@multipush/contract/teams';
 import { ChevronRight, HeartPulse, KeyRound, Pencil, Split } from 'lucide-react';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
-import { useUser } from '../../state/session.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';

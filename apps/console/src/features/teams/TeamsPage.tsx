@@ -1,4 +1,5 @@
 import { Button, Group } from '@mantine/core';
+import { useUser } from '@multipush/client/account/user';
 import { ActingFor, useActingWords, useTeams } from '@multipush/client/teams/acting';
 import { useOnCall } from '@multipush/client/teams/use-rota';
 import { useTeamWords } from '@multipush/client/teams/words';
@@ -6,7 +7,6 @@ import type { Team } from '@multipush/contract/teams';
 import { Plus, Ticket, TriangleAlert, Users } from 'lucide-react';
 import { useState } from 'react';
 import { useNavigate, useParams } from 'react-router';
-import { useUser } from '../../state/session.ts';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Page } from '../../ui/Page.tsx';

@@ -1,8 +1,8 @@
+import { useUser } from '@multipush/client/account/user';
 import { useApi } from '@multipush/client/api/context';
 import { silenceOf } from '@multipush/client/sending/status';
 import { listDeliveries } from '@multipush/contract/deliveries';
 import { useState } from 'react';
-import { useUser } from '../../state/session.ts';
 
 /** Steps that pass on at once come closer together than this. */
 const RECENT_MS = 20_000;

@@ -4,7 +4,7 @@ import { useToolWords } from '@multipush/client/tools/words';
 import type { SendToken } from '@multipush/contract/tokens';
 import { ArrowLeft, ChevronRight, Clock, Plug, SearchX } from 'lucide-react';
 import { useState } from 'react';
-import { Link } from 'react-router';
+import { useNavigate } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
 import { CodeBlock } from '../../ui/CodeBlock.tsx';
 import { CopyButton } from '../../ui/CopyButton.tsx';
@@ -87,11 +87,8 @@ function Choices({ name, tools, onChoose }: { name: string; tools: ShownTool[]; 
 function Setup({ token, tool }: { token: SendToken; tool: ShownTool }) {
   const t = useToolWords();
   const { state, messageId, ...progress } = useFirstMessage(token);
-  const view = messageId && (
-    <Button component={Link} to={`/log/${messageId}`} variant="subtle" color="success" size="compact-sm">
-      {t('view')}
-    </Button>
-  );
+  const navigate = useNavigate();
+  const view = messageId ? { label: t('view'), onPress: () => navigate(`/log/${messageId}`) } : undefined;
   return (
     <>
       <Text>{tool.steps}</Text>

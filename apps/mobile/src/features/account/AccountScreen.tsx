@@ -1,6 +1,7 @@
 import { useDevices } from '@multipush/client/account/use-devices';
 import { useExport } from '@multipush/client/account/use-export';
 import { useMethodNames } from '@multipush/client/account/use-methods';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useKeyWords } from '@multipush/client/api-keys/words';
 import { useApi } from '@multipush/client/api/context';
@@ -23,7 +24,6 @@ import { Linking } from 'react-native';
 import { useActingWords } from '@multipush/client/teams/acting';
 import { useAppNavigation } from '../../navigation/routes.ts';
 import { signOut } from '../../state/session.ts';
-import { useUser } from '../../state/user.ts';
 import { Button } from '../../ui/Button.tsx';
 import { confirm } from '../../ui/confirm.tsx';
 import { Group } from '../../ui/Group.tsx';

@@ -1,5 +1,6 @@
 import { type ProofKind, useDeletion, usePasswordProof, useProofChoice } from '@multipush/client/account/use-deletion';
 import { useMethodNames } from '@multipush/client/account/use-methods';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useErrorText } from '@multipush/client/i18n/errors';
 import { isProvider } from '@multipush/contract/account';
@@ -8,7 +9,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { forgetSession } from '../../state/session.ts';
-import { useUser } from '../../state/user.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';

@@ -1,4 +1,5 @@
 import { useCancelDeletion } from '@multipush/client/account/use-account';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useApi } from '@multipush/client/api/context';
 import { useErrorText } from '@multipush/client/i18n/errors';
@@ -6,7 +7,6 @@ import { useTimeText } from '@multipush/client/i18n/time';
 import Inbox from 'lucide-react-native/icons/inbox';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { signOut } from '../../state/session.ts';
-import { useUser } from '../../state/user.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Group } from '../../ui/Group.tsx';

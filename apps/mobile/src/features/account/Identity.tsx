@@ -1,9 +1,9 @@
 import { useIdentity } from '@multipush/client/account/use-methods';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useTimeText } from '@multipush/client/i18n/time';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useUser } from '../../state/user.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Stack } from '../../ui/Stack.tsx';

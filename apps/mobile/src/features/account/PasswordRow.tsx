@@ -1,4 +1,5 @@
 import { usePasswordForm, useRemovePassword } from '@multipush/client/account/use-password';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { space } from '@multipush/client/theme';
@@ -6,7 +7,6 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useUser } from '../../state/user.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';

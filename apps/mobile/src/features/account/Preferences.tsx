@@ -1,13 +1,14 @@
-import { useAccountLanguage, useUpdateAccount } from '@multipush/client/account/use-account';
+import { useUpdateAccount } from '@multipush/client/account/use-account';
+import { useAppearance } from '@multipush/client/account/use-appearance';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useOutcome } from '@multipush/client/forms/actions';
-import { languageNames, languageOf } from '@multipush/client/i18n/words';
-import { Language, TimeZone } from '@multipush/contract/text';
+import { languageOf } from '@multipush/client/i18n/words';
+import { TimeZone } from '@multipush/contract/text';
 import { useCalendars, useLocales } from 'expo-localization';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ComponentProps } from 'react';
-import { changeSettings, type Settings, useSettings } from '../../state/settings.ts';
-import { useUser } from '../../state/user.ts';
+import { changeSettings, useSettings } from '../../state/settings.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { Row } from '../../ui/Row.tsx';
@@ -15,38 +16,18 @@ import { Segmented } from '../../ui/Segmented.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 
-const THEMES = ['system', 'light', 'dark'] as const;
-
 const useDeviceTimeZone = () => TimeZone.safeParse(useCalendars()[0].timeZone).data;
 
 export function Preferences() {
   const t = useAccountWords();
   const { theme, language } = useSettings();
   const ofSystem = languageOf(useLocales().map(({ languageTag }) => languageTag));
-  const { save, notice } = useAccountLanguage(useUser());
-
-  function chooseLanguage(chosen: Settings['language']) {
-    changeSettings({ language: chosen });
-    save(chosen === 'system' ? ofSystem : chosen);
-  }
+  const { themes, languages, chooseTheme, chooseLanguage, notice } = useAppearance(changeSettings, ofSystem);
 
   return (
     <Group padded>
-      <Choice
-        label={t('darkMode')}
-        options={THEMES.map((value) => ({ value, label: t(value) }))}
-        value={theme}
-        onChange={(chosen) => changeSettings({ theme: chosen })}
-      />
-      <Choice
-        label={t('language')}
-        options={[
-          { value: 'system', label: t('system') },
-          ...Language.options.map((value) => ({ value, label: languageNames[value] })),
-        ]}
-        value={language}
-        onChange={chooseLanguage}
-      />
+      <Choice label={t('darkMode')} options={themes} value={theme} onChange={chooseTheme} />
+      <Choice label={t('language')} options={languages} value={language} onChange={chooseLanguage} />
       {notice && <Banner {...notice} />}
     </Group>
   );

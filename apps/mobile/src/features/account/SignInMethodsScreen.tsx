@@ -1,4 +1,5 @@
 import { useMethod, useShownMethods } from '@multipush/client/account/use-methods';
+import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
 import { space } from '@multipush/client/theme';
@@ -6,7 +7,6 @@ import { isProvider, type SignInMethod } from '@multipush/contract/account';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
-import { useUser } from '../../state/user.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';

@@ -1,5 +1,5 @@
+import { useUser } from '@multipush/client/account/user';
 import { type FieldValues, useController } from 'react-hook-form';
-import { useUser } from '../../state/user.ts';
 import { Chip } from '../../ui/Chip.tsx';
 import type { FieldProps } from '../../ui/ChoiceField.tsx';
 import { Stack } from '../../ui/Stack.tsx';

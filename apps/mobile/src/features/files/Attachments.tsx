@@ -5,16 +5,17 @@ import { radius, space } from '@multipush/client/theme';
 import type { Attachment } from '@multipush/contract/attachments';
 import type { Message } from '@multipush/contract/inbox';
 import Download from 'lucide-react-native/icons/download';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { Image, Linking, Pressable, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { makeStyles } from '../../ui/theme.ts';
 import { useOpenLink } from '../browser/useOpenLink.ts';
-import { HeldPictures } from './HeldPictures.tsx';
 import { fileIcons } from './icons.ts';
 import { TextViewer } from './TextViewer.tsx';
 
@@ -26,7 +27,7 @@ export function Attachments({ message }: { message: Partial<Message> }) {
   if (files.length === 0) return null;
   return (
     <Stack role="group" aria-label={t('files')} gap="sm">
-      <HeldPictures offer={offer} />
+      {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       {files.map((file) => (
         <FileCard key={file.id} file={file} pictures={pictures} />
       ))}

@@ -2,13 +2,14 @@ import { type BodyProps, useDocument } from '@multipush/client/inbox/use-documen
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
 import { type Picture, readFrameMessage } from '@multipush/render';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePlatform } from '../../platform/platform.ts';
+import { Banner } from '../../ui/Banner.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { useScheme } from '../../ui/theme.ts';
 import { useOpenLink } from '../browser/useOpenLink.ts';
-import { HeldPictures } from '../files/HeldPictures.tsx';
 
 /** A sender's Markdown or HTML, sealed in a frame of its own. It belongs on the `surface` colour. */
 export function MessageBody(body: BodyProps) {
@@ -29,7 +30,7 @@ export function MessageBody(body: BodyProps) {
 
   return (
     <>
-      <HeldPictures offer={offer} />
+      {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       <BodyFrame html={html} label={t('body')} height={height} onMessage={receive} />
       {picture && <PictureViewer url={picture.url} alt={picture.alt} onClose={() => setPicture(undefined)} />}
     </>

@@ -1,10 +1,10 @@
 import { useErrorText } from '@multipush/client/i18n/errors';
 import { useTimeText } from '@multipush/client/i18n/time';
-import { isLongTitle } from '@multipush/client/inbox/title';
 import { useOpenedMessage } from '@multipush/client/inbox/use-message';
 import { tagLabels } from '@multipush/client/inbox/use-tags';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { type KeptMessage, mayBeAStrangers } from '@multipush/contract/inbox';
+import { isLongTitle } from '@multipush/contract/title';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ScreenProps } from '../../navigation/routes.ts';

@@ -1,3 +1,4 @@
+import { useUser } from '@multipush/client/account/user';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { useRotaWords } from '@multipush/client/teams/rota-words';
 import { type CalendarDay, useCalendar, useSpanText } from '@multipush/client/teams/use-rota';
@@ -6,7 +7,6 @@ import type { Team } from '@multipush/contract/teams';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { useUser } from '../../state/user.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';

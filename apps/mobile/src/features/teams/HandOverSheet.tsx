@@ -1,8 +1,8 @@
+import { useUser } from '@multipush/client/account/user';
 import { useAlertWords } from '@multipush/client/alerting/alert-words';
 import { useHandOverForm } from '@multipush/client/teams/use-team-forms';
 import { useTeamWords } from '@multipush/client/teams/words';
 import type { Team } from '@multipush/contract/teams';
-import { useUser } from '../../state/user.ts';
 import { ChoiceField } from '../../ui/ChoiceField.tsx';
 import { FormSheet } from '../../ui/FormSheet.tsx';
 import { FormField } from '../../ui/TextField.tsx';

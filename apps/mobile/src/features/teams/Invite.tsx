@@ -1,3 +1,4 @@
+import { useUser } from '@multipush/client/account/user';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useNewcomerInvite, useReplaceInvite } from '@multipush/client/teams/use-team';
 import { useTeamWords } from '@multipush/client/teams/words';
@@ -6,7 +7,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Link from 'lucide-react-native/icons/link';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useUser } from '../../state/user.ts';
 import { Group } from '../../ui/Group.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Text } from '../../ui/Text.tsx';

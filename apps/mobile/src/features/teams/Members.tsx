@@ -1,3 +1,4 @@
+import { useUser } from '@multipush/client/account/user';
 import { useMembers, useRemoveMember } from '@multipush/client/teams/use-team';
 import { useMemberForm } from '@multipush/client/teams/use-team-forms';
 import { useTeamWords } from '@multipush/client/teams/words';
@@ -6,7 +7,6 @@ import { TEAM_ROLES } from '@multipush/contract/route';
 import type { Member, Team } from '@multipush/contract/teams';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useUser } from '../../state/user.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ChoiceField } from '../../ui/ChoiceField.tsx';

@@ -1,3 +1,4 @@
+import { useUser } from '@multipush/client/account/user';
 import { IfMayChange } from '@multipush/client/teams/acting';
 import { memberOptions } from '@multipush/client/teams/audiences';
 import { useRotaWords } from '@multipush/client/teams/rota-words';
@@ -12,7 +13,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import { useUser } from '../../state/user.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { ChoiceField } from '../../ui/ChoiceField.tsx';

@@ -1,4 +1,5 @@
 import { useExport } from '@multipush/client/account/use-export';
+import { useUser } from '@multipush/client/account/user';
 import { useRuleWords } from '@multipush/client/rules/words';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { ActingFor, chooseTeam, useActingWords, useTeams } from '@multipush/client/teams/acting';
@@ -15,7 +16,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes.ts';
-import { useUser } from '../../state/user.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Group } from '../../ui/Group.tsx';

@@ -1,3 +1,4 @@
+import { useUser } from '@multipush/client/account/user';
 import { useActingWords, useTeams } from '@multipush/client/teams/acting';
 import { useOnCall } from '@multipush/client/teams/use-rota';
 import { useTeamWords } from '@multipush/client/teams/words';
@@ -6,7 +7,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { useUser } from '../../state/user.ts';
 import { Button } from '../../ui/Button.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';

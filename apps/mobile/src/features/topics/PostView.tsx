@@ -1,8 +1,8 @@
 import { useTimeText } from '@multipush/client/i18n/time';
 import { priorityTones } from '@multipush/client/inbox/priority';
-import { isLongTitle } from '@multipush/client/inbox/title';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Post } from '@multipush/contract/posts';
+import { isLongTitle } from '@multipush/contract/title';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import ExternalLink from 'lucide-react-native/icons/external-link';

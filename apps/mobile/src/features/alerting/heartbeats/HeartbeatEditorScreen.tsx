@@ -1,9 +1,9 @@
+import { useUser } from '@multipush/client/account/user';
 import { useHeartbeatWords } from '@multipush/client/alerting/heartbeat-words';
 import { useHeartbeatForm } from '@multipush/client/alerting/use-heartbeat-form';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { FormProvider } from 'react-hook-form';
 import type { ScreenProps } from '../../../navigation/routes.ts';
-import { useUser } from '../../../state/user.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Group } from '../../../ui/Group.tsx';

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 
 export const UserContext = createContext<User | undefined>(undefined);
 
-/** The signed-in account, kept fresh and available offline. `setUser` shows a change at once. */
+/** The signed-in account, which the app and the console each keep fresh. */
 export function useUser() {
   const user = use(UserContext);
   if (!user) throw new Error('useUser is for signed-in screens');
