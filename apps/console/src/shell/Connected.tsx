@@ -67,7 +67,7 @@ function Gate() {
     );
   if (linkSecret) return <LinkPage key={linkSecret} secret={linkSecret} />;
   if (user === null) return <SignInPage />;
-  if (user.purgeAt) return <DeletionPendingPage purgeAt={user.purgeAt} />;
+  if (user.purgeAt) return <DeletionPendingPage user={user} purgeAt={user.purgeAt} />;
   return (
     <UserContext value={user}>
       <InboxProvider userId={user.id} outbox={outbox}>

@@ -31,6 +31,11 @@ a:focus-visible,
   text-overflow: ellipsis;
 }
 
+/* In an error's colour, it would pass for a wrong value. */
+.mantine-Input-input::placeholder {
+  color: var(--muted);
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 4px;
   font-weight: 600;
@@ -42,12 +47,15 @@ a:focus-visible,
   line-height: var(--mantine-line-height-xs);
 }
 .mantine-Button-root {
+  max-width: 100%;
   height: auto;
   min-height: var(--button-height);
   align-content: center;
 }
-/* A label that does not fit wraps between words. */
+/* A label that does not fit wraps between words, or inside one that is too long by itself. */
 .mantine-Button-label {
+  display: block;
+  height: auto;
   padding-block: 3px;
   line-height: 1.15;
   overflow-wrap: break-word;

@@ -1,7 +1,7 @@
 import { radius, size, space } from '@multipush/client/theme';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { ErrorText } from './ErrorText.tsx';
 import { Stack } from './Stack.tsx';
 import { monoFont, Text } from './Text.tsx';
@@ -109,7 +109,8 @@ const useStyles = makeStyles((colors) => ({
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
-  multiline: { minHeight: 120, paddingVertical: 10, textAlignVertical: 'top' },
+  multiline: { minHeight: 120, paddingVertical: 10, lineHeight: 22, textAlignVertical: 'top' },
   mono: { fontFamily: monoFont },
 }));

@@ -1,8 +1,9 @@
 import { answer, useQuestion } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
+import { space } from '@multipush/client/theme';
+import { StyleSheet, View } from 'react-native';
 import { Button } from './Button.tsx';
 import { Dialog } from './Dialog.tsx';
-import { Stack } from './Stack.tsx';
 
 export { confirm } from '@multipush/client/forms/confirm';
 
@@ -12,15 +13,24 @@ export function ConfirmHost() {
   if (!asked) return null;
   return (
     <Dialog title={asked.title} message={asked.message} onClose={() => answer(false)}>
-      <Stack row gap="sm" align="stretch">
-        <Button grow variant="neutral" label={asked.cancelLabel ?? common('cancel')} onPress={() => answer(false)} />
-        <Button
-          grow
-          variant={asked.destructive ? 'danger' : 'primary'}
-          label={asked.confirmLabel}
-          onPress={() => answer(true)}
-        />
-      </Stack>
+      <View style={styles.choices}>
+        <View style={styles.choice}>
+          <Button variant="neutral" label={asked.cancelLabel ?? common('cancel')} onPress={() => answer(false)} />
+        </View>
+        <View style={styles.choice}>
+          <Button
+            variant={asked.destructive ? 'danger' : 'primary'}
+            label={asked.confirmLabel}
+            onPress={() => answer(true)}
+          />
+        </View>
+      </View>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // Labels that do not fit side by side are stacked, with the verb on top.
+  choices: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.sm },
+  choice: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
+});

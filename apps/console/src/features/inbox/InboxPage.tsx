@@ -1,4 +1,5 @@
 import { Button, Text } from '@mantine/core';
+import { useMediaQuery } from '@mantine/hooks';
 import { showsOpenAlerts } from '@multipush/client/alerting/use-open-alerts';
 import { useUnreadCount } from '@multipush/client/inbox/context';
 import { useFindingWords } from '@multipush/client/inbox/finding-words';
@@ -21,6 +22,7 @@ import { KeyHints, KeyList } from './KeyHints.tsx';
 import { MessagePane } from './MessagePane.tsx';
 import { MessageRows } from './MessageRows.tsx';
 import { SelectionActions } from './SelectionActions.tsx';
+import classes from './inbox.module.css';
 import { useShortcuts } from './shortcuts.ts';
 import { useScrollPlace } from './useScrollPlace.ts';
 import { useSelection } from './useSelection.ts';
@@ -46,6 +48,9 @@ export function InboxPage() {
   const { id, rows, open, openOlder, openNewer, openNeighbour } = useSelection(list, filter);
   const { ref, firstInSight } = useScrollPlace({ ...list, data: rows });
   const several = useSeveral(rows);
+  const openAlerts = showsOpenAlerts(filter) && <OpenAlerts />;
+  // In a short window they scroll with the list, which they would otherwise leave no room.
+  const isShort = useMediaQuery('(height < 700px)', false, { getInitialValueInEffect: false });
 
   function openFirst() {
     const first = firstInSight();
@@ -93,11 +98,12 @@ export function InboxPage() {
         filters={
           <>
             <InboxFilters value={filter} onChange={setFilter} />
-            {showsOpenAlerts(filter) && <OpenAlerts />}
+            {!isShort && openAlerts}
           </>
         }
         list={
           <>
+            {isShort && <div className={classes.scrollingAlerts}>{openAlerts}</div>}
             {rows ? (
               <MessageRows ref={ref} items={rows} currentId={id} search={filter.search} several={several} />
             ) : (

@@ -45,7 +45,7 @@ export function Letter({ message, aboveBody }: { message: Partial<Message>; abov
         </Group>
       </Stack>
       {aboveBody}
-      <Divider />
+      {message.content?.trim() && <Divider />}
       <LetterContent message={message} />
     </Stack>
   );

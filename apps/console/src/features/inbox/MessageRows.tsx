@@ -134,7 +134,7 @@ const MessageRow = memo(function MessageRow({
             {marked(line, search)}
           </Text>
         )}
-        <Group gap={6} mt={2} wrap={tags.length > 0 ? 'wrap' : 'nowrap'}>
+        <Group gap={6} mt={2} wrap={item.alert?.isTracked || item.question || tags.length > 0 ? 'wrap' : 'nowrap'}>
           {item.alert?.isTracked && <AlertBadge alert={item.alert} />}
           {item.question && <QuestionBadge question={item.question} />}
           <MessageBadges item={item} />

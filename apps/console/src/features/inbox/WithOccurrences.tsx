@@ -50,10 +50,10 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
                 {items.map(({ id, title, preview, priority, isStarred, createdAt }) => (
                   <Accordion.Item key={id} value={id} bg="var(--surface)">
                     <Accordion.Control>
-                      <Group component="span" wrap="nowrap" pe="sm">
-                        <Text span size="sm" flex={1} truncate>
+                      <Group component="span" gap="2px 8px" pe="sm">
+                        <Text span size="sm" flex="1 1 240px" truncate={id !== openId}>
                           {title}
-                          {preview !== title && (
+                          {id !== openId && preview !== title && (
                             <Text span inherit c="dimmed" ms="sm">
                               {preview}
                             </Text>

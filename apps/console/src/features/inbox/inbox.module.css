@@ -55,3 +55,8 @@
     display: none;
   }
 }
+
+.scrollingAlerts:not(:empty) {
+  padding: 4px 16px 12px;
+  border-bottom: var(--hairline);
+}

@@ -110,7 +110,7 @@ function PhoneStep() {
             {t('pairAnother')}
           </Button>
         )}
-        <Button variant="subtle" onClick={ntfyApp.open}>
+        <Button variant="subtle" ta="start" onClick={ntfyApp.open}>
           {phoneText('offer')}
         </Button>
       </Group>

@@ -83,14 +83,16 @@ function Letter({ message }: { message: KeptMessage }) {
         </Stack>
       </Stack>
       <MessageAlert message={message} />
-      <Divider inset="none" />
       {message.content.trim() !== '' && (
-        <MessageBody
-          title={message.title}
-          content={message.content}
-          contentType={message.contentType}
-          isOwn={!mayBeAStrangers(message)}
-        />
+        <>
+          <Divider inset="none" />
+          <MessageBody
+            title={message.title}
+            content={message.content}
+            contentType={message.contentType}
+            isOwn={!mayBeAStrangers(message)}
+          />
+        </>
       )}
       <Attachments message={message} />
       <MessageParams params={message.params} />

@@ -23,7 +23,9 @@ export function OtherChannels({ onChoose }: { onChoose?: () => void }) {
       </Text>
       <Stack row wrap gap="sm">
         {useOtherChannels().map(({ type, name }) => (
-          <Button key={type} variant="secondary" label={name} onPress={() => open(type)} />
+          <Stack key={type} style={{ flexGrow: 1 }}>
+            <Button variant="secondary" label={name} onPress={() => open(type)} />
+          </Stack>
         ))}
       </Stack>
     </Stack>

@@ -10,8 +10,9 @@ export function fileList(files: Attachment[], language: Language, addressOf: (ur
     const label = escapeHtml(fileLabelOf(file, language));
     if (!file.url) return `<p>${label}</p>`;
     const url = escapeHtml(file.url);
-    const picture = kindOf(file.type) === 'picture' ? `<img src="${url}" alt="${escapeHtml(file.name)}"><br>` : '';
+    const picture = kindOf(file.type) === 'picture' ? `<img src="${url}" alt="${escapeHtml(file.name)}">` : '';
     return `<p>${picture}<a href="${url}">${label}</a></p>`;
   });
-  return toHtml(holdPictures(parseBody({ content: paragraphs.join(''), contentType: 'html' }), addressOf).body);
+  const { body } = holdPictures(parseBody({ content: paragraphs.join(''), contentType: 'html' }), addressOf);
+  return `<section class="files">${toHtml(body)}</section>`;
 }

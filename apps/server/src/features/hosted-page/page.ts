@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type { Attachment } from '@multipush/contract/attachments';
 import { mayBeAStrangers } from '@multipush/contract/inbox';
 import type { Language } from '@multipush/contract/text';
+import { isLongTitle } from '@multipush/contract/title';
 import { bodyScript, escapeHtml, holdPictures, parseBody, toHtml } from '@multipush/render';
 import { badgeOf, sentAtOf } from '../../channels/heading.ts';
 import { linkLabels, paramsOf, type Letter } from '../../channels/letter.ts';
@@ -95,7 +96,8 @@ function heading(message: HostedMessage) {
   const badge = badgeOf(message);
   const time = `<time datetime="${message.createdAt.toISOString()}">${sentAtOf(message)}</time>`;
   const facts = badge ? `<b class="${badge.tone}">${badge.label}</b>${time}` : time;
-  return `<header><h1>${escapeHtml(message.title)}</h1><p>${facts}</p></header>`;
+  const size = isLongTitle(message.title) ? ' class="long"' : '';
+  return `<header><h1${size}>${escapeHtml(message.title)}</h1><p>${facts}</p></header>`;
 }
 
 function bodyOf(message: HostedMessage) {
@@ -115,8 +117,10 @@ const openLink = ({ url, language }: HostedMessage) =>
 
 export function messagePage(message: HostedMessage, panel?: AlertPanel, question?: QuestionPanel) {
   const { language, title, reportsRead } = message;
-  const top =
-    heading(message) + (panel ? alertPanel(panel, language) : '') + (question ? questionPanel(question, language) : '');
+  // Answering acknowledges too, so one button serves both.
+  const sharesButton = question?.state === 'open' && question.signInUrl === panel?.signInUrl;
+  const alert = panel ? alertPanel(sharesButton ? { state: panel.state } : panel, language) : '';
+  const top = heading(message) + alert + (question ? questionPanel(question, language) : '');
   const main = `<main>${top}${bodyOf(message)}${fileList(message.files, language, message.addressOf)}${paramList(message)}${openLink(message)}</main>`;
   const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
   return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));
