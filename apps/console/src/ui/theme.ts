@@ -74,6 +74,7 @@ export const theme = createTheme({
     Chip: { defaultProps: { radius: 'md' } },
     Group: { defaultProps: { gap: 'sm' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
+    Menu: { defaultProps: { shadow: 'xl', withInitialFocusPlaceholder: false, transitionProps: { duration: 0 } } },
     Modal: { defaultProps: { radius: 'lg', padding: 'lg', xOffset: 8, transitionProps: { duration: 0 } } },
     Paper: { defaultProps: { radius: 'lg' } },
     SegmentedControl: { defaultProps: { withItemsBorders: false, transitionDuration: 0 } },

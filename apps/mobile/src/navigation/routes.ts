@@ -23,7 +23,7 @@ type FeatureParams = InboxParams &
   AccountParams &
   AlertingParams;
 
-export type RootParams = FeatureParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+type RootParams = FeatureParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
 
 declare global {
   namespace ReactNavigation {

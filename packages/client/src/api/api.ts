@@ -18,7 +18,7 @@ export interface TokenStore {
   exclusively?(renewal: () => Promise<void>): Promise<void>;
 }
 
-export interface ApiOptions {
+interface ApiOptions {
   /** Without a trailing slash. */
   serverUrl: string;
   /** The app's tokens. Without them, the browser's cookie is the sign-in. */

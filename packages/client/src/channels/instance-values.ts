@@ -12,7 +12,7 @@ const Values = NewInstance.pick({ name: true, code: true }).extend({
   /** The server never shows a stored secret, so an empty field may stand for one. */
   keepsSecret: z.boolean(),
 });
-export type InstanceValues = z.infer<typeof Values>;
+type InstanceValues = z.infer<typeof Values>;
 
 type Body = z.input<typeof NewInstance>;
 

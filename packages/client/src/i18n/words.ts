@@ -17,7 +17,7 @@ const binding = { i18n, useSuspense: false };
 
 type Stem<Key> = Key extends `${infer Counted}_${'one' | 'other'}` ? Counted : Key;
 
-export type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
+type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
 
 /**
  * Declares a feature's words and gives the hook that reads them. A text takes values as `{{name}}`.

@@ -21,7 +21,7 @@ import {
 import { searchBodies } from './search.ts';
 import { type Change, sendWrite, type Write } from './writes.ts';
 
-export interface InboxState extends Kept {
+interface InboxState extends Kept {
   /** The newest messages, with pending writes applied. Undefined until the cache or the server has answered. */
   items: InboxItem[] | undefined;
   unreadCount: number;

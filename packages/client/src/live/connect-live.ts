@@ -13,7 +13,7 @@ const SILENCE_MS = (LIVE_PULSE_SECONDS + 15) * 1000;
 
 export type OpenSocket = (url: string) => WebSocket;
 
-export interface LiveOptions {
+interface LiveOptions {
   api: Pick<Api, 'serverUrl' | 'accessToken' | 'renew'>;
   onEvent: (event: LiveEvent) => void;
   /** The connection has dropped or fallen silent, or another attempt at it has failed. */

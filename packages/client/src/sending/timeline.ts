@@ -20,7 +20,7 @@ export type EventKind =
   | 'shown'
   | 'read';
 
-export interface StoryEvent {
+interface StoryEvent {
   kind: EventKind;
   /** Null where the server does not record it. */
   at: string | null;

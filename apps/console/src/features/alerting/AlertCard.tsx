@@ -73,7 +73,7 @@ function Actions({ alert, messageId, team: badge }: Props) {
           {t('acknowledge')}
         </Button>
       )}
-      <Menu shadow="xl" withInitialFocusPlaceholder={false} transitionProps={{ duration: 0 }}>
+      <Menu>
         <Menu.Target>
           <Button {...each} variant="default" loading={progress.isSnoozing} rightSection={<ChevronDown size={14} />}>
             {t('snooze')}

@@ -11,7 +11,7 @@ export function MuteMenu({ source: { id, name } }: { source: MuteSource }) {
   const { isMuted, status, spans, unmute } = useMute(id);
   const label = t(isMuted ? 'changeMute' : 'muteSource', { name });
   return (
-    <Menu position="bottom-end" shadow="xl" withInitialFocusPlaceholder={false} transitionProps={{ duration: 0 }}>
+    <Menu position="bottom-end">
       <Menu.Target>
         <ActionIcon variant="subtle" color={isMuted ? 'warning' : 'neutral'} size={36} aria-label={label} title={label}>
           {isMuted ? <BellOff size={18} /> : <Bell size={18} />}

@@ -50,7 +50,7 @@ function DeleteOld() {
   const t = useFileWords();
   const { ages, isRemoving } = useOldFiles();
   return (
-    <Menu position="bottom-end" shadow="xl" withInitialFocusPlaceholder={false}>
+    <Menu position="bottom-end">
       <Menu.Target>
         <Button variant="default" size="xs" loading={isRemoving} rightSection={<ChevronDown size={14} />}>
           {t('deleteOld')}

@@ -51,7 +51,7 @@ export function AccountMenu({ account, name, isOwn }: { account: Account; name: 
 
   return (
     <>
-      <Menu position="bottom-end" shadow="xl" withInitialFocusPlaceholder={false} transitionProps={{ duration: 0 }}>
+      <Menu position="bottom-end">
         <Menu.Target>
           <ActionIcon
             variant="subtle"

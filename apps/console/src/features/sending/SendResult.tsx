@@ -2,7 +2,7 @@ import { Anchor } from '@mantine/core';
 import { useSendStory } from '@multipush/client/sending/use-sends';
 import { useSendingWords } from '@multipush/client/sending/words';
 import { CalendarClock } from 'lucide-react';
-import { Link } from 'react-router';
+import { Link, useNavigate } from 'react-router';
 import { Banner } from '../../ui/Banner.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Revealed } from '../../ui/Revealed.tsx';
@@ -12,14 +12,11 @@ import { MessageIdRow } from './MessageIdRow.tsx';
 import { SCHEDULED } from './Scheduled.tsx';
 
 export function ScheduledResult({ text }: { text: string }) {
-  const link = (
-    <Anchor component={Link} to={`/log/${SCHEDULED}`} size="sm">
-      {useSendingWords()('viewScheduled')}
-    </Anchor>
-  );
+  const navigate = useNavigate();
+  const view = { label: useSendingWords()('viewScheduled'), onPress: () => navigate(`/log/${SCHEDULED}`) };
   return (
     <Revealed>
-      <Banner tone="accent" icon={CalendarClock} text={text} action={link} />
+      <Banner tone="accent" icon={CalendarClock} text={text} action={view} />
     </Revealed>
   );
 }

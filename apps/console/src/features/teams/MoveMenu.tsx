@@ -9,7 +9,7 @@ export function MoveMenu(movable: Movable) {
   const moves = useMoves(movable);
   if (moves.length === 0) return null;
   return (
-    <Menu position="bottom-end" shadow="xl" withInitialFocusPlaceholder={false} transitionProps={{ duration: 0 }}>
+    <Menu position="bottom-end">
       <Menu.Target>
         <ActionIcon variant="subtle" color="neutral" size={36} aria-label={label} title={label}>
           <Users size={18} />

@@ -1,14 +1,13 @@
 import { usePasswordForm, useRemovePassword } from '@multipush/client/account/use-password';
 import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
-import { useCommonWords } from '@multipush/client/i18n/common';
 import { space } from '@multipush/client/theme';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Button } from '../../ui/Button.tsx';
-import { ErrorText } from '../../ui/ErrorText.tsx';
+import { Submit } from '../../ui/FormSheet.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { PasswordField } from '../../ui/PasswordField.tsx';
 import { Row } from '../../ui/Row.tsx';
@@ -52,7 +51,6 @@ export function PasswordRow() {
 
 function PasswordForm({ onSaved }: { onSaved: () => void }) {
   const t = useAccountWords();
-  const common = useCommonWords();
   const { hasPassword } = useUser();
   const { form, submit } = usePasswordForm(onSaved);
   return (
@@ -76,8 +74,7 @@ function PasswordForm({ onSaved }: { onSaved: () => void }) {
         autoFocus={!hasPassword}
         onSubmitEditing={submit}
       />
-      <ErrorText>{form.formState.errors.root?.message}</ErrorText>
-      <Button label={common('save')} busy={form.formState.isSubmitting} onPress={submit} />
+      <Submit form={form} onSubmit={submit} />
     </>
   );
 }

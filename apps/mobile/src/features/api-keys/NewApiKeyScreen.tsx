@@ -6,6 +6,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { Button } from '../../ui/Button.tsx';
 import { CodeBlock } from '../../ui/CodeBlock.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
+import { Submit } from '../../ui/FormSheet.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Screen } from '../../ui/Screen.tsx';
@@ -19,7 +20,7 @@ export function NewApiKeyScreen() {
   const t = useKeyWords();
   const common = useCommonWords();
   const { form, choices, scopesError, submit, created } = useKeyForm();
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty } = form.formState;
   const leave = useDiscardGuard(isDirty && !created);
 
   if (created) {
@@ -42,14 +43,8 @@ export function NewApiKeyScreen() {
     );
   }
 
-  const footer = (
-    <>
-      <ErrorText>{errors.root?.message}</ErrorText>
-      <Button label={t('create')} busy={isSubmitting} onPress={submit} />
-    </>
-  );
   return (
-    <Screen title={t('newKey')} footer={footer}>
+    <Screen title={t('newKey')} footer={<Submit form={form} submitLabel={t('create')} onSubmit={submit} />}>
       <Group padded>
         <FormField control={form.control} name="name" label={t('name')} placeholder={t('namePlaceholder')} />
       </Group>

@@ -3,8 +3,7 @@ import { useCommonWords } from '@multipush/client/i18n/common';
 import type { ChatHandle } from '@multipush/contract/handles';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import { type ScreenProps, useAppNavigation } from '../../navigation/routes.ts';
-import { Button } from '../../ui/Button.tsx';
-import { ErrorText } from '../../ui/ErrorText.tsx';
+import { Submit } from '../../ui/FormSheet.tsx';
 import { Group } from '../../ui/Group.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
@@ -36,21 +35,15 @@ function Editor({ teamId, handles }: { teamId: string; handles: ChatHandle[] }) 
   const t = useHandleWords();
   const common = useCommonWords();
   const { form, fields, save } = useHandlesForm(teamId, handles);
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty } = form.formState;
   const leave = useDiscardGuard(isDirty);
   const submit = save(() => {
     leave();
     toast(common('saved'));
   });
 
-  const footer = (
-    <>
-      <ErrorText>{errors.root?.message}</ErrorText>
-      <Button label={common('save')} busy={isSubmitting} onPress={submit} />
-    </>
-  );
   return (
-    <Screen title={t('title')} footer={footer}>
+    <Screen title={t('title')} footer={<Submit form={form} onSubmit={submit} />}>
       <Group padded footer={t('about')}>
         {fields.map((field) => (
           <FormField key={field.name} control={form.control} {...field} verbatim />

@@ -1,6 +1,7 @@
 import { type Binding, useBinding, useUnbind } from '@multipush/client/channels/use-binding';
 import { useChannelWords } from '@multipush/client/channels/words';
 import { useLocalized } from '@multipush/client/i18n/words';
+import { addressInputs } from '@multipush/client/sign-in/code-entry';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import { useEffect, useEffectEvent } from 'react';
 import { Banner } from '../../../ui/Banner.tsx';
@@ -13,11 +14,6 @@ import { FormField } from '../../../ui/TextField.tsx';
 import { toast } from '../../../ui/toast.tsx';
 import { ChannelCard } from '../ChannelCard.tsx';
 import { BindingSteps } from './BindingSteps.tsx';
-
-const keypads = {
-  email: { inputMode: 'email', autoComplete: 'email' },
-  phone: { inputMode: 'tel', autoComplete: 'tel' },
-} as const;
 
 export function BindingFlow({ channel }: { channel: ChannelInfo }) {
   const t = useChannelWords();
@@ -63,7 +59,7 @@ function Start({ channel, binding: { addressKind, addressForm, start } }: { chan
             label={t(addressKind)}
             hint={addressKind === 'phone' ? t('phoneHint') : undefined}
             verbatim
-            {...keypads[addressKind]}
+            {...addressInputs[addressKind]}
             enterKeyHint="send"
             onSubmitEditing={start}
           />

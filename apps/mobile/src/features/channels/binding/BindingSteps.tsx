@@ -10,6 +10,7 @@ import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { CodeField } from '../../../ui/CodeField.tsx';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
+import { Submit } from '../../../ui/FormSheet.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
@@ -77,7 +78,6 @@ function CodeForBot({ code }: { code: string }) {
 function CodeEntry({ binding: { addressKind, codeForm, enterCode } }: { binding: Binding }) {
   const t = useChannelWords();
   const common = useCommonWords();
-  const { errors, isSubmitting } = codeForm.formState;
   return (
     <>
       <CodeField
@@ -88,8 +88,7 @@ function CodeEntry({ binding: { addressKind, codeForm, enterCode } }: { binding:
         enterKeyHint="go"
         onSubmitEditing={enterCode}
       />
-      <ErrorText>{errors.root?.message}</ErrorText>
-      <Button label={common('confirm')} busy={isSubmitting} onPress={enterCode} />
+      <Submit form={codeForm} submitLabel={common('confirm')} onSubmit={enterCode} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import Dices from 'lucide-react-native/icons/dices';
 import X from 'lucide-react-native/icons/x';
 import { useController } from 'react-hook-form';
 import { Button } from '../../../ui/Button.tsx';
-import { Chip } from '../../../ui/Chip.tsx';
+import { Choice } from '../../../ui/ChoiceField.tsx';
 import { Fieldset } from '../../../ui/Fieldset.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { Segmented } from '../../../ui/Segmented.tsx';
@@ -26,24 +26,12 @@ export const SettingField = (props: Props) =>
 
 function ChoiceSetting({ field: { path, label, hint, choices = [] }, editor }: Props) {
   const { field, fieldState } = useController({ control: editor.form.control, name: path });
-  const { value, onChange } = field;
+  const choice = { label, options: choices, value: field.value, onChange: field.onChange };
+  const error = fieldState.error?.message;
+  if (choices.length > MOST_SEGMENTS) return <Choice {...choice} hint={hint} error={error} />;
   return (
-    <Fieldset label={label} hint={hint} error={fieldState.error?.message}>
-      {choices.length <= MOST_SEGMENTS ? (
-        <Segmented label={label} options={choices} value={value} onChange={onChange} />
-      ) : (
-        <Stack row wrap gap="sm" role="radiogroup" aria-label={label}>
-          {choices.map((choice) => (
-            <Chip
-              key={choice.value}
-              role="radio"
-              label={choice.label}
-              selected={choice.value === value}
-              onPress={() => onChange(choice.value)}
-            />
-          ))}
-        </Stack>
-      )}
+    <Fieldset label={label} hint={hint} error={error}>
+      <Segmented {...choice} />
     </Fieldset>
   );
 }

@@ -9,7 +9,7 @@ import { FormProvider } from 'react-hook-form';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
-import { ErrorText } from '../../../ui/ErrorText.tsx';
+import { Submit } from '../../../ui/FormSheet.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
@@ -41,14 +41,8 @@ export function TokenEditorScreen({ route, navigation }: ScreenProps<'TokenEdito
     toast(common('saved'));
   });
 
-  const footer = (
-    <>
-      <ErrorText>{formState.errors.root?.message}</ErrorText>
-      <Button label={common('save')} busy={formState.isSubmitting} onPress={save} />
-    </>
-  );
   return (
-    <Screen title={t(token ? 'editToken' : 'newToken')} footer={footer}>
+    <Screen title={t(token ? 'editToken' : 'newToken')} footer={<Submit form={editor.form} onSubmit={save} />}>
       <Group padded>
         <FormField control={control} name="name" label={t('name')} hint={t('nameHint')} autoFocus={!token} />
       </Group>

@@ -1,8 +1,7 @@
 import { useJoinForm } from '@multipush/client/topics/use-topic-form';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { useAppNavigation } from '../../../navigation/routes.ts';
-import { Button } from '../../../ui/Button.tsx';
-import { ErrorText } from '../../../ui/ErrorText.tsx';
+import { Submit } from '../../../ui/FormSheet.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { toast } from '../../../ui/toast.tsx';
@@ -29,8 +28,7 @@ export function JoinSheet({ onClose }: { onClose: () => void }) {
         enterKeyHint="go"
         onSubmitEditing={() => join()}
       />
-      <ErrorText>{form.formState.errors.root?.message}</ErrorText>
-      <Button label={t('join')} busy={form.formState.isSubmitting} onPress={join} />
+      <Submit form={form} submitLabel={t('join')} onSubmit={join} />
     </Sheet>
   );
 }
