@@ -30,7 +30,7 @@ export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], actio
         {text}
       </Text>
       {action && (
-        <Button variant="subtle" color={tone} size="compact-sm" flex="none" onClick={() => action.onPress()}>
+        <Button variant="subtle" color={tone} size="compact-sm" flex="none" maw="40%" onClick={() => action.onPress()}>
           {action.label}
         </Button>
       )}

@@ -40,9 +40,6 @@
   gap: 8px;
   max-width: 100%;
   margin-inline-start: auto;
-  :global(.mantine-Button-label) {
-    overflow-wrap: anywhere;
-  }
 }
 .heading {
   margin: 0;

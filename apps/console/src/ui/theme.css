@@ -56,8 +56,8 @@ a:focus-visible,
 .mantine-Button-label {
   display: block;
   height: auto;
-  padding-block: 3px;
-  line-height: 1.15;
+  padding-block: 4px;
+  line-height: 1.2;
   overflow-wrap: break-word;
   white-space: normal;
   word-break: keep-all;

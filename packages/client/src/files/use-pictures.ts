@@ -70,7 +70,7 @@ export function usePictures({ isOwn }: { isOwn?: boolean }) {
     noteFailure: (address: string) => setFailed((known) => (known.includes(address) ? known : [...known, address])),
 
     /** Offers to fetch from their own hosts those of these pictures that do not show. */
-    offerOf(urls: string[]) {
+    offerOf: (urls: string[]) => {
       const [host, ...others] = new Set(urls.filter(mayShowDirectly).map(hostOf));
       if (!host) return undefined;
       return {

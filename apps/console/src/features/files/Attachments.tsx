@@ -66,7 +66,7 @@ function FileCard({ file, pictures }: { file: Attachment; pictures: Pictures }) 
 function TextViewer({ name, url, onClose }: { name: string; url: string; onClose: () => void }) {
   const t = useFileWords();
   return (
-    <Dialog size={960} title={name} classNames={{ title: classes.name }} onClose={onClose}>
+    <Dialog size={960} title={name} onClose={onClose}>
       <Stack gap="sm">
         <QueryState query={useFileText(url)} empty={{ icon: fileIcons.text, title: t('emptyText') }}>
           {(blocks) => (

@@ -19,10 +19,6 @@
   }
 }
 
-.name {
-  overflow-wrap: anywhere;
-}
-
 .text {
   max-height: calc(90dvh - 160px);
   margin: 0;

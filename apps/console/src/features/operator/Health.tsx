@@ -2,6 +2,7 @@ import { SegmentedControl, SimpleGrid } from '@mantine/core';
 import { useRouteQuery } from '@multipush/client/api/queries';
 import { useTargetLook } from '@multipush/client/channels/use-targets';
 import { totalText } from '@multipush/client/sending/use-stats';
+import { formatSize } from '@multipush/contract/attachments';
 import { getHealth, HealthSpan, type Health as Report } from '@multipush/contract/operator';
 import { useSearchParams } from 'react-router';
 import { Figure } from '../../ui/Figure.tsx';
@@ -12,8 +13,6 @@ import { useWords } from './words.ts';
 
 /** A worker with room claims a due delivery within a second or so. */
 const BEHIND_SECONDS = 30;
-
-const sizeText = (bytes: number) => (bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(2)} GB`);
 
 export function Health() {
   const t = useWords();
@@ -58,12 +57,12 @@ function Charts({ queued, longestWaitSeconds: wait, databaseBytes, periods, fail
           unit={t('failedUnit', { total: totalText(failed + total('delivered')) })}
           isAlarming={failed > 0}
         />
-        <Figure label={t('databaseBytes')} value={sizeText(databaseBytes)} unit={t('storageUnit')} />
+        <Figure label={t('databaseBytes')} value={formatSize(databaseBytes)} unit={t('storageUnit')} />
       </SimpleGrid>
       <TimeChart periods={periods} series="queued" format={totalText} hint={t('queuedHint')} />
       <TimeChart periods={periods} series="failed" format={totalText} hint={byChannel.join(' · ')} />
       <TimeChart periods={periods} series="delivered" format={totalText} />
-      <TimeChart periods={periods} series="databaseBytes" format={sizeText} hint={t('storageHint')} />
+      <TimeChart periods={periods} series="databaseBytes" format={formatSize} hint={t('storageHint')} />
     </>
   );
 }

@@ -16,14 +16,6 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 import { questionIcons } from './QuestionBadge.tsx';
 
-/** A sender's label may be wider than a phone. */
-const wrapping = {
-  h: 'auto',
-  mih: 'var(--button-height)',
-  py: 6,
-  styles: { label: { whiteSpace: 'normal', lineHeight: 1.3 } },
-} as const;
-
 export default function MessageButtons({ message }: { message: Message }) {
   const { question, actions } = useActionsOf(message);
   const others = actions.flatMap((action, index) =>
@@ -40,7 +32,7 @@ export default function MessageButtons({ message }: { message: Message }) {
 function ActionButton(props: RequestButton) {
   const { label, url, copy: text, request } = props.action;
   const copy = useCopy();
-  const look = { ...wrapping, variant: 'default', children: label };
+  const look = { variant: 'default', children: label };
   if (request) return <CallButton {...props} />;
   if (text) return <Button {...look} leftSection={<Copy size={16} />} onClick={() => copy(text)} />;
   return (
@@ -59,14 +51,7 @@ function CallButton(props: RequestButton) {
   const { note, tone = 'dimmed', isBusy, isOffline, call } = useRequestButton(props);
   return (
     <Group w="100%">
-      <Button
-        {...wrapping}
-        variant="default"
-        leftSection={<Zap size={16} />}
-        loading={isBusy}
-        disabled={isOffline}
-        onClick={call}
-      >
+      <Button variant="default" leftSection={<Zap size={16} />} loading={isBusy} disabled={isOffline} onClick={call}>
         {props.action.label}
       </Button>
       <Text size="sm" c={tone} flex="1 1 200px" aria-live="polite">
@@ -105,7 +90,6 @@ function QuestionCard(asked: Asked) {
           <Group>
             {choices.map(({ label, action, isBusy, isDisabled, choose }) => (
               <Button
-                {...wrapping}
                 key={action ?? ''}
                 variant={action ? 'light' : lastVariant}
                 loading={isBusy}

@@ -77,7 +77,7 @@ function ReportCard({ item, ...held }: Held<ReviewReport>) {
           )}
         </div>
         <TopicSummary topic={reportedText} badges={badge} />
-        <Text size="xs" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+        <Text size="xs" c="dimmed">
           {t('owner', { owner: topic.owner })}
         </Text>
         {post && (

@@ -50,9 +50,7 @@ export function TopicCard(held: Held<ReviewTopic>) {
         )}
         <Banner tone="neutral" text={topic.reason && t('reasonGiven', { reason: topic.reason })} />
         <Group justify="space-between" gap="0 12px" fz="xs" c="dimmed">
-          <Text inherit style={{ overflowWrap: 'anywhere' }}>
-            {t('owner', { owner: topic.owner })}
-          </Text>
+          <Text inherit>{t('owner', { owner: topic.owner })}</Text>
           {awaitsReview && t('submitted', { when: time.relative(topic.submittedAt) })}
         </Group>
         <Group>

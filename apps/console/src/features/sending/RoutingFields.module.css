@@ -15,9 +15,6 @@
     text-overflow: ellipsis;
   }
 }
-.preset span {
-  white-space: normal;
-}
 .unready {
   margin-inline-start: 6px;
   vertical-align: -2px;

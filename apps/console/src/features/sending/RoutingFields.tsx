@@ -80,7 +80,7 @@ export function LadderField({ emptyHint }: { emptyHint?: string }) {
         })}
         <Group gap={6}>
           {rows.length === 0 && !team && (
-            <Button size="xs" variant="light" className={classes.preset} onClick={applyPreset}>
+            <Button size="xs" variant="light" onClick={applyPreset}>
               {t('preset')}
             </Button>
           )}
