@@ -18,7 +18,7 @@ export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], actio
   return (
     <Group
       role={tone === 'danger' ? 'alert' : 'status'}
-      wrap="nowrap"
+      wrap={action ? 'wrap' : 'nowrap'}
       px={flush ? 'lg' : 'md'}
       py="sm"
       c={tone}
@@ -26,11 +26,11 @@ export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], actio
       bdrs={flush ? 0 : 'md'}
     >
       <Icon size={16} />
-      <Text size="sm" flex={1} style={{ whiteSpace: 'pre-line' }}>
+      <Text size="sm" flex="1 1 160px" style={{ whiteSpace: 'pre-line' }}>
         {text}
       </Text>
       {action && (
-        <Button variant="subtle" color={tone} size="compact-sm" flex="none" maw="40%" onClick={() => action.onPress()}>
+        <Button variant="subtle" color={tone} size="compact-sm" ms="auto" onClick={() => action.onPress()}>
           {action.label}
         </Button>
       )}

@@ -27,7 +27,7 @@ a:focus-visible,
   text-transform: none;
   cursor: inherit;
 }
-.mantine-Input-input:placeholder-shown {
+.mantine-Input-input:is(select, :placeholder-shown) {
   text-overflow: ellipsis;
 }
 
@@ -56,7 +56,7 @@ a:focus-visible,
 .mantine-Button-label {
   display: block;
   height: auto;
-  padding-block: 4px;
+  padding-block: calc((var(--button-height) - 1.2em) / 2 - 2px);
   line-height: 1.2;
   overflow-wrap: break-word;
   white-space: normal;
