@@ -52,7 +52,7 @@ export function Detail({ title, actions, onSurface, contentRef, children }: Deta
       <div className={classes.bar}>
         <IconButton className={classes.back} icon={ArrowLeft} label={common('back')} onClick={back} />
         {title && (
-          <Title order={2} size="h3" lineClamp={2} flex="auto" maw="calc(100% - 52px)">
+          <Title order={2} size="h3" lineClamp={2} maw="max(184px, 100% - 200px)">
             {title}
           </Title>
         )}

@@ -56,7 +56,7 @@ a:focus-visible,
 .mantine-Button-label {
   display: block;
   height: auto;
-  padding-block: calc((var(--button-height) - 1.2em) / 2 - 2px);
+  padding-block: max(4px, (var(--button-height) - 1.2em) / 2 - 2px);
   line-height: 1.2;
   overflow-wrap: break-word;
   white-space: normal;
@@ -65,8 +65,9 @@ a:focus-visible,
 .mantine-Button-section[data-position='left'] {
   margin-inline-end: 6px;
 }
-/* A field that gets the focus comes clear of the header and footer. */
 .mantine-Modal-content {
+  border: var(--hairline);
+  /* A field that gets the focus comes clear of the header and footer. */
   scroll-padding-block: 96px;
 }
 .mantine-Modal-title {
