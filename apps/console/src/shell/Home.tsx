@@ -1,12 +1,14 @@
-import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
+import { useInbox } from '@multipush/client/inbox/context';
 import { Navigate, useNavigation } from 'react-router';
+import { useStore } from 'zustand';
 import { Awaiting } from '../ui/QueryState.tsx';
 
 export function Home() {
-  const inbox = useInboxList({ filter: 'all' });
+  const { store, sync } = useInbox();
+  const { items, error } = useStore(store);
   const isLeaving = useNavigation().state !== 'idle';
-  if (!inbox.data) return <Awaiting query={inbox} />;
+  if (!items) return <Awaiting query={{ error, refetch: sync }} />;
   // A page that the user has chosen meanwhile is still loading.
   if (isLeaving) return null;
-  return <Navigate to={inbox.data.length > 0 ? '/inbox' : '/start'} replace />;
+  return <Navigate to={items.length > 0 ? '/inbox' : '/start'} replace />;
 }
