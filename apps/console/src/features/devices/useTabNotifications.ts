@@ -9,12 +9,13 @@ import { hasMuted, isInQuietHours, type Reader } from '@multipush/contract/silen
 import { useEffect, useEffectEvent } from 'react';
 import { useNavigate } from 'react-router';
 import { useIsPaged } from '../teams/useIsPaged.ts';
+import { useRingsAfterFailure } from './useRingsAfterFailure.ts';
 
 const isMuted = ({ topicId, tokenId, tags }: InboxItem, alerting: Reader) =>
   hasMuted(alerting, { sourceId: topicId ?? tokenId, tags }, Date.now());
 
-function isForDevices({ priority, requestedChannels, readAt }: InboxItem, alerting: Reader | undefined) {
-  if (readAt || priority === 'low' || !requestedChannels.includes('app')) return false;
+function mayRing({ priority, readAt }: InboxItem, alerting: Reader | undefined) {
+  if (readAt || priority === 'low') return false;
   return priority === 'urgent' || !alerting || !isInQuietHours(alerting, Date.now());
 }
 
@@ -69,11 +70,17 @@ export function useTabNotifications(enabled: boolean) {
       return;
     }
     const isPage = last && hasPagedDevices(item, last);
-    const hasArrived = isNew && isForDevices(item, alerting);
+    const hasArrived = isNew && item.requestedChannels.includes('app') && mayRing(item, alerting);
     if (!(isPage || hasArrived) || (alerting && isMuted(item, alerting))) return;
     const silent = Boolean(last && !isPage && repeats(item, last));
     if (silent && alert?.isTracked && alert.state !== 'firing') return;
     await show(item, silent);
+  });
+
+  useRingsAfterFailure(enabled, async (messageId, { cause }) => {
+    const item = await inbox.message(messageId).catch(() => undefined);
+    if (!item || (alerting && isMuted(item, alerting))) return;
+    if (cause === 'escalation' || mayRing(item, alerting)) await show(item);
   });
 
   useEffect(() => {
