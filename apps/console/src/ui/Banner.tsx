@@ -1,7 +1,6 @@
-import { Group, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import type { Tone } from '@multipush/client/theme';
 import { CircleAlert, CircleCheck, Info, type LucideIcon, TriangleAlert } from 'lucide-react';
-import type { ReactNode } from 'react';
 
 const icons = { neutral: Info, accent: Info, success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 
@@ -10,7 +9,7 @@ interface Props {
   text: string | null | undefined;
   tone?: Tone;
   icon?: LucideIcon;
-  action?: ReactNode;
+  action?: { label: string; onPress: () => unknown };
   flush?: boolean;
 }
 
@@ -19,7 +18,7 @@ export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], actio
   return (
     <Group
       role={tone === 'danger' ? 'alert' : 'status'}
-      wrap="nowrap"
+      wrap={action ? 'wrap' : 'nowrap'}
       px={flush ? 'lg' : 'md'}
       py="sm"
       c={tone}
@@ -27,10 +26,14 @@ export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], actio
       bdrs={flush ? 0 : 'md'}
     >
       <Icon size={16} />
-      <Text size="sm" flex={1} style={{ whiteSpace: 'pre-line' }}>
+      <Text size="sm" flex="1 1 160px" style={{ whiteSpace: 'pre-line' }}>
         {text}
       </Text>
-      {action}
+      {action && (
+        <Button variant="subtle" color={tone} size="compact-sm" ms="auto" onClick={() => action.onPress()}>
+          {action.label}
+        </Button>
+      )}
     </Group>
   );
 }

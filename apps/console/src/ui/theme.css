@@ -27,8 +27,13 @@ a:focus-visible,
   text-transform: none;
   cursor: inherit;
 }
-.mantine-Input-input:placeholder-shown {
+.mantine-Input-input:is(select, :placeholder-shown) {
   text-overflow: ellipsis;
+}
+
+/* In an error's colour, it would pass for a wrong value. */
+.mantine-Input-input::placeholder {
+  color: var(--muted);
 }
 
 .mantine-InputWrapper-label {
@@ -42,14 +47,17 @@ a:focus-visible,
   line-height: var(--mantine-line-height-xs);
 }
 .mantine-Button-root {
+  max-width: 100%;
   height: auto;
   min-height: var(--button-height);
   align-content: center;
 }
-/* A label that does not fit wraps between words. */
+/* A label that does not fit wraps between words, or inside one that is too long by itself. */
 .mantine-Button-label {
-  padding-block: 3px;
-  line-height: 1.15;
+  display: block;
+  height: auto;
+  padding-block: max(4px, (var(--button-height) - 1.2em) / 2 - 2px);
+  line-height: 1.2;
   overflow-wrap: break-word;
   white-space: normal;
   word-break: keep-all;
@@ -57,8 +65,9 @@ a:focus-visible,
 .mantine-Button-section[data-position='left'] {
   margin-inline-end: 6px;
 }
-/* A field that gets the focus comes clear of the header and footer. */
 .mantine-Modal-content {
+  border: var(--hairline);
+  /* A field that gets the focus comes clear of the header and footer. */
   scroll-padding-block: 96px;
 }
 .mantine-Modal-title {

@@ -1,4 +1,3 @@
-import { Button } from '@mantine/core';
 import { type BodyProps, useDocument } from '@multipush/client/inbox/use-document';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
@@ -18,24 +17,13 @@ const pressOnPage = (key: string) =>
 /** A sender's Markdown or HTML. */
 export default function MessageBody(body: BodyProps) {
   const t = useInboxWords();
-  const { html, held } = useDocument(body, useScheme());
+  const { html, offer, noteFailure } = useDocument(body, useScheme());
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
 
   return (
     <>
-      {held && (
-        <Banner
-          tone="accent"
-          icon={ImageOff}
-          text={held.text}
-          action={
-            <Button variant="subtle" size="compact-sm" onClick={held.show}>
-              {held.label}
-            </Button>
-          }
-        />
-      )}
+      {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       <SealedFrame
         html={html}
         label={t('body')}
@@ -44,6 +32,7 @@ export default function MessageBody(body: BodyProps) {
           if (told.type === 'height') setHeight(told.height);
           if (told.type === 'link') openLink(told.url);
           if (told.type === 'picture') setPicture(told);
+          if (told.type === 'failed') noteFailure(told.url);
           if (told.type === 'key') pressOnPage(told.key);
         }}
       />

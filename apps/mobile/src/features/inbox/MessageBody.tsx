@@ -15,7 +15,7 @@ import { useOpenLink } from '../browser/useOpenLink.ts';
 export function MessageBody(body: BodyProps) {
   const t = useInboxWords();
   const { BodyFrame } = usePlatform();
-  const { html, held } = useDocument(body, useScheme(), useWindowDimensions().fontScale);
+  const { html, offer, noteFailure } = useDocument(body, useScheme(), useWindowDimensions().fontScale);
   const openLink = useOpenLink();
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
@@ -25,13 +25,12 @@ export function MessageBody(body: BodyProps) {
     if (message?.type === 'height') setHeight(message.height);
     if (message?.type === 'link') void openLink(message.url);
     if (message?.type === 'picture') setPicture(message);
+    if (message?.type === 'failed') noteFailure(message.url);
   }
 
   return (
     <>
-      {held && (
-        <Banner tone="accent" icon={ImageOff} text={held.text} action={{ label: held.label, onPress: held.show }} />
-      )}
+      {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       <BodyFrame html={html} label={t('body')} height={height} onMessage={receive} />
       {picture && <PictureViewer url={picture.url} alt={picture.alt} onClose={() => setPicture(undefined)} />}
     </>

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import type { Attachment } from '@multipush/contract/attachments';
 import { mayBeAStrangers } from '@multipush/contract/inbox';
 import type { Language } from '@multipush/contract/text';
+import { isLongTitle } from '@multipush/contract/title';
 import { bodyScript, escapeHtml, holdPictures, parseBody, toHtml } from '@multipush/render';
 import { badgeOf, sentAtOf } from '../../channels/heading.ts';
 import { linkLabels, paramsOf, type Letter } from '../../channels/letter.ts';
@@ -14,6 +15,8 @@ type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params' | 'files'>
   files: Attachment[];
   params: Letter['params'] | null;
   reportsRead: boolean;
+  /** Where the page gets a picture that the message names. */
+  addressOf: (url: string) => string;
 };
 
 const WORDS = {
@@ -70,6 +73,7 @@ function page(language: Language, title: string, main: string, scripts: string[]
     'cache-control': 'no-store',
     'referrer-policy': 'no-referrer',
     'x-content-type-options': 'nosniff',
+    'x-dns-prefetch-control': 'off',
     'x-robots-tag': 'noindex, nofollow',
   };
   const html = `<!doctype html>
@@ -92,13 +96,13 @@ function heading(message: HostedMessage) {
   const badge = badgeOf(message);
   const time = `<time datetime="${message.createdAt.toISOString()}">${sentAtOf(message)}</time>`;
   const facts = badge ? `<b class="${badge.tone}">${badge.label}</b>${time}` : time;
-  return `<header><h1>${escapeHtml(message.title)}</h1><p>${facts}</p></header>`;
+  const size = isLongTitle(message.title) ? ' class="long"' : '';
+  return `<header><h1${size}>${escapeHtml(message.title)}</h1><p>${facts}</p></header>`;
 }
 
 function bodyOf(message: HostedMessage) {
-  const body = parseBody(message);
   const isHeld = mayBeAStrangers({ contentType: message.contentType, params: message.params ?? {} });
-  return toHtml(isHeld ? holdPictures(body, () => false).body : body);
+  return toHtml(holdPictures(parseBody(message), isHeld ? () => undefined : message.addressOf).body);
 }
 
 function paramList(message: HostedMessage) {
@@ -113,9 +117,11 @@ const openLink = ({ url, language }: HostedMessage) =>
 
 export function messagePage(message: HostedMessage, panel?: AlertPanel, question?: QuestionPanel) {
   const { language, title, reportsRead } = message;
-  const top =
-    heading(message) + (panel ? alertPanel(panel, language) : '') + (question ? questionPanel(question, language) : '');
-  const main = `<main>${top}${bodyOf(message)}${fileList(message.files, language)}${paramList(message)}${openLink(message)}</main>`;
+  // Answering acknowledges too, so one button serves both.
+  const sharesButton = question?.state === 'open' && question.signInUrl === panel?.signInUrl;
+  const alert = panel ? alertPanel(sharesButton ? { state: panel.state } : panel, language) : '';
+  const top = heading(message) + alert + (question ? questionPanel(question, language) : '');
+  const main = `<main>${top}${bodyOf(message)}${fileList(message.files, language, message.addressOf)}${paramList(message)}${openLink(message)}</main>`;
   const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
   return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));
 }
