@@ -3,6 +3,7 @@ import { MB } from '@multipush/contract/attachments';
 import { getPictureProxy, throughProxy } from '@multipush/contract/pictures';
 import { withInstance } from '../channels/instances.ts';
 import { keyFor, poll } from '../dialects/subscriber.ts';
+import { worldWith } from '../world/fixture.ts';
 import { startWorld } from '../world/world.ts';
 import { hosts, startPictureHost } from './picture-host.ts';
 import { download, picture } from './samples.ts';
@@ -70,6 +71,14 @@ test('what is no picture, too large, endless or at a refused address is not pass
   expect(site.paths().filter((path) => path === '/loop')).toHaveLength(4);
   site.misbehave('endless');
   expect(await statusOf(site.at('/'))).toBe(404);
+});
+
+test('a private range that webhooks may reach shows no pictures', async () => {
+  const own = await worldWith({ settings: { OUTBOUND_ALLOW_CIDRS: '127.0.0.1/32' } });
+  const camera = await startPictureHost(own);
+  const proxy = await (await own.signIn()).call(getPictureProxy);
+  expect((await fetch(throughProxy(proxy.url, camera.at('/', '127.0.0.1')))).status).toBe(404);
+  expect(camera.calls).toEqual([]);
 });
 
 test("an account's fetches that hang end in time, are bounded, and hold up nobody else", async () => {

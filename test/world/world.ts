@@ -36,7 +36,7 @@ export interface WorldOptions<Fakes> {
   fakes?: Fakes;
   pages?: BuiltPages;
   startAt?: string;
-  /** Stands in for DNS, for the addresses that users give. */
+  /** Stands in for DNS, for pictures. What a webhook may reach then counts as public. */
   hosts?: Record<string, string>;
 }
 
@@ -95,10 +95,10 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
     const hasProvider = Object.keys(environment).some((name) => /^(APNS|FCM|WEB_PUSH|JPUSH)_/.test(name));
     const push = hasProvider ? outside.push : local;
     const resolve = async (name: string) => [options.hosts?.[name] ?? []].flat();
-    const http = options.hosts
+    const publicHttp = options.hosts
       ? createGuardedHttp({ allowCidrs: settings.OUTBOUND_ALLOW_CIDRS, resolve })
-      : outside.http;
-    const service: Service = createService(settings, { ...outside, log, push, http }, options.pages);
+      : outside.publicHttp;
+    const service: Service = createService(settings, { ...outside, log, push, publicHttp }, options.pages);
     await service.start();
     services.push(service);
     return `http://127.0.0.1:${at}`;

@@ -21,6 +21,8 @@ export interface Outside {
   log: Logger;
   /** For every address that a user supplies. */
   http: Http;
+  /** For one whose answer is shown to the user. It reaches no private range, even one that is allowed. */
+  publicHttp: Http;
   /** For addresses that the operator sets. */
   providerHttp: Http;
   push: PushSender;
@@ -38,6 +40,7 @@ export async function connectOutside(settings: Settings, clock = systemClock): P
     clock,
     log: createLog(settings.LOG_LEVEL),
     http,
+    publicHttp: createGuardedHttp({ allowCidrs: [], proxy }),
     providerHttp,
     push: connectPush(settings.push, { http, providerHttp, clock, publicUrl, proxy }),
     email: connectEmail(settings.email, publicUrl),
@@ -47,8 +50,8 @@ export async function connectOutside(settings: Settings, clock = systemClock): P
   };
 }
 
-export async function closeOutside({ http, providerHttp, push, email, monitor }: Outside) {
+export async function closeOutside({ http, publicHttp, providerHttp, push, email, monitor }: Outside) {
   push.close?.();
   email?.close?.();
-  await Promise.all([http.close(), providerHttp.close(), monitor?.close()]);
+  await Promise.all([http.close(), publicHttp.close(), providerHttp.close(), monitor?.close()]);
 }

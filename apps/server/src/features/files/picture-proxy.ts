@@ -57,8 +57,8 @@ async function headersOf({ headers, bytes }: Awaited<ReturnType<typeof download>
   };
 }
 
-export function addPictureProxy(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock' | 'settings' | 'http'>) {
-  const { db, clock, http } = core;
+export function addPictureProxy(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock' | 'settings' | 'publicHttp'>) {
+  const { db, clock, publicHttp } = core;
   const budget = createBodyBudget();
 
   async function admit(key: string, url: string) {
@@ -82,7 +82,7 @@ export function addPictureProxy(api: Api, core: Pick<Core, 'db' | 'vault' | 'clo
     const hold = budget.hold({ id: await admit(key, url), isStranger: false });
     try {
       const picture = await withDeadline(clock, (deadline) =>
-        download(http, url, hold, AbortSignal.any([deadline, hold.signal])),
+        download(publicHttp, url, hold, AbortSignal.any([deadline, hold.signal])),
       );
       // Clients that have stopped reading are cut off to make room for others.
       hold.signal.addEventListener('abort', () => reply.raw.destroy());
