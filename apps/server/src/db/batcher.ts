@@ -11,9 +11,9 @@ interface Waiting<Item, Result> {
 /** Few enough for one live notice to name all their users. */
 const MAX_SIZE = 128;
 /** Each batch has a cost of its own, so a smaller one does better to wait for those under way, and grow. */
-export const WORTH_A_BATCH = 20;
+const WORTH_A_BATCH = 12;
 /** With none under way, a batch still grows for as long as items keep coming, up to this. */
-const GROWTH = { size: 30, ms: 10 };
+export const GROWTH = { size: 20, ms: 10 };
 const MAX_UNDERWAY = 3;
 
 /**

@@ -15,12 +15,12 @@ interface Format<Value> {
 }
 
 const hexDigit = (code: number) => (code & 15) + (code >> 6) * 9;
+/** Where each byte's two digits start. */
+const UUID_DIGITS = [0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34];
 
 function writeUuid(bytes: Buffer, id: string, at: number) {
-  for (let index = 0; index < id.length; index += 2) {
-    if (id[index] === '-') index++;
+  for (const index of UUID_DIGITS)
     bytes[at++] = hexDigit(id.charCodeAt(index)) * 16 + hexDigit(id.charCodeAt(index + 1));
-  }
   return at;
 }
 

@@ -11,7 +11,7 @@ import type { FileStore } from '../files/store.ts';
 import type { Hub } from '../live/hub.ts';
 import { oneAtATime } from '../one-at-a-time.ts';
 import { currentTime } from '../outside/clock.ts';
-import { delivered, retry, type Outcome } from '../outside/outcome.ts';
+import { delivered, retry } from '../outside/outcome.ts';
 import type { Target } from './accounts.ts';
 import { LOUDNESS, targetOf, type Claim, type Delivery } from './delivery.ts';
 import { gatherDigest, gatherSummary } from './digest.ts';
@@ -19,7 +19,7 @@ import { callPaced } from './pacing.ts';
 import { pageUrlOf, signInUrlOf } from './page-address.ts';
 import { reportProblem } from './problems.ts';
 import { endSummary } from './queue.ts';
-import { isExhausted, type Attempt } from './result.ts';
+import { isExhausted, type Answer, type Attempt } from './result.ts';
 import { ringDevices } from './ring.ts';
 import { findMember, handlesOf } from './teams.ts';
 
@@ -29,10 +29,10 @@ export type AttemptNeeds = Pick<Core, 'db' | 'preparedDb' | 'clock' | 'vault' | 
   hub: Hub;
 };
 
+export type SilencePolicy = (claim: Claim, now: number) => Reason | undefined;
+
 /** `alongside` are the other deliveries that went in the same digest, and share its outcome. */
 type Attempted = Attempt & { alongside?: Delivery[] };
-
-type Answer = Outcome & Pick<Attempt, 'pushedDevices'>;
 
 /** One target, ready to be called. */
 interface Endpoint {
@@ -49,15 +49,12 @@ const REST_MS = 4;
 /** As long as a hosted page lasts. */
 const FILE_LINK_DAYS = 30;
 
-function filesOf(
-  needs: AttemptNeeds,
-  { userId, recipientId, attempts, error }: Delivery,
-  rows: Claim['message']['files'],
-) {
-  if (!rows) return undefined;
+function filesOf(needs: AttemptNeeds, { delivery, message }: Claim) {
+  if (!message.files) return undefined;
+  const { userId, recipientId, attempts, error } = delivery;
   // The files may be why it is failing, and must not cost the message.
   const goesAsLink = attempts > 2 || error?.code === 'timeout';
-  return describeFiles(needs, rows, { days: FILE_LINK_DAYS, memberId: recipientId }).map((file) => ({
+  return describeFiles(needs, message.files, { days: FILE_LINK_DAYS, memberId: recipientId }).map((file) => ({
     ...file,
     goesAsLink,
     pictureUrl: pictureUrlOf(needs, userId, file, FILE_LINK_DAYS),
@@ -75,10 +72,7 @@ const asSummary = (claim: Claim, summary: Letter): Claim => ({
   alertState: null,
 });
 
-export function createAttempter(
-  needs: AttemptNeeds,
-  reasonForSilence: (claim: Claim, now: number) => Reason | undefined,
-) {
+export function createAttempter(needs: AttemptNeeds, reasonForSilence: SilencePolicy) {
   const { db, preparedDb, clock, vault, channels, report } = needs;
   const inUsersTurn = oneAtATime();
 
@@ -122,7 +116,7 @@ export function createAttempter(
     const priority = message.priority === 'low' && delivery.cause === 'escalation' ? 'normal' : message.priority;
     const own: Letter = {
       ...message,
-      files: filesOf(needs, delivery, message.files),
+      files: filesOf(needs, claim),
       priority,
       deliveryId,
       alertId,
@@ -158,18 +152,9 @@ export function createAttempter(
     }
 
     const caller = { userId, isUrgent: delivery.loudness === LOUDNESS.urgent, calls: endpoint.callsFor?.(own) };
-    const outcome = await callPaced<Answer>(
-      needs,
-      endpoint.paces ?? [],
-      caller,
-      delivery.status === 'failed' ? sendSummary : send,
-    );
-    return {
-      outcome,
-      startedAt,
-      alongside,
-      pushedDevices: outcome.kind === 'paced' ? undefined : outcome.pushedDevices,
-    };
+    const sendOnce = delivery.status === 'failed' ? sendSummary : send;
+    const outcome = await callPaced<Answer>(needs, endpoint.paces ?? [], caller, sendOnce);
+    return { outcome, startedAt, alongside };
   }
 
   return async function attempt(claim: Claim): Promise<Attempted> {

@@ -164,7 +164,8 @@ const claiming = (ids: string) => `
 const CLAIMS_AT_ONCE = 128;
 
 interface Claimed {
-  deliveries: (Delivery & Pick<Claim, 'unread' | 'alertState'> & { version: number; teamVersion: number })[];
+  deliveries: (Delivery & Pick<Claim, 'unread' | 'alertState'>)[];
+  versions: { userId: string; version: number }[];
   messages: (Omit<Claim['message'], 'createdAt'> & { createdAt: string })[];
   lastTarget: string | null;
 }
@@ -174,11 +175,12 @@ interface Claimed {
 const claim = jsonStatement<Claimed>(
   `select
     (select coalesce(json_agg(d), '[]') from (
-      select claimed.*, unread, send_version as version,
-        (select send_version from inboxes where user_id = "userId" and "recipientId" is not null) as "teamVersion",
-        (select state from alerts where id = "alertId" and "isPage") as "alertState"
+      select claimed.*, unread, (select state from alerts where id = "alertId" and "isPage") as "alertState"
       from claimed join inboxes on user_id = coalesce("recipientId", "userId") order by loudness desc, claimed.id
     ) as d) as deliveries,
+    array (
+      select json_build_object('userId', user_id, 'version', send_version) from inboxes
+      where user_id = any (array (select unnest(array["userId", "recipientId"]) from claimed))) as versions,
     (select coalesce(json_agg(m), '[]') from (
       select id as "messageId", title, content, content_type as "contentType", url, coalesce(params, '{}') as params,
         tags, priority, key, resolved, actions, question, created_at as "createdAt", coalesce(topic_id, token_id) as "sourceId",

@@ -9,12 +9,13 @@ const RETRY_DELAYS = [10 * SECOND, 60 * SECOND, 300 * SECOND];
 const RETRY_SPAN = RETRY_DELAYS.reduce((sum, delay) => sum + delay);
 const SUMMARY = { every: MINUTE, atMost: 3 * DAY };
 
+export type Answer = Outcome & { pushedDevices?: string[] };
+
 export interface Attempt {
   /** A pause for pacing is our own wait, and spends no attempt. */
-  outcome: Outcome | { kind: 'paced'; afterMs: number };
+  outcome: Answer | { kind: 'paced'; afterMs: number; pushedDevices?: never };
   /** Absent if nothing was called. */
   startedAt?: number;
-  pushedDevices?: string[];
 }
 
 /** What a claimed delivery becomes. */
@@ -70,7 +71,8 @@ function afterSummary(delivery: Delivery, { outcome }: Attempt, now: number): Pa
 export function resultOf(delivery: Delivery, attempted: Attempt, now: number): Result {
   if (delivery.status === 'failed') return { ...delivery, ...afterSummary(delivery, attempted, now) };
 
-  const { outcome, startedAt, pushedDevices = delivery.pushedDevices } = attempted;
+  const { outcome, startedAt } = attempted;
+  const { pushedDevices = delivery.pushedDevices } = outcome;
   const result: Result = { ...delivery, pushedDevices, waitsFor: undefined };
   if (outcome.kind === 'delivered' && outcome.awaitsReport) {
     const { note, providerMessageId } = outcome;

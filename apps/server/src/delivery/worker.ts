@@ -1,10 +1,9 @@
 import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
-import type { Reason } from '@multipush/contract/reasons';
 import type { Core } from '../core.ts';
 import { createBatcher } from '../db/batcher.ts';
 import { currentTime, SECOND } from '../outside/clock.ts';
 import type { Accounts } from './accounts.ts';
-import { createAttempter, type AttemptNeeds } from './attempt.ts';
+import { createAttempter, type AttemptNeeds, type SilencePolicy } from './attempt.ts';
 import type { Claim } from './delivery.ts';
 import { claimDue, recordResults } from './queue.ts';
 import { resultOf, type Result } from './result.ts';
@@ -19,7 +18,7 @@ type Needs = AttemptNeeds & Pick<Core, 'background' | 'metrics'> & { accounts: A
 export type Worker = ReturnType<typeof createWorker>;
 
 /** Claims deliveries in batches but finishes each on its own, so that a slow call holds back no other. */
-export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now: number) => Reason | undefined) {
+export function createWorker(needs: Needs, reasonForSilence: SilencePolicy) {
   const { preparedDb, accounts, clock, background, metrics } = needs;
   const slots = createSlots();
   const attempt = createAttempter(needs, reasonForSilence);
@@ -57,16 +56,8 @@ export function createWorker(needs: Needs, reasonForSilence: (claim: Claim, now:
   async function claimNext() {
     const due = await claimDue(preparedDb, currentTime(clock), slots.room(), lastTarget);
     if (!due) return false;
-    const versions = due.deliveries.flatMap(({ userId, recipientId, version, teamVersion }) =>
-      recipientId
-        ? [
-            { userId: recipientId, version },
-            { userId, version: teamVersion },
-          ]
-        : { userId, version },
-    );
     // A broadcast would fill the cache with accounts that send nothing.
-    const owners = await accounts(preparedDb, versions, { keep: false });
+    const owners = await accounts(preparedDb, due.versions, { keep: false });
     const messages = new Map(
       due.messages.map((each) => [each.messageId, { ...each, createdAt: new Date(each.createdAt) }]),
     );

@@ -1,5 +1,5 @@
 import type { onRequestHookHandler } from 'fastify';
-import { WORTH_A_BATCH } from '../db/batcher.ts';
+import { GROWTH } from '../db/batcher.ts';
 
 /**
  * Lets one group of requests go on in each turn of the event loop. They take each step together, while its code is in
@@ -9,7 +9,7 @@ export function inGroups(): onRequestHookHandler {
   const held: (() => void)[] = [];
 
   function release() {
-    const group = held.splice(0, WORTH_A_BATCH);
+    const group = held.splice(0, GROWTH.size);
     if (held.length > 0) setImmediate(release);
     for (const goOn of group) goOn();
   }

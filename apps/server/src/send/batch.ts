@@ -22,9 +22,13 @@ import { hasTarget } from './route.ts';
 import { applyRules } from './rules.ts';
 import { sendTimeOf, startSchedule, type Schedule } from './schedule.ts';
 import { lockActiveSender, type Sender } from './senders.ts';
-import { foldEntries, noteTokenUses, storeMemberEntries, storeMessages, type EntryChange } from './store.ts';
+import { foldEntries, noteTokenUses, storeMemberEntries, storeMessages } from './store.ts';
+import type { Additions, EntryChange } from './store.ts';
 
 export type BatchNeeds = Pick<Core, 'settings' | 'clock' | 'vault'> & { channels: Channels; accounts: Accounts };
+
+const rateRefusal = (limit: number, waitMs: number) =>
+  new ApiError('rate_limited', { waitMs, message: `a token may send ${limit} times a minute` });
 
 /** Messages that share a commit. With a worker, a delivery that it has room for is stored as already claimed. */
 export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
@@ -35,9 +39,9 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
   const senders = new Set<Sender>();
   const knownAlerts = new Map<string, ListedAlert>();
   const changedAlerts = new Map<string, Alert>();
-  const messages: Parameters<typeof storeMessages>[3] = [];
+  const messages: Additions['messages'] = [];
   const deliveries: NewDelivery[] = [];
-  const claims = new Map<NewDelivery, Claim>();
+  const claims: (Claim & { delivery: NewDelivery })[] = [];
   const memberEntries: EntryChange[] = [];
   const foldedEntries: EntryChange[] = [];
   const usedTokenIds: string[] = [];
@@ -63,32 +67,14 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       updatedAt: time,
     });
 
-  function claimIfRoom(sender: Sender, { message, deliveries }: Plan, sourceId: string | null) {
-    for (const delivery of deliveries) {
+  function claimIfRoom(sender: Sender, plan: Plan, sourceId: string | null) {
+    for (const delivery of plan.deliveries) {
       if (!delivery.waitsFor || !worker?.reserve(delivery)) continue;
-      delivery.waitsFor = 'result';
       const { account, unread } = sender.readers?.find(({ userId }) => userId === delivery.recipientId) ?? sender;
-      const { id: messageId, title, content, contentType, url = null, params = {}, priority, key, resolved } = message;
-      claims.set(delivery, {
-        delivery: { ...delivery, status: 'sending', attempts: 1, claim: 1 },
-        message: {
-          messageId,
-          title,
-          content,
-          contentType,
-          url,
-          params,
-          tags: message.tags,
-          priority,
-          key,
-          resolved,
-          createdAt,
-          sourceId,
-        },
-        account,
-        owner: sender.account,
-        unread,
-      });
+      const { id: messageId, url = null, params = {} } = plan.message;
+      const message = { ...plan.message, messageId, url, params, createdAt, sourceId };
+      const claimed = Object.assign(delivery, { waitsFor: 'result', attempts: 1, claim: 1 });
+      claims.push({ delivery: claimed, message, account, owner: sender.account, unread });
     }
   }
 
@@ -174,12 +160,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       senders.add(sender);
       if (excess?.isFirst)
         add(sender, rateNotice(sender.account.language, token.name, limit, { ...excess, isUrgent }), NOTICE);
-      if (excess && !excess.isKept) {
-        return new ApiError('rate_limited', {
-          waitMs: excess.waitMs,
-          message: `a token may send ${limit} times a minute`,
-        });
-      }
+      if (excess && !excess.isKept) return rateRefusal(limit, excess.waitMs);
       const isPastRate = excess !== undefined;
       if (draft.key) openSchedule().replace(token.id, draft.key);
       if (sendAt) return openSchedule().add({ userId, token, draft, sendAt, isPastRate });
@@ -189,7 +170,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
     /** Sends every statement before it returns, so that a commit can follow at once. */
     store: () =>
       Promise.all([
-        senders.size > 0 && storeMessages(tx, time, [...senders], messages, deliveries),
+        senders.size > 0 && storeMessages(tx, time, { senders, messages, deliveries }),
         files.length > 0 && attachFiles(tx, files),
         withActions.length > 0 && storeActions(vault, tx, now, withActions),
         schedule?.store(),
@@ -201,12 +182,9 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
 
     /** Hands the worker its claims, or gives their slots back. */
     finish(isCommitted: boolean) {
-      const stored = [];
-      for (const [{ waitsFor }, claim] of claims) {
-        if (isCommitted && waitsFor === 'result') stored.push(claim);
-        else worker?.release(claim.delivery);
-      }
-      worker?.deliver(stored);
+      const isStored = ({ delivery }: (typeof claims)[number]) => isCommitted && delivery.waitsFor === 'result';
+      for (const claim of claims) if (!isStored(claim)) worker?.release(claim.delivery);
+      worker?.deliver(claims.filter(isStored));
       if (deliveries.some(({ waitsFor }) => waitsFor && waitsFor !== 'result')) worker?.wake();
     },
   };

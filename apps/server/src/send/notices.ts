@@ -6,6 +6,9 @@ import { clip } from '@multipush/render';
 import type { Account } from '../delivery/accounts.ts';
 import type { Draft } from './draft.ts';
 
+type Words = Pick<Draft, 'title' | 'content'>;
+type Excess = Record<'isKept' | 'isUrgent', boolean>;
+
 export const NOTICE = { source: 'Multipush', isNotice: true };
 
 /** For someone whose devices cannot ring: the channels that they have bound, short of a phone call. */
@@ -13,49 +16,35 @@ export const boundChannelsOf = ({ targets }: Account) =>
   targets.filter(({ type, address, problem }) => address && !problem && type !== 'voice').map(({ type }) => type);
 
 /** One about an urgent message passes quiet hours, as that would have. */
-const notice = (isUrgent: boolean, words: { title: string; content: string }): Draft => ({
-  ...words,
+const notice = (language: Language, isUrgent: boolean, words: Record<Language, Words>): Draft => ({
+  ...words[language],
   contentType: 'text',
   priority: isUrgent ? 'urgent' : 'high',
 });
 
-export function rateNotice(
-  language: Language,
-  tokenName: string,
-  limit: number,
-  { isKept, isUrgent }: Record<'isKept' | 'isUrgent', boolean>,
-) {
-  return notice(
-    isUrgent,
-    {
-      en: {
-        title: `Token “${tokenName}” is sending too fast`,
-        content: `It has passed ${limit} sends a minute. Those beyond that are ${isKept ? 'kept in the inbox but not delivered' : 'refused'}. You will not be told again until it has kept to the limit for an hour.`,
-      },
-      zh: {
-        title: `令牌“${tokenName}”发送过快`,
-        content: `已超过每分钟 ${limit} 条的限制，超出的消息${isKept ? '只保存到收件箱，不会投递' : '会被拒绝'}。在它连续一小时不再超限之前，不会再次提醒。`,
-      },
-    }[language],
-  );
-}
+export const rateNotice = (language: Language, tokenName: string, limit: number, { isKept, isUrgent }: Excess) =>
+  notice(language, isUrgent, {
+    en: {
+      title: `Token “${tokenName}” is sending too fast`,
+      content: `It has passed ${limit} sends a minute. Those beyond that are ${isKept ? 'kept in the inbox but not delivered' : 'refused'}. You will not be told again until it has kept to the limit for an hour.`,
+    },
+    zh: {
+      title: `令牌“${tokenName}”发送过快`,
+      content: `已超过每分钟 ${limit} 条的限制，超出的消息${isKept ? '只保存到收件箱，不会投递' : '会被拒绝'}。在它连续一小时不再超限之前，不会再次提醒。`,
+    },
+  });
 
-export function failureNotice(language: Language, target: string, error: Reason, isUrgent: boolean) {
-  const reason = reasonNotice(error)[language];
-  return notice(
-    isUrgent,
-    {
-      en: {
-        title: `Deliveries to ${target} are failing`,
-        content: `The latest reason: ${reason}\n\nPut it right under Channels, then retry the failed deliveries. You will not be told again until one has got through.`,
-      },
-      zh: {
-        title: `发往 ${target} 的消息投递失败`,
-        content: `最近一次的原因：${reason}\n\n请在“渠道”中修正，再重试失败的投递。在恢复投递之前，不会再次提醒。`,
-      },
-    }[language],
-  );
-}
+export const failureNotice = (language: Language, target: string, error: Reason, isUrgent: boolean) =>
+  notice(language, isUrgent, {
+    en: {
+      title: `Deliveries to ${target} are failing`,
+      content: `The latest reason: ${reasonNotice(error).en}\n\nPut it right under Channels, then retry the failed deliveries. You will not be told again until one has got through.`,
+    },
+    zh: {
+      title: `发往 ${target} 的消息投递失败`,
+      content: `最近一次的原因：${reasonNotice(error).zh}\n\n请在“渠道”中修正，再重试失败的投递。在恢复投递之前，不会再次提醒。`,
+    },
+  });
 
 export const resolutionNotice = (language: Language, title: string): Draft => ({
   title: clip({ en: `Resolved: ${title}`, zh: `已恢复：${title}` }[language], {

@@ -83,29 +83,16 @@ function planReminder(alert: Alert, deliveries: NewDelivery[]) {
 }
 
 /** The alert that a message opens, joins or resolves. A plain one has none. */
-function planAlert(
-  draft: Draft,
-  origin: Origin,
-  { account, last, now }: Circumstances,
-  messageId: string,
-  steps: Step[],
-) {
+function planAlert(draft: Draft, origin: Origin, circumstances: Circumstances, messageId: string, steps: Step[]) {
+  const { account, last, now } = circumstances;
   const { token, sourceId, actor } = origin;
   const { title, key, resolved, rule, members = null, answerWithinSeconds } = draft;
   const mustAcknowledge = !resolved && (draft.mustAcknowledge ?? token?.defaultMustAcknowledge ?? false);
   if (!sourceId || !(key || steps.length > 0 || mustAcknowledge)) return undefined;
 
   const text = { title, priority: priorityOf(draft, token), bodyHash: bodyHashOf(draft), members };
-  const occurrence = {
-    userId: account.id,
-    sourceId,
-    key: key ?? messageId,
-    messageId,
-    steps,
-    mustAcknowledge,
-    rule,
-    ...text,
-  };
+  const name = { userId: account.id, sourceId, key: key ?? messageId };
+  const occurrence = { ...name, ...text, messageId, steps, mustAcknowledge, rule };
   if (resolved) return resolve(last, occurrence, now, actor);
 
   const alert = addOccurrence(last, occurrence, now, asksQuestion(draft));

@@ -49,19 +49,7 @@ export function hasTarget(channels: Channels, account: Account, name: string) {
 
 /** A delivery with nothing to call is settled from the start. */
 function routeTo(routing: Routing, channel: Channel, code?: string | null): NewDelivery {
-  const {
-    account,
-    messageId,
-    sourceId,
-    priority,
-    cause,
-    now,
-    alert,
-    isResolution = false,
-    isNotice,
-    isPastRate,
-    recipient,
-  } = routing;
+  const { account, messageId, sourceId, priority, cause, now, alert, isResolution, isNotice, recipient } = routing;
   const reader = recipient ?? account;
   const { instanceCode, targetId, problem } = findTarget(reader, channel, code);
   const isEscalation = cause === 'escalation';
@@ -94,7 +82,7 @@ function routeTo(routing: Routing, channel: Channel, code?: string | null): NewD
   const isHandled = alert?.isTracked && alert.state !== 'firing';
   const isRepeat = pagedAt ? isHandled || now - pagedAt < REPEAT_SILENCE : false;
   // A script may go on saying that all is well, but only the occurrence that ended the alert is awaited.
-  const isAllClear = isResolution && pagedAt !== undefined && alert?.resolvedAt === alert?.occurredAt;
+  const isAllClear = isResolution === true && pagedAt !== undefined && alert?.resolvedAt === alert?.occurredAt;
   const alertState = isPage ? alert.state : undefined;
   const canRing =
     reader.devices.some(({ enabled }) => enabled) ||
@@ -107,7 +95,7 @@ function routeTo(routing: Routing, channel: Channel, code?: string | null): NewD
     isEscalation,
     isAllClear,
     isRepeat,
-    isPastRate,
+    isPastRate: routing.isPastRate,
     isInboxOnly: routing.isInboxOnly,
     alertState,
     isInMaintenance: isInMaintenance(account, sourceId, now),
@@ -132,17 +120,7 @@ interface Choices {
 }
 
 /** Names that reach the same target, such as `webhook` and `webhook:ops`, make one delivery. */
-export function routeAll(
-  channels: Channels,
-  routing: Routing,
-  names: string[],
-  { instanceCode, except = [] }: Choices = {},
-): NewDelivery[] {
-  const route = routing.account.team && !routing.recipient ? routeForTeam : routeEach;
-  return route(channels, routing, names, instanceCode, except);
-}
-
-function routeEach(channels: Channels, routing: Routing, names: string[], instanceCode?: string, except: Place[] = []) {
+function routeEach(channels: Channels, routing: Routing, names: string[], { instanceCode, except }: Choices) {
   const deliveries: NewDelivery[] = [];
   for (const name of names) {
     const named = splitTargetName(name);
@@ -152,7 +130,7 @@ function routeEach(channels: Channels, routing: Routing, names: string[], instan
     const isSame = (place: Place) => place.channel === channel.type && place.instanceCode === found;
     const same = deliveries.find(isSame);
     if (same) same.followsDefault &&= !code;
-    else if (!except.some(isSame)) deliveries.push(routeTo(routing, channel, code));
+    else if (!except?.some(isSame)) deliveries.push(routeTo(routing, channel, code));
   }
   return deliveries;
 }
@@ -160,22 +138,16 @@ function routeEach(channels: Channels, routing: Routing, names: string[], instan
 export const isPersonal = (channels: Channels, name: string) =>
   channels.get(splitTargetName(name).channel).setup !== 'instances';
 
-/** Instances are the team's own. Any other channel is that of each person whom `to` names. */
-function routeForTeam(
-  channels: Channels,
-  routing: Routing,
-  names: string[],
-  instanceCode?: string,
-  except: Place[] = [],
-) {
-  const { personal = [], own = [] } = Object.groupBy(names, (name) =>
-    isPersonal(channels, name) ? 'personal' : 'own',
-  );
+/** In a team, instances are its own, and any other channel is that of each person whom `to` names. */
+export function routeAll(channels: Channels, routing: Routing, names: string[], choices: Choices = {}) {
+  if (!routing.account.team || routing.recipient) return routeEach(channels, routing, names, choices);
+  const personal = names.filter((name) => isPersonal(channels, name));
+  const own = names.filter((name) => !isPersonal(channels, name));
   const toPeople = recipientsOf(routing.account, routing.now, routing.alert, routing.to).flatMap((recipient) => {
-    const theirs = except.filter(({ recipientId }) => recipientId === recipient.id);
-    return routeEach(channels, { ...routing, recipient }, personal, undefined, theirs);
+    const except = choices.except?.filter(({ recipientId }) => recipientId === recipient.id);
+    return routeEach(channels, { ...routing, recipient }, personal, { except });
   });
-  return [...toPeople, ...routeEach(channels, routing, own, instanceCode, except)];
+  return [...toPeople, ...routeEach(channels, routing, own, choices)];
 }
 
 /** For a delivery that starts again. Gives nothing if its recipient has left the team. */

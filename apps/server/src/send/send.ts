@@ -49,6 +49,7 @@ const PAUSES = [1, 1, 2, 2, 4, 4, 8, 16, 32, ...Array<number>(60).fill(64)];
 const fingerprintOf = (request: SendRequest, files: FileHandle[] = []) =>
   fingerprint(JSON.stringify(request) + files.map(({ name, digest }) => `${digest}${name}`).join('/'));
 
+const userIdOf = ({ owner }: Pending) => owner.userId;
 const alertNamesOf = (sends: Pending[]) =>
   sends.flatMap(({ owner, draft: { key } }) => (key ? { sourceId: owner.tokenId, key } : []));
 
@@ -80,24 +81,13 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
   const commitBatch = (sends: Pending[]) =>
     preparedDb.pipeline(async (tx) => {
       const batch = startBatch(needs, tx, worker);
+      const keyUses = sends.flatMap(({ keyUse }) => keyUse ?? []);
       const [senders, answers] = await Promise.all([
-        lockSenders(
-          accounts,
-          tx,
-          sends.map(({ owner }) => owner.userId),
-          'skip',
-        ),
-        loadAnswers(
-          tx,
-          sends.flatMap(({ keyUse }) => keyUse ?? []),
-          batch.createdAt,
-        ),
+        lockSenders(accounts, tx, sends.map(userIdOf), 'skip'),
+        loadAnswers(tx, keyUses, batch.createdAt),
         batch.loadAlerts(alertNamesOf(sends)),
-        batch.loadSchedule(
-          sends.filter(({ draft }) => draft.sendAt || draft.delaySeconds).map(({ owner }) => owner.userId),
-        ),
+        batch.loadSchedule(sends.filter(({ draft }) => draft.sendAt || draft.delaySeconds).map(userIdOf)),
       ]);
-
       // A team's members were locked only after that, and one of them may have read its alert in between.
       await batch.loadAlerts(alertNamesOf(sends.filter(({ owner }) => senders.get(owner.userId)?.readers)));
 
@@ -132,7 +122,7 @@ export function createSend(needs: BatchNeeds & Pick<Core, 'preparedDb' | 'metric
       }
     });
 
-  const commit = createBatcher<Pending, SendReply | undefined>(commitBatch, ({ owner }) => owner.userId);
+  const commit = createBatcher<Pending, SendReply | undefined>(commitBatch, userIdOf);
 
   /** It waits here rather than in the database, so a locked user holds neither a connection nor their neighbours. */
   async function commitWhenUnlocked(send: Pending) {

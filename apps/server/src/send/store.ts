@@ -8,8 +8,8 @@ import type { Sender } from './senders.ts';
 
 const store = addDeliveriesWith(`
   inbox as (
-    update inboxes i set seq = s.seq, unread = s.unread, send_rates = s.rates
-    from rows($3) as s ("userId" uuid, seq bigint, unread int, rates text)
+    update inboxes i set seq = s.seq, unread = s.unread, send_rates = s.rates::text
+    from rows($3) as s ("userId" uuid, seq bigint, unread int, rates json)
     where user_id = "userId"
   ), message as materialized (
     select "userId" as user_id, * from rows($4) as m (
@@ -29,22 +29,17 @@ const store = addDeliveriesWith(`
     insert into inbox_entries (message_id, user_id, seq) select id, user_id, seq from message
   ), also as materialized (${announcing('message', { type: 'inbox' })})`);
 
+export interface Additions {
+  senders: Set<Sender>;
+  messages: (Plan['message'] & { seq: number })[];
+  deliveries: NewDelivery[];
+}
+
 /** Stores many senders' messages, with their deliveries, in one statement. */
-export function storeMessages(
-  tx: Connection,
-  now: string,
-  senders: Sender[],
-  messages: (Plan['message'] & { seq: number })[],
-  deliveries: NewDelivery[],
-) {
+export function storeMessages(tx: Connection, now: string, { senders, messages, deliveries }: Additions) {
   const time = Date.parse(now);
-  const inboxes = senders.map(({ userId, seq, unread, rates }) => ({
-    userId,
-    seq,
-    unread,
-    rates: JSON.stringify(rates.filter(({ rate }) => isWorthStoring(rate, time))),
-  }));
-  return store(tx, now, deliveries, inboxes, messages);
+  for (const sender of senders) sender.rates = sender.rates.filter(({ rate }) => isWorthStoring(rate, time));
+  return store(tx, now, deliveries, [...senders], messages);
 }
 
 /** The next two statements take lists of these. `storeMessages` moves their inboxes on to `seq`. */

@@ -41,7 +41,7 @@ const FIRST_LINE = /^(?:#{1,6} )?(.{1,400})(?:\n(?![ |:=-]{2,}(?:\n|$))|$)/;
 
 /** Where a body starts to be shown, which is after a first line that only repeats the title. */
 export function startBelow(title: string | undefined, text: string): number {
-  const [line, words] = (title && FIRST_LINE.exec(text)) || [];
+  const [line, words] = (title && text.slice(0, 500).includes(title) && FIRST_LINE.exec(text)) || [];
   // A title cannot be tapped, so a line with an address stays.
   return line && words?.trim() === title && !line.includes('://') ? line.length : 0;
 }

@@ -42,11 +42,12 @@ function wordsOf({ content, contentType, title }: Source, mayBeCut: boolean) {
 }
 
 /** The readable text at the start of a body. It reads further only while markup leaves too little of it. */
-function openingText({ content: whole, contentType, title }: Source, isEnough: (text: string) => boolean): string {
+function openingText(source: Source, isEnough: (text: string) => boolean, tidy = (text: string) => text.trim()) {
+  const { content: whole, contentType, title } = source;
   let content = whole;
   for (let length = EXCERPT_LENGTH; ; length *= 4) {
     const start = { content: graphemePrefix(content, length), contentType, title };
-    const text = wordsOf(start, whole.length >= EXCERPT_LENGTH).trim();
+    const text = tidy(wordsOf(start, whole.length >= EXCERPT_LENGTH));
     if (length >= Math.min(content.length, MAX_SEARCHED_LENGTH) || isEnough(text)) return text;
     if (length === EXCERPT_LENGTH && contentType !== 'text') content = whole.replace(UNREAD, '$2');
   }
@@ -54,7 +55,10 @@ function openingText({ content: whole, contentType, title }: Source, isEnough: (
 
 /** One line of plain text for an inbox row or a notification. */
 export const preview = (source: Source, max = 140) =>
-  clipTo(oneLine(openingText(source, (text) => clipTo(oneLine(text), max + 20) !== oneLine(text))), max);
+  clipTo(
+    openingText(source, (text) => clipTo(text, max + 20) !== text, oneLine),
+    max,
+  );
 
 const firstLine = (text: string) => text.split(/\r?\n/, 1)[0] ?? '';
 

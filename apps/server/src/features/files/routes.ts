@@ -10,7 +10,7 @@ import type { Parts } from '../../parts.ts';
 import { addDownloads } from './download.ts';
 import { addPictureProxy } from './picture-proxy.ts';
 
-type Needs = Pick<Parts, 'db' | 'vault' | 'clock' | 'files' | 'settings' | 'jobs' | 'http'>;
+type Needs = Pick<Parts, 'db' | 'vault' | 'clock' | 'files' | 'settings' | 'jobs' | 'publicHttp'>;
 
 export function addFiles(api: Api, parts: Needs) {
   const { db, clock, jobs } = parts;
