@@ -10,9 +10,9 @@ interface Waiting<Item, Result> {
 
 /** Few enough for one live notice to name all their users. */
 const MAX_SIZE = 128;
-/** Each batch has a cost of its own, so a smaller one does better to wait for those under way, and grow. */
-const WORTH_A_BATCH = 12;
-/** With none under way, a batch still grows for as long as items keep coming, up to this. */
+/** Each batch has a cost of its own, so it starts beside others only with this many for each of them. */
+const WORTH_A_BATCH = 10;
+/** A batch grows for as long as items keep coming, up to this. */
 export const GROWTH = { size: 20, ms: 10 };
 const MAX_UNDERWAY = 3;
 
@@ -29,8 +29,6 @@ export function createBatcher<Item, Result>(
   let underway = 0;
   let isGrowing = false;
   const busyKeys = new Set<unknown>();
-
-  const enough = () => (underway > 0 ? WORTH_A_BATCH : GROWTH.size);
 
   async function settle(batch: Waiting<Item, Result>[]) {
     try {
@@ -49,12 +47,12 @@ export function createBatcher<Item, Result>(
 
   function takeBatch() {
     if (underway === 0) return queue.splice(0, MAX_SIZE);
-    if (!keyOf || underway === MAX_UNDERWAY || queue.length < WORTH_A_BATCH) return [];
+    if (!keyOf || underway === MAX_UNDERWAY || queue.length < underway * WORTH_A_BATCH) return [];
 
     const free: typeof queue = [];
     const rest: typeof queue = [];
     for (const waiting of queue) (free.length < MAX_SIZE && !busyKeys.has(waiting.key) ? free : rest).push(waiting);
-    if (free.length < WORTH_A_BATCH) return [];
+    if (free.length < underway * WORTH_A_BATCH) return [];
     queue = rest;
     return free;
   }
@@ -76,7 +74,7 @@ export function createBatcher<Item, Result>(
     isGrowing = true;
     const end = performance.now() + GROWTH.ms;
     // A request that has arrived takes two turns of the event loop to get here.
-    for (let calmTurns = 0; calmTurns < 2 && queue.length < enough() && performance.now() < end;) {
+    for (let calmTurns = 0; calmTurns < 2 && queue.length < GROWTH.size && performance.now() < end;) {
       const size = queue.length;
       await nextTurn();
       calmTurns = queue.length > size ? 0 : calmTurns + 1;
@@ -88,7 +86,7 @@ export function createBatcher<Item, Result>(
   return (item: Item) =>
     new Promise<Result>((resolve, reject) => {
       queue.push({ item, key: keyOf?.(item), resolve, reject });
-      if (queue.length % enough() === 0) start();
+      if (queue.length % GROWTH.size === 0) start();
       else if (!isGrowing) void startOnceGrown();
     });
 }

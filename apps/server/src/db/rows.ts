@@ -9,9 +9,10 @@ const { BOOL, INT4, INT8, TEXT, TIMESTAMPTZ, UUID } = pg.types.builtins;
 interface Format<Value> {
   type: string;
   oid: number;
-  maxBytes(value: Value): number;
+  /** In bytes. Text has none, and takes up to three for each of its units. */
+  width?: number;
   /** Gives the position after it. */
-  write(bytes: Buffer, value: Value, at: number): number;
+  write(this: void, bytes: Buffer, value: Value, at: number): number;
 }
 
 const hexDigit = (code: number) => (code & 15) + (code >> 6) * 9;
@@ -34,40 +35,34 @@ function writeTime(bytes: Buffer, time: number | string | Date, at: number) {
   return writeBigint(bytes, ((typeof time === 'string' ? Date.parse(time) : +time) - POSTGRES_EPOCH) * 1000, at);
 }
 
-const TEXT_FORMAT: Format<string> = {
-  type: 'text',
-  oid: TEXT,
-  maxBytes: (text) => 3 * text.length,
-  write: (bytes, text, at) => at + bytes.write(text, at),
-};
+const TEXT_FORMAT: Format<string> = { type: 'text', oid: TEXT, write: (bytes, text, at) => at + bytes.write(text, at) };
 
 const FORMATS: Format<unknown>[] = [
-  { type: 'uuid', oid: UUID, maxBytes: () => 16, write: writeUuid },
-  { type: 'boolean', oid: BOOL, maxBytes: () => 1, write: (bytes, flag, at) => bytes.writeInt8(flag ? 1 : 0, at) },
-  { type: 'int', oid: INT4, maxBytes: () => 4, write: (bytes, value: number, at) => bytes.writeInt32BE(value, at) },
-  { type: 'bigint', oid: INT8, maxBytes: () => 8, write: writeBigint },
-  { type: 'timestamptz', oid: TIMESTAMPTZ, maxBytes: () => 8, write: writeTime },
+  { type: 'uuid', oid: UUID, width: 16, write: writeUuid },
+  { type: 'boolean', oid: BOOL, width: 1, write: (bytes, flag, at) => bytes.writeInt8(flag ? 1 : 0, at) },
+  { type: 'int', oid: INT4, width: 4, write: (bytes, value: number, at) => bytes.writeInt32BE(value, at) },
+  { type: 'bigint', oid: INT8, width: 8, write: writeBigint },
+  { type: 'timestamptz', oid: TIMESTAMPTZ, width: 8, write: writeTime },
 ];
 
 /** An array of one dimension: a header, then each value after its length. */
-function encodeArray(values: unknown[], format: Format<unknown>) {
-  const header = [1, 1, format.oid, values.length, 1];
-  let size = 4 * (header.length + values.length);
-  for (const value of values) if (value != null) size += format.maxBytes(value);
+function encodeArray(values: unknown[], { oid, width, write }: Format<unknown>) {
+  let size = 20 + 4 * values.length;
+  for (const value of values) if (value != null) size += width ?? 3 * (value as string).length;
 
   const bytes = Buffer.allocUnsafe(size);
   let at = 0;
-  for (const word of header) at = bytes.writeInt32BE(word, at);
+  for (const word of [1, 1, oid, values.length, 1]) at = bytes.writeInt32BE(word, at);
   for (const value of values) {
-    const end = value == null ? at + 4 : format.write(bytes, value, at + 4);
+    const end = value == null ? at + 4 : write(bytes, value, at + 4);
     bytes.writeInt32BE(value == null ? -1 : end - at - 4, at);
     at = end;
   }
   return at < size ? bytes.subarray(0, at) : bytes;
 }
 
-const listAsText = (items: unknown) =>
-  `{${(items as string[]).map((item) => `"${item.replace(/["\\]/g, '\\$&')}"`).join()}}`;
+const quoted = (item: string) => `"${item.replaceAll('\\', '\\\\').replaceAll('"', '\\"')}"`;
+const listAsText = (items: unknown) => `{${(items as string[]).map(quoted).join()}}`;
 
 type Rows = Record<string, unknown>[];
 
@@ -80,12 +75,9 @@ function columnOf(definition: string) {
   return {
     select: (parameter: number) => `unnest($${parameter}::${format.type}[])::${type} as ${name}`,
     encode(rows: Rows) {
-      const values: unknown[] = [];
-      for (let index = 0; index < rows.length; index++) {
-        const value = rows[index]?.[field];
-        if (value != null) values[index] = asText ? asText(value) : value;
-      }
-      return values.length > 0 ? encodeArray(values, format) : null;
+      if (rows.every((row) => row[field] == null)) return null;
+      const values = rows.map((row) => row[field]);
+      return encodeArray(asText ? values.map((value) => (value == null ? null : asText(value))) : values, format);
     },
   };
 }
