@@ -35,7 +35,17 @@ function writeTime(bytes: Buffer, time: number | string | Date, at: number) {
   return writeBigint(bytes, ((typeof time === 'string' ? Date.parse(time) : +time) - POSTGRES_EPOCH) * 1000, at);
 }
 
-const TEXT_FORMAT: Format<string> = { type: 'text', oid: TEXT, write: (bytes, text, at) => at + bytes.write(text, at) };
+/** Most texts are a word of ASCII, which takes less time to copy than a call into Node does. */
+function writeText(bytes: Buffer, text: string, at: number) {
+  for (let index = 0; index < text.length; index++) {
+    const code = text.charCodeAt(index);
+    if (code > 127 || text.length > 32) return at + bytes.write(text, at);
+    bytes[at + index] = code;
+  }
+  return at + text.length;
+}
+
+const TEXT_FORMAT: Format<string> = { type: 'text', oid: TEXT, write: writeText };
 
 const FORMATS: Format<unknown>[] = [
   { type: 'uuid', oid: UUID, width: 16, write: writeUuid },

@@ -55,27 +55,33 @@ export function readJsonOnly(request: FastifyRequest) {
   return readJson(request, { maxJsonValues: MAX_API_JSON_VALUES });
 }
 
-/** Reads a body as its sender meant it, for routes that take a send token. */
-export async function readBody(request: FastifyRequest, reading: Reading = {}): Promise<Body> {
+/** Reads a body that is not multipart as its sender meant it, for routes that take a send token. */
+export function readSinglePart(request: FastifyRequest, reading: Reading = {}): Body {
   const bytes = bodyBytes(request);
   if (bytes.length === 0) return { kind: 'form', fields: {} };
   if (isJson(request)) return { kind: 'json', value: readJson(request, reading) };
 
-  const decoding = decodingOf(request, reading);
-  switch (request.mediaType) {
-    case 'multipart/form-data':
-      return { kind: 'form', fields: await parseMultipart(bytes, request.headers['content-type'], decoding) };
-    // This is curl's label for whatever it is given.
-    case 'application/x-www-form-urlencoded':
-    case undefined: {
-      const opening = decodeText(bytes.subarray(0, OPENING_BYTES), { ...decoding, isLossy: true });
-      if (/^\s*'?\{/.test(opening)) return { kind: 'json', value: readJson(request, reading) };
-      if (/^[\w.%[\]&-]+=/.test(opening)) return { kind: 'form', fields: readForm(request, reading) };
-      break;
-    }
+  // curl labels whatever it is given as a form.
+  if (!request.mediaType || request.mediaType === 'application/x-www-form-urlencoded') {
+    const opening = decodeText(bytes.subarray(0, OPENING_BYTES), decodingOf(request, { isLossy: true }));
+    if (/^\s*'?\{/.test(opening)) return { kind: 'json', value: readJson(request, reading) };
+    if (/^[\w.%[\]&-]+=/.test(opening)) return { kind: 'form', fields: readForm(request, reading) };
   }
   return { kind: 'text', text: readText(request, reading) };
 }
+
+/** Gives nothing for a body that is not multipart. */
+export async function readMultipart(request: FastifyRequest, reading: Reading = {}): Promise<Body | undefined> {
+  const bytes = bodyBytes(request);
+  if (bytes.length === 0 || request.mediaType !== 'multipart/form-data') return undefined;
+  return {
+    kind: 'form',
+    fields: await parseMultipart(bytes, request.headers['content-type'], decodingOf(request, reading)),
+  };
+}
+
+export const readBody = async (request: FastifyRequest, reading?: Reading) =>
+  (await readMultipart(request, reading)) ?? readSinglePart(request, reading);
 
 export function bearerToken({ headers }: Pick<FastifyRequest, 'headers'>) {
   return headers.authorization?.match(/^bearer\s+(\S+)/i)?.[1];

@@ -5,7 +5,7 @@ import type { ContentType } from '@multipush/contract/message';
 import { sendMessage, SendRequest } from '@multipush/contract/send';
 import { tagLimits } from '@multipush/contract/tags';
 import { ApiError, invalidField } from '../../http/api-error.ts';
-import { bearerToken, readBody, readQuery, readText, type Body } from '../../http/body.ts';
+import { bearerToken, readQuery, readSinglePart, readText, type Body } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
 import { decodeUrlPart, MAX_FIELDS } from '../../http/forms.ts';
 import type { FormNames } from '../../http/split-form.ts';
@@ -202,15 +202,15 @@ export function tokenIn(fields: object) {
 /** A token that can be checked before the body is read. */
 export const tokenOutsideBody = (request: FastifyRequest) => bearerToken(request) ?? tokenIn(readQuery(request));
 
-/** Gathers a send's fields from the query and the body, in the shapes that the contract then checks. */
-export async function readSendFields(request: FastifyRequest, body?: Body) {
+/** Gathers a send's fields from query and body, in the shapes that the contract checks. Pass a multipart `body` in. */
+export function readSendFields(request: FastifyRequest, body?: Body) {
   const fields: Partial<Record<FieldName, unknown>> = {};
   const strays: [name: string, value: unknown][] = [];
   const doubts: string[] = [];
   const reading = { split: (form: string) => splitWithWarnings(form, FORM_NAMES, doubts) };
   const query = readQuery(request, reading);
 
-  for (const part of [query, givenIn(body ?? (await readBody(request, reading)), request, query)]) {
+  for (const part of [query, givenIn(body ?? readSinglePart(request, reading), request, query)]) {
     for (const given in part) {
       const value = part[given];
       const name = nameFor(given);

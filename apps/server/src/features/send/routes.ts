@@ -23,7 +23,7 @@ async function sendFields(
   body?: Body,
   files?: FileHandle[],
 ) {
-  const { fields, strays, doubts } = await readSendFields(request, body);
+  const { fields, strays, doubts } = readSendFields(request, body);
   const token = earlyToken ?? fields.token;
   if (typeof token !== 'string') throw new ApiError('invalid_token');
   if (!earlyToken) await send.ownerOf(token);

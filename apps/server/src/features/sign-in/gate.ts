@@ -3,7 +3,7 @@ import { TEAM_HEADER, type Access, type Route } from '@multipush/contract/route'
 import type { Core } from '../../core.ts';
 import { ApiError } from '../../http/api-error.ts';
 import type { Callers, Gate } from '../../http/api.ts';
-import { bearerToken } from '../../http/body.ts';
+import { bearerToken, readMultipart } from '../../http/body.ts';
 import { readCredential } from '../../http/credential.ts';
 import { receiveBody } from '../../http/receive.ts';
 import { admitKey, bearsKey } from '../api-keys/keys.ts';
@@ -14,7 +14,7 @@ import type { Sessions } from './sessions.ts';
 
 async function tokenInBody(request: FastifyRequest) {
   await receiveBody(request);
-  return (await readSendFields(request)).fields.token;
+  return readSendFields(request, await readMultipart(request)).fields.token;
 }
 
 async function sendTokenOf(request: FastifyRequest, { access }: Route) {
