@@ -1,3 +1,4 @@
+import { runSql, storedHead } from './sqlite.ts';
 import { launch } from './phone.tsx';
 import { readFileSync } from 'node:fs';
 import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -5,20 +6,8 @@ import stored from './released/0.3.0.json';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Node's SQLite stands in for the phone's, and holds what the release left there.
-const mockDatabase = new (process.getBuiltinModule('node:sqlite').DatabaseSync)(':memory:');
-mockDatabase.exec(readFileSync(require.resolve('./released/0.3.0.sql'), 'utf8'));
-const { position, pending } = JSON.parse(mockDatabase.prepare('select json from head').get().json);
-
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => ({
-    execAsync: async (sql) => mockDatabase.exec(sql),
-    runAsync: async (sql, ...params) => mockDatabase.prepare(sql).run(...params.flat()),
-    getAllAsync: async (sql, ...params) => mockDatabase.prepare(sql).all(...params.flat()),
-    getFirstAsync: async (sql, ...params) => mockDatabase.prepare(sql).get(...params.flat()) ?? null,
-    withTransactionAsync: (work) => work(),
-  }),
-}));
+runSql(readFileSync(require.resolve('./released/0.3.0.sql'), 'utf8'));
+const { position, pending } = storedHead();
 
 test('the sign-in and inbox of version 0.3.0 open offline, and its queued writes are sent once', async () => {
   let isOnline = false;

@@ -11,3 +11,7 @@ export const alertTones: Record<ShownState, Tone> = {
   snoozed: 'warning',
   resolved: 'success',
 };
+
+/** A snooze may have ended, and rung, since the last sync. */
+export const isFiringAt = ({ state, snoozedUntil }: AlertStatus, now: number) =>
+  state === 'acknowledged' && snoozedUntil ? Date.parse(snoozedUntil) <= now : state === 'firing';

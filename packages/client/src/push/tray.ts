@@ -1,4 +1,5 @@
 import type { InboxItem } from '@multipush/contract/inbox';
+import { isFiringAt } from '../alerting/alert-state.ts';
 
 /** What a push of ours leaves with its notification. */
 export interface NotificationData {
@@ -11,8 +12,7 @@ const isAfter = (id: unknown, other: unknown) => String(id) > String(other);
 
 function isHandled({ alert, readAt }: InboxItem, now: number) {
   if (!alert?.isTracked || alert.state === 'resolved') return Boolean(readAt);
-  // Its snooze may have ended, and rung, since the last sync.
-  return alert.state === 'acknowledged' && (!alert.snoozedUntil || Date.parse(alert.snoozedUntil) > now);
+  return !isFiringAt(alert, now);
 }
 
 /** Of the notifications in a tray, those whose message or alert is handled, or has left the inbox since `earlier`. */
@@ -30,3 +30,9 @@ export function staleAmong<Shown extends NotificationData>(
     return row ? isHandled(row, now) : rows.earlier.some(covers);
   });
 }
+
+/** Leaves those that `earlier` already called handled: a page reuses its message's id, so they may have rung since. */
+export const newlyStaleAmong: typeof staleAmong = (tray, rows, now) => {
+  const already = staleAmong(tray, { earlier: [], current: rows.earlier }, now);
+  return staleAmong(tray, rows, now).filter((shown) => !already.includes(shown));
+};
