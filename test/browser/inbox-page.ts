@@ -15,3 +15,9 @@ const titles = (page: Page) =>
   );
 
 export const expectTitles = (page: Page, expected: string[]) => expect.poll(() => titles(page)).toEqual(expected);
+
+/** Tells the page of a tap on a notification, as its service worker does. */
+export const passOnTap = (page: Page, tappedMessageId: string) =>
+  page.evaluate(
+    `navigator.serviceWorker.dispatchEvent(new MessageEvent('message', ${JSON.stringify({ data: { tappedMessageId } })}))`,
+  );

@@ -11,7 +11,16 @@ export function createFeedModel() {
   let oldestCursor = 0;
 
   const live = () => entries.filter((entry) => !entry.isDeleted).toReversed();
-  const itemOf = ({ id, seq, title, readAt }) => ({ id, seq, title, readAt, count: 1, topicId: null, tokenId: null });
+  const itemOf = ({ id, seq, title, readAt, alert }) => ({
+    id,
+    seq,
+    title,
+    readAt,
+    alert,
+    count: 1,
+    topicId: null,
+    tokenId: null,
+  });
   const bodyOf = (entry) => ({ ...itemOf(entry), content: `Body of ${entry.title}` });
   const change = (entry, values) => Object.assign(entry, values, { changed: ++counter });
   const read = (entry, readAt) => (!entry.readAt || readAt < entry.readAt) && change(entry, { readAt });
@@ -20,6 +29,11 @@ export function createFeedModel() {
     const entry = live().find((candidate) => candidate.id === id);
     if (!entry) throw new ApiError({ code: 'message_not_found', message: '' });
     return entry;
+  }
+
+  function open(entry, readAt) {
+    read(entry, readAt);
+    if (entry.alert?.state === 'firing') change(entry, { alert: { ...entry.alert, state: 'acknowledged' } });
   }
 
   function list({ after, before, limit }) {
@@ -50,7 +64,7 @@ export function createFeedModel() {
           .map(bodyOf),
       }),
     ],
-    [routes.markRead, ({ params, body }) => read(find(params.id), body.readAt)],
+    [routes.markRead, ({ params, body }) => open(find(params.id), body.readAt)],
     [routes.markAllRead, ({ body }) => live().map((entry) => entry.seq <= body.upToSeq && read(entry, body.readAt))],
     [routes.deleteMessage, ({ params }) => change(find(params.id), { isDeleted: true })],
   ]);
@@ -63,6 +77,7 @@ export function createFeedModel() {
       return entries.at(-1).id;
     },
     read: (id) => read(find(id), new Date().toISOString()),
+    setAlert: (id, alert) => change(find(id), { alert: { isTracked: true, ...alert } }),
     remove: (id) => change(find(id), { isDeleted: true }),
     expireCursors: () => (oldestCursor = counter),
   };

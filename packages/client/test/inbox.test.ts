@@ -163,6 +163,26 @@ test('a write that the server keeps failing stays queued, and new messages still
   expect(phone.state().pending).toHaveLength(1);
 });
 
+test.for([
+  ['acknowledges it if it fires again', up, null, 'acknowledged'],
+  ['acknowledges it offline once its snooze is over', down, '2020-01-01T00:00:00Z', 'acknowledged'],
+  ['offline during its snooze leaves it to ring afterwards', down, '2999-01-01T00:00:00Z', 'firing'],
+] as const)('opening an alert that was last seen acknowledged %s', async ([, link, snoozedUntil, state]) => {
+  const server = createFeedModel();
+  const id = server.arrive();
+  server.read(id);
+  server.setAlert(id, { state: 'acknowledged', snoozedUntil });
+  const phone = startDevice(server);
+  await phone.settle();
+
+  server.setAlert(id, { state: 'firing' });
+  phone.link = link;
+  await phone.markRead(id);
+  phone.link = up;
+  await phone.settle();
+  expect(server.items()[0].alert.state).toBe(state);
+});
+
 test("one account never sees another's cache or replays its queue", async () => {
   const { server, ids } = serverWith(1);
   const first = startDevice(server, { link: (answer, route) => (route === listMessages ? answer() : down()) });

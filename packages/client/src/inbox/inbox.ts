@@ -1,6 +1,7 @@
 import { getMessage, type InboxFilter, type InboxItem, listMessages } from '@multipush/contract/inbox';
 import { limits } from '@multipush/contract/limits';
 import { createStore } from 'zustand/vanilla';
+import { isFiringAt } from '../alerting/alert-state.ts';
 import { hasCode } from '../api/api-error.ts';
 import type { Api } from '../api/api.ts';
 import { coalesce } from '../live/coalesce.ts';
@@ -42,6 +43,12 @@ interface Options {
   cache: InboxCache;
   outbox?: Outbox;
   userId: string;
+}
+
+/** Opening acknowledges an alert, even one whose message was read before. */
+function needsRead(row: InboxItem | undefined) {
+  if (!row?.readAt) return true;
+  return row.alert?.isTracked && !row.alert.mustAcknowledge && isFiringAt(row.alert, Date.now());
 }
 
 /** Keeps a copy of the inbox in step with the server's change feed, and queues what the reader does to it. */
@@ -199,6 +206,7 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
   }
 
   const now = () => new Date().toISOString();
+  const rowOf = (id: string) => store.getState().items?.find((item) => item.id === id);
 
   return {
     store,
@@ -207,10 +215,10 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
       (await loaded.then(() => cache.readBody(id)).catch(ignore)) ??
       api.call(getMessage, { params: { id } }, { signal }),
     async markRead(id: string) {
-      const row = store.getState().items?.find((item) => item.id === id);
-      // Opening acknowledges an alert, which marking all read has not done.
-      const acknowledges = row?.alert?.isTracked && row.alert.state === 'firing' && !row.alert.mustAcknowledge;
-      if (!row?.readAt || acknowledges) await enqueue({ type: 'read', id, readAt: now() });
+      const row = rowOf(id);
+      // It may be firing again. Queueing a read just in case could acknowledge a later firing that nobody saw.
+      if (!needsRead(row) && row?.alert?.state === 'acknowledged') await sync();
+      if (needsRead(rowOf(id))) await enqueue({ type: 'read', id, readAt: now() });
     },
     /** Whatever arrived after `newest` stays unread, however long this waits in the queue. */
     markAllRead: (newest: InboxItem) =>

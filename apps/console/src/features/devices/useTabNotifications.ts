@@ -7,8 +7,8 @@ import type { InboxItem } from '@multipush/contract/inbox';
 import { isLouder } from '@multipush/contract/message';
 import { hasMuted, isInQuietHours, type Reader } from '@multipush/contract/silence';
 import { useEffect, useEffectEvent } from 'react';
-import { useNavigate } from 'react-router';
 import { useIsPaged } from '../teams/useIsPaged.ts';
+import { useOpenNotified } from './useOpenNotified.ts';
 import { useRingsAfterFailure } from './useRingsAfterFailure.ts';
 
 const isMuted = ({ topicId, tokenId, tags }: InboxItem, alerting: Reader) =>
@@ -31,7 +31,7 @@ function hasPagedDevices({ alert }: InboxItem, { alert: before }: InboxItem) {
 
 /** Notifies from the live connection, for a browser that has no push service, such as Chrome in mainland China. */
 export function useTabNotifications(enabled: boolean) {
-  const navigate = useNavigate();
+  const openNotified = useOpenNotified();
   const inbox = useInbox();
   const { store } = inbox;
   const alerting = useRouteQuery('alerting', getAlerting, {}, { enabled }).data;
@@ -55,7 +55,7 @@ export function useTabNotifications(enabled: boolean) {
     shown.addEventListener('click', () => {
       shown.close();
       window.focus();
-      void navigate(`/inbox/${item.id}`);
+      openNotified(item.id);
     });
   }
 
