@@ -1,6 +1,7 @@
 import { rings, subscribeTo } from './alerting-page.ts';
 import { button, dialogButton, expect, expectAccessible, test } from './fixture.ts';
-import { body, row, rows, unreadDots } from './inbox-page.ts';
+import { body, passOnTap, row, rows, unreadDots } from './inbox-page.ts';
+import { guardTypedReply } from './question-flow.ts';
 import { openSend, shown } from './sending-page.ts';
 
 const firing = { title: 'Firing: disk', key: 'disk' };
@@ -52,6 +53,27 @@ test('an open message tells of a newer occurrence, which stays unread until it i
   await button(page, 'Show').click();
   await expect(page.getByRole('heading', { name: 'Resolved: disk' })).toBeVisible();
   await expect.poll(unread).toBe(0);
+});
+
+test('a typed reply outlasts a tapped notification, and nothing else discards it unasked', async ({
+  page,
+  openApp,
+}) => {
+  const ops = await openApp();
+  const reply = page.getByRole('textbox', { name: 'Reply' });
+  const other = await ops.send({ title: 'Backup done' });
+  const asked = await ops.send({ ...firing, allowReply: true });
+  await row(page, 'Firing: disk').click();
+  await reply.fill('On my way');
+
+  for (const tapped of [asked, other]) await passOnTap(page, tapped.id);
+  await expect(page.getByRole('heading', { name: 'Backup done' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(reply).toHaveValue('On my way');
+
+  await guardTypedReply(page, ops);
+  await button(page, 'Back').click();
+  await expect(row(page, 'Backup done')).toBeVisible();
 });
 
 test('opening a message on one device cancels its escalation, as another sees', async ({

@@ -100,3 +100,27 @@ export async function scheduleAndCancel(page: Page, world: World, user: Person, 
   await expect(page.getByText('Nothing is scheduled')).toBeVisible();
   expect((await user.inbox()).items).toMatchObject([{ title: 'Lunch?', question: { answer: null } }]);
 }
+
+/** From an open question with the key `disk`, whose reply holds "On my way". */
+export async function guardTypedReply(page: Page, user: Person) {
+  const replies = page.getByRole('textbox', { name: 'Reply' });
+  const occurrence = page.getByRole('button', { name: 'Still firing: disk' });
+  await user.send({ title: 'Still firing: disk', key: 'disk', allowReply: true });
+  await occurrence.click();
+  await expect(replies).toHaveCount(2);
+  await button(page, 'Show').click();
+  await dialogButton(page, 'Keep editing').click();
+  await expect(replies.first()).toHaveValue('On my way');
+
+  await replies.last().fill('Nearly there');
+  await occurrence.click();
+  await dialogButton(page, 'Keep editing').click();
+  await expect(replies.last()).toHaveValue('Nearly there');
+  await occurrence.click();
+  await dialogButton(page, 'Discard').click();
+  await expect(replies).toHaveCount(1);
+
+  await button(page, 'Show').click();
+  await dialogButton(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: 'Still firing: disk' })).toBeVisible();
+}

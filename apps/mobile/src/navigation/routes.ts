@@ -43,3 +43,10 @@ export interface Tab {
 }
 
 export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<RootParams>>();
+
+/** Any other message needs a `push`, since `navigate` would reuse this screen and lose a reply that is typed there. */
+export const showsMessage = (route: { name: string; params?: object } | undefined, messageId: string) =>
+  route?.name === 'MessageDetail' &&
+  route.params &&
+  'messageId' in route.params &&
+  route.params.messageId === messageId;

@@ -11,6 +11,7 @@ import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useExplanation } from '../i18n/reasons.ts';
 import { useTimeText } from '../i18n/time.ts';
 import { useInbox } from '../inbox/context.ts';
+import { useGuardedReply } from './reply-guard.ts';
 import { useQuestionState } from './use-question-state.ts';
 import { useQuestionWords } from './words.ts';
 
@@ -44,6 +45,8 @@ export function useQuestion({ messageId, question, actions }: Asked) {
     onSettled: () => void inbox.sync(),
   });
   const isOffline = !useOnline();
+  const hasUnsentText = state === 'open' && form.formState.isDirty;
+  useGuardedReply(hasUnsentText);
 
   function choice(label: string, action?: string) {
     const isBusy = answering.isPending && answering.variables.body?.action === action;
@@ -70,7 +73,7 @@ export function useQuestion({ messageId, question, actions }: Asked) {
     choices: allowReply ? [...buttons, choice(t('sendReply'))] : buttons,
     /** It outlasts the buttons, to say why an answer that came second was not taken. */
     error: form.formState.errors.root?.message,
-    hasUnsentText: state === 'open' && form.formState.isDirty,
+    hasUnsentText,
     isOffline,
   };
 }

@@ -2,6 +2,7 @@ import { Accordion, Group, Stack, Text, Title } from '@mantine/core';
 import { useOccurrences } from '@multipush/client/alerting/use-occurrences';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useRouteQuery } from '@multipush/client/api/queries';
+import { ReplyGuardContext, useReplyGuard } from '@multipush/client/questions/reply-guard';
 import { useStoryTime } from '@multipush/client/sending/use-timeline';
 import { getMessage, type KeptMessage } from '@multipush/contract/inbox';
 import { Layers } from 'lucide-react';
@@ -30,7 +31,9 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
   const query = useOccurrences(message);
   const navigate = useNavigate();
   const { search } = useLocation();
-  const [openId, open] = useState<string | null>(null);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const { onUnsentChange, mayClose } = useReplyGuard();
+  const open = async (id: string | null) => (await mayClose()) && setOpenId(id);
   const newest = query.data?.[0] ?? message;
   const showNewest = { label: t('showNewest'), onPress: () => navigate(`/inbox/${newest.id}${search}`) };
 
@@ -67,7 +70,9 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
                       </Group>
                     </Accordion.Control>
                     <Accordion.Panel>
-                      {id === openId && <Occurrence id={id} hasButtons={id !== message.id} />}
+                      <ReplyGuardContext value={onUnsentChange}>
+                        {id === openId && <Occurrence id={id} hasButtons={id !== message.id} />}
+                      </ReplyGuardContext>
                     </Accordion.Panel>
                   </Accordion.Item>
                 ))}

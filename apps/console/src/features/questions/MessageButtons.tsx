@@ -61,15 +61,21 @@ function CallButton(props: RequestButton) {
   );
 }
 
+/** The router heeds only its latest blocker, so an opened occurrence's empty reply must not have one. */
+function DiscardGuard() {
+  useDiscardGuard({ isDirty: true, isSubmitting: false });
+  return null;
+}
+
 function QuestionCard(asked: Asked) {
   const t = useQuestionWords();
   const { state, tone, heading, time, control, replyHint, choices, error, isOffline, hasUnsentText } =
     useQuestion(asked);
   const { answer, allowReply } = asked.question;
   const lastVariant = choices.length > 1 ? 'subtle' : 'filled';
-  useDiscardGuard({ isDirty: hasUnsentText, isSubmitting: false });
   return (
     <Paper component="section" aria-label={t('question')} withBorder p="md">
+      {hasUnsentText && <DiscardGuard />}
       <Stack gap="md">
         <Group gap="md" wrap="nowrap">
           <IconTile icon={questionIcons[state]} tone={tone} />

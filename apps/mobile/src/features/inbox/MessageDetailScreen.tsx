@@ -36,7 +36,6 @@ export function MessageDetailScreen({ route }: ScreenProps<'MessageDetail'>) {
   const url = query.data?.url;
   return (
     <Screen
-      key={route.params.messageId}
       title={t('message')}
       background="surface"
       actions={query.data && <MessageActions message={query.data} />}

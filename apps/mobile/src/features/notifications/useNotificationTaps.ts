@@ -4,8 +4,9 @@ import { useOutcome } from '@multipush/client/forms/actions';
 import { useInbox } from '@multipush/client/inbox/context';
 import { acknowledgeAlert } from '@multipush/contract/alerts';
 import { Id } from '@multipush/contract/text';
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { showsMessage } from '../../navigation/routes.ts';
 import { usePlatform } from '../../platform/platform.ts';
 
 /** A tap opens the message and marks it read, even if its body cannot be loaded just then. */
@@ -28,7 +29,8 @@ export function useNotificationTaps(navigation: NavigationContainerRef<ReactNavi
       const messageId = Id.safeParse(tapped).data;
       if (!messageId) return;
       void inbox.markRead(messageId);
-      navigation.navigate('MessageDetail', { messageId });
+      if (showsMessage(navigation.getCurrentRoute(), messageId)) return;
+      navigation.dispatch(StackActions.push('MessageDetail', { messageId }));
     });
   }, [navigation, notifications, inbox]);
 }

@@ -1,6 +1,7 @@
 import { priorityTones } from '@multipush/client/inbox/priority';
 import { useShownMessage } from '@multipush/client/inbox/use-message';
 import { useInboxWords } from '@multipush/client/inbox/words';
+import { ReplyGuardContext, useReplyGuard } from '@multipush/client/questions/reply-guard';
 import { space } from '@multipush/client/theme';
 import { type InboxItem, mayBeAStrangers, type Message } from '@multipush/contract/inbox';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -36,12 +37,13 @@ export function Occurrence({ item: { id, title, preview, priority, count, isStar
   const t = useInboxWords();
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
+  const { onUnsentChange, mayClose } = useReplyGuard();
   return (
     <>
       <Pressable
         role="button"
         aria-expanded={isOpen}
-        onPress={() => setOpen(!isOpen)}
+        onPress={async () => (await mayClose()) && setOpen(!isOpen)}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
         <Stack grow>
@@ -61,7 +63,7 @@ export function Occurrence({ item: { id, title, preview, priority, count, isStar
         </Stack>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} size={16} />
       </Pressable>
-      {isOpen && <Contents messageId={id} kept={kept} />}
+      <ReplyGuardContext value={onUnsentChange}>{isOpen && <Contents messageId={id} kept={kept} />}</ReplyGuardContext>
     </>
   );
 }

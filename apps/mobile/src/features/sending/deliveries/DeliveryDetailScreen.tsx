@@ -10,7 +10,7 @@ import type { SendStory } from '@multipush/contract/deliveries';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Rss from 'lucide-react-native/icons/rss';
-import type { ScreenProps } from '../../../navigation/routes.ts';
+import { type ScreenProps, showsMessage } from '../../../navigation/routes.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Banner } from '../../../ui/Banner.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
@@ -39,13 +39,14 @@ export function DeliveryDetailScreen({ route, navigation }: ScreenProps<'Deliver
     );
   }
 
+  function showMessage() {
+    if (showsMessage(navigation.getState().routes.at(-2), messageId)) navigation.goBack();
+    else navigation.push('MessageDetail', { messageId });
+  }
+
   // A broadcast is in its subscribers' inboxes, not in its sender's.
   const openMessage = Boolean(query.data?.items.length) && (
-    <IconButton
-      icon={MailOpen}
-      label={t('openMessage')}
-      onPress={() => navigation.navigate('MessageDetail', { messageId }, { pop: true })}
-    />
+    <IconButton icon={MailOpen} label={t('openMessage')} onPress={showMessage} />
   );
   return (
     <Screen title={t('title')} actions={openMessage} onRefresh={query.refetch}>
