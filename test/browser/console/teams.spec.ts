@@ -56,3 +56,19 @@ test('an invite link asks before joining, and a tab then notifies only when its 
   await world.advance({ minutes: 1 });
   await expect.poll(() => notified).toEqual(['His own', 'Down']);
 });
+
+test('a link from a personal page leaves the chosen team', async ({ page, world, openConsole }) => {
+  const as = await world.signIn();
+  await formTeam(world, [as]);
+  await openConsole('/tokens', { as });
+  for (const [from, name] of [
+    ['Inbox', 'Token & Docs'],
+    ['Alerts', 'Rules'],
+  ]) {
+    await field(page, 'Showing').selectOption('Platform');
+    await expect(field(page, 'Showing')).not.toHaveValue('');
+    await railLink(page, from).click();
+    await page.getByRole('main').getByRole('link', { name }).click();
+    await expect(field(page, 'Showing')).toHaveValue('');
+  }
+});

@@ -35,7 +35,7 @@ export function Row({ leading, title, subtitle, trailing, children, to, isCurren
       </>
     ),
   };
-  if (to) return <Link to={to} {...row} />;
+  if (to) return <Link to={to} onClick={onClick} {...row} />;
   return onClick ? <UnstyledButton onClick={onClick} {...row} /> : <div {...row} />;
 }
 

@@ -27,24 +27,26 @@ const hasBeenRepeated = ({ id, tokenId, seq, count }: InboxItem, rows: InboxItem
 /** How many messages go with a row. One that an earlier version cached has no `starredBefore`. */
 export const deletedWith = ({ count, starredBefore }: InboxItem) => count - (starredBefore ?? 0);
 
+/** Only the reader's own send takes its deliveries with it. A topic's and a team's stay in their sender's log. */
+export const leavesSendLog = ({ topicId, team }: InboxItem) => !topicId && !team;
+
 /** Asks first, naming all that goes with the message, and then says what went. */
 export function useDeleteMessage(item: InboxItem, onDeleted?: () => void) {
   const t = useInboxWords();
   const common = useCommonWords();
   const inbox = useInbox();
-  const { id, topicId, team } = item;
   const count = deletedWith(item);
 
   return async () => {
     const hint = t(count > 1 ? 'deleteFoldHint' : 'deleteHint');
     const scope = count < item.count ? t('starredStay', { hint, count: item.count - count }) : hint;
-    const message = topicId || team ? scope : t('deleteSendHint', { scope });
+    const message = leavesSendLog(item) ? t('deleteSendHint', { scope }) : scope;
     const question = { title: t(count > 1 ? 'deleteFoldTitle' : 'deleteTitle', { count }), message };
     if (!(await confirm({ ...question, confirmLabel: common('delete'), destructive: true }))) return;
 
     const isRepeated = hasBeenRepeated(item, inbox.store.getState().items);
     onDeleted?.();
-    await inbox.remove(id);
+    await inbox.remove(item.id);
     const done = t(count > 1 ? 'deletedFold' : 'deleted', { count });
     toast(isRepeated ? t('deletedButRepeated', { done }) : done);
   };

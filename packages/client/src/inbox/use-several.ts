@@ -5,7 +5,7 @@ import { toast } from '../forms/toast.ts';
 import { useCommonWords } from '../i18n/common.ts';
 import { useInbox } from './context.ts';
 import { useFindingWords } from './finding-words.ts';
-import { deletedWith } from './use-actions.ts';
+import { deletedWith, leavesSendLog } from './use-actions.ts';
 import { useInboxWords } from './words.ts';
 
 export type Several = ReturnType<typeof useSeveral>;
@@ -56,7 +56,7 @@ export function useSeveral(rows: InboxItem[] = []) {
     const starred = selected.filter(({ isStarred }) => isStarred).length;
     const going = t(count > ids.length ? 'deleteFoldsHint' : 'deleteHint', { count });
     const scope = staying > 0 ? inboxWords('starredStay', { hint: going, count: staying }) : going;
-    const hint = selected.every(({ topicId }) => topicId) ? scope : inboxWords('deleteSendHint', { scope });
+    const hint = selected.some(leavesSendLog) ? inboxWords('deleteSendHint', { scope }) : scope;
     const message = starred > 0 ? t('someStarred', { count: starred, hint }) : hint;
     const question = { title: t('deleteTitle', { count }), message, confirmLabel: common('delete'), destructive: true };
     if (count === 0 || !(await confirm(question))) return false;

@@ -1,6 +1,7 @@
 import { useAlertSettings } from '@multipush/client/alerting/use-mutes';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useRuleWords } from '@multipush/client/rules/words';
+import { chooseTeam } from '@multipush/client/teams/acting';
 import { ChevronRight, Split } from 'lucide-react';
 import { Banner } from '../../ui/Banner.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
@@ -24,6 +25,7 @@ export function AlertsPage() {
             <Section flush>
               <Row
                 to="/rules"
+                onClick={() => chooseTeam()}
                 leading={<IconTile icon={Split} />}
                 title={ruleText('title')}
                 subtitle={ruleText('about')}

@@ -24,13 +24,13 @@ export default function Attachments({ message }: { message: Partial<Message> }) 
     <Stack role="group" aria-label={useFileWords()('files')} gap="sm">
       {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       {files.map((file) => (
-        <FileCard key={file.id} file={file} pictures={pictures} />
+        <FileCard key={file.id} file={file} pictures={pictures} teamId={message.team?.id} />
       ))}
     </Stack>
   );
 }
 
-function FileCard({ file, pictures }: { file: Attachment; pictures: Pictures }) {
+function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pictures; teamId?: string }) {
   const t = useFileWords();
   const { look, tone, detail, pictureUrl, onPictureError } = useFileLook(file, pictures);
   const [isViewed, setViewed] = useState(false);
@@ -42,7 +42,7 @@ function FileCard({ file, pictures }: { file: Attachment; pictures: Pictures }) 
     if (file.state === 'stored') return { trailing: <Download size={16} />, onClick: () => download(url, name) };
     if (file.state === 'linked') return { trailing: <ExternalLink size={16} />, onClick: () => openLink(url) };
     const freeRoom = (
-      <Button component={Link} to="/account" variant="light">
+      <Button component={Link} to={teamId ? `/teams/${teamId}` : '/account'} variant="light">
         {t('freeRoom')}
       </Button>
     );

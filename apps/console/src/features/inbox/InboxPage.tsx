@@ -7,6 +7,7 @@ import { useMarkAllRead } from '@multipush/client/inbox/use-actions';
 import { useInboxList } from '@multipush/client/inbox/use-inbox-list';
 import { useSeveral } from '@multipush/client/inbox/use-several';
 import { useInboxWords } from '@multipush/client/inbox/words';
+import { chooseTeam } from '@multipush/client/teams/acting';
 import { InboxFilter } from '@multipush/contract/inbox';
 import { CheckCheck, CloudOff, Inbox, MailOpen, Rss, SearchX, SquareCheck, Star } from 'lucide-react';
 import { Link } from 'react-router';
@@ -83,7 +84,7 @@ export function InboxPage() {
 
   const { whyEmpty, error, hasMore, isLoadingMore, loadMore } = list;
   const firstStep = whyEmpty === 'empty' && (
-    <Button component={Link} to="/tokens" variant="light">
+    <Button component={Link} to="/tokens" onClick={() => chooseTeam()} variant="light">
       {t('tokenAndDocs')}
     </Button>
   );

@@ -1,6 +1,7 @@
 import { useAttachments, useFileLook } from '@multipush/client/files/use-attachments';
 import type { Pictures } from '@multipush/client/files/use-pictures';
 import { useFileWords } from '@multipush/client/files/words';
+import { chooseTeam } from '@multipush/client/teams/acting';
 import { radius, space } from '@multipush/client/theme';
 import type { Attachment } from '@multipush/contract/attachments';
 import type { Message } from '@multipush/contract/inbox';
@@ -29,13 +30,13 @@ export function Attachments({ message }: { message: Partial<Message> }) {
     <Stack role="group" aria-label={t('files')} gap="sm">
       {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       {files.map((file) => (
-        <FileCard key={file.id} file={file} pictures={pictures} />
+        <FileCard key={file.id} file={file} pictures={pictures} teamId={message.team?.id} />
       ))}
     </Stack>
   );
 }
 
-function FileCard({ file, pictures }: { file: Attachment; pictures: Pictures }) {
+function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pictures; teamId?: string }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openLink = useOpenLink();
@@ -48,7 +49,9 @@ function FileCard({ file, pictures }: { file: Attachment; pictures: Pictures }) 
   function open() {
     if (isDownload) return Linking.openURL(url);
     if (look === 'text') return setViewed(true);
-    return look === 'no_room' ? navigation.navigate('Files') : openLink(url);
+    if (look !== 'no_room') return openLink(url);
+    chooseTeam(teamId);
+    return navigation.navigate('Files');
   }
 
   return (

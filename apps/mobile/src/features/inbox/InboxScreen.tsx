@@ -5,6 +5,7 @@ import { useMarkAllRead } from '@multipush/client/inbox/use-actions';
 import { type InboxList, useInboxList } from '@multipush/client/inbox/use-inbox-list';
 import { useSeveral } from '@multipush/client/inbox/use-several';
 import { useInboxWords } from '@multipush/client/inbox/words';
+import { chooseTeam } from '@multipush/client/teams/acting';
 import { space } from '@multipush/client/theme';
 import type { InboxFilter } from '@multipush/contract/inbox';
 import CheckCheck from 'lucide-react-native/icons/check-check';
@@ -111,7 +112,13 @@ const emptyLooks = {
 function useEmptyState({ whyEmpty }: InboxList): EmptyStateProps {
   const t = useInboxWords();
   const navigation = useAppNavigation();
-  const firstStep = { label: t('tokenAndDocs'), onPress: () => navigation.navigate('Tokens') };
+
+  function openOwnTokens() {
+    chooseTeam();
+    navigation.navigate('Tokens');
+  }
+
+  const firstStep = { label: t('tokenAndDocs'), onPress: openOwnTokens };
   const action = whyEmpty === 'empty' ? firstStep : undefined;
   return { ...emptyLooks[whyEmpty], title: t(whyEmpty), hint: t(`${whyEmpty}Hint`), action };
 }

@@ -19,15 +19,17 @@ import { useCopy } from '../../ui/useCopy.ts';
 import { MuteButton } from '../alerting/silence/MuteButton.tsx';
 import { MuteSheet } from '../alerting/silence/MuteSheet.tsx';
 import { useDeleteItem } from './useDeleteItem.ts';
+import { useOpenDeliveries } from './useOpenDeliveries.ts';
 
 export function MessageActions({ message }: { message: Message }) {
-  const { id: messageId, topicId, title } = message;
+  const { topicId, title } = message;
   // An earlier version cached messages without them.
   const tags = message.tags ?? [];
   const t = useInboxWords();
   const common = useCommonWords();
   const alerting = useAlertingWords();
   const navigation = useAppNavigation();
+  const openDeliveries = useOpenDeliveries();
   const copy = useCopy();
   const remove = useDeleteItem(message, () => navigation.goBack());
   const { mutable, reportable, viewableTopicId } = useSourceActions(message);
@@ -44,7 +46,7 @@ export function MessageActions({ message }: { message: Message }) {
         icon: Rss,
         onPress: () => navigation.navigate('TopicDetail', { topicId: viewableTopicId }),
       }
-    : { title: t('deliveries'), icon: Send, onPress: () => navigation.navigate('DeliveryDetail', { messageId }) };
+    : { title: t('deliveries'), icon: Send, onPress: () => openDeliveries(message) };
 
   return (
     <>

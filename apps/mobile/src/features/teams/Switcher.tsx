@@ -5,6 +5,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ComponentType } from 'react';
 import { Chip } from '../../ui/Chip.tsx';
 import { ChipRow } from '../../ui/ChipRow.tsx';
+import { Awaiting } from '../../ui/QueryState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
 
 /** Draws nothing for someone with no team. */
 export function Switcher() {
@@ -28,16 +30,25 @@ export function Switcher() {
 }
 
 /** Makes a screen show the things of whichever the switcher has chosen. */
-export const inChosenTeam = <Props extends object>(Screen: ComponentType<Props>) =>
+export const inChosenTeam = <Props extends object>(Inner: ComponentType<Props>) =>
   function InChosenTeam(props: Props) {
+    const t = useActingWords();
+    const { query, isUnknown, team } = useSwitcher();
+    if (isUnknown) {
+      return (
+        <Screen title={t('teams')}>
+          <Awaiting query={query} />
+        </Screen>
+      );
+    }
     return (
-      <ActingFor team={useSwitcher().team}>
-        <Screen {...props} />
+      <ActingFor team={team}>
+        <Inner {...props} />
       </ActingFor>
     );
   };
 
 export const allInChosenTeam = (screens: object) =>
   Object.fromEntries(
-    Object.entries(screens).map(([name, Screen]: [string, ComponentType]) => [name, inChosenTeam(Screen)]),
+    Object.entries(screens).map(([name, Inner]: [string, ComponentType]) => [name, inChosenTeam(Inner)]),
   );

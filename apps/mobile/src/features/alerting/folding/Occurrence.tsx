@@ -10,7 +10,6 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { Pressable } from 'react-native';
-import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
@@ -23,6 +22,7 @@ import { Attachments } from '../../files/Attachments.tsx';
 import { MessageBody } from '../../inbox/MessageBody.tsx';
 import { MessageParams } from '../../inbox/MessageParams.tsx';
 import { StarMark } from '../../inbox/Star.tsx';
+import { useOpenDeliveries } from '../../inbox/useOpenDeliveries.ts';
 import { MessageButtons } from '../../questions/MessageButtons.tsx';
 
 interface Props {
@@ -71,13 +71,13 @@ export function Occurrence({ item: { id, title, preview, priority, count, isStar
 function Contents({ messageId, kept }: { messageId: string; kept?: Message }) {
   const t = useInboxWords();
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const openDeliveries = useOpenDeliveries();
   const openLink = useOpenLink();
   const query = useShownMessage(messageId, kept);
   return (
     <Stack gap="md" style={styles.contents}>
       <QueryState query={query}>
-        {({ content, contentType, attachments, params, url }) => (
+        {({ content, contentType, attachments, params, url, team }) => (
           <>
             {content.trim() !== '' && (
               <MessageBody
@@ -86,16 +86,12 @@ function Contents({ messageId, kept }: { messageId: string; kept?: Message }) {
                 isOwn={!mayBeAStrangers({ contentType, params })}
               />
             )}
-            <Attachments message={{ id: messageId, attachments }} />
+            <Attachments message={{ id: messageId, attachments, team }} />
             <MessageParams params={params} />
             {query.data && <MessageButtons message={query.data} />}
             <Stack row wrap gap="sm">
               {url && <Chip icon={ExternalLink} label={t('openLink')} onPress={() => void openLink(url)} />}
-              <Chip
-                icon={Send}
-                label={t('deliveries')}
-                onPress={() => navigation.navigate('DeliveryDetail', { messageId })}
-              />
+              <Chip icon={Send} label={t('deliveries')} onPress={() => openDeliveries({ id: messageId, team })} />
             </Stack>
           </>
         )}
