@@ -1,4 +1,4 @@
-const hostOf = (url: string) => (URL.canParse(url) ? new URL(url).hostname.replace(/\.$/, '') : '');
+export const hostOf = (url: string) => (URL.canParse(url) ? new URL(url).hostname.replace(/\.$/, '') : '');
 
 export const isTrusted = (url: string, trustedDomains: readonly string[]) =>
   trustedDomains.some((domain) => `.${hostOf(url)}`.endsWith(`.${domain.toLowerCase()}`));

@@ -1,8 +1,8 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import copy from 'copy-to-clipboard';
 import { Copy } from 'lucide-react';
 import { IconButton } from './IconButton.tsx';
-import { toast } from './toast.tsx';
 
 /** Works on a plain HTTP address too, where browsers withhold their clipboard API. */
 export function useCopy() {

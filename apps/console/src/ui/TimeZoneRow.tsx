@@ -2,10 +2,10 @@ import { Button } from '@mantine/core';
 import { useUpdateAccount } from '@multipush/client/account/use-account';
 import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { Clock } from 'lucide-react';
 import { IconTile } from './IconTile.tsx';
 import { Row } from './Row.tsx';
-import { useOutcome } from './toast.tsx';
 
 /** The account's time zone, with an offer of the browser's where that differs. */
 export function TimeZoneRow() {

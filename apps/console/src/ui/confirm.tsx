@@ -2,8 +2,6 @@ import { Button, Group, Modal, Text } from '@mantine/core';
 import { answer, useQuestion } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
 
-export { confirm } from '@multipush/client/forms/confirm';
-
 export function ConfirmHost() {
   const common = useCommonWords();
   const asked = useQuestion();

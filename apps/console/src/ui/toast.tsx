@@ -2,9 +2,6 @@ import { Affix, Paper } from '@mantine/core';
 import { useToast } from '@multipush/client/forms/toast';
 import { Banner } from './Banner.tsx';
 
-export { useOutcome } from '@multipush/client/forms/actions';
-export { toast } from '@multipush/client/forms/toast';
-
 export function ToastHost() {
   const shown = useToast();
   return (

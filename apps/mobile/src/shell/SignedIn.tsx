@@ -1,6 +1,7 @@
 import { useAccountOidcReturn } from '@multipush/client/account/use-deletion';
 import { UserContext } from '@multipush/client/account/user';
 import { useRouteQuery } from '@multipush/client/api/queries';
+import { toast } from '@multipush/client/forms/toast';
 import { InboxProvider } from '@multipush/client/inbox/context';
 import { getAccount, type User } from '@multipush/contract/account';
 import { useEffect } from 'react';
@@ -10,7 +11,6 @@ import { MainNavigation } from '../navigation/MainNavigation.tsx';
 import { Navigation } from '../navigation/Navigation.tsx';
 import { usePlatform } from '../platform/platform.ts';
 import { forgetSession, setUser } from '../state/session.ts';
-import { toast } from '../ui/toast.tsx';
 
 export function SignedIn({ user }: { user: User }) {
   const { openInboxCache, outbox, openSocket, onPairingCode } = usePlatform();

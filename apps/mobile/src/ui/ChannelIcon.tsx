@@ -52,6 +52,6 @@ export const channelIcons: Record<IconName, LucideIcon> = {
   'radio-tower': RadioTower,
 };
 
-export function ChannelIcon({ name = 'bell', ...tile }: { name?: IconName; tone?: Tone; large?: boolean }) {
-  return <IconTile icon={channelIcons[name] ?? Bell} {...tile} />;
+export function ChannelIcon({ name = 'bell', tone }: { name?: IconName; tone?: Tone }) {
+  return <IconTile icon={channelIcons[name] ?? Bell} tone={tone} />;
 }

@@ -4,15 +4,13 @@ import { Row, type RowProps } from './Row.tsx';
 
 interface Props extends RowProps {
   selected: boolean;
-  /** Others may be chosen along with it. */
-  multiple?: boolean;
 }
 
-export function ChoiceRow({ selected, multiple, ...row }: Props) {
+export function ChoiceRow({ selected, ...row }: Props) {
   return (
     <Row
       {...row}
-      role={multiple ? 'checkbox' : 'radio'}
+      role="radio"
       aria-checked={selected}
       chevron={false}
       trailing={selected && <Icon icon={Check} color="accent" />}

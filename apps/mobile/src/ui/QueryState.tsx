@@ -13,9 +13,8 @@ const icons = { offline: WifiOff, failed: CloudAlert };
 
 interface Props<Data> {
   query: Attempt & { data: Data | undefined };
-  /** Shown in place of the children when the data is an empty list, or when `isEmpty` says so. */
+  /** Shown in place of the children when the data is an empty list. */
   empty?: EmptyStateProps;
-  isEmpty?: (data: Data) => boolean;
   /** The children run from edge to edge, and so does the banner above them. */
   flush?: boolean;
   children: (data: Data) => ReactNode;
@@ -24,12 +23,12 @@ interface Props<Data> {
 const isEmptyList = (data: unknown) => Array.isArray(data) && data.length === 0;
 
 /** Draws a query's loading, offline, error and empty states. A failed refresh never blanks what is being read. */
-export function QueryState<Data>({ query, empty, isEmpty = isEmptyList, flush, children }: Props<Data>) {
+export function QueryState<Data>({ query, empty, flush, children }: Props<Data>) {
   if (query.data === undefined) return <Awaiting query={query} />;
   return (
     <>
       <StaleBanner query={query} flush={flush} />
-      {empty && isEmpty(query.data) ? <EmptyState {...empty} /> : children(query.data)}
+      {empty && isEmptyList(query.data) ? <EmptyState {...empty} /> : children(query.data)}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { Row, type RowProps } from './Row.tsx';
 import { Stack } from './Stack.tsx';
 import { useColors } from './theme.ts';
 
-interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone' | 'leading' | 'disabled'> {
+interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

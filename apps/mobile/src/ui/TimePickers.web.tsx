@@ -1,5 +1,5 @@
+import { localInputValue } from '@multipush/client/i18n/time';
 import { radius, size, space } from '@multipush/client/theme';
-import { localInputValue } from '@multipush/client/topics/use-composer';
 import type { ComponentProps } from 'react';
 import { INPUT_FONT_SIZE } from './TextField.tsx';
 import { useColors, useScheme } from './theme.ts';

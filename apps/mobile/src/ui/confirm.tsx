@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from './Button.tsx';
 import { Dialog } from './Dialog.tsx';
 
-export { confirm } from '@multipush/client/forms/confirm';
-
 export function ConfirmHost() {
   const asked = useQuestion();
   const common = useCommonWords();

@@ -12,9 +12,6 @@ import { Rise } from './Rise.tsx';
 import { Text } from './Text.tsx';
 import { makeStyles } from './theme.ts';
 
-export { useOutcome } from '@multipush/client/forms/actions';
-export { toast } from '@multipush/client/forms/toast';
-
 const icons = { success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 const ABOVE_TAB_BAR = 76;
 

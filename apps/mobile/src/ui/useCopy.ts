@@ -1,6 +1,6 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { setStringAsync } from 'expo-clipboard';
-import { toast } from './toast.tsx';
 
 /** Copies text and says so. */
 export function useCopy() {

@@ -59,18 +59,15 @@ export function useDeleteHeartbeat({ id, name }: Heartbeat, onDeleted: () => unk
 export function useHeartbeatStatus({ state: stored, lastPingAt, runningSince, expectedAt }: Heartbeat) {
   const t = useHeartbeatWords();
   const time = useTimeText();
-  const now = dayjs();
-  const waiting = expectedAt && now.isAfter(expectedAt) ? 'late' : stored;
+  const waiting = expectedAt && dayjs().isAfter(expectedAt) ? 'late' : stored;
   const state: HeartbeatState = runningSince && !isDown(stored) ? 'running' : waiting;
-  // A device whose clock is behind must not put the last call in the future.
-  const ago = (at: string) => ({ time: time.relative(Math.min(Date.parse(at), now.valueOf())) });
-  const lastEnd = lastPingAt ? t('calledAt', ago(lastPingAt)) : t('neverCalled');
+  const lastEnd = lastPingAt ? t('calledAt', { time: time.ago(lastPingAt) }) : t('neverCalled');
   return {
     state,
     tone: tones[state],
     label: t(state),
     hint: t(`${state}Hint`),
-    lastCall: runningSince ? t('startedAt', ago(runningSince)) : lastEnd,
+    lastCall: runningSince ? t('startedAt', { time: time.ago(runningSince) }) : lastEnd,
     nextCall:
       !runningSince && expectedAt && t(state === 'late' ? 'wasDueAt' : 'dueAt', { time: time.relative(expectedAt) }),
   };

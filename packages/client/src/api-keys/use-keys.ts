@@ -4,13 +4,12 @@ import { type Scope, SCOPES } from '@multipush/contract/route';
 import { curlTo } from '@multipush/contract/samples';
 import { listTokens } from '@multipush/contract/tokens';
 import { useController } from 'react-hook-form';
-import { useApi } from '../api/context.ts';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { useDestructive } from '../forms/actions.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
 import { useTimeText } from '../i18n/time.ts';
-import { useServerInfo } from '../server/use-server-info.ts';
+import { usePublicUrl } from '../server/use-server-info.ts';
 import { usePhoneKeyWords } from './phone-words.ts';
 import { useKeyWords } from './words.ts';
 
@@ -51,8 +50,7 @@ export function useKeyRow({ id, name, scopes, isPhone, last4, lastUsedAt }: ApiK
 export function useKeyForm({ isPhone = false } = {}) {
   const t = useKeyWords();
   const phoneText = usePhoneKeyWords();
-  const { serverUrl } = useApi();
-  const url = useServerInfo().data?.publicUrl ?? serverUrl;
+  const url = usePublicUrl();
   const once = useAtMostOnce();
   const { data: made, mutateAsync: create } = useRouteMutation(createKey, { refreshes: ['keys'], gcTime: 0 });
   const form = useSchemaForm(NewApiKey, {

@@ -1,4 +1,4 @@
-import { isTrusted } from '@multipush/contract/hosts';
+import { hostOf, isTrusted } from '@multipush/contract/hosts';
 import { getPictureProxy, needsProxy, throughProxy } from '@multipush/contract/pictures';
 import type { ServerInfo } from '@multipush/contract/server';
 import { useCallback, useState } from 'react';
@@ -28,8 +28,6 @@ export const usePictureProxy = () => useRouteQuery('server', getPictureProxy, {}
 
 /** These have seen this device's address already, so they are not asked about again until it restarts. */
 const useAllowed = create<{ hosts: string[] }>(() => ({ hosts: [] }));
-
-const hostOf = (url: string) => new URL(url).hostname.replace(/\.$/, '');
 
 /** Apart from its files, the server's own addresses can tell their author when they are fetched, as a heartbeat's does. */
 const tellsNobody = (url: string, { publicUrl, trustedDomains }: ServerInfo) =>

@@ -1,5 +1,5 @@
 import type { Language } from '@multipush/contract/text';
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/zh-cn.js';
 import relativeTime from 'dayjs/plugin/relativeTime.js';
 import { useMemo, useSyncExternalStore } from 'react';
@@ -18,6 +18,10 @@ const ageUnits = {
 };
 
 type Time = string | number | Date;
+
+/** As an `<input type="datetime-local">` holds it, with no zone. */
+export const LOCAL_INPUT_FORMAT = 'YYYY-MM-DDTHH:mm';
+export const localInputValue = (time: Time | Dayjs) => dayjs(time).format(LOCAL_INPUT_FORMAT);
 
 /** Times in the reader's own zone. */
 export function timeText(language: Language, today: Time) {

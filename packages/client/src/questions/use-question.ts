@@ -41,7 +41,6 @@ export function useQuestion({ messageId, question, actions }: Asked) {
   const form = useSchemaForm(z.object({ text: paragraph(actionLimits.text) }), { defaultValues: { text: '' } });
   const answering = useRouteMutation(answerQuestion, {
     refreshes: ['answers'],
-    networkMode: 'always',
     onSettled: () => void inbox.sync(),
   });
   const isOffline = !useOnline();
@@ -94,7 +93,6 @@ export function useRequestButton({ messageId, action: { request, result }, index
   const tell = useOutcome();
   const { mutateAsync, isPending } = useRouteMutation(callRequest, {
     refreshes: ['answers'],
-    networkMode: 'always',
     timeoutMs: CALL_TIMEOUT_MS,
   });
   const host = request?.host ?? '';

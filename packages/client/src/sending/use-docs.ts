@@ -1,8 +1,7 @@
 import type { getOpenApi, getReference } from '@multipush/contract/openapi';
 import { samplesFor } from '@multipush/contract/samples';
 import type { SendToken } from '@multipush/contract/tokens';
-import { useApi } from '../api/context.ts';
-import { useServerInfo } from '../server/use-server-info.ts';
+import { usePublicUrl } from '../server/use-server-info.ts';
 import { maskedToken, useTokenSecret } from './use-tokens.ts';
 
 // Tied to the routes by type alone, since importing them would bundle the OpenAPI generator.
@@ -11,8 +10,7 @@ const OPENAPI_PATH: typeof getOpenApi.path = '/api/openapi.json';
 
 /** Each sample's `code` shows the token masked. Its `toCopy` holds the real one, once that has loaded. */
 export function useDocs(token: SendToken) {
-  const { serverUrl } = useApi();
-  const url = useServerInfo().data?.publicUrl ?? serverUrl;
+  const url = usePublicUrl();
   const secret = useTokenSecret(token).data;
   const real = secret ? samplesFor({ url, token: secret }) : [];
   const masked = samplesFor({ url, token: maskedToken(token) });

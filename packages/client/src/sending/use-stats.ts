@@ -43,7 +43,7 @@ export function useTotals(days: DailyStat[]) {
   });
 }
 
-/** Such as `Counted as neither delivered nor failed: 3 silenced`, or nothing. */
+/** Such as `Not in the rate: 3 silenced`, or nothing. */
 export function useUncountedText(stats: Stats) {
   const t = useLogWords();
   const kinds = (['silenced', 'superseded'] as const)

@@ -9,10 +9,8 @@ import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { decimalOf } from '../forms/decimal.ts';
 import { changedFields } from '../forms/use-editor.ts';
 import { useSchemaForm } from '../forms/use-schema-form.ts';
+import { LOCAL_INPUT_FORMAT, localInputValue } from '../i18n/time.ts';
 import { nameIn } from './use-rota.ts';
-
-/** As a date and time field holds it, with no zone. */
-const WALL_TIME = 'YYYY-MM-DDTHH:mm';
 
 const WallTime = z.iso.datetime({ local: true });
 const RotaValues = NewRota.extend({
@@ -29,11 +27,12 @@ const OverrideValues = NewOverride.extend({ startsAt: DeviceTime, endsAt: Device
 
 /** A new rota has everyone, a week each, from the last nine o'clock in the morning. */
 function valuesOf({ rota, members }: Team): RotaValues {
-  if (rota) return { ...rota, shiftDays: String(rota.shiftDays), startsAt: rota.startsAt.slice(0, WALL_TIME.length) };
+  if (rota)
+    return { ...rota, shiftDays: String(rota.shiftDays), startsAt: rota.startsAt.slice(0, LOCAL_INPUT_FORMAT.length) };
   return {
     userIds: members.map(({ userId }) => userId),
     shiftDays: '7',
-    startsAt: dayjs().subtract(9, 'hour').hour(9).minute(0).format(WALL_TIME),
+    startsAt: localInputValue(dayjs().subtract(9, 'hour').hour(9).minute(0)),
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   };
 }
@@ -78,8 +77,8 @@ export function useOverrideForm({ id, onCall, members }: Team, onSaved: () => vo
   const once = useAtMostOnce();
   const defaultValues = {
     userId: onCall?.nextUserId ?? members[0]?.userId,
-    startsAt: dayjs().format(WALL_TIME),
-    endsAt: dayjs().add(1, 'day').format(WALL_TIME),
+    startsAt: localInputValue(dayjs()),
+    endsAt: localInputValue(dayjs().add(1, 'day')),
   };
   const form = useSchemaForm(OverrideValues, { defaultValues });
   const { mutateAsync } = useRouteMutation(addOverride, { refreshes: ['teams'] });

@@ -51,6 +51,3 @@ export const sendTimeRange = () => ({
   suggested: dayjs().add(75, 'minutes').startOf('hour').toDate(),
   latest: dayjs().add(1, 'year').toDate(),
 });
-
-/** As an `<input type="datetime-local">` holds it. */
-export const localInputValue = (time: Date | string) => dayjs(time).format('YYYY-MM-DDTHH:mm');

@@ -2,12 +2,11 @@ import { publishPost } from '@multipush/contract/posts';
 import { curlFor } from '@multipush/contract/samples';
 import { sendMessage } from '@multipush/contract/send';
 import { getTopicToken, issueTopicToken, revokeTopicToken } from '@multipush/contract/topics';
-import { useApi } from '../api/context.ts';
 import { useRouteMutation, useRouteQuery } from '../api/queries.ts';
 import { useDestructive, useOutcome } from '../forms/actions.ts';
 import { useHintWithScheduled } from '../sending/use-scheduled.ts';
 import { maskedToken } from '../sending/use-tokens.ts';
-import { useServerInfo } from '../server/use-server-info.ts';
+import { usePublicUrl } from '../server/use-server-info.ts';
 import { useOwnerWords } from './owner-words.ts';
 
 const SAMPLE = { title: 'Daily briefing', content: '**Three things** to know' };
@@ -16,8 +15,7 @@ const SAMPLE = { title: 'Daily briefing', content: '**Three things** to know' };
 export function useTopicToken(id: string) {
   const t = useOwnerWords();
   const tell = useOutcome();
-  const { serverUrl } = useApi();
-  const url = useServerInfo().data?.publicUrl ?? serverUrl;
+  const url = usePublicUrl();
   const request = { params: { id } };
   const withCurl = (token: string) => ({
     token,

@@ -2,6 +2,7 @@ import { Button, Stack } from '@mantine/core';
 import { useCancelDeletion } from '@multipush/client/account/use-account';
 import { useIdentity } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { useTimeText } from '@multipush/client/i18n/time';
 import type { User } from '@multipush/contract/account';
 import { CircleUser, Inbox, KeyRound } from 'lucide-react';
@@ -10,7 +11,6 @@ import { Doorway } from '../../ui/Doorway.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { SignOutButton } from './SignOutButton.tsx';
 
 export default function DeletionPendingPage({ user, purgeAt }: { user: User; purgeAt: string }) {

@@ -1,10 +1,10 @@
 import { Button } from '@mantine/core';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useRouteMutation } from '@multipush/client/api/queries';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { signOut } from '@multipush/contract/sign-in';
 import { LogOut } from 'lucide-react';
 import { changeUser } from '../../state/session.ts';
-import { useOutcome } from '../../ui/toast.tsx';
 
 export function SignOutButton() {
   const t = useAccountWords();

@@ -7,6 +7,7 @@ import {
   useHeartbeatStatus,
   useUpdateHeartbeat,
 } from '@multipush/client/alerting/use-heartbeats';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { IfMayChange, useMayChange } from '@multipush/client/teams/acting';
 import type { Heartbeat } from '@multipush/contract/heartbeats';
@@ -19,7 +20,6 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { MoveMenu } from '../teams/MoveMenu.tsx';
 import { HeartbeatHistory } from './HeartbeatHistory.tsx';
 import { stateIcons } from './stateIcons.ts';

@@ -1,8 +1,8 @@
 import { ActionIcon, Menu } from '@mantine/core';
 import { type MuteSource, useMute } from '@multipush/client/alerting/use-mutes';
 import { useAlertingWords } from '@multipush/client/alerting/words';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { Bell, BellOff } from 'lucide-react';
-import { useOutcome } from '../../ui/toast.tsx';
 
 /** Its bell is struck through while the token or topic is muted. */
 export function MuteMenu({ source: { id, name } }: { source: MuteSource }) {

@@ -1,6 +1,7 @@
 import { Button, Group, Stack } from '@mantine/core';
 import { type Binding as Flow, useBinding, useUnbind } from '@multipush/client/channels/use-binding';
 import { useChannelWords } from '@multipush/client/channels/words';
+import { toast } from '@multipush/client/forms/toast';
 import { useLocalized } from '@multipush/client/i18n/words';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import { Banner } from '../../ui/Banner.tsx';
@@ -8,7 +9,6 @@ import { TextField } from '../../ui/fields.tsx';
 import { inputKinds } from '../../ui/inputKinds.ts';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { BindingSteps } from './BindingSteps.tsx';
 import { ChannelBadge } from './ChannelBadge.tsx';
 

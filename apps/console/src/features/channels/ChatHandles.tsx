@@ -1,4 +1,5 @@
 import { useHandles, useHandlesForm, useHandlesSummary, useHandleWords } from '@multipush/client/channels/use-handles';
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import type { ChatHandle } from '@multipush/contract/handles';
 import { AtSign, ChevronRight } from 'lucide-react';
@@ -10,7 +11,6 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
 import { Awaiting } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
-import { toast } from '../../ui/toast.tsx';
 
 /** A row of a team's page. */
 export function ChatHandles({ teamId }: { teamId: string }) {

@@ -2,6 +2,7 @@ import { Button, Group, Input, Stack } from '@mantine/core';
 import { type InstanceEditor, useInstanceForm } from '@multipush/client/channels/use-instance-form';
 import { useRequestPreview } from '@multipush/client/channels/use-request-preview';
 import { useChannelWords } from '@multipush/client/channels/words';
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import type { Instance } from '@multipush/contract/instances';
@@ -14,7 +15,6 @@ import { FormDialog } from '../../ui/FormDialog.tsx';
 import { inputKinds, verbatim } from '../../ui/inputKinds.ts';
 import { Loading } from '../../ui/QueryState.tsx';
 import { Revealed } from '../../ui/Revealed.tsx';
-import { toast } from '../../ui/toast.tsx';
 
 interface Props {
   channel: ChannelInfo;

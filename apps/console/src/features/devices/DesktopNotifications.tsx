@@ -1,13 +1,13 @@
 import { Switch } from '@mantine/core';
 import { useUser } from '@multipush/client/account/user';
 import { useRouteMutation } from '@multipush/client/api/queries';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { usePush } from '@multipush/client/push/use-push';
 import { usePushWords } from '@multipush/client/push/words';
 import { unregisterPush } from '@multipush/contract/devices';
 import { changeSettings, useSettings } from '../../state/settings.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { receiver } from './receiver.ts';
 import { useWords } from './words.ts';
 

@@ -1,10 +1,10 @@
 import { ActionIcon, Menu } from '@mantine/core';
 import { useRouteMutation } from '@multipush/client/api/queries';
 import { useAtMostOnce } from '@multipush/client/api/use-at-most-once';
+import { useOutcome } from '@multipush/client/forms/actions';
+import { confirm } from '@multipush/client/forms/confirm';
 import { type Account, changeAccount, createRecoveryLink } from '@multipush/contract/operator';
 import { Ellipsis } from 'lucide-react';
-import { confirm } from '../../ui/confirm.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { LinkDialog } from './LinkDialog.tsx';
 import { useWords } from './words.ts';
 

@@ -1,6 +1,7 @@
 import { Button, Code, Group, Text } from '@mantine/core';
 import { useUser } from '@multipush/client/account/user';
 import { useRouteMutation, useRouteQuery } from '@multipush/client/api/queries';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { useSchemaForm } from '@multipush/client/forms/use-schema-form';
 import { useExplanation } from '@multipush/client/i18n/reasons';
 import { listProviders, type Provider, type ProviderTest, testProvider } from '@multipush/contract/operator';
@@ -13,7 +14,6 @@ import { IconTile } from '../../ui/IconTile.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { useProviderWords } from './provider-words.ts';
 

@@ -1,5 +1,6 @@
 import { Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { useTimeText } from '@multipush/client/i18n/time';
 import { useReviewWords } from '@multipush/client/review/words';
 import type { Held } from '@multipush/client/review/use-held-list';
@@ -11,7 +12,6 @@ import { Banner } from '../../ui/Banner.tsx';
 import { LoadMore } from '../../ui/LoadMore.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { ReviewPostDialog } from '../topics/PostDialog.tsx';
 import { PostRow } from '../topics/PostRow.tsx';

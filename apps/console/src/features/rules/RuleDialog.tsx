@@ -1,4 +1,5 @@
 import { Button, Divider, Grid, Stack, Text } from '@mantine/core';
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useRuleForm } from '@multipush/client/rules/use-rule-form';
 import { useRulePreview } from '@multipush/client/rules/use-rule-preview';
@@ -11,7 +12,6 @@ import { PriorityField } from '../../ui/PriorityField.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { ChannelsField, LadderField, TargetsField } from '../sending/RoutingFields.tsx';
 import { RuleField } from './RuleField.tsx';
 

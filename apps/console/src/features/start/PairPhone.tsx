@@ -1,16 +1,16 @@
 import { Anchor, Button, Flex, Group, Stack, Text } from '@mantine/core';
 import { useRouteMutation } from '@multipush/client/api/queries';
 import { useOnline } from '@multipush/client/api/use-online';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { useCommonWords } from '@multipush/client/i18n/common';
+import { usePublicUrl } from '@multipush/client/server/use-server-info';
 import { confirmPairing, declinePairing, groupDigits, pairingUrl } from '@multipush/contract/pairing';
 import { Smartphone } from 'lucide-react';
-import { usePublicUrl } from '../../state/usePublicUrl.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { QrCode } from '../../ui/QrCode.tsx';
 import { Awaiting } from '../../ui/QueryState.tsx';
 import { Section } from '../../ui/Section.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { type Pairing, usePairing } from './usePairing.ts';
 import { useWords } from './words.ts';
 

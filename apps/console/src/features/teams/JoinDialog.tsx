@@ -1,4 +1,5 @@
 import { useRouteQuery } from '@multipush/client/api/queries';
+import { toast } from '@multipush/client/forms/toast';
 import { useJoinTeamForm } from '@multipush/client/teams/use-team-forms';
 import { useTeamWords } from '@multipush/client/teams/words';
 import { checkTeamInvite } from '@multipush/contract/teams';
@@ -6,7 +7,6 @@ import { useNavigate } from 'react-router';
 import { TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
-import { toast } from '../../ui/toast.tsx';
 
 /** A link fills in the code and names the team, but joins nobody by being opened. */
 export function JoinDialog({ inviteCode = '', onClose }: { inviteCode?: string; onClose: () => void }) {

@@ -1,10 +1,10 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useJoinForm } from '@multipush/client/topics/use-topic-form';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { useNavigate } from 'react-router';
 import { TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { verbatim } from '../../ui/inputKinds.ts';
-import { toast } from '../../ui/toast.tsx';
 
 export function JoinDialog({ onClose }: { onClose: () => void }) {
   const t = useTopicWords();

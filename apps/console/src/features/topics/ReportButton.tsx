@@ -1,5 +1,6 @@
 import { Input, Paper, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { toast } from '@multipush/client/forms/toast';
 import { useReportWords } from '@multipush/client/topics/report-words';
 import { useReportForm } from '@multipush/client/topics/use-report-form';
 import { type NewReport, ReportReason } from '@multipush/contract/review';
@@ -9,7 +10,6 @@ import { Dialog } from '../../ui/Dialog.tsx';
 import { TextAreaField } from '../../ui/fields.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Row } from '../../ui/Row.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { ToneBadge } from '../../ui/ToneBadge.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 

@@ -1,6 +1,7 @@
 import { Group, Input, SegmentedControl, TextInput } from '@mantine/core';
+import { localInputValue } from '@multipush/client/i18n/time';
 import { usePostWords } from '@multipush/client/topics/post-words';
-import { localInputValue, sendTimeRange } from '@multipush/client/topics/use-composer';
+import { sendTimeRange } from '@multipush/client/topics/use-composer';
 import { useWords } from './words.ts';
 
 /** Fails the form's check. An empty value would mean now. */

@@ -1,3 +1,4 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { useVisibilityHint } from '@multipush/client/topics/status';
 import { useTopicForm } from '@multipush/client/topics/use-topic-form';
@@ -7,7 +8,6 @@ import { useWatch } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { SegmentedField, SelectField, TextAreaField, TextField } from '../../ui/fields.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
-import { toast } from '../../ui/toast.tsx';
 
 export function TopicDialog({ topic, onClose }: { topic?: Topic; onClose: () => void }) {
   const t = useOwnerWords();

@@ -1,6 +1,7 @@
 import { useMethod, useShownMethods } from '@multipush/client/account/use-methods';
 import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
+import { useOutcome } from '@multipush/client/forms/actions';
 import { useServerInfo } from '@multipush/client/server/use-server-info';
 import { space } from '@multipush/client/theme';
 import { isProvider, type SignInMethod } from '@multipush/contract/account';
@@ -15,7 +16,6 @@ import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { Stack } from '../../ui/Stack.tsx';
-import { useOutcome } from '../../ui/toast.tsx';
 import { CodeProofForm } from './CodeProofForm.tsx';
 import { methodIcons } from './methodIcons.ts';
 import { PasswordRow } from './PasswordRow.tsx';

@@ -1,3 +1,4 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useQuery } from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -8,7 +9,6 @@ import { Linking } from 'react-native';
 import { usePlatform } from '../../platform/platform.ts';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Menu } from '../../ui/Sheet.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { useCopy } from '../../ui/useCopy.ts';
 import { useWords } from './words.ts';
 

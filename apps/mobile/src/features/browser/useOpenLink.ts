@@ -1,8 +1,8 @@
+import { confirm } from '@multipush/client/forms/confirm';
+import { toast } from '@multipush/client/forms/toast';
 import { Link } from '@multipush/contract/text';
 import { Linking } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
-import { confirm } from '../../ui/confirm.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { useWords } from './words.ts';
 
 /** Opens a web link in the In-App Browser, and any other in its own app once the reader has agreed. */

@@ -1,4 +1,5 @@
 import { useHandles, useHandlesForm, useHandlesSummary, useHandleWords } from '@multipush/client/channels/use-handles';
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import type { ChatHandle } from '@multipush/contract/handles';
 import AtSign from 'lucide-react-native/icons/at-sign';
@@ -9,7 +10,6 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { FormField } from '../../ui/TextField.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 
 /** A row of a team's screen. */

@@ -1,3 +1,4 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useRuleForm } from '@multipush/client/rules/use-rule-form';
 import { useRulePreview } from '@multipush/client/rules/use-rule-preview';
@@ -13,7 +14,6 @@ import { Screen } from '../../ui/Screen.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { FormField } from '../../ui/TextField.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 import { LadderField, PriorityField, TargetsField } from '../sending/RoutingFields.tsx';
 import { RuleField } from './RuleField.tsx';

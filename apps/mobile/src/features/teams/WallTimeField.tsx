@@ -1,4 +1,4 @@
-import { localInputValue } from '@multipush/client/topics/use-composer';
+import { localInputValue } from '@multipush/client/i18n/time';
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import type { FieldProps } from '../../ui/ChoiceField.tsx';

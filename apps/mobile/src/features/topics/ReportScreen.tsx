@@ -1,3 +1,4 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useReportWords } from '@multipush/client/topics/report-words';
 import { useReportForm } from '@multipush/client/topics/use-report-form';
 import { ReportReason } from '@multipush/contract/review';
@@ -11,7 +12,6 @@ import { Group } from '../../ui/Group.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { FormField } from '../../ui/TextField.tsx';
-import { toast } from '../../ui/toast.tsx';
 import { useDiscardGuard } from '../../ui/useDiscardGuard.ts';
 
 const reasonIcons = { spam: MailWarning, illegal: Scale, abuse: MessageSquareWarning, other: CircleEllipsis };

@@ -1,9 +1,9 @@
+import { confirm } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { focusManager, useMutation } from '@tanstack/react-query';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useEffect, useState } from 'react';
 import { usePlatform } from '../../../platform/platform.ts';
-import { confirm } from '../../../ui/confirm.tsx';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { Loading } from '../../../ui/QueryState.tsx';
 import { Viewfinder, type ViewfinderProps } from './Viewfinder.tsx';

@@ -1,11 +1,11 @@
 import { useApi } from '@multipush/client/api/context';
+import { confirm } from '@multipush/client/forms/confirm';
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { pairingIn } from '@multipush/contract/pairing';
 import { cancelWebLogin, confirmWebLogin, scanWebLogin, webLoginIdIn } from '@multipush/contract/web-login';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { confirm } from '../../../ui/confirm.tsx';
-import { toast } from '../../../ui/toast.tsx';
 import { useScannerWords } from './words.ts';
 
 /** Turns what the camera reads, many times a second, into one question about each code. */

@@ -1,17 +1,17 @@
 import { type Binding, useBinding, useUnbind } from '@multipush/client/channels/use-binding';
 import { useChannelWords } from '@multipush/client/channels/words';
+import { confirm } from '@multipush/client/forms/confirm';
+import { toast } from '@multipush/client/forms/toast';
 import { useLocalized } from '@multipush/client/i18n/words';
 import { addressInputs } from '@multipush/client/sign-in/code-entry';
 import type { ChannelInfo } from '@multipush/contract/channels';
 import { useEffect, useEffectEvent } from 'react';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
-import { confirm } from '../../../ui/confirm.tsx';
 import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Stack } from '../../../ui/Stack.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
-import { toast } from '../../../ui/toast.tsx';
 import { ChannelCard } from '../ChannelCard.tsx';
 import { BindingSteps } from './BindingSteps.tsx';
 

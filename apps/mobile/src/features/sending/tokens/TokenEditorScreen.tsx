@@ -1,3 +1,4 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useTokenWords } from '@multipush/client/sending/token-words';
 import { useTokenForm } from '@multipush/client/sending/use-token-form';
@@ -13,7 +14,6 @@ import { Submit } from '../../../ui/FormSheet.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
-import { toast } from '../../../ui/toast.tsx';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
 import { PriorityField, SafetyNetFields, TargetsField } from '../RoutingFields.tsx';
 

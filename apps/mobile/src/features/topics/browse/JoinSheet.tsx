@@ -1,10 +1,10 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useJoinForm } from '@multipush/client/topics/use-topic-form';
 import { useTopicWords } from '@multipush/client/topics/words';
 import { useAppNavigation } from '../../../navigation/routes.ts';
 import { Submit } from '../../../ui/FormSheet.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
-import { toast } from '../../../ui/toast.tsx';
 
 export function JoinSheet({ onClose }: { onClose: () => void }) {
   const t = useTopicWords();

@@ -1,3 +1,4 @@
+import { toast } from '@multipush/client/forms/toast';
 import { useOwnerWords } from '@multipush/client/topics/owner-words';
 import { useTopicForm } from '@multipush/client/topics/use-topic-form';
 import { useDeleteTopic, useTopic } from '@multipush/client/topics/use-topics';
@@ -9,7 +10,6 @@ import { ErrorText } from '../../../ui/ErrorText.tsx';
 import { Group } from '../../../ui/Group.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
-import { toast } from '../../../ui/toast.tsx';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
 import { Found } from '../Found.tsx';
 import { InviteCode } from '../InviteCode.tsx';
