@@ -1,5 +1,5 @@
 import { Modal, type ModalProps } from '@mantine/core';
-import { useQuestion } from '@multipush/client/forms/confirm';
+import { useConfirmation } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useEffect, useState } from 'react';
 
@@ -11,7 +11,7 @@ export function Dialog(props: Omit<ModalProps, 'opened'>) {
   return (
     <Modal
       opened
-      closeOnEscape={!useQuestion()}
+      closeOnEscape={!useConfirmation()}
       closeButtonProps={{ 'aria-label': common('close') }}
       size={520}
       {...props}

@@ -1,5 +1,5 @@
 import { Button, Center, Loader } from '@mantine/core';
-import { type Attempt, useSetback } from '@multipush/client/api/use-setback';
+import { type QueryStatus, useQueryFailure } from '@multipush/client/api/use-query-failure';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { CloudAlert, WifiOff } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { EmptyState, type EmptyStateProps } from './EmptyState.tsx';
 const icons = { offline: WifiOff, failed: CloudAlert };
 
 interface Props<Data> {
-  query: Attempt & { data?: Data };
+  query: QueryStatus & { data?: Data };
   /** Stands in for an empty list. */
   empty?: EmptyStateProps;
   children: (data: Data) => ReactNode;
@@ -28,15 +28,15 @@ export function QueryState<Data>({ query, empty, children }: Props<Data>) {
 }
 
 /** Being offline is said once, by the shell. */
-export function FailureBanner({ query }: { query: Attempt }) {
-  const { summary, retry } = useSetback(query) ?? {};
+export function FailureBanner({ query }: { query: QueryStatus }) {
+  const { summary, retry } = useQueryFailure(query) ?? {};
   return retry && <Banner flush icon={icons.failed} text={summary} action={retry} />;
 }
 
-export function Awaiting({ query }: { query: Attempt }) {
-  const setback = useSetback(query);
-  if (!setback) return <Loading />;
-  const { kind, tone, title, hint, retry } = setback;
+export function Awaiting({ query }: { query: QueryStatus }) {
+  const failure = useQueryFailure(query);
+  if (!failure) return <Loading />;
+  const { kind, tone, title, hint, retry } = failure;
   const action = retry && (
     <Button variant="light" onClick={retry.onPress}>
       {retry.label}

@@ -1,10 +1,10 @@
 import { Button, Group, Modal, Text } from '@mantine/core';
-import { answer, useQuestion } from '@multipush/client/forms/confirm';
+import { answer, useConfirmation } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
 
 export function ConfirmHost() {
   const common = useCommonWords();
-  const asked = useQuestion();
+  const asked = useConfirmation();
   return (
     <Modal
       opened={asked !== undefined}

@@ -1,4 +1,4 @@
-import { type Attempt, useSetback } from '@multipush/client/api/use-setback';
+import { type QueryStatus, useQueryFailure } from '@multipush/client/api/use-query-failure';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { space } from '@multipush/client/theme';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -12,7 +12,7 @@ import { useColors } from './theme.ts';
 const icons = { offline: WifiOff, failed: CloudAlert };
 
 interface Props<Data> {
-  query: Attempt & { data: Data | undefined };
+  query: QueryStatus & { data: Data | undefined };
   /** Shown in place of the children when the data is an empty list. */
   empty?: EmptyStateProps;
   /** The children run from edge to edge, and so does the banner above them. */
@@ -33,17 +33,17 @@ export function QueryState<Data>({ query, empty, flush, children }: Props<Data>)
   );
 }
 
-export function Awaiting({ query }: { query: Attempt }) {
-  const setback = useSetback(query);
-  if (!setback) return <Loading />;
-  const { kind, tone, title, hint, retry } = setback;
+export function Awaiting({ query }: { query: QueryStatus }) {
+  const failure = useQueryFailure(query);
+  if (!failure) return <Loading />;
+  const { kind, tone, title, hint, retry } = failure;
   return <EmptyState icon={icons[kind]} tone={tone} title={title} hint={hint} action={retry} />;
 }
 
 /** Says why what is shown may be out of date, if it may be. */
-export function StaleBanner({ query, flush }: { query: Attempt; flush?: boolean }) {
-  const setback = useSetback(query);
-  return setback && <Banner flush={flush} icon={icons[setback.kind]} text={setback.summary} action={setback.retry} />;
+export function StaleBanner({ query, flush }: { query: QueryStatus; flush?: boolean }) {
+  const failure = useQueryFailure(query);
+  return failure && <Banner flush={flush} icon={icons[failure.kind]} text={failure.summary} action={failure.retry} />;
 }
 
 export function Loading() {

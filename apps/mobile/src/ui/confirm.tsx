@@ -1,4 +1,4 @@
-import { answer, useQuestion } from '@multipush/client/forms/confirm';
+import { answer, useConfirmation } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { space } from '@multipush/client/theme';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { Button } from './Button.tsx';
 import { Dialog } from './Dialog.tsx';
 
 export function ConfirmHost() {
-  const asked = useQuestion();
+  const asked = useConfirmation();
   const common = useCommonWords();
   if (!asked) return null;
   return (

@@ -41,7 +41,7 @@ export function createApi({ serverUrl, tokens, onSignedOut }: ApiOptions) {
   const failureListeners = new Set<FailureListener>();
   let renewal: Promise<void> | undefined;
 
-  async function trade(store: TokenStore, refusedToken: string | undefined) {
+  async function refreshTokens(store: TokenStore, refusedToken: string | undefined) {
     const held = store.get();
     if (!held || held.accessToken !== refusedToken) return;
     const isStillHeld = () => store.get()?.refreshToken === held.refreshToken;
@@ -54,13 +54,13 @@ export function createApi({ serverUrl, tokens, onSignedOut }: ApiOptions) {
     }
   }
 
-  /** Says whether trying again can help. Callers share one trade, as a refresh token is good once. */
+  /** Says whether trying again can help. Callers share one refresh, as a refresh token is good once. */
   async function renew(refusedToken: string | undefined) {
     if (!tokens) {
       onSignedOut?.();
       return false;
     }
-    const run = () => trade(tokens, refusedToken);
+    const run = () => refreshTokens(tokens, refusedToken);
     renewal ??= (tokens.exclusively?.(run) ?? run()).finally(() => (renewal = undefined));
     await renewal;
     return tokens.get() !== undefined;

@@ -2,7 +2,7 @@ import { type InstanceSettings, previewWebhook } from '@multipush/contract/insta
 import { keepPreviousData } from '@tanstack/react-query';
 import { ApiError } from '../api/api-error.ts';
 import { useRouteQuery } from '../api/queries.ts';
-import { useSetback } from '../api/use-setback.ts';
+import { useQueryFailure } from '../api/use-query-failure.ts';
 import { useDebounced } from '../forms/use-debounced.ts';
 import type { InstanceEditor } from './use-instance-form.ts';
 import { useChannelWords } from './words.ts';
@@ -14,7 +14,7 @@ export function useRequestPreview({ draft, fields, advanced }: InstanceEditor) {
   const body: InstanceSettings = JSON.parse(useDebounced(JSON.stringify({ ...draft, url })));
   const query = useRouteQuery('channels', previewWebhook, { body }, { placeholderData: keepPreviousData, gcTime: 0 });
   const { error } = query;
-  const fault = useSetback(query)?.summary;
+  const fault = useQueryFailure(query)?.summary;
   const label = [...fields, ...advanced.fields].find(
     ({ path }) => error instanceof ApiError && path === error.field,
   )?.label;

@@ -1,5 +1,5 @@
 import { useErrorText } from '../i18n/errors.ts';
-import { confirm, type Question } from './confirm.ts';
+import { confirm, type Confirmation } from './confirm.ts';
 import { toast } from './toast.ts';
 
 /** For an action that has no form to show its failure in: tells how it ended, even if its button has gone by then. */
@@ -12,7 +12,7 @@ export function useOutcome() {
     );
 }
 
-interface Action extends Question {
+interface Action extends Confirmation {
   doneText?: string;
   act: () => Promise<unknown>;
 }

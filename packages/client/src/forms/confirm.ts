@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { useCommonWords } from '../i18n/common.ts';
 
-export interface Question {
+export interface Confirmation {
   title: string;
   message?: string;
   /** The verb on the button that says yes. */
@@ -10,20 +10,20 @@ export interface Question {
   destructive?: boolean;
 }
 
-const useAsking = create<{ asked?: Question & { resolve: (isConfirmed: boolean) => void } }>(() => ({}));
+const useAsking = create<{ asked?: Confirmation & { resolve: (isConfirmed: boolean) => void } }>(() => ({}));
 
-/** The open question, for the host that draws it. */
-export const useQuestion = (): Question | undefined => useAsking(({ asked }) => asked);
+/** The open confirmation, for the host that draws it. */
+export const useConfirmation = (): Confirmation | undefined => useAsking(({ asked }) => asked);
 
 export function answer(isConfirmed: boolean) {
   useAsking.getState().asked?.resolve(isConfirmed);
   useAsking.setState({ asked: undefined });
 }
 
-/** One question is open at a time, so an earlier one counts as declined. */
-export function confirm(question: Question) {
+/** One confirmation is open at a time, so an earlier one counts as declined. */
+export function confirm(confirmation: Confirmation) {
   answer(false);
-  return new Promise<boolean>((resolve) => useAsking.setState({ asked: { ...question, resolve } }));
+  return new Promise<boolean>((resolve) => useAsking.setState({ asked: { ...confirmation, resolve } }));
 }
 
 export function useConfirmDiscard() {

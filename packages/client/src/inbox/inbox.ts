@@ -6,7 +6,6 @@ import { hasCode } from '../api/api-error.ts';
 import type { Api } from '../api/api.ts';
 import { coalesce } from '../live/coalesce.ts';
 import { retryPause } from '../live/retry-pause.ts';
-import { createArchive, type Kept } from './archive.ts';
 import { createBodyFetcher } from './bodies.ts';
 import type { InboxCache } from './cache.ts';
 import type { Outbox } from './outbox.ts';
@@ -20,6 +19,7 @@ import {
   withOlderPage,
 } from './replica.ts';
 import { searchBodies } from './search.ts';
+import { createInboxStorage, type Kept } from './storage.ts';
 import { type Change, sendWrite, type Write } from './writes.ts';
 
 interface InboxState extends Kept {
@@ -62,7 +62,7 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
     hasSynced: false,
     error: null,
   }));
-  const archive = createArchive(cache, userId);
+  const storage = createInboxStorage(cache, userId);
   const lifetime = new AbortController();
   const { signal } = lifetime;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -74,13 +74,13 @@ export function openInbox({ api, cache, outbox, userId }: Options) {
   }
 
   // A tapped notification can be marked read before the cache has loaded. A cache that fails to load counts as empty.
-  const loaded = archive.load().then(
+  const loaded = storage.load().then(
     ({ replica, pending }) => update({ replica, pending: [...pending, ...store.getState().pending] }),
     () => cache.wipe().catch(ignore),
   );
   const save = coalesce(async () => {
     await loaded;
-    if (!signal.aborted) await archive.save(store.getState());
+    if (!signal.aborted) await storage.save(store.getState());
   });
   const fetchBodies = createBodyFetcher(api, cache, signal);
   const list = (query: { after?: string; before?: string; limit?: number }) =>

@@ -4,7 +4,7 @@ export interface Held<Item> {
   /** As it was when the reviewer last asked to see it. */
   item: Item;
   /** What has become of it since. */
-  fate?: 'changed' | 'gone';
+  change?: 'changed' | 'gone';
   showLatest: () => void;
 }
 
@@ -22,9 +22,9 @@ export function useHeldList<Item extends { id: string }>(live: Item[], versionOf
   const held = shown.map((item): Held<Item> => {
     const latest = liveById.get(item.id);
     const showLatest = () => setShown((all) => all.map((other) => (other === item ? (latest ?? item) : other)));
-    if (!latest) return { item, fate: 'gone', showLatest };
-    return { item, fate: versionOf(latest) === versionOf(item) ? undefined : 'changed', showLatest };
+    if (!latest) return { item, change: 'gone', showLatest };
+    return { item, change: versionOf(latest) === versionOf(item) ? undefined : 'changed', showLatest };
   });
 
-  return { held, catchUp: held.some(({ fate }) => fate) ? () => setShown(live) : undefined };
+  return { held, catchUp: held.some(({ change }) => change) ? () => setShown(live) : undefined };
 }

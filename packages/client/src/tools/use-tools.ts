@@ -3,7 +3,7 @@ import { listRefusals, type SendToken } from '@multipush/contract/tokens';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useRouteQuery } from '../api/queries.ts';
-import { useSetback } from '../api/use-setback.ts';
+import { useQueryFailure } from '../api/use-query-failure.ts';
 import { matchesSearch } from '../forms/search.ts';
 import { useCommonWords } from '../i18n/common.ts';
 import { useLocalized } from '../i18n/words.ts';
@@ -61,7 +61,7 @@ export function useTools(token: SendToken, search = '') {
 }
 
 /** A list's first item if it came after the screen opened, null if none has, and undefined until the list has loaded. */
-function useNewcomer<Item>(query: UseQueryResult<{ items: Item[] }>, orderOf: (item: Item) => string) {
+function useNewItem<Item>(query: UseQueryResult<{ items: Item[] }>, orderOf: (item: Item) => string) {
   const [atFirst, setAtFirst] = useState<string>();
   const newest = query.data?.items[0];
   const order = newest ? orderOf(newest) : '';
@@ -85,12 +85,12 @@ export function useFirstMessage({ id }: SendToken): Progress {
   const fresh = { refetchOnMount: 'always' } as const;
   const sends = useRouteQuery('deliveries', listSends, { query: { tokenId: id, limit: 1 } }, fresh);
   const refusals = useRouteQuery('tokens', listRefusals, { params: { id } }, fresh);
-  const sent = useNewcomer(sends, (send) => send.id);
-  const refusal = useNewcomer(refusals, ({ at }) => at);
-  const setback = useSetback(sends);
+  const sent = useNewItem(sends, (send) => send.id);
+  const refusal = useNewItem(refusals, ({ at }) => at);
+  const failure = useQueryFailure(sends);
 
   if (sent) return { state: 'arrived', tone: 'success', text: t('arrived', { title: sent.title }), messageId: sent.id };
-  if (setback) return { state: 'stuck', tone: 'warning', text: setback.summary };
+  if (failure) return { state: 'stuck', tone: 'warning', text: failure.summary };
   if (refusal) return { state: 'stuck', tone: 'danger', text: t('refused', { cause: causeOf(refusal) }) };
   const isWatching = sent === null && refusal === null;
   return { state: 'waiting', tone: 'accent', text: isWatching ? t('waiting') : common('loading') };

@@ -18,9 +18,9 @@ export const outcomeLooks = {
 } as const;
 
 /** Takes the place of a card's buttons, and after the reviewer's own decision their focus too. */
-export function Outcome({ made, fate = 'gone', showLatest }: Omit<Held<never>, 'item'> & { made?: ReviewAction }) {
+export function Outcome({ made, change = 'gone', showLatest }: Omit<Held<never>, 'item'> & { made?: ReviewAction }) {
   const t = useReviewWords();
-  const { icon: Icon, tone } = outcomeLooks[made ?? fate];
+  const { icon: Icon, tone } = outcomeLooks[made ?? change];
   const status = useRef<HTMLDivElement>(null);
   useEffect(() => {
     if (made) status.current?.focus({ preventScroll: true });
@@ -28,11 +28,11 @@ export function Outcome({ made, fate = 'gone', showLatest }: Omit<Held<never>, '
 
   return (
     <>
-      {fate === 'changed' && <IconButton icon={RefreshCw} label={t('showLatest')} onClick={showLatest} />}
+      {change === 'changed' && <IconButton icon={RefreshCw} label={t('showLatest')} onClick={showLatest} />}
       <Group ref={status} role="status" tabIndex={-1} gap={6} c={tone} mih={36} wrap="nowrap">
         <Icon size={16} />
         <Text size="sm" fw={600}>
-          {t(made ? `${made}Done` : fate)}
+          {t(made ? `${made}Done` : change)}
         </Text>
       </Group>
     </>

@@ -87,7 +87,7 @@ function ReportCard({ item, ...held }: Held<ReviewReport>) {
         )}
         {status === 'open' && (
           <Group justify="end">
-            {resolution.isSuccess || (held.fate && !resolution.isPending) ? (
+            {resolution.isSuccess || (held.change && !resolution.isPending) ? (
               <Outcome {...held} made={resolution.isSuccess && !dialog ? 'resolve' : undefined} />
             ) : (
               <>

@@ -29,7 +29,7 @@ export function TopicCard(held: Held<ReviewTopic>) {
   const Chevron = showsPosts ? ChevronUp : ChevronDown;
   // An outdated status is hidden, but keeps its room so that the cards below do not move.
   const badges = (
-    <Group gap="2px 8px" style={{ visibility: held.fate && 'hidden' }}>
+    <Group gap="2px 8px" style={{ visibility: held.change && 'hidden' }}>
       <TopicBadge topic={topic} />
       {openReports > 0 && (
         <ToneBadge tone="warning" icon={Flag}>
@@ -71,7 +71,7 @@ export function TopicCard(held: Held<ReviewTopic>) {
   );
 }
 
-function Decisions({ item: topic, fate, showLatest }: Held<ReviewTopic>) {
+function Decisions({ item: topic, change, showLatest }: Held<ReviewTopic>) {
   const t = useReviewWords();
   const tell = useOutcome();
   const { decide, made, isDeciding } = useDecisions(topic);
@@ -92,8 +92,8 @@ function Decisions({ item: topic, fate, showLatest }: Held<ReviewTopic>) {
 
   return (
     <Group ms="auto" justify="end" w={{ base: '100%', xs: 'auto' }}>
-      {made || (fate && !isDeciding) ? (
-        <Outcome made={made} fate={fate} showLatest={showLatest} />
+      {made || (change && !isDeciding) ? (
+        <Outcome made={made} change={change} showLatest={showLatest} />
       ) : (
         <>
           {status === 'suspended' && atOnce('restore')}
@@ -106,7 +106,7 @@ function Decisions({ item: topic, fate, showLatest }: Held<ReviewTopic>) {
       {refusal && (
         <ReasonDialog action={refusal} name={judged.name} decide={decide} onClose={() => askReason(undefined)}>
           <TopicSummary topic={judged} />
-          {fate === 'changed' && !made && !isDeciding && (
+          {change === 'changed' && !made && !isDeciding && (
             <Stack gap="xs">
               <Banner text={t('changedHint')} />
               <Button variant="light" onClick={showLatest}>

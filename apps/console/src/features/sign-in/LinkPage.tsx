@@ -23,7 +23,7 @@ import { inputKinds } from '../../ui/inputKinds.ts';
 import { PasswordField } from '../../ui/PasswordField.tsx';
 import { Awaiting } from '../../ui/QueryState.tsx';
 import { PolicyLink } from './PolicyLink.tsx';
-import { useArrival } from './useArrival.ts';
+import { useSignInDetails } from './useSignInDetails.ts';
 import { useWords } from './words.ts';
 
 const Entry = CodeEntry.pick({ address: true }).extend({ password: NewPassword });
@@ -68,14 +68,14 @@ function LinkForm({ secret, purpose, address }: ReplyOf<typeof describeLink> & {
   const localized = useLocalized();
   const api = useApi();
   const navigate = useNavigate();
-  const arrival = useArrival();
+  const details = useSignInDetails();
   const { user } = useSession();
   const form = useSchemaForm(Entry, { defaultValues: { address: address ?? '', password: '' } });
 
   const submit = form.submit(
     async (entry) => {
       const consentAt = new Date().toISOString();
-      const request = { body: { ...arrival, ...entry, consentAt, secret } };
+      const request = { body: { ...details, ...entry, consentAt, secret } };
       const answer = await api.call(signInWithLink, request).catch((error: unknown) => {
         if (!hasCode(error, 'link_expired')) throw error;
         // An earlier try whose answer was lost may have used the link, and then the password works.

@@ -11,15 +11,15 @@ import { Building2 } from 'lucide-react';
 import { enter } from '../../state/session.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { OidcButton } from './OidcButton.tsx';
-import { useArrival } from './useArrival.ts';
+import { useSignInDetails } from './useSignInDetails.ts';
 
 export function OidcSignIn({ consentAt }: { consentAt: string }) {
   const t = useAccountWords();
   const errorText = useErrorText();
   const method = useMethodNames()('oidc');
-  const arrival = useArrival();
+  const details = useSignInDetails();
   const signIn = useRouteMutation(signInToConsoleWithProvider, { timeoutMs: PROVIDER_TIMEOUT_MS, onSuccess: enter });
-  useOidcReturn('sign_in', (proof) => signIn.mutate({ body: { ...arrival, consentAt, proof } }));
+  useOidcReturn('sign_in', (proof) => signIn.mutate({ body: { ...details, consentAt, proof } }));
   if (!useServerInfo().data?.signInMethods.includes('oidc')) return null;
 
   return (

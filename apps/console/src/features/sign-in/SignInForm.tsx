@@ -9,15 +9,15 @@ import { Banner } from '../../ui/Banner.tsx';
 import { TextField } from '../../ui/fields.tsx';
 import { inputKinds } from '../../ui/inputKinds.ts';
 import { PasswordField } from '../../ui/PasswordField.tsx';
-import { useArrival } from './useArrival.ts';
+import { useSignInDetails } from './useSignInDetails.ts';
 
 export function SignInForm({ consentAt }: { consentAt: string }) {
   const t = useSignInWords();
   const api = useApi();
-  const arrival = { ...useArrival(), consentAt };
+  const details = { ...useSignInDetails(), consentAt };
   const flow = useSignInForm({
-    byCode: (entry) => api.call(signInToConsole, { body: { ...arrival, ...entry } }).then(enter),
-    byPassword: (entry) => api.call(signInToConsoleWithPassword, { body: { ...arrival, ...entry } }).then(enter),
+    byCode: (entry) => api.call(signInToConsole, { body: { ...details, ...entry } }).then(enter),
+    byPassword: (entry) => api.call(signInToConsoleWithPassword, { body: { ...details, ...entry } }).then(enter),
   });
   const { form, asksFor, lockText } = flow;
   const sending = { loading: flow.isSending, disabled: flow.mustWait, children: flow.sendLabel };

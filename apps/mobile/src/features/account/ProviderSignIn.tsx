@@ -13,7 +13,7 @@ import { Button } from '../../ui/Button.tsx';
 import { ErrorText } from '../../ui/ErrorText.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { useScheme } from '../../ui/theme.ts';
-import { useArrival } from '../sign-in/useArrival.ts';
+import { useSignInDetails } from '../sign-in/useSignInDetails.ts';
 import { methodIcons } from './methodIcons.ts';
 import { useProviderProof, useProviders } from './useProviders.ts';
 
@@ -21,7 +21,7 @@ export function ProviderSignIn() {
   const t = useAccountWords();
   const errorText = useErrorText();
   const { serverUrl } = useApi();
-  const arrival = useArrival();
+  const details = useSignInDetails();
   const scheme = useScheme();
   const { apple } = usePlatform();
   const providers = useProviders();
@@ -30,8 +30,8 @@ export function ProviderSignIn() {
     timeoutMs: PROVIDER_TIMEOUT_MS,
     onSuccess: (session) => startSession(session, serverUrl),
   });
-  const signIn = useProviderProof('sign_in', (proof) => entering.mutateAsync({ body: { ...arrival, proof } }));
-  useOidcReturn('sign_in', (proof) => entering.mutate({ body: { ...arrival, proof } }));
+  const signIn = useProviderProof('sign_in', (proof) => entering.mutateAsync({ body: { ...details, proof } }));
+  useOidcReturn('sign_in', (proof) => entering.mutate({ body: { ...details, proof } }));
   const error = signIn.isIdle ? entering.error : signIn.error;
   if (providers.length === 0) return null;
 

@@ -83,7 +83,7 @@ export function PriorityField() {
 }
 
 /** Where a message goes if it fails, and if nobody acknowledges it. */
-export function SafetyNetFields() {
+export function FallbackAndEscalationFields() {
   const t = useSendingWords();
   return (
     <>

@@ -12,16 +12,16 @@ import { ErrorText } from '../../ui/ErrorText.tsx';
 import { PasswordField } from '../../ui/PasswordField.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { FormField } from '../../ui/TextField.tsx';
-import { useArrival } from './useArrival.ts';
+import { useSignInDetails } from './useSignInDetails.ts';
 
 export function SignInForm() {
   const t = useSignInWords();
   const api = useApi();
-  const arrival = useArrival();
+  const details = useSignInDetails();
   const enter = (session: Session) => startSession(session, api.serverUrl);
   const flow = useSignInForm({
-    byCode: (entry) => api.call(signInWithCode, { body: { ...arrival, ...entry } }).then(enter),
-    byPassword: (entry) => api.call(signInWithPassword, { body: { ...arrival, ...entry } }).then(enter),
+    byCode: (entry) => api.call(signInWithCode, { body: { ...details, ...entry } }).then(enter),
+    byPassword: (entry) => api.call(signInWithPassword, { body: { ...details, ...entry } }).then(enter),
   });
   const { form, addressKind, asksFor, lockText } = flow;
   const isLocked = lockText !== undefined;

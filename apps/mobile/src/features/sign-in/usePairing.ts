@@ -5,24 +5,24 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { usePlatform } from '../../platform/platform.ts';
 import { startSession } from '../../state/session.ts';
 import { changeSettings } from '../../state/settings.ts';
-import { useArrival } from './useArrival.ts';
+import { useSignInDetails } from './useSignInDetails.ts';
 
 const POLL_MS = 1000;
 
 /** Claims a pairing code at the server that it names, and signs in once the console has confirmed. */
 export function usePairing() {
-  const arrival = useArrival();
+  const details = useSignInDetails();
   const { defaultServerUrl } = usePlatform();
 
   const claiming = useMutation({
     async mutationFn({ serverUrl, code }: { serverUrl: string; code: string }) {
       const api = createApi({ serverUrl });
-      return { api, ...(await api.call(claimPairing, { body: { code, phoneName: arrival.device?.name ?? '' } })) };
+      return { api, ...(await api.call(claimPairing, { body: { code, phoneName: details.device?.name ?? '' } })) };
     },
   });
 
   async function collect({ api, secret }: NonNullable<typeof claiming.data>, signal: AbortSignal) {
-    const { session } = await api.call(collectPairing, { body: { ...arrival, secret } }, { signal });
+    const { session } = await api.call(collectPairing, { body: { ...details, secret } }, { signal });
     if (session) {
       startSession(session, api.serverUrl);
       changeSettings({ serverUrl: api.serverUrl === defaultServerUrl ? undefined : api.serverUrl });

@@ -8,7 +8,7 @@ import { Group } from '../../../ui/Group.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
-import { PriorityField, SafetyNetFields, TargetsField } from '../../sending/RoutingFields.tsx';
+import { PriorityField, FallbackAndEscalationFields, TargetsField } from '../../sending/RoutingFields.tsx';
 import { ScheduleFields } from './ScheduleFields.tsx';
 
 export function HeartbeatEditorScreen({ route, navigation }: ScreenProps<'HeartbeatEditor'>) {
@@ -37,7 +37,7 @@ export function HeartbeatEditorScreen({ route, navigation }: ScreenProps<'Heartb
         <Group padded title={t('alert')}>
           <TargetsField name="channels" label={t('alertsGoTo')} />
           <PriorityField />
-          <SafetyNetFields />
+          <FallbackAndEscalationFields />
         </Group>
       </FormProvider>
     </Screen>

@@ -7,7 +7,7 @@ import { Group } from '../../../ui/Group.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { Row } from '../../../ui/Row.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
-import { PriorityField, SafetyNetFields } from '../RoutingFields.tsx';
+import { PriorityField, FallbackAndEscalationFields } from '../RoutingFields.tsx';
 
 /** Once open it stays open, so that no choice or error is ever out of sight. */
 export function MoreFields({ form }: Pick<TestSend, 'form'>) {
@@ -35,7 +35,7 @@ export function MoreFields({ form }: Pick<TestSend, 'form'>) {
       <FormField control={form.control} name="tags" label={t('tags')} hint={t('tagsHint')} verbatim />
       <FormField control={form.control} name="answers" label={t('answers')} hint={t('answersHint')} />
       <FormField control={form.control} name="delayMinutes" label={t('delay')} inputMode="decimal" />
-      <SafetyNetFields />
+      <FallbackAndEscalationFields />
     </Group>
   );
 }

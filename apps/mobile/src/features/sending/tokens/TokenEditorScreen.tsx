@@ -15,7 +15,7 @@ import { Group } from '../../../ui/Group.tsx';
 import { Screen } from '../../../ui/Screen.tsx';
 import { FormField } from '../../../ui/TextField.tsx';
 import { useDiscardGuard } from '../../../ui/useDiscardGuard.ts';
-import { PriorityField, SafetyNetFields, TargetsField } from '../RoutingFields.tsx';
+import { PriorityField, FallbackAndEscalationFields, TargetsField } from '../RoutingFields.tsx';
 
 export function TokenEditorScreen({ route, navigation }: ScreenProps<'TokenEditor'>) {
   const { token } = route.params;
@@ -50,7 +50,7 @@ export function TokenEditorScreen({ route, navigation }: ScreenProps<'TokenEdito
         <FormProvider {...editor.form}>
           <TargetsField name="channels" label={sendingWords('channels')} />
           <PriorityField />
-          <SafetyNetFields />
+          <FallbackAndEscalationFields />
         </FormProvider>
       </Group>
       {token && <RevokeButton token={token} onRevoked={() => leave(() => navigation.popTo('Tokens', {}))} />}

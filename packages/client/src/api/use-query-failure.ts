@@ -2,12 +2,12 @@ import { useCommonWords } from '../i18n/common.ts';
 import { useErrorText } from '../i18n/errors.ts';
 import { useOnline } from './use-online.ts';
 
-export interface Attempt {
+export interface QueryStatus {
   error: unknown;
   refetch: () => unknown;
 }
 
-interface Setback {
+interface QueryFailure {
   kind: 'offline' | 'failed';
   tone: 'neutral' | 'warning';
   title: string;
@@ -18,7 +18,7 @@ interface Setback {
 }
 
 /** Says why a query has no data, or none that is fresh, unless all is well. */
-export function useSetback(query: Attempt): Setback | undefined {
+export function useQueryFailure(query: QueryStatus): QueryFailure | undefined {
   const common = useCommonWords();
   const errorText = useErrorText();
   if (!useOnline()) {

@@ -4,7 +4,7 @@ import { usePlatform } from '../../platform/platform.ts';
 import { useSettings } from '../../state/settings.ts';
 
 /** What every way of signing in tells the server, which registers the device from it. */
-export function useArrival(): Arrival {
+export function useSignInDetails(): Arrival {
   const platform = usePlatform();
   const language = useLanguage();
   const consentAt = useSettings((settings) => settings.consentAt ?? '');

@@ -9,7 +9,7 @@ export interface Kept {
 }
 
 /** One user's inbox in a cache. */
-export function createArchive(cache: InboxCache, userId: string) {
+export function createInboxStorage(cache: InboxCache, userId: string) {
   let stored: InboxItem[] = [];
 
   async function load(): Promise<Kept> {
