@@ -84,7 +84,7 @@ function columnOf(definition: string) {
   const asText = type !== format.type && (type.endsWith('[]') ? listAsText : JSON.stringify);
   return {
     select: (parameter: number) => `unnest($${parameter}::${format.type}[])::${type} as ${name}`,
-    encode(rows: Rows) {
+    encode(this: void, rows: Rows) {
       if (rows.every((row) => row[field] == null)) return null;
       const values = rows.map((row) => row[field]);
       return encodeArray(asText ? values.map((value) => (value == null ? null : asText(value))) : values, format);
