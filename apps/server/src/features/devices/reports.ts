@@ -11,7 +11,7 @@ import { currentDate } from '../../outside/clock.ts';
 const insertReports = statement<{ userId: string }>(`
   insert into push_reports (message_id, device_id, device_name, shown_at)
   select m.id, d.id, d.name, greatest(m.created_at, least(shown."shownAt", $3))
-  from jsonb_to_recordset($2) as shown ("messageId" uuid, "shownAt" timestamptz)
+  from rows($2) as shown ("messageId" uuid, "shownAt" timestamptz)
   join messages m on m.id = shown."messageId" and m.topic_id is null
   join devices d on d.id = $1 and (
     d.user_id = m.user_id or exists (select from team_members where team_id = m.user_id and user_id = d.user_id))
@@ -40,7 +40,7 @@ export async function recordShown(
     await db.updateTable('devices').set({ shownTestId: test.messageId }).where('id', '=', deviceId).execute();
     await announceChange(db, [userId], 'devices');
   }
-  const messages = JSON.stringify(shown.filter((push) => !isTest(push)));
+  const messages = shown.filter((push) => !isTest(push));
   const added = await insertReports(db, deviceId, messages, currentDate(clock));
   await announceChange(
     db,

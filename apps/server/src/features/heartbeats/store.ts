@@ -32,14 +32,12 @@ export const findMovedBySlug = (db: Db, movedFrom: string, slug: string) =>
     .where((eb) => eb.and({ movedFrom, slug }))
     .executeTakeFirst();
 
-const STATE = ['id', 'state', 'isAlerted', 'runs', 'callCount', 'lastPingAt', 'expectedAt', 'dueAt'] as const;
-
-// The list of ids keeps the planner, which takes any JSON for 100 rows, from reading the whole table.
+// The list of ids keeps the planner, which can only guess how many rows it is given, from reading the whole table.
 const updateStates = statement(`
   with saved as (
     update heartbeats h set state = n.state, is_alerted = "isAlerted", runs = n.runs, call_count = "callCount",
       last_ping_at = "lastPingAt", expected_at = "expectedAt", due_at = "dueAt"
-    from jsonb_to_recordset($1) as n (id uuid, state text, "isAlerted" boolean, runs jsonb, "callCount" int,
+    from rows($1) as n (id uuid, state text, "isAlerted" boolean, runs jsonb, "callCount" int,
       "lastPingAt" timestamptz, "expectedAt" timestamptz, "dueAt" timestamptz)
     where h.id = any ($2) and h.id = n.id returning user_id
   )
@@ -49,10 +47,10 @@ const updateStates = statement(`
 export async function saveStates(needs: BatchNeeds, tx: Db, changes: { heartbeat: HeartbeatRow; news?: News }[]) {
   const told = changes.flatMap(({ heartbeat, news = untoldNews(heartbeat) }) => (news ? { heartbeat, news } : []));
   const hasSent = told.length > 0 && (await sendNews(needs, tx, told));
-  const states = changes.map(({ heartbeat }) => Object.fromEntries(STATE.map((field) => [field, heartbeat[field]])));
+  const states = changes.map(({ heartbeat }) => heartbeat);
   await updateStates(
     tx,
-    JSON.stringify(states),
+    states,
     states.map(({ id }) => id),
   );
   return hasSent;
