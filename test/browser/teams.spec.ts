@@ -1,6 +1,7 @@
 import { formTeam } from '../teams/scene.ts';
 import { button, dialogButton, expect, openTab, test } from './fixture.ts';
-import { row } from './inbox-page.ts';
+import { passOnTap, row } from './inbox-page.ts';
+import { field, openFromSendTab } from './sending-page.ts';
 import { runTeam } from './team-flow.ts';
 
 test('a team is set up, takes an alert and is left, in the app', async ({ page, world, openApp }) => {
@@ -48,6 +49,23 @@ test("a message's deliveries open for its own team, where a mere member cannot r
     await expect(button(page, 'More')).toBeVisible();
     await button(page, 'Back').click();
   }
+});
+
+test("a half-filled form outlasts a look at the deliveries of a team's message", async ({ page, world, openApp }) => {
+  const ana = await world.signIn();
+  const { id } = await (await formTeam(world, [ana])).send({ title: 'Disk full', channels: ['webhook'] });
+  await openApp({ as: ana });
+  await openFromSendTab(page, 'Test Send');
+  await field(page, 'Title').fill('Half written');
+
+  await passOnTap(page, id);
+  await button(page, 'More').click();
+  await dialogButton(page, 'Delivery detail').click();
+  await expect(page.getByRole('group', { name: 'Webhook' })).toContainText('Failed');
+  await button(page, 'Open message').click();
+  await expect(button(page, 'More')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(field(page, 'Title')).toHaveValue('Half written');
 });
 
 test('deleting several warns of the send log only if a personal send is among them', async ({

@@ -1,7 +1,6 @@
 import { useAttachments, useFileLook } from '@multipush/client/files/use-attachments';
 import type { Pictures } from '@multipush/client/files/use-pictures';
 import { useFileWords } from '@multipush/client/files/words';
-import { chooseTeam } from '@multipush/client/teams/acting';
 import { radius, space } from '@multipush/client/theme';
 import type { Attachment } from '@multipush/contract/attachments';
 import type { Message } from '@multipush/contract/inbox';
@@ -10,6 +9,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { Image, Linking, Pressable, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes.ts';
+import { useVisitTeam } from '../teams/useVisitTeam.ts';
 import { Banner } from '../../ui/Banner.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
@@ -39,6 +39,7 @@ export function Attachments({ message }: { message: Partial<Message> }) {
 function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pictures; teamId?: string }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const visitTeam = useVisitTeam();
   const openLink = useOpenLink();
   const { look, tone, detail, pictureUrl, onPictureError } = useFileLook(file, pictures);
   const [isViewed, setViewed] = useState(false);
@@ -50,7 +51,7 @@ function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pict
     if (isDownload) return Linking.openURL(url);
     if (look === 'text') return setViewed(true);
     if (look !== 'no_room') return openLink(url);
-    chooseTeam(teamId);
+    visitTeam(teamId);
     return navigation.navigate('Files');
   }
 

@@ -1,8 +1,9 @@
 import { ActingFor, chooseTeam, useActingWords, useSwitcher } from '@multipush/client/teams/acting';
 import { space } from '@multipush/client/theme';
+import { useIsFocused } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
-import type { ComponentType } from 'react';
+import { type ComponentType, useState } from 'react';
 import { Chip } from '../../ui/Chip.tsx';
 import { ChipRow } from '../../ui/ChipRow.tsx';
 import { Awaiting } from '../../ui/QueryState.tsx';
@@ -33,8 +34,12 @@ export function Switcher() {
 export const inChosenTeam = <Props extends object>(Inner: ComponentType<Props>) =>
   function InChosenTeam(props: Props) {
     const t = useActingWords();
-    const { query, isUnknown, team } = useSwitcher();
-    if (isUnknown) {
+    const { query, isUnknown, team: chosen } = useSwitcher();
+    // A change of team starts the screen afresh, which under another screen would lose a form unseen.
+    const isFocused = useIsFocused();
+    const [team, setTeam] = useState(chosen);
+    if (isFocused && team !== chosen) setTeam(chosen);
+    if (isFocused && isUnknown) {
       return (
         <Screen title={t('teams')}>
           <Awaiting query={query} />
