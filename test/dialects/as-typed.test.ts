@@ -146,6 +146,14 @@ test.for([
   expect((await stored(path, JSON.stringify(payload))).text).toMatch(/db1.*91%/s);
 });
 
+test.for([
+  ['/serverchan/TOKEN.send', 'title=Grade&desp=A+', { params: { desp: 'A+' } }],
+  ['/gotify/message?token=TOKEN', 'title=Votes&message=+1', { params: { message: '+1' } }],
+  ['/bark/TOKEN/Backup', 'body=Failed', { content: 'Backup', params: { body: 'Failed' } }],
+] as const)('a sender that reads no warning loses no text: %s %s', async ([path, form, message]) => {
+  expect(await stored(path, form)).toMatchObject(message);
+});
+
 test('a form that was encoded is read exactly, whatever its fields', async () => {
   const names = { isText: (name) => name === 'desp', isKnown: (name) => name !== 'unknown' };
   const value = fc.oneof(fc.string({ unit: 'grapheme-ascii' }), fc.webUrl({ withQueryParameters: true }));

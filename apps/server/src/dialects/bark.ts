@@ -59,6 +59,9 @@ export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
     const { title, subtitle, markdown, body, url, level, id, group, copy, image } = fields;
     if (fields.ciphertext) throw invalidField('ciphertext', 'cannot be read here; turn encryption off in the sender');
 
+    // As in Bark, the path's text outranks the field's, which is shown as a param so that it is not lost.
+    const inField = pickFields(BarkMessage, ...sources).body;
+    const outranked = inField === body ? undefined : inField;
     const attachments = picturesAt(image);
     const message: Incoming = {
       title,
@@ -66,7 +69,7 @@ export const bark = ({ clock }: Pick<Core, 'clock'>): Dialect => ({
       contentType: markdown ? 'markdown' : 'text',
       url,
       tags: [group],
-      params: { group, copy, image: attachments ? undefined : image, ...strays },
+      params: { body: outranked, group, copy, image: attachments ? undefined : image, ...strays },
       attachments,
       priority: LEVELS.get(level?.toLowerCase()),
       key: id && `bark:${id}`,

@@ -1,3 +1,5 @@
+import { decodeUrlPart } from './forms.ts';
+
 /** What a route knows of a form's fields, by their names in lower case. */
 export interface FormNames {
   /** It holds text or a link. */
@@ -78,4 +80,18 @@ export function namesAfterLinks(fields: string[], names: FormNames): string[] {
     isAfterLink = endsInLink || (isDoubtful && endsInQuery(value, true));
     return isDoubtful ? name : [];
   });
+}
+
+/** A field whose value is one word with a + at an end, as `+1` and `A+` are. */
+const PLUS_AT_END = /^([^=]+)=(\+[^+%]+|[^+%]+\+)$/;
+
+/** Of a split form's texts, gives as typed those whose + is read as a space, but may as well be a plus. */
+export function wordsLosingPlus(fields: string[], names: FormNames) {
+  const words: Record<string, string> = {};
+  for (const field of fields) {
+    const [, name, word = ''] = PLUS_AT_END.exec(field) ?? [];
+    if (name && names.isText(name.toLowerCase()) && !decodeUrlPart(word, { isLossy: true }).includes('+'))
+      words[name] = word;
+  }
+  return words;
 }

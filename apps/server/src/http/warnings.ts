@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Route } from '@multipush/contract/route';
 import { decodeUrlPart } from './forms.ts';
-import { namesAfterLinks, splitForm, type FormNames } from './split-form.ts';
+import { namesAfterLinks, splitForm, wordsLosingPlus, type FormNames } from './split-form.ts';
 
 export const MAX_WARNINGS = 10;
 
@@ -9,24 +9,16 @@ export const unknownField = (name: string) => `ignored the unknown field "${name
 
 const quoted = (part: string) => `"${decodeUrlPart(part.slice(0, 100), { isLossy: true })}"`;
 
-/** A field whose value is one word with a + at an end, as `+1` and `A+` are. */
-const PLUS_AT_END = /^([^=]+)=(\+[^+%]+|[^+%]+\+)$/;
-
 /** Splits a form, and adds to `warnings` wherever its sender may have meant a sign the other way. */
 export function splitWithWarnings(form: string, names: FormNames, warnings: string[]) {
   let rejoined: string | undefined;
   const fields = splitForm(form, names, (piece) => (rejoined ??= piece));
   const afterLinks = namesAfterLinks(fields, names).slice(0, MAX_WARNINGS).map(quoted).join(', ');
-  const lostPlus = fields.flatMap((field) => {
-    const [, name, value = ''] = PLUS_AT_END.exec(field) ?? [];
-    return name && names.isText(name.toLowerCase()) && !decodeUrlPart(value, { isLossy: true }).includes('+')
-      ? name
-      : [];
-  });
+  const [lostPlus] = Object.keys(wordsLosingPlus(fields, names));
   const doubts = [
     rejoined && `took ${quoted(rejoined)} for more of the text before its &, not for a field`,
     afterLinks && `took ${afterLinks} for the message's own, not for more of the link before it`,
-    lostPlus[0] && `took the + in ${quoted(lostPlus[0])} for a space`,
+    lostPlus && `took the + in ${quoted(lostPlus)} for a space`,
   ];
   for (const doubt of doubts) if (doubt) warnings.push(`${doubt}; --data-urlencode leaves no doubt`);
   return fields;

@@ -6,7 +6,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { readBody, readQuery, readText, type Body, type Reading } from '../../http/body.ts';
 import { isRecord, parseJson } from '../../http/decode.ts';
 import { decodeUrlPart, type Fields } from '../../http/forms.ts';
-import { namesAfterLinks, splitForm, type FormNames } from '../../http/split-form.ts';
+import { namesAfterLinks, splitForm, wordsLosingPlus, type FormNames } from '../../http/split-form.ts';
 import { LIFTED_NAMES } from '../hooks/json.ts';
 
 /** These senders cannot adapt, so a bad byte costs them a character and not the alert. */
@@ -109,15 +109,21 @@ export function formReader({ texts, others }: FieldRoles) {
     (isText(name) || others.includes(name)) && !(isInQuery && COMMON_IN_LINKS.test(name));
   const names = { isText, isKnown };
   const afterLinks: string[] = [];
+  const asTyped: Record<string, string> = {};
   const mayBeText = (name: string) => !(afterLinks.includes(name) ? isText : isKnown)(name.toLowerCase());
   return {
-    reading: readingOf(names, (fields) => afterLinks.push(...namesAfterLinks(fields, names))),
+    reading: readingOf(names, (fields) => {
+      afterLinks.push(...namesAfterLinks(fields, names));
+      Object.assign(asTyped, wordsLosingPlus(fields, names));
+    }),
     /** The fields that may be the rest of a text, as params, since their sender reads no warning. */
     straysIn: (fields: Fields) =>
       Object.fromEntries(
         Object.entries(fields)
           .map(([name, value]) => [name, value.toString()] as const)
-          .filter(([name, value]) => mayBeText(name) && !NOT_FOR_READERS.test(name) && !holdsSendToken(value)),
+          .filter(([name]) => mayBeText(name) && !NOT_FOR_READERS.test(name))
+          .concat(Object.entries(asTyped))
+          .filter(([, value]) => !holdsSendToken(value)),
       ),
   };
 }
