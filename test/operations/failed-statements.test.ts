@@ -1,8 +1,10 @@
+import { get } from 'node:http';
 import { expect, test as bare } from 'vitest';
 import { sendMessage } from '@multipush/contract/send';
 import { wait } from '../alerting/scene.ts';
 import { startWire } from '../fakes/wire.ts';
 import { test, worldWith } from '../world/fixture.ts';
+import { holdLocks, lockWaits } from '../world/locks.ts';
 
 /** Makes inserts into a table time out. Gives the function that ends that. */
 async function failInserts(world, table) {
@@ -64,4 +66,22 @@ test("stopping waits for a slow call, although its neighbour's result could not 
   answer.resolve({});
   await restarted;
   expect(await user.statuses(id)).toEqual({ 'webhook:slow': 'delivered', 'webhook:quick': 'sending' });
+});
+
+test('stopping waits for a request whose client has hung up', async ({ world }) => {
+  const user = await world.signIn();
+  const { id } = await user.send({ title: 'Hi' });
+  const live = await user.live();
+  const holder = await holdLocks(world.environment.DATABASE_URL, 'lock table send_tokens');
+
+  const headers = { authorization: `Bearer ${user.token}` };
+  const request = get(`${world.url}/api/messages/${id}/deliveries`, { headers }).on('error', () => {});
+  await expect.poll(() => lockWaits(world.query)).toBeGreaterThan(0);
+  request.destroy();
+
+  const restarted = world.restart();
+  await live.closed;
+  await holder.end();
+  await restarted;
+  expect(world.faults()).toEqual([]);
 });

@@ -4,6 +4,7 @@ import type { Db } from '../db/database.ts';
 import { parseInput } from './api-error.ts';
 import { readJsonOnly } from './body.ts';
 import { createOnce, type CreationNeeds } from './create-once.ts';
+import { countHandlers } from './drain.ts';
 import { keepTokenInBody } from './presented-token.ts';
 import { receiveBody, releaseBody } from './receive.ts';
 import { repliesWithWarnings, warnOfUnknownFields } from './warnings.ts';
@@ -67,6 +68,7 @@ export type Api = ReturnType<typeof createApi>;
 /** The only way to add a route, so that each has an access rule and a place in the reference. */
 export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds) {
   const routes: Route[] = [];
+  const handlers = countHandlers(app);
 
   app.addHook('onRoute', ({ url }) => {
     const servesFiles = /^\/(app\/?)?$|\*$/.test(url);
@@ -86,6 +88,7 @@ export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds
       method: route.method,
       url: route.path,
       async handler(request, reply) {
+        handlers.underway++;
         try {
           const caller = await gate(request, route);
           if (!leavesBodyUnread) await receiveBody(request, caller.userId);
@@ -94,6 +97,7 @@ export function createApi(app: FastifyInstance, gate: Gate, needs: CreationNeeds
           if (route.access === 'sender') keepTokenInBody(request);
           throw error;
         } finally {
+          handlers.underway--;
           releaseBody(request);
         }
       },

@@ -1,4 +1,5 @@
 import type { Socket } from 'node:net';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { SECOND } from '../outside/clock.ts';
 
@@ -24,4 +25,17 @@ export function drainOnClose(app: FastifyInstance) {
     ];
     server.once('close', () => timers.forEach(clearTimeout));
   });
+}
+
+/** One that takes longer is waiting for news on behalf of a client that has gone. */
+const HANDLER_TIMEOUT = 3 * SECOND;
+
+/** Closing waits for connections, but a handler outlives a client that hangs up, and still needs the database. */
+export function countHandlers(app: FastifyInstance) {
+  const handlers = { underway: 0 };
+  app.addHook('onClose', async () => {
+    const end = performance.now() + HANDLER_TIMEOUT;
+    while (handlers.underway > 0 && performance.now() < end) await pause(10);
+  });
+  return handlers;
 }
