@@ -5,7 +5,7 @@ import { picture } from './samples.ts';
 export const hosts = { 'pictures.example.com': '127.0.0.1', 'grafana.example.com': '127.0.0.2' };
 
 /** A site that passes for a public one. Each path has a picture, unless `replies` says otherwise. */
-export async function startPictureHost(world, replies: Record<string, Reply> = {}) {
+export async function startPictureHost(world, replies: Record<string, Reply | Promise<Reply>> = {}) {
   const wire = await world.startFake(() => startWire(({ url }) => replies[url.pathname] ?? { text: picture() }));
   return {
     ...wire,

@@ -36,8 +36,8 @@ export interface WorldOptions<Fakes> {
   fakes?: Fakes;
   pages?: BuiltPages;
   startAt?: string;
-  /** Stands in for DNS, for pictures. What a webhook may reach then counts as public. */
-  hosts?: Record<string, string>;
+  /** Unless null, it stands in for DNS, for pictures. What a webhook may reach then counts as public. */
+  hosts?: Record<string, string> | null;
 }
 
 type Arrival = Partial<Omit<RequestOf<typeof signInWithCode>['body'], 'code'>>;
@@ -95,9 +95,10 @@ export async function startWorld<Fakes extends Record<string, StartFake> = Recor
     const hasProvider = Object.keys(environment).some((name) => /^(APNS|FCM|WEB_PUSH|JPUSH)_/.test(name));
     const push = hasProvider ? outside.push : local;
     const resolve = async (name: string) => [options.hosts?.[name] ?? []].flat();
-    const publicHttp = options.hosts
-      ? createGuardedHttp({ allowCidrs: settings.OUTBOUND_ALLOW_CIDRS, resolve })
-      : outside.publicHttp;
+    const publicHttp =
+      options.hosts === null
+        ? outside.publicHttp
+        : createGuardedHttp({ allowCidrs: settings.OUTBOUND_ALLOW_CIDRS, resolve });
     const service: Service = createService(settings, { ...outside, log, push, publicHttp }, options.pages);
     await service.start();
     services.push(service);

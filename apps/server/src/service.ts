@@ -24,6 +24,8 @@ import { scheduleHousekeeping } from './features/housekeeping/housekeeping.ts';
 import { scheduleRetention } from './features/housekeeping/retention.ts';
 import { addInbox } from './features/inbox/routes.ts';
 import { addOperator } from './features/operator/routes.ts';
+import { createPictureCopier } from './features/pictures/copier.ts';
+import { addPictures } from './features/pictures/routes.ts';
 import { addQuestions } from './features/questions/routes.ts';
 import { addScheduled } from './features/scheduled/routes.ts';
 import { createScheduler } from './features/scheduled/scheduler.ts';
@@ -40,6 +42,7 @@ import { addTargets } from './features/targets/routes.ts';
 import { addTeams } from './features/teams/feature.ts';
 import { addTokens } from './features/tokens/routes.ts';
 import { addTopics } from './features/topics/feature.ts';
+import { PICTURES_CHANNEL } from './files/picture-queue.ts';
 import { createApi } from './http/api.ts';
 import { createApp } from './http/app.ts';
 import { servePages, type BuiltPages } from './http/pages.ts';
@@ -59,6 +62,7 @@ const features = [
   addStats,
   addInbox,
   addFiles,
+  addPictures,
   addTokens,
   addTargets,
   addAlerts,
@@ -88,7 +92,15 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
   const app = createApp(parts);
   const api = createApi(app, createGate(parts, sessions), parts);
   for (const addFeature of features) addFeature(api, parts);
-  const polls = [addTeams(api, parts), createScheduler(parts), createFollowUps(parts), createCallChecks(parts), worker];
+  const copier = createPictureCopier(parts);
+  const polls = [
+    addTeams(api, parts),
+    createScheduler(parts),
+    createFollowUps(parts),
+    createCallChecks(parts),
+    copier,
+    worker,
+  ];
   const running: Record<'start' | 'stop', () => void | Promise<void>>[] = [
     createMailIn(parts),
     addBindings(api, parts),
@@ -114,7 +126,11 @@ export function createService(settings: Settings, outside: Outside, pages?: Buil
       await checkSecretKey(parts);
       await ensureWebPushKeys(parts);
       await jobs.start();
-      stopListening = await listen(settings.DATABASE_URL, log, { [LIVE_CHANNEL]: hub, [JOBS_CHANNEL]: jobs });
+      stopListening = await listen(settings.DATABASE_URL, log, {
+        [LIVE_CHANNEL]: hub,
+        [JOBS_CHANNEL]: jobs,
+        [PICTURES_CHANNEL]: { onNotice: copier.wake },
+      });
       await app.listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 });
       for (const part of running) await part.start();
       return (app.server.address() as AddressInfo).port;

@@ -47,7 +47,7 @@ export const SendRequest = z.object({
     .array(LinkedFile)
     .max(LINKED_FILES_PER_MESSAGE)
     .optional()
-    .describe('Pictures or other files at addresses of their own, of which the server keeps no copy.'),
+    .describe('Pictures or other files at addresses of their own. They take none of your room for files.'),
   tags: Tags.optional().describe('Short labels, such as `prod`, by which the reader can filter and mute.'),
   priority: Priority.optional().describe('Low never rings. Urgent passes quiet hours.'),
   key: requiredLine(limits.key)

@@ -1,6 +1,6 @@
 export { escapeHtml } from './escape-html.ts';
 export type { Flavor } from './flavors/index.ts';
-export { holdPictures } from './held-pictures.ts';
+export { holdPictures, mayNamePictures } from './held-pictures.ts';
 export { frameScriptHash, type Picture, readFrameMessage, toDocument, toPictureDocument } from './html/document.ts';
 export { bodyScript } from './html/scripts.ts';
 export { bodyStyles, paletteVariables } from './html/styles.ts';

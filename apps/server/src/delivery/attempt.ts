@@ -51,13 +51,13 @@ const FILE_LINK_DAYS = 30;
 
 function filesOf(needs: AttemptNeeds, { delivery, message }: Claim) {
   if (!message.files) return undefined;
-  const { userId, recipientId, attempts, error } = delivery;
+  const { userId, messageId, recipientId, attempts, error } = delivery;
   // The files may be why it is failing, and must not cost the message.
   const goesAsLink = attempts > 2 || error?.code === 'timeout';
   return describeFiles(needs, message.files, { days: FILE_LINK_DAYS, memberId: recipientId }).map((file) => ({
     ...file,
     goesAsLink,
-    pictureUrl: pictureUrlOf(needs, userId, file, FILE_LINK_DAYS),
+    pictureUrl: pictureUrlOf(needs, { userId: recipientId ?? userId, messageId, days: FILE_LINK_DAYS }, file),
     read: () => needs.files.read(userId, file),
   }));
 }

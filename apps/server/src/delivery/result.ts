@@ -5,7 +5,7 @@ import { DAY, MINUTE, SECOND } from '../outside/clock.ts';
 import type { Failure, Outcome } from '../outside/outcome.ts';
 import type { Delivery } from './delivery.ts';
 
-const RETRY_DELAYS = [10 * SECOND, 60 * SECOND, 300 * SECOND];
+export const RETRY_DELAYS = [10 * SECOND, 60 * SECOND, 300 * SECOND];
 const RETRY_SPAN = RETRY_DELAYS.reduce((sum, delay) => sum + delay);
 const SUMMARY = { every: MINUTE, atMost: 3 * DAY };
 

@@ -76,6 +76,16 @@ export function createFileStore({ db, clock, settings }: Pick<Core, 'db' | 'cloc
     }
   }
 
+  /** Gives the id of a file that takes none of the account's room, and is erased unless the caller takes it over. */
+  async function writeAside(userId: string, type: string, bytes: Buffer) {
+    const id = newId();
+    await inTurn(userId, () => begin(db, id, userId, '', type, dateIn(clock, UNATTACHED_LIFE)));
+    let position = 0;
+    for await (const piece of inPieces([bytes], PIECE_BYTES))
+      await inTurn(userId, () => insertPiece(db, id, position++, piece));
+    return id;
+  }
+
   // Apart from `read`, which would keep the text alive while it waits for its client.
   async function readPiece(userId: string, id: string, position: number) {
     // Emptied, since the queue of turns holds on to what it has given until the next full collection.
@@ -93,5 +103,5 @@ export function createFileStore({ db, clock, settings }: Pick<Core, 'db' | 'cloc
     }
   }
 
-  return { room, write, read };
+  return { room, write, writeAside, read };
 }

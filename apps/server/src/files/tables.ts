@@ -11,7 +11,7 @@ interface FileTables {
     type: string;
     size: number | null;
     url: string | null;
-    state: Generated<Attachment['state'] | 'arriving'>;
+    state: Generated<Attachment['state'] | 'arriving' | 'copy'>;
     isHeld: Generated<boolean>;
     eraseAt: Date | null;
   };

@@ -1,5 +1,6 @@
 import type { Delivery } from '@multipush/contract/deliveries';
 import type { SendReply } from '@multipush/contract/send';
+import { mayNamePictures } from '@multipush/render';
 import type { Alert } from '../alerts/alert.ts';
 import { findAlertsByKey, saveAlerts, type ListedAlert } from '../alerts/store.ts';
 import type { Channels } from '../channels/registry.ts';
@@ -11,6 +12,7 @@ import { describeDelivery } from '../delivery/describe.ts';
 import { findMember } from '../delivery/teams.ts';
 import type { Worker } from '../delivery/worker.ts';
 import { attachFiles, type Attaching } from '../files/handles.ts';
+import { addPictureFetches } from '../files/picture-queue.ts';
 import { ApiError, invalidField } from '../http/api-error.ts';
 import { MINUTE } from '../outside/clock.ts';
 import { storeActions } from './actions.ts';
@@ -47,6 +49,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
   const usedTokenIds: string[] = [];
   const withActions: Parameters<typeof storeActions>[3] = [];
   const files: Attaching[] = [];
+  const withPictures: Plan['message'][] = [];
   let schedule: Schedule | undefined;
   const openSchedule = () => (schedule ??= startSchedule(needs, tx, now));
 
@@ -113,6 +116,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       changedAlerts.set(alert.id, alert);
     }
     deliveries.push(...plan.deliveries);
+    if (mayNamePictures(draft) || draft.files?.some(({ url }) => url)) withPictures.push(message);
     const hasActions = draft.actions?.length || draft.allowReply;
     if (hasActions) withActions.push({ id: message.id, draft });
     if (draft.files?.length) files.push({ userId: sender.userId, messageId: message.id, files: draft.files });
@@ -172,6 +176,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       Promise.all([
         senders.size > 0 && storeMessages(tx, time, { senders, messages, deliveries }),
         files.length > 0 && attachFiles(tx, files),
+        withPictures.length > 0 && addPictureFetches(tx, time, withPictures),
         withActions.length > 0 && storeActions(vault, tx, now, withActions),
         schedule?.store(),
         memberEntries.length > 0 && storeMemberEntries(tx, memberEntries),

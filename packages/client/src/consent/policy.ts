@@ -31,8 +31,8 @@ export const privacyPolicy: Policy = {
     {
       heading: { en: 'Who else receives it', zh: '还有谁会收到' },
       text: {
-        en: 'A message goes to the channels that its sender names, such as WeChat, email or a webhook. One that is too long for a channel comes with a link to the whole text, which anyone who has the link can open for 30 days. A notification’s title and first lines pass through Apple, Google, JPush or your browser’s push service. In a team, the other members see who you are, when you are on call and what you do about its messages. Reviewers see public topics and whatever is reported, with the owner’s email address or phone number. The server fetches pictures from outside sites for you. A site sees your IP address if you open its link or agree to load its picture yourself.',
-        zh: '消息会发往发送者指定的渠道，例如微信、邮件或 Webhook。超出渠道长度的消息会附带全文链接，持有链接的人在 30 天内均可打开。通知的标题和开头几行会经过 Apple、Google、极光推送或浏览器的推送服务。在团队中，其他成员可以看到你的身份、值班时间以及你对团队消息的处理。审核人员可以看到公开主题和被举报的内容，以及创建者的邮箱或手机号。外部网站的图片由服务器代为获取；你打开链接或同意自行加载图片时，对应网站能看到你的 IP 地址。',
+        en: 'A message goes to the channels that its sender names, such as WeChat, email or a webhook. One that is too long for a channel comes with a link to the whole text, which anyone who has the link can open for 30 days. A notification’s title and first lines pass through Apple, Google, JPush or your browser’s push service. In a team, the other members see who you are, when you are on call and what you do about its messages. Reviewers see public topics and whatever is reported, with the owner’s email address or phone number. The server copies pictures from outside sites as their message arrives, and keeps them no longer than it. A site sees your IP address if you open its link or agree to load its picture yourself.',
+        zh: '消息会发往发送者指定的渠道，例如微信、邮件或 Webhook。超出渠道长度的消息会附带全文链接，持有链接的人在 30 天内均可打开。通知的标题和开头几行会经过 Apple、Google、极光推送或浏览器的推送服务。在团队中，其他成员可以看到你的身份、值班时间以及你对团队消息的处理。审核人员可以看到公开主题和被举报的内容，以及创建者的邮箱或手机号。外部网站的图片由服务器在消息到达时获取并保存副本，副本随消息一并删除；你打开链接或同意自行加载图片时，对应网站能看到你的 IP 地址。',
       },
     },
     {

@@ -11,7 +11,7 @@ import { useFileWords } from './words.ts';
 /** The cached message's addresses may have expired, and its files been deleted, so they are asked for again. */
 export function useAttachments({ id = '', attachments = [] }: Partial<Message>) {
   const { data } = useRouteQuery('files', getMessage, { params: { id } }, { enabled: attachments.length > 0 });
-  const pictures = usePictures({ isOwn: true });
+  const pictures = usePictures(id);
   const files = data?.attachments ?? attachments;
   const linked = files.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture');
   return { files, pictures, offer: pictures.offerOf(linked.flatMap(({ url }) => url ?? [])) };

@@ -1,6 +1,5 @@
-import { hostOf, isTrusted } from '@multipush/contract/hosts';
-import { getPictureProxy, needsProxy, throughProxy } from '@multipush/contract/pictures';
-import type { ServerInfo } from '@multipush/contract/server';
+import { hostOf } from '@multipush/contract/hosts';
+import { addressOfCopy, getPictureCopies, needsCopy, tellsNobody } from '@multipush/contract/pictures';
 import { useCallback, useState } from 'react';
 import { create } from 'zustand';
 import { useRouteQuery } from '../api/queries.ts';
@@ -10,13 +9,13 @@ import { useServerInfo } from '../server/use-server-info.ts';
 const useWords = defineWords('held-pictures', {
   en: {
     held: 'Pictures are hidden: {{hosts}} would see your IP address.',
-    notFetched: "The server can't fetch a picture. If this device does, {{hosts}} will see your IP address.",
+    noCopy: 'The server has no copy of a picture. If this device fetches it, {{hosts}} will see your IP address.',
     andOthers: '{{host}} and other sites',
     show: 'Show',
   },
   zh: {
     held: '图片已隐藏：显示后你的 IP 地址会暴露给 {{hosts}}。',
-    notFetched: '服务器无法获取图片。若改由本机加载，你的 IP 地址会暴露给 {{hosts}}。',
+    noCopy: '服务器上没有图片的副本。若改由本机加载，你的 IP 地址会暴露给 {{hosts}}。',
     andOthers: '{{host}} 等网站',
     show: '显示',
   },
@@ -24,42 +23,40 @@ const useWords = defineWords('held-pictures', {
 
 const HOURLY = { staleTime: 3_600_000, refetchInterval: 3_600_000, refetchIntervalInBackground: true };
 
-export const usePictureProxy = () => useRouteQuery('server', getPictureProxy, {}, HOURLY);
+export const usePictureCopies = () => useRouteQuery('server', getPictureCopies, {}, HOURLY);
 
 /** These have seen this device's address already, so they are not asked about again until it restarts. */
 const useAllowed = create<{ hosts: string[] }>(() => ({ hosts: [] }));
 
-/** Apart from its files, the server's own addresses can tell their author when they are fetched, as a heartbeat's does. */
-const tellsNobody = (url: string, { publicUrl, trustedDomains }: ServerInfo) =>
-  hostOf(url) === hostOf(publicUrl) ? url.startsWith(`${publicUrl}/f/`) : isTrusted(url, trustedDomains);
+const NO_TRUST = { publicUrl: '', trustedDomains: [] };
 
 export type Pictures = ReturnType<typeof usePictures>;
 
 /**
- * Where this device gets the pictures that a message names by address. The server fetches those of the reader's own
- * sends. Anyone else's wait for the reader to agree, which also hides that they were read.
+ * Where this device gets the pictures that a message names by address. The server has copies for the reader's own
+ * sends, which `sendId` names. Anyone else's wait for the reader to agree.
  */
-export function usePictures({ isOwn }: { isOwn?: boolean }) {
+export function usePictures(sendId?: string) {
   const t = useWords();
   const server = useServerInfo().data;
-  const { data: proxy, isLoading } = usePictureProxy();
+  const { data: copies, isLoading } = usePictureCopies();
   const allowed = useAllowed().hosts;
   const [failed, setFailed] = useState<string[]>([]);
 
   /** Gives nothing for a picture that is held back. */
   const addressOf = useCallback(
-    (url: string) => {
+    (url: string, id = sendId) => {
       if (!URL.canParse(url)) return undefined;
       if (allowed.includes(hostOf(url))) return url;
-      if (!isOwn) return server && tellsNobody(url, server) ? url : undefined;
-      return needsProxy(url, server?.trustedDomains ?? []) ? proxy && throughProxy(proxy.url, url) : url;
+      if (!id) return server && tellsNobody(url, server) ? url : undefined;
+      return needsCopy(url, server ?? NO_TRUST) ? copies && addressOfCopy(copies.url, id, url) : url;
     },
-    [allowed, isOwn, server, proxy],
+    [allowed, sendId, server, copies],
   );
 
   function mayShowDirectly(url: string) {
     const address = addressOf(url);
-    return address ? address !== url && failed.includes(address) : URL.canParse(url) && !(isOwn && isLoading);
+    return address ? address !== url && failed.includes(address) : URL.canParse(url) && !(sendId && isLoading);
   }
 
   return {
@@ -72,7 +69,7 @@ export function usePictures({ isOwn }: { isOwn?: boolean }) {
       const [host, ...others] = new Set(urls.filter(mayShowDirectly).map(hostOf));
       if (!host) return undefined;
       return {
-        text: t(isOwn ? 'notFetched' : 'held', { hosts: others.length > 0 ? t('andOthers', { host }) : host }),
+        text: t(sendId ? 'noCopy' : 'held', { hosts: others.length > 0 ? t('andOthers', { host }) : host }),
         action: { label: t('show'), onPress: () => useAllowed.setState({ hosts: [...allowed, host, ...others] }) },
       };
     },

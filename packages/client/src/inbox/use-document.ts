@@ -1,18 +1,18 @@
+import { mayBeAStrangers, type Message } from '@multipush/contract/inbox';
 import { holdPictures, parseBody, type Source, toDocument } from '@multipush/render';
 import { useMemo } from 'react';
 import { usePictures } from '../files/use-pictures.ts';
 import type { Scheme } from '../theme.ts';
 import { useFrameLook } from './frame-look.ts';
 
-export interface BodyProps extends Source {
-  /** Otherwise a picture is fetched only from a trusted domain, or once the reader agrees. */
-  isOwn?: boolean;
-}
+/** With no `id`, as in a draft, a picture is fetched only from a trusted domain, or once the reader agrees. */
+export type ShownBody = Source & Partial<Pick<Message, 'id' | 'topicId' | 'params'>>;
 
 /** The page for a body's frame, and an offer to fetch any pictures that it does not show. */
-export function useDocument({ title, content, contentType, isOwn }: BodyProps, scheme: Scheme, fontScale?: number) {
+export function useDocument(message: ShownBody, scheme: Scheme, fontScale?: number) {
+  const { id, title, content, contentType } = message;
   const look = useFrameLook(scheme, fontScale);
-  const { addressOf, offerOf, noteFailure } = usePictures({ isOwn });
+  const { addressOf, offerOf, noteFailure } = usePictures(mayBeAStrangers(message) ? undefined : id);
 
   const { html, held } = useMemo(() => {
     const guarded = holdPictures(parseBody({ title, content, contentType }), addressOf);

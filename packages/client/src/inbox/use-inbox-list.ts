@@ -13,7 +13,7 @@ import { useStore } from 'zustand';
 import { useApi } from '../api/context.ts';
 import { queryKeyOf } from '../api/queries.ts';
 import { useOnline } from '../api/use-online.ts';
-import { usePictureProxy } from '../files/use-pictures.ts';
+import { usePictureCopies } from '../files/use-pictures.ts';
 import { useDebounced } from '../forms/use-debounced.ts';
 import { createRefresher } from '../live/refresher.ts';
 import { useInbox } from './context.ts';
@@ -90,7 +90,7 @@ export function useInboxList(shown: InboxFilter) {
   const [hasReachedEnd, setReachedEnd] = useState(false);
   const floor = replica?.floor ?? 0;
   // Asked for ahead, or the first body with a picture would be drawn twice.
-  usePictureProxy();
+  usePictureCopies();
 
   const asked = { ...shown, search: fitted(useDebounced(shown.search?.trim() ?? '')) };
   const isTyping = asked.search !== fitted(shown.search);

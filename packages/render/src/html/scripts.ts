@@ -3,7 +3,7 @@ import { pictureScript } from './picture.ts';
 
 /**
  * Swaps a failed image for a placeholder, labelled by its alt text and the nearest `data-image-failed`, and calls
- * `onFailed`. If the server was to fetch the image, the placeholder links to its own address.
+ * `onFailed`. If it was to be the server's copy, the placeholder links to its own address.
  */
 const placeholders = `const swap = (image) => {
     if (!(image instanceof HTMLImageElement) || !image.closest('.mp-body')) return;

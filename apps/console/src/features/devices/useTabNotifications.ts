@@ -36,7 +36,7 @@ export function useTabNotifications(enabled: boolean) {
   const { store } = inbox;
   const alerting = useRouteQuery('alerting', getAlerting, {}, { enabled }).data;
   const isPaged = useIsPaged();
-  const { addressOf } = usePictures({ isOwn: true });
+  const { addressOf } = usePictures();
 
   async function show(item: InboxItem, silent = false) {
     const { alert } = item;
@@ -44,7 +44,7 @@ export function useTabNotifications(enabled: boolean) {
     const picture = firstPictureIn(whole?.attachments);
     // The tag makes several tabs, and all the occurrences of an alert, show one.
     const options = {
-      image: picture && addressOf(picture),
+      image: picture && addressOf(picture, item.id),
       body: item.preview,
       tag: alert?.id ?? item.id,
       silent,

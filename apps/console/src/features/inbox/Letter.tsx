@@ -1,6 +1,6 @@
 import { Badge, Button, Divider, Group, Paper, Stack, Table, Text, Title } from '@mantine/core';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import { mayBeAStrangers, type Message } from '@multipush/contract/inbox';
+import type { Message } from '@multipush/contract/inbox';
 import { isLongTitle } from '@multipush/contract/title';
 import { ExternalLink } from 'lucide-react';
 import { lazy, type ReactNode, Suspense } from 'react';
@@ -58,12 +58,7 @@ export function LetterContent({ message }: { message: Partial<Message> }) {
     <Stack gap="lg">
       {content.trim() && (
         <Suspense fallback={<Loading />}>
-          <MessageBody
-            title={message.title}
-            content={content}
-            contentType={contentType}
-            isOwn={!message.id || !mayBeAStrangers(message)}
-          />
+          <MessageBody message={{ ...message, content, contentType }} />
         </Suspense>
       )}
       {Boolean(message.attachments?.length) && (

@@ -1,4 +1,4 @@
-import { type BodyProps, useDocument } from '@multipush/client/inbox/use-document';
+import { type ShownBody, useDocument } from '@multipush/client/inbox/use-document';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
 import type { Picture } from '@multipush/render';
@@ -15,9 +15,9 @@ const pressOnPage = (key: string) =>
   document.activeElement?.dispatchEvent(new KeyboardEvent('keydown', { key, bubbles: true }));
 
 /** A sender's Markdown or HTML. */
-export default function MessageBody(body: BodyProps) {
+export default function MessageBody({ message }: { message: ShownBody }) {
   const t = useInboxWords();
-  const { html, offer, noteFailure } = useDocument(body, useScheme());
+  const { html, offer, noteFailure } = useDocument(message, useScheme());
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
 

@@ -1,4 +1,4 @@
-import { type BodyProps, useDocument } from '@multipush/client/inbox/use-document';
+import { type ShownBody, useDocument } from '@multipush/client/inbox/use-document';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { typeScale } from '@multipush/client/theme';
 import { type Picture, readFrameMessage } from '@multipush/render';
@@ -12,10 +12,10 @@ import { useScheme } from '../../ui/theme.ts';
 import { useOpenLink } from '../browser/useOpenLink.ts';
 
 /** A sender's Markdown or HTML, sealed in a frame of its own. It belongs on the `surface` colour. */
-export function MessageBody(body: BodyProps) {
+export function MessageBody({ message }: { message: ShownBody }) {
   const t = useInboxWords();
   const { BodyFrame } = usePlatform();
-  const { html, offer, noteFailure } = useDocument(body, useScheme(), useWindowDimensions().fontScale);
+  const { html, offer, noteFailure } = useDocument(message, useScheme(), useWindowDimensions().fontScale);
   const openLink = useOpenLink();
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();

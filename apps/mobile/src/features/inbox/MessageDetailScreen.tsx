@@ -3,7 +3,7 @@ import { useTimeText } from '@multipush/client/i18n/time';
 import { useOpenedMessage } from '@multipush/client/inbox/use-message';
 import { tagLabels } from '@multipush/client/inbox/use-tags';
 import { useInboxWords } from '@multipush/client/inbox/words';
-import { type KeptMessage, mayBeAStrangers } from '@multipush/contract/inbox';
+import type { KeptMessage } from '@multipush/contract/inbox';
 import { isLongTitle } from '@multipush/contract/title';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MailX from 'lucide-react-native/icons/mail-x';
@@ -85,12 +85,7 @@ function Letter({ message }: { message: KeptMessage }) {
       {message.content.trim() !== '' && (
         <>
           <Divider inset="none" />
-          <MessageBody
-            title={message.title}
-            content={message.content}
-            contentType={message.contentType}
-            isOwn={!mayBeAStrangers(message)}
-          />
+          <MessageBody message={message} />
         </>
       )}
       <Attachments message={message} />

@@ -45,7 +45,7 @@ export function PostView({ title, content, contentType, url, priority, source, s
       {content.trim() !== '' && (
         <>
           <Divider inset="none" />
-          <MessageBody content={content} contentType={contentType} />
+          <MessageBody message={{ content, contentType }} />
         </>
       )}
       {url ? (

@@ -41,10 +41,11 @@ export function eventForPhone(
   const url = signInUrlOf(needs, arrival.id);
   const isPage = arrival.alert?.isTracked && arrival.alert.state === 'firing';
   const label = isPage ? 'acknowledge' : needsSignIn(arrival) && 'answer';
+  const access = { userId: arrival.userId, messageId: arrival.id };
   return {
     ...event,
     priority: rings ? Math.max(priority, NTFY_PRIORITIES.normal) : NTFY_PRIORITIES.low,
-    attachment: attachment && { ...attachment, url: pictureUrlOf(needs, arrival.userId, attachment) ?? attachment.url },
+    attachment: attachment && { ...attachment, url: pictureUrlOf(needs, access, attachment) ?? attachment.url },
     click: event.click ?? url,
     actions: label ? [viewAction(label, linkLabels[language][label], url), ...actions].slice(0, MAX_ACTIONS) : actions,
   };

@@ -8,9 +8,8 @@ import type { Api } from '../../http/api.ts';
 import { currentDate, dateIn, DAY } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { addDownloads } from './download.ts';
-import { addPictureProxy } from './picture-proxy.ts';
 
-type Needs = Pick<Parts, 'db' | 'vault' | 'clock' | 'files' | 'settings' | 'jobs' | 'publicHttp'>;
+type Needs = Pick<Parts, 'db' | 'vault' | 'clock' | 'files' | 'settings' | 'jobs'>;
 
 export function addFiles(api: Api, parts: Needs) {
   const { db, clock, jobs } = parts;
@@ -24,7 +23,6 @@ export function addFiles(api: Api, parts: Needs) {
   const remove = () => db.updateTable('files').set({ state: 'removed', eraseAt: currentDate(clock) });
 
   addDownloads(api, parts);
-  addPictureProxy(api, parts);
   jobs.every('* * * * *', 'sweep-files', () => sweepFiles(db, currentDate(clock)));
 
   api.on(listFiles, async ({ userId, query }) => {

@@ -93,7 +93,7 @@ export function addHostedPage(api: Api, core: Pick<Core, 'db' | 'vault' | 'clock
     const found = await findPage(ByPageKey.parse(request.params).key);
     if (!found) return sendGonePage(request, reply);
     const files = describeFiles(core, found.files, { memberId: found.recipientId });
-    const addressOf = (url: string) => pictureAddressOf(core, found.userId, url);
+    const addressOf = (url: string) => pictureAddressOf(core, found, url);
     const { headers, html } = messagePage({ ...found, files, addressOf }, await panelOf(found), questionOf(found));
     return reply.headers(headers).send(html);
   });

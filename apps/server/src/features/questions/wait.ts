@@ -1,12 +1,13 @@
 import { asksQuestion, stateOfQuestion } from '@multipush/contract/actions';
 import { ApiError, orFail } from '../../http/api-error.ts';
 import type { Callers } from '../../http/api.ts';
+import { waitFor, type WaitNeeds } from '../../live/wait.ts';
 import { SECOND } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { draftOf, findScheduled } from '../scheduled/queries.ts';
 import { messageInInbox } from './readers.ts';
 
-type Needs = Pick<Parts, 'db' | 'clock' | 'vault' | 'hub' | 'stopping'>;
+type Needs = WaitNeeds & Pick<Parts, 'db' | 'vault'>;
 type Caller = Callers['userOrToken'];
 
 /** Gives nothing for one that has yet to go out. Its sender still gets an answer whose message has been deleted. */
@@ -26,28 +27,13 @@ async function findQuestion({ db, vault }: Needs, { userId, tokenId }: Caller, i
 
 /** The question's state once it is answered or has expired, or as it stands when the time is up or the server stops. */
 export async function awaitAnswer(needs: Needs, caller: Caller, id: string, seconds = 0) {
-  const { clock, hub, stopping } = needs;
+  const { clock } = needs;
   const end = clock.now() + seconds * SECOND;
-  let news = Promise.withResolvers<void>();
-  const wake = () => news.resolve();
-  const stopWatching = hub.watch(id.toLowerCase(), wake);
-  stopping.signal.addEventListener('abort', wake);
-  try {
-    for (;;) {
-      const question = await findQuestion(needs, caller, id);
-      const now = clock.now();
-      const state = question ? stateOfQuestion(question, now) : ('scheduled' as const);
-      if (state === 'answered' || state === 'expired' || now >= end || stopping.signal.aborted)
-        return { state, answer: question?.answer ?? null };
-
-      const expiry = question?.expiresAt ? Date.parse(question.expiresAt) : Infinity;
-      const timer = clock.setTimeout(wake, Math.min(end, expiry) - now);
-      await news.promise;
-      clock.clearTimeout(timer);
-      news = Promise.withResolvers();
-    }
-  } finally {
-    stopWatching();
-    stopping.signal.removeEventListener('abort', wake);
-  }
+  const question = await waitFor(needs, {
+    on: id,
+    look: () => findQuestion(needs, caller, id),
+    until: (seen) => (seen?.answer ? 0 : Math.min(end, seen?.expiresAt ? Date.parse(seen.expiresAt) : Infinity)),
+  });
+  const state = question ? stateOfQuestion(question, clock.now()) : ('scheduled' as const);
+  return { state, answer: question?.answer ?? null };
 }

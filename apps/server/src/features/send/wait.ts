@@ -2,7 +2,8 @@ import { isUnderway, type Delivery } from '@multipush/contract/deliveries';
 import { describeDelivery } from '../../delivery/describe.ts';
 import type { SendReply } from '@multipush/contract/send';
 import type { Unsent } from '../../http/api.ts';
-import { SECOND, withDeadline } from '../../outside/clock.ts';
+import { waitFor, type WaitNeeds } from '../../live/wait.ts';
+import { SECOND } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { selectDeliveries } from '../deliveries/queries.ts';
 
@@ -10,35 +11,23 @@ const lacksResult = (delivery: Unsent<Delivery>) => isUnderway(delivery) && !del
 
 /** The deliveries once each has had its first result, or as they stand when the time is up. */
 export async function awaitFirstResults(
-  { db, hub, clock, report }: Pick<Parts, 'db' | 'hub' | 'clock' | 'report'>,
+  needs: WaitNeeds & Pick<Parts, 'db' | 'report'>,
   sent: SendReply,
   seconds: number,
 ) {
-  let deliveries: Unsent<Delivery>[] = sent.deliveries;
-  if (!deliveries.some(lacksResult)) return deliveries;
-
-  async function follow(deadline: AbortSignal) {
-    const { userId } = await db
-      .selectFrom('messages')
-      .select('userId')
-      .where('id', '=', sent.id)
-      .executeTakeFirstOrThrow();
-    let news = Promise.withResolvers<void>();
-    deadline.addEventListener('abort', () => news.resolve());
-    const stopWatching = hub.watch(userId, ({ type }) => type !== 'inbox' && news.resolve());
-    try {
-      do {
-        news = Promise.withResolvers();
-        deliveries = (await selectDeliveries(db).where('messageId', '=', sent.id).execute()).map(describeDelivery);
-        if (!deliveries.some(lacksResult) || deadline.aborted) return;
-        await news.promise;
-      } while (!deadline.aborted);
-    } finally {
-      stopWatching();
-    }
+  const { db, clock, report } = needs;
+  if (!sent.deliveries.some(lacksResult)) return sent.deliveries;
+  const end = clock.now() + seconds * SECOND;
+  try {
+    const message = db.selectFrom('messages').select('userId').where('id', '=', sent.id);
+    return await waitFor(needs, {
+      on: (await message.executeTakeFirstOrThrow()).userId,
+      look: async () => (await selectDeliveries(db).where('messageId', '=', sent.id).execute()).map(describeDelivery),
+      until: (deliveries) => (deliveries.some(lacksResult) ? end : 0),
+    });
+  } catch (error) {
+    // The send is committed, so it must not be answered with an error.
+    report(error, 'waiting for results');
+    return sent.deliveries;
   }
-
-  // The send is committed, so it must not be answered with an error.
-  await withDeadline(clock, follow, seconds * SECOND).catch((error) => report(error, 'waiting for results'));
-  return deliveries;
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import * as routes from '@multipush/contract/server';
-import { trustedDomainsOf } from '../../files/picture-address.ts';
+import { trustOf } from '../../files/picture-address.ts';
 import type { Api } from '../../http/api.ts';
 import type { Parts } from '../../parts.ts';
 import { offeredMethods } from '../sign-in/offered.ts';
@@ -17,13 +17,12 @@ export function addServerInfo(
 
   api.on(routes.getServerInfo, async () => ({
     product: 'multipush' as const,
-    publicUrl: settings.PUBLIC_URL,
+    ...trustOf(settings),
     mailInPort: settings.mailIn.MAIL_IN_PORT ?? null,
     signInMethods: offeredMethods(parts),
     oidcName: settings.account.OIDC_NAME ?? null,
     pushProviders: push.providers,
     webPushKey: (webPushKey ??= (await storedWebPushKeys(parts)).publicKey),
-    trustedDomains: trustedDomainsOf(settings),
     sentryDsn: settings.monitor.SENTRY_APP_DSN ?? settings.monitor.SENTRY_DSN ?? null,
   }));
 

@@ -34,8 +34,8 @@ export const exchange = (
 
     function end(error?: unknown) {
       signal.removeEventListener('abort', abort);
-      // The status stands even if the body breaks off: a receiver that said 200 must not get the message again.
-      if (reply) resolve(reply.end());
+      // Unless the body is what was wanted, it may break off: a receiver that said 200 must not get the message again.
+      if (reply && !(takeBody && error)) resolve(reply.end());
       else reject(error);
     }
 

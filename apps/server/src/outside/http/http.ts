@@ -10,7 +10,7 @@ export interface HttpRequest {
   /** Sent as it is; URLSearchParams are labelled as a form. */
   body?: string | Uint8Array | URLSearchParams | AsyncIterable<Buffer>;
   signal: AbortSignal;
-  /** Is given the reply's body in place of `text`, and tells whether it wants more. */
+  /** Is given the reply's body in place of `text`, and tells whether it wants more. One that breaks off is a failure. */
   takeBody?: (chunk: Buffer) => boolean;
 }
 

@@ -3,7 +3,7 @@ import { useShownMessage } from '@multipush/client/inbox/use-message';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import { ReplyGuardContext, useReplyGuard } from '@multipush/client/questions/reply-guard';
 import { space } from '@multipush/client/theme';
-import { type InboxItem, mayBeAStrangers, type Message } from '@multipush/contract/inbox';
+import type { InboxItem, Message } from '@multipush/contract/inbox';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -79,13 +79,7 @@ function Contents({ messageId, kept }: { messageId: string; kept?: Message }) {
       <QueryState query={query}>
         {({ content, contentType, attachments, params, url, team }) => (
           <>
-            {content.trim() !== '' && (
-              <MessageBody
-                content={content}
-                contentType={contentType}
-                isOwn={!mayBeAStrangers({ contentType, params })}
-              />
-            )}
+            {content.trim() !== '' && <MessageBody message={{ id: messageId, content, contentType, params }} />}
             <Attachments message={{ id: messageId, attachments, team }} />
             <MessageParams params={params} />
             {query.data && <MessageButtons message={query.data} />}

@@ -1,0 +1,86 @@
+import pLimit from 'p-limit';
+import { kindOf } from '@multipush/contract/attachments';
+import { mayBeAStrangers } from '@multipush/contract/inbox';
+import { needsCopy } from '@multipush/contract/pictures';
+import { holdPictures, parseBody } from '@multipush/render';
+import { spend } from '../../db/allowances.ts';
+import { RETRY_DELAYS } from '../../delivery/result.ts';
+import { trustOf } from '../../files/picture-address.ts';
+import { claimPictureFetches, endPictureFetch, postponePictureFetch } from '../../files/picture-queue.ts';
+import type { PictureFetch } from '../../files/picture-queue.ts';
+import { createBodyBudget, type BodyHold } from '../../http/body-budget.ts';
+import { announceChange } from '../../live/announce.ts';
+import { currentTime, dateIn, MINUTE, SECOND, withDeadline } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import { fingerprint } from '../../vault.ts';
+import { recordPicture, type CopyNeeds } from './copies.ts';
+import { fetchPicture, type Fetched } from './fetch.ts';
+
+type Needs = CopyNeeds & Pick<Parts, 'settings' | 'publicHttp' | 'background' | 'stopping'>;
+
+const MESSAGES_AT_ONCE = 32;
+const PICTURES = { atOnce: 4, perMessage: 100, perMinute: 300 };
+
+function picturesOf({ content, contentType, params, files }: PictureFetch) {
+  const linked = files?.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture') ?? [];
+  const inBody = mayBeAStrangers({ contentType, params })
+    ? []
+    : holdPictures(parseBody({ content, contentType }), () => undefined).held;
+  return [...new Set([...linked.flatMap(({ url }) => url ?? []), ...inBody])];
+}
+
+/** Fetches pictures as their message arrives, so that their hosts cannot tell whether or when it is read. */
+export function createPictureCopier(needs: Needs) {
+  const { db, clock, settings, publicHttp, background, stopping } = needs;
+  const trust = trustOf(settings);
+  const budget = createBodyBudget();
+  const underway = new Set<PictureFetch>();
+
+  async function fetchWithinRate(userId: string, url: string, hold: BodyHold, deadline: AbortSignal): Promise<Fetched> {
+    const signal = AbortSignal.any([deadline, hold.signal, stopping.signal]);
+    const allowance = { key: `pictures:${userId}`, max: PICTURES.perMinute, periodMs: MINUTE };
+    if (signal.aborted || (await spend(needs, allowance)) > 0) return { kind: 'retry' };
+    return fetchPicture(publicHttp, url, hold, signal);
+  }
+
+  async function copy(message: PictureFetch, url: string, deadline: AbortSignal) {
+    const hold = budget.hold({ id: message.userId, isStranger: false });
+    try {
+      const fetched = await fetchWithinRate(message.userId, url, hold, deadline);
+      hold.keep();
+      await recordPicture(needs, message, url, fetched);
+      await announceChange(db, [message.messageId], 'files');
+      return fetched.kind;
+    } finally {
+      hold.release();
+    }
+  }
+
+  async function attempt(message: PictureFetch) {
+    const { messageId, attempts, settled } = message;
+    // Every attempt was cut short.
+    if (attempts > RETRY_DELAYS.length + 1) return endPictureFetch(db, messageId);
+    const urls = picturesOf(message)
+      .filter((url) => needsCopy(url, trust))
+      .slice(0, PICTURES.perMessage)
+      .filter((url) => !settled.includes(fingerprint(url)));
+    const outcomes = await withDeadline(clock, (deadline) =>
+      pLimit(PICTURES.atOnce).map(urls, (url) => copy(message, url, deadline)),
+    );
+    const delay = outcomes.includes('retry') && RETRY_DELAYS[attempts - 1];
+    return delay ? postponePictureFetch(db, messageId, dateIn(clock, delay)) : endPictureFetch(db, messageId);
+  }
+
+  const poll = background.poll('claiming pictures to fetch', 5 * SECOND, async () => {
+    if (stopping.signal.aborted) return false;
+    const busy = Array.from(underway, ({ userId }) => userId);
+    const claimed = await claimPictureFetches(db, currentTime(clock), busy, MESSAGES_AT_ONCE - busy.length);
+    for (const message of claimed) {
+      underway.add(message);
+      const attempted = attempt(message).finally(() => underway.delete(message));
+      background.run('fetching pictures', attempted.then(poll.wake));
+    }
+    return claimed.length > 0;
+  });
+  return poll;
+}

@@ -1,0 +1,89 @@
+// A copy is a file that an account's messages share. It takes only the room that the account's own files leave free.
+import { hash } from 'node:crypto';
+import { statement, type Db } from '../../db/database.ts';
+import type { PictureFetch } from '../../files/picture-queue.ts';
+import { currentDate } from '../../outside/clock.ts';
+import type { Parts } from '../../parts.ts';
+import { fingerprint } from '../../vault.ts';
+import type { Fetched } from './fetch.ts';
+
+export type CopyNeeds = Pick<Parts, 'db' | 'clock' | 'files'>;
+
+/** A smaller copy counts as this much, which bounds how many there are. */
+const LEAST_BYTES = 100 * 1024;
+
+const reuse = statement<{ id: string }>(`
+  update files set fetched_at = $1
+  where state = 'copy' and id = (select id from files where user_id = $2 and digest = $3 and state = 'copy' limit 1)
+  returning id`);
+
+const adopt = statement(
+  `update files set state = 'copy', fetched_at = $1, size = $3, digest = $4, erase_at = null where id = $2`,
+);
+
+// Its message may have been erased meanwhile.
+const link = statement(`
+  insert into message_pictures (message_id, url_hash, file_id, may_retry)
+  select id, $2, $3, $4 from messages where id = $1 for key share
+  on conflict (message_id, url_hash) do update set file_id = excluded.file_id, may_retry = excluded.may_retry
+  where message_pictures.may_retry`);
+
+const removing = (condition: string) =>
+  statement(`
+    update files set state = 'removed', erase_at = $1
+    where id = any (array (select id from files where state = 'copy' and ${condition} for no key update skip locked))`);
+
+const isPastRoom = (accounts: string) => `id in (
+  select id from (
+    select id, user_id,
+      sum(greatest(size, ${LEAST_BYTES})) over (partition by user_id order by fetched_at desc, id desc) as total
+    from files where state = 'copy' and ${accounts}
+  ) as copies join file_usage using (user_id)
+  where used + total > $2)`;
+
+const makeRoom = removing(isPastRoom('user_id = $3'));
+const makeRoomForAll = removing(isPastRoom('true'));
+// One that has just been fetched is about to be linked.
+const removeUnused = removing(`
+  fetched_at < $1::timestamptz - interval '1 minute' and not exists (select from message_pictures where file_id = files.id)`);
+
+async function saveCopy({ db, clock, files }: CopyNeeds, userId: string, type: string, bytes: Buffer) {
+  const digest = hash('sha256', bytes, 'base64url');
+  const [known] = await reuse(db, currentDate(clock), userId, digest);
+  if (known) return known.id;
+  const id = await files.writeAside(userId, type, bytes);
+  await adopt(db, currentDate(clock), id, bytes.length, digest);
+  await makeRoom(db, currentDate(clock), files.room, userId);
+  return id;
+}
+
+export async function recordPicture(needs: CopyNeeds, { messageId, userId }: PictureFetch, url: string, got: Fetched) {
+  const fileId = got.kind === 'fetched' ? await saveCopy(needs, userId, got.type, got.bytes) : null;
+  await link(needs.db, messageId, fingerprint(url), fileId, got.kind === 'retry');
+}
+
+/** Removes those whose messages have gone, and those whose room uploads have taken. */
+export async function sweepCopies({ db, clock, files }: CopyNeeds) {
+  await removeUnused(db, currentDate(clock));
+  await makeRoomForAll(db, currentDate(clock), files.room);
+}
+
+interface Found {
+  copy: { id: string; userId: string; type: string; size: number } | null;
+  /** Its first attempt has yet to end. */
+  isAwaited: boolean;
+}
+
+const select = statement<Found>(`
+  select
+    (select json_build_object('id', id, 'userId', user_id, 'type', type, 'size', size)
+      from files where id = p.file_id and state = 'copy') as copy,
+    p.message_id is null and exists (select from picture_fetches where message_id = m.id) as is_awaited
+  from messages m left join message_pictures p on p.message_id = m.id and url_hash = $3
+  where m.id = $2 and m.deleted_at is null
+    and (m.user_id = $1 or m.user_id in (select team_id from team_members where user_id = $1))
+    and exists (select from users where id = $1 and status = 'active' and disabled_at is null)`);
+
+/** Gives nothing unless the message is this reader's, or their team's. */
+export const findCopy = async (db: Db, readerId: string, messageId: string, url: string) =>
+  (await select(db, readerId, messageId, fingerprint(url)))[0];
