@@ -7,6 +7,7 @@ import type { EmailSender } from './email/email-sender.ts';
 import { createGuardedHttp } from './http/guarded-http.ts';
 import type { Http } from './http/http.ts';
 import { createProviderHttp } from './http/provider-http.ts';
+import { createResolvers } from './http/resolve.ts';
 import { connectMonitor, type Monitor } from './monitor.ts';
 import { connectPush } from './push/connect.ts';
 import type { PushSender } from './push/push-sender.ts';
@@ -40,7 +41,7 @@ export async function connectOutside(settings: Settings, clock = systemClock): P
     clock,
     log: createLog(settings.LOG_LEVEL),
     http,
-    publicHttp: createGuardedHttp({ allowCidrs: [], proxy }),
+    publicHttp: createGuardedHttp({ allowCidrs: [], proxy, resolve: createResolvers().publicName }),
     providerHttp,
     push: connectPush(settings.push, { http, providerHttp, clock, publicUrl, proxy }),
     email: connectEmail(settings.email, publicUrl),

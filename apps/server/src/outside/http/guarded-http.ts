@@ -1,7 +1,8 @@
 import { createClient } from './client.ts';
 import { createConnector } from './connector.ts';
 import type { ProxySettings } from './proxy.ts';
-import { guardedRouter, type Resolve } from './routes.ts';
+import { createResolvers, type Resolve } from './resolve.ts';
+import { guardedRouter } from './routes.ts';
 
 interface GuardOptions {
   /** Ranges that may be called although they are not public. */
@@ -13,5 +14,5 @@ interface GuardOptions {
 const MAX_REPLY_BYTES = 128 * 1024;
 
 /** The client for every URL that a user supplies. */
-export const createGuardedHttp = ({ allowCidrs, proxy, resolve }: GuardOptions) =>
+export const createGuardedHttp = ({ allowCidrs, proxy, resolve = createResolvers().anyName }: GuardOptions) =>
   createClient(createConnector(guardedRouter(allowCidrs, resolve), proxy), MAX_REPLY_BYTES);

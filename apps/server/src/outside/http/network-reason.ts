@@ -2,7 +2,7 @@ import type { Reason, ReasonCode } from '@multipush/contract/reasons';
 import { type Failure, retry } from '../outcome.ts';
 
 const CAUSES: [systemCode: RegExp, code: ReasonCode][] = [
-  [/^(ENOTFOUND|EAI_)/, 'host_not_found'],
+  [/^(ENOTFOUND|EAI_|ESERVFAIL|ETIMEOUT)/, 'host_not_found'],
   [/^ECONNREFUSED/, 'connection_refused'],
   [/TIME(D)?OUT$/, 'timeout'],
   [/^(ECONNRESET|EPIPE|UND_ERR_SOCKET)/, 'connection_closed'],

@@ -1,9 +1,9 @@
-import { lookup } from 'node:dns/promises';
 import { isIP } from 'node:net';
 import { rejected } from '../outcome.ts';
 import { addressGuard, isInRange } from './address-guard.ts';
 import { CallError } from './network-reason.ts';
 import { isInDomain } from './proxy.ts';
+import { systemResolve, type Resolve } from './resolve.ts';
 
 /** Where to connect: to the first of `hosts` that answers, and through `proxy` if there is one. */
 interface Route {
@@ -13,9 +13,6 @@ interface Route {
 
 /** `proxy` is the one that the settings offer for this host. */
 export type Router = (host: string, proxy?: URL) => Promise<Route>;
-
-/** Gives every IP address of a host name. */
-export type Resolve = (hostname: string) => Promise<string[]>;
 
 /** No user can point a name under these at a private address, so a proxy may resolve them. Local DNS often cannot. */
 const PROVIDER_DOMAINS = [
@@ -42,9 +39,6 @@ const FAKE_IPS = '198.18.0.0/15';
 const isProvider = (host: string) => PROVIDER_DOMAINS.some((domain) => isInDomain(host, domain));
 const isPublic = addressGuard([]);
 
-const systemResolve: Resolve = async (hostname) =>
-  (await lookup(hostname, { all: true })).map(({ address }) => address);
-
 /** IPv4 and IPv6 by turns, so that a dead family costs one attempt. IPv4 leads, since every proxy has it. */
 function interleaved(addresses: string[]) {
   const ipv4 = addresses.filter((address) => isIP(address) === 4);
@@ -55,7 +49,7 @@ function interleaved(addresses: string[]) {
 const addressesOf = async (host: string, resolve: Resolve) => (isIP(host) ? [host] : interleaved(await resolve(host)));
 
 /** For users' addresses. The route holds the very answers that were checked, so a name cannot change in between. */
-export function guardedRouter(allowCidrs: string[], resolve = systemResolve): Router {
+export function guardedRouter(allowCidrs: string[], resolve: Resolve): Router {
   const mayCall = addressGuard(allowCidrs);
   return async (host, proxy) => {
     if (proxy && isProvider(host)) return { hosts: [host], proxy };
