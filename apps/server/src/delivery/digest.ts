@@ -58,7 +58,9 @@ function fitList(write: (lines: Listed[]) => Letter, lines: Listed[], format?: T
 export const gatherDigest = (needs: Needs, delivery: Delivery, first: Letter, format: TextFormat) =>
   needs.preparedDb.pipeline(async (tx) => {
     const backlog = await lockBacklog(tx, delivery, MOST_LINES - 1);
-    if (backlog.length + 1 < SMALLEST_DIGEST) return tx.commitWith(undefined);
+    // One that never had to wait goes whole, though later ones may be waiting already.
+    const isAhead = delivery.claim === 1 && backlog.every(({ id }) => id > delivery.id);
+    if (isAhead || backlog.length + 1 < SMALLEST_DIGEST) return tx.commitWith(undefined);
 
     const titleOf = (count: number) => ({ en: `${count} messages`, zh: `${count} 条消息` })[first.language];
     const [letter, [, ...others]] = fitList(
