@@ -4,7 +4,7 @@ import { isSignedByTwilio } from '@multipush/server/outside/voice/twilio';
 import { PAGER, titlesAt, wait } from '../../alerting/scene.ts';
 import { startAliyunVoice } from '../../fakes/aliyun-sms.ts';
 import { startTwilio } from '../../fakes/twilio.ts';
-import { setUpTeam } from '../../teams/scene.ts';
+import { acknowledge, setUpTeam } from '../../teams/scene.ts';
 import { worldWith } from '../../world/fixture.ts';
 import { bindAddress, bindingOf, newUserOf } from './binding.ts';
 
@@ -141,6 +141,9 @@ test("a team's call goes to whoever is on call, by Aliyun on the mainland, and t
   await team.remove(bo);
   expect(await world.twilio.press('1')).toMatch('can no longer');
   expect(await team.alertOf(second)).toMatchObject({ state: 'firing' });
+  // Otherwise its calls would contend with the next alert's for Aliyun's one a minute.
+  await acknowledge(ana, second);
+  await wait(world, 70);
 
   // Once calling has failed, her devices ring.
   world.aliyun.endCallsAs('200010');
