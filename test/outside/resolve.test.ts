@@ -40,3 +40,14 @@ test("users' local names take one thread between them, and one in the hosts file
   slow.resolve(['127.0.0.2']);
   expect(await Promise.all(answers)).toEqual([['127.0.0.2'], ['::1']]);
 });
+
+test('a local name that is known goes ahead of those that are not', async () => {
+  const slow = Promise.withResolvers<string[]>();
+  const { system, anyName } = await setUp(vi.fn(async (name) => (name.endsWith('.local') ? slow.promise : ['::1'])));
+  await anyName('gotify');
+  const answers = Promise.all(['a.local', 'b.local', 'c.local', 'gotify'].map(anyName));
+  await expect.poll(() => system).toHaveBeenCalledWith('a.local');
+  slow.resolve([]);
+  await answers;
+  expect(system.mock.calls.flat().slice(-2)).toEqual(['b.local', 'c.local']);
+});

@@ -3,7 +3,8 @@
  * would stall every call, so users' names go to DNS directly, which takes no thread.
  */
 import { lookup, Resolver, SERVFAIL, TIMEOUT } from 'node:dns/promises';
-import { readFile } from 'node:fs/promises';
+import { existsSync, readFileSync } from 'node:fs';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { SECOND } from '../clock.ts';
 import { isPublicDomain } from '../public-domain.ts';
@@ -14,18 +15,29 @@ export type Resolve = (hostname: string) => Promise<string[]>;
 export const systemResolve: Resolve = async (hostname) =>
   (await lookup(hostname, { all: true })).map(({ address }) => address);
 
-async function isInHostsFile(hostname: string) {
-  const hosts = await readFile('/etc/hosts', 'utf8').catch(() => '');
+const HOSTS_FILE = '/etc/hosts';
+
+function isInHostsFile(hostname: string) {
+  const hosts = existsSync(HOSTS_FILE) ? readFileSync(HOSTS_FILE, 'utf8') : '';
   return hosts.toLowerCase().replace(/#.*/g, '').split(/\s+/).includes(hostname);
 }
 
 /** `servers` are the system's own unless given. */
 export function createResolvers({ servers, system = systemResolve }: { servers?: string[]; system?: Resolve } = {}) {
-  const onOneThread = pLimit(1);
+  const [onOneThread, oneUnknownAtATime] = [pLimit(1), pLimit(1)];
+  const known = new LRUCache<string, true>({ max: 1000 });
   const underway = new Map<string, Promise<string[]>>();
 
+  /** A name that was found last time waits behind at most one that was not. */
+  async function takeTurn(hostname: string) {
+    const ask = () => onOneThread(system, hostname);
+    const addresses = await (known.delete(hostname) ? ask() : oneUnknownAtATime(ask));
+    known.set(hostname, true);
+    return addresses;
+  }
+
   function askSystem(hostname: string) {
-    const answer = underway.get(hostname) ?? onOneThread(system, hostname).finally(() => underway.delete(hostname));
+    const answer = underway.get(hostname) ?? takeTurn(hostname).finally(() => underway.delete(hostname));
     underway.set(hostname, answer);
     return answer;
   }
@@ -49,7 +61,7 @@ export function createResolvers({ servers, system = systemResolve }: { servers?:
   const unlessListed =
     (resolve: Resolve): Resolve =>
     async (hostname) =>
-      (await isInHostsFile(hostname)) ? system(hostname) : resolve(hostname);
+      isInHostsFile(hostname) ? system(hostname) : resolve(hostname);
 
   return {
     anyName: unlessListed((hostname) => (isPublicDomain(hostname) ? askDnsFirst(hostname) : askSystem(hostname))),
