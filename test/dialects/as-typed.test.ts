@@ -28,6 +28,7 @@ async function stored(path: string, body?: string) {
 test.for([
   ['/serverchan/TOKEN.send', 'title=CI&desp=R&D build failed', { title: 'CI', text: 'R&D build failed' }],
   ['/serverchan/TOKEN.send', 'title=Q&A&desp=make && make test&channel=9', { title: 'Q&A', text: 'make && make test' }],
+  ['/serverchan/TOKEN.send', 'desp=down&openid=o1', { text: 'down', params: { 'not applied': 'openid' } }],
   ['/serverchan/TOKEN.send', 'desp=研发&测试=失败', { text: '研发&测试=失败' }],
   ['/serverchan/TOKEN.send?title=AT&T&desp=down&_=1700000000', undefined, { title: 'AT&T', text: 'down' }],
   [

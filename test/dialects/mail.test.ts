@@ -72,7 +72,10 @@ test('mail arrives as its sender meant it, however it is written', async () => {
         content: '完成\n*.log',
         contentType: 'text',
       },
-    [`Subject: NAS\n${multipart('mixed', html('Volume 1<BR>is full'))}`]: { text: 'Volume 1\nis full' },
+    [`Subject: NAS\n${multipart('mixed', html('Volume 1<BR>is full'))}`]: {
+      text: 'Volume 1\nis full',
+      params: { from: '(unknown)' },
+    },
     [`Subject: Both\n${multipart('alternative', '\nPlain', html('<b>Rich</b>'))}`]: { text: 'Rich' },
     [`Subject: Long\n${multipart('alternative', '\nPlain', html('<b>Rich</b>\n'.repeat(5000)))}`]: {
       text: 'Plain',

@@ -38,11 +38,15 @@ test('view, copy and http actions become buttons, however they are spelled', asy
   }
 });
 
-test('an action that cannot work here costs nothing else, and the reader is told', async ({ user, post }) => {
+test('an option that cannot work here costs nothing else, and the reader is told', async ({ user, post }) => {
   await post(`/ntfy/${user.token}`, 'm', {
     Actions: 'broadcast, Photo, extras.cmd=pic; http, Bad, nowhere; copy, A, 1',
+    Template: 'yes',
   });
-  expect(await user.latest()).toMatchObject({ actions: [{ copy: '1' }], params: { 'not applied': 'actions' } });
+  expect(await user.latest()).toMatchObject({
+    actions: [{ copy: '1' }],
+    params: { 'not applied': 'template, actions' },
+  });
 });
 
 test('any quoted value comes back whole', async () => {

@@ -41,23 +41,14 @@ const ALIASES: Record<Exclude<keyof NtfyMessage, 'topic'>, string[]> = {
   delay: ['at', 'in'],
   email: ['e-mail', 'mail', 'e'],
   call: [],
+  template: ['tpl'],
 };
 
 const namesOf = (...options: (keyof typeof ALIASES)[]) => options.flatMap((option) => [option, ...ALIASES[option]]);
 
 const ROLES = {
   texts: namesOf('title', 'message', 'click', 'attach', 'actions'),
-  others: [
-    ...Object.entries(ALIASES).flat(2),
-    'auth',
-    'icon',
-    'cache',
-    'firebase',
-    'unifiedpush',
-    'up',
-    'template',
-    'tpl',
-  ],
+  others: [...Object.entries(ALIASES).flat(2), 'auth', 'icon', 'cache', 'firebase', 'unifiedpush', 'up'],
 };
 
 const LEVELS: Record<Priority, string[]> = {
@@ -146,7 +137,7 @@ async function publish(needs: Needs, request: FastifyRequest, send: Send, upload
   const { reading, straysIn } = formReader(ROLES);
   const query = readQuery(request, reading);
   const options = await readMessage(needs, request, query, upload);
-  const { topic, title, message, click, delay, email, call } = options;
+  const { topic, title, message, click, delay, email, call, template } = options;
   const link = options.attach
     ? LinkedFile.safeParse({ url: options.attach, name: cleanName(options.filename) }).data
     : undefined;
@@ -178,7 +169,7 @@ async function publish(needs: Needs, request: FastifyRequest, send: Send, upload
       tags: tags?.join(', '),
       attachment: link ? undefined : (options.attach ?? (file ? undefined : options.filename)),
       ...straysIn(query),
-      ...notApplied({ email, call, actions: hasLeftOut }),
+      ...notApplied({ email, call, template, actions: hasLeftOut }),
     },
   });
   const time = sendAt ? Math.floor(Date.parse(sendAt) / SECOND) : unixTime(needs.clock);

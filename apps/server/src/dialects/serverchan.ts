@@ -1,6 +1,7 @@
 import { ServerChanMessage, serverChanRoutes } from '@multipush/contract/dialects/serverchan';
 import { tagLimits } from '@multipush/contract/tags';
 import type { Dialect } from './shared/dialect.ts';
+import { notApplied } from './shared/fit.ts';
 import { fieldReader, pickFields } from './shared/read.ts';
 
 const BAD_KEY = 40001;
@@ -9,7 +10,7 @@ const SHORT_LENGTH = 64;
 
 const read = fieldReader(ServerChanMessage, {
   texts: ['desp', 'title', 'text', 'short', 'tags'],
-  others: ['channel', 'openid', 'noip', 'encoded'],
+  others: ['channel', 'noip', 'encoded'],
 });
 
 /** Clients differ in which of the three numbers they test. */
@@ -32,6 +33,7 @@ export const serverChan = (): Dialect => ({
       desp = title && text !== title ? text : undefined,
       short,
       tags,
+      openid,
     } = pickFields(ServerChanMessage, ...sources);
     const { id } = await send({
       title: title ?? text,
@@ -39,7 +41,7 @@ export const serverChan = (): Dialect => ({
       content: short && !desp?.includes(short.slice(0, SHORT_LENGTH)) ? `${short}\n\n${desp ?? ''}` : desp,
       contentType: 'markdown',
       tags: tags?.split('|', tagLimits.perMessage),
-      params: { tags: tags?.replaceAll('|', ', '), ...strays },
+      params: { tags: tags?.replaceAll('|', ', '), ...strays, ...notApplied({ openid }) },
     });
     return replyOf(0, '', { pushid: id, readkey: '', error: 'SUCCESS' });
   },

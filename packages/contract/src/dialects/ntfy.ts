@@ -31,6 +31,7 @@ export const NtfyMessage = z
     delay: Text.describe('Such as `30m`, `2 days`, `tomorrow, 10am` or a Unix time.'),
     email: Text.describe('Not applied.'),
     call: Text.describe('Not applied.'),
+    template: Text.describe('Not applied.'),
   })
   .meta({ example: { topic: 'backups', title: 'Backup failed', message: 'No space left on device' } });
 export type NtfyMessage = z.infer<typeof NtfyMessage>;

@@ -9,6 +9,7 @@ export const ServerChanMessage = z
     desp: Text.describe('Markdown.'),
     short: Text,
     tags: Text,
+    openid: Text.describe('Not applied.'),
   })
   .meta({ example: { title: 'Backup failed', desp: 'No space left on **db-1**' } });
 

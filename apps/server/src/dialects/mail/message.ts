@@ -3,6 +3,7 @@ import type { MimeNode } from '@zone-eu/mailsplit';
 import { decodeWords } from 'postal-mime';
 import { limits } from '@multipush/contract/limits';
 import { fitsIn } from '@multipush/contract/text';
+import { clip } from '@multipush/render';
 import { holdsSendToken } from '../../features/tokens/tokens.ts';
 import { peek, type Chunks } from '../../files/chunks.ts';
 import type { FileLabel } from '../../files/identify.ts';
@@ -101,10 +102,13 @@ async function receive(needs: MessageNeeds, token: string, parts: MailParts, upl
   }
 
   const [from, messageId] = [header('from'), header('message-id')];
+  const body = bodyOf(sections);
+  const sender = holdsSendToken(from.toLowerCase()) ? '' : clip(from, { max: limits.paramValue, unit: 'characters' });
   const request = fit({
-    ...bodyOf(sections),
+    ...body,
     title: header('subject') || (sections.length > 0 || files ? undefined : '(no subject)'),
-    params: { from: holdsSendToken(from.toLowerCase()) ? undefined : from, 'not kept': notKept.join(', ') },
+    // By `from`, HTML is known for a mail's, whose pictures wait for consent.
+    params: { from: sender || (body.contentType === 'html' ? '(unknown)' : ''), 'not kept': notKept.join(', ') },
   });
   // Some devices give every mail the same id.
   const identity = [messageId, header('date'), request, files?.map(({ name, digest }) => [name, digest])];
