@@ -18,6 +18,8 @@ test("a chat's preview of a heartbeat's URL neither raises its alert nor ends it
     );
 
   await preview('/fail');
+  // As the server asks for a message's picture.
+  await ping('/fail', { method: 'GET', headers: { accept: 'image/*' } });
   expect(await open()).toEqual([]);
 
   await ping('/fail', from('backup-bot/1.0'));

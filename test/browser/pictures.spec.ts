@@ -99,6 +99,18 @@ test('a picture that the server may not fetch is fetched by the device once the 
   await expect(button(page, 'Show')).toHaveCount(0);
 });
 
+test('agreeing to one picture leaves the copies of others from its host in use', async ({ page, world, openApp }) => {
+  const [site, fetchedByDevice] = [
+    await startPictureHost(world, { '/gone': { status: 403 } }),
+    await watchDevice(page),
+  ];
+  await (await openApp()).send({ title: 'Load', content: `![Kept](${site.at('/kept')}) ![Gone](${site.at('/gone')})` });
+  await row(page, 'Load').click();
+  await button(page, 'Show').click();
+  for (const name of ['Gone', 'Kept']) await expectShown(body(page).getByAltText(name));
+  expect(fetchedByDevice).toEqual(['/gone']);
+});
+
 test("nobody fetches a post's or a mail's picture until the reader agrees, even from the server's own host", async ({
   page,
   world,

@@ -43,7 +43,7 @@ export const claimPictureFetches = jsonStatement<PictureFetch>(
     select account_id from waiting, cardinality(array_positions($2::uuid[], account_id)) as busy
     where account_id > '${NIL}' and busy < ${MESSAGES_PER_ACCOUNT} order by busy, random() limit $3
   ), claimed as (
-    update picture_fetches set attempts = attempts + 1, due_at = $1::timestamptz + interval '30 seconds'
+    update picture_fetches set attempts = attempts + 1, due_at = $1::timestamptz + interval '1 minute'
     where message_id = any (array (
       select message_id from chosen, lateral (
         select message_id from picture_fetches where user_id = account_id and due_at <= $1

@@ -4,7 +4,8 @@ import type { Hub } from './hub.ts';
 export interface WaitNeeds {
   hub: Hub;
   clock: Clock;
-  stopping: AbortController;
+  /** Without it, the wait goes on while the server stops. */
+  stopping?: AbortController;
 }
 
 interface Wait<Seen> {
@@ -15,17 +16,17 @@ interface Wait<Seen> {
   until: (seen: Seen) => number;
 }
 
-/** Looks again at each event, and gives what it saw last once there is no more to wait for, or the server stops. */
+/** Looks again at each event, and gives what it saw last once there is no more to wait for. */
 export async function waitFor<Seen>({ hub, clock, stopping }: WaitNeeds, { on, look, until }: Wait<Seen>) {
   let news = Promise.withResolvers<void>();
   const wake = () => news.resolve();
   const stopWatching = hub.watch(on.toLowerCase(), ({ type }) => type !== 'inbox' && wake());
-  stopping.signal.addEventListener('abort', wake);
+  stopping?.signal.addEventListener('abort', wake);
   try {
     for (;;) {
       const seen = await look();
       const ms = until(seen) - clock.now();
-      if (ms <= 0 || stopping.signal.aborted) return seen;
+      if (ms <= 0 || stopping?.signal.aborted) return seen;
 
       const timer = clock.setTimeout(wake, ms);
       await news.promise;
@@ -34,6 +35,6 @@ export async function waitFor<Seen>({ hub, clock, stopping }: WaitNeeds, { on, l
     }
   } finally {
     stopWatching();
-    stopping.signal.removeEventListener('abort', wake);
+    stopping?.signal.removeEventListener('abort', wake);
   }
 }

@@ -38,7 +38,7 @@ export type Pictures = ReturnType<typeof usePictures>;
  */
 export function usePictures(sendId?: string) {
   const t = useWords();
-  const server = useServerInfo().data;
+  const server = useServerInfo().data ?? NO_TRUST;
   const { data: copies, isLoading } = usePictureCopies();
   const allowed = useAllowed().hosts;
   const [failed, setFailed] = useState<string[]>([]);
@@ -47,11 +47,13 @@ export function usePictures(sendId?: string) {
   const addressOf = useCallback(
     (url: string, id = sendId) => {
       if (!URL.canParse(url)) return undefined;
-      if (allowed.includes(hostOf(url))) return url;
-      if (!id) return server && tellsNobody(url, server) ? url : undefined;
-      return needsCopy(url, server ?? NO_TRUST) ? copies && addressOfCopy(copies.url, id, url) : url;
+      const isAllowed = allowed.includes(hostOf(url));
+      if (!id) return isAllowed || tellsNobody(url, server) ? url : undefined;
+      if (!needsCopy(url, server)) return url;
+      const copy = copies && addressOfCopy(copies.url, id, url);
+      return isAllowed && (!copy || failed.includes(copy)) ? url : copy;
     },
-    [allowed, sendId, server, copies],
+    [allowed, failed, sendId, server, copies],
   );
 
   function mayShowDirectly(url: string) {

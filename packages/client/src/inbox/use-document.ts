@@ -14,10 +14,11 @@ export function useDocument(message: ShownBody, scheme: Scheme, fontScale?: numb
   const look = useFrameLook(scheme, fontScale);
   const { addressOf, offerOf, noteFailure } = usePictures(mayBeAStrangers(message) ? undefined : id);
 
+  const body = useMemo(() => parseBody({ title, content, contentType }), [title, content, contentType]);
   const { html, held } = useMemo(() => {
-    const guarded = holdPictures(parseBody({ title, content, contentType }), addressOf);
+    const guarded = holdPictures(body, addressOf);
     return { html: toDocument(guarded.body, look), held: guarded.held };
-  }, [title, content, contentType, addressOf, look]);
+  }, [body, addressOf, look]);
 
   return { html, offer: offerOf(held), noteFailure };
 }

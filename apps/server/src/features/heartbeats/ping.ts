@@ -23,9 +23,10 @@ const FIRST_SETTINGS = { schedule: { periodSeconds: 86_400 }, graceSeconds: 3600
 const LINK_PREVIEWERS =
   /Slackbot|Discordbot|TelegramBot|DingTalkBot|Mattermost-Bot|SkypeUriPreview|MicrosoftPreview|facebookexternalhit|^WhatsApp\/|^Synapse \(bot/i;
 
-/** A ping's URL that is pasted into a chat must not pass for its job. */
+/** A ping's URL that is pasted into a chat, or named as a message's picture, must not pass for its job. */
 const isLinkPreview = ({ method, headers }: FastifyRequest) =>
-  (method === 'GET' || method === 'HEAD') && LINK_PREVIEWERS.test(headers['user-agent'] ?? '');
+  (method === 'GET' || method === 'HEAD') &&
+  (LINK_PREVIEWERS.test(headers['user-agent'] ?? '') || headers.accept === 'image/*');
 
 const SlugPath = PingPath.partial({ result: true });
 const KeyPath = SlugPath.partial({ slug: true });

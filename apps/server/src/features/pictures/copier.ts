@@ -3,23 +3,22 @@ import { kindOf } from '@multipush/contract/attachments';
 import { mayBeAStrangers } from '@multipush/contract/inbox';
 import { needsCopy } from '@multipush/contract/pictures';
 import { holdPictures, parseBody } from '@multipush/render';
-import { spend } from '../../db/allowances.ts';
 import { RETRY_DELAYS } from '../../delivery/result.ts';
 import { trustOf } from '../../files/picture-address.ts';
 import { claimPictureFetches, endPictureFetch, postponePictureFetch } from '../../files/picture-queue.ts';
 import type { PictureFetch } from '../../files/picture-queue.ts';
-import { createBodyBudget, type BodyHold } from '../../http/body-budget.ts';
-import { announceChange } from '../../live/announce.ts';
-import { currentTime, dateIn, MINUTE, SECOND, withDeadline } from '../../outside/clock.ts';
+import { createBodyBudget } from '../../http/body-budget.ts';
+import { oneAtATime } from '../../one-at-a-time.ts';
+import { currentTime, dateIn, SECOND, withDeadline } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { fingerprint } from '../../vault.ts';
 import { recordPicture, type CopyNeeds } from './copies.ts';
-import { fetchPicture, type Fetched } from './fetch.ts';
+import { fetchPicture } from './fetch.ts';
 
-type Needs = CopyNeeds & Pick<Parts, 'settings' | 'publicHttp' | 'background' | 'stopping'>;
+type Needs = CopyNeeds & Pick<Parts, 'settings' | 'publicHttp' | 'background' | 'stopping' | 'report'>;
 
-const MESSAGES_AT_ONCE = 32;
-const PICTURES = { atOnce: 4, perMessage: 100, perMinute: 300 };
+const MESSAGES_AT_ONCE = 24;
+const PICTURES_PER_MESSAGE = 50;
 
 function picturesOf({ content, contentType, params, files }: PictureFetch) {
   const linked = files?.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture') ?? [];
@@ -31,26 +30,24 @@ function picturesOf({ content, contentType, params, files }: PictureFetch) {
 
 /** Fetches pictures as their message arrives, so that their hosts cannot tell whether or when it is read. */
 export function createPictureCopier(needs: Needs) {
-  const { db, clock, settings, publicHttp, background, stopping } = needs;
+  const { db, clock, settings, publicHttp, background, stopping, report } = needs;
   const trust = trustOf(settings);
   const budget = createBodyBudget();
   const underway = new Set<PictureFetch>();
+  // Accounts take turns at one connection, which leaves the others to requests.
+  const [inAccountsTurn, withConnection] = [oneAtATime(), pLimit(1)];
 
-  async function fetchWithinRate(userId: string, url: string, hold: BodyHold, deadline: AbortSignal): Promise<Fetched> {
-    const signal = AbortSignal.any([deadline, hold.signal, stopping.signal]);
-    const allowance = { key: `pictures:${userId}`, max: PICTURES.perMinute, periodMs: MINUTE };
-    if (signal.aborted || (await spend(needs, allowance)) > 0) return { kind: 'retry' };
-    return fetchPicture(publicHttp, url, hold, signal);
-  }
-
+  /** Tells whether to try again. */
   async function copy(message: PictureFetch, url: string, deadline: AbortSignal) {
     const hold = budget.hold({ id: message.userId, isStranger: false });
     try {
-      const fetched = await fetchWithinRate(message.userId, url, hold, deadline);
+      const got = await fetchPicture(publicHttp, url, hold, AbortSignal.any([deadline, hold.signal, stopping.signal]));
       hold.keep();
-      await recordPicture(needs, message, url, fetched);
-      await announceChange(db, [message.messageId], 'files');
-      return fetched.kind;
+      await inAccountsTurn(message.userId, () => withConnection(recordPicture, needs, message, url, got));
+      return got.kind === 'retry';
+    } catch (error) {
+      report(error, 'copying a picture');
+      return true;
     } finally {
       hold.release();
     }
@@ -62,12 +59,12 @@ export function createPictureCopier(needs: Needs) {
     if (attempts > RETRY_DELAYS.length + 1) return endPictureFetch(db, messageId);
     const urls = picturesOf(message)
       .filter((url) => needsCopy(url, trust))
-      .slice(0, PICTURES.perMessage)
+      .slice(0, PICTURES_PER_MESSAGE)
       .filter((url) => !settled.includes(fingerprint(url)));
-    const outcomes = await withDeadline(clock, (deadline) =>
-      pLimit(PICTURES.atOnce).map(urls, (url) => copy(message, url, deadline)),
+    const retries = await withDeadline(clock, (deadline) =>
+      Promise.all(urls.map((url) => copy(message, url, deadline))),
     );
-    const delay = outcomes.includes('retry') && RETRY_DELAYS[attempts - 1];
+    const delay = retries.includes(true) && RETRY_DELAYS[attempts - 1];
     return delay ? postponePictureFetch(db, messageId, dateIn(clock, delay)) : endPictureFetch(db, messageId);
   }
 

@@ -1,7 +1,8 @@
-// A copy is a file that an account's messages share. It takes only the room that the account's own files leave free.
+// A copy is a file that an account's messages share. It never takes the room of an upload.
 import { hash } from 'node:crypto';
 import { statement, type Db } from '../../db/database.ts';
 import type { PictureFetch } from '../../files/picture-queue.ts';
+import { announcing } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { fingerprint } from '../../vault.ts';
@@ -21,25 +22,30 @@ const adopt = statement(
   `update files set state = 'copy', fetched_at = $1, size = $3, digest = $4, erase_at = null where id = $2`,
 );
 
-// Its message may have been erased meanwhile.
+// Its message may have been erased meanwhile. Whoever waits for the picture watches that message's id.
 const link = statement(`
-  insert into message_pictures (message_id, url_hash, file_id, may_retry)
-  select id, $2, $3, $4 from messages where id = $1 for key share
-  on conflict (message_id, url_hash) do update set file_id = excluded.file_id, may_retry = excluded.may_retry
-  where message_pictures.may_retry`);
+  with linked as (
+    insert into message_pictures (message_id, url_hash, file_id, may_retry)
+    select id, $2, $3, $4 from messages where id = $1 for key share
+    on conflict (message_id, url_hash) do update set file_id = excluded.file_id, may_retry = excluded.may_retry
+    where message_pictures.may_retry
+    returning message_id as user_id
+  )
+  ${announcing('linked', { type: 'changed', subject: 'files' })}`);
 
 const removing = (condition: string) =>
   statement(`
     update files set state = 'removed', erase_at = $1
     where id = any (array (select id from files where state = 'copy' and ${condition} for no key update skip locked))`);
 
+// They get what uploads leave free, but at least a tenth of the account's room.
 const isPastRoom = (accounts: string) => `id in (
   select id from (
     select id, user_id,
       sum(greatest(size, ${LEAST_BYTES})) over (partition by user_id order by fetched_at desc, id desc) as total
     from files where state = 'copy' and ${accounts}
   ) as copies join file_usage using (user_id)
-  where used + total > $2)`;
+  where total > greatest($2 - used, $2 / 10))`;
 
 const makeRoom = removing(isPastRoom('user_id = $3'));
 const makeRoomForAll = removing(isPastRoom('true'));

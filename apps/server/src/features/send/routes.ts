@@ -12,7 +12,7 @@ import { readSendFields, tokenOutsideBody } from './fields.ts';
 import { readUpload } from './upload.ts';
 import { awaitFirstResults } from './wait.ts';
 
-type Needs = Pick<Parts, 'db' | 'clock' | 'send' | 'withUpload' | 'report' | 'hub' | 'stopping'>;
+type Needs = Pick<Parts, 'db' | 'clock' | 'send' | 'withUpload' | 'report' | 'hub'>;
 
 const CompiledRequest = z.compile(SendRequest, { strict: true });
 
