@@ -53,8 +53,10 @@ export const Message = InboxItem.extend({
 }).meta({ id: 'Message' });
 export type Message = z.infer<typeof Message>;
 
+export type Provenance = Partial<Pick<Message, 'topicId' | 'contentType'>> & { params?: Message['params'] | null };
+
 /** A post or a mail may be a stranger's, and the hosts of its pictures would learn the reader's IP address. */
-export const mayBeAStrangers = ({ topicId, contentType, params }: Partial<Message>) =>
+export const mayBeAStrangers = ({ topicId, contentType, params }: Provenance) =>
   Boolean(topicId) || (contentType === 'html' && params?.from !== undefined);
 
 export const KeptMessage = Message.extend({

@@ -1,9 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import type { Action, Question } from '@multipush/contract/actions';
 import type { Attachment } from '@multipush/contract/attachments';
+import { mayBeAStrangers, type Provenance } from '@multipush/contract/inbox';
 import type { ContentType, Priority } from '@multipush/contract/message';
 import type { Language } from '@multipush/contract/text';
-import { compose, isFlagged, measure, parseBody, type Body, type Flavor, type Limit } from '@multipush/render';
+import { compose, holdPictures, isFlagged, mayNamePictures, measure, parseBody } from '@multipush/render';
+import type { Body, Flavor, Limit } from '@multipush/render';
 import { fileLabelOf } from './file-label.ts';
 
 export interface LetterFile extends Attachment {
@@ -45,6 +47,8 @@ export interface Letter {
   timeZone: string;
   /** The hosted page of the whole message. It has to be signed, and most letters never need it. */
   pageUrl: () => string;
+  /** Where a device gets a picture that the message names, without its host learning of it. */
+  addressOf?: (url: string) => string;
 }
 
 export const linkLabels = {
@@ -78,6 +82,10 @@ export function bodyOf(letter: Letter) {
   return body;
 }
 
+/** For a reader that loads whatever picture it is given. A post's or a mail's pictures become links. */
+export const withCopies = (body: Body, { addressOf, ...message }: Provenance & Pick<Letter, 'addressOf'>) =>
+  holdPictures(body, (url) => (mayBeAStrangers(message) ? undefined : addressOf?.(url))).body;
+
 export interface TextFormat {
   flavor: Flavor;
   limit: Limit;
@@ -85,6 +93,8 @@ export interface TextFormat {
   without?: ('title' | 'url')[];
   /** False writes no URL at all. */
   links?: boolean;
+  /** Its reader's own phone loads the pictures, and so is given the server's copies. */
+  showsCopies?: boolean;
 }
 
 /** The same format, less the room for a line that an adapter adds. */
@@ -94,11 +104,11 @@ export const leavingRoomFor = (line: string, { limit: { max, unit }, ...format }
 });
 
 /** The letter in a channel's markup, cut to its limit with a link to the hosted page. */
-export function textOf(letter: Letter, { without = [], ...format }: TextFormat) {
+export function textOf(letter: Letter, { without = [], showsCopies, ...format }: TextFormat) {
   const message = {
     title: without.includes('title') ? undefined : letter.title,
     url: without.includes('url') ? undefined : letter.url,
-    body: bodyOf(letter),
+    body: showsCopies && mayNamePictures(letter) ? withCopies(bodyOf(letter), letter) : bodyOf(letter),
     params: paramsOf(letter),
     action: letter.answerUrl ? { label: linkLabels[letter.language].answer, url: letter.answerUrl } : undefined,
     files: letter.files?.map((file) => ({ label: fileLabelOf(file, letter.language), href: file.url })),

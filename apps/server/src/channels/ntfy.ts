@@ -48,6 +48,7 @@ const formatOf = ({ options }: InstanceTarget): TextFormat => ({
   flavor: options.format === 'text' ? 'text' : 'markdown',
   limit: { max: 4000, unit: 'jsonBytes' },
   without: ['title', 'url'],
+  showsCopies: options.format !== 'text',
 });
 
 const asEncodedWord = (text: string) => `=?UTF-8?B?${Buffer.from(text).toString('base64')}?=`;

@@ -6,7 +6,7 @@ import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
 import { describeFiles } from '../files/describe.ts';
-import { pictureUrlOf } from '../files/picture-address.ts';
+import { pictureAddressOf, pictureUrlOf } from '../files/picture-address.ts';
 import type { FileStore } from '../files/store.ts';
 import type { Hub } from '../live/hub.ts';
 import { oneAtATime } from '../one-at-a-time.ts';
@@ -49,15 +49,21 @@ const REST_MS = 4;
 /** As long as a hosted page lasts. */
 const FILE_LINK_DAYS = 30;
 
+const accessOf = ({ userId, recipientId, messageId }: Delivery) => ({
+  userId: recipientId ?? userId,
+  messageId,
+  days: FILE_LINK_DAYS,
+});
+
 function filesOf(needs: AttemptNeeds, { delivery, message }: Claim) {
   if (!message.files) return undefined;
-  const { userId, messageId, recipientId, attempts, error } = delivery;
+  const { userId, recipientId, attempts, error } = delivery;
   // The files may be why it is failing, and must not cost the message.
   const goesAsLink = attempts > 2 || error?.code === 'timeout';
   return describeFiles(needs, message.files, { days: FILE_LINK_DAYS, memberId: recipientId }).map((file) => ({
     ...file,
     goesAsLink,
-    pictureUrl: pictureUrlOf(needs, { userId: recipientId ?? userId, messageId, days: FILE_LINK_DAYS }, file),
+    pictureUrl: pictureUrlOf(needs, accessOf(delivery), file),
     read: () => needs.files.read(userId, file),
   }));
 }
@@ -126,6 +132,7 @@ export function createAttempter(needs: AttemptNeeds, reasonForSilence: SilencePo
       language,
       timeZone,
       pageUrl: () => pageUrlOf(needs, deliveryId),
+      addressOf: (url) => pictureAddressOf(needs, accessOf(delivery), url),
     };
     const startedAt = clock.now();
     let alongside: Delivery[] | undefined;

@@ -9,7 +9,7 @@ import type { Arrival } from './feed.ts';
 export type MessageEvent = Omit<NtfyEvent, 'topic'>;
 
 /** The ntfy command drops its connection at a line of 64 KB. */
-const LONGEST_TEXT = { max: 32_000, unit: 'jsonBytes' } as const;
+export const LONGEST_TEXT = { max: 32_000, unit: 'jsonBytes' } as const;
 
 export const viewAction = (id: string, label: string, url: string) =>
   ({ id, action: 'view', label, url, clear: false }) as const;

@@ -1,12 +1,13 @@
 import { Silence } from '@multipush/contract/reasons';
+import { compose, escapeText, mayNamePictures, parseBody } from '@multipush/render';
 import { reasonForSilence } from '../../alerts/silence.ts';
-import { linkLabels, needsSignIn } from '../../channels/letter.ts';
+import { linkLabels, needsSignIn, withCopies } from '../../channels/letter.ts';
 import { NTFY_PRIORITIES } from '../../channels/ntfy.ts';
 import type { Account } from '../../delivery/accounts.ts';
 import { signInUrlOf } from '../../delivery/page-address.ts';
 import type { AddressNeeds } from '../../files/describe.ts';
-import { pictureUrlOf } from '../../files/picture-address.ts';
-import { eventOf, viewAction, type MessageEvent } from './events.ts';
+import { pictureAddressOf, pictureUrlOf } from '../../files/picture-address.ts';
+import { eventOf, LONGEST_TEXT, viewAction, type MessageEvent } from './events.ts';
 import type { Arrival } from './feed.ts';
 
 const MAX_ACTIONS = 3;
@@ -42,6 +43,12 @@ export function eventForPhone(
   const isPage = arrival.alert?.isTracked && arrival.alert.state === 'firing';
   const label = isPage ? 'acknowledge' : needsSignIn(arrival) && 'answer';
   const access = { userId: arrival.userId, messageId: arrival.id };
+  if (event.content_type && mayNamePictures(arrival)) {
+    const addressOf = (picture: string) => pictureAddressOf(needs, access, picture);
+    const body = withCopies(parseBody({ ...arrival, title: undefined }), { ...arrival, addressOf });
+    const format = { flavor: 'markdown', limit: LONGEST_TEXT, fullUrl: url, labels: linkLabels[language] } as const;
+    event.message = compose({ body }, format) || escapeText(arrival.title, 'markdown');
+  }
   return {
     ...event,
     priority: rings ? Math.max(priority, NTFY_PRIORITIES.normal) : NTFY_PRIORITIES.low,

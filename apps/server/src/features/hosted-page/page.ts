@@ -1,11 +1,10 @@
 import { hash } from 'node:crypto';
 import type { Attachment } from '@multipush/contract/attachments';
-import { mayBeAStrangers } from '@multipush/contract/inbox';
 import type { Language } from '@multipush/contract/text';
 import { isLongTitle } from '@multipush/contract/title';
-import { bodyScript, escapeHtml, holdPictures, parseBody, toHtml } from '@multipush/render';
+import { bodyScript, escapeHtml, parseBody, toHtml } from '@multipush/render';
 import { badgeOf, sentAtOf } from '../../channels/heading.ts';
-import { linkLabels, paramsOf, type Letter } from '../../channels/letter.ts';
+import { linkLabels, paramsOf, withCopies, type Letter } from '../../channels/letter.ts';
 import { alertPanel, type AlertPanel } from './alert-panel.ts';
 import { fileList } from './file-list.ts';
 import { questionPanel, type QuestionPanel } from './question-panel.ts';
@@ -15,7 +14,6 @@ type HostedMessage = Omit<Letter, 'deliveryId' | 'pageUrl' | 'params' | 'files'>
   files: Attachment[];
   params: Letter['params'] | null;
   reportsRead: boolean;
-  /** Where the page gets a picture that the message names. */
   addressOf: (url: string) => string;
 };
 
@@ -100,11 +98,6 @@ function heading(message: HostedMessage) {
   return `<header><h1${size}>${escapeHtml(message.title)}</h1><p>${facts}</p></header>`;
 }
 
-function bodyOf(message: HostedMessage) {
-  const isHeld = mayBeAStrangers({ contentType: message.contentType, params: message.params ?? {} });
-  return toHtml(holdPictures(parseBody(message), isHeld ? () => undefined : message.addressOf).body);
-}
-
 function paramList(message: HostedMessage) {
   const rows = Object.entries(paramsOf({ ...message, params: message.params ?? {} })).map(
     ([name, value]) => `<dt>${escapeHtml(name)}</dt><dd>${escapeHtml(value)}</dd>`,
@@ -121,7 +114,8 @@ export function messagePage(message: HostedMessage, panel?: AlertPanel, question
   const sharesButton = question?.state === 'open' && question.signInUrl === panel?.signInUrl;
   const alert = panel ? alertPanel(sharesButton ? { state: panel.state } : panel, language) : '';
   const top = heading(message) + alert + (question ? questionPanel(question, language) : '');
-  const main = `<main>${top}${bodyOf(message)}${fileList(message.files, language, message.addressOf)}${paramList(message)}${openLink(message)}</main>`;
+  const body = toHtml(withCopies(parseBody(message), message));
+  const main = `<main>${top}${body}${fileList(message.files, language, message.addressOf)}${paramList(message)}${openLink(message)}</main>`;
   const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
   return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));
 }
