@@ -89,3 +89,28 @@ test('deleting several warns of the send log only if a personal send is among th
   await button(page, 'Delete').click();
   await expect(page.getByRole('dialog')).toContainText(/Delete these 3 messages\?.*send log/);
 });
+
+test('the chosen team stays in view on a narrow phone', async ({ page, world, openApp }) => {
+  const ana = await world.signIn();
+  for (const name of ['Databases', 'Networking', 'Payments', 'Storage']) await formTeam(world, [ana], name);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp({ as: ana });
+  await openTab(page, 'Send');
+
+  const last = page.getByRole('radio').last();
+  await last.click();
+  await expect(last).toBeChecked();
+  await expect(last).toBeInViewport({ ratio: 1 });
+});
+
+test('the list of teams says when someone on a rota cannot be rung', async ({ page, world, openApp }) => {
+  const [ana, bo] = [await world.signInOnPhone(), await world.signIn()];
+  await (await formTeam(world, [ana, bo], 'Databases')).setRota([ana, bo]);
+  await (await formTeam(world, [ana, bo], 'Storage')).setRota([ana]);
+  await openApp({ as: ana });
+  await openTab(page, 'Account');
+  await button(page, 'Teams').click();
+
+  await expect(page.getByRole('button', { name: /^Databases/ })).toContainText("Someone on the rota can't be rung");
+  await expect(page.getByRole('button', { name: /^Storage/ })).not.toContainText("can't be rung");
+});

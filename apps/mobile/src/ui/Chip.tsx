@@ -2,12 +2,12 @@ import { radius, size, space } from '@multipush/client/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Pressable } from 'react-native';
+import { Pressable, type PressableProps } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { makeStyles } from './theme.ts';
 
-interface Props {
+interface Props extends Pick<PressableProps, 'onLayout'> {
   label: string;
   onPress: () => void;
   /** Given, it makes the chip a checkbox. */
@@ -21,6 +21,7 @@ interface Props {
 export function Chip({
   label,
   onPress,
+  onLayout,
   selected,
   icon,
   warns,
@@ -35,6 +36,7 @@ export function Chip({
       role={role}
       aria-checked={selected}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={({ pressed }) => [styles.chip, selected && styles[tone], pressed && styles.pressed]}
     >
       {glyph && <Icon icon={glyph} color={ink} size={16} />}

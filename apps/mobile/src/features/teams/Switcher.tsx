@@ -3,7 +3,8 @@ import { space } from '@multipush/client/theme';
 import { useIsFocused } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
-import { type ComponentType, useState } from 'react';
+import { type ComponentType, useRef, useState } from 'react';
+import { type LayoutChangeEvent, type ScrollViewInstance, useWindowDimensions } from 'react-native';
 import { Chip } from '../../ui/Chip.tsx';
 import { ChipRow } from '../../ui/ChipRow.tsx';
 import { Awaiting } from '../../ui/QueryState.tsx';
@@ -13,16 +14,26 @@ import { Screen } from '../../ui/Screen.tsx';
 export function Switcher() {
   const t = useActingWords();
   const { team, hasTeams, options } = useSwitcher();
+  const { width } = useWindowDimensions();
+  const row = useRef<ScrollViewInstance>(null);
   if (!hasTeams) return null;
+  const chosen = team?.id ?? '';
+
+  // A change of team starts the row afresh, scrolled to its start.
+  function bringIntoView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.x + layout.width > width) row.current?.scrollTo({ x: layout.x - space.xxl, animated: false });
+  }
+
   return (
-    <ChipRow label={t('switcher')} style={{ paddingBottom: space.md }}>
+    <ChipRow ref={row} label={t('switcher')} style={{ paddingBottom: space.md }}>
       {options.map(({ value, label }) => (
         <Chip
           key={value}
           role="radio"
           label={label}
           icon={value ? Users : UserRound}
-          selected={value === (team?.id ?? '')}
+          selected={value === chosen}
+          onLayout={value === chosen ? bringIntoView : undefined}
           onPress={() => chooseTeam(value)}
         />
       ))}

@@ -13,6 +13,7 @@ import { QueryState } from '../../ui/QueryState.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { Stack } from '../../ui/Stack.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { JoinSheet, TeamSheet } from './TeamSheets.tsx';
 
 export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
@@ -50,7 +51,16 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
 }
 
 function TeamRow({ team, onPress }: { team: Team; onPress: () => void }) {
+  const t = useTeamWords();
   const { title, warning } = useOnCall(team, useUser().id);
   const look = warning ? ({ icon: TriangleAlert, tone: 'warning' } as const) : { icon: Users };
-  return <Row {...look} title={team.name} subtitle={title} onPress={onPress} />;
+  return (
+    <Row {...look} title={team.name} subtitle={title} onPress={onPress}>
+      {warning && (
+        <Text variant="secondary" color="warning">
+          {t('rotaCannotRing')}
+        </Text>
+      )}
+    </Row>
+  );
 }
