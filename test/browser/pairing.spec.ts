@@ -53,3 +53,14 @@ test("an iPhone's browser leaves the code for the installed app, which types it;
   await installed.goto(link);
   await expect(installed.getByText('This phone is already signed in.')).toBeVisible();
 });
+
+test('a code that is typed below the camera is refused in sight, on a small phone', async ({ page, openSignIn }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSignIn();
+  await button(page, 'Pair with the console').click();
+  await button(page, 'Scan the QR code').click();
+  await expect(page.getByText("Can't use the camera")).toBeVisible();
+  await field(page, 'Pairing code').fill('123412341234');
+  await button(page, 'Continue').click();
+  await expect(page.getByText('That code is wrong, used, declined or expired.')).toBeInViewport({ ratio: 1 });
+});

@@ -41,9 +41,14 @@ export function PairScreen({ openedCode = '', onClose }: { openedCode?: string; 
   }, [claim, serverUrl, openedCode, isAdvising]);
 
   if (isAdvising) return <InstallFirst code={openedCode} onStay={() => setAdvising(false)} />;
-  const footer = <Button variant="neutral" label={common('cancel')} onPress={onClose} />;
-  const failure = error && (
-    <Banner tone="danger" text={errorText(error)} action={retry && { label: common('retry'), onPress: retry }} />
+  // The camera and the field do not fit one small screen, and a failure may come from either.
+  const footer = (
+    <>
+      {error && (
+        <Banner tone="danger" text={errorText(error)} action={retry && { label: common('retry'), onPress: retry }} />
+      )}
+      <Button variant="neutral" label={common('cancel')} onPress={onClose} />
+    </>
   );
 
   if (awaited) {
@@ -56,14 +61,12 @@ export function PairScreen({ openedCode = '', onClose }: { openedCode?: string; 
             {awaited.checkNumber}
           </Text>
         </Group>
-        {failure}
       </Screen>
     );
   }
   return (
     <Screen footer={footer}>
       <Masthead title={t('pair')} text={t('pairHint')} />
-      {failure}
       <Scan isBusy={isClaiming} onFound={claim} />
       {serverUrl !== '' && (
         <Group padded>
