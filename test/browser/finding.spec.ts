@@ -25,6 +25,10 @@ test('messages are found, also offline, then starred, muted by tag, cleared and 
   await button(page, 'Mute “#prod”').click();
   await button(page, 'Until I unmute it').click();
   await flow.expectMuted(ops, 'prod');
+  await button(page, 'More').click();
+  await button(page, 'Change the mute of “#prod”').click();
+  await expect(button(page, 'Unmute')).toBeVisible();
+  await button(page, 'Close').click();
   await expect(button(page, 'Remove star')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Clear search').click();

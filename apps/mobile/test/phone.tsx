@@ -78,6 +78,10 @@ export function tapNotification(messageId, actionIdentifier?) {
   });
 }
 
+const emptyAnswers = {
+  'GET /api/alerting': { quietHours: null, lastQuietHours: null, timeZone: 'UTC', mutes: [], tagMutes: [] },
+};
+
 /** Starts the app from its native entry. `answers` holds the server's reply to each `METHOD /path`. */
 export async function launch({ stored = {}, answers = {}, allowsPush = true, isReachable = (_route) => true } = {}) {
   const requests = [];
@@ -94,7 +98,7 @@ export async function launch({ stored = {}, answers = {}, allowsPush = true, isR
     const route = `${config.method.toUpperCase()} ${config.url}`;
     if (!isReachable(route)) throw new axios.AxiosError('Network Error');
     requests.push({ route, body: config.data && JSON.parse(config.data), config });
-    return { status: 200, data: answers[route] ?? { items: [] }, headers: {}, config };
+    return { status: 200, data: answers[route] ?? emptyAnswers[route] ?? { items: [] }, headers: {}, config };
   };
   globalThis.WebSocket = jest.fn(() => ({ close() {} })) as any;
   await render(<Root />);

@@ -1,10 +1,11 @@
-import { type MuteSource, tagSource } from '@multipush/client/alerting/use-mutes';
+import { type MuteSource, tagSource, useAlerting } from '@multipush/client/alerting/use-mutes';
 import { useAlertingWords } from '@multipush/client/alerting/words';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useSourceActions } from '@multipush/client/inbox/use-actions';
 import { useInboxWords } from '@multipush/client/inbox/words';
 import type { Message } from '@multipush/contract/inbox';
 import { parseBody, toText } from '@multipush/render';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
@@ -36,9 +37,13 @@ export function MessageActions({ message }: { message: Message }) {
   const [isOpen, setOpen] = useState(false);
   const [muting, setMuting] = useState<MuteSource>();
 
-  const tagMutes = tags
-    .map(tagSource)
-    .map((tag) => ({ title: alerting('muteSource', { name: tag.name }), icon: Tag, onPress: () => setMuting(tag) }));
+  const mutedIds = useAlerting().data?.tagMutes.map(({ tag }) => tagSource(tag).id);
+  const tagMutes = tags.map(tagSource).map(({ id, name }) => {
+    const look = mutedIds?.includes(id)
+      ? ({ title: alerting('changeMute', { name }), icon: BellOff, tone: 'warning' } as const)
+      : { title: alerting('muteSource', { name }), icon: Tag };
+    return { ...look, onPress: () => setMuting({ id, name }) };
+  });
 
   const origin = topicId
     ? viewableTopicId !== undefined && {
