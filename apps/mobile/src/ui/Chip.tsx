@@ -40,7 +40,7 @@ export function Chip({
       style={({ pressed }) => [styles.chip, selected && styles[tone], pressed && styles.pressed]}
     >
       {glyph && <Icon icon={glyph} color={ink} size={16} />}
-      <Text variant="secondary" strong color={ink} numberOfLines={1} style={styles.label}>
+      <Text variant="secondary" strong color={ink} numberOfLines={3} style={styles.label}>
         {label}
       </Text>
       {warns && <Icon icon={TriangleAlert} color="warning" size={14} />}
@@ -54,6 +54,7 @@ const useStyles = makeStyles((colors) => ({
     minWidth: size.target,
     maxWidth: '100%',
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

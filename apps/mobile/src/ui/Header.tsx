@@ -16,7 +16,7 @@ export function Header({ title, actions }: { title: string; actions?: ReactNode 
   const { key } = useRoute();
   const isPushed = useNavigationState(({ type, routes }) => type === 'stack' && routes[0]?.key !== key);
   return (
-    <View style={[styles.header, !isPushed && styles.ofTab]}>
+    <View style={[styles.header, !isPushed && styles.ofTab, !actions && styles.withoutActions]}>
       {isPushed && (
         <IconButton icon={ArrowLeft} color="text" label={common('back')} onPress={() => navigation.goBack()} />
       )}
@@ -38,5 +38,6 @@ export function Header({ title, actions }: { title: string; actions?: ReactNode 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
   ofTab: { paddingStart: space.md },
+  withoutActions: { paddingEnd: space.md },
   title: { flex: 1, paddingHorizontal: space.xs },
 });

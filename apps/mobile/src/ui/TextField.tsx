@@ -111,6 +111,13 @@ const useStyles = makeStyles((colors) => ({
     outlineWidth: 0,
     ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
-  multiline: { minHeight: 120, paddingVertical: 10, lineHeight: 22, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 120,
+    paddingVertical: 10,
+    lineHeight: 22,
+    textAlignVertical: 'top',
+    // A browser's field does not grow with its text unless asked to.
+    ...Platform.select<object>({ web: { fieldSizing: 'content', maxHeight: 320 } }),
+  },
   mono: { fontFamily: monoFont },
 }));
