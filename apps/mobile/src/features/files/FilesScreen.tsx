@@ -100,7 +100,7 @@ function FileRow({ file }: { file: StoredFile }) {
   const { detail, remove, isRemoving } = useStoredFile(file);
   return (
     <Stack row style={{ paddingEnd: space.xs }}>
-      <Stack grow>
+      <Stack grow style={{ marginEnd: -space.lg }}>
         <Row
           icon={fileIcons[kindOf(type)]}
           title={name}

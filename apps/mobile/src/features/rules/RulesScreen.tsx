@@ -7,6 +7,7 @@ import {
   useRuleSummary,
 } from '@multipush/client/rules/use-rules';
 import { useRuleWords } from '@multipush/client/rules/words';
+import { space } from '@multipush/client/theme';
 import { useMayChange } from '@multipush/client/teams/acting';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -63,7 +64,7 @@ function RuleRow({ rule, isReordering }: { rule: ListedRule; isReordering: boole
   const { conditions, actions } = useRuleSummary(rule);
   const { up, down } = useMoveRule(rule);
   const arrows = (
-    <Stack row>
+    <Stack row style={{ marginHorizontal: -space.md }}>
       <IconButton icon={ArrowUp} label={up.label} disabled={up.disabled} onPress={up.move} />
       <IconButton icon={ArrowDown} label={down.label} disabled={down.disabled} onPress={down.move} />
     </Stack>

@@ -71,7 +71,14 @@ function Day({ label, isToday, longest }: CalendarDay) {
       <Text variant="caption" color="muted" centered tabular numberOfLines={1}>
         {label}
       </Text>
-      <Text variant="caption" color={longest?.isMine ? 'accent' : 'text'} strong centered numberOfLines={1}>
+      <Text
+        variant="caption"
+        color={longest?.isMine ? 'accent' : 'text'}
+        strong
+        centered
+        numberOfLines={1}
+        style={styles.name}
+      >
         {longest?.name ?? ' '}
       </Text>
     </View>
@@ -85,6 +92,8 @@ const useStyles = makeStyles((colors) => ({
   week: { flexDirection: 'row', gap: 2 },
   weekday: { flex: 1, paddingVertical: space.xs },
   day: { flex: 1, paddingVertical: space.xs, borderRadius: radius.badge, borderWidth: 1, borderColor: 'transparent' },
+  // Over the border, a name of three Chinese characters just fits the narrowest phone.
+  name: { marginHorizontal: -1, maxWidth: '110%' },
   mine: { backgroundColor: colors.accentTint },
   today: { borderColor: colors.accent },
 }));

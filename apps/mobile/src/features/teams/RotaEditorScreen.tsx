@@ -32,9 +32,10 @@ export function RotaEditorScreen({ route: { params } }: ScreenProps<'RotaEditor'
       <Group title={t('order')} footer={t('orderHint')}>
         {order.map(({ name, moveUp, takeOff }, index) => (
           <Stack key={index} row style={{ padding: space.xs, paddingStart: space.lg }}>
-            <Text tabular style={{ flex: 1 }}>
-              {index + 1}. {name}
-            </Text>
+            <Stack row grow gap="xs" align="baseline" style={{ paddingVertical: space.xs }}>
+              <Text tabular>{index + 1}.</Text>
+              <Text style={{ flex: 1 }}>{name}</Text>
+            </Stack>
             {index > 0 && <IconButton icon={ArrowUp} label={t('moveUp', { name })} onPress={moveUp} />}
             <IconButton icon={X} color="muted" label={t('takeOff', { name })} onPress={takeOff} />
           </Stack>

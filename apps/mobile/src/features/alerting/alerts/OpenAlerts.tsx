@@ -41,9 +41,11 @@ function AllOpenAlerts({ onClose }: { onClose: () => void }) {
   const { items, total } = useOpenAlerts();
   return (
     <Sheet title={t('open')} onClose={onClose}>
-      {items.map((alert) => (
-        <AlertRow key={alert.id} alert={alert} onOpen={onClose} />
-      ))}
+      <Stack style={{ paddingHorizontal: space.xs }}>
+        {items.map((alert) => (
+          <AlertRow key={alert.id} alert={alert} onOpen={onClose} />
+        ))}
+      </Stack>
       {total > items.length && (
         <Text variant="secondary" color="muted" centered style={{ padding: space.lg }}>
           {t('more', { count: total - items.length })}
