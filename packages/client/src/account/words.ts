@@ -139,7 +139,7 @@ export const useAccountWords = defineWords('account', {
     unlink: '解绑',
     unlinkMethod: '解绑{{method}}',
     unlinkTitle: '解绑{{method}}？',
-    unlinkHint: '解绑后无法再用它登录此账号，已登录的设备不受影响。',
+    unlinkHint: '之后无法再用它登录此账号，已登录的设备不受影响。',
     methodUnlinked: '已解绑{{method}}',
 
     password: '密码',
@@ -147,7 +147,7 @@ export const useAccountWords = defineWords('account', {
     passwordNotSet: '未设置',
     set: '设置',
     setPassword: '设置密码',
-    changePassword: '更换密码',
+    changePassword: '修改密码',
     currentPassword: '当前密码',
     forgotPassword: '忘记了？用验证码或第三方账号登录后的 10 分钟内，此项可以留空。',
     newPassword: '新密码',
