@@ -65,6 +65,7 @@ test('Test Send puts each fault beside its field, and asks before losing text', 
   await openFromSendTab(page, 'Test Send');
   await button(page, 'Send').click();
   await expect(page.getByRole('alert')).toHaveText('Enter a title or a body.');
+  await expect(field(page, 'Title')).toBeFocused();
 
   await field(page, 'Title').fill('Disk full');
   await field(page, 'Instance code').fill('two words');

@@ -38,11 +38,11 @@ export const failureNotice = (language: Language, target: string, error: Reason,
   notice(language, isUrgent, {
     en: {
       title: `Deliveries to ${target} are failing`,
-      content: `The latest reason: ${reasonNotice(error).en}\n\nPut it right under Channels, then retry the failed deliveries. You will not be told again until one has got through.`,
+      content: `The latest reason: ${reasonNotice(error).en}.\n\nPut it right under Channels, then retry the failed deliveries. You will not be told again until one has got through.`,
     },
     zh: {
       title: `发往 ${target} 的消息投递失败`,
-      content: `最近一次的原因：${reasonNotice(error).zh}\n\n请在“渠道”中修正，再重试失败的投递。在恢复投递之前，不会再次提醒。`,
+      content: `最近一次的原因：${reasonNotice(error).zh}。\n\n请在“渠道”中修正，再重试失败的投递。在恢复投递之前，不会再次提醒。`,
     },
   });
 

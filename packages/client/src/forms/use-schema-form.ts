@@ -59,7 +59,11 @@ export function useSchemaForm<Input extends FieldValues, Output>(
           await save(values);
         } catch (error) {
           const field = error instanceof ApiError ? (fieldOf[error.code] ?? error.field) : undefined;
-          form.setError(hasField(field) ? field : 'root', { message: errorText(error, language) });
+          form.setError(
+            hasField(field) ? field : 'root',
+            { message: errorText(error, language) },
+            { shouldFocus: true },
+          );
         }
       });
       void run().finally(() => (isSaving.current = false));

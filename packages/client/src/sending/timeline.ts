@@ -51,9 +51,11 @@ function eventsOfDelivery(delivery: DeliveryDetail): StoryEvent[] {
     attempt: { number: index + 1, ms: attempt.durationMs },
   }));
   if (status === 'queued' && nextAttemptAt) events.push({ kind: 'due', at: nextAttemptAt, targets });
+  // Its words name no target, and so no member.
+  const people = status === 'inboxOnly' && delivery.recipient?.name ? [delivery.recipient.name] : undefined;
   // A delivery with nothing to call is settled without an attempt.
   if (status !== 'queued' && status !== 'sending' && (attempts === 0 || events.at(-1)?.kind !== status))
-    events.push({ kind: status, at: updatedAt, targets, remark: error ?? note, reason });
+    events.push({ kind: status, at: updatedAt, targets, people, remark: error ?? note, reason });
   return events;
 }
 
