@@ -1,6 +1,12 @@
 body {
   background: var(--ground);
   overflow-wrap: anywhere;
+  /* Keeps one word or character from ending a hint on a line of its own. */
+  text-wrap-style: pretty;
+}
+pre,
+textarea {
+  text-wrap-style: auto;
 }
 time,
 .mantine-Badge-root {
@@ -45,6 +51,7 @@ a:focus-visible,
   margin-top: 4px;
   font-size: var(--mantine-font-size-xs);
   line-height: var(--mantine-line-height-xs);
+  overflow-wrap: anywhere;
 }
 .mantine-Button-root {
   max-width: 100%;
@@ -64,6 +71,9 @@ a:focus-visible,
 }
 .mantine-Button-section[data-position='left'] {
   margin-inline-end: 6px;
+}
+:is(.mantine-Button-root, .mantine-ActionIcon-root)[data-variant='subtle']:disabled {
+  background: none;
 }
 .mantine-Modal-content {
   border: var(--hairline);
@@ -95,6 +105,18 @@ a:focus-visible,
 .mantine-Chip-label[data-checked],
 .mantine-Chip-checkIcon {
   color: var(--onAccent);
+}
+
+/* Drawn in the hairline's colour, a control that is off can hardly be seen. */
+.mantine-Checkbox-input:not(:checked) {
+  border-color: var(--muted);
+}
+.mantine-Switch-input:not(:checked, :disabled) + .mantine-Switch-track {
+  --switch-bg: color-mix(in srgb, var(--muted) 70%, var(--surface));
+}
+/* Its track has the colour of the ground. */
+[data-mantine-color-scheme='dark'] .mantine-SegmentedControl-root {
+  box-shadow: inset 0 0 0 1px var(--border);
 }
 
 .mantine-Badge-section[data-position='left'] {

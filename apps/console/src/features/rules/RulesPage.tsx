@@ -49,8 +49,8 @@ function RuleRow({ rule, onEdit }: { rule: ListedRule; onEdit: () => void }) {
   const { up, down } = useMoveRule(rule);
   const buttons = useMayChange() && (
     <>
-      <IconButton icon={ArrowUp} label={up.label} disabled={up.disabled} bg="none" onClick={up.move} />
-      <IconButton icon={ArrowDown} label={down.label} disabled={down.disabled} bg="none" onClick={down.move} />
+      <IconButton icon={ArrowUp} label={up.label} disabled={up.disabled} onClick={up.move} />
+      <IconButton icon={ArrowDown} label={down.label} disabled={down.disabled} onClick={down.move} />
       <IconButton icon={Pencil} label={`${common('edit')} ${label}`} onClick={onEdit} />
     </>
   );
