@@ -1,5 +1,6 @@
+import { createToken } from '@multipush/contract/tokens';
 import { fillAccount } from './busy-account.ts';
-import { expect, expectAccessible, heading, railLink, test } from './fixture.ts';
+import { button, expect, expectAccessible, field, heading, railLink, test } from './fixture.ts';
 
 const phone = { width: 320, height: 640 };
 const looks = {
@@ -50,4 +51,18 @@ test('a narrow window has the rail in a menu, and shows one pane at a time', asy
   await expect(heading(page, 'Channels')).toBeHidden();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(heading(page, 'Channels')).toBeVisible();
+});
+
+test('a narrow inbox folds the token filter away, unless it is in use', async ({ page, openConsole }) => {
+  const ops = await openConsole('/inbox');
+  await ops.call(createToken, { body: { name: 'CI' } });
+  const byToken = field(page, 'Filter by token');
+  await expect(byToken).toBeVisible();
+  await page.setViewportSize(phone);
+  await expect(byToken).toBeHidden();
+  await button(page, 'Filters').click();
+  await byToken.selectOption('CI');
+  await button(page, 'Filters').click();
+  await expect(field(page, 'Priority')).toBeHidden();
+  await expect(byToken).toBeVisible();
 });

@@ -8,6 +8,7 @@ import { ListFilter } from 'lucide-react';
 import { useRef, useState } from 'react';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { SearchInput } from '../../ui/SearchInput.tsx';
+import classes from './inbox.module.css';
 import { MoreFilters } from './MoreFilters.tsx';
 import { useShortcuts } from './shortcuts.ts';
 
@@ -28,7 +29,7 @@ export function InboxFilters({ value, onChange }: { value: InboxFilter; onChange
 
   return (
     <>
-      <Group wrap="nowrap">
+      <Group>
         <SearchInput
           ref={searchInput}
           label={t('search')}
@@ -36,13 +37,17 @@ export function InboxFilters({ value, onChange }: { value: InboxFilter; onChange
           onChange={(search) => onChange({ ...value, search })}
         />
         {(tokens.length > 1 || value.tokenId) && (
-          <NativeSelect
-            w={116}
-            aria-label={t('filterByToken')}
-            data={[{ value: '', label: t('anyToken') }, ...tokens.map(({ id, name }) => ({ value: id, label: name }))]}
-            value={value.tokenId ?? ''}
-            onChange={({ target }) => onChange({ ...value, tokenId: target.value || undefined })}
-          />
+          <div className={classes.tokenFilter} data-folded={!isOpen && !value.tokenId}>
+            <NativeSelect
+              aria-label={t('filterByToken')}
+              data={[
+                { value: '', label: t('anyToken') },
+                ...tokens.map(({ id, name }) => ({ value: id, label: name })),
+              ]}
+              value={value.tokenId ?? ''}
+              onChange={({ target }) => onChange({ ...value, tokenId: target.value || undefined })}
+            />
+          </div>
         )}
         <IconButton
           icon={ListFilter}

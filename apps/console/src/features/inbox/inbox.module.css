@@ -56,6 +56,18 @@
   }
 }
 
+.tokenFilter {
+  width: 116px;
+  /* Here it would leave the search room for six letters, so it joins the other filters. */
+  @container (width < 380px) {
+    order: 1;
+    width: 100%;
+    &[data-folded='true'] {
+      display: none;
+    }
+  }
+}
+
 .scrollingAlerts:not(:empty) {
   padding: 4px 16px 12px;
   border-bottom: var(--hairline);
