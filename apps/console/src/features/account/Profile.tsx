@@ -1,4 +1,4 @@
-import { SegmentedControl } from '@mantine/core';
+import { Group, SegmentedControl } from '@mantine/core';
 import { useAppearance } from '@multipush/client/account/use-appearance';
 import { useIdentity } from '@multipush/client/account/use-methods';
 import { useUser } from '@multipush/client/account/user';
@@ -27,15 +27,17 @@ export function Profile() {
     <Section flush>
       <Row
         leading={<IconTile icon={CircleUser} />}
-        title={name}
-        subtitle={t('since', { date: time.date(user.createdAt) })}
-        trailing={
-          role && (
-            <ToneBadge tone="accent" icon={ShieldCheck}>
-              {role}
-            </ToneBadge>
-          )
+        title={
+          <Group gap="2px 8px">
+            {name}
+            {role && (
+              <ToneBadge tone="accent" icon={ShieldCheck}>
+                {role}
+              </ToneBadge>
+            )}
+          </Group>
         }
+        subtitle={t('since', { date: time.date(user.createdAt) })}
       />
       <Row
         leading={<IconTile icon={Moon} />}

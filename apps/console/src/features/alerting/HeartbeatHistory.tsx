@@ -90,7 +90,7 @@ function OutputDialog({ call, onClose }: { call: ShownCall; onClose: () => void 
         </Text>
         <QueryState query={query}>
           {(output) => (
-            <CodeBlock code={output}>
+            <CodeBlock wraps code={output}>
               <CopyButton label={t('copyOutput')} text={output} />
             </CodeBlock>
           )}

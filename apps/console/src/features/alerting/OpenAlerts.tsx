@@ -82,7 +82,7 @@ function AlertRow({ alert, onOpen }: { alert: ListedAlert; onOpen?: () => void }
       }
       subtitle={
         <Text span inherit lineClamp={2}>
-          {[alert.team?.name, label, next].filter(Boolean).join(' · ')}
+          {[label, alert.team?.name, next].filter(Boolean).join(' · ')}
         </Text>
       }
     />

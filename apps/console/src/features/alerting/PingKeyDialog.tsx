@@ -17,7 +17,7 @@ export function PingKeyDialog({ onClose }: { onClose: () => void }) {
         <Text c="dimmed">{t('fromScriptHint')}</Text>
         <QueryState query={command}>
           {(code) => (
-            <CodeBlock code={code}>
+            <CodeBlock wraps code={code}>
               <CopyButton label={common('copy')} text={code} />
             </CodeBlock>
           )}

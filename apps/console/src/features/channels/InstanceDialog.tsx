@@ -83,7 +83,7 @@ function Preview({ editor }: { editor: InstanceEditor }) {
   return (
     <Input.Wrapper role="group" aria-label={label} labelElement="div" label={label}>
       <Banner text={fault} />
-      {request ? <CodeBlock code={request} /> : !fault && <Loading />}
+      {request ? <CodeBlock wraps code={request} /> : !fault && <Loading />}
     </Input.Wrapper>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, Paper, Stack, UnstyledButton } from '@mantine/core';
+import { Button, Paper, Stack, Text, UnstyledButton } from '@mantine/core';
 import { useAttachments, useFileLook, useFileText } from '@multipush/client/files/use-attachments';
 import type { Pictures } from '@multipush/client/files/use-pictures';
 import { useFileWords } from '@multipush/client/files/words';
@@ -66,7 +66,15 @@ function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pict
 function TextViewer({ name, url, onClose }: { name: string; url: string; onClose: () => void }) {
   const t = useFileWords();
   return (
-    <Dialog size={960} title={name} onClose={onClose}>
+    <Dialog
+      size={960}
+      title={
+        <Text span inherit lineClamp={1}>
+          {name}
+        </Text>
+      }
+      onClose={onClose}
+    >
       <Stack gap="sm">
         <QueryState query={useFileText(url)} empty={{ icon: fileIcons.text, title: t('emptyText') }}>
           {(blocks) => (

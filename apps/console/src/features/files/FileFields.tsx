@@ -18,8 +18,8 @@ export function FileFields({ files }: { files: ChosenFiles }) {
   return (
     <Input.Wrapper label={t('files')} labelElement="div">
       {files.rows.map(({ id, name, label, remove }) => (
-        <Group key={id} wrap="nowrap">
-          <Text flex={1} miw={0}>
+        <Group key={id} wrap="nowrap" mb="xs">
+          <Text size="sm" flex={1} miw={0}>
             {label}
           </Text>
           <IconButton icon={X} label={t('detach', { name })} onClick={remove} />

@@ -33,7 +33,7 @@ export function AllTopics() {
           onChange={(typed) => narrow({ ...asked, search: typed })}
         />
         <NativeSelect
-          maw="40%"
+          maw="45%"
           aria-label={t('status')}
           data={[
             { value: '', label: t('anyStatus') },
