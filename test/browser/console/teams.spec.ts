@@ -72,3 +72,15 @@ test('a link from a personal page leaves the chosen team', async ({ page, world,
     await expect(field(page, 'Showing')).toHaveValue('');
   }
 });
+
+test('an invite link that no team has says so as it opens, and only once after a try', async ({
+  page,
+  openConsole,
+}) => {
+  await openConsole('/teams/join/ABCD-EFGH-JKMN-PQRS');
+  const refusal = page.getByRole('dialog').getByText(/^No team has/);
+  await expect(refusal).toBeVisible();
+  await dialogButton(page, 'Join').click();
+  await expect(field(page, 'Invite code or link')).toHaveAttribute('aria-invalid', 'true');
+  await expect(refusal).toHaveCount(1);
+});
