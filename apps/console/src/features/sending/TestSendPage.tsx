@@ -8,6 +8,7 @@ import { curlFor } from '@multipush/contract/samples';
 import type { SendToken } from '@multipush/contract/tokens';
 import { useWatch } from 'react-hook-form';
 import { useSearchParams } from 'react-router';
+import { Banner } from '../../ui/Banner.tsx';
 import { CodeBlock } from '../../ui/CodeBlock.tsx';
 import { CopyButton } from '../../ui/CopyButton.tsx';
 import { Page } from '../../ui/Page.tsx';
@@ -70,6 +71,7 @@ function Curl({ flow, token }: { flow: TestSend; token: SendToken }) {
           {t('curlHint')}
         </Text>
       )}
+      {request && flow.files.rows.length > 0 && <Banner text={t('curlLacksFiles')} />}
     </Section>
   );
 }
