@@ -1,6 +1,6 @@
 import { createRule, listRules, updateRule } from '@multipush/contract/rules';
 import { group } from '../sending-page.ts';
-import { button, choose, expect, expectAccessible, field, section, test } from './fixture.ts';
+import { button, choose, expect, expectAccessible, field, railLink, section, test } from './fixture.ts';
 
 test('a rule is made, moved and edited without undoing what another tab did', async ({ page, openConsole }) => {
   const ops = await openConsole('/alerts');
@@ -9,6 +9,7 @@ test('a rule is made, moved and edited without undoing what another tab did', as
   await ops.call(createRule, { body: { match: { tag: 'staging' }, set: { inboxOnly: true } } });
   await page.getByRole('link', { name: /^Rules/ }).click();
   await button(page, 'New rule').click();
+  await expect(railLink(page, 'Alerts')).toHaveAttribute('aria-current', 'page');
   await field(page, 'Name (optional)').fill('Databases');
   await tick('When', 'Words');
   await field(page, 'Title or body contains any of').fill('replica\ndeadlock');

@@ -20,7 +20,7 @@ import {
   Users,
 } from 'lucide-react';
 import { lazy, type ReactNode, Suspense } from 'react';
-import { NavLink } from 'react-router';
+import { Link, useLocation } from 'react-router';
 import { Count } from '../ui/Count.tsx';
 import classes from './Shell.module.css';
 import { useShellWords } from './words.ts';
@@ -31,13 +31,21 @@ export function Rail({ onNavigate }: { onNavigate?: () => void }) {
   const t = useShellWords();
   const { isReviewer, isOperator } = useUser();
   const unread = useUnreadCount();
+  const shown = useLocation().pathname.split('/')[1];
+  // Rules has no link of its own.
+  const current = shown === 'rules' ? 'alerts' : shown;
 
   const link = (page: Parameters<typeof t>[0], Icon: LucideIcon, count?: ReactNode) => (
-    <NavLink to={`/${page}`} className={classes.link} onClick={onNavigate}>
+    <Link
+      to={`/${page}`}
+      aria-current={page === current ? 'page' : undefined}
+      className={classes.link}
+      onClick={onNavigate}
+    >
       <Icon size={17} />
       {t(page)}
       {count}
-    </NavLink>
+    </Link>
   );
   const heading = (text: string) => (
     <Text size="xs" c="dimmed" fw={600} px={10} pb="xs">

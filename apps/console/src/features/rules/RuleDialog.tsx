@@ -1,4 +1,4 @@
-import { Button, Divider, Grid, Stack, Text } from '@mantine/core';
+import { Box, Button, Divider, Grid, Stack, Text } from '@mantine/core';
 import { toast } from '@multipush/client/forms/toast';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { useRuleForm } from '@multipush/client/rules/use-rule-form';
@@ -51,7 +51,10 @@ export function RuleDialog({ rule, onClose }: { rule?: ListedRule; onClose: () =
             </Stack>
           </Grid.Col>
           <Grid.Col span={{ base: 12, sm: 5 }}>
-            <Preview ruleId={rule?.id} />
+            {/* Stays under the header while a condition far down is typed. */}
+            <Box pos="sticky" top={60}>
+              <Preview ruleId={rule?.id} />
+            </Box>
           </Grid.Col>
         </Grid>
       </FormProvider>
@@ -70,8 +73,16 @@ function Preview({ ruleId }: { ruleId?: string }) {
             <Text role="status" size="sm" c="dimmed" px="lg" py="md">
               {summary}
             </Text>
-            {rows.map(({ id, warning, ...row }) => (
-              <Row key={id} {...row}>
+            {rows.map(({ id, title, warning, ...row }) => (
+              <Row
+                key={id}
+                {...row}
+                title={
+                  <Text inherit truncate>
+                    {title}
+                  </Text>
+                }
+              >
                 <Text size="sm" c="warning">
                   {warning}
                 </Text>

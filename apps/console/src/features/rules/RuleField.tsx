@@ -12,7 +12,9 @@ export function RuleField({ field }: { field: ConditionField }) {
   if ('options' in field) return <Choices {...field} />;
   if (field.name === 'match.hours') return <Hours {...field} />;
   const { hint, ...input } = field;
-  return <TextAreaField control={control} rows={2} description={hint} {...input} {...verbatim} />;
+  return (
+    <TextAreaField control={control} autosize minRows={2} resize="none" description={hint} {...input} {...verbatim} />
+  );
 }
 
 const groupOf = (label: string, description?: string) =>
