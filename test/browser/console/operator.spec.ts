@@ -90,7 +90,7 @@ test("providers are tested, and health counts everyone's failures without their 
 }) => {
   await (await world.signIn()).send({ title: 'Private', channels: ['app', 'sms'] });
   await openConsole('/operator/providers', { as: await signInAsOperator(world) });
-  await expect(section(page, 'Push')).toContainText(/JPushNot set upNeedsJPUSH_APP_KEY/);
+  await expect(section(page, 'Push')).toContainText(/JPushNot configuredNeedsJPUSH_APP_KEY/);
   await button(page, 'Test Web Push').click();
   await expect(section(page, 'Push')).toContainText('None of your devices');
   await button(page, 'Test Email (SMTP)').click();
@@ -103,7 +103,7 @@ test("providers are tested, and health counts everyone's failures without their 
   await choose(page, '7 days');
   await expect(section(page, 'Failed').getByRole('img')).toHaveCount(28);
   await expect(page.getByRole('group', { name: 'Failed' })).toHaveText('Failed1of 2 finished');
-  await expect(section(page, 'Failed')).toContainText('SMS 1');
+  await expect(section(page, 'Failed')).toContainText('By channel: SMS 1');
   await expect(page.getByRole('main')).not.toContainText('Private');
   await expectAccessible(page);
 });

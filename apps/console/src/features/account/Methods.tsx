@@ -56,7 +56,7 @@ function MethodRow({ method }: { method: SignInMethod }) {
           {!isProvider(method) && isLinking && (
             <ProofDialog
               title={row.linkTitle}
-              submitLabel={t('link')}
+              submitLabel={row.linkLabel}
               purpose="add_method"
               kind={method}
               suggested={row.unconfirmed}

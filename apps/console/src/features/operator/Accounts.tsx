@@ -30,7 +30,7 @@ export function Accounts() {
   const query = { search: useDebounced(search.trim()) };
   const accounts = usePages('operator', listAccounts, { query }, { ...polled, placeholderData: keepPreviousData });
   const finder = (
-    <Group flex="0 1 260px">
+    <Group w={{ base: '100%', xs: 260 }}>
       <SearchInput label={t('search')} value={search} onChange={(typed) => narrow({ search: typed })} />
     </Group>
   );
@@ -58,7 +58,7 @@ function AccountRow({ account }: { account: Account }) {
   const facts = [
     !address && methods.map(methodName).join(', '),
     t('joined', { when: time.date(createdAt) }),
-    lastSeenAt ? t('lastSeen', { when: time.full(lastSeenAt) }) : t('signedOut'),
+    lastSeenAt ? t('lastSeen', { when: time.relative(lastSeenAt) }) : t('signedOut'),
   ];
   return (
     <Row
@@ -77,7 +77,7 @@ function AccountRow({ account }: { account: Account }) {
           )}
         </Group>
       }
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={<Group gap="0 12px">{facts.map((fact) => fact && <span key={fact}>{fact}</span>)}</Group>}
       trailing={<AccountMenu account={account} name={name} isOwn={isOwn} />}
     />
   );

@@ -60,7 +60,12 @@ function Charts({ queued, longestWaitSeconds: wait, databaseBytes, periods, fail
         <Figure label={t('databaseBytes')} value={formatSize(databaseBytes)} unit={t('storageUnit')} />
       </SimpleGrid>
       <TimeChart periods={periods} series="queued" format={totalText} hint={t('queuedHint')} />
-      <TimeChart periods={periods} series="failed" format={totalText} hint={byChannel.join(' · ')} />
+      <TimeChart
+        periods={periods}
+        series="failed"
+        format={totalText}
+        hint={failed > 0 ? t('byChannel', { counts: byChannel.join(' · ') }) : undefined}
+      />
       <TimeChart periods={periods} series="delivered" format={totalText} />
       <TimeChart periods={periods} series="databaseBytes" format={formatSize} hint={t('storageHint')} />
     </>

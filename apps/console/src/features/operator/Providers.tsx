@@ -5,7 +5,17 @@ import { useOutcome } from '@multipush/client/forms/actions';
 import { useSchemaForm } from '@multipush/client/forms/use-schema-form';
 import { useExplanation } from '@multipush/client/i18n/reasons';
 import { listProviders, type Provider, type ProviderTest, testProvider } from '@multipush/contract/operator';
-import { BellRing, Bug, CircleCheck, LogIn, Mail, MessageCircle } from 'lucide-react';
+import {
+  BellRing,
+  Bug,
+  CircleCheck,
+  LogIn,
+  type LucideIcon,
+  Mail,
+  MessageCircle,
+  MessageSquareText,
+  PhoneCall,
+} from 'lucide-react';
 import { useState } from 'react';
 import { Banner } from '../../ui/Banner.tsx';
 import { TextField } from '../../ui/fields.tsx';
@@ -21,6 +31,13 @@ import { useProviderWords } from './provider-words.ts';
 const TEST_TIMEOUT_MS = 25_000;
 
 const ICONS = { push: BellRing, mail_and_sms: Mail, chat: MessageCircle, sign_in: LogIn, monitoring: Bug };
+const PHONE_ICONS: Partial<Record<Provider['id'], LucideIcon>> = {
+  aliyun: MessageSquareText,
+  tencent: MessageSquareText,
+  twilio: MessageSquareText,
+  'aliyun-voice': PhoneCall,
+  'twilio-voice': PhoneCall,
+};
 const TONES = { sent: 'success', reached: 'success', no_device: 'warning', failed: 'danger' } as const;
 
 export function Providers() {
@@ -55,7 +72,7 @@ function ProviderRow({ id, kind, isSetUp, missing, testsWith }: Provider) {
   return (
     <>
       <Row
-        leading={<IconTile icon={ICONS[kind]} tone={isSetUp ? 'accent' : 'neutral'} />}
+        leading={<IconTile icon={PHONE_ICONS[id] ?? ICONS[kind]} tone={isSetUp ? 'accent' : 'neutral'} />}
         title={
           <Group gap="2px 8px">
             {t(id)}

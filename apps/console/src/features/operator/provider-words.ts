@@ -2,9 +2,9 @@ import { defineWords } from '@multipush/client/i18n/words';
 
 export const useProviderWords = defineWords('console-providers', {
   en: {
-    hint: 'A provider is set up by settings in the environment or in .env, and a restart. A test makes a real call.',
-    setUp: 'Set up',
-    notSetUp: 'Not set up',
+    hint: 'To configure a provider, put its settings in the environment or in .env, and restart. A test makes a real call.',
+    setUp: 'Configured',
+    notSetUp: 'Not configured',
     needs: 'Needs',
     wants: 'Sends only codes without',
     test: 'Test',
