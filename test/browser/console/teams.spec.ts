@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { formTeam } from '../../teams/scene.ts';
 import { runTeam } from '../team-flow.ts';
 import { dialogButton, expect, field, heading, railLink, test } from './fixture.ts';
@@ -45,6 +46,8 @@ test('an invite link asks before joining, and a tab then notifies only when its 
   await dialogButton(page, 'Join').click();
   await expect(heading(page, 'Platform')).toBeVisible();
 
+  // The page must not promise to notify before the code that does so has come.
+  await page.route('**/Notifier-*.js', (route) => pause(1000).then(() => route.continue()));
   await railLink(page, 'Account').click();
   await page.getByRole('switch', { name: 'Notify me in this browser' }).click();
   await expect(page.getByText('only while the console is open')).toBeVisible();

@@ -4,7 +4,7 @@ import { useUser } from '@multipush/client/account/user';
 import { useOnline } from '@multipush/client/api/use-online';
 import { useCommonWords } from '@multipush/client/i18n/common';
 import { WifiOff } from 'lucide-react';
-import { lazy, Suspense } from 'react';
+import { lazy, Suspense, useDeferredValue } from 'react';
 import { Outlet, useNavigation } from 'react-router';
 import { useSettings } from '../state/settings.ts';
 import { Banner } from '../ui/Banner.tsx';
@@ -20,7 +20,8 @@ export function Shell() {
   const common = useCommonWords();
   const isOnline = useOnline();
   const isLoadingPage = useNavigation().state === 'loading';
-  const notifies = useSettings().notifiedUserId === useUser().id;
+  // Deferred, since React holds back what has once shown its fallback.
+  const notifies = useDeferredValue(useSettings().notifiedUserId === useUser().id);
   const [isMenuOpen, menu] = useDisclosure();
   return (
     <div className={classes.shell}>

@@ -20,6 +20,8 @@ export function DesktopNotifications() {
 
   async function turnOn() {
     await receiver.requestPermission();
+    // Until it has loaded, a message would pass unnoticed.
+    await import('./Notifier.tsx');
     changeSettings({ notifiedUserId: id });
   }
 
