@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { kindOf } from '@multipush/contract/attachments';
 import { mayBeAStrangers } from '@multipush/contract/inbox';
@@ -12,7 +13,7 @@ import { oneAtATime } from '../../one-at-a-time.ts';
 import { currentTime, dateIn, SECOND, withDeadline } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import { fingerprint } from '../../vault.ts';
-import { recordPicture, type CopyNeeds } from './copies.ts';
+import { makeRoom, recordPicture, type CopyNeeds } from './copies.ts';
 import { fetchPicture } from './fetch.ts';
 
 type Needs = CopyNeeds & Pick<Parts, 'settings' | 'publicHttp' | 'background' | 'stopping' | 'report'>;
@@ -20,11 +21,14 @@ type Needs = CopyNeeds & Pick<Parts, 'settings' | 'publicHttp' | 'background' | 
 const MESSAGES_AT_ONCE = 24;
 const PICTURES_PER_MESSAGE = 50;
 
-function picturesOf({ content, contentType, params, files }: PictureFetch) {
+async function picturesOf({ content, contentType, params, files }: PictureFetch) {
+  const start = performance.now();
   const linked = files?.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture') ?? [];
   const inBody = mayBeAStrangers({ contentType, params })
     ? []
     : holdPictures(parseBody({ content, contentType }), () => undefined).held;
+  // A long body takes many milliseconds to parse, so everyone else's work gets twice that before the next.
+  await pause(2 * (performance.now() - start));
   return [...new Set([...linked.flatMap(({ url }) => url ?? []), ...inBody])];
 }
 
@@ -36,35 +40,36 @@ export function createPictureCopier(needs: Needs) {
   const underway = new Set<PictureFetch>();
   // Accounts take turns at one connection, which leaves the others to requests.
   const [inAccountsTurn, withConnection] = [oneAtATime(), pLimit(1)];
+  const inTurn = (userId: string, write: () => Promise<unknown>) => inAccountsTurn(userId, () => withConnection(write));
 
-  /** Tells whether to try again. */
   async function copy(message: PictureFetch, url: string, deadline: AbortSignal) {
     const hold = budget.hold({ id: message.userId, isStranger: false });
     try {
       const got = await fetchPicture(publicHttp, url, hold, AbortSignal.any([deadline, hold.signal, stopping.signal]));
       hold.keep();
-      await inAccountsTurn(message.userId, () => withConnection(recordPicture, needs, message, url, got));
-      return got.kind === 'retry';
+      await inTurn(message.userId, () => recordPicture(needs, message, url, got));
+      return got.kind;
     } catch (error) {
       report(error, 'copying a picture');
-      return true;
+      return 'retry';
     } finally {
       hold.release();
     }
   }
 
   async function attempt(message: PictureFetch) {
-    const { messageId, attempts, settled } = message;
+    const { messageId, userId, attempts, settled } = message;
     // Every attempt was cut short.
     if (attempts > RETRY_DELAYS.length + 1) return endPictureFetch(db, messageId);
-    const urls = picturesOf(message)
+    const urls = (await inAccountsTurn(userId, () => picturesOf(message)))
       .filter((url) => needsCopy(url, trust))
       .slice(0, PICTURES_PER_MESSAGE)
       .filter((url) => !settled.includes(fingerprint(url)));
-    const retries = await withDeadline(clock, (deadline) =>
+    const outcomes = await withDeadline(clock, (deadline) =>
       Promise.all(urls.map((url) => copy(message, url, deadline))),
     );
-    const delay = retries.includes(true) && RETRY_DELAYS[attempts - 1];
+    if (outcomes.includes('fetched')) await inTurn(userId, () => makeRoom(needs, userId));
+    const delay = outcomes.includes('retry') && RETRY_DELAYS[attempts - 1];
     return delay ? postponePictureFetch(db, messageId, dateIn(clock, delay)) : endPictureFetch(db, messageId);
   }
 

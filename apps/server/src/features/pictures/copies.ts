@@ -47,8 +47,8 @@ const isPastRoom = (accounts: string) => `id in (
   ) as copies join file_usage using (user_id)
   where total > greatest($2 - used, $2 / 10))`;
 
-const makeRoom = removing(isPastRoom('user_id = $3'));
-const makeRoomForAll = removing(isPastRoom('true'));
+const removePastRoom = removing(isPastRoom('user_id = $3'));
+const removeAllPastRoom = removing(isPastRoom('true'));
 // One that has just been fetched is about to be linked.
 const removeUnused = removing(`
   fetched_at < $1::timestamptz - interval '1 minute' and not exists (select from message_pictures where file_id = files.id)`);
@@ -59,7 +59,6 @@ async function saveCopy({ db, clock, files }: CopyNeeds, userId: string, type: s
   if (known) return known.id;
   const id = await files.writeAside(userId, type, bytes);
   await adopt(db, currentDate(clock), id, bytes.length, digest);
-  await makeRoom(db, currentDate(clock), files.room, userId);
   return id;
 }
 
@@ -68,10 +67,13 @@ export async function recordPicture(needs: CopyNeeds, { messageId, userId }: Pic
   await link(needs.db, messageId, fingerprint(url), fileId, got.kind === 'retry');
 }
 
+export const makeRoom = ({ db, clock, files }: CopyNeeds, userId: string) =>
+  removePastRoom(db, currentDate(clock), files.room, userId);
+
 /** Removes those whose messages have gone, and those whose room uploads have taken. */
 export async function sweepCopies({ db, clock, files }: CopyNeeds) {
   await removeUnused(db, currentDate(clock));
-  await makeRoomForAll(db, currentDate(clock), files.room);
+  await removeAllPastRoom(db, currentDate(clock), files.room);
 }
 
 interface Found {
