@@ -78,7 +78,7 @@ function AlertRow({ alert, onOpen }: { alert: ListedAlert; onOpen?: () => void }
           </Text>
         </Stack>
         <Text variant="secondary" color="muted" tabular numberOfLines={2}>
-          {[alert.team?.name, label, next].filter(Boolean).join(' · ')}
+          {[label, alert.team?.name, next].filter(Boolean).join(' · ')}
         </Text>
       </Stack>
     </Pressable>
