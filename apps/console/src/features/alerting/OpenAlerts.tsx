@@ -2,17 +2,15 @@ import { Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { useAlertWords } from '@multipush/client/alerting/alert-words';
 import { useAlertLook } from '@multipush/client/alerting/use-alert';
 import { ALERTS_ON_TOP, type ListedAlert, useOpenAlerts } from '@multipush/client/alerting/use-open-alerts';
-import { useState } from 'react';
 import { useLocation, useNavigate } from 'react-router';
 import { Dialog } from '../../ui/Dialog.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { alertIcons } from './AlertBadge.tsx';
 
 /** Heads the inbox. Draws nothing while no alert is open. */
-export function OpenAlerts() {
+export function OpenAlerts({ onShowAll }: { onShowAll: () => void }) {
   const t = useAlertWords();
   const { items, total, firing } = useOpenAlerts(ALERTS_ON_TOP);
-  const [showsAll, setShowsAll] = useState(false);
   if (items.length === 0) return null;
   return (
     <Stack component="section" aria-label={t('open')} gap="xs" mt="xs">
@@ -21,18 +19,17 @@ export function OpenAlerts() {
           {t('open')}
         </Text>
         {total > items.length && (
-          <Button variant="subtle" size="compact-xs" onClick={() => setShowsAll(true)}>
+          <Button variant="subtle" size="compact-xs" onClick={onShowAll}>
             {t('showAll', { total, firing })}
           </Button>
         )}
       </Group>
       <AlertRows alerts={items} />
-      {showsAll && <AllOpenAlerts onClose={() => setShowsAll(false)} />}
     </Stack>
   );
 }
 
-function AllOpenAlerts({ onClose }: { onClose: () => void }) {
+export function AllOpenAlerts({ onClose }: { onClose: () => void }) {
   const t = useAlertWords();
   const { items, total } = useOpenAlerts();
   return (

@@ -10,6 +10,7 @@ import { useInboxWords } from '@multipush/client/inbox/words';
 import { chooseTeam } from '@multipush/client/teams/acting';
 import { InboxFilter } from '@multipush/contract/inbox';
 import { CheckCheck, CloudOff, Inbox, MailOpen, Rss, SearchX, SquareCheck, Star } from 'lucide-react';
+import { useState } from 'react';
 import { Link } from 'react-router';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -17,7 +18,7 @@ import { LoadMore } from '../../ui/LoadMore.tsx';
 import { Awaiting, FailureBanner } from '../../ui/QueryState.tsx';
 import { Split } from '../../ui/Split.tsx';
 import { useAddressFilter } from '../../ui/useAddressFilter.ts';
-import { OpenAlerts } from '../alerting/OpenAlerts.tsx';
+import { AllOpenAlerts, OpenAlerts } from '../alerting/OpenAlerts.tsx';
 import { InboxFilters } from './InboxFilters.tsx';
 import { KeyHints, KeyList } from './KeyHints.tsx';
 import { MessagePane } from './MessagePane.tsx';
@@ -49,7 +50,8 @@ export function InboxPage() {
   const { id, rows, open, openOlder, openNewer, openNeighbour } = useSelection(list, filter);
   const { ref, firstInSight } = useScrollPlace({ ...list, data: rows });
   const several = useSeveral(rows);
-  const openAlerts = showsOpenAlerts(filter) && <OpenAlerts />;
+  const [showsAllAlerts, setShowsAllAlerts] = useState(false);
+  const openAlerts = showsOpenAlerts(filter) && <OpenAlerts onShowAll={() => setShowsAllAlerts(true)} />;
   // In a short window they scroll with the list, which they would otherwise leave no room.
   const isShort = useMediaQuery('(height < 700px)', false, { getInitialValueInEffect: false });
 
@@ -139,6 +141,7 @@ export function InboxPage() {
           <EmptyState icon={MailOpen} title={own(rows?.length ? 'pick' : 'keys')} action={<KeyList />} />
         )}
       </Split>
+      {showsAllAlerts && <AllOpenAlerts onClose={() => setShowsAllAlerts(false)} />}
     </>
   );
 }
