@@ -7,6 +7,7 @@ import { lazy, type ReactNode, Suspense } from 'react';
 import { Loading } from '../../ui/QueryState.tsx';
 import { Time } from '../../ui/Time.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
+import classes from './inbox.module.css';
 
 // The renderer is large: the page draws without it, and it arrives before a message is opened.
 const renderer = import('./MessageBody.tsx');
@@ -55,7 +56,7 @@ export function LetterContent({ message }: { message: Partial<Message> }) {
   const t = useInboxWords();
   const { content = '', contentType = 'markdown', url, params = {} } = message;
   return (
-    <Stack gap="lg">
+    <Stack gap="lg" className={classes.letterContent}>
       {content.trim() && (
         <Suspense fallback={<Loading />}>
           <MessageBody message={{ ...message, content, contentType }} />

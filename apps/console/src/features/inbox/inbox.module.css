@@ -68,6 +68,11 @@
   }
 }
 
+/* Or a message that is only a title would have a gap for it. */
+.letterContent:empty {
+  display: none;
+}
+
 .scrollingAlerts:not(:empty) {
   padding: 4px 16px 12px;
   border-bottom: var(--hairline);
