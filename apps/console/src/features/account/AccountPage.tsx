@@ -4,6 +4,7 @@ import { useAccountWords } from '@multipush/client/account/words';
 import { privacyPolicy } from '@multipush/client/consent/policy';
 import { useLocalized } from '@multipush/client/i18n/words';
 import { useState } from 'react';
+import { LinkTarget } from '../../ui/LinkTarget.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { ApiKeys } from '../api-keys/ApiKeys.tsx';
 import { DesktopNotifications } from '../devices/DesktopNotifications.tsx';
@@ -26,9 +27,13 @@ export function AccountPage() {
     <Page title={t('account')} actions={<SignOutButton />}>
       <Profile />
       <Methods />
-      <Devices />
+      <LinkTarget name="devices">
+        <Devices />
+      </LinkTarget>
       <DesktopNotifications />
-      <FilesSection />
+      <LinkTarget name="files">
+        <FilesSection />
+      </LinkTarget>
       <ApiKeys />
       <Group justify="space-between">
         <Button variant="default" onClick={() => show('policy')}>

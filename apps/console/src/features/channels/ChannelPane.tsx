@@ -58,7 +58,7 @@ function Setup({ channel }: { channel: ChannelInfo }) {
         title={summary}
         trailing={
           <>
-            <Button component={Link} to="/account" variant="default">
+            <Button component={Link} to="/account#devices" variant="default">
               {t('manageDevices')}
             </Button>
             {channel.state === 'not_set' && (

@@ -42,7 +42,7 @@ function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pict
     if (file.state === 'stored') return { trailing: <Download size={16} />, onClick: () => download(url, name) };
     if (file.state === 'linked') return { trailing: <ExternalLink size={16} />, onClick: () => openLink(url) };
     const freeRoom = (
-      <Button component={Link} to={teamId ? `/teams/${teamId}` : '/account'} variant="light">
+      <Button component={Link} to={teamId ? `/teams/${teamId}#files` : '/account#files'} variant="light">
         {t('freeRoom')}
       </Button>
     );

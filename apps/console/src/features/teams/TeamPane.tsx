@@ -14,6 +14,7 @@ import { useNavigate } from 'react-router';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconTile } from '../../ui/IconTile.tsx';
 import { QueryState } from '../../ui/QueryState.tsx';
+import { LinkTarget } from '../../ui/LinkTarget.tsx';
 import { Row } from '../../ui/Row.tsx';
 import { Section } from '../../ui/Section.tsx';
 import { Detail } from '../../ui/Split.tsx';
@@ -70,7 +71,9 @@ export function TeamPane({ team }: { team: Team }) {
       <Ladder team={team} />
       <Maintenance />
       <IfMayChange>
-        <FilesSection />
+        <LinkTarget name="files">
+          <FilesSection />
+        </LinkTarget>
       </IfMayChange>
       {team.rota && <Feed team={team} />}
       <Group>
