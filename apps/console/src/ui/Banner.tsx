@@ -11,9 +11,11 @@ interface Props {
   icon?: LucideIcon;
   action?: { label: string; onPress: () => unknown };
   flush?: boolean;
+  /** For a text that quotes a sender, who may go on at length. */
+  lineClamp?: number;
 }
 
-export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], action, flush }: Props) {
+export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], action, flush, lineClamp }: Props) {
   if (!text) return null;
   return (
     <Group
@@ -26,7 +28,7 @@ export function Banner({ text, tone = 'warning', icon: Icon = icons[tone], actio
       bdrs={flush ? 0 : 'md'}
     >
       <Icon size={16} />
-      <Text size="sm" flex="1 1 160px" style={{ whiteSpace: 'pre-line' }}>
+      <Text size="sm" flex="1 1 160px" lineClamp={lineClamp} style={{ whiteSpace: 'pre-line' }}>
         {text}
       </Text>
       {action && (

@@ -40,7 +40,13 @@ export function WithOccurrences({ message }: { message: KeptMessage }) {
   return (
     <>
       {newest.id !== message.id && (
-        <Banner tone="accent" icon={Layers} text={t('newer', { title: newest.title })} action={showNewest} />
+        <Banner
+          tone="accent"
+          icon={Layers}
+          text={t('newer', { title: newest.title })}
+          lineClamp={2}
+          action={showNewest}
+        />
       )}
       <Letter message={message} aboveBody={<MessageAlert message={message} />} />
       <Buttons message={message} />
