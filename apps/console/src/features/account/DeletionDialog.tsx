@@ -1,8 +1,9 @@
-import { Paper, SegmentedControl, Stack, Text } from '@mantine/core';
+import { Button, Group, Paper, SegmentedControl, Stack, Text } from '@mantine/core';
 import { useDeletion, usePasswordProof, useProofChoice } from '@multipush/client/account/use-deletion';
 import { useMethodNames } from '@multipush/client/account/use-methods';
 import { useUser } from '@multipush/client/account/user';
 import { useAccountWords } from '@multipush/client/account/words';
+import { useCommonWords } from '@multipush/client/i18n/common';
 import type { OwnerProof } from '@multipush/contract/account';
 import type { ReactNode } from 'react';
 import { changeUser } from '../../state/session.ts';
@@ -10,6 +11,7 @@ import { Dialog } from '../../ui/Dialog.tsx';
 import { FormDialog } from '../../ui/FormDialog.tsx';
 import { PasswordField } from '../../ui/PasswordField.tsx';
 import { Row } from '../../ui/Row.tsx';
+import classes from '../../ui/layout.module.css';
 import { OidcButton } from '../sign-in/OidcButton.tsx';
 import { ProofDialog } from './ProofDialog.tsx';
 
@@ -17,6 +19,7 @@ const STAGES = ['atOnce', 'forAWeek', 'afterAWeek'] as const;
 
 export function DeletionDialog({ onClose }: { onClose: () => void }) {
   const t = useAccountWords();
+  const common = useCommonWords();
   const nameOf = useMethodNames();
   const user = useUser();
   const { kind, options, choose } = useProofChoice(user, ['oidc']);
@@ -30,7 +33,14 @@ export function DeletionDialog({ onClose }: { onClose: () => void }) {
         ))}
       </Paper>
       {options.length > 1 && (
-        <SegmentedControl aria-label={t('proveIt')} data={options} value={kind} onChange={choose} />
+        <SegmentedControl
+          aria-label={t('proveIt')}
+          data={options}
+          value={kind}
+          onChange={choose}
+          // A provider's name may be of any length.
+          style={{ flexWrap: 'wrap' }}
+        />
       )}
     </>
   );
@@ -50,9 +60,14 @@ export function DeletionDialog({ onClose }: { onClose: () => void }) {
         <Stack gap="lg">
           {preamble}
           <Text c="dimmed">{t('proveByProvider', { method: nameOf(kind) })}</Text>
-          <OidcButton intent="delete" color="danger">
-            {t('deleteAccount')}
-          </OidcButton>
+          <Group className={classes.footer} justify="end">
+            <Button variant="default" onClick={onClose}>
+              {common('cancel')}
+            </Button>
+            <OidcButton intent="delete" color="danger">
+              {t('deleteAccount')}
+            </OidcButton>
+          </Group>
         </Stack>
       ) : (
         <Text>{t('cannotProve')}</Text>
