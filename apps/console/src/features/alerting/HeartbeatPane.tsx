@@ -100,7 +100,8 @@ function Status({ heartbeat }: { heartbeat: Heartbeat }) {
             <Text component="dt" size="xs" c="dimmed">
               {fact.label}
             </Text>
-            <Text component="dd" size="sm" ff={fact.isCode ? 'monospace' : undefined}>
+            {/* A Chinese date would otherwise break before its last character. */}
+            <Text component="dd" size="sm" ff={fact.isCode ? 'monospace' : undefined} style={{ wordBreak: 'keep-all' }}>
               {fact.value}
             </Text>
           </div>

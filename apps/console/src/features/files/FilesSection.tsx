@@ -82,7 +82,7 @@ function FileRow({ file }: { file: StoredFile }) {
       title={name}
       subtitle={
         <>
-          {detail}
+          <span style={{ wordBreak: 'keep-all' }}>{detail}</span>
           {message}
         </>
       }
