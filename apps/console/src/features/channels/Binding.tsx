@@ -17,6 +17,8 @@ export function Binding({ channel }: { channel: ChannelInfo }) {
   const named = { channel: useLocalized()(channel.name) };
   const flow = useBinding(channel, () => toast(t('bound', named)));
   const { unbind, isPending } = useUnbind(channel);
+  // A guided binding may count as bound before its last step, which replaces nothing.
+  const offersChange = channel.count > 0 && (flow.step === 'idle' || flow.addressKind);
 
   return (
     <>
@@ -33,7 +35,7 @@ export function Binding({ channel }: { channel: ChannelInfo }) {
           />
         </Section>
       )}
-      <Section title={channel.count > 0 ? t('changeAddress') : undefined}>
+      <Section title={offersChange ? t(channel.warning ? 'rebind' : 'changeAddress') : undefined}>
         {flow.step === 'idle' ? <Start channel={channel} flow={flow} /> : <BindingSteps flow={flow} {...named} />}
       </Section>
     </>
