@@ -1,6 +1,6 @@
 import { mute, setQuietHours } from '@multipush/contract/alerting';
 import { snoozeAlert } from '@multipush/contract/alerts';
-import { listDevices } from '@multipush/contract/devices';
+import { listDevices, reportShownPushes } from '@multipush/contract/devices';
 import { startWebPush } from '../../fakes/web-push.ts';
 import { passOnTap, rows } from '../inbox-page.ts';
 import { connectPushService } from '../push-service.ts';
@@ -77,6 +77,24 @@ test('the console is rung by Web Push, opens what is clicked, and stops when tol
   await notifySwitch(page).click();
   await expect(notifySwitch(page)).not.toBeChecked();
   expect((await ops.call(listDevices)).items.filter(({ pushProvider }) => pushProvider)).toEqual([]);
+});
+
+test.describe('with a phone that takes pushes', () => {
+  test.use({ worldOptions: {} });
+
+  test('an earlier ring is not shown as a success beside one that failed', async ({ page, world, openConsole }) => {
+    await page.clock.install();
+    const phone = await openConsole('/start', { as: await world.signInOnPhone() });
+    const [ring] = await Promise.all([page.waitForResponse('**/ring'), button(page, 'Ring my phone').click()]);
+    await phone.call(reportShownPushes, { body: { items: [{ messageId: (await ring.json()).id }] } });
+    await expect(page.getByText('Has rung')).toBeVisible();
+
+    await button(page, 'Ring my phone').click();
+    await expect(page.getByText('Waiting for the device to show it')).toBeVisible();
+    await page.clock.runFor(21_000);
+    await expect(page.getByText('These can reach you instead')).toBeVisible();
+    await expect(page.getByText('Has rung')).toBeHidden();
+  });
 });
 
 /** Turns notifications on in a browser that has no push service. */

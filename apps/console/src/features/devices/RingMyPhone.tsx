@@ -46,6 +46,7 @@ function Phone({ phone, isNew }: { phone: Device; isNew: boolean }) {
   const pushText = usePushWords();
   const { ring, isRinging, status } = useRing(phone);
   const isReady = canRing(phone);
+  const hasRung = isReady && phone.shownTestId && status?.tone !== 'warning';
 
   const greet = useEffectEvent(ring);
   useEffect(() => {
@@ -55,9 +56,9 @@ function Phone({ phone, isNew }: { phone: Device; isNew: boolean }) {
   return (
     <DeviceGroup name={phone.name} status={status}>
       <Row
-        leading={<IconTile icon={Smartphone} tone={isReady && phone.shownTestId ? 'success' : 'accent'} />}
+        leading={<IconTile icon={Smartphone} tone={hasRung ? 'success' : 'accent'} />}
         title={phone.name}
-        subtitle={isReady && phone.shownTestId && t('hasRung')}
+        subtitle={hasRung && t('hasRung')}
         trailing={
           <Button leftSection={<BellRing size={15} />} disabled={!isReady} loading={isRinging} onClick={ring}>
             {pushText('ringMyPhone')}
