@@ -1,6 +1,6 @@
 import { listDeliveries } from '@multipush/contract/deliveries';
 import { getMessage } from '@multipush/contract/inbox';
-import { createToken, revokeToken } from '@multipush/contract/tokens';
+import { createToken, listRefusals, revokeToken } from '@multipush/contract/tokens';
 import { button, dialogButton, expect, expectAccessible, test } from './fixture.ts';
 import { loseNextAnswer } from './lose-answer.ts';
 import { chip, field, group, openFromSendTab, rowOf } from './sending-page.ts';
@@ -58,6 +58,16 @@ test('a send whose answer was lost is not doubled by the next try', async ({ pag
   await expect(page.getByText('The server is taking too long')).toBeVisible();
   const id = await send(page);
   expect((await ops.inbox()).items).toMatchObject([{ id }]);
+});
+
+test("a blank Test Send shows its fault, and is not among the token's refused requests", async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const ops = await openApp();
+  await openFromSendTab(page, 'Test Send');
+  await rowOf(page, 'More').click();
+  await button(page, 'Send').click();
+  await expect(page.getByText('Enter a title or a body.')).toBeInViewport();
+  expect((await ops.call(listRefusals, { params: { id: ops.tokenId } })).items).toEqual([]);
 });
 
 test('Test Send puts each fault beside its field, and asks before losing text', async ({ page, openApp }) => {

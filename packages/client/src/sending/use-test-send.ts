@@ -10,6 +10,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { ApiError } from '../api/api-error.ts';
 import { useApi } from '../api/context.ts';
 import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { decimalOf } from '../forms/decimal.ts';
@@ -100,6 +101,8 @@ function requestOf(values: z.output<ReturnType<typeof schemaWith>>, token: SendT
   };
 }
 
+const hasText = ({ title, content }: { title?: string; content: string }) => Boolean(title || content.trim());
+
 export type TestSend = ReturnType<typeof useTestSend>;
 
 /** Sends as a script would: through the public route, with one of the user's tokens. */
@@ -168,6 +171,9 @@ export function useTestSend(tokens: SendToken[], preset: { channels?: string[] }
     removeParam: (index: number) => params.remove(index),
     send: form.submit(
       async (values) => {
+        // The server would list it among the token's refused requests for a week.
+        if (!hasText(values) && files.rows.length === 0)
+          throw new ApiError({ code: 'empty_message', message: 'give a title or a content' });
         await sending.mutateAsync(values);
         // What was sent stays for the next try, and is no longer unsaved.
         form.reset(form.getValues());
@@ -188,5 +194,5 @@ const Draft = schemaWith();
 /** The request that the form would send now, or nothing while it is blank or one of its fields is at fault. */
 export function useDraftRequest({ form }: TestSend, token: SendToken) {
   const { data } = Draft.safeParse(useWatch({ control: form.control }));
-  return data && (data.title || data.content.trim()) ? requestOf(data, token) : undefined;
+  return data && hasText(data) ? requestOf(data, token) : undefined;
 }
