@@ -27,6 +27,8 @@ interface StoryEvent {
   targets?: TargetLike[];
   /** In a team: who did it, and whom they handed it to. */
   people?: string[];
+  /** In a team: who was not rung. */
+  unrung?: string[];
   device?: string;
   rule?: RuleName;
   /** How a person did it: `read`, `delete`, `hand` or a channel. */
@@ -52,15 +54,30 @@ function eventsOfDelivery(delivery: DeliveryDetail): StoryEvent[] {
   }));
   if (status === 'queued' && nextAttemptAt) events.push({ kind: 'due', at: nextAttemptAt, targets });
   // Its words name no target, and so no member.
-  const people = status === 'inboxOnly' && delivery.recipient?.name ? [delivery.recipient.name] : undefined;
+  const unrung = status === 'inboxOnly' && delivery.recipient?.name ? [delivery.recipient.name] : undefined;
   // A delivery with nothing to call is settled without an attempt.
   if (status !== 'queued' && status !== 'sending' && (attempts === 0 || events.at(-1)?.kind !== status))
-    events.push({ kind: status, at: updatedAt, targets, people, remark: error ?? note, reason });
+    events.push({ kind: status, at: updatedAt, targets, unrung, remark: error ?? note, reason });
   return events;
 }
 
 const momentOf = ({ at }: StoryEvent) => (at ? Date.parse(at) : Number.MAX_SAFE_INTEGER);
-const inOrder = (events: StoryEvent[]) => events.sort((a, b) => momentOf(a) - momentOf(b));
+const SAME_MOMENT_MS = 5000;
+
+const repeats = (first: StoryEvent, next: StoryEvent) =>
+  next.cause === first.cause && next.remark === first.remark && momentOf(next) - momentOf(first) < SAME_MOMENT_MS;
+
+/** A step that rings nobody leads straight to the next, so those who were not rung share a line. */
+function inOrder(events: StoryEvent[]) {
+  const lines: StoryEvent[] = [];
+  for (const event of events.sort((a, b) => momentOf(a) - momentOf(b))) {
+    const last = lines.at(-1);
+    if (last?.unrung && event.unrung && repeats(last, event))
+      last.unrung = [...new Set([...last.unrung, ...event.unrung])];
+    else lines.push(event);
+  }
+  return lines;
+}
 
 /** Everything that happened to a send, then what is still to come. Within one moment, a cause precedes its effect. */
 export function timelineOf({ items, createdAt, readAt, shownOn, fallback, escalation, alert, rule }: SendStory) {

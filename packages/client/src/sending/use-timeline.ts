@@ -60,11 +60,13 @@ export function useTimeline(story: SendStory | AlertStory) {
   const isOfSend = 'items' in story;
   const timeText = useStoryTime({ createdAt: isOfSend ? story.createdAt : story.alert.firedAt });
   const events = isOfSend ? timelineOf(story) : alertTimelineOf(story);
-  return events.map(({ kind, at, targets = [], device = '', people, via, cause, rule, remark, reason, attempt }) => {
+  return events.map((event) => {
+    const { kind, at, targets = [], device = '', people, unrung, via, cause, rule, remark, reason, attempt } = event;
     const { text, detail } = explain(reason, remark) ?? {};
     const details = [
       kind === 'escalationPending' && audience,
       people?.join(' → '),
+      unrung?.join(t('comma')),
       via && t(WAYS[via] ?? 'byLink', { target: targetsText([via]) }),
       cause && cause !== 'requested' && t(cause),
       rule && t(rule.name ? 'byNamedRule' : 'byNumberedRule', rule),
