@@ -135,3 +135,16 @@ test('the list of teams says when someone on a rota cannot be rung', async ({ pa
   await expect(page.getByRole('button', { name: /^Databases/ })).toContainText("Someone on the rota can't be rung");
   await expect(page.getByRole('button', { name: /^Storage/ })).not.toContainText("can't be rung");
 });
+
+test('the only admin is told at once why they cannot leave', async ({ page, world, openApp }) => {
+  const ana = await world.signIn();
+  await formTeam(world, [ana, await world.signIn()]);
+  await openApp({ as: ana });
+  await openTab(page, 'Account');
+  await button(page, 'Teams').click();
+  await page.getByRole('button', { name: /^Platform/ }).click();
+
+  await button(page, 'Leave team').click();
+  await expect(page.getByText('You are the only admin')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

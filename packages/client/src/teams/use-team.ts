@@ -6,6 +6,7 @@ import { useRouteMutation } from '../api/queries.ts';
 import { useAtMostOnce } from '../api/use-at-most-once.ts';
 import { useDestructive, useOutcome } from '../forms/actions.ts';
 import { decimalText } from '../forms/decimal.ts';
+import { toast } from '../forms/toast.ts';
 import { useTargetsText } from '../sending/use-timeline.ts';
 import { useAudienceOptions, useAudienceWords } from './audiences.ts';
 import { useTeamWords } from './words.ts';
@@ -14,9 +15,10 @@ export function useReplaceInvite({ id }: Team) {
   const t = useTeamWords();
   const { mutateAsync } = useRouteMutation(routes.regenerateTeamInvite, { refreshes: ['teams'] });
   return useDestructive({
-    title: t('replaceInvite'),
+    title: t('replaceInviteTitle'),
     message: t('replaceInviteHint'),
     confirmLabel: t('replace'),
+    doneText: t('inviteReplaced'),
     act: () => mutateAsync({ params: { id } }),
   });
 }
@@ -75,8 +77,10 @@ export function useExits({ id, name, role, members }: Team, userId: string, onOu
     ...question('delete'),
     act: () => deleting.mutateAsync({ params: { id } }).then(onOut),
   });
+  const isOnlyAdmin = !members.some((member) => member.role === 'admin' && member.userId !== userId);
+  const tryToLeave = () => (isOnlyAdmin ? toast(t('onlyAdmin'), 'warning') : leave());
   return [
-    ...(members.length > 1 ? [{ label: t('leave'), act: leave, isPending: leaving.isPending }] : []),
+    ...(members.length > 1 ? [{ label: t('leave'), act: tryToLeave, isPending: leaving.isPending }] : []),
     ...(role === 'admin' ? [{ label: t('delete'), act: remove, isPending: deleting.isPending }] : []),
   ];
 }
