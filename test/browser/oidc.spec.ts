@@ -33,9 +33,10 @@ test('the app says why an OpenID sign-in failed, and joins an account by a verif
   openSignIn,
 }) => {
   const ops = await world.signIn();
+  await page.setViewportSize({ width: 320, height: 568 });
   await openSignIn();
   await button(page, 'Sign in with Okta').click();
-  await expect(page.getByRole('alert')).toContainText("The provider didn't confirm this sign-in.");
+  await expect(page.getByText("The provider didn't confirm this sign-in.")).toBeInViewport({ ratio: 1 });
 
   world.oidc.visitor = { sub: 'ops', email: ops.address, email_verified: true };
   await button(page, 'Sign in with Okta').click();

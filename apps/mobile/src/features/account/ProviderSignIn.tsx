@@ -3,6 +3,7 @@ import { useMethodNames } from '@multipush/client/account/use-methods';
 import { useAccountWords } from '@multipush/client/account/words';
 import { useApi } from '@multipush/client/api/context';
 import { useRouteMutation } from '@multipush/client/api/queries';
+import { toast } from '@multipush/client/forms/toast';
 import { useErrorText } from '@multipush/client/i18n/errors';
 import { useOidcReturn } from '@multipush/client/sign-in/oidc-redirect';
 import { asSignInError } from '@multipush/client/sign-in/use-sign-in-form';
@@ -31,8 +32,9 @@ export function ProviderSignIn() {
     onSuccess: (session) => startSession(session, serverUrl),
   });
   const signIn = useProviderProof('sign_in', (proof) => entering.mutateAsync({ body: { ...details, proof } }));
-  useOidcReturn('sign_in', (proof) => entering.mutate({ body: { ...details, proof } }));
-  const error = signIn.isIdle ? entering.error : signIn.error;
+  // The page comes back scrolled to its top, where a small phone does not show these buttons.
+  const onError = (error: unknown) => toast(errorText(asSignInError(error)), 'danger');
+  useOidcReturn('sign_in', (proof) => entering.mutateAsync({ body: { ...details, proof } }).catch(onError));
   if (providers.length === 0) return null;
 
   return (
@@ -53,7 +55,7 @@ export function ProviderSignIn() {
           />
         );
       })}
-      <ErrorText>{error && errorText(asSignInError(error))}</ErrorText>
+      <ErrorText>{signIn.error && errorText(asSignInError(signIn.error))}</ErrorText>
     </Stack>
   );
 }
