@@ -68,6 +68,8 @@ test('five wrong codes lock sign-in for 15 minutes', async ({ page, world, openS
   }
   await expect(page.getByText('Sign-in is locked for 15 minutes.')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeDisabled();
+  await expect(page.getByText(/Resend in|a code should arrive/)).toHaveCount(0);
+  await expect(button(page, 'Resend code')).toBeDisabled();
   await expectAccessible(page);
 
   await page.clock.fastForward('15:00');

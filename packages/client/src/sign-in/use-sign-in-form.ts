@@ -67,6 +67,11 @@ export function useSignInForm({ byCode, byPassword }: Ways) {
     onError: show,
   });
 
+  const isLocked = lock.secondsLeft > 0;
+  const codeHint = request.isSuccess
+    ? t('codeRequested', { address: request.variables.body.address })
+    : t(canSendCodes ? 'operatorCode' : 'noCodes');
+
   return {
     form,
     /** Names the address field. */
@@ -74,14 +79,14 @@ export function useSignInForm({ byCode, byPassword }: Ways) {
     /** What the form asks for besides the address. Nothing, while a code has yet to be requested. */
     asksFor: secret === 'password' || hasCodeField || !canSendCodes ? secret : undefined,
     offersCode: secret === 'code' && canSendCodes,
-    codeHint: request.isSuccess
-      ? t('codeRequested', { address: request.variables.body.address })
-      : t(canSendCodes ? 'operatorCode' : 'noCodes'),
+    codeHint: isLocked ? undefined : codeHint,
     sendLabel:
-      resend.secondsLeft > 0 ? t('resendIn', { seconds: resend.secondsLeft }) : t(hasCodeField ? 'resend' : 'sendCode'),
+      resend.secondsLeft > 0 && !isLocked
+        ? t('resendIn', { seconds: resend.secondsLeft })
+        : t(hasCodeField ? 'resend' : 'sendCode'),
     isSending: request.isPending,
-    mustWait: resend.secondsLeft > 0 || lock.secondsLeft > 0,
-    lockText: lock.secondsLeft > 0 ? t(`${secret}Locked`, { count: Math.ceil(lock.secondsLeft / 60) }) : undefined,
+    mustWait: resend.secondsLeft > 0 || isLocked,
+    lockText: isLocked ? t(`${secret}Locked`, { count: Math.ceil(lock.secondsLeft / 60) }) : undefined,
     switchLabel: t(secret === 'code' ? 'usePassword' : 'useCode'),
     switchSecret: () => {
       choose(secret === 'code' ? 'password' : 'code');
