@@ -13,7 +13,15 @@ export function Policy({ title }: { title?: string }) {
           <Text role="heading" aria-level={title ? 3 : 2} strong>
             {localized(heading)}
           </Text>
-          <Text color="muted">{localized(text)}</Text>
+          <Stack gap="sm">
+            {localized(text)
+              .split('\n')
+              .map((paragraph) => (
+                <Text key={paragraph} color="muted">
+                  {paragraph}
+                </Text>
+              ))}
+          </Stack>
         </Stack>
       ))}
     </Group>
