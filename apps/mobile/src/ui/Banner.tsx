@@ -18,17 +18,20 @@ interface Props {
   action?: Action;
   /** Runs from edge to edge, as under a header. */
   flush?: boolean;
+  numberOfLines?: number;
 }
 
-export function Banner({ text, tone = 'warning', icon = TriangleAlert, action, flush }: Props) {
+export function Banner({ text, tone = 'warning', icon = TriangleAlert, action, flush, numberOfLines }: Props) {
   const { tint } = toneColors(useColors(), tone);
   const ink = inkOf(tone);
   return (
     <View role="status" style={[styles.banner, !flush && styles.rounded, { backgroundColor: tint }]}>
       <Icon icon={icon} color={ink} size={16} />
-      <Text variant="secondary" color={ink} style={styles.text}>
-        {text}
-      </Text>
+      <View style={styles.text}>
+        <Text variant="secondary" color={ink} numberOfLines={numberOfLines}>
+          {text}
+        </Text>
+      </View>
       {action && (
         <Pressable
           role="button"

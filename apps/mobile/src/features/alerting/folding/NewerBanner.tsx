@@ -12,5 +12,7 @@ export function NewerBanner({ message }: { message: KeptMessage }) {
   const newest = useOccurrences(message).data?.[0];
   if (!newest || newest.id === message.id) return null;
   const show = { label: t('showNewest'), onPress: () => navigation.replace('MessageDetail', { messageId: newest.id }) };
-  return <Banner tone="accent" icon={Layers} text={t('newer', { title: newest.title })} action={show} />;
+  return (
+    <Banner tone="accent" icon={Layers} text={t('newer', { title: newest.title })} numberOfLines={2} action={show} />
+  );
 }
