@@ -6,7 +6,7 @@ import { Row, type RowProps } from './Row.tsx';
 import { Sheet } from './Sheet.tsx';
 
 interface Props<Value> extends Pick<RowProps, 'title' | 'icon'> {
-  options: readonly { value: Value; label: string; hint?: string }[];
+  options: readonly { value: Value; label: string; hint?: string; icon?: RowProps['icon'] }[];
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -28,6 +28,7 @@ export function SelectRow<Value extends string>({ options, value, onChange, ...r
           {options.map((option) => (
             <ChoiceRow
               key={option.value}
+              icon={option.icon}
               title={option.label}
               subtitle={option.hint}
               selected={option.value === value}

@@ -41,7 +41,11 @@ export function TopicFields({ control, topic }: { control: Control<TopicForm>; t
         <SelectRow
           title={topicWords('category')}
           icon={categoryIcons[category.value]}
-          options={TopicCategory.options.map((value) => ({ value, label: topicWords(value) }))}
+          options={TopicCategory.options.map((value) => ({
+            value,
+            label: topicWords(value),
+            icon: categoryIcons[value],
+          }))}
           value={category.value}
           onChange={category.onChange}
         />
