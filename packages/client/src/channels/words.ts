@@ -38,7 +38,7 @@ export const useChannelWords = defineWords('channels', {
     instancesHint: 'A send picks an instance by its code. With no code, it goes to the default.',
     name: 'Name',
     code: 'Code',
-    codeHint: 'Sends name it by this code, such as ops.',
+    codeHint: 'A send picks it by this code, such as ops.',
     codeChangeHint: 'If you change it, tokens, rules and heartbeats follow. Scripts that name it do not.',
     optional: '{{label}} (optional)',
     needsHttp: 'Must start with http:// or https://',

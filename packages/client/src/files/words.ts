@@ -9,7 +9,7 @@ export const useFileWords = defineWords('files', {
     download: 'Download',
     attach: 'Attach files',
     detach: 'Remove {{name}}',
-    pictureFailed: "Picture didn't load",
+    pictureFailed: "Image didn't load",
     emptyText: 'This file is empty',
     no_room: 'Not kept: the account had no room',
     removed: 'Deleted',
