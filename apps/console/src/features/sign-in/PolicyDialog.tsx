@@ -11,7 +11,15 @@ export function PolicyDialog({ onClose }: { onClose: () => void }) {
         {privacyPolicy.sections.map(({ heading, text }) => (
           <div key={heading.en}>
             <Title order={3}>{localized(heading)}</Title>
-            <Text c="dimmed">{localized(text)}</Text>
+            <Stack gap="sm">
+              {localized(text)
+                .split('\n')
+                .map((paragraph) => (
+                  <Text key={paragraph} c="dimmed">
+                    {paragraph}
+                  </Text>
+                ))}
+            </Stack>
           </div>
         ))}
       </Stack>
