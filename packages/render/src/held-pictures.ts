@@ -1,9 +1,10 @@
+import { clean } from './parse/parse-body.ts';
 import { isWebUrl } from './parse/urls.ts';
 import { type Body, element, type Element, isElement, type Node, type Source } from './tree.ts';
 
 /** A quick look that parses nothing. */
 export const mayNamePictures = ({ content, contentType }: Source) =>
-  contentType !== 'text' && /!\[|<img/i.test(content);
+  contentType !== 'text' && /!\[|<img/i.test(clean(content));
 
 /** A tracking pixel or a spacer, which nobody misses. */
 const isSpeck = ({ attributes: { width = '', height = '' } }: Element) => parseInt(width) <= 2 || parseInt(height) <= 2;
