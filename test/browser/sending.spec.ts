@@ -172,6 +172,8 @@ test('the log scrolls on past its first page, and keeps its place while a send i
 }) => {
   const ops = await world.signIn();
   for (let number = 1; number <= 55; number += 1) await ops.send({ title: `Job ${number} done` });
+  // A busy browser may never call itself idle.
+  await page.addInitScript('requestIdleCallback = () => 1');
   await openApp({ as: ops });
   await openTab(page, 'Send');
   await sends(page).filter({ hasText: 'Job 55 done' }).hover();

@@ -1,6 +1,7 @@
 import { browserOutbox } from '@multipush/client/inbox/outbox';
 import { palettes } from '@multipush/client/theme';
 import { osName } from 'expo-device';
+import { InteractionManager } from 'react-native-web';
 import { openInboxCache } from '../inbox-cache.ts';
 import type { Platform, Storage } from '../platform.ts';
 import { account } from './account.ts';
@@ -9,6 +10,8 @@ import { notifications } from './notifications.ts';
 import { keepClearOfKeyboard } from './viewport.ts';
 
 if (visualViewport) keepClearOfKeyboard(visualViewport);
+// Otherwise a list draws its next rows only once the browser is idle, which a busy one may never be.
+InteractionManager.setDeadline(50);
 
 const storage: Storage = {
   get: async (key) => localStorage.getItem(key),
