@@ -1,26 +1,23 @@
-import { privacyPolicy } from '@multipush/client/consent/policy';
-import { useLocalized } from '@multipush/client/i18n/words';
+import { usePolicySections } from '@multipush/client/consent/use-policy';
 import { Group } from '../../ui/Group.tsx';
 import { Stack } from '../../ui/Stack.tsx';
 import { Text } from '../../ui/Text.tsx';
 
 export function Policy({ title }: { title?: string }) {
-  const localized = useLocalized();
+  const sections = usePolicySections();
   return (
     <Group padded title={title}>
-      {privacyPolicy.sections.map(({ heading, text }) => (
-        <Stack key={heading.en} gap="xs">
+      {sections.map(({ heading, paragraphs }) => (
+        <Stack key={heading} gap="xs">
           <Text role="heading" aria-level={title ? 3 : 2} strong>
-            {localized(heading)}
+            {heading}
           </Text>
           <Stack gap="sm">
-            {localized(text)
-              .split('\n')
-              .map((paragraph) => (
-                <Text key={paragraph} color="muted">
-                  {paragraph}
-                </Text>
-              ))}
+            {paragraphs.map((paragraph) => (
+              <Text key={paragraph} color="muted">
+                {paragraph}
+              </Text>
+            ))}
           </Stack>
         </Stack>
       ))}
