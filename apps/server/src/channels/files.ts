@@ -1,4 +1,4 @@
-import { firstPictureIn } from '@multipush/contract/attachments';
+import { firstPictureIn, kindOf, type Attachment } from '@multipush/contract/attachments';
 import type { Outcome } from '../outside/outcome.ts';
 import { isPublicDomain } from '../outside/public-domain.ts';
 import type { Letter, LetterFile } from './letter.ts';
@@ -16,9 +16,14 @@ export const storedFilesOf = ({ files = [] }: Letter, mostEach: number) =>
 export const linkedFilesOf = ({ files }: Letter) =>
   files?.filter(({ state, url }) => state === 'linked' && isPublicDomain(URL.parse(url ?? '')?.hostname ?? ''));
 
-/** For a notification, whose picture the phone itself fetches. */
-export const notificationPictureOf = ({ files }: Letter) =>
-  firstPictureIn(files?.map((file) => ({ ...file, url: file.pictureUrl })));
+/** The same file, for a phone that fetches it if it is a picture. */
+export const forPhone = <File extends Partial<Pick<Attachment, 'url' | 'type'>>>(
+  file: File,
+  addressOf: Letter['addressOf'],
+) => (addressOf && file.url && kindOf(file.type ?? '') === 'picture' ? { ...file, url: addressOf(file.url) } : file);
+
+export const notificationPictureOf = ({ files, addressOf }: Letter) =>
+  firstPictureIn(files?.map((file) => forPhone(file, addressOf)));
 
 /** Those that fit in this many bytes together. */
 export function storedFilesWithin(letter: Letter, most: number) {

@@ -11,8 +11,6 @@ import { fileLabelOf } from './file-label.ts';
 export interface LetterFile extends Attachment {
   /** Even to a channel that would take the file itself. */
   goesAsLink: boolean;
-  /** If it is a picture: where a phone gets it without showing a stranger its IP address. */
-  pictureUrl: string | null;
   read(): AsyncIterable<Buffer>;
 }
 

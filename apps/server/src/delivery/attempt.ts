@@ -6,7 +6,7 @@ import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
 import { describeFiles } from '../files/describe.ts';
-import { pictureAddressOf, pictureUrlOf } from '../files/picture-address.ts';
+import { pictureAddressOf } from '../files/picture-address.ts';
 import type { FileStore } from '../files/store.ts';
 import type { Hub } from '../live/hub.ts';
 import { oneAtATime } from '../one-at-a-time.ts';
@@ -63,7 +63,6 @@ function filesOf(needs: AttemptNeeds, { delivery, message }: Claim) {
   return describeFiles(needs, message.files, { days: FILE_LINK_DAYS, memberId: recipientId }).map((file) => ({
     ...file,
     goesAsLink,
-    pictureUrl: pictureUrlOf(needs, accessOf(delivery), file),
     read: () => needs.files.read(userId, file),
   }));
 }

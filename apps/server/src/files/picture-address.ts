@@ -1,5 +1,4 @@
 /** Signed addresses of the server's copies of the pictures that messages name. */
-import { kindOf, type Attachment } from '@multipush/contract/attachments';
 import { addressOfCopy, needsCopy } from '@multipush/contract/pictures';
 import { DAY } from '../outside/clock.ts';
 import type { Settings } from '../settings/settings.ts';
@@ -39,10 +38,6 @@ export const pictureAddressOf = (needs: AddressNeeds, { userId, messageId, days 
   needsCopy(url, trustOf(needs.settings))
     ? addressOfCopy(copiesUrlOf(needs, userId, messageId, days), messageId, url)
     : url;
-
-/** The same for a file. Gives nothing if it is no picture. */
-export const pictureUrlOf = (needs: AddressNeeds, access: Access, { url, type = '' }: Partial<Attachment>) =>
-  url && kindOf(type) === 'picture' ? pictureAddressOf(needs, access, url) : null;
 
 /** Gives nobody for a key that is forged, has expired or is another message's. */
 export function holderOfPictureKey({ vault, clock }: AddressNeeds, key: string, messageId: string) {

@@ -1,12 +1,13 @@
 import { Silence } from '@multipush/contract/reasons';
 import { compose, escapeText, mayNamePictures, parseBody } from '@multipush/render';
 import { reasonForSilence } from '../../alerts/silence.ts';
+import { forPhone } from '../../channels/files.ts';
 import { linkLabels, needsSignIn, withCopies } from '../../channels/letter.ts';
 import { NTFY_PRIORITIES } from '../../channels/ntfy.ts';
 import type { Account } from '../../delivery/accounts.ts';
 import { signInUrlOf } from '../../delivery/page-address.ts';
 import type { AddressNeeds } from '../../files/describe.ts';
-import { pictureAddressOf, pictureUrlOf } from '../../files/picture-address.ts';
+import { pictureAddressOf } from '../../files/picture-address.ts';
 import { eventOf, LONGEST_TEXT, viewAction, type MessageEvent } from './events.ts';
 import type { Arrival } from './feed.ts';
 
@@ -43,8 +44,8 @@ export function eventForPhone(
   const isPage = arrival.alert?.isTracked && arrival.alert.state === 'firing';
   const label = isPage ? 'acknowledge' : needsSignIn(arrival) && 'answer';
   const access = { userId: arrival.userId, messageId: arrival.id };
+  const addressOf = (picture: string) => pictureAddressOf(needs, access, picture);
   if (event.content_type && mayNamePictures(arrival)) {
-    const addressOf = (picture: string) => pictureAddressOf(needs, access, picture);
     const body = withCopies(parseBody({ ...arrival, title: undefined }), { ...arrival, addressOf });
     const format = { flavor: 'markdown', limit: LONGEST_TEXT, fullUrl: url, labels: linkLabels[language] } as const;
     event.message = compose({ body }, format) || escapeText(arrival.title, 'markdown');
@@ -52,7 +53,7 @@ export function eventForPhone(
   return {
     ...event,
     priority: rings ? Math.max(priority, NTFY_PRIORITIES.normal) : NTFY_PRIORITIES.low,
-    attachment: attachment && { ...attachment, url: pictureUrlOf(needs, access, attachment) ?? attachment.url },
+    attachment: attachment && forPhone(attachment, addressOf),
     click: event.click ?? url,
     actions: label ? [viewAction(label, linkLabels[language][label], url), ...actions].slice(0, MAX_ACTIONS) : actions,
   };
