@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import type { EmailSender } from '@multipush/server/outside/email/email-sender';
 import { delivered } from '@multipush/server/outside/outcome';
 import type { SmsSender } from '@multipush/server/outside/sms/sms-sender';
@@ -6,6 +7,7 @@ import { instanceFakes } from '../test/fakes/instances.ts';
 import { startQq } from '../test/fakes/qq.ts';
 import { startTwilio } from '../test/fakes/twilio.ts';
 import { startWeChat } from '../test/fakes/wechat.ts';
+import { startWire } from '../test/fakes/wire.ts';
 
 export interface Received {
   to: string;
@@ -27,6 +29,15 @@ function localSender(onCode: (code: Received) => void) {
   return { ...sender, sent };
 }
 
+export const PICTURE_HOST = 'pictures.example.com';
+
+/** An outside site with a picture, which only the server can find. */
+async function startPictureHost() {
+  const text = await readFile(new URL('../apps/mobile/assets/icon.png', import.meta.url));
+  const wire = await startWire(({ url }) => (url.pathname === '/icon.png' ? { text } : { status: 404 }));
+  return { ...wire, url: `${wire.url.replace('127.0.0.1', PICTURE_HOST)}/icon.png` };
+}
+
 export type StandIns = Awaited<ReturnType<typeof startStandIns>>;
 
 /** The other side of all 22 channels. `url` is where they call the server back. */
@@ -34,6 +45,7 @@ export async function startStandIns(url: string, onCode: (code: Received) => voi
   const world = { url, now: Date.now };
   const [wechat, qq, clawbot] = await Promise.all([startWeChat(world), startQq(world), startClawBot(world)]);
   const voice = await startTwilio(world);
+  const pictures = await startPictureHost();
   const robots = await Promise.all(Object.values(instanceFakes).map((start) => start(world)));
   return {
     pushes: [] as Received[],
@@ -44,7 +56,8 @@ export async function startStandIns(url: string, onCode: (code: Received) => voi
     qq,
     clawbot,
     robots,
-    close: () => Promise.all([voice, wechat, qq, clawbot, ...robots].map((fake) => fake.close())),
+    pictures,
+    close: () => Promise.all([voice, wechat, qq, clawbot, pictures, ...robots].map((fake) => fake.close())),
     settings: { ...voice.settings, ...wechat.settings, ...qq.settings, ...clawbot.settings },
   };
 }

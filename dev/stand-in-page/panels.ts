@@ -8,7 +8,7 @@ export interface Panel {
   actions?: Record<string, () => unknown>;
 }
 
-export function panelsOf({ pushes, email, sms, voice, wechat, qq, clawbot, robots }: StandIns): Panel[] {
+export function panelsOf({ pushes, email, sms, voice, wechat, qq, clawbot, robots, pictures }: StandIns): Panel[] {
   const [weChatQr, qqQr, clawBotQr] = [wechat.pending().at(-1), qq.pending().at(-1), clawbot.pending().at(-1)];
   return [
     { channel: 'email', received: email.sent },
@@ -52,5 +52,10 @@ export function panelsOf({ pushes, email, sms, voice, wechat, qq, clawbot, robot
       },
     },
     ...robots.map(({ instance, sent }) => ({ channel: instance.type, received: sent })),
+    {
+      channel: 'pictures',
+      received: pictures.calls.map(({ url }) => ({ to: 'an outside site', text: `GET ${url.pathname}` })),
+      note: `Put ![Icon](${pictures.url}) in a message, and see when it is fetched.`,
+    },
   ];
 }

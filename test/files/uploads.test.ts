@@ -149,9 +149,7 @@ test.for<[string, (token: string) => unknown[]]>([
   expect(attachments).toMatchObject([
     { url: GRAPH, type: expect.stringMatching(/^image/), size: null, state: 'linked' },
   ]);
-  expect(JSON.stringify(world.pushes.at(-1))).toMatch(
-    new RegExp(`${id}.*"picture":"${world.url}/p/.+${encodeURIComponent(GRAPH)}"`),
-  );
+  expect(JSON.stringify(world.pushes.at(-1))).toMatch(new RegExp(`${id}.*"picture":"${world.url}/p/[^"]+"`));
   await user.fetch(`/api/messages/${id}`, { method: 'DELETE' });
 });
 

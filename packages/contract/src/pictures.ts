@@ -26,18 +26,27 @@ export const getPictureCopies = route({
   reply: z.object({ url: z.string().describe('It works for one to two days.') }),
 });
 
-export const downloadPicture = route({
+const picture = {
   method: 'GET',
-  path: '/p/:key/:messageId',
   access: 'public',
-  summary: "Get the server's copy of a picture that a message names",
   description: "It was fetched when the message arrived, so the picture's host learns nothing of this request.",
-  params: z.object({
-    key: z.string().describe('One in a notification or on a hosted page is for one message.'),
-    messageId: Id,
-  }),
-  query: z.object({ url: z.string() }),
   reply: z.string().meta({ format: 'binary' }),
   replyType: 'image/*',
+} as const;
+
+export const downloadPictureByUrl = route({
+  ...picture,
+  path: '/p/:key/:messageId',
+  summary: "Get the server's copy of a picture that one of your messages names",
+  params: z.object({ key: z.string().describe('As `/api/picture-copies` gives it.'), messageId: Id }),
+  query: z.object({ url: z.string() }),
+  errors: ['file_not_found'],
+});
+
+export const downloadPicture = route({
+  ...picture,
+  path: '/p/:key',
+  summary: "Get the server's copy of a picture, at the address that a channel was sent",
+  params: z.object({ key: z.string() }),
   errors: ['file_not_found'],
 });

@@ -1,5 +1,5 @@
 export { escapeHtml } from './escape-html.ts';
-export type { Flavor } from './flavors/index.ts';
+export { type Flavor, showsPictures } from './flavors/index.ts';
 export { holdPictures, mayNamePictures } from './held-pictures.ts';
 export { frameScriptHash, type Picture, readFrameMessage, toDocument, toPictureDocument } from './html/document.ts';
 export { bodyScript } from './html/scripts.ts';

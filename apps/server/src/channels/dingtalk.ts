@@ -9,7 +9,7 @@ import { keywordField, signingSecretField, webhookField } from './robot-fields.t
 import { callRobot, common, robotKey, type Protocol } from './robot.ts';
 
 /** A request may hold 20,000 bytes. With the title, the keyword and the JSON around them, this stays under 19,000. */
-const FORMAT: TextFormat = { flavor: 'dingtalk', limit: { max: 17_500, unit: 'jsonBytes' } };
+const FORMAT: TextFormat = { flavor: 'dingtalk', limit: { max: 17_500, unit: 'jsonBytes' }, needsPublicPictures: true };
 
 /** Its documentation shows the code both as a number and as text. */
 const Code = z.union([

@@ -3,7 +3,7 @@ import { escapeHtml, FONTS, toEmailHtml } from '@multipush/render';
 import { palettes } from '@multipush/render/palette';
 import { fileLabelOf } from './file-label.ts';
 import { badgeOf, sentAtOf } from './heading.ts';
-import { bodyOf, linkLabels, paramsOf, type Letter, type LetterFile } from './letter.ts';
+import { bodyOf, linkLabels, paramsOf, withCopies, type Letter, type LetterFile } from './letter.ts';
 
 const colors = palettes.light;
 
@@ -32,13 +32,23 @@ function paramsTable({ params }: Letter) {
 
 export const contentIdOf = ({ id }: LetterFile) => `${id}@multipush`;
 
-function fileList({ files = [], language }: Letter, enclosed: LetterFile[]) {
+/** A picture shows if it is enclosed, or if fetching it tells no outsider. */
+function sourceOf(url: string, { addressOf }: Letter, enclosed: LetterFile[]) {
+  const file = enclosed.find((each) => each.url === url);
+  if (file) return `cid:${contentIdOf(file)}`;
+  return addressOf?.(url) === url ? url : undefined;
+}
+
+function fileList(letter: Letter, enclosed: LetterFile[]) {
+  const { files = [], language } = letter;
   const paragraphs = files.map((file) => {
     const label = escapeHtml(fileLabelOf(file, language));
     if (!file.url) return label;
-    const source = escapeHtml(enclosed.includes(file) ? `cid:${contentIdOf(file)}` : file.url);
-    const picture = `<img src="${source}" alt="" style="display:block;max-width:100%;margin-bottom:4px;border-radius:8px">`;
-    return `${kindOf(file.type) === 'picture' ? picture : ''}<a href="${escapeHtml(file.url)}" style="color:${colors.accent}">${label}</a>`;
+    const source = kindOf(file.type) === 'picture' && sourceOf(file.url, letter, enclosed);
+    const picture = source
+      ? `<img src="${escapeHtml(source)}" alt="" style="display:block;max-width:100%;margin-bottom:4px;border-radius:8px">`
+      : '';
+    return `${picture}<a href="${escapeHtml(file.url)}" style="color:${colors.accent}">${label}</a>`;
   });
   const look = `margin:16px 0 0;font-size:14px;color:${colors.muted};overflow-wrap:anywhere`;
   return paragraphs.map((inner) => `<p style="${look}">${inner}</p>`).join('');
@@ -51,10 +61,10 @@ function button(label: string, url: string | null, margin: string) {
 }
 
 /** Mail clients drop style sheets, so every style is inline. The page's link comes first, as they clip long mail. */
-export function htmlOf(letter: Letter, enclosed: LetterFile[] = []) {
+export function htmlOf(letter: Letter, enclosed: LetterFile[]) {
   const { language } = letter;
   const small = `font-size:13px;color:${colors.muted}`;
-  const body = bodyOf(letter);
+  const body = withCopies(bodyOf(letter), letter, (url) => sourceOf(url, letter, enclosed));
   const labels = linkLabels[language];
   const main =
     (letter.isPage ? button(labels.acknowledge, letter.pageUrl(), '0 0 20px') : '') +

@@ -4,8 +4,8 @@ import type { EmailSender } from '../outside/email/email-sender.ts';
 import { rejected } from '../outside/outcome.ts';
 import type { BoundChannel } from './channel.ts';
 import { contentIdOf, htmlOf } from './email-html.ts';
-import { storedFilesWithin, withFilesOrLinks, type StoredFile } from './files.ts';
-import { acknowledgeLineOf, textOf, type TextFormat } from './letter.ts';
+import { picturesNamedBy, storedFilesWithin, withFilesOrLinks, type StoredFile } from './files.ts';
+import { acknowledgeLineOf, bodyOf, textOf, type Letter, type TextFormat } from './letter.ts';
 
 /** Room for the longest body, however much its tables and links grow when written out. */
 const TEXT_PART: TextFormat = { flavor: 'text', limit: { max: 200_000, unit: 'characters' } };
@@ -19,6 +19,13 @@ const attachmentOf = (file: StoredFile) => ({
   content: Readable.from(file.read(), { objectMode: false }),
   cid: kindOf(file.type) === 'picture' ? contentIdOf(file) : undefined,
 });
+
+/** Enclosed, they show wherever the server is and whatever a mail app blocks. */
+async function copiesFor(letter: Letter) {
+  const urls = picturesNamedBy(letter, bodyOf(letter)).filter((url) => letter.addressOf?.(url) !== url);
+  const copies = urls.length > 0 ? await letter.copiesOf?.(urls) : undefined;
+  return copies?.filter(({ type }) => kindOf(type) === 'picture') ?? [];
+}
 
 export const email = (sender: EmailSender | undefined): BoundChannel => ({
   type: 'email',
@@ -35,7 +42,8 @@ export const email = (sender: EmailSender | undefined): BoundChannel => ({
     if (!sender) return rejected({ code: 'channel_unavailable' });
     const { deliveryId: id, title: subject } = letter;
     const text = (letter.isPage ? `${acknowledgeLineOf(letter)}\n\n` : '') + textOf(letter, TEXT_PART);
-    return withFilesOrLinks(storedFilesWithin(letter, FILE_BYTES), (files) => {
+    const enclosable = [...(letter.files ?? []), ...(await copiesFor(letter))];
+    return withFilesOrLinks(storedFilesWithin({ ...letter, files: enclosable }, FILE_BYTES), (files) => {
       const [html, attachments] = [htmlOf(letter, files), files.map(attachmentOf)];
       return sender.send({ kind: 'notice', id, to, subject, text, html, attachments }, signal);
     });

@@ -7,12 +7,7 @@ import { tapLinkOf, titleAndBody } from './notification.ts';
 import { callRobot, serverAt, type Protocol } from './robot.ts';
 
 /** Gotify sets no limit of its own, but its database may. */
-const FORMAT: TextFormat = {
-  flavor: 'markdown',
-  limit: { max: 30_000, unit: 'bytes' },
-  without: ['title'],
-  showsCopies: true,
-};
+const FORMAT: TextFormat = { flavor: 'markdown', limit: { max: 30_000, unit: 'bytes' }, without: ['title'] };
 /** Its Android app makes a sound from 4, and pops up from 8. */
 const PRIORITIES = { low: 2, normal: 5, high: 8, urgent: 10 };
 

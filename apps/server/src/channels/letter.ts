@@ -1,10 +1,19 @@
 import { LRUCache } from 'lru-cache';
 import type { Action, Question } from '@multipush/contract/actions';
 import type { Attachment } from '@multipush/contract/attachments';
+import { isOnOwnNetwork } from '@multipush/contract/hosts';
 import { mayBeAStrangers, type Provenance } from '@multipush/contract/inbox';
 import type { ContentType, Priority } from '@multipush/contract/message';
 import type { Language } from '@multipush/contract/text';
-import { compose, holdPictures, isFlagged, mayNamePictures, measure, parseBody } from '@multipush/render';
+import {
+  compose,
+  holdPictures,
+  isFlagged,
+  mayNamePictures,
+  measure,
+  parseBody,
+  showsPictures,
+} from '@multipush/render';
 import type { Body, Flavor, Limit } from '@multipush/render';
 import { fileLabelOf } from './file-label.ts';
 
@@ -47,6 +56,8 @@ export interface Letter {
   pageUrl: () => string;
   /** Where a device gets a picture that the message names, without its host learning of it. */
   addressOf?: (url: string) => string;
+  /** The server's copies of these pictures, each with the `url` that it came from. It waits briefly for them. */
+  copiesOf?: (urls: string[]) => Promise<LetterFile[]>;
 }
 
 export const linkLabels = {
@@ -81,8 +92,8 @@ export function bodyOf(letter: Letter) {
 }
 
 /** For a reader that loads whatever picture it is given. A post's or a mail's pictures become links. */
-export const withCopies = (body: Body, { addressOf, ...message }: Provenance & Pick<Letter, 'addressOf'>) =>
-  holdPictures(body, (url) => (mayBeAStrangers(message) ? undefined : addressOf?.(url))).body;
+export const withCopies = (body: Body, message: Provenance, addressOf: (url: string) => string | undefined) =>
+  holdPictures(body, (url) => (mayBeAStrangers(message) ? undefined : addressOf(url))).body;
 
 export interface TextFormat {
   flavor: Flavor;
@@ -91,8 +102,8 @@ export interface TextFormat {
   without?: ('title' | 'url')[];
   /** False writes no URL at all. */
   links?: boolean;
-  /** Its reader's own phone loads the pictures, and so is given the server's copies. */
-  showsCopies?: boolean;
+  /** Its pictures must be on the internet, so a server on a private network gives links in place of its copies. */
+  needsPublicPictures?: boolean;
 }
 
 /** The same format, less the room for a line that an adapter adds. */
@@ -101,12 +112,20 @@ export const leavingRoomFor = (line: string, { limit: { max, unit }, ...format }
   limit: { max: line ? max - measure(line, unit) : max, unit },
 });
 
+function bodyFor(letter: Letter, { flavor, needsPublicPictures }: TextFormat) {
+  if (!showsPictures(flavor) || !mayNamePictures(letter)) return bodyOf(letter);
+  return withCopies(bodyOf(letter), letter, (url) => {
+    const address = letter.addressOf?.(url);
+    return needsPublicPictures && address !== url && isOnOwnNetwork(address ?? '') ? undefined : address;
+  });
+}
+
 /** The letter in a channel's markup, cut to its limit with a link to the hosted page. */
-export function textOf(letter: Letter, { without = [], showsCopies, ...format }: TextFormat) {
+export function textOf(letter: Letter, { without = [], ...format }: TextFormat) {
   const message = {
     title: without.includes('title') ? undefined : letter.title,
     url: without.includes('url') ? undefined : letter.url,
-    body: showsCopies && mayNamePictures(letter) ? withCopies(bodyOf(letter), letter) : bodyOf(letter),
+    body: bodyFor(letter, format),
     params: paramsOf(letter),
     action: letter.answerUrl ? { label: linkLabels[letter.language].answer, url: letter.answerUrl } : undefined,
     files: letter.files?.map((file) => ({ label: fileLabelOf(file, letter.language), href: file.url })),

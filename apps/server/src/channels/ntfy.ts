@@ -5,7 +5,7 @@ import { DAY, HOUR, MINUTE } from '../outside/clock.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { Failure } from '../outside/outcome.ts';
 import type { AdapterNeeds, InstanceChannel, InstanceTarget } from './channel.ts';
-import { forPhone, storedFilesOf, withFilesOrLinks, type StoredFile } from './files.ts';
+import { storedFilesOf, withCopy, withFilesOrLinks, type StoredFile } from './files.ts';
 import { textOf, type TextFormat } from './letter.ts';
 import { tapLinkOf, titleAndBody } from './notification.ts';
 import { formatField } from './robot-fields.ts';
@@ -48,7 +48,6 @@ const formatOf = ({ options }: InstanceTarget): TextFormat => ({
   flavor: options.format === 'text' ? 'text' : 'markdown',
   limit: { max: 4000, unit: 'jsonBytes' },
   without: ['title', 'url'],
-  showsCopies: options.format !== 'text',
 });
 
 const asEncodedWord = (text: string) => `=?UTF-8?B?${Buffer.from(text).toString('base64')}?=`;
@@ -79,7 +78,7 @@ function publisher(needs: AdapterNeeds): InstanceChannel['send'] {
     const fields = { title, message, markdown, priority: NTFY_PRIORITIES[letter.priority], click: tapLinkOf(letter) };
     const headers = target.secret ? { authorization: `Bearer ${target.secret}` } : undefined;
     const linked = letter.files?.find(({ url }) => url && url.length <= LONGEST_FILE_URL);
-    const json = { topic, ...fields, attach: linked && forPhone(linked, letter.addressOf).url, filename: linked?.name };
+    const json = { topic, ...fields, attach: linked && withCopy(linked, letter.addressOf).url, filename: linked?.name };
     // A message has one file. In a header, ntfy would take the \n of C:\new for a line break.
     const uploads = message.includes('\\n') ? [] : storedFilesOf(letter, FILE_BYTES).slice(0, 1);
 

@@ -17,7 +17,7 @@ import { callRobot, common, robotKey, type Answer, type Protocol } from './robot
 const MessageType = z.enum(['markdown_v2', 'markdown', 'text']);
 
 const FORMATS: Record<z.infer<typeof MessageType>, TextFormat> = {
-  markdown_v2: { flavor: 'wecom', limit: { max: 4096, unit: 'bytes' } },
+  markdown_v2: { flavor: 'wecom', limit: { max: 4096, unit: 'bytes' }, needsPublicPictures: true },
   markdown: { flavor: 'wecomLegacy', limit: { max: 4096, unit: 'bytes' } },
   text: { flavor: 'wecomText', limit: { max: 2048, unit: 'bytes' } },
 };

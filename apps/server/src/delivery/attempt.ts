@@ -5,14 +5,13 @@ import { needsSignIn, type Letter, type TextFormat } from '../channels/letter.ts
 import type { Channels } from '../channels/registry.ts';
 import type { Core } from '../core.ts';
 import { isOutage } from '../db/database.ts';
-import { describeFiles } from '../files/describe.ts';
-import { pictureAddressOf } from '../files/picture-address.ts';
 import type { FileStore } from '../files/store.ts';
 import type { Hub } from '../live/hub.ts';
 import { oneAtATime } from '../one-at-a-time.ts';
 import { currentTime } from '../outside/clock.ts';
 import { delivered, retry } from '../outside/outcome.ts';
 import type { Target } from './accounts.ts';
+import { attachmentsOf } from './attachments.ts';
 import { LOUDNESS, targetOf, type Claim, type Delivery } from './delivery.ts';
 import { gatherDigest, gatherSummary } from './digest.ts';
 import { callPaced } from './pacing.ts';
@@ -45,27 +44,6 @@ interface Endpoint {
 /** A longer body can take milliseconds to render. */
 const LONG_CONTENT = 5000;
 const REST_MS = 4;
-
-/** As long as a hosted page lasts. */
-const FILE_LINK_DAYS = 30;
-
-const accessOf = ({ userId, recipientId, messageId }: Delivery) => ({
-  userId: recipientId ?? userId,
-  messageId,
-  days: FILE_LINK_DAYS,
-});
-
-function filesOf(needs: AttemptNeeds, { delivery, message }: Claim) {
-  if (!message.files) return undefined;
-  const { userId, recipientId, attempts, error } = delivery;
-  // The files may be why it is failing, and must not cost the message.
-  const goesAsLink = attempts > 2 || error?.code === 'timeout';
-  return describeFiles(needs, message.files, { days: FILE_LINK_DAYS, memberId: recipientId }).map((file) => ({
-    ...file,
-    goesAsLink,
-    read: () => needs.files.read(userId, file),
-  }));
-}
 
 const refused = (reason: Reason): Attempted => ({ outcome: { kind: 'rejected', reason } });
 
@@ -121,7 +99,7 @@ export function createAttempter(needs: AttemptNeeds, reasonForSilence: SilencePo
     const priority = message.priority === 'low' && delivery.cause === 'escalation' ? 'normal' : message.priority;
     const own: Letter = {
       ...message,
-      files: filesOf(needs, claim),
+      ...attachmentsOf(needs, claim),
       priority,
       deliveryId,
       alertId,
@@ -131,7 +109,6 @@ export function createAttempter(needs: AttemptNeeds, reasonForSilence: SilencePo
       language,
       timeZone,
       pageUrl: () => pageUrlOf(needs, deliveryId),
-      addressOf: (url) => pictureAddressOf(needs, accessOf(delivery), url),
     };
     const startedAt = clock.now();
     let alongside: Delivery[] | undefined;

@@ -22,8 +22,8 @@ export const filesOfMessage = sql.raw<FileRow[] | null>(FILES_OF_MESSAGE);
 /** A file's id, the last day of the address in base 36, perhaps a member's id, and their signature. */
 const KEY = /^([\w-]{22})([a-z\d]{4})([\w-]{22})?([a-zA-Z\d]{22})(?:\.[a-z\d]+)?$/;
 
-const pack = (id: string) => Buffer.from(parse(id)).toString('base64url');
-const unpack = (packed: string) => stringify(Buffer.from(packed, 'base64url'));
+export const pack = (id: string) => Buffer.from(parse(id)).toString('base64url');
+export const unpack = (packed: string) => stringify(Buffer.from(packed, 'base64url'));
 
 interface Validity {
   /** It lasts at least this many. */
@@ -33,7 +33,8 @@ interface Validity {
 }
 
 /** A chat app may take a final `-` or `_` for punctuation and leave it out of the link. */
-const sign = (vault: Vault, text: string) => vault.digest('file', text).replace(/[-_]/g, '').slice(0, 22);
+export const sign = (vault: Vault, purpose: string, text: string) =>
+  vault.digest(purpose, text).replace(/[-_]/g, '').slice(0, 22);
 
 type Named = Pick<FileRow, 'id' | 'name'> & { type?: string };
 
@@ -51,13 +52,13 @@ export function fileUrlOf(
 ) {
   const lastDay = (Math.floor(clock.now() / DAY) + days).toString(36).padStart(4, '0');
   const signed = pack(file.id) + lastDay + (memberId ? pack(memberId) : '');
-  return `${settings.PUBLIC_URL}/f/${signed}${sign(vault, signed)}${extensionOf(file)}`;
+  return `${settings.PUBLIC_URL}/f/${signed}${sign(vault, 'file', signed)}${extensionOf(file)}`;
 }
 
 /** Gives nothing for a key that is forged or has expired. */
 export function readFileKey({ vault, clock }: Omit<AddressNeeds, 'settings'>, key: string) {
   const [, packedId = '', lastDay = '', member = '', signature = ''] = KEY.exec(key) ?? [];
-  if (!isSameSecret(signature, sign(vault, packedId + lastDay + member))) return undefined;
+  if (!isSameSecret(signature, sign(vault, 'file', packedId + lastDay + member))) return undefined;
   if (Math.floor(clock.now() / DAY) > Number.parseInt(lastDay, 36)) return undefined;
   return { id: unpack(packedId), memberId: member ? unpack(member) : undefined };
 }

@@ -41,3 +41,6 @@ export const flavors = {
 };
 
 export type Flavor = keyof typeof flavors;
+
+/** The others write a picture as a link. */
+export const showsPictures = (flavor: Flavor) => Boolean((flavors[flavor] as Syntax).image);

@@ -1,5 +1,5 @@
 import { isOwnLabel, isWebUrl } from '../parse/urls.ts';
-import { blockTags, type Element, isElement, type Node, textOf } from '../tree.ts';
+import { blockTags, element, type Element, isElement, type Node, textOf } from '../tree.ts';
 import type { Syntax } from './syntax.ts';
 
 type Format = {
@@ -62,10 +62,12 @@ export function runsOf(nodes: Node[], { syntax, links }: Writer, startsLine: boo
     else if (!inner.href && !isOwnLabel(href, label.map(textOf).join('').trim())) add(` (${href})`, format);
   }
 
-  function addImage({ attributes: { src = '', alt = '' } }: Element, format: Format) {
-    if (!isWebUrl(src)) add(alt, format);
-    else if (syntax.image && links === 'all') add(alt, { ...format, src });
-    else addLink([alt], src, format);
+  function addImage({ attributes: { src = '', alt = '', 'data-original': original } }: Element, format: Format) {
+    if (!isWebUrl(src)) return add(alt, format);
+    if (!syntax.image || links !== 'all') return addLink([alt], src, format);
+    add(alt, { ...format, src });
+    // The copy may never come, and a chat has no other way back to the picture.
+    if (original && !format.href) visit([' ', element('a', [new URL(original).hostname], { href: original })], format);
   }
 
   function visit(children: Node[], format: Format) {

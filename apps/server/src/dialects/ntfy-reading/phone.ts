@@ -1,14 +1,12 @@
 import { Silence } from '@multipush/contract/reasons';
 import { compose, escapeText, mayNamePictures, parseBody } from '@multipush/render';
 import { reasonForSilence } from '../../alerts/silence.ts';
-import { forPhone } from '../../channels/files.ts';
 import { linkLabels, needsSignIn, withCopies } from '../../channels/letter.ts';
 import { NTFY_PRIORITIES } from '../../channels/ntfy.ts';
 import type { Account } from '../../delivery/accounts.ts';
 import { signInUrlOf } from '../../delivery/page-address.ts';
 import type { AddressNeeds } from '../../files/describe.ts';
-import { pictureAddressOf } from '../../files/picture-address.ts';
-import { eventOf, LONGEST_TEXT, viewAction, type MessageEvent } from './events.ts';
+import { eventOf, LONGEST_TEXT, pictureAddressesOf, viewAction, type MessageEvent } from './events.ts';
 import type { Arrival } from './feed.ts';
 
 const MAX_ACTIONS = 3;
@@ -39,21 +37,19 @@ export function eventForPhone(
   { language }: Account,
   rings: boolean,
 ): MessageEvent {
-  const { priority = 0, actions = [], attachment, ...event } = eventOf(needs, arrival);
+  const { priority = 0, actions = [], ...event } = eventOf(needs, arrival);
   const url = signInUrlOf(needs, arrival.id);
   const isPage = arrival.alert?.isTracked && arrival.alert.state === 'firing';
   const label = isPage ? 'acknowledge' : needsSignIn(arrival) && 'answer';
-  const access = { userId: arrival.userId, messageId: arrival.id };
-  const addressOf = (picture: string) => pictureAddressOf(needs, access, picture);
-  if (event.content_type && mayNamePictures(arrival)) {
-    const body = withCopies(parseBody({ ...arrival, title: undefined }), { ...arrival, addressOf });
+  if (arrival.contentType === 'markdown' && mayNamePictures(arrival)) {
+    const body = withCopies(parseBody({ ...arrival, title: undefined }), arrival, pictureAddressesOf(needs, arrival));
     const format = { flavor: 'markdown', limit: LONGEST_TEXT, fullUrl: url, labels: linkLabels[language] } as const;
     event.message = compose({ body }, format) || escapeText(arrival.title, 'markdown');
+    event.content_type = 'text/markdown';
   }
   return {
     ...event,
     priority: rings ? Math.max(priority, NTFY_PRIORITIES.normal) : NTFY_PRIORITIES.low,
-    attachment: attachment && forPhone(attachment, addressOf),
     click: event.click ?? url,
     actions: label ? [viewAction(label, linkLabels[language][label], url), ...actions].slice(0, MAX_ACTIONS) : actions,
   };

@@ -114,7 +114,7 @@ export function messagePage(message: HostedMessage, panel?: AlertPanel, question
   const sharesButton = question?.state === 'open' && question.signInUrl === panel?.signInUrl;
   const alert = panel ? alertPanel(sharesButton ? { state: panel.state } : panel, language) : '';
   const top = heading(message) + alert + (question ? questionPanel(question, language) : '');
-  const body = toHtml(withCopies(parseBody(message), message));
+  const body = toHtml(withCopies(parseBody(message), message, message.addressOf));
   const main = `<main>${top}${body}${fileList(message.files, language, message.addressOf)}${paramList(message)}${openLink(message)}</main>`;
   const scripts = reportsRead ? [bodyScript, readScript] : [bodyScript];
   return page(language, title, main, scripts, Boolean(panel?.acknowledgeUrl));

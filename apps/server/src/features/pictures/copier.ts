@@ -1,9 +1,8 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { kindOf } from '@multipush/contract/attachments';
-import { mayBeAStrangers } from '@multipush/contract/inbox';
 import { needsCopy } from '@multipush/contract/pictures';
-import { holdPictures, parseBody } from '@multipush/render';
+import { parseBody } from '@multipush/render';
+import { picturesNamedBy } from '../../channels/files.ts';
 import { RETRY_DELAYS } from '../../delivery/result.ts';
 import { trustOf } from '../../files/picture-address.ts';
 import { claimPictureFetches, endPictureFetch, postponePictureFetch } from '../../files/picture-queue.ts';
@@ -21,15 +20,12 @@ type Needs = CopyNeeds & Pick<Parts, 'settings' | 'publicHttp' | 'background' | 
 const MESSAGES_AT_ONCE = 24;
 const PICTURES_PER_MESSAGE = 50;
 
-async function picturesOf({ content, contentType, params, files }: PictureFetch) {
+async function picturesOf(message: PictureFetch) {
   const start = performance.now();
-  const linked = files?.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture') ?? [];
-  const inBody = mayBeAStrangers({ contentType, params })
-    ? []
-    : holdPictures(parseBody({ content, contentType }), () => undefined).held;
+  const urls = picturesNamedBy(message, parseBody(message));
   // A long body takes many milliseconds to parse, so everyone else's work gets twice that before the next.
   await pause(2 * (performance.now() - start));
-  return [...new Set([...linked.flatMap(({ url }) => url ?? []), ...inBody])];
+  return urls;
 }
 
 /** Fetches pictures as their message arrives, so that their hosts cannot tell whether or when it is read. */

@@ -1,6 +1,6 @@
 // A copy is a file that an account's messages share. It never takes the room of an upload.
 import { hash } from 'node:crypto';
-import { statement, type Db } from '../../db/database.ts';
+import { statement } from '../../db/database.ts';
 import type { PictureFetch } from '../../files/picture-queue.ts';
 import { announcing } from '../../live/announce.ts';
 import { currentDate } from '../../outside/clock.ts';
@@ -75,23 +75,3 @@ export async function sweepCopies({ db, clock, files }: CopyNeeds) {
   await removeUnused(db, currentDate(clock));
   await removeAllPastRoom(db, currentDate(clock), files.room);
 }
-
-interface Found {
-  copy: { id: string; userId: string; type: string; size: number } | null;
-  /** Its first attempt has yet to end. */
-  isAwaited: boolean;
-}
-
-const select = statement<Found>(`
-  select
-    (select json_build_object('id', id, 'userId', user_id, 'type', type, 'size', size)
-      from files where id = p.file_id and state = 'copy') as copy,
-    p.message_id is null and exists (select from picture_fetches where message_id = m.id) as is_awaited
-  from messages m left join message_pictures p on p.message_id = m.id and url_hash = $3
-  where m.id = $2 and m.deleted_at is null
-    and (m.user_id = $1 or m.user_id in (select team_id from team_members where user_id = $1))
-    and exists (select from users where id = $1 and status = 'active' and disabled_at is null)`);
-
-/** Gives nothing unless the message is this reader's, or their team's. */
-export const findCopy = async (db: Db, readerId: string, messageId: string, url: string) =>
-  (await select(db, readerId, messageId, fingerprint(url)))[0];
