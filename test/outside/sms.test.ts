@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MINUTE } from '@multipush/server/outside/clock';
 import { connectSms } from '@multipush/server/outside/sms/connect';
-import { noticeTitle } from '@multipush/server/outside/sms/notice-title';
+import { noticeTitle, plainTitle } from '@multipush/server/outside/sms/notice-title';
 import { SmsSettings } from '@multipush/server/outside/sms/settings';
 import { signAliyun, signTencent } from '@multipush/server/outside/sms/signatures';
 import { LINK, startAliyunSms } from '../fakes/aliyun-sms.ts';
@@ -42,7 +42,7 @@ describe('Aliyun', () => {
   test('a title whose symbols are refused goes again as words alone', async () => {
     const { fake, send } = await smsRig(startAliyunSms);
     expect(await send({ title: '🔥 load>9.5 #7 找13800138000' })).toMatchObject({ kind: 'delivered' });
-    expect(fake.sent).toMatchObject([{ params: { title: 'load 9.5 7 找尾号8000' } }]);
+    expect(fake.sent).toMatchObject([{ params: { title: 'load大于9.5 7 找尾号8000' } }]);
   });
 
   test('a template may have no variables', async () => {
@@ -132,7 +132,7 @@ describe('Twilio', () => {
     const { fake, send } = await smsRig(startTwilio, (twilio) => ({ TWILIO_FROM: twilio.messagingService }));
     await send({ title: 'Down', body: 'https://example.com/m/1', to: ABROAD });
     await send({ title: 'Down', body: 'https://example.com/m/1' });
-    expect(fake.sent.map(({ text }) => text)).toEqual(['Down\nhttps://example.com/m/1', 'Down']);
+    expect(fake.sent.map(({ text }) => text)).toEqual(['Down\nhttps://example.com/m/1', 'Down example']);
   });
 
   test('beside a mainland provider, it takes the other numbers', async () => {
@@ -146,18 +146,29 @@ describe('Twilio', () => {
 
 describe('a notice title', () => {
   test.each([
-    ['见https://example.com/a?b=1请处理', '见 请处理'],
-    ['10.0.0.7:9100 down', 'down'],
-    ['node-10.0.0.7 down', 'node- down'],
-    ['fd00::7 at 12:30:45', 'at 12:30:45'],
+    ['见https://example.com/a?b=1请处理', '见 example 请处理'],
+    ['10.0.0.7:9100 down', 'IP尾号7 down'],
+    ['node-10.0.0.7 down', 'node- IP尾号7 down'],
+    ['fd00::7 at 12:30:45', 'IP尾号7 at 12:30:45'],
     ['www.example.com down', 'example down'],
     ['api.example.com/v1 500', 'api 500'],
     ['v1.2.3 load 9.5', 'v1.2.3 load 9.5'],
-    ['https://example.com', '-'],
+    ['https://shop.example.com 无法访问', 'shop 无法访问'],
+    ['http://[fd00::7]:80/ 或 http://10.0.0.5/', 'IP尾号7 或 IP尾号5'],
+    ['【】', '-'],
     ['回电 +86 138-0013-8000', '回电 尾号8000'],
     ['订单 2027138001380001', '订单 2027138001380001'],
     ['一二三四五六七八九十一二三四五六七八👨‍👩‍👧', '一二三四五六七八九十一二三四五六七八…'],
   ])('%s becomes %s', (title, cleaned) => expect(noticeTitle(title, 20)).toBe(cleaned));
+
+  test.each([
+    ['冷库 -18℃', '冷库 负18度'],
+    ['冷库-18.5°C', '冷库负18.5度'],
+    ['剩余 <5%，节点-1', '剩余 小于5 节点 1'],
+    ['余额≤-20, db-1 -> 2', '余额不超过负20 db 1 2'],
+    ['exit != 0, load>8', 'exit 不等于 0 load大于8'],
+    ['一二三四五六七八九十一二三四五六七八 1000', '一二三四五六七八九十一二三四五六七八'],
+  ])('%s keeps its meaning in words alone, as %s', (title, words) => expect(plainTitle(title, 20)).toBe(words));
 
   test('is always one that a provider accepts', async () => {
     const unit = fc.constantFrom(

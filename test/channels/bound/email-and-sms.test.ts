@@ -104,7 +104,7 @@ describe('an SMS', () => {
     await bindAddress(sms, world.sms, '138 0013 8000');
     expect(await sms.info()).toMatchObject({ boundTo: '+8613800138000' });
     expect(await sms.deliver({ title: '【告警】10.0.0.7 宕机' })).toMatchObject({ status: 'delivered' });
-    expect(world.sms.sent.at(-1)).toMatchObject({ template: 'SMS_NOTICE', params: { title: '告警 宕机' } });
+    expect(world.sms.sent.at(-1)).toMatchObject({ template: 'SMS_NOTICE', params: { title: '告警 IP尾号7 宕机' } });
   });
 
   test('is unavailable with a template for codes alone', async () => {

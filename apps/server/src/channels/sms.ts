@@ -12,9 +12,10 @@ function freeTextOf(letter: Letter, to: string) {
   const opening = preview(letter, LONGEST_SUMMARY);
   // A message without a title takes one from its first line.
   const summary = opening.startsWith(letter.title) ? opening : `${letter.title}\n${opening}`.trim();
-  // Links are removed from texts to the mainland, where a label would be left pointing at nothing.
-  const link = letter.isPage && !to.startsWith('+86') ? acknowledgeLineOf(letter) : letter.pageUrl();
-  return `${clip(summary, { max: LONGEST_SUMMARY, unit: 'utf16' })}\n${link}`;
+  const text = clip(summary, { max: LONGEST_SUMMARY, unit: 'utf16' });
+  // The mainland's carriers refuse links.
+  if (to.startsWith('+86')) return text;
+  return `${text}\n${letter.isPage ? acknowledgeLineOf(letter) : letter.pageUrl()}`;
 }
 
 export const sms = (sender: SmsSender | undefined): BoundChannel => ({

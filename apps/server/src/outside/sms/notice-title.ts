@@ -1,22 +1,36 @@
 import { isIPv6 } from 'node:net';
+import { hostOf } from '@multipush/contract/hosts';
 import { singleLine } from '@multipush/contract/text';
 import { clip } from '@multipush/render';
 
 // A link ends at the first character outside ASCII, since Chinese puts no space after it.
 const URLS = /[a-z]{0,10}:\/\/[!-~]*/gi;
-const IPV4 = /\d{1,3}(?:\.\d+){3,}(?::\d+)?/g;
+const IPV4 = /\d{1,3}(?:\.(\d+)){3,}(?::\d+)?/g;
 const DOMAINS = /(?<![\w-])(?:www\.)?([\w-]+)(?:\.[\w-]+){0,8}\.[a-z]{2}[\w.-]*(?::\d[\w.-]*)?(?:\/[!-~]*)?/gi;
 const MOBILE = /(?<!\d)(?:\+?86[ -]?)?1[3-9]\d[ -]?\d{4}[ -]?(\d{4})(?!\d)/g;
 const MAYBE_IPV6 = /[\w:]+/g;
 
-/** Mainland carriers refuse URLs, domains and IP addresses. A domain leaves its first label, which names the machine. */
+/** Signs without which a number says something else. The hyphen of `节点-1` is none. */
+const SIGNS = [
+  [/(?:<=|≤)(?= ?-?\d)/g, '不超过'],
+  [/(?:>=|≥)(?= ?-?\d)/g, '不低于'],
+  [/(?:!=|≠)(?= ?-?\d)/g, '不等于'],
+  [/<(?= ?-?\d)/g, '小于'],
+  [/(?<![-=])>(?= ?-?\d)/g, '大于'],
+  [/(?<=^|[ :=(于过])[-−](?=\d)|(?<![a-z\d])[-−](?=[\d.]+ ?[°度])/gi, '负'],
+  [/°C/g, '度'],
+] as const;
+
+/** Mainland carriers refuse URLs, domains and IP addresses. Of each stays the part that tells one machine from another. */
 export const withoutLinks = (text: string) =>
   singleLine(
     singleLine(text)
-      .replace(URLS, ' ')
-      .replace(IPV4, ' ')
+      .replace(URLS, (url) => ` ${hostOf(url).replace(/[[\]]/g, '')} `)
+      .replace(IPV4, ' IP尾号$1 ')
       .replace(DOMAINS, '$1 ')
-      .replace(MAYBE_IPV6, (word) => (isIPv6(word) ? ' ' : word)),
+      .replace(MAYBE_IPV6, (word) =>
+        isIPv6(word) ? word.replace(/.*:(\w*)/, (_, end) => end && `IP尾号${end}`) : word,
+      ),
   );
 
 /** 【】 would pass for a second sign name. Carriers block contact details, so a mobile number keeps only its end. */
@@ -26,10 +40,11 @@ const cleaned = (title: string) => withoutLinks(title.replace(/[【】]/g, ' '))
 export const noticeTitle = (title: string, max: number) => clip(cleaned(title), { max, unit: 'utf16' }) || '-';
 
 /** For the strictest templates: words alone, with no sign and no ellipsis. */
-export const plainTitle = (title: string, max: number) =>
-  cleaned(title)
-    .normalize('NFKC')
-    .match(/(?:\d\.(?=\d)|[a-z\d\u4e00-\u9fff])+/gi)
-    ?.join(' ')
-    .slice(0, max)
-    .trim() || '新消息';
+export function plainTitle(title: string, max: number) {
+  const spoken = SIGNS.reduce((text, [sign, word]) => text.replace(sign, word), cleaned(title).normalize('NFKC'));
+  const words = spoken.match(/(?:\d\.(?=\d)|[a-z\d\u4e00-\u9fff])+/gi)?.join(' ') ?? '';
+  // The start of a number is another number.
+  const cutsNumber = /^[\d.]{2}$/.test(words.slice(max - 1, max + 1));
+  const kept = words.slice(0, max);
+  return (cutsNumber ? kept.replace(/[\d.]+$/, '') : kept).trim() || '新消息';
+}
