@@ -1,4 +1,5 @@
 import { expect, test as bare } from 'vitest';
+import { MB } from '@multipush/contract/attachments';
 import {
   createHeartbeat,
   getCallOutput,
@@ -29,7 +30,9 @@ test('each way of reporting means what its sender meant', async ({ world }) => {
     ['?status=up&msg=OK&ping=&status=down', { kind: 'failure', durationMs: null }],
     ['?status=UP&ping=12.6', { kind: 'success', durationMs: 13 }],
     ['?status=0&rid=', { kind: 'success', runId: null }],
-    ['/1', { kind: 'failure', lastLine: expect.stringContaining('not kept') }, post('x'.repeat(1024 * 1024 + 1))],
+    ['/1', { kind: 'failure', lastLine: expect.stringContaining('not kept') }, post('x'.repeat(20 * MB + 1))],
+    ['/1', { lastLine: '磁盘已满' }, post(`${'copied\n'.repeat(MB)}磁盘已满`)],
+    ['/1', { lastLine: '磁盘已满' }, post(Buffer.from(`\ufeff${'copied\r\n'.repeat(MB)}磁盘已满`, 'utf16le'))],
   ] as any) {
     expect([await ping(suffix, init), (await calls())[0]], suffix).toMatchObject([200, expected]);
   }

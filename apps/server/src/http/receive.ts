@@ -23,6 +23,11 @@ const SMALL_BYTES = 16 * 1024;
 /** About what a body has in memory at any time if it is passed on as it comes. */
 const STREAMING_BYTES = 1024 * 1024;
 
+/** A longer one's upload could make its call late. */
+const LONGEST_LOG = 20 * 1024 * 1024;
+const END_BYTES = 64 * 1024;
+const MARK_BYTES = 4;
+
 /** Stops Fastify from reading bodies, which it would do before anyone has asked who is calling. */
 export function leaveBodiesUnread(app: FastifyInstance) {
   app.decorate('bodies', { budget: createBodyBudget(), awaitPace: createBodyPace() });
@@ -70,6 +75,28 @@ export async function receiveBody(request: FastifyRequest, userId?: string, open
   }
   hold.keep();
   request.body = bytes;
+}
+
+/** For a log, which may be longer than its route's limit since only its end is wanted. */
+export async function receiveEnd(request: FastifyRequest, userId: string) {
+  const { raw, headers, routeOptions } = request;
+  const length = declaredLength(request) ?? 0;
+  if (length <= routeOptions.bodyLimit || isCompressed(headers['content-encoding']))
+    return receiveBody(request, userId);
+  if (length > LONGEST_LOG) throw tooLarge(request, LONGEST_LOG);
+  const hold = holdFor(request, userId);
+  request.body = await collect(endOf(chunksOf(raw, hold), length), routeOptions.bodyLimit, hold);
+}
+
+/** The first bytes stay too, as they may name the encoding. The cut is even, for UTF-16. */
+async function* endOf(chunks: Chunks, length: number) {
+  const from = length - END_BYTES - (length % 2);
+  let at = 0;
+  for await (const chunk of chunks) {
+    if (at < MARK_BYTES) yield chunk.subarray(0, MARK_BYTES - at);
+    yield chunk.subarray(Math.max(0, from - at));
+    at += chunk.length;
+  }
 }
 
 /**
@@ -134,10 +161,10 @@ async function collect(chunks: Chunks, most: number, hold: BodyHold) {
   return bytes.subarray(0, length);
 }
 
-function tooLarge({ routeOptions: { url, bodyLimit } }: FastifyRequest) {
+function tooLarge({ routeOptions: { url, bodyLimit } }: FastifyRequest, limit = bodyLimit) {
   // Nothing else in a send can be that large.
   if (url === sendMessage.path) return new ApiError('content_too_long');
-  return new ApiError('request_too_large', { message: `a request may be at most ${bodyLimit} bytes` });
+  return new ApiError('request_too_large', { message: `a request may be at most ${limit} bytes` });
 }
 
 /** Any other value is passed over, as many Java programs put their charset in this header. */

@@ -1,8 +1,8 @@
-// Each heartbeat has one alert, whose member is the way in which it is down.
+// Each heartbeat has one alert, whose member is the way in which it is down and when that was told.
 import { acknowledge, type Alert } from '../../alerts/alert.ts';
 import { findAlertsByKey, updateAlerts } from '../../alerts/store.ts';
 import type { Db } from '../../db/database.ts';
-import { currentTime, type Clock } from '../../outside/clock.ts';
+import { currentTime, HOUR, type Clock } from '../../outside/clock.ts';
 import { startBatch, type BatchNeeds } from '../../send/batch.ts';
 import type { Draft } from '../../send/draft.ts';
 import { lockSenders } from '../../send/senders.ts';
@@ -10,6 +10,9 @@ import { lastFailureOf } from './calls.ts';
 import type { News } from './states.ts';
 import type { HeartbeatRow } from './tables.ts';
 import { wordNews } from './wording.ts';
+
+/** Short of a day, so that each failure of a nightly job is told. */
+const TOLD_FOR = 22 * HOUR;
 
 const keyOf = ({ id }: HeartbeatRow) => `heartbeat:${id}`;
 const alertNameOf = (heartbeat: HeartbeatRow) => ({ sourceId: heartbeat.id, key: keyOf(heartbeat) });
@@ -28,17 +31,22 @@ export async function acknowledgeAlertOf(clock: Clock, tx: Db, heartbeat: Heartb
   await updateAlerts(tx, currentTime(clock), [{ ...alert, members: [] }]);
 }
 
-function isWorthSending({ kind }: News, open?: Alert) {
+/** Having only been opened, or not even that, an alert stands for its heartbeat's trouble for about a day. */
+export const isStillTold = (open: Alert | undefined, now: number) =>
+  open !== undefined && (open.isTaken || now - open.occurredAt < TOLD_FOR);
+
+function isWorthSending({ kind }: News, open: Alert | undefined, now: number) {
   if (kind === 'up') return true;
-  return kind === 'deleted' ? open !== undefined : !open?.members?.includes(kind);
+  if (kind === 'deleted') return open !== undefined;
+  return !isStillTold(open, now) || !open?.members?.some((member) => member.startsWith(kind));
 }
 
-function routingOf(heartbeat: HeartbeatRow, { kind }: News): Partial<Draft> {
+function routingOf(heartbeat: HeartbeatRow, { kind }: News, now: number): Partial<Draft> {
   const { channels, fallback, priority, escalate, mustAcknowledge } = heartbeat;
   const routing = { key: keyOf(heartbeat), channels, fallback };
   return kind === 'up' || kind === 'deleted'
     ? { ...routing, members: [], resolved: true, priority: priority === 'low' ? 'low' : 'normal' }
-    : { ...routing, members: [kind], priority, escalate: escalate ?? undefined, mustAcknowledge };
+    : { ...routing, members: [`${kind} ${now}`], priority, escalate: escalate ?? undefined, mustAcknowledge };
 }
 
 /** Sends what the owners, who must be locked, do not know yet, and sets each `isAlerted`. Tells whether it sent any. */
@@ -50,14 +58,15 @@ export async function sendNews(needs: BatchNeeds, tx: Db, told: { heartbeat: Hea
   const batch = startBatch(needs, tx);
   await batch.loadAlerts(heartbeats.map(alertNameOf));
 
+  const now = needs.clock.now();
   let hasSent = false;
   for (const { heartbeat, news } of told) {
     const { id, userId, name } = heartbeat;
     const sender = senders.get(userId);
     if (!sender?.account.isActive) continue;
-    const routing = routingOf(heartbeat, news);
+    const routing = routingOf(heartbeat, news, now);
     heartbeat.isAlerted = !routing.resolved;
-    if (!isWorthSending(news, open.get(id))) continue;
+    if (!isWorthSending(news, open.get(id), now)) continue;
 
     const failure = news.kind === 'failed' && (await lastFailureOf(tx, id));
     const draft = { ...routing, ...wordNews(heartbeat, { ...news, ...failure }, sender.account) };

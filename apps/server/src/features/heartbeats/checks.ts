@@ -3,7 +3,7 @@ import { currentDate, SECOND } from '../../outside/clock.ts';
 import type { Parts } from '../../parts.ts';
 import type { BatchNeeds } from '../../send/batch.ts';
 import { lockSenders } from '../../send/senders.ts';
-import { openAlertsOf } from './alerts.ts';
+import { isStillTold, openAlertsOf } from './alerts.ts';
 import { check, earliestCallTime } from './states.ts';
 import { saveStates } from './store.ts';
 import { outagesSince, type Uptime } from './uptime.ts';
@@ -30,7 +30,7 @@ export function createChecks(needs: BatchNeeds & Pick<Parts, 'preparedDb' | 'bac
     const open = await openAlertsOf(tx, heartbeats);
     const changes = heartbeats.map((heartbeat) => ({
       heartbeat,
-      news: check(heartbeat, outages, open.has(heartbeat.id), now),
+      news: check(heartbeat, outages, isStillTold(open.get(heartbeat.id), now), now),
     }));
     await saveStates(needs, tx, changes);
     return changes.length;

@@ -4,7 +4,7 @@ import { EXIT_STATUS, PingQuery } from '@multipush/contract/pings';
 import { printable } from '@multipush/contract/text';
 import { ApiError, parseInput } from '../../http/api-error.ts';
 import { readQuery, readText } from '../../http/body.ts';
-import { receiveBody } from '../../http/receive.ts';
+import { receiveEnd } from '../../http/receive.ts';
 import { splitForm, type FormNames } from '../../http/split-form.ts';
 import type { Call } from './tables.ts';
 
@@ -20,7 +20,7 @@ export function readPingQuery(request: FastifyRequest) {
 /** A log that is too long or cannot be read must not cost the alert. */
 async function readLog(request: FastifyRequest, userId: string) {
   try {
-    await receiveBody(request, userId);
+    await receiveEnd(request, userId);
     return readText(request, { isLossy: true });
   } catch (error) {
     if (error instanceof ApiError) return `[The output was not kept: ${error.message}]`;

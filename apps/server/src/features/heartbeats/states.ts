@@ -93,12 +93,7 @@ function outageToWaitOut({ schedule }: HeartbeatRow, start: number, outages: Out
 }
 
 /** For one whose check is due. `allOutages` are in order. */
-export function check(
-  heartbeat: HeartbeatRow,
-  allOutages: Outage[],
-  hasOpenAlert: boolean,
-  now: number,
-): News | undefined {
+export function check(heartbeat: HeartbeatRow, allOutages: Outage[], isTold: boolean, now: number): News | undefined {
   const start = graceStartOf(heartbeat);
   const startedAt = watchedRunOf(heartbeat)?.startedAt;
   const heardAt = startedAt ?? heartbeat.lastPingAt?.getTime() ?? 0;
@@ -113,10 +108,10 @@ export function check(
   }
 
   const outage = outageToWaitOut(heartbeat, start, outages, now);
-  // One that stays down is checked now and then, in case a person has resolved its alert too soon.
+  // One that stays down is checked now and then, in case its alert is resolved too soon, or forgotten.
   stopWaiting(heartbeat, start, outage?.endedAt ?? now + HOUR);
   planCheck(heartbeat, now);
-  if (outage || (isDown(heartbeat.state) && hasOpenAlert)) return undefined;
+  if (outage || (isDown(heartbeat.state) && isTold)) return undefined;
 
   heartbeat.state = startedAt ? 'stuck' : 'silent';
   return { kind: heartbeat.state, startedAt, awayMs: timeAway(outages) };
