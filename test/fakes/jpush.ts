@@ -21,7 +21,7 @@ const Body = z.strictObject({
     }),
   }),
   options: z.strictObject({
-    time_to_live: z.int().max(864_000),
+    time_to_live: z.int().max(259_200),
     classification: z.literal([0, 1]),
     third_party_channel: z.record(z.string(), z.looseObject({})).optional(),
   }),
