@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { retryDelivery } from '@multipush/contract/deliveries';
 import { bindAddress, bindingOf, newUserOf } from '../channels/bound/binding.ts';
+import { withInstance } from '../channels/instances.ts';
 import { startFcm } from '../fakes/fcm.ts';
 import { worldWith } from '../world/fixture.ts';
 import { beQuiet, PAGER, setUp, titlesAt, wait } from './scene.ts';
@@ -86,4 +87,29 @@ test('someone whose only phone has lost its push is told so by mail, once', asyn
     await wait(world);
   }
   expect(world.smtp.sent.slice(1)).toMatchObject([{ text: expect.stringContaining('no reachable device') }]);
+});
+
+test('with no mail on the server, their robot is told, and their webhooks are not', async () => {
+  const world = await worldWith({ fakes: { fcm: startFcm } });
+  const device = { name: 'Pixel 9', platform: 'android', push: { provider: 'fcm', token: 'uninstalled' } };
+  const { user, robot, ops } = await setUp(world, () => world.signIn({ device }));
+  await user.send({ title: 'Site down' });
+  await wait(world);
+  expect([robot.sent, ops.calls]).toMatchObject([[{ text: expect.stringContaining('no reachable device') }], []]);
+});
+
+test('a list that is too long for its channel keeps the urgent messages', async () => {
+  const world = await worldWith({});
+  const { user, fake } = await withInstance(world, 'bark');
+  fake.misbehave('reset');
+  await user.send({ title: 'Site down', priority: 'urgent', channels: ['bark'] });
+  for (let n = 0; n < 40; n++) await user.send({ title: `Job ${n} is done`, channels: ['bark'] });
+  await wait(world, ...Array(12).fill(60));
+  fake.misbehave(undefined);
+  await wait(world, 60, 60);
+  expect(fake.calls.at(-1).json()).toMatchObject({
+    title: '41 messages could not be delivered here',
+    body: expect.stringContaining('Site down'),
+    level: 'critical',
+  });
 });

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { AlertState, Priority } from '@multipush/contract/message';
-import type { Silence } from '@multipush/contract/reasons';
+import type { Reason, Silence } from '@multipush/contract/reasons';
 import { hasMuted, isInForce, isInQuietHours, wallClockIn, type Reader } from '@multipush/contract/silence';
 import { isReadByPeople } from '../channels/channel.ts';
 import type { Account } from '../delivery/accounts.ts';
@@ -46,6 +46,10 @@ export function holdIfMuted(owner: Account, alert: Alert, now: number) {
   if (mute) alert.heldUntil = mute.until ? Date.parse(mute.until) : now + DAY;
   return Boolean(mute);
 }
+
+/** Whether a delivery with this note may yet be made, by its alert's reminder. */
+export const isPutOff = ({ isTracked }: Alert, note: Reason | null) =>
+  note?.code === 'repeat' || (isTracked && note?.code === 'over_rate');
 
 /** The one policy on what rings. There is no `reader` where there is no device to keep quiet. */
 export function reasonForSilence(ring: Ring, reader: Reader | undefined, now: number): Silence | undefined {

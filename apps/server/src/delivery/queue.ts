@@ -254,15 +254,15 @@ const missedAt = (target: string) => `${TARGET} = ${target} and waits_for = 'sum
 const joinSummary = statement(`update deliveries set due_at = null where ${missedAt('$1')} and due_at is not null`);
 
 const selectMissed = jsonStatement<Listed & { total: number }>(`
-  select *, count(*) over () as total from (
-    select distinct on (message_id) d.id, loudness, title
+  select id, loudness, title, count(*) over () as total from (
+    select distinct on (message_id) d.id, message_id, loudness, title
     from (
       select * from deliveries where ${missedAt('$1')} and due_at is null union all select * from deliveries where id = $2
     ) as d join messages m on m.id = message_id
     where deleted_at is null order by message_id desc
-  ) as missed limit $3`);
+  ) as missed order by loudness desc, message_id desc limit $3`);
 
-/** The latest of the messages that this delivery's target has missed. From now on they wait for its summary. */
+/** The loudest and latest messages that this delivery's target has missed. From now on they wait for its summary. */
 export async function gatherMissed(db: Connection, delivery: Delivery, limit: number) {
   await joinSummary(db, targetOf(delivery));
   return selectMissed(db, targetOf(delivery), delivery.id, limit);

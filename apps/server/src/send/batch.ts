@@ -154,21 +154,22 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       if (draft.answerTo && !hasTarget(channels, account, draft.answerTo))
         return invalidField('answerTo', 'must be the code of one of your webhook instances');
 
-      const origin = { token, source: token.name, sourceId: token.id, isPastRate: false };
+      const origin = { token, source: token.name, sourceId: token.id };
       const routed = sendAt ? draft : withRules(sender, draft, origin);
       const limit = settings.SEND_RATE_PER_MINUTE;
       const isUrgent = priorityOf(routed, token) === 'urgent';
       const endsAlert =
         draft.resolved === true && (knownAlerts.get(token.id + draft.key)?.state ?? 'resolved') !== 'resolved';
-      const excess = countAgainstRate(rateOf(sender, token), limit, now, { keepPastRate, isUrgent, endsAlert });
+      // A reminder that would never ring is better refused.
+      const counted = { keepPastRate: keepPastRate && !sendAt, isUrgent, endsAlert };
+      const excess = countAgainstRate(rateOf(sender, token), limit, now, counted);
       senders.add(sender);
       if (excess?.isFirst)
         add(sender, rateNotice(sender.account.language, token.name, limit, { ...excess, isUrgent }), NOTICE);
       if (excess && !excess.isKept) return rateRefusal(limit, excess.waitMs);
-      const isPastRate = excess !== undefined;
       if (draft.key) openSchedule().replace(token.id, draft.key);
-      if (sendAt) return openSchedule().add({ userId, token, draft, sendAt, isPastRate });
-      return add(sender, routed, isPastRate ? { ...origin, isPastRate } : origin);
+      if (sendAt) return openSchedule().add({ userId, token, draft, sendAt });
+      return add(sender, routed, excess ? { ...origin, isPastRate: true } : origin);
     },
 
     /** Sends every statement before it returns, so that a commit can follow at once. */

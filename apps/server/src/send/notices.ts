@@ -3,6 +3,7 @@ import type { Reason } from '@multipush/contract/reasons';
 import { reasonNotice } from '@multipush/contract/reasons/word';
 import type { Language } from '@multipush/contract/text';
 import { clip } from '@multipush/render';
+import { isReadByPeople } from '../channels/channel.ts';
 import type { Account } from '../delivery/accounts.ts';
 import type { Draft } from './draft.ts';
 
@@ -11,9 +12,11 @@ type Excess = Record<'isKept' | 'isUrgent', boolean>;
 
 export const NOTICE = { source: 'Multipush', isNotice: true };
 
-/** For someone whose devices cannot ring: the channels that they have bound, short of a phone call. */
-export const boundChannelsOf = ({ targets }: Account) =>
-  targets.filter(({ type, address, problem }) => address && !problem && type !== 'voice').map(({ type }) => type);
+/** For someone whose devices cannot ring: the channels on which they read, short of a phone call. */
+export const otherChannelsOf = ({ targets }: Account) =>
+  targets
+    .filter(({ type, isDefault, problem }) => isDefault && !problem && isReadByPeople(type) && type !== 'voice')
+    .map(({ type }) => type);
 
 /** One about an urgent message passes quiet hours, as that would have. */
 const notice = (language: Language, isUrgent: boolean, words: Record<Language, Words>): Draft => ({
@@ -26,11 +29,11 @@ export const rateNotice = (language: Language, tokenName: string, limit: number,
   notice(language, isUrgent, {
     en: {
       title: `Token “${tokenName}” is sending too fast`,
-      content: `It has passed ${limit} sends a minute. Those beyond that are ${isKept ? 'kept in the inbox but not delivered' : 'refused'}. You will not be told again until it has kept to the limit for an hour.`,
+      content: `It has passed ${limit} sends a minute. Those beyond that are ${isKept ? 'kept in the inbox, and only alerts among them are delivered, a minute late' : 'refused'}. You will not be told again until it has kept to the limit for an hour.`,
     },
     zh: {
       title: `令牌“${tokenName}”发送过快`,
-      content: `已超过每分钟 ${limit} 条的限制，超出的消息${isKept ? '只保存到收件箱，不会投递' : '会被拒绝'}。在它连续一小时不再超限之前，不会再次提醒。`,
+      content: `已超过每分钟 ${limit} 条的限制，超出的消息${isKept ? '会保存到收件箱，其中只有告警会在一分钟后投递' : '会被拒绝'}。在它连续一小时不再超限之前，不会再次提醒。`,
     },
   });
 

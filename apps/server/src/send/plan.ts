@@ -3,13 +3,13 @@ import { asksQuestion } from '@multipush/contract/actions';
 import { stepsOf, type Step } from '@multipush/contract/message';
 import { addOccurrence, needsHandling, resolve, type Actor, type Alert } from '../alerts/alert.ts';
 import { passOnIfUnheard } from '../alerts/on-call.ts';
-import { holdIfMuted, REPEAT_SILENCE } from '../alerts/silence.ts';
+import { holdIfMuted, isPutOff, REPEAT_SILENCE } from '../alerts/silence.ts';
 import type { Channels } from '../channels/registry.ts';
 import { newId } from '../db/ids.ts';
 import type { Account, Token } from '../delivery/accounts.ts';
 import { targetOf, type NewDelivery } from '../delivery/delivery.ts';
 import type { Team } from '../delivery/teams.ts';
-import { SECOND } from '../outside/clock.ts';
+import { MINUTE, SECOND } from '../outside/clock.ts';
 import type { Draft } from './draft.ts';
 import { namesOfPaged, reachesNobody, routeAll, type Routing } from './route.ts';
 
@@ -39,13 +39,15 @@ interface Circumstances {
 
 export type Plan = ReturnType<typeof planMessage>;
 
+const INBOX_ONLY = { names: ['app'], fallback: undefined, steps: [] };
+
 const unlessEmpty = (names?: string[]) => (names?.length ? names : undefined);
 
 export const priorityOf = (draft: Draft, token?: Token) => draft.priority ?? token?.defaultPriority ?? 'normal';
 
-/** What the send asks for, or else its token's defaults. Past the rate, it goes no further than the inbox. */
-function wishesOf(draft: Draft, { token, isPastRate }: Origin) {
-  if (isPastRate || draft.rule?.inboxOnly) return { names: ['app'], steps: [] };
+/** What the send asks for, or else its token's defaults. */
+function wishesOf(draft: Draft, { token }: Origin) {
+  if (draft.rule?.inboxOnly) return INBOX_ONLY;
   if (draft.followsAlert) return { names: [], steps: [] };
   return {
     names: unlessEmpty(draft.channels ?? token?.defaultChannels) ?? ['app'],
@@ -73,13 +75,13 @@ function clearMembers(channels: Channels, routing: Routing, alert: Alert, delive
 
 const bodyHashOf = ({ content, url, params }: Draft) => hash('sha1', content + JSON.stringify([url, params]), 'base64');
 
-/** A change that was silenced as a repeat rings when that silence ends, unless a later occurrence has by then. */
-function planReminder(alert: Alert, deliveries: NewDelivery[]) {
-  const silenced = deliveries.filter(({ note }) => note?.code === 'repeat');
+/** A change that was silenced as a repeat or by the rate rings when that ends, unless a later occurrence has by then. */
+function planReminder(alert: Alert, deliveries: NewDelivery[], now: number, isPastRate = false) {
+  const silenced = deliveries.filter(({ note }) => isPutOff(alert, note));
   const isOwed = silenced.length > 0 && (alert.remindAt !== null || alert.changedCount === alert.count);
-  alert.remindAt = isOwed
-    ? Math.min(...silenced.map((each) => alert.paged[targetOf(each)] ?? 0)) + REPEAT_SILENCE
-    : null;
+  const repeatEnd = Math.min(...silenced.map((each) => alert.paged[targetOf(each)] ?? 0)) + REPEAT_SILENCE;
+  const rateEnd = isPastRate ? (alert.remindAt ?? now + MINUTE) : 0;
+  alert.remindAt = isOwed ? Math.max(repeatEnd, rateEnd) : null;
 }
 
 /** The alert that a message opens, joins or resolves. A plain one has none. */
@@ -108,10 +110,12 @@ export function planMessage(given: Draft, origin: Origin, circumstances: Circums
   const { title, content, contentType, url, key, instanceCode, resolved, rule } = draft;
   const [messageId, userId] = [scheduledId ?? newId(), account.id];
   const priority = priorityOf(draft, token);
-  const { names, fallback, steps } = wishesOf(draft, origin);
+  const wishes = wishesOf(draft, origin);
   const ended = resolved && last?.state !== 'resolved' ? last : undefined;
   const paged = ended ? namesOfPaged(ended, account) : [];
-  const alert = planAlert(draft, origin, circumstances, messageId, steps);
+  const alert = planAlert(draft, origin, circumstances, messageId, wishes.steps);
+  // Past the rate, only an alert is ever to go further than the inbox.
+  const { names, fallback } = isPastRate && !alert?.isTracked ? INBOX_ONLY : wishes;
 
   const routing: Routing = {
     account,
@@ -139,8 +143,8 @@ export function planMessage(given: Draft, origin: Origin, circumstances: Circums
   const isUnseen = !isNotice && (!token || scheduledId || rule || !draft.channels || alert?.isTracked);
   for (const delivery of deliveries) if (isUnseen && delivery.status === 'failed') delivery.needsFollowUp = true;
 
-  if (alert) planReminder(alert, deliveries);
-  if (alert && account.team && !holdIfMuted(account, alert, now) && alert.newsCount === alert.count && !isPastRate)
+  if (alert) planReminder(alert, deliveries, now, isPastRate);
+  if (alert && account.team && !holdIfMuted(account, alert, now) && alert.newsCount === alert.count)
     passOnIfUnheard(alert, deliveries, now);
 
   const message = {

@@ -95,7 +95,8 @@ function routeTo(routing: Routing, channel: Channel, code?: string | null): NewD
     isEscalation,
     isAllClear,
     isRepeat,
-    isPastRate: routing.isPastRate,
+    // Having no device must still show, since that starts an alert's fallback.
+    isPastRate: routing.isPastRate && (canRing || channel.setup !== 'devices' || !alert?.isTracked),
     isInboxOnly: routing.isInboxOnly,
     alertState,
     isInMaintenance: isInMaintenance(account, sourceId, now),

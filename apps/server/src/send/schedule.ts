@@ -37,9 +37,9 @@ const deleteReplaced = statement(`
 
 const insert = statement(`
   insert into scheduled_sends (
-    id, user_id, token_id, send_at, is_past_rate, key, title, file_ids, targets, sealed_actions, draft, created_at)
+    id, user_id, token_id, send_at, key, title, file_ids, targets, sealed_actions, draft, created_at)
   select *, $2 from rows($1) as send (
-    id uuid, "userId" uuid, "tokenId" uuid, "sendAt" timestamptz, "isPastRate" boolean, key text, title text,
+    id uuid, "userId" uuid, "tokenId" uuid, "sendAt" timestamptz, key text, title text,
     "fileIds" uuid[], targets json, "sealedActions" text, draft json)`);
 
 interface Scheduled {
@@ -47,7 +47,6 @@ interface Scheduled {
   token: Token;
   draft: Draft;
   sendAt: Date;
-  isPastRate: boolean;
 }
 
 export type Schedule = ReturnType<typeof startSchedule>;

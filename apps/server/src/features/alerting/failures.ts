@@ -8,7 +8,7 @@ import type { Account } from '../../delivery/accounts.ts';
 import { addDeliveries, supersedeOvertaken, takeFailures, type Failure } from '../../delivery/queue.ts';
 import { currentTime, DAY, HOUR } from '../../outside/clock.ts';
 import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
-import { boundChannelsOf, failureNotice, NOTICE } from '../../send/notices.ts';
+import { failureNotice, NOTICE, otherChannelsOf } from '../../send/notices.ts';
 import { routeAll } from '../../send/route.ts';
 import { escalateTo } from './steps.ts';
 
@@ -100,7 +100,7 @@ async function followUp(needs: BatchNeeds, tx: Db, account: Account, failure: Fa
   const owner = recipient ?? account;
   const target = needs.channels.get(channel).name[owner.language] + (instanceCode ? ` (${instanceCode})` : '');
   const notice = failureNotice(owner.language, target, error, message.priority === 'urgent');
-  const channels = ['app', ...(channel === 'app' ? boundChannelsOf(owner) : [])];
+  const channels = ['app', ...(channel === 'app' ? otherChannelsOf(owner) : [])];
   await sendFromServer(needs, tx, owner.id, { ...notice, channels }, NOTICE);
 }
 

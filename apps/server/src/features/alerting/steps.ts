@@ -2,7 +2,7 @@ import type { Step } from '@multipush/contract/message';
 import { expire, reopen, restartLadder, type Alert } from '../../alerts/alert.ts';
 import { stepsDueBy } from '../../alerts/ladder.ts';
 import { passOnIfUnheard } from '../../alerts/on-call.ts';
-import { holdIfMuted } from '../../alerts/silence.ts';
+import { holdIfMuted, isPutOff } from '../../alerts/silence.ts';
 import { findDueAlerts, updateAlerts } from '../../alerts/store.ts';
 import { anyOf, type Db } from '../../db/database.ts';
 import type { Account } from '../../delivery/accounts.ts';
@@ -81,7 +81,7 @@ async function takeDuePages(needs: Needs, tx: Db, account: Account, alert: Alert
   return pages;
 }
 
-/** Delivers after all what was silenced as a repeat, though not to a person who has read it since. */
+/** Delivers after all what was put off, though not to a person who has read it since. */
 async function remind(needs: Needs, tx: Db, account: Account, alert: Alert) {
   alert.remindAt = null;
   const silenced = await tx
@@ -98,7 +98,7 @@ async function remind(needs: Needs, tx: Db, account: Account, alert: Alert) {
   const owed = silenced.flatMap(({ id, note, readAt, cause, ...place }) => {
     const channel = needs.channels.get(place.channel);
     const wasPagedSince = (alert.paged[targetOf(place)] ?? 0) > alert.occurredAt;
-    if (note?.code !== 'repeat' || wasPagedSince || (readAt && channel.setup !== 'instances')) return [];
+    if (!isPutOff(alert, note) || wasPagedSince || (readAt && channel.setup !== 'instances')) return [];
     alert.paged[targetOf(place)] = 0;
     const again = routeAgain(needs.channels, routingOf(needs, account, alert, cause), place);
     return again ? { ...again, id } : [];

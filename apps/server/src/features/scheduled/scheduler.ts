@@ -27,9 +27,9 @@ async function releaseSends(needs: BatchNeeds, tx: Db, { id: userId, tokens }: A
     .limit(SENDS_AT_ONCE)
     .execute();
   for (const row of due) {
-    const { id: scheduledId, tokenId: sourceId, isPastRate } = row;
+    const { id: scheduledId, tokenId: sourceId } = row;
     const token = tokens.find(({ id }) => id === sourceId);
-    const origin = token && { token, source: token.name, sourceId, isPastRate, scheduledId };
+    const origin = token && { token, source: token.name, sourceId, scheduledId };
     if (origin) await sendFromServer(needs, tx, userId, draftOf(needs.vault, row), origin);
   }
   const ids = due.map(({ id }) => id);

@@ -10,7 +10,6 @@ declare module '../../db/tables.ts' {
       tokenId: string;
       sendAt: Date;
       createdAt: Date;
-      isPastRate: boolean;
       key: string | null;
       title: string;
       targets: GeneratedAlways<Pick<Draft, 'channels' | 'fallback' | 'escalate' | 'answerTo'>>;

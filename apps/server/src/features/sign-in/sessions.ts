@@ -96,7 +96,7 @@ export function createSessions(core: Pick<Core, 'db' | 'clock' | 'vault' | 'sett
       return { user: await describeUser(db, userId) };
     },
 
-    /** Once a day, so that a console in use is never signed out, which would also stop its notifications. */
+    /** Once a day, so that a console in use is never signed out. */
     async renewCookie(reply: FastifyReply, userId: string) {
       const { deviceId, generation, exp = 0 } = await sessionTokens.read('cookie', readCookie(reply.request.headers));
       if (exp * SECOND - clock.now() > LIFETIMES.cookie - DAY) return;

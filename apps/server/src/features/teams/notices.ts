@@ -6,7 +6,8 @@ import type { Alert } from '../../alerts/alert.ts';
 import type { Db } from '../../db/database.ts';
 import type { Account } from '../../delivery/accounts.ts';
 import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
-import { boundChannelsOf, NOTICE } from '../../send/notices.ts';
+import { NOTICE, otherChannelsOf } from '../../send/notices.ts';
+import { isPersonal } from '../../send/route.ts';
 import type { TeamAccount } from './lock.ts';
 
 interface Notice {
@@ -17,8 +18,11 @@ interface Notice {
 
 const LISTED_ALERTS = 20;
 
-const channelsFor = (person: Account) =>
-  person.devices.some(({ enabled }) => enabled) ? ['app'] : boundChannelsOf(person);
+/** In a team's message, an instance's name would mean the team's own. */
+const channelsFor = ({ channels }: BatchNeeds, person: Account) =>
+  person.devices.some(({ enabled }) => enabled)
+    ? ['app']
+    : otherChannelsOf(person).filter((name) => isPersonal(channels, name));
 
 /** Sends each of these members a message of the team's that no other member sees, worded for them. */
 export async function tellMembers(
@@ -31,7 +35,7 @@ export async function tellMembers(
   for (const person of people.filter((each) => userIds.includes(each.id))) {
     const notice = word(person);
     const title = clip(notice.title, { max: limits.title, unit: 'characters' });
-    const draft = { ...notice, title, contentType: 'text', channels: channelsFor(person) } as const;
+    const draft = { ...notice, title, contentType: 'text', channels: channelsFor(needs, person) } as const;
     await sendFromServer(needs, tx, id, draft, { ...NOTICE, onlyTo: person.id });
   }
 }
