@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import type { EmailSender } from '@multipush/server/outside/email/email-sender';
+import { buffer } from 'node:stream/consumers';
+import type { Email, EmailSender } from '@multipush/server/outside/email/email-sender';
 import { delivered } from '@multipush/server/outside/outcome';
 import type { SmsSender } from '@multipush/server/outside/sms/sms-sender';
 import { startClawBot } from '../test/fakes/clawbot.ts';
@@ -15,13 +16,20 @@ export interface Received {
   html?: string;
 }
 
+/** A browser knows no `cid:` address. */
+async function withEnclosedPictures(html: string | undefined, attachments: Email['attachments'] = []) {
+  for (const { cid, contentType, content } of attachments)
+    html = html?.replaceAll(`cid:${cid}`, `data:${contentType};base64,${(await buffer(content)).toString('base64')}`);
+  return html;
+}
+
 /** Keeps what it is given, and passes on each code. */
 function localSender(onCode: (code: Received) => void) {
   const sent: Received[] = [];
   const sender: EmailSender & SmsSender = {
     kinds: ['code', 'notice'],
-    async send(message: Received & { kind: string }) {
-      sent.push(message);
+    async send(message: Received & Pick<Email, 'attachments'> & { kind: string }) {
+      sent.push({ ...message, html: await withEnclosedPictures(message.html, message.attachments) });
       if (message.kind === 'code') onCode(message);
       return delivered;
     },
