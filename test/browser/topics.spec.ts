@@ -273,5 +273,10 @@ test.describe(() => {
     await expect.poll(copied).toMatch(/^[\w-]{19}$/);
     await expect(stranger.join(topic)).rejects.toThrow('invite_not_found');
     expect(await stranger.join({ inviteCode: await copied() })).toMatchObject({ id: topic.id });
+
+    await button(page, 'Remove all members').click();
+    await dialogButton(page, 'Remove').click();
+    await expect(button(page, 'Remove all members')).toBeHidden();
+    await expect(reader.view(topic)).rejects.toThrow('topic_not_found');
   });
 });

@@ -175,6 +175,15 @@ export const replaceInviteCode = route({
   reply: Topic,
 });
 
+export const removeSubscribers = route({
+  ...oneTopic,
+  method: 'DELETE',
+  path: '/api/topics/:id/subscribers',
+  summary: "Remove a private topic's members, and replace its invite code",
+  description: 'They keep the posts that they have received, and can join again with the new code.',
+  reply: Topic,
+});
+
 const topicToken = { ...oneTopic, path: '/api/topics/:id/token' } as const;
 
 export const getTopicToken = route({

@@ -178,6 +178,16 @@ test.describe('east of Greenwich', () => {
   });
 });
 
+test('an owner removes the members of a private topic', async ({ page, world, openConsole }) => {
+  const { topic, owner, reader } = await setScene(world, 'private');
+  await openConsole(`/topics/${topic.id}`, { as: owner });
+  await button(page, 'Remove all members').click();
+  await dialogButton(page, 'Remove').click();
+  await expect(button(page, 'Remove all members')).toBeHidden();
+  await expect(section(page, 'Invite code')).not.toContainText(topic.inviteCode);
+  await expect(reader.view(topic)).rejects.toThrow('topic_not_found');
+});
+
 test('a private topic is joined by its latest invite code, posted to by its token, read and left', async ({
   page,
   world,

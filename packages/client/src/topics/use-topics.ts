@@ -6,6 +6,7 @@ import {
   isListed,
   listOwnTopics,
   listSubscribedTopics,
+  removeSubscribers,
   replaceInviteCode,
   subscribe,
   type Topic,
@@ -96,6 +97,19 @@ export function useReplaceInviteCode(id: string) {
     act: () => mutateAsync({ params: { id } }),
   });
   return { replace, isPending };
+}
+
+export function useRemoveMembers({ id, subscriberCount, isSubscribed }: Topic) {
+  const t = useOwnerWords();
+  const { mutateAsync, isPending } = useRouteMutation(removeSubscribers, { refreshes: ['topics'] });
+  const remove = useDestructive({
+    title: t('removeMembersTitle'),
+    message: t('removeMembersHint'),
+    confirmLabel: t('remove'),
+    doneText: t('membersRemoved'),
+    act: () => mutateAsync({ params: { id } }),
+  });
+  return { remove, isPending, hasMembers: subscriberCount > Number(isSubscribed) };
 }
 
 export function useDeleteTopic({ id, name }: Topic, onDeleted: () => unknown) {

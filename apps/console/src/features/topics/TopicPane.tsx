@@ -55,7 +55,7 @@ function OpenTopic({ id }: { id: string }) {
             ) : (
               topic.status !== 'suspended' && <RecentPosts topic={topic} />
             )}
-            {topic.inviteCode && <InviteCode topicId={id} code={topic.inviteCode} />}
+            {topic.inviteCode && <InviteCode topic={topic} code={topic.inviteCode} />}
             {topic.isOwner && <TopicToken topicId={id} />}
           </>
         )}

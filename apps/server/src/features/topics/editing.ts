@@ -70,3 +70,22 @@ export const replaceInvite = ({ db, vault }: Needs, ownerId: string, id: string)
   withOwnTopic(db, ownerId, id, (tx) =>
     tx.updateTable('topics').set(newInvite(vault)).where('id', '=', id).where('visibility', '=', 'private').execute(),
   );
+
+/** The code is replaced in the same commit, so that nobody comes back by the old one. */
+export const removeMembers = ({ db, vault }: Needs, ownerId: string, id: string) =>
+  withOwnTopic(db, ownerId, id, async (tx, { visibility }) => {
+    if (visibility !== 'private')
+      throw new ApiError('invalid_request', { message: 'only a private topic has members' });
+    await tx.updateTable('topics').set(newInvite(vault)).where('id', '=', id).execute();
+    const removed = await tx
+      .deleteFrom('subscriptions')
+      .where('topicId', '=', id)
+      .where('userId', '<>', ownerId)
+      .returning('userId')
+      .execute();
+    await announceChange(
+      tx,
+      removed.map(({ userId }) => userId),
+      'topics',
+    );
+  });

@@ -2,7 +2,7 @@ import * as routes from '@multipush/contract/topics';
 import type { Core } from '../../core.ts';
 import { takePage } from '../../db/page.ts';
 import type { Api } from '../../http/api.ts';
-import { addTopic, changeTopic, replaceInvite } from './editing.ts';
+import { addTopic, changeTopic, removeMembers, replaceInvite } from './editing.ts';
 import { createTopicRemover } from './erase.ts';
 import { joinByInvite, leaveTopic, subscribedTopicIds, subscribeTo } from './subscriptions.ts';
 import { describeTopic, isListed, mentions, seenBy, selectTopics } from './topics.ts';
@@ -51,6 +51,10 @@ export function addTopicRoutes(api: Api, core: Needs) {
   api.on(routes.joinTopic, async ({ userId, body }) =>
     describeTopic(core, userId, await joinByInvite(core, userId, body.inviteCode)),
   );
+  api.on(routes.removeSubscribers, async ({ userId, params }) => {
+    await removeMembers(core, userId, params.id);
+    return describeTopic(core, userId, params.id);
+  });
   api.on(routes.replaceInviteCode, async ({ userId, params }) => {
     await replaceInvite(core, userId, params.id);
     return describeTopic(core, userId, params.id);
