@@ -202,3 +202,8 @@ test.each([
     /\[WARN\] <a href="https:\/\/example.com\/a"[^>]*>see/,
   );
 });
+
+test('a page that Markdown quotes keeps its title, which may be all that it says', () => {
+  const content = 'Got: <html><head><title>503 Maintenance</title></head><body><p>Sorry</p></body></html>';
+  expect(toText(parseBody({ content, contentType: 'markdown' }))).toBe('Got: <title>503 Maintenance</title>\n\nSorry');
+});

@@ -89,6 +89,7 @@ describe('data keeps every character, in every output', () => {
     'handlers[0]() ![]()',
     'down!https://example.com/a',
     'https://example.com/~a/~b https://example.com/app?_g=(time:(from:now-1h))&_a=(q:x)',
+    'WAF blocked: <script>alert(1)</script>',
     'blocked: q=<script>alert(1)</script> and <img src=x onerror=alert(1)>',
     'resolved to <input class="name">, under <div class="overlay"> and <link href="a.css">',
     '> shop@1.0.0 build\n> tsc -p .',

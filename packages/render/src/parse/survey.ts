@@ -38,8 +38,8 @@ function withoutXml(text: string) {
 /** Alone in a text, as in `the title is now <title>Hacked</title>`, such an element is what the text is about. */
 function isQuoted(name: string, text: string) {
   if (name !== 'script' && name !== 'style') return droppedTags.has(name);
-  // These two also come with Markdown, so they count only as a value, as in a logged `?q=<script>`.
-  return new RegExp(`[="']<${name}`, 'i').test(text);
+  // These two also come with Markdown, so they count only as a value, as in `?q=<script>` or `blocked: <script>`.
+  return new RegExp(`(?:[="']|[:：] ?)<${name}`, 'i').test(text);
 }
 
 /** Stricter than in HTML: `cmp <a> <b>`, `missing </div>` and `<Table name=users>` are text. */
@@ -48,6 +48,8 @@ function tagsOf(source: string, isMarkdown: boolean) {
   const closed = closedTags(prose);
   const paired = new Set([...closed].filter((name) => new RegExp(`<${name}[\\s>]`, 'i').test(prose)));
   if ([...paired].every((name) => isQuoted(name, prose))) paired.clear();
+  // A page that follows other words is being quoted, and its title may be all that it says.
+  if (!/^\s*</.test(source)) paired.delete('title');
   const isHtml = markupTest(paired);
   const isMarkup: MarkupTest = (written, attributes) => {
     const name = written.toLowerCase();
