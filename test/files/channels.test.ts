@@ -5,6 +5,7 @@ import { withInstance } from '../channels/instances.ts';
 import { startJpush } from '../fakes/jpush.ts';
 import { ntfyRefusal } from '../fakes/ntfy.ts';
 import { telegramRefusal } from '../fakes/telegram.ts';
+import { worldWith } from '../world/fixture.ts';
 import { startWorld } from '../world/world.ts';
 import { digestOf, download, picture, sendFiles } from './samples.ts';
 
@@ -151,4 +152,14 @@ test("a webhook's links work for 30 days", async () => {
   expect(digestOf(await download(attachments[0]))).toBe(SHOT);
   await world.advance({ days: 1 });
   expect((await fetch(attachments[0].url)).status).toBe(404);
+});
+
+test.for(['discord', 'wecom'])('%s is given ten files at most, and links to the rest', async (type) => {
+  const own = await worldWith({ settings: { FILES_PER_MESSAGE: '12' } });
+  const { user, fake } = await withInstance(own, type);
+  const files = Object.fromEntries(Array.from({ length: 12 }, (_, n) => [`${n}.png`, picture(100 + n)]));
+  const { id } = (await sendFiles(user, files, { title: 'Motion', channels: type })).body;
+  await own.deliverDue();
+  expect(await user.deliveries(id)).toMatchObject([{ status: 'delivered', note: null }]);
+  expect([fake.files.length, linksIn(fake.sent).length]).toEqual([10, 12]);
 });

@@ -6,7 +6,7 @@ import { MINUTE, SECOND } from '../outside/clock.ts';
 import { multipart } from '../outside/http/multipart.ts';
 import { readJson } from '../outside/http/replies.ts';
 import type { AdapterNeeds, HandleFormat, InstanceChannel } from './channel.ts';
-import { linkedFilesOf, storedFilesWithin, withFilesOrLinks } from './files.ts';
+import { linkedFilesOf, MOST_UPLOADS, storedFilesWithin, withFilesOrLinks } from './files.ts';
 import { textOf, type TextFormat } from './letter.ts';
 import { isAnyone, withMentions, type Mentions } from './mentions.ts';
 import { webhookField } from './robot-fields.ts';
@@ -95,7 +95,7 @@ export const discord = (needs: AdapterNeeds): InstanceChannel =>
       };
       const flags = letter.priority === 'low' && !isAnyone(mentions) ? SUPPRESS_NOTIFICATIONS : undefined;
       const json = { embeds: [embed], ...mentioning(mentions), flags };
-      return withFilesOrLinks(storedFilesWithin(letter, FILE_BYTES), (files) => {
+      return withFilesOrLinks(storedFilesWithin(letter, FILE_BYTES).slice(0, MOST_UPLOADS), (files) => {
         if (files.length === 0) return callRobot(needs, protocol, target, { url, headers: HEADERS, json, signal });
         const parts = Object.fromEntries(files.map((file, index) => [`files[${index}]`, file]));
         const { headers, body } = multipart({ payload_json: JSON.stringify(json), ...parts });

@@ -9,10 +9,16 @@ export type StoredFile = LetterFile & { size: number };
 
 const LINKED = { note: { code: 'files_linked' } } as const;
 
-export const storedFilesOf = ({ files = [] }: Letter, mostEach: number) =>
+/** Discord takes no more, and other robots need a call for each. The rest go as links. */
+export const MOST_UPLOADS = 10;
+
+const storedFilesUpTo = ({ files = [] }: Letter, mostEach: number) =>
   files.filter(
     (file): file is StoredFile => file.state === 'stored' && (file.size ?? 0) > 0 && (file.size ?? 0) <= mostEach,
   );
+
+export const storedFilesOf = (letter: Letter, mostEach: number) =>
+  storedFilesUpTo(letter, mostEach).slice(0, MOST_UPLOADS);
 
 /** Those that a provider could fetch. It may refuse a whole message for an address such as http://grafana:3000. */
 export const linkedFilesOf = ({ files }: Letter) =>
@@ -37,7 +43,7 @@ export function picturesNamedBy(message: Provenance & Source & { files?: Attachm
 /** Those that fit in this many bytes together. */
 export function storedFilesWithin(letter: Letter, most: number) {
   let room = most;
-  return storedFilesOf(letter, most).filter(({ size }) => size <= room && (room -= size) >= 0);
+  return storedFilesUpTo(letter, most).filter(({ size }) => size <= room && (room -= size) >= 0);
 }
 
 /** A proxy before the provider refuses a large body in words of its own, which would otherwise be retried. */

@@ -44,9 +44,9 @@ function roomNotice(language: Language, used: string, room: string, lost: string
 
 export function createUploads(needs: Needs, worker: Worker) {
   const { db, clock, settings, files: store, report } = needs;
-  const { FILES_PER_MESSAGE: maxFiles, FILE_MB_PER_MESSAGE: maxMegabytes } = settings.quotas;
+  const { FILES_PER_MESSAGE, FILE_MB_PER_MESSAGE: maxMegabytes } = settings.quotas;
 
-  function startUpload() {
+  function startUpload(maxFiles: number) {
     async function* counted(chunks: Chunks) {
       for await (const chunk of chunks) {
         upload.expect(chunk.length);
@@ -103,8 +103,8 @@ export function createUploads(needs: Needs, worker: Worker) {
    * `work` stores one message's files, and then sends them or holds them. Whatever it leaves unused is erased, as when
    * the upload is cut, or the send is refused or turns out to be a repeat.
    */
-  return async function withUpload<T>(work: (upload: Upload) => Promise<T>) {
-    const upload = startUpload();
+  return async function withUpload<T>(work: (upload: Upload) => Promise<T>, maxFiles = FILES_PER_MESSAGE) {
+    const upload = startUpload(maxFiles);
     let isUncertain = false;
     try {
       return await work(upload);

@@ -34,17 +34,11 @@ const isAlternative = ({ parentNode: parent }: MimeNode): boolean =>
 /** cron calls whatever a job prints ASCII, which UTF-8 includes. */
 const charsetOf = ({ charset }: MimeNode) => (charset && !/ascii|ansi_x3/i.test(charset) ? charset : undefined);
 
-async function readMail(parts: MailParts, upload: Upload, userId: string, maxFiles: number) {
+async function readMail(parts: MailParts, upload: Upload, userId: string) {
   let root: MimeNode | undefined;
   let report: string | undefined;
   const sections: Section[] = [];
-  const notKept: string[] = [];
-
-  async function keep(label: FileLabel, chunks: Chunks) {
-    if (upload.files.length < maxFiles) return upload.add(userId, label, chunks);
-    notKept.push(label.name ?? 'attachment');
-    for await (const _ of chunks);
-  }
+  const keep = (label: FileLabel, chunks: Chunks) => upload.add(userId, label, chunks);
 
   for await (const { node, chunks } of parts) {
     root ??= node;
@@ -68,7 +62,7 @@ async function readMail(parts: MailParts, upload: Upload, userId: string, maxFil
       await keep(label, opened.chunks);
     }
   }
-  return { headers: root?.headers ? root.headers.getList() : [], sections, notKept };
+  return { headers: root?.headers ? root.headers.getList() : [], sections };
 }
 
 /** Of two versions, the HTML is shown unless it would have to be cut. */
@@ -87,10 +81,10 @@ function bodyOf(sections: Section[]): Pick<Incoming, 'content' | 'contentType'> 
 }
 
 async function receive(needs: MessageNeeds, token: string, parts: MailParts, upload: Upload) {
-  const { settings, send } = needs;
-  const mail = await readMail(parts, upload, await send.ownerOf(token), settings.quotas.FILES_PER_MESSAGE);
+  const { send } = needs;
+  const mail = await readMail(parts, upload, await send.ownerOf(token));
   if (mail.ours !== undefined) return takeBack(needs, mail.ours, mail.report);
-  const { headers, sections, notKept } = mail;
+  const { headers, sections } = mail;
   const files = upload.files.length > 0 ? upload.files : undefined;
 
   function header(name: string) {
@@ -108,7 +102,7 @@ async function receive(needs: MessageNeeds, token: string, parts: MailParts, upl
     ...body,
     title: header('subject') || (sections.length > 0 || files ? undefined : '(no subject)'),
     // By `from`, HTML is known for a mail's, whose pictures wait for consent.
-    params: { from: sender || (body.contentType === 'html' ? '(unknown)' : ''), 'not kept': notKept.join(', ') },
+    params: { from: sender || (body.contentType === 'html' ? '(unknown)' : '') },
   });
   // Some devices give every mail the same id.
   const identity = [messageId, header('date'), request, files?.map(({ name, digest }) => [name, digest])];
@@ -116,6 +110,6 @@ async function receive(needs: MessageNeeds, token: string, parts: MailParts, upl
   return send({ token, request, files, idempotencyKey, keepPastRate: true });
 }
 
-/** Resolves once the message is committed. */
+/** Resolves once the message is committed. A camera cannot be told to attach less, so only the limit on parts counts its files. */
 export const sendMail = (needs: MessageNeeds, token: string, parts: MailParts) =>
-  needs.withUpload((upload) => receive(needs, token, parts, upload));
+  needs.withUpload((upload) => receive(needs, token, parts, upload), Infinity);
