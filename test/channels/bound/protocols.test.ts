@@ -98,6 +98,7 @@ describe("a WeChat template's fields", () => {
   test.for([
     ['amount1', '已支付 ¥1,299.50元。', '¥1299.50元'],
     ['amount1', '订单 202701020030001 共 88 元', '88'],
+    ['number1', '新增 1,200 单', '1200'],
     ['car_number1', '车辆 粤A·8Z888 已入场', '粤A8Z888'],
     ['car_number1', '粤a8z888挂', '粤A8Z888挂'],
     ['short_thing1', '磁盘空间不足', '磁盘空间…'],

@@ -12,16 +12,24 @@ const keepOnly = (allowed: RegExp, max: number, text: string) => text.match(allo
 const shortText = (text: string, max = LONGEST_TEXT) =>
   clip(singleLine(text.replace(EMOJI, '').replaceAll('\u0085', ' ')), { max, unit: 'utf16' }) || '-';
 
+const ungrouped = (text: string) => text.replace(/(?<=\d),(?=\d{3})/g, '');
+
 const AMOUNT = /[¥￥$€£]?(?<![\d.])\d{1,10}(?!\d)(\.\d{1,2})?元?/;
 const NUMBER_PLATE = /[\u4e00-\u9fff][A-Z](?:[A-Z\d]{4,5}[挂学警港澳]|[A-Z\d]{5,6})/;
 
 /** By a field's name without its number. Every other field takes any short text. None may be empty. */
 const NARROW_FIELDS = new Map<string, (text: string) => string>([
   ['character_string', (text) => keepOnly(/[!-~]/g, LONGEST_VALUE, text) ?? '-'],
-  ['number', (text) => text.match(/\d+(\.\d+)?/g)?.find(({ length }) => length <= LONGEST_VALUE) ?? '0'],
+  [
+    'number',
+    (text) =>
+      ungrouped(text)
+        .match(/\d+(\.\d+)?/g)
+        ?.find(({ length }) => length <= LONGEST_VALUE) ?? '0',
+  ],
   ['phone_number', (text) => keepOnly(/[\d+-]/g, 17, text) ?? '0'],
   ['short_thing', (text) => shortText(text, 5)],
-  ['amount', (text) => AMOUNT.exec(text.replace(/(?<=\d),(?=\d{3})/g, ''))?.[0] ?? '0'],
+  ['amount', (text) => AMOUNT.exec(ungrouped(text))?.[0] ?? '0'],
   [
     'car_number',
     (text) => NUMBER_PLATE.exec(text.toUpperCase().replace(/[ ·-]/g, ''))?.[0] ?? keepOnly(/[a-z\d]/gi, 8, text) ?? '0',

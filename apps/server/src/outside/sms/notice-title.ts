@@ -17,7 +17,7 @@ const SIGNS = [
   [/(?:!=|≠)(?= ?-?\d)/g, '不等于'],
   [/<(?= ?-?\d)/g, '小于'],
   [/(?<![-=])>(?= ?-?\d)/g, '大于'],
-  [/(?<=^|[ :=(于过])[-−](?=\d)|(?<![a-z\d])[-−](?=[\d.]+ ?[°度])/gi, '负'],
+  [/(?<=^|[ :=(于过])[-−](?=\d)|(?<![a-z\d度°])[-−](?=[\d.]+ ?[°度])/gi, '负'],
   [/°C/g, '度'],
 ] as const;
 
@@ -39,10 +39,19 @@ const cleaned = (title: string) => withoutLinks(title.replace(/[【】]/g, ' '))
 /** A title that a template variable accepts. An empty value is refused. */
 export const noticeTitle = (title: string, max: number) => clip(cleaned(title), { max, unit: 'utf16' }) || '-';
 
-/** For the strictest templates: words alone, with no sign and no ellipsis. */
+function wordsOf(title: string) {
+  const spoken = SIGNS.reduce((text, [sign, word]) => text.replace(sign, word), title.normalize('NFKC'));
+  return (
+    cleaned(spoken)
+      .match(/(?:\d\.(?=\d)|[a-z\d\u4e00-\u9fff])+/gi)
+      ?.join(' ') ?? ''
+  );
+}
+
+/** For the strictest templates: words alone, with no sign and no ellipsis. Short of room, what happened outranks where. */
 export function plainTitle(title: string, max: number) {
-  const spoken = SIGNS.reduce((text, [sign, word]) => text.replace(sign, word), cleaned(title).normalize('NFKC'));
-  const words = spoken.match(/(?:\d\.(?=\d)|[a-z\d\u4e00-\u9fff])+/gi)?.join(' ') ?? '';
+  const whole = wordsOf(title);
+  const words = whole.length <= max ? whole : wordsOf(title.replace(URLS, ' ').replace(IPV4, ' ')) || whole;
   // The start of a number is another number.
   const cutsNumber = /^[\d.]{2}$/.test(words.slice(max - 1, max + 1));
   const kept = words.slice(0, max);
