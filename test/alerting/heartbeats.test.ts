@@ -73,6 +73,7 @@ test('one that stays down rings again each day though its message was opened, un
   await openAndPass(25);
   await openAndPass(24);
   expect(world.pushes.map(({ payload }) => payload.title)).toEqual([FAILED, FAILED, SILENT, SILENT]);
+  expect((await latest()).content).toContain('pause the heartbeat');
 
   await user.call(acknowledgeAlert, { params: await latest() });
   await skipAhead(world, { hours: 48 });

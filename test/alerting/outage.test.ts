@@ -113,3 +113,15 @@ test('a list that is too long for its channel keeps the urgent messages', async 
     level: 'critical',
   });
 });
+
+test("someone with no device hears on another channel that a script's only channel has gone", async () => {
+  const world = await worldWith({});
+  const { user, robot, notices } = await setUp(world, world.signIn);
+  await user.send({ title: 'Backup done', channels: ['webhook:renamed', 'webhook:ops'] });
+  await wait(world);
+  expect(await notices()).toEqual([]);
+
+  for (const title of ['Site down', 'Disk full']) await user.send({ title, channels: ['webhook:renamed'] });
+  await wait(world);
+  expect(robot.sent).toMatchObject([{ text: expect.stringContaining('Webhook (renamed) are failing') }]);
+});

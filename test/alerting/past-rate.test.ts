@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { replaceRules } from '@multipush/contract/rules';
 import { worldWith } from '../world/fixture.ts';
 import { beQuiet, PAGER, setUp, titlesAt, wait } from './scene.ts';
 
@@ -48,15 +49,26 @@ test('it does not ring once it is over or acknowledged, or in quiet hours', asyn
   expect(rung()).toEqual(['Resolved: Over']);
 });
 
-test('with no device to ring, it falls back', async () => {
+test('with no device to ring, it falls back though it repeats', async () => {
   const { world, preset, monitor, pager } = await pastRate({ hasPhone: false });
   await preset({ defaultFallback: PAGER });
   await monitor(['a'], WARNING);
-  await wait(world, 60);
+  await wait(world, 30);
+  await monitor(['a'], WARNING);
+  await wait(world, 30);
   expect(titlesAt(pager)).toEqual(['Firing: DiskFull']);
 });
 
-test('a reminder past the rate is refused, as it would never ring', async () => {
+test('a rule still keeps it to the inbox', async () => {
+  const { world, user, monitor, rung } = await pastRate();
+  await user.call(replaceRules, { body: { items: [{ match: { words: 'DiskFull' }, set: { inboxOnly: true } }] } });
+  await monitor(['a'], WARNING);
+  await wait(world, 60, 300);
+  expect(rung()).toEqual([]);
+});
+
+test('a reminder past the rate is refused unless it is urgent, as it would never ring', async () => {
   const { publish } = await pastRate();
-  expect([(await publish('delay=1h')).status, (await publish()).status]).toEqual([429, 200]);
+  const statuses = [await publish('delay=1h'), await publish('delay=1h&priority=5'), await publish()];
+  expect(statuses.map(({ status }) => status)).toEqual([429, 200, 200]);
 });

@@ -18,11 +18,17 @@ adapterSuite({
   secrets: (fake) => fake.secrets().map((secret) => secret.slice(0, 30)),
 });
 
+/** With a device, since the notice of a failure would otherwise be texted through the same provider. */
+const bindingNumberFor = (channel: string) => async (user, fake, world) => {
+  await world.signInOnPhone({ address: user.address });
+  await bindAddress(bindingOf(world, user, channel), fake, '13800138000');
+};
+
 for (const [channel, start] of Object.entries({ sms: startAliyunSms, voice: startAliyunVoice }))
   adapterSuite({
     channel,
     world: { fakes: { [channel]: start } },
-    setUp: (user, fake, world) => bindAddress(bindingOf(world, user, channel), fake, '13800138000'),
+    setUp: bindingNumberFor(channel),
     refuse: (fake) => fake.answerOnce({ json: { Code: 'isv.AMOUNT_NOT_ENOUGH', Message: '账户余额不足' } }),
     refusal: 'isv.AMOUNT_NOT_ENOUGH 账户余额不足',
     throttle: (fake) => fake.answerOnce({ json: { Code: 'isv.BUSINESS_LIMIT_CONTROL', Message: '触发分钟级流控' } }),
@@ -35,7 +41,7 @@ describe('through Twilio', () =>
   adapterSuite({
     channel: 'voice',
     world: { fakes: { voice: startTwilio } },
-    setUp: (user, fake, world) => bindAddress(bindingOf(world, user, 'voice'), fake, '13800138000'),
+    setUp: bindingNumberFor('voice'),
     refuse: (fake) =>
       fake.answerOnce({
         status: 400,

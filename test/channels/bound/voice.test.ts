@@ -95,6 +95,8 @@ test('a call is delivered only once a person takes it, and otherwise is retried 
   }
   await voice.wait(600);
   const { status, history } = await delivery();
+  // With no device, they are texted that the calls have failed.
+  expect(twilio.sent.pop().text).toMatch(/^Deliveries to Phone call are failing/);
   expect([status, twilio.sent.length, titlesAt(pager)]).toEqual(['failed', 4, ['Disk full']]);
   expect(history.map(({ reason }) => reason.code).join(' ')).toBe(
     'call_unanswered call_busy call_failed call_voicemail',

@@ -53,8 +53,8 @@ export const isPutOff = ({ isTracked }: Alert, note: Reason | null) =>
 
 /** The one policy on what rings. There is no `reader` where there is no device to keep quiet. */
 export function reasonForSilence(ring: Ring, reader: Reader | undefined, now: number): Silence | undefined {
-  if (ring.isPastRate) return 'over_rate';
   if (ring.isInboxOnly) return 'by_rule';
+  if (ring.isPastRate) return 'over_rate';
   if (ring.alertState && ring.alertState !== 'firing') return ring.alertState;
   if (ring.isInMaintenance && !ring.isAllClear) return 'maintenance';
   if (ring.isRepeat && !ring.isEscalation && isReadByPeople(ring.channel)) return 'repeat';

@@ -160,8 +160,7 @@ export function startBatch(needs: BatchNeeds, tx: Connection, worker?: Worker) {
       const isUrgent = priorityOf(routed, token) === 'urgent';
       const endsAlert =
         draft.resolved === true && (knownAlerts.get(token.id + draft.key)?.state ?? 'resolved') !== 'resolved';
-      // A reminder that would never ring is better refused.
-      const counted = { keepPastRate: keepPastRate && !sendAt, isUrgent, endsAlert };
+      const counted = { keepPastRate, isUrgent, endsAlert, isForLater: sendAt !== undefined };
       const excess = countAgainstRate(rateOf(sender, token), limit, now, counted);
       senders.add(sender);
       if (excess?.isFirst)

@@ -80,7 +80,7 @@ function planReminder(alert: Alert, deliveries: NewDelivery[], now: number, isPa
   const silenced = deliveries.filter(({ note }) => isPutOff(alert, note));
   const isOwed = silenced.length > 0 && (alert.remindAt !== null || alert.changedCount === alert.count);
   const repeatEnd = Math.min(...silenced.map((each) => alert.paged[targetOf(each)] ?? 0)) + REPEAT_SILENCE;
-  const rateEnd = isPastRate ? (alert.remindAt ?? now + MINUTE) : 0;
+  const rateEnd = isPastRate ? Math.min(alert.remindAt ?? Infinity, now + MINUTE) : 0;
   alert.remindAt = isOwed ? Math.max(repeatEnd, rateEnd) : null;
 }
 
@@ -139,8 +139,9 @@ export function planMessage(given: Draft, origin: Origin, circumstances: Circums
   if (fallsBack)
     deliveries.push(...routeAll(channels, { ...routing, cause: 'fallback' }, fallback, { except: deliveries }));
 
-  // A caller that names its channels is told of those that fail at once. Of any other, nobody would be.
-  const isUnseen = !isNotice && (!token || scheduledId || rule || !draft.channels || alert?.isTracked);
+  // A caller that names its channels is told of those that fail at once, which is enough if another has the message.
+  const isCallersOwn = token && draft.channels && !scheduledId && !rule && !alert?.isTracked;
+  const isUnseen = !isNotice && (!isCallersOwn || deliveries.every(({ status }) => status === 'failed'));
   for (const delivery of deliveries) if (isUnseen && delivery.status === 'failed') delivery.needsFollowUp = true;
 
   if (alert) planReminder(alert, deliveries, now, isPastRate);

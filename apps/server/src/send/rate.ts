@@ -46,11 +46,13 @@ interface Counted {
   keepPastRate?: boolean;
   isUrgent?: boolean;
   endsAlert?: boolean;
+  /** Kept past the rate, it would never ring, so it is refused. */
+  isForLater?: boolean;
 }
 
 /** Counts a send in `rate`. Gives nothing if it may be delivered. */
 export function countAgainstRate(rate: TokenRate, limit: number, now: number, send: Counted = {}) {
-  const { keepPastRate = false, isUrgent, endsAlert } = send;
+  const { keepPastRate = false, isUrgent, endsAlert, isForLater } = send;
   function take(window: 'sends' | 'urgent' | 'keptPastRate', allowed: number) {
     const hasRoom = waitForRoom(rate[window] ?? [], allowed, now) === 0;
     if (hasRoom) rate[window] = countSend(rate[window] ?? [], allowed, now);
@@ -61,6 +63,6 @@ export function countAgainstRate(rate: TokenRate, limit: number, now: number, se
   const isFirst = now - (rate[isUrgent ? 'urgentExceededAt' : 'exceededAt'] ?? 0) >= CALM_THAT_ENDS_AN_EXCESS;
   rate.exceededAt = now;
   if (isUrgent) rate.urgentExceededAt = now;
-  const isKept = keepPastRate && take('keptPastRate', limit * KEPT_PAST_RATE);
+  const isKept = keepPastRate && !isForLater && take('keptPastRate', limit * KEPT_PAST_RATE);
   return { waitMs: waitForRoom(rate.sends, limit, now), isFirst, isKept };
 }

@@ -109,7 +109,7 @@ function routeTo(routing: Routing, channel: Channel, code?: string | null): NewD
 
   if (channel.setup === 'devices' && !canRing && reader.devices.length > 0)
     return failed({ code: 'no_reachable_device' });
-  if (alert) alert.paged[targetOf(delivery)] = now;
+  if (alert && !routing.isPastRate) alert.paged[targetOf(delivery)] = now;
   if (channel.setup === 'devices' && !canRing) return settled({ code: 'no_push_device' });
   delivery.waitsFor = 'slot';
   return delivery;

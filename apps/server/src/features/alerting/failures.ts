@@ -100,7 +100,9 @@ async function followUp(needs: BatchNeeds, tx: Db, account: Account, failure: Fa
   const owner = recipient ?? account;
   const target = needs.channels.get(channel).name[owner.language] + (instanceCode ? ` (${instanceCode})` : '');
   const notice = failureNotice(owner.language, target, error, message.priority === 'urgent');
-  const channels = ['app', ...(channel === 'app' ? otherChannelsOf(owner) : [])];
+  const canRing =
+    channel !== 'app' && (owner.team || owner.phones.length > 0 || owner.devices.some(({ enabled }) => enabled));
+  const channels = ['app', ...(canRing ? [] : otherChannelsOf(owner).filter((other) => other !== channel))];
   await sendFromServer(needs, tx, owner.id, { ...notice, channels }, NOTICE);
 }
 

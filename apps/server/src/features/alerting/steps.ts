@@ -91,16 +91,22 @@ async function remind(needs: Needs, tx: Db, account: Account, alert: Alert) {
         .onRef('e.messageId', '=', 'd.messageId')
         .on((eb) => eb('e.userId', '=', eb.fn.coalesce('recipientId', 'd.userId'))),
     )
-    .select(['id', 'channel', 'instanceCode', 'targetId', 'd.userId', 'recipientId', 'cause', 'note', 'readAt'])
+    .innerJoin('messages as m', 'm.id', 'd.messageId')
+    .select(['d.id', 'channel', 'instanceCode', 'targetId', 'd.userId', 'recipientId', 'cause', 'note', 'e.readAt'])
+    .select('m.tags')
     .where('d.messageId', '=', alert.messageId)
     .where('state', '<>', 'deleted')
     .execute();
-  const owed = silenced.flatMap(({ id, note, readAt, cause, ...place }) => {
+  const owed = silenced.flatMap(({ id, note, readAt, cause, tags, ...place }) => {
     const channel = needs.channels.get(place.channel);
     const wasPagedSince = (alert.paged[targetOf(place)] ?? 0) > alert.occurredAt;
     if (!isPutOff(alert, note) || wasPagedSince || (readAt && channel.setup !== 'instances')) return [];
     alert.paged[targetOf(place)] = 0;
-    const again = routeAgain(needs.channels, routingOf(needs, account, alert, cause), place);
+    const again = routeAgain(
+      needs.channels,
+      { ...routingOf(needs, account, alert, cause), tags: tags ?? undefined },
+      place,
+    );
     return again ? { ...again, id } : [];
   });
   await restartDeliveries(tx, currentTime(needs.clock), owed);

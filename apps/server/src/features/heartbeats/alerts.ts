@@ -69,7 +69,8 @@ export async function sendNews(needs: BatchNeeds, tx: Db, told: { heartbeat: Hea
     if (!isWorthSending(news, open.get(id), now)) continue;
 
     const failure = news.kind === 'failed' && (await lastFailureOf(tx, id));
-    const draft = { ...routing, ...wordNews(heartbeat, { ...news, ...failure }, sender.account) };
+    const isReminder = !routing.resolved && open.has(id) && !isStillTold(open.get(id), now);
+    const draft = { ...routing, ...wordNews(heartbeat, { ...news, ...failure, isReminder }, sender.account) };
     batch.add(sender, draft, { source: name, sourceId: id, actor: news.kind === 'deleted' ? { userId } : undefined });
     hasSent = true;
   }

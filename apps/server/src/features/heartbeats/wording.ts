@@ -16,6 +16,7 @@ const WORDS = {
     neverCalled: 'It has never called.',
     exitStatus: (status: number) => `Its exit status was ${status}.`,
     away: (span: string) => `This server was away for ${span} while the call was awaited, and may have missed it.`,
+    reminder: 'It is still down. To hear no more of it, snooze this alert or pause the heartbeat.',
   },
   zh: {
     silent: (name: string) => `${name} 未按时上报`,
@@ -28,6 +29,7 @@ const WORDS = {
     neverCalled: '从未收到过它的上报。',
     exitStatus: (status: number) => `退出码：${status}。`,
     away: (span: string) => `等待上报期间本服务器曾中断 ${span}，上报可能因此丢失。`,
+    reminder: '它仍未恢复。如不想再收到提醒，请暂缓这条告警，或暂停该心跳监控。',
   },
 };
 
@@ -36,9 +38,11 @@ function spanText(ms: number, language: Language) {
   return Math.ceil(ms / length).toLocaleString(language, { style: 'unit', unit, unitDisplay: 'long' });
 }
 
+type Facts = News & Partial<Pick<Call, 'exitStatus' | 'output'>> & { isReminder?: boolean };
+
 export function wordNews(
   { name, lastPingAt }: HeartbeatRow,
-  { kind, startedAt, awayMs, exitStatus, output }: News & Partial<Pick<Call, 'exitStatus' | 'output'>>,
+  { kind, startedAt, awayMs, exitStatus, output, isReminder }: Facts,
   { language, timeZone }: { language: Language; timeZone: string },
 ) {
   const words = WORDS[language];
@@ -48,6 +52,7 @@ export function wordNews(
     exitStatus && words.exitStatus(exitStatus),
     startedAt ? words.started(timeText(new Date(startedAt))) : lastCall,
     awayMs && words.away(spanText(awayMs, language)),
+    isReminder && words.reminder,
   ];
   return {
     title: words[kind](name),
