@@ -89,14 +89,75 @@ test('a picture that the server may not fetch is fetched by the device once the 
   await page.goto(`${world.url}/app/`);
   await row(page, 'Load').click();
   await expect(body(page).getByRole('link', { name: /· Chart$/ })).toBeVisible();
-  await expect(page.getByText('grafana.example.com will see your IP address')).toHaveCount(2);
+  await expect(page.getByText('grafana.example.com will see your IP address')).toHaveCount(1);
   await expectAccessible(page);
   expect(fetchedByDevice).toEqual([]);
 
-  await button(page, 'Show').first().click();
+  await button(page, 'Show').click();
   await expectShown(body(page).getByAltText('Chart'));
   await expectShown(page.getByAltText('linked.png'));
   await expect(button(page, 'Show')).toHaveCount(0);
+});
+
+/** The first host refuses the server, which may not call the second. */
+async function picturesWithoutCopies(world) {
+  const site = await startPictureHost(world, { '/chart': { status: 403 } });
+  return {
+    content: `![Chart](${site.at('/chart')})`,
+    attachments: [{ url: site.at('/linked.png', 'grafana.example.com') }],
+  };
+}
+
+const offerIn = (within) => within.getByRole('status').filter({ hasText: 'your IP address' });
+
+async function showBothAtOnce(page, text: string) {
+  const fetchedByDevice = await watchDevice(page);
+  await row(page, 'Load').click();
+  await expect(offerIn(page)).toContainText(text);
+  await expect(offerIn(page)).toHaveCount(1);
+  expect(fetchedByDevice).toEqual([]);
+
+  await button(page, 'Show').click();
+  await expectShown(body(page).getByAltText('Chart'));
+  await expectShown(page.getByAltText('linked.png'));
+  await expect(offerIn(page)).toHaveCount(0);
+}
+
+const BOTH =
+  'no copy of 2 pictures. If this device fetches them, pictures.example.com and grafana.example.com will see';
+
+test("one banner names the hosts of a body's picture and a linked one, and shows both", async ({
+  page,
+  world,
+  openApp,
+}) => {
+  await (await openApp()).send({ title: 'Load', ...(await picturesWithoutCopies(world)) });
+  await showBothAtOnce(page, BOTH);
+});
+
+consoleTest('and so does one banner in the console', async ({ world, openConsole, otherBrowser }) => {
+  // The usual page may ask no other host for anything, which is just what the reader agrees to here.
+  const page = await otherBrowser();
+  await (await openConsole('/inbox', { page })).send({ title: 'Load', ...(await picturesWithoutCopies(world)) });
+  await showBothAtOnce(page, BOTH);
+});
+
+test("a mail's held picture shares its banner with a linked one", async ({ page, world, openApp }) => {
+  const { attachments } = await picturesWithoutCopies(world);
+  const content = '<img alt="Chart" src="http://pictures.example.com/chart">';
+  const mail = { title: 'Load', content, contentType: 'html', params: { from: 'news@example.com' }, attachments };
+  await (await openApp()).send(mail);
+  await showBothAtOnce(page, 'Pictures are hidden: pictures.example.com and grafana.example.com would see');
+});
+
+test('the banner stands with the files when only a linked picture is hidden', async ({ page, world, openApp }) => {
+  const { attachments } = await picturesWithoutCopies(world);
+  await (await openApp()).send({ title: 'Load', content: 'It is high.', attachments });
+  await row(page, 'Load').click();
+  await expect(offerIn(page.getByRole('group', { name: 'Files' }))).toContainText(
+    'fetches it, grafana.example.com will',
+  );
+  await expect(offerIn(page)).toHaveCount(1);
 });
 
 test('agreeing to one picture leaves the copies of others from its host in use', async ({ page, world, openApp }) => {

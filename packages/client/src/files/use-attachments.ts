@@ -14,7 +14,7 @@ export function useAttachments({ id = '', attachments = [] }: Partial<Message>) 
   const pictures = usePictures(id);
   const files = data?.attachments ?? attachments;
   const linked = files.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture');
-  return { files, pictures, offer: pictures.offerOf(linked.flatMap(({ url }) => url ?? [])) };
+  return { files, pictures, hidden: linked.flatMap(({ url }) => url ?? []).filter(pictures.isHidden) };
 }
 
 const TONES = { stored: 'accent', linked: 'accent', no_room: 'warning', removed: 'neutral' } as const;

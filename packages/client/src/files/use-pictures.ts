@@ -9,14 +9,20 @@ import { useServerInfo } from '../server/use-server-info.ts';
 const useWords = defineWords('held-pictures', {
   en: {
     held: 'Pictures are hidden: {{hosts}} would see your IP address.',
-    noCopy: 'The server has no copy of a picture. If this device fetches it, {{hosts}} will see your IP address.',
-    andOthers: '{{host}} and other sites',
+    noCopy_one: 'The server has no copy of a picture. If this device fetches it, {{hosts}} will see your IP address.',
+    noCopy_other:
+      'The server has no copy of {{count}} pictures. If this device fetches them, {{hosts}} will see your IP address.',
+    andOthers: '{{hosts}} and other sites',
+    and: ' and ',
+    comma: ', ',
     show: 'Show',
   },
   zh: {
     held: '图片已隐藏：显示后你的 IP 地址会暴露给 {{hosts}}。',
-    noCopy: '服务器上没有图片的副本。若改由本机加载，你的 IP 地址会暴露给 {{hosts}}。',
-    andOthers: '{{host}} 等网站',
+    noCopy_other: '服务器上没有图片的副本。若改由本机加载，你的 IP 地址会暴露给 {{hosts}}。',
+    andOthers: '{{hosts}} 等网站',
+    and: ' 和 ',
+    comma: '、',
     show: '显示',
   },
 });
@@ -37,7 +43,6 @@ export type Pictures = ReturnType<typeof usePictures>;
  * sends, which `sendId` names. Anyone else's wait for the reader to agree.
  */
 export function usePictures(sendId?: string) {
-  const t = useWords();
   const server = useServerInfo().data ?? NO_TRUST;
   const { data: copies, isLoading } = usePictureCopies();
   const allowed = useAllowed().hosts;
@@ -56,24 +61,33 @@ export function usePictures(sendId?: string) {
     [allowed, failed, sendId, server, copies],
   );
 
-  function mayShowDirectly(url: string) {
+  /** Whether it does not show, and might if this device fetched it from its own host. */
+  function isHidden(url: string) {
     const address = addressOf(url);
     return address ? address !== url && failed.includes(address) : URL.canParse(url) && !(sendId && isLoading);
   }
 
   return {
     addressOf,
+    isHidden,
     failed,
     noteFailure: (address: string) => setFailed((known) => (known.includes(address) ? known : [...known, address])),
+  };
+}
 
-    /** Offers to fetch from their own hosts those of these pictures that do not show. */
-    offerOf: (urls: string[]) => {
-      const [host, ...others] = new Set(urls.filter(mayShowDirectly).map(hostOf));
-      if (!host) return undefined;
-      return {
-        text: t(sendId ? 'noCopy' : 'held', { hosts: others.length > 0 ? t('andOthers', { host }) : host }),
-        action: { label: t('show'), onPress: () => useAllowed.setState({ hosts: [...allowed, host, ...others] }) },
-      };
-    },
+export type Offer = ReturnType<typeof useOffer>;
+
+/** One offer to fetch a message's hidden pictures from their own hosts. It names a host from its body and from its files. */
+export function useOffer(inBody: string[], inFiles: string[], isOwnSend: boolean) {
+  const t = useWords();
+  const urls = [...new Set([...inBody, ...inFiles])];
+  if (urls.length === 0) return undefined;
+
+  const all = new Set(urls.map(hostOf));
+  const named = [...new Set([...inBody.slice(0, 1), ...inFiles.slice(0, 1)].map(hostOf))];
+  const hosts = all.size > named.length ? t('andOthers', { hosts: named.join(t('comma')) }) : named.join(t('and'));
+  return {
+    text: t(isOwnSend || inBody.length === 0 ? 'noCopy' : 'held', { hosts, count: urls.length }),
+    action: { label: t('show'), onPress: () => useAllowed.setState((old) => ({ hosts: [...old.hosts, ...all] })) },
   };
 }

@@ -1,9 +1,8 @@
 import { Button, Paper, Stack, Text, UnstyledButton } from '@mantine/core';
-import { useAttachments, useFileLook, useFileText } from '@multipush/client/files/use-attachments';
-import type { Pictures } from '@multipush/client/files/use-pictures';
+import { useFileLook, useFileText } from '@multipush/client/files/use-attachments';
+import type { Offer, Pictures } from '@multipush/client/files/use-pictures';
 import { useFileWords } from '@multipush/client/files/words';
 import type { Attachment } from '@multipush/contract/attachments';
-import type { Message } from '@multipush/contract/inbox';
 import { Download, ExternalLink, Eye, ImageOff } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'react-router';
@@ -18,13 +17,19 @@ import { download } from './download.ts';
 import classes from './files.module.css';
 import { fileIcons } from './icons.ts';
 
-export default function Attachments({ message }: { message: Partial<Message> }) {
-  const { files, pictures, offer } = useAttachments(message);
+interface Props {
+  files: Attachment[];
+  pictures: Pictures;
+  offer: Offer;
+  teamId?: string;
+}
+
+export default function Attachments({ files, pictures, offer, teamId }: Props) {
   return (
     <Stack role="group" aria-label={useFileWords()('files')} gap="sm">
       {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       {files.map((file) => (
-        <FileCard key={file.id} file={file} pictures={pictures} teamId={message.team?.id} />
+        <FileCard key={file.id} file={file} pictures={pictures} teamId={teamId} />
       ))}
     </Stack>
   );

@@ -12,7 +12,6 @@ import classes from './inbox.module.css';
 // The renderer is large: the page draws without it, and it arrives before a message is opened.
 const renderer = import('./MessageBody.tsx');
 const MessageBody = lazy(() => renderer);
-const Attachments = lazy(() => import('../files/Attachments.tsx'));
 
 /** A message, a post or a draft of either, as its reader sees it. It belongs on the `surface` colour. */
 export function Letter({ message, aboveBody }: { message: Partial<Message>; aboveBody?: ReactNode }) {
@@ -57,14 +56,9 @@ export function LetterContent({ message }: { message: Partial<Message> }) {
   const { content = '', contentType = 'markdown', url, params = {} } = message;
   return (
     <Stack gap="lg" className={classes.letterContent}>
-      {content.trim() && (
+      {Boolean(content.trim() || message.attachments?.length) && (
         <Suspense fallback={<Loading />}>
           <MessageBody message={{ ...message, content, contentType }} />
-        </Suspense>
-      )}
-      {Boolean(message.attachments?.length) && (
-        <Suspense fallback={<Loading />}>
-          <Attachments message={message} />
         </Suspense>
       )}
       {Object.keys(params).length > 0 && (

@@ -1,9 +1,8 @@
-import { useAttachments, useFileLook } from '@multipush/client/files/use-attachments';
-import type { Pictures } from '@multipush/client/files/use-pictures';
+import { useFileLook } from '@multipush/client/files/use-attachments';
+import type { Offer, Pictures } from '@multipush/client/files/use-pictures';
 import { useFileWords } from '@multipush/client/files/words';
 import { radius, space } from '@multipush/client/theme';
 import type { Attachment } from '@multipush/contract/attachments';
-import type { Message } from '@multipush/contract/inbox';
 import Download from 'lucide-react-native/icons/download';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
@@ -22,15 +21,21 @@ import { TextViewer } from './TextViewer.tsx';
 
 const TALLEST_PICTURE = 360;
 
-export function Attachments({ message }: { message: Partial<Message> }) {
+interface Props {
+  files: Attachment[];
+  pictures: Pictures;
+  offer: Offer;
+  teamId?: string;
+}
+
+export function Attachments({ files, pictures, offer, teamId }: Props) {
   const t = useFileWords();
-  const { files, pictures, offer } = useAttachments(message);
   if (files.length === 0) return null;
   return (
     <Stack role="group" aria-label={t('files')} gap="sm">
       {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
       {files.map((file) => (
-        <FileCard key={file.id} file={file} pictures={pictures} teamId={message.team?.id} />
+        <FileCard key={file.id} file={file} pictures={pictures} teamId={teamId} />
       ))}
     </Stack>
   );

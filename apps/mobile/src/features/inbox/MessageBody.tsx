@@ -10,12 +10,14 @@ import { Banner } from '../../ui/Banner.tsx';
 import { PictureViewer } from '../../ui/PictureViewer.tsx';
 import { useScheme } from '../../ui/theme.ts';
 import { useOpenLink } from '../browser/useOpenLink.ts';
+import { Attachments } from '../files/Attachments.tsx';
 
-/** A sender's Markdown or HTML, sealed in a frame of its own. It belongs on the `surface` colour. */
+/** A sender's Markdown or HTML, sealed in a frame of its own, and its files. It belongs on the `surface` colour. */
 export function MessageBody({ message }: { message: ShownBody }) {
   const t = useInboxWords();
   const { BodyFrame } = usePlatform();
-  const { html, offer, noteFailure } = useDocument(message, useScheme(), useWindowDimensions().fontScale);
+  const { fontScale } = useWindowDimensions();
+  const { html, offer, noteFailure, attachments } = useDocument(message, useScheme(), fontScale);
   const openLink = useOpenLink();
   const [height, setHeight] = useState<number>(typeScale.body.lineHeight);
   const [picture, setPicture] = useState<Picture>();
@@ -31,7 +33,8 @@ export function MessageBody({ message }: { message: ShownBody }) {
   return (
     <>
       {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
-      <BodyFrame html={html} label={t('body')} height={height} onMessage={receive} />
+      {message.content.trim() !== '' && <BodyFrame html={html} label={t('body')} height={height} onMessage={receive} />}
+      <Attachments {...attachments} teamId={message.team?.id} />
       {picture && <PictureViewer url={picture.url} alt={picture.alt} onClose={() => setPicture(undefined)} />}
     </>
   );

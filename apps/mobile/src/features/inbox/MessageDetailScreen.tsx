@@ -21,7 +21,6 @@ import { NewerBanner } from '../alerting/folding/NewerBanner.tsx';
 import { Occurrences } from '../alerting/folding/Occurrences.tsx';
 import { useOpenLink } from '../browser/useOpenLink.ts';
 import { MessageButtons } from '../questions/MessageButtons.tsx';
-import { Attachments } from '../files/Attachments.tsx';
 import { MessageActions } from './MessageActions.tsx';
 import { MessageBadges } from './MessageBadges.tsx';
 import { MessageBody } from './MessageBody.tsx';
@@ -82,13 +81,8 @@ function Letter({ message }: { message: KeptMessage }) {
         </Stack>
       </Stack>
       <MessageAlert message={message} />
-      {message.content.trim() !== '' && (
-        <>
-          <Divider inset="none" />
-          <MessageBody message={message} />
-        </>
-      )}
-      <Attachments message={message} />
+      {message.content.trim() !== '' && <Divider inset="none" />}
+      <MessageBody message={message} />
       <MessageParams params={message.params} />
       <MessageButtons message={message} />
       <Occurrences message={message} />

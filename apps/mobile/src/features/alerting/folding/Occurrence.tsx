@@ -18,7 +18,6 @@ import { Stack } from '../../../ui/Stack.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { makeStyles } from '../../../ui/theme.ts';
 import { useOpenLink } from '../../browser/useOpenLink.ts';
-import { Attachments } from '../../files/Attachments.tsx';
 import { MessageBody } from '../../inbox/MessageBody.tsx';
 import { MessageParams } from '../../inbox/MessageParams.tsx';
 import { StarMark } from '../../inbox/Star.tsx';
@@ -79,8 +78,7 @@ function Contents({ messageId, kept }: { messageId: string; kept?: Message }) {
       <QueryState query={query}>
         {({ content, contentType, attachments, params, url, team }) => (
           <>
-            {content.trim() !== '' && <MessageBody message={{ id: messageId, content, contentType, params }} />}
-            <Attachments message={{ id: messageId, attachments, team }} />
+            <MessageBody message={{ id: messageId, content, contentType, params, attachments, team }} />
             <MessageParams params={params} />
             {query.data && <MessageButtons message={query.data} />}
             <Stack row wrap gap="sm">
