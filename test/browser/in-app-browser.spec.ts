@@ -161,3 +161,13 @@ test("another app's link asks first", async ({ page, openApp }) => {
   await button(page, 'Open Link').click();
   await expect(page.getByRole('dialog', { name: 'Open this in another app?' })).toContainText('tel:+15550100');
 });
+
+test('the question about a long link keeps its buttons in sight on a small phone', async ({ page, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const ops = await openApp();
+  await ops.send({ title: 'Write', url: `mailto:ops@example.com?body=${'Disk%20full%20'.repeat(60)}` });
+  await row(page, 'Write').click();
+  await button(page, 'Open Link').click();
+  for (const name of ['Cancel', 'Open']) await expect(dialogButton(page, name)).toBeInViewport({ ratio: 1 });
+  await expectAccessible(page);
+});

@@ -83,6 +83,23 @@ test('an operator invites, recovers, disables and hands over, and the log tells 
   await expect(page).not.toHaveURL(/operator/);
 });
 
+test("a confirmation's buttons are stacked at one width where they do not fit side by side", async ({
+  page,
+  world,
+  openConsole,
+}) => {
+  // Narrow enough for that in any typeface.
+  await page.setViewportSize({ width: 240, height: 568 });
+  await world.signIn({ address: MEI });
+  await openConsole('/operator', { as: await signInAsOperator(world) });
+  await button(page, `Manage ${MEI}`).click();
+  await page.getByRole('menuitem', { name: 'Make recovery link' }).click();
+  const verb = (await dialogButton(page, 'Make recovery link').boundingBox())!;
+  const cancel = (await dialogButton(page, 'Cancel').boundingBox())!;
+  expect(cancel).toMatchObject({ x: verb.x, width: verb.width });
+  expect(cancel.y).toBeGreaterThan(verb.y);
+});
+
 test("providers are tested, and health counts everyone's failures without their words", async ({
   page,
   world,

@@ -1,6 +1,7 @@
 import { Button, Group, Modal, Text } from '@mantine/core';
 import { answer, useConfirmation } from '@multipush/client/forms/confirm';
 import { useCommonWords } from '@multipush/client/i18n/common';
+import classes from './layout.module.css';
 
 export function ConfirmHost() {
   const common = useCommonWords();
@@ -15,10 +16,10 @@ export function ConfirmHost() {
       zIndex={400}
       centered
     >
-      <Text c="dimmed" style={{ whiteSpace: 'pre-line' }}>
+      <Text c="dimmed" mb="lg" style={{ whiteSpace: 'pre-line' }}>
         {asked?.message}
       </Text>
-      <Group justify="end" mt="xl">
+      <Group className={`${classes.footer} ${classes.choices}`} justify="end" wrap="wrap-reverse">
         <Button variant="default" onClick={() => answer(false)}>
           {asked?.cancelLabel ?? common('cancel')}
         </Button>

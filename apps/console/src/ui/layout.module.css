@@ -31,6 +31,13 @@
     z-index: 3;
   }
 }
+/* On a phone they share the row, or are stacked at full width with the verb on top. */
+.choices > * {
+  @media (width < 480px) {
+    flex-grow: 1;
+    min-width: 35%;
+  }
+}
 .split {
   display: flex;
   flex: 1;

@@ -1,6 +1,6 @@
 import { floatingShadow, radius, space } from '@multipush/client/theme';
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { Overlay } from './Overlay.tsx';
 import { Rise } from './Rise.tsx';
 import { Stack } from './Stack.tsx';
@@ -11,25 +11,40 @@ interface Props {
   title: string;
   message?: string;
   onClose: () => void;
-  /** Its fields and buttons. */
-  children: ReactNode;
+  /** They stay in sight while the rest scrolls. */
+  buttons: ReactNode;
+  children?: ReactNode;
 }
 
 /** Open for as long as it is rendered. For a yes or no, call `confirm` instead. */
-export function Dialog({ title, message, onClose, children }: Props) {
+export function Dialog({ title, message, onClose, buttons, children }: Props) {
   const styles = useStyles();
+  const [shownHeight, setShownHeight] = useState(Infinity);
+  const [wholeHeight, setWholeHeight] = useState(0);
+  const scrolls = wholeHeight > shownHeight + 1;
   return (
     <Overlay label={title} position="center" onClose={onClose}>
       <Rise style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          tabIndex={scrolls ? 0 : undefined}
+          onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setWholeHeight(height)}
+        >
           <Stack gap="sm">
             <Text role="heading" aria-level={2} variant="heading" balanced>
               {title}
             </Text>
-            {message ? <Text color="muted">{message}</Text> : null}
+            {message ? (
+              <Text color="muted" style={styles.message}>
+                {message}
+              </Text>
+            ) : null}
           </Stack>
           {children}
         </ScrollView>
+        <View style={[styles.buttons, scrolls && styles.ruled]}>{buttons}</View>
       </Rise>
     </Overlay>
   );
@@ -46,5 +61,9 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: floatingShadow,
   },
-  content: { padding: space.xl, gap: space.lg },
+  content: { padding: space.xl, paddingBottom: space.xs, gap: space.lg },
+  // Keeps one word or character from ending it on a line of its own.
+  message: Platform.select<object>({ web: { textWrap: 'pretty' }, default: {} }),
+  buttons: { padding: space.xl, paddingTop: space.md, borderTopWidth: 1, borderColor: 'transparent' },
+  ruled: { borderColor: colors.border },
 }));

@@ -9,22 +9,21 @@ export function ConfirmHost() {
   const asked = useConfirmation();
   const common = useCommonWords();
   if (!asked) return null;
-  return (
-    <Dialog title={asked.title} message={asked.message} onClose={() => answer(false)}>
-      <View style={styles.choices}>
-        <View style={styles.choice}>
-          <Button variant="neutral" label={asked.cancelLabel ?? common('cancel')} onPress={() => answer(false)} />
-        </View>
-        <View style={styles.choice}>
-          <Button
-            variant={asked.destructive ? 'danger' : 'primary'}
-            label={asked.confirmLabel}
-            onPress={() => answer(true)}
-          />
-        </View>
+  const buttons = (
+    <View style={styles.choices}>
+      <View style={styles.choice}>
+        <Button variant="neutral" label={asked.cancelLabel ?? common('cancel')} onPress={() => answer(false)} />
       </View>
-    </Dialog>
+      <View style={styles.choice}>
+        <Button
+          variant={asked.destructive ? 'danger' : 'primary'}
+          label={asked.confirmLabel}
+          onPress={() => answer(true)}
+        />
+      </View>
+    </View>
   );
+  return <Dialog title={asked.title} message={asked.message} buttons={buttons} onClose={() => answer(false)} />;
 }
 
 const styles = StyleSheet.create({

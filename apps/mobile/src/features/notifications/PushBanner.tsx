@@ -29,9 +29,13 @@ export function PushBanner() {
     <>
       <Banner flush tone="accent" icon={BellOff} text={t('pushOff')} action={remedy ?? explain} />
       {isExplaining && (
-        <Dialog title={t('whyTitle')} message={pushText(obstacle)} onClose={close}>
+        <Dialog
+          title={t('whyTitle')}
+          message={pushText(obstacle)}
+          buttons={<Button variant="neutral" label={common('close')} onPress={close} />}
+          onClose={close}
+        >
           <OtherChannels onChoose={close} />
-          <Button variant="neutral" label={common('close')} onPress={close} />
         </Dialog>
       )}
     </>
