@@ -9,10 +9,12 @@ export function PolicyDialog({ onClose }: { onClose: () => void }) {
   const sections = usePolicySections();
   return (
     <Dialog title={localized(privacyPolicy.title)} size={640} onClose={onClose}>
-      <Stack gap="lg">
+      <Stack gap="xl">
         {sections.map(({ heading, paragraphs }) => (
           <div key={heading}>
-            <Title order={3}>{heading}</Title>
+            <Title order={3} mb="xs">
+              {heading}
+            </Title>
             <Stack gap="sm">
               {paragraphs.map((paragraph) => (
                 <Text key={paragraph} c="dimmed">
