@@ -87,7 +87,7 @@ test('deleting several warns of the send log only if a personal send is among th
   await dialogButton(page, 'Cancel').click();
   await row(page, 'Backup done').click();
   await button(page, 'Delete').click();
-  await expect(page.getByRole('dialog')).toContainText(/Delete these 3 messages\?.*send log/);
+  await expect(page.getByRole('dialog')).toContainText(/Delete these 3 messages\?.*send log/s);
 });
 
 test('members who cannot be rung share a line of the timeline, until a later round', async ({

@@ -22,7 +22,7 @@ export function useRetryAllFailed(filter: LogFilter) {
     if (!oldestAt) return toast(t('noneFailed'));
     const count = ids.length;
     const oldest = t('oldest', { count, ago: time.relative(oldestAt), when: time.full(oldestAt) });
-    const message = hasMore ? `${oldest} ${t('moreFailed')}` : oldest;
+    const message = hasMore ? `${oldest}\n\n${t('moreFailed')}` : oldest;
     if (!(await confirm({ title: t('retryAllTitle', { count }), message, confirmLabel: common('retry') }))) return;
     const { retried } = await retry.mutateAsync({ body: { ids } });
     toast(retried > 0 ? t('retried', { count: retried }) : t('noneFailed'));

@@ -89,7 +89,7 @@ export function useOverride(team: Team, override: Override) {
   const removeLabel = t('removeOverride', { name });
   const { mutateAsync } = useRouteMutation(removeOverride, { refreshes: ['teams'] });
   const remove = useDestructive({
-    title: removeLabel,
+    title: t('removeOverrideTitle', { name }),
     message: t('removeOverrideHint'),
     confirmLabel: t('remove'),
     act: () => mutateAsync({ params: { id: team.id, overrideId: override.id } }),
@@ -101,7 +101,7 @@ export function useReplaceFeed({ id }: Team) {
   const t = useRotaWords();
   const { mutateAsync } = useRouteMutation(regenerateFeed, { refreshes: ['teams'] });
   return useDestructive({
-    title: t('replaceFeed'),
+    title: t('replaceFeedTitle'),
     message: t('replaceFeedHint'),
     confirmLabel: useTeamWords()('replace'),
     act: () => mutateAsync({ params: { id } }),

@@ -44,7 +44,7 @@ function Start({ channel, binding: { addressKind, addressForm, start } }: { chan
   const guidedLabel = isBound ? 'rebind' : warning ? 'acceptWarning' : 'bind';
 
   async function rebind() {
-    if (!warning || (await confirm({ title: t('rebind'), message: localized(warning), confirmLabel: t('bind') })))
+    if (!warning || (await confirm({ title: t('rebindTitle'), message: localized(warning), confirmLabel: t('bind') })))
       start();
   }
 
