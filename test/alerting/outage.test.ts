@@ -114,14 +114,27 @@ test('a list that is too long for its channel keeps the urgent messages', async 
   });
 });
 
-test("someone with no device hears on another channel that a script's only channel has gone", async () => {
+test("someone with no device hears once, by their default robot, that a script's only channel has gone", async () => {
   const world = await worldWith({});
   const { user, robot, notices } = await setUp(world, world.signIn);
   await user.send({ title: 'Backup done', channels: ['webhook:renamed', 'webhook:ops'] });
   await wait(world);
   expect(await notices()).toEqual([]);
 
-  for (const title of ['Site down', 'Disk full']) await user.send({ title, channels: ['webhook:renamed'] });
+  for (const code of ['renamed', 'deleted']) {
+    await user.send({ title: 'Site down', channels: ['app', `wecom:${code}`] });
+    await wait(world);
+  }
+  expect(robot.sent).toMatchObject([{ text: expect.stringContaining('WeCom (renamed) are failing') }]);
+});
+
+test("a robot's group is not given the address that a relay refused", async () => {
+  const world = await worldWith({});
+  const { user, robot } = await setUp(world, world.signIn);
+  await bindAddress(bindingOf(world, user, 'email'), world.smtp, 'ops@example.com');
+  world.smtp.refuseOnce(550, '<ops@example.com>: no such mailbox');
+  await user.send({ title: 'Site down', channels: ['email'] });
   await wait(world);
-  expect(robot.sent).toMatchObject([{ text: expect.stringContaining('Webhook (renamed) are failing') }]);
+  expect(robot.sent).toMatchObject([{ text: expect.stringContaining('Email are failing') }]);
+  expect(robot.sent[0].text).not.toContain('ops@');
 });

@@ -93,3 +93,19 @@ test('in the console, files show, open and download, and old ones can be deleted
   await page.goto(`${world.url}/#/send`);
   await expectTestSendToAttach(page, ops);
 });
+
+test.describe('with more pictures than a phone should draw at once', () => {
+  test.use({ worldOptions: { settings: { FILES_PER_MESSAGE: '12' } } });
+
+  test('the app draws ten, and opens the others from their rows', async ({ page, openApp }) => {
+    const ops = await openApp();
+    const shot = await page.screenshot({ clip: { x: 0, y: 0, width: 300, height: 60 } });
+    await sendFiles(ops, Object.fromEntries(Array.from({ length: 12 }, (_, n) => [`${n + 1}.png`, shot])), {
+      title: 'Motion',
+    });
+    await row(page, 'Motion').click();
+    await expect(page.getByRole('button', { name: /^Enlarge/ })).toHaveCount(10);
+    await file(page, '12.png').click();
+    await expect(page.getByTitle('Enlarged picture').contentFrame().getByAltText('12.png')).toBeVisible();
+  });
+});

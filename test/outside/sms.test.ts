@@ -169,6 +169,9 @@ describe('a notice title', () => {
     ['【生产】-3号机 超出20度-25度', '生产 3号机 超出20度 25度'],
     ['10.0.0.107 宕机', 'IP尾号107 宕机'],
     ['10.0.0.107 的数据库主从复制已经中断十分钟', '的数据库主从复制已经中断十分钟'],
+    ['温度-18℃ 【冷库】-5℃', '温度负18度 冷库 负5度'],
+    ['db1.example.com：5分钟无响应', 'db1 5分钟无响应'],
+    ['见 https://h.com/d?from=-1h&token=abc', '见 h'],
     ['exit != 0, load>8', 'exit 不等于 0 load大于8'],
     ['一二三四五六七八九十一二三四五六七八 1000', '一二三四五六七八九十一二三四五六七八'],
   ])('%s keeps its meaning in words alone, as %s', (title, words) => expect(plainTitle(title, 20)).toBe(words));

@@ -13,9 +13,10 @@ type Excess = Record<'isKept' | 'isUrgent', boolean>;
 export const NOTICE = { source: 'Multipush', isNotice: true };
 
 /** For someone whose devices cannot ring: the channels on which they read, short of a phone call. */
-export const otherChannelsOf = ({ targets }: Account) =>
+export const otherChannelsOf = ({ targets }: Account, exceptId?: string | null) =>
   targets
-    .filter(({ type, isDefault, problem }) => isDefault && !problem && isReadByPeople(type) && type !== 'voice')
+    .filter(({ id, isDefault, problem }) => id !== exceptId && isDefault && !problem)
+    .filter(({ type }) => isReadByPeople(type) && type !== 'voice')
     .map(({ type }) => type);
 
 /** One about an urgent message passes quiet hours, as that would have. */

@@ -141,7 +141,7 @@ export function planMessage(given: Draft, origin: Origin, circumstances: Circums
 
   // A caller that names its channels is told of those that fail at once, which is enough if another has the message.
   const isCallersOwn = token && draft.channels && !scheduledId && !rule && !alert?.isTracked;
-  const isUnseen = !isNotice && (!isCallersOwn || deliveries.every(({ status }) => status === 'failed'));
+  const isUnseen = !isNotice && (!isCallersOwn || deliveries.every(reachesNobody));
   for (const delivery of deliveries) if (isUnseen && delivery.status === 'failed') delivery.needsFollowUp = true;
 
   if (alert) planReminder(alert, deliveries, now, isPastRate);

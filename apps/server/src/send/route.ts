@@ -47,6 +47,9 @@ export function hasTarget(channels: Channels, account: Account, name: string) {
   return findTarget(account, channels.get(channel), instanceCode).targetId !== null;
 }
 
+export const hasDeviceFor = ({ devices, phones }: Account, tags?: string[]) =>
+  devices.some(({ enabled }) => enabled) || phones.some((phone) => getsMessage(phone, tags));
+
 /** A delivery with nothing to call is settled from the start. */
 function routeTo(routing: Routing, channel: Channel, code?: string | null): NewDelivery {
   const { account, messageId, sourceId, priority, cause, now, alert, isResolution, isNotice, recipient } = routing;
@@ -84,9 +87,7 @@ function routeTo(routing: Routing, channel: Channel, code?: string | null): NewD
   // A script may go on saying that all is well, but only the occurrence that ended the alert is awaited.
   const isAllClear = isResolution === true && pagedAt !== undefined && alert?.resolvedAt === alert?.occurredAt;
   const alertState = isPage ? alert.state : undefined;
-  const canRing =
-    reader.devices.some(({ enabled }) => enabled) ||
-    (reader.phones.length > 0 && (isEscalation || reader.phones.some((phone) => getsMessage(phone, routing.tags))));
+  const canRing = hasDeviceFor(reader, routing.tags) || (isEscalation && reader.phones.length > 0);
   const ring = {
     channel: channel.type,
     priority,

@@ -20,6 +20,8 @@ import { fileIcons } from './icons.ts';
 import { TextViewer } from './TextViewer.tsx';
 
 const TALLEST_PICTURE = 360;
+/** A mail may have many more, which a phone has no memory for. Their rows open them. */
+const MOST_PREVIEWS = 10;
 
 interface Props {
   files: Attachment[];
@@ -34,14 +36,16 @@ export function Attachments({ files, pictures, offer, teamId }: Props) {
   return (
     <Stack role="group" aria-label={t('files')} gap="sm">
       {offer && <Banner tone="accent" icon={ImageOff} {...offer} />}
-      {files.map((file) => (
-        <FileCard key={file.id} file={file} pictures={pictures} teamId={teamId} />
+      {files.map((file, index) => (
+        <FileCard key={file.id} file={file} pictures={pictures} teamId={teamId} hasPreview={index < MOST_PREVIEWS} />
       ))}
     </Stack>
   );
 }
 
-function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pictures; teamId?: string }) {
+type CardProps = Pick<Props, 'pictures' | 'teamId'> & { file: Attachment; hasPreview: boolean };
+
+function FileCard({ file, pictures, teamId, hasPreview }: CardProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const visitTeam = useVisitTeam();
@@ -49,12 +53,13 @@ function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pict
   const { look, tone, detail, pictureUrl, onPictureError } = useFileLook(file, pictures);
   const [isViewed, setViewed] = useState(false);
   const [name, url] = [file.name, file.url ?? ''];
-  const isDownload = file.state === 'stored' && look !== 'text';
+  const opensViewer = look === 'text' || (look === 'picture' && !hasPreview);
+  const isDownload = file.state === 'stored' && !opensViewer;
   const close = () => setViewed(false);
 
   function open() {
     if (isDownload) return Linking.openURL(url);
-    if (look === 'text') return setViewed(true);
+    if (opensViewer) return setViewed(true);
     if (look !== 'no_room') return openLink(url);
     visitTeam(teamId);
     return navigation.navigate('Files');
@@ -62,7 +67,7 @@ function FileCard({ file, pictures, teamId }: { file: Attachment; pictures: Pict
 
   return (
     <View style={styles.card}>
-      {look === 'picture' && (
+      {look === 'picture' && hasPreview && (
         <Picture name={name} url={pictureUrl} onPress={() => setViewed(true)} onError={onPictureError} />
       )}
       <Row

@@ -9,7 +9,7 @@ import { addDeliveries, supersedeOvertaken, takeFailures, type Failure } from '.
 import { currentTime, DAY, HOUR } from '../../outside/clock.ts';
 import { sendFromServer, type BatchNeeds } from '../../send/batch.ts';
 import { failureNotice, NOTICE, otherChannelsOf } from '../../send/notices.ts';
-import { routeAll } from '../../send/route.ts';
+import { hasDeviceFor, routeAll } from '../../send/route.ts';
 import { escalateTo } from './steps.ts';
 
 const STEP_RETRY_SPAN = 7 * DAY;
@@ -69,7 +69,8 @@ async function isNews({ clock }: BatchNeeds, db: Db, { channel, instanceCode, ..
   const userId = failure.recipientId ?? failure.userId;
   const targetId = channel === 'app' ? userId : failure.targetId;
   // A target may fail every other message, and one that is not set up can never be seen to recover.
-  const allowance = { key: `notices:${userId}:${channel}:${instanceCode}`, max: 1, periodMs: targetId ? HOUR : DAY };
+  const key = `notices:${userId}:${channel}:${targetId && instanceCode}`;
+  const allowance = { key, max: 1, periodMs: targetId ? HOUR : DAY };
   const isKnown =
     targetId && (await db.selectFrom('failingTargets').selectAll().where('targetId', '=', targetId).executeTakeFirst());
   if (isKnown || (await spend({ db, clock }, allowance))) return false;
@@ -99,11 +100,12 @@ async function followUp(needs: BatchNeeds, tx: Db, account: Account, failure: Fa
   // Only a member can put their own channel right.
   const owner = recipient ?? account;
   const target = needs.channels.get(channel).name[owner.language] + (instanceCode ? ` (${instanceCode})` : '');
-  const notice = failureNotice(owner.language, target, error, message.priority === 'urgent');
-  const canRing =
-    channel !== 'app' && (owner.team || owner.phones.length > 0 || owner.devices.some(({ enabled }) => enabled));
-  const channels = ['app', ...(canRing ? [] : otherChannelsOf(owner).filter((other) => other !== channel))];
-  await sendFromServer(needs, tx, owner.id, { ...notice, channels }, NOTICE);
+  const canRing = channel !== 'app' && (owner.team || hasDeviceFor(owner));
+  const others = canRing ? [] : otherChannelsOf(owner, failure.targetId);
+  // A robot's group must not read a provider's words, which may name a person's address.
+  const reason = others.length > 0 ? { ...error, providerText: undefined, cause: undefined } : error;
+  const notice = failureNotice(owner.language, target, reason, message.priority === 'urgent');
+  await sendFromServer(needs, tx, owner.id, { ...notice, channels: ['app', ...others] }, NOTICE);
 }
 
 /** Follows up a locked user's failures. Gives how many there were. */

@@ -17,7 +17,7 @@ const SIGNS = [
   [/(?:!=|≠)(?= ?-?\d)/g, '不等于'],
   [/<(?= ?-?\d)/g, '小于'],
   [/(?<![-=])>(?= ?-?\d)/g, '大于'],
-  [/(?<=^|[ :=(于过])[-−](?=\d)|(?<![a-z\d度°])[-−](?=[\d.]+ ?[°度])/gi, '负'],
+  [/(?<=^|[ :=(于过])[-−](?=\d)|(?<![a-z\d°]|\d ?度)[-−](?=[\d.]+ ?[°度])/gi, '负'],
   [/°C/g, '度'],
 ] as const;
 
@@ -40,12 +40,10 @@ const cleaned = (title: string) => withoutLinks(title.replace(/[【】]/g, ' '))
 export const noticeTitle = (title: string, max: number) => clip(cleaned(title), { max, unit: 'utf16' }) || '-';
 
 function wordsOf(title: string) {
-  const spoken = SIGNS.reduce((text, [sign, word]) => text.replace(sign, word), title.normalize('NFKC'));
-  return (
-    cleaned(spoken)
-      .match(/(?:\d\.(?=\d)|[a-z\d\u4e00-\u9fff])+/gi)
-      ?.join(' ') ?? ''
-  );
+  // Right after a bracket, a hyphen only joins.
+  const text = cleaned(title.replace(/】-(?![\d.]+ ?[°℃度])/g, ' ')).normalize('NFKC');
+  const spoken = SIGNS.reduce((said, [sign, word]) => said.replace(sign, word), text);
+  return spoken.match(/(?:\d\.(?=\d)|[a-z\d\u4e00-\u9fff])+/gi)?.join(' ') ?? '';
 }
 
 /** For the strictest templates: words alone, with no sign and no ellipsis. Short of room, what happened outranks where. */
