@@ -19,7 +19,7 @@ function withPictureHost(real: Http): Http {
   const local = createGuardedHttp({ allowCidrs: ['127.0.0.1/32'], resolve: async () => ['127.0.0.1'] });
   return {
     request: (request) => (hostOf(String(request.url)) === PICTURE_HOST ? local : real).request(request),
-    close: async () => void (await Promise.all([local.close(), real.close()])),
+    close: () => local.close().then(() => real.close()),
   };
 }
 

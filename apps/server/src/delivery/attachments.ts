@@ -4,6 +4,7 @@ import type { Db } from '../db/database.ts';
 import { describeFiles, type AddressNeeds } from '../files/describe.ts';
 import { findCopies } from '../files/find-copies.ts';
 import { pictureAddressOf } from '../files/picture-address.ts';
+import { PICTURES_PER_MESSAGE } from '../files/picture-queue.ts';
 import type { FileStore } from '../files/store.ts';
 import type { WaitNeeds } from '../live/wait.ts';
 import { SECOND } from '../outside/clock.ts';
@@ -33,7 +34,8 @@ export function attachmentsOf(needs: Needs, { delivery, message }: Claim) {
       ? describeFiles(needs, message.files, validity).map((file) => ({ ...file, ...contentOf(file) }))
       : undefined,
     addressOf: (url) => pictureAddressOf(needs, reading, url),
-    async copiesOf(urls) {
+    async copiesOf(named) {
+      const urls = named.slice(0, PICTURES_PER_MESSAGE);
       const end = message.createdAt.getTime() + WAIT_FOR_COPIES;
       const copies = await findCopies(needs, reading, urls.map(fingerprint), end);
       return urls.flatMap((url, index) => {

@@ -5,6 +5,7 @@ import { jsonStatement, statement } from '../db/database.ts';
 import { FILES_OF_MESSAGE, type FileRow } from './describe.ts';
 
 export const PICTURES_CHANNEL = 'pictures';
+export const PICTURES_PER_MESSAGE = 50;
 
 const MESSAGES_PER_ACCOUNT = 8;
 

@@ -110,6 +110,6 @@ async function receive(needs: MessageNeeds, token: string, parts: MailParts, upl
   return send({ token, request, files, idempotencyKey, keepPastRate: true });
 }
 
-/** Resolves once the message is committed. A camera cannot be told to attach less, so only the limit on parts counts its files. */
+/** Resolves once the message is committed. A camera cannot attach less, so only the limit on parts bounds its files. */
 export const sendMail = (needs: MessageNeeds, token: string, parts: MailParts) =>
   needs.withUpload((upload) => receive(needs, token, parts, upload), Infinity);

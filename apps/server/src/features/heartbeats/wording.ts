@@ -16,7 +16,7 @@ const WORDS = {
     neverCalled: 'It has never called.',
     exitStatus: (status: number) => `Its exit status was ${status}.`,
     away: (span: string) => `This server was away for ${span} while the call was awaited, and may have missed it.`,
-    reminder: 'It is still down. To hear no more of it, snooze this alert or pause the heartbeat.',
+    reminder: 'It is still down. To put off these reminders, snooze this alert or pause the heartbeat.',
   },
   zh: {
     silent: (name: string) => `${name} 未按时上报`,
@@ -29,7 +29,7 @@ const WORDS = {
     neverCalled: '从未收到过它的上报。',
     exitStatus: (status: number) => `退出码：${status}。`,
     away: (span: string) => `等待上报期间本服务器曾中断 ${span}，上报可能因此丢失。`,
-    reminder: '它仍未恢复。如不想再收到提醒，请暂缓这条告警，或暂停该心跳监控。',
+    reminder: '它仍未恢复。如暂时不想收到提醒，请暂缓这条告警，或暂停该心跳监控。',
   },
 };
 

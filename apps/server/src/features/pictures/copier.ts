@@ -5,7 +5,12 @@ import { parseBody } from '@multipush/render';
 import { picturesNamedBy } from '../../channels/files.ts';
 import { RETRY_DELAYS } from '../../delivery/result.ts';
 import { trustOf } from '../../files/picture-address.ts';
-import { claimPictureFetches, endPictureFetch, postponePictureFetch } from '../../files/picture-queue.ts';
+import {
+  claimPictureFetches,
+  endPictureFetch,
+  PICTURES_PER_MESSAGE,
+  postponePictureFetch,
+} from '../../files/picture-queue.ts';
 import type { PictureFetch } from '../../files/picture-queue.ts';
 import { createBodyBudget } from '../../http/body-budget.ts';
 import { oneAtATime } from '../../one-at-a-time.ts';
@@ -18,7 +23,6 @@ import { fetchPicture } from './fetch.ts';
 type Needs = CopyNeeds & Pick<Parts, 'settings' | 'publicHttp' | 'background' | 'stopping' | 'report'>;
 
 const MESSAGES_AT_ONCE = 24;
-const PICTURES_PER_MESSAGE = 50;
 
 async function picturesOf(message: PictureFetch) {
   const start = performance.now();
