@@ -84,12 +84,14 @@ export function paramsOf({ params, actions, url }: Pick<Letter, 'params' | 'acti
 
 const recentBodies = new LRUCache<string, Body>({ max: 32 });
 
-/** Parsed once for all the channels of a send. */
-export function bodyOf(letter: Letter) {
-  const body = recentBodies.get(letter.messageId) ?? parseBody(letter);
-  recentBodies.set(letter.messageId, body);
+function sharedBody(key: string, make: () => Body) {
+  const body = recentBodies.get(key) ?? make();
+  recentBodies.set(key, body);
   return body;
 }
+
+/** Parsed once for all the channels of a send. */
+export const bodyOf = (letter: Letter) => sharedBody(letter.messageId, () => parseBody(letter));
 
 /** For a reader that loads whatever picture it is given. A post's or a mail's pictures become links. */
 export const withCopies = (body: Body, message: Provenance, addressOf: (url: string) => string | undefined) =>
@@ -112,12 +114,15 @@ export const leavingRoomFor = (line: string, { limit: { max, unit }, ...format }
   limit: { max: line ? max - measure(line, unit) : max, unit },
 });
 
+/** Only instances show pictures. They are all one account's, and so get the same addresses. */
 function bodyFor(letter: Letter, { flavor, needsPublicPictures }: TextFormat) {
   if (!showsPictures(flavor) || !mayNamePictures(letter)) return bodyOf(letter);
-  return withCopies(bodyOf(letter), letter, (url) => {
+  function addressOf(url: string) {
     const address = letter.addressOf?.(url);
     return needsPublicPictures && address !== url && isOnOwnNetwork(address ?? '') ? undefined : address;
-  });
+  }
+  const key = `${letter.messageId} with ${needsPublicPictures ? 'public ' : ''}copies`;
+  return sharedBody(key, () => withCopies(bodyOf(letter), letter, addressOf));
 }
 
 /** The letter in a channel's markup, cut to its limit with a link to the hosted page. */
