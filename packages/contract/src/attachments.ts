@@ -39,6 +39,10 @@ export function kindOf(type: string) {
   return TEXT.test(type) ? 'text' : 'download';
 }
 
+/** The addresses of those that are pictures at their sender's own address. */
+export const linkedPicturesIn = (attachments: Attachment[]) =>
+  attachments.flatMap(({ state, type, url }) => (state === 'linked' && url && kindOf(type) === 'picture' ? url : []));
+
 /** A push has 4 KB for everything. */
 const LONGEST_PICTURE_URL = 1000;
 

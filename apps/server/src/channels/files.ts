@@ -1,4 +1,4 @@
-import { firstPictureIn, kindOf, type Attachment } from '@multipush/contract/attachments';
+import { firstPictureIn, kindOf, linkedPicturesIn, type Attachment } from '@multipush/contract/attachments';
 import { mayBeAStrangers, type Provenance } from '@multipush/contract/inbox';
 import { holdPictures, mayNamePictures, type Body, type Source } from '@multipush/render';
 import type { Outcome } from '../outside/outcome.ts';
@@ -25,19 +25,16 @@ export const linkedFilesOf = ({ files }: Letter) =>
   files?.filter(({ state, url }) => state === 'linked' && isPublicDomain(URL.parse(url ?? '')?.hostname ?? ''));
 
 /** The same file, for an app that fetches it if it is a picture. */
-export const withCopy = <File extends Partial<Pick<Attachment, 'url' | 'type'>>>(
-  file: File,
-  addressOf: Letter['addressOf'],
-) => (addressOf && file.url && kindOf(file.type ?? '') === 'picture' ? { ...file, url: addressOf(file.url) } : file);
+export const withCopy = (file: Attachment, addressOf: Letter['addressOf']) =>
+  addressOf && file.url && kindOf(file.type) === 'picture' ? { ...file, url: addressOf(file.url) } : file;
 
 export const notificationPictureOf = ({ files, addressOf }: Letter) =>
   firstPictureIn(files?.map((file) => withCopy(file, addressOf)));
 
 /** The addresses of those that the server may copy: a message's linked pictures, and its body's. */
 export function picturesNamedBy(message: Provenance & Source & { files?: Attachment[] | null }, body: Body) {
-  const linked = message.files?.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture') ?? [];
   const inBody = mayNamePictures(message) && !mayBeAStrangers(message) ? holdPictures(body, () => undefined).held : [];
-  return [...new Set([...linked.flatMap(({ url }) => url ?? []), ...inBody])];
+  return [...new Set([...linkedPicturesIn(message.files ?? []), ...inBody])];
 }
 
 /** Those that fit in this many bytes together. */

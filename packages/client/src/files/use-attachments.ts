@@ -1,4 +1,4 @@
-import { type Attachment, formatSize, kindOf } from '@multipush/contract/attachments';
+import { type Attachment, formatSize, kindOf, linkedPicturesIn } from '@multipush/contract/attachments';
 import { downloadFile } from '@multipush/contract/files';
 import { getMessage, type Message } from '@multipush/contract/inbox';
 import { printable } from '@multipush/contract/text';
@@ -13,8 +13,7 @@ export function useAttachments({ id = '', attachments = [] }: Partial<Message>) 
   const { data } = useRouteQuery('files', getMessage, { params: { id } }, { enabled: attachments.length > 0 });
   const pictures = usePictures(id);
   const files = data?.attachments ?? attachments;
-  const linked = files.filter(({ state, type }) => state === 'linked' && kindOf(type) === 'picture');
-  return { files, pictures, hidden: linked.flatMap(({ url }) => url ?? []).filter(pictures.isHidden) };
+  return { files, pictures, hidden: linkedPicturesIn(files).filter(pictures.isHidden) };
 }
 
 const TONES = { stored: 'accent', linked: 'accent', no_room: 'warning', removed: 'neutral' } as const;
