@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { listInstances, updateInstance } from '@multipush/contract/instances';
 import { replaceRules } from '@multipush/contract/rules';
 import { worldWith } from '../world/fixture.ts';
 import { beQuiet, PAGER, setUp, titlesAt, wait } from './scene.ts';
@@ -34,6 +35,17 @@ test('an alert past the rate is delivered a minute late however often it repeats
   expect([rung(), titlesAt(ops), titlesAt(pager)]).toEqual([once, once, []]);
   await wait(world, 240, 600);
   expect([rung(), titlesAt(ops), titlesAt(pager)]).toEqual([once, once, once]);
+});
+
+test('it outlasts a restart, and follows an instance that is renamed meanwhile', async () => {
+  const { world, user, preset, monitor, rung, pager } = await pastRate();
+  await preset({ defaultChannels: ['app', ...PAGER] });
+  await monitor(['a'], WARNING);
+  const params = (await user.call(listInstances)).items.find(({ code }) => code === 'pager');
+  await user.call(updateInstance, { params, body: { code: 'oncall' } });
+  await world.restart();
+  await wait(world, 60, 300);
+  expect([rung(), titlesAt(pager)]).toEqual([['Firing: DiskFull'], ['Firing: DiskFull']]);
 });
 
 test('it does not ring once it is over or acknowledged, or in quiet hours', async () => {

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { MB } from '@multipush/contract/attachments';
 import { BODY_BUDGET } from '@multipush/server/http/body-budget';
 import { partsOf } from '@multipush/server/http/multipart';
+import { fingerprint } from '@multipush/server/vault';
 import { AS_CURL, posterTo, readerIn } from '../dialects/reader.ts';
 import { startWorld } from '../world/world.ts';
 import { attachmentsOf, digestOf, download, formOf, noise, picture, sendFiles } from './samples.ts';
@@ -149,7 +150,9 @@ test.for<[string, (token: string) => unknown[]]>([
   expect(attachments).toMatchObject([
     { url: GRAPH, type: expect.stringMatching(/^image/), size: null, state: 'linked' },
   ]);
-  expect(JSON.stringify(world.pushes.at(-1))).toMatch(new RegExp(`${id}.*"picture":"${world.url}/p/[^"]+"`));
+  expect(JSON.stringify(world.pushes.at(-1))).toMatch(
+    new RegExp(`${id}.*"picture":"${world.url}/p/[\\w-]+${fingerprint(GRAPH)}[\\w.]+"`),
+  );
   await user.fetch(`/api/messages/${id}`, { method: 'DELETE' });
 });
 

@@ -144,6 +144,14 @@ describe('a private topic', () => {
     expect(inboxes).toMatchObject([[{ title: 'Later' }], []]);
   });
 
+  test('keeps nobody who joins by the old code while two devices remove its members', async ({ world }) => {
+    const { topic, owner } = await setScene(world, 'private');
+    const joiners = await Promise.all(Array.from({ length: 8 }, () => someone(world)));
+    const remove = () => owner.call(routes.removeSubscribers, at(topic));
+    await Promise.all([Promise.allSettled(joiners.map((each) => each.join(topic))), remove(), remove()]);
+    expect(await owner.view(topic)).toMatchObject({ subscriberCount: 0 });
+  });
+
   test("unlike a public one, whose subscribers are not its owner's to remove", async ({ world }) => {
     const { topic, owner } = await setScene(world);
     expect(await refusal(owner.request(routes.removeSubscribers, at(topic)))).toBe('400 invalid_request');
